@@ -1,0 +1,102 @@
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const APP = ['index.js', 'App.js', 'src/**'];
+const TESTS = ['**/*.test.{js,mjs}'];
+
+// What Hermes and Expo's runtime provide of the browser's and Node's globals.
+const ON_PHONE = new Set([
+  'AbortController',
+  'AbortSignal',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+  'cancelAnimationFrame',
+  'clearInterval',
+  'clearTimeout',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'require',
+  'setInterval',
+  'setTimeout',
+]);
+const absentGlobals = (allowed = []) => [
+  'error',
+  '__DEV__',
+  ...Object.keys({ ...globals.browser, ...globals.node }).filter(
+    (name) => !ON_PHONE.has(name) && !allowed.includes(name),
+  ),
+];
+const absentMembers = [
+  ...['toSorted', 'isWellFormed', 'toWellFormed'].map((property) => ({ property })),
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'Array', property: 'fromAsync' },
+].map((member) => ({ ...member, message: 'Hermes lacks it.' }));
+
+const VIEWS = ['./src/screens', './src/components', './src/context', './src/navigation'];
+const zones = [
+  {
+    target: [
+      './index.js',
+      './App.js',
+      './src',
+      './domain',
+      './backend/src',
+      './backend/scripts',
+      './backend/server.js',
+    ],
+    from: ['./dev', './test', './bench'],
+  },
+  { target: ['./App.js', './src/stores', './src/services', ...VIEWS], from: './src/device' },
+  { target: './src', from: './backend' },
+  { target: ['./src/components', './src/context'], from: './src/screens' },
+  { target: './src/stores', from: VIEWS },
+  { target: './src/services', from: ['./src/stores', ...VIEWS] },
+  { target: './domain', from: ['./src', './backend'] },
+  { target: './backend/src', from: './src' },
+  { target: './backend/src/controllers', from: './backend/src/routes' },
+  {
+    target: ['./backend/src/services', './backend/src/models'],
+    from: ['./backend/src/routes', './backend/src/controllers'],
+  },
+  { target: './backend/src/models', from: './backend/src/services' },
+];
+
+module.exports = [
+  { ignores: ['.cache/', '**/.expo/', 'dev/public/vendor/', 'test-results/', 'android/', 'ios/'] },
+  ...expo,
+  {
+    languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The resolver does not read packages' export maps; knip checks those imports.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+    },
+  },
+  { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  {
+    files: [...APP, 'domain/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': absentGlobals(),
+      'no-restricted-properties': ['error', ...absentMembers],
+    },
+  },
+  {
+    files: ['src/device/**'],
+    rules: { 'no-restricted-globals': absentGlobals(['fetch', 'WebSocket']) },
+  },
+  {
+    files: ['domain/**', 'src/services/**', 'src/stores/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^@?(react|expo)' }] }] },
+  },
+  { files: ['test/phone/**', 'test/doubles/**'], languageOptions: { globals: globals.jest } },
+];
