@@ -1,0 +1,65 @@
+export const EARTH_RADIUS_M = 6_371_000;
+export const RADIANS = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
+
+export const normalizeDeg = (degrees) => ((degrees % 360) + 360) % 360;
+
+/** Great-circle distance between two `{ lat, lon }`, by the haversine formula. */
+export function distanceM(a, b) {
+  const h =
+    Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2 +
+    Math.cos(a.lat * RADIANS) *
+      Math.cos(b.lat * RADIANS) *
+      Math.sin(((b.lon - a.lon) * RADIANS) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(h)));
+}
+
+/** The compass course from `a` toward `b`. */
+export function bearingDeg(a, b) {
+  const [from, to, across] = [a.lat * RADIANS, b.lat * RADIANS, (b.lon - a.lon) * RADIANS];
+  const east = Math.sin(across) * Math.cos(to);
+  const north = Math.cos(from) * Math.sin(to) - Math.sin(from) * Math.cos(to) * Math.cos(across);
+  return normalizeDeg(Math.atan2(east, north) / RADIANS);
+}
+
+/** The point that lies `metres` from `start` on a compass course. */
+export function destination(start, metres, courseDeg) {
+  const [from, course, arc] = [start.lat * RADIANS, courseDeg * RADIANS, metres / EARTH_RADIUS_M];
+  const sinLat = Math.sin(from) * Math.cos(arc) + Math.cos(from) * Math.sin(arc) * Math.cos(course);
+  const across = Math.atan2(
+    Math.sin(course) * Math.sin(arc) * Math.cos(from),
+    Math.cos(arc) - Math.sin(from) * sinLat,
+  );
+  return {
+    lat: Math.asin(sinLat) / RADIANS,
+    lon: normalizeDeg(start.lon + across / RADIANS + 180) - 180,
+  };
+}
+
+/** Boxes are `[west, south, east, north]`. */
+export const bboxContains = ([west, south, east, north], { lat, lon }) =>
+  lon >= west && lon <= east && lat >= south && lat <= north;
+
+export const bboxCenter = ([west, south, east, north]) => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});
+
+export const bboxesOverlap = (a, b) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+
+export function bboxOf(points) {
+  const box = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lon } of points) {
+    if (lon < box[0]) box[0] = lon;
+    if (lat < box[1]) box[1] = lat;
+    if (lon > box[2]) box[2] = lon;
+    if (lat > box[3]) box[3] = lat;
+  }
+  return box;
+}
+
+export function growBbox(box, metres) {
+  const lat = metres / METRES_PER_DEGREE;
+  const lon = lat / Math.cos(bboxCenter(box).lat * RADIANS);
+  return [box[0] - lon, box[1] - lat, box[2] + lon, box[3] + lat];
+}

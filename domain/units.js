@@ -1,0 +1,8 @@
+export const FOOT_M = 0.3048;
+export const MILE_M = 1609.344;
+export const INCH_CM = 2.54;
+export const ACRE_M2 = 4046.8564224;
+export const GALLON_L = 3.785411784;
+
+/** Sizes are decimal, as both phone systems show them. */
+export const MB = 1_000_000;
