@@ -1,0 +1,47 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { colors, radius, space } from './theme.js';
+
+/** The empty, loading (`busy`) or failed state of a screen. `children` offer the next step. */
+export function EmptyState({ icon, busy, tone = 'muted', title, message, children }) {
+  return (
+    <View style={styles.state}>
+      <View style={styles.disc}>
+        {busy ? (
+          <ActivityIndicator aria-label={title} size="large" color={colors.cream} />
+        ) : (
+          <Icon name={icon} size={36} tone={tone} />
+        )}
+      </View>
+      <Text variant="heading" center>
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="muted" center style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.lg,
+    gap: space.gap,
+  },
+  disc: {
+    width: 80,
+    height: 80,
+    borderRadius: radius.pill,
+    backgroundColor: colors.hairline,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  message: { maxWidth: 360 },
+});

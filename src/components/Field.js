@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useText } from '../context/text.js';
+import { Icon } from './Icon.js';
+import { IconButton } from './IconButton.js';
+import { Text } from './Text.js';
+import { colors, fonts, MAX_FONT_SCALE, radius, space, target, tones } from './theme.js';
+
+/** A text input with its label above and its error below. `secret` adds the show/hide eye. */
+export function Field({
+  label,
+  hideLabel,
+  icon,
+  unit,
+  hint,
+  error,
+  cream,
+  secret,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}) {
+  const { t } = useText();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const tone = cream ? 'dark' : 'plain';
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <Text variant="caption" tone="muted">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          cream && styles.cream,
+          focused && styles.focused,
+          error && styles.wrong,
+        ]}
+      >
+        {icon && <Icon name={icon} size={22} tone={tone} style={styles.icon} />}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={cream ? colors.onCreamMuted : colors.muted}
+          {...(secret && {
+            secureTextEntry: !revealed,
+            autoCapitalize: 'none',
+            autoCorrect: false,
+          })}
+          style={[styles.input, { color: tones[tone].color }, input.multiline && styles.multiline]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {unit && (
+          <Text tone="muted" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+        {secret && (
+          <IconButton
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(revealed ? 'common.hideTyping' : 'common.showTyping')}
+            tone={tone}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+        {trailing}
+      </View>
+      {error || hint ? (
+        <Text
+          variant="caption"
+          tone={error ? 'danger' : 'muted'}
+          role={error ? 'alert' : undefined}
+        >
+          {error || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  box: {
+    minHeight: target.main,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  cream: { backgroundColor: colors.cream },
+  focused: { borderColor: colors.muted },
+  wrong: { borderColor: colors.red },
+  icon: { marginLeft: space.gap },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: target.main - 4,
+    paddingHorizontal: space.gap,
+    fontFamily: fonts.regular,
+    fontSize: 17,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 104, paddingVertical: space.gap, textAlignVertical: 'top' },
+  unit: { marginRight: space.gap },
+});

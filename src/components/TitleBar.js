@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { useText } from '../context/text.js';
+import { IconButton } from './IconButton.js';
+import { Text } from './Text.js';
+import { space, target } from './theme.js';
+
+export function TitleBar({ title, subtitle, onBack, actions, style }) {
+  const { t } = useText();
+  return (
+    <View style={[styles.bar, !onBack && styles.flush, style]}>
+      {onBack && (
+        <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onBack()} />
+      )}
+      <View style={styles.texts}>
+        <Text variant="title" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: target.main,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
+  },
+  flush: { paddingLeft: space.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Text } from '../Text.js';
+import { colors, floating, radius, space } from '../theme.js';
+import { useBackButton } from '../useBackButton.js';
+
+/** A tap beside the dialog does nothing: gloves brush the screen too often. */
+export function Dialog({ title, message, footer, onDismiss, children }) {
+  useBackButton(true, onDismiss);
+  return (
+    <SafeAreaView style={styles.scrim} accessibilityViewIsModal>
+      <KeyboardAvoidingView behavior="padding" style={styles.center}>
+        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+          <Text variant="title" role="heading" numberOfLines={3}>
+            {title}
+          </Text>
+          {message || children ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {message ? <Text tone="muted">{message}</Text> : null}
+              {children}
+            </ScrollView>
+          ) : null}
+          {footer}
+        </View>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim, padding: space.md },
+  center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: {
+    ...floating,
+    width: '100%',
+    maxWidth: 440,
+    flexShrink: 1,
+    padding: space.md,
+    gap: space.md,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  body: { gap: space.gap },
+});

@@ -1,0 +1,90 @@
+import uniqueId from 'lodash/uniqueId.js';
+import { createContext, use, useCallback, useEffect, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { Choose, Confirm, Inform, Prompt } from './questions.js';
+import { Toast } from './Toast.js';
+
+const Dialogs = createContext(null);
+
+/**
+ * - `inform({ title, message })`
+ * - `confirm({ title, message, confirmLabel, danger })` → boolean
+ * - `confirmDiscard()` → boolean
+ * - `prompt({ title, label, initial, schema, confirmLabel })` → the parsed value, or null
+ * - `choose({ title, options: [{ value, label, hint, icon, danger }], value })` → a value, or null
+ * - `toast(message, { actionLabel, onAction })`
+ * - `attempt(work)` → whether `work` succeeded; a failure is shown and logged
+ */
+export const useDialogs = () => use(Dialogs);
+
+export function DialogHost({ children }) {
+  const { t, format } = useText();
+  const { log, session } = useServices();
+  const [open, setOpen] = useState([]);
+  const [toast, setToast] = useState(null);
+  const hideToast = useCallback(() => setToast(null), []);
+
+  // Nothing that one account was asked may stay on the lock or sign-in screen.
+  useEffect(
+    () =>
+      session.subscribe((now, before) => {
+        if (before.status !== 'open' || now.status === 'open') return;
+        setOpen([]);
+        setToast(null);
+      }),
+    [session],
+  );
+
+  const dialogs = useMemo(() => {
+    const ask = (Question) => (props) =>
+      new Promise((resolve) => {
+        const id = uniqueId();
+        const answer = (value) => {
+          setOpen((all) => all.filter((dialog) => dialog.id !== id));
+          resolve(value);
+        };
+        Keyboard.dismiss();
+        setOpen((all) => [...all, { id, Question, props: { ...props, answer } }]);
+      });
+    return {
+      inform: ask(Inform),
+      confirm: ask(Confirm),
+      prompt: ask(Prompt),
+      choose: ask(Choose),
+      confirmDiscard: () =>
+        ask(Confirm)({
+          title: t('common.discardTitle'),
+          message: t('common.discardMessage'),
+          cancelLabel: t('common.keepEditing'),
+          confirmLabel: t('common.discard'),
+          danger: true,
+        }),
+      toast: (message, action) => setToast({ id: uniqueId(), message, ...action }),
+      async attempt(work) {
+        try {
+          await work();
+          return true;
+        } catch (error) {
+          log.error('action failed', error);
+          ask(Inform)({ title: t('common.failed'), message: format.error(error) });
+          return false;
+        }
+      },
+    };
+  }, [t, format, log]);
+
+  const [top] = open;
+  return (
+    <Dialogs value={dialogs}>
+      <View style={styles.app} aria-hidden={Boolean(top)} collapsable={false}>
+        {children}
+      </View>
+      {toast && <Toast key={toast.id} {...toast} onGone={hideToast} />}
+      {top && <top.Question key={top.id} {...top.props} />}
+    </Dialogs>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

@@ -1,0 +1,15 @@
+import { createContext, use, useMemo } from 'react';
+import { createText } from '../locales/index.js';
+import { useAppStore } from './services.js';
+
+const Words = createContext(null);
+
+export function TextProvider({ children }) {
+  const language = useAppStore('settings', (settings) => settings.language);
+  const units = useAppStore('settings', (settings) => settings.units);
+  const text = useMemo(() => createText({ language, units }), [language, units]);
+  return <Words value={text}>{children}</Words>;
+}
+
+/** `{ t, format, language, units }` as the user chose them. */
+export const useText = () => use(Words);

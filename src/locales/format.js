@@ -1,0 +1,75 @@
+import { format as formatDate } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
+import memoize from 'lodash/memoize.js';
+import { ACRE_M2, FOOT_M, GALLON_L, INCH_CM, MB, MILE_M } from '../../domain/units.js';
+
+const DATE_LOCALES = { en: enGB, de };
+const MINUTE_MS = 60_000;
+
+function createMeasures(units, amount) {
+  if (units === 'us') {
+    return {
+      distance: (m) =>
+        m < 1000 * FOOT_M ? amount(m / FOOT_M, 'ft') : amount(m / MILE_M, 'mi', m < MILE_M ? 2 : 1),
+      area: (m2) =>
+        m2 < ACRE_M2 ? amount(m2 / FOOT_M ** 2, 'sq ft') : amount(m2 / ACRE_M2, 'ac', 1),
+      flow: (lpm) => amount(lpm / GALLON_L, 'gpm'),
+      windSpeed: (ms) => amount((ms * 3600) / MILE_M, 'mph'),
+      temperature: (celsius) => amount(celsius * 1.8 + 32, '°F'),
+      level: (cm) => amount(cm / 100 / FOOT_M, 'ft', 2),
+      rain: (mm) => amount(mm / 10 / INCH_CM, 'in', 2),
+    };
+  }
+  return {
+    distance: (m) => (m < 999.5 ? amount(m, 'm') : amount(m / 1000, 'km', 1)),
+    area: (m2) => (m2 < 10_000 ? amount(m2, 'm²') : amount(m2 / 10_000, 'ha', 1)),
+    flow: (lpm) => amount(lpm, 'l/min'),
+    windSpeed: (ms) => amount(ms, 'm/s', 1),
+    temperature: (celsius) => amount(celsius, '°C'),
+    level: (cm) => amount(cm, 'cm'),
+    rain: (mm) => amount(mm, 'mm', 1),
+  };
+}
+
+/** Turns stored values, which are metric, into words. Times are ISO strings or milliseconds. */
+export function createFormat({ t, language, units }) {
+  const locale = DATE_LOCALES[language];
+  const formatter = memoize(
+    (digits) => new Intl.NumberFormat(language, { maximumFractionDigits: digits }),
+  );
+  // Adding zero keeps a value that rounds to nothing from reading "-0".
+  const number = (value, digits = 0) => formatter(digits).format(Number(value.toFixed(digits)) + 0);
+  const amount = (value, unit, digits) => `${number(value, digits)} ${unit}`;
+  const date = (when) => formatDate(when, 'PP', { locale });
+  const time = (when) => formatDate(when, 'HH:mm');
+  return {
+    ...createMeasures(units, amount),
+    number,
+    date,
+    time,
+    dateTime: (when) => `${date(when)}, ${time(when)}`,
+    /** A number to pre-fill a field with: the user's decimal mark, and no grouping. */
+    typed: (value, digits = 2) =>
+      String(Number(value.toFixed(digits))).replace('.', t('format.decimalMark')),
+    bytes(bytes) {
+      if (bytes < MB) return amount(Math.ceil(bytes / 1000), 'kB');
+      if (bytes < 1000 * MB) return amount(bytes / MB, 'MB', bytes < 10 * MB ? 1 : 0);
+      return amount(bytes / MB / 1000, 'GB', 1);
+    },
+    duration(seconds) {
+      if (seconds < 59.5) return amount(Math.max(0, seconds), 's');
+      const minutes = Math.round(seconds / 60);
+      if (minutes < 60) return amount(minutes, 'min');
+      const hours = amount(Math.floor(minutes / 60), 'h');
+      return minutes % 60 ? `${hours} ${amount(minutes % 60, 'min')}` : hours;
+    },
+    age: (when, now) =>
+      now - new Date(when) < MINUTE_MS
+        ? t('format.justNow')
+        : formatDistanceStrict(when, now, { locale, addSuffix: true, roundingMethod: 'floor' }),
+    compass: (degrees) => t('format.compass').split(' ')[((Math.round(degrees / 45) % 8) + 8) % 8],
+    error: (error) => t([`errors.${error?.code}`, 'errors.unknown'], { replace: error?.details }),
+  };
+}
