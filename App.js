@@ -1,0 +1,43 @@
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogHost } from './src/components/dialogs/DialogHost.js';
+import { colors } from './src/components/theme.js';
+import { AppearanceProvider } from './src/context/appearance.js';
+import { ServicesProvider } from './src/context/services.js';
+import { TextProvider } from './src/context/text.js';
+import { RootStack } from './src/navigation/RootStack.js';
+import { withAreaStores } from './src/stores/areas.js';
+import { createCore } from './src/stores/core.js';
+
+const FONTS = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...Ionicons.font };
+
+export function App({ device }) {
+  const [core] = useState(() => createCore(device, withAreaStores));
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  useEffect(() => core.start(), [core]);
+
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <StatusBar style="light" />
+      <SafeAreaProvider>
+        <ServicesProvider services={core}>
+          <TextProvider>
+            <AppearanceProvider>
+              <DialogHost>{fontsLoaded || fontError ? <RootStack /> : null}</DialogHost>
+            </AppearanceProvider>
+          </TextProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colors.background } });

@@ -1,0 +1,64 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../components/index.js';
+import { ServicesProvider, useAppStore } from '../context/services.js';
+import { SignInScreen } from '../screens/auth/SignInScreen.js';
+import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
+import { AlarmBanner } from '../screens/incidents/AlarmBanner.js';
+import { accountScreens } from './accountScreens.js';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
+function ScreenStack({ screens, children }) {
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}
+
+/** One stack for each sign-in state. The lock covers the account's stack, so no work is lost to it. */
+export function RootStack() {
+  const status = useAppStore('session', (session) => session.status);
+  const account = useAppStore('session', (session) => session.account);
+  const locked = status === 'locked';
+
+  if (status === 'starting') return null;
+  if (status === 'signedOut') return <ScreenStack screens={{ SignIn: SignInScreen }} />;
+  return (
+    <>
+      {account && (
+        <View
+          key={account.user.id}
+          aria-hidden={locked}
+          collapsable={false}
+          style={[styles.fill, locked && styles.hidden]}
+        >
+          <ServicesProvider services={account}>
+            <ScreenStack screens={accountScreens}>
+              <AlarmBanner />
+            </ScreenStack>
+          </ServicesProvider>
+        </View>
+      )}
+      {locked && (
+        <View style={StyleSheet.absoluteFill}>
+          <ScreenStack screens={{ Unlock: UnlockScreen }} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

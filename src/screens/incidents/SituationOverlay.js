@@ -1,0 +1,1 @@
+export const SituationOverlay = () => null;

@@ -1,0 +1,3 @@
+import { MapScreen } from './MapScreen.js';
+
+export const mapScreens = { Map: MapScreen };
