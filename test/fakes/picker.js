@@ -1,0 +1,28 @@
+import { Buffer } from 'node:buffer';
+import { sliceOf } from './files.js';
+
+export function createFakePicker(files) {
+  let offered = [];
+  const discarded = [];
+  const toPicked = ({ name, content, sizeBytes }) => {
+    const bytes = Buffer.from(content);
+    return {
+      name,
+      sizeBytes: sizeBytes ?? bytes.length,
+      read: async (range) => sliceOf(bytes, range),
+      keep: (path) => files.write(path, bytes),
+      discard: async () => void discarded.push(name),
+    };
+  };
+  return {
+    discarded,
+    /** Sets what the user picks next: `{ name, content, sizeBytes? }` for each file. */
+    offer(...picks) {
+      offered = picks;
+    },
+    async pick({ multiple } = {}) {
+      const picks = offered.splice(0);
+      return (multiple ? picks : picks.slice(0, 1)).map(toPicked);
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { createListeners } from './listeners.js';
+
+/** A clock that runs, and can be put forward or back. */
+export function createFakeClock() {
+  let offsetMs = 0;
+  return {
+    now: () => Date.now() + offsetMs,
+    advance: (ms) => void (offsetMs += ms),
+    set: (when) => void (offsetMs = new Date(when) - Date.now()),
+  };
+}
+
+/** The members that only tell or ask the system something. Each records its calls. */
+export function createFakeSystem() {
+  const [activity, back] = [createListeners(), createListeners()];
+  const [felt, spoken, shared] = [[], [], []];
+  const holds = new Set();
+  const sound = { alarms: 0, alarm: () => void (sound.alarms += 1) };
+  return {
+    sound,
+    haptics: {
+      felt,
+      tap: () => void felt.push('tap'),
+      success: () => void felt.push('success'),
+      warning: () => void felt.push('warning'),
+    },
+    speech: { spoken, say: (text, language) => void spoken.push({ text, language }), stop() {} },
+    sharing: { shared, share: async (path, options) => void shared.push({ path, ...options }) },
+    keepAwake: {
+      held: () => holds.size > 0,
+      hold() {
+        const release = () => void holds.delete(release);
+        holds.add(release);
+        return release;
+      },
+    },
+    appState: { subscribe: activity.add, setActive: activity.emit },
+    backButton: {
+      subscribe: back.add,
+      press: () =>
+        back
+          .all()
+          .reverse()
+          .some((handle) => handle()),
+    },
+  };
+}
