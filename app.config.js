@@ -1,0 +1,85 @@
+const { version } = require('./package.json');
+
+const CHARCOAL = '#2e2e2e';
+const LOCATION_USE = 'Cordon shows your position on the map and guides you to the incident.';
+
+// Libraries ask for these, and Cordon uses none of them.
+const BLOCKED = [
+  'ACTIVITY_RECOGNITION',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+function setting(name, pattern, advice) {
+  const value = process.env[name] ?? '';
+  if (!pattern.test(value)) throw new Error(`Set ${name} to ${advice}.`);
+  return value;
+}
+
+module.exports = () => {
+  const mapboxToken = setting(
+    'MAPBOX_TOKEN',
+    /^pk\.\S+$/,
+    'a public Mapbox token, which starts with "pk."',
+  );
+  const backendUrl = setting(
+    'BACKEND_URL',
+    /^https:\/\/\S+$/,
+    'the https:// address of your Cordon server',
+  );
+  const appId = process.env.APP_ID ?? 'org.cordon.app';
+  return {
+    name: 'Cordon',
+    slug: 'cordon',
+    version,
+    platforms: ['ios', 'android'],
+    icon: './assets/icon.png',
+    userInterfaceStyle: 'dark',
+    backgroundColor: CHARCOAL,
+    ios: {
+      bundleIdentifier: appId,
+      supportsTablet: true,
+      infoPlist: {
+        NSLocalNetworkUsageDescription: "Cordon syncs with your organization's server.",
+      },
+    },
+    android: {
+      package: appId,
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: CHARCOAL },
+      blockedPermissions: BLOCKED.map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      '@rnmapbox/maps',
+      [
+        'expo-splash-screen',
+        { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: CHARCOAL },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_USE,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-sensors', { motionPermission: false }],
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
+      ['expo-secure-store', { configureAndroidBackup: false }],
+      ['expo-local-authentication', { faceIDPermission: 'Cordon unlocks with Face ID.' }],
+      [
+        'expo-build-properties',
+        { android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } } },
+      ],
+      './plugins/withQueueRoom.js',
+    ],
+    extra: { backendUrl: backendUrl.replace(/\/+$/, ''), mapboxToken },
+  };
+};

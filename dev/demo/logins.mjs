@@ -1,0 +1,9 @@
+const ACCOUNTS = [
+  { role: 'admin', login: 'admin', displayName: 'Station office' },
+  { role: 'commander', login: 'commander', displayName: 'Duty commander' },
+  { role: 'member', login: 'member', displayName: 'Engine 1 crew' },
+];
+
+export const loginsWith = (password) => ACCOUNTS.map((account) => ({ ...account, password }));
+
+export const DEMO_LOGINS = loginsWith('cordon-demo');

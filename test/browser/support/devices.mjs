@@ -1,0 +1,55 @@
+import { findChromium } from '../../../dev/machine/chromium.mjs';
+
+export const SIZES = {
+  small: { width: 360, height: 640 },
+  phone: { width: 390, height: 844 },
+  tablet: { width: 1180, height: 820 },
+};
+
+// Chromium itself reports every refused or cut request, and the tests cause those on purpose.
+const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
+const ON_THIS_MACHINE = /^(blob:|data:|(http|ws):\/\/(localhost|127\.0\.0\.1)[:/])/;
+
+export const launchOptions = () => ({ executablePath: findChromium() });
+
+/** Opens the preview as a fresh install. Console errors and outside requests land in `faults`. */
+export async function openDevice(
+  { browser, stage, station, faults },
+  { size = 'phone', language = 'en', panel = false, ...options } = {},
+) {
+  const context = await browser.newContext({
+    viewport: SIZES[size],
+    locale: { en: 'en-GB', de: 'de-DE' }[language],
+    ...options,
+  });
+  const json = {
+    backendUrl: station.url,
+    tilesUrl: stage.tilesUrl,
+    center: stage.town.center,
+    logins: panel ? stage.logins : [],
+    panel,
+  };
+  await context.route(`${stage.previewUrl}/preview.json`, (route) => route.fulfill({ json }));
+  const page = await context.newPage();
+  const watchAddress = (request) => {
+    if (!ON_THIS_MACHINE.test(request.url()))
+      faults.push(`A request left the machine: ${request.url()}`);
+  };
+  context.on('request', watchAddress);
+  page.on('websocket', watchAddress);
+  page.on('pageerror', (error) => faults.push(error.stack || error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
+      faults.push(message.text());
+  });
+  await page.goto(stage.previewUrl, { timeout: 180_000 });
+  return page;
+}
+
+export async function signIn(page, { login, password }) {
+  await page.getByLabel(/^(Username or e-mail|Benutzername oder E-Mail)/).fill(login);
+  const field = page.getByLabel(/^Passwor[dt]$/);
+  await field.fill(password);
+  await page.getByRole('button', { name: /^(Sign in|Anmelden)$/ }).click();
+  await field.waitFor({ state: 'detached' });
+}

@@ -1,0 +1,36 @@
+import { test as base, expect } from '@playwright/test';
+import { openDevice, signIn } from './devices.mjs';
+import { readStage } from './setup.mjs';
+import { openStation } from './station.mjs';
+
+export * from './actions.mjs';
+export { expect, signIn };
+
+export const test = base.extend({
+  emptyServer: [false, { option: true }],
+
+  async station({ emptyServer }, provide, testInfo) {
+    const station = await openStation(await readStage(), { empty: emptyServer });
+    await provide(station);
+    if (testInfo.errors.length) await testInfo.attach('server log', { body: station.output() });
+    await station.close();
+  },
+
+  /** `open(role, options)` gives a new device, signed in unless the role is null. */
+  async open({ browser, station }, provide, testInfo) {
+    const scene = { browser, station, stage: await readStage(), faults: [] };
+    const pages = [];
+    await provide(async (role, options) => {
+      const page = await openDevice(scene, options);
+      pages.push(page);
+      if (role) await signIn(page, station.loginOf(role));
+      return page;
+    });
+    for (const [at, page] of pages.entries()) {
+      if (testInfo.errors.length && !page.isClosed())
+        await page.screenshot({ path: testInfo.outputPath(`device-${at}.png`) });
+      await page.context().close();
+    }
+    expect(scene.faults).toEqual([]);
+  },
+});
