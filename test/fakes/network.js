@@ -1,8 +1,5 @@
-import { Socket } from 'node:net';
 import WebSocket from 'ws';
 import { createListeners } from './listeners.js';
-
-const failure = () => new TypeError('Network request failed');
 
 /** Real requests and sockets behind a switch. Cutting it also ends those that are under way. */
 export function createFakeNetwork() {
@@ -19,11 +16,11 @@ export function createFakeNetwork() {
       return fetch(url, { ...options, signal });
     },
     openSocket(url) {
-      const cut = { createConnection: () => new Socket().destroy(failure()) };
-      const socket = new WebSocket(url, link.signal.aborted ? cut : {});
+      const socket = new WebSocket(url);
       // A phone's socket reports an error without throwing it.
       socket.on('error', () => {}).on('close', () => sockets.delete(socket));
       sockets.add(socket);
+      if (link.signal.aborted) socket.terminate();
       return socket;
     },
     subscribe: listeners.add,
@@ -32,7 +29,7 @@ export function createFakeNetwork() {
       if (connected) {
         link = new AbortController();
       } else {
-        link.abort(failure());
+        link.abort(new TypeError('Network request failed'));
         sockets.forEach((socket) => socket.terminate());
       }
       listeners.emit(connected);

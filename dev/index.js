@@ -1,0 +1,18 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from '../App.js';
+import { mountPanel } from './panel/Panel.js';
+import { standAt, switches } from './panel/switches.js';
+import { probe } from './probe.js';
+import { createBrowserDevice } from './standins/index.js';
+
+async function start() {
+  const preview = await (await fetch('/preview.json')).json();
+  if (!switches.getState().position) standAt(preview.center);
+  const device = createBrowserDevice(preview);
+  probe.device = device;
+  registerRootComponent(() => <App device={device} />);
+  if (preview.panel !== false) mountPanel(preview);
+}
+
+start();

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { destination } from '../../domain/geo.js';
+
+/** Plays the dispatch centre, which airplane mode does not cut off. */
+export function TestAlarm({ preview: { backendUrl, alarmKey, center } }) {
+  const [outcome, setOutcome] = useState('');
+
+  async function send() {
+    const alarm = {
+      externalId: crypto.randomUUID(),
+      title: 'Smoke from a roof',
+      keyword: 'Fire 2',
+      ...destination(center, 400 + Math.random() * 800, Math.random() * 360),
+    };
+    try {
+      const response = await fetch(`${backendUrl}/alarms`, {
+        method: 'POST',
+        headers: { Authorization: `Bearer ${alarmKey}`, 'Content-Type': 'application/json' },
+        body: JSON.stringify(alarm),
+      });
+      setOutcome(response.ok ? 'Sent' : (await response.json()).error.message);
+    } catch {
+      setOutcome('The backend does not answer');
+    }
+  }
+
+  return (
+    <fieldset>
+      <legend>Dispatch</legend>
+      <button onClick={send}>Send a test alarm</button>
+      <output>{outcome}</output>
+    </fieldset>
+  );
+}

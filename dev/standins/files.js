@@ -1,0 +1,86 @@
+import { createStore, delMany, get, getMany, keys, set, update } from 'idb-keyval';
+import sumBy from 'lodash/sumBy.js';
+import { Problem } from '../../domain/Problem.js';
+import { switches } from '../panel/switches.js';
+import { untilCut } from './network.js';
+
+const blobs = createStore('cordon-files', 'blobs');
+const urls = new Map();
+
+const under = async (dir) =>
+  (await keys(blobs)).filter((path) => !dir || path.startsWith(`${dir}/`));
+
+function fitting(content) {
+  const blob = new Blob([content]);
+  if (blob.size > switches.getState().freeBytes) throw new Problem('storage_full');
+  return blob;
+}
+
+function forgetUrl(path) {
+  URL.revokeObjectURL(urls.get(path));
+  urls.delete(path);
+}
+
+export async function blobAt(path) {
+  const blob = await get(path, blobs);
+  if (!blob) throw new Problem('file_missing', `${path} is missing`);
+  return blob;
+}
+
+export const bytesOf = async (blob, { offset = 0, length = blob.size } = {}) =>
+  new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+
+// Only XMLHttpRequest reports an upload's progress.
+const post = (url, blob, { headers = {}, onProgress, signal }) =>
+  new Promise((resolve, reject) => {
+    signal.throwIfAborted();
+    const request = new XMLHttpRequest();
+    request.open('POST', url);
+    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+    request.upload.onprogress = ({ loaded }) => onProgress?.(loaded);
+    request.onload = () => resolve({ status: request.status, body: request.responseText });
+    request.onerror = () => reject(new TypeError('Network request failed'));
+    request.onabort = () => reject(signal.reason);
+    signal.addEventListener('abort', () => request.abort());
+    request.send(blob);
+  });
+
+export const files = {
+  size: async (path) => (await get(path, blobs))?.size ?? null,
+  list: async (dir) => [
+    ...new Set(
+      (await under(dir)).map((path) => path.slice(dir ? dir.length + 1 : 0).split('/')[0]),
+    ),
+  ],
+  read: async (path, range) => bytesOf(await blobAt(path), range),
+  readText: async (path) => (await blobAt(path)).text(),
+  async write(path, content) {
+    await set(path, fitting(content), blobs);
+    forgetUrl(path);
+  },
+  async append(path, bytes) {
+    const added = fitting(bytes);
+    await update(path, (before = '') => new Blob([before, added]), blobs);
+    forgetUrl(path);
+  },
+  async move(from, to) {
+    const blob = await blobAt(from);
+    if (await get(to, blobs)) throw new Problem('file_exists', `${to} exists`);
+    await set(to, blob, blobs);
+    await files.remove(from);
+  },
+  async remove(path) {
+    const paths = [path, ...(await under(path))];
+    await delMany(paths, blobs);
+    paths.forEach(forgetUrl);
+  },
+  usedBytes: async (dir) => sumBy(await getMany(await under(dir), blobs), 'size'),
+  freeBytes: async () => switches.getState().freeBytes,
+  async uri(path) {
+    const blob = await blobAt(path);
+    if (!urls.has(path)) urls.set(path, URL.createObjectURL(blob));
+    return urls.get(path);
+  },
+  upload: async (path, url, options) =>
+    post(url, await blobAt(path), { ...options, signal: untilCut(options?.signal) }),
+};

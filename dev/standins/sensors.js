@@ -1,0 +1,40 @@
+import { switches } from '../panel/switches.js';
+
+const FIX_EVERY_MS = 1000;
+
+/** Reports the panel's position soon after the call, on each change, and once a second like a GPS. */
+function watchPosition(report) {
+  const first = setTimeout(report);
+  const ticks = setInterval(report, FIX_EVERY_MS);
+  const unsubscribe = switches.subscribe((now, before) => {
+    if (now.position !== before.position || now.location !== before.location) report();
+  });
+  return () => {
+    clearTimeout(first);
+    clearInterval(ticks);
+    unsubscribe();
+  };
+}
+
+const permission = async () => switches.getState().location;
+
+export const location = {
+  permission,
+  request: permission,
+  watch: (onFix) =>
+    watchPosition(() => {
+      const state = switches.getState();
+      if (state.location !== 'granted' || !state.position) return;
+      onFix({ accuracyM: 8, headingDeg: null, speedMs: null, ...state.position });
+    }),
+};
+
+export const compass = {
+  watch: (onHeading) =>
+    watchPosition(() => onHeading(switches.getState().position?.headingDeg ?? 0)),
+};
+
+export const biometrics = {
+  available: async () => switches.getState().biometrics !== 'unavailable',
+  authenticate: async () => switches.getState().biometrics,
+};

@@ -1,0 +1,80 @@
+import { Asset } from 'expo-asset';
+import once from 'lodash/once.js';
+import { switches } from '../panel/switches.js';
+import { probe } from '../probe.js';
+import { blobAt, files } from './files.js';
+
+const ALARM = Asset.fromModule(require('../../assets/alarm.wav'));
+
+export const clock = { now: () => Date.now() + switches.getState().clockOffsetMs };
+
+export const ids = { next: () => crypto.randomUUID() };
+
+export async function digest(bytes) {
+  const hash = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
+  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+export const haptics = {
+  tap: () => void probe.haptics.push('tap'),
+  success: () => void probe.haptics.push('success'),
+  warning: () => void probe.haptics.push('warning'),
+};
+
+export const speech = {
+  say(text, language) {
+    probe.spoken.push({ text, language });
+    // Some of a browser's voices send the text to its maker.
+    const voice = speechSynthesis
+      .getVoices()
+      .find(({ localService, lang }) => localService && lang.startsWith(language));
+    if (voice) speechSynthesis.speak(Object.assign(new SpeechSynthesisUtterance(text), { voice }));
+  },
+  stop: () => speechSynthesis.cancel(),
+};
+
+const alarm = new Audio(ALARM.uri);
+
+export const sound = {
+  alarm() {
+    probe.alarms += 1;
+    // A browser refuses to play before the first click.
+    alarm.play().catch(() => {});
+  },
+};
+
+export const keepAwake = {
+  hold() {
+    probe.awake += 1;
+    return once(() => void (probe.awake -= 1));
+  },
+};
+
+export const sharing = {
+  async share(path, { mime, title }) {
+    probe.shared.push({ path, mime, title, sizeBytes: (await blobAt(path)).size });
+    const link = { href: await files.uri(path), download: path.split('/').at(-1) };
+    Object.assign(document.createElement('a'), link).click();
+  },
+};
+
+export const appState = {
+  subscribe(onChange) {
+    const report = () => onChange(!document.hidden);
+    document.addEventListener('visibilitychange', report);
+    return () => document.removeEventListener('visibilitychange', report);
+  },
+};
+
+const backHandlers = new Set();
+
+/** The Escape key stands in for Android's back button. */
+export const backButton = {
+  subscribe(handle) {
+    backHandlers.add(handle);
+    return () => void backHandlers.delete(handle);
+  },
+};
+
+probe.pressBack = () => [...backHandlers].reverse().some((handle) => handle());
+window.addEventListener('keydown', ({ key }) => key === 'Escape' && probe.pressBack(), true);
