@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
+import { createFormat } from '../../domain/format.js';
 import de from './de/index.js';
 import en from './en/index.js';
-import { createFormat } from './format.js';
 
 const i18n = createInstance();
 i18n.init({

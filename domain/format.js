@@ -3,7 +3,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import memoize from 'lodash/memoize.js';
-import { ACRE_M2, FOOT_M, GALLON_L, INCH_CM, MB, MILE_M } from '../../domain/units.js';
+import { ACRE_M2, FOOT_M, GALLON_L, INCH_CM, MB, MILE_M } from './units.js';
 
 const DATE_LOCALES = { en: enGB, de };
 const MINUTE_MS = 60_000;
