@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App.js';
+import { createPhoneDevice } from './src/device/index.js';
+
+const device = createPhoneDevice();
+
+registerRootComponent(() => <App device={device} />);

@@ -1,0 +1,23 @@
+import Constants from 'expo-constants';
+import { getLocales } from 'expo-localization';
+
+// Offline packs need hosted styles, and these two draw on the same tiles.
+const MAP_STYLES = {
+  day: 'mapbox://styles/mapbox/streets-v12',
+  night: 'mapbox://styles/mapbox/dark-v11',
+};
+
+export function readConfig() {
+  const { extra, version } = Constants.expoConfig;
+  const [locale] = getLocales();
+  // A null in the app's config arrives here as an empty object.
+  const mapboxToken = (typeof extra.mapboxToken === 'string' && extra.mapboxToken) || null;
+  return {
+    backendUrl: extra.backendUrl,
+    mapboxToken,
+    mapStyles: mapboxToken && MAP_STYLES,
+    version,
+    language: locale.languageCode === 'de' ? 'de' : 'en',
+    usUnits: locale.measurementSystem === 'us',
+  };
+}

@@ -1,0 +1,100 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Problem } from '../../domain/Problem.js';
+import { MB } from '../../domain/units.js';
+
+// The free space that Android reports includes a part that only the system may use.
+const RESERVED_BYTES = 200 * MB;
+
+// A folder of our own, since on Android other libraries keep their data beside it.
+const ROOT = 'data';
+
+const fileAt = (path) => new File(Paths.document, ROOT, path);
+const folderAt = (path) => new Directory(Paths.document, ROOT, path);
+const freeBytes = () => Math.max(0, Paths.availableDiskSpace - RESERVED_BYTES);
+
+function existing(path) {
+  const file = fileAt(path);
+  if (!file.exists) throw new Problem('file_missing', `${path} is missing`);
+  return file;
+}
+
+async function store(path, length, work) {
+  const file = fileAt(path);
+  try {
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await work(file);
+  } catch (error) {
+    // The error has no code for this, and iOS translates its text.
+    throw freeBytes() <= length ? new Problem('storage_full', error.message) : error;
+  }
+}
+
+async function withHandle(file, mode, work) {
+  const handle = file.open(mode);
+  try {
+    return await work(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+// On a full disk, `file.write` stores part of its bytes silently on Android and crashes iOS when
+// it appends. A handle throws.
+const putBytes = (path, bytes, mode) =>
+  store(path, bytes.length, (file) => {
+    if (!file.exists) file.create();
+    return withHandle(file, mode, (handle) => handle.writeBytes(bytes));
+  });
+
+export async function readBytes(file, range) {
+  if (!range) return file.bytes();
+  return withHandle(file, FileMode.ReadOnly, (handle) => {
+    handle.offset = range.offset ?? 0;
+    return handle.readBytes(range.length ?? file.size);
+  });
+}
+
+export async function moveInto(file, path) {
+  if (fileAt(path).exists) throw new Problem('file_exists', `${path} exists`);
+  await store(path, 0, (target) => file.move(target));
+}
+
+export const files = {
+  async size(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+  },
+  async list(dir) {
+    const folder = folderAt(dir);
+    return folder.exists ? folder.list().map(({ name }) => name) : [];
+  },
+  read: async (path, range) => readBytes(existing(path), range),
+  readText: async (path) => existing(path).text(),
+  write: (path, content) =>
+    typeof content === 'string'
+      ? store(path, content.length, (file) => file.write(content))
+      : putBytes(path, content, FileMode.Truncate),
+  append: (path, bytes) => putBytes(path, bytes, FileMode.Append),
+  move: async (from, to) => moveInto(existing(from), to),
+  async remove(path) {
+    const folder = folderAt(path);
+    if (folder.exists) folder.delete();
+    else if (path && fileAt(path).exists) fileAt(path).delete();
+  },
+  async usedBytes(dir) {
+    const folder = folderAt(dir);
+    return folder.exists ? folder.size : 0;
+  },
+  freeBytes: async () => freeBytes(),
+  uri: async (path) => existing(path).uri,
+  async upload(path, url, { headers = {}, onProgress, signal } = {}) {
+    const { status, body } = await existing(path).upload(url, {
+      headers,
+      signal,
+      // iOS's background sessions can crash, and wait for a connection where we want a failure.
+      sessionType: 'foreground',
+      onProgress: ({ bytesSent }) => onProgress?.(bytesSent),
+    });
+    return { status, body };
+  },
+};

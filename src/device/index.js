@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { biometrics } from './biometrics.js';
+import { compass } from './compass.js';
+import { readConfig } from './config.js';
+import { haptics, keepAwake, sound, speech } from './feedback.js';
+import { files } from './files.js';
+import { location } from './location.js';
+import { createMapPacks } from './mapPacks.js';
+import { MapView } from './MapView.js';
+import { createNetwork } from './network.js';
+import { PdfView } from './PdfView.js';
+import { picker } from './picker.js';
+import { secrets } from './secrets.js';
+import { appState, backButton, clock, digest, ids, sharing } from './system.js';
+
+/** All that the app needs of a phone. */
+export function createPhoneDevice() {
+  const config = readConfig();
+  return {
+    config,
+    storage: AsyncStorage,
+    secrets,
+    files,
+    picker,
+    sharing,
+    network: createNetwork(),
+    clock,
+    ids,
+    digest,
+    biometrics,
+    location,
+    compass,
+    haptics,
+    speech,
+    sound,
+    keepAwake,
+    appState,
+    backButton,
+    MapView,
+    PdfView,
+    mapPacks: createMapPacks(config),
+  };
+}
