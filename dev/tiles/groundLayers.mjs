@@ -1,0 +1,93 @@
+export const from = (sourceLayer) => ({ source: 'town', 'source-layer': sourceLayer });
+export const ofClass = (...classes) => ['match', ['get', 'class'], classes, true, false];
+
+/** Interpolates between `{ zoom: value }`. */
+export const byZoom = (stops, base = 1) => [
+  'interpolate',
+  ['exponential', base],
+  ['zoom'],
+  ...Object.entries(stops).flatMap(([zoom, value]) => [Number(zoom), value]),
+];
+
+// From the lowest to the topmost: class, colour, edge colour, and widths at zooms 10, 14 and 18.
+const ROADS = [
+  ['service', 'street', 'streetEdge', [0, 0.9, 11]],
+  ['street', 'street', 'streetEdge', [0.2, 2.8, 24]],
+  ['through', 'through', 'streetEdge', [0.6, 4.2, 30]],
+  ['main', 'main', 'mainEdge', [1.2, 5.5, 38]],
+  ['motorway', 'motorway', 'mainEdge', [1.8, 6.5, 42]],
+];
+
+const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
+
+function roadLayers(colors) {
+  const stroke = (id, kind, color, [far, middle, near], edge) => ({
+    id,
+    type: 'line',
+    ...from('road'),
+    filter: ofClass(kind),
+    layout: ROUND,
+    paint: {
+      'line-color': colors[color],
+      'line-width': byZoom(
+        { 10: far, 14: middle + edge / 2, 18: near + edge, 20: near * 3 + edge },
+        1.6,
+      ),
+    },
+  });
+  return [
+    ...ROADS.map(([kind, , edge, widths]) => stroke(`road-${kind}-edge`, kind, edge, widths, 2)),
+    ...ROADS.map(([kind, color, , widths]) => stroke(`road-${kind}`, kind, color, widths, 0)),
+  ];
+}
+
+export const groundLayers = (colors) => [
+  { id: 'ground', type: 'background', paint: { 'background-color': colors.ground } },
+  ...['works', 'grass', 'park', 'wood'].map((kind) => ({
+    id: `land-${kind}`,
+    type: 'fill',
+    ...from('land'),
+    filter: ofClass(kind),
+    paint: { 'fill-color': colors[kind], 'fill-antialias': false },
+  })),
+  {
+    id: 'waterway',
+    type: 'line',
+    ...from('waterway'),
+    layout: ROUND,
+    paint: {
+      'line-color': colors.water,
+      'line-width': byZoom({ 10: 1, 18: ['case', ofClass('river'), 14, 5] }, 1.4),
+    },
+  },
+  { id: 'water', type: 'fill', ...from('water'), paint: { 'fill-color': colors.water } },
+  {
+    id: 'path',
+    type: 'line',
+    ...from('road'),
+    minzoom: 14.5,
+    filter: ofClass('path'),
+    paint: {
+      'line-color': colors.path,
+      'line-width': byZoom({ 14: 0.5, 18: 1.8 }),
+      'line-dasharray': [3, 2],
+    },
+  },
+  {
+    id: 'building',
+    type: 'fill',
+    ...from('building'),
+    paint: {
+      'fill-color': colors.building,
+      'fill-outline-color': byZoom({ 14: colors.building, 16: colors.buildingEdge }),
+      'fill-opacity': byZoom({ 13: 0.5, 14: 1 }),
+    },
+  },
+  {
+    id: 'rail',
+    type: 'line',
+    ...from('rail'),
+    paint: { 'line-color': colors.rail, 'line-width': byZoom({ 11: 0.4, 18: 2 }) },
+  },
+  ...roadLayers(colors),
+];

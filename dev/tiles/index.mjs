@@ -1,0 +1,48 @@
+import { once as event } from 'node:events';
+import { statSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { join } from 'node:path';
+import cors from 'cors';
+import express from 'express';
+import once from 'lodash/once.js';
+import { MAX_ZOOM } from '../../domain/regions/tiles.js';
+import { cached, cacheFolder } from '../town/cache.mjs';
+import { readExtract } from '../town/readExtract.mjs';
+import { mapStyle } from './mapStyle.mjs';
+import { createTileCutter } from './tileCutter.mjs';
+
+const HOST = '127.0.0.1';
+
+/**
+ * Serves a town's `/styles/{day,night}.json` and `/tiles/{z}/{x}/{y}.pbf` on loopback. A tile is
+ * cut when it is first asked for, and kept on disk.
+ */
+export async function startTileServer({ town: { pbfPath }, port = 0 }) {
+  const folder = cacheFolder(import.meta.url, [pbfPath, statSync(pbfPath).mtimeMs]);
+  const loadCutter = once(async () => createTileCutter(await readExtract(pbfPath)));
+  const app = express();
+  const server = createServer(app).listen(port, HOST);
+  await event(server, 'listening');
+  const url = `http://${HOST}:${server.address().port}`;
+
+  // The browser's own cache must never pass for a downloaded region.
+  app.use(cors(), (req, res, next) => {
+    res.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.get(/^\/styles\/(day|night)\.json$/, (req, res) => res.json(mapStyle(req.params[0], url)));
+  app.get(/^\/tiles\/(\d+)\/(\d+)\/(\d+)\.pbf$/, async (req, res) => {
+    const [z, x, y] = Object.values(req.params).map(Number);
+    if (z > MAX_ZOOM || Math.max(x, y) >= 2 ** z) return res.sendStatus(404);
+    const cut = async () => (await loadCutter())(z, x, y);
+    res.type('application/x-protobuf').send(await cached(join(folder, `${z}-${x}-${y}.pbf`), cut));
+  });
+
+  return {
+    url,
+    async close() {
+      server.close().closeAllConnections();
+      await event(server, 'close');
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { MAX_ZOOM } from '../../domain/regions/tiles.js';
+import { groundLayers } from './groundLayers.mjs';
+import { labelLayers } from './labelLayers.mjs';
+import { PALETTES } from './palettes.mjs';
+
+/** The `day` or `night` style for the tile server at `url`. */
+export const mapStyle = (name, url) => ({
+  version: 8,
+  name,
+  sources: {
+    town: {
+      type: 'vector',
+      tiles: [`${url}/tiles/{z}/{x}/{y}.pbf`],
+      maxzoom: MAX_ZOOM,
+      attribution: '© OpenStreetMap contributors',
+    },
+  },
+  layers: [...groundLayers(PALETTES[name]), ...labelLayers(PALETTES[name])],
+});

@@ -1,0 +1,54 @@
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
+import round from 'lodash/round.js';
+import { bboxOf, destination, growBbox } from '../../domain/geo.js';
+import { placeHydrants } from './placeHydrants.mjs';
+import { placeObjects } from './placeObjects.mjs';
+import { middleOf, nearestAmong, rounded } from './shapes.mjs';
+
+// The second and third overlap the first.
+const REGIONS = [
+  { awayM: 0, courseDeg: 0, reachM: 2200, required: true },
+  { awayM: 3300, courseDeg: 172, reachM: 1700, required: true },
+  { awayM: 3900, courseDeg: 32, reachM: 1600, required: false },
+];
+
+/** Takes the square kilometre with the most buildings for a real extract's center. */
+function survey(shapes) {
+  const buildings = shapes.filter(({ tags }) => tags.building).map(({ points }) => points[0]);
+  if (buildings.length === 0) throw new Error('The extract holds no buildings.');
+  const cells = groupBy(buildings, ({ lat, lon }) => [lat.toFixed(2), lon.toFixed(2)]);
+  const center = rounded(middleOf(maxBy(Object.values(cells), 'length')));
+  const towns = shapes
+    .filter(({ tags }) => /^(city|town|village)$/.test(tags.place) && tags.name)
+    .map(({ points, tags }) => ({ ...middleOf(points), name: tags.name }));
+  const name = nearestAmong(towns)(center)?.name ?? 'Town';
+  const regionNames = ['center', 'south', 'north'].map((part) => `${name} ${part}`);
+  return { name, center, regionNames };
+}
+
+/** Invents a fire department's regions, objects and hydrants for the shapes of an extract. */
+export function furnishTown(shapes, { name, center, regionNames } = survey(shapes)) {
+  const regions = REGIONS.map(({ awayM, courseDeg, reachM, required }, i) => {
+    const bbox = growBbox(bboxOf([destination(center, awayM, courseDeg)]), reachM);
+    return {
+      name: regionNames[i],
+      bbox: bbox.map((edge) => round(edge, 4)),
+      minZoom: 0,
+      maxZoom: 16,
+      required,
+    };
+  });
+  return {
+    name,
+    center,
+    bbox: bboxOf(shapes.filter(({ tags }) => tags.highway).flatMap(({ points }) => points)),
+    regions,
+    objects: placeObjects(shapes, center),
+    hydrants: placeHydrants(
+      shapes,
+      center,
+      regions.map(({ bbox }) => bbox),
+    ),
+  };
+}
