@@ -1,0 +1,25 @@
+import { subjectOf } from './events.js';
+import { signOf } from './signs.js';
+
+/** "Engine", "Polygon" or "Danger circle 100 m". `text` is the reader's `{ t, format }`. */
+function describeShape({ shape, symbolCode, radiusM }, { t, format }) {
+  if (shape === 'symbol') return t(`sign.${signOf(symbolCode)}`);
+  return shape === 'circle'
+    ? `${t('shape.circle')} ${format.distance(radiusM)}`
+    : t(`shape.${shape}`);
+}
+
+function describeSubject(subject, text) {
+  const name = describeShape(subject, text);
+  return subject.text ? text.t('event.named', { name, label: subject.text }) : name;
+}
+
+export const describeKind = (item, text) => describeShape(subjectOf(item), text);
+export const describeItem = (item, text) => describeSubject(subjectOf(item), text);
+
+/** One line of the log. */
+export function describeEvent(event, text) {
+  if (event.shape === 'note' && event.action === 'added') return event.text;
+  if (event.shape) return text.t(`event.${event.action}`, { item: describeSubject(event, text) });
+  return [text.t(`event.${event.action}`), event.text].filter(Boolean).join(': ');
+}

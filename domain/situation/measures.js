@@ -1,0 +1,36 @@
+import { area } from '@turf/area';
+import { distanceM } from '../geo.js';
+import { shapeOf, verticesOf } from './shapes.js';
+
+// The check is quadratic, and only outlines tapped out by hand cross themselves.
+const MOST_CHECKED = 300;
+
+const side = (a, b, c) =>
+  Math.sign((b.lon - a.lon) * (c.lat - a.lat) - (b.lat - a.lat) * (c.lon - a.lon));
+const cross = ([a, b], [c, d]) =>
+  side(a, b, c) * side(a, b, d) < 0 && side(c, d, a) * side(c, d, b) < 0;
+
+function crossesItself(outline) {
+  if (outline.length > MOST_CHECKED) return false;
+  const edges = outline.map((point, index) => [outline.at(index - 1), point]);
+  return edges.some((edge, index) => edges.slice(index + 2).some((other) => cross(edge, other)));
+}
+
+/** `{ lengthM }`, `{ areaM2 }` or `{ radiusM }`. A point has none, nor has an outline that crosses itself. */
+export function measureOf(item) {
+  const shape = shapeOf(item);
+  if (shape === 'symbol' || shape === 'text') return {};
+  if (shape === 'circle') return { radiusM: item.radiusM };
+  const points = verticesOf(item);
+  if (shape === 'polygon') return crossesItself(points) ? {} : { areaM2: area(item.geometry) };
+  return {
+    lengthM: points.slice(1).reduce((sum, to, from) => sum + distanceM(points[from], to), 0),
+  };
+}
+
+/** The measure in the reader's units, or ''. */
+export function describeMeasure(item, format) {
+  const { lengthM, areaM2, radiusM = lengthM } = measureOf(item);
+  if (areaM2 !== undefined) return format.area(areaM2);
+  return radiusM === undefined ? '' : format.distance(radiusM);
+}

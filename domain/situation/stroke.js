@@ -1,0 +1,16 @@
+import simplify from 'simplify-js';
+import { MOST_VERTICES } from '../schemas/incidents.js';
+import { gapBetween } from './projection.js';
+
+// In screen points: what stays within the first is a brushed screen, and the second is not seen.
+const SHORTEST = 12;
+const TOLERANCE = 0.8;
+
+/** The points worth keeping of a finger's trail of screen spots, or null for a mere touch. */
+export function strokePoints(trail, view, tolerance = TOLERANCE) {
+  if (trail.every((spot) => gapBetween(spot, trail[0]) < SHORTEST)) return null;
+  const kept = simplify(trail, tolerance, true);
+  return kept.length > MOST_VERTICES
+    ? strokePoints(trail, view, 2 * tolerance)
+    : kept.map(view.toPoint);
+}
