@@ -1,0 +1,74 @@
+import { open } from 'node:fs/promises';
+import { inflateSync } from 'node:zlib';
+import { OSMTransform, parse } from 'osm-pbf-parser-node';
+import { PbfReader } from 'pbf';
+import { Problem } from '../../../../domain/Problem.js';
+
+// The format's own limits. The parser's stream checks neither and throws where nobody can catch
+// it, so the file is split into blocks here and only their content goes to the parser.
+const MAX_HEADER_BYTES = 64 * 1024;
+const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
+const KNOWN_FEATURES = new Set(['OsmSchema-V0.6', 'DenseNodes']);
+
+const notPbf = () => new Problem('map_file_type', 'This is not an OpenStreetMap .osm.pbf file.');
+const damaged = () =>
+  new Problem('map_file_damaged', 'The file is damaged or cut short. Download it again.');
+const unsupported = () =>
+  new Problem(
+    'map_file_unsupported',
+    'The file holds edit history or is not compressed with zlib. Use an ordinary extract.',
+  );
+
+function readBlobHeader(field, header, pbf) {
+  if (field === 1) header.type = pbf.readString();
+  if (field === 3) header.size = pbf.readVarint();
+}
+
+function readBlob(field, blob, pbf) {
+  if (field === 1) blob.data = pbf.readBytes();
+  if (field === 3) blob.data = inflateSync(pbf.readBytes(), { maxOutputLength: MAX_BLOCK_BYTES });
+  if (field >= 4 && field <= 7) throw unsupported();
+}
+
+function checkFeature(field, _header, pbf) {
+  if (field === 4 && !KNOWN_FEATURES.has(pbf.readString())) throw unsupported();
+}
+
+/** Refuses a file by its first 15 bytes: a length, then the first block's type. */
+export function checkPbfStart(bytes) {
+  if (bytes.toString('latin1', 4, 15) !== '\n\tOSMHeader') throw notPbf();
+}
+
+/** Yields `{ items, fraction }` for each block of an .osm.pbf file. Throws only Problems. */
+export async function* pbfBlocks(path) {
+  const file = await open(path);
+  const options = new OSMTransform();
+  let position = 0;
+
+  async function take(length, most) {
+    if (!(length > 0 && length <= most)) throw damaged();
+    const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, position);
+    if (bytesRead < length) throw damaged();
+    position += length;
+    return buffer;
+  }
+
+  try {
+    const { size } = await file.stat();
+    checkPbfStart((await file.read({ buffer: Buffer.alloc(15), position: 0 })).buffer);
+    while (position < size) {
+      const headerBytes = await take((await take(4, 4)).readUInt32BE(), MAX_HEADER_BYTES);
+      const header = new PbfReader(headerBytes).readFields(readBlobHeader, {});
+      const blobBytes = await take(header.size, MAX_BLOCK_BYTES);
+      const { data } = new PbfReader(blobBytes).readFields(readBlob, {});
+      if (!data) throw damaged();
+      if (header.type === 'OSMHeader') new PbfReader(data).readFields(checkFeature);
+      else if (header.type !== 'OSMData') throw damaged();
+      else yield { items: parse(data, options), fraction: position / size };
+    }
+  } catch (error) {
+    throw error instanceof Problem ? error : damaged();
+  } finally {
+    await file.close();
+  }
+}

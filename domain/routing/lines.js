@@ -1,0 +1,45 @@
+import { distanceM, METRES_PER_DEGREE, RADIANS } from '../geo.js';
+
+// A line is a list of `{ lat, lon }`.
+
+export const between = (a, b, share) => ({
+  lat: a.lat + (b.lat - a.lat) * share,
+  lon: a.lon + (b.lon - a.lon) * share,
+});
+
+/** The metres from a line's start to each of its points. */
+export function metresAlong(line) {
+  const metres = [0];
+  for (let i = 1; i < line.length; i++)
+    metres.push(metres[i - 1] + distanceM(line[i - 1], line[i]));
+  return metres;
+}
+
+export const lengthOf = (line) => metresAlong(line).at(-1);
+
+export function pointAlong(line, atM, metres = metresAlong(line)) {
+  if (atM <= 0) return line[0];
+  const next = metres.findIndex((m) => m > atM);
+  if (next < 0) return line.at(-1);
+  const share = (atM - metres[next - 1]) / (metres[next] - metres[next - 1]);
+  return between(line[next - 1], line[next], share);
+}
+
+export const sliceLine = (line, fromM, toM, metres = metresAlong(line)) => [
+  pointAlong(line, fromM, metres),
+  ...line.filter((_, i) => metres[i] > fromM && metres[i] < toM),
+  pointAlong(line, toM, metres),
+];
+
+/** Returns the function that finds how near a segment comes to `point`, and at what share of it. */
+export function approachTo(point) {
+  const squeeze = Math.cos(point.lat * RADIANS);
+  return (a, b) => {
+    const x = (a.lon - point.lon) * squeeze;
+    const y = a.lat - point.lat;
+    const dx = (b.lon - a.lon) * squeeze;
+    const dy = b.lat - a.lat;
+    const share = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
+    return { share, offM: Math.hypot(x + dx * share, y + dy * share) * METRES_PER_DEGREE };
+  };
+}

@@ -1,0 +1,64 @@
+import { pointAt, toUnits } from '../coordinates.js';
+import { createAddressBook } from './addressBook.js';
+import { barrierOf } from './barriers.js';
+import { createPairTable } from './pairTable.js';
+import { restrictionOf } from './restrictions.js';
+import { roadOf } from './roads.js';
+
+/**
+ * Keeps what routing and search need of OpenStreetMap's nodes, ways and relations, which `add`
+ * takes in any order. In the result, `locate(nodeId)` is undefined for a node that was clipped off.
+ */
+export function createCollector() {
+  const nodes = createPairTable(Int32Array);
+  const addressBook = createAddressBook();
+  const roads = new Map();
+  const kinds = new Map();
+  const barriers = new Map();
+  const restrictions = [];
+
+  function addNode({ id, lat, lon, tags }) {
+    if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) return;
+    nodes.add(id, toUnits(lon), toUnits(lat));
+    if (!tags) return;
+    const barrier = barrierOf(tags);
+    if (barrier) barriers.set(id, barrier);
+    addressBook.addNode(id, lat, lon, tags);
+  }
+
+  function addWay(way) {
+    addressBook.addWay(way);
+    const road = way.tags && roadOf(way.tags);
+    if (!road) return;
+    const key = JSON.stringify(road.kind);
+    if (!kinds.has(key)) kinds.set(key, road.kind);
+    const refs = road.reversed ? [...way.refs].reverse() : way.refs;
+    roads.set(way.id, { wayId: way.id, refs, name: road.name, kind: kinds.get(key) });
+  }
+
+  function addRelation(relation) {
+    const restriction = restrictionOf(relation);
+    if (restriction) restrictions.push(restriction);
+    addressBook.addRelation(relation);
+  }
+
+  function locate(nodeId) {
+    const found = nodes.get(nodeId);
+    return found && pointAt(found[0], found[1]);
+  }
+
+  return {
+    add(item) {
+      if (item.type === 'node') addNode(item);
+      else if (item.type === 'way') addWay(item);
+      else if (item.tags) addRelation(item);
+    },
+    finish: () => ({
+      roads: [...roads.values()],
+      barriers,
+      restrictions,
+      locate,
+      addresses: addressBook.finish(locate),
+    }),
+  };
+}

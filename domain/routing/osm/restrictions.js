@@ -1,0 +1,27 @@
+const KEYS = [
+  'restriction:emergency',
+  'restriction:hgv',
+  'restriction:motorcar',
+  'restriction:motor_vehicle',
+  'restriction',
+  // The router knows no time of day, so it keeps to these at all hours.
+  'restriction:conditional',
+];
+const RULE = /^(no|only)_(left_turn|right_turn|straight_on|u_turn|entry|exit)(?!_on_red)/;
+
+/** A relation as a turn restriction that binds an engine, or null. */
+export function restrictionOf({ tags, members }) {
+  if (!tags.type?.startsWith('restriction') || tags.except?.includes('emergency')) return null;
+  const rule = RULE.exec(tags[KEYS.find((key) => tags[key])] ?? '');
+  if (!rule) return null;
+  const refs = (role, type) =>
+    members.filter((member) => member.role === role && member.type === type).map(({ ref }) => ref);
+  return {
+    only: rule[1] === 'only',
+    turn: rule[2],
+    fromWays: refs('from', 'way'),
+    viaNode: refs('via', 'node')[0],
+    viaWays: refs('via', 'way'),
+    toWays: refs('to', 'way'),
+  };
+}

@@ -1,0 +1,89 @@
+import { RANK } from '../ranks.js';
+import { accessOf, limitsOf } from './access.js';
+import { kmhOf } from './measures.js';
+
+// Rank, an engine's usual speed and its top speed in km/h, and how much it shuns such a road.
+const CLASSES = new Map(
+  Object.entries({
+    motorway: [RANK.motorway, 90, 90],
+    motorway_link: [RANK.main, 50, 60],
+    trunk: [RANK.motorway, 75, 85],
+    trunk_link: [RANK.main, 45, 55],
+    primary: [RANK.main, 60, 75],
+    primary_link: [RANK.main, 40, 50],
+    secondary: [RANK.main, 50, 70],
+    secondary_link: [RANK.main, 40, 45],
+    tertiary: [RANK.through, 45, 60],
+    tertiary_link: [RANK.through, 35, 40],
+    busway: [RANK.street, 40, 50],
+    unclassified: [RANK.street, 35, 50],
+    residential: [RANK.street, 30, 35],
+    road: [RANK.street, 25, 30],
+    living_street: [RANK.street, 12, 15],
+    service: [RANK.lane, 18, 30],
+    track: [RANK.lane, 15, 20, 2],
+    pedestrian: [RANK.lane, 8, 10, 4],
+  }),
+);
+// These carry an engine only where they are tagged as open to it.
+const PATHS = new Set(['footway', 'cycleway', 'path', 'bridleway']);
+const PATH_CLASS = [RANK.lane, 15, 20];
+
+const IMPASSABLE = new Set(['impassable', 'very_horrible', 'horrible']);
+const SOFT_TRACKS = new Set(['grade4', 'grade5']);
+const DIRECTIONS = new Map(
+  Object.entries({ yes: 1, true: 1, 1: 1, '-1': -1, reverse: -1, no: 0, false: 0, 0: 0 }),
+);
+const SLOWEST_KMH = 5;
+
+function reluctanceOf(tags, access, ofClass = 1) {
+  if (access === 'emergency') return 1;
+  const unwelcome = access === 'limited' || tags.hgv === 'no' || tags.service === 'parking_aisle';
+  const soft = SOFT_TRACKS.has(tags.tracktype) || tags.ford === 'yes';
+  return ofClass * (unwelcome ? 1.5 : 1) * (soft ? 3 : 1);
+}
+
+const firstOf = (list) => list?.split(';')[0].trim();
+
+/**
+ * A way as the router sees it, or null when an engine cannot use it. `reversed` says that its
+ * one-way direction runs against its nodes. The router counts a road's time `reluctance` times.
+ */
+export function roadOf(tags) {
+  const { highway } = tags;
+  if (!CLASSES.has(highway) && !PATHS.has(highway)) return null;
+  const access = accessOf(tags);
+  const oneway =
+    tags['oneway:emergency'] ??
+    tags['oneway:motor_vehicle'] ??
+    tags['oneway:vehicle'] ??
+    tags.oneway;
+  if (access === 'closed' || (PATHS.has(highway) && access !== 'emergency')) return null;
+  if (tags.area === 'yes' || oneway === 'reversible' || IMPASSABLE.has(tags.smoothness))
+    return null;
+
+  const [rank, usualKmh, topKmh, reluctance] = CLASSES.get(highway) ?? PATH_CLASS;
+  const signedKmh = kmhOf(tags.maxspeed);
+  const kmh = signedKmh < Infinity ? Math.min(signedKmh, topKmh) : usualKmh;
+  const roundabout = tags.junction === 'roundabout' || tags.junction === 'circular';
+  const direction = DIRECTIONS.get(oneway) ?? Number(roundabout || highway === 'motorway');
+  const name = tags.name ?? firstOf(tags.ref);
+  const signpost = firstOf(tags.destination ?? tags['destination:ref']);
+  const fenced =
+    highway.startsWith('motorway') || tags.motorroad === 'yes' || tags.tunnel === 'yes';
+  return {
+    name: name ?? signpost ?? '',
+    reversed: direction < 0,
+    kind: {
+      rank,
+      kmh: Math.max(SLOWEST_KMH, Math.round(kmh)),
+      reluctance: reluctanceOf(tags, access, reluctance),
+      ...(direction !== 0 && { oneway: true }),
+      ...(roundabout && { roundabout }),
+      ...(highway.endsWith('_link') && { ramp: true }),
+      ...(fenced && { fenced }),
+      ...(!name && signpost && { signposted: true }),
+      ...limitsOf(tags),
+    },
+  };
+}
