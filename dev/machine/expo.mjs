@@ -9,6 +9,7 @@ const VENDOR = {
   maplibre: 'maplibre-gl/dist',
   'pdfjs/pdf.min.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
   'pdfjs/pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  'pdfjs/pdf_viewer.mjs': 'pdfjs-dist/legacy/web/pdf_viewer.mjs',
   'pdfjs/cmaps': 'pdfjs-dist/cmaps',
   'pdfjs/standard_fonts': 'pdfjs-dist/standard_fonts',
   'pdfjs/wasm': 'pdfjs-dist/wasm',
