@@ -1,16 +1,24 @@
-import { createStore, get } from 'idb-keyval';
-const isOffline = () => !navigator.onLine;
+import { switches } from '../panel/switches.js';
+import { network } from './network.js';
+import { createPackDownloader } from './packDownloader.js';
+import { packStorage } from './packStorage.js';
 
-const resources = createStore('cordon-map-resources', 'resources');
-
-/** A style or a tile: from a downloaded pack, else from the network if there is one. */
-export async function fetchMapResource(url, signal) {
-  const packed = await get(url, resources);
-  if (packed) return packed;
-  if (isOffline()) throw new Error(`No downloaded pack holds ${url}`);
-  const response = await fetch(url, { signal });
+async function fetchBytes(url, signal) {
+  const response = await network.fetch(url, { signal });
   if (!response.ok) throw new Error(`${url} answered ${response.status}`);
   return response.arrayBuffer();
 }
 
-export const createMapPacks = () => ({ removeAll: async () => {} });
+/** A style or a tile: from a downloaded pack, else from the network if there is one. */
+export async function fetchMapResource(url, signal) {
+  const [packed] = await packStorage.read([url]);
+  return packed ?? fetchBytes(url, signal);
+}
+
+async function write(pairs) {
+  const { freeBytes } = switches.getState();
+  if (pairs.some(([, body]) => body.byteLength > freeBytes)) throw new Error('The disk is full');
+  await packStorage.write(pairs);
+}
+
+export const createMapPacks = () => createPackDownloader({ ...packStorage, write }, fetchBytes);

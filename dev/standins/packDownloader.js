@@ -1,0 +1,94 @@
+import chunk from 'lodash/chunk.js';
+import range from 'lodash/range.js';
+import sumBy from 'lodash/sumBy.js';
+import { tileRange } from '../../domain/regions/tiles.js';
+
+const TILES_AT_ONCE = 24;
+const TILE_BYTES = { least: 1500, likely: 6000, most: 12_000 };
+
+const rangesOf = ({ bbox, minZoom, maxZoom }) =>
+  range(minZoom, maxZoom + 1).map((zoom) => [zoom, ...tileRange(bbox, zoom)]);
+
+const tileUrls = (area, template) =>
+  rangesOf(area).flatMap(([z, left, top, right, bottom]) =>
+    range(left, right).flatMap((x) =>
+      range(top, bottom).map((y) =>
+        template.replace(/\{([zxy])\}/g, (_, axis) => ({ z, x, y })[axis]),
+      ),
+    ),
+  );
+
+function estimate(area) {
+  const tiles = sumBy(
+    rangesOf(area),
+    ([, left, top, right, bottom]) => (right - left) * (bottom - top),
+  );
+  return {
+    least: tiles * TILE_BYTES.least,
+    likely: tiles * TILE_BYTES.likely,
+    most: tiles * TILE_BYTES.most,
+  };
+}
+
+/** Map packs for any tile server: `fetchBytes(url, signal)` loads them into `storage`. */
+export function createPackDownloader(storage, fetchBytes) {
+  const running = new Map();
+
+  async function load(pack, onProgress, signal) {
+    const style = JSON.parse(new TextDecoder().decode(await fetchBytes(pack.styleUrl, signal)));
+    const tiles = Object.values(style.sources).flatMap((source) => tileUrls(pack, source.tiles[0]));
+    const urls = [pack.styleUrl, ...tiles];
+    await storage.define(pack.name, urls);
+    const counts = { required: urls.length, completed: 0, errored: 0, bytes: 0 };
+    for (const some of chunk(urls, TILES_AT_ONCE)) {
+      const stored = await storage.read(some);
+      const bodies = await Promise.all(some.map((url, i) => stored[i] ?? fetchBytes(url, signal)));
+      await storage.write(some.flatMap((url, i) => (stored[i] ? [] : [[url, bodies[i]]])));
+      signal.throwIfAborted();
+      counts.completed += some.length;
+      counts.bytes += sumBy(bodies, 'byteLength');
+      onProgress({ ...counts });
+    }
+  }
+
+  async function stop(name) {
+    running.get(name)?.control.abort();
+    await running.get(name)?.ended;
+  }
+
+  async function remove(name) {
+    await stop(name);
+    await storage.remove(name);
+  }
+
+  return {
+    estimate,
+    names: storage.names,
+    async start(pack, { onProgress, onError }) {
+      running.get(pack.name)?.control.abort();
+      const control = new AbortController();
+      const ended = load(pack, onProgress, control.signal).catch((error) => {
+        if (!control.signal.aborted) onError(error);
+      });
+      running.set(pack.name, { control, ended });
+    },
+    stop,
+    async count(name) {
+      const urls = await storage.urlsOf(name);
+      if (!urls) return null;
+      const stored = (await storage.read(urls)).filter(Boolean);
+      return {
+        required: urls.length,
+        completed: stored.length,
+        errored: 0,
+        bytes: sumBy(stored, 'byteLength'),
+      };
+    },
+    settle: async () => {},
+    remove,
+    async removeAll() {
+      await Promise.all([...running.keys()].map(stop));
+      for (const name of await storage.names()) await remove(name);
+    },
+  };
+}
