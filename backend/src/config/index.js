@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { Problem } from '../../../domain/Problem.js';
+
+const PASSWORD_COST = 11;
+
+const list = z
+  .string()
+  .transform((typed) => typed.split(',').map((entry) => entry.trim()))
+  .default([]);
+
+const settings = z.object({
+  DATABASE_URL: z
+    .string({ error: 'is not set. Give the address of a PostgreSQL database.' })
+    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database.'),
+  JWT_SECRET: z.string().optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a number from 0 to 65535.').int().min(0).max(65_535).default(3000),
+  DATABASE_POOL: z.coerce.number('must be a number, at least 2.').int().min(2).default(10),
+  CORS_ORIGINS: list,
+  TRUST_PROXY: list,
+  LOG_LEVEL: z.enum(['info', 'error', 'silent'], 'must be info, error or silent.').default('info'),
+});
+
+/** The server's settings from environment variables. An empty variable counts as unset. */
+export function readConfig(variables) {
+  const env = Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== ''));
+  const { data, error } = settings.safeParse(env);
+  if (error) {
+    const [{ path, message }] = error.issues;
+    throw new Problem('bad_setting', `${path[0]} ${message}`);
+  }
+  return {
+    env,
+    databaseUrl: data.DATABASE_URL,
+    poolSize: data.DATABASE_POOL,
+    jwtSecret: data.JWT_SECRET,
+    host: data.HOST,
+    port: data.PORT,
+    corsOrigins: data.CORS_ORIGINS,
+    trustedProxies: data.TRUST_PROXY,
+    logLevel: data.LOG_LEVEL,
+    passwordCost: PASSWORD_COST,
+  };
+}

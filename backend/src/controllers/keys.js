@@ -1,0 +1,16 @@
+import { newKey } from '../../../domain/schemas/accounts.js';
+import { listKeys } from '../models/keys.js';
+import { issueKey, revokeKey } from '../services/keys.js';
+import { pathId } from './pathId.js';
+
+export async function list(req, res) {
+  res.json({ keys: await listKeys(req.app.locals.context.db, req.user.orgId) });
+}
+
+export async function issue(req, res) {
+  res.status(201).json(await issueKey(req.app.locals.context, req.user, newKey.parse(req.body)));
+}
+
+export async function revoke(req, res) {
+  res.json(await revokeKey(req.app.locals.context, req.user, pathId(req)));
+}

@@ -1,0 +1,9 @@
+import { Problem } from '../../../domain/Problem.js';
+import { id } from '../../../domain/schemas/fields.js';
+
+/** The `:id` of the path. What is no id names nothing. */
+export function pathId(req) {
+  const { data } = id.safeParse(req.params.id);
+  if (!data) throw new Problem('not_found', 'No such record');
+  return data;
+}

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import PgBoss from 'pg-boss';
+import { announce } from '../models/notices.js';
+
+const DEFAULTS = { retryLimit: 3, expireInSeconds: 900 };
+
+const forBoss = (db) => ({ executeSql: (text, values) => db.query(text, values) });
+
+/**
+ * Opens pg-boss with a queue for each of `definitions`. Only a `serving` process keeps the
+ * schedules and returns abandoned jobs to their queue.
+ */
+export async function openQueue({ db, log }, definitions, { serving }) {
+  const boss = new PgBoss({
+    db: forBoss(db),
+    schedule: serving,
+    supervise: serving,
+    maintenanceIntervalSeconds: 30,
+  });
+  boss.on('error', (error) => log.error(`Job queue: ${error.message}`));
+  await boss.start();
+
+  const optionsOf = (name) => {
+    const { retryLimit, expireInSeconds } = { ...DEFAULTS, ...definitions[name] };
+    return { retryLimit, expireInSeconds, retryDelay: 2, retryBackoff: true };
+  };
+  for (const [name, { cron }] of Object.entries(definitions)) {
+    // A "short" queue holds one waiting job for each singleton key.
+    await boss.createQueue(name, { policy: 'short' });
+    if (cron) await boss.schedule(name, cron, {}, optionsOf(name));
+  }
+
+  return {
+    boss,
+    definitions,
+    async send(name, data = {}, { db: within = db, singletonKey = randomUUID(), ...rest } = {}) {
+      const options = { ...optionsOf(name), ...rest, singletonKey, db: forBoss(within) };
+      const id = await boss.send(name, data, options);
+      await announce(within, { topic: `job ${name}` });
+      return id;
+    },
+    close: () => boss.stop({ graceful: false }),
+  };
+}

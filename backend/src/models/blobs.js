@@ -1,0 +1,41 @@
+export async function beginBlob(db, orgId) {
+  const { rows } = await db.query('INSERT INTO blobs (org_id) VALUES ($1) RETURNING key', [orgId]);
+  return rows[0].key;
+}
+
+export const insertChunk = (db, key, position, bytes) =>
+  db.query('INSERT INTO blob_chunks VALUES ($1, $2, $3)', [key, position, bytes]);
+
+export const finishBlob = (db, { key, sizeBytes, sha256, chunks }) =>
+  db.query('UPDATE blobs SET size_bytes = $2, sha256 = $3, chunks = $4 WHERE key = $1', [
+    key,
+    sizeBytes,
+    sha256,
+    chunks,
+  ]);
+
+export async function findBlob(db, orgId, key) {
+  const { rows } = await db.query(
+    `SELECT key, size_bytes AS "sizeBytes", sha256, chunks FROM blobs
+     WHERE org_id = $1 AND key = $2 AND sha256 IS NOT NULL`,
+    [orgId, key],
+  );
+  return rows[0] ?? null;
+}
+
+/** Resolves to null if the blob has been removed. */
+export async function readChunk(db, orgId, key, { position, offset, length }) {
+  const { rows } = await db.query(
+    `SELECT substring(bytes FROM $4 FOR $5) AS bytes FROM blob_chunks JOIN blobs USING (key)
+     WHERE org_id = $1 AND key = $2 AND position = $3`,
+    [orgId, key, position, offset + 1, length],
+  );
+  return rows[0]?.bytes ?? null;
+}
+
+export const removeBlob = (db, orgId, key) =>
+  db.query('DELETE FROM blobs WHERE org_id = $1 AND key = $2', [orgId, key]);
+
+/** Removes what is left of uploads whose server stopped before their end. */
+export const removeAbandonedBlobs = (db) =>
+  db.query(`DELETE FROM blobs WHERE sha256 IS NULL AND created_at < now() - interval '1 day'`);

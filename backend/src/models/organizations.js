@@ -1,0 +1,30 @@
+/** Resolves to null if the name is taken. */
+export async function insertOrganization(db, name) {
+  const { rows } = await db.query(
+    'INSERT INTO organizations (name) VALUES ($1) ON CONFLICT DO NOTHING RETURNING id, name',
+    [name],
+  );
+  return rows[0] ?? null;
+}
+
+export async function findOrganization(db, nameOrId) {
+  const { rows } = await db.query(
+    'SELECT id, name FROM organizations WHERE lower($1) IN (lower(name), id::text)',
+    [nameOrId.trim().normalize()],
+  );
+  return rows[0] ?? null;
+}
+
+export async function listOrganizations(db) {
+  return (await db.query('SELECT id, name FROM organizations ORDER BY name')).rows;
+}
+
+/** Makes the organization's other writers wait for this transaction, and returns its last version. */
+export async function lockOrganization(db, orgId) {
+  const { rows } = await db.query({
+    name: 'lock-organization',
+    text: 'SELECT head FROM organizations WHERE id = $1 FOR NO KEY UPDATE',
+    values: [orgId],
+  });
+  return rows[0].head;
+}

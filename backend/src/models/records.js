@@ -1,0 +1,77 @@
+const LIVE = 'NOT deleted AND conflict_of IS NULL';
+
+/** The record with that id, even if it is deleted, or null. */
+export async function findRecord(db, orgId, collection, id) {
+  const { rows } = await db.query({
+    name: 'find-record',
+    text: 'SELECT data FROM records WHERE org_id = $1 AND collection = $2 AND id = $3',
+    values: [orgId, collection, id],
+  });
+  return rows[0]?.data ?? null;
+}
+
+/** The records that contain `where`, without deleted ones and conflict copies, last written last. */
+export async function listRecords(db, orgId, collection, where = {}) {
+  const { rows } = await db.query(
+    `SELECT data FROM records
+     WHERE org_id = $1 AND collection = $2 AND ${LIVE} AND data @> $3
+       AND ($4::text IS NULL OR data ->> 'incidentId' = $4)
+     ORDER BY version`,
+    [orgId, collection, where, where.incidentId],
+  );
+  return rows.map((row) => row.data);
+}
+
+/** The ledger's rows for those of `named`, a list of `{ collection, id }`, that exist. */
+export async function loadRows(db, orgId, named) {
+  if (named.length === 0) return [];
+  const { rows } = await db.query({
+    name: 'load-rows',
+    // LIMIT keeps this one index look-up for each id, whatever the planner believes of the table.
+    text: `SELECT found.* FROM unnest($2::text[], $3::uuid[]) AS named (collection, id),
+           LATERAL (SELECT collection, data AS record, lineage FROM records
+             WHERE org_id = $1 AND collection = named.collection AND id = named.id LIMIT 1) found`,
+    values: [orgId, named.map((one) => one.collection), named.map((one) => one.id)],
+  });
+  return rows;
+}
+
+export function storeRows(db, orgId, rows) {
+  const entries = rows.map(({ collection, record, lineage }) => {
+    const data = JSON.stringify(record);
+    return `["${collection}",${data.length},${data},${JSON.stringify(lineage)}]`;
+  });
+  return db.query({
+    name: 'store-rows',
+    text: `INSERT INTO records
+             (org_id, collection, size_bytes, data, lineage, id, version, deleted, conflict_of)
+           SELECT $1, entry ->> 0, (entry -> 1)::integer, entry -> 2, entry -> 3,
+             (entry #>> '{2,id}')::uuid, (entry #> '{2,version}')::bigint,
+             (entry #> '{2,deleted}')::boolean, (entry #>> '{2,conflictOf}')::uuid
+           FROM jsonb_array_elements($2) entry
+           ON CONFLICT (org_id, collection, id) DO UPDATE SET
+             size_bytes = excluded.size_bytes, data = excluded.data, lineage = excluded.lineage,
+             version = excluded.version, deleted = excluded.deleted,
+             conflict_of = excluded.conflict_of`,
+    values: [orgId, `[${entries}]`],
+  });
+}
+
+/**
+ * The next records with a version in (`since`, `until`], as `{ collection, json, last }` for each
+ * collection that has any. They stay JSON text, because the server only passes them on.
+ */
+export async function readPage(db, orgId, { since, until, mostRecords, mostBytes }) {
+  const { rows } = await db.query({
+    name: 'read-page',
+    text: `SELECT collection, '[' || string_agg(data::text, ',') || ']' AS json, max(version) AS last
+           FROM (SELECT collection, data, version,
+                   sum(size_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING)
+                     - size_bytes AS bytes_before
+                 FROM records WHERE org_id = $1 AND version > $2 AND version <= $3
+                 ORDER BY version LIMIT $4) page
+           WHERE bytes_before < $5 GROUP BY collection`,
+    values: [orgId, since, until, mostRecords, mostBytes],
+  });
+  return rows;
+}

@@ -1,0 +1,77 @@
+const USER = `u.id, u.org_id AS "orgId", u.username, u.email, u.display_name AS "displayName",
+  u.role, u.active, u.last_sync_at AS "lastSyncAt"`;
+
+const ACCOUNTS = `SELECT ${USER}, u.password_hash AS "passwordHash", u.token_stamp AS "tokenStamp",
+  o.name AS "orgName", o.head FROM users u JOIN organizations o ON o.id = u.org_id`;
+
+/** An account is a user with what only the server may see, and the organization's last version. */
+function toAccount(row) {
+  if (!row) return null;
+  const { passwordHash, tokenStamp, orgName, head, ...user } = row;
+  return { user, passwordHash, tokenStamp, orgName, head };
+}
+
+export async function findAccount(db, userId) {
+  const text = `${ACCOUNTS} WHERE u.id = $1`;
+  return toAccount((await db.query({ name: 'find-account', text, values: [userId] })).rows[0]);
+}
+
+export async function findAccountByLogin(db, login) {
+  const text = `${ACCOUNTS} JOIN logins l ON l.user_id = u.id WHERE l.login = $1`;
+  return toAccount((await db.query(text, [login])).rows[0]);
+}
+
+export async function findUser(db, orgId, id) {
+  const text = `SELECT ${USER} FROM users u WHERE org_id = $1 AND id = $2`;
+  return (await db.query(text, [orgId, id])).rows[0] ?? null;
+}
+
+export async function listUsers(db, orgId) {
+  const text = `SELECT ${USER} FROM users u WHERE org_id = $1 ORDER BY lower(display_name), id`;
+  return (await db.query(text, [orgId])).rows;
+}
+
+export async function hasActiveAdmin(db, orgId) {
+  const text = `SELECT FROM users WHERE org_id = $1 AND role = 'admin' AND active LIMIT 1`;
+  return (await db.query(text, [orgId])).rowCount > 0;
+}
+
+export async function insertUser(db, orgId, { username, email, displayName, role }, passwordHash) {
+  const { rows } = await db.query(
+    `INSERT INTO users AS u (org_id, username, email, display_name, role, password_hash)
+     VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${USER}`,
+    [orgId, username, email, displayName, role, passwordHash],
+  );
+  return rows[0];
+}
+
+export const writeUser = (db, { orgId, id, username, email, displayName, role, active }) =>
+  db.query(
+    `UPDATE users SET username = $3, email = $4, display_name = $5, role = $6, active = $7
+     WHERE org_id = $1 AND id = $2`,
+    [orgId, id, username, email, displayName, role, active],
+  );
+
+export const writePassword = (db, { orgId, id }, passwordHash) =>
+  db.query(
+    'UPDATE users SET password_hash = $3, token_stamp = DEFAULT WHERE org_id = $1 AND id = $2',
+    [orgId, id, passwordHash],
+  );
+
+/** Makes `logins` the user's only ones, and returns those that somebody else holds. */
+export async function claimLogins(db, userId, logins) {
+  await db.query('DELETE FROM logins WHERE user_id = $1', [userId]);
+  const { rows } = await db.query(
+    `INSERT INTO logins (login, user_id) SELECT unnest($2::text[]), $1
+     ON CONFLICT DO NOTHING RETURNING login`,
+    [userId, logins],
+  );
+  return logins.filter((login) => !rows.some((row) => row.login === login));
+}
+
+export const markSynced = (db, userIds) =>
+  db.query(
+    `UPDATE users SET last_sync_at = now() WHERE id IN
+       (SELECT id FROM users WHERE id = ANY($1) FOR NO KEY UPDATE SKIP LOCKED)`,
+    [userIds],
+  );

@@ -1,0 +1,21 @@
+import { Router } from 'express';
+import * as audit from '../controllers/audit.js';
+import * as keys from '../controllers/keys.js';
+import * as regions from '../controllers/regions.js';
+import * as users from '../controllers/users.js';
+import { jsonBody } from '../middleware/bodies.js';
+import { allow } from '../middleware/guards.js';
+
+export const adminRoutes = () =>
+  Router()
+    .get('/admin/users', allow('admin'), users.list)
+    .post('/admin/users', allow('admin'), jsonBody(), users.add)
+    .patch('/admin/users/:id', allow('admin'), jsonBody(), users.change)
+    .get('/admin/regions', allow('admin'), regions.list)
+    .post('/admin/regions', allow('admin'), jsonBody(), regions.add)
+    .patch('/admin/regions/:id', allow('admin'), jsonBody(), regions.change)
+    .delete('/admin/regions/:id', allow('admin'), regions.remove)
+    .get('/admin/keys', allow('admin'), keys.list)
+    .post('/admin/keys', allow('admin'), jsonBody(), keys.issue)
+    .delete('/admin/keys/:id', allow('admin'), keys.revoke)
+    .get('/admin/record', allow('admin'), audit.list);

@@ -1,0 +1,62 @@
+import { Problem } from '../../../../domain/Problem.js';
+import { foldLogin } from '../../../../domain/schemas/accounts.js';
+import { announce } from '../../models/notices.js';
+import { listRecords } from '../../models/records.js';
+import { findAccount, findAccountByLogin, writePassword } from '../../models/users.js';
+import { hashPassword, isPasswordOf } from './passwords.js';
+
+const inactive = () =>
+  new Problem('account_inactive', 'Account inactive – contact your administrator');
+
+// In turn, so that a crew whose tablets share one account can all sign in at the same moment.
+const checkPassword = (context, account, { login, password, address }) =>
+  context.inTurn(`${address} ${login}`, () =>
+    context.throttled(login, address, () => isPasswordOf(context, account, password)),
+  );
+
+/** The account that a token stands for, as it is in the database now. */
+export async function authenticate({ db, tokens }, token) {
+  const claims = tokens.read(token);
+  const account = claims && (await findAccount(db, claims.sub));
+  // Before the token's age and stamp: a device must hear this however long it was away.
+  if (account && !account.user.active) throw inactive();
+  if (!account || claims.stamp !== account.tokenStamp || claims.exp * 1000 <= Date.now()) {
+    throw new Problem('unauthorized', 'Sign in to continue');
+  }
+  return account;
+}
+
+export async function sessionOf({ db, tokens }, account) {
+  const { user, orgName } = account;
+  const required = await listRecords(db, user.orgId, 'regions', { required: true });
+  return {
+    token: tokens.issue(account),
+    user,
+    organization: { id: user.orgId, name: orgName, defaultRegionIds: required.map(({ id }) => id) },
+  };
+}
+
+export async function openSession(context, { login: typed, password }, address) {
+  const login = foldLogin(typed);
+  const account = await findAccountByLogin(context.db, login);
+  if (!(await checkPassword(context, account, { login, password, address }))) {
+    throw new Problem('sign_in_failed', 'Sign-in failed');
+  }
+  if (!account.user.active) throw inactive();
+  return sessionOf(context, account);
+}
+
+/** Ends the account's other sessions, and returns a new one for the caller. */
+export async function replacePassword(context, account, { currentPassword, newPassword }, address) {
+  const { user } = account;
+  const attempt = { login: foldLogin(user.username), password: currentPassword, address };
+  if (!(await checkPassword(context, account, attempt))) {
+    throw new Problem('wrong_password', 'The current password is wrong');
+  }
+  const passwordHash = await hashPassword(context, newPassword);
+  return context.db.transaction(async (db) => {
+    await writePassword(db, user, passwordHash);
+    await announce(db, { topic: 'account', userId: user.id });
+    return sessionOf({ ...context, db }, await findAccount(db, user.id));
+  });
+}

@@ -1,0 +1,33 @@
+import { createSecretKey } from 'node:crypto';
+import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
+import { Problem } from '../../../../domain/Problem.js';
+
+const SECRET_MIN = 16;
+
+export function createTokens({ jwtSecret = '' }) {
+  if (jwtSecret.length < SECRET_MIN) {
+    const fault = jwtSecret ? `has fewer than ${SECRET_MIN} characters` : 'is not set';
+    throw new Problem('bad_setting', `JWT_SECRET ${fault}. Make one with: openssl rand -hex 32`);
+  }
+  const key = createSecretKey(jwtSecret, 'utf8');
+  const verified = new LRUCache({
+    max: 10_000,
+    memoMethod: (token) =>
+      jwt.verify(token, key, { algorithms: ['HS256'], ignoreExpiration: true }),
+  });
+
+  return {
+    issue: ({ user, tokenStamp }) =>
+      jwt.sign({ stamp: tokenStamp }, key, { subject: user.id, expiresIn: '30d' }),
+
+    /** The claims of a token that this server signed, expired or not, or null. */
+    read(token) {
+      try {
+        return verified.memo(token);
+      } catch {
+        return null;
+      }
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { hash } from 'node:crypto';
+
+export const sha256 = (data) => hash('sha256', data);

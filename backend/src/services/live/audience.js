@@ -1,0 +1,78 @@
+import { toCursor } from '../../../../domain/sync/wire.js';
+import { readPage } from '../../models/records.js';
+import { authenticate } from '../accounts/sessions.js';
+
+const CLOSE_CODES = { unauthorized: 4401, account_inactive: 4403 };
+const TRY_AGAIN_LATER = 1013;
+const INLINE = { mostRecords: 1000, mostBytes: 256_000 };
+const MOST_UNSENT_BYTES = 4_000_000;
+const AS_TEXT = { binary: false };
+
+const changed = ({ since, head, records }) =>
+  JSON.stringify({ type: 'changed', since: toCursor(since), cursor: toCursor(head), records });
+
+/** Reads a commit that was too large for its notice, unless devices had better pull it in pages. */
+async function readCommit(db, { orgId, since, head }) {
+  const page = await readPage(db, orgId, { since, until: head, ...INLINE });
+  if (!page.some(({ last }) => last === head)) return undefined;
+  return Object.fromEntries(page.map(({ collection, json }) => [collection, JSON.parse(json)]));
+}
+
+/** The signed-in sockets of this process, by organization. */
+export function createAudience(context) {
+  const rooms = new Map();
+  const everyone = () => [...rooms.values()].flatMap((room) => [...room]);
+  const dismiss = (socket, { code }) => socket.close(CLOSE_CODES[code] ?? TRY_AGAIN_LATER);
+
+  /** Closes a socket whose account has changed, and tells the others of any commit they missed. */
+  async function review(listener) {
+    try {
+      const { user, head } = await authenticate(context, listener.token);
+      if (user.role !== listener.user.role) listener.socket.close(CLOSE_CODES.unauthorized);
+      if (head <= listener.head) return;
+      listener.socket.send(changed({ since: listener.head, head }));
+      listener.head = head;
+    } catch (error) {
+      dismiss(listener.socket, error);
+    }
+  }
+
+  async function admit(socket, token) {
+    const account = await authenticate(context, token).catch((error) => dismiss(socket, error));
+    if (socket.readyState !== socket.OPEN) return;
+
+    const { user, head } = account;
+    const listener = { socket, token, user, head };
+    if (!rooms.has(user.orgId)) rooms.set(user.orgId, new Set());
+    rooms.get(user.orgId).add(listener);
+    socket.once('close', () => rooms.get(user.orgId).delete(listener));
+    socket.send(JSON.stringify({ type: 'ready', cursor: toCursor(head) }));
+    // A notice may have passed between reading the account and joining the room.
+    await review(listener);
+  }
+
+  async function broadcast(commit) {
+    const room = rooms.get(commit.orgId);
+    if (!room?.size) return;
+    // Without the records, devices pull them.
+    const records = commit.records ?? (await readCommit(context.db, commit).catch(() => undefined));
+    const message = Buffer.from(changed({ ...commit, records }));
+    for (const listener of room) {
+      if (commit.head <= listener.head) continue;
+      listener.head = commit.head;
+      if (listener.socket.bufferedAmount > MOST_UNSENT_BYTES) listener.socket.terminate();
+      else listener.socket.send(message, AS_TEXT);
+    }
+  }
+
+  return {
+    admit,
+    tell: (commit) => context.inTurn(`live ${commit.orgId}`, () => broadcast(commit)),
+    recheck(userId) {
+      for (const listener of everyone()) {
+        if (!userId || listener.user.id === userId) review(listener);
+      }
+    },
+    userIds: () => [...new Set(everyone().map(({ user }) => user.id))],
+  };
+}

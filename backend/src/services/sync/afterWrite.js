@@ -1,0 +1,15 @@
+import { recordEvents } from '../incidents/recordEvents.js';
+import { onRegionsWritten } from '../mapData/onRegionsWritten.js';
+
+const HOOKS = [
+  [onRegionsWritten, ['regions']],
+  [recordEvents, ['incidents', 'drawings', 'symbols', 'plumes', 'notes']],
+];
+
+/** What follows from written records, inside the transaction that wrote them. */
+export async function afterWrite(batch, changes) {
+  for (const [hook, collections] of HOOKS) {
+    const relevant = changes.filter(({ collection }) => collections.includes(collection));
+    if (relevant.length > 0) await hook(batch, relevant);
+  }
+}

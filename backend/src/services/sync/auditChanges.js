@@ -1,0 +1,27 @@
+import groupBy from 'lodash/groupBy.js';
+import { COLLECTIONS } from '../../../../domain/collections.js';
+import { audit } from '../../models/audit.js';
+
+const MOST_NAMED = 5;
+
+function actionOf({ collection, before, after }) {
+  if (after.deleted) return `${collection}.deleted`;
+  return `${collection}.${before && !before.deleted && !before.conflictOf ? 'changed' : 'added'}`;
+}
+
+const nameOf = (record) => record.name ?? record.title ?? record.path ?? record.ref;
+
+/** Enters the batch's changes to organization data into the record: a few by name, many by count. */
+export async function auditChanges({ db, actor, ledger }) {
+  const changes = ledger.changes.filter(
+    ({ collection, before, after }) =>
+      COLLECTIONS[collection].writer === 'admin' && !after.conflictOf && (before || !after.deleted),
+  );
+  for (const [action, alike] of Object.entries(groupBy(changes, actionOf))) {
+    const entries =
+      alike.length > MOST_NAMED
+        ? [{ count: alike.length }]
+        : alike.map(({ after }) => ({ count: 1, name: nameOf(after) }));
+    for (const details of entries) await audit(db, actor, action, details);
+  }
+}

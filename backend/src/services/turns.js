@@ -1,0 +1,14 @@
+/**
+ * Returns `inTurn(key, work)`, which runs the work for one key one after another. Writers wait here
+ * for their organization, so that a long import cannot tie up every database connection.
+ */
+export function createTurns() {
+  const lastInLine = new Map();
+  return (key, work) => {
+    const done = (lastInLine.get(key) ?? Promise.resolve()).then(work);
+    const leave = () => lastInLine.get(key) === settled && lastInLine.delete(key);
+    const settled = done.then(leave, leave);
+    lastInLine.set(key, settled);
+    return done;
+  };
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { ROLES } from '../roles.js';
+import { name, text } from './fields.js';
+
+export const PASSWORD_MIN = 8;
+const PASSWORD_MAX = 200;
+const LOGIN_MAX = 254;
+
+export const KEY_KINDS = ['alarm', 'readings'];
+
+const typedPassword = z.string().min(1).max(PASSWORD_MAX);
+export const password = z.string().min(PASSWORD_MIN).max(PASSWORD_MAX);
+
+const username = name(100).refine((typed) => !/[\s\p{C}]/u.test(typed), {
+  params: { key: 'admin.users.noSpaces' },
+});
+
+const email = text(LOGIN_MAX)
+  .refine((typed) => typed === '' || z.regexes.unicodeEmail.test(typed), {
+    params: { key: 'admin.users.badEmail' },
+  })
+  .nullable()
+  .transform((typed) => typed || null);
+
+export const credentials = z.object({ login: name(LOGIN_MAX), password: typedPassword });
+
+export const passwordChange = z.object({ currentPassword: typedPassword, newPassword: password });
+
+export const userProfile = z.object({
+  displayName: name(100),
+  username,
+  email: email.optional(),
+  role: z.enum(ROLES),
+});
+
+export const newUser = userProfile.extend({ password });
+
+export const userChange = newUser.extend({ active: z.boolean() }).partial();
+
+export const newKey = z.object({ name: name(100), kind: z.enum(KEY_KINDS) });
+
+/** A username or e-mail address signs in however it is capitalized. */
+export const foldLogin = (login) => login.toLowerCase();

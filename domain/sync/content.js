@@ -1,0 +1,24 @@
+import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import { COLLECTIONS } from '../collections.js';
+
+const shapeOf = (schema) => schema.shape ?? shapeOf(schema.in);
+
+const WRITABLE = mapValues(COLLECTIONS, ({ schema }) =>
+  Object.keys(schema ? shapeOf(schema) : {}).filter((field) => field !== 'createdAt'),
+);
+
+/** Whether two states of a record agree in all that a device can change. */
+export function sameContent(collection, one, other) {
+  if (one.deleted || other.deleted) return one.deleted === other.deleted;
+  return (
+    one.conflictOf === other.conflictOf &&
+    WRITABLE[collection].every((field) => isEqual(one[field] ?? null, other[field] ?? null))
+  );
+}
+
+/** The records that `fields` name, as `{ field, collection, id }`. */
+export const linksOf = (collection, fields) =>
+  Object.entries(COLLECTIONS[collection].links ?? {}).flatMap(([field, target]) =>
+    [fields[field] ?? []].flat().map((id) => ({ field, collection: target, id })),
+  );

@@ -1,0 +1,97 @@
+import isEqual from 'lodash/isEqual.js';
+import { COLLECTIONS } from '../collections.js';
+import { sameContent } from './content.js';
+import { firstVersionAfter } from './wire.js';
+
+const keyOf = (collection, id) => `${collection}/${id}`;
+
+/**
+ * One commit in the making, for one organization. Its keeper loads the rows that it may touch, and
+ * stores what `takeUnstored` returns.
+ *
+ * A row is `{ collection, record, lineage }`. The lineage never leaves the server. In it,
+ * `sameSince` is an older version that the record still equals for a device's purposes,
+ * `receipts` tell what became of each sender's latest edit, and `recovered` is the latest lost
+ * version that a device has returned.
+ */
+export function openLedger({ actor, head, nowMs }) {
+  const rows = new Map();
+  const unstored = new Map();
+  const changes = [];
+  const now = new Date(nowMs).toISOString();
+  const firstVersion = firstVersionAfter(head, nowMs);
+  const by = actor.id ?? null;
+
+  const find = (collection, id) => rows.get(keyOf(collection, id));
+
+  function keep(row) {
+    const key = keyOf(row.collection, row.record.id);
+    rows.set(key, row);
+    unstored.set(key, row);
+  }
+
+  function write(collection, state, notes) {
+    const row = find(collection, state.id);
+    const record = { ...state, version: firstVersion + changes.length };
+    changes.push({ collection, before: row?.record ?? null, after: record });
+    keep({ collection, record, lineage: { ...row?.lineage, sameSince: undefined, ...notes } });
+    return record;
+  }
+
+  /** What `before`, if there is one, becomes when the actor sets `fields`. */
+  const draft = (before, fields) => ({
+    deleted: false,
+    createdBy: by,
+    createdAt: now,
+    ...before,
+    updatedAt: now,
+    updatedBy: by,
+    updatedByName: actor.displayName,
+    ...fields,
+    orgId: actor.orgId,
+  });
+
+  /** A write by the server itself, which is always made on the current version. */
+  function patch(collection, fields) {
+    const { record: before, lineage } = find(collection, fields.id) ?? {};
+    const after = draft(before, fields);
+    if (!before) return write(collection, after);
+    if (Object.keys(fields).every((field) => isEqual(fields[field], before[field]))) return before;
+
+    const isEdit = !COLLECTIONS[collection].schema || !sameContent(collection, before, after);
+    if (isEdit) return write(collection, after);
+
+    // Only fields of the server's own changed, which neither conflict with a person's edit nor beat it.
+    const sameSince = lineage.sameSince ?? before.version;
+    return write(collection, { ...before, ...fields }, { sameSince });
+  }
+
+  return {
+    actor,
+    nowMs,
+    changes,
+    find,
+    draft,
+    write,
+    patch,
+
+    load(stored) {
+      for (const row of stored) {
+        const key = keyOf(row.collection, row.record.id);
+        if (!rows.has(key)) rows.set(key, row);
+      }
+    },
+
+    /** Changes a row's lineage and leaves its record and version alone. */
+    annotate(collection, id, notes) {
+      const row = find(collection, id);
+      keep({ ...row, lineage: { ...row.lineage, ...notes } });
+    },
+
+    takeUnstored() {
+      const taken = [...unstored.values()];
+      unstored.clear();
+      return taken;
+    },
+  };
+}

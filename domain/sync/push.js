@@ -1,0 +1,81 @@
+import omit from 'lodash/omit.js';
+import { Problem } from '../Problem.js';
+import { id as recordId } from '../schemas/fields.js';
+import { serverTimeOf } from './clock.js';
+import { linksOf } from './content.js';
+import { mergeEdit, recoverEdit } from './merge.js';
+import { readEdit } from './readEdit.js';
+
+/** The records that the edits of a push change or link to, as `{ collection, id }`. */
+export const recordsNamedBy = ({ edits }) =>
+  edits
+    .flatMap(({ collection, sent }) => [
+      { collection, id: sent?.id },
+      ...linksOf(collection, sent ?? {}),
+    ])
+    .map(({ collection, id }) => ({ collection, id: recordId.safeParse(id).data }))
+    .filter(({ id }) => id);
+
+/** The conflict copies that a further edit of these rows may replace. */
+export const copiesNamedBy = (rows) =>
+  rows.flatMap(({ collection, lineage }) =>
+    (lineage.receipts ?? []).flatMap(({ copy }) => (copy ? { collection, id: copy.id } : [])),
+  );
+
+/** The versions that a push claims the server has lost. */
+export const versionsReturnedBy = ({ edits }) =>
+  edits.map(({ sent }) => sent?.recovered && sent.baseVersion).filter(Number.isSafeInteger);
+
+function stateAfter(ledger, collection, edit, serverTime) {
+  const { id, deleted, fields, conflictOf, wasDelete, recovered } = edit;
+  const current = ledger.find(collection, id)?.record;
+  const state = ledger.draft(current, {
+    ...fields,
+    id,
+    deleted,
+    updatedAt: serverTime(edit.updatedAt),
+    createdAt: current?.createdAt ?? serverTime(edit.createdAt ?? edit.updatedAt),
+  });
+  if (recovered && conflictOf) return { ...state, conflictOf, wasDelete };
+  return recovered || conflictOf === null ? omit(state, 'conflictOf', 'wasDelete') : state;
+}
+
+/**
+ * Merges a parsed push into a ledger that holds the records it names, and returns one result for
+ * each edit. `digest` hashes a text, and `isLost` tells whether a version is missing from history.
+ */
+export function applyPush(ledger, { deviceId, sentAt, edits }, { newId, digest, isLost }) {
+  const { actor, nowMs } = ledger;
+
+  function merge(collection, sent) {
+    const edit = readEdit(ledger, collection, sent);
+    const { baseVersion, editId, recovered } = edit;
+    const serverTime = serverTimeOf({ nowMs, sentAt: recovered ? undefined : sentAt });
+    const state = stateAfter(ledger, collection, edit, serverTime);
+    if (recovered) return recoverEdit(ledger, { collection, state, baseVersion }, isLost, newId);
+
+    // A script that does not number its edits is known again by what it sent.
+    const numbered = deviceId !== undefined && editId !== undefined;
+    const given = Object.entries(edit.fields).filter(([field]) => field in sent);
+    const mark = numbered ? deviceId : [baseVersion, edit.updatedAt ?? nowMs, edit.deleted, given];
+    const sender = digest(JSON.stringify([actor.id, mark]));
+    return mergeEdit(
+      ledger,
+      { collection, state, baseVersion, sender, editId: editId ?? 0 },
+      newId,
+    );
+  }
+
+  return edits.map(({ collection, sent }) => {
+    const id = typeof sent?.id === 'string' ? sent.id : null;
+    try {
+      const { status, version, won } = merge(collection, sent);
+      return { collection, id, status, version, won };
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      const version = ledger.find(collection, id)?.record.version ?? 0;
+      const { code: reason, message } = error;
+      return { collection, id, status: 'rejected', version, reason, message };
+    }
+  });
+}

@@ -1,0 +1,45 @@
+import { COLLECTIONS } from '../collections.js';
+import { Problem } from '../Problem.js';
+import { hasRole } from '../roles.js';
+import { linksOf } from './content.js';
+import { editEnvelope } from './wire.js';
+
+function refuseInvalid({ issues: [{ path, message }] }) {
+  throw new Problem('invalid', [path.join('.'), message].filter(Boolean).join(': '));
+}
+
+function readFields(collection, sent, envelope, current) {
+  const { data, error } = COLLECTIONS[collection].schema.safeParse({ ...current, ...sent });
+  if (!error) return data;
+  return envelope.deleted && current ? {} : refuseInvalid(error);
+}
+
+function withKnownLinks(ledger, collection, fields, envelope, current) {
+  const held = new Set(linksOf(collection, current ?? {}).map((link) => link.id));
+  const checked = { ...fields };
+  for (const { field, collection: target, id } of linksOf(collection, fields)) {
+    if (held.has(id) || ledger.find(target, id)) continue;
+    if (!envelope.recovered || !Array.isArray(checked[field])) {
+      throw new Problem('unknown_link', `${field}: No such record`);
+    }
+    // An object is worth recovering even if the file of one of its plans went with the database.
+    checked[field] = checked[field].filter((linked) => linked !== id);
+  }
+  return checked;
+}
+
+/** Checks one pushed edit, and returns its envelope with its `fields`, or throws why it is refused. */
+export function readEdit(ledger, collection, sent) {
+  const { schema, writer, uploaded } = COLLECTIONS[collection];
+  if (!schema || !hasRole(ledger.actor, writer)) {
+    throw new Problem('forbidden', `Your role may not change ${collection}`);
+  }
+  const { data: envelope, error } = editEnvelope.safeParse(sent);
+  if (error) refuseInvalid(error);
+
+  const current = ledger.find(collection, envelope.id)?.record;
+  if (uploaded && !current) throw new Problem('not_found', 'Upload the file first');
+
+  const fields = readFields(collection, sent, envelope, current);
+  return { ...envelope, fields: withKnownLinks(ledger, collection, fields, envelope, current) };
+}
