@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { pointAt, toUnits } from '../coordinates.js';
 import { createAddressBook } from './addressBook.js';
 import { barrierOf } from './barriers.js';
@@ -13,7 +14,8 @@ export function createCollector() {
   const nodes = createPairTable(Int32Array);
   const addressBook = createAddressBook();
   const roads = new Map();
-  const kinds = new Map();
+  // Equal kinds of road or gate become one object, which a graph then stores once.
+  const shared = memoize((value) => value, JSON.stringify);
   const barriers = new Map();
   const restrictions = [];
 
@@ -22,7 +24,7 @@ export function createCollector() {
     nodes.add(id, toUnits(lon), toUnits(lat));
     if (!tags) return;
     const barrier = barrierOf(tags);
-    if (barrier) barriers.set(id, barrier);
+    if (barrier) barriers.set(id, shared(barrier));
     addressBook.addNode(id, lat, lon, tags);
   }
 
@@ -30,10 +32,8 @@ export function createCollector() {
     addressBook.addWay(way);
     const road = way.tags && roadOf(way.tags);
     if (!road) return;
-    const key = JSON.stringify(road.kind);
-    if (!kinds.has(key)) kinds.set(key, road.kind);
     const refs = road.reversed ? [...way.refs].reverse() : way.refs;
-    roads.set(way.id, { wayId: way.id, refs, name: road.name, kind: kinds.get(key) });
+    roads.set(way.id, { wayId: way.id, refs, name: road.name, kind: shared(road.kind) });
   }
 
   function addRelation(relation) {

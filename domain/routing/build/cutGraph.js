@@ -1,0 +1,40 @@
+import memoize from 'lodash/memoize.js';
+import pickBy from 'lodash/pickBy.js';
+import { bboxContains } from '../../geo.js';
+import { edgesIn, gateOf, kindOf, lineOf, nameOf, placeOf } from '../graph.js';
+import { LANDMARKS, RESTRICTED, TURNING } from '../graphFile.js';
+import { lastEdgeOf } from '../trails.js';
+import { packGraph } from './packGraph.js';
+
+/**
+ * The road graph file for one box of a whole extract's graph. Edges that cross the box's side are
+ * kept whole, and their outer ends are the border where a route passes into a neighbouring graph.
+ */
+export function cutGraph(graph, bbox) {
+  const nodeOf = memoize((node) => ({
+    ...placeOf(graph, node),
+    gate: gateOf(graph, node),
+    turning: graph.marks[node] & TURNING,
+    restricted: graph.marks[node] & RESTRICTED,
+    border: !bboxContains(bbox, placeOf(graph, node)),
+    landmarks: graph.landmarks.subarray(node * LANDMARKS, (node + 1) * LANDMARKS),
+  }));
+  const edges = Array.from(Uint32Array.from(edgesIn(graph, bbox)).sort(), (edge) => ({
+    id: graph.edgeIds[edge],
+    kind: kindOf(graph, edge),
+    name: nameOf(graph, edge),
+    from: nodeOf(graph.tails[2 * edge]),
+    to: nodeOf(graph.tails[2 * edge + 1]),
+    bends: lineOf(graph, edge).slice(1, -1),
+    cost: graph.costs[edge],
+    headings: [graph.headings[2 * edge], graph.headings[2 * edge + 1]],
+  }));
+  const ids = new Set(edges.map(({ id }) => id));
+  const trails = pickBy(graph.trails, (_, trail) => ids.has(lastEdgeOf(trail)));
+  return packGraph(edges, {
+    edition: graph.edition,
+    bbox,
+    trails,
+    landmarkStep: graph.landmarkStep,
+  });
+}

@@ -1,0 +1,71 @@
+import { bearingDeg, growBbox } from '../geo.js';
+import { edgesIn, kindOf, lineOf } from './graph.js';
+import { approachTo, metresAlong } from './lines.js';
+import { signedDeg } from './turns.js';
+import { fits } from './vehicle.js';
+
+/** A point with no usable road within this distance has no route. */
+export const FARTHEST_ROAD_M = 2000;
+
+const RADII_M = [40, 160, 600, FARTHEST_ROAD_M];
+// At a junction, and where regions overlap, several edges are equally near.
+const TIE_M = 0.05;
+// A house beside a motorway or above a tunnel cannot be reached from it.
+const ON_FENCED_ROAD_M = 12;
+const FENCE_M = 150;
+// A moving vehicle is on a road that runs its way, even if a crossing one is a little nearer.
+const SAME_WAY_DEG = 60;
+const WRONG_WAY_M = 25;
+
+function approach(graph, edge, nearness, headingDeg) {
+  const kind = kindOf(graph, edge);
+  const line = lineOf(graph, edge);
+  let best = { score: Infinity };
+  for (let i = 1; i < line.length; i++) {
+    const { share, offM } = nearness(line[i - 1], line[i]);
+    let score = kind.fenced && offM > ON_FENCED_ROAD_M ? offM + FENCE_M : offM;
+    if (score >= best.score) continue;
+    let facing;
+    if (headingDeg !== undefined) {
+      const askew = Math.abs(signedDeg(bearingDeg(line[i - 1], line[i]) - headingDeg));
+      if (askew <= SAME_WAY_DEG) facing = 2 * edge;
+      else if (askew >= 180 - SAME_WAY_DEG && !kind.oneway) facing = 2 * edge + 1;
+      else score += WRONG_WAY_M;
+    }
+    if (score < best.score) best = { graph, edge, line, i, share, offM, facing, score };
+  }
+  return best;
+}
+
+function spotOf({ graph, edge, line, i, share, offM, facing }) {
+  const metres = metresAlong(line);
+  const atM = metres[i - 1] + (metres[i] - metres[i - 1]) * share;
+  return { graph, edge, offM, facing, share: atM / metres.at(-1) || 0 };
+}
+
+/**
+ * The nearest spots on roads that the vehicle fits and `accepts(graph, edge)` agrees to, each as
+ * `{ graph, edge, share, offM, facing }`. `facing` is the arc that `point.headingDeg` runs along.
+ */
+export function snap(graphs, point, vehicle, accepts) {
+  const nearness = approachTo(point);
+  for (const radiusM of RADII_M) {
+    const box = growBbox([point.lon, point.lat, point.lon, point.lat], radiusM);
+    const near = graphs.flatMap((graph) =>
+      edgesIn(graph, box)
+        .filter((edge) => fits(vehicle, kindOf(graph, edge)) && (!accepts || accepts(graph, edge)))
+        .map((edge) => approach(graph, edge, nearness, point.headingDeg)),
+    );
+    const least = near.reduce((score, spot) => Math.min(score, spot.score), Infinity);
+    if (least <= radiusM) return near.filter(({ score }) => score <= least + TIE_M).map(spotOf);
+  }
+  return [];
+}
+
+/** A spot in each direction that its road may be driven: `{ arc, share }`, the share along the arc. */
+export function directionsAt({ graph, edge, share }) {
+  const forward = { arc: 2 * edge, share };
+  return kindOf(graph, edge).oneway
+    ? [forward]
+    : [forward, { arc: 2 * edge + 1, share: 1 - share }];
+}
