@@ -53,6 +53,12 @@ export function centrelineMgM3({ rateGs, windSpeedMs, stability }, xM) {
   return (rateGs * 1000) / (Math.PI * wind * sigmaY(stability, xM) * sigmaZ(stability, xM));
 }
 
+/** C(x, y) = C(x, 0)·exp(−y² / 2σy²), and nothing upwind. */
+export const concentrationMgM3 = (release, xM, yM) =>
+  xM < LEAST_REACH_M
+    ? 0
+    : centrelineMgM3(release, xM) * Math.exp(-((yM / sigmaY(release.stability, xM)) ** 2) / 2);
+
 /** How far downwind the concentration stays above `thresholdMgM3`, up to 10 km. */
 export function reachM(release, thresholdMgM3) {
   let [near, far] = [LEAST_REACH_M, MAX_REACH_M];
@@ -64,7 +70,7 @@ export function reachM(release, thresholdMgM3) {
   return far;
 }
 
-/** The y at which C(x, y) = C(x, 0)·exp(−y² / 2σy²) falls to `thresholdMgM3`. */
+/** The y at which C(x, y) falls to `thresholdMgM3`. */
 export function halfWidthM(release, thresholdMgM3, xM) {
   const excess = Math.log(centrelineMgM3(release, xM) / thresholdMgM3);
   return excess > 0 ? sigmaY(release.stability, xM) * Math.sqrt(2 * excess) : 0;

@@ -1,0 +1,19 @@
+export const insertPicture = (db, stateKey, key, png) =>
+  db.query(
+    'INSERT INTO radar_pictures (state_key, key, png) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
+    [stateKey, key, png],
+  );
+
+export async function findPicture(db, key) {
+  const { rows } = await db.query('SELECT png FROM radar_pictures WHERE key = $1', [key]);
+  return rows[0]?.png ?? null;
+}
+
+/** The others go a little later, since a device may still be working through the previous list. */
+export async function keepOnlyPictures(db, stateKey, keys) {
+  await db.query('UPDATE radar_pictures SET listed_at = now() WHERE key = ANY($1)', [keys]);
+  await db.query(
+    `DELETE FROM radar_pictures WHERE state_key = $1 AND listed_at < now() - interval '15 minutes'`,
+    [stateKey],
+  );
+}
