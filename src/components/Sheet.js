@@ -1,16 +1,29 @@
 import { createContext, use, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/appearance.js';
 import { useText } from '../context/text.js';
 import { IconButton } from './IconButton.js';
+import { SheetHandle } from './SheetHandle.js';
 import { colors, floating, radius, space, widths } from './theme.js';
 import { TitleBar } from './TitleBar.js';
 
-/** The map provides a function here, to hear how much of it the sheet covers. */
-export const SheetCover = createContext(() => {});
+/** From the map: where its top bar ends, and `report`, to hear how much of it the sheet covers. */
+export const SheetCover = createContext({ top: 0, report: null });
 
-/** A tool over the map: at the bottom of a phone, at the side of a wide screen. */
+const SIZES = ['folded', 'open', 'tall'];
+const OPEN_SHARE = 0.6;
+
+/**
+ * A tool over the map: at the bottom of a phone, at the side of a wide screen. Its handle folds it
+ * down to its title and footer, or pulls it up over the map. `tall` starts it pulled up.
+ */
 export function Sheet({
   title,
   subtitle,
@@ -19,72 +32,91 @@ export function Sheet({
   onClose,
   footer,
   scroll = true,
+  tall,
   children,
 }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const insets = useSafeAreaInsets();
-  const reportCover = use(SheetCover);
+  const window = useWindowDimensions();
+  const { top, report } = use(SheetCover);
   const [height, setHeight] = useState(0);
+  const [size, setSize] = useState(tall ? 'tall' : 'open');
   const left = insets.left + space.gap;
+  const folded = size === 'folded' && !wide;
 
   useEffect(() => {
-    reportCover(wide ? { bottom: 0, left: left + widths.panel } : { bottom: height, left: 0 });
-    return () => reportCover({ bottom: 0, left: 0 });
-  }, [reportCover, wide, left, height]);
+    report?.(wide ? { bottom: 0, left: left + widths.panel } : { bottom: height, left: 0 });
+    return () => report?.(null);
+  }, [report, wide, left, height]);
 
   const place = wide
-    ? [styles.side, { left, bottom: insets.bottom + space.gap }]
-    : [styles.bottom, { paddingBottom: insets.bottom + space.gap }];
+    ? [
+        styles.side,
+        { marginTop: top + space.sm, marginLeft: left, marginBottom: insets.bottom + space.gap },
+      ]
+    : [
+        styles.bottom,
+        { marginTop: insets.top + space.sm, paddingBottom: insets.bottom + space.gap },
+        size !== 'tall' && { maxHeight: OPEN_SHARE * window.height + insets.bottom },
+      ];
+  const close = onClose && (
+    <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+  );
+  const heading = title ? (
+    <TitleBar
+      title={title}
+      subtitle={subtitle}
+      onBack={onBack}
+      actions={
+        <>
+          {actions}
+          {close}
+        </>
+      }
+    />
+  ) : null;
+
   return (
-    <View
-      style={[styles.sheet, place]}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-    >
-      {title ? (
-        <TitleBar
-          title={title}
-          subtitle={subtitle}
-          onBack={onBack}
-          actions={
-            <>
-              {actions}
-              {onClose && (
-                <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
-              )}
-            </>
-          }
-        />
-      ) : null}
-      {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.body, styles.shrink]}>{children}</View>
-      )}
-      {footer ? <View style={styles.body}>{footer}</View> : null}
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.area]}>
+      <View
+        style={[styles.sheet, place]}
+        onLayout={({ nativeEvent: { layout } }) => layout.height && setHeight(layout.height)}
+      >
+        {wide ? (
+          heading
+        ) : (
+          <SheetHandle
+            folded={folded}
+            onToggle={() => setSize(folded ? 'open' : 'folded')}
+            onDrag={(step) => setSize(SIZES[SIZES.indexOf(size) + step] ?? size)}
+          >
+            {heading}
+          </SheetHandle>
+        )}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={folded && styles.hidden}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.body, styles.shrink, folded && styles.hidden]}>{children}</View>
+        )}
+        {footer ? <View style={styles.body}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    ...floating,
-    position: 'absolute',
-    backgroundColor: colors.background,
-    paddingVertical: space.gap,
-    gap: space.sm,
-  },
-  bottom: {
-    left: 0,
-    right: 0,
-    bottom: 0,
-    maxHeight: '62%',
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
-  side: { width: widths.panel, maxHeight: '80%', borderRadius: radius.sheet },
+  area: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: { ...floating, flexShrink: 1, backgroundColor: colors.background, gap: space.sm },
+  bottom: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  side: { width: widths.panel, paddingVertical: space.gap, borderRadius: radius.sheet },
   body: { paddingHorizontal: space.md, gap: space.gap },
   shrink: { flexShrink: 1 },
+  hidden: { display: 'none' },
 });

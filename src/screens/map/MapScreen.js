@@ -1,1 +1,70 @@
-export const MapScreen = () => null;
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../components/index.js';
+import { useAppearance } from '../../context/appearance.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { topTool } from '../../stores/map/tools.js';
+import { BottomBar } from './controls/BottomBar.js';
+import { MapButtons } from './controls/MapButtons.js';
+import { ScaleBar } from './controls/ScaleBar.js';
+import { TopBar } from './controls/TopBar.js';
+import { MapCanvas } from './MapCanvas.js';
+import { TopArea } from './MapTop.js';
+import { Overlays } from './Overlays.js';
+import { ToolHost } from './ToolHost.js';
+import { useBaseMap } from './useBaseMap.js';
+import { useMapMargins } from './useMapMargins.js';
+
+export function MapScreen() {
+  const { resize, setBaseMap, setCover } = useServices().map.getState();
+  const { wide } = useAppearance();
+  const margins = useMapMargins();
+  const focused = useIsFocused();
+  const baseMap = useBaseMap();
+  const night = useAppStore('map', (map) => map.night);
+  const toolOpen = useAppStore('map', (map) => Boolean(topTool(map)));
+
+  const [topBarHeight, setTopBarHeight] = useState(0);
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
+  const [toolTop, setToolTop] = useState(null);
+  const [sheet, setSheet] = useState(null);
+
+  const barBottom = margins.top + topBarHeight;
+  const topArea = useMemo(() => ({ barBottom, report: setToolTop }), [barBottom]);
+  const top = toolTop?.bottom ?? barBottom;
+  const left = sheet?.left ?? 0;
+  const bottom = toolOpen ? (sheet?.bottom ?? 0) : margins.bottom + bottomBarHeight;
+  // On a wide screen the bars keep to the left, and leave the map its whole height.
+  const [coverTop, coverBottom] = wide ? [margins.top, margins.bottom] : [top, bottom];
+  const corner = {
+    left: Math.max(left + space.gap, margins.left),
+    bottom: Math.max(bottom + space.xs, margins.bottom),
+  };
+
+  useEffect(() => setBaseMap(baseMap.status), [setBaseMap, baseMap.status]);
+  useEffect(
+    () => setCover({ top: coverTop, bottom: coverBottom, left }),
+    [setCover, coverTop, coverBottom, left],
+  );
+
+  return (
+    <View style={styles.screen} onLayout={(event) => resize(event.nativeEvent.layout)}>
+      {focused && <StatusBar style={night ? 'light' : 'dark'} />}
+      <MapCanvas {...baseMap.viewProps} credits={corner} />
+      <ScaleBar {...corner} />
+      <TopArea value={topArea}>
+        <Overlays />
+        {!toolOpen && <BottomBar onHeight={setBottomBarHeight} />}
+        <MapButtons />
+        {!toolTop?.replace && (
+          <TopBar baseMap={baseMap} toolOpen={toolOpen} onHeight={setTopBarHeight} />
+        )}
+        <ToolHost top={top} onCover={setSheet} />
+      </TopArea>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,36 @@
+import isEqual from 'lodash/isEqual.js';
+
+const FONT = ['Nunito_700Bold'];
+
+const withFont = (layer) =>
+  layer.layout?.['text-field']
+    ? { ...layer, layout: { ...layer.layout, 'text-font': FONT } }
+    : layer;
+
+function updateSource(target, source, before) {
+  if (source.type === 'geojson') {
+    if (source.data !== before.data) target.setData(source.data);
+  } else if (!isEqual(source, before)) target.updateImage(source);
+}
+
+/** Takes a MapLibre map from the overlays `before` to `overlays`, touching only what differs. */
+export function drawOverlays(map, overlays, before) {
+  const kept = new Map();
+  for (const old of before) {
+    const next = overlays.find(({ id }) => id === old.id);
+    if (next && isEqual(next.layers, old.layers)) kept.set(old.id, old);
+    else {
+      old.layers.forEach(({ id }) => map.removeLayer(id));
+      map.removeSource(old.id);
+    }
+  }
+  let above;
+  for (const { id, source, layers } of overlays.toReversed()) {
+    if (kept.has(id)) updateSource(map.getSource(id), source, kept.get(id).source);
+    else {
+      map.addSource(id, source);
+      for (const layer of layers) map.addLayer(withFont(layer), above);
+    }
+    above = layers[0].id;
+  }
+}

@@ -1,0 +1,32 @@
+import { Asset } from 'expo-asset';
+import { allMapImages } from '../../../assets/mapImages.js';
+import { fetchMapResource } from '../mapPacks.js';
+
+const VENDOR = '/vendor/maplibre';
+const PROTOCOL = 'packs';
+
+/** Sends each of a map's requests through the packs, as the phone's map does. */
+export const throughPacks = (url) => ({ url: /^https?:/.test(url) ? `${PROTOCOL}://${url}` : url });
+
+async function loadLibrary() {
+  // MapLibre ships only as an ES module with `import.meta`, so the browser loads it, not Metro.
+  const maplibre = await import(/* @metro-ignore */ `${VENDOR}/maplibre-gl.mjs`);
+  maplibre.setWorkerUrl(`${VENDOR}/maplibre-gl-worker.mjs`);
+  maplibre.prewarm();
+  maplibre.addProtocol(PROTOCOL, async ({ url, type }, { signal }) => {
+    const bytes = await fetchMapResource(url.slice(`${PROTOCOL}://`.length), signal);
+    return { data: type === 'json' ? await new Response(bytes).json() : bytes };
+  });
+  return maplibre;
+}
+
+async function loadImage([name, { image, scale, ...options }]) {
+  const response = await fetch(Asset.fromModule(image).uri);
+  return [name, await createImageBitmap(await response.blob()), { pixelRatio: scale, ...options }];
+}
+
+/** `[maplibre, images]`, fetched as the page starts, since a later map may open offline. */
+export const mapLibrary = Promise.all([
+  loadLibrary(),
+  Promise.all(Object.entries(allMapImages).map(loadImage)),
+]);

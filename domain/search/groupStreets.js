@@ -1,0 +1,68 @@
+import groupBy from 'lodash/groupBy.js';
+import { bboxOf, METRES_PER_DEGREE, RADIANS } from '../geo.js';
+import { spellingsOf } from './words.js';
+
+// The widest gap within one street: where both sides name the same town, and where one names none.
+const SAME_TOWN_M = 3000;
+const NO_TOWN_M = 1000;
+
+function gapM({ box, squeeze }, { lat, lon }) {
+  const east = Math.max(0, box[0] - lon, lon - box[2]) * squeeze;
+  const north = Math.max(0, box[1] - lat, lat - box[3]);
+  return Math.sqrt(east * east + north * north) * METRES_PER_DEGREE;
+}
+
+function join(streets, address) {
+  const { lat, lon, town } = address;
+  let [home, least] = [null, Infinity];
+  for (const street of streets) {
+    if (town && street.town !== town) continue;
+    const gap = gapM(street, address);
+    if (gap < least) {
+      home = street;
+      least = gap;
+    }
+  }
+  if (least > (town ? SAME_TOWN_M : NO_TOWN_M)) {
+    const squeeze = Math.cos(lat * RADIANS);
+    streets.push({
+      name: address.street,
+      town: town || '',
+      box: [lon, lat, lon, lat],
+      squeeze,
+      addresses: [address],
+    });
+    return;
+  }
+  const { box } = home;
+  home.box = [
+    Math.min(box[0], lon),
+    Math.min(box[1], lat),
+    Math.max(box[2], lon),
+    Math.max(box[3], lat),
+  ];
+  home.addresses.push(address);
+}
+
+function splitByPlace(addresses) {
+  const [west, south, east, north] = bboxOf(addresses);
+  const along = east - west > north - south ? 'lon' : 'lat';
+  addresses.sort((a, b) => a[along] - b[along]);
+  const streets = [];
+  for (const address of addresses) if (address.town) join(streets, address);
+  for (const address of addresses) if (!address.town) join(streets, address);
+  return streets;
+}
+
+/** Gathers addresses into `{ name, town, addresses }`. Every village has its own Church Street. */
+export function groupStreets(addresses) {
+  const byName = new Map();
+  for (const address of addresses) {
+    if (byName.has(address.street)) byName.get(address.street).push(address);
+    else if (address.street) byName.set(address.street, [address]);
+  }
+  const alike = groupBy([...byName.keys()], (name) => spellingsOf(name).at(-1).join(''));
+  return Object.values(alike).flatMap((names) =>
+    splitByPlace([].concat(...names.map((name) => byName.get(name)))),
+  );
+}

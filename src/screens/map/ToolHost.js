@@ -1,0 +1,76 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SheetCover, useBackButton } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { placesTools } from '../admin/places/tools.js';
+import { hazardsTools } from '../hazards/tools.js';
+import { incidentsTools } from '../incidents/tools.js';
+import { infoTools } from '../info/tools.js';
+import { routeTools } from '../route/tools.js';
+import { searchTools } from '../search/tools.js';
+import { mapTools } from './tools.js';
+import { ToolShown } from './toolShown.js';
+
+const TOOLS = {
+  ...mapTools,
+  ...searchTools,
+  ...routeTools,
+  ...incidentsTools,
+  ...hazardsTools,
+  ...infoTools,
+  ...placesTools,
+};
+
+const Tool = memo(function Tool({ name, params }) {
+  const Component = TOOLS[name];
+  return <Component {...params} />;
+});
+
+function ToolLayer({ tool, shown, top, onCover }) {
+  const area = useMemo(() => ({ top, report: shown ? onCover : null }), [top, shown, onCover]);
+  return (
+    <View style={[StyleSheet.absoluteFill, shown ? styles.shown : styles.hidden]}>
+      <ToolShown value={shown}>
+        <SheetCover value={area}>
+          <Tool name={tool.name} params={tool.params} />
+        </SheetCover>
+      </ToolShown>
+    </View>
+  );
+}
+
+/** Stands before the tools, so that one that guards its form gets the back button first. */
+function CloseOnBack() {
+  useBackButton(
+    useIsFocused(),
+    useAppStore('map', (map) => map.closeTool),
+  );
+  return null;
+}
+
+/** Shows the topmost tool, and keeps those under it mounted. `top` is where the top bar ends. */
+export function ToolHost({ top, onCover }) {
+  const tool = useAppStore('map', (map) => map.tool);
+  const peeks = useAppStore('map', (map) => map.peeks);
+  const open = [tool, ...peeks].filter((one) => TOOLS[one?.name]);
+  return (
+    <>
+      {open.length > 0 && <CloseOnBack />}
+      {open.map((one) => (
+        <ToolLayer
+          key={one.key}
+          tool={one}
+          shown={one === open.at(-1)}
+          top={top}
+          onCover={onCover}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shown: { pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+});

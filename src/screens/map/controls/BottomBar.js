@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { hasRole } from '../../../../domain/roles.js';
+import {
+  colors,
+  floating,
+  Icon,
+  radius,
+  space,
+  target,
+  Text,
+  Touchable,
+  widths,
+} from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useMapMargins } from '../useMapMargins.js';
+
+function BarButton({ icon, label, onPress }) {
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} />
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function BottomBar({ onHeight }) {
+  const { t } = useText();
+  const { wide } = useAppearance();
+  const { navigate } = useNavigation();
+  const { bottom, left, right } = useMapMargins();
+  const openTool = useAppStore('map', (map) => map.openTool);
+  const commands = useAppStore('session', (session) => hasRole(session.user, 'commander'));
+  return (
+    <View
+      style={[styles.bar, { bottom, left }, wide ? styles.panel : { right }]}
+      onLayout={({ nativeEvent: { layout } }) => layout.height && onHeight(layout.height)}
+    >
+      <BarButton
+        icon="navigate"
+        label={t('map.bar.navigate')}
+        onPress={() => openTool('navigate')}
+      />
+      {commands && (
+        <>
+          <BarButton icon="pencil" label={t('map.bar.draw')} onPress={() => openTool('draw')} />
+          <BarButton
+            icon="shapes"
+            label={t('map.bar.symbols')}
+            onPress={() => openTool('symbols')}
+          />
+        </>
+      )}
+      <BarButton icon="folder" label={t('map.bar.info')} onPress={() => navigate('Info')} />
+      <BarButton
+        icon="ellipsis-horizontal"
+        label={t('map.bar.more')}
+        onPress={() => navigate('More')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    ...floating,
+    position: 'absolute',
+    flexDirection: 'row',
+    padding: space.xs,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  panel: { width: widths.panel },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: target.main + space.xs,
+    minWidth: target.main,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { IconButton, space, target, useDialogs } from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useMapMargins } from '../useMapMargins.js';
+import { NorthButton } from './NorthButton.js';
+
+const STREET_ZOOM = 16;
+const STEP = target.main + space.sm;
+
+function LocateButton() {
+  const { t } = useText();
+  const { map, position } = useServices();
+  const { toast } = useDialogs();
+  const following = useAppStore('map', (state) => state.following);
+
+  async function locate() {
+    if ((await position.getState().request()) !== 'granted') return toast(t('map.locationDenied'));
+    if (!position.getState().fix) toast(t('map.waitingForPosition'));
+    const { camera, setFollowing } = map.getState();
+    return setFollowing(true, { zoom: Math.max(camera.zoom, STREET_ZOOM) });
+  }
+
+  return (
+    <IconButton
+      overMap
+      icon="locate"
+      variant={following ? 'primary' : 'dark'}
+      label={t('map.locate')}
+      onPress={locate}
+    />
+  );
+}
+
+/** Where a sheet leaves little of the map, the zoom buttons give way first. */
+export function MapButtons() {
+  const { t } = useText();
+  const { wide } = useAppearance();
+  const { right } = useMapMargins();
+  const zoomBy = useAppStore('map', (map) => map.zoomBy);
+  const cover = useAppStore('map', (map) => map.cover);
+  const height = useAppStore('map', (map) => map.size.height);
+  const room = (height - cover.top - cover.bottom - space.gap) / STEP;
+  return (
+    <View style={[styles.buttons, { right, bottom: cover.bottom + (wide ? 0 : space.gap) }]}>
+      {room >= 2 && <NorthButton />}
+      {room >= 4 && (
+        <>
+          <IconButton overMap icon="add" label={t('map.zoomIn')} onPress={() => zoomBy(1)} />
+          <IconButton overMap icon="remove" label={t('map.zoomOut')} onPress={() => zoomBy(-1)} />
+        </>
+      )}
+      {room >= 1 && <LocateButton />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { position: 'absolute', gap: space.sm, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, floating, Icon, radius, space, Text } from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+
+export function OfflineBadge() {
+  const { t } = useText();
+  const offline = useAppStore('connection', (connection) => connection.online === false);
+  if (!offline) return null;
+  return (
+    <View role="status" aria-live="polite" style={styles.badge}>
+      <Icon name="cloud-offline" size={20} tone="dark" />
+      <Text variant="strong" tone="dark">
+        {t('map.offline')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    ...floating,
+    minHeight: 44,
+    marginLeft: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.gap,
+    borderRadius: radius.pill,
+    backgroundColor: colors.amberSolid,
+    pointerEvents: 'none',
+  },
+});

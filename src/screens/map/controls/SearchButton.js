@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import {
+  colors,
+  floating,
+  Icon,
+  radius,
+  space,
+  target,
+  Text,
+  Touchable,
+} from '../../../components/index.js';
+import { useText } from '../../../context/text.js';
+
+export function SearchButton({ onPress }) {
+  const { t } = useText();
+  return (
+    <Touchable
+      label={`${t('search.title')}: ${t('search.hint')}`}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon name="search" size={22} />
+      <Text tone="muted" numberOfLines={1} style={styles.hint}>
+        {t('search.hint')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    ...floating,
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: target.main,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  hint: { flexShrink: 1 },
+});

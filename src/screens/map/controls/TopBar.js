@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { IconButton, space, widths } from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { HazardChips } from '../../hazards/HazardChips.js';
+import { IncidentChip } from '../../incidents/IncidentChip.js';
+import { GetReadyPrompt } from '../../regions/GetReadyPrompt.js';
+import { useMapMargins } from '../useMapMargins.js';
+import { BaseMapNotice } from './BaseMapNotice.js';
+import { OfflineBadge } from './OfflineBadge.js';
+import { SearchButton } from './SearchButton.js';
+
+/** On a wide screen the chips stand beside the search, so that a side panel has more height. */
+export function TopBar({ baseMap, toolOpen, onHeight }) {
+  const { t } = useText();
+  const { wide } = useAppearance();
+  const { top, left, right } = useMapMargins();
+  const peek = useAppStore('map', (map) => map.peek);
+  const chips = (
+    <View style={[styles.chips, wide && styles.beside]}>
+      <IncidentChip />
+      <OfflineBadge />
+      <HazardChips />
+    </View>
+  );
+  return (
+    <View style={[styles.bar, { top, left, right }]}>
+      <View
+        style={[styles.column, wide ? styles.panel : styles.whole]}
+        onLayout={({ nativeEvent: { layout } }) => layout.height && onHeight(layout.height)}
+      >
+        <View style={styles.row}>
+          <SearchButton onPress={() => peek('search')} />
+          <IconButton
+            overMap
+            icon="layers"
+            label={t('layers.title')}
+            onPress={() => peek('layers')}
+          />
+        </View>
+        {!wide && chips}
+        {!toolOpen && baseMap.status === 'missing' && <BaseMapNotice {...baseMap} />}
+        {!toolOpen && <GetReadyPrompt />}
+      </View>
+      {wide && chips}
+    </View>
+  );
+}
+
+const loose = { gap: space.sm, pointerEvents: 'box-none' };
+
+const styles = StyleSheet.create({
+  bar: { ...loose, position: 'absolute', flexDirection: 'row', alignItems: 'flex-start' },
+  column: loose,
+  panel: { width: widths.panel },
+  whole: { flex: 1 },
+  row: { ...loose, flexDirection: 'row' },
+  chips: { ...loose, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  beside: { flex: 1, paddingTop: space.xs },
+});

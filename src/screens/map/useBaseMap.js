@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { useAppStore, useServices } from '../../context/services.js';
+import { groundColor } from '../../services/map/layerParts.js';
+
+// Android never reports a style that fails to load, and nothing is drawn until one has loaded.
+const PATIENCE_MS = { pack: 20_000, network: 8000, cache: 1500 };
+
+const countReady = ({ downloads }) =>
+  Object.values(downloads).filter(({ status }) => status === 'ready').length;
+
+/**
+ * Chooses the style for a map view, and a plain ground when that style does not come. It tries
+ * again when the connection or the downloaded regions change. `viewProps` go to the view.
+ */
+export function useBaseMap() {
+  const { mapStyles } = useServices().device.config;
+  const night = useAppStore('map', (map) => map.night);
+  const online = useAppStore('connection', (connection) => connection.online);
+  const packs = useAppStore('regions', countReady);
+  const url = mapStyles?.[night ? 'night' : 'day'] ?? null;
+  const chances = `${online} ${packs}`;
+
+  const [attempt, setAttempt] = useState({ url, status: 'loading' });
+  const retry = () => setAttempt({ url, status: 'loading' });
+  if (attempt.url !== url || (attempt.status === 'missing' && attempt.chances !== chances)) retry();
+  const status = url ? attempt.status : 'missing';
+
+  useEffect(() => {
+    if (status !== 'loading') return undefined;
+    const source = packs ? 'pack' : online ? 'network' : 'cache';
+    const timer = setTimeout(
+      () => setAttempt({ url, status: 'missing', chances }),
+      PATIENCE_MS[source],
+    );
+    return () => clearTimeout(timer);
+  }, [status, url, online, packs, chances]);
+
+  return {
+    status,
+    reason: url ? (online ? 'unreachable' : 'notDownloaded') : 'notSetUp',
+    retry,
+    viewProps: {
+      styleUrl: status === 'missing' ? null : url,
+      ground: groundColor(night),
+      onStyleLoaded: () => status === 'loading' && setAttempt({ url, status: 'ready' }),
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { featureCollection } from '../../../domain/geojson.js';
+
+export const MAP_COLORS = {
+  water: '#1f6fd0',
+  defect: '#77736e',
+  object: '#1c1c1c',
+  cream: '#fff3e5',
+  rim: '#ffffff',
+  pin: '#e53935',
+  position: '#1a8cff',
+};
+
+/** The plain ground under a map that has no base. */
+export const groundColor = (night) => (night ? '#232323' : '#f5eee3');
+
+export const geojsonSource = (features) => ({ type: 'geojson', data: featureCollection(features) });
+
+/** An icon that is always drawn, whatever else is near it. */
+export const iconLayout = (image, more) => ({
+  'icon-image': image,
+  'icon-allow-overlap': true,
+  ...more,
+});
+
+export const labelPaint = (night) => ({
+  'text-color': night ? MAP_COLORS.cream : MAP_COLORS.object,
+  'text-halo-color': night ? MAP_COLORS.object : MAP_COLORS.rim,
+  'text-halo-width': 1.6,
+});
+
+/** White figures on top of a disc. */
+export const figuresLayer = (id, size) => ({
+  id,
+  source: id,
+  type: 'symbol',
+  layout: { 'text-field': ['get', 'figures'], 'text-size': size, 'text-allow-overlap': true },
+  paint: { 'text-color': MAP_COLORS.rim },
+});
+
+/** A style that needs neither a connection nor a pack. */
+export const plainStyle = (ground) => ({
+  version: 8,
+  sources: {},
+  layers: [{ id: 'ground', type: 'background', paint: { 'background-color': ground } }],
+});

@@ -1,0 +1,82 @@
+import { bboxOf, METRES_PER_DEGREE, normalizeDeg, RADIANS } from '../../../domain/geo.js';
+
+// The map is a flat Web Mercator plane that never tilts, so its geometry needs no native call.
+// A view is a camera `{ center, zoom, bearing }` with the map's `width` and `height` in points.
+
+export const ZOOMS = { least: 1, most: 20 };
+
+const MAX_LAT = 85.05;
+const worldPoints = (zoom) => 512 * 2 ** zoom;
+
+export const clampZoom = (zoom, most = ZOOMS.most) => Math.max(ZOOMS.least, Math.min(most, zoom));
+
+function project({ lat, lon }) {
+  const sin = Math.sin(Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * RADIANS);
+  return { x: lon / 360, y: -Math.atanh(sin) / (2 * Math.PI) };
+}
+
+const unproject = ({ x, y }) => ({
+  lat: Math.asin(Math.tanh(-y * 2 * Math.PI)) / RADIANS,
+  lon: normalizeDeg(x * 360 + 180) - 180,
+});
+
+function turn(x, y, degrees) {
+  const [sin, cos] = [Math.sin(degrees * RADIANS), Math.cos(degrees * RADIANS)];
+  return { x: x * cos - y * sin, y: x * sin + y * cos };
+}
+
+export function coordinateAt(view, { x, y }) {
+  const [center, scale] = [project(view.center), worldPoints(view.zoom)];
+  const offset = turn(x - view.width / 2, y - view.height / 2, view.bearing);
+  return unproject({ x: center.x + offset.x / scale, y: center.y + offset.y / scale });
+}
+
+export function pointOf(view, coordinate) {
+  const [center, point, scale] = [
+    project(view.center),
+    project(coordinate),
+    worldPoints(view.zoom),
+  ];
+  const east = point.x - center.x - Math.round(point.x - center.x);
+  const offset = turn(east * scale, (point.y - center.y) * scale, -view.bearing);
+  return { x: view.width / 2 + offset.x, y: view.height / 2 + offset.y };
+}
+
+export const metresPerPoint = ({ center, zoom }) =>
+  (360 * METRES_PER_DEGREE * Math.cos(center.lat * RADIANS)) / worldPoints(zoom);
+
+/** The box around all that is in view. A view across the date line gets every longitude. */
+export function bboxInView(view) {
+  const corners = [0, view.width].flatMap((x) => [0, view.height].map((y) => ({ x, y })));
+  const [, south, , north] = bboxOf(corners.map((corner) => coordinateAt(view, corner)));
+  const across = corners.map(({ x, y }) => turn(x, y, view.bearing).x);
+  const half = (180 * (Math.max(...across) - Math.min(...across))) / worldPoints(view.zoom);
+  const { lon } = view.center;
+  return Math.abs(lon) + half > 180
+    ? [-180, south, 180, north]
+    : [lon - half, south, lon + half, north];
+}
+
+/** The middle of what a `cover` of `{ top, bottom, left }` leaves free. */
+export const freeMiddle = ({ width, height }, { top, bottom, left }) => ({
+  x: (left + width) / 2,
+  y: (top + height - bottom) / 2,
+});
+
+/** The camera centre that puts the view's own centre at `point`. */
+export const centerPutting = (view, point) =>
+  coordinateAt(view, { x: view.width - point.x, y: view.height - point.y });
+
+/** The north-up camera that shows a box in an area of that size. */
+export function cameraFitting([west, south, east, north], { width, height }, maxZoom) {
+  const [from, to] = [project({ lat: north, lon: west }), project({ lat: south, lon: east })];
+  const scale = Math.min(
+    Math.max(width, 48) / Math.abs(to.x - from.x),
+    Math.max(height, 48) / Math.abs(to.y - from.y),
+  );
+  return {
+    center: unproject({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 }),
+    zoom: clampZoom(Math.log2(scale / worldPoints(0)), maxZoom),
+    bearing: 0,
+  };
+}

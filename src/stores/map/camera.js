@@ -1,0 +1,125 @@
+import debounce from 'lodash/debounce.js';
+import isEqual from 'lodash/isEqual.js';
+import * as viewport from '../../services/map/viewport.js';
+
+const SAVED = 'map.camera.v1';
+const WORLD = { center: { lat: 30, lon: 10 }, zoom: 1, bearing: 0 };
+const MOVE_MS = 450;
+const REST_MS = 120;
+// A sheet has its height only a moment after it asked for a view, so the request stands that long.
+const AIM_STANDS_MS = 1200;
+const FIT_MARGIN = { across: 72, down: 30 };
+
+/** Where the map looks. Frames of a moving map stay out of the state, so a pan renders nothing. */
+export function createCameraSlice({ prefs, signal }, set, get) {
+  let live = prefs.get(SAVED) ?? WORLD;
+  let size = { width: 390, height: 844 };
+  let cover = { top: 0, bottom: 0, left: 0 };
+  let [mapView, goal, aim] = [null, null, null];
+
+  const view = () => ({ ...live, ...size });
+  const middle = () => viewport.freeMiddle(size, cover);
+  const snapshot = () => ({ ...live, bbox: viewport.bboxInView(view()) });
+
+  const publish = debounce(() => set({ camera: snapshot() }), REST_MS, { maxWait: 1000 });
+  const save = debounce(() => get().placed && prefs.set(SAVED, live), REST_MS);
+  const dropAim = debounce(() => ([goal, aim] = [null, null]), AIM_STANDS_MS);
+  signal.addEventListener('abort', () => [publish, save, dropAim].forEach((call) => call.cancel()));
+
+  function cameraMoved(camera, byUser) {
+    if (signal.aborted) return;
+    live = camera;
+    if (byUser) {
+      [goal, aim] = [null, null];
+      if (get().following || !get().placed) set({ following: false, placed: true });
+    }
+    publish();
+    save();
+  }
+
+  function go(wanted, durationMs = MOVE_MS) {
+    const from = { ...(goal ?? live), ...size };
+    const center = wanted.center ?? viewport.coordinateAt(from, middle());
+    const zoom = viewport.clampZoom(wanted.zoom ?? from.zoom);
+    const bearing = wanted.bearing ?? from.bearing;
+    goal = {
+      center: viewport.centerPutting({ center, zoom, bearing, ...size }, middle()),
+      zoom,
+      bearing,
+    };
+    dropAim();
+    const { x, y } = viewport.pointOf(view(), center);
+    const far = Math.hypot(x, y) > 5 * size.height || Math.abs(zoom - live.zoom) > 5;
+    if (!mapView || far || !durationMs) cameraMoved(goal);
+    mapView?.moveTo(goal, far ? 0 : durationMs);
+  }
+
+  function aimAt(wanted, { durationMs, following = false } = {}) {
+    if (following !== get().following || !get().placed) set({ following, placed: true });
+    aim = wanted;
+    go(wanted(), durationMs);
+  }
+
+  function reframe() {
+    set({ cover, size, camera: snapshot() });
+    if (aim) go(aim());
+  }
+
+  const freeArea = () => ({
+    width: size.width - cover.left - 2 * FIT_MARGIN.across,
+    height: size.height - cover.top - cover.bottom - 2 * FIT_MARGIN.down,
+  });
+
+  return {
+    camera: snapshot(),
+    /** False until the map has been sent anywhere, on a first start. */
+    placed: live !== WORLD,
+    following: false,
+    cover,
+    size,
+
+    moveTo({ animate = true, ...wanted }, { durationMs = animate ? MOVE_MS : 0, following } = {}) {
+      if (wanted.center) aimAt(() => wanted, { durationMs, following });
+      else go(wanted, durationMs);
+    },
+    /** Sets the camera itself, with `center` in the middle of the window, as a hand would. */
+    jumpTo(camera) {
+      cameraMoved({ ...live, ...camera, zoom: viewport.clampZoom(camera.zoom ?? live.zoom) }, true);
+      mapView?.moveTo(live, 0);
+    },
+    fit: (bbox, { maxZoom = 17, ...options } = {}) =>
+      aimAt(() => viewport.cameraFitting(bbox, freeArea(), maxZoom), options),
+    zoomBy(steps) {
+      aim = null;
+      go({ zoom: (goal ?? live).zoom + steps }, MOVE_MS / 2);
+    },
+    /** Keeps the map where it is heading, whatever covers it next. */
+    holdStill() {
+      aim = null;
+    },
+
+    view,
+    coordinateAt: (point) => viewport.coordinateAt(view(), point),
+    toCoordinate: async (point) => get().coordinateAt(point),
+    pointOf: (coordinate) => viewport.pointOf(view(), coordinate),
+    metresPerPoint: () => viewport.metresPerPoint(live),
+    focus: () => get().coordinateAt(middle()),
+
+    cameraMoved,
+    attach(handle) {
+      mapView = handle;
+      mapView?.moveTo(goal ?? live, 0);
+    },
+    resize({ width, height }) {
+      // A screen that lies under another may report no size.
+      if (!width || !height || isEqual(size, { width, height })) return;
+      size = { width, height };
+      reframe();
+    },
+    setCover(next) {
+      if (isEqual(cover, next)) return;
+      cover = next;
+      reframe();
+    },
+  };
+}

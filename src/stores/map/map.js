@@ -1,0 +1,86 @@
+import { createStore } from 'zustand/vanilla';
+import { isDark } from '../../../domain/daylight.js';
+import { homeBbox } from '../../services/map/homeBbox.js';
+import { createCameraSlice } from './camera.js';
+import { createToolSlice } from './tools.js';
+
+const SAVED_LAYERS = 'map.layers.v1';
+const LAYERS = {
+  hydrants: true,
+  objects: true,
+  drawings: true,
+  weather: false,
+  radar: false,
+  plume: true,
+  gauges: false,
+};
+const FOLLOW_MS = 800;
+// A standing receiver reports any course.
+const MOVING_FROM_MS = 1;
+const SUN_CHECK_MS = 60_000;
+
+export function createMapStore(services, position) {
+  const { device, prefs, records, settings, signal, sync } = services;
+  let headingUp = false;
+
+  function follow(zoom) {
+    const { fix } = position.getState();
+    if (!fix || !map.getState().following) return;
+    const turns = headingUp && fix.speedMs >= MOVING_FROM_MS;
+    const camera = { center: fix, zoom, bearing: turns ? fix.headingDeg : undefined };
+    map.getState().moveTo(camera, { following: true, durationMs: FOLLOW_MS });
+  }
+
+  const map = createStore((set, get) => ({
+    ...createCameraSlice(services, set, get),
+    ...createToolSlice(set, get),
+    night: false,
+    baseMap: 'loading',
+    layers: { ...LAYERS, ...prefs.get(SAVED_LAYERS) },
+
+    setLayer(name, on) {
+      if (get().layers[name] === on) return;
+      set({ layers: { ...get().layers, [name]: on } });
+      prefs.set(SAVED_LAYERS, get().layers);
+    },
+    setFollowing(following, options = {}) {
+      headingUp = Boolean(options.headingUp);
+      set({ following });
+      follow(options.zoom);
+    },
+    setBaseMap: (baseMap) => set({ baseMap }),
+  }));
+
+  function chooseStyle() {
+    const { mapMode } = settings.getState();
+    const { camera, placed, night: before } = map.getState();
+    const night =
+      mapMode === 'auto'
+        ? placed && isDark(device.clock.now(), camera.center)
+        : mapMode === 'night';
+    if (night !== before) map.setState({ night });
+  }
+
+  function goHome() {
+    const { placed, fit, moveTo } = map.getState();
+    if (placed) return;
+    const bbox = homeBbox(records.getState());
+    const { fix } = position.getState();
+    if (bbox) fit(bbox, { maxZoom: 15, durationMs: 0 });
+    else if (fix && sync.getState().lastSyncAt)
+      moveTo({ center: fix, zoom: 13 }, { durationMs: 0 });
+  }
+
+  const sunTimer = setInterval(chooseStyle, SUN_CHECK_MS);
+  const stops = [
+    () => clearInterval(sunTimer),
+    settings.subscribe(chooseStyle),
+    map.subscribe((now, before) => now.camera !== before.camera && chooseStyle()),
+    position.subscribe(() => follow()),
+    ...[records, sync, position].map((store) => store.subscribe(goHome)),
+  ];
+  signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
+  goHome();
+  chooseStyle();
+  return map;
+}
