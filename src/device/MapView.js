@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { allMapImages } from '../../assets/mapImages.js';
 import { fromPosition, toPosition } from '../../domain/geojson.js';
 import { plainStyle } from '../services/map/layerParts.js';
-import { ZOOMS } from '../services/map/viewport.js';
+import { ZOOMS } from '../../domain/viewport.js';
 import { startMapbox } from './mapbox.js';
 import { MapOverlays } from './MapOverlays.js';
 

@@ -1,6 +1,6 @@
 import { toPosition } from '../../../domain/geojson.js';
 import { plainStyle } from '../../../src/services/map/layerParts.js';
-import { ZOOMS } from '../../../src/services/map/viewport.js';
+import { ZOOMS } from '../../../domain/viewport.js';
 import { probe } from '../../probe.js';
 import { fetchMapResource } from '../mapPacks.js';
 import { drawOverlays } from './drawOverlays.js';

@@ -5,7 +5,7 @@ import { radius, space } from '../../components/index.js';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { overlaysOf } from '../../services/map/overlays.js';
-import { bboxInView, cameraFitting, coordinateAt } from '../../services/map/viewport.js';
+import { bboxInView, cameraFitting, coordinateAt } from '../../../domain/viewport.js';
 import { useBaseMap } from './useBaseMap.js';
 
 const WORLD = [-170, -60, 170, 70];

@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { fromPosition, toPosition } from '../../../domain/geojson.js';
 import { overlaysOf } from './overlays.js';
-import { pointOf } from './viewport.js';
+import { pointOf } from '../../../domain/viewport.js';
 
 // How far a gloved finger may miss, in points.
 const POINT_REACH = 28;

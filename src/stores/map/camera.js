@@ -1,6 +1,6 @@
 import debounce from 'lodash/debounce.js';
 import isEqual from 'lodash/isEqual.js';
-import * as viewport from '../../services/map/viewport.js';
+import * as viewport from '../../../domain/viewport.js';
 
 const SAVED = 'map.camera.v1';
 const WORLD = { center: { lat: 30, lon: 10 }, zoom: 1, bearing: 0 };
