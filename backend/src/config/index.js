@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Problem } from '../../../domain/Problem.js';
+import { readFeedsConfig } from './feeds.js';
 
 const PASSWORD_COST = 11;
 
@@ -40,5 +41,6 @@ export function readConfig(variables) {
     trustedProxies: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
     passwordCost: PASSWORD_COST,
+    feeds: readFeedsConfig(env),
   };
 }

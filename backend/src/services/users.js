@@ -52,7 +52,7 @@ export async function changeUser(context, actor, id, { password, ...fields }) {
     for (const action of actionsBetween(before, after, passwordHash)) {
       await audit(db, actor, action, { name: after.displayName, role: after.role });
     }
-    await announce(db, { topic: 'account', userId: id });
+    await announce(db, { topic: 'account', orgId: actor.orgId, userId: id });
     return after;
   });
 }

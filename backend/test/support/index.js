@@ -8,6 +8,7 @@ import { createDatabase } from './database.js';
 
 export { clientOf, issueKey, signIn } from './client.js';
 export { createDatabase } from './database.js';
+export { listen } from './live.js';
 
 const QUICKEST_PASSWORD_COST = 4;
 const NAMES = { admin: 'Administrator', commander: 'Duty commander', member: 'Engine 1 crew' };

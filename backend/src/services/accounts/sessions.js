@@ -56,7 +56,7 @@ export async function replacePassword(context, account, { currentPassword, newPa
   const passwordHash = await hashPassword(context, newPassword);
   return context.db.transaction(async (db) => {
     await writePassword(db, user, passwordHash);
-    await announce(db, { topic: 'account', userId: user.id });
+    await announce(db, { topic: 'account', orgId: user.orgId, userId: user.id });
     return sessionOf({ ...context, db }, await findAccount(db, user.id));
   });
 }

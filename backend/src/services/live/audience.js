@@ -65,14 +65,16 @@ export function createAudience(context) {
     }
   }
 
+  // Notices are handled in their order, so that no commit overtakes the closing of an account.
+  const inOrder = (orgId, work) => context.inTurn(`live ${orgId}`, work);
+  const reviewRoom = (orgId, isAffected) =>
+    inOrder(orgId, () => Promise.all([...(rooms.get(orgId) ?? [])].filter(isAffected).map(review)));
+
   return {
     admit,
-    tell: (commit) => context.inTurn(`live ${commit.orgId}`, () => broadcast(commit)),
-    recheck(userId) {
-      for (const listener of everyone()) {
-        if (!userId || listener.user.id === userId) review(listener);
-      }
-    },
+    tell: (commit) => inOrder(commit.orgId, () => broadcast(commit)),
+    reviewUser: ({ orgId, userId }) => reviewRoom(orgId, ({ user }) => user.id === userId),
+    reviewAll: () => [...rooms.keys()].map((orgId) => reviewRoom(orgId, () => true)),
     userIds: () => [...new Set(everyone().map(({ user }) => user.id))],
   };
 }

@@ -51,8 +51,8 @@ export function serveLive(context, server, notices) {
   }, BEAT_MS);
 
   notices.on('commit', audience.tell);
-  notices.on('account', ({ userId }) => audience.recheck(userId));
-  notices.on('resumed', () => audience.recheck());
+  notices.on('account', audience.reviewUser);
+  notices.on('resumed', audience.reviewAll);
 
   return {
     close() {

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { COLLECTION_NAMES } from '../../domain/collections.js';
+import { openLedger } from '../../domain/sync/ledger.js';
+import { applyPush } from '../../domain/sync/push.js';
+import { toCursor } from '../../domain/sync/wire.js';
+
+const PAGE_RECORDS = 5000;
+
+const asStored = (value) => JSON.parse(JSON.stringify(value));
+
+/** One organization's records, kept by the same ledger and merge rule as on the real server. */
+export function createOrganization(name, onCommit = () => {}) {
+  const id = randomUUID();
+  let rows = new Map();
+  let history = [0];
+  const head = () => history.at(-1);
+  const isLost = (version) => !history.includes(version);
+
+  function page(since) {
+    const next = [...rows.values()]
+      .filter(({ record }) => record.version > since)
+      .sort((one, other) => one.record.version - other.record.version)
+      .slice(0, PAGE_RECORDS);
+    const lists = {};
+    for (const { collection, record } of next) (lists[collection] ??= []).push(record);
+    return { lists, reached: next.at(-1)?.record.version ?? head() };
+  }
+
+  // Within one millisecond, a restore could otherwise make the ledger repeat a version.
+  let highest = 0;
+
+  function commit(actor, work, nowMs = Date.now()) {
+    const since = head();
+    const ledger = openLedger({ actor: { ...actor, orgId: id }, head: highest, nowMs });
+    ledger.load(rows.values());
+    const result = work(ledger);
+    for (const row of ledger.takeUnstored()) {
+      rows.set(`${row.collection}/${row.record.id}`, asStored(row));
+    }
+    if (ledger.changes.length === 0) return result;
+
+    history = history.concat(ledger.changes.map(({ after }) => after.version));
+    highest = head();
+    const { lists, reached } = page(since);
+    const records = reached === head() ? lists : undefined;
+    onCommit(id, { type: 'changed', since: toCursor(since), cursor: toCursor(head()), records });
+    return result;
+  }
+
+  return {
+    id,
+    name,
+    cursor: () => toCursor(head()),
+    find: (collection, recordId) => rows.get(`${collection}/${recordId}`)?.record,
+    list: (collection) =>
+      [...rows.values()]
+        .filter((row) => row.collection === collection)
+        .map(({ record }) => record)
+        .filter((record) => !record.deleted && !record.conflictOf),
+
+    save: (actor, collection, list) =>
+      commit(actor, (ledger) =>
+        list.map((fields) => ledger.patch(collection, { id: randomUUID(), ...fields })),
+      ),
+
+    push(actor, push, nowMs) {
+      const tools = { newId: randomUUID, digest: (text) => text, isLost };
+      return commit(actor, (ledger) => applyPush(ledger, push, tools), nowMs);
+    },
+
+    pull({ since = 0, seen = 0 } = {}) {
+      const firstLost = Math.min(...[since, seen].filter(isLost));
+      const reset = firstLost < Infinity && {
+        reset: true,
+        keptVersion: history.findLast((version) => version < firstLost) ?? 0,
+      };
+      const { lists, reached } = page(reset ? 0 : since);
+      const empty = Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, []]));
+      return { cursor: toCursor(reached), more: reached < head(), ...reset, ...empty, ...lists };
+    },
+
+    /** Returns the function that restores the records to what they are now. */
+    dump() {
+      const dumped = { rows: new Map(rows), history };
+      return () => ({ rows, history } = { ...dumped, rows: new Map(dumped.rows) });
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { after, describe } from 'node:test';
+import { startBackend } from '../../backend/test/support/index.js';
+import { createMemoryBackend } from '../backend/index.js';
+import { accountsContract } from './backend/accounts.mjs';
+import { conflictsContract } from './backend/conflicts.mjs';
+import { liveContract } from './backend/live.mjs';
+import { retriesContract } from './backend/retries.mjs';
+import { switchesContract } from './backend/switches.mjs';
+import { syncContract } from './backend/sync.mjs';
+
+const CONTRACTS = [
+  accountsContract,
+  syncContract,
+  conflictsContract,
+  retriesContract,
+  liveContract,
+];
+
+const real = await startBackend();
+after(() => real.close());
+
+for (const [name, backend] of Object.entries({ real, 'in-memory': createMemoryBackend() })) {
+  describe(`the ${name} backend`, () => {
+    for (const contract of CONTRACTS) contract(backend);
+  });
+}
+
+describe('the switches of the in-memory backend', () => switchesContract(createMemoryBackend));
