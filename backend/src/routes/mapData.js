@@ -1,3 +1,10 @@
 import { Router } from 'express';
+import * as mapData from '../controllers/mapData.js';
+import { allow } from '../middleware/guards.js';
 
-export const mapDataRoutes = () => Router();
+export const mapDataRoutes = () =>
+  Router()
+    .get('/route', allow('member'), mapData.route)
+    .get('/addresses', allow('member'), mapData.addresses)
+    .get('/admin/map-data', allow('admin'), mapData.show)
+    .post('/admin/map-data', allow('admin'), mapData.upload);

@@ -6,6 +6,8 @@ import { createPairTable } from './pairTable.js';
 import { restrictionOf } from './restrictions.js';
 import { roadOf } from './roads.js';
 
+const RIVERS = new Set(['river', 'canal']);
+
 /**
  * Keeps what routing and search need of OpenStreetMap's nodes, ways and relations, which `add`
  * takes in any order. In the result, `locate(nodeId)` is undefined for a node that was clipped off.
@@ -18,6 +20,7 @@ export function createCollector() {
   const shared = memoize((value) => value, JSON.stringify);
   const barriers = new Map();
   const restrictions = [];
+  const rivers = [];
 
   function addNode({ id, lat, lon, tags }) {
     if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) return;
@@ -30,6 +33,7 @@ export function createCollector() {
 
   function addWay(way) {
     addressBook.addWay(way);
+    if (RIVERS.has(way.tags?.waterway)) rivers.push(way.refs);
     const road = way.tags && roadOf(way.tags);
     if (!road) return;
     const refs = road.reversed ? [...way.refs].reverse() : way.refs;
@@ -58,6 +62,7 @@ export function createCollector() {
       barriers,
       restrictions,
       locate,
+      rivers: rivers.map((refs) => refs.map(locate).filter(Boolean)),
       addresses: addressBook.finish(locate),
     }),
   };

@@ -3,6 +3,7 @@ import { inflateSync } from 'node:zlib';
 import { OSMTransform, parse } from 'osm-pbf-parser-node';
 import { PbfReader } from 'pbf';
 import { Problem } from '../../../../domain/Problem.js';
+import { checkMapFile, SIGNATURE_END } from '../../../../domain/routing/osm/mapFile.js';
 
 // The format's own limits. The parser's stream checks neither and throws where nobody can catch
 // it, so the file is split into blocks here and only their content goes to the parser.
@@ -10,7 +11,6 @@ const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
 const KNOWN_FEATURES = new Set(['OsmSchema-V0.6', 'DenseNodes']);
 
-const notPbf = () => new Problem('map_file_type', 'This is not an OpenStreetMap .osm.pbf file.');
 const damaged = () =>
   new Problem('map_file_damaged', 'The file is damaged or cut short. Download it again.');
 const unsupported = () =>
@@ -34,12 +34,7 @@ function checkFeature(field, _header, pbf) {
   if (field === 4 && !KNOWN_FEATURES.has(pbf.readString())) throw unsupported();
 }
 
-/** Refuses a file by its first 15 bytes: a length, then the first block's type. */
-export function checkPbfStart(bytes) {
-  if (bytes.toString('latin1', 4, 15) !== '\n\tOSMHeader') throw notPbf();
-}
-
-/** Yields `{ items, fraction }` for each block of an .osm.pbf file. Throws only Problems. */
+/** Yields `{ items, fraction }` for each block of an .osm.pbf file. */
 export async function* pbfBlocks(path) {
   const file = await open(path);
   const options = new OSMTransform();
@@ -55,7 +50,8 @@ export async function* pbfBlocks(path) {
 
   try {
     const { size } = await file.stat();
-    checkPbfStart((await file.read({ buffer: Buffer.alloc(15), position: 0 })).buffer);
+    const { buffer } = await file.read({ buffer: Buffer.alloc(SIGNATURE_END), position: 0 });
+    checkMapFile(size, buffer);
     while (position < size) {
       const headerBytes = await take((await take(4, 4)).readUInt32BE(), MAX_HEADER_BYTES);
       const header = new PbfReader(headerBytes).readFields(readBlobHeader, {});

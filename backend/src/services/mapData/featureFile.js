@@ -1,0 +1,28 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { Problem } from '../../../../domain/Problem.js';
+import { pointAt, toUnits } from '../../../../domain/routing/coordinates.js';
+
+const VERSION = 1;
+
+/** An extract's addresses and rivers, kept so that a later region can be cut without the file. */
+export function packFeatures({ addresses, rivers }) {
+  const rows = addresses.map(({ street, number, postcode, town, lat, lon }) => [
+    street,
+    number,
+    postcode,
+    town,
+    toUnits(lon),
+    toUnits(lat),
+  ]);
+  return gzipSync(JSON.stringify({ version: VERSION, rows, rivers }), { level: 1 });
+}
+
+export function unpackFeatures(bytes) {
+  const { version, rows, rivers } = JSON.parse(gunzipSync(bytes));
+  if (version !== VERSION) throw new Problem('roads_version', 'Load the map data again.');
+  const addresses = rows.map(([street, number, postcode, town, x, y]) => {
+    const { lat, lon } = pointAt(x, y);
+    return { street, number, postcode, town, lat, lon };
+  });
+  return { addresses, rivers };
+}

@@ -1,0 +1,50 @@
+import isEqual from 'lodash/isEqual.js';
+import { findExtract } from '../../models/mapData.js';
+import { findRecord, listRecords } from '../../models/records.js';
+import { readBlob } from '../blobs.js';
+import { changeRecords } from '../records.js';
+import { removeFiles, storeEach } from './builtFiles.js';
+
+export const BUILD_TASKS = new URL('./buildTasks.js', import.meta.url);
+
+const isCutOf = (cut, region, edition) =>
+  cut.id === region.id && cut.edition === edition && isEqual(cut.bbox, region.bbox);
+
+/** The regions whose `mapData` record is missing, or is of another box or extract. */
+async function uncutRegions(db, orgId, edition) {
+  const cuts = await listRecords(db, orgId, 'mapData');
+  const regions = await listRecords(db, orgId, 'regions');
+  return regions.filter((region) => !cuts.some((cut) => isCutOf(cut, region, edition)));
+}
+
+export async function queueMissingCuts({ context, db, actor: { orgId } }) {
+  const extract = await findExtract(db, orgId);
+  if (!extract || (await uncutRegions(db, orgId, extract.edition)).length === 0) return;
+  await context.jobs.send('cut-regions', { orgId }, { db, singletonKey: orgId });
+}
+
+/** Puts cuts into service, but not those whose region or extract changed while they were made. */
+export async function publishCuts(batch, cuts) {
+  const { db } = batch;
+  const { orgId } = batch.actor;
+  const { edition } = await findExtract(db, orgId);
+  const waiting = await uncutRegions(db, orgId, edition);
+  for (const cut of cuts) {
+    const wanted = waiting.some((region) => isCutOf(cut, region, edition));
+    const unused = wanted ? await findRecord(db, orgId, 'mapData', cut.id) : cut;
+    if (unused) await removeFiles(db, orgId, unused);
+    if (wanted) await batch.save('mapData', [{ ...cut, deleted: false }]);
+  }
+  await queueMissingCuts(batch);
+}
+
+export async function cutRegions(context, { orgId }) {
+  const extract = await findExtract(context.db, orgId);
+  const regions = await uncutRegions(context.db, orgId, extract.edition);
+  if (regions.length === 0) return;
+  const roads = await readBlob(context, orgId, extract.roads);
+  const features = await readBlob(context, orgId, extract.features);
+  const built = await context.workers.run(BUILD_TASKS, 'cutExtract', { roads, features, regions });
+  const cuts = await storeEach(context, orgId, built);
+  await changeRecords(context, { orgId }, (batch) => publishCuts(batch, cuts));
+}

@@ -1,0 +1,50 @@
+import orderBy from 'lodash/orderBy.js';
+import takeWhile from 'lodash/takeWhile.js';
+import simplify from 'simplify-js';
+import { bboxesOverlap, bboxOf } from '../../geo.js';
+import { RANK } from '../ranks.js';
+import { runsIn } from '../runs.js';
+
+const SIDE = 255;
+const TOLERANCE = 1.5;
+const MOST_POINTS = { water: 120, main: 400, minor: 400 };
+
+const reachOf = (line) => Math.hypot(line.at(-1).x - line[0].x, line.at(-1).y - line[0].y);
+
+/**
+ * A thumbnail of a box: its longest rivers, main roads and streets, each line a flat list of whole
+ * x and y, from 0 at the west and north to 255 at the east and south.
+ */
+export function sketchOf(graph, rivers, bbox) {
+  const [west, south, east, north] = bbox;
+  const project = ({ lat, lon }) => ({
+    x: Math.round(((lon - west) / (east - west)) * SIDE),
+    y: Math.round(((north - lat) / (north - south)) * SIDE),
+  });
+
+  function draw(lines, mostPoints) {
+    const drawn = lines.map((line) => simplify(line.map(project), TOLERANCE)).filter(reachOf);
+    let points = 0;
+    return takeWhile(
+      orderBy(drawn, reachOf, 'desc'),
+      (line) => (points += line.length) <= mostPoints,
+    ).map((line) => line.flatMap(({ x, y }) => [x, y]));
+  }
+
+  const runs = runsIn(graph, bbox, RANK.street);
+  const roads = (test) => runs.filter(({ rank }) => test(rank)).map(({ line }) => line);
+  return {
+    water: draw(
+      rivers.filter((line) => bboxesOverlap(bboxOf(line), bbox)),
+      MOST_POINTS.water,
+    ),
+    main: draw(
+      roads((rank) => rank <= RANK.main),
+      MOST_POINTS.main,
+    ),
+    minor: draw(
+      roads((rank) => rank > RANK.main),
+      MOST_POINTS.minor,
+    ),
+  };
+}
