@@ -1,6 +1,28 @@
 import { z } from 'zod';
-import { name, text } from './fields.js';
+import { cleanPath } from '../library/paths.js';
+import { id, name, text } from './fields.js';
 
-export const folder = z.object({ path: name(1000) });
+export const MAX_TITLE_LENGTH = 200;
 
-export const libraryDocument = z.object({ title: name(), folder: text(1000).default('') });
+/** Folder names joined by "/"; the empty path is the top level. */
+const path = text(1000).overwrite(cleanPath);
+
+export const folderName = name(80).refine((typed) => !typed.includes('/'), {
+  params: { key: 'info.folderSlash' },
+});
+
+export const folder = z.object({ path: path.min(1) });
+
+export const libraryDocument = z.object({
+  title: name(MAX_TITLE_LENGTH),
+  folder: path.default(''),
+});
+
+/** `fileId` names one version of a document's file, so that the sender's own copy counts as it. */
+export const documentUpload = z.object({
+  filename: name(300),
+  title: name(MAX_TITLE_LENGTH).optional(),
+  folder: path.default(''),
+  id: id.optional(),
+  fileId: id.optional(),
+});

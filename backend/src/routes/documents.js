@@ -1,3 +1,10 @@
 import { Router } from 'express';
+import * as documents from '../controllers/documents.js';
+import { allow } from '../middleware/guards.js';
 
-export const documentsRoutes = () => Router();
+export const documentsRoutes = () =>
+  Router()
+    .post('/admin/documents', allow('admin'), documents.upload)
+    .get('/documents/:key', allow('member'), documents.sendFile)
+    .get('/documents/:key/text', allow('member'), documents.sendText)
+    .get('/documents/:key/parts/:id', allow('member'), documents.sendParts);

@@ -1,0 +1,46 @@
+/** The documents whose file is the blob `key`, deleted ones too. A kept conflict copy shares it. */
+export async function listDocumentsOfFile(db, orgId, key) {
+  const { rows } = await db.query({
+    name: 'documents-of-file',
+    text: `SELECT data FROM records WHERE org_id = $1 AND collection = 'documents'
+           AND data ->> 'remoteKey' = $2 AND conflict_of IS NULL`,
+    values: [orgId, key],
+  });
+  return rows.map((row) => row.data);
+}
+
+/** Adds nothing if the file has been removed meanwhile. */
+export const insertPages = (db, key, count) =>
+  db.query(
+    `INSERT INTO document_pages (key, page)
+     SELECT key, generate_series(1, $2::integer) FROM blobs WHERE key = $1 ON CONFLICT DO NOTHING`,
+    [key, count],
+  );
+
+export async function listPagesAt(db, key, stage) {
+  const { rows } = await db.query(
+    'SELECT page, text FROM document_pages WHERE key = $1 AND stage = $2 ORDER BY page',
+    [key, stage],
+  );
+  return rows;
+}
+
+export async function listPages(db, key) {
+  const { rows } = await db.query(
+    `SELECT stage, text, preview, long_side_pt AS "longSidePt" FROM document_pages
+     WHERE key = $1 ORDER BY page`,
+    [key],
+  );
+  return rows;
+}
+
+export const updatePage = (db, key, { page, stage, text, preview = '', longSidePt }) =>
+  db.query(
+    `UPDATE document_pages
+     SET stage = $3, text = $4, preview = $5, long_side_pt = coalesce($6, long_side_pt)
+     WHERE key = $1 AND page = $2`,
+    [key, page, stage, text, preview, longSidePt],
+  );
+
+export const clearPreviews = (db, key) =>
+  db.query(`UPDATE document_pages SET preview = '' WHERE key = $1 AND preview <> ''`, [key]);

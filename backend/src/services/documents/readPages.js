@@ -1,0 +1,69 @@
+import { tidy } from '../../../../domain/library/words.js';
+import { storable } from '../../../../domain/schemas/fields.js';
+import {
+  insertPages,
+  listDocumentsOfFile,
+  listPagesAt,
+  updatePage,
+} from '../../models/documents.js';
+import { withBlobFile } from '../blobs.js';
+import { publishFailure, publishPages } from './publish.js';
+import { createReader } from './readerProcess.js';
+
+const MAX_PAGES = 5000;
+const MAX_PAGE_CHARACTERS = 200_000;
+
+/** A long document then goes to the back of its queue, so that it holds up no other. */
+const TURN_MS = 20_000;
+
+const readers = new WeakMap();
+
+function readerFor(context, { job, pageTimeoutMs }) {
+  if (!readers.has(context)) readers.set(context, {});
+  return (readers.get(context)[job] ??= createReader(context, pageTimeoutMs));
+}
+
+async function readPage(context, ask, { task }, { page, text }) {
+  const found = await ask({ task, page }).catch((error) => {
+    context.signal.throwIfAborted();
+    context.log.info(`Page ${page} of a document was left unread: ${error.message}`);
+    return { text: '' };
+  });
+  return {
+    ...found,
+    page,
+    stage: found.scanned ? 'scanned' : 'done',
+    text: tidy(storable(`${text}\n${found.text}`.slice(0, MAX_PAGE_CHARACTERS))),
+  };
+}
+
+/** Resolves to whether the pass has seen every page. */
+async function takeTurn(context, pass, { orgId, file, mime }) {
+  const { db } = context;
+  return withBlobFile(context, orgId, file, async (path) => {
+    const ask = (request) => readerFor(context, pass)({ ...request, file: path, mime });
+    await insertPages(db, file.key, Math.min(MAX_PAGES, await ask({ task: 'countPages' })));
+    const end = performance.now() + TURN_MS;
+    for (const page of await listPagesAt(db, file.key, pass.stage)) {
+      if (performance.now() > end) return false;
+      await updatePage(db, file.key, await readPage(context, ask, pass, page));
+    }
+    return true;
+  });
+}
+
+/** Takes one of the `PASSES` a step further through the file `key`. */
+export async function readPages(context, pass, { orgId, key }, { lastTry }) {
+  const findDocument = async () => (await listDocumentsOfFile(context.db, orgId, key))[0];
+  const document = await findDocument();
+  if (document?.reading !== pass.reading) return;
+  try {
+    if (await takeTurn(context, pass, document)) await publishPages(context, document);
+    else await context.jobs.send(pass.job, { orgId, key });
+  } catch (error) {
+    if (!(await findDocument())) return;
+    if (context.signal.aborted || !(error.byFile || lastTry)) throw error;
+    const reading = error.name === 'PasswordException' ? 'locked' : 'unreadable';
+    await publishFailure(context, document, reading);
+  }
+}

@@ -1,0 +1,39 @@
+/** The reader's process. It answers one request at a time and keeps the last file open. */
+import { constants, setPriority } from 'node:os';
+import { MIME } from '../../../../../domain/library/fileTypes.js';
+
+const FORMATS = {
+  [MIME.pdf]: () => import('./pdf.js'),
+  [MIME.png]: () => import('./picture.js'),
+  [MIME.jpg]: () => import('./picture.js'),
+  [MIME.geojson]: () => import('./layer.js'),
+};
+
+let last;
+
+async function answer({ file, mime, task, page }) {
+  if (last?.file !== file) {
+    await last?.source.close?.();
+    last = undefined;
+    last = { file, source: await (await FORMATS[mime]()).open(file) };
+  }
+  return last.source[task](page);
+}
+
+process.on('message', (request) =>
+  answer(request).then(
+    (result) => process.send({ result }),
+    (error) => process.send({ failure: { name: error?.name, message: String(error) } }),
+  ),
+);
+process.on('disconnect', () => process.exit());
+// pdf.js leaves promises of a damaged file unawaited.
+process.on('unhandledRejection', () => {});
+// A signal to the whole process group would make the page in hand look unreadable.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+
+try {
+  setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+} catch {
+  // The server already runs at a lower priority than that.
+}

@@ -1,0 +1,10 @@
+export const PREVIEW_PIXELS = 192;
+
+/** A small picture of a sharp image, as an address that the app shows as it is. */
+export async function previewOf(image) {
+  const jpeg = await image
+    .resize(PREVIEW_PIXELS, PREVIEW_PIXELS, { fit: 'inside' })
+    .jpeg({ quality: 65 })
+    .toBuffer();
+  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+}

@@ -1,0 +1,47 @@
+import { fork } from 'node:child_process';
+import pick from 'lodash/pick.js';
+
+const MAIN = new URL('./reader/main.js', import.meta.url);
+const INHERITED = ['HOME', 'PATH', 'SystemRoot', 'TEMP', 'TMPDIR'];
+const IDLE_MS = 5000;
+
+/**
+ * Returns `ask(request)`, which a process of its own answers. Unlike a thread, that may crash on a
+ * file or need a gigabyte for a scan without harm to the server, and it knows none of its secrets.
+ * An error has `byFile` set if the reader lived to report it.
+ */
+export function createReader({ signal }, timeoutMs) {
+  let child;
+  let timer;
+  const stop = () => {
+    child?.kill('SIGKILL');
+    child = undefined;
+  };
+  const stopIn = (ms) => {
+    clearTimeout(timer);
+    timer = setTimeout(stop, ms).unref();
+  };
+  signal.addEventListener('abort', stop);
+
+  return async function ask(request) {
+    signal.throwIfAborted();
+    if (!child?.connected) {
+      child = fork(MAIN, { env: pick(process.env, INHERITED), execArgv: [], stdio: 'ignore' });
+    }
+    const asked = child;
+    stopIn(timeoutMs);
+    try {
+      const { result, failure } = await new Promise((resolve, reject) => {
+        asked.removeAllListeners('error').on('error', reject).once('message', resolve);
+        asked.removeAllListeners('exit').once('exit', (code, cause) => {
+          reject(new Error(`The document reader ended with ${cause ?? code}`));
+        });
+        asked.send(request);
+      });
+      if (failure) throw Object.assign(new Error(), failure, { byFile: true });
+      return result;
+    } finally {
+      stopIn(IDLE_MS);
+    }
+  };
+}

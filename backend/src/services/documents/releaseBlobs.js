@@ -1,0 +1,13 @@
+import { removeBlob } from '../../models/blobs.js';
+import { listDocumentsOfFile } from '../../models/documents.js';
+
+const keysOf = ({ file, text, preview }) =>
+  [file, text, preview].flatMap((blob) => blob?.key ?? []);
+
+/** Removes the blobs of a former or intended state of a document, unless a record names them. */
+export async function releaseBlobs(db, state) {
+  const used = (await listDocumentsOfFile(db, state.orgId, state.remoteKey)).flatMap(keysOf);
+  for (const key of keysOf(state)) {
+    if (!used.includes(key)) await removeBlob(db, state.orgId, key);
+  }
+}

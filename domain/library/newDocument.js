@@ -1,0 +1,19 @@
+import { storable } from '../schemas/fields.js';
+import { MAX_TITLE_LENGTH } from '../schemas/library.js';
+import { stemOf } from './fileTypes.js';
+
+export const titleOf = (filename) => storable(stemOf(filename).slice(0, MAX_TITLE_LENGTH)).trim();
+
+/**
+ * What the server knows of a file that it has yet to read. `reading` goes from "text" through
+ * "ocr" to "done", or ends as "locked" or "unreadable".
+ */
+export const UNREAD = {
+  reading: 'text',
+  pageCount: null,
+  longSidePt: null,
+  text: null,
+  preview: null,
+};
+
+export const isBeingRead = ({ reading }) => reading === 'text' || reading === 'ocr';

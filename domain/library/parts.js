@@ -1,0 +1,49 @@
+/**
+ * A file of numbered parts, any of which can be read without the rest. It starts with
+ * little-endian 32-bit numbers: a mark, the format's version, the count of parts, where each part
+ * starts and where the last one ends. Page texts, page previews and the word index are kept so.
+ */
+import { Problem } from '../Problem.js';
+
+const MARK = 0x50445243; // "CRDP"
+const VERSION = 1;
+const offsetAt = (part) => 12 + 4 * part;
+
+const damaged = () => new Problem('document_damaged', 'The file of parts is damaged');
+
+const bytesOf = (part) =>
+  typeof part === 'string'
+    ? new TextEncoder().encode(part)
+    : new Uint8Array(part.buffer, part.byteOffset, part.byteLength);
+
+/** Each part is a string or a typed array. */
+export function packParts(parts) {
+  const bodies = parts.map(bytesOf);
+  const offsets = [offsetAt(parts.length + 1)];
+  for (const body of bodies) offsets.push(offsets.at(-1) + body.length);
+  const bytes = new Uint8Array(offsets.at(-1));
+  const header = new DataView(bytes.buffer);
+  [MARK, VERSION, parts.length, ...offsets].forEach((n, i) => header.setUint32(4 * i, n, true));
+  bodies.forEach((body, part) => bytes.set(body, offsets[part]));
+  return bytes;
+}
+
+/** The bytes of `count` parts from number `first`, through `read({ offset, length })`. */
+export async function readParts(read, first, count) {
+  const headerLength = offsetAt(first + count + 1);
+  const head = await read({ offset: 0, length: headerLength });
+  if (head.length < headerLength) throw damaged();
+  const header = new DataView(head.buffer, head.byteOffset);
+  const numberAt = (offset) => header.getUint32(offset, true);
+  if (numberAt(0) !== MARK || numberAt(4) !== VERSION || numberAt(8) < first + count) {
+    throw damaged();
+  }
+  const offsets = Array.from({ length: count + 1 }, (_, i) => numberAt(offsetAt(first + i)));
+  if (offsets.some((offset, i) => offset < offsets[i - 1])) throw damaged();
+  const [offset, length] = [offsets[0], offsets[count] - offsets[0]];
+  const body = length ? await read({ offset, length }) : new Uint8Array();
+  if (body.length < length) throw damaged();
+  return offsets.slice(1).map((end, i) => body.subarray(offsets[i] - offset, end - offset));
+}
+
+export const textOfPart = (bytes) => new TextDecoder().decode(bytes);

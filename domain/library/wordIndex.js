@@ -1,0 +1,82 @@
+/**
+ * Which words stand on which pages, in flat arrays that are used as they come from disk.
+ * Pages are numbered through all documents: those of `keys[k]` start at `firstPages[k]`. Word `w`
+ * starts at `wordStarts[w]` in `words`, and its pages start at `postingStarts[w]` in `postings`.
+ */
+import { packParts, readParts, textOfPart } from './parts.js';
+import { fold, indexWordsIn, toWordList } from './words.js';
+
+const pageNumbersFor = (firstPages) => (firstPages.at(-1) > 0xffff ? Uint32Array : Uint16Array);
+
+/** Takes one page at a time, so that a caller can pause between them. */
+export function createIndexBuilder() {
+  const keys = [];
+  const starts = [];
+  const pagesOfWord = new Map();
+  let page = 0;
+  return {
+    startDocument(key) {
+      keys.push(key);
+      starts.push(page);
+    },
+    addPage(text) {
+      for (const word of new Set(indexWordsIn(fold(text)))) {
+        const pages = pagesOfWord.get(word);
+        if (pages) pages.push(page);
+        else pagesOfWord.set(word, [page]);
+      }
+      page += 1;
+    },
+    finish() {
+      const firstPages = Uint32Array.from([...starts, page]);
+      const wordStarts = new Uint32Array(pagesOfWord.size + 1).fill(1, 0, 1);
+      const postingStarts = new Uint32Array(pagesOfWord.size + 1);
+      const [words, lists] = [[...pagesOfWord.keys()], [...pagesOfWord.values()]];
+      for (let w = 0; w < words.length; w++) {
+        wordStarts[w + 1] = wordStarts[w] + words[w].length + 1;
+        postingStarts[w + 1] = postingStarts[w] + lists[w].length;
+      }
+      const postings = new (pageNumbersFor(firstPages))(postingStarts.at(-1));
+      for (let w = 0; w < words.length; w++) postings.set(lists[w], postingStarts[w]);
+      return { keys, words: toWordList(words), firstPages, wordStarts, postingStarts, postings };
+    },
+  };
+}
+
+export const packIndex = ({ keys, words, firstPages, wordStarts, postingStarts, postings }) =>
+  packParts([JSON.stringify(keys), words, firstPages, wordStarts, postingStarts, postings]);
+
+export async function readIndex(read) {
+  const [keys, words, ...arrays] = await readParts(read, 0, 6);
+  // Copies are aligned as typed arrays need, and let go of the file's bytes.
+  const buffers = arrays.map((bytes) => new Uint8Array(bytes).buffer);
+  const firstPages = new Uint32Array(buffers[0]);
+  return {
+    keys: JSON.parse(textOfPart(keys)),
+    words: textOfPart(words),
+    firstPages,
+    wordStarts: new Uint32Array(buffers[1]),
+    postingStarts: new Uint32Array(buffers[2]),
+    postings: new (pageNumbersFor(firstPages))(buffers[3]),
+  };
+}
+
+/** ORs the grade of each match, moved up by `shift`, into `grades[page]`. Says if there was one. */
+export function markPages(index, find, grades, shift) {
+  const { words, wordStarts, postingStarts, postings } = index;
+  let found = false;
+  find(words, (at, grade) => {
+    let word = 0;
+    for (let beyond = wordStarts.length - 1; beyond - word > 1;) {
+      const middle = (word + beyond) >>> 1;
+      if (wordStarts[middle] <= at) word = middle;
+      else beyond = middle;
+    }
+    const bits = grade << shift;
+    for (let p = postingStarts[word], end = postingStarts[word + 1]; p < end; p++) {
+      grades[postings[p]] |= bits;
+    }
+    found = true;
+  });
+  return found;
+}

@@ -1,0 +1,34 @@
+/** Text as it is stored and shown: one line, with words and codes that the layout tore mended. */
+export const tidy = (text) =>
+  text
+    .normalize('NFKC')
+    .replace(/[\u2010-\u2013\u2212]/g, '-')
+    .replace(/\u00ad\s*/g, '')
+    .replace(/(\p{Ll})- *\n\s*(?!und |oder |and |or )(?=\p{Ll})/gu, '$1')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/(\d) ?\/ ?(?=\d)/g, '$1/')
+    .trim();
+
+/** One spelling for "Löschwasser", "Loeschwasser" and "LOSCHWASSER", and for "B-12" and "b12". */
+export const fold = (text) =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss')
+    .replace(/([aou])e/g, '$1')
+    .replace(/([a-z])-(?=\d)/g, '$1');
+
+// "3/05", "1.04" and "12a" are each one number, and "b12" is one word.
+const NUMBER = String.raw`\d+(?:[-./:,]\d+)*(?:[a-z](?![a-z]))?`;
+const WORD = new RegExp(String.raw`\p{L}+(?:${NUMBER})?|${NUMBER}`, 'gu');
+const SPACED_CODE = new RegExp(String.raw`\b[a-z]{1,3} ${NUMBER}`, 'g');
+
+export const wordsIn = (folded) => folded.match(WORD) ?? [];
+
+/** What a text is found by: its words, and codes such as "UN 1203" also without their space. */
+export const indexWordsIn = (folded) =>
+  wordsIn(folded).concat((folded.match(SPACED_CODE) ?? []).map((code) => code.replace(' ', '')));
+
+/** A list of words as one string, which `indexOf` searches far faster than a loop could. */
+export const toWordList = (words) => `\n${words.join('\n')}\n`;
