@@ -17,7 +17,7 @@ const username = name(100).refine((typed) => !/[\s\p{C}]/u.test(typed), {
 
 const email = text(LOGIN_MAX)
   .refine((typed) => typed === '' || z.regexes.unicodeEmail.test(typed), {
-    params: { key: 'admin.users.badEmail' },
+    params: { key: 'form.email' },
   })
   .nullable()
   .transform((typed) => typed || null);

@@ -1,1 +1,34 @@
-export const adminScreens = {};
+import mapValues from 'lodash/mapValues.js';
+import { hasRole } from '../../../domain/roles.js';
+import { EmptyState, Screen } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { AdminHomeScreen } from './home/AdminHomeScreen.js';
+import { IntakeKeysScreen } from './keys/IntakeKeysScreen.js';
+import { AdminRecordScreen } from './record/AdminRecordScreen.js';
+import { UserEditorScreen } from './users/UserEditorScreen.js';
+import { UsersScreen } from './users/UsersScreen.js';
+
+// A role can be taken away while one of these screens is open.
+const forAdmins = (AdminScreen) =>
+  function AdminsOnly(props) {
+    const { t } = useText();
+    const allowed = useAppStore('session', (session) => hasRole(session.user, 'admin'));
+    if (allowed) return <AdminScreen {...props} />;
+    return (
+      <Screen title={t('admin.title')}>
+        <EmptyState icon="lock-closed" title={t('admin.noLongerAdmin')} />
+      </Screen>
+    );
+  };
+
+export const adminScreens = mapValues(
+  {
+    Admin: AdminHomeScreen,
+    Users: UsersScreen,
+    UserEditor: UserEditorScreen,
+    IntakeKeys: IntakeKeysScreen,
+    AdminRecord: AdminRecordScreen,
+  },
+  forAdmins,
+);

@@ -1,0 +1,27 @@
+import { Button, EmptyState, Notice } from '../../components/index.js';
+import { useText } from '../../context/text.js';
+
+/** Stands in for a screen's content until `useServerData` has an answer. */
+export function AwaitingServer({ error, reload }) {
+  const { t, format } = useText();
+  if (!error) return <EmptyState busy title={t('common.loading')} />;
+  const offline = error.code === 'offline';
+  return (
+    <EmptyState
+      icon={offline ? 'cloud-offline' : 'alert-circle'}
+      tone={offline ? 'warning' : 'danger'}
+      title={t(offline ? 'admin.offlineTitle' : 'common.failed')}
+      message={offline ? t('admin.offlineMessage') : format.error(error)}
+    >
+      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={reload} />
+    </EmptyState>
+  );
+}
+
+/** Says so when the answer on the screen could not be renewed. */
+export function OutdatedNotice({ data, error }) {
+  const { t, format } = useText();
+  if (!data || !error) return null;
+  if (error.code !== 'offline') return <Notice tone="danger" message={format.error(error)} />;
+  return <Notice icon="cloud-offline" message={t('admin.outdated')} />;
+}

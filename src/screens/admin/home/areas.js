@@ -1,0 +1,13 @@
+/** What an admin looks after: its icon, and the route that leads there. */
+export const AREAS = {
+  regions: { icon: 'map', route: ['Regions'] },
+  mapData: { icon: 'navigate', route: ['MapData'] },
+  hydrants: { icon: 'water', route: ['AdminPlaces', { collection: 'hydrants' }] },
+  objects: { icon: 'business', route: ['AdminPlaces', { collection: 'objects' }] },
+  documents: { icon: 'documents', route: ['Info'] },
+  users: { icon: 'people', route: ['Users'] },
+  incidents: { icon: 'flame', route: ['Incidents'] },
+  keys: { icon: 'key', route: ['IntakeKeys'] },
+  feeds: { icon: 'rainy', route: ['Feeds'] },
+  record: { icon: 'time', route: ['AdminRecord'] },
+};

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { useServerData } from '../useServerData.js';
+
+const COUNTED = ['regions', 'mapData', 'hydrants', 'objects', 'documents', 'incidents'];
+const LAST_USER_COUNT = 'activeUsers';
+
+/** Accounts are not synced, so the server's last count serves while there is no connection. */
+function useUserCount() {
+  const { prefs } = useServices();
+  const count = useServerData('/admin/users').data?.users.filter(({ active }) => active).length;
+  useEffect(() => {
+    if (count) prefs.set(LAST_USER_COUNT, count);
+  }, [prefs, count]);
+  return count ?? prefs.get(LAST_USER_COUNT) ?? null;
+}
+
+// Before the first pull has ended, an empty collection proves nothing.
+const countIn = (records, name) =>
+  records.complete || (records.loaded[name] && records[name].length > 0)
+    ? records[name].length
+    : null;
+
+/** How many of each thing the organization has, or null where that is not known yet. */
+export function useCounts() {
+  const synced = useAppStore(
+    'records',
+    useShallow((records) =>
+      Object.fromEntries(COUNTED.map((name) => [name, countIn(records, name)])),
+    ),
+  );
+  return { ...synced, users: useUserCount() };
+}

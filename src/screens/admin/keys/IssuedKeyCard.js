@@ -1,0 +1,76 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  colors,
+  Notice,
+  radius,
+  space,
+  Text,
+  useDialogs,
+} from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+
+const PATHS = { alarm: ['/alarms'], readings: ['/readings/weather', '/readings/gauges'] };
+const SHARED_FILE = 'outbox/cordon-key.txt';
+
+/** A new key's secret, which the server tells only once, with what the other system needs to know. */
+export function IssuedKeyCard({ issued, onDone }) {
+  const { t } = useText();
+  const { device } = useServices();
+  const dialogs = useDialogs();
+  const facts = [
+    [t('admin.keys.secret'), issued.secret],
+    [
+      t('admin.keys.address'),
+      PATHS[issued.kind].map((path) => device.config.backendUrl + path).join('\n'),
+    ],
+  ];
+
+  // Not right after sharing: the receiving app may read the file later. A sign-out removes it too.
+  useEffect(() => () => void device.files.remove(SHARED_FILE).catch(() => {}), [device]);
+
+  const share = () =>
+    dialogs.attempt(async () => {
+      const parts = [issued.name, ...facts.map((fact) => fact.join(':\n')), t('admin.keys.usage')];
+      await device.files.write(SHARED_FILE, `${parts.join('\n\n')}\n`);
+      await device.sharing.share(SHARED_FILE, { mime: 'text/plain', title: issued.name });
+    });
+
+  return (
+    <Card padded title={issued.name} icon="key">
+      <Notice message={t('admin.keys.onlyOnce')} />
+      {facts.map(([label, value]) => (
+        <View key={label} style={styles.fact}>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+          <Text selectable variant="strong" style={styles.value}>
+            {value}
+          </Text>
+        </View>
+      ))}
+      <Text variant="caption" tone="muted">
+        {t('admin.keys.usage')}
+      </Text>
+      <ButtonRow>
+        <Button
+          grow
+          variant="secondary"
+          icon="share-outline"
+          label={t('admin.keys.share')}
+          onPress={share}
+        />
+        <Button grow icon="checkmark" label={t('common.done')} onPress={onDone} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { gap: space.xs },
+  value: { padding: space.gap, borderRadius: radius.tile, backgroundColor: colors.background },
+});

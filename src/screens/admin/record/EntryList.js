@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, CardSlice, CardStrip, space, useDialogs } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { EntryRow } from './EntryRow.js';
+
+/** The record by day, from its `newest` page back as far as the reader asks. */
+export function EntryList({ newest }) {
+  const { t, format } = useText();
+  const { api } = useServices();
+  const dialogs = useDialogs();
+  const [{ entries, more }, setRecord] = useState(newest);
+  const [busy, setBusy] = useState(false);
+  const dayAt = (index) => entries[index] && format.date(entries[index].at);
+
+  async function showOlder() {
+    setBusy(true);
+    await dialogs.attempt(async () => {
+      const older = await api.get('/admin/record', { query: { before: entries.at(-1).id } });
+      setRecord({ entries: [...entries, ...older.entries], more: older.more });
+    });
+    setBusy(false);
+  }
+
+  function renderEntry({ item, index }) {
+    const day = dayAt(index);
+    const last = day !== dayAt(index + 1);
+    return (
+      <View style={last && styles.spaced}>
+        {day !== dayAt(index - 1) && <CardStrip title={day} />}
+        <CardSlice last={last}>
+          <EntryRow entry={item} />
+        </CardSlice>
+      </View>
+    );
+  }
+
+  const olderButton = (
+    <Button
+      variant="secondary"
+      label={t('admin.record.older')}
+      busy={busy}
+      onPress={showOlder}
+      style={styles.spaced}
+    />
+  );
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={renderEntry}
+      ListFooterComponent={more ? olderButton : null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { marginBottom: space.md } });

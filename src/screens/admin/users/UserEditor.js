@@ -1,0 +1,83 @@
+import pick from 'lodash/pick.js';
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { newUser, userProfile } from '../../../../domain/schemas/accounts.js';
+import {
+  Button,
+  space,
+  useDialogs,
+  useLeaveGuard,
+  useSchemaForm,
+} from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { AccessCard } from './AccessCard.js';
+import { suggestPassword } from './suggestPassword.js';
+import { UserFields } from './UserFields.js';
+
+const BLANK = { displayName: '', username: '', email: '', role: 'member' };
+
+/** Creates an account or, given a `user`, changes that one. */
+export function UserEditor({ user, onDirty, onDone }) {
+  const { t, format } = useText();
+  const { api, device } = useServices();
+  const dialogs = useDialogs();
+  const [initial] = useState(() =>
+    user
+      ? { ...pick(user, Object.keys(BLANK)), email: user.email ?? '' }
+      : { ...BLANK, password: suggestPassword(device.ids.next()) },
+  );
+  const form = useSchemaForm(user ? userProfile : newUser, initial);
+  const { isDirty, dirtyFields, isSubmitting } = form.formState;
+  const leave = useLeaveGuard(isDirty);
+
+  useEffect(() => {
+    onDirty?.(isDirty);
+    return () => onDirty?.(false);
+  }, [onDirty, isDirty]);
+
+  async function create(fields) {
+    await api.post('/admin/users', fields);
+    dialogs.inform({ title: t('admin.users.created'), message: t('admin.users.handOver', fields) });
+  }
+
+  async function change(fields) {
+    await api.patch(`/admin/users/${user.id}`, pick(fields, Object.keys(dirtyFields)));
+    dialogs.toast(t('admin.users.saved'));
+  }
+
+  const submit = form.handleSubmit((fields) =>
+    dialogs.attempt(async () => {
+      try {
+        await (user ? change(fields) : create(fields));
+      } catch (error) {
+        if (error.code !== 'login_taken') throw error;
+        form.setError(error.details.field, { message: format.error(error) }, { shouldFocus: true });
+        return;
+      }
+      device.haptics.success();
+      leave(onDone);
+    }),
+  );
+
+  return (
+    <View style={styles.editor}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.cards}>
+        {user && <AccessCard user={user} onChanged={isDirty ? undefined : onDone} />}
+        <UserFields control={form.control} withPassword={!user} />
+      </ScrollView>
+      <Button
+        icon="checkmark"
+        label={t(user ? 'common.save' : 'admin.users.create')}
+        busy={isSubmitting}
+        disabled={Boolean(user) && !isDirty}
+        onPress={submit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { flex: 1, gap: space.gap, paddingBottom: space.md },
+  cards: { gap: space.md },
+});
