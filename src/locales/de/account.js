@@ -1,1 +1,51 @@
-export default {};
+export default {
+  auth: {
+    tagline: 'Karten, Pläne und die Lage. Offline.',
+    switchLanguage: 'Sprache: DE. Switch to English',
+    login: 'Benutzername oder E-Mail',
+    password: 'Passwort',
+    signIn: 'Anmelden',
+    issued: 'Konten vergibt Ihre Organisation',
+    unlock: 'Entsperren',
+    unlockPrompt: 'Cordon entsperren',
+    usePassword: 'Passwort verwenden',
+    useDeviceLock: 'Gesicht, Finger oder Gerätecode',
+    failed: 'Nicht erkannt. Versuchen Sie es erneut oder verwenden Sie Ihr Passwort.',
+    unavailable: 'Die Displaysperre dieses Geräts ist nicht verfügbar. Verwenden Sie Ihr Passwort.',
+    tooManyOffline: 'Ihr Passwort muss vom Server geprüft werden. Stellen Sie eine Verbindung her.',
+    offlineUntil: 'Offline entsperrbar bis {{date}}',
+  },
+  role: { member: 'Einsatzkraft', commander: 'Einsatzleitung', admin: 'Administration' },
+  syncState: {
+    local: 'Lokal',
+    synced: 'Synchronisiert',
+    conflict: 'Konflikt',
+    rejected: 'Abgelehnt',
+  },
+  errors: {
+    sign_in_failed: 'Anmeldung fehlgeschlagen',
+    account_inactive: 'Konto inaktiv – wenden Sie sich an Ihre Administration',
+    sign_in_offline: 'Der Server ist nicht erreichbar. Zum Anmelden ist eine Verbindung nötig.',
+    offline_too_long:
+      'Dieses Gerät war 30 Tage offline. Melden Sie sich mit Verbindung neu an. Karten und nicht gesendete Änderungen bleiben erhalten.',
+    session_ended:
+      'Ihre Sitzung ist beendet. Melden Sie sich neu an. Karten und nicht gesendete Änderungen bleiben erhalten.',
+    unauthorized: 'Ihre Sitzung ist beendet. Melden Sie sich neu an.',
+    too_many_attempts: 'Zu viele Versuche. Warten Sie einige Minuten.',
+    wrong_password: 'Das ist nicht Ihr Passwort',
+    forbidden: 'Ihre Rolle erlaubt das nicht.',
+    invalid: 'Eine Angabe in diesem Eintrag ist ungültig.',
+    not_found: 'Diesen Eintrag gibt es nicht mehr.',
+    unknown_link: 'Der zugehörige Einsatz oder Plan fehlt auf dem Server.',
+    too_large: 'Das ist zu groß für den Server.',
+    offline: 'Der Server ist nicht erreichbar. Prüfen Sie die Verbindung.',
+    unavailable: 'Der Server ist ausgelastet. Versuchen Sie es gleich noch einmal.',
+    server_error:
+      'Auf dem Server ist ein Fehler aufgetreten. Bleibt er, wenden Sie sich an Ihre Administration.',
+    cancelled: 'Abgebrochen',
+    storage_full:
+      'Der Speicher dieses Geräts ist voll. Schaffen Sie Platz und versuchen Sie es erneut.',
+    file_missing: 'Die Datei ist nicht mehr auf diesem Gerät.',
+    file_damaged: 'Die Datei ist beschädigt.',
+  },
+};

@@ -1,1 +1,69 @@
-export const SignInScreen = () => null;
+import { useState } from 'react';
+import { credentials } from '../../../domain/schemas/accounts.js';
+import { Button, FormField, Notice, Text, useSchemaForm } from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { Gate } from './Gate.js';
+
+export function SignInScreen() {
+  const { t, format } = useText();
+  const { session, device } = useServices();
+  const notice = useAppStore('session', (state) => state.notice);
+  const [failure, setFailure] = useState(null);
+  const { control, handleSubmit, setFocus, formState } = useSchemaForm(credentials, {
+    login: session.getState().login,
+    password: '',
+  });
+
+  const submit = handleSubmit(async (typed) => {
+    setFailure(null);
+    try {
+      await session.getState().signIn(typed);
+    } catch (error) {
+      device.haptics.warning();
+      setFailure(error.code === 'offline' ? { code: 'sign_in_offline' } : error);
+    }
+  });
+
+  const problem = failure ?? (notice && { code: notice });
+  const tone = failure || notice === 'account_inactive' ? 'danger' : 'warning';
+  return (
+    <Gate subtitle={t('auth.tagline')}>
+      {problem && <Notice tone={tone} message={format.error(problem)} />}
+      <FormField
+        cream
+        control={control}
+        name="login"
+        label={t('auth.login')}
+        icon="person-outline"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="username"
+        inputMode="email"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormField
+        cream
+        secret
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        icon="lock-closed-outline"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Button
+        variant="dark"
+        label={t('auth.signIn')}
+        busy={formState.isSubmitting}
+        onPress={submit}
+      />
+      <Text variant="caption" tone="muted" center>
+        {t('auth.issued')}
+      </Text>
+    </Gate>
+  );
+}

@@ -1,0 +1,128 @@
+import isNil from 'lodash/isNil.js';
+import omitBy from 'lodash/omitBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { Problem } from '../../domain/Problem.js';
+import { createDeadline, refuseIfAborted } from './lifetime.js';
+
+const TIMEOUT_MS = 8000;
+const UPLOAD_STALL_MS = 60_000;
+// A weak mobile link, so that a large body which is still moving does not count as a timeout.
+const SLOW_BYTES_PER_MS = 10;
+const SLOW_BODY_FACTOR = 8;
+
+/** Only an error in the backend's own format is its word. A proxy's or a portal's page is not. */
+function refusal(status, { error }) {
+  if (typeof error?.code !== 'string') return new Error(`A foreign answer with status ${status}`);
+  return Object.assign(new Problem(error.code, error.message, error.details), { status });
+}
+
+function encode(body) {
+  if (body === undefined) return {};
+  if (body instanceof Uint8Array) return { body, type: 'application/octet-stream' };
+  return { body: JSON.stringify(body), type: 'application/json' };
+}
+
+const readJson = (response) => ([202, 204].includes(response.status) ? null : response.json());
+
+async function readBytes(response, onBytes) {
+  const reader = response.body.getReader();
+  const pieces = [];
+  for (let count = 0; ;) {
+    onBytes(count);
+    const { done, value } = await reader.read();
+    if (done) break;
+    pieces.push({ value, offset: count });
+    count += value.length;
+  }
+  const bytes = new Uint8Array(sumBy(pieces, 'value.length'));
+  for (const { value, offset } of pieces) bytes.set(value, offset);
+  return bytes;
+}
+
+/**
+ * Calls the backend. A failure is a Problem with the backend's code, `cancelled` or `offline`.
+ * `onReach(online)` hears whether the backend answered, and `onRefusal(problem)` its errors.
+ */
+export function createBackendClient({ device, signal, getToken, onReach, onRefusal }) {
+  async function exchange(path, { query = {}, signal: ownSignal }, perform) {
+    const signals = [signal, ownSignal].filter(Boolean);
+    const token = await getToken?.();
+    signals.forEach(refuseIfAborted);
+    const search = String(new URLSearchParams(omitBy(query, isNil)));
+    const url = `${device.config.backendUrl}${path}${search && `?${search}`}`;
+    const deadline = createDeadline(signals);
+    try {
+      const reply = await perform(url, token ? { Authorization: `Bearer ${token}` } : {}, deadline);
+      signals.forEach(refuseIfAborted);
+      onReach(true);
+      return reply;
+    } catch (error) {
+      signals.forEach(refuseIfAborted);
+      if (!(error instanceof Problem)) {
+        onReach(false);
+        throw new Problem('offline', deadline.signal.aborted ? 'No answer in time' : 'No answer');
+      }
+      if (error.status) {
+        onReach(true);
+        onRefusal?.(error);
+      }
+      throw error;
+    } finally {
+      deadline.end();
+    }
+  }
+
+  const call = (
+    method,
+    path,
+    content,
+    { timeoutMs = TIMEOUT_MS, ...options } = {},
+    read = readJson,
+  ) =>
+    exchange(path, options, async (url, authorization, deadline) => {
+      const { body, type } = encode(content);
+      const headers = {
+        ...authorization,
+        ...(type && { 'Content-Type': type }),
+        ...options.headers,
+      };
+      deadline.allow(timeoutMs + (body?.length ?? 0) / SLOW_BYTES_PER_MS);
+      const response = await device.network.fetch(url, {
+        method,
+        headers,
+        body,
+        signal: deadline.signal,
+      });
+      if (!response.ok) throw refusal(response.status, await response.json());
+      deadline.allow(timeoutMs * SLOW_BODY_FACTOR);
+      return read(response, (count) => {
+        deadline.allow(timeoutMs);
+        options.onProgress?.(count);
+      });
+    });
+
+  const upload = (path, filePath, options = {}) =>
+    exchange(path, options, async (url, authorization, deadline) => {
+      deadline.allow(UPLOAD_STALL_MS);
+      const { status, body } = await device.files.upload(filePath, url, {
+        headers: { ...authorization, 'Content-Type': 'application/octet-stream' },
+        signal: deadline.signal,
+        onProgress(sentBytes) {
+          deadline.allow(UPLOAD_STALL_MS);
+          options.onProgress?.(sentBytes);
+        },
+      });
+      if (status >= 300) throw refusal(status, JSON.parse(body));
+      return JSON.parse(body);
+    });
+
+  return {
+    get: (path, options) => call('GET', path, undefined, options),
+    post: (path, body, options) => call('POST', path, body, options),
+    patch: (path, body, options) => call('PATCH', path, body, options),
+    put: (path, body, options) => call('PUT', path, body, options),
+    delete: (path, options) => call('DELETE', path, undefined, options),
+    bytes: (path, options) => call('GET', path, undefined, options, readBytes),
+    upload,
+  };
+}

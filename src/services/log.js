@@ -1,0 +1,45 @@
+import { coalesce } from './pacing.js';
+import { createEntries } from './storage/entries.js';
+
+const FORMAT = 1;
+const KEY = 'log';
+const MOST_LINES = 300;
+const MOST_CHARACTERS = 300;
+
+/** The app's last events. They stay on the device unless the user shares them. */
+export function createLog(device) {
+  const entries = createEntries(device.storage, FORMAT);
+  let lines = [];
+  // A log that cannot be stored has nowhere to say so.
+  const store = coalesce(() => entries.set(KEY, lines).catch(() => {}));
+
+  function add(level, text) {
+    const message = text.slice(0, MOST_CHARACTERS);
+    const repeated = lines[0]?.message === message;
+    const line = {
+      at: device.clock.now(),
+      level,
+      message,
+      times: repeated ? lines[0].times + 1 : 1,
+    };
+    lines = [line, ...lines.slice(repeated ? 1 : 0)].slice(0, MOST_LINES);
+    store();
+  }
+
+  return {
+    info: (message) => add('info', message),
+    error(message, error) {
+      if (error?.code === 'cancelled') return;
+      add('error', [...new Set([message, error?.code, error?.message])].filter(Boolean).join(': '));
+    },
+    /** Newest first. */
+    lines: () => lines,
+    async load() {
+      lines = (await entries.get(KEY)) ?? [];
+    },
+    clear() {
+      lines = [];
+      return store();
+    },
+  };
+}

@@ -1,0 +1,28 @@
+/** Lets the screen draw and take touches in the middle of long work. */
+export const breathe = () => new Promise((resolve) => setTimeout(resolve));
+
+/** Runs `work` once at a time. Calls made during a run share the one run that follows it. */
+export function coalesce(work) {
+  let previous = Promise.resolve();
+  let next = null;
+  const begin = () => {
+    next = null;
+    return work();
+  };
+  return () => {
+    next ??= previous = previous.then(begin, begin);
+    return next;
+  };
+}
+
+const SLICE_MS = 8;
+
+/** Returns a function to await in a long loop. It breathes once half a frame has been used. */
+export function createPacer() {
+  let since = performance.now();
+  return async () => {
+    if (performance.now() - since < SLICE_MS) return;
+    await breathe();
+    since = performance.now();
+  };
+}

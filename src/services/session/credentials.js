@@ -1,0 +1,45 @@
+import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { pack, unpack } from '../storage/entries.js';
+
+const FORMAT = 1;
+const TOKEN = 'token';
+const VERIFIER = 'verifier';
+// What a phone's interpreter manages in about a second. The keychain is the verifier's real guard.
+const ROUNDS = 5000;
+const OFFLINE_TRIES = 10;
+
+export const SECRET_KEYS = [TOKEN, VERIFIER];
+
+const derive = async (password, { salt, rounds }) =>
+  bytesToHex(await pbkdf2Async(sha256, password.normalize(), salt, { c: rounds }));
+
+/** What the keychain holds: the session token, and a hash that lets the password unlock offline. */
+export function createCredentials({ secrets, ids }) {
+  let token = null;
+  const keep = (verifier) => secrets.set(VERIFIER, pack(FORMAT, verifier));
+  return {
+    /** Rejects while the keychain cannot be read, which is no reason to sign anyone out. */
+    token: async () => (token ??= await secrets.get(TOKEN)),
+    async keepToken(renewed) {
+      token = renewed;
+      await secrets.set(TOKEN, renewed);
+    },
+    forget() {
+      token = null;
+    },
+    async keepPassword(password) {
+      const recipe = { salt: ids.next(), rounds: ROUNDS };
+      await keep({ ...recipe, hash: await derive(password, recipe), tries: 0 });
+    },
+    /** True or false, or null when only the server can tell. */
+    async isPassword(password) {
+      const verifier = unpack(FORMAT, await secrets.get(VERIFIER));
+      if (!verifier || verifier.tries >= OFFLINE_TRIES) return null;
+      const right = verifier.hash === (await derive(password, verifier));
+      await keep({ ...verifier, tries: right ? 0 : verifier.tries + 1 });
+      return right;
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { coalesce } from '../pacing.js';
+import { createEntries } from '../storage/entries.js';
+
+const FORMAT = 1;
+const KEY = 'session';
+
+/**
+ * Whose data is on the device: `{ user, organization, login, allowance, holding, ended }`.
+ * `ended` says why that account has to sign in again.
+ */
+export function createStoredSession({ device, log }) {
+  const entries = createEntries(device.storage, FORMAT);
+  let value = null;
+  const write = coalesce(() => (value ? entries.set(KEY, value) : undefined));
+  return {
+    get: () => value,
+    load: async () => (value = await entries.get(KEY)),
+    async begin(session) {
+      await entries.set(KEY, session);
+      value = session;
+    },
+    async change(patch) {
+      value &&= { ...value, ...patch };
+      await write().catch((error) => log.error('could not store the session', error));
+    },
+    /** Ends the writing, so that a wipe has the last word. */
+    forget() {
+      value = null;
+      return write();
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { createEntries } from '../storage/entries.js';
+import { queuedFiles, QUEUE_KEYS } from '../sync/queueEntries.js';
+import { SECRET_KEYS } from './credentials.js';
+
+const FORMAT = 1;
+const MARK = 'wipe';
+const PARKED = 'parked';
+const OF_THE_DEVICE = ['settings', MARK];
+
+const parkedPath = ({ userId, filePath }) => `${PARKED}/${userId}/${filePath}`;
+
+async function moveIfThere(files, from, to) {
+  if ((await files.size(from)) !== null && (await files.size(to)) === null)
+    await files.move(from, to);
+}
+
+export const removeSecrets = ({ secrets }) =>
+  Promise.all(SECRET_KEYS.map((key) => secrets.remove(key)));
+
+/** The order of a wipe that was interrupted, or null. */
+export const unfinishedWipe = ({ storage }) => createEntries(storage, FORMAT).get(MARK);
+
+/**
+ * Removes all but the device's settings and the unsent work of accounts other than
+ * `order.queueOf`. Files that wait in those queues are parked where the next account never looks.
+ */
+export async function wipe({ device, log }, order) {
+  const { files, storage } = device;
+  // A full disk must not keep the wipe from starting.
+  await createEntries(storage, FORMAT)
+    .set(MARK, order)
+    .catch(() => {});
+  const isKept = (key) =>
+    OF_THE_DEVICE.includes(key) ||
+    (key.startsWith(QUEUE_KEYS) && !key.startsWith(`${QUEUE_KEYS}${order.queueOf}/`));
+  await log.clear();
+  await storage.multiRemove(['log', ...(await storage.getAllKeys()).filter((key) => !isKept(key))]);
+  await removeSecrets(device);
+
+  const waiting = await queuedFiles(storage);
+  for (const file of waiting) await moveIfThere(files, file.filePath, parkedPath(file));
+  const paths = waiting.length ? (await files.list('')).filter((name) => name !== PARKED) : [''];
+  for (const path of [`${PARKED}/${order.queueOf}`, ...paths]) await files.remove(path);
+
+  try {
+    await device.mapPacks.removeAll();
+    await storage.removeItem(MARK);
+  } catch (error) {
+    log.error('could not remove the map packs', error);
+  }
+}
+
+/** Clears the device for another account, and gives that one back the files it left waiting. */
+export async function handOver(core, userId) {
+  const { files, storage } = core.device;
+  await wipe(core, (await unfinishedWipe(core.device)) ?? { queueOf: null });
+  await storage.removeItem(MARK);
+  for (const file of await queuedFiles(storage)) {
+    if (file.userId === userId) await moveIfThere(files, parkedPath(file), file.filePath);
+  }
+}

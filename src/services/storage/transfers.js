@@ -1,0 +1,70 @@
+import memoize from 'lodash/memoize.js';
+import throttle from 'lodash/throttle.js';
+import pLimit from 'p-limit';
+import { CHUNK_BYTES } from '../../../domain/blobs.js';
+import { Problem } from '../../../domain/Problem.js';
+
+const PROGRESS_MS = 250;
+
+/** Downloads in checked ranges, which resume after a break and never sit whole in memory. */
+export function createTransfers({ device, api }) {
+  const { files } = device;
+  const laneOf = memoize(() => pLimit(1));
+  const has = async (path, blob) => (await files.size(path)) === blob.sizeBytes;
+  const matches = async (bytes, blob, index) => (await device.digest(bytes)) === blob.chunks[index];
+  const chunkOf = (path, index) =>
+    files.read(path, { offset: index * CHUNK_BYTES, length: CHUNK_BYTES });
+
+  async function fetchChunk({ route, query, blob, signal, onProgress }, part, offset) {
+    const index = Math.floor(offset / CHUNK_BYTES);
+    const end = Math.min((index + 1) * CHUNK_BYTES, blob.sizeBytes);
+    const bytes = await api.bytes(route, {
+      query,
+      signal,
+      headers: { Range: `bytes=${offset}-${end - 1}` },
+      onProgress: throttle((count) => onProgress?.(offset + count), PROGRESS_MS, {
+        trailing: false,
+      }),
+    });
+    // An append that was cut short left the start of this chunk, so it is checked once it is whole.
+    const begun = offset % CHUNK_BYTES > 0;
+    if (!begun && !(await matches(bytes, blob, index))) throw new Problem('file_damaged');
+    await files.append(part, bytes);
+    if (!begun || (await matches(await chunkOf(part, index), blob, index))) return end;
+    await files.remove(part);
+    return 0;
+  }
+
+  async function download(request) {
+    const { blob, path, onProgress } = request;
+    if (await has(path, blob)) return;
+    const part = `parts/${path}/${blob.sha256}`;
+    let offset = await files.size(part);
+    if (offset === null || offset > blob.sizeBytes) {
+      await files.remove(`parts/${path}`);
+      await files.write(part, new Uint8Array());
+      offset = 0;
+    }
+    while (offset < blob.sizeBytes) {
+      offset = await fetchChunk(request, part, offset);
+      onProgress?.(offset);
+    }
+    await files.remove(path);
+    await files.move(part, path);
+    await files.remove(`parts/${path}`);
+  }
+
+  return {
+    has,
+    download: (request) => laneOf(request.path)(() => download(request)),
+    async verify(path, blob) {
+      if (!(await has(path, blob))) return false;
+      for (const index of blob.chunks.keys()) {
+        if (!(await matches(await chunkOf(path, index), blob, index))) return false;
+      }
+      return true;
+    },
+    discard: (path) =>
+      laneOf(path)(() => Promise.all([files.remove(path), files.remove(`parts/${path}`)])),
+  };
+}

@@ -1,0 +1,118 @@
+import { untilAborted } from '../lifetime.js';
+import { coalesce } from '../pacing.js';
+import { isUnsent } from './edits.js';
+import { createLive } from './live.js';
+import { pull } from './pull.js';
+import { push } from './push.js';
+import { createRetryTimer } from './retryTimer.js';
+import { uploadFiles } from './uploads.js';
+
+const ACCOUNT_CHANGED = [4401, 4403];
+
+/**
+ * Decides when to push and pull. Records and files go in lanes of their own, so that a large
+ * upload holds no drawing back. `report` hears `{ syncing, problem, syncedAt }` as they change.
+ */
+export function createEngine(services) {
+  const { device, log, signal, replica, queue, lists, loading, show, report, checkAccount } =
+    services;
+  const store = () => replica.store().catch((error) => log.error('could not store records', error));
+  const context = { ...services, store };
+  // False after any break, in which the server may have been restored from a backup.
+  let caughtUp = false;
+  let running = 0;
+
+  async function catchUp() {
+    const acknowledged = queue.all().filter((edit) => edit.receipt);
+    await pull(context);
+    caughtUp = true;
+    queue.acknowledge(acknowledged, ({ receipt }) => receipt && { ...receipt, pulled: true });
+  }
+
+  async function drop(edits) {
+    await queue.drop(edits);
+    await lists.removeFilesOf(edits);
+  }
+
+  /** An edit leaves the queue only when the server's record of it is on the disk. */
+  async function settle() {
+    await replica.store();
+    await lists.rebaseFollowers();
+    await drop(queue.all().filter((edit) => edit.receipt?.pulled));
+  }
+
+  function lane(work) {
+    const retry = createRetryTimer(() => run());
+    untilAborted(signal, retry.clear);
+    const run = coalesce(async () => {
+      report({ syncing: ++running > 0 });
+      try {
+        await loading;
+        await work();
+        retry.clear();
+        return true;
+      } catch (error) {
+        caughtUp = false;
+        if (!signal.aborted) retry.failed();
+        log.error('sync failed', error);
+        report({ problem: error.code ?? 'unknown' });
+        return false;
+      } finally {
+        report({ syncing: --running > 0 });
+      }
+    });
+    return run;
+  }
+
+  const exchange = lane(async () => {
+    if (!caughtUp && queue.all().some(isUnsent)) await catchUp();
+    const fault = await push(context).catch((error) => error);
+    if (fault && fault.status !== 500) throw fault;
+    await catchUp();
+    await settle();
+    if (fault) throw fault;
+    report({ problem: null, syncedAt: device.clock.now() });
+  });
+  const sendFiles = lane(() => uploadFiles(context, exchange));
+
+  async function syncNow() {
+    const exchanged = await exchange();
+    if (!exchanged || !queue.all().some((edit) => edit.upload && !edit.rejected)) return exchanged;
+    if (!(await sendFiles()) || !(await exchange())) return false;
+    return !queue.all().some(isUnsent) || exchange();
+  }
+
+  function onMessage({ type, since, cursor, records }) {
+    if (type === 'ready') {
+      checkAccount();
+      syncNow();
+    } else if (type === 'beat' && caughtUp) {
+      report({ syncedAt: device.clock.now() });
+    } else if (type === 'changed' && caughtUp && records && since === replica.cursor) {
+      show(replica.apply({ ...records, cursor }));
+      report({ syncedAt: device.clock.now() });
+      store();
+    } else if (type === 'changed' && cursor !== replica.cursor) {
+      syncNow();
+    }
+  }
+
+  function onBreak(code) {
+    caughtUp = false;
+    if (ACCOUNT_CHANGED.includes(code)) checkAccount();
+    syncNow();
+  }
+
+  const live = createLive({ ...services, onMessage, onBreak });
+  function wake() {
+    caughtUp = false;
+    live.reconnect();
+    syncNow();
+  }
+  untilAborted(
+    signal,
+    device.network.subscribe(wake),
+    device.appState.subscribe((active) => active && wake()),
+  );
+  return { syncNow, wake, drop };
+}

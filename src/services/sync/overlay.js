@@ -1,0 +1,41 @@
+import memoize from 'lodash/memoize.js';
+import { isShown } from './edits.js';
+
+/** Remembers `make(record)` for as long as the record lives, so that the result keeps its identity. */
+const remembered = (make) => Object.assign(memoize(make), { cache: new WeakMap() });
+
+const asCopy = remembered((record) => ({ ...record, syncState: 'conflict' }));
+const asLocal = remembered((record) => ({ ...record, syncState: 'local' }));
+const withMarks = remembered(({ record, upload, rejected, receipt }) => ({
+  ...(receipt ? record : asLocal(record)),
+  ...(upload && { uploadPath: upload.filePath }),
+  ...(rejected && { rejected }),
+}));
+
+/** What the user sees of the server's record `known` under the queued `edit`. */
+export function shownRecord(known, edit) {
+  if (!isShown(edit)) return known?.conflictOf ? asCopy(known) : known;
+  if (edit.upload || edit.rejected) return withMarks(edit);
+  return edit.receipt ? edit.record : asLocal(edit.record);
+}
+
+/** A table under its queued `edits`, split into live records, conflict copies and deleted ones. */
+export function overlay(table, edits) {
+  const view = { live: [], copies: [], deleted: [] };
+  const place = (record) => {
+    if (!record.conflictOf) (record.deleted ? view.deleted : view.live).push(record);
+    else if (!record.deleted) view.copies.push(record);
+  };
+  const placeEdited = (row) => place(edits.has(row.id) ? shownRecord(row, edits.get(row.id)) : row);
+  table.rows().forEach(edits.size ? placeEdited : place);
+  for (const [id, edit] of edits) {
+    if (isShown(edit) && !table.get(id)) place(shownRecord(undefined, edit));
+  }
+  return view;
+}
+
+export const asConflict = remembered((record, collection) => ({
+  collection,
+  ...record,
+  syncState: 'conflict',
+}));

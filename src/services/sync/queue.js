@@ -1,0 +1,113 @@
+import mapValues from 'lodash/mapValues.js';
+import pLimit from 'p-limit';
+import { COLLECTIONS } from '../../../domain/collections.js';
+import { createQueueEntries } from './queueEntries.js';
+
+/** Imported lists wait in the queue as if they were a collection. */
+export const LISTS = 'lists';
+
+const byCollection = () => mapValues({ [LISTS]: {}, ...COLLECTIONS }, () => new Map());
+const shownIn = (edit) => (edit.collection === LISTS ? edit.record.target : edit.collection);
+const storable = ({ entry, receipt, ...edit }) => edit;
+
+/**
+ * The latest unsettled edit of each record. An edit is `{ collection, editId, baseVersion,
+ * record, upload?, listed?, recovered?, rejected? }`. In memory it also has its `entry` on the disk and,
+ * once the server has taken it, a `receipt`. `onChange` hears the collections whose edits changed.
+ */
+export function createQueue({ device, log, user }, onChange) {
+  const disk = createQueueEntries(device, user.id);
+  const inOrder = pLimit(1);
+  const stored = byCollection();
+  const storing = byCollection();
+  const entries = new Map();
+  const outdated = new Set();
+
+  const announce = (edits) => onChange([...new Set(edits.map(shownIn))]);
+  const latest = (edit) => stored[edit.collection].get(edit.record.id);
+  const stillQueued = (edits) =>
+    edits.filter((edit) => latest(edit)?.editId === edit.editId).map(latest);
+
+  function adopt([entry, edits]) {
+    entries.set(entry, edits);
+    for (const edit of edits) {
+      if (latest(edit)) outdated.add(latest(edit).entry);
+      stored[edit.collection].set(edit.record.id, { ...edit, entry });
+    }
+  }
+
+  // Oldest first, so that an edit is never removed while one that it replaced is still stored.
+  const tidy = () =>
+    inOrder(async () => {
+      for (const entry of [...outdated].sort()) {
+        const kept = stillQueued(entries.get(entry) ?? []).filter((edit) => edit.entry === entry);
+        outdated.delete(entry);
+        await disk.rewrite(entry, kept.map(storable)).catch((error) => {
+          outdated.add(entry);
+          throw error;
+        });
+        if (!kept.length) entries.delete(entry);
+      }
+    }).catch((error) => log.error('could not tidy the queue', error));
+
+  return {
+    deviceId: disk.deviceId,
+    nextEditId: disk.nextEditId,
+    stillQueued,
+    get: (collection, id) => storing[collection].get(id) ?? stored[collection].get(id),
+    of: (collection) => new Map([...stored[collection], ...storing[collection]]),
+    /** Only what is safely stored, with linked collections before those that link to them. */
+    all: () => Object.values(stored).flatMap((edits) => [...edits.values()]),
+    idle: () => inOrder(() => {}),
+
+    async load() {
+      for (const [entry, edits] of await disk.read()) {
+        if (edits) adopt([entry, edits]);
+        else log.error('an entry of the write queue is damaged');
+      }
+    },
+
+    /** Shows the edits at once, and takes them back if they cannot be stored. */
+    async add(edits) {
+      for (const edit of edits) storing[edit.collection].set(edit.record.id, edit);
+      const written = inOrder(async () => (await disk.append(edits.map(storable))).forEach(adopt));
+      try {
+        announce(edits);
+        await written;
+      } finally {
+        for (const edit of edits) {
+          const shown = storing[edit.collection];
+          if (shown.get(edit.record.id) === edit) shown.delete(edit.record.id);
+        }
+        announce(edits);
+      }
+      tidy();
+    },
+
+    /** Notes the server's answers, in memory only: after a restart the edits are sent again. */
+    acknowledge(edits, receiptOf) {
+      for (const edit of stillQueued(edits)) {
+        stored[edit.collection].set(edit.record.id, { ...edit, receipt: receiptOf(edit) });
+      }
+      announce(edits);
+    },
+
+    amend(edits, patchOf) {
+      for (const edit of stillQueued(edits)) {
+        stored[edit.collection].set(edit.record.id, { ...edit, ...patchOf(edit) });
+        outdated.add(edit.entry);
+      }
+      announce(edits);
+      return tidy();
+    },
+
+    drop(edits) {
+      for (const edit of stillQueued(edits)) {
+        stored[edit.collection].delete(edit.record.id);
+        outdated.add(edit.entry);
+      }
+      announce(edits);
+      return tidy();
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import mapValues from 'lodash/mapValues.js';
+import { createStore } from 'zustand/vanilla';
+import { COLLECTIONS } from '../../domain/collections.js';
+import { Problem } from '../../domain/Problem.js';
+import { createPacer } from '../services/pacing.js';
+import { isShown, makeEdit, mayWrite } from '../services/sync/edits.js';
+import { asConflict, overlay, shownRecord } from '../services/sync/overlay.js';
+
+const EDITS_A_SLICE = 200;
+
+const keepIfSame = (before, after) =>
+  before.length === after.length && before.every((record, index) => record === after[index])
+    ? before
+    : after;
+
+/** The organization's records as the user sees them: the server's, under this device's edits. */
+export function createRecords({ device, session, replica, queue, lists, onSaved }) {
+  const copies = mapValues(COLLECTIONS, () => []);
+  let loading;
+
+  function edit({ collection, id = device.ids.next(), ...fields }, upload, sameSave) {
+    const queued = sameSave.get(id) ?? queue.get(collection, id);
+    const known = lists.tableOf(collection).get(id);
+    const earlier = isShown(queued) ? queued : undefined;
+    const { user } = session.getState();
+    const now = new Date(device.clock.now()).toISOString();
+    const made = makeEdit({
+      collection,
+      fields: { ...fields, id },
+      upload,
+      known,
+      earlier,
+      user,
+      now,
+    });
+    return { ...made, editId: queue.nextEditId() };
+  }
+
+  async function write(changes, upload) {
+    const { loaded } = records.getState();
+    if (changes.some(({ collection }) => !loaded[collection])) await loading;
+    const pace = createPacer();
+    const edits = new Map();
+    const made = [];
+    for (const change of changes) {
+      const each = edit(change, upload, edits);
+      edits.set(each.record.id, each);
+      if (made.push(shownRecord(undefined, each)) % EDITS_A_SLICE === 0) await pace();
+    }
+    await queue.add([...edits.values()]);
+    onSaved();
+    return made;
+  }
+  const save = async (collection, fields, upload) =>
+    (await write([{ ...fields, collection }], upload))[0];
+  const measured = async (upload) => ({
+    ...upload,
+    sizeBytes: await device.files.size(upload.filePath),
+  });
+
+  const records = createStore(() => ({
+    ...mapValues(COLLECTIONS, () => []),
+    deleted: mapValues(COLLECTIONS, () => []),
+    conflicts: [],
+    loaded: mapValues(COLLECTIONS, () => false),
+    /** Only while this is true does a record's absence mean that the organization has none such. */
+    complete: false,
+    find: (collection, id) =>
+      shownRecord(lists.tableOf(collection).get(id), queue.get(collection, id)),
+    save: (collection, fields) => save(collection, fields),
+    saveMany: (changes) => write(changes),
+    saveWithFile: async (collection, fields, upload) =>
+      save(collection, fields, await measured(upload)),
+    async saveList(collection, patches, upload) {
+      if (!mayWrite(session.getState().user, collection)) throw new Problem('forbidden');
+      await loading;
+      await lists.add(collection, patches, await measured(upload));
+      onSaved();
+    },
+    remove: (collection, id) => save(collection, { id, deleted: true }),
+  }));
+
+  function show(names, loaded = records.getState().loaded) {
+    const state = records.getState();
+    const next = { loaded, deleted: state.deleted };
+    for (const name of names) {
+      const view = overlay(lists.tableOf(name), queue.of(name));
+      next[name] = keepIfSame(state[name], view.live);
+      if (keepIfSame(state.deleted[name], view.deleted) === view.deleted) {
+        next.deleted = { ...next.deleted, [name]: view.deleted };
+      }
+      copies[name] = view.copies.map((record) => asConflict(record, name));
+    }
+    next.conflicts = keepIfSame(state.conflicts, Object.values(copies).flat());
+    next.complete = Object.values(loaded).every(Boolean) && replica.whole && !replica.damaged;
+    if (Object.keys(next).some((key) => next[key] !== state[key])) records.setState(next);
+  }
+
+  function load(onQueueRead) {
+    const showLoaded = (name) => show([name], { ...records.getState().loaded, [name]: true });
+    loading = queue
+      .load()
+      .then(onQueueRead)
+      .then(lists.load)
+      .then(() => replica.load(showLoaded));
+    return loading;
+  }
+
+  return { records, show, load };
+}

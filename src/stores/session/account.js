@@ -1,0 +1,35 @@
+import { createBackendClient } from '../../services/backendClient.js';
+import { closableDevice } from '../../services/storage/closableDevice.js';
+import { loadPrefs } from '../../services/storage/prefs.js';
+import { createTransfers } from '../../services/storage/transfers.js';
+import { createVault } from '../../services/storage/vault.js';
+import { createSyncStores } from '../sync.js';
+
+/**
+ * Opens everything that belongs to one signed-in account. After `close()` none of it can reach the
+ * server or write to the device, whoever signs in next.
+ */
+export async function openAccount(core, { user, getToken, onRefusal }) {
+  const lifetime = new AbortController();
+  const { signal } = lifetime;
+  const { device, settled } = closableDevice(core.device, signal);
+  const onReach = core.connection.getState().report;
+  const api = createBackendClient({ device, signal, getToken, onReach, onRefusal });
+  const services = {
+    ...core,
+    device,
+    api,
+    user,
+    signal,
+    prefs: await loadPrefs({ device, log: core.log, user }),
+    vault: createVault(device),
+    transfers: createTransfers({ device, api }),
+  };
+  return {
+    services: { ...services, ...createSyncStores(services, getToken) },
+    close() {
+      lifetime.abort();
+      return settled();
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import { Problem } from '../../../domain/Problem.js';
+import { createBackendClient } from '../../services/backendClient.js';
+import { coalesce } from '../../services/pacing.js';
+import { freshAllowance } from '../../services/session/allowance.js';
+import { handOver } from '../../services/session/wipe.js';
+
+function genuine(reply) {
+  if (!reply?.token || !reply.user?.id) throw new Problem('offline', 'A foreign answer');
+  return reply;
+}
+
+/** What the user and the server can do to a session. */
+export function createActions(core, transitions, getSignal) {
+  const { device, api, log, settings, connection, session } = core;
+  const { stored, credentials, inTurn } = transitions;
+  const erase = (notice) => transitions.erase({ queueOf: stored.get().user.id, notice });
+
+  const check = coalesce(() =>
+    inTurn(async () => {
+      if (!stored.get()) return;
+      const onReach = connection.getState().report;
+      const asOwner = createBackendClient({
+        device,
+        signal: getSignal(),
+        getToken: credentials.token,
+        onReach,
+      });
+      try {
+        const reply = genuine(await asOwner.get('/auth/check'));
+        if (!stored.get().ended) await transitions.renew(reply);
+      } catch (error) {
+        if (error.status === 403 && error.code === 'account_inactive') await erase(error.code);
+        else if (error.status === 401) await transitions.end(stored.get().ended ?? 'session_ended');
+        else throw error;
+      }
+    }).catch((error) => error.code === 'offline' || log.error('the account check failed', error)),
+  );
+
+  async function enter(reply, { login, password }) {
+    const { user, organization } = reply;
+    const same = stored.get()?.user.id === user.id;
+    if (!same) {
+      await Promise.all([transitions.close(), stored.forget()]);
+      await handOver(core, user.id);
+      if (!(await device.biometrics.available()))
+        settings.getState().change({ biometricLock: false });
+    }
+    await credentials.keepToken(reply.token);
+    await credentials.keepPassword(password);
+    await stored.begin({
+      user,
+      organization,
+      login,
+      allowance: freshAllowance(device.clock.now()),
+    });
+    log.info('signed in');
+    if (same && session.getState().account) session.setState({ status: 'open' });
+    else await transitions.open('open');
+  }
+
+  async function signIn(typed) {
+    const reply = await api.post('/auth/login', typed).catch((error) => {
+      if (error.code === 'account_inactive') check();
+      throw error;
+    });
+    await inTurn(() => enter(genuine(reply), typed));
+  }
+
+  const lift = () => session.getState().status === 'locked' && session.setState({ status: 'open' });
+
+  return {
+    check,
+    signIn,
+    signOut: () => inTurn(() => stored.get() && erase(null)),
+    holdLock: transitions.lock.hold,
+
+    /** Resolves to the outcome of the device's prompt. */
+    async unlock(prompt) {
+      const outcome = await device.biometrics.authenticate(prompt);
+      if (outcome === 'ok') lift();
+      return outcome;
+    },
+
+    async unlockWithPassword(password) {
+      const right = await credentials.isPassword(password);
+      if (right === null) await signIn({ login: stored.get().login, password });
+      else if (right) lift();
+      else throw new Problem('wrong_password');
+    },
+
+    // In turn, because the change makes the old token worthless before the new one arrives.
+    changePassword: (passwords) =>
+      inTurn(async () => {
+        const reply = await session.getState().account.api.post('/auth/password', passwords);
+        await transitions.renew(genuine(reply));
+        await credentials.keepPassword(passwords.newPassword);
+      }),
+  };
+}

@@ -1,0 +1,80 @@
+import pLimit from 'p-limit';
+import { endOf, freshAllowance } from '../../services/session/allowance.js';
+import { createCredentials } from '../../services/session/credentials.js';
+import { createLock } from '../../services/session/lock.js';
+import { createStoredSession } from '../../services/session/storedSession.js';
+import { wipe } from '../../services/session/wipe.js';
+import { openAccount } from './account.js';
+
+export const NOBODY = { user: null, organization: null, account: null, unlockUntil: null };
+
+/** The steps from one sign-in state to another. Callers take them `inTurn`, one at a time. */
+export function createTransitions(core, withAreaStores) {
+  const { device, log, session } = core;
+  const stored = createStoredSession(core);
+  const credentials = createCredentials(device);
+  const lock = createLock(core, stored);
+  let opened = null;
+
+  function showAccount() {
+    const { user, organization, allowance, login } = stored.get();
+    session.setState({ user, organization, login, unlockUntil: endOf(allowance) });
+  }
+
+  // A refusal only prompts the check, whose answer alone ends or wipes an account.
+  function onRefusal({ status, code }) {
+    if (status === 401 || code === 'account_inactive') session.getState().check();
+  }
+
+  function close() {
+    lock.abandonHolds();
+    const closing = opened?.close();
+    opened = null;
+    return closing;
+  }
+
+  return {
+    stored,
+    credentials,
+    lock,
+    inTurn: pLimit(1),
+    close,
+
+    async open(status) {
+      showAccount();
+      opened = await openAccount(core, {
+        user: stored.get().user,
+        getToken: credentials.token,
+        onRefusal,
+      });
+      session.setState({ status, notice: null, account: withAreaStores(opened.services) });
+    },
+
+    /** Takes in the server's answer to a sign-in, a check or a change of password. */
+    async renew({ token, user, organization }) {
+      await credentials.keepToken(token);
+      await stored.change({ user, organization, allowance: freshAllowance(device.clock.now()) });
+      showAccount();
+    },
+
+    /** Asks for a new sign-in. The account's data and its queue stay. */
+    async end(notice) {
+      session.setState({ ...NOBODY, status: 'signedOut', notice, login: stored.get().login });
+      await close();
+      if (stored.get().ended) return;
+      log.info(`a new sign-in is needed: ${notice}`);
+      await stored.change({ ended: notice });
+    },
+
+    /** Removes the account's data and its queue. */
+    async erase(order) {
+      try {
+        await Promise.all([close(), stored.forget()]);
+        await wipe(core, order);
+      } finally {
+        credentials.forget();
+        session.setState({ ...NOBODY, status: 'signedOut', notice: order.notice, login: '' });
+      }
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { untilAborted } from '../../services/lifetime.js';
+import { endOf, OFFLINE_MS, spend } from '../../services/session/allowance.js';
+import { removeSecrets, unfinishedWipe } from '../../services/session/wipe.js';
+
+const TICK_MS = 60_000;
+const CHECK_AFTER_MS = 15 * TICK_MS;
+
+/** Finds the session that the device was left with, and keeps it true as time passes. */
+export function watchSession(core, transitions, signal) {
+  const { device, log, settings, session } = core;
+  const { stored, lock, inTurn } = transitions;
+  const { check } = session.getState();
+
+  function spendTime() {
+    const allowance = spend(stored.get().allowance, device.clock.now());
+    stored.change({ allowance });
+    session.setState({ unlockUntil: endOf(allowance) });
+    return allowance.leftMs;
+  }
+  const isRunning = () => stored.get() && session.getState().account;
+  const endIfOverdue = () =>
+    inTurn(() => isRunning() && spendTime() <= 0 && transitions.end('offline_too_long'));
+
+  async function restore() {
+    await Promise.all([log.load(), settings.getState().load()]);
+    const order = await unfinishedWipe(device);
+    if (order) return transitions.erase(order);
+    if (!(await stored.load())) {
+      // On iOS the keychain outlives an uninstall.
+      await removeSecrets(device);
+      return session.setState({ status: 'signedOut' });
+    }
+    if (signal.aborted) return;
+    const ended = stored.get().ended ?? (spendTime() <= 0 && 'offline_too_long');
+    await (ended
+      ? transitions.end(ended)
+      : transitions.open(lock.fallsAtStart() ? 'locked' : 'open'));
+    check();
+  }
+
+  async function tick() {
+    if (!isRunning()) return check();
+    lock.noteHolds();
+    if (spendTime() < OFFLINE_MS - CHECK_AFTER_MS) await check();
+    // The limit does not strike a crew that is looking at its route or its incident.
+    if (!lock.isHeld()) await endIfOverdue();
+  }
+
+  function onAppState(active) {
+    if (!active) {
+      lock.left();
+      if (isRunning()) spendTime();
+      return;
+    }
+    if (lock.fallsOnReturn() && isRunning()) session.setState({ status: 'locked' });
+    endIfOverdue();
+    check();
+  }
+
+  inTurn(restore).catch((error) => {
+    log.error('could not open the stored account', error);
+    session.setState({ status: 'signedOut' });
+  });
+  const timer = setInterval(tick, TICK_MS);
+  untilAborted(
+    signal,
+    () => clearInterval(timer),
+    device.appState.subscribe(onAppState),
+    device.network.subscribe((connected) => connected && check()),
+    transitions.close,
+    () => inTurn(transitions.close),
+  );
+}

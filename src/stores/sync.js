@@ -1,0 +1,92 @@
+import omit from 'lodash/omit.js';
+import { createStore } from 'zustand/vanilla';
+import { isUnsent } from '../services/sync/edits.js';
+import { createEngine } from '../services/sync/engine.js';
+import { createLists } from '../services/sync/lists.js';
+import { createQueue } from '../services/sync/queue.js';
+import { createReplica } from '../services/sync/replica.js';
+import { createRecords } from './records.js';
+
+/** An account's `records`, and the `sync` store that tells how they stand with the server. */
+export function createSyncStores(services, getToken) {
+  const { prefs, session, log } = services;
+  let uploadOf = () => null;
+
+  const replica = createReplica(services);
+  const queue = createQueue(services, (names) => {
+    if (!names.length) return;
+    show(names);
+    count();
+  });
+  const lists = createLists({ ...services, replica, queue });
+  const { records, show, load } = createRecords({
+    ...services,
+    replica,
+    queue,
+    lists,
+    onSaved: () => engine.syncNow(),
+  });
+
+  const sync = createStore(() => ({
+    lastSyncAt: prefs.get('lastSyncAt') ?? null,
+    syncing: false,
+    problem: null,
+    pending: 0,
+    waiting: [],
+    rejected: [],
+    uploads: {},
+    syncNow: () => engine.syncNow(),
+    async retry(edits) {
+      await queue.amend(edits, () => ({ rejected: undefined }));
+      return engine.syncNow();
+    },
+    async discard(edits) {
+      await engine.drop(edits);
+      engine.syncNow();
+    },
+    /** `describe(record)` gives the upload of a stored file that a restored server has lost. */
+    uploadAgainWith(describe) {
+      uploadOf = describe;
+    },
+  }));
+
+  function count() {
+    const edits = queue.all();
+    const waiting = edits.filter(isUnsent);
+    sync.setState({
+      waiting,
+      pending: waiting.length,
+      rejected: edits.filter((edit) => edit.rejected),
+    });
+  }
+
+  function report({ syncedAt, ...state }) {
+    if (syncedAt) {
+      state.lastSyncAt = new Date(syncedAt).toISOString();
+      prefs.set('lastSyncAt', state.lastSyncAt);
+    }
+    sync.setState(state);
+  }
+
+  const loading = load(count);
+  loading.catch((error) => log.error('could not read the stored records', error));
+  const engine = createEngine({
+    ...services,
+    replica,
+    queue,
+    lists,
+    loading,
+    show,
+    report,
+    getToken,
+    checkAccount: () => session.getState().check(),
+    uploadOf: (record) => uploadOf(record),
+    onUpload: (id, fraction) =>
+      sync.setState(({ uploads }) => ({
+        uploads: fraction === undefined ? omit(uploads, id) : { ...uploads, [id]: fraction },
+      })),
+  });
+  engine.wake();
+
+  return { records, sync };
+}

@@ -1,0 +1,29 @@
+import { after } from 'node:test';
+import { makeOrganization, startBackend } from '../../../backend/test/support/index.js';
+import { openApp } from '../support/index.mjs';
+
+export const FIRE = { title: 'Warehouse fire', lat: 48.1, lon: 7.8 };
+export const HYDRANT = { lat: 48.1, lon: 7.8, kind: 'pillar' };
+
+/** Starts a backend for one test file. `open(t, role)` gives an app in a new organization. */
+export async function startStation() {
+  const backend = await startBackend();
+  after(() => backend.close());
+  async function open(t, role) {
+    const org = await makeOrganization(backend);
+    return { org, app: await openApp(t, { backend, as: org[role] }) };
+  }
+  return { backend, open };
+}
+
+/** Lets `answer(request, send)` stand between the app and the network. Returns the undo. */
+export function intercept({ device: { network } }, answer) {
+  const real = network.fetch;
+  network.fetch = async (url, options) =>
+    answer({ ...options, route: `${options.method} ${new URL(url).pathname}` }, () =>
+      real(url, options),
+    );
+  return () => Object.assign(network, { fetch: real });
+}
+
+export const valuesOf = (records, field = 'title') => records.map((record) => record[field]).sort();
