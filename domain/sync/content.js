@@ -2,10 +2,13 @@ import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
 import { COLLECTIONS } from '../collections.js';
 
+// These say when an edit was made, not what it is.
+const TIMES = ['createdAt', 'closedAt'];
+
 const shapeOf = (schema) => schema.shape ?? shapeOf(schema.in);
 
 const WRITABLE = mapValues(COLLECTIONS, ({ schema }) =>
-  Object.keys(schema ? shapeOf(schema) : {}).filter((field) => field !== 'createdAt'),
+  Object.keys(schema ? shapeOf(schema) : {}).filter((field) => !TIMES.includes(field)),
 );
 
 /** Whether two states of a record agree in all that a device can change. */

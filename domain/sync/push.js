@@ -36,6 +36,10 @@ function stateAfter(ledger, collection, edit, serverTime) {
     updatedAt: serverTime(edit.updatedAt),
     createdAt: current?.createdAt ?? serverTime(edit.createdAt ?? edit.updatedAt),
   });
+  if (collection === 'incidents') {
+    const closedAt = current?.closedAt ?? serverTime(fields.closedAt ?? edit.updatedAt);
+    state.closedAt = state.status === 'closed' ? closedAt : null;
+  }
   if (recovered && conflictOf) return { ...state, conflictOf, wasDelete };
   return recovered || conflictOf === null ? omit(state, 'conflictOf', 'wasDelete') : state;
 }

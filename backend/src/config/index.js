@@ -4,10 +4,21 @@ import { readFeedsConfig } from './feeds.js';
 
 const PASSWORD_COST = 11;
 
-const list = z
-  .string()
-  .transform((typed) => typed.split(',').map((entry) => entry.trim()))
-  .default([]);
+const listOf = (entry) =>
+  z
+    .string()
+    .transform((typed) => typed.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(entry))
+    .default([]);
+
+const origin = z
+  .url({ protocol: /^https?$/, error: 'must list addresses such as https://example.org.' })
+  .transform((address) => new URL(address).origin);
+
+const proxy = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list the addresses or subnets of your proxies, or be "loopback".',
+);
 
 const settings = z.object({
   DATABASE_URL: z
@@ -17,8 +28,8 @@ const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number from 0 to 65535.').int().min(0).max(65_535).default(3000),
   DATABASE_POOL: z.coerce.number('must be a number, at least 2.').int().min(2).default(10),
-  CORS_ORIGINS: list,
-  TRUST_PROXY: list,
+  CORS_ORIGINS: listOf(origin),
+  TRUST_PROXY: listOf(proxy),
   LOG_LEVEL: z.enum(['info', 'error', 'silent'], 'must be info, error or silent.').default('info'),
 });
 

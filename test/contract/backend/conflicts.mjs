@@ -33,6 +33,15 @@ export function conflictsContract(backend) {
     assert.deepEqual(await titles(), ['Older']);
   });
 
+  test('two devices may close one incident, and the first time stands', async () => {
+    const { edit, state } = await openScene(backend);
+    for (const { updatedAt } of [older, newer]) {
+      await edit({ status: 'closed', closedAt: updatedAt, updatedAt });
+    }
+    const { current, copies } = await state();
+    assert.deepEqual([current.closedAt, copies], [older.updatedAt, []]);
+  });
+
   test('an edit that loses to a delete is kept as a copy', async () => {
     const { edit, state } = await openScene(backend);
     await edit({ deleted: true, updatedAt: newer.updatedAt });

@@ -8,11 +8,14 @@ import { hashPassword, isPasswordOf } from './passwords.js';
 const inactive = () =>
   new Problem('account_inactive', 'Account inactive – contact your administrator');
 
-// In turn, so that a crew whose tablets share one account can all sign in at the same moment.
-const checkPassword = (context, account, { login, password, address }) =>
-  context.inTurn(`${address} ${login}`, () =>
-    context.throttled(login, address, () => isPasswordOf(context, account, password)),
+function checkPassword(context, account, { login, password, address }) {
+  // Failures count against one password, so that a reset lets its owner in at once.
+  const guessedAt = `${login} ${account?.tokenStamp}`;
+  // In turn, so that a crew whose tablets share one account can all sign in at the same moment.
+  return context.inTurn(`${address} ${login}`, () =>
+    context.throttled(guessedAt, address, () => isPasswordOf(context, account, password)),
   );
+}
 
 /** The account that a token stands for, as it is in the database now. */
 export async function authenticate({ db, tokens }, token) {
