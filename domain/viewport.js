@@ -1,24 +1,19 @@
-import { bboxOf, METRES_PER_DEGREE, normalizeDeg, RADIANS } from '../../../domain/geo.js';
+import { bboxOf, METRES_PER_DEGREE, normalizeDeg, RADIANS } from './geo.js';
+import { fromMercator, toMercator } from './regions/tiles.js';
 
 // The map is a flat Web Mercator plane that never tilts, so its geometry needs no native call.
 // A view is a camera `{ center, zoom, bearing }` with the map's `width` and `height` in points.
 
 export const ZOOMS = { least: 1, most: 20 };
 
-const MAX_LAT = 85.05;
 const worldPoints = (zoom) => 512 * 2 ** zoom;
 
 export const clampZoom = (zoom, most = ZOOMS.most) => Math.max(ZOOMS.least, Math.min(most, zoom));
 
-function project({ lat, lon }) {
-  const sin = Math.sin(Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * RADIANS);
-  return { x: lon / 360, y: -Math.atanh(sin) / (2 * Math.PI) };
+function unproject(point) {
+  const { lat, lon } = fromMercator(point);
+  return { lat, lon: normalizeDeg(lon + 180) - 180 };
 }
-
-const unproject = ({ x, y }) => ({
-  lat: Math.asin(Math.tanh(-y * 2 * Math.PI)) / RADIANS,
-  lon: normalizeDeg(x * 360 + 180) - 180,
-});
 
 function turn(x, y, degrees) {
   const [sin, cos] = [Math.sin(degrees * RADIANS), Math.cos(degrees * RADIANS)];
@@ -26,15 +21,15 @@ function turn(x, y, degrees) {
 }
 
 export function coordinateAt(view, { x, y }) {
-  const [center, scale] = [project(view.center), worldPoints(view.zoom)];
+  const [center, scale] = [toMercator(view.center), worldPoints(view.zoom)];
   const offset = turn(x - view.width / 2, y - view.height / 2, view.bearing);
   return unproject({ x: center.x + offset.x / scale, y: center.y + offset.y / scale });
 }
 
 export function pointOf(view, coordinate) {
   const [center, point, scale] = [
-    project(view.center),
-    project(coordinate),
+    toMercator(view.center),
+    toMercator(coordinate),
     worldPoints(view.zoom),
   ];
   const east = point.x - center.x - Math.round(point.x - center.x);
@@ -69,7 +64,7 @@ export const centerPutting = (view, point) =>
 
 /** The north-up camera that shows a box in an area of that size. */
 export function cameraFitting([west, south, east, north], { width, height }, maxZoom) {
-  const [from, to] = [project({ lat: north, lon: west }), project({ lat: south, lon: east })];
+  const [from, to] = [toMercator({ lat: north, lon: west }), toMercator({ lat: south, lon: east })];
   const scale = Math.min(
     Math.max(width, 48) / Math.abs(to.x - from.x),
     Math.max(height, 48) / Math.abs(to.y - from.y),
