@@ -1,1 +1,3 @@
-export const createRegionStores = () => ({});
+import { createRegionsStore } from './regions.js';
+
+export const createRegionStores = (services) => ({ regions: createRegionsStore(services) });
