@@ -1,10 +1,11 @@
 import { offlineManager, snapshotManager } from '@rnmapbox/maps';
 import mapValues from 'lodash/mapValues.js';
 import noop from 'lodash/noop.js';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { Problem } from '../../domain/Problem.js';
 import { estimateBytes } from '../../domain/regions/tilePacks.js';
-import { startMapbox } from './startMapbox.js';
+import { startMapbox } from './mapbox.js';
 
 const PAUSE_ECHO_MS = 300;
 const HOSTED_STYLE = /^(mapbox|https):\/\/\S+$/;
@@ -91,14 +92,11 @@ export function createMapPacks({ mapboxToken }) {
   };
 
   // One call at a time, so that a wipe cannot overtake a pack that is being created.
-  let last = Promise.resolve();
+  const oneAtATime = pLimit(1);
   const inTurn =
     (call) =>
-    (...values) => {
-      const result = last.then(() => startMapbox(mapboxToken)).then(() => call(...values));
-      last = result.catch(noop);
-      return result;
-    };
+    (...values) =>
+      oneAtATime(() => startMapbox().then(() => call(...values)));
 
   return {
     ...(mapboxToken ? mapValues(calls, inTurn) : { removeAll: async () => {} }),

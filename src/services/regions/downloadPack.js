@@ -17,7 +17,8 @@ function run(mapPacks, pack, firstWordMs, { signal, patienceMs, onCounts, onLate
       onCounts(counts);
       whole = isWhole(counts);
       if (whole) resolve(true);
-      else if (counts.completed + counts.errored >= counts.required) reject(new Problem('pack_incomplete'));
+      else if (counts.completed + counts.errored >= counts.required)
+        reject(new Problem('pack_incomplete'));
     }
     const onError = (error) => (whole ? onLateError(error) : reject(error));
     refuseIfAborted(signal);
@@ -37,7 +38,8 @@ async function runAndVerify(mapPacks, pack, options) {
     counts = await mapPacks.count(pack.name);
     if (isWhole(counts)) {
       // The stop may have cut the style short, which is not among the counts.
-      if (!reportedWhole) await mapPacks.start(pack, { onProgress: noop, onError: options.onLateError });
+      if (!reportedWhole)
+        await mapPacks.start(pack, { onProgress: noop, onError: options.onLateError });
       return counts;
     }
     if (reportedWhole) throw new Problem('pack_incomplete');

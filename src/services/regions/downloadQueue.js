@@ -23,7 +23,9 @@ export function startDownloadQueue(services, ledger) {
   let active = null;
 
   const tidy = coalesce(() =>
-    removeUnusedPacks(services, ledger).catch((error) => log.error('could not remove map packs', error)),
+    removeUnusedPacks(services, ledger).catch((error) =>
+      log.error('could not remove map packs', error),
+    ),
   );
 
   const dueRegions = () =>
@@ -49,11 +51,18 @@ export function startDownloadQueue(services, ledger) {
     ledger.setState({ activeId: region.id });
     try {
       await room();
-      const bytes = await downloadRegion(services, region, { signal: control.signal, onProgress, onLateError });
+      const bytes = await downloadRegion(services, region, {
+        signal: control.signal,
+        onProgress,
+        onLateError,
+      });
       note(region.id, { held: heldArea(region, bytes, device.clock), progress: null });
     } catch (error) {
       // Mapbox's errors have no codes, so a full disk is found by looking.
-      const cause = await room().then(() => error, (lack) => lack);
+      const cause = await room().then(
+        () => error,
+        (lack) => lack,
+      );
       if (!control.signal.aborted && connection.getState().online) fail(region, cause);
     } finally {
       onProgress.cancel();
@@ -95,6 +104,10 @@ export function startDownloadQueue(services, ledger) {
 
   // A backend that stops answering interrupts nothing, since the tiles come from Mapbox.
   const interrupt = () => active?.control.abort();
-  untilAborted(signal, interrupt, device.network.subscribe((connected) => connected || interrupt()));
+  untilAborted(
+    signal,
+    interrupt,
+    device.network.subscribe((connected) => connected || interrupt()),
+  );
   return update;
 }

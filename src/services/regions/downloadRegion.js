@@ -50,7 +50,9 @@ export async function downloadRegion({ device, log }, region, { signal, onProgre
     const night = verified.length > 0;
     const onCounts = (counts) => onProgress({ ...measure(counts, clock.now()), night });
     verified.push(await persevere(mapPacks, pack, { signal, onCounts, onLateError }));
-    const settled = mapPacks.settle(pack).catch((error) => log.error('could not draw a map style', error));
+    const settled = mapPacks
+      .settle(pack)
+      .catch((error) => log.error('could not draw a map style', error));
     await wait(SETTLE_MS, signal, settled);
   }
   refuseIfAborted(signal);

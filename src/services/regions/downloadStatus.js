@@ -14,7 +14,10 @@ function statusOf(region, entry, activeId) {
  */
 export const describeDownloads = (regions, { entries, activeId }) =>
   Object.fromEntries(
-    regions.map((region) => [region.id, { ...entries[region.id], status: statusOf(region, entries[region.id], activeId) }]),
+    regions.map((region) => [
+      region.id,
+      { ...entries[region.id], status: statusOf(region, entries[region.id], activeId) },
+    ]),
   );
 
 export const isUnderWay = ({ status }) => status === 'queued' || status === 'downloading';

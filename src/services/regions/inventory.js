@@ -41,7 +41,9 @@ export async function removeUnusedPacks({ device, records, signal }, ledger) {
     // Until all records are there, an unknown region may only be one that has not arrived.
     if (!region && !complete) return false;
     const areas = entry ? [entry.held, region].filter(Boolean) : [];
-    return !areas.some((area) => packsOf(id, area, device.config.mapStyles).some((pack) => pack.name === name));
+    return !areas.some((area) =>
+      packsOf(id, area, device.config.mapStyles).some((pack) => pack.name === name),
+    );
   }
   for (const name of await device.mapPacks.names()) {
     if (!signal.aborted && isUnused(name)) await device.mapPacks.remove(name);

@@ -14,7 +14,13 @@ export const isCurrent = (held, region) => Boolean(held) && isEqual(areaOf(held)
  */
 export const packsOf = (id, area, { day, night }) =>
   uniq([day, night]).map((styleUrl) => ({
-    name: [id, area.minZoom, area.maxZoom, ...area.bbox.map((edge) => edge.toFixed(6)), kebabCase(styleUrl)].join('_'),
+    name: [
+      id,
+      area.minZoom,
+      area.maxZoom,
+      ...area.bbox.map((edge) => edge.toFixed(6)),
+      kebabCase(styleUrl),
+    ].join('_'),
     styleUrl,
     ...areaOf(area),
   }));

@@ -15,7 +15,10 @@ export function createProgressMeter(estimatedBytes) {
       bytes,
       // The true size is known only at the end, so the estimate gives way to what has arrived.
       totalBytes: Math.round(bytes + left * (bytes + left * estimatedBytes)),
-      secondsLeft: gained > 0 && tookMs >= FIRST_GUESS_AFTER_MS ? Math.ceil((left / gained) * (tookMs / 1000)) : null,
+      secondsLeft:
+        gained > 0 && tookMs >= FIRST_GUESS_AFTER_MS
+          ? Math.ceil((left / gained) * (tookMs / 1000))
+          : null,
     };
   };
 }

@@ -10,12 +10,18 @@ const PREF = 'regionDownloads';
  */
 export function createLedger({ prefs, signal }) {
   return createStore((set, get) => {
-    const changed = (id, fields) => ({ ...get().entries, [id]: { ...get().entries[id], ...fields } });
+    const changed = (id, fields) => ({
+      ...get().entries,
+      [id]: { ...get().entries[id], ...fields },
+    });
 
     function store(entries) {
       if (signal.aborted) return;
       set({ entries });
-      prefs.set(PREF, mapValues(entries, ({ problem, ...lasting }) => lasting));
+      prefs.set(
+        PREF,
+        mapValues(entries, ({ problem, ...lasting }) => lasting),
+      );
     }
 
     return {

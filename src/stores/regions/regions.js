@@ -27,7 +27,11 @@ export function createRegionsStore(services) {
     const heldAreas = Object.values(entries).flatMap(({ held }) => held ?? []);
     return {
       loaded: available ? verified : loaded.regions,
-      list: sortBy(regions, ({ required }) => !required, ({ name }) => name.toLowerCase()),
+      list: sortBy(
+        regions,
+        ({ required }) => !required,
+        ({ name }) => name.toLowerCase(),
+      ),
       downloads: describeDownloads(regions, ledger.getState()),
       wantedIds: Object.keys(entries),
       heldBoxes: heldAreas.map(({ bbox }) => bbox),
@@ -50,7 +54,9 @@ export function createRegionsStore(services) {
 
     /** Downloads each needed region that has room, and rejects if one has none. */
     async fetchMissing() {
-      await Promise.all(neededRegions(get().list, get().downloads).map(({ id }) => get().download(id)));
+      await Promise.all(
+        neededRegions(get().list, get().downloads).map(({ id }) => get().download(id)),
+      );
     },
 
     pause(id) {
@@ -65,7 +71,8 @@ export function createRegionsStore(services) {
     },
   }));
 
-  const keepUnchanged = (before) => mapValues(describe(), (now, key) => (isEqual(now, before[key]) ? before[key] : now));
+  const keepUnchanged = (before) =>
+    mapValues(describe(), (now, key) => (isEqual(now, before[key]) ? before[key] : now));
   const publish = () => store.setState(keepUnchanged);
 
   function followRegions() {
@@ -89,7 +96,9 @@ export function createRegionsStore(services) {
     signal,
     () => clearInterval(timer),
     ledger.subscribe(publish),
-    records.subscribe((now, before) => isEqual(regionFacts(now), regionFacts(before)) || followRegions()),
+    records.subscribe(
+      (now, before) => isEqual(regionFacts(now), regionFacts(before)) || followRegions(),
+    ),
     connection.subscribe((now, before) => now.online && !before.online && retryFailed()),
     device.appState.subscribe((active) => active && retryFailed()),
   );

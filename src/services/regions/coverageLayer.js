@@ -1,0 +1,83 @@
+import { bboxRing, lineFeature, pointFeature, polygonFeature } from '../../../domain/geojson.js';
+import { coverageOf } from '../../../domain/regions/coverage.js';
+import { geojsonSource, labelPaint, MAP_COLORS } from '../map/layerParts.js';
+
+const EDGE_COLOR = '#f08a00';
+
+/** Shades what lies outside the downloaded `boxes`, if any, and marks their edge with `label`. */
+export function coverageLayer(boxes, { night, label }) {
+  const { outside, edges } = boxes.length > 0 ? coverageOf(boxes) : { outside: [], edges: [] };
+  const lines = edges.map((edge) => lineFeature(edge, { label }));
+  return {
+    sources: {
+      'coverage-outside': geojsonSource(outside.map((box) => polygonFeature([bboxRing(box)]))),
+      'coverage-edge': geojsonSource(lines),
+      'coverage-label': geojsonSource(lines),
+    },
+    layers: [
+      {
+        id: 'coverage-outside',
+        source: 'coverage-outside',
+        type: 'fill',
+        paint: {
+          'fill-color': '#000000',
+          'fill-opacity': night ? 0.45 : 0.22,
+          'fill-antialias': false,
+        },
+      },
+      {
+        id: 'coverage-edge',
+        source: 'coverage-edge',
+        type: 'line',
+        paint: { 'line-color': EDGE_COLOR, 'line-width': 3, 'line-dasharray': [3, 1.5] },
+      },
+      {
+        id: 'coverage-label',
+        source: 'coverage-label',
+        type: 'symbol',
+        layout: {
+          'symbol-placement': 'line',
+          'symbol-spacing': 220,
+          'text-field': ['get', 'label'],
+          'text-size': 13,
+          'text-offset': [0, -1],
+        },
+        paint: labelPaint(night),
+      },
+    ],
+  };
+}
+
+/** The outlines and names of `regions`, for a small map. */
+export function regionOutlinesLayer(regions, { night }) {
+  const ink = night ? MAP_COLORS.cream : MAP_COLORS.object;
+  const outline = ({ bbox }) => lineFeature(bboxRing(bbox));
+  const corner = ({ name, bbox }) => pointFeature({ lon: bbox[0], lat: bbox[3] }, { name });
+  return {
+    sources: {
+      'region-outlines': geojsonSource(regions.map(outline)),
+      'region-names': geojsonSource(regions.map(corner)),
+    },
+    layers: [
+      {
+        id: 'region-outlines',
+        source: 'region-outlines',
+        type: 'line',
+        paint: { 'line-color': ink, 'line-opacity': 0.75, 'line-width': 1.5 },
+      },
+      {
+        id: 'region-names',
+        source: 'region-names',
+        type: 'symbol',
+        layout: {
+          'text-field': ['get', 'name'],
+          'text-size': 14,
+          'text-anchor': 'top-left',
+          'text-justify': 'left',
+          'text-offset': [0.5, 0.4],
+        },
+        paint: labelPaint(night),
+      },
+    ],
+  };
+}

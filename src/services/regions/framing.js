@@ -1,0 +1,27 @@
+import ceil from 'lodash/ceil.js';
+import clamp from 'lodash/clamp.js';
+import floor from 'lodash/floor.js';
+import { MAX_LATITUDE, mercatorBox } from '../../../domain/regions/tiles.js';
+import { bboxInView, cameraFitting } from '../../../domain/viewport.js';
+
+export const FRAME_PADDING = 32;
+
+const MAX_FIT_ZOOM = 17;
+const TILE_POINTS = 512;
+
+/** The camera that fits `bbox` into a map of that size, with the box's own size in points. */
+export function frameAround(bbox, { width, height }) {
+  const room = { width: width - 2 * FRAME_PADDING, height: height - 2 * FRAME_PADDING };
+  const camera = cameraFitting(bbox, room, MAX_FIT_ZOOM);
+  const [left, top, right, bottom] = mercatorBox(bbox).map(
+    (at) => at * TILE_POINTS * 2 ** camera.zoom,
+  );
+  return { ...camera, width: right - left, height: bottom - top };
+}
+
+/** The box under a frame, rounded outward to about a metre. */
+export function boxUnder(frame) {
+  const [west, south, east, north] = bboxInView(frame);
+  const onMap = (lat) => clamp(lat, -MAX_LATITUDE, MAX_LATITUDE);
+  return [floor(west, 5), onMap(floor(south, 5)), ceil(east, 5), onMap(ceil(north, 5))];
+}
