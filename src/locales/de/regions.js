@@ -1,14 +1,14 @@
 export default {
   regions: {
-    title: 'Offline-Gebiete',
+    title: 'Offline-Regionen',
     used: '{{size}} belegt',
     free: '{{size}} frei',
     checking: 'Geladene Karten werden geprüft…',
     offline:
       'Downloads brauchen eine Verbindung. Sobald sie besteht, laufen sie von selbst weiter.',
-    emptyTitle: 'Noch keine Gebiete',
+    emptyTitle: 'Noch keine Regionen',
     emptyAdmin: 'Legen Sie Ihr Einsatzgebiet fest, damit Ihre Kräfte die Karte dafür laden können.',
-    emptyMember: 'Ihr Administrator legt fest, welche Gebiete Sie laden können.',
+    emptyMember: 'Ihr Administrator legt fest, welche Regionen Sie laden können.',
     edge: 'Ende der geladenen Karte',
     required: 'Pflicht',
     about: 'Etwa {{size}}',
@@ -16,10 +16,10 @@ export default {
     timeLeft: 'noch {{time}}',
     nightMap: 'Nachtkarte',
     changed:
-      'Dieses Gebiet wurde geändert. Die bisherige Karte bleibt, bis die neue vollständig ist.',
+      'Diese Region wurde geändert. Die bisherige Karte bleibt, bis die neue vollständig ist.',
     removeTitle: '„{{name}}“ von diesem Gerät löschen?',
     removeMessage:
-      'Karte, Straßen und Adressen brauchen dann wieder eine Verbindung. Andere Gebiete bleiben vollständig.',
+      'Karte, Straßen und Adressen brauchen dann wieder eine Verbindung. Andere Regionen bleiben vollständig.',
     status: {
       none: 'Nicht geladen',
       queued: 'Eingereiht',
@@ -38,7 +38,7 @@ export default {
     },
     menu: {
       show: 'Auf der Karte zeigen',
-      edit: 'Gebiet bearbeiten',
+      edit: 'Region bearbeiten',
       cancel: 'Download abbrechen',
       remove: 'Von diesem Gerät löschen',
     },
@@ -56,16 +56,16 @@ export default {
       documents: 'Dokumente',
       places: 'Objekte und Hydranten',
       unlock: 'Offline entsperren',
-      regionsAll_one: '1 Gebiet auf diesem Gerät',
-      regionsAll_other: '{{total}} Gebiete auf diesem Gerät',
-      regionsSome_one: '{{present}} von 1 Gebiet',
-      regionsSome_other: '{{present}} von {{total}} Gebieten',
+      regionsAll_one: '1 Region auf diesem Gerät',
+      regionsAll_other: '{{total}} Regionen auf diesem Gerät',
+      regionsSome_one: '{{present}} von 1 Region',
+      regionsSome_other: '{{present}} von {{total}} Regionen',
       documentsAll_one: '1 auf diesem Gerät',
       documentsAll_other: 'Alle {{total}} auf diesem Gerät',
       documentsSome: '{{present}} von {{total}} auf diesem Gerät',
-      noRegions: 'Noch kein Gebiet angelegt',
+      noRegions: 'Noch keine Region angelegt',
       noRoads: 'Vom Administrator noch nicht geladen',
-      withRegions: 'Kommen mit jedem Gebiet',
+      withRegions: 'Kommen mit jeder Region',
       noDocuments: 'Noch keine',
       placesShort: 'Noch nicht alle angekommen',
       daysLeft_one: 'Noch 1 Tag',
@@ -82,26 +82,26 @@ export default {
       other: 'Bis Zoom {{zoom}}.',
     },
     editor: {
-      new: 'Neues Gebiet',
+      new: 'Neue Region',
       hint: 'Karte unter dem Rahmen verschieben',
       corner: 'Ecke des Rahmens. Ziehen ändert die Form.',
-      smaller: 'Kleineres Gebiet wählen',
-      larger: 'Größeres Gebiet wählen',
+      smaller: 'Kleinere Fläche wählen',
+      larger: 'Größere Fläche wählen',
       name: 'Name',
       extent: 'Fläche',
       size: 'Geschätzte Größe',
       share: 'Anteil am Mapbox-Limit',
-      shareTogether: 'Mit den anderen Pflichtgebieten',
+      shareTogether: 'Mit den anderen Pflichtregionen',
       percent: '{{value}} %',
       detail: 'Detailstufe',
       required: 'Pflicht für alle Mitglieder',
-      requiredHint: 'Ein neues Gerät lädt es mit einem Tipp',
+      requiredHint: 'Ein neues Gerät lädt sie mit einem Tipp',
       tooLarge:
         'In dieser Detailstufe zu groß für das Mapbox-Limit. Wählen Sie weniger Fläche oder Zoom.',
       tooLargeTogether:
-        'Mit den anderen Pflichtgebieten überschreitet es das Mapbox-Limit für ein Gerät.',
+        'Mit den anderen Pflichtregionen überschreitet sie das Mapbox-Limit für ein Gerät.',
       useZoom: 'Zoom {{zoom}} verwenden',
-      delete: 'Gebiet löschen',
+      delete: 'Region löschen',
       deleteTitle: '„{{name}}“ für alle löschen?',
       deleteMessage: 'Die Offline-Karte wird von jedem Gerät Ihrer Organisation entfernt.',
     },
@@ -111,14 +111,14 @@ export default {
     region_no_room:
       'Zu wenig Speicher: Der Download braucht {{neededMb, number}} MB, frei sind {{freeMb, number}} MB.',
     pack_limit:
-      'Dieses Gerät würde das Mapbox-Limit für Offline-Karten überschreiten. Löschen Sie zuerst ein Gebiet vom Gerät.',
+      'Dieses Gerät würde das Mapbox-Limit für Offline-Karten überschreiten. Löschen Sie zuerst ein Region vom Gerät.',
     pack_failed:
       'Die Karte konnte nicht geladen werden. Bereits Geladenes bleibt für den nächsten Versuch erhalten.',
     pack_stalled:
       'Der Kartendienst sendet nicht mehr. Bereits Geladenes bleibt für den nächsten Versuch erhalten.',
     pack_incomplete: 'Teile der Karte sind nicht angekommen. Versuchen Sie es erneut.',
     pack_empty:
-      'Der Kartendienst hat für dieses Gebiet nichts gesendet. Wenden Sie sich an Ihren Administrator, wenn es wieder passiert.',
+      'Der Kartendienst hat für diese Region nichts gesendet. Wenden Sie sich an Ihren Administrator, wenn es wieder passiert.',
     pack_invalid:
       'Dieser Kartenstil lässt sich nicht laden. Wenden Sie sich an Ihren Administrator.',
     packs_unreadable: 'Die geladenen Karten konnten nicht geprüft werden. Versuchen Sie es erneut.',
