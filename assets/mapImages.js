@@ -3,11 +3,8 @@ import { hazardImages } from './hazards/index.js';
 import { mapImages } from './map/index.js';
 import { signImages } from './signs/index.js';
 
-/** Every picture that a layer may name, as `{ image, scale }`. All have three pixels to a point. */
+/** Every picture that a layer may name. All have three pixels to a point. */
 export const allMapImages = mapValues(
   { ...mapImages, ...signImages, ...hazardImages },
-  (entry) => ({
-    scale: 3,
-    ...(entry.image ? entry : { image: entry }),
-  }),
+  (image) => ({ image, scale: 3 }),
 );

@@ -52,6 +52,13 @@ export function packHouses(addresses, origin, postcodes) {
 
 export const hasHouse = (packed, key) => packed.includes(`;${key}|`);
 
+export function hasLongerHouse(packed, key) {
+  const first = packed.indexOf(`;${key}`);
+  return (
+    first >= 0 && (packed[first + key.length + 1] !== '|' || packed.includes(`;${key}`, first + 1))
+  );
+}
+
 /** Up to `most` houses whose keys begin with `start`. A closing "|" asks for that key alone. */
 export function unpackHouses(packed, start = '', most = Infinity) {
   const houses = [];

@@ -1,6 +1,6 @@
 import Mapbox from '@rnmapbox/maps';
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { allMapImages } from '../../assets/mapImages.js';
 import { fromPosition, toPosition } from '../../domain/geojson.js';
 import { plainStyle } from '../services/map/layerParts.js';
@@ -39,6 +39,7 @@ export function MapView({
   rotates,
   doubleTapZooms = interactive,
   credits,
+  safeArea,
   onStyleLoaded,
   onCamera,
   onPress,
@@ -71,6 +72,11 @@ export function MapView({
     waiting.current = null;
   }, []);
 
+  // iOS measures from the safe area, Android from the edge.
+  const logo =
+    Platform.OS === 'ios' && safeArea
+      ? { bottom: credits.bottom - safeArea.bottom, left: credits.left - safeArea.left }
+      : credits;
   const reportCamera = ({ properties: { center, zoom, heading }, gestures }) =>
     onCamera({ center: fromPosition(center), zoom, bearing: heading }, gestures.isGestureActive);
 
@@ -93,8 +99,8 @@ export function MapView({
             quickZoomEnabled: doubleTapZooms,
           }}
           scaleBarEnabled={false}
-          logoPosition={credits}
-          attributionPosition={{ bottom: credits.bottom, left: credits.left + LOGO_WIDTH }}
+          logoPosition={logo}
+          attributionPosition={{ ...logo, left: logo.left + LOGO_WIDTH }}
           onDidFinishLoadingStyle={onStyleLoaded}
           onCameraChanged={reportCamera}
           onPress={(event) => onPress?.(touchAt(event))}

@@ -20,9 +20,9 @@ async function loadLibrary() {
   return maplibre;
 }
 
-async function loadImage([name, { image, scale, ...options }]) {
+async function loadImage([name, { image, scale }]) {
   const response = await fetch(Asset.fromModule(image).uri);
-  return [name, await createImageBitmap(await response.blob()), { pixelRatio: scale, ...options }];
+  return [name, await createImageBitmap(await response.blob()), { pixelRatio: scale }];
 }
 
 /** `[maplibre, images]`, fetched as the page starts, since a later map may open offline. */

@@ -20,7 +20,8 @@ export default {
   },
   layers: {
     title: 'Ebenen',
-    own: 'Ihre Organisation',
+    legend: 'Legende',
+    object: 'Objekt',
     hydrants: 'Hydranten',
     objects: 'Objekte',
     drawings: 'Zeichnungen',

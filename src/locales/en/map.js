@@ -20,7 +20,8 @@ export default {
   },
   layers: {
     title: 'Layers',
-    own: 'Your organization',
+    legend: 'Legend',
+    object: 'Object',
     hydrants: 'Hydrants',
     objects: 'Objects',
     drawings: 'Drawings',

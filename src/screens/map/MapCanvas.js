@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { overlaysOf } from '../../services/map/overlays.js';
@@ -13,6 +14,7 @@ const PASSING = ['place', 'layers', 'search'];
 export function MapCanvas(viewProps) {
   const { device, map, drawn } = useServices();
   const { t } = useText();
+  const safeArea = useSafeAreaInsets();
   const descriptions = useAppStore('drawn', (state) => state.descriptions);
   const gesturesTaken = useAppStore('drawn', (state) => state.gesturesTaken);
   const { attach, cameraMoved, closeTool, peek, view } = map.getState();
@@ -37,6 +39,7 @@ export function MapCanvas(viewProps) {
       label={t('map.title')}
       initialCamera={initialCamera}
       overlays={overlaysOf(descriptions)}
+      safeArea={safeArea}
       interactive
       rotates
       doubleTapZooms={!gesturesTaken}

@@ -22,6 +22,7 @@ function SizedPreview({
   padding = space.lg,
   interactive = false,
   onIdle,
+  onCamera,
 }) {
   const { MapView } = useServices().device;
   const { t } = useText();
@@ -62,7 +63,10 @@ function SizedPreview({
       interactive={interactive}
       rotates={false}
       credits={CREDITS}
-      onCamera={rest}
+      onCamera={(moved, byUser) => {
+        onCamera?.(moved, byUser);
+        rest(moved);
+      }}
     />
   );
 }

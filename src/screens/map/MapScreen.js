@@ -57,8 +57,8 @@ export function MapScreen() {
       <TopArea value={topArea}>
         <Overlays />
         {!toolOpen && <BottomBar onHeight={setBottomBarHeight} />}
-        <MapButtons />
-        {!toolTop?.replace && (
+        {(wide || !sheet?.whole) && <MapButtons />}
+        {!toolTop?.replace && !sheet?.whole && (
           <TopBar baseMap={baseMap} toolOpen={toolOpen} onHeight={setTopBarHeight} />
         )}
         <ToolHost top={top} onCover={setSheet} />

@@ -5,6 +5,8 @@ import { DocumentOverlay } from '../info/DocumentOverlay.js';
 import { CoverageOverlay } from '../regions/CoverageOverlay.js';
 import { RoadsOverlay } from '../route/RoadsOverlay.js';
 import { RouteOverlay } from '../route/RouteOverlay.js';
+import { PlacesOverlay } from './PlacesOverlay.js';
+import { PositionOverlay } from './PositionOverlay.js';
 
 /** All that is drawn on the map whichever tool is open. */
 export const Overlays = memo(function Overlays() {
@@ -15,6 +17,8 @@ export const Overlays = memo(function Overlays() {
       <HazardOverlay />
       <DocumentOverlay />
       <RouteOverlay />
+      <PlacesOverlay />
+      <PositionOverlay />
       <SituationOverlay />
     </>
   );

@@ -5,9 +5,6 @@ import { groundColor } from '../../services/map/layerParts.js';
 // Android never reports a style that fails to load, and nothing is drawn until one has loaded.
 const PATIENCE_MS = { pack: 20_000, network: 8000, cache: 1500 };
 
-const countReady = ({ downloads }) =>
-  Object.values(downloads).filter(({ status }) => status === 'ready').length;
-
 /**
  * Chooses the style for a map view, and a plain ground when that style does not come. It tries
  * again when the connection or the downloaded regions change. `viewProps` go to the view.
@@ -16,7 +13,7 @@ export function useBaseMap() {
   const { mapStyles } = useServices().device.config;
   const night = useAppStore('map', (map) => map.night);
   const online = useAppStore('connection', (connection) => connection.online);
-  const packs = useAppStore('regions', countReady);
+  const packs = useAppStore('regions', (regions) => regions.heldBoxes.length);
   const url = mapStyles?.[night ? 'night' : 'day'] ?? null;
   const chances = `${online} ${packs}`;
 

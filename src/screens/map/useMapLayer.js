@@ -6,6 +6,8 @@ export { ORDER } from '../../services/map/overlays.js';
 /** Keeps a memoised `{ sources, layers, onPress?, onLongPress? }` on the map. Null draws nothing. */
 export function useMapLayer(id, order, description) {
   const { draw } = useServices().drawn.getState();
-  useEffect(() => draw(id, order, description), [draw, id, order, description]);
-  useEffect(() => () => draw(id, order, null), [draw, id, order]);
+  useEffect(
+    () => (description ? draw(id, order, description) : undefined),
+    [draw, id, order, description],
+  );
 }

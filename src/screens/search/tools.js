@@ -1,1 +1,3 @@
-export const searchTools = {};
+import { SearchTool } from './SearchTool.js';
+
+export const searchTools = { search: SearchTool };

@@ -25,3 +25,8 @@ export const pinPlace = ({ lat, lon }, address) => ({
   title: address ?? formatPoint({ lat, lon }),
   address,
 });
+
+export const COLLECTION_OF = { object: 'objects', hydrant: 'hydrants' };
+
+export const recordPlace = (kind, record, t) =>
+  kind === 'object' ? objectPlace(record) : hydrantPlace(record, t);

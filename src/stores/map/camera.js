@@ -1,6 +1,7 @@
 import debounce from 'lodash/debounce.js';
 import isEqual from 'lodash/isEqual.js';
 import * as viewport from '../../../domain/viewport.js';
+import { untilAborted } from '../../services/lifetime.js';
 
 const SAVED = 'map.camera.v1';
 const WORLD = { center: { lat: 30, lon: 10 }, zoom: 1, bearing: 0 };
@@ -15,7 +16,10 @@ export function createCameraSlice({ prefs, signal }, set, get) {
   let live = prefs.get(SAVED) ?? WORLD;
   let size = { width: 390, height: 844 };
   let cover = { top: 0, bottom: 0, left: 0 };
-  let [mapView, goal, aim] = [null, null, null];
+  let mapView = null;
+  // `goal` is the camera that the map is on its way to, and `aim` the request that gave it.
+  // `target` is the point last asked for, until a hand moves the map.
+  let [goal, aim, target] = [null, null, null];
 
   const view = () => ({ ...live, ...size });
   const middle = () => viewport.freeMiddle(size, cover);
@@ -24,13 +28,13 @@ export function createCameraSlice({ prefs, signal }, set, get) {
   const publish = debounce(() => set({ camera: snapshot() }), REST_MS, { maxWait: 1000 });
   const save = debounce(() => get().placed && prefs.set(SAVED, live), REST_MS);
   const dropAim = debounce(() => ([goal, aim] = [null, null]), AIM_STANDS_MS);
-  signal.addEventListener('abort', () => [publish, save, dropAim].forEach((call) => call.cancel()));
+  untilAborted(signal, publish.cancel, save.cancel, dropAim.cancel);
 
   function cameraMoved(camera, byUser) {
     if (signal.aborted) return;
     live = camera;
     if (byUser) {
-      [goal, aim] = [null, null];
+      [goal, aim, target] = [null, null, null];
       if (get().following || !get().placed) set({ following: false, placed: true });
     }
     publish();
@@ -56,7 +60,7 @@ export function createCameraSlice({ prefs, signal }, set, get) {
 
   function aimAt(wanted, { durationMs, following = false } = {}) {
     if (following !== get().following || !get().placed) set({ following, placed: true });
-    aim = wanted;
+    [aim, target] = [wanted, wanted().center];
     go(wanted(), durationMs);
   }
 
@@ -103,6 +107,7 @@ export function createCameraSlice({ prefs, signal }, set, get) {
     toCoordinate: async (point) => get().coordinateAt(point),
     pointOf: (coordinate) => viewport.pointOf(view(), coordinate),
     metresPerPoint: () => viewport.metresPerPoint(live),
+    isAimedAt: (point) => Boolean(point) && point === target,
     focus: () => get().coordinateAt(middle()),
 
     cameraMoved,

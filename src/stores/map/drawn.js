@@ -1,23 +1,27 @@
-import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { createStore } from 'zustand/vanilla';
 import { hitTest } from '../../services/map/hitTest.js';
 
 /** What the screens have put on the map, and who gets a touch on it. */
 export function createDrawnStore(map) {
-  let entries = {};
+  let entries = [];
   let takers = [];
 
   return createStore((set, get) => ({
     descriptions: [],
     gesturesTaken: false,
 
+    /** Draws a description until the returned function is called. Of two with one id, the later shows. */
     draw(id, order, description) {
-      if (!description && !entries[id]) return;
-      entries = description
-        ? { ...entries, [id]: { id, order, description } }
-        : omit(entries, [id]);
-      set({ descriptions: sortBy(entries, ['order', 'id']).map((entry) => entry.description) });
+      const entry = { id, order, description };
+      const keep = (kept) => {
+        entries = kept;
+        const shown = sortBy(uniqBy(entries, 'id'), ['order', 'id']);
+        set({ descriptions: shown.map((one) => one.description) });
+      };
+      keep([entry, ...entries]);
+      return () => keep(entries.filter((other) => other !== entry));
     },
 
     /** Sends all touches to `take(gesture, at)` until the returned function is called. */

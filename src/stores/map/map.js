@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { isDark } from '../../../domain/daylight.js';
+import { untilAborted } from '../../services/lifetime.js';
 import { homeBbox } from '../../services/map/homeBbox.js';
+import { courseOf } from '../../services/map/positionLayer.js';
 import { createCameraSlice } from './camera.js';
 import { createToolSlice } from './tools.js';
 
@@ -15,8 +17,6 @@ const LAYERS = {
   gauges: false,
 };
 const FOLLOW_MS = 800;
-// A standing receiver reports any course.
-const MOVING_FROM_MS = 1;
 const SUN_CHECK_MS = 60_000;
 
 export function createMapStore(services, position) {
@@ -26,8 +26,7 @@ export function createMapStore(services, position) {
   function follow(zoom) {
     const { fix } = position.getState();
     if (!fix || !map.getState().following) return;
-    const turns = headingUp && fix.speedMs >= MOVING_FROM_MS;
-    const camera = { center: fix, zoom, bearing: turns ? fix.headingDeg : undefined };
+    const camera = { center: fix, zoom, bearing: headingUp ? courseOf(fix) : undefined };
     map.getState().moveTo(camera, { following: true, durationMs: FOLLOW_MS });
   }
 
@@ -72,14 +71,14 @@ export function createMapStore(services, position) {
   }
 
   const sunTimer = setInterval(chooseStyle, SUN_CHECK_MS);
-  const stops = [
+  untilAborted(
+    signal,
     () => clearInterval(sunTimer),
     settings.subscribe(chooseStyle),
     map.subscribe((now, before) => now.camera !== before.camera && chooseStyle()),
     position.subscribe(() => follow()),
     ...[records, sync, position].map((store) => store.subscribe(goHome)),
-  ];
-  signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
+  );
   goHome();
   chooseStyle();
   return map;

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { untilAborted } from '../../services/lifetime.js';
 
 /** Where the device is. It watches only while the app is in front and has the permission. */
 export function createPositionStore({ device, log, signal }) {
@@ -36,10 +37,7 @@ export function createPositionStore({ device, log, signal }) {
   const stopListening = device.appState.subscribe((active) =>
     active ? settle(device.location.permission()) : pause(),
   );
-  signal.addEventListener('abort', () => {
-    stopListening();
-    pause();
-  });
+  untilAborted(signal, stopListening, pause);
   settle(device.location.permission()).then((permission) => {
     if (permission === 'undetermined' && !signal.aborted) store.getState().request();
   });

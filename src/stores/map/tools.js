@@ -18,10 +18,12 @@ export function createToolSlice(set, get) {
 
     openTool: (name, params) => keepPeeks([], { tool: entry(name, params) }),
 
-    peek(name, params) {
+    /** A sheet replaces one of its own kind, unless it asks to lie `over` it. */
+    peek(name, params, { over = false } = {}) {
       const { tool, peeks, openTool } = get();
       const pickers = peeks.filter((peek) => peek.name === 'pick');
-      if (!pickers.length && (!tool || tool.name === name)) openTool(name, params);
+      const replaces = !tool || [name, 'layers', 'search'].includes(tool.name);
+      if (replaces && !over && !pickers.length) openTool(name, params);
       else keepPeeks([...pickers, entry(name, params)]);
     },
 
@@ -34,8 +36,13 @@ export function createToolSlice(set, get) {
 
     pickPoint: (params) =>
       new Promise((resolve) => {
-        const picker = entry('pick', { ...params, onPick: resolve });
-        keepPeeks([...get().peeks, { ...picker, onGone: () => resolve(null) }]);
+        const picker = { ...entry('pick', { ...params, onPick }), onGone: () => resolve(null) };
+        function onPick(place) {
+          resolve(place);
+          keepPeeks(get().peeks.filter((peek) => peek !== picker));
+        }
+        get().setFollowing(false);
+        keepPeeks([...get().peeks, picker]);
       }),
   };
 }

@@ -1,1 +1,3 @@
-export const createSearchStores = () => ({});
+import { createSearchStore } from './search.js';
+
+export const createSearchStores = (services) => ({ search: createSearchStore(services) });

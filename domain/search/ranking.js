@@ -1,0 +1,62 @@
+import sortBy from 'lodash/sortBy.js';
+import { RADIANS } from '../geo.js';
+
+export const MAX_RESULTS = 50;
+
+/** Exact name, then prefix, then fuzzy. A typo or ignored words add to the rank they would have. */
+export const RANK = {
+  exact: 0,
+  streetLacksNumber: 1,
+  prefix: 2,
+  longerNumber: 3,
+  prefixLacksNumber: 4,
+  typo: 5,
+  wordsIgnored: 10,
+};
+
+// More than any distance in degrees.
+const RANK_STEP = 1000;
+
+export const recordResult = (kind, record) => ({ kind, record, lat: record.lat, lon: record.lon });
+
+/**
+ * Gathers hits and gives the best, nearer first among equals. One letter can hit thousands, so a
+ * hit stays cheap: `expand(subject, room)` turns it into results only if it is among the best.
+ */
+export function createRanking(origin) {
+  const squeeze = Math.cos(origin.lat * RADIANS);
+  let hits = [];
+  let worst = Infinity;
+
+  function trim() {
+    worst = new Float64Array(hits.map((hit) => hit.score)).sort()[MAX_RESULTS - 1];
+    hits = hits.filter((hit) => hit.score <= worst);
+  }
+
+  return {
+    add(rank, lat, lon, expand, subject) {
+      const north = lat - origin.lat;
+      const east = (lon - origin.lon) * squeeze;
+      const score = rank * RANK_STEP + Math.sqrt(north * north + east * east);
+      if (score < worst && hits.push({ score, rank, expand, subject }) % (3 * MAX_RESULTS) === 0)
+        trim();
+    },
+
+    best(isRepeat) {
+      const results = [];
+      const ranked = sortBy(hits, 'score');
+      for (const { rank, expand, subject } of ranked) {
+        // Words are ignored only when nothing accounts for all of them.
+        if (
+          results.length >= MAX_RESULTS ||
+          (rank >= RANK.wordsIgnored && ranked[0].rank < RANK.typo)
+        )
+          break;
+        for (const result of expand(subject, MAX_RESULTS - results.length)) {
+          if (!isRepeat(result)) results.push(result);
+        }
+      }
+      return results;
+    },
+  };
+}

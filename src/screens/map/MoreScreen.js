@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasRole } from '../../../domain/roles.js';
+import { Card, Logo, Row, Screen } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+
+function Link({ route, ...look }) {
+  const { t } = useText();
+  const { navigate } = useNavigation();
+  return (
+    <Row
+      {...look}
+      title={t(`more.${route}.title`)}
+      subtitle={t(`more.${route}.hint`)}
+      onPress={() => navigate(route)}
+    />
+  );
+}
+
+export function MoreScreen() {
+  const { t } = useText();
+  const user = useAppStore('session', (session) => session.user);
+  const organization = useAppStore('session', (session) => session.organization);
+  if (!user) return null;
+  return (
+    <Screen title={t('more.title')}>
+      <Card>
+        <Row
+          leading={<Logo size={46} />}
+          title={user.displayName}
+          subtitle={`${t(`role.${user.role}`)} · ${organization.name}`}
+        />
+      </Card>
+      <Card title={t('more.operations')}>
+        <Link route="Incidents" icon="flame" iconTone="danger" />
+        <Link route="Gauges" icon="water" iconTone="water" />
+        <Link route="Info" icon="folder" />
+      </Card>
+      <Card title={t('more.device')}>
+        <Link route="Regions" icon="map" />
+        <Link route="Settings" icon="settings" />
+      </Card>
+      {hasRole(user, 'admin') && (
+        <Card title={t('more.organization')}>
+          <Link route="Admin" icon="shield-checkmark" />
+        </Card>
+      )}
+    </Screen>
+  );
+}

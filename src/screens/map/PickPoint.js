@@ -1,0 +1,105 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { formatPoint } from '../../../domain/coordinates.js';
+import { coordinateAt, freeMiddle } from '../../../domain/viewport.js';
+import { Button, colors, Notice, Sheet, Text, useBackButton } from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { pinPlace } from '../../services/map/place.js';
+import { SearchPanel } from '../search/SearchPanel.js';
+import { SearchButton } from './controls/SearchButton.js';
+import { MapTop } from './MapTop.js';
+import { AT_ADDRESS_M, useNearestAddress } from './place/useNearestAddress.js';
+import { useMapGestures } from './useMapGestures.js';
+
+const HOUSE_ZOOM = 16.5;
+const CROSSHAIR = 64;
+
+function Crosshair({ x, y }) {
+  return (
+    <View
+      aria-hidden
+      style={[styles.crosshair, { left: x - CROSSHAIR / 2, top: y - CROSSHAIR / 2 }]}
+    >
+      <Svg width={CROSSHAIR} height={CROSSHAIR} viewBox="-32 -32 64 64">
+        {[
+          [colors.paper, 6],
+          [colors.red, 3],
+        ].map(([color, width]) => (
+          <G key={color} stroke={color} strokeWidth={width} strokeLinecap="round" fill="none">
+            <Circle r={17} />
+            <Path d="M0-28V-10M0 28V10M-28 0H-10M28 0H10M0 0h.01" />
+          </G>
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+/** Lets the user name a place, by the crosshair or by search. */
+export function PickPoint({ title, initial, onPick }) {
+  const { t } = useText();
+  const { device, map, search } = useServices();
+  const { moveTo, closeTool, focus, isAimedAt } = map.getState();
+  const camera = useAppStore('map', (state) => state.camera);
+  const size = useAppStore('map', (state) => state.size);
+  const cover = useAppStore('map', (state) => state.cover);
+  const [searching, setSearching] = useState(false);
+  const [found, setFound] = useState(null);
+
+  const middle = freeMiddle(size, cover);
+  const chosen = isAimedAt(found) ? found : null;
+  const point = chosen ?? coordinateAt({ ...camera, ...size }, middle);
+  const near = useNearestAddress(point);
+
+  useEffect(() => {
+    if (initial) moveTo({ center: initial });
+  }, [initial, moveTo]);
+  const aim = (center) => moveTo({ center });
+  useMapGestures({ onPress: aim, onLongPress: aim });
+  useBackButton(searching, () => setSearching(false));
+
+  function show(place) {
+    moveTo({ center: place, zoom: HOUSE_ZOOM });
+    setFound(place);
+    setSearching(false);
+  }
+
+  async function confirm() {
+    const spot = isAimedAt(initial) ? initial : focus();
+    const address = !isAimedAt(found) && (await search.getState().nearestAddress(spot));
+    onPick(
+      isAimedAt(found)
+        ? found
+        : pinPlace(spot, address?.distanceM <= AT_ADDRESS_M ? address.label : undefined),
+    );
+    device.haptics.tap();
+  }
+
+  if (searching) return <SearchPanel onChoose={show} onClose={() => setSearching(false)} />;
+  const footer = <Button icon="checkmark" label={t('pick.confirm')} onPress={confirm} />;
+  return (
+    <>
+      <Crosshair {...middle} />
+      <MapTop replace>
+        <SearchButton onPress={() => setSearching(true)} />
+      </MapTop>
+      <Sheet
+        title={title ?? t('pick.title')}
+        subtitle={t('pick.hint')}
+        onClose={closeTool}
+        footer={footer}
+      >
+        <Text variant="heading" numberOfLines={1} aria-live="polite">
+          {chosen?.title ?? near ?? formatPoint(point)}
+        </Text>
+        {chosen?.unknownNumber ? (
+          <Notice message={t('search.unknownNumber', { number: chosen.unknownNumber })} />
+        ) : null}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ crosshair: { position: 'absolute', pointerEvents: 'none' } });

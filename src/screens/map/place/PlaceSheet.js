@@ -1,0 +1,75 @@
+import { hasRole } from '../../../../domain/roles.js';
+import { Button, ButtonRow, Card, Notice, Sheet, Text } from '../../../components/index.js';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { COLLECTION_OF, recordPlace } from '../../../services/map/place.js';
+import { PlaceAdminRows } from '../../admin/places/PlaceAdminRows.js';
+import { SetIncidentLocationButton } from '../../incidents/SetIncidentLocationButton.js';
+import { PlanRows } from '../../info/PlanRows.js';
+import { HydrantFacts } from './HydrantFacts.js';
+import { NearestHydrants } from './NearestHydrants.js';
+import { PositionCard } from './PositionCard.js';
+import { useNearestAddress } from './useNearestAddress.js';
+import { useShowPlace } from './useShowPlace.js';
+
+/** An object, a hydrant or a pin. It follows its record, so an edit shows at once. */
+export function PlaceSheet({ place: opened }) {
+  const { t } = useText();
+  const { openTool, closeTool } = useServices().map.getState();
+  const commands = useAppStore('session', (session) => hasRole(session.user, 'commander'));
+  const { kind, id } = opened;
+  const record = useAppStore(
+    'records',
+    (records) => kind !== 'pin' && records.find(COLLECTION_OF[kind], id),
+  );
+  const place = record ? recordPlace(kind, record, t) : opened;
+  const gone = kind !== 'pin' && (!record || record.deleted);
+  const object = kind === 'object' && !gone ? record : null;
+  const near = useNearestAddress(place);
+  useShowPlace(place);
+
+  const where = kind === 'pin' && place.address ? place.locality : place.address || near;
+  const subtitle = [object && t(`object.type.${object.type}`), where].filter(Boolean).join(' · ');
+  const actions = (
+    <ButtonRow>
+      <Button
+        grow
+        label={t('place.navigate')}
+        onPress={() => openTool('navigate', { to: place })}
+      />
+      <SetIncidentLocationButton place={place} />
+    </ButtonRow>
+  );
+
+  return (
+    <Sheet title={place.title} subtitle={subtitle} onClose={closeTool} footer={actions}>
+      {gone && <Notice message={t('place.gone')} />}
+      {place.unknownNumber ? (
+        <Notice message={t('search.unknownNumber', { number: place.unknownNumber })} />
+      ) : null}
+      {kind === 'hydrant' && !gone && (
+        <>
+          <HydrantFacts hydrant={record} />
+          <PlaceAdminRows place={place} />
+        </>
+      )}
+      {object?.notes ? <Text selectable>{object.notes}</Text> : null}
+      {object?.documentIds.length > 0 && (
+        <Card>
+          <PlanRows documentIds={object.documentIds} />
+        </Card>
+      )}
+      <NearestHydrants point={place} />
+      <PositionCard point={place} />
+      {commands && (
+        <Button
+          variant="dark"
+          icon="cloud"
+          label={t('place.plume')}
+          onPress={() => openTool('plume', { place })}
+        />
+      )}
+      {kind !== 'hydrant' && !gone && <PlaceAdminRows place={place} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  colors,
+  floating,
+  IconButton,
+  radius,
+  SearchField,
+  space,
+  widths,
+} from '../../components/index.js';
+import { useAppearance } from '../../context/appearance.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { placeOfResult } from '../../services/search/results.js';
+import { useMapMargins } from '../map/useMapMargins.js';
+import { useWholePanel } from '../map/useWholePanel.js';
+import { SearchResults } from './SearchResults.js';
+import { useSearch } from './useSearch.js';
+
+/** Fills a phone's screen, and stands beside the map on a wide one. `onChoose` gets a place. */
+export function SearchPanel({ onChoose, onClose }) {
+  const { t } = useText();
+  const { wide } = useAppearance();
+  const { top, bottom, left } = useMapMargins();
+  const remember = useAppStore('search', (search) => search.remember);
+  const [text, setText] = useState('');
+  const found = useSearch(text);
+  useWholePanel();
+
+  function choose(result) {
+    Keyboard.dismiss();
+    remember(result);
+    onChoose(placeOfResult(result, t));
+  }
+
+  const place = wide
+    ? [styles.side, { marginTop: top, marginBottom: bottom, marginLeft: left }]
+    : { paddingTop: top };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, wide ? styles.beside : styles.over]}
+    >
+      {!wide && <StatusBar style="light" />}
+      <View style={[styles.panel, place]}>
+        <View style={styles.bar}>
+          <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onClose()} />
+          <SearchField
+            autoFocus
+            label={t('search.hint')}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={() => text.trim() && found.results[0] && choose(found.results[0])}
+            style={styles.panel}
+          />
+        </View>
+        <SearchResults
+          text={text.trim()}
+          {...found}
+          bottom={wide ? space.md : bottom}
+          onChoose={choose}
+        />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  over: { backgroundColor: colors.background },
+  beside: { pointerEvents: 'box-none' },
+  panel: { flex: 1 },
+  side: {
+    ...floating,
+    width: widths.panel,
+    paddingTop: space.gap,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.background,
+    overflow: 'hidden',
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+    paddingBottom: space.gap,
+  },
+});

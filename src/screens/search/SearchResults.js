@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, CardSlice, CardStrip, EmptyState, Notice, space } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { ResultRow } from './ResultRow.js';
+
+function Nothing({ text, busy }) {
+  const { t } = useText();
+  const online = useAppStore('connection', (connection) => connection.online);
+  const noAddresses = useAppStore('search', (search) => search.ready && !search.books.length);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.margins}>
+      {!text && (
+        <EmptyState icon="search" title={t('search.introTitle')} message={t('search.intro')} />
+      )}
+      {text ? (
+        <EmptyState
+          icon="search"
+          busy={busy}
+          title={t(busy ? 'search.searching' : 'search.noResults')}
+        />
+      ) : null}
+      {noAddresses && !online && <Notice message={t('search.noAddresses')} />}
+    </ScrollView>
+  );
+}
+
+export function SearchResults({ text, results, busy, origin, bottom, onChoose }) {
+  const { t } = useText();
+  const forget = useAppStore('search', (search) => search.forget);
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text]);
+  if (!results.length) return <Nothing text={text} busy={busy} />;
+  const title = t(text ? 'search.results' : 'search.recent');
+  return (
+    <View role="group" aria-label={title} style={[styles.list, styles.margins]}>
+      <CardStrip title={title} />
+      <FlashList
+        ref={list}
+        data={results}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottom }}
+        renderItem={({ item, index }) => (
+          <CardSlice last={index === results.length - 1}>
+            <ResultRow result={item} origin={origin} onPress={() => onChoose(item)} />
+          </CardSlice>
+        )}
+        ListFooterComponent={
+          text ? null : (
+            <Button variant="bare" label={t('search.clearRecent')} onPress={() => forget()} />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, margins: { paddingHorizontal: space.md } });

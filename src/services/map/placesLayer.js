@@ -1,0 +1,96 @@
+import truncate from 'lodash/truncate.js';
+import { pointFeature } from '../../../domain/geojson.js';
+import { clusterIn } from './clusters.js';
+import { figuresLayer, geojsonSource, iconLayout, labelPaint, MAP_COLORS } from './layerParts.js';
+
+// With the objects' names, these stay under the 2,000 points that iOS parses without a stall.
+const HYDRANTS = { singleFrom: 14, most: 1200, radius: 72 };
+const OBJECTS = { singleFrom: 15, most: 300, radius: 40 };
+// Below this level, hydrants are drawn singly only while they leave the streets readable.
+const SPARSE = { below: 15, most: 400 };
+
+const figuresOf = (count) => (count < 1000 ? String(count) : `${Math.round(count / 1000)}k`);
+
+function clusterParts(name, clusters, color) {
+  const source = geojsonSource(
+    clusters.map((cluster) =>
+      pointFeature(cluster, { count: cluster.count, figures: figuresOf(cluster.count) }),
+    ),
+  );
+  const id = `${name}-clusters`;
+  const paint = {
+    'circle-color': color,
+    'circle-radius': ['step', ['get', 'count'], 11, 10, 13, 100, 16],
+    'circle-stroke-color': color,
+    'circle-stroke-opacity': 0.3,
+    'circle-stroke-width': 4,
+  };
+  return {
+    sources: { [id]: source, [`${name}-counts`]: source },
+    layers: [{ id, source: id, type: 'circle', paint }, figuresLayer(`${name}-counts`, 12)],
+  };
+}
+
+export const hydrantIcon = ({ kind, status }) =>
+  `hydrant-${kind}${status === 'defect' ? '-defect' : ''}`;
+
+export function hydrantsLayer(hydrants, window) {
+  const most = window[4] < SPARSE.below ? SPARSE.most : HYDRANTS.most;
+  const { singles, clusters } = clusterIn(hydrants, window, { ...HYDRANTS, most });
+  const { sources, layers } = clusterParts('hydrant', clusters, MAP_COLORS.water);
+  const points = singles.map((one) => pointFeature(one, { id: one.id, icon: hydrantIcon(one) }));
+  const layout = iconLayout(['get', 'icon'], {
+    'icon-size': ['interpolate', ['linear'], ['zoom'], 14, 0.65, 16, 1],
+    // Street names matter more than the gap around a hydrant.
+    'icon-ignore-placement': true,
+  });
+  return {
+    sources: { hydrants: geojsonSource(points), ...sources },
+    layers: [{ id: 'hydrants', source: 'hydrants', type: 'symbol', layout }, ...layers],
+  };
+}
+
+export function objectsLayer(objects, window, night) {
+  const { singles, clusters } = clusterIn(objects, window, OBJECTS);
+  const { sources, layers } = clusterParts(
+    'object',
+    clusters,
+    night ? MAP_COLORS.objectAtNight : MAP_COLORS.object,
+  );
+  const points = singles.map((one) =>
+    pointFeature(one, { id: one.id, icon: `object-${one.type}` }),
+  );
+  const names = singles.map((one) =>
+    pointFeature(one, { id: one.id, name: truncate(one.name, { length: 40, omission: '…' }) }),
+  );
+  return {
+    sources: { objects: geojsonSource(points), 'object-names': geojsonSource(names), ...sources },
+    layers: [
+      {
+        id: 'object-names',
+        source: 'object-names',
+        type: 'symbol',
+        minzoom: 14,
+        layout: {
+          'text-field': ['get', 'name'],
+          'text-size': 13,
+          'text-anchor': 'top',
+          'text-offset': [0, 1.45],
+          'text-max-width': 9,
+          'text-padding': 0,
+        },
+        paint: labelPaint(night),
+      },
+      {
+        id: 'objects',
+        source: 'objects',
+        type: 'symbol',
+        layout: iconLayout(['get', 'icon'], {
+          'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.75, 15, 1],
+          'icon-padding': 0,
+        }),
+      },
+      ...layers,
+    ],
+  };
+}

@@ -1,0 +1,102 @@
+import once from 'lodash/once.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { indexHydrants } from '../../../domain/search/findHydrants.js';
+import { indexObjects } from '../../../domain/search/findObjects.js';
+import { nearestAddress } from '../../../domain/search/nearestAddress.js';
+import { untilAborted } from '../../services/lifetime.js';
+import { coalesce } from '../../services/pacing.js';
+import { createAddressShelf } from '../../services/search/addressShelf.js';
+import { indexInSlices } from '../../services/search/indexInSlices.js';
+import { toRecent } from '../../services/search/results.js';
+
+const SAVED_RECENT = 'search.recent.v1';
+const MOST_RECENT = 10;
+
+/** The indexes that search reads. None is built before it is asked for, so start-up pays nothing. */
+export function createSearchStore(services) {
+  const { api, map, mapData, position, prefs, records, signal } = services;
+  const readBooks = createAddressShelf(services);
+  let searchers = 0;
+
+  const followFiles = once(() =>
+    untilAborted(
+      signal,
+      mapData.subscribe((now, before) => now.addressFiles !== before.addressFiles && loadBooks()),
+    ),
+  );
+  const loadBooks = coalesce(async () => {
+    followFiles();
+    const books = await readBooks();
+    if (!shallow(books, search.getState().books)) search.setState({ books });
+  });
+
+  const prepare = coalesce(async () => {
+    await loadBooks();
+    const { objects, hydrants, loaded } = records.getState();
+    const before = search.getState();
+    search.setState({ objects: await indexInSlices(objects, indexObjects, 1000, before.objects) });
+    search.setState({
+      hydrants: await indexInSlices(hydrants, indexHydrants, 10_000, before.hydrants),
+      ready: Boolean(loaded.objects && loaded.hydrants),
+    });
+  });
+
+  function keepRecent(recent) {
+    search.setState({ recent });
+    prefs.set(SAVED_RECENT, recent);
+  }
+
+  const search = createStore((_set, get) => ({
+    books: [],
+    objects: [],
+    hydrants: [],
+    ready: false,
+    recent: prefs.get(SAVED_RECENT) ?? [],
+
+    /** Builds the indexes, and keeps them up to date until the returned function is called. */
+    keepReady() {
+      searchers++;
+      prepare();
+      return () => {
+        searchers--;
+      };
+    },
+
+    /** What "nearer" is measured from: the user, or else what the map shows. */
+    origin: () => position.getState().fix ?? map.getState().focus(),
+
+    /** The server's results. The device's own stand without them, so a failure gives none. */
+    geocode(q, { lat, lon }, requestSignal) {
+      // A kilometre is enough to rank by, and tells the server no more than that.
+      const query = { q, lat: lat.toFixed(2), lon: lon.toFixed(2) };
+      return api
+        .get('/geocode', { query, signal: requestSignal })
+        .then(({ results }) => results ?? [])
+        .catch(() => []);
+    },
+
+    async nearestAddress(point) {
+      await loadBooks();
+      return nearestAddress(get().books, point);
+    },
+
+    remember(result) {
+      const all = uniqBy(
+        [toRecent(result), ...get().recent],
+        ({ id, label, lat, lon }) => id ?? `${label} ${lat} ${lon}`,
+      );
+      keepRecent(all.slice(0, MOST_RECENT));
+    },
+    forget: () => keepRecent([]),
+  }));
+
+  const changed = (now, before) =>
+    ['objects', 'hydrants', 'loaded'].some((key) => now[key] !== before[key]);
+  untilAborted(
+    signal,
+    records.subscribe((now, before) => searchers && changed(now, before) && prepare()),
+  );
+  return search;
+}
