@@ -45,7 +45,7 @@ for (const [name, { width, height, html }] of Object.entries(pictures)) {
   await page.evaluate('document.fonts.ready');
   const shot = await page.screenshot({ omitBackground: true });
   const png = await sharp(shot).png({ compressionLevel: 9 }).toBuffer();
-  await writeFile(new URL(`${name}@${SCALE}x.png`, FOLDER), png);
+  await writeFile(new URL(`${name}.png`, FOLDER), png);
 }
 await browser.close();
 

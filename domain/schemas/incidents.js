@@ -39,6 +39,8 @@ export const GEOMETRY_OF_KIND = {
   text: 'Point',
 };
 
+export const drawingText = text(200);
+
 export const drawing = z
   .object({
     incidentId: id,
@@ -49,7 +51,7 @@ export const drawing = z
       z.object({ type: z.literal('Polygon'), coordinates: z.array(ring).min(1).max(20) }),
     ]),
     color: text(30),
-    text: text(200).nullish(),
+    text: drawingText.nullish(),
     // Makes a polygon a danger circle.
     radiusM: z.number().min(RADIUS_LIMITS_M.least).max(RADIUS_LIMITS_M.most).nullish(),
   })

@@ -16,7 +16,7 @@ function incidentEvents(before, after) {
   const named = [...new Set([after.title, after.keyword])].filter(Boolean).join(' · ');
   const closed = after.status === 'closed';
   const closing = { action: 'closed', at: after.closedAt };
-  if (!before) {
+  if (!before || before.conflictOf) {
     return [
       { action: after.alarmed ? 'alarmed' : 'opened', at: after.createdAt, text: named },
       closed && closing,
@@ -30,7 +30,7 @@ function incidentEvents(before, after) {
 }
 
 function itemAction(before, after) {
-  if (!before) return !after.deleted && 'added';
+  if (!before || before.conflictOf) return !after.deleted && 'added';
   if (before.deleted !== after.deleted) return after.deleted ? 'removed' : 'restored';
   if (after.deleted) return false;
   return differs(before, after, 'lat', 'lon') ? 'moved' : 'changed';
@@ -61,6 +61,8 @@ export function eventsOf(collection, before, after) {
       ...entry,
       incidentId: ofIncident ? subjectId : after.incidentId,
       subjectId,
+      actorId: after.updatedBy,
+      actorName: after.updatedByName ?? '',
       at: entry.at && entry.at < after.updatedAt ? entry.at : after.updatedAt,
     }));
 }

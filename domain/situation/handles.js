@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp.js';
 import { bearingDeg, distanceM, RADIANS } from '../geo.js';
 import { RADIUS_LIMITS_M } from '../schemas/incidents.js';
-import { gapBetween } from './projection.js';
+import { coordinateAt, pointOf } from '../viewport.js';
 import {
   centerOf,
   circleAround,
@@ -16,6 +16,12 @@ import {
 export const HANDLE_GAP = 48;
 const ARM = 62;
 const TURN_STEP_DEG = 5;
+
+export const gapBetween = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** How far a symbol is turned on the screen. One that was never turned stands upright on any map. */
+export const turnOnScreen = ({ rotationDeg }, view) =>
+  rotationDeg ? rotationDeg - view.bearing : 0;
 
 const beside = ({ x, y }, degrees) => ({
   x: x + ARM * Math.sin(degrees * RADIANS),
@@ -48,18 +54,18 @@ function insertHandles(spots, closed) {
   });
 }
 
-/** What a selected item can be held by: `{ role, index?, x, y }` in the projection `view`. */
+/** What a selected item can be held by: `{ role, index?, x, y }` in the map's `view`. */
 export function handlesOf(item, view) {
   const shape = shapeOf(item);
-  const center = view.toScreen(centerOf(item));
+  const center = pointOf(view, centerOf(item));
   if (shape === 'text') return [{ role: 'body', ...center }];
   if (shape === 'symbol') {
     return [
       { role: 'body', ...center },
-      { role: 'rotate', ...beside(center, item.rotationDeg - view.bearingDeg) },
+      { role: 'rotate', ...beside(center, turnOnScreen(item, view)) },
     ];
   }
-  const spots = verticesOf(item).map(view.toScreen);
+  const spots = verticesOf(item).map((point) => pointOf(view, point));
   const closed = shape === 'polygon';
   const others =
     shape === 'circle'
@@ -83,7 +89,7 @@ function pulled(item, { index, back, ahead }, from, to) {
 
 /** The change that dragging `handle` to the screen spot `drop` makes to its item. */
 export function dragHandle(item, handle, drop, view) {
-  const [from, to] = [view.toPoint(handle), view.toPoint(drop)];
+  const [from, to] = [coordinateAt(view, handle), coordinateAt(view, drop)];
   switch (handle.role) {
     case 'rotate':
       return {

@@ -1,3 +1,4 @@
+import kebabCase from 'lodash/kebabCase.js';
 import { bboxOf, growBbox } from '../geo.js';
 import { verticesOf } from './shapes.js';
 
@@ -18,3 +19,24 @@ export function situationBbox(incident, items) {
   const points = [...(isPlaced(incident) ? [incident] : []), ...items.flatMap(verticesOf)];
   return points.length > 0 ? growBbox(bboxOf(points), MARGIN_M) : null;
 }
+
+/** An incident's drawings and symbols. */
+export function itemsOf({ drawings, symbols }, incidentId) {
+  const belongs = (item) => item.incidentId === incidentId;
+  return drawings.filter(belongs).concat(symbols.filter(belongs));
+}
+
+/** A name such as `2027-01-07-warehouse-fire.pdf`, safe in any file system and header. */
+export const fileNameOf = ({ createdAt, title }, extension) =>
+  `${kebabCase(`${createdAt.slice(0, 10)} ${[...title].slice(0, 40).join('')}`)}.${extension}`;
+
+/** The line under an incident's title: its keyword, unless that is the title, and its address. */
+export const summaryOf = ({ title, keyword, address }) =>
+  [keyword !== title && keyword, address].filter(Boolean).join(' · ');
+
+/** The fields that put an incident at a place from the map or the search. */
+export const locationOf = ({ lat, lon, address, title }) => ({
+  lat,
+  lon,
+  address: address || title || '',
+});

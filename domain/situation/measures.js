@@ -1,5 +1,5 @@
 import { area } from '@turf/area';
-import { distanceM } from '../geo.js';
+import { bboxCenter, bboxOf, distanceM } from '../geo.js';
 import { shapeOf, verticesOf } from './shapes.js';
 
 // The check is quadratic, and only outlines tapped out by hand cross themselves.
@@ -33,4 +33,18 @@ export function describeMeasure(item, format) {
   const { lengthM, areaM2, radiusM = lengthM } = measureOf(item);
   if (areaM2 !== undefined) return format.area(areaM2);
   return radiusM === undefined ? '' : format.distance(radiusM);
+}
+
+/** What is written beside a drawing: its text and its measure. */
+export const captionOf = (drawing, format) =>
+  [drawing.text, describeMeasure(drawing, format)].filter(Boolean).join(' · ');
+
+/** Where the caption goes: halfway along a line, inside a polygon, and at the top of a circle. */
+export function captionPointOf(drawing) {
+  const points = verticesOf(drawing);
+  if (shapeOf(drawing) === 'circle') return points[0];
+  const half = (points.length - 1) / 2;
+  const around =
+    drawing.kind === 'polygon' ? points : [points[Math.floor(half)], points[Math.ceil(half)]];
+  return bboxCenter(bboxOf(around));
 }

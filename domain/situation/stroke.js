@@ -1,6 +1,7 @@
 import simplify from 'simplify-js';
 import { MOST_VERTICES } from '../schemas/incidents.js';
-import { gapBetween } from './projection.js';
+import { coordinateAt } from '../viewport.js';
+import { gapBetween } from './handles.js';
 
 // In screen points: what stays within the first is a brushed screen, and the second is not seen.
 const SHORTEST = 12;
@@ -12,5 +13,5 @@ export function strokePoints(trail, view, tolerance = TOLERANCE) {
   const kept = simplify(trail, tolerance, true);
   return kept.length > MOST_VERTICES
     ? strokePoints(trail, view, 2 * tolerance)
-    : kept.map(view.toPoint);
+    : kept.map((spot) => coordinateAt(view, spot));
 }

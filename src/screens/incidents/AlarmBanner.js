@@ -1,1 +1,108 @@
-export const AlarmBanner = () => null;
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isPlaced, summaryOf } from '../../../domain/situation/incident.js';
+import {
+  Button,
+  ButtonRow,
+  colors,
+  floating,
+  Icon,
+  radius,
+  space,
+  Tag,
+  Text,
+  widths,
+} from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { useShowOnMap } from '../map/useShowOnMap.js';
+
+/** Announces a new incident over any screen. Only a tap on it changes the active incident. */
+export function AlarmBanner() {
+  const { t, format } = useText();
+  const { alarms, incident: chosen } = useServices();
+  const insets = useSafeAreaInsets();
+  const showOnMap = useShowOnMap();
+  const incident = useAppStore('alarms', ({ waiting }) => waiting[0]);
+  const others = useAppStore('alarms', ({ waiting }) => waiting.length - 1);
+  if (!incident) return null;
+
+  function open() {
+    chosen.getState().activate(incident.id);
+    showOnMap('incident');
+  }
+
+  const summary = summaryOf(incident);
+  return (
+    <View style={[styles.place, { top: insets.top + space.sm }]}>
+      <View role="alert" aria-live="assertive" style={styles.banner}>
+        <View style={styles.strip}>
+          <Icon name="notifications" size={20} tone="dark" />
+          <Text variant="strong" tone="dark" style={styles.kind}>
+            {t(incident.alarmed ? 'alarm.fromDispatch' : 'incident.new')} ·{' '}
+            {format.time(incident.createdAt)}
+          </Text>
+          {others > 0 && (
+            <Text variant="label" tone="dark">
+              {t('alarm.more', { count: others })}
+            </Text>
+          )}
+        </View>
+        <View style={styles.body}>
+          <View>
+            <Text variant="title" numberOfLines={2}>
+              {incident.title}
+            </Text>
+            {summary ? (
+              <Text tone="muted" numberOfLines={3}>
+                {summary}
+              </Text>
+            ) : null}
+          </View>
+          {!isPlaced(incident) && (
+            <Tag tone="warning" icon="help-circle" label={t('incident.unplaced')} />
+          )}
+          <ButtonRow>
+            <Button
+              grow
+              variant="secondary"
+              label={t('alarm.dismiss')}
+              onPress={() => alarms.getState().acknowledge(incident.id)}
+            />
+            <Button grow label={t('alarm.open')} onPress={open} />
+          </ButtonRow>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: {
+    ...floating,
+    width: '100%',
+    maxWidth: widths.panel + space.xl,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: colors.red,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gap,
+    paddingVertical: 6,
+    backgroundColor: colors.red,
+  },
+  kind: { flex: 1 },
+  body: { padding: space.gap, gap: space.gap },
+});

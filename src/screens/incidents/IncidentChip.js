@@ -1,1 +1,99 @@
-export const IncidentChip = () => null;
+import { StyleSheet, View } from 'react-native';
+import { runningS } from '../../../domain/situation/incident.js';
+import {
+  colors,
+  floating,
+  Icon,
+  radius,
+  space,
+  Text,
+  Touchable,
+  useNow,
+} from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { useCanCommand } from './useCanCommand.js';
+import { useOpenIncidents } from './useOpenIncidents.js';
+
+function Chip({ icon, color, title, time, label = title, onPress }) {
+  return (
+    <View style={styles.room}>
+      <Touchable label={label} onPress={onPress} style={styles.chip}>
+        <Icon name={icon} size={20} color={color} />
+        <Text variant="strong" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {time && (
+          <Text variant="caption" tone="muted" style={styles.time}>
+            · {time}
+          </Text>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+function ActiveChip({ incident, onPress }) {
+  const { t, format } = useText();
+  const { title } = incident;
+  const time = format.duration(runningS(incident, useNow()));
+  return (
+    <Chip
+      icon="flame"
+      color={colors.red}
+      title={title}
+      time={time}
+      label={t('incident.chip', { title, time })}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The active incident and its running time or, without one, the way to get one. */
+export function IncidentChip() {
+  const { t } = useText();
+  const active = useAppStore('incident', (incident) => incident.active);
+  const peek = useAppStore('map', (map) => map.peek);
+  const open = useOpenIncidents();
+  const canCommand = useCanCommand();
+
+  if (active) return <ActiveChip incident={active} onPress={() => peek('incident')} />;
+  if (open.length > 0)
+    return (
+      <Chip
+        icon="flame-outline"
+        color={colors.red}
+        title={t('incident.choose')}
+        onPress={() => peek('incident')}
+      />
+    );
+  return (
+    canCommand && (
+      <Chip icon="add" title={t('incident.new')} onPress={() => peek('incidentEditor')} />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  // Takes what the badges beside it leave, so that a long title pushes none of them down.
+  room: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    alignItems: 'flex-start',
+    pointerEvents: 'box-none',
+  },
+  chip: {
+    ...floating,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.gap,
+    paddingRight: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  title: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+});

@@ -1,1 +1,43 @@
-export const SetIncidentLocationButton = () => null;
+import pick from 'lodash/pick.js';
+import { locationOf } from '../../../domain/situation/incident.js';
+import { Button, useDialogs } from '../../components/index.js';
+import { useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { useCanCommand } from './useCanCommand.js';
+import { useSave } from './useSave.js';
+
+export function SetIncidentLocationButton({ place }) {
+  const { t } = useText();
+  const { incident, map } = useServices();
+  const dialogs = useDialogs();
+  const save = useSave();
+  if (!useCanCommand()) return null;
+
+  async function moveHere(active) {
+    const { change } = incident.getState();
+    const before = pick(active, 'lat', 'lon', 'address');
+    if (!(await save(() => change(active.id, locationOf(place))))) return;
+    map.getState().closeTool();
+    dialogs.toast(t('incident.moved'), {
+      actionLabel: t('common.undo'),
+      onAction: () => save(() => change(active.id, before)),
+    });
+  }
+
+  async function setLocation() {
+    const { active } = incident.getState();
+    const options = active && [
+      { value: 'move', icon: 'locate', label: t('incident.moveHere', { title: active.title }) },
+      { value: 'new', icon: 'add', label: t('incident.newHere') },
+    ];
+    const choice = active
+      ? await dialogs.choose({ title: t('incident.setAsLocation'), options })
+      : 'new';
+    if (choice === 'move') await moveHere(active);
+    if (choice === 'new') map.getState().openTool('incidentEditor', { place });
+  }
+
+  return (
+    <Button grow variant="secondary" label={t('incident.setAsLocation')} onPress={setLocation} />
+  );
+}

@@ -1,1 +1,90 @@
-export const SituationOverlay = () => null;
+import { memo, useMemo } from 'react';
+import { useAppStore, useServices } from '../../context/services.js';
+import { conflictMarks } from '../../services/incidents/conflictLayer.js';
+import { draftLayer } from '../../services/incidents/editingLayer.js';
+import { incidentLayer } from '../../services/incidents/incidentLayer.js';
+import { situationLayers } from '../../services/incidents/situationLayer.js';
+import { ORDER, useMapLayer } from '../map/useMapLayer.js';
+import { GestureLayer } from './situation/GestureLayer.js';
+import { useCanCommand } from './useCanCommand.js';
+import { useOpenIncidents } from './useOpenIncidents.js';
+import { useSituationLook } from './useSituationLook.js';
+
+function Flames({ activeId }) {
+  const { peek } = useServices().map.getState();
+  const open = useOpenIncidents();
+  const description = useMemo(
+    () => ({
+      ...incidentLayer('incidents', open, activeId),
+      onPress: ({ properties }) => peek('incident', { choosing: properties.id !== activeId }),
+    }),
+    [open, activeId, peek],
+  );
+  useMapLayer('incidents', ORDER.symbols, open.length > 0 ? description : null);
+  return null;
+}
+
+// `rank` keeps the fresh batch above the settled one.
+const Batch = memo(function Batch({ name, rank, look }) {
+  const { peek } = useServices().map.getState();
+  const items = useAppStore('situation', ({ batches }) => batches[name]);
+  const { areas, drawings, symbols } = useMemo(() => {
+    const layers = situationLayers(`situation-${name}`, items, look);
+    const open = ({ properties: { id } }) => peek('situationItem', { id });
+    return {
+      areas: layers.areas,
+      drawings: { ...layers.drawings, onPress: open },
+      symbols: { ...layers.symbols, onPress: open, onLongPress: open },
+    };
+  }, [name, items, look, peek]);
+  useMapLayer(`situation-areas-${rank}`, ORDER.drawings, areas);
+  useMapLayer(`situation-drawings-${rank}`, ORDER.drawings, drawings);
+  useMapLayer(`situation-symbols-${rank}`, ORDER.symbols, symbols);
+  return null;
+});
+
+function ConflictMarks() {
+  const items = useAppStore('situation', (situation) => situation.items);
+  const conflicts = useAppStore('records', (records) => records.conflicts);
+  useMapLayer(
+    'situation-conflicts',
+    ORDER.selection,
+    useMemo(() => conflictMarks(items, conflicts), [items, conflicts]),
+  );
+  return null;
+}
+
+function Draft({ night }) {
+  const draft = useAppStore('sketch', (sketch) => sketch.draft);
+  const color = useAppStore('sketch', (sketch) => sketch.color);
+  useMapLayer(
+    'sketch-draft',
+    ORDER.editing,
+    useMemo(() => draftLayer(draft, color, night), [draft, color, night]),
+  );
+  return null;
+}
+
+/** The open incidents, and the active one's situation with the gestures that edit it. */
+export function SituationOverlay() {
+  const look = useSituationLook();
+  const canCommand = useCanCommand();
+  const activeId = useAppStore('situation', (situation) => situation.incidentId);
+  const shown = useAppStore('map', (map) => map.layers.drawings) && activeId !== null;
+  return (
+    <>
+      <Flames activeId={activeId} />
+      {shown &&
+        ['settled', 'fresh'].map((name, rank) => (
+          <Batch key={name} name={name} rank={rank} look={look} />
+        ))}
+      {shown && <ConflictMarks />}
+      {shown && canCommand && (
+        <>
+          <Draft night={look.night} />
+          <GestureLayer />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { Button, ButtonRow, Card, Sheet, Text, useNow } from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { IncidentRow } from './IncidentRow.js';
+import { useCanCommand } from './useCanCommand.js';
+import { useOpenIncidents } from './useOpenIncidents.js';
+import { useShowIncident } from './useShowIncident.js';
+
+/** Chooses this device's active incident. The tool `next` opens after creating one. */
+export function ChooseIncident({ next, onChosen }) {
+  const { t } = useText();
+  const { openTool, closeTool } = useServices().map.getState();
+  const { active, activate } = useAppStore('incident', (incident) => incident);
+  const open = useOpenIncidents();
+  const now = useNow();
+  const canCommand = useCanCommand();
+  const showIncident = useShowIncident();
+
+  function choose(incident) {
+    activate(incident.id);
+    showIncident(incident);
+    onChosen?.();
+  }
+
+  function leave() {
+    closeTool();
+    activate(null);
+  }
+
+  const footer = (active || canCommand) && (
+    <ButtonRow>
+      {active && <Button grow variant="secondary" label={t('incident.none')} onPress={leave} />}
+      {canCommand && (
+        <Button
+          grow
+          icon="add"
+          label={t('incident.new')}
+          onPress={() => openTool('incidentEditor', { next })}
+        />
+      )}
+    </ButtonRow>
+  );
+  return (
+    <Sheet
+      title={t('incident.chooseTitle')}
+      subtitle={t('incident.chooseHint')}
+      onBack={onChosen}
+      onClose={closeTool}
+      footer={footer}
+    >
+      {open.length === 0 && <Text tone="muted">{t('incident.noneOf.active')}</Text>}
+      <Card>
+        {open.map((incident) => (
+          <IncidentRow
+            key={incident.id}
+            incident={incident}
+            now={now}
+            onPress={() => choose(incident)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,124 @@
+import isEqual from 'lodash/isEqual.js';
+import pickBy from 'lodash/pickBy.js';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { formatPoint } from '../../../domain/coordinates.js';
+import { incident as incidentSchema } from '../../../domain/schemas/incidents.js';
+import { isPlaced, locationOf } from '../../../domain/situation/incident.js';
+import {
+  Button,
+  Card,
+  FormField,
+  Row,
+  Sheet,
+  useBackButton,
+  useDialogs,
+  useSchemaForm,
+} from '../../components/index.js';
+import { useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { useToolShown } from '../map/toolShown.js';
+import { useSave } from './useSave.js';
+import { useShowIncident } from './useShowIncident.js';
+
+const FORM = z.object({
+  title: incidentSchema.shape.title,
+  keyword: incidentSchema.shape.keyword,
+  location: z.any().refine(Boolean, { params: { key: 'incident.locationMissing' } }),
+});
+
+function LocationField({ control }) {
+  const { t } = useText();
+  const { pickPoint } = useServices().map.getState();
+  const { field, fieldState } = useController({ control, name: 'location' });
+  const { value, onChange } = field;
+  const point = value && isPlaced(value) ? value : undefined;
+
+  async function pick() {
+    const place = await pickPoint({ title: t('incident.location'), initial: point });
+    if (place) onChange(locationOf(place));
+  }
+
+  const named = value?.address || (point && formatPoint(point));
+  return (
+    <Card>
+      <Row
+        icon="location"
+        iconTone="danger"
+        tone={fieldState.error ? 'danger' : 'plain'}
+        title={fieldState.error?.message ?? (named || t('incident.location'))}
+        subtitle={t(point ? 'incident.location' : 'incident.pickLocation')}
+        onPress={pick}
+      />
+    </Card>
+  );
+}
+
+function valuesOf(incident, place) {
+  if (!incident)
+    return {
+      title: place?.kind === 'object' ? place.title : '',
+      keyword: '',
+      location: place ? locationOf(place) : null,
+    };
+  const { title, keyword, lat, lon, address } = incident;
+  return { title, keyword, location: { lat, lon, address } };
+}
+
+/** Edits the incident `id`, or creates one, at `place` if given, and goes on to the tool `next`. */
+export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
+  const { t } = useText();
+  const { incident, map, records } = useServices();
+  const { closeTool, openTool } = map.getState();
+  const dialogs = useDialogs();
+  const save = useSave();
+  const showIncident = useShowIncident();
+  const [initial] = useState(() => valuesOf(id && records.getState().find('incidents', id), place));
+  const { control, handleSubmit, formState, setFocus } = useSchemaForm(FORM, initial);
+  const { isDirty, isSubmitting } = formState;
+
+  const submit = handleSubmit(async (values) => {
+    // Only what was changed here is written, so another device's change to the rest stands.
+    const { location, ...texts } = id
+      ? pickBy(values, (value, name) => !isEqual(value, initial[name]))
+      : values;
+    const { change, create } = incident.getState();
+    const fields = { ...texts, ...location };
+    if (!(await save(() => (id ? change(id, fields) : create(fields))))) return;
+    showIncident(values.location);
+    if (id) closeTool();
+    else openTool(next.name, next.params);
+  });
+
+  async function leave() {
+    if (!isDirty || (await dialogs.confirmDiscard())) closeTool();
+  }
+  useBackButton(useToolShown() && isDirty, leave);
+
+  return (
+    <Sheet
+      tall
+      title={t(id ? 'incident.edit' : 'incident.new')}
+      onClose={leave}
+      footer={
+        <Button icon="checkmark" label={t('common.save')} busy={isSubmitting} onPress={submit} />
+      }
+    >
+      <FormField
+        control={control}
+        name="title"
+        label={t('incident.title')}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('keyword')}
+      />
+      <FormField
+        control={control}
+        name="keyword"
+        label={t('incident.keyword')}
+        autoCorrect={false}
+      />
+      <LocationField control={control} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { isPlaced, runningS, summaryOf } from '../../../domain/situation/incident.js';
+import { Row, space, Tag, Text } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { syncStateOf } from '../../services/sync/syncState.js';
+import { SyncTag } from '../settings/SyncTag.js';
+
+export function IncidentRow({ incident, now, ...props }) {
+  const { t, format } = useText();
+  const chosen = useAppStore('incident', ({ active }) => active?.id === incident.id);
+  const open = incident.status === 'active';
+  const tags = [
+    chosen && <Tag key="chosen" tone="ready" icon="map" label={t('incident.onThisDevice')} />,
+    open && !isPlaced(incident) && (
+      <Tag key="unplaced" tone="warning" icon="help-circle" label={t('incident.unplaced')} />
+    ),
+    syncStateOf(incident) !== 'synced' && <SyncTag key="sync" record={incident} />,
+  ].filter(Boolean);
+  return (
+    <Row
+      icon={open ? 'flame' : 'checkmark-done'}
+      iconTone={open ? 'danger' : 'muted'}
+      title={incident.title}
+      subtitle={summaryOf(incident)}
+      trailing={
+        <View style={styles.times}>
+          <Text variant="label">{format.duration(runningS(incident, now))}</Text>
+          <Text variant="caption" tone="muted">
+            {open ? format.time(incident.createdAt) : format.date(incident.createdAt)}
+          </Text>
+        </View>
+      }
+      {...props}
+    >
+      {tags.length > 0 && <View style={styles.tags}>{tags}</View>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { alignItems: 'flex-end' },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
+});

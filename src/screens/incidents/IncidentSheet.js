@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { isPlaced, locationOf, summaryOf } from '../../../domain/situation/incident.js';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  IconButton,
+  Notice,
+  Sheet,
+  space,
+  Text,
+} from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { PlanRows } from '../info/PlanRows.js';
+import { NearestHydrants } from '../map/place/NearestHydrants.js';
+import { ConflictNotice } from './conflicts/ConflictNotice.js';
+import { useCanCommand } from './useCanCommand.js';
+import { useSave } from './useSave.js';
+import { useShowIncident } from './useShowIncident.js';
+
+/** An object this near counts as the one at the incident. */
+const OBJECT_WITHIN_M = 100;
+
+function Scene({ lat, lon }) {
+  const { objectAt } = useServices().places.getState();
+  const point = useMemo(() => ({ lat, lon }), [lat, lon]);
+  const object = useAppStore('records', () => objectAt(point, OBJECT_WITHIN_M));
+  const showIncident = useShowIncident();
+  useEffect(() => showIncident(point), [showIncident, point]);
+  return (
+    <>
+      {object && (object.documentIds.length > 0 || object.notes !== '') && (
+        <Card title={object.name} icon="business">
+          <PlanRows documentIds={object.documentIds} />
+          {object.notes ? <Text style={styles.notes}>{object.notes}</Text> : null}
+        </Card>
+      )}
+      <NearestHydrants point={point} />
+    </>
+  );
+}
+
+export function IncidentSheet({ incident, onSwitch }) {
+  const { t } = useText();
+  const services = useServices();
+  const { closeTool, openTool, pickPoint } = services.map.getState();
+  const navigation = useNavigation();
+  const canCommand = useCanCommand();
+  const save = useSave();
+  const { id, title, address, lat, lon } = incident;
+  const placed = isPlaced(incident);
+
+  async function setLocation() {
+    const place = await pickPoint({ title: address || title });
+    if (!place) return;
+    // What dispatch said of the place stays, since it may name a gate or a floor.
+    const location = { ...locationOf(place), ...(address && { address }) };
+    await save(() => services.incident.getState().change(id, location));
+  }
+
+  const navigate = () => openTool('navigate', { to: { kind: 'pin', lat, lon, title, address } });
+  const footer = (
+    <ButtonRow>
+      {placed && <Button grow icon="navigate" label={t('incident.navigate')} onPress={navigate} />}
+      {!placed && canCommand && (
+        <Button grow icon="locate" label={t('incident.setLocation')} onPress={setLocation} />
+      )}
+      <Button
+        grow
+        variant="secondary"
+        icon="reader-outline"
+        label={t('incident.details')}
+        onPress={() => navigation.navigate('Incident', { id })}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Sheet
+      title={title}
+      subtitle={summaryOf(incident)}
+      actions={
+        <IconButton icon="swap-horizontal" label={t('incident.switch')} onPress={onSwitch} />
+      }
+      onClose={closeTool}
+      footer={footer}
+    >
+      <ConflictNotice about={id} />
+      {placed ? <Scene lat={lat} lon={lon} /> : <Notice message={t('incident.unplacedHint')} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { padding: space.gap } });

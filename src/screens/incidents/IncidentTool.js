@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useToolShown } from '../map/toolShown.js';
+import { ChooseIncident } from './ChooseIncident.js';
+import { IncidentSheet } from './IncidentSheet.js';
+import { useOpenIncidents } from './useOpenIncidents.js';
+
+/** The active incident's sheet, or the choice of one. */
+export function IncidentTool({ choosing = false }) {
+  const { closeTool } = useServices().map.getState();
+  const active = useAppStore('incident', (incident) => incident.active);
+  const shown = useToolShown();
+  const allClosed = useOpenIncidents().length === 0;
+  const [switching, setSwitching] = useState(choosing && Boolean(active));
+
+  useEffect(() => {
+    if (allClosed && shown) closeTool();
+  }, [allClosed, shown, closeTool]);
+
+  if (!active) return <ChooseIncident />;
+  if (switching) return <ChooseIncident onChosen={() => setSwitching(false)} />;
+  return <IncidentSheet incident={active} onSwitch={() => setSwitching(true)} />;
+}

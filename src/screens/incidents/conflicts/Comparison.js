@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { Card, colors, space, Tag, Text } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { differencesOf } from '../../../services/incidents/conflictFacts.js';
+
+function Pair({ children: [one, other] }) {
+  return (
+    <View style={styles.pair}>
+      <View style={styles.half}>{one}</View>
+      <View style={styles.half}>{other}</View>
+    </View>
+  );
+}
+
+/** Who made each side and when, and what differs between them. */
+export function Comparison({ collection, sides }) {
+  const text = useText();
+  const { t, format } = text;
+  const { find } = useServices().records.getState();
+  const edited = sides.map(({ updatedByName, updatedAt }) =>
+    [updatedByName, format.dateTime(updatedAt)].filter(Boolean).join('\n'),
+  );
+  const rows = [
+    ...differencesOf(collection, sides, text, find),
+    { field: 'edited', values: edited },
+  ];
+  return (
+    <Card padded>
+      <Pair>
+        <Tag tone="ready" label={t('conflict.current')} />
+        <Tag tone="warning" label={t('conflict.other')} />
+      </Pair>
+      {rows.map(({ field, values }) => (
+        <View key={field} style={styles.row}>
+          <Text variant="caption" tone="muted">
+            {t(`conflict.field.${field}`)}
+          </Text>
+          <Pair>
+            <Text variant="label">{values[0]}</Text>
+            <Text variant="label">{values[1]}</Text>
+          </Pair>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1 },
+  row: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
+});

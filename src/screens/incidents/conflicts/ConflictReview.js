@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { COLLECTIONS } from '../../../../domain/collections.js';
+import { Button, ButtonRow, Notice, space, Text } from '../../../components/index.js';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { titleOf } from '../../../services/incidents/conflictFacts.js';
+import { conflictMap } from '../../../services/incidents/conflictLayer.js';
+import { mayKeepBoth, resolveConflict, sidesOf } from '../../../services/incidents/conflicts.js';
+import { mayWrite } from '../../../services/sync/edits.js';
+import { MapPreview } from '../../map/MapPreview.js';
+import { useSave } from '../useSave.js';
+import { useSituationLook } from '../useSituationLook.js';
+import { Comparison } from './Comparison.js';
+
+const SHARE_OF_HEIGHT = 0.32;
+
+function Decision({ copy, sides }) {
+  const { t } = useText();
+  const { records } = useServices();
+  const save = useSave();
+  const allowed = useAppStore('session', ({ user }) => mayWrite(user, copy.collection));
+  const keep = (which) => () => save(() => resolveConflict(records, copy, which));
+  if (!allowed)
+    return (
+      <Notice
+        tone="muted"
+        message={t(`conflict.notYours.${COLLECTIONS[copy.collection].writer}`)}
+      />
+    );
+  return (
+    <ButtonRow>
+      <Button grow label={t('conflict.keepCurrent')} onPress={keep('current')} />
+      <Button grow variant="secondary" label={t('conflict.keepOther')} onPress={keep('copy')} />
+      {mayKeepBoth(copy, sides) && (
+        <Button grow variant="secondary" label={t('conflict.keepBoth')} onPress={keep('both')} />
+      )}
+    </ButtonRow>
+  );
+}
+
+export function ConflictReview({ copy }) {
+  const text = useText();
+  const { height } = useWindowDimensions();
+  const look = useSituationLook();
+  const { collection, conflictOf, incidentId } = copy;
+  const current = useAppStore('records', ({ find }) => find(collection, conflictOf));
+  const incident = useAppStore(
+    'records',
+    ({ find }) => incidentId && find('incidents', incidentId),
+  );
+  const sides = useMemo(() => sidesOf(copy, current), [copy, current]);
+  const map = useMemo(() => conflictMap(collection, sides, look), [collection, sides, look]);
+
+  return (
+    <View style={styles.review}>
+      <ScrollView contentContainerStyle={styles.page}>
+        <View>
+          <Text variant="heading" numberOfLines={2}>
+            {titleOf(copy, text)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {[text.t(`conflict.kind.${collection}`), incident?.title].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {map && (
+          <MapPreview {...map} padding={space.xl} style={{ height: height * SHARE_OF_HEIGHT }} />
+        )}
+        <Comparison collection={collection} sides={sides} />
+      </ScrollView>
+      <Decision copy={copy} sides={sides} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  review: { flex: 1, gap: space.gap, paddingBottom: space.md },
+  page: { gap: space.gap },
+});

@@ -1,0 +1,51 @@
+import { Button, ButtonRow, useDialogs } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useShowOnMap } from '../../map/useShowOnMap.js';
+import { useCanCommand } from '../useCanCommand.js';
+import { useSave } from '../useSave.js';
+
+export function IncidentActions({ incident: { id, title, status } }) {
+  const { t } = useText();
+  const { activate, close, reopen } = useServices().incident.getState();
+  const dialogs = useDialogs();
+  const save = useSave();
+  const showOnMap = useShowOnMap();
+  const canCommand = useCanCommand();
+
+  function workOn() {
+    activate(id);
+    showOnMap('incident');
+  }
+
+  async function askToClose() {
+    const sure = await dialogs.confirm({
+      title: t('incident.closeTitle', { title }),
+      message: t('incident.closeMessage'),
+      confirmLabel: t('incident.close'),
+      danger: true,
+    });
+    if (sure) await save(() => close(id));
+  }
+
+  if (status === 'closed') {
+    return (
+      canCommand && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('incident.reopen')}
+          onPress={() => save(() => reopen(id))}
+        />
+      )
+    );
+  }
+  return (
+    <ButtonRow>
+      {canCommand && (
+        <Button grow variant="secondary" label={t('incident.close')} onPress={askToClose} />
+      )}
+      <Button grow icon="map" label={t('incident.showOnMap')} onPress={workOn} />
+    </ButtonRow>
+  );
+}

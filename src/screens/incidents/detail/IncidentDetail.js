@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Choice, EmptyState, space } from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { IncidentLog } from './IncidentLog.js';
+import { IncidentOverview } from './IncidentOverview.js';
+
+export function IncidentDetail({ id }) {
+  const { t } = useText();
+  const incident = useAppStore('records', (records) => records.find('incidents', id));
+  const [part, setPart] = useState('overview');
+  if (!incident || incident.deleted)
+    return <EmptyState icon="flame-outline" title={t('incident.gone')} />;
+
+  const options = [
+    { value: 'overview', icon: 'map-outline', label: t('incident.overview') },
+    { value: 'log', icon: 'reader-outline', label: t('incident.log') },
+  ];
+  return (
+    <View style={styles.detail}>
+      <Choice hideLabel label={incident.title} options={options} value={part} onChange={setPart} />
+      {part === 'log' ? <IncidentLog incidentId={id} /> : <IncidentOverview incident={incident} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ detail: { flex: 1, gap: space.gap, paddingBottom: space.md } });

@@ -1,0 +1,59 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { isPlaced, runningS } from '../../../../domain/situation/incident.js';
+import { Card, Notice, space, Tag, Text, useNow } from '../../../components/index.js';
+import { useText } from '../../../context/text.js';
+import { SyncTag } from '../../settings/SyncTag.js';
+import { ConflictNotice } from '../conflicts/ConflictNotice.js';
+import { IncidentActions } from './IncidentActions.js';
+import { RecordRows } from './RecordRows.js';
+import { SituationPreview } from './SituationPreview.js';
+
+function Fact({ label, value }) {
+  return (
+    <View>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <Text variant="strong">{value}</Text>
+    </View>
+  );
+}
+
+export function IncidentOverview({ incident }) {
+  const { t, format } = useText();
+  const now = useNow();
+  const open = incident.status === 'active';
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.page}>
+        <SituationPreview incident={incident} />
+        {open && !isPlaced(incident) && <Notice message={t('incident.unplacedHint')} />}
+        <ConflictNotice about={incident.id} />
+        <Card padded>
+          <View style={styles.line}>
+            <Tag
+              tone={open ? 'danger' : 'muted'}
+              icon={open ? 'flame' : 'checkmark-done'}
+              label={t(`incident.status.${incident.status}`)}
+            />
+            <SyncTag record={incident} />
+          </View>
+          <View style={styles.line}>
+            <Fact label={t('incident.started')} value={format.dateTime(incident.createdAt)} />
+            <Fact
+              label={t(open ? 'incident.running' : 'incident.duration')}
+              value={format.duration(runningS(incident, now))}
+            />
+          </View>
+        </Card>
+        <RecordRows incident={incident} />
+      </ScrollView>
+      <IncidentActions incident={incident} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: space.gap },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { describeEvent } from '../../../../domain/situation/describe.js';
+import { colors, space, Text } from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { SyncTag } from '../../settings/SyncTag.js';
+
+/** One line of the log, under its date where that differs from the entry `above`. */
+export function LogEntry({ entry, above }) {
+  const text = useText();
+  const ownName = useAppStore('session', ({ user }) => user?.displayName);
+  const day = text.format.date(entry.at);
+  const minor = entry.shape && entry.shape !== 'note';
+  return (
+    <>
+      {(!above || text.format.date(above.at) !== day) && (
+        <Text variant="strong" tone="dark" role="heading" style={styles.day}>
+          {day}
+        </Text>
+      )}
+      <View style={styles.entry}>
+        <Text variant="strong" tone="muted">
+          {text.format.time(entry.at)}
+        </Text>
+        <View style={styles.texts}>
+          <Text variant={minor ? 'body' : 'strong'}>{describeEvent(entry, text)}</Text>
+          <Text variant="caption" tone="muted">
+            {entry.note ? ownName : entry.actorName}
+          </Text>
+        </View>
+        {entry.note && <SyncTag record={entry.note} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { backgroundColor: colors.cream, paddingHorizontal: space.md, paddingVertical: 6 },
+  entry: {
+    flexDirection: 'row',
+    gap: space.gap,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { note } from '../../../../domain/schemas/incidents.js';
+import { Field, IconButton } from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useSave } from '../useSave.js';
+
+const MOST = note.shape.text.maxLength;
+
+export function NoteField({ incidentId }) {
+  const { t, format } = useText();
+  const save = useSave();
+  const { drafts, type, add } = useAppStore('notepad', (notepad) => notepad);
+  const draft = drafts[incidentId] ?? '';
+  const tooLong = draft.trim().length > MOST;
+  const ready = draft.trim() !== '' && !tooLong;
+  const send = () => ready && save(() => add(incidentId));
+  return (
+    <Field
+      hideLabel
+      label={t('incident.note')}
+      placeholder={t('incident.note')}
+      value={draft}
+      error={tooLong && t('form.mostCharacters', { limit: format.number(MOST) })}
+      enterKeyHint="send"
+      onChangeText={(text) => type(incidentId, text)}
+      onSubmitEditing={send}
+      trailing={
+        <IconButton
+          icon="send"
+          variant={ready ? 'primary' : 'bare'}
+          size={52}
+          label={t('incident.addNote')}
+          disabled={!ready}
+          onPress={send}
+        />
+      }
+    />
+  );
+}

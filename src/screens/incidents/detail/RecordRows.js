@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Card, colors, Row, useDialogs } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { fetchReport, shareSituation } from '../../../services/incidents/incidentFiles.js';
+import { useShowOnMap } from '../../map/useShowOnMap.js';
+import { useCanCommand } from '../useCanCommand.js';
+
+export function RecordRows({ incident }) {
+  const { t, language, units } = useText();
+  const services = useServices();
+  const dialogs = useDialogs();
+  const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
+  const canCommand = useCanCommand();
+  const [busy, setBusy] = useState(false);
+
+  async function openReport() {
+    setBusy(true);
+    await dialogs.attempt(async () => {
+      const file = await fetchReport(services, incident, { language, units });
+      if (navigation.isFocused()) navigation.navigate('Viewer', { file });
+    });
+    setBusy(false);
+  }
+
+  return (
+    <Card>
+      <Row
+        icon="document-text"
+        title={t('incident.report')}
+        subtitle={t('incident.reportHint')}
+        trailing={
+          busy ? (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.cream} />
+          ) : undefined
+        }
+        disabled={busy}
+        onPress={openReport}
+      />
+      <Row
+        icon="share-social"
+        title={t('incident.export')}
+        subtitle={t('incident.exportHint')}
+        disabled={busy}
+        onPress={() => dialogs.attempt(() => shareSituation(services, incident))}
+      />
+      {canCommand && (
+        <Row
+          icon="create"
+          title={t('incident.edit')}
+          onPress={() => showOnMap('incidentEditor', { id: incident.id })}
+        />
+      )}
+    </Card>
+  );
+}

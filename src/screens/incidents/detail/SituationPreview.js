@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { itemsOf, situationBbox } from '../../../../domain/situation/incident.js';
+import { useAppStore } from '../../../context/services.js';
+import { incidentLayer } from '../../../services/incidents/incidentLayer.js';
+import { situationLayers } from '../../../services/incidents/situationLayer.js';
+import { MapPreview } from '../../map/MapPreview.js';
+import { useSituationLook } from '../useSituationLook.js';
+
+const SHARE_OF_HEIGHT = 0.3;
+
+export function SituationPreview({ incident }) {
+  const { height } = useWindowDimensions();
+  const look = useSituationLook();
+  const drawings = useAppStore('records', (records) => records.drawings);
+  const symbols = useAppStore('records', (records) => records.symbols);
+  const { bbox, descriptions } = useMemo(() => {
+    const items = itemsOf({ drawings, symbols }, incident.id);
+    const layers = situationLayers('preview', items, look);
+    return {
+      bbox: situationBbox(incident, items),
+      descriptions: [
+        layers.areas,
+        layers.drawings,
+        incidentLayer('preview', [incident], incident.id),
+        layers.symbols,
+      ],
+    };
+  }, [drawings, symbols, incident, look]);
+  return (
+    bbox && (
+      <MapPreview
+        descriptions={descriptions}
+        bbox={bbox}
+        padding={0}
+        style={{ height: height * SHARE_OF_HEIGHT }}
+      />
+    )
+  );
+}

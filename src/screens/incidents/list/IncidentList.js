@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import orderBy from 'lodash/orderBy.js';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  CardSlice,
+  Choice,
+  EmptyState,
+  Notice,
+  SearchField,
+  space,
+  useNow,
+} from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { ConflictNotice } from '../conflicts/ConflictNotice.js';
+import { IncidentRow } from '../IncidentRow.js';
+import { useCanCommand } from '../useCanCommand.js';
+
+const STATUSES = ['active', 'closed'];
+const SEARCH_FROM = 8;
+// A new incident goes on top, where it must be seen.
+const STAY_AT_TOP = { disabled: true };
+
+function Nothing({ status, searching, any }) {
+  const { t } = useText();
+  const canCommand = useCanCommand();
+  const loaded = useAppStore('records', (records) => records.loaded.incidents);
+  if (!loaded) return <EmptyState busy title={t('common.loading')} />;
+  if (searching) return <EmptyState icon="search" title={t('incident.noMatch')} />;
+  if (any) return <EmptyState icon="flame-outline" title={t(`incident.noneOf.${status}`)} />;
+  const hint = canCommand ? 'incident.emptyHint' : 'incident.emptyForMember';
+  return <EmptyState icon="flame-outline" title={t('incident.empty')} message={t(hint)} />;
+}
+
+export function IncidentList({ shownId, onOpen, children }) {
+  const { t, format } = useText();
+  const now = useNow();
+  const incidents = useAppStore('records', (records) => records.incidents);
+  const online = useAppStore('connection', (connection) => connection.online);
+  const [status, setStatus] = useState('active');
+  const [query, setQuery] = useState('');
+
+  const ofStatus = useMemo(
+    () =>
+      orderBy(
+        incidents.filter((incident) => incident.status === status),
+        'createdAt',
+        'desc',
+      ),
+    [incidents, status],
+  );
+  const shown = useMemo(() => {
+    const words = query.toLowerCase().split(' ').filter(Boolean);
+    return ofStatus.filter(({ title, keyword, address }) =>
+      words.every((word) => `${title} ${keyword} ${address}`.toLowerCase().includes(word)),
+    );
+  }, [ofStatus, query]);
+
+  const options = STATUSES.map((value) => {
+    const count = value === status ? ofStatus.length : incidents.length - ofStatus.length;
+    return { value, label: `${t(`incident.status.${value}`)} · ${format.number(count)}` };
+  });
+  return (
+    <View style={styles.list}>
+      <Choice
+        hideLabel
+        label={t('incident.statusLabel')}
+        options={options}
+        value={status}
+        onChange={setStatus}
+      />
+      {(ofStatus.length >= SEARCH_FROM || query !== '') && (
+        <SearchField label={t('incident.search')} value={query} onChangeText={setQuery} />
+      )}
+      {!online && <Notice icon="cloud-offline" message={t('incident.offline')} />}
+      <ConflictNotice />
+      {shown.length === 0 ? (
+        <Nothing status={status} searching={query !== ''} any={incidents.length > 0} />
+      ) : (
+        <FlashList
+          key={status}
+          data={shown}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={STAY_AT_TOP}
+          renderItem={({ item, index }) => (
+            <CardSlice first={index === 0} last={index === shown.length - 1}>
+              <IncidentRow
+                incident={item}
+                now={now}
+                selected={item.id === shownId}
+                onPress={() => onOpen(item.id)}
+              />
+            </CardSlice>
+          )}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1, gap: space.gap, paddingBottom: space.md } });

@@ -1,0 +1,109 @@
+import { drawingText } from '../../../../domain/schemas/incidents.js';
+import { describeMeasure } from '../../../../domain/situation/measures.js';
+import { geometryFor } from '../../../../domain/situation/shapes.js';
+import { Button, ButtonRow, Sheet, useDialogs } from '../../../components/index.js';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { canFinish } from '../../../stores/incidents/sketch.js';
+import { useMapGestures } from '../../map/useMapGestures.js';
+import { NeedsIncident } from '../NeedsIncident.js';
+import { useSave } from '../useSave.js';
+import { InkRow } from './InkRow.js';
+import { ModeBar } from './ModeBar.js';
+import { RadiusRow } from './RadiusRow.js';
+import { useSelectAt } from './useSelection.js';
+import { Workbench } from './Workbench.js';
+
+function DrawSheet() {
+  const { t } = useText();
+  const { device, map } = useServices();
+  const dialogs = useDialogs();
+  const save = useSave();
+  const selectAt = useSelectAt();
+  const sketch = useAppStore('sketch', (state) => state);
+  const { mode, draft, choose, setMode } = sketch;
+  const drafting = draft.points.length > 0;
+
+  async function write(at) {
+    const label = t('shape.text');
+    const text = await dialogs.prompt({
+      title: label,
+      label,
+      hideLabel: true,
+      schema: drawingText.min(1),
+    });
+    if (text) await save(() => sketch.draw('text', [at], text));
+  }
+
+  function addVertex(at) {
+    device.haptics.tap();
+    sketch.addVertex(at);
+  }
+
+  const taps = {
+    select: selectAt,
+    freehand: selectAt,
+    text: write,
+    circle: (at) => save(() => sketch.drawCircle(at)),
+  };
+  const onPress = taps[mode] ?? addVertex;
+  // A slow, gloved tap in the middle of a shape is still a tap.
+  useMapGestures({ onPress, onLongPress: drafting ? onPress : selectAt });
+
+  const footer = drafting ? (
+    <ButtonRow>
+      <Button grow variant="secondary" label={t('common.discard')} onPress={sketch.dropDraft} />
+      <Button
+        grow
+        icon="checkmark"
+        label={t('draw.finish')}
+        disabled={!canFinish(draft)}
+        onPress={() => save(sketch.finish)}
+      />
+    </ButtonRow>
+  ) : (
+    <ButtonRow>
+      <Button
+        grow
+        icon="hand-left"
+        variant={mode === 'select' ? 'primary' : 'dark'}
+        role="radio"
+        aria-checked={mode === 'select'}
+        label={t('draw.mode.select')}
+        onPress={() => setMode('select')}
+      />
+      <Button
+        grow
+        variant="secondary"
+        label={t('common.done')}
+        onPress={map.getState().closeTool}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Sheet footer={footer}>
+      <ModeBar mode={mode} drafting={drafting} onChange={setMode} />
+      {mode === 'circle' ? (
+        <RadiusRow value={sketch.radiusM} onChange={(radiusM) => choose({ radiusM })} />
+      ) : (
+        <InkRow value={sketch.color} onChange={(color) => choose({ color })} />
+      )}
+    </Sheet>
+  );
+}
+
+export function DrawTool() {
+  const { t, format } = useText();
+  const mode = useAppStore('sketch', (sketch) => sketch.mode);
+  const draft = useAppStore('sketch', (sketch) => sketch.draft);
+  const { kind, points } = draft;
+  const measure =
+    canFinish(draft) && describeMeasure({ kind, geometry: geometryFor(kind, points) }, format);
+  return (
+    <NeedsIncident tool="draw">
+      <Workbench hint={measure || t(`draw.hint.${mode}`)}>
+        <DrawSheet />
+      </Workbench>
+    </NeedsIncident>
+  );
+}

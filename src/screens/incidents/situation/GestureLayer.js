@@ -1,0 +1,14 @@
+import { useAppStore } from '../../../context/services.js';
+import { topTool } from '../../../stores/map/tools.js';
+import { Grips } from './Grips.js';
+import { PenSurface } from './PenSurface.js';
+
+/** Lies over the map and takes the drags that edit the situation. All others reach the map. */
+export function GestureLayer() {
+  const tool = useAppStore('map', (map) => topTool(map)?.name);
+  const mode = useAppStore('sketch', ({ mode, selectedId }) => (selectedId ? 'select' : mode));
+  const placing = useAppStore('sketch', ({ sign }) => sign !== null);
+  if (tool === 'draw' && mode === 'freehand') return <PenSurface />;
+  const gripping = { draw: mode === 'select', symbols: !placing, situationItem: true };
+  return gripping[tool] ? <Grips /> : null;
+}

@@ -1,0 +1,94 @@
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { bboxContains } from '../../../../domain/geo.js';
+import { dragHandle, handlesOf, withoutVertex } from '../../../../domain/situation/handles.js';
+import { isSymbol } from '../../../../domain/situation/shapes.js';
+import { target } from '../../../components/index.js';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { handlesLayer } from '../../../services/incidents/editingLayer.js';
+import { ORDER, useMapLayer } from '../../map/useMapLayer.js';
+import { useSave } from '../useSave.js';
+import { Ghost } from './Ghost.js';
+import { useDrag } from './useDrag.js';
+import { useSelected } from './useSelection.js';
+
+// Among more symbols than this no spot would be left to move the map by, so one is selected first.
+const MOST_LOOSE_SYMBOLS = 30;
+
+/** An invisible spot that takes a finger. The map draws what is under it. */
+const Grip = memo(function Grip({ item, handle, view, onPreview }) {
+  const { device, situation, sketch } = useServices();
+  const save = useSave();
+  const changeFor = ({ dx, dy }) =>
+    dragHandle(item, handle, { x: handle.x + dx, y: handle.y + dy }, view);
+  const apply = (change) => change && save(() => situation.getState().change(item, change));
+  const select = () => sketch.getState().choose({ selectedId: item.id });
+
+  const { gesture } = useDrag({
+    onMove: (spot) => onPreview({ ...item, ...changeFor(spot) }),
+    onDrop: (spot) => apply(changeFor(spot)).then(() => onPreview(null)),
+    onCancel: () => onPreview(null),
+    onTap: select,
+    onHold() {
+      device.haptics.tap();
+      select();
+    },
+    onHeld: () => handle.role === 'vertex' && apply(withoutVertex(item, handle.index)),
+  });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        testID={`grip-${handle.role}`}
+        style={[styles.grip, { left: handle.x, top: handle.y }]}
+      />
+    </GestureDetector>
+  );
+});
+
+/** Lets a finger drag any symbol in view, and the handles of the selected item. */
+export function Grips() {
+  const selected = useSelected();
+  const items = useAppStore('situation', (situation) => situation.items);
+  const camera = useAppStore('map', (map) => map.camera);
+  const size = useAppStore('map', (map) => map.size);
+  const [preview, setPreview] = useState(null);
+
+  const view = useMemo(() => ({ ...camera, ...size }), [camera, size]);
+  const handles = useMemo(() => (selected ? handlesOf(selected, view) : []), [selected, view]);
+  const grips = useMemo(() => {
+    const inView = items.filter(
+      (item) => item !== selected && isSymbol(item) && bboxContains(view.bbox, item),
+    );
+    const loose = inView.length > MOST_LOOSE_SYMBOLS ? [] : inView;
+    return [
+      ...loose.map((item) => ({ item, handle: handlesOf(item, view)[0] })),
+      ...handles.map((handle) => ({ item: selected, handle })),
+    ].filter(({ handle: { x, y } }) => x > 0 && y > 0 && x < view.width && y < view.height);
+  }, [items, selected, handles, view]);
+  useMapLayer(
+    'sketch-handles',
+    ORDER.editing,
+    useMemo(() => handlesLayer(handles, view), [handles, view]),
+  );
+
+  return (
+    <>
+      {grips.map(({ item, handle }) => (
+        <Grip
+          key={`${item.id} ${handle.role} ${handle.index}`}
+          item={item}
+          handle={handle}
+          view={view}
+          onPreview={setPreview}
+        />
+      ))}
+      {grips.some(({ item }) => item.id === preview?.id) && <Ghost item={preview} view={view} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grip: { position: 'absolute', width: target.main, height: target.main, margin: -target.main / 2 },
+});

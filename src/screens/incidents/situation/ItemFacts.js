@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { describeKind } from '../../../../domain/situation/describe.js';
+import { describeMeasure } from '../../../../domain/situation/measures.js';
+import { shapeOf } from '../../../../domain/situation/shapes.js';
+import { Notice, Sheet, space } from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { SyncTag } from '../../settings/SyncTag.js';
+import { ConflictNotice } from '../conflicts/ConflictNotice.js';
+
+/** The sheet of a drawing or symbol: what it is, its measure and its sync state. */
+export function ItemFacts({ item, children, ...sheet }) {
+  const text = useText();
+  const copy = useAppStore('records', ({ conflicts }) =>
+    conflicts.find(({ conflictOf }) => conflictOf === item.id),
+  );
+  const [title, ...facts] = [
+    item.label || item.text,
+    describeKind(item, text),
+    shapeOf(item) !== 'circle' && describeMeasure(item, text.format),
+    text.format.time(item.updatedAt),
+  ].filter(Boolean);
+  return (
+    <Sheet
+      title={title}
+      subtitle={facts.join(' · ')}
+      actions={
+        <View style={styles.state}>
+          <SyncTag record={copy ?? item} />
+        </View>
+      }
+      {...sheet}
+    >
+      {item.rejected && <Notice tone="danger" message={text.format.error(item.rejected)} />}
+      <ConflictNotice about={item.id} />
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ state: { marginHorizontal: space.sm } });

@@ -1,0 +1,111 @@
+import { StyleSheet, View } from 'react-native';
+import { normalizeDeg } from '../../../../domain/geo.js';
+import { drawingText, tacticalSymbol } from '../../../../domain/schemas/incidents.js';
+import { centerOf, circleAround, shapeOf } from '../../../../domain/situation/shapes.js';
+import {
+  Button,
+  IconButton,
+  space,
+  target,
+  Text,
+  useBackButton,
+  useDialogs,
+} from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useToolShown } from '../../map/toolShown.js';
+import { useMapGestures } from '../../map/useMapGestures.js';
+import { useSave } from '../useSave.js';
+import { InkRow } from './InkRow.js';
+import { ItemFacts } from './ItemFacts.js';
+import { RadiusRow } from './RadiusRow.js';
+import { useSelectAt } from './useSelection.js';
+
+const TURN_DEG = 15;
+
+/** Edits the selected item. Its place and shape are changed on the map, by its handles. */
+export function ItemSheet({ item }) {
+  const { t } = useText();
+  const { situation, sketch } = useServices();
+  const dialogs = useDialogs();
+  const save = useSave();
+  const selectAt = useSelectAt();
+  const shape = shapeOf(item);
+  const change = (fields) => save(() => situation.getState().change(item, fields));
+  const turn = (degrees) => change({ rotationDeg: normalizeDeg(item.rotationDeg + degrees) });
+  const deselect = () => sketch.getState().choose({ selectedId: null });
+
+  useMapGestures({ onPress: selectAt, onLongPress: selectAt });
+  useBackButton(useToolShown(), deselect);
+
+  const wording = t(shape === 'text' ? 'shape.text' : 'draw.label');
+  async function relabel() {
+    const [field, schema] =
+      shape === 'symbol'
+        ? ['label', tacticalSymbol.shape.label]
+        : ['text', drawingText.min(shape === 'text' ? 1 : 0)];
+    const typed = await dialogs.prompt({
+      title: wording,
+      label: wording,
+      hideLabel: true,
+      initial: item[field] ?? '',
+      schema,
+    });
+    if (typed !== null) await change({ [field]: typed });
+  }
+
+  const square = { variant: 'secondary', size: target.main };
+  const footer = (
+    <View style={styles.row}>
+      <IconButton
+        {...square}
+        icon="trash"
+        tone="danger"
+        label={t('common.delete')}
+        onPress={() => save(() => situation.getState().remove(item))}
+      />
+      <Button grow variant="secondary" icon="pricetag-outline" label={wording} onPress={relabel} />
+      <Button grow label={t('common.done')} onPress={deselect} />
+    </View>
+  );
+  return (
+    <ItemFacts item={item} footer={footer}>
+      {shape === 'circle' && (
+        <RadiusRow
+          value={item.radiusM}
+          onChange={(radiusM) => change(circleAround(centerOf(item), radiusM))}
+        />
+      )}
+      {shape === 'symbol' ? (
+        <View style={styles.row}>
+          <IconButton
+            {...square}
+            icon="refresh"
+            label={t('draw.turnLeft')}
+            style={[styles.wide, styles.mirrored]}
+            onPress={() => turn(-TURN_DEG)}
+          />
+          <Text variant="heading" center style={styles.angle}>
+            {Math.round(normalizeDeg(item.rotationDeg))}°
+          </Text>
+          <IconButton
+            {...square}
+            icon="refresh"
+            label={t('draw.turnRight')}
+            style={styles.wide}
+            onPress={() => turn(TURN_DEG)}
+          />
+        </View>
+      ) : (
+        <InkRow value={item.color} onChange={(color) => change({ color })} />
+      )}
+    </ItemFacts>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wide: { flexGrow: 1 },
+  angle: { minWidth: target.main },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent } from 'react';
+import { describeItem } from '../../../../domain/situation/describe.js';
+import { useDialogs } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { syncStateOf } from '../../../services/sync/syncState.js';
+import { useToolShown } from '../../map/toolShown.js';
+import { useMapGestures } from '../../map/useMapGestures.js';
+import { useCanCommand } from '../useCanCommand.js';
+import { useSave } from '../useSave.js';
+import { ItemFacts } from './ItemFacts.js';
+import { useSelectAt, useSelected } from './useSelection.js';
+import { Workbench } from './Workbench.js';
+
+function ReadOnly({ onClose }) {
+  const selected = useSelected();
+  useMapGestures({ onPress: useSelectAt() });
+  return selected && <ItemFacts item={selected} onClose={onClose} />;
+}
+
+/** An item that was pressed with no editing tool open. It closes when nothing is selected. */
+export function ItemTool({ id }) {
+  const text = useText();
+  const { map, records, situation, sketch } = useServices();
+  const { closeTool } = map.getState();
+  const dialogs = useDialogs();
+  const save = useSave();
+  const shown = useToolShown();
+
+  // The undo button leaves with this tool, so a deletion offers its own.
+  const leave = useEffectEvent((lastId) => {
+    closeTool();
+    const { find } = records.getState();
+    const item = lastId && (find('symbols', lastId) ?? find('drawings', lastId));
+    if (!item?.deleted || syncStateOf(item) !== 'local') return;
+    dialogs.toast(text.t('event.removed', { item: describeItem(item, text) }), {
+      actionLabel: text.t('common.undo'),
+      onAction: () => save(() => situation.getState().change(item, { deleted: false })),
+    });
+  });
+
+  useEffect(() => {
+    sketch.getState().choose({ selectedId: id });
+  }, [sketch, id]);
+  useEffect(() => {
+    if (!shown) return undefined;
+    if (!sketch.getState().selectedId) return leave();
+    return sketch.subscribe(({ selectedId }, before) => {
+      if (before.selectedId && !selectedId) leave(before.selectedId);
+    });
+  }, [sketch, shown]);
+
+  return useCanCommand() ? <Workbench /> : <ReadOnly onClose={closeTool} />;
+}

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+import { inkOf } from '../../../../domain/situation/inks.js';
+import { useAppStore } from '../../../context/services.js';
+
+/** A line under a moving finger. It is drawn over the map, so the map has nothing to redraw. */
+export function Outline({ spots, color, closed }) {
+  const ink = useAppStore('map', ({ night }) => inkOf(color)[night ? 'night' : 'day']);
+  return (
+    <View style={styles.over}>
+      <Svg width="100%" height="100%">
+        <Path
+          d={`M${spots.map(({ x, y }) => `${x} ${y}`).join('L')}${closed ? 'Z' : ''}`}
+          fill={closed ? ink : 'none'}
+          fillOpacity={0.18}
+          stroke={ink}
+          strokeWidth={closed ? 3 : 4.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  over: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

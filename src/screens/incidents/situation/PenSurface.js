@@ -1,0 +1,36 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { createPen } from '../../../services/incidents/pen.js';
+import { useSave } from '../useSave.js';
+import { Outline } from './Outline.js';
+
+export function PenSurface() {
+  const { map, sketch } = useServices();
+  const save = useSave();
+  const color = useAppStore('sketch', (state) => state.color);
+  const [trail, setTrail] = useState([]);
+
+  const gesture = useMemo(() => {
+    const pen = createPen(map, {
+      onTrail: setTrail,
+      onStroke: (points) => save(() => sketch.getState().draw('freehand', points)),
+    });
+    return Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(0)
+      .onTouchesDown(({ allTouches }) => pen.down(allTouches))
+      .onTouchesMove(({ allTouches }) => pen.move(allTouches))
+      .onFinalize(() => pen.lift());
+  }, [map, sketch, save]);
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+      {trail.length > 1 && <Outline spots={trail} color={color} />}
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import chunk from 'lodash/chunk.js';
+import { memo, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { tacticalSymbol } from '../../../../domain/schemas/incidents.js';
+import { SIGN_GROUPS } from '../../../../domain/situation/signs.js';
+import { Button, Choice, Field, Sheet, space } from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useMapGestures } from '../../map/useMapGestures.js';
+import { useSave } from '../useSave.js';
+import { SignTile, TILE_HEIGHT } from './SignTile.js';
+import { useSelectAt } from './useSelection.js';
+
+const COLUMNS = 4;
+const GAP = 6;
+const SWIPE = 48;
+const TALL_FROM = 760;
+const MOST_LETTERS = tacticalSymbol.shape.label.unwrap().maxLength;
+
+/** The signs come in pages and never scroll, so a drag in any direction picks one up. */
+export const SignPalette = memo(function SignPalette({ onCarry }) {
+  const { t } = useText();
+  const { map } = useServices();
+  const { wide } = useAppearance();
+  const tall = useWindowDimensions().height >= TALL_FROM;
+  const save = useSave();
+  const selectAt = useSelectAt();
+  const { sign, label, choose, place } = useAppStore('sketch', (sketch) => sketch);
+  const [{ group, page }, setShown] = useState({ group: 'vehicles', page: 0 });
+
+  const rowCount = tall ? (wide ? 4 : 2) : 1;
+  const pages = chunk(chunk(SIGN_GROUPS[group], COLUMNS), rowCount);
+  const turnPage = (step) => setShown({ group, page: (page + step + pages.length) % pages.length });
+
+  function put(code, at) {
+    Keyboard.dismiss();
+    return save(() => place(code, at));
+  }
+
+  function drop(code, spot) {
+    const { cover, size, coordinateAt } = map.getState();
+    if (spot.x > cover.left && spot.y < size.height - cover.bottom) put(code, coordinateAt(spot));
+    else if (Math.abs(spot.dx) > SWIPE) turnPage(-Math.sign(spot.dx));
+  }
+
+  const onPress = sign ? (at) => put(sign, at) : selectAt;
+  useMapGestures({ onPress, onLongPress: onPress });
+
+  const groups = Object.keys(SIGN_GROUPS).map((value) => ({
+    value,
+    label: t(`symbols.group.${value}`),
+  }));
+  const footer = (
+    <View style={styles.row}>
+      <Field
+        hideLabel
+        icon="pricetag-outline"
+        label={t('draw.label')}
+        placeholder={t('draw.label')}
+        value={label}
+        maxLength={MOST_LETTERS}
+        autoCorrect={false}
+        onChangeText={(typed) => choose({ label: typed })}
+        style={styles.label}
+      />
+      {pages.length > 1 && (
+        <Button
+          variant="secondary"
+          label={`${page + 1}/${pages.length} ›`}
+          aria-label={t('symbols.more', { page: page + 1, pages: pages.length })}
+          onPress={() => turnPage(1)}
+          style={styles.pager}
+        />
+      )}
+      <Button label={t('common.done')} onPress={map.getState().closeTool} />
+    </View>
+  );
+  return (
+    <Sheet scroll={false} footer={footer}>
+      <Choice
+        scroll
+        hideLabel
+        label={t('symbols.groups')}
+        options={groups}
+        value={group}
+        onChange={(chosen) => setShown({ group: chosen, page: 0 })}
+      />
+      <View
+        role="radiogroup"
+        aria-label={t(`symbols.group.${group}`)}
+        style={[styles.grid, { height: rowCount * (TILE_HEIGHT + GAP) - GAP }]}
+      >
+        {pages[page % pages.length].map((codes) => (
+          <View key={codes[0]} style={styles.row}>
+            {codes.map((code) => (
+              <SignTile
+                key={code}
+                code={code}
+                chosen={code === sign}
+                onPress={() => choose({ sign: code === sign ? null : code })}
+                onCarry={onCarry}
+                onDrop={(spot) => drop(code, spot)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { gap: GAP },
+  row: { flexDirection: 'row', gap: GAP },
+  label: { flex: 1 },
+  pager: { paddingHorizontal: space.gap },
+});

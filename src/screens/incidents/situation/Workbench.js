@@ -1,0 +1,83 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, IconButton, radius, space, Text } from '../../../components/index.js';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { MapTop } from '../../map/MapTop.js';
+import { useToolShown } from '../../map/toolShown.js';
+import { useCanCommand } from '../useCanCommand.js';
+import { useSave } from '../useSave.js';
+import { ItemSheet } from './ItemSheet.js';
+import { useSelected } from './useSelection.js';
+
+function UndoBar({ hint }) {
+  const { t } = useText();
+  const { undo, redo } = useServices().sketch.getState();
+  const save = useSave();
+  const draft = useAppStore('sketch', (sketch) => sketch.draft);
+  const history = useAppStore('situation', (situation) => situation.history);
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        overMap
+        icon="arrow-undo"
+        label={t('common.undo')}
+        disabled={draft.points.length + history.undo.length === 0}
+        onPress={() => save(undo)}
+      />
+      <IconButton
+        overMap
+        icon="arrow-redo"
+        label={t('draw.redo')}
+        disabled={draft.undone.length + history.redo.length === 0}
+        onPress={() => save(redo)}
+      />
+      {hint ? (
+        <View style={styles.hint}>
+          <Text variant="label" aria-live="polite">
+            {hint}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+/** What the editing tools share: undo and redo, a hint, and the selected item's sheet in place of theirs. */
+export function Workbench({ hint, children }) {
+  const { map, sketch } = useServices();
+  const selected = useSelected();
+  const canCommand = useCanCommand();
+  const shown = useToolShown();
+
+  useEffect(() => {
+    if (!shown) return;
+    const { closeTool, setFollowing, setLayer } = map.getState();
+    setLayer('drawings', true);
+    setFollowing(false);
+    if (!canCommand) closeTool();
+  }, [map, shown, canCommand]);
+  useEffect(() => () => sketch.getState().choose({ selectedId: null, sign: null }), [sketch]);
+
+  return (
+    <>
+      <MapTop>
+        <UndoBar hint={!selected && hint} />
+      </MapTop>
+      {selected ? <ItemSheet item={selected} /> : children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm, pointerEvents: 'box-none' },
+  hint: {
+    flexShrink: 1,
+    marginLeft: 'auto',
+    paddingHorizontal: space.gap,
+    paddingVertical: 6,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { createFeatureMaker } from '../../services/incidents/situationFeatures.js';
+
+/** What `situationLayers` needs to draw items in the user's units, by day or night. */
+export function useSituationLook() {
+  const { format } = useText();
+  const night = useAppStore('map', (map) => map.night);
+  return useMemo(
+    () => ({ night, featuresOf: createFeatureMaker({ format, night }) }),
+    [format, night],
+  );
+}

@@ -1,0 +1,92 @@
+import { bboxOf, growBbox } from '../../../domain/geo.js';
+import { bboxRing, fromPosition, pointFeature, polygonFeature } from '../../../domain/geojson.js';
+import { isPlaced } from '../../../domain/situation/incident.js';
+import { verticesOf } from '../../../domain/situation/shapes.js';
+import { iconLayout, MAP_COLORS } from '../map/layerParts.js';
+import { describeParts, situationLayers } from './situationLayer.js';
+
+const MARGIN_M = 40;
+
+// The letters stand to either side of their spot, since both sides may be in one place.
+const SIDES = [
+  { letter: 'A', color: '#6fd276', offset: [-34, -26] },
+  { letter: 'B', color: '#ffb340', offset: [34, -26] },
+];
+
+const ofSide = (make) =>
+  SIDES.map((side) => ({ filter: ['==', ['get', 'letter'], side.letter], ...make(side) }));
+const disc = (radius) => ({
+  'circle-radius': radius,
+  'circle-color': ['get', 'color'],
+  'circle-stroke-color': MAP_COLORS.object,
+  'circle-stroke-width': 2,
+});
+
+const OUTLINES = [
+  { type: 'line', paint: { 'line-color': ['get', 'color'], 'line-width': 3 } },
+  { type: 'circle', filter: ['==', ['geometry-type'], 'Point'], paint: disc(7) },
+];
+const DISCS = ofSide(({ offset }) => ({
+  type: 'circle',
+  paint: { ...disc(13), 'circle-translate': offset },
+}));
+const LETTERS = ofSide(({ offset }) => ({
+  type: 'symbol',
+  layout: {
+    'text-field': ['get', 'letter'],
+    'text-size': 16,
+    'text-allow-overlap': true,
+    'text-ignore-placement': true,
+  },
+  paint: { 'text-color': MAP_COLORS.object, 'text-translate': offset },
+}));
+
+const ringsOf = ({ bbox, contours }) =>
+  bbox
+    ? [bboxRing(bbox)]
+    : (contours?.features.map(({ geometry }) => geometry.coordinates[0]) ?? []);
+
+/** Both sides of a conflict for a map, as `{ bbox, descriptions }`, or null if they have no place. */
+export function conflictMap(collection, sides, look) {
+  const areItems = ['drawings', 'symbols'].includes(collection);
+  const shown = sides.flatMap((record, nth) => {
+    const rings = ringsOf(record);
+    const spots = isPlaced(record) ? [record] : [];
+    const points = areItems ? verticesOf(record) : [...spots, ...rings.flat().map(fromPosition)];
+    return record.deleted || points.length === 0
+      ? []
+      : { record, rings, spots, points, side: SIDES[nth] };
+  });
+  if (shown.length === 0) return null;
+
+  const items = areItems ? shown.map(({ record }) => ({ ...record, syncState: 'synced' })) : [];
+  const outlines = shown.flatMap(({ rings, spots, side }) => [
+    ...rings.map((ring) => polygonFeature([ring], side)),
+    ...(areItems ? [] : spots.map((spot) => pointFeature(spot, side))),
+  ]);
+  const letters = shown.map(({ points, side }) => pointFeature(points[0], side));
+  return {
+    bbox: growBbox(bboxOf(shown.flatMap(({ points }) => points)), MARGIN_M),
+    descriptions: [
+      ...Object.values(situationLayers('conflict', items, look)),
+      describeParts('conflict', {
+        outlines: [outlines, OUTLINES],
+        discs: [letters, DISCS],
+        letters: [letters, LETTERS],
+      }),
+    ],
+  };
+}
+
+const WARNINGS = [
+  { type: 'symbol', layout: iconLayout('state-conflict', { 'icon-offset': [-25, -20] }) },
+];
+
+/** A warning mark on each of `items` that has a conflict copy waiting, or null where none has. */
+export function conflictMarks(items, conflicts) {
+  const disputed = new Set(conflicts.map(({ conflictOf }) => conflictOf));
+  const marks = items
+    .filter(({ id }) => disputed.has(id))
+    .map((item) => pointFeature(verticesOf(item)[0]));
+  return marks.length > 0 ? describeParts('situation', { conflicts: [marks, WARNINGS] }) : null;
+}

@@ -1,0 +1,39 @@
+import { MIME } from '../../../domain/library/fileTypes.js';
+import { Problem } from '../../../domain/Problem.js';
+import { exportSituation } from '../../../domain/situation/exportSituation.js';
+import { fileNameOf, itemsOf } from '../../../domain/situation/incident.js';
+
+const FOLDER = 'incident-files';
+const REPORT_TIMEOUT_MS = 60_000;
+
+// Only the latest file is kept. Each gets a folder of its own, since viewers cache by path.
+async function keep({ files, ids }, incident, extension, content) {
+  const path = `${FOLDER}/${ids.next()}/${fileNameOf(incident, extension)}`;
+  await files.remove(FOLDER);
+  await files.write(path, content);
+  return { path, title: incident.title, mime: MIME[extension] };
+}
+
+/** Sends this device's edits, then fetches the server's report. Gives `{ path, title, mime }`. */
+export async function fetchReport({ api, sync, device }, incident, { language, units }) {
+  await sync.getState().syncNow();
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const pdf = await api
+    .bytes(`/incidents/${incident.id}/report`, {
+      query: { language, units, timeZone },
+      timeoutMs: REPORT_TIMEOUT_MS,
+    })
+    .catch((error) => {
+      throw error.code === 'offline' ? new Problem('report_offline') : error;
+    });
+  return keep(device, incident, 'pdf', pdf);
+}
+
+/** Hands the situation to the share sheet as GeoJSON. It is made on the device, so it works offline. */
+export async function shareSituation({ records, device }, incident) {
+  const all = records.getState();
+  const plumes = all.plumes.filter(({ incidentId }) => incidentId === incident.id);
+  const geojson = exportSituation({ incident, items: itemsOf(all, incident.id), plumes });
+  const { path, ...about } = await keep(device, incident, 'geojson', JSON.stringify(geojson));
+  await device.sharing.share(path, about);
+}

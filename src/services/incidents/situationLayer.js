@@ -1,0 +1,114 @@
+import partition from 'lodash/partition.js';
+import { isSymbol } from '../../../domain/situation/shapes.js';
+import { geojsonSource, iconLayout, labelPaint, MAP_COLORS } from '../map/layerParts.js';
+
+const CAPTIONS_FROM_ZOOM = 13;
+const COLOR = ['get', 'color'];
+const CAPTION = { 'text-field': ['get', 'caption'], 'text-size': 13 };
+const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
+const SHRINKING = ['interpolate', ['linear'], ['zoom'], 11, 0.35, 15, 1];
+
+const is = (part) => ['==', ['get', 'part'], part];
+const isNot = (part) => ['!=', ['get', 'part'], part];
+const icon = (more) =>
+  iconLayout(['get', 'image'], { 'icon-ignore-placement': true, 'icon-size': SHRINKING, ...more });
+
+const AREAS = [
+  {
+    type: 'fill',
+    paint: { 'fill-color': COLOR, 'fill-opacity': ['case', is('circle'), 0.12, 0.3] },
+  },
+];
+
+const LINES = [
+  {
+    type: 'line',
+    filter: is('circle'),
+    paint: { 'line-color': COLOR, 'line-width': 2.5, 'line-dasharray': [3, 2] },
+  },
+  {
+    type: 'line',
+    filter: isNot('circle'),
+    layout: ROUND,
+    paint: { 'line-color': COLOR, 'line-width': ['case', is('polygon'), 3, 4.5] },
+  },
+];
+
+const TURNED = {
+  type: 'symbol',
+  filter: is('turned'),
+  layout: icon({ 'icon-rotate': ['get', 'turn'], 'icon-rotation-alignment': 'map' }),
+};
+const UPRIGHT = { type: 'symbol', filter: is('upright'), layout: icon() };
+const badges = (offset) => ({
+  type: 'symbol',
+  filter: is('badge'),
+  layout: icon({ 'icon-offset': offset }),
+});
+
+const captions = (night) => [
+  {
+    type: 'symbol',
+    filter: isNot('text'),
+    minzoom: CAPTIONS_FROM_ZOOM,
+    layout: CAPTION,
+    paint: { ...labelPaint(night), 'text-halo-width': 2 },
+  },
+  {
+    type: 'symbol',
+    filter: is('text'),
+    layout: { ...CAPTION, 'text-size': 18, 'text-allow-overlap': true },
+    paint: { ...labelPaint(night), 'text-color': COLOR, 'text-halo-width': 2.2 },
+  },
+];
+
+const NAMES = [
+  {
+    type: 'symbol',
+    minzoom: CAPTIONS_FROM_ZOOM,
+    layout: iconLayout('label-pill', {
+      ...CAPTION,
+      'text-anchor': 'top',
+      'text-offset': [0, 2.1],
+      'text-allow-overlap': true,
+      'icon-text-fit': 'both',
+      'icon-text-fit-padding': [2, 7, 2, 7],
+    }),
+    paint: { 'text-color': MAP_COLORS.cream },
+  },
+];
+
+/** A map description from `{ name: [features, layers] }`, with ids that begin with `id`. */
+export function describeParts(id, parts) {
+  const named = Object.entries(parts).map(([name, part]) => [`${id}-${name}`, ...part]);
+  return {
+    sources: Object.fromEntries(
+      named.map(([source, features]) => [source, geojsonSource(features)]),
+    ),
+    layers: named.flatMap(([source, , layers]) =>
+      layers.map((layer, nth) => ({ ...layer, id: `${source}-${nth}`, source })),
+    ),
+  };
+}
+
+/** Three map descriptions of `items`. Areas stand alone, so that a tap inside one is the map's. */
+export function situationLayers(id, items, { featuresOf, night }) {
+  const [symbols, drawings] = partition(items, isSymbol).map((some) => some.map(featuresOf));
+  const all = (features, ...parts) =>
+    parts.flatMap((part) => features.map((of) => of[part]).filter(Boolean));
+  const shapes = all(drawings, 'shape');
+  return {
+    areas: describeParts(id, {
+      areas: [shapes.filter(({ geometry }) => geometry.type === 'Polygon'), AREAS],
+    }),
+    drawings: describeParts(id, {
+      lines: [shapes, LINES],
+      marks: [all(drawings, 'mark', 'badge'), [TURNED, badges([0, -20])]],
+      captions: [all(drawings, 'caption'), captions(night)],
+    }),
+    symbols: describeParts(id, {
+      signs: [all(symbols, 'mark', 'badge'), [UPRIGHT, TURNED, badges([25, -20])]],
+      names: [all(symbols, 'caption'), NAMES],
+    }),
+  };
+}

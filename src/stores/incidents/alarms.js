@@ -1,0 +1,46 @@
+import differenceBy from 'lodash/differenceBy.js';
+import isEqual from 'lodash/isEqual.js';
+import orderBy from 'lodash/orderBy.js';
+import partition from 'lodash/partition.js';
+import { createStore } from 'zustand/vanilla';
+import { untilAborted } from '../../services/lifetime.js';
+import { syncStateOf } from '../../services/sync/syncState.js';
+
+const SEEN = 'seenIncidentIds';
+
+/**
+ * The open incidents that this device's user has not yet acknowledged, newest first. They are told
+ * apart by id and not by time, so a wrong clock or a late sync swallows no alarm.
+ */
+export function createAlarmStore({ records, prefs, incident, device, signal }) {
+  let seen = new Set(prefs.get(SEEN) ?? []);
+
+  const store = createStore(() => ({ waiting: [], acknowledge: (...ids) => refresh(ids) }));
+
+  function refresh(acknowledged = []) {
+    const { incidents, find } = records.getState();
+    const [known, waiting] = partition(
+      incidents.filter(({ status }) => status === 'active'),
+      (one) => seen.has(one.id) || acknowledged.includes(one.id) || syncStateOf(one) === 'local',
+    );
+    // A closed incident is forgotten, so that reopening it raises it again.
+    const notLoaded = [...seen].filter((id) => !find('incidents', id));
+    const nowSeen = new Set([...notLoaded, ...known.map(({ id }) => id)]);
+    if (!isEqual(nowSeen, seen)) prefs.set(SEEN, [...nowSeen]);
+    seen = nowSeen;
+
+    if (differenceBy(waiting, store.getState().waiting, 'id').length > 0) {
+      device.sound.alarm();
+      device.haptics.warning();
+    }
+    store.setState({ waiting: orderBy(waiting, 'createdAt', 'desc') });
+  }
+
+  refresh();
+  untilAborted(
+    signal,
+    records.subscribe((state, before) => state.incidents !== before.incidents && refresh()),
+    incident.subscribe(({ active }) => active && refresh([active.id])),
+  );
+  return store;
+}

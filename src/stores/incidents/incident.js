@@ -1,0 +1,64 @@
+import { createStore } from 'zustand/vanilla';
+import { untilAborted } from '../../services/lifetime.js';
+
+const CHOSEN = 'activeIncidentId';
+
+/** The incident that this device works on. Only its user chooses one, and closing it ends the choice. */
+export function createIncidentStore({ records, prefs, session, device, signal }) {
+  let chosenId = prefs.get(CHOSEN) ?? null;
+  let releaseLock = null;
+  const now = () => new Date(device.clock.now()).toISOString();
+  const save = (fields) => records.getState().save('incidents', fields);
+
+  const store = createStore(() => ({
+    active: null,
+    activate(id) {
+      choose(id);
+      refresh();
+    },
+    /** Creates an incident and makes it the active one. */
+    async create(fields) {
+      const created = await save({ ...fields, status: 'active', createdAt: now() });
+      store.getState().activate(created.id);
+      return created;
+    },
+    change: (id, fields) => save({ ...fields, id }),
+    async close(id) {
+      const wasChosen = chosenId === id;
+      try {
+        await save({ id, status: 'closed', closedAt: now() });
+      } catch (error) {
+        if (wasChosen) store.getState().activate(id);
+        throw error;
+      }
+    },
+    reopen: (id) => save({ id, status: 'active', closedAt: null }),
+  }));
+
+  function choose(id) {
+    chosenId = id;
+    prefs.set(CHOSEN, id);
+  }
+
+  function holdLock(hold) {
+    if (hold === Boolean(releaseLock)) return;
+    releaseLock?.();
+    releaseLock = hold ? session.getState().holdLock() : null;
+  }
+
+  function refresh() {
+    const chosen = chosenId && records.getState().find('incidents', chosenId);
+    const active = chosen && !chosen.deleted && chosen.status === 'active' ? chosen : null;
+    if (chosen && !active) choose(null);
+    if (active !== store.getState().active) store.setState({ active });
+    holdLock(Boolean(active));
+  }
+
+  refresh();
+  untilAborted(
+    signal,
+    records.subscribe((state, before) => state.incidents !== before.incidents && refresh()),
+    () => holdLock(false),
+  );
+  return store;
+}

@@ -1,0 +1,82 @@
+import isEqual from 'lodash/isEqual.js';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { NO_HISTORY, remember, stepOf, travel } from '../../../domain/situation/history.js';
+import { itemsOf } from '../../../domain/situation/incident.js';
+import { collectionOf } from '../../../domain/situation/shapes.js';
+import { NO_BATCHES, splitByAge } from '../../services/incidents/splitByAge.js';
+import { untilAborted } from '../../services/lifetime.js';
+
+/** The drawings and symbols of the active incident, and this device's undo history for each incident. */
+export function createSituationStore({ records, incident, signal }) {
+  const histories = new Map();
+  const historyOf = (incidentId) => histories.get(incidentId) ?? NO_HISTORY;
+  const save = (collection, fields) => records.getState().save(collection, fields);
+
+  // Edits take turns, so that two quick taps on Undo take back two steps.
+  let last = Promise.resolve();
+  function edit(work) {
+    const { incidentId } = store.getState();
+    const turn = last.then(async () => {
+      histories.set(incidentId, await work(historyOf(incidentId), incidentId));
+      store.setState((state) => ({ history: historyOf(state.incidentId) }));
+    });
+    last = turn.catch(() => {});
+    return turn;
+  }
+
+  const go = (direction) => () =>
+    edit(async (history) => {
+      const step = history[direction].at(-1);
+      if (step) await save(step.collection, { ...step[direction], id: step.id });
+      return travel(history, direction);
+    });
+
+  const store = createStore(() => ({
+    incidentId: null,
+    items: [],
+    batches: NO_BATCHES,
+    history: NO_HISTORY,
+    add: (fields) =>
+      edit(async (history, incidentId) => {
+        const collection = collectionOf(fields);
+        const { id } = await save(collection, { ...fields, incidentId });
+        return remember(history, stepOf(collection, { id, deleted: true }, { deleted: false }));
+      }),
+    change: (item, change) =>
+      edit(async (history) => {
+        const collection = collectionOf(item);
+        const step = stepOf(collection, records.getState().find(collection, item.id), change);
+        if (isEqual(step.undo, step.redo)) return history;
+        await save(collection, { ...change, id: item.id });
+        return remember(history, step);
+      }),
+    remove: (item) => store.getState().change(item, { deleted: true }),
+    undo: go('undo'),
+    redo: go('redo'),
+    forgetRedo: () => edit((history) => ({ ...history, redo: [] })),
+  }));
+
+  function refresh() {
+    const incidentId = incident.getState().active?.id ?? null;
+    const items = incidentId ? itemsOf(records.getState(), incidentId) : [];
+    const state = store.getState();
+    if (incidentId === state.incidentId && shallow(items, state.items)) return;
+    store.setState({
+      incidentId,
+      items,
+      batches: splitByAge(state.batches, items),
+      history: historyOf(incidentId),
+    });
+  }
+
+  refresh();
+  untilAborted(
+    signal,
+    incident.subscribe(refresh),
+    records.subscribe((state, before) => {
+      if (state.drawings !== before.drawings || state.symbols !== before.symbols) refresh();
+    }),
+  );
+  return store;
+}
