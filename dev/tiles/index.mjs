@@ -7,7 +7,7 @@ import express from 'express';
 import once from 'lodash/once.js';
 import { MAX_ZOOM } from '../../domain/regions/tiles.js';
 import { cached, cacheFolder } from '../town/cache.mjs';
-import { readExtract } from '../town/readExtract.mjs';
+import { readShapes } from '../town/readShapes.mjs';
 import { mapStyle } from './mapStyle.mjs';
 import { createTileCutter } from './tileCutter.mjs';
 
@@ -19,7 +19,7 @@ const HOST = '127.0.0.1';
  */
 export async function startTileServer({ town: { pbfPath }, port = 0 }) {
   const folder = cacheFolder(import.meta.url, [pbfPath, statSync(pbfPath).mtimeMs]);
-  const loadCutter = once(async () => createTileCutter(await readExtract(pbfPath)));
+  const loadCutter = once(async () => createTileCutter(await readShapes(pbfPath)));
   const app = express();
   const server = createServer(app).listen(port, HOST);
   await event(server, 'listening');

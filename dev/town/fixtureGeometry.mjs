@@ -33,7 +33,9 @@ export function fixtureGeometry() {
   const endsById = new Map();
 
   function nodeAt(position) {
-    const key = String(position);
+    // The city lies within one degree each way, so the decimals tell its points apart.
+    const [lon, lat] = position.map((degrees) => Math.round((degrees % 1) * 1e7));
+    const key = lon * 1e7 + lat;
     if (!nodes.has(key)) nodes.set(key, { id: nodes.size + 1, ...fromPosition(position) });
     return nodes.get(key);
   }

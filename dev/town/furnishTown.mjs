@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import round from 'lodash/round.js';
 import { bboxOf, destination, growBbox } from '../../domain/geo.js';
+import { Advice } from '../machine/advice.mjs';
 import { placeHydrants } from './placeHydrants.mjs';
 import { placeObjects } from './placeObjects.mjs';
 import { middleOf, nearestAmong, rounded } from './shapes.mjs';
@@ -16,7 +17,8 @@ const REGIONS = [
 /** Takes the square kilometre with the most buildings for a real extract's center. */
 function survey(shapes) {
   const buildings = shapes.filter(({ tags }) => tags.building).map(({ points }) => points[0]);
-  if (buildings.length === 0) throw new Error('The extract holds no buildings.');
+  if (buildings.length === 0)
+    throw new Advice('That extract holds no town; choose one with streets and buildings.');
   const cells = groupBy(buildings, ({ lat, lon }) => [lat.toFixed(2), lon.toFixed(2)]);
   const center = rounded(middleOf(maxBy(Object.values(cells), 'length')));
   const towns = shapes

@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { cached, cacheFolder } from './cache.mjs';
 import { furnishTown } from './furnishTown.mjs';
 import { INVENTED, inventTown } from './inventTown.mjs';
-import { readExtract } from './readExtract.mjs';
+import { readShapes } from './readShapes.mjs';
 
 /**
  * The demo's town, `{ name, pbfPath, center, bbox, regions, objects, hydrants }`: the invented one,
@@ -17,7 +17,7 @@ export async function prepareTown({ extract } = {}) {
   const pbfPath = extract ? resolve(extract) : join(folder, 'town.osm.pbf');
   if (!extract) await cached(pbfPath, inventTown);
   const town = await cached(join(folder, 'town.json'), async () =>
-    JSON.stringify(furnishTown(await readExtract(pbfPath), extract ? undefined : INVENTED)),
+    JSON.stringify(furnishTown(await readShapes(pbfPath), extract ? undefined : INVENTED)),
   );
   return { ...JSON.parse(town), pbfPath };
 }

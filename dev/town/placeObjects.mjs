@@ -8,6 +8,7 @@ import { middleOf, nearestAmong, rounded } from './shapes.mjs';
 // The objects follow a sunflower's spiral, which spreads them evenly.
 const TURN_DEG = 137.5;
 const SPREAD_M = 340;
+const REACH_M = 2100;
 const ADDRESS_REACH_M = 30;
 
 function addressedBuildings(shapes) {
@@ -29,7 +30,9 @@ function addressedBuildings(shapes) {
 
 /** Puts each object of the catalog on a large building with an address. */
 export function placeObjects(shapes, center) {
-  let free = addressedBuildings(shapes);
+  let free = addressedBuildings(
+    shapes.filter(({ points }) => distanceM(points[0], center) < REACH_M),
+  );
   return OBJECT_CATALOG.flatMap(([name, type, notes], n) => {
     const aim = destination(center, SPREAD_M * Math.sqrt(n), n * TURN_DEG);
     const fit = (building) =>

@@ -79,6 +79,7 @@ export async function openScene(t, config) {
       await when(app.connection, ({ online }) => online === on);
     },
     async restart() {
+      await turn();
       await app.restart();
       await when(app.regions, ({ loaded }) => loaded);
     },

@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { polygonFeature, toPosition } from '../../domain/geojson.js';
+import { Advice } from '../machine/advice.mjs';
 
 const isClosed = (points) => points.length > 3 && points[0] === points.at(-1);
 
@@ -40,7 +41,7 @@ function areasOf({ members, tags }, lines) {
 /**
  * Everything tagged in an .osm.pbf, as `{ form: 'point' | 'line' | 'ring', points, holes, tags }`.
  */
-export async function readExtract(path) {
+export async function readShapes(path) {
   const [nodes, lines, shapes] = [new Map(), new Map(), []];
   const readers = {
     node({ id, lat, lon, tags }) {
@@ -59,6 +60,8 @@ export async function readExtract(path) {
   };
   await pipeline(createReadStream(path), new OSMTransform(), async (blocks) => {
     for await (const items of blocks) for (const item of items) readers[item.type]?.(item);
+  }).catch(() => {
+    throw new Advice(`${path} could not be read as an .osm.pbf file; download it again.`);
   });
   return shapes;
 }
