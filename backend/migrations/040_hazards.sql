@@ -6,7 +6,7 @@ CREATE TABLE feed_states (
   feed text NOT NULL,
   params jsonb NOT NULL,
   value jsonb,
-  problem jsonb,
+  problem text,
   fetched_at timestamptz,
   tried_at timestamptz,
   claimed_at timestamptz,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CM_PER_UNIT } from '../../../domain/hazards/levels.js';
+import { Problem } from '../../../domain/Problem.js';
 
 const FIELDS = { id: 'id', name: 'name', level: 'levelCm', time: 'measuredAt', unit: null };
 
@@ -47,7 +48,8 @@ const settings = z
 export function readFeedsConfig(variables) {
   const given = Object.entries(variables).filter(([, value]) => value !== '');
   const { data: env, error } = settings.safeParse(Object.fromEntries(given));
-  if (error) throw new Error(`${error.issues[0].path[0]} ${error.issues[0].message}.`);
+  if (error)
+    throw new Problem('bad_setting', `${error.issues[0].path[0]} ${error.issues[0].message}.`);
   return {
     weather: env.WEATHER_URL
       ? { url: env.WEATHER_URL, credit: env.WEATHER_CREDIT ?? 'Open-Meteo (CC BY 4.0)' }

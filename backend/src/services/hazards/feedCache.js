@@ -3,7 +3,6 @@ import minBy from 'lodash/minBy.js';
 import { distanceM } from '../../../../domain/geo.js';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/hazards/freshness.js';
 import { Problem } from '../../../../domain/Problem.js';
-import { storable } from '../../../../domain/schemas/fields.js';
 import * as states from '../../models/feedStates.js';
 
 // A little longer than the schedule's five minutes, so that devices add no requests to its own.
@@ -71,19 +70,25 @@ function statusOf({ problem, refreshingForS }) {
   return refreshingForS === null ? 'ok' : 'pending';
 }
 
-/** Makes the job that stores what `load(context, state)` gives, or why it failed. */
+/** Makes the job that stores what `load(context, state, source)` gives, or why it failed. */
 export const refreshWith =
   (load) =>
   async (context, { key }) => {
-    const state = await states.findFeedState(context.db, key);
+    const { config, db, log, signal } = context;
+    const state = await states.findFeedState(db, key);
     if (!state) return;
     try {
-      const value = await load(context, state);
-      await states.finishRefresh(context.db, key, { value, dueInMs: FRESH_MS[state.feed] });
+      const value = await load(context, state, { ...config.feeds[state.feed], signal });
+      await states.finishRefresh(db, key, { value, dueInMs: FRESH_MS[state.feed] });
     } catch (error) {
-      const known = error instanceof Problem ? error : new Problem('source_unreadable');
-      const problem = { code: known.code, message: storable(known.message.slice(0, 300)) };
-      await states.finishRefresh(context.db, key, { problem, dueInMs: RETRY_MS });
-      context.log.error(`The ${state.feed} source failed`, error);
+      if (signal.aborted)
+        return states.finishRefresh(db, key, { problem: state.problem, dueInMs: 0 });
+      const named = error instanceof Problem;
+      const problem = named ? error.code : 'source_unreadable';
+      await states.finishRefresh(db, key, { problem, dueInMs: RETRY_MS });
+      log.error(
+        `The ${state.feed} source failed: ${JSON.stringify(error.message)}`,
+        named ? undefined : error,
+      );
     }
   };

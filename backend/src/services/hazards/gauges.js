@@ -12,9 +12,9 @@ const MOST_GAUGES = 20;
 // Gauges that report by satellite deliver their readings hours late.
 const OVERLAP_MS = 6 * HOUR_MS;
 
-export async function loadGauges(context, { fetchedAt }) {
+export async function loadGauges(context, { fetchedAt }, source) {
   const since = Math.max(Date.now() - LEVELS_SPAN_MS, new Date(fetchedAt) - OVERLAP_MS);
-  const readings = await fetchGauges(context.config.feeds.gauges, new Date(since));
+  const readings = await fetchGauges(source, new Date(since));
   await saveGaugeReadings(context.db, null, readings);
   return { readings: readings.length };
 }

@@ -13,8 +13,11 @@ const AT_ONCE = 4;
 const CAPABILITIES_READER = new URL('./sources/wmsCapabilities.js', import.meta.url);
 
 /** A picture's key follows from all that decides its content, so it is never fetched twice. */
-const keyOf = (...parts) =>
-  createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 32);
+const keyOf = ({ url, layer }, ...parts) =>
+  createHash('sha256')
+    .update(JSON.stringify([url, layer, parts]))
+    .digest('hex')
+    .slice(0, 32);
 
 /** Newest first. One frame may fail, as the oldest does when it has just expired. */
 async function fetchMissing(frames, held, fetchOne) {
@@ -38,8 +41,7 @@ async function legendFor(db, state, source, capabilities) {
   return legend && { key, width: legend.width, height: legend.height };
 }
 
-export async function loadRadar(context, state) {
-  const source = context.config.feeds.radar;
+export async function loadRadar(context, state, source) {
   const capabilities = await context.workers.run(CAPABILITIES_READER, 'readCapabilities', {
     xml: await fetchCapabilities(source),
     layer: source.layer,

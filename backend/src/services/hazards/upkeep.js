@@ -35,7 +35,7 @@ export async function describeFeeds(context, orgId, point, options) {
       status,
       host: new URL(source.url).host,
       fetchedAt,
-      problem: problem?.code ?? null,
+      problem,
     };
   });
   const station = (kind) => (each) => ({ kind, ...pick(each, 'id', 'name', 'measuredAt') });

@@ -7,8 +7,7 @@ import { fetchWeather } from './sources/openMeteo.js';
 const AREA = { withinM: 12_000, gridDeg: 0.02 };
 const STATION_FRESH_MS = 30 * MINUTE_MS;
 
-export const loadWeather = (context, { params }) =>
-  fetchWeather(context.config.feeds.weather, params);
+export const loadWeather = (_context, { params }, source) => fetchWeather(source, params);
 
 export const readWeatherFeed = async (context, point, options) =>
   readFeed(context, 'weather', await areaFor(context, 'weather', point, AREA), options);

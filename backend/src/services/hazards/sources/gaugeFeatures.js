@@ -80,11 +80,11 @@ export function readGauges(features, source, stations = []) {
   );
 }
 
-async function fetchFeatures(address) {
+async function fetchFeatures(address, source) {
   const pages = [];
   for (let url = address; url;) {
     if (pages.length === MOST_PAGES) throw new Problem('source_too_large', 'Over 100 pages');
-    const { data: page } = collection.safeParse(await fetchJson(url));
+    const { data: page } = collection.safeParse(await fetchJson(url, source));
     if (!page) throw new Problem('source_unreadable', 'The reply is not a FeatureCollection');
     pages.push(page.features);
     const next = page.features.length > 0 && page.links.find(({ rel }) => rel === 'next');
@@ -95,6 +95,10 @@ async function fetchFeatures(address) {
 }
 
 export async function fetchGauges(source, since) {
-  const features = await fetchFeatures(source.url.replace('{since}', since.toISOString()));
-  return readGauges(features, source, source.namesUrl ? await fetchFeatures(source.namesUrl) : []);
+  const features = await fetchFeatures(source.url.replace('{since}', since.toISOString()), source);
+  return readGauges(
+    features,
+    source,
+    source.namesUrl ? await fetchFeatures(source.namesUrl, source) : [],
+  );
 }

@@ -72,7 +72,7 @@ export function readWeather(json, now) {
   };
 }
 
-export async function fetchWeather({ url }, { lat, lon }) {
+export async function fetchWeather(source, { lat, lon }) {
   const query = {
     latitude: lat,
     longitude: lon,
@@ -80,5 +80,9 @@ export async function fetchWeather({ url }, { lat, lon }) {
     wind_speed_unit: 'ms',
     timeformat: 'unixtime',
   };
-  return { lat, lon, ...readWeather(await fetchJson(withQuery(url, query)), Date.now()) };
+  return {
+    lat,
+    lon,
+    ...readWeather(await fetchJson(withQuery(source.url, query), source), Date.now()),
+  };
 }

@@ -31,9 +31,9 @@ function splitLogin(address) {
   return { url: Object.assign(url, { username: '', password: '' }), headers };
 }
 
-async function receive(address) {
+async function receive(address, signal) {
   const { url, headers } = splitLogin(address);
-  const response = await fetch(url, { headers, signal: AbortSignal.timeout(TIMEOUT_MS) });
+  const response = await fetch(url, { headers, signal });
   const chunks = [];
   let size = 0;
   for await (const chunk of response.body ?? []) {
@@ -46,17 +46,22 @@ async function receive(address) {
   throw new Problem('source_refused', `HTTP ${response.status}: ${body.toString('utf8', 0, 200)}`);
 }
 
-export const fetchBytes = (url) =>
-  receive(url).catch((error) => {
+export async function fetchBytes(url, { signal, timeoutMs = TIMEOUT_MS }) {
+  const deadline = AbortSignal.timeout(timeoutMs);
+  try {
+    return await receive(url, AbortSignal.any([deadline, signal]));
+  } catch (error) {
     if (error instanceof Problem) throw error;
-    if (error.name === 'TimeoutError') throw new Problem('source_slow', 'No reply in 20 s');
-    throw new Problem('source_unreachable', error.cause?.message ?? error.message);
-  });
+    if (deadline.aborted) throw new Problem('source_slow', `No reply in ${timeoutMs / 1000} s`);
+    throw new Problem('source_unreachable', error.cause?.message || error.message);
+  }
+}
 
-export const fetchText = async (url) => new TextDecoder().decode(await fetchBytes(url));
+export const fetchText = async (url, source) =>
+  new TextDecoder().decode(await fetchBytes(url, source));
 
-export async function fetchJson(url) {
-  const text = await fetchText(url);
+export async function fetchJson(url, source) {
+  const text = await fetchText(url, source);
   try {
     return JSON.parse(text);
   } catch {

@@ -21,8 +21,8 @@ function boxIn({ version, crs }, [west, south, east, north]) {
 }
 
 /** Decodes the whole picture, so that neither an error page nor half a picture is kept. */
-async function fetchPixels(url) {
-  const bytes = await fetchBytes(url);
+async function fetchPixels(url, source) {
+  const bytes = await fetchBytes(url, source);
   if (/^\W*</.test(bytes.toString('utf8', 0, 8))) parseReply(bytes.toString());
   try {
     const picture = sharp(bytes, { limitInputPixels: MOST_PIXELS });
@@ -47,18 +47,21 @@ function toMercatorRows({ data, info }, [, south, , north]) {
   return { data: Buffer.concat(rows), info };
 }
 
-export const fetchCapabilities = ({ url }) =>
-  fetchText(withQuery(url, { SERVICE: 'WMS', VERSION: '1.3.0', REQUEST: 'GetCapabilities' }));
+export const fetchCapabilities = (source) =>
+  fetchText(
+    withQuery(source.url, { SERVICE: 'WMS', VERSION: '1.3.0', REQUEST: 'GetCapabilities' }),
+    source,
+  );
 
 /** One frame as a PNG in Web Mercator. */
-export async function fetchFrame({ url, layer }, capabilities, bbox, time) {
+export async function fetchFrame(source, capabilities, bbox, time) {
   const { version, crs } = capabilities;
   const pixels = await fetchPixels(
-    withQuery(url, {
+    withQuery(source.url, {
       SERVICE: 'WMS',
       VERSION: version,
       REQUEST: 'GetMap',
-      LAYERS: layer,
+      LAYERS: source.layer,
       STYLES: '',
       [version === '1.3.0' ? 'CRS' : 'SRS']: crs,
       BBOX: boxIn(capabilities, bbox),
@@ -68,20 +71,21 @@ export async function fetchFrame({ url, layer }, capabilities, bbox, time) {
       TRANSPARENT: 'TRUE',
       TIME: new Date(time).toISOString().replace('.000', ''),
     }),
+    source,
   );
   return toPng(inDegrees(crs) ? toMercatorRows(pixels, bbox) : pixels);
 }
 
 /** The source's own colour key. */
-export async function fetchLegend({ url, layer }, { version, legendUrl }) {
-  const standard = withQuery(url, {
+export async function fetchLegend(source, { version, legendUrl }) {
+  const standard = withQuery(source.url, {
     SERVICE: 'WMS',
     VERSION: version,
     REQUEST: 'GetLegendGraphic',
     SLD_VERSION: '1.1.0',
-    LAYER: layer,
+    LAYER: source.layer,
     FORMAT: 'image/png',
   });
-  const pixels = await fetchPixels(linkWithin(url, legendUrl) ?? standard);
+  const pixels = await fetchPixels(linkWithin(source.url, legendUrl) ?? standard, source);
   return { png: await toPng(pixels), width: pixels.info.width, height: pixels.info.height };
 }

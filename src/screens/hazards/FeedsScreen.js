@@ -1,0 +1,117 @@
+import { useEffect, useState } from 'react';
+import {
+  Button,
+  Card,
+  Row,
+  Screen,
+  Tag,
+  Text,
+  useDialogs,
+  useNow,
+} from '../../components/index.js';
+import { useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { roughSiteOf } from '../../services/hazards/focus.js';
+import { AwaitingServer, OutdatedNotice } from '../admin/ServerState.js';
+import { useServerData } from '../admin/useServerData.js';
+import { DataAge } from './DataAge.js';
+import { LAYER_ICONS } from './layerIcons.js';
+
+const ASK_AGAIN_MS = 3000;
+const TAGS = {
+  ok: { tone: 'ready', icon: 'checkmark-circle' },
+  pending: { tone: 'muted', icon: 'hourglass' },
+  failing: { tone: 'danger', icon: 'alert-circle' },
+  no_source: { tone: 'muted' },
+};
+
+function SourceRow({ feed: { name, status, host, fetchedAt, problem } }) {
+  const { t, format } = useText();
+  const now = useNow();
+  return (
+    <Row icon={LAYER_ICONS[name]} title={t(`hazards.layer.${name}`)} subtitle={host}>
+      {host && (
+        <Text variant="caption" tone="muted">
+          {fetchedAt
+            ? t('feeds.fetched', { age: format.age(fetchedAt, now) })
+            : t('feeds.neverFetched')}
+        </Text>
+      )}
+      {problem && (
+        <Text variant="caption" tone="danger">
+          {t(`feeds.problem.${problem}`)}
+        </Text>
+      )}
+      <Tag {...TAGS[status]} label={t(`feeds.status.${status}`)} />
+    </Row>
+  );
+}
+
+function Feeds({ feeds, stations }) {
+  const { t } = useText();
+  return (
+    <>
+      <Card title={t('feeds.sources')}>
+        {feeds.map((feed) => (
+          <SourceRow key={feed.name} feed={feed} />
+        ))}
+      </Card>
+      <Text variant="caption" tone="muted">
+        {t('feeds.operator')}
+      </Text>
+      <Card title={t('feeds.stations')}>
+        {stations.map(({ kind, id, name, measuredAt }) => (
+          <Row key={kind + id} icon={LAYER_ICONS[kind]} title={name}>
+            <DataAge layer={kind} time={measuredAt} />
+          </Row>
+        ))}
+        {!stations.length && (
+          <Row icon="key" title={t('feeds.noStations')} subtitle={t('feeds.stationsHint')} />
+        )}
+      </Card>
+    </>
+  );
+}
+
+export function FeedsScreen() {
+  const { t } = useText();
+  const dialogs = useDialogs();
+  const services = useServices();
+  const [site] = useState(() => roughSiteOf(services));
+  const [checking, setChecking] = useState(false);
+  const server = useServerData(`/admin/feeds?lat=${site.lat}&lon=${site.lon}`);
+  const { data, reload } = server;
+
+  useEffect(() => {
+    if (!data?.feeds.some(({ status }) => status === 'pending')) return undefined;
+    const timer = setTimeout(reload, ASK_AGAIN_MS);
+    return () => clearTimeout(timer);
+  }, [data, reload]);
+
+  async function check() {
+    setChecking(true);
+    await dialogs.attempt(() =>
+      services.api.post('/admin/feeds/check', undefined, { query: site }),
+    );
+    setChecking(false);
+    reload();
+  }
+
+  return (
+    <Screen
+      title={t('feeds.title')}
+      footer={
+        data && <Button icon="refresh" label={t('feeds.check')} busy={checking} onPress={check} />
+      }
+    >
+      {data ? (
+        <>
+          <OutdatedNotice {...server} />
+          <Feeds {...data} />
+        </>
+      ) : (
+        <AwaitingServer {...server} />
+      )}
+    </Screen>
+  );
+}

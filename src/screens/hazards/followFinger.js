@@ -1,0 +1,15 @@
+/** Props for a `box-only` view that reports a finger's place in it, and keeps it from a scroll view. */
+export function followFinger(onMove) {
+  const report = ({ nativeEvent }) =>
+    onMove({ x: nativeEvent.locationX, y: nativeEvent.locationY });
+  return {
+    onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
+    onResponderGrant(event) {
+      report(event);
+      // Android's own scroll view gives way only on this answer.
+      return true;
+    },
+    onResponderMove: report,
+  };
+}

@@ -1,0 +1,6 @@
+export const LAYER_ICONS = {
+  weather: 'partly-sunny',
+  radar: 'rainy',
+  plume: 'cloud',
+  gauges: 'analytics',
+};

@@ -1,0 +1,67 @@
+import sumBy from 'lodash/sumBy.js';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, Icon, radius, space, Text, Touchable } from '../../../components/index.js';
+import { useText } from '../../../context/text.js';
+import { aeglLevelOf } from '../../../services/hazards/plumeForm.js';
+
+const SUMMARIES = {
+  source: ({ run }, { format }) => `${format.number(run.rateGs, 1)} g/s`,
+  wind: ({ run }, { format }) => format.windSpeed(run.windSpeedMs),
+  class: ({ run }) => run.stability,
+  limits: ({ run }, { t }) =>
+    run.thresholds.every((mgM3) => aeglLevelOf(run, mgM3)) ? 'AEGL' : t('plume.ownLimits'),
+  objects: ({ zones }, { format }) => format.number(sumBy(zones, 'length')),
+};
+
+/** Each tab shows its page's main value, so that the whole run reads at a glance. */
+export function PageTabs({ form, page, wrong, onChange }) {
+  const text = useText();
+  const tabs = Object.entries(SUMMARIES).map(([name, summarize]) => {
+    const chosen = name === page;
+    return (
+      <Touchable
+        key={name}
+        role="tab"
+        aria-selected={chosen}
+        style={[styles.tab, chosen && styles.chosen]}
+        onPress={() => onChange(name)}
+      >
+        <Text variant="caption" tone={chosen ? 'dark' : 'muted'}>
+          {text.t(`plume.page.${name}`)}
+        </Text>
+        {wrong.includes(name) ? (
+          <Icon name="alert-circle" size={18} tone={chosen ? 'dark' : 'danger'} />
+        ) : (
+          <Text variant="label" tone={chosen ? 'dark' : 'plain'}>
+            {form.run ? summarize(form, text) : '–'}
+          </Text>
+        )}
+      </Touchable>
+    );
+  });
+  return (
+    <View role="tablist" style={styles.bar}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: radius.card, backgroundColor: colors.surface, overflow: 'hidden' },
+  tabs: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.card,
+  },
+  chosen: { backgroundColor: colors.cream },
+});

@@ -1,0 +1,114 @@
+import { useIsFocused } from '@react-navigation/native';
+import findKey from 'lodash/findKey.js';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  Button,
+  IconButton,
+  Sheet,
+  space,
+  target,
+  useBackButton,
+  useDialogs,
+} from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { LIMIT_FIELDS } from '../../../services/hazards/plumeForm.js';
+import { MapTop } from '../../map/MapTop.js';
+import { useToolShown } from '../../map/toolShown.js';
+import { ClassPage } from './ClassPage.js';
+import { LimitsPage } from './LimitsPage.js';
+import { ObjectsPage } from './ObjectsPage.js';
+import { PageTabs } from './PageTabs.js';
+import { PlumeLegend } from './PlumeLegend.js';
+import { SourcePage } from './SourcePage.js';
+import { usePlumeActions } from './usePlumeActions.js';
+import { usePlumeForm } from './usePlumeForm.js';
+import { useShownRun } from './useShownRun.js';
+import { WindPage } from './WindPage.js';
+
+const PAGES = {
+  source: { Page: SourcePage, fields: ['rateGs'] },
+  wind: { Page: WindPage, fields: ['windSpeed', 'windFrom', 'windToward'] },
+  class: { Page: ClassPage, fields: [] },
+  limits: { Page: LimitsPage, fields: LIMIT_FIELDS },
+  objects: { Page: ObjectsPage, fields: [] },
+};
+// On a phone each page gets this share of the window, so that the plume keeps the rest.
+const PAGE_SHARE = 0.22;
+
+export function PlumeSheet({ start, saveAtOnce }) {
+  const { t } = useText();
+  const dialogs = useDialogs();
+  const { wide } = useAppearance();
+  const { height } = useWindowDimensions();
+  const closeTool = useAppStore('map', (map) => map.closeTool);
+  const form = usePlumeForm(start);
+  const { save, chooseMore } = usePlumeActions(start.id);
+  const [page, setPage] = useState(form.run ? 'source' : 'wind');
+  useShownRun(start.id, form.run);
+
+  const saveNow = useEffectEvent(() => save?.(form.run));
+  useEffect(() => void (saveAtOnce && saveNow()), [saveAtOnce]);
+
+  const isWrong = ({ fields }) => fields.some((name) => form.errors[name]);
+  const mayLeave = async () => !save || !form.dirty || dialogs.confirmDiscard();
+  const close = async () => (await mayLeave()) && closeTool();
+  useBackButton([useToolShown(), useIsFocused(), form.dirty].every(Boolean), close);
+
+  const { Page } = PAGES[page];
+  return (
+    <>
+      <MapTop replace={!wide}>
+        <PlumeLegend run={form.run} />
+      </MapTop>
+      <Sheet
+        title={t('hazards.layer.plume')}
+        scroll={false}
+        onClose={close}
+        actions={
+          <>
+            {chooseMore && (
+              <IconButton
+                icon="ellipsis-vertical"
+                label={t('plume.runs')}
+                onPress={() => chooseMore(mayLeave)}
+              />
+            )}
+            {save && (
+              <Button
+                label={t('common.save')}
+                style={styles.save}
+                onPress={() =>
+                  form.run ? save(form.run) : setPage(findKey(PAGES, isWrong) ?? page)
+                }
+              />
+            )}
+          </>
+        }
+      >
+        <PageTabs
+          form={form}
+          page={page}
+          wrong={Object.keys(PAGES).filter((name) => isWrong(PAGES[name]))}
+          onChange={setPage}
+        />
+        <ScrollView
+          key={page}
+          keyboardShouldPersistTaps="handled"
+          style={wide ? styles.roomy : { height: PAGE_SHARE * height }}
+          contentContainerStyle={styles.page}
+        >
+          <Page form={form} />
+        </ScrollView>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: { minHeight: target.least, paddingHorizontal: space.gap },
+  roomy: { height: 320 },
+  page: { gap: space.sm },
+});

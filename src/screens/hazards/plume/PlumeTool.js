@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { useServices } from '../../../context/services.js';
+import { siteOf } from '../../../services/hazards/focus.js';
+import { usePlumeRuns } from '../usePlumeRuns.js';
+import { PlumeSheet } from './PlumeSheet.js';
+
+/**
+ * Opens a new run at `place`, or the saved run `id`, or else the incident's newest run. `unsaved`
+ * is a run that waits for an incident to be saved to.
+ */
+export function PlumeTool({ place, id, unsaved }) {
+  const services = useServices();
+  const runs = usePlumeRuns();
+  const [start] = useState(() => {
+    const saved = place ? null : (runs.find((run) => run.id === id) ?? runs.at(-1));
+    const site = siteOf(services);
+    const { lat, lon } =
+      place ?? (site.kind === 'incident' ? site : services.map.getState().focus());
+    return saved ?? { lat, lon };
+  });
+
+  if (!unsaved) return <PlumeSheet start={start} />;
+  return <PlumeSheet start={unsaved} saveAtOnce />;
+}

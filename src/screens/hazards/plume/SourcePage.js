@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { formatPoint } from '../../../../domain/coordinates.js';
+import { aeglMgM3, GASES } from '../../../../domain/hazards/gases.js';
+import { Button, space, target, Text, useDialogs } from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { limitValues } from '../../../services/hazards/plumeForm.js';
+import { FieldRow, NumberField } from './NumberFields.js';
+
+export function SourcePage({ form }) {
+  const text = useText();
+  const { t } = text;
+  const dialogs = useDialogs();
+  const pickPoint = useAppStore('map', (map) => map.pickPoint);
+  const { lat, lon } = form.values;
+  const gas = form.values.gas ?? 'other';
+
+  async function chooseGas() {
+    const options = [...Object.keys(GASES), 'other'].map((value) => ({
+      value,
+      label: t(`gas.${value}`),
+    }));
+    const chosen = await dialogs.choose({ title: t('plume.gas'), options, value: gas });
+    if (chosen === 'other') form.fill({ gas: null });
+    else if (chosen) form.fill({ gas: chosen, ...limitValues(aeglMgM3(chosen), text) });
+  }
+
+  async function moveSource() {
+    const place = await pickPoint({ title: t('plume.sourcePoint'), initial: { lat, lon } });
+    if (place) form.fill({ lat: place.lat, lon: place.lon });
+  }
+
+  return (
+    <>
+      <FieldRow>
+        <View style={styles.gas}>
+          <Text variant="caption" tone="muted">
+            {t('plume.gas')}
+          </Text>
+          <Button
+            variant="secondary"
+            label={t(`gas.${gas}`)}
+            style={styles.tight}
+            onPress={chooseGas}
+          />
+        </View>
+        <NumberField form={form} name="rateGs" label={t('plume.rate')} unit="g/s" />
+      </FieldRow>
+      <Button
+        variant="secondary"
+        icon="locate"
+        label={t('plume.moveSource')}
+        aria-label={`${t('plume.moveSource')}, ${formatPoint({ lat, lon })}`}
+        style={styles.low}
+        onPress={moveSource}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gas: { flex: 1.3, gap: space.xs },
+  tight: { paddingHorizontal: space.sm, paddingVertical: 0 },
+  low: { minHeight: target.least },
+});

@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+import { LEAST_WIND_MS } from '../../../../domain/hazards/dispersion.js';
+import { CALM_BELOW_MS } from '../../../../domain/plume.js';
+import { Button, Notice, space, target, Text } from '../../../components/index.js';
+import { useText } from '../../../context/text.js';
+import {
+  directionOf,
+  directionValues,
+  WIND_UNITS,
+  windValues,
+} from '../../../services/hazards/plumeForm.js';
+import { DataAge } from '../DataAge.js';
+import { windCourse } from '../weatherWords.js';
+import { WindDial } from '../WindDial.js';
+import { FieldRow, NumberField } from './NumberFields.js';
+
+export function WindPage({ form }) {
+  const text = useText();
+  const { t, format } = text;
+  const { values, wind, run } = form;
+  const fromDeg = directionOf(values.windFrom);
+
+  const enter = (fields) => form.fill({ ...fields, windAt: null });
+  const enterDirection = (name, opposite) => (typed) => {
+    const degrees = directionOf(typed);
+    enter({
+      [name]: typed,
+      [opposite]: degrees === null ? '' : directionValues(degrees, text).windToward,
+    });
+  };
+
+  return (
+    <>
+      <FieldRow>
+        <NumberField
+          form={form}
+          name="windSpeed"
+          label={t('plume.speed', { unit: WIND_UNITS[text.units].label })}
+          onChangeText={(windSpeed) => enter({ windSpeed })}
+        />
+        <NumberField
+          form={form}
+          name="windFrom"
+          label={t('plume.from')}
+          unit="°"
+          onChangeText={enterDirection('windFrom', 'windToward')}
+        />
+        <NumberField
+          form={form}
+          name="windToward"
+          label={t('plume.toward')}
+          unit="°"
+          onChangeText={enterDirection('windToward', 'windFrom')}
+        />
+      </FieldRow>
+      <View style={styles.course}>
+        <WindDial
+          fromDeg={fromDeg}
+          size={96}
+          onChange={(degrees) => enter(directionValues(degrees, text))}
+        />
+        <View style={styles.words}>
+          {fromDeg !== null && <Text variant="label">{windCourse(fromDeg, text)}</Text>}
+          {values.windAt ? (
+            <DataAge layer="weather" time={values.windAt} lead={t('hazards.layer.weather')} />
+          ) : (
+            <Text variant="caption" tone="muted">
+              {t(wind ? 'plume.windEntered' : 'plume.noWind')}
+            </Text>
+          )}
+          {wind && wind.windAt !== values.windAt && (
+            <Button
+              variant="secondary"
+              label={t('plume.takeWind')}
+              style={styles.low}
+              onPress={() => form.fill(windValues(wind, text))}
+            />
+          )}
+        </View>
+      </View>
+      {run?.windSpeedMs < CALM_BELOW_MS && <Notice message={t('plume.calm')} />}
+      {run?.windSpeedMs < LEAST_WIND_MS && (
+        <Notice
+          tone="muted"
+          message={t('plume.clamped', { speed: format.windSpeed(LEAST_WIND_MS) })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  course: { flexDirection: 'row', gap: space.gap },
+  words: { flex: 1, gap: 2 },
+  low: { minHeight: target.least, marginTop: space.xs },
+});

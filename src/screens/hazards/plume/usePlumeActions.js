@@ -1,0 +1,68 @@
+import compact from 'lodash/compact.js';
+import { useState } from 'react';
+import { hasRole } from '../../../../domain/roles.js';
+import { useDialogs } from '../../../components/index.js';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { usePlumeRuns } from '../usePlumeRuns.js';
+
+/** Anyone may work out a plume. Only a commander's joins the incident. `id` is the saved run's. */
+export function usePlumeActions(id) {
+  const { t, format } = useText();
+  const dialogs = useDialogs();
+  const { device, incident, map, records } = useServices();
+  const { openTool, closeTool, focus } = map.getState();
+  const commands = useAppStore('session', ({ user }) => hasRole(user, 'commander'));
+  const runs = usePlumeRuns();
+  // Made once, so that a double tap saves one run.
+  const [newId] = useState(() => device.ids.next());
+
+  async function save(run) {
+    const { active } = incident.getState();
+    if (!active) return openTool('plume', { unsaved: run });
+    const own = runs.some((saved) => saved.id === id) ? id : newId;
+    const fields = { ...run, id: own, incidentId: active.id };
+    if (!(await dialogs.attempt(() => records.getState().save('plumes', fields)))) return;
+    device.haptics.success();
+    dialogs.toast(t('plume.saved', { title: active.title }));
+    closeTool();
+  }
+
+  async function remove() {
+    if (!(await dialogs.attempt(() => records.getState().remove('plumes', id)))) return;
+    const restore = () => records.getState().save('plumes', { id, deleted: false });
+    dialogs.toast(t('plume.deleted'), {
+      actionLabel: t('common.undo'),
+      onAction: () => dialogs.attempt(restore),
+    });
+    closeTool();
+  }
+
+  const options = compact([
+    ...runs
+      .filter((run) => run.id !== id)
+      .map((run) => ({
+        value: run.id,
+        icon: 'cloud-outline',
+        label: `${t(`gas.${run.gas ?? 'other'}`)} · ${format.number(run.rateGs, 1)} g/s`,
+        hint: format.dateTime(run.updatedAt),
+      })),
+    id && { value: 'new', icon: 'add', label: t('plume.another') },
+    id &&
+      commands && {
+        value: 'delete',
+        icon: 'trash-outline',
+        label: t('plume.delete'),
+        danger: true,
+      },
+  ]);
+
+  async function chooseMore(mayLeave) {
+    const choice = await dialogs.choose({ title: t('plume.runs'), options });
+    if (choice === 'delete') return remove();
+    if (choice && (await mayLeave()))
+      openTool('plume', choice === 'new' ? { place: focus() } : { id: choice });
+  }
+
+  return { save: commands ? save : null, chooseMore: options.length ? chooseMore : null };
+}

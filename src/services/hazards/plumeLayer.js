@@ -1,0 +1,77 @@
+import { pointFeature } from '../../../domain/geojson.js';
+import { cautionAreaOf } from '../../../domain/plume.js';
+import { geojsonSource, iconLayout, labelPaint } from '../map/layerParts.js';
+
+/** From the lowest threshold to the highest. */
+export const CONTOUR_COLORS = ['#f5c400', '#ff7a00', '#f0283c'];
+
+const cautionColor = (night) => (night ? '#d9b8ff' : '#6a1fb5');
+export const CAUTION_COLOR_ON_DARK = cautionColor(true);
+
+const coloured = (contour, level) => ({
+  ...contour,
+  properties: { ...contour.properties, color: CONTOUR_COLORS[level], level },
+});
+
+// The label stands on the side that the wind comes from, clear of the plume.
+const anchorFor = ({ windDirDeg }) => (windDirDeg >= 80 && windDirDeg <= 280 ? 'top' : 'bottom');
+
+export function plumeLayer(runs, { label, night }) {
+  const sites = runs.map((run) => pointFeature(run, { id: run.id, anchor: anchorFor(run) }));
+  const caution = cautionColor(night);
+  return {
+    sources: {
+      'plume-caution': geojsonSource(runs.map(cautionAreaOf)),
+      'plume-contours': geojsonSource(runs.flatMap((run) => run.contours.features.map(coloured))),
+      'plume-sources': geojsonSource(sites),
+      'plume-labels': geojsonSource(sites),
+    },
+    layers: [
+      {
+        id: 'plume-caution-fill',
+        source: 'plume-caution',
+        type: 'fill',
+        paint: { 'fill-color': caution, 'fill-opacity': 0.08 },
+      },
+      {
+        id: 'plume-caution-line',
+        source: 'plume-caution',
+        type: 'line',
+        paint: { 'line-color': caution, 'line-width': 2.5, 'line-dasharray': [3, 2] },
+      },
+      {
+        id: 'plume-fill',
+        source: 'plume-contours',
+        type: 'fill',
+        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.45 },
+      },
+      {
+        id: 'plume-line',
+        source: 'plume-contours',
+        type: 'line',
+        layout: { 'line-join': 'round' },
+        paint: { 'line-color': ['get', 'color'], 'line-width': 2 },
+      },
+      {
+        id: 'plume-sources',
+        source: 'plume-sources',
+        type: 'symbol',
+        layout: iconLayout('gas-source', { 'icon-size': 0.7 }),
+      },
+      {
+        id: 'plume-labels',
+        source: 'plume-labels',
+        type: 'symbol',
+        layout: {
+          'text-field': label,
+          'text-size': 12,
+          'text-max-width': 11,
+          'text-anchor': ['get', 'anchor'],
+          'text-radial-offset': 1.6,
+          'text-allow-overlap': true,
+        },
+        paint: labelPaint(night),
+      },
+    ],
+  };
+}

@@ -1,0 +1,29 @@
+export const frameAt = (frames, time) =>
+  frames.find((frame) => frame.time === time) ?? frames.at(-1);
+
+export const radarLayer = ({ uri, bbox: [west, south, east, north] }) => ({
+  sources: {
+    radar: {
+      type: 'image',
+      url: uri,
+      coordinates: [
+        [west, north],
+        [east, north],
+        [east, south],
+        [west, south],
+      ],
+    },
+  },
+  layers: [
+    {
+      id: 'radar',
+      source: 'radar',
+      type: 'raster',
+      paint: {
+        // Close up, one radar cell fills the screen and must not hide the streets.
+        'raster-opacity': ['interpolate', ['linear'], ['zoom'], 9, 0.7, 14, 0.25],
+        'raster-fade-duration': 0,
+      },
+    },
+  ],
+});
