@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { LRUCache } from 'lru-cache';
+import memoize from 'lodash/memoize.js';
 import { LOOPBACK } from '../machine/ports.mjs';
 import { gaugeItems, TIDE_STATION } from './gauges.mjs';
 import { capabilities, frame, legend } from './radar.mjs';
@@ -8,13 +8,10 @@ import { currentWeather } from './weather.mjs';
 
 const json = (value) => ['application/json', JSON.stringify(value)];
 
-const pictures = new LRUCache({
-  max: 60,
-  fetchMethod(search) {
-    const query = new URLSearchParams(search);
-    return query.get('REQUEST') === 'GetMap' ? frame(query) : legend();
-  },
-});
+const pictureFor = memoize(
+  (query) => (query.get('REQUEST') === 'GetMap' ? frame(query) : legend()),
+  String,
+);
 
 async function answer(url, town) {
   if (url.pathname === '/v1/forecast') return json(currentWeather(url.searchParams, Date.now()));
@@ -22,7 +19,7 @@ async function answer(url, town) {
   if (url.pathname !== '/wms') throw new Error('There is no such source');
   return url.searchParams.get('REQUEST') === 'GetCapabilities'
     ? ['text/xml', capabilities(Date.now())]
-    : ['image/png', await pictures.fetch(url.search)];
+    : ['image/png', await pictureFor(url.searchParams)];
 }
 
 /**
