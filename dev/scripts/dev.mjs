@@ -43,7 +43,7 @@ async function renewAlarmKey(backendUrl) {
   for (const { id, name, revokedAt } of keys) {
     if (name === KEY_NAME && !revokedAt) await request('DELETE', `/admin/keys/${id}`);
   }
-  return (await request('POST', '/admin/keys', { name: KEY_NAME, purpose: 'alarm' })).key;
+  return (await request('POST', '/admin/keys', { name: KEY_NAME, kind: 'alarm' })).secret;
 }
 
 await runScript(async () => {

@@ -1,1 +1,3 @@
-export const placesTools = {};
+import { PlaceEditor } from './PlaceEditor.js';
+
+export const placesTools = { editPlace: PlaceEditor };

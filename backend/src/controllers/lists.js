@@ -1,0 +1,36 @@
+import omitBy from 'lodash/omitBy.js';
+import { z } from 'zod';
+import { judgeListFile } from '../../../domain/lists/listFile.js';
+import { FLOW_UNITS } from '../../../domain/lists/numbers.js';
+import { text } from '../../../domain/schemas/fields.js';
+import { HYDRANT_KINDS } from '../../../domain/schemas/places.js';
+import { importList } from '../services/lists/importList.js';
+
+const options = z
+  .object({
+    filename: text(255),
+    kind: z.enum(HYDRANT_KINDS),
+    epsg: z.string().regex(/^\d{4,6}$/),
+    swap: z.stringbool(),
+    flowUnit: z.enum(Object.keys(FLOW_UNITS)),
+  })
+  .partial();
+
+const optionsOf = (req) => options.parse(omitBy(req.query, (value) => value === ''));
+
+export const importFile = (collection) => async (req, res) => {
+  const { filename, ...choices } = optionsOf(req);
+  if (filename) judgeListFile({ name: filename, sizeBytes: req.body.length, head: req.body });
+  const list = { reader: 'readFile', collection, filename, choices, bytes: req.body };
+  res.json(await importList(req.app.locals.context, req.user, list));
+};
+
+export const importRows = (collection) => async (req, res) => {
+  const list = {
+    reader: 'readRows',
+    collection,
+    filename: optionsOf(req).filename,
+    bytes: req.body,
+  };
+  res.json(await importList(req.app.locals.context, req.user, list));
+};

@@ -1,0 +1,98 @@
+import mapValues from 'lodash/mapValues.js';
+import sortBy from 'lodash/sortBy.js';
+import { plainWords } from './words.js';
+
+const axis = (letter) =>
+  `(point|pos|geo|gps|utm|rd|[ck]oord\\w*)? ?${letter}( ?([ck]oord\\w*|wert|wgs ?84|utm|rd|l93|lv ?95))?|[ck]oord.* ${letter}`;
+
+// Each field's usual column names, the surest first, spelled as `plainWords` leaves them.
+const NAMES = mapValues(
+  {
+    id: ['cordon id'],
+    lat: [
+      '(.* )?(lat|latitude|breitengrad|breedtegraad|geogr\\w* breite)( .*)?|breite',
+      axis('y'),
+      'northing|north|hochwert|nord(wert)?|hoch|hw|n( koord\\w*)?',
+    ],
+    lon: [
+      '(.* )?(lon|lng|long|longitude|langengrad|lengtegraad|geogr\\w* lange)( .*)?|lange',
+      axis('x'),
+      'easting|east|rechtswert|ost(wert)?|rechts|rw|e( koord\\w*)?',
+    ],
+    position: [
+      '(the |wkt )?geom(etry|etrie)?|wkt|geojson|(geo )?shape',
+      'geo ?point.*|[ck]oordinate[ns]|coordinaten|coordonnees|lat(itude)? ?(lon|lng|long|longitude)|position|location|point|gps',
+    ],
+    kind: [
+      'kind',
+      'fire hydrant type|hydrant(en)? ?(kind|type?|art)|bau(art|form)',
+      'type?|art|soort|nature',
+      '(type?|art|soort) .*',
+      'water source|emergency',
+    ],
+    status: [
+      'status|statut',
+      'zustand|condition|etat|tostand|betriebs(zustand|status)|disponibilite',
+      '(status|statut|etat) .*|.* status',
+    ],
+    flowLpm: [
+      'flow( ?(lpm|rate))?',
+      '(.* )?(flow|durchfluss\\w*|leistung|\\w*menge|debit|debiet|capacity|capaciteit)( .*)?|gpm|lpm|l min|m3 h|q',
+    ],
+    ref: [
+      'ref',
+      '(?!objectid)(hydrant(en)?|obje[ck]t|asset|facility) ?(id|nr|no|num|number|nummer)|nr|no|number|nummer|numero',
+      'id',
+      '(?!haus|house|tel|phone|addr).* (nummer|numero)|(id|numero) .*',
+      'fid|objectid',
+    ],
+    name: [
+      'name',
+      'nom|naam|bezeichnung|title|titel|obje[ck]t ?(name)?',
+      '(?!addr|street|file).* name',
+    ],
+    type: [
+      'type?',
+      'art|kind|soort|[ck]ategor(y|ie)|obje[ck]t ?(art|type?)|nutzung',
+      'amenity',
+      'building',
+    ],
+    address: ['add?ress?e?|anschrift|addr full|(street|full) address'],
+    street: ['(addr )?street|strasse|str|ru|straat'],
+    place: ['addr place'],
+    houseNumber: ['(addr )?house ?(number|no)|haus ?(nummer|nr)|huisnummer'],
+    postcode: ['(addr )?post ?code|zip( code)?|plz|code postal'],
+    town: ['(addr )?city|town|ort|stadt|ville|commune|(woon)?plaats'],
+    notes: [
+      'notes?',
+      '(bemerkung|notiz|opmerking)(en)?|hinweise?|(remark|remarqu|comment)s?|description|beschreibung',
+    ],
+  },
+  (patterns) => patterns.map((pattern) => new RegExp(`^(${pattern})$`)),
+);
+
+// GIS programs add the column's type or unit: "BAUART (string)", "X,N,19,6".
+const bareName = (header) =>
+  plainWords(header.slice(0, 100).replace(/,[CNDFL],\d.*|\s*[([].*/, ''));
+
+/** The columns whose names fit `field`, as `{ column, rank }`, the best first. */
+export function columnsNamed(field, headers) {
+  const ranked = headers.map((header, column) => {
+    const name = bareName(header);
+    return { column, rank: NAMES[field].findIndex((pattern) => pattern.test(name)) };
+  });
+  return sortBy(
+    ranked.filter(({ rank }) => rank >= 0),
+    'rank',
+  );
+}
+
+/** How many different fields a row of cells names, which tells a header from a title. */
+export function countFieldNames(cells) {
+  const fields = cells
+    .map(bareName)
+    .map((name) =>
+      Object.keys(NAMES).find((field) => NAMES[field].some((pattern) => pattern.test(name))),
+    );
+  return new Set(fields.filter(Boolean)).size;
+}

@@ -1,0 +1,81 @@
+import maxBy from 'lodash/maxBy.js';
+import Papa from 'papaparse';
+import { countFieldNames } from './columnNames.js';
+import { checkTableSize } from './limits.js';
+import { refusal } from './messages.js';
+import { flowUnitIn } from './numbers.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_WITHIN_LINES = 25;
+const SLICE_CHARS = 200_000;
+const UNIT = /^\s*([([].*[)\]]|°.?|deg(rees)?|grad|[kcm]?m|%|-|bar|wgs ?84)\s*$/i;
+
+export const isBlankRow = (cells) => cells.join('').trim() === '';
+
+/** The header is the early line that, with one of the delimiters, names the most fields. */
+function findHeader(text) {
+  const lines = text.slice(0, SLICE_CHARS).split('\n', HEADER_WITHIN_LINES);
+  const readings = lines.flatMap((line, above) =>
+    DELIMITERS.filter((delimiter) => line.includes(delimiter) && !/^sep=/i.test(line)).map(
+      (delimiter) => {
+        const [cells] = Papa.parse(line, { delimiter }).data;
+        checkTableSize(0, cells.length);
+        const words = cells.filter((cell) => Number.isNaN(Number(cell)));
+        const named = countFieldNames(words);
+        return { above, delimiter, score: (named > 1 ? named * 1000 : 0) + words.length };
+      },
+    ),
+  );
+  const { above = 0, delimiter = ',' } = maxBy(readings, 'score') ?? {};
+  const offset = lines.slice(0, above).reduce((sum, line) => sum + line.length + 1, 0);
+  return { delimiter, offset, line: above + 1 };
+}
+
+/** Parses from `start` to a line end that is outside quotes. */
+function parseSlice(text, start, delimiter) {
+  for (let size = SLICE_CHARS; ; size *= 2) {
+    const lineEnd = text.indexOf('\n', start + size);
+    const slice = text.slice(start, lineEnd < 0 ? undefined : lineEnd);
+    const { data, errors } = Papa.parse(slice, { delimiter, newline: '\n' });
+    if (lineEnd < 0 || !errors.some(({ code }) => code === 'MissingQuotes'))
+      return { slice, data, errors };
+  }
+}
+
+const isUnitRow = (cells) =>
+  !cells.some((cell) => /\d[.,]\d|\d{3}/.test(cell)) &&
+  cells.some((cell) => UNIT.test(cell) || flowUnitIn(cell));
+
+/** Yields its progress, and returns `{ headers, rows, lines }` with each row's line in the file. */
+export function* csvTable(original) {
+  const text = original.replace(/\r\n?/g, '\n');
+  const header = findHeader(text);
+  const rows = [];
+  const lines = [];
+  let { line, offset } = header;
+  while (offset < text.length) {
+    const { slice, data, errors } = parseSlice(text, offset, header.delimiter);
+    const spansLines = slice.includes('"') && slice.split('\n').length > data.length;
+    const first = rows.length;
+    for (let at = 0; at < data.length; at++) {
+      rows.push(data[at]);
+      lines.push(line);
+      line += spansLines ? data[at].join('').split('\n').length : 1;
+    }
+    // A stray quote that swallows the following lines would lose their rows unseen.
+    const open = errors.find(
+      ({ code, row }) => code === 'MissingQuotes' || data[row].join('').includes('\n'),
+    );
+    if (open) throw refusal('list_open_quote', { line: lines[first + open.row] });
+    checkTableSize(rows.length - 2, 0);
+    offset += slice.length + 1;
+    yield Math.min(1, offset / text.length);
+  }
+  const [names = [], second = []] = rows;
+  const units = isUnitRow(second) ? second : [];
+  const headers = names.map((name, at) =>
+    units[at]?.trim() ? `${name.trim()} (${units[at].trim()})` : name.trim(),
+  );
+  const body = units.length ? 2 : 1;
+  return { headers, rows: rows.slice(body), lines: lines.slice(body) };
+}

@@ -1,0 +1,31 @@
+import pick from 'lodash/pick.js';
+import Papa from 'papaparse';
+import { pointFeature } from '../geojson.js';
+import { LIST_FIELDS, NEEDS_APOSTROPHE } from './fields.js';
+
+// Excel reads a file as UTF-8 only when it starts with this mark.
+const BYTE_ORDER_MARK = '\ufeff';
+
+function toCsv(collection, places) {
+  const fields = ['lat', 'lon', ...LIST_FIELDS[collection]];
+  const data = places.map((place) => [...fields.map((field) => place[field]), place.id]);
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse({ fields: [...fields, 'cordon_id'], data }, { escapeFormulae: NEEDS_APOSTROPHE })
+  );
+}
+
+function toGeojson(collection, places) {
+  const features = places.map((place) =>
+    JSON.stringify(
+      pointFeature(place, { ...pick(place, LIST_FIELDS[collection]), cordon_id: place.id }),
+    ),
+  );
+  return `{"type":"FeatureCollection","features":[\n${features.join(',\n')}\n]}\n`;
+}
+
+/** Both formats import again unchanged. */
+export const LIST_FORMATS = {
+  csv: { label: 'CSV', mime: 'text/csv', write: toCsv },
+  geojson: { label: 'GeoJSON', mime: 'application/geo+json', write: toGeojson },
+};

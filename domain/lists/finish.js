@@ -1,0 +1,7 @@
+/** Runs one of the importer's steps to its end without a pause, and gives its result. */
+export function finish(steps) {
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
+}

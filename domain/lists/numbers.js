@@ -1,0 +1,45 @@
+import { PLACE_LIMITS } from '../schemas/places.js';
+import { GALLON_L } from '../units.js';
+
+export const FLOW_UNITS = {
+  lpm: { label: 'l/min', lpm: 1, pattern: /\bl(it(er|re)s?|tr)?[ /_]*(per |pro )?min|lpm/ },
+  m3h: { label: 'm³/h', lpm: 1000 / 60, pattern: /(m3|cbm)[ /_]*(h|u|std)/ },
+  lps: { label: 'l/s', lpm: 60, pattern: /\bl ?[ /] ?s(e[ck])?\b|lps/ },
+  gpm: { label: 'gpm', lpm: GALLON_L, pattern: /gpm|gal(lons)?[ /]*(per )?min/ },
+};
+
+export function flowUnitIn(text) {
+  const plain = text.normalize('NFKC').toLowerCase().replace(/_/g, ' ');
+  return Object.keys(FLOW_UNITS).find((unit) => FLOW_UNITS[unit].pattern.test(plain));
+}
+
+const DECIMAL = /^[-+]?(\d+[.,]?\d*|[.,]\d+)(e[-+]?\d+)?$/i;
+const GROUPED = /^[-+]?\d{1,3}([.,])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
+
+/** A number with either decimal mark and any grouping, or NaN. A lone mark is the decimal one. */
+export function readNumber(cell) {
+  const digits = cell
+    .normalize('NFKC')
+    .replace(/[\s'’]/g, '')
+    .replace('−', '-');
+  if (digits.length > 40) return NaN;
+  if (DECIMAL.test(digits)) return Number(digits.replace(',', '.'));
+  const grouping = digits.match(GROUPED)?.[1];
+  return grouping ? Number(digits.split(grouping).join('').replace(',', '.')) : NaN;
+}
+
+const NO_FLOW = /^(|[-–?]|n\/?a|null|unknown|unbekannt|inconnu|onbekend)$/i;
+
+/** Litres a minute; null for a flow that is not known, and NaN for one that cannot be read. */
+export function readFlow(cell, columnUnit) {
+  const text = cell.normalize('NFKC').trim();
+  if (NO_FLOW.test(text)) return null;
+  const [digits] = text.match(/^[\d.,'’\s]*(e[-+]?\d+)?/i);
+  const unit = digits === text ? columnUnit : flowUnitIn(text.slice(digits.length));
+  if (!unit) return NaN;
+  // No hydrant gives 1.2 litres or gallons a minute, so there "1.200" and "1,200" are thousands.
+  const thousands = (unit === 'lpm' || unit === 'gpm') && /^[1-9]\d?[.,]\d{3}\s*$/.test(digits);
+  const lpm = Math.round(readNumber(digits) * (thousands ? 1000 : 1) * FLOW_UNITS[unit].lpm);
+  if (lpm === 0) return null;
+  return lpm <= PLACE_LIMITS.flowLpm ? lpm : NaN;
+}

@@ -1,0 +1,143 @@
+import { FlashList } from '@shopify/flash-list';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { LIST_FORMATS } from '../../../../domain/lists/exportList.js';
+import {
+  Button,
+  ButtonRow,
+  CardSlice,
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  SearchField,
+  useDialogs,
+} from '../../../components/index.js';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { shareList } from '../../../services/lists/shareList.js';
+import { useShowOnMap } from '../../map/useShowOnMap.js';
+import { SyncTag } from '../../settings/SyncTag.js';
+import { placeOf } from './placeOf.js';
+import { useListImport } from './useListImport.js';
+
+const ICONS = { objects: 'business', hydrants: 'water' };
+
+const labelOf = ({ name = '', ref = '', address = '' }) =>
+  `${name} ${ref} ${address}`.toLowerCase();
+
+/** Objects by name; hydrants with the defect ones first, since those are what an admin looks for. */
+function listed(collection, places, query) {
+  const wanted = query.trim().toLowerCase();
+  const found = wanted ? places.filter((place) => labelOf(place).includes(wanted)) : places;
+  if (collection === 'hydrants') return partition(found, { status: 'defect' }).flat();
+  return sortBy(found, labelOf);
+}
+
+function PlaceRow({ collection, record }) {
+  const { t, format } = useText();
+  const showOnMap = useShowOnMap();
+  const place = placeOf(collection, record, t);
+  const facts =
+    collection === 'objects'
+      ? [t(`object.type.${record.type}`), record.address]
+      : [t(`hydrant.status.${record.status}`), record.flowLpm && format.flow(record.flowLpm)];
+  const defect = record.status === 'defect';
+  return (
+    <Row
+      icon={defect ? 'construct' : ICONS[collection]}
+      iconTone={defect ? 'warning' : 'plain'}
+      title={place.title}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      onPress={() => showOnMap('place', { place })}
+    >
+      {record.syncState === 'local' && <SyncTag record={record} />}
+    </Row>
+  );
+}
+
+export function PlaceListScreen({
+  route: {
+    params: { collection },
+  },
+}) {
+  const { t, format } = useText();
+  const services = useServices();
+  const dialogs = useDialogs();
+  const showOnMap = useShowOnMap();
+  const importList = useListImport();
+  const places = useAppStore('records', (records) => records[collection]);
+  const loaded = useAppStore('records', (records) => records.loaded[collection]);
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const rows = useMemo(() => listed(collection, places, query), [collection, places, query]);
+  const words = (key, values) => t(`placeList.${collection}.${key}`, values);
+
+  const pickList = () =>
+    dialogs.attempt(async () => {
+      const [file] = await services.device.picker.pick({ multiple: false });
+      if (file) await importList(file, collection);
+    });
+
+  async function exportList() {
+    const options = Object.entries(LIST_FORMATS).map(([value, { label }]) => ({
+      value,
+      label,
+      hint: t(`placeList.formatHint.${value}`),
+    }));
+    const chosen = await dialogs.choose({ title: t('placeList.export'), options });
+    if (chosen)
+      await dialogs.attempt(() =>
+        shareList(services, { collection, format: chosen, title: words('title') }),
+      );
+  }
+
+  const count = places.length;
+  return (
+    <Screen
+      scroll={false}
+      title={words('title')}
+      subtitle={count > 0 && words('count', { count, number: format.number(count) })}
+      actions={
+        count > 0 && (
+          <IconButton icon="share-outline" label={t('placeList.export')} onPress={exportList} />
+        )
+      }
+      header={
+        count > 0 && <SearchField label={words('search')} value={typed} onChangeText={setTyped} />
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            grow
+            variant="secondary"
+            icon="add"
+            label={t('placeList.add')}
+            onPress={() => showOnMap('editPlace', { collection })}
+          />
+          <Button grow icon="download-outline" label={t('placeList.import')} onPress={pickList} />
+        </ButtonRow>
+      }
+    >
+      {!loaded && <EmptyState busy title={t('common.loading')} />}
+      {loaded && !count && (
+        <EmptyState icon={ICONS[collection]} title={words('empty')} message={words('emptyHint')} />
+      )}
+      {count > 0 && !rows.length && <EmptyState icon="search" title={t('placeList.noMatch')} />}
+      {rows.length > 0 && (
+        <FlashList
+          data={rows}
+          keyExtractor={(record) => record.id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item, index }) => (
+            <CardSlice first={index === 0} last={index === rows.length - 1}>
+              <PlaceRow collection={collection} record={item} />
+            </CardSlice>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { ADDRESS_PARTS, LIST_FIELDS } from '../../../../../domain/lists/fields.js';
+import { FLOW_UNITS } from '../../../../../domain/lists/numbers.js';
+import { USUAL_PROJECTIONS } from '../../../../../domain/lists/projections.js';
+import { Card, Row } from '../../../../components/index.js';
+import { useText } from '../../../../context/text.js';
+import { columnLabel, wordLabel } from './useCorrections.js';
+
+const ICONS = {
+  position: 'location',
+  kind: 'water',
+  flowLpm: 'speedometer',
+  status: 'construct',
+  ref: 'pricetag',
+  name: 'business',
+  type: 'shapes',
+  address: 'mail',
+  notes: 'document-text',
+};
+
+function describe(field, { table, choices, result: { plan } }, t) {
+  const { columns, epsg, flowUnit } = plan;
+  const named = (...fields) =>
+    fields
+      .filter((name) => columns[name] != null)
+      .map((name) => columnLabel(t, table, columns[name]))
+      .join(', ');
+  const details = {
+    position: [
+      named('position') || named('lat', 'lon'),
+      plan.swap && t('lists.swapped'),
+      epsg && (USUAL_PROJECTIONS[epsg] ?? `EPSG:${epsg}`),
+    ],
+    kind: [
+      named('kind'),
+      choices.kind &&
+        t(named('kind') ? 'lists.otherwise' : 'lists.allRows', {
+          kind: wordLabel(t, 'kind', choices.kind),
+        }),
+    ],
+    flowLpm: [
+      named('flowLpm'),
+      named('flowLpm') &&
+        t(flowUnit === 'lpm' ? 'lists.readAs' : 'lists.convertedFrom', {
+          unit: FLOW_UNITS[flowUnit].label,
+        }),
+    ],
+    address: [named('address') || named(...ADDRESS_PARTS)],
+  };
+  return (details[field] ?? [named(field)]).filter(Boolean).join(' · ');
+}
+
+export function ColumnsCard({ collection, list, corrections }) {
+  const { t } = useText();
+  return (
+    <Card title={t('lists.columns')}>
+      {['position', ...LIST_FIELDS[collection]].map((field) => (
+        <Row
+          key={field}
+          icon={ICONS[field]}
+          title={t(`lists.field.${field}`)}
+          subtitle={describe(field, list, t) || t('lists.noColumn')}
+          onPress={() => corrections.field(field)}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { bboxOf } from '../../../../../domain/geo.js';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  ProgressBar,
+  Screen,
+  useDialogs,
+} from '../../../../components/index.js';
+import { useAppearance } from '../../../../context/appearance.js';
+import { useAppStore, useServices } from '../../../../context/services.js';
+import { useText } from '../../../../context/text.js';
+import { previewLayer } from '../../../../services/lists/previewLayer.js';
+import { createListImport } from '../../../../stores/lists/listImport.js';
+import { MapPreview } from '../../../map/MapPreview.js';
+import { ColumnsCard } from './ColumnsCard.js';
+import { Findings } from './Findings.js';
+import { OpenQuestion } from './OpenQuestion.js';
+import { useCorrections } from './useCorrections.js';
+import { WordCards } from './WordCards.js';
+
+function Dots({ items }) {
+  const { wide } = useAppearance();
+  const shown = useMemo(
+    () => ({ descriptions: [previewLayer(items)], bbox: bboxOf(items) }),
+    [items],
+  );
+  return <MapPreview {...shown} style={wide ? styles.largeMap : styles.map} />;
+}
+
+function Preview({ collection, list }) {
+  const { format } = useText();
+  const corrections = useCorrections(list);
+  const { result, error } = list;
+  return (
+    <>
+      {error && <Notice tone="danger" message={format.error(error)} />}
+      {result.plan.question && <OpenQuestion plan={result.plan} corrections={corrections} />}
+      {result.items.length > 0 && <Dots items={result.items} />}
+      <Findings result={result} />
+      <ColumnsCard collection={collection} list={list} corrections={corrections} />
+      <WordCards list={list} corrections={corrections} />
+    </>
+  );
+}
+
+export function ListImportScreen({ navigation, route: { params } }) {
+  const { collection, filename } = params;
+  const { t, format } = useText();
+  const services = useServices();
+  const dialogs = useDialogs();
+  const [store] = useState(() => createListImport(services, params));
+  const list = useStore(store);
+  const loaded = useAppStore('records', (records) => records.loaded[collection]);
+  const { result, error, progress, start } = list;
+  useEffect(start, [start]);
+
+  async function commit() {
+    if (!(await dialogs.attempt(list.commit))) return;
+    services.device.haptics.success();
+    navigation.goBack();
+    dialogs.inform({
+      title: t('lists.result', {
+        imported: format.number(result.items.length),
+        skipped: format.number(result.problems.length),
+      }),
+      message: t(services.connection.getState().online ? 'lists.sending' : 'lists.waiting'),
+    });
+  }
+
+  const count = result?.items.length;
+  const footer = result && (
+    <>
+      {progress !== null && <ProgressBar value={progress} label={t('lists.reading')} />}
+      <Button
+        icon="checkmark"
+        label={
+          count
+            ? t(`lists.import.${collection}`, { count, number: format.number(count) })
+            : t('lists.nothing')
+        }
+        disabled={!count || !loaded || progress !== null || Boolean(error)}
+        onPress={commit}
+      />
+    </>
+  );
+  return (
+    <Screen title={t(`lists.title.${collection}`)} subtitle={filename} footer={footer}>
+      {result && <Preview collection={collection} list={list} />}
+      {!result && error && (
+        <EmptyState
+          icon="alert-circle"
+          tone="danger"
+          title={t('lists.unreadable')}
+          message={format.error(error)}
+        />
+      )}
+      {!result && !error && (
+        <EmptyState busy title={t('lists.reading')}>
+          <ProgressBar value={progress} label={t('lists.reading')} style={styles.progress} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 170 },
+  largeMap: { height: 280 },
+  progress: { width: 220 },
+});
