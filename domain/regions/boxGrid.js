@@ -1,14 +1,12 @@
-import sortBy from 'lodash/sortBy.js';
 import sortedIndex from 'lodash/sortedIndex.js';
-import sortedUniq from 'lodash/sortedUniq.js';
 
 /**
  * Cuts the plane along every edge of `boxes` and `frame`, so that each cell lies wholly inside or
  * outside the boxes. Cell (column, row) runs from `xs[column]` and `ys[row]` to the next cuts.
  */
 export function boxGrid(boxes, frame = []) {
-  const cuts = (axis) =>
-    sortedUniq(sortBy([frame, ...boxes].flatMap((box) => box.filter((_, i) => i % 2 === axis))));
+  const edges = [frame, ...boxes].flat();
+  const cuts = (axis) => [...new Set(edges.filter((_, i) => i % 2 === axis))].sort((a, b) => a - b);
   const [xs, ys] = [cuts(0), cuts(1)];
   const rows = ys.map(() => new Uint8Array(xs.length));
   for (const [left, low, right, high] of boxes) {

@@ -37,11 +37,10 @@ export const fitsOnDevice = (areas) => countTilePacks(areas) <= TILE_PACK_LIMIT;
 
 /** The highest `maxZoom`, up to its own, at which `area` fits beside `others`, or null. */
 export function zoomThatFits(area, others = []) {
-  for (let maxZoom = area.maxZoom; maxZoom >= 0; maxZoom -= 1) {
-    const minZoom = Math.min(area.minZoom, maxZoom);
-    if (fitsOnDevice([{ ...area, minZoom, maxZoom }, ...others])) return maxZoom;
-  }
-  return null;
+  const bandEnds = BANDS.map(({ last }) => last).filter((last) => last < area.maxZoom);
+  const fits = (maxZoom) =>
+    fitsOnDevice([{ ...area, minZoom: Math.min(area.minZoom, maxZoom), maxZoom }, ...others]);
+  return [area.maxZoom, ...bandEnds.reverse()].find(fits) ?? null;
 }
 
 /** What an area's download from Mapbox may come to, in bytes. */

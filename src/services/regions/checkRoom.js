@@ -3,6 +3,7 @@ import floor from 'lodash/floor.js';
 import { Problem } from '../../../domain/Problem.js';
 import { fitsOnDevice } from '../../../domain/regions/tilePacks.js';
 import { MB } from '../../../domain/units.js';
+import { progressOf } from './packs.js';
 
 const MARGIN = 0.1;
 
@@ -11,7 +12,7 @@ export async function checkRoom({ files, mapPacks }, region, entries) {
   const heldAreas = Object.values(entries).flatMap(({ held }) => held ?? []);
   if (!fitsOnDevice([region, ...heldAreas])) throw new Problem('pack_limit');
 
-  const left = 1 - (entries[region.id]?.progress?.fraction ?? 0);
+  const left = 1 - (progressOf(entries[region.id], region)?.fraction ?? 0);
   const neededBytes = Math.round(mapPacks.estimate(region).likely * (left + MARGIN));
   const freeBytes = await files.freeBytes();
   if (freeBytes < neededBytes) {

@@ -1,6 +1,6 @@
 import { createDeadline, refuseIfAborted } from '../lifetime.js';
 import { downloadPack } from './downloadPack.js';
-import { bytesOf, packsOf } from './packs.js';
+import { areaOf, bytesOf, packsOf } from './packs.js';
 import { createProgressMeter } from './progressMeter.js';
 
 // One tile pack can take minutes on a weak signal, so each try waits longer for progress.
@@ -48,7 +48,8 @@ export async function downloadRegion({ device, log }, region, { signal, onProgre
   for (const pack of packsOf(region.id, region, config.mapStyles)) {
     const measure = createProgressMeter(mapPacks.estimate(region).likely);
     const night = verified.length > 0;
-    const onCounts = (counts) => onProgress({ ...measure(counts, clock.now()), night });
+    const onCounts = (counts) =>
+      onProgress({ ...measure(counts, clock.now()), night, ...areaOf(region) });
     verified.push(await persevere(mapPacks, pack, { signal, onCounts, onLateError }));
     const settled = mapPacks
       .settle(pack)

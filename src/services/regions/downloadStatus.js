@@ -1,4 +1,4 @@
-import { isCurrent } from './packs.js';
+import { isCurrent, progressOf } from './packs.js';
 
 function statusOf(region, entry, activeId) {
   if (!entry) return 'none';
@@ -16,7 +16,11 @@ export const describeDownloads = (regions, { entries, activeId }) =>
   Object.fromEntries(
     regions.map((region) => [
       region.id,
-      { ...entries[region.id], status: statusOf(region, entries[region.id], activeId) },
+      {
+        ...entries[region.id],
+        progress: progressOf(entries[region.id], region),
+        status: statusOf(region, entries[region.id], activeId),
+      },
     ]),
   );
 

@@ -8,6 +8,10 @@ export const areaOf = ({ bbox, minZoom, maxZoom }) => ({ bbox, minZoom, maxZoom 
 /** Whether what the device holds of a region is the region as it is defined now. */
 export const isCurrent = (held, region) => Boolean(held) && isEqual(areaOf(held), areaOf(region));
 
+/** An entry's progress, unless it was made before the region changed. */
+export const progressOf = (entry, region) =>
+  isCurrent(entry?.progress, region) ? entry.progress : null;
+
 /**
  * A region's packs, the day's first. A name says all that its pack holds, so a changed region
  * downloads beside its old packs.
