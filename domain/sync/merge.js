@@ -1,8 +1,12 @@
+import union from 'lodash/union.js';
 import { sameContent } from './content.js';
 
 const MOST_RECEIPTS = 100;
 
-const contentVersion = ({ record, lineage }) => lineage.sameSince ?? record.version;
+/** Whether whoever saw `version` of a record saw what it holds now. */
+const isCurrent = ({ record, lineage }, version) =>
+  (version >= (lineage.sameSince ?? record.version) && version <= record.version) ||
+  version === lineage.recoveredFrom;
 
 const copyOf = (loser, id) => ({
   ...loser,
@@ -12,49 +16,55 @@ const copyOf = (loser, id) => ({
   wasDelete: loser.deleted,
 });
 
-/** The copy that holds this sender's previous edit, unless somebody has dealt with it since. */
-function untouchedCopy(ledger, collection, receipt) {
-  const copy = receipt?.copy && ledger.find(collection, receipt.copy.id)?.record;
-  return copy && copy.version === receipt.copy.version ? copy : null;
+/** The copy that holds the losing edit which this one continues, unless somebody has dealt with it. */
+function untouchedCopy(ledger, { collection, baseVersion }, receipt) {
+  if (receipt?.copy?.baseVersion !== baseVersion) return null;
+  const { record } = ledger.find(collection, receipt.copy.id);
+  return record.version === receipt.copy.version ? record : null;
 }
 
-function settleConflict(ledger, { collection, state }, current, receipt, newId) {
-  const earlier = untouchedCopy(ledger, collection, receipt);
+function settleConflict(ledger, edit, current, receipt) {
+  const { collection, state, baseVersion, madeOn } = edit;
+  const ownCopy = untouchedCopy(ledger, edit, receipt);
   if (state.updatedAt <= current.updatedAt) {
-    const { id, version } = ledger.write(collection, copyOf(state, earlier?.id ?? newId()));
-    return { status: 'conflict', won: false, version: current.version, copy: { id, version } };
+    const { id, version } = ledger.write(collection, copyOf(state, ownCopy?.id ?? ledger.newId()));
+    const copy = { id, version, baseVersion };
+    return { status: 'conflict', won: false, version: current.version, copy };
   }
-  if (earlier) ledger.write(collection, { ...earlier, deleted: true });
-  ledger.write(collection, copyOf(current, newId()));
-  return { status: 'conflict', won: true, version: ledger.write(collection, state).version };
+  if (ownCopy) ledger.write(collection, { ...ownCopy, deleted: true });
+  ledger.write(collection, copyOf(current, ledger.newId()));
+  const { version } = ledger.write(collection, state, madeOn);
+  return { status: 'conflict', won: true, version };
 }
 
-function decide(ledger, edit, row, receipt, newId) {
-  const { collection, state, baseVersion } = edit;
+function decide(ledger, edit, receipt) {
+  const { collection, state, madeOn } = edit;
+  const row = ledger.find(collection, state.id);
   if (row && sameContent(collection, row.record, state)) {
     return { status: 'applied', version: row.record.version };
   }
   // A sender knows what it wrote itself, even if the reply with that version never reached it.
-  const known = Math.max(baseVersion, receipt && !receipt.copy ? receipt.version : 0);
-  if (!row || known >= contentVersion(row)) {
-    return { status: 'applied', version: ledger.write(collection, state).version };
+  const known = receipt && !receipt.copy ? [...madeOn, receipt.version] : madeOn;
+  if (!row || known.some((version) => isCurrent(row, version))) {
+    return { status: 'applied', version: ledger.write(collection, state, madeOn).version };
   }
-  return settleConflict(ledger, edit, row.record, receipt, newId);
+  return settleConflict(ledger, edit, row.record, receipt);
 }
 
 /**
  * The merge rule. An edit made on the current content is applied. Of two edits of one version the
  * newer `updatedAt` wins, and the other is kept as a copy. A repeat, or a straggler that a later
  * edit of the same sender has overtaken, changes nothing.
+ *
+ * `state` is the record as the edit leaves it, and `madeOn` its base version with those before it.
  */
-export function mergeEdit(ledger, edit, newId) {
+export function mergeEdit(ledger, edit) {
   const { collection, state, sender, editId } = edit;
-  const row = ledger.find(collection, state.id);
-  const receipts = row?.lineage.receipts ?? [];
+  const receipts = ledger.find(collection, state.id)?.lineage.receipts ?? [];
   const receipt = receipts.find((kept) => kept.sender === sender);
   if (receipt && editId <= receipt.editId) return receipt;
 
-  const outcome = { ...decide(ledger, edit, row, receipt, newId), sender, editId };
+  const outcome = { ...decide(ledger, edit, receipt), sender, editId };
   ledger.annotate(collection, state.id, {
     receipts: [...receipts.filter((kept) => kept !== receipt), outcome].slice(-MOST_RECEIPTS),
   });
@@ -63,20 +73,19 @@ export function mergeEdit(ledger, edit, newId) {
 
 /**
  * Takes back version `baseVersion` of a record, which a restore from a dump has lost. Devices may
- * each return a different lost version, in any order: the latest stands, with no conflict among
- * them. Only an edit made since the restore can conflict with it.
+ * each return a different one, in any order: a version that the record has already passed through
+ * changes nothing, and any other is merged like an edit.
  */
-export function recoverEdit(ledger, edit, isLost, newId) {
-  const { collection, state, baseVersion } = edit;
-  const row = ledger.find(collection, state.id);
-  if (row && (!isLost(baseVersion) || baseVersion <= row.lineage.recovered)) {
-    return { status: 'applied', version: row.record.version };
+export function recoverEdit(ledger, edit) {
+  const { collection, state, baseVersion, madeOn } = edit;
+  const { record, lineage } = ledger.find(collection, state.id) ?? {};
+  if (record && union([record.version], record.earlier, lineage.returned).includes(baseVersion)) {
+    return { status: 'applied', version: record.version };
   }
-  if (row && baseVersion < contentVersion(row)) {
-    const outcome = mergeEdit(ledger, { ...edit, sender: '', editId: baseVersion }, newId);
-    ledger.annotate(collection, state.id, { recovered: baseVersion });
-    return outcome;
-  }
-  const lineage = { sameSince: baseVersion, recovered: baseVersion };
-  return { status: 'applied', version: ledger.write(collection, state, lineage).version };
+  const outcome = decide(ledger, edit);
+  ledger.annotate(collection, state.id, {
+    returned: union(lineage?.returned, madeOn).slice(-MOST_RECEIPTS),
+    ...(!outcome.copy && { recoveredFrom: baseVersion }),
+  });
+  return outcome;
 }

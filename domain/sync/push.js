@@ -22,10 +22,6 @@ export const copiesNamedBy = (rows) =>
     (lineage.receipts ?? []).flatMap(({ copy }) => (copy ? { collection, id: copy.id } : [])),
   );
 
-/** The versions that a push claims the server has lost. */
-export const versionsReturnedBy = ({ edits }) =>
-  edits.map(({ sent }) => sent?.recovered && sent.baseVersion).filter(Number.isSafeInteger);
-
 function stateAfter(ledger, collection, edit, serverTime) {
   const { id, deleted, fields, conflictOf, wasDelete, recovered } = edit;
   const current = ledger.find(collection, id)?.record;
@@ -46,28 +42,27 @@ function stateAfter(ledger, collection, edit, serverTime) {
 
 /**
  * Merges a parsed push into a ledger that holds the records it names, and returns one result for
- * each edit. `digest` hashes a text, and `isLost` tells whether a version is missing from history.
+ * each edit. `digest` hashes a text.
  */
-export function applyPush(ledger, { deviceId, sentAt, edits }, { newId, digest, isLost }) {
+export function applyPush(ledger, { deviceId, sentAt, edits }, digest) {
   const { actor, nowMs } = ledger;
 
-  function merge(collection, sent) {
-    const edit = readEdit(ledger, collection, sent);
-    const { baseVersion, editId, recovered } = edit;
-    const serverTime = serverTimeOf({ nowMs, sentAt: recovered ? undefined : sentAt });
-    const state = stateAfter(ledger, collection, edit, serverTime);
-    if (recovered) return recoverEdit(ledger, { collection, state, baseVersion }, isLost, newId);
+  // A script that does not number its edits is known again by what it sent.
+  function senderOf({ editId, baseVersion, updatedAt, deleted, fields }, sent) {
+    if (deviceId !== undefined && editId !== undefined) return [actor.id, deviceId];
+    const given = Object.entries(fields).filter(([field]) => field in sent);
+    return [actor.id, baseVersion, updatedAt, deleted, given];
+  }
 
-    // A script that does not number its edits is known again by what it sent.
-    const numbered = deviceId !== undefined && editId !== undefined;
-    const given = Object.entries(edit.fields).filter(([field]) => field in sent);
-    const mark = numbered ? deviceId : [baseVersion, edit.updatedAt ?? nowMs, edit.deleted, given];
-    const sender = digest(JSON.stringify([actor.id, mark]));
-    return mergeEdit(
-      ledger,
-      { collection, state, baseVersion, sender, editId: editId ?? 0 },
-      newId,
-    );
+  function merge(collection, sent) {
+    const read = readEdit(ledger, collection, sent);
+    const { baseVersion, earlier, editId = 0, recovered } = read;
+    const serverTime = serverTimeOf({ nowMs, sentAt: recovered ? undefined : sentAt });
+    const state = stateAfter(ledger, collection, read, serverTime);
+    const madeOn = [...earlier, baseVersion].filter((one) => one > 0 && one <= baseVersion);
+    const edit = { collection, state, baseVersion, madeOn, editId };
+    if (recovered) return recoverEdit(ledger, edit);
+    return mergeEdit(ledger, { ...edit, sender: digest(JSON.stringify(senderOf(read, sent))) });
   }
 
   return edits.map(({ collection, sent }) => {

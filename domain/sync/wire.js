@@ -10,6 +10,7 @@ const count = z.int().min(0);
 export const editEnvelope = z.object({
   id,
   baseVersion: count.nullish().transform((version) => version ?? 0),
+  earlier: z.array(count).max(100).default([]),
   editId: count.optional(),
   updatedAt: instant.nullish(),
   createdAt: instant.nullish(),

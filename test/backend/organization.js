@@ -29,9 +29,14 @@ export function createOrganization(name, onCommit = () => {}) {
   // Within one millisecond, a restore could otherwise make the ledger repeat a version.
   let highest = 0;
 
-  function commit(actor, work, nowMs = Date.now()) {
+  function commit(actor, work) {
     const since = head();
-    const ledger = openLedger({ actor: { ...actor, orgId: id }, head: highest, nowMs });
+    const ledger = openLedger({
+      actor: { ...actor, orgId: id },
+      head: highest,
+      nowMs: Date.now(),
+      newId: randomUUID,
+    });
     ledger.load(rows.values());
     const result = work(ledger);
     for (const row of ledger.takeUnstored()) {
@@ -59,14 +64,8 @@ export function createOrganization(name, onCommit = () => {}) {
         .filter((record) => !record.deleted && !record.conflictOf),
 
     save: (actor, collection, list) =>
-      commit(actor, (ledger) =>
-        list.map((fields) => ledger.patch(collection, { id: randomUUID(), ...fields })),
-      ),
-
-    push(actor, push, nowMs) {
-      const tools = { newId: randomUUID, digest: (text) => text, isLost };
-      return commit(actor, (ledger) => applyPush(ledger, push, tools), nowMs);
-    },
+      commit(actor, (ledger) => list.map((fields) => ledger.patch(collection, fields))),
+    push: (actor, push) => commit(actor, (ledger) => applyPush(ledger, push, String)),
 
     pull({ since = 0, seen = 0 } = {}) {
       const firstLost = Math.min(...[since, seen].filter(isLost));

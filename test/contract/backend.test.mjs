@@ -4,6 +4,7 @@ import { createMemoryBackend } from '../backend/index.js';
 import { accountsContract } from './backend/accounts.mjs';
 import { conflictsContract } from './backend/conflicts.mjs';
 import { liveContract } from './backend/live.mjs';
+import { restoreContract } from './backend/restore.mjs';
 import { retriesContract } from './backend/retries.mjs';
 import { switchesContract } from './backend/switches.mjs';
 import { syncContract } from './backend/sync.mjs';
@@ -13,6 +14,7 @@ const CONTRACTS = [
   syncContract,
   conflictsContract,
   retriesContract,
+  restoreContract,
   liveContract,
 ];
 

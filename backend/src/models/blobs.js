@@ -3,8 +3,14 @@ export async function beginBlob(db, orgId) {
   return rows[0].key;
 }
 
+/** Does not wait for the disk: `finishBlob` does, and with it for everything written before. */
 export const insertChunk = (db, key, position, bytes) =>
-  db.query('INSERT INTO blob_chunks VALUES ($1, $2, $3)', [key, position, bytes]);
+  db.query({
+    name: 'insert-chunk',
+    text: `INSERT INTO blob_chunks SELECT $1, $2, $3
+           FROM set_config('synchronous_commit', 'off', true)`,
+    values: [key, position, bytes],
+  });
 
 export const finishBlob = (db, { key, sizeBytes, sha256, chunks }) =>
   db.query('UPDATE blobs SET size_bytes = $2, sha256 = $3, chunks = $4 WHERE key = $1', [
@@ -25,11 +31,12 @@ export async function findBlob(db, orgId, key) {
 
 /** Resolves to null if the blob has been removed. */
 export async function readChunk(db, orgId, key, { position, offset, length }) {
-  const { rows } = await db.query(
-    `SELECT substring(bytes FROM $4 FOR $5) AS bytes FROM blob_chunks JOIN blobs USING (key)
-     WHERE org_id = $1 AND key = $2 AND position = $3`,
-    [orgId, key, position, offset + 1, length],
-  );
+  const { rows } = await db.query({
+    name: 'read-chunk',
+    text: `SELECT substring(bytes FROM $4 FOR $5) AS bytes
+           FROM blob_chunks JOIN blobs USING (key) WHERE org_id = $1 AND key = $2 AND position = $3`,
+    values: [orgId, key, position, offset + 1, length],
+  });
   return rows[0]?.bytes ?? null;
 }
 

@@ -7,34 +7,34 @@ import { pipeline } from 'node:stream/promises';
 import { CHUNK_BYTES } from '../../../domain/blobs.js';
 import { Problem } from '../../../domain/Problem.js';
 import { beginBlob, finishBlob, insertChunk, readChunk, removeBlob } from '../models/blobs.js';
-import { sha256 } from './digest.js';
 import { tooLarge } from './problems.js';
 
-async function* inChunks(source, maxBytes) {
+// The size of a row. pg copies each value several times, so small rows keep memory flat.
+const ROW_BYTES = 256 * 1024;
+
+/** Yields one and the same buffer, filled anew each time. */
+async function* inRows(source, maxBytes) {
   // A request must outlive its refusal, or the sender would never hear the reason.
   const pieces = source.iterator?.({ destroyOnReturn: false }) ?? source;
-  let held = [];
-  let heldBytes = 0;
+  const row = Buffer.allocUnsafe(ROW_BYTES);
+  let filled = 0;
   let totalBytes = 0;
   for await (const piece of source instanceof Uint8Array ? [source] : pieces) {
     totalBytes += piece.length;
     if (totalBytes > maxBytes) throw tooLarge(maxBytes);
-    held.push(piece);
-    heldBytes += piece.length;
-    if (heldBytes < CHUNK_BYTES) continue;
-
-    let rest = Buffer.concat(held);
-    for (; rest.length >= CHUNK_BYTES; rest = rest.subarray(CHUNK_BYTES)) {
-      yield rest.subarray(0, CHUNK_BYTES);
+    for (let at = 0; at < piece.length;) {
+      const part = piece.subarray(at, at + ROW_BYTES - filled);
+      row.set(part, filled);
+      at += part.length;
+      filled = (filled + part.length) % ROW_BYTES;
+      if (filled === 0) yield row;
     }
-    held = [rest];
-    heldBytes = rest.length;
   }
-  if (heldBytes > 0) yield Buffer.concat(held);
+  if (filled > 0) yield row.subarray(0, filled);
 }
 
 /**
- * Stores a request, a stream or a buffer. Each chunk is a statement of its own, so a slow sender
+ * Stores a request, a stream or a buffer. Each row is a statement of its own, so a slow sender
  * holds no database connection.
  */
 export async function storeBlob({ db }, orgId, source, { maxBytes = Infinity } = {}) {
@@ -43,14 +43,19 @@ export async function storeBlob({ db }, orgId, source, { maxBytes = Infinity } =
   const key = await beginBlob(db, orgId);
   const whole = createHash('sha256');
   const chunks = [];
+  let chunk = createHash('sha256');
   let sizeBytes = 0;
   try {
-    for await (const bytes of inChunks(source, maxBytes)) {
-      await insertChunk(db, key, chunks.length, bytes);
+    for await (const bytes of inRows(source, maxBytes)) {
+      await insertChunk(db, key, sizeBytes / ROW_BYTES, bytes);
       whole.update(bytes);
-      chunks.push(sha256(bytes));
+      chunk.update(bytes);
       sizeBytes += bytes.length;
+      if (sizeBytes % CHUNK_BYTES > 0) continue;
+      chunks.push(chunk.digest('hex'));
+      chunk = createHash('sha256');
     }
+    if (sizeBytes % CHUNK_BYTES > 0) chunks.push(chunk.digest('hex'));
     const blob = { key, sizeBytes, sha256: whole.digest('hex'), chunks };
     await finishBlob(db, blob);
     return blob;
@@ -63,9 +68,9 @@ export async function storeBlob({ db }, orgId, source, { maxBytes = Infinity } =
 async function* bytesOf({ db }, orgId, blob, { start = 0, end = Infinity } = {}) {
   const stop = Math.min(end, blob.sizeBytes);
   for (let at = start; at < stop;) {
-    const offset = at % CHUNK_BYTES;
-    const length = Math.min(CHUNK_BYTES - offset, stop - at);
-    const position = Math.floor(at / CHUNK_BYTES);
+    const offset = at % ROW_BYTES;
+    const length = Math.min(ROW_BYTES - offset, stop - at);
+    const position = Math.floor(at / ROW_BYTES);
     const bytes = await readChunk(db, orgId, blob.key, { position, offset, length });
     if (!bytes) throw new Problem('not_found', 'The file has been removed');
     yield bytes;

@@ -45,10 +45,7 @@ function openBatch(context, actor, db, ledger) {
     const saved = [];
     for (const part of chunk(list, ROWS_PER_STATEMENT)) {
       await load(part.filter(({ id }) => id).map(({ id }) => ({ collection, id })));
-      for (const fields of part) {
-        const id = fields.id ?? randomUUID();
-        saved.push(ledger.patch(collection, { ...withoutUndefined(fields), id }));
-      }
+      for (const fields of part) saved.push(ledger.patch(collection, withoutUndefined(fields)));
       await store();
     }
     return saved;
@@ -65,7 +62,7 @@ export const changeRecords = (context, actor, work) =>
   context.inTurn(actor.orgId, () =>
     context.db.transaction(async (db) => {
       const head = await lockOrganization(db, actor.orgId);
-      const ledger = openLedger({ actor, head, nowMs: Date.now() });
+      const ledger = openLedger({ actor, head, nowMs: Date.now(), newId: randomUUID });
       const batch = openBatch(context, actor, db, ledger);
       const result = await work(batch);
 

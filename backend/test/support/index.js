@@ -4,7 +4,7 @@ import { readConfig } from '../../src/config/index.js';
 import { addOrganization } from '../../src/services/organizations.js';
 import { startServer } from '../../src/startServer.js';
 import { signIn } from './client.js';
-import { createDatabase } from './database.js';
+import { createDatabase, dumpRecords } from './database.js';
 
 export { clientOf, issueKey, signIn } from './client.js';
 export { createDatabase } from './database.js';
@@ -31,6 +31,7 @@ export async function startBackend({ env } = {}) {
     ...server,
     databaseUrl: config.databaseUrl,
     addOrganization: (fields) => addOrganization(server.context, fields),
+    dump: (orgId) => dumpRecords(server.context.db, orgId),
     async close() {
       await server.close();
       await database?.drop();

@@ -1,0 +1,151 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { createOrganization } from '../../test/backend/organization.js';
+import { COLLECTION_NAMES } from '../collections.js';
+import { pushBody } from './wire.js';
+
+const RUNS = { seed: 20_270_107, numRuns: Number(process.env.RUNS ?? 150) };
+const ADMIN = { id: randomUUID(), role: 'admin' };
+const ID = randomUUID();
+
+/** The least that a device does for one incident: it holds a copy, and at most one unsent edit. */
+function createDevice(server, deviceId) {
+  const send = (incidents) => server.push(ADMIN, pushBody.parse({ deviceId, incidents }));
+  let held = new Map();
+  let since = 0;
+  let queued = null;
+  let stalled = null;
+
+  function pull() {
+    const { incidents, cursor, reset, keptVersion } = server.pull({ since });
+    const lost = [...held.values()].filter(({ version }) => version > keptVersion);
+    if (reset) held = new Map();
+    for (const record of incidents) held.set(record.id, record);
+    since = Number(cursor);
+    if (lost.length === 0) return;
+    send(lost.map((record) => ({ ...record, baseVersion: record.version, recovered: true })));
+    pull();
+  }
+
+  pull();
+  return {
+    pull,
+    /** Returns the title that the edit was made on. */
+    edit(editId, minute) {
+      const seen = queued ?? { ...held.get(ID), baseVersion: held.get(ID).version };
+      const updatedAt = new Date(minute * 60_000).toISOString();
+      queued = { ...seen, editId, updatedAt, title: String(editId) };
+      return seen.title;
+    },
+    sync() {
+      pull();
+      if (queued) send([queued]);
+      queued = null;
+      pull();
+    },
+    loseReply: () => queued && send([queued]),
+    stall: () => (stalled = queued),
+    arriveLate: () => stalled && send([stalled]),
+  };
+}
+
+function play(steps) {
+  const server = createOrganization('Brigade');
+  server.save({}, 'incidents', [{ id: ID, title: '0', lat: 1, lon: 1 }]);
+  const devices = ['a', 'b', 'c'].map((deviceId) => createDevice(server, deviceId));
+  const parents = new Map();
+  let restore = server.dump();
+
+  steps.forEach(([action, device, minute], index) => {
+    if (action === 'dump') restore = server.dump();
+    else if (action === 'restore') restore();
+    else if (action === 'edit')
+      parents.set(`${index + 1}`, devices[device].edit(index + 1, minute));
+    else devices[device][action]();
+  });
+  for (const device of devices) device.sync();
+
+  const builtOn = new Set(parents.values());
+  return {
+    ends: ['0', ...parents.keys()].filter((title) => !builtOn.has(title)),
+    kept: server.pull().incidents.flatMap(({ deleted, title }) => (deleted ? [] : title)),
+  };
+}
+
+const ACTIONS = [
+  'edit',
+  'edit',
+  'edit',
+  'sync',
+  'sync',
+  'pull',
+  'loseReply',
+  'stall',
+  'arriveLate',
+];
+const schedules = (actions, lastDevice) =>
+  fc.array(fc.tuple(fc.constantFrom(...actions), fc.nat(lastDevice), fc.nat(9)), {
+    maxLength: 30,
+    size: 'max',
+  });
+
+test('every edit that nobody built on is kept, and none twice', () => {
+  const holds = (steps) => {
+    const { ends, kept } = play(steps);
+    for (const title of ends) assert.ok(kept.includes(title), `edit ${title} is lost`);
+    assert.equal(new Set(kept).size, kept.length);
+  };
+  fc.assert(fc.property(schedules(ACTIONS, 2), holds), RUNS);
+});
+
+test('a device that edits alone ends with its last edit and no conflict', () => {
+  const holds = (steps) => {
+    const { ends, kept } = play(steps);
+    assert.deepEqual(kept, ends);
+  };
+  fc.assert(fc.property(schedules(ACTIONS, 0), holds), RUNS);
+});
+
+test('a restore from a dump loses no edit', () => {
+  const holds = (before, after) => {
+    const { ends, kept } = play([...before, ['restore'], ...after]);
+    for (const title of ends) assert.ok(kept.includes(title), `edit ${title} is lost`);
+  };
+  fc.assert(
+    fc.property(
+      schedules([...ACTIONS, 'dump'], 2),
+      schedules([...ACTIONS, 'dump', 'restore'], 2),
+      holds,
+    ),
+    RUNS,
+  );
+});
+
+test("a write of the server's own fields neither conflicts with an edit nor beats it", () => {
+  const server = createOrganization('Brigade');
+  const [{ version }] = server.save({}, 'documents', [{ id: ID, title: 'Plan', folder: '' }]);
+  server.save({}, 'documents', [{ id: ID, pageCount: 3 }]);
+  const rename = { id: ID, baseVersion: version, title: 'Site', updatedAt: '2020-01-01T00:00:00Z' };
+
+  assert.equal(server.push(ADMIN, pushBody.parse({ documents: [rename] }))[0].status, 'applied');
+  const [{ title, pageCount }] = server.pull().documents;
+  assert.deepEqual([title, pageCount], ['Site', 3]);
+});
+
+test('whatever is sent as an edit gets a result of its own', () => {
+  const fields = ['baseVersion', 'recovered', 'deleted', 'updatedAt', 'incidentId', 'documentIds'];
+  const edit = fc.dictionary(fc.constantFrom(...fields, 'bbox', 'geometry'), fc.jsonValue());
+  const edits = fc.array(
+    fc.oneof(
+      fc.jsonValue(),
+      edit.map((rest) => ({ id: ID, ...rest })),
+    ),
+  );
+  const holds = (collection, sent) => {
+    const push = pushBody.parse({ [collection]: sent });
+    assert.equal(createOrganization('Brigade').push(ADMIN, push).length, sent.length);
+  };
+  fc.assert(fc.property(fc.constantFrom(...COLLECTION_NAMES), edits, holds), RUNS);
+});
