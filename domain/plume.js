@@ -6,6 +6,9 @@ import { halfWidthM, MAX_REACH_M, reachM } from './hazards/dispersion.js';
 export const CAUTION_SWEEP_DEG = 30;
 export const CALM_BELOW_MS = 1.5;
 
+/** From the lowest threshold to the highest. */
+export const CONTOUR_COLORS = ['#f5c400', '#ff7a00', '#f0283c'];
+
 const STATIONS = 48;
 // Shares of the reach at which the width is worked out: close together at both rounded ends.
 const SHARES = range(1, STATIONS + 1).map((at) => (1 - Math.cos((Math.PI * at) / STATIONS)) / 2);

@@ -1,9 +1,6 @@
 import { pointFeature } from '../../../domain/geojson.js';
-import { cautionAreaOf } from '../../../domain/plume.js';
+import { cautionAreaOf, CONTOUR_COLORS } from '../../../domain/plume.js';
 import { geojsonSource, iconLayout, labelPaint } from '../map/layerParts.js';
-
-/** From the lowest threshold to the highest. */
-export const CONTOUR_COLORS = ['#f5c400', '#ff7a00', '#f0283c'];
 
 const cautionColor = (night) => (night ? '#d9b8ff' : '#6a1fb5');
 export const CAUTION_COLOR_ON_DARK = cautionColor(true);

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { isHeavierThanAir } from '../../../../domain/hazards/gases.js';
-import { cautionAreaOf } from '../../../../domain/plume.js';
+import { cautionAreaOf, CONTOUR_COLORS } from '../../../../domain/plume.js';
 import { colors, floating, radius, space, Text } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { aeglLevelOf } from '../../../services/hazards/plumeForm.js';
-import { CAUTION_COLOR_ON_DARK, CONTOUR_COLORS } from '../../../services/hazards/plumeLayer.js';
+import { CAUTION_COLOR_ON_DARK } from '../../../services/hazards/plumeLayer.js';
 
 const reachOf = ({ reachM, cut }, { t, format }) =>
   cut ? t('plume.cut', { distance: format.distance(reachM) }) : format.distance(reachM);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '../../../context/services.js';
 import { siteOf } from '../../../services/hazards/focus.js';
+import { NeedsIncident } from '../../incidents/NeedsIncident.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
 import { PlumeSheet } from './PlumeSheet.js';
 
@@ -20,5 +21,9 @@ export function PlumeTool({ place, id, unsaved }) {
   });
 
   if (!unsaved) return <PlumeSheet start={start} />;
-  return <PlumeSheet start={unsaved} saveAtOnce />;
+  return (
+    <NeedsIncident tool="plume" params={{ unsaved }}>
+      <PlumeSheet start={unsaved} saveAtOnce />
+    </NeedsIncident>
+  );
 }
