@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt.js';
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -10,9 +11,12 @@ const UPLOAD_STALL_MS = 60_000;
 const SLOW_BYTES_PER_MS = 10;
 const SLOW_BODY_FACTOR = 8;
 
+const TOO_LARGE = { code: 'too_large' };
+
 /** Only an error in the backend's own format is its word. A proxy's or a portal's page is not. */
-function refusal(status, { error }) {
-  if (typeof error?.code !== 'string') return new Error(`A foreign answer with status ${status}`);
+function refusal(status, body) {
+  const error = attempt(JSON.parse, body)?.error ?? (status === 413 && TOO_LARGE);
+  if (typeof error.code !== 'string') return new Error(`A foreign answer with status ${status}`);
   return Object.assign(new Problem(error.code, error.message, error.details), { status });
 }
 
@@ -93,7 +97,7 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
         body,
         signal: deadline.signal,
       });
-      if (!response.ok) throw refusal(response.status, await response.json());
+      if (!response.ok) throw refusal(response.status, await response.text());
       deadline.allow(timeoutMs * SLOW_BODY_FACTOR);
       return read(response, (count) => {
         deadline.allow(timeoutMs);
@@ -112,7 +116,7 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
           options.onProgress?.(sentBytes);
         },
       });
-      if (status >= 300) throw refusal(status, JSON.parse(body));
+      if (status >= 300) throw refusal(status, body);
       return JSON.parse(body);
     });
 

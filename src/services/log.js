@@ -3,6 +3,7 @@ import { createEntries } from './storage/entries.js';
 
 const FORMAT = 1;
 const KEY = 'log';
+const SHARED_FILE = 'exports/cordon-log.txt';
 const MOST_LINES = 300;
 const MOST_CHARACTERS = 300;
 
@@ -42,4 +43,12 @@ export function createLog(device) {
       return store();
     },
   };
+}
+
+export async function shareLog({ files, sharing, config }, lines, title) {
+  const rows = lines.map(({ at, level, message, times }) =>
+    [new Date(at).toISOString(), level, times, message].join('\t'),
+  );
+  await files.write(SHARED_FILE, [`Cordon ${config.version}`, ...rows, ''].join('\n'));
+  await sharing.share(SHARED_FILE, { mime: 'text/plain', title });
 }

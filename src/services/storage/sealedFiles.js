@@ -1,11 +1,21 @@
+import { Problem } from '../../../domain/Problem.js';
+
 const SEAL_LENGTH = 24;
 
-/** The start of a text's SHA-256. A sealed file's name ends with it, which shows any damage. */
-export const sealOf = async (device, text) =>
-  (await device.digest(new TextEncoder().encode(text))).slice(0, SEAL_LENGTH);
+/** A text's bytes and its `seal`, the start of their SHA-256. A sealed file's name ends with it. */
+export async function sealed(device, text) {
+  const bytes = new TextEncoder().encode(text);
+  return { bytes, seal: (await device.digest(bytes)).slice(0, SEAL_LENGTH) };
+}
 
 /** The file's text, or null if it is missing or is not what was written. */
 export async function readSealed(device, path) {
   const text = await device.files.readText(path).catch(() => null);
-  return text !== null && path.endsWith(`${await sealOf(device, text)}.json`) ? text : null;
+  return text !== null && path.endsWith(`${(await sealed(device, text)).seal}.json`) ? text : null;
+}
+
+/** A disk that fills up can take a part of the bytes without a word. */
+export async function writeWhole({ files }, path, bytes) {
+  await files.write(path, bytes);
+  if ((await files.size(path)) !== bytes.length) throw new Problem('storage_full');
 }

@@ -64,6 +64,8 @@ export function createTransfers({ device, api }) {
       }
       return true;
     },
+    /** The names in `dir` whose download has begun and not ended. */
+    unfinished: (dir) => files.list(`parts/${dir}`),
     discard: (path) =>
       laneOf(path)(() => Promise.all([files.remove(path), files.remove(`parts/${path}`)])),
   };

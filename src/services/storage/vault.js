@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize.js';
 import pLimit from 'p-limit';
 import { pack, unpack } from './entries.js';
-import { readSealed, sealOf } from './sealedFiles.js';
+import { readSealed, sealed, writeWhole } from './sealedFiles.js';
 
 const GENERATION = /^\d+-[0-9a-f]+\.json$/;
 const numberOf = (file = '0') => parseInt(file, 10);
@@ -26,10 +26,9 @@ export function createVault(device) {
       }),
     write: (name, format, value) =>
       inFolder(name, async (folder) => {
-        const text = pack(format, value);
+        const { bytes, seal } = await sealed(device, pack(format, value));
         const older = await newestFirst(folder);
-        const file = `${numberOf(older[0]) + 1}-${await sealOf(device, text)}.json`;
-        await device.files.write(`${folder}/${file}`, text);
+        await writeWhole(device, `${folder}/${numberOf(older[0]) + 1}-${seal}.json`, bytes);
         await Promise.all(older.map((each) => device.files.remove(`${folder}/${each}`)));
       }),
     remove: (name) => inFolder(name, (folder) => device.files.remove(folder)),

@@ -1,3 +1,4 @@
+import debounce from 'lodash/debounce.js';
 import { untilAborted } from '../lifetime.js';
 import { coalesce } from '../pacing.js';
 import { isUnsent } from './edits.js';
@@ -8,6 +9,7 @@ import { createRetryTimer } from './retryTimer.js';
 import { uploadFiles } from './uploads.js';
 
 const ACCOUNT_CHANGED = [4401, 4403];
+const PROBE_AFTER_MS = 3000;
 
 /**
  * Decides when to push and pull. Records and files go in lanes of their own, so that a large
@@ -109,8 +111,12 @@ export function createEngine(services) {
     live.reconnect();
     syncNow();
   }
+  // Any request that fails shows the device as offline, so this finds out whether it is.
+  const probe = debounce(syncNow, PROBE_AFTER_MS);
   untilAborted(
     signal,
+    probe.cancel,
+    services.connection.subscribe(({ online }) => (online ? probe.cancel() : probe())),
     device.network.subscribe(wake),
     device.appState.subscribe((active) => active && wake()),
   );

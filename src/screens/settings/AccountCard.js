@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card, Row, ToggleRow, useDialogs } from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { LOCK_AFTER_MINUTES } from '../../services/session/lock.js';
+import { SignOutRow } from './SignOutRow.js';
+
+export function AccountCard() {
+  const { t, format } = useText();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const { device } = useServices();
+  const { user, organization, unlockUntil } = useAppStore('session');
+  const { biometricLock, change } = useAppStore('settings');
+
+  async function setLock(on) {
+    if (!on || (await device.biometrics.available())) change({ biometricLock: on });
+    else dialogs.inform({ title: t('settings.lock'), message: t('settings.noScreenLock') });
+  }
+
+  return (
+    <Card title={t('settings.account')}>
+      <Row
+        icon="person-outline"
+        title={user.displayName}
+        subtitle={`${t(`role.${user.role}`)} · ${organization.name}`}
+      />
+      <Row
+        icon="calendar-outline"
+        title={t('settings.offlineUnlock')}
+        subtitle={t('settings.offlineUnlockHint', { date: format.date(unlockUntil) })}
+      />
+      <ToggleRow
+        icon="finger-print"
+        title={t('settings.lock')}
+        subtitle={t('settings.lockHint', { minutes: LOCK_AFTER_MINUTES })}
+        value={biometricLock}
+        onChange={setLock}
+      />
+      <Row
+        icon="key-outline"
+        title={t('settings.password.title')}
+        onPress={() => navigation.navigate('Password')}
+      />
+      <SignOutRow />
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  CardSlice,
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  space,
+  Tag,
+  useDialogs,
+} from '../../components/index.js';
+import { useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { shareLog } from '../../services/log.js';
+
+export function LogScreen() {
+  const { t, format } = useText();
+  const dialogs = useDialogs();
+  const { log, device } = useServices();
+  const [lines, setLines] = useState(log.lines);
+  const title = t('settings.log.title');
+
+  async function clear() {
+    const question = {
+      title: t('settings.log.clearQuestion'),
+      confirmLabel: t('common.clear'),
+      danger: true,
+    };
+    if (!(await dialogs.confirm(question))) return;
+    log.clear();
+    setLines([]);
+  }
+
+  const actions = lines.length > 0 && (
+    <>
+      <IconButton
+        icon="share-outline"
+        label={t('settings.log.share')}
+        onPress={() => dialogs.attempt(() => shareLog(device, lines, title))}
+      />
+      <IconButton icon="trash-outline" label={t('settings.log.clear')} onPress={clear} />
+    </>
+  );
+  return (
+    <Screen scroll={false} title={title} subtitle={t('settings.log.stays')} actions={actions}>
+      {lines.length ? (
+        <FlashList
+          data={lines}
+          contentContainerStyle={styles.list}
+          renderItem={({ item, index }) => (
+            <CardSlice first={index === 0} last={index === lines.length - 1}>
+              <Row
+                icon={item.level === 'error' ? 'warning-outline' : 'information-circle-outline'}
+                iconTone={item.level === 'error' ? 'warning' : 'muted'}
+                title={format.dateTime(item.at)}
+                subtitle={item.message}
+                trailing={item.times > 1 && <Tag label={`${format.number(item.times)} ×`} />}
+              />
+            </CardSlice>
+          )}
+        />
+      ) : (
+        <EmptyState
+          icon="reader-outline"
+          title={t('settings.log.empty')}
+          message={t('settings.log.emptyHint')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingBottom: space.md } });

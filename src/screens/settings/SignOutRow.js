@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { colors, Row, useDialogs } from '../../components/index.js';
+import { useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+
+export function SignOutRow() {
+  const { t } = useText();
+  const dialogs = useDialogs();
+  const { session, sync } = useServices();
+  const [busy, setBusy] = useState(false);
+  const unsynced = () => sync.getState().pending + sync.getState().rejected.length;
+
+  async function whileBusy(work) {
+    setBusy(true);
+    await dialogs.attempt(work);
+    setBusy(false);
+  }
+
+  async function askAboutUnsynced(title) {
+    const count = unsynced();
+    const send = {
+      value: 'send',
+      icon: 'cloud-upload-outline',
+      label: t('signOut.send', { count }),
+    };
+    const lose = {
+      value: 'lose',
+      icon: 'trash-outline',
+      label: t('signOut.lose', { count }),
+      danger: true,
+    };
+    const choice = await dialogs.choose({
+      title: t(title, { count }),
+      message: t('signOut.warning'),
+      options: sync.getState().pending ? [send, lose] : [lose],
+    });
+    if (choice !== 'send') return choice === 'lose';
+    await whileBusy(sync.getState().syncNow);
+    return (
+      unsynced() === 0 ||
+      (session.getState().status === 'open' && askAboutUnsynced('signOut.notSent'))
+    );
+  }
+
+  async function signOut() {
+    const confirmed = unsynced()
+      ? await askAboutUnsynced('signOut.unsynced')
+      : await dialogs.confirm({
+          title: t('signOut.question'),
+          message: t('signOut.warning'),
+          confirmLabel: t('signOut.label'),
+          danger: true,
+        });
+    if (confirmed) await whileBusy(session.getState().signOut);
+  }
+
+  return (
+    <Row
+      icon="log-out-outline"
+      tone="danger"
+      title={t('signOut.label')}
+      trailing={busy && <ActivityIndicator aria-hidden color={colors.cream} />}
+      disabled={busy}
+      onPress={signOut}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import sum from 'lodash/sum.js';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  EmptyState,
+  ProgressBar,
+  Row,
+  Screen,
+  space,
+  Text,
+  useNow,
+} from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { measureStorage } from '../../services/storage/usage.js';
+
+const PARTS = {
+  maps: { icon: 'map-outline', screen: 'Regions' },
+  documents: { icon: 'documents-outline', screen: 'Info' },
+  roads: { icon: 'navigate-outline', screen: 'Regions' },
+  records: { icon: 'water-outline' },
+  other: { icon: 'rainy-outline' },
+};
+
+export function StorageScreen({ navigation }) {
+  const { t, format } = useText();
+  const { device } = useServices();
+  const maps = useAppStore('regions', (regions) => regions.usedBytes);
+  const now = useNow();
+  const [usage, setUsage] = useState(null);
+  useEffect(() => {
+    measureStorage(device.files).then(setUsage, (error) => setUsage({ error }));
+  }, [device, now]);
+
+  const title = t('settings.storage.title');
+  if (!usage?.parts) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          busy={!usage}
+          icon="alert-circle-outline"
+          title={usage ? format.error(usage.error) : t('common.loading')}
+        />
+      </Screen>
+    );
+  }
+  const bytes = { maps, ...usage.parts };
+  const total = sum(Object.values(bytes));
+  return (
+    <Screen
+      title={title}
+      subtitle={t('settings.storage.total', {
+        used: format.bytes(total),
+        free: format.bytes(usage.free),
+      })}
+    >
+      <Card>
+        {Object.entries(PARTS).map(([name, { icon, screen }]) => (
+          <Row
+            key={name}
+            icon={icon}
+            title={t(`settings.storage.${name}`)}
+            subtitle={format.bytes(bytes[name])}
+            onPress={screen && (() => navigation.navigate(screen))}
+          >
+            <ProgressBar
+              value={bytes[name] / total}
+              label={t(`settings.storage.${name}`)}
+              style={[styles.share, !screen && styles.level]}
+            />
+          </Row>
+        ))}
+      </Card>
+      <Text variant="caption" tone="muted">
+        {t('settings.storage.hint')}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  share: { marginVertical: space.xs },
+  // As long as the bars of the rows that have a chevron.
+  level: { marginRight: space.xl },
+});

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Card, Notice, Row, space, Tag, useNow } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { SyncNowButton } from './SyncNowButton.js';
+
+export function SyncCard() {
+  const { t, format } = useText();
+  const navigation = useNavigation();
+  const now = useNow();
+  const online = useAppStore('connection', (connection) => connection.online);
+  const conflicts = useAppStore('records', (records) => records.conflicts.length);
+  const { lastSyncAt, pending, rejected, problem } = useAppStore('sync');
+  const unsynced = [
+    pending > 0 && t('unsynced.waitingCount', { count: pending }),
+    rejected.length > 0 && t('unsynced.refusedCount', { count: rejected.length }),
+  ].filter(Boolean);
+
+  return (
+    <Card title={t('settings.sync')}>
+      <Row
+        icon="time-outline"
+        title={t('settings.lastSync')}
+        subtitle={
+          lastSyncAt
+            ? `${format.time(lastSyncAt)} · ${format.age(lastSyncAt, now)}`
+            : t('settings.never')
+        }
+        trailing={
+          <Tag
+            tone={online ? 'ready' : 'warning'}
+            label={t(online ? 'settings.online' : 'settings.offline')}
+          />
+        }
+      />
+      <Row
+        icon={unsynced.length ? 'cloud-upload-outline' : 'cloud-done-outline'}
+        iconTone={unsynced.length ? 'warning' : 'ready'}
+        title={t('unsynced.title')}
+        subtitle={unsynced.join(' · ') || t('unsynced.none')}
+        onPress={() => navigation.navigate('Unsynced')}
+      />
+      {conflicts > 0 && (
+        <Row
+          icon="git-compare-outline"
+          iconTone="danger"
+          title={t('conflict.title')}
+          subtitle={t('conflict.count', { count: conflicts })}
+          onPress={() => navigation.navigate('Conflicts')}
+        />
+      )}
+      <View style={styles.foot}>
+        {problem && problem !== 'offline' && <Notice message={format.error({ code: problem })} />}
+        <SyncNowButton />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { padding: space.gap, paddingTop: space.xs, gap: space.sm },
+});

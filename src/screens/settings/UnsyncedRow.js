@@ -1,0 +1,95 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  ButtonRow,
+  IconButton,
+  Notice,
+  ProgressBar,
+  Row,
+  space,
+  useDialogs,
+} from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+
+const ICONS = {
+  lists: 'list-outline',
+  regions: 'map-outline',
+  folders: 'folder-outline',
+  documents: 'document-text-outline',
+  objects: 'business-outline',
+  hydrants: 'water-outline',
+  incidents: 'flame-outline',
+  drawings: 'pencil-outline',
+  symbols: 'shapes-outline',
+  plumes: 'cloud-outline',
+  notes: 'chatbox-outline',
+};
+
+const nameOf = ({ title, name, label, text, path, ref }) =>
+  title || name || label || text || path || ref;
+
+export function UnsyncedRow({ edit }) {
+  const { collection, record, rejected, baseVersion } = edit;
+  const { t, format } = useText();
+  const dialogs = useDialogs();
+  const { sync } = useServices();
+  const sent = useAppStore('sync', ({ uploads }) => uploads[record.id]);
+  const kind = t(`unsynced.kind.${collection}`);
+  const name = nameOf(record) || kind;
+  const change = (record.deleted && 'deleted') || (baseVersion ? 'changed' : 'added');
+  const facts = [name !== kind && kind, t(`unsynced.${change}`), format.dateTime(record.updatedAt)];
+
+  async function discard() {
+    const confirmed = await dialogs.confirm({
+      title: t('unsynced.discardTitle', { name }),
+      message: t('unsynced.discardMessage'),
+      confirmLabel: t('common.discard'),
+      danger: true,
+    });
+    if (confirmed) await dialogs.attempt(() => sync.getState().discard([edit]));
+  }
+
+  // What kept one item back for a reason has usually kept its neighbours back too.
+  function retry() {
+    const state = sync.getState();
+    state.retry(state.rejected.filter((other) => other.rejected.code === rejected.code));
+  }
+
+  return (
+    <>
+      <Row
+        icon={ICONS[collection]}
+        iconTone={rejected ? 'danger' : 'plain'}
+        title={name}
+        subtitle={facts.filter(Boolean).join(' · ')}
+        action={
+          !rejected &&
+          edit.upload &&
+          sent === undefined && (
+            <IconButton icon="trash-outline" label={t('common.discard')} onPress={discard} />
+          )
+        }
+      >
+        {sent !== undefined && <ProgressBar value={sent} label={name} style={styles.progress} />}
+      </Row>
+      {rejected && (
+        <View style={styles.refusal}>
+          <Notice
+            tone="danger"
+            message={t('unsynced.refused', { reason: format.error(rejected) })}
+          />
+          <ButtonRow>
+            <Button grow variant="secondary" label={t('common.discard')} onPress={discard} />
+            <Button grow label={t('common.retry')} onPress={retry} />
+          </ButtonRow>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { marginTop: space.xs },
+  refusal: { padding: space.gap, paddingTop: 0, gap: space.sm },
+});

@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import { CardSlice, EmptyState, Notice, Screen } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { SyncNowButton } from './SyncNowButton.js';
+import { UnsyncedRow } from './UnsyncedRow.js';
+
+export function UnsyncedScreen() {
+  const { t } = useText();
+  const waiting = useAppStore('sync', (sync) => sync.waiting);
+  const rejected = useAppStore('sync', (sync) => sync.rejected);
+  const online = useAppStore('connection', (connection) => connection.online);
+  const edits = [...rejected, ...waiting];
+
+  if (!edits.length) {
+    return (
+      <Screen title={t('unsynced.title')}>
+        <EmptyState
+          icon="cloud-done-outline"
+          tone="ready"
+          title={t('unsynced.none')}
+          message={t('unsynced.noneHint')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      scroll={false}
+      title={t('unsynced.title')}
+      header={
+        !online &&
+        waiting.length > 0 && <Notice icon="cloud-offline" message={t('unsynced.offline')} />
+      }
+      footer={waiting.length > 0 && <SyncNowButton />}
+    >
+      <FlashList
+        data={edits}
+        keyExtractor={(edit) => edit.record.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item, index }) => (
+          <CardSlice first={index === 0} last={index === edits.length - 1}>
+            <UnsyncedRow edit={item} />
+          </CardSlice>
+        )}
+      />
+    </Screen>
+  );
+}
