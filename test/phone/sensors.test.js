@@ -1,0 +1,151 @@
+import NetInfo from '@react-native-community/netinfo';
+import Constants from 'expo-constants';
+import * as LocalAuthentication from 'expo-local-authentication';
+import { AppState, Platform } from 'react-native';
+import { biometrics } from '../../src/device/biometrics.js';
+import { compass } from '../../src/device/compass.js';
+import { readConfig } from '../../src/device/config.js';
+import { haptics, keepAwake, sound } from '../../src/device/feedback.js';
+import { location } from '../../src/device/location.js';
+import { createNetwork } from '../../src/device/network.js';
+import { appState } from '../../src/device/system.js';
+import { expoSensors, gps } from '../doubles/sensors.js';
+
+const mockAudio = [];
+const mockAwake = new Set();
+
+jest.mock('expo-location', () => require('../doubles/sensors.js').expoLocation);
+jest.mock('expo-sensors', () => require('../doubles/sensors.js').expoSensors);
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0', extra: {} } }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'es', measurementSystem: 'us' }],
+}));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(),
+  authenticateAsync: jest.fn(),
+}));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: {},
+  impactAsync: () => Promise.reject(new Error('No motor')),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag) => mockAwake.add(tag),
+  deactivateKeepAwake: async (tag) => mockAwake.delete(tag),
+}));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: async ({ playsInSilentMode }) => mockAudio.push({ playsInSilentMode }),
+  createAudioPlayer: () => ({
+    seekTo: async (to) => mockAudio.push(to),
+    play: () => mockAudio.push('play'),
+  }),
+}));
+
+const settle = () => new Promise((resolve) => setTimeout(resolve));
+
+beforeEach(() => void (gps.status = 'granted'));
+
+test('positions come without network location, and an unknown course is null', async () => {
+  const fixes = [];
+  const stop = location.watch((fix) => fixes.push(fix));
+  await settle();
+  const unknown = Platform.select({ ios: -1, android: 0 });
+  const coords = { latitude: 50, longitude: 8, accuracy: 6 };
+  gps.positions.emit({ coords: { ...coords, heading: unknown, speed: unknown } });
+  gps.positions.emit({ coords: { ...coords, heading: 0, speed: 12 } });
+  stop();
+  expect(fixes[0].headingDeg).toBeNull();
+  expect(fixes[1]).toEqual({ lat: 50, lon: 8, accuracyM: 6, headingDeg: 0, speedMs: 12 });
+});
+
+test('a watch that is ended while it starts leaves the receiver off', async () => {
+  location.watch(() => {})();
+  await settle();
+  expect(gps.positions.all()).toEqual([]);
+});
+
+test('the compass works with location denied, and adds the declination once it is known', async () => {
+  async function facingEast(heading) {
+    let degrees;
+    const stop = compass.watch((value) => (degrees = value));
+    await settle();
+    gps.headings.emit(heading);
+    expoSensors.Accelerometer.emit({ x: 0, y: 0, z: Platform.select({ ios: -1, android: 1 }) });
+    expoSensors.Magnetometer.emit({ x: -20, y: 0, z: -44 });
+    stop();
+    return degrees;
+  }
+  gps.status = 'denied';
+  expect(await facingEast()).toBeCloseTo(90);
+  gps.status = 'granted';
+  expect(await facingEast({ magHeading: 5, trueHeading: -1 })).toBeCloseTo(90);
+  expect(await facingEast({ magHeading: 5, trueHeading: -9 })).toBeCloseTo(76);
+  expect(expoSensors.Magnetometer.all()).toEqual([]);
+});
+
+test('a passcode counts as a lock, and each failure has its outcome', async () => {
+  LocalAuthentication.getEnrolledLevelAsync.mockResolvedValueOnce(1).mockResolvedValueOnce(0);
+  expect([await biometrics.available(), await biometrics.available()]).toEqual([true, false]);
+  const noLock = Platform.select({ ios: 'passcode_not_set', android: 'not_enrolled' });
+  for (const [error, outcome] of [
+    [null, 'ok'],
+    ['lockout', 'failed'],
+    ['user_cancel', 'cancelled'],
+    [noLock, 'unavailable'],
+  ]) {
+    LocalAuthentication.authenticateAsync.mockResolvedValueOnce({ success: !error, error });
+    expect(await biometrics.authenticate('Unlock')).toBe(outcome);
+  }
+  expect(LocalAuthentication.authenticateAsync.mock.lastCall[0].disableDeviceFallback).toBeFalsy();
+});
+
+test('no outside server is probed, and a network without internet counts as connected', () => {
+  const heard = [];
+  const network = createNetwork();
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+  network.subscribe((connected) => heard.push(connected));
+  const [listener] = NetInfo.addEventListener.mock.lastCall;
+  for (const isConnected of [true, false]) listener({ isConnected, isInternetReachable: false });
+  expect(heard).toEqual([true, false]);
+});
+
+test('the Face ID prompt does not count as leaving the app', () => {
+  const heard = [];
+  appState.subscribe((active) => heard.push(active));
+  ['inactive', 'active', 'inactive', 'background', 'active'].forEach(
+    AppState.addEventListener.mock.lastCall[1],
+  );
+  expect(heard).toEqual([false, true]);
+});
+
+test('the screen stays on until its last hold is released', async () => {
+  const releases = [keepAwake.hold(), keepAwake.hold()];
+  for (const left of [1, 0]) {
+    releases[left]();
+    await settle();
+    expect(mockAwake.size).toBe(left);
+  }
+});
+
+test('an alarm sounds from its start past the silent switch, also without a motor', async () => {
+  haptics.tap();
+  sound.alarm();
+  await settle();
+  expect(mockAudio).toEqual([{ playsInSilentMode: true }, 0, 'play']);
+});
+
+test('without a token there are no map styles', () => {
+  Constants.expoConfig.extra.mapboxToken = {};
+  expect(readConfig()).toMatchObject({
+    mapboxToken: null,
+    mapStyles: null,
+    language: 'en',
+    usUnits: true,
+  });
+  Constants.expoConfig.extra.mapboxToken = 'pk.token';
+  expect(readConfig().mapStyles.night).toMatch(/^mapbox:/);
+});
