@@ -4,6 +4,7 @@ import { readStage } from './setup.mjs';
 import { openStation } from './station.mjs';
 
 export * from './actions.mjs';
+export { audit } from './audit.mjs';
 export { expect, signIn };
 
 export const test = base.extend({
