@@ -1,5 +1,7 @@
 import { bboxOf } from '../geo.js';
 import { feature, fromPosition } from '../geojson.js';
+import { declaredEpsg } from '../lists/geojsonTable.js';
+import { projectorFor } from '../lists/projections.js';
 import { Problem } from '../Problem.js';
 import { MB } from '../units.js';
 
@@ -16,8 +18,10 @@ const DEPTHS = new Map([
   ['MultiPolygon', 3],
 ]);
 
+export const isDrawable = (sizeBytes) => sizeBytes <= MAX_LAYER_MB * MB;
+
 export function checkLayerSize(sizeBytes) {
-  if (sizeBytes <= MAX_LAYER_MB * MB) return;
+  if (isDrawable(sizeBytes)) return;
   throw new Problem('layer_too_large', 'The layer is too large', { limitMb: MAX_LAYER_MB });
 }
 
@@ -30,9 +34,11 @@ function geometriesOf(node, properties) {
 
 function parse(bytes) {
   const root = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  const project = (position) => position;
+  const epsg = declaredEpsg(root);
+  const project = epsg ? projectorFor(epsg) : (position) => position;
   const points = [];
   const inDegrees = (coordinates, depth) => {
+    if (coordinates.length === 0) throw new Problem('layer_damaged');
     if (depth > 0) return coordinates.map((inner) => inDegrees(inner, depth - 1));
     const given = coordinates.slice(0, 2);
     if (given.filter(Number.isFinite).length < 2) throw new Problem('layer_damaged');

@@ -28,17 +28,19 @@ export function packParts(parts) {
   return bytes;
 }
 
-/** The bytes of `count` parts from number `first`, through `read({ offset, length })`. */
-export async function readParts(read, first, count) {
-  const headerLength = offsetAt(first + count + 1);
-  const head = await read({ offset: 0, length: headerLength });
-  if (head.length < headerLength) throw damaged();
-  const header = new DataView(head.buffer, head.byteOffset);
-  const numberAt = (offset) => header.getUint32(offset, true);
-  if (numberAt(0) !== MARK || numberAt(4) !== VERSION || numberAt(8) < first + count) {
-    throw damaged();
-  }
-  const offsets = Array.from({ length: count + 1 }, (_, i) => numberAt(offsetAt(first + i)));
+async function readNumbers(read, offset, count) {
+  const bytes = await read({ offset, length: 4 * count });
+  if (bytes.length < 4 * count) throw damaged();
+  const numbers = new DataView(bytes.buffer, bytes.byteOffset);
+  return Array.from({ length: count }, (_, i) => numbers.getUint32(4 * i, true));
+}
+
+/** The bytes of every part, or of part number `only`, through `read({ offset, length })`. */
+export async function readParts(read, only) {
+  const [mark, version, total] = await readNumbers(read, 0, 3);
+  if (mark !== MARK || version !== VERSION || only >= total) throw damaged();
+  const count = only === undefined ? total : 1;
+  const offsets = await readNumbers(read, offsetAt(only ?? 0), count + 1);
   if (offsets.some((offset, i) => offset < offsets[i - 1])) throw damaged();
   const [offset, length] = [offsets[0], offsets[count] - offsets[0]];
   const body = length ? await read({ offset, length }) : new Uint8Array();
@@ -47,3 +49,8 @@ export async function readParts(read, first, count) {
 }
 
 export const textOfPart = (bytes) => new TextDecoder().decode(bytes);
+
+export const readerOf =
+  (bytes) =>
+  ({ offset, length }) =>
+    bytes.subarray(offset, offset + length);

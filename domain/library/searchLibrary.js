@@ -39,7 +39,7 @@ function grade(terms, indexes) {
 }
 
 /** The pages of a document that hold the `needed` terms, and the best of them. */
-function hitsIn(grades, first, end, needed) {
+function hitsIn(grades, { first, end }, needed) {
   const hits = { pages: [], page: undefined, fit: 0 };
   let last = 0;
   for (let page = first; page < end; page++) {
@@ -57,21 +57,27 @@ function hitsIn(grades, first, end, needed) {
   return hits;
 }
 
+/** Pages with every term if there are any, or else pages with those that the names lack. */
+function bestHitsIn(grades, place, everyTerm, unnamed) {
+  const hits = hitsIn(grades, place, everyTerm);
+  return hits.page || !unnamed || unnamed === everyTerm ? hits : hitsIn(grades, place, unnamed);
+}
+
 const NO_HITS = { pages: [], page: undefined, fit: 0 };
 
 /**
- * Searches `documents` by `names` (from `indexNames`) and by `texts`, the word indexes whose keys
- * are the documents' `text.key`. Both searches also return `finders`, for `snippetOf`, and
+ * Searches `documents` by `names` (from `indexNames`) and by `texts`, the word indexes that know
+ * a document as `keyOf(document)`. Both searches also return `finders`, for `snippetOf`, and
  * `similar`, which says that a term was found only in another spelling.
  */
-export function createLibrarySearch(documents, names, texts) {
+export function createLibrarySearch(documents, names, texts, keyOf) {
   const placeOfKey = new Map();
   texts.forEach(({ keys, firstPages }, text) =>
     keys.forEach((key, k) =>
       placeOfKey.set(key, { text, first: firstPages[k], end: firstPages[k + 1] }),
     ),
   );
-  const places = documents.map((document) => placeOfKey.get(document.text?.key));
+  const places = documents.map((document) => placeOfKey.get(keyOf(document)));
 
   return {
     /** Every term must stand in the title, in the folder or on one page. Best results first. */
@@ -85,7 +91,7 @@ export function createLibrarySearch(documents, names, texts) {
         const unnamed = everyTerm & ~(title | folder);
         const place = places[d];
         const { pages, page, fit } = place
-          ? hitsIn(grades[place.text], place.first, place.end, unnamed || everyTerm)
+          ? bestHitsIn(grades[place.text], place, everyTerm, unnamed)
           : NO_HITS;
         if (unnamed && !page) continue;
         const score =
@@ -99,13 +105,17 @@ export function createLibrarySearch(documents, names, texts) {
       return { ...found, results: results.sort((a, b) => b.score - a.score) };
     },
 
-    /** The pages of one document that hold every term. */
+    /** The pages of one document, by the same rule. */
     within(document, query) {
-      const place = placeOfKey.get(document.text?.key);
+      const place = placeOfKey.get(keyOf(document));
       const terms = termsOf(query);
       if (!place || terms.length === 0) return { ...NO_HITS, finders: [], similar: false };
-      const { grades, everyTerm, ...found } = grade(terms, [texts[place.text]]);
-      return { ...found, ...hitsIn(grades[0], place.first, place.end, everyTerm) };
+      const { grades, everyTerm, ...found } = grade(terms, [
+        texts[place.text],
+        indexNames([document]),
+      ]);
+      const [ofPages, [title, folder]] = grades;
+      return { ...found, ...bestHitsIn(ofPages, place, everyTerm, everyTerm & ~(title | folder)) };
     },
   };
 }

@@ -3,7 +3,7 @@
  * Pages are numbered through all documents: those of `keys[k]` start at `firstPages[k]`. Word `w`
  * starts at `wordStarts[w]` in `words`, and its pages start at `postingStarts[w]` in `postings`.
  */
-import { packParts, readParts, textOfPart } from './parts.js';
+import { packParts, readerOf, readParts, textOfPart } from './parts.js';
 import { fold, indexWordsIn, toWordList } from './words.js';
 
 const pageNumbersFor = (firstPages) => (firstPages.at(-1) > 0xffff ? Uint32Array : Uint16Array);
@@ -46,10 +46,10 @@ export function createIndexBuilder() {
 export const packIndex = ({ keys, words, firstPages, wordStarts, postingStarts, postings }) =>
   packParts([JSON.stringify(keys), words, firstPages, wordStarts, postingStarts, postings]);
 
-export async function readIndex(read) {
-  const [keys, words, ...arrays] = await readParts(read, 0, 6);
+export async function readIndex(bytes) {
+  const [keys, words, ...arrays] = await readParts(readerOf(bytes));
   // Copies are aligned as typed arrays need, and let go of the file's bytes.
-  const buffers = arrays.map((bytes) => new Uint8Array(bytes).buffer);
+  const buffers = arrays.map((part) => new Uint8Array(part).buffer);
   const firstPages = new Uint32Array(buffers[0]);
   return {
     keys: JSON.parse(textOfPart(keys)),

@@ -25,4 +25,5 @@ export const documentUpload = z.object({
   folder: path.default(''),
   id: id.optional(),
   fileId: id.optional(),
+  sizeBytes: z.coerce.number().optional(),
 });

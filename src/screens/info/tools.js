@@ -1,1 +1,3 @@
-export const infoTools = {};
+import { LayerSheet } from './LayerSheet.js';
+
+export const infoTools = { documentLayer: LayerSheet };

@@ -36,6 +36,9 @@ async function receive(context, orgId, name, body) {
 async function saveDocument(batch, upload, received) {
   const { context, db, actor } = batch;
   const { id = randomUUID(), fileId = received.remoteKey, filename, folder, title } = upload;
+  if (upload.sizeBytes && upload.sizeBytes !== received.sizeBytes) {
+    throw new Problem('upload_incomplete', 'The file does not have the announced size');
+  }
   const before = await findRecord(db, actor.orgId, 'documents', id);
   if (before?.file.sha256 === received.file.sha256) return before;
   if (before?.fileId === fileId) throw new Problem('file_id_taken', 'fileId names another file');

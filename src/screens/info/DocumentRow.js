@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { typeOf } from '../../../domain/library/fileTypes.js';
+import { colors, Icon, radius, Row } from '../../components/index.js';
+import { useText } from '../../context/text.js';
+import { DocumentState } from './DocumentState.js';
+import { PagePreview } from './PagePreview.js';
+import { useCopy } from './useDocuments.js';
+
+const ICONS = { pdf: 'document-text', png: 'image', jpg: 'image', geojson: 'map' };
+
+/** A document as a row of a card. `detail` takes the place of its size. */
+export function DocumentRow({ document, detail, children, ...props }) {
+  const { t, format } = useText();
+  const copy = useCopy(document.id);
+  const type = typeOf(document.mime);
+  const pages = type === 'pdf' && document.pageCount;
+  const facts = [
+    t(`info.type.${type}`),
+    pages && t('info.pages', { count: pages }),
+    detail ?? format.bytes(document.sizeBytes),
+  ];
+  const onDevice = Boolean(copy?.path) && !copy.outdated;
+  const tile = (
+    <View>
+      <PagePreview path={copy?.previewPath} style={styles.tile}>
+        <Icon name={document.reading === 'locked' ? 'lock-closed' : ICONS[type]} />
+      </PagePreview>
+      {onDevice && (
+        <View style={styles.badge}>
+          <Icon name="checkmark-circle" size={18} tone="ready" />
+        </View>
+      )}
+    </View>
+  );
+  return (
+    <Row
+      leading={tile}
+      title={document.title}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      {...props}
+    >
+      {children}
+      <DocumentState document={document} copy={copy} />
+      {onDevice && <View role="img" aria-label={t('info.state.onDevice')} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 46, height: 46, borderRadius: radius.tile },
+  badge: {
+    position: 'absolute',
+    right: -5,
+    bottom: -5,
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+});

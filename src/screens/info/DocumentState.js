@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { isBeingRead } from '../../../domain/library/newDocument.js';
+import { ProgressBar, space, Tag } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { syncStateOf } from '../../services/sync/syncState.js';
+import { SyncTag } from '../settings/SyncTag.js';
+
+const LOOKS = {
+  missing: { icon: 'cloud-offline-outline', tone: 'warning' },
+  outdated: { icon: 'time-outline', tone: 'warning' },
+  reading: { icon: 'scan-outline' },
+  unsearchable: { icon: 'eye-off-outline' },
+};
+
+function stateOf(document, copy, scanned) {
+  if (scanned && !copy?.path) return 'missing';
+  if (copy?.outdated) return 'outdated';
+  if (isBeingRead(document)) return 'reading';
+  return document.reading === 'done' ? null : 'unsearchable';
+}
+
+/** Says what keeps a document from being ready everywhere, and nothing once it is. */
+export function DocumentState({ document, copy }) {
+  const { t } = useText();
+  const sent = useAppStore('sync', (sync) => sync.uploads[document.id]);
+  const received = useAppStore('documentFiles', (files) => files.progress[document.id]);
+  const state = useAppStore('documentFiles', (files) => stateOf(document, copy, files.scanned));
+
+  if (sent !== undefined) {
+    return <ProgressBar label={t('info.state.uploading')} value={sent} style={styles.state} />;
+  }
+  if (document.rejected || syncStateOf(document) === 'local') {
+    return <SyncTag record={document} style={styles.state} />;
+  }
+  if (received !== undefined && (state === 'missing' || state === 'outdated')) {
+    return (
+      <ProgressBar label={t('info.state.downloading')} value={received} style={styles.state} />
+    );
+  }
+  return state && <Tag label={t(`info.state.${state}`)} {...LOOKS[state]} style={styles.state} />;
+}
+
+const styles = StyleSheet.create({ state: { marginTop: space.xs } });

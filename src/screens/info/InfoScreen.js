@@ -1,0 +1,69 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { parentOf, trailTo } from '../../../domain/library/paths.js';
+import { hasRole } from '../../../domain/roles.js';
+import { Screen, SplitView, useBackButton } from '../../components/index.js';
+import { useAppearance } from '../../context/appearance.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { MoveScreen } from './edit/MoveScreen.js';
+import { useEditing } from './edit/useEditing.js';
+import { LibraryPane } from './list/LibraryPane.js';
+import { ListActions } from './list/ListActions.js';
+import { useSummary } from './list/useSummary.js';
+import { useTree } from './useDocuments.js';
+import { useOpenDocument } from './useOpenDocument.js';
+import { ViewerPane } from './ViewerPane.js';
+
+export function InfoScreen({ navigation, route }) {
+  const { t } = useText();
+  const { wide } = useAppearance();
+  const tree = useTree();
+  const admin = useAppStore('session', (session) => hasRole(session.user, 'admin'));
+  const [path, setPath] = useState(route.params?.folder ?? '');
+  const [query, setQuery] = useState('');
+  const [beside, setBeside] = useState(null);
+  const open = useOpenDocument(wide ? setBeside : null);
+
+  // Somebody else may rename or delete the folder while it is open.
+  const folder = tree.get(trailTo(path).findLast((each) => tree.has(each)));
+  const editing = useEditing(tree, folder);
+  const summary = useSummary(folder);
+
+  const stepBack =
+    (editing.selection && editing.endSelection) ||
+    (query && (() => setQuery(''))) ||
+    (folder.path && (() => setPath(parentOf(folder.path))));
+  useBackButton(useIsFocused() && Boolean(stepBack) && !editing.moving, stepBack);
+
+  if (editing.moving) return <MoveScreen tree={tree} from={folder.path} editing={editing} />;
+  return (
+    <Screen
+      full
+      scroll={false}
+      title={
+        editing.selection
+          ? t('info.selected', { count: editing.selection.size })
+          : folder.name || t('info.title')
+      }
+      subtitle={summary}
+      onBack={stepBack || navigation.goBack}
+      actions={<ListActions admin={admin} editing={editing} searching={Boolean(query)} />}
+    >
+      <SplitView detail={<ViewerPane shown={beside} />}>
+        <LibraryPane
+          folder={folder}
+          query={query}
+          editing={admin ? editing : null}
+          shownId={wide && beside?.documentId}
+          onQuery={setQuery}
+          onFolder={(next) => {
+            setQuery('');
+            setPath(next);
+          }}
+          onDocument={open}
+        />
+      </SplitView>
+    </Screen>
+  );
+}

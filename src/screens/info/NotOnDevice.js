@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { Button, EmptyState, ProgressBar } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+
+/** Stands in for a document whose file has not arrived, and says why. */
+export function NotOnDevice({ document }) {
+  const { t, format } = useText();
+  const online = useAppStore('connection', (connection) => connection.online);
+  const progress = useAppStore('documentFiles', (files) => files.progress[document.id]);
+  const code = useAppStore('documentFiles', (files) => files.failures.get(document.id));
+  const need = useAppStore('documentFiles', (files) => files.need);
+
+  if (!online) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        tone="warning"
+        title={t('info.state.missing')}
+        message={t('viewer.arrivesOnline')}
+      />
+    );
+  }
+  if (code && progress === undefined) {
+    return (
+      <EmptyState
+        icon="warning"
+        tone="warning"
+        title={t('info.state.missing')}
+        message={format.error({ code })}
+      >
+        <Button label={t('common.retry')} onPress={() => need(document)} />
+      </EmptyState>
+    );
+  }
+  const title = t('info.state.downloading');
+  return (
+    <EmptyState icon="cloud-download" title={title} message={format.bytes(document.sizeBytes)}>
+      <ProgressBar label={title} value={progress} style={styles.progress} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { width: 220 } });

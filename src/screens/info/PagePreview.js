@@ -1,0 +1,33 @@
+import { useCallback } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { colors } from '../../components/index.js';
+import { useServices } from '../../context/services.js';
+import { readPagePart } from '../../services/library/pageParts.js';
+import { useLoaded } from './useLoaded.js';
+
+/** A page's picture from the previews at `path`. `children` stand in while there is none. */
+export function PagePreview({ path, page = 1, resizeMode = 'cover', style, children }) {
+  const { files } = useServices().device;
+  const { value: uri } = useLoaded(
+    useCallback(() => path && readPagePart(files, path, page), [files, path, page]),
+  );
+  return (
+    <View style={[styles.frame, style]}>
+      {uri ? (
+        <Image aria-hidden source={{ uri }} resizeMode={resizeMode} style={styles.image} />
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+  image: { width: '100%', height: '100%' },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, IconButton, useDialogs } from '../../components/index.js';
+import { useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { DocumentViewer } from './viewer/DocumentViewer.js';
+import { FileViewer } from './viewer/FileViewer.js';
+
+function ShareButton({ file: { path, mime, title } }) {
+  const { t } = useText();
+  const { sharing } = useServices().device;
+  const { attempt } = useDialogs();
+  const share = () => attempt(() => sharing.share(path, { mime, title }));
+  return <IconButton icon="share-outline" label={t('viewer.share')} onPress={share} />;
+}
+
+/**
+ * Shows `{ documentId, page, query }` of the library, or any `{ file: { path, title, mime } }`.
+ * The keyboard may cover the page: its field is at the top, and Android would reload a resized PDF.
+ */
+export function ViewerScreen({ navigation, route: { params } }) {
+  const { file } = params;
+  const onBack = navigation.goBack;
+  return (
+    <SafeAreaView style={styles.screen}>
+      {file ? (
+        <FileViewer
+          key={file.path}
+          {...file}
+          onBack={onBack}
+          actions={<ShareButton file={file} />}
+        />
+      ) : (
+        <DocumentViewer {...params} onBack={onBack} />
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.background } });

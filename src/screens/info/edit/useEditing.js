@@ -1,0 +1,66 @@
+import sumBy from 'lodash/sumBy.js';
+import { useState } from 'react';
+import { nameOf } from '../../../../domain/library/paths.js';
+import { useDialogs } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useImport } from './useImport.js';
+import { useNaming } from './useNaming.js';
+import { useSelection } from './useSelection.js';
+
+const selectionOf = (entries) => ({
+  ids: entries.flatMap(({ id }) => id ?? []),
+  paths: entries.flatMap(({ path }) => path ?? []),
+});
+
+const wordsFor = (entries) => ({
+  count: entries.length,
+  name: entries[0].name ?? entries[0].title,
+});
+
+/** All that an admin can do in `folder`. An entry is a document or a folder of the tree. */
+export function useEditing(tree, folder) {
+  const { t } = useText();
+  const { device, libraryEdits } = useServices();
+  const dialogs = useDialogs();
+  const selecting = useSelection(folder);
+  const [moving, setMoving] = useState(null);
+
+  const undoable = (message, change) =>
+    dialogs.attempt(async () => {
+      const undo = await change(libraryEdits.getState());
+      selecting.endSelection();
+      setMoving(null);
+      device.haptics.success();
+      dialogs.toast(message, {
+        actionLabel: t('common.undo'),
+        onAction: () => dialogs.attempt(undo),
+      });
+    });
+
+  return {
+    ...selecting,
+    ...useNaming(tree, folder),
+    ...useImport(folder),
+    moving,
+    startMove: setMoving,
+    cancelMove: () => setMoving(null),
+
+    moveTo(path) {
+      const words = { ...wordsFor(moving), folder: nameOf(path) || t('info.topLevel') };
+      undoable(t('info.moved', words), (edits) => edits.move(selectionOf(moving), path));
+    },
+
+    async remove(entries) {
+      const count = sumBy(entries, (entry) => entry.total ?? 1);
+      const question = {
+        title: t('info.deleteTitle', wordsFor(entries)),
+        message: t('info.deleteMessage', { count }),
+        confirmLabel: t('common.delete'),
+        danger: true,
+      };
+      if (count > 1 && !(await dialogs.confirm(question))) return;
+      undoable(t('info.deleted', wordsFor(entries)), (edits) => edits.remove(selectionOf(entries)));
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useDialogs } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { importPicked } from '../../../services/library/importPicked.js';
+import { useListImport } from '../../admin/places/useListImport.js';
+import { RefusedFiles } from './RefusedFiles.js';
+
+const ICONS = {
+  layer: 'map',
+  hydrants: 'water',
+  objects: 'business',
+  replace: 'sync',
+  keepBoth: 'copy',
+};
+
+export function useImport(folder) {
+  const { t } = useText();
+  const { device, libraryEdits } = useServices();
+  const dialogs = useDialogs();
+  const importList = useListImport();
+  const [importing, setImporting] = useState(false);
+
+  const choose = (title, values) =>
+    dialogs.choose({
+      title,
+      options: values.map((value) => ({
+        value,
+        icon: ICONS[value],
+        label: t(`info.import.${value}`),
+        hint: t(`info.import.${value}Hint`),
+      })),
+    });
+  const ask = {
+    purposeOf: ({ name }) =>
+      choose(t('info.import.as', { name }), ['layer', 'hydrants', 'objects']),
+    aboutNamesakes: ({ length: count, 0: { title } }) =>
+      choose(t('info.import.exists', { count, name: title }), ['replace', 'keepBoth']),
+  };
+
+  function report(message, refused) {
+    if (refused.length === 0) {
+      device.haptics.success();
+      return dialogs.toast(message);
+    }
+    device.haptics.warning();
+    const title = t('info.import.refused', { count: refused.length });
+    return dialogs.inform({ title, message, children: <RefusedFiles refused={refused} /> });
+  }
+
+  async function whileBusy(work) {
+    setImporting(true);
+    await dialogs.attempt(work);
+    setImporting(false);
+  }
+
+  return {
+    importing,
+
+    importFiles: () =>
+      whileBusy(async () => {
+        const picks = await device.picker.pick({ multiple: true });
+        const { imported, refused, list } = await importPicked(
+          picks,
+          folder,
+          libraryEdits.getState(),
+          ask,
+        );
+        const message = imported > 0 && t('info.import.done', { count: imported });
+        if (message || refused.length > 0) await report(message, refused);
+        if (list) await importList(list.picked, list.collection);
+      }),
+
+    replace: ({ id, title }) =>
+      whileBusy(async () => {
+        const [picked] = await device.picker.pick();
+        if (!picked) return;
+        try {
+          await libraryEdits.getState().replaceFile(id, picked);
+          report(t('info.import.replaced', { name: title }), []);
+        } catch (error) {
+          await picked.discard();
+          report(null, [{ name: picked.name, error }]);
+        }
+      }),
+  };
+}

@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardSlice, CardStrip, space } from '../../../components/index.js';
+
+const STAY_AT_TOP = { disabled: true };
+
+function linesOf(sections) {
+  const lines = [];
+  for (const section of sections.filter(({ items }) => items.length > 0)) {
+    lines.push({ section });
+    for (const item of section.items) lines.push({ section, item });
+  }
+  return lines;
+}
+
+const keyOf = ({ section, item }) =>
+  `${section.key}/${item ? (item.path ?? item.id ?? item.document.id) : ''}`;
+
+const typeOf = ({ section, item }) => (item ? section.kind : 'strip');
+
+/**
+ * Cards of any length. Each of the memoised `sections` is `{ key, kind, title, icon, items }`.
+ * A new `topic` starts at the top.
+ */
+export function CardList({ topic, sections, renderRow }) {
+  const list = useRef(null);
+  useLayoutEffect(() => list.current.scrollToTop(), [topic]);
+  const lines = useMemo(() => linesOf(sections), [sections]);
+  const renderLine = ({ item: { section, item } }) => {
+    if (!item) return <CardStrip title={section.title} icon={section.icon} />;
+    const last = item === section.items.at(-1);
+    return (
+      <View style={last && styles.end}>
+        <CardSlice last={last}>{renderRow(item, section)}</CardSlice>
+      </View>
+    );
+  };
+  return (
+    <FlashList
+      ref={list}
+      data={lines}
+      renderItem={renderLine}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ end: { paddingBottom: space.md } });

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, Notice, SearchField, space } from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { EditButtons } from '../edit/EditButtons.js';
+import { useTree } from '../useDocuments.js';
+import { useLibrarySearch } from '../useLibrarySearch.js';
+import { Breadcrumbs } from './Breadcrumbs.js';
+import { CardList } from './CardList.js';
+import { DownloadNotice } from './DownloadNotice.js';
+import { LibraryRow } from './LibraryRow.js';
+import { useSections } from './useSections.js';
+
+function NothingHere({ folder, found, admin }) {
+  const { t } = useText();
+  const online = useAppStore('connection', (connection) => connection.online);
+  const loaded = useAppStore('records', (records) => records.loaded.documents);
+  const complete = useAppStore('records', (records) => records.complete);
+  if (found) return <EmptyState icon="search" title={t('info.search.none')} />;
+  if (!loaded || (!complete && online)) return <EmptyState busy title={t('common.loading')} />;
+  if (!complete && !folder.path) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        title={t('info.none.library')}
+        message={t('info.none.offline')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="folder-open"
+      title={t(folder.path ? 'info.none.folder' : 'info.none.library')}
+      message={t(admin ? 'info.none.admin' : 'info.none.member')}
+    />
+  );
+}
+
+/** The search field, and under it what it finds or else the open folder. */
+export function LibraryPane({ folder, query, onQuery, ...rowProps }) {
+  const { t } = useText();
+  const { editing, onFolder } = rowProps;
+  const found = useLibrarySearch(query);
+  const indexing = useAppStore('documentSearch', (search) => Boolean(found) && search.indexing);
+  const sections = useSections(useTree(), folder, found);
+  return (
+    <View style={styles.pane}>
+      <View style={styles.top}>
+        <SearchField label={t('info.search.label')} value={query} onChangeText={onQuery} />
+        {folder.path !== '' && !found && <Breadcrumbs path={folder.path} onFolder={onFolder} />}
+        {indexing ? (
+          <Notice tone="water" message={t('info.search.indexing')} />
+        ) : (
+          <DownloadNotice />
+        )}
+      </View>
+      {sections.some(({ items }) => items.length > 0) ? (
+        <CardList
+          topic={found ? `?${found.query}` : folder.path}
+          sections={sections}
+          renderRow={(item, section) => (
+            <LibraryRow item={item} section={section} found={found} {...rowProps} />
+          )}
+        />
+      ) : (
+        <NothingHere folder={folder} found={found} admin={Boolean(editing)} />
+      )}
+      {editing && (editing.selection || !found) && <EditButtons editing={editing} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  top: { gap: space.gap, paddingBottom: space.gap },
+});

@@ -1,0 +1,71 @@
+import { IconButton, useNow } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { checkable } from '../checkable.js';
+import { DocumentRow } from '../DocumentRow.js';
+import { FolderRow } from './FolderRow.js';
+import { ResultRow } from './ResultRow.js';
+import { useMenu } from './useMenu.js';
+
+const MINUTE_MS = 60_000;
+
+function RecentRow({ at, ...props }) {
+  const { format } = useText();
+  return <DocumentRow detail={format.age(at, useNow(MINUTE_MS))} {...props} />;
+}
+
+/** A folder or a document with its menu. `editing` is null for those who may change nothing. */
+export function LibraryRow({ item, section, found, editing, shownId, onFolder, onDocument }) {
+  const { t, format } = useText();
+  const { shelf } = useServices();
+  const showMenu = useMenu();
+  const isFolder = section.kind === 'folder';
+  const entry = item.document ?? item;
+  const name = entry.name ?? entry.title;
+
+  function offerActions() {
+    const { favouriteIds, toggleFavourite } = shelf.getState();
+    const favourite = favouriteIds.includes(entry.id) ? 'unfavourite' : 'favourite';
+    const elsewhere = found || section.key !== 'documents';
+    const actions = {
+      ...(!isFolder && {
+        [favourite]: () => toggleFavourite(entry.id),
+        showFolder: elsewhere && (() => onFolder(entry.folder)),
+      }),
+      ...(editing && {
+        rename: () => editing.rename(entry),
+        move: () => editing.startMove([entry]),
+        replace: !isFolder && (() => editing.replace(entry)),
+        remove: () => editing.remove([entry]),
+      }),
+    };
+    const dated = !isFolder && t('info.fileOf', { date: format.date(entry.uploadedAt) });
+    showMenu(name, actions, dated);
+  }
+
+  const open = (page) =>
+    isFolder
+      ? onFolder(entry.path)
+      : onDocument(entry, found && page && { page, query: found.query });
+  const props = editing?.selection
+    ? { onPress: () => editing.toggle(entry), ...checkable(editing.isSelected(entry)) }
+    : {
+        onPress: open,
+        onLongPress: editing ? () => editing.select([entry]) : undefined,
+        selected: !isFolder && entry.id === shownId,
+        action: (editing || !isFolder) && (
+          <IconButton
+            icon="ellipsis-vertical"
+            tone="muted"
+            label={t('info.actionsFor', { name })}
+            onPress={offerActions}
+          />
+        ),
+      };
+
+  if (isFolder) return <FolderRow folder={entry} {...props} />;
+  if (section.kind === 'result')
+    return <ResultRow result={item} finders={found.finders} {...props} />;
+  if (section.kind === 'recent') return <RecentRow {...item} {...props} />;
+  return <DocumentRow document={entry} {...props} />;
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { SORT_ORDERS } from '../../../../domain/library/tree.js';
+import { IconButton, useDialogs } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useMenu } from './useMenu.js';
+
+const SORT_ICONS = { title: 'text', newest: 'calendar', largest: 'server' };
+
+/** The control at the right of the title. */
+export function ListActions({ admin, editing, searching }) {
+  const { t } = useText();
+  const { shelf } = useServices();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const showMenu = useMenu();
+
+  async function sort() {
+    const order = await dialogs.choose({
+      title: t('info.action.sort'),
+      value: shelf.getState().order,
+      options: SORT_ORDERS.map((value) => ({
+        value,
+        icon: SORT_ICONS[value],
+        label: t(`info.order.${value}`),
+      })),
+    });
+    if (order) shelf.getState().sortBy(order);
+  }
+
+  if (editing.selection) {
+    return (
+      !searching && (
+        <IconButton icon="checkmark-done" label={t('info.selectAll')} onPress={editing.selectAll} />
+      )
+    );
+  }
+  if (!admin)
+    return <IconButton icon="swap-vertical" label={t('info.action.sort')} onPress={sort} />;
+  const actions = {
+    sort,
+    select: () => editing.select([]),
+    deleted: () => navigation.navigate('DeletedDocuments'),
+  };
+  return (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('info.options')}
+      onPress={() => showMenu(t('info.options'), actions)}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useCallback } from 'react';
+import { nameOf } from '../../../../domain/library/paths.js';
+import { Text } from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { DocumentRow } from '../DocumentRow.js';
+import { Snippet } from '../Snippet.js';
+import { useLoaded } from '../useLoaded.js';
+
+/** A found document with its best passage. `onPress` gets the page of that passage. */
+export function ResultRow({ result, finders, onPress, ...props }) {
+  const { t } = useText();
+  const bestSnippet = useAppStore('documentSearch', (search) => search.bestSnippet);
+  const { value: snippet } = useLoaded(
+    useCallback(() => result.page && bestSnippet(result, finders), [bestSnippet, result, finders]),
+  );
+  const { document, pages } = result;
+  const page = snippet?.page ?? result.page;
+  return (
+    <DocumentRow
+      document={document}
+      detail={nameOf(document.folder)}
+      onPress={() => onPress(page)}
+      {...props}
+    >
+      {page && (
+        <Snippet runs={snippet?.runs}>
+          <Text variant="label">{t('info.search.onPage', { page, count: pages.length - 1 })}</Text>
+        </Snippet>
+      )}
+    </DocumentRow>
+  );
+}

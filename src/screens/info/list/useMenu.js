@@ -1,0 +1,32 @@
+import { useDialogs } from '../../../components/index.js';
+import { useText } from '../../../context/text.js';
+
+const ICONS = {
+  favourite: 'star-outline',
+  unfavourite: 'star',
+  showFolder: 'folder-open-outline',
+  rename: 'create-outline',
+  move: 'arrow-redo-outline',
+  replace: 'sync-outline',
+  select: 'checkbox-outline',
+  remove: 'trash-outline',
+  sort: 'swap-vertical',
+  deleted: 'arrow-undo-outline',
+};
+
+/** Returns `show(title, actions)`, which offers the actions that are set and runs the chosen one. */
+export function useMenu() {
+  const { t } = useText();
+  const dialogs = useDialogs();
+  return async (title, actions, message) => {
+    const options = Object.keys(actions)
+      .filter((value) => actions[value])
+      .map((value) => ({
+        value,
+        icon: ICONS[value],
+        label: t(`info.action.${value}`),
+        danger: value === 'remove',
+      }));
+    actions[await dialogs.choose({ title, message, options })]?.();
+  };
+}

@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+import { fold } from '../../../../domain/library/words.js';
+import { nearest } from '../../../../domain/nearest.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useDocuments } from '../useDocuments.js';
+
+const RECENT = 5;
+const AT_OBJECT_M = 100;
+
+function useIncidentPlans() {
+  const incident = useAppStore('incident', ({ active }) => active);
+  const objects = useAppStore('records', (records) => records.objects);
+  const [near] = useMemo(
+    () => (incident?.lat == null ? [] : nearest(objects, incident, 1, AT_OBJECT_M)),
+    [incident, objects],
+  );
+  return [incident?.title, useDocuments(near?.point.documentIds)];
+}
+
+function useRecent() {
+  const opened = useAppStore('shelf', (shelf) => shelf.opened);
+  const documents = useDocuments(useMemo(() => opened.map(({ id }) => id), [opened]));
+  return useMemo(
+    () =>
+      documents
+        .slice(0, RECENT)
+        .map((document) => ({ document, at: opened.find(({ id }) => id === document.id).at })),
+    [documents, opened],
+  );
+}
+
+/** The cards of a folder or, with `found`, of a search. */
+export function useSections(tree, folder, found) {
+  const { t } = useText();
+  const [incidentTitle, plans] = useIncidentPlans();
+  const favourites = useDocuments(useAppStore('shelf', (shelf) => shelf.favouriteIds));
+  const recent = useRecent();
+
+  return useMemo(() => {
+    const card = (key, kind, items, more) => ({
+      key,
+      kind,
+      items,
+      title: t(`info.section.${key}`),
+      ...more,
+    });
+    if (found) {
+      const typed = fold(found.query);
+      const folders = [...tree.values()].filter(({ name }) => name && fold(name).includes(typed));
+      const count = found.results.length;
+      const title = t(found.similar ? 'info.search.similar' : 'info.search.found', { count });
+      return [
+        card('folders', 'folder', folders.slice(0, 3)),
+        card('documents', 'result', found.results, { title }),
+      ];
+    }
+    const contents = [
+      card('folders', 'folder', folder.folders),
+      card('documents', 'document', folder.documents),
+    ];
+    if (folder.path) return contents;
+    return [
+      { key: 'incident', kind: 'document', items: plans, title: incidentTitle, icon: 'flame' },
+      card('favourites', 'document', favourites, { icon: 'star' }),
+      ...contents,
+      card('recent', 'recent', recent),
+    ];
+  }, [t, tree, folder, found, incidentTitle, plans, favourites, recent]);
+}

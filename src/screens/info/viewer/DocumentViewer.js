@@ -1,0 +1,48 @@
+import { useCallback } from 'react';
+import { EmptyState, TitleBar } from '../../../components/index.js';
+import { useAppStore, useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { NotOnDevice } from '../NotOnDevice.js';
+import { useDocument } from '../useDocuments.js';
+import { useNeededCopy } from '../useNeededCopy.js';
+import { FileViewer } from './FileViewer.js';
+
+/** A document of the library, at `page` or where it was left. `bar` is `{ onBack, actions }`. */
+export function DocumentViewer({ documentId, page, query, ...bar }) {
+  const { t } = useText();
+  const { shelf, documentFiles } = useServices();
+  const loaded = useAppStore('records', (records) => records.loaded.documents);
+  const document = useDocument(documentId);
+  const copy = useNeededCopy(document);
+  const remember = useCallback(
+    (shown) => shelf.getState().noteOpened(documentId, shown),
+    [shelf, documentId],
+  );
+
+  if (document && copy.path) {
+    return (
+      <FileViewer
+        key={[copy.path, page, query]}
+        {...copy}
+        {...bar}
+        document={document}
+        title={document.title}
+        initialPage={page ?? shelf.getState().lastPageOf(documentId)}
+        initialQuery={query}
+        onPage={remember}
+        onDamaged={() => documentFiles.getState().repair(document)}
+      />
+    );
+  }
+  const gone = loaded && !document;
+  return (
+    <>
+      <TitleBar title={document?.title ?? t('viewer.document')} onBack={bar.onBack} />
+      {gone && (
+        <EmptyState icon="trash-outline" title={t('viewer.gone')} message={t('viewer.goneHint')} />
+      )}
+      {copy.absent && <NotOnDevice document={document} />}
+      {!gone && !copy.absent && <EmptyState busy title={t('common.loading')} />}
+    </>
+  );
+}

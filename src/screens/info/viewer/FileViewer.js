@@ -1,0 +1,108 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Notice, space, TitleBar } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { Contents } from './Contents.js';
+import { FindBar } from './FindBar.js';
+import { PageArea } from './PageArea.js';
+import { PageStrip } from './PageStrip.js';
+import { useViewing } from './useViewing.js';
+import { ZoomButtons } from './ZoomButtons.js';
+
+function whereIn({ outline, page, pageCount }, t) {
+  if (pageCount < 2) return null;
+  const section =
+    outline.find((entry) => entry.page === page) ?? outline.findLast((entry) => entry.page < page);
+  return t(section ? 'viewer.inSection' : 'viewer.pageOf', {
+    page,
+    pageCount,
+    section: section?.title,
+  });
+}
+
+/** A PDF or a picture with its controls. With its `document` it can be searched too. */
+export function FileViewer(props) {
+  const { title, document, textPath, previewPath, outdated, onPage } = props;
+  const { t } = useText();
+  const { keepAwake } = useServices().device;
+  const viewing = useViewing(props);
+  const { loaded, page, pageCount, outline } = viewing;
+  const [finding, setFinding] = useState(Boolean(props.initialQuery));
+  const [browsing, setBrowsing] = useState(false);
+
+  // A plan is read with both hands busy.
+  useEffect(() => keepAwake.hold(), [keepAwake]);
+  useEffect(() => {
+    if (loaded) onPage?.(page);
+  }, [loaded, page, onPage]);
+
+  const toggle = (icon, label, on, setOn) => (
+    <IconButton
+      icon={icon}
+      label={label}
+      aria-expanded={on}
+      variant={on ? 'secondary' : 'bare'}
+      onPress={() => setOn(!on)}
+    />
+  );
+  return (
+    <>
+      <TitleBar
+        title={title}
+        subtitle={whereIn(viewing, t)}
+        onBack={props.onBack}
+        style={styles.title}
+        actions={
+          <>
+            {textPath && toggle('search', t('viewer.find'), finding, setFinding)}
+            {(pageCount > 1 || outline.length > 0) &&
+              toggle('list', t('viewer.contents'), browsing, setBrowsing)}
+            {props.actions}
+          </>
+        }
+      />
+      {outdated && <Notice message={t('viewer.outdated')} style={styles.notice} />}
+      {finding && (
+        <FindBar document={document} initialQuery={props.initialQuery} viewing={viewing} />
+      )}
+      <View style={styles.body}>
+        <View style={styles.body} aria-hidden={browsing} collapsable={false}>
+          <PageArea {...props} viewing={viewing} />
+          {!viewing.problem && (
+            <View style={styles.controls}>
+              {(pageCount || document?.pageCount) > 1 && (
+                <PageStrip previewPath={previewPath} viewing={viewing} />
+              )}
+              <ZoomButtons viewing={viewing} />
+            </View>
+          )}
+        </View>
+        {browsing && (
+          <Contents
+            previewPath={previewPath}
+            viewing={viewing}
+            onClose={() => setBrowsing(false)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginVertical: space.sm },
+  notice: { marginHorizontal: space.md, marginBottom: space.sm },
+  body: { flex: 1 },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.md,
+    rowGap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.gap,
+  },
+});

@@ -1,0 +1,36 @@
+import { useCallback, useEffect, useEffectEvent } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { MIME } from '../../../../domain/library/fileTypes.js';
+import { colors } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useLoaded } from '../useLoaded.js';
+import { PictureView } from './PictureView.js';
+import { Unopened } from './Unopened.js';
+
+export function PageArea({ path, mime, viewing, onDamaged }) {
+  const { t } = useText();
+  const { files, PdfView } = useServices().device;
+  const { value: uri, error } = useLoaded(useCallback(() => files.uri(path), [files, path]));
+  const problem = error ?? viewing.problem;
+  const FileView = mime === MIME.pdf ? PdfView : PictureView;
+
+  const checkFile = useEffectEvent(() => onDamaged?.());
+  useEffect(() => {
+    if (problem && problem.code !== 'document_locked') checkFile();
+  }, [problem]);
+
+  if (problem) return <Unopened problem={problem} viewing={viewing} />;
+  return (
+    <View style={styles.area}>
+      {uri && <FileView key={viewing.attempt} uri={uri} {...viewing.viewProps} />}
+      {!viewing.loaded && (
+        <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.cream} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.surface },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, space, target } from '../../../components/index.js';
+import { useText } from '../../../context/text.js';
+import { zoomAbove, zoomBelow } from './zoom.js';
+
+const OTHER_FIT = { page: 'width', width: 'page' };
+const FIT_ICONS = { page: 'scan-outline', width: 'swap-horizontal' };
+
+export function ZoomButtons({ viewing: { loaded, zoom, maxZoom, fit, zoomTo, reopen } }) {
+  const { t } = useText();
+  const percent = Math.round(zoom * 100);
+  const look = { variant: 'secondary', size: target.main, style: styles.button };
+  return (
+    <View style={styles.row}>
+      <IconButton
+        {...look}
+        icon="remove"
+        label={t('viewer.zoomOut')}
+        disabled={!loaded || percent <= 100}
+        onPress={() => zoomTo(zoomBelow(zoom))}
+      />
+      <Button
+        variant="secondary"
+        style={styles.button}
+        label={t('viewer.percent', { percent })}
+        aria-label={t('viewer.resetZoom', { percent })}
+        disabled={!loaded}
+        onPress={() => zoomTo(1)}
+      />
+      <IconButton
+        {...look}
+        icon="add"
+        label={t('viewer.zoomIn')}
+        disabled={!loaded || percent >= maxZoom * 100}
+        onPress={() => zoomTo(zoomAbove(zoom, maxZoom))}
+      />
+      <IconButton
+        {...look}
+        icon={FIT_ICONS[OTHER_FIT[fit]]}
+        label={t(`viewer.fit.${OTHER_FIT[fit]}`)}
+        disabled={!loaded}
+        onPress={() => reopen({ fit: OTHER_FIT[fit] })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexBasis: 300, maxWidth: 420, flexDirection: 'row', gap: space.sm },
+  button: { flexGrow: 1, minWidth: 64, paddingHorizontal: 0 },
+});

@@ -1,0 +1,51 @@
+import clamp from 'lodash/clamp.js';
+import { useReducer, useRef } from 'react';
+import { maxZoomFor } from './zoom.js';
+
+const UNOPENED = { loaded: false, problem: null, zoom: 1 };
+
+const merge = (state, change) => ({ ...state, ...change });
+
+/**
+ * The state of an open file, the commands for it, and `viewProps` for the view that draws it.
+ * A view takes its settings once, so a new fit or password is a new `attempt` at the same page.
+ */
+export function useViewing({ initialPage = 1, document }) {
+  const view = useRef(null);
+  const [state, change] = useReducer(merge, {
+    ...UNOPENED,
+    attempt: 0,
+    fit: 'page',
+    page: clamp(initialPage, 1, document?.pageCount ?? Infinity),
+    pageCount: 0,
+    outline: [],
+    maxZoom: maxZoomFor(document?.longSidePt),
+  });
+  const { page, fit, password, maxZoom } = state;
+  const reopen = (settings) => change({ ...UNOPENED, ...settings, attempt: state.attempt + 1 });
+
+  return {
+    ...state,
+    reopen,
+    goToPage(wanted) {
+      if (!state.loaded) return;
+      view.current.goToPage(wanted);
+      change({ page: wanted });
+    },
+    zoomTo(zoom) {
+      view.current.zoomTo(zoom);
+      change({ zoom });
+    },
+    viewProps: {
+      ref: view,
+      initialPage: page,
+      fit,
+      password,
+      maxZoom,
+      onLoad: (facts) => change({ ...facts, loaded: true, page: Math.min(page, facts.pageCount) }),
+      onPage: (shown) => change({ page: shown }),
+      onZoom: (zoom) => change({ zoom }),
+      onError: (problem) => change({ problem, loaded: false }),
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import { bboxCenter, bboxOf } from '../../../domain/geo.js';
+import { feature, fromPosition, pointFeature } from '../../../domain/geojson.js';
+import { geojsonSource, labelPaint, MAP_COLORS } from '../map/layerParts.js';
+
+const DEFAULT_COLOR = '#a040d0';
+const HEX_COLOR = /^#([\da-f]{3}){1,2}$/i;
+const NAME_KEY = /^(name|title|label|bezeichnung|titel|nom|naam|ref)$/i;
+
+/** The properties in which geojson.io, uMap and other editors keep a feature's look. */
+const STYLE_KEY = /^(stroke|fill|marker|color$|_)/;
+
+const colorOf = (properties) =>
+  ['marker-color', 'stroke', 'fill', 'color']
+    .map((key) => String(properties[key]))
+    .find((color) => HEX_COLOR.test(color)) ?? DEFAULT_COLOR;
+
+/** What a feature says about itself, as `[key, text]`. */
+export const factsOf = (properties) =>
+  Object.entries(properties)
+    .filter(([key, value]) => !STYLE_KEY.test(key) && value !== '' && typeof value !== 'object')
+    .map(([key, value]) => [key, String(value)]);
+
+export const nameOfFeature = (properties) =>
+  factsOf(properties).find(([key]) => NAME_KEY.test(key))?.[1];
+
+function labelPointOf({ type, coordinates }) {
+  if (type.startsWith('Multi')) {
+    return labelPointOf({ type: type.slice('Multi'.length), coordinates: coordinates[0] });
+  }
+  if (type === 'Polygon') return bboxCenter(bboxOf(coordinates[0].map(fromPosition)));
+  return fromPosition(type === 'Point' ? coordinates : coordinates[coordinates.length >> 1]);
+}
+
+/** A GeoJSON document on the map. Each drawn feature has the `index` of the one it stands for. */
+export function documentLayer(id, features, night) {
+  const [areas, lines, points, labels] = ['areas', 'lines', 'points', 'labels'].map(
+    (part) => `document-${id}-${part}`,
+  );
+  const drawn = features.map(({ geometry, properties }, index) =>
+    feature(geometry, { index, color: colorOf(properties) }),
+  );
+  const sourceOf = (type) =>
+    geojsonSource(drawn.filter((each) => each.geometry.type.endsWith(type)));
+  const named = features.flatMap(({ geometry, properties }, index) => {
+    const name = nameOfFeature(properties);
+    return name ? pointFeature(labelPointOf(geometry), { index, name }) : [];
+  });
+  const color = ['get', 'color'];
+  const stroke = { type: 'line', paint: { 'line-color': color, 'line-width': 3 } };
+  return {
+    sources: {
+      [areas]: sourceOf('Polygon'),
+      [lines]: sourceOf('LineString'),
+      [points]: sourceOf('Point'),
+      [labels]: geojsonSource(named),
+    },
+    layers: [
+      {
+        id: areas,
+        source: areas,
+        type: 'fill',
+        paint: { 'fill-color': color, 'fill-opacity': 0.18 },
+      },
+      { id: `${areas}-edge`, source: areas, ...stroke },
+      { id: lines, source: lines, ...stroke },
+      {
+        id: points,
+        source: points,
+        type: 'circle',
+        paint: {
+          'circle-color': color,
+          'circle-radius': 8,
+          'circle-stroke-color': MAP_COLORS.rim,
+          'circle-stroke-width': 2,
+        },
+      },
+      {
+        id: labels,
+        source: labels,
+        type: 'symbol',
+        layout: {
+          'text-field': ['get', 'name'],
+          'text-size': 13,
+          'text-anchor': 'top',
+          'text-offset': [0, 0.9],
+        },
+        paint: labelPaint(night),
+      },
+    ],
+  };
+}

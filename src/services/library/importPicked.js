@@ -1,0 +1,54 @@
+import { MIME } from '../../../domain/library/fileTypes.js';
+import { titleOf } from '../../../domain/library/newDocument.js';
+import { Problem } from '../../../domain/Problem.js';
+import { judgePicked } from './judgePicked.js';
+
+/**
+ * Takes picked files into a folder of the tree, one by one, so that a bad one stops no other.
+ * `ask.purposeOf(picked)` resolves to "layer", "hydrants" or "objects" for a GeoJSON file, and
+ * `ask.aboutNamesakes(documents)` to "replace" or "keepBoth"; null leaves those files out.
+ * Resolves to `{ imported, refused: [{ name, error }], list: { picked, collection } }`.
+ */
+export async function importPicked(picks, folder, edits, ask) {
+  const outcome = { imported: 0, refused: [], list: null };
+  const settle = async (picked, step) => {
+    try {
+      if (await step()) return;
+    } catch (error) {
+      outcome.refused.push({ name: picked.name, error });
+    }
+    await picked.discard();
+  };
+
+  const accepted = [];
+  for (const picked of picks) {
+    await settle(picked, async () => {
+      const mime = await judgePicked(picked);
+      const purpose =
+        mime === MIME.geojson ? await ask.purposeOf(picked) : mime === MIME.csv && 'hydrants';
+      if (purpose === null) return false;
+      if (purpose && purpose !== 'layer') {
+        if (outcome.list) throw new Problem('one_list_at_a_time');
+        return (outcome.list = { picked, collection: purpose });
+      }
+      const title = titleOf(picked.name);
+      const namesake = folder.documents.find(
+        (other) => other.title === title && other.mime === mime,
+      );
+      const taken = accepted.some((other) => other.namesake === namesake);
+      return accepted.push({ picked, namesake: taken ? undefined : namesake });
+    });
+  }
+
+  const namesakes = accepted.flatMap(({ namesake }) => namesake ?? []);
+  const choice = namesakes.length > 0 && (await ask.aboutNamesakes(namesakes));
+  for (const { picked, namesake } of accepted) {
+    await settle(picked, async () => {
+      if (namesake && !choice) return false;
+      if (namesake && choice === 'replace') await edits.replaceFile(namesake.id, picked);
+      else await edits.importFile(picked, folder.path);
+      return (outcome.imported += 1);
+    });
+  }
+  return outcome;
+}

@@ -1,0 +1,92 @@
+import sumBy from 'lodash/sumBy.js';
+import { readerOf, readParts, textOfPart } from '../../../domain/library/parts.js';
+import { createIndexBuilder, packIndex, readIndex } from '../../../domain/library/wordIndex.js';
+import { refuseIfAborted } from '../lifetime.js';
+import { createPacer } from '../pacing.js';
+
+const FOLDER = 'library-index';
+
+/** Raise this when words are cut or folded differently: every device then indexes anew. */
+const FORMAT = 1;
+
+const SEGMENT_TEXT_BYTES = 6_000_000;
+const MOST_SMALL_SEGMENTS = 6;
+
+/**
+ * The word index over the documents' text files, whose paths are its keys. It is kept in segments,
+ * so that a new document costs the time of its own pages and not of the whole library.
+ */
+export function createTextIndex({ device, signal, log }, { sizeOf, onDamaged, onChange }) {
+  const { files } = device;
+  const pathOf = async (bytes) => `${FOLDER}/${await device.digest(bytes)}.${FORMAT}`;
+  let segments;
+
+  async function load() {
+    const found = [];
+    for (const name of await files.list(FOLDER)) {
+      const path = `${FOLDER}/${name}`;
+      const bytes = await files.read(path);
+      if (path === (await pathOf(bytes))) found.push({ path, ...(await readIndex(bytes)) });
+      else await files.remove(path);
+    }
+    return found;
+  }
+
+  async function pagesOf(path) {
+    try {
+      return await readParts(readerOf(await files.read(path)));
+    } catch {
+      await onDamaged(path);
+      return [];
+    }
+  }
+
+  /** Takes paths off `waiting` until the segment is full. */
+  async function buildSegment(waiting) {
+    const builder = createIndexBuilder();
+    const pace = createPacer();
+    for (let bytes = 0; waiting.length > 0 && bytes < SEGMENT_TEXT_BYTES;) {
+      const key = waiting.pop();
+      const pages = await pagesOf(key);
+      if (pages.length > 0) builder.startDocument(key);
+      for (const page of pages) {
+        builder.addPage(textOfPart(page));
+        bytes += page.length;
+        await pace();
+        refuseIfAborted(signal);
+      }
+    }
+    const index = builder.finish();
+    const bytes = packIndex(index);
+    const path = await pathOf(bytes);
+    // On a full disk the segment still serves from memory.
+    await files.write(path, bytes).catch((error) => log.error('word index not stored', error));
+    return { path, ...index };
+  }
+
+  function outworn(wanted) {
+    const liveKeys = ({ keys }) => keys.filter((key) => wanted.has(key));
+    const small = segments.filter((each) => sumBy(liveKeys(each), sizeOf) < SEGMENT_TEXT_BYTES / 3);
+    return segments.filter(
+      (each) =>
+        liveKeys(each).length <= each.keys.length / 2 ||
+        (small.length > MOST_SMALL_SEGMENTS && small.includes(each)),
+    );
+  }
+
+  /** Brings the index in line with the text files at `paths`. Runs must not overlap. */
+  return async function update(paths) {
+    if (!segments) onChange((segments = await load()));
+    const replaced = outworn(new Set(paths));
+    const kept = segments.filter((segment) => !replaced.includes(segment));
+    const indexed = new Set(kept.flatMap(({ keys }) => keys));
+    for (const waiting = paths.filter((path) => !indexed.has(path)); waiting.length > 0;) {
+      kept.push(await buildSegment(waiting));
+      onChange((segments = [...replaced, ...kept]));
+    }
+    if (replaced.length > 0) onChange((segments = kept));
+    for (const { path } of replaced) {
+      if (!kept.some((segment) => segment.path === path)) await files.remove(path);
+    }
+  };
+}

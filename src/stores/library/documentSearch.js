@@ -1,0 +1,65 @@
+import maxBy from 'lodash/maxBy.js';
+import uniq from 'lodash/uniq.js';
+import { createStore } from 'zustand/vanilla';
+import { createLibrarySearch, indexNames } from '../../../domain/library/searchLibrary.js';
+import { snippetOf } from '../../../domain/library/snippet.js';
+import { readPagePart } from '../../services/library/pageParts.js';
+import { createTextIndex } from '../../services/library/textIndex.js';
+import { untilAborted } from '../../services/lifetime.js';
+import { coalesce } from '../../services/pacing.js';
+import { rememberLast } from './rememberLast.js';
+
+const PAGES_COMPARED = 8;
+
+/** Search in titles, folders and page texts. It indexes each text as it arrives. */
+export function createDocumentSearch(services) {
+  const { device, records, documentFiles, signal, log } = services;
+  const textPathOf = ({ id }) => documentFiles.getState().copies.get(id)?.textPath;
+  const namesOf = rememberLast(indexNames);
+  const searchOf = rememberLast((documents, segments) =>
+    createLibrarySearch(documents, namesOf(documents), segments, textPathOf),
+  );
+
+  async function snippetOn(document, page, finders) {
+    const text = await readPagePart(device.files, textPathOf(document), page);
+    return { page, ...snippetOf(text, finders) };
+  }
+
+  const store = createStore(() => ({
+    segments: [],
+    indexing: true,
+    /** `{ everywhere(query), within(document, query) }`, the same until its arguments change. */
+    searchOf: (documents = records.getState().documents, segments = store.getState().segments) =>
+      searchOf(documents, segments),
+    snippetOn,
+
+    /** The index knows no positions, so the page where several terms stand closest is read here. */
+    async bestSnippet({ document, page, pages }, finders) {
+      const candidates = uniq([page, ...pages]).slice(0, finders.length > 1 ? PAGES_COMPARED : 1);
+      const snippets = candidates.map((each) => snippetOn(document, each, finders));
+      return maxBy(await Promise.all(snippets), 'fit');
+    },
+  }));
+
+  const updateIndex = createTextIndex(services, {
+    sizeOf: documentFiles.getState().sizeOf,
+    onDamaged: documentFiles.getState().discard,
+    onChange: (segments) => store.setState({ segments }),
+  });
+
+  let indexed;
+  const update = coalesce(async () => {
+    const { scanned, copies } = documentFiles.getState();
+    const paths = [...copies.values()].flatMap(({ textPath }) => textPath ?? []);
+    const same = paths.length === indexed?.length && paths.every((path, i) => path === indexed[i]);
+    if (!scanned || same) return;
+    indexed = paths;
+    // A new array, because the same segments now answer for other documents.
+    store.setState(({ segments }) => ({ indexing: true, segments: [...segments] }));
+    await updateIndex(paths).catch((error) => signal.aborted || log.error('not indexed', error));
+    store.setState({ indexing: false });
+  });
+
+  untilAborted(signal, documentFiles.subscribe(update));
+  return store;
+}
