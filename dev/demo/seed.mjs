@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import chunk from 'lodash/chunk.js';
 import { requestsAs, runOperatorScript, startBackend } from '../machine/backend.mjs';
 import { createDatabase, dropDatabase, renameDatabase } from '../machine/postgres.mjs';
+import { seedLibrary } from './library.mjs';
 
 const PUSH_SIZE = 200;
 
@@ -36,12 +37,10 @@ async function fill({ database, url, town, logins: [admin, ...crew] }) {
   await push(request, 'regions', town.regions);
   await push(request, 'hydrants', town.hydrants);
   const objects = await push(request, 'objects', town.objects);
-  const steps = await Promise.allSettled([
+  await Promise.all([
     runOperatorScript(database, 'load-map-data', ['--org', town.name, town.pbfPath]),
-    import('./library.mjs').then(({ seedLibrary }) => seedLibrary({ request, objects, town })),
+    seedLibrary({ request, objects, town }),
   ]);
-  for (const { reason } of steps)
-    if (reason) console.warn(`Not seeded: ${reason.message.slice(0, 600)}`);
 }
 
 /**

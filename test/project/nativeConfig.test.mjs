@@ -55,6 +55,7 @@ test('Android asks only for what Cordon uses, and is not backed up', () => {
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
     'VIBRATE',
+    'WAKE_LOCK',
   ]);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);

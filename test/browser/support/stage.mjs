@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import express from 'express';
 import { loginsWith } from '../../../dev/demo/logins.mjs';
 import { createDemoDatabase } from '../../../dev/demo/seed.mjs';
+import { startFeeds } from '../../../dev/feeds/index.mjs';
 import { exportPreview, servePreview } from '../../../dev/machine/expo.mjs';
 import { inRepo } from '../../../dev/machine/paths.mjs';
 import { freePort, LOOPBACK } from '../../../dev/machine/ports.mjs';
@@ -27,9 +28,6 @@ export async function buildStage({ followEdits } = {}) {
   const template = throwawayName();
   const logins = loginsWith(randomBytes(12).toString('base64url'));
   const town = await prepareTown({ extract: process.env.DEMO_EXTRACT });
-  const { startFeeds } = await import('../../../dev/feeds/index.mjs').catch(() => ({
-    startFeeds: () => ({ env: {}, close() {} }),
-  }));
   const [preview, tiles, feeds] = await Promise.all([
     followEdits ? servePreview(await freePort()) : serveExport(),
     startTileServer({ town, port: await freePort() }),

@@ -1,0 +1,110 @@
+import { readFile } from 'node:fs/promises';
+import range from 'lodash/range.js';
+import { pickFile } from './support/files.mjs';
+import { audit, control, expect, field, setAirplane, shown, tap, test } from './support/index.mjs';
+
+async function openList(page, name) {
+  await tap(page, 'More');
+  await tap(page, /^Administration/);
+  await tap(page, name);
+}
+
+async function onServer(station, collection, prefix) {
+  const pulled = await (await station.as('member'))('GET', '/sync');
+  return pulled[collection].filter(({ ref, deleted }) => ref.startsWith(prefix) && !deleted);
+}
+
+test('acceptance 8: a CSV of 15 rows, 3 without lat, gives 12 imported and 3 skipped', async ({
+  open,
+  station,
+}) => {
+  const { lat, lon } = station.town.center;
+  const rows = range(15).map(
+    (at) =>
+      `W-${at},${at % 5 === 2 ? '' : lat + (at % 4) * 0.00071},${lon + at * 0.00053},${at % 2 ? 'UH' : 'OH'},96`,
+  );
+  const content = ['ref,lat,lon,kind,capacity m³/h', ...rows].join('\n');
+  const page = await open('admin');
+  await tap(page, 'Info');
+  await expect(control(page, /^Object plans/)).toBeVisible();
+  await setAirplane(page, true);
+
+  await pickFile(page, 'Import', { name: 'waterworks.csv', content });
+  await expect(shown(page, 'Latitude is missing')).toBeVisible();
+  await expect(shown(page, 'Lines 4, 9 and 14')).toBeVisible();
+  await audit(page, 'list-preview');
+  await tap(page, 'Import 12 hydrants');
+  await expect(shown(page, '12 imported, 3 skipped')).toBeVisible();
+  await audit(page, 'list-result');
+  expect(await onServer(station, 'hydrants', 'W-')).toEqual([]);
+
+  await setAirplane(page, false);
+  const flows = async () =>
+    (await onServer(station, 'hydrants', 'W-')).map(({ flowLpm }) => flowLpm);
+  await expect.poll(flows).toEqual(Array(12).fill(1600));
+});
+
+test('an admin answers what a list leaves open, marks a hydrant defect and exports it', async ({
+  open,
+  station,
+}) => {
+  const page = await open('admin');
+  await openList(page, /Hydrants/);
+  await audit(page, 'hydrant-list');
+  const content = 'Nr;Rechtswert;Hochwert\n=U1;669.700,5;5.671.000,5\n=U2;669.900,5;5.671.100,5';
+  await pickFile(page, 'Import list', { name: 'Liste.CSV', content });
+  await expect(shown(page, 'No column found for: Kind (kind).')).toBeVisible();
+  await audit(page, 'list-question');
+  await tap(page, 'Give one kind');
+  await tap(page, 'Pillar');
+  await tap(page, 'Choose the coordinate system');
+  await tap(page, 'Another EPSG code');
+  await field(page, 'EPSG code').fill('EPSG:32642');
+  await tap(page, 'Save');
+  await expect(control(page, 'Import 2 hydrants')).toBeEnabled();
+  await audit(page, 'list-answered');
+  await tap(page, 'Import 2 hydrants');
+  await tap(page, 'OK');
+
+  await field(page, 'Search by number').fill('=u1');
+  await tap(page, /^Pillar hydrant =U1/);
+  await tap(page, 'Mark as defect');
+  await audit(page, 'hydrant-manage');
+  await expect
+    .poll(() => onServer(station, 'hydrants', '=U1'))
+    .toMatchObject([{ status: 'defect', lat: expect.closeTo(51.165, 2) }]);
+
+  await tap(page, 'Close');
+  await openList(page, /Hydrants/);
+  await tap(page, 'Export');
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, /^CSV/)]);
+  expect(await readFile(await download.path(), 'utf8')).toContain(`pillar,,defect,"'=U1"`);
+});
+
+test('an admin adds an object on the map, links a plan, and undoes a delete', async ({
+  open,
+  station,
+}) => {
+  const page = await open('admin', { size: 'small' });
+  await openList(page, /Objects/);
+  await audit(page, 'object-list');
+  await tap(page, 'Add on map');
+  await tap(page, 'Use this point');
+  await tap(page, 'Save');
+  await expect(shown(page, 'Fill this in')).toBeVisible();
+  await field(page, 'Name').fill('Boat house');
+  await audit(page, 'object-editor');
+  await field(page, 'Number').fill('N-1');
+  await field(page, 'Search for a plan to link').fill('Mill Street');
+  await tap(page, /^Mill Street depot/, 'checkbox');
+  await tap(page, 'Save');
+  await expect(control(page, 'Navigate here')).toBeVisible();
+  const saved = [{ name: 'Boat house', documentIds: [expect.any(String)] }];
+  await expect.poll(() => onServer(station, 'objects', 'N-')).toMatchObject(saved);
+
+  await tap(page, 'Delete');
+  await tap(page, 'Undo');
+  await openList(page, /Objects/);
+  await field(page, 'Search by name or address').fill('boat');
+  await expect(control(page, /^Boat house/)).toBeVisible();
+});
