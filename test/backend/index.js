@@ -4,10 +4,11 @@ import { Problem } from '../../domain/Problem.js';
 import { hasRole } from '../../domain/roles.js';
 import { createAccounts } from './accounts.js';
 import { coreRoutes } from './coreRoutes.js';
+import { dataRoutes } from './dataRoutes.js';
 import { createLive } from './live.js';
 import { createOrganization } from './organization.js';
 
-const ROUTES = [...coreRoutes].map(([line, role, handle, status = 200]) => ({
+const ROUTES = [...coreRoutes, ...dataRoutes].map(([line, role, handle, status = 200]) => ({
   pattern: new RegExp(`^${line.replace(/:\w+/g, '([^/]+)')}$`),
   role,
   handle,

@@ -3,6 +3,7 @@ import { startBackend } from '../../backend/test/support/index.js';
 import { createMemoryBackend } from '../backend/index.js';
 import { accountsContract } from './backend/accounts.mjs';
 import { conflictsContract } from './backend/conflicts.mjs';
+import { dataContract } from './backend/data.mjs';
 import { liveContract } from './backend/live.mjs';
 import { restoreContract } from './backend/restore.mjs';
 import { retriesContract } from './backend/retries.mjs';
@@ -16,6 +17,7 @@ const CONTRACTS = [
   retriesContract,
   restoreContract,
   liveContract,
+  dataContract,
 ];
 
 const real = await startBackend();

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import PgBoss from 'pg-boss';
 import { announce } from '../models/notices.js';
 
-const DEFAULTS = { retryLimit: 3, expireInSeconds: 900 };
+/** A job whose server has not been heard from for this long is given to another. */
+export const LEASE_S = 60;
 
 const forBoss = (db) => ({ executeSql: (text, values) => db.query(text, values) });
 
@@ -15,15 +16,17 @@ export async function openQueue({ db, log }, definitions, { serving }) {
     db: forBoss(db),
     schedule: serving,
     supervise: serving,
-    maintenanceIntervalSeconds: 30,
+    maintenanceIntervalSeconds: 15,
   });
   boss.on('error', (error) => log.error(`Job queue: ${error.message}`));
   await boss.start();
 
-  const optionsOf = (name) => {
-    const { retryLimit, expireInSeconds } = { ...DEFAULTS, ...definitions[name] };
-    return { retryLimit, expireInSeconds, retryDelay: 2, retryBackoff: true };
-  };
+  const optionsOf = (name) => ({
+    retryLimit: definitions[name].retryLimit ?? 3,
+    retryDelay: 2,
+    retryBackoff: true,
+    expireInSeconds: LEASE_S,
+  });
   for (const [name, { cron }] of Object.entries(definitions)) {
     // A "short" queue holds one waiting job for each singleton key.
     await boss.createQueue(name, { policy: 'short' });

@@ -1,4 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { renewLease } from '../models/jobs.js';
+import { LEASE_S } from './queue.js';
 
 const POLL_MS = 3000;
 const RETRY_MS = 500;
@@ -15,18 +17,29 @@ async function report({ signal }, send) {
   }
 }
 
+async function runLeased(context, job) {
+  // A renewal that fails is made up for by the next.
+  const renew = () => renewLease(context.db, job).catch(() => {});
+  const lease = setInterval(renew, (LEASE_S * 1000) / 4).unref();
+  try {
+    const lastTry = job.retryCount >= job.retryLimit;
+    await context.jobs.definitions[job.name].run(context, job.data, { lastTry });
+  } finally {
+    clearInterval(lease);
+  }
+}
+
 async function runNext(context, name) {
-  const { boss, definitions } = context.jobs;
+  const { boss } = context.jobs;
   const [job] = await boss.fetch(name, { includeMetadata: true });
   if (!job) return false;
-  try {
-    await definitions[name].run(context, job.data, { lastTry: job.retryCount >= job.retryLimit });
-  } catch (error) {
-    if (!context.signal.aborted) context.log.error(`Job ${name} failed`, error);
-    await report(context, () => boss.fail(name, job.id, { message: error.message }));
-    return true;
-  }
-  await report(context, () => boss.complete(name, job.id));
+  await runLeased(context, job).then(
+    () => report(context, () => boss.complete(name, job.id)),
+    (error) => {
+      if (!context.signal.aborted) context.log.error(`Job ${name} failed`, error);
+      return report(context, () => boss.fail(name, job.id, { message: error.message }));
+    },
+  );
   return true;
 }
 

@@ -28,3 +28,9 @@ export const REGION = {
 };
 
 export const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
+
+/** A document that the server stores without much reading. */
+export const aLayerFile = (padding = '') =>
+  Buffer.from(
+    JSON.stringify({ type: 'Feature', geometry: aDrawing().geometry, properties: { padding } }),
+  );
