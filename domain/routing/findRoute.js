@@ -4,30 +4,39 @@ import { search } from './search.js';
 import { snap } from './snap.js';
 
 // How much farther than the nearest road a route may begin or end when that one is cut off.
-const DETOUR_ON_FOOT_M = 500;
-const STARTS_TRIED = 4;
+const FARTHER_M = 500;
+const MOST_SEARCHES = 12;
+
+/** One end of a trip: its `spots`, and the next nearest ones should those prove cut off. */
+function createEnd(graphs, point, vehicle) {
+  const spots = snap(graphs, point, vehicle);
+  const limitM = spots[0]?.offM + FARTHER_M;
+  const pockets = [];
+  const among = (accepts) =>
+    snap(graphs, point, vehicle, accepts).filter(({ offM }) => offM <= limitM);
+  function outside(pocket) {
+    pockets.push(pocket);
+    return among((graph, edge) => !pockets.some((holds) => holds(graph, edge)));
+  }
+  return { spots, among, outside };
+}
 
 function findPath(graphs, from, to, vehicle) {
-  let starts = snap(graphs, from, vehicle);
-  const goals = snap(graphs, to, vehicle);
-  if (starts.length === 0 || goals.length === 0) return null;
-  const [startLimitM, goalLimitM] = [starts, goals].map(([{ offM }]) => offM + DETOUR_ON_FOOT_M);
-  const traps = [];
-  let closest = null;
-
-  // The nearest road can lie behind a low arch or be a one-way that was clipped, at either end.
-  while (traps.length < STARTS_TRIED && starts[0]?.offM <= startLimitM) {
-    const { path, reaches } = search(graphs, starts, goals, vehicle);
-    const ends = path ? goals : snap(graphs, to, vehicle, reaches);
-    const gapM = starts[0].offM + ends[0]?.offM;
-    if (ends[0]?.offM <= goalLimitM && !(closest?.gapM <= gapM)) {
-      closest = { path, starts, ends, gapM };
+  const [start, goal] = [from, to].map((point) => createEnd(graphs, point, vehicle));
+  // At either end, the nearest road can lie behind a low arch or be a one-way that was clipped.
+  for (let tries = 0; tries < MOST_SEARCHES && start.spots[0] && goal.spots[0]; tries++) {
+    const { path, cutOff, holds } = search(graphs, start.spots, goal.spots, vehicle);
+    if (path) return path;
+    if (cutOff === 'goal') {
+      goal.spots = goal.outside(holds);
+      continue;
     }
-    if (path) break;
-    traps.push(reaches);
-    starts = snap(graphs, from, vehicle, (graph, edge) => !traps.some((has) => has(graph, edge)));
+    // A crew can walk the last stretch, but an engine cannot skip the first, so that counts double.
+    const [starts, goals] = [start.outside(holds), goal.among(holds)];
+    if (goals[0]?.offM <= 2 * (starts[0]?.offM ?? Infinity)) goal.spots = goals;
+    else start.spots = starts;
   }
-  return closest && (closest.path ?? search(graphs, closest.starts, closest.ends, vehicle).path);
+  return null;
 }
 
 /**

@@ -6,10 +6,10 @@ export const placeOf = ({ places }, node) => pointAt(places[2 * node], places[2 
 
 export const gateOf = (graph, node) => graph.gates[graph.marks[node] >> GATE_SHIFT];
 
-export const exitsOf = ({ exits, firstExit }, node) =>
-  exits.subarray(firstExit[node], firstExit[node + 1]);
-
 export const kindOf = (graph, edge) => graph.kinds[graph.kindOf[edge]];
+
+/** False for an arc against a one-way. */
+export const isDriven = (graph, arc) => arc % 2 === 0 || !kindOf(graph, arc >> 1).oneway;
 
 export const nameOf = (graph, edge) => graph.names[graph.nameOf[edge]];
 

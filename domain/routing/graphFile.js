@@ -9,7 +9,7 @@ import { Problem } from '../Problem.js';
  * An edge is a stretch of road between two nodes. Arc `2 * edge` drives it forward and arc
  * `2 * edge + 1` backward, so `arc ^ 1` is the way back and `tails[arc ^ 1]` the node it leads to.
  *
- * By node: places (x, y), marks, landmarks, firstExit (into exits, the arcs that may leave it)
+ * By node: places (x, y), marks, landmarks, firstArc (into arcs, all those whose tail it is)
  * By arc:  tails, headings (on leaving its tail)
  * By edge: edgeIds (in the whole extract, rising), costs, kindOf, nameOf, firstBend (into bends),
  *          boxes (a Flatbush index)
@@ -19,7 +19,7 @@ const VERSION = 1;
 const LEAD_BYTES = 16;
 const ARRAYS = { Uint8Array, Uint16Array, Uint32Array, Int32Array };
 
-export const LANDMARKS = 12;
+export const LANDMARKS = 22;
 
 // A node's mark. The bits from GATE_SHIFT up number its gate, 0 for none.
 export const TURNING = 1;

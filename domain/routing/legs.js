@@ -1,4 +1,4 @@
-import { arcIdOf, exitsOf, gateOf, kindOf, lineOf, nameOf } from './graph.js';
+import { arcIdOf, gateOf, isDriven, kindOf, lineOf, nameOf } from './graph.js';
 import { metresAlong, sliceLine } from './lines.js';
 import { COST_PER_SECOND, TURN_COSTS, turnDeg, U_TURN_COST } from './turns.js';
 
@@ -28,8 +28,9 @@ function junctionBetween(before, { graph, arc }) {
   const turnsAround = arcIdOf(graph, arc) === backId;
   const turnCost = turnsAround ? U_TURN_COST : TURN_COSTS[(graph.headings[arc] - back) & 255];
   const others = [];
-  for (const exit of exitsOf(graph, node)) {
-    if (exit === arc || arcIdOf(graph, exit) === backId) continue;
+  for (let i = graph.firstArc[node]; i < graph.firstArc[node + 1]; i++) {
+    const exit = graph.arcs[i];
+    if (exit === arc || !isDriven(graph, exit) || arcIdOf(graph, exit) === backId) continue;
     others.push({ degrees: turnDeg(back, graph.headings[exit]), kind: kindOf(graph, exit >> 1) });
   }
   return {

@@ -2,7 +2,9 @@ import { distanceM, METRES_PER_DEGREE, RADIANS } from '../geo.js';
 
 // A line is a list of `{ lat, lon }`.
 
-export const between = (a, b, share) => ({
+const SAME_POINT_M = 0.05;
+
+const between = (a, b, share) => ({
   lat: a.lat + (b.lat - a.lat) * share,
   lon: a.lon + (b.lon - a.lon) * share,
 });
@@ -27,7 +29,7 @@ export function pointAlong(line, atM, metres = metresAlong(line)) {
 
 export const sliceLine = (line, fromM, toM, metres = metresAlong(line)) => [
   pointAlong(line, fromM, metres),
-  ...line.filter((_, i) => metres[i] > fromM && metres[i] < toM),
+  ...line.filter((_, i) => metres[i] > fromM + SAME_POINT_M && metres[i] < toM - SAME_POINT_M),
   pointAlong(line, toM, metres),
 ];
 

@@ -1,46 +1,107 @@
-import FlatQueue from 'flatqueue';
-import { createEstimate } from './estimate.js';
-import { createExplorer } from './explorer.js';
+import range from 'lodash/range.js';
+import sortBy from 'lodash/sortBy.js';
+import { createFrontier } from './frontier.js';
+import { arcIdOf } from './graph.js';
+import { LANDMARKS } from './graphFile.js';
 import { directionsAt } from './snap.js';
+import { trailsEndingIn } from './trails.js';
 import { U_TURN_COST } from './turns.js';
 
-function pathTo(last) {
-  const steps = [];
-  let label = last;
-  for (; label.explorer; label = label.before) {
-    steps.push({ graph: label.explorer.graph, arc: label.arc });
-  }
-  return { ...label, steps: steps.reverse(), endShare: last.endShare, cost: last.cost };
+/** The landmarks that lie most squarely behind the start and beyond the goal. */
+function landmarksFor(start, goal) {
+  const costAt = ({ graph, edge }, landmark) =>
+    graph.landmarks[graph.tails[2 * edge] * LANDMARKS + landmark];
+  const ranked = sortBy(
+    range(LANDMARKS),
+    (landmark) => costAt(start, landmark) - costAt(goal, landmark),
+  );
+  return { behind: ranked[0], beyond: ranked.at(-1) };
 }
 
+/** The steps from a label back to where its half began, and the `{ share }` there. */
+function unwind(last, flip) {
+  const steps = [];
+  let label = last;
+  for (; label.part; label = label.before)
+    steps.push({ graph: label.part.graph, arc: label.arc ^ flip });
+  return { steps, ...label };
+}
+
+function pathThrough({ outward, inward, cost }) {
+  const [head, tail] = [unwind(outward, 0), unwind(inward, 1)];
+  const steps = head.steps.reverse().concat(tail.steps.slice(1));
+  return {
+    steps,
+    startShare: head.share,
+    endShare: tail.share,
+    turnsAround: head.turnsAround,
+    cost,
+  };
+}
+
+const holding = (labels) => (graph, edge) =>
+  [2 * edge, 2 * edge + 1].some((arc) =>
+    trailsEndingIn(graph, arcIdOf(graph, arc)).some((trail) => labels.has(trail)),
+  );
+
 /**
- * A* with landmarks between snapped spots, over graphs of one edition. `path` is the cheapest
- * `{ steps: [{ graph, arc }], startShare, endShare, turnsAround, cost }`. Without one,
- * `reaches(graph, edge)` tells which roads can be driven to.
+ * Searches from both ends at once between snapped spots on graphs of one edition, steered by
+ * landmarks. `path` is the cheapest `{ steps: [{ graph, arc }], startShare, endShare, turnsAround,
+ * cost }`. Without one, `cutOff` is 'start' or 'goal', and `holds(graph, edge)` tells which roads
+ * are cut off with it.
  */
 export function search(graphs, starts, goals, vehicle) {
-  const queue = new FlatQueue();
-  const estimateOn = createEstimate(starts[0], goals);
-  const explorers = [];
-  for (const graph of graphs) {
-    explorers.push(
-      createExplorer(graph, { queue, vehicle, explorers, estimate: estimateOn(graph) }),
-    );
-  }
-  const explorerOf = (graph) => explorers[graphs.indexOf(graph)];
+  const { behind, beyond } = landmarksFor(starts[0], goals[0]);
+  const [fromStart, fromGoal] = [new Map(), new Map()];
+  let best = { cost: Infinity };
 
-  for (const goal of goals) directionsAt(goal).forEach(explorerOf(goal.graph).addGoal);
-  for (const start of starts) {
-    for (const direction of directionsAt(start)) {
-      const behind = start.facing === (direction.arc ^ 1);
-      explorerOf(start.graph).addStart(direction, behind ? U_TURN_COST : 0);
+  function meet(outward, inward) {
+    const goalIsBehind = inward.before.share < outward.before.share;
+    // Both labels have paid for the edge on which they meet.
+    const cost = outward.cost + inward.cost - outward.part.graph.costs[outward.arc >> 1];
+    if (cost < best.cost && !goalIsBehind) best = { outward, inward, cost };
+  }
+
+  const forth = createFrontier(graphs, {
+    vehicle,
+    toward: beyond,
+    awayFrom: behind,
+    labels: fromStart,
+    otherLabels: fromGoal,
+    meet,
+  });
+  const back = createFrontier(graphs, {
+    backward: true,
+    vehicle,
+    toward: behind,
+    awayFrom: beyond,
+    labels: fromGoal,
+    otherLabels: fromStart,
+    meet: (inward, outward) => meet(outward, inward),
+  });
+
+  for (const { graph, arc, share, turnsAround } of starts.flatMap(directionsAt)) {
+    const cost = Math.round(graph.costs[arc >> 1] * (1 - share)) + (turnsAround ? U_TURN_COST : 0);
+    forth.offer(graph, arc, arcIdOf(graph, arc), cost, { share, turnsAround });
+  }
+  for (const { graph, arc, share } of goals.flatMap(directionsAt)) {
+    for (const trail of trailsEndingIn(graph, arcIdOf(graph, arc))) {
+      back.offer(graph, arc ^ 1, trail, Math.round(graph.costs[arc >> 1] * share), { share });
     }
   }
 
-  while (queue.length > 0) {
-    const label = queue.pop();
-    if (label.endShare !== undefined) return { path: pathTo(label) };
-    label.explorer.expand(label);
+  // The halves' landmark terms cancel on any one path, so their keys add up to twice its cost.
+  const [one, other] = [forth.queue, back.queue];
+  while (
+    one.length > 0 &&
+    other.length > 0 &&
+    one.peekValue() + other.peekValue() < 2 * best.cost
+  ) {
+    const label = (one.length <= other.length ? one : other).pop();
+    if (!label.beaten) label.part.expand(label, label.arc);
   }
-  return { reaches: (graph, edge) => explorerOf(graph).hasEntered(edge) };
+  if (best.outward) return { path: pathThrough(best) };
+  return one.length === 0
+    ? { cutOff: 'start', holds: holding(fromStart) }
+    : { cutOff: 'goal', holds: holding(fromGoal) };
 }

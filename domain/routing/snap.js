@@ -1,11 +1,11 @@
 import { bearingDeg, growBbox } from '../geo.js';
-import { edgesIn, kindOf, lineOf } from './graph.js';
+import { edgesIn, isDriven, kindOf, lineOf } from './graph.js';
 import { approachTo, metresAlong } from './lines.js';
 import { signedDeg } from './turns.js';
 import { fits } from './vehicle.js';
 
 /** A point with no usable road within this distance has no route. */
-export const FARTHEST_ROAD_M = 2000;
+const FARTHEST_ROAD_M = 2000;
 
 const RADII_M = [40, 160, 600, FARTHEST_ROAD_M];
 // At a junction, and where regions overlap, several edges are equally near.
@@ -62,10 +62,13 @@ export function snap(graphs, point, vehicle, accepts) {
   return [];
 }
 
-/** A spot in each direction that its road may be driven: `{ arc, share }`, the share along the arc. */
-export function directionsAt({ graph, edge, share }) {
-  const forward = { arc: 2 * edge, share };
-  return kindOf(graph, edge).oneway
-    ? [forward]
-    : [forward, { arc: 2 * edge + 1, share: 1 - share }];
-}
+/** A spot in each direction that its road may be driven, with its `share` along that `arc`. */
+export const directionsAt = ({ graph, edge, share, facing }) =>
+  [2 * edge, 2 * edge + 1]
+    .filter((arc) => isDriven(graph, arc))
+    .map((arc) => ({
+      graph,
+      arc,
+      share: arc & 1 ? 1 - share : share,
+      turnsAround: facing === (arc ^ 1),
+    }));

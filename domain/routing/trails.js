@@ -1,20 +1,25 @@
-// A trail is a run of arcs, written as their ids in the whole extract with commas between. A graph's
-// table holds each banned trail, and watches each beginning of one that has two arcs or more.
-export const WATCHED = 1;
-export const BANNED = 2;
+/*
+ * A trail is as much of a drive's end as turn restrictions need to know. Mostly that is the id of
+ * its last arc, a number. Partway through a restriction that has via ways, it is the ids of all
+ * the arcs since that began, joined by commas.
+ *
+ * A graph lists `banned` trails and those `watched` beginnings, each by the id of their last arc.
+ */
 
-/** Drives on from `trail` into an arc. Returns null if that is banned, else the trail to remember. */
-export function followTrail(table, trail, arcId) {
-  let remembered = '';
-  for (
-    let tail = `${trail},${arcId}`;
-    tail.includes(',');
-    tail = tail.slice(tail.indexOf(',') + 1)
-  ) {
-    if (table[tail] === BANNED) return null;
-    if (table[tail] === WATCHED) remembered ||= tail;
-  }
-  return remembered;
+export const lastArcOf = (trail) => Number(String(trail).split(',').at(-1));
+
+/** The trail after driving on into an arc, or none where that is banned. */
+export function trailsAfter({ banned, watched }, trail, arcId) {
+  const driven = `,${trail},${arcId}`;
+  const isDriven = (listed) => driven.endsWith(`,${listed}`);
+  // `watched` has the longest first.
+  return banned[arcId]?.some(isDriven) ? [] : [watched[arcId]?.find(isDriven) ?? arcId];
 }
 
-export const lastEdgeOf = (trail) => Number(trail.slice(trail.lastIndexOf(',') + 1)) >> 1;
+export const trailsEndingIn = ({ watched }, arcId) => [arcId, ...(watched[arcId] ?? [])];
+
+/** The trails that end in an arc and turn into `trail` with the next one. */
+export const trailsBefore = (graph, trail, arcId) =>
+  trailsEndingIn(graph, arcId).filter(
+    (earlier) => trailsAfter(graph, earlier, lastArcOf(trail))[0] === trail,
+  );

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
-import { BANNED, WATCHED } from '../trails.js';
+import uniq from 'lodash/uniq.js';
+import { lastArcOf } from '../trails.js';
 import { turnDeg } from '../turns.js';
 
 const LONGEST_VIA = 30;
@@ -63,21 +64,21 @@ function straysFrom(trails) {
     .filter((trail) => !prescribed.has(keyOf(trail)));
 }
 
-/** Turn restrictions as the table that `followTrail` reads. Marks the nodes where they begin. */
+const byLastArc = (trails) =>
+  groupBy(uniq(trails.sort((a, b) => b.length - a.length).map(keyOf)), lastArcOf);
+
+/** Turn restrictions as `{ banned, watched }` trails. Marks the nodes that they lead through. */
 export function banTrails(edges, restrictions) {
   const fromWays = new Set(restrictions.flatMap((restriction) => restriction.fromWays));
   const edgesByWay = groupBy(
     edges.filter(({ wayId }) => fromWays.has(wayId)),
     'wayId',
   );
-  const table = {};
-  for (const restriction of restrictions) {
+  const banned = restrictions.flatMap((restriction) => {
     const trails = trailsOf(restriction, edgesByWay);
-    for (const trail of restriction.only ? straysFrom(trails) : trails) {
-      trail[0].head.restricted = true;
-      for (const begun of beginningsOf(trail).slice(1)) table[keyOf(begun)] ??= WATCHED;
-      table[keyOf(trail)] = BANNED;
-    }
-  }
-  return table;
+    return restriction.only ? straysFrom(trails) : trails;
+  });
+  for (const { tail } of banned.flatMap((trail) => trail.slice(1))) tail.restricted = true;
+  const watched = banned.flatMap((trail) => beginningsOf(trail).slice(1, -1));
+  return { banned: byLastArc(banned), watched: byLastArc(watched) };
 }

@@ -23,6 +23,6 @@ export function buildGraph(extract, edition) {
   // There is room to turn around at a junction, and no other choice at a dead end.
   for (const node of nodes) node.turning = node.degree !== 2;
   const trails = banTrails(edges, extract.restrictions);
-  const landmarkStep = measureLandmarks(islands);
-  return packGraph(edges, { edition, bbox: bboxOf(nodes), trails, landmarkStep });
+  islands.forEach(measureLandmarks);
+  return packGraph(edges, { edition, bbox: bboxOf(nodes), ...trails });
 }

@@ -3,7 +3,6 @@ import pickBy from 'lodash/pickBy.js';
 import { bboxContains } from '../../geo.js';
 import { edgesIn, gateOf, kindOf, lineOf, nameOf, placeOf } from '../graph.js';
 import { LANDMARKS, RESTRICTED, TURNING } from '../graphFile.js';
-import { lastEdgeOf } from '../trails.js';
 import { packGraph } from './packGraph.js';
 
 /**
@@ -30,11 +29,8 @@ export function cutGraph(graph, bbox) {
     headings: [graph.headings[2 * edge], graph.headings[2 * edge + 1]],
   }));
   const ids = new Set(edges.map(({ id }) => id));
-  const trails = pickBy(graph.trails, (_, trail) => ids.has(lastEdgeOf(trail)));
-  return packGraph(edges, {
-    edition: graph.edition,
-    bbox,
-    trails,
-    landmarkStep: graph.landmarkStep,
-  });
+  const [banned, watched] = [graph.banned, graph.watched].map((trails) =>
+    pickBy(trails, (_, arcId) => ids.has(arcId >> 1)),
+  );
+  return packGraph(edges, { edition: graph.edition, bbox, banned, watched });
 }

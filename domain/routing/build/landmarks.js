@@ -1,61 +1,55 @@
 import FlatQueue from 'flatqueue';
-import { bboxCenter, bboxOf, bearingDeg, distanceM } from '../../geo.js';
+import maxBy from 'lodash/maxBy.js';
+import range from 'lodash/range.js';
 import { LANDMARKS } from '../graphFile.js';
 import { RANK } from '../ranks.js';
 import { otherEnd } from './islands.js';
 
-const MOST_STEPS = 0xffff;
-// A landmark at the end of a lane tells little about the quick roads, so lanes count as nearer.
-const LANE_HANDICAP = 0.8;
+// Nearly two hours. Capping a cost keeps it fit to steer by.
+const FARTHEST = 0xffff;
 
-/** The outermost node in each sector around the middle. */
-function chooseLandmarks(nodes) {
-  const middle = bboxCenter(bboxOf(nodes));
-  const chosen = Array.from({ length: LANDMARKS }, () => ({ node: nodes[0], reach: -1 }));
-  for (const node of nodes) {
-    const sector = Math.floor((bearingDeg(middle, node) * LANDMARKS) / 360) % LANDMARKS;
-    const through = node.edges.some(({ kind }) => kind.rank <= RANK.through);
-    const reach = distanceM(middle, node) * (through ? 1 : LANE_HANDICAP);
-    if (reach > chosen[sector].reach) chosen[sector] = { node, reach };
-  }
-  return chosen.map(({ node }) => node);
-}
-
-function costsFrom(landmark, nodes) {
-  const costs = new Float64Array(nodes.length).fill(Infinity);
+/** `links` holds, for each node, its neighbours and the costs to them in turn. */
+function costsFrom(landmark, links) {
+  const costs = new Uint16Array(links.length).fill(FARTHEST);
   const queue = new FlatQueue();
-  costs[landmark.row] = 0;
+  costs[landmark] = 0;
   queue.push(landmark, 0);
   while (queue.length > 0) {
     const cost = queue.peekValue();
     const node = queue.pop();
-    if (cost > costs[node.row]) continue;
-    for (const edge of node.edges) {
-      const next = otherEnd(edge, node);
-      if (cost + edge.cost >= costs[next.row]) continue;
-      costs[next.row] = cost + edge.cost;
-      queue.push(next, cost + edge.cost);
+    if (cost > costs[node]) continue;
+    for (let i = 0, link = links[node]; i < link.length; i += 2) {
+      if (cost + link[i + 1] >= costs[link[i]]) continue;
+      costs[link[i]] = cost + link[i + 1];
+      queue.push(link[i], cost + link[i + 1]);
     }
   }
   return costs;
 }
 
 /**
- * Gives every node its cost to each landmark, in steps of the returned size. The costs ignore
- * one-ways, turns and limits, so the difference between two nodes is a lower bound of the drive
- * between them for any vehicle, on any part of the network.
+ * Spreads landmarks over an island's streets, each as far as can be from those before it, and gives
+ * every node its cost to each. The costs ignore one-ways, turns and limits, so they never differ
+ * between two nodes by more than the drive between them, for any vehicle and in any region.
  */
-export function measureLandmarks(islands) {
-  const tables = islands.map(({ nodes }) => {
-    nodes.forEach((node, row) => (node.row = row));
-    return chooseLandmarks(nodes).map((landmark) => costsFrom(landmark, nodes));
-  });
-  const highest = (most, costs) => costs.reduce((a, b) => Math.max(a, b), most);
-  const step = Math.ceil(tables.flat().reduce(highest, 1) / MOST_STEPS);
-  islands.forEach(({ nodes }, i) => {
-    for (const node of nodes) {
-      node.landmarks = tables[i].map((costs) => Math.floor(costs[node.row] / step));
+export function measureLandmarks({ nodes }) {
+  nodes.forEach((node, row) => (node.row = row));
+  const links = nodes.map((node) =>
+    node.edges.flatMap((edge) => [otherEnd(edge, node).row, edge.cost]),
+  );
+  const candidates = range(nodes.length).filter((row) =>
+    nodes[row].edges.some(({ kind }) => kind.rank < RANK.lane),
+  );
+  const table = new Uint16Array(nodes.length * LANDMARKS);
+  const toNearest = costsFrom(0, links);
+  for (let landmark = 0; landmark < LANDMARKS; landmark++) {
+    const costs = costsFrom(maxBy(candidates, (row) => toNearest[row]) ?? 0, links);
+    for (let row = 0; row < costs.length; row++) {
+      table[row * LANDMARKS + landmark] = costs[row];
+      if (landmark === 0 || costs[row] < toNearest[row]) toNearest[row] = costs[row];
     }
-  });
-  return step;
+  }
+  for (const node of nodes) {
+    node.landmarks = table.subarray(node.row * LANDMARKS, (node.row + 1) * LANDMARKS);
+  }
 }

@@ -43,10 +43,8 @@ export function packGraph(edges, facts) {
   const tails = edges.flatMap(({ from, to }) => [nodeNumbers.of(from), nodeNumbers.of(to)]);
   const nodes = nodeNumbers.all();
 
-  const exits = nodes.map(() => []);
-  tails.forEach((node, arc) => {
-    if (arc % 2 === 0 || !edges[arc >> 1].kind.oneway) exits[node].push(arc);
-  });
+  const arcs = nodes.map(() => []);
+  tails.forEach((node, arc) => arcs[node].push(arc));
   const landmarks = new Uint16Array(nodes.length * LANDMARKS);
   nodes.forEach((node, i) => landmarks.set(node.landmarks, i * LANDMARKS));
   const bends = edges.map((edge) => edge.bends);
@@ -61,8 +59,8 @@ export function packGraph(edges, facts) {
         (gates.of(node.gate ?? null) << GATE_SHIFT),
     ),
     landmarks,
-    firstExit: startsOf(exits),
-    exits: exits.flat(),
+    firstArc: startsOf(arcs),
+    arcs: arcs.flat(),
     tails,
     headings: edges.flatMap((edge) => edge.headings),
     edgeIds: edges.map((edge) => edge.id),

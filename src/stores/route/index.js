@@ -1,1 +1,3 @@
-export const createRouteStores = () => ({});
+import { createMapDataStore } from './mapData.js';
+
+export const createRouteStores = (services) => ({ mapData: createMapDataStore(services) });

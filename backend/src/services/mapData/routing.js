@@ -14,11 +14,17 @@ const graphs = new LRUCache({
   fetchMethod: async (_key, _stale, { context: read }) => loadGraph(await read()),
 });
 
-export async function routeOnExtract(context, orgId, trip) {
+/** The road graph of the organization's whole extract, or null. */
+export async function graphOfExtract(context, orgId) {
   const extract = await findExtract(context.db, orgId);
-  if (!extract) throw new Problem('route_not_found', 'No map data has been loaded');
   const read = () => readBlob(context, orgId, extract.roads);
-  const route = findRoute([await graphs.fetch(extract.roads.key, { context: read })], trip);
+  return extract && graphs.fetch(extract.roads.key, { context: read });
+}
+
+export async function routeOnExtract(context, orgId, trip) {
+  const graph = await graphOfExtract(context, orgId);
+  if (!graph) throw new Problem('route_not_found', 'No map data has been loaded');
+  const route = findRoute([graph], trip);
   if (!route) throw new Problem('route_not_found', 'No road leads there for this vehicle');
   return route;
 }

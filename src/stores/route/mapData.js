@@ -1,0 +1,123 @@
+import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import sumBy from 'lodash/sumBy.js';
+import { createStore } from 'zustand/vanilla';
+import { untilAborted } from '../../services/lifetime.js';
+import { coalesce } from '../../services/pacing.js';
+import { createGraphShelf } from '../../services/route/graphShelf.js';
+import {
+  isStored,
+  listStoredFiles,
+  offeredFiles,
+  sweepFiles,
+} from '../../services/route/regionFiles.js';
+
+const RETRY_EVERY_MS = 60_000;
+
+/** Keeps the roads and addresses of this device's regions. Old ones serve until the new are whole. */
+export function createMapDataStore(services) {
+  const { device, records, regions, connection, transfers, signal, log } = services;
+  const ofOtherVersion = new Set();
+  let stored = [];
+  let busy = true;
+  let problem;
+
+  // A build without a base map downloads no regions, and has only these roads to show.
+  const keepsAll = !device.config.mapStyles;
+  const wantedIds = () =>
+    keepsAll ? records.getState().regions.map(({ id }) => id) : regions.getState().wantedIds;
+
+  function describe() {
+    const { mapData: cuts, find } = records.getState();
+    const usable = stored.filter(({ path }) => !ofOtherVersion.has(path));
+    const pathsOf = (kind) => usable.filter((file) => file.kind === kind).map(({ path }) => path);
+    const lackOf = (cut) => offeredFiles(cut).filter((file) => !isStored(usable, file));
+    const bytesOf = (id) => sumBy(stored, (file) => (file.regionId === id ? file.sizeBytes : 0));
+    const needed = cuts.filter(
+      ({ id }) => wantedIds().includes(id) || find('regions', id)?.required,
+    );
+    return {
+      roadFiles: pathsOf('roads'),
+      addressFiles: pathsOf('addresses'),
+      byRegion: Object.fromEntries(
+        cuts.map((cut) => [cut.id, { ready: lackOf(cut).length === 0, bytes: bytesOf(cut.id) }]),
+      ),
+      readiness: {
+        total: needed.length,
+        present: needed.filter((cut) => lackOf(cut).length === 0).length,
+        missingBytes: sumBy(needed.flatMap(lackOf), 'blob.sizeBytes'),
+        busy,
+        problem: usable.length < stored.length ? 'roads_version' : problem,
+      },
+    };
+  }
+
+  const keepUnchanged = (before) =>
+    mapValues(describe(), (now, key) => (isEqual(now, before[key]) ? before[key] : now));
+  const publish = () => store.setState(keepUnchanged);
+
+  async function takeStock() {
+    const { mapData: cuts, complete } = records.getState();
+    const offered = cuts.filter(({ id }) => wantedIds().includes(id)).flatMap(offeredFiles);
+    if (complete) await sweepFiles(services, wantedIds(), offered);
+    stored = await listStoredFiles(device);
+    publish();
+    return offered.filter((file) => !isStored(stored, file));
+  }
+
+  function noteFailure(error) {
+    if (signal.aborted) return;
+    problem = error.code ?? 'unknown';
+    log.error('roads and addresses not fetched', error);
+  }
+
+  async function fetchFiles() {
+    const missing = await takeStock();
+    for (const file of missing) {
+      if (!connection.getState().online || !wantedIds().includes(file.regionId)) continue;
+      await transfers.download(file).catch(noteFailure);
+      await takeStock();
+    }
+  }
+
+  const fetchMissing = coalesce(async () => {
+    if (signal.aborted) return;
+    [busy, problem] = [true, undefined];
+    await fetchFiles().catch(noteFailure);
+    busy = false;
+    publish();
+  });
+
+  async function reportDamaged(path) {
+    await transfers.discard(path).catch(noteFailure);
+    await fetchMissing();
+  }
+
+  const readGraphs = createGraphShelf(services, (path, { code }) => {
+    if (code !== 'roads_version') return reportDamaged(path);
+    ofOtherVersion.add(path);
+    return publish();
+  });
+
+  const store = createStore((_set, get) => ({
+    ...describe(),
+    fetchMissing,
+    reportDamaged,
+    graphs: () => readGraphs(get().roadFiles),
+  }));
+
+  const onChangeOf =
+    (...keys) =>
+    (now, before) =>
+      keys.some((key) => now[key] !== before[key]) && fetchMissing();
+  const timer = setInterval(() => problem && fetchMissing(), RETRY_EVERY_MS);
+  untilAborted(
+    signal,
+    () => clearInterval(timer),
+    records.subscribe(onChangeOf('mapData', 'regions', 'complete')),
+    regions.subscribe(onChangeOf('wantedIds')),
+    connection.subscribe(onChangeOf('online')),
+  );
+  fetchMissing();
+  return store;
+}
