@@ -11,7 +11,7 @@ import {
 } from '../../components/index.js';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
-import { roughSiteOf } from '../../services/hazards/focus.js';
+import { roughly, siteOf } from '../../services/hazards/focus.js';
 import { AwaitingServer, OutdatedNotice } from '../admin/ServerState.js';
 import { useServerData } from '../admin/useServerData.js';
 import { DataAge } from './DataAge.js';
@@ -77,7 +77,7 @@ export function FeedsScreen() {
   const { t } = useText();
   const dialogs = useDialogs();
   const services = useServices();
-  const [site] = useState(() => roughSiteOf(services));
+  const [site] = useState(() => roughly(siteOf(services)));
   const [checking, setChecking] = useState(false);
   const server = useServerData(`/admin/feeds?lat=${site.lat}&lon=${site.lon}`);
   const { data, reload } = server;

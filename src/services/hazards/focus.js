@@ -1,6 +1,7 @@
+import round from 'lodash/round.js';
 import { isPlaced } from '../../../domain/situation/incident.js';
 
-const roughly = (degrees) => Math.round(degrees * 100) / 100;
+const STREET_ZOOM = 14;
 
 /** Where the crew's work is: at the active incident, else at the device, else on the map. */
 export function siteOf({ incident, position, map }) {
@@ -11,12 +12,18 @@ export function siteOf({ incident, position, map }) {
   return { kind: 'map', ...map.getState().camera.center };
 }
 
-/** The site to about a kilometre, which is all that the backend is told. */
-export function roughSiteOf(services) {
-  const { lat, lon } = siteOf(services);
-  return { lat: roughly(lat), lon: roughly(lon) };
+/** A point to about a kilometre, which is all that the backend is told. */
+export const roughly = ({ lat, lon }) => ({ lat: round(lat, 2), lon: round(lon, 2) });
+
+/** Where data is wanted for. Null on a first start, while the map still shows the whole world. */
+export function focusOf(services) {
+  const site = siteOf(services);
+  return site.kind === 'map' && !services.map.getState().placed ? null : roughly(site);
 }
 
-/** Null on a first start, while the map still shows the whole world. */
-export const focusOf = (services) =>
-  siteOf(services).kind === 'map' && !services.map.getState().placed ? null : roughSiteOf(services);
+/** A new plume starts at the incident, else at the street in view, else at the site. */
+export function likelySource(services) {
+  const site = siteOf(services);
+  const { camera, focus } = services.map.getState();
+  return site.kind !== 'incident' && camera.zoom >= STREET_ZOOM ? focus() : site;
+}

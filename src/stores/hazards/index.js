@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { focusOf } from '../../services/hazards/focus.js';
+import { focusOf, roughly } from '../../services/hazards/focus.js';
 import { createRadarPictures } from '../../services/hazards/radarPictures.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { createFeedStore } from './feed.js';
@@ -8,11 +8,17 @@ const CHECK_EVERY_MS = 2000;
 
 export function createHazardStores(services) {
   const { api, connection, device, incident, position, signal } = services;
+  // What open tools show on the map: the radar's frame (null for the newest) and an unsaved run.
+  const hazardView = createStore(() => ({ radarTime: null, plumeDraft: null }));
   const feed = (name, parts) =>
     createFeedStore(services, { name, focus: () => focusOf(services), ...parts });
 
   const feeds = {
     weather: feed('weather', {
+      focus() {
+        const { plumeDraft } = hazardView.getState();
+        return plumeDraft ? roughly(plumeDraft) : focusOf(services);
+      },
       async load(query) {
         const { status, ...snapshot } = await api.get('/weather', { query });
         return { status, data: snapshot.fetchedAt ? snapshot : null };
@@ -38,6 +44,5 @@ export function createHazardStores(services) {
     ...[connection, incident, position, device.appState].map((source) => source.subscribe(check)),
   );
 
-  // What open tools show on the map: the radar's frame (null for the newest) and an unsaved run.
-  return { ...feeds, hazardView: createStore(() => ({ radarTime: null, plumeDraft: null })) };
+  return { ...feeds, hazardView };
 }

@@ -47,7 +47,7 @@ export function PlumeSheet({ start, saveAtOnce }) {
   const form = usePlumeForm(start);
   const { save, chooseMore } = usePlumeActions(start.id);
   const [page, setPage] = useState(form.run ? 'source' : 'wind');
-  useShownRun(start.id, form.run);
+  useShownRun(start.id, form);
 
   const saveNow = useEffectEvent(() => save?.(form.run));
   useEffect(() => void (saveAtOnce && saveNow()), [saveAtOnce]);

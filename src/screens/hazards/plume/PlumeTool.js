@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useServices } from '../../../context/services.js';
-import { siteOf } from '../../../services/hazards/focus.js';
+import { likelySource } from '../../../services/hazards/focus.js';
 import { NeedsIncident } from '../../incidents/NeedsIncident.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
 import { PlumeSheet } from './PlumeSheet.js';
@@ -14,9 +14,7 @@ export function PlumeTool({ place, id, unsaved }) {
   const runs = usePlumeRuns();
   const [start] = useState(() => {
     const saved = place ? null : (runs.find((run) => run.id === id) ?? runs.at(-1));
-    const site = siteOf(services);
-    const { lat, lon } =
-      place ?? (site.kind === 'incident' ? site : services.map.getState().focus());
+    const { lat, lon } = place ?? likelySource(services);
     return saved ?? { lat, lon };
   });
 

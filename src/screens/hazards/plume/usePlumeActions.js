@@ -1,9 +1,9 @@
 import compact from 'lodash/compact.js';
 import { useState } from 'react';
-import { hasRole } from '../../../../domain/roles.js';
 import { useDialogs } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
+import { useCanCommand } from '../../incidents/useCanCommand.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
 
 /** Anyone may work out a plume. Only a commander's joins the incident. `id` is the saved run's. */
@@ -12,7 +12,7 @@ export function usePlumeActions(id) {
   const dialogs = useDialogs();
   const { device, incident, map, records } = useServices();
   const { openTool, closeTool, focus } = map.getState();
-  const commands = useAppStore('session', ({ user }) => hasRole(user, 'commander'));
+  const commands = useCanCommand();
   const runs = usePlumeRuns();
   // Made once, so that a double tap saves one run.
   const [newId] = useState(() => device.ids.next());

@@ -6,8 +6,8 @@ import { useServices } from '../../../context/services.js';
 
 const SETTLE_MS = 300;
 
-/** Draws `run` in place of the saved run `id`, and brings it into view once its values rest. */
-export function useShownRun(id, run) {
+/** Draws the form's run in place of the saved run `id`, and brings it into view once its values rest. */
+export function useShownRun(id, { run, values: { lat, lon } }) {
   const { hazardView, map } = useServices();
 
   useEffect(() => {
@@ -16,7 +16,7 @@ export function useShownRun(id, run) {
   }, [hazardView, map]);
 
   useEffect(() => {
-    hazardView.setState({ plumeDraft: { id, run } });
+    hazardView.setState({ plumeDraft: { id, lat, lon, run } });
     if (!run) return undefined;
     const [outline] = cautionAreaOf(run).geometry.coordinates;
     const timer = setTimeout(
@@ -24,5 +24,5 @@ export function useShownRun(id, run) {
       SETTLE_MS,
     );
     return () => clearTimeout(timer);
-  }, [hazardView, map, id, run]);
+  }, [hazardView, map, id, lat, lon, run]);
 }
