@@ -21,7 +21,8 @@ export function assertValidLayer({ sources, layers }) {
     'The layers of one source must stand together',
   );
   for (const { id, layers: own } of overlays) {
-    const hasIcons = own.some((layer) => layer.layout?.['icon-image']);
+    // An icon that is fitted to a text is only that text's ground.
+    const hasIcons = own.some(({ layout }) => layout?.['icon-image'] && !layout['icon-text-fit']);
     assert.ok(!(hasIcons && own.some(hasText)), `${id}: a missing font would hide its icons too`);
   }
   for (const { id, type, filter, layout, paint } of layers) {

@@ -13,6 +13,7 @@ import {
 import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { HazardLayerRows } from '../hazards/HazardLayerRows.js';
+import { DocumentLayerRows } from '../info/DocumentLayerRows.js';
 import { PlaceIcon } from './place/PlaceIcon.js';
 
 const OWN_LAYERS = { hydrants: 'water', objects: 'business', drawings: 'pencil' };
@@ -79,6 +80,7 @@ export function LayersSheet() {
           />
         ))}
         <HazardLayerRows />
+        <DocumentLayerRows />
       </Card>
       <Legend />
     </Sheet>
