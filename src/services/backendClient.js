@@ -1,4 +1,5 @@
 import attempt from 'lodash/attempt.js';
+import has from 'lodash/has.js';
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -46,9 +47,10 @@ async function readBytes(response, onBytes) {
 /**
  * Calls the backend. A failure is a Problem with the backend's code, `cancelled` or `offline`.
  * `onReach(online)` hears whether the backend answered, and `onRefusal(problem)` its errors.
+ * A call's `expects` names a field without which a reply is not the backend's.
  */
 export function createBackendClient({ device, signal, getToken, onReach, onRefusal }) {
-  async function exchange(path, { query = {}, signal: ownSignal }, perform) {
+  async function exchange(path, { query = {}, signal: ownSignal, expects }, perform) {
     const signals = [signal, ownSignal].filter(Boolean);
     const token = await getToken?.();
     signals.forEach(refuseIfAborted);
@@ -57,6 +59,7 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
     const deadline = createDeadline(signals);
     try {
       const reply = await perform(url, token ? { Authorization: `Bearer ${token}` } : {}, deadline);
+      if (expects && !has(reply, expects)) throw new Error('A foreign answer');
       signals.forEach(refuseIfAborted);
       onReach(true);
       return reply;

@@ -14,7 +14,7 @@ const keepIfSame = (before, after) =>
     : after;
 
 /** The organization's records as the user sees them: the server's, under this device's edits. */
-export function createRecords({ device, session, replica, queue, lists, onSaved }) {
+export function createRecords({ device, log, session, replica, queue, lists, onSaved }) {
   const copies = mapValues(COLLECTIONS, () => []);
   let loading;
 
@@ -75,7 +75,9 @@ export function createRecords({ device, session, replica, queue, lists, onSaved 
       if (!mayWrite(session.getState().user, collection)) throw new Problem('forbidden');
       await loading;
       await lists.add(collection, patches, await measured(upload));
-      onSaved();
+      // A waiting edit lies over the list, and would hide what the list changes in its record.
+      const covered = patches.filter(({ id }) => isShown(queue.get(collection, id)));
+      await write(covered.map((patch) => ({ ...patch, collection })));
     },
     remove: (collection, id) => save(collection, { id, deleted: true }),
   }));
@@ -93,7 +95,13 @@ export function createRecords({ device, session, replica, queue, lists, onSaved 
     }
     next.conflicts = keepIfSame(state.conflicts, Object.values(copies).flat());
     next.complete = Object.values(loaded).every(Boolean) && replica.whole && !replica.damaged;
-    if (Object.keys(next).some((key) => next[key] !== state[key])) records.setState(next);
+    if (Object.keys(next).every((key) => next[key] === state[key])) return;
+    try {
+      records.setState(next);
+    } catch (error) {
+      // A record that trips one area up must not stop the saving and syncing of all.
+      log.error('could not show changed records', error);
+    }
   }
 
   function load(onQueueRead) {

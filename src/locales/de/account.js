@@ -10,6 +10,9 @@ export default {
     unlockPrompt: 'Cordon entsperren',
     usePassword: 'Passwort verwenden',
     useDeviceLock: 'Gesicht, Finger oder Gerätecode',
+    otherAccount: 'Anderes Konto',
+    otherAccountWarning:
+      'Ein anderes Konto muss die Karten neu laden. Nicht Gesendetes wartet, bis sich das bisherige Konto hier wieder anmeldet.',
     failed: 'Nicht erkannt. Versuchen Sie es erneut oder verwenden Sie Ihr Passwort.',
     unavailable: 'Die Displaysperre dieses Geräts ist nicht verfügbar. Verwenden Sie Ihr Passwort.',
     tooManyOffline: 'Ihr Passwort muss vom Server geprüft werden. Stellen Sie eine Verbindung her.',

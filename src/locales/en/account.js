@@ -10,6 +10,9 @@ export default {
     unlockPrompt: 'Unlock Cordon',
     usePassword: 'Use password',
     useDeviceLock: 'Use face, fingerprint or passcode',
+    otherAccount: 'Use another account',
+    otherAccountWarning:
+      'Another account has to download its maps again. Unsent work stays until its owner signs in here.',
     failed: 'Not recognized. Try again, or use your password.',
     unavailable: 'This device’s screen lock is not available. Use your password.',
     tooManyOffline: 'Your password has to be checked by the server. Connect and try again.',

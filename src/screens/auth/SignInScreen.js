@@ -5,13 +5,14 @@ import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { Gate } from './Gate.js';
 
-export function SignInScreen() {
+/** With `onCancel`, it offers another account in place of a locked one. */
+export function SignInScreen({ onCancel }) {
   const { t, format } = useText();
   const { session, device } = useServices();
   const notice = useAppStore('session', (state) => state.notice);
   const [failure, setFailure] = useState(null);
   const { control, handleSubmit, setFocus, formState } = useSchemaForm(credentials, {
-    login: session.getState().login,
+    login: onCancel ? '' : session.getState().login,
     password: '',
   });
 
@@ -30,6 +31,7 @@ export function SignInScreen() {
   return (
     <Gate subtitle={t('auth.tagline')}>
       {problem && <Notice tone={tone} message={format.error(problem)} />}
+      {onCancel && !problem && <Notice message={t('auth.otherAccountWarning')} />}
       <FormField
         cream
         control={control}
@@ -61,6 +63,14 @@ export function SignInScreen() {
         busy={formState.isSubmitting}
         onPress={submit}
       />
+      {onCancel && (
+        <Button
+          variant="bare"
+          label={t('common.cancel')}
+          disabled={formState.isSubmitting}
+          onPress={onCancel}
+        />
+      )}
       <Text variant="caption" tone="muted" center>
         {t('auth.issued')}
       </Text>

@@ -5,12 +5,14 @@ import { useAppStore } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { Gate } from './Gate.js';
 import { PasswordUnlock } from './PasswordUnlock.js';
+import { SignInScreen } from './SignInScreen.js';
 
 export function UnlockScreen() {
   const { t, format } = useText();
   const { user, organization, unlockUntil, unlock } = useAppStore('session');
   const [outcome, setOutcome] = useState(null);
   const [typing, setTyping] = useState(false);
+  const [switching, setSwitching] = useState(false);
 
   const prompt = () =>
     unlock(t('auth.unlockPrompt')).then((answer) => {
@@ -23,8 +25,9 @@ export function UnlockScreen() {
     promptAtOnce();
   }, []);
   // Otherwise the button would reach the screens under the lock.
-  useBackButton(true, () => setTyping(false));
+  useBackButton(true, () => (switching ? setSwitching(false) : setTyping(false)));
 
+  if (switching) return <SignInScreen onCancel={() => setSwitching(false)} />;
   if (!user) return null;
   return (
     <Gate subtitle={`${user.displayName} · ${organization.name}`}>
@@ -44,6 +47,12 @@ export function UnlockScreen() {
           onPress={() => setTyping(true)}
         />
       )}
+      <Button
+        variant="bare"
+        icon="people-outline"
+        label={t('auth.otherAccount')}
+        onPress={() => setSwitching(true)}
+      />
       <Text variant="caption" tone="muted" center>
         {t('auth.offlineUntil', { date: format.date(unlockUntil) })}
       </Text>

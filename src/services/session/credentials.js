@@ -30,6 +30,7 @@ export function createCredentials({ secrets, ids }) {
       token = null;
     },
     async keepPassword(password) {
+      await secrets.remove(VERIFIER);
       const recipe = { salt: ids.next(), rounds: ROUNDS };
       await keep({ ...recipe, hash: await derive(password, recipe), tries: 0 });
     },

@@ -3,11 +3,12 @@ import once from 'lodash/once.js';
 export const LOCK_AFTER_MINUTES = 5;
 
 /** Decides when the lock falls. A hold outlasts a restart, so a crash mid-incident locks nobody out. */
-export function createLock({ device, settings }, stored) {
+export function createLock({ device, settings, session }, stored) {
   let holds = new Set();
   let leftAt = null;
   const isOn = () => settings.getState().biometricLock;
-  const noteHolds = () => stored.change({ holding: holds.size > 0 });
+  const noteHolds = () =>
+    stored.change({ holding: holds.size > 0 && session.getState().status !== 'locked' });
 
   return {
     noteHolds,

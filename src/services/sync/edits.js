@@ -10,6 +10,7 @@ const NOT_THE_CALLERS = [
   'uploadPath',
   'createdBy',
   'version',
+  'earlier',
   'conflictOf',
   'wasDelete',
 ];
@@ -26,6 +27,7 @@ export const mayWrite = (user, collection) =>
 export const onTheWire = ({ collection, editId, baseVersion, recovered, record }) => ({
   ...COLLECTIONS[collection].schema.safeParse(record).data,
   ...pick(record, ENVELOPE),
+  earlier: [...(record.earlier ?? []), record.version],
   editId,
   baseVersion,
   recovered,

@@ -44,9 +44,9 @@ export function createEngine(services) {
   }
 
   function lane(work) {
-    const retry = createRetryTimer(() => run());
+    const retry = createRetryTimer(syncNow);
     untilAborted(signal, retry.clear);
-    const run = coalesce(async () => {
+    return coalesce(async () => {
       report({ syncing: ++running > 0 });
       try {
         await loading;
@@ -63,7 +63,6 @@ export function createEngine(services) {
         report({ syncing: --running > 0 });
       }
     });
-    return run;
   }
 
   const exchange = lane(async () => {
@@ -78,9 +77,12 @@ export function createEngine(services) {
   const sendFiles = lane(() => uploadFiles(context, exchange));
 
   async function syncNow() {
-    const exchanged = await exchange();
-    if (!exchanged || !queue.all().some((edit) => edit.upload && !edit.rejected)) return exchanged;
+    const withFiles = () => queue.all().some((edit) => edit.upload && !edit.rejected);
+    const hadFiles = withFiles();
+    if (!(await exchange())) return false;
+    if (!hadFiles && !withFiles()) return true;
     if (!(await sendFiles()) || !(await exchange())) return false;
+    // Edits of a list's rows can go only now that the list has left the queue.
     return !queue.all().some(isUnsent) || exchange();
   }
 

@@ -1,4 +1,3 @@
-import { Problem } from '../../../domain/Problem.js';
 import { requeueLostWork } from './recovery.js';
 import { createTables, putPage } from './replica.js';
 
@@ -8,11 +7,8 @@ const SHOW_EVERY_MS = 2000;
 const newest = (things) => things.reduce((most, thing) => Math.max(most, thing?.version ?? 0), 0);
 
 /** `seen` is a version that this device knows of. The page says `reset` if the server does not. */
-async function fetchPage(api, since, seen) {
-  const page = await api.get('/sync', { query: { since, seen: seen || null } });
-  if (typeof page?.more !== 'boolean') throw new Problem('offline', 'A foreign answer');
-  return page;
-}
+const fetchPage = (api, since, seen) =>
+  api.get('/sync', { query: { since, seen: seen || null }, expects: 'cursor' });
 
 /** Fetches everything beside the records in use, which serve until the new ones are whole. */
 async function startOver(context, first, seen) {

@@ -1,6 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
-import { Problem } from '../../../domain/Problem.js';
 import { linksOf } from '../../../domain/sync/content.js';
 import { PUSH_LIMITS } from '../../../domain/sync/wire.js';
 import { batches } from './batches.js';
@@ -23,15 +22,11 @@ function waitsForUpload(queue, { collection, record, upload, listed }) {
 }
 
 async function send({ api, device, queue }, edits) {
-  const body = { deviceId: queue.deviceId() };
+  const body = { deviceId: queue.deviceId(), sentAt: new Date(device.clock.now()).toISOString() };
   for (const edit of edits) (body[edit.collection] ??= []).push(onTheWire(edit));
-  const reply = await api.post('/sync', {
-    ...body,
-    sentAt: new Date(device.clock.now()).toISOString(),
-  });
-  const results = keyBy(reply?.results, 'id');
+  const reply = await api.post('/sync', body, { expects: 'results' });
+  const results = keyBy(reply.results, 'id');
   const resultOf = (edit) => results[edit.record.id];
-  if (!edits.every(resultOf)) throw new Problem('offline', 'A foreign answer');
   const [refused, taken] = partition(edits, (edit) => resultOf(edit).status === 'rejected');
   queue.acknowledge(taken, resultOf);
   // Nothing can be done for a recovered record whose file went with the database.

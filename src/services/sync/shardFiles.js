@@ -21,7 +21,7 @@ export function createShardFiles(device, signal) {
         const texts = await Promise.all(some.map((seal) => readSealed(device, pathOf(seal))));
         for (const [index, text] of texts.entries()) {
           if (text === null) continue;
-          table.addStored(JSON.parse(text), some[index]);
+          table.addStored(JSON.parse(text), { seal: some[index], size: text.length });
           inUse.add(some[index]);
           await pace();
         }
@@ -34,7 +34,7 @@ export function createShardFiles(device, signal) {
       for (const shard of shards.filter(({ seal }) => !seal)) {
         const { bytes, seal } = await sealed(device, JSON.stringify(shard.rows));
         if (!inUse.has(seal)) await writeWhole(device, pathOf(seal), bytes);
-        shard.seal = seal;
+        Object.assign(shard, { seal, size: bytes.length });
         await pace();
       }
     },

@@ -1,8 +1,12 @@
 const SHARD_ROWS = 500;
+// Keeps the file that each new drawing rewrites small.
+const SHARD_BYTES = 64_000;
+
+const hasRoom = (shard) => shard && shard.rows.length < SHARD_ROWS && !(shard.size > SHARD_BYTES);
 
 /**
  * Rows by id, in the order they came. A row never changes its shard, so a change touches one file.
- * A shard's `seal` names its file, and is null while it has changes that are not stored.
+ * A shard has the `seal` and `size` of its file, unless it has changes that are not stored.
  */
 export function createTable() {
   const shards = [];
@@ -17,19 +21,19 @@ export function createTable() {
     },
     put(row) {
       if (!slots.has(row.id)) {
-        if (!(shards.at(-1)?.rows.length < SHARD_ROWS)) shards.push({ rows: [], seal: null });
+        if (!hasRoom(shards.at(-1))) shards.push({ rows: [] });
         slots.set(row.id, (shards.length - 1) * SHARD_ROWS + shards.at(-1).rows.length);
       }
       const slot = slots.get(row.id);
       const index = Math.floor(slot / SHARD_ROWS);
       // A shard that was handed to the disk stays as it is, so a snapshot is of one moment.
-      if (shards[index].frozen) shards[index] = { rows: [...shards[index].rows], seal: null };
+      if (shards[index].frozen) shards[index] = { rows: [...shards[index].rows] };
       shards[index].rows[slot % SHARD_ROWS] = row;
     },
-    addStored(rows, seal) {
+    addStored(rows, file) {
       const first = shards.length * SHARD_ROWS;
       for (let index = 0; index < rows.length; index++) slots.set(rows[index].id, first + index);
-      shards.push({ rows, seal, frozen: true });
+      shards.push({ ...file, rows, frozen: true });
     },
     snapshot: () => shards.map((shard) => Object.assign(shard, { frozen: true })),
     rows: () => [].concat(...shards.map((shard) => shard.rows)),

@@ -1,6 +1,7 @@
 import { Problem } from '../../../domain/Problem.js';
 import { isUnsent } from './edits.js';
 import { isRefusal } from './push.js';
+import { LISTS } from './queue.js';
 
 async function upload({ api, device, queue, onUpload }, edit) {
   const { filePath, route, query, sizeBytes } = edit.upload;
@@ -10,7 +11,8 @@ async function upload({ api, device, queue, onUpload }, edit) {
   if (sizeNow !== sizeBytes) throw new Problem('file_damaged');
   onUpload(id, 0);
   const onProgress = (sentBytes) => onUpload(id, sentBytes / sizeBytes);
-  const { version } = await api.upload(route, filePath, { query, onProgress });
+  const expects = edit.collection === LISTS ? 'imported' : 'version';
+  const { version } = await api.upload(route, filePath, { query, onProgress, expects });
   const receipt = { status: 'applied', version };
 
   await queue.idle();

@@ -4,10 +4,7 @@ import { coalesce } from '../../services/pacing.js';
 import { freshAllowance } from '../../services/session/allowance.js';
 import { handOver } from '../../services/session/wipe.js';
 
-function genuine(reply) {
-  if (!reply?.token || !reply.user?.id) throw new Problem('offline', 'A foreign answer');
-  return reply;
-}
+const A_SESSION = { expects: 'user.orgId' };
 
 /** What the user and the server can do to a session. */
 export function createActions(core, transitions, getSignal) {
@@ -26,7 +23,7 @@ export function createActions(core, transitions, getSignal) {
         onReach,
       });
       try {
-        const reply = genuine(await asOwner.get('/auth/check'));
+        const reply = await asOwner.get('/auth/check', A_SESSION);
         if (!stored.get().ended) await transitions.renew(reply);
       } catch (error) {
         if (error.status === 403 && error.code === 'account_inactive') await erase(error.code);
@@ -36,34 +33,36 @@ export function createActions(core, transitions, getSignal) {
     }).catch((error) => error.code === 'offline' || log.error('the account check failed', error)),
   );
 
-  async function enter(reply, { login, password }) {
-    const { user, organization } = reply;
-    const same = stored.get()?.user.id === user.id;
-    if (!same) {
-      await Promise.all([transitions.close(), stored.forget()]);
-      await handOver(core, user.id);
-      if (!(await device.biometrics.available()))
-        settings.getState().change({ biometricLock: false });
+  async function makeRoomFor(owner) {
+    try {
+      await Promise.all([transitions.leave(), stored.forget()]);
+      await handOver(core, owner.user.id);
+      await stored.begin(owner);
+    } catch (error) {
+      session.setState({ status: 'signedOut' });
+      throw error;
     }
-    await credentials.keepToken(reply.token);
-    await credentials.keepPassword(password);
-    await stored.begin({
-      user,
-      organization,
-      login,
-      allowance: freshAllowance(device.clock.now()),
-    });
+    if (!(await device.biometrics.available()))
+      settings.getState().change({ biometricLock: false });
+  }
+
+  async function enter({ token, user, organization }, { login, password }) {
+    const allowance = freshAllowance(device.clock.now());
+    const owner = { user, organization, login, allowance, ended: null };
+    await (stored.get()?.user.id === user.id ? stored.change(owner) : makeRoomFor(owner));
+    await credentials.keepToken(token);
     log.info('signed in');
-    if (same && session.getState().account) session.setState({ status: 'open' });
+    if (session.getState().account) session.setState({ status: 'open' });
     else await transitions.open('open');
+    await credentials.keepPassword(password);
   }
 
   async function signIn(typed) {
-    const reply = await api.post('/auth/login', typed).catch((error) => {
+    const reply = await api.post('/auth/login', typed, A_SESSION).catch((error) => {
       if (error.code === 'account_inactive') check();
       throw error;
     });
-    await inTurn(() => enter(genuine(reply), typed));
+    await inTurn(() => enter(reply, typed));
   }
 
   const lift = () => session.getState().status === 'locked' && session.setState({ status: 'open' });
@@ -91,8 +90,10 @@ export function createActions(core, transitions, getSignal) {
     // In turn, because the change makes the old token worthless before the new one arrives.
     changePassword: (passwords) =>
       inTurn(async () => {
-        const reply = await session.getState().account.api.post('/auth/password', passwords);
-        await transitions.renew(genuine(reply));
+        const reply = await session
+          .getState()
+          .account.api.post('/auth/password', passwords, A_SESSION);
+        await transitions.renew(reply);
         await credentials.keepPassword(passwords.newPassword);
       }),
   };

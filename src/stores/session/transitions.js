@@ -33,12 +33,19 @@ export function createTransitions(core, withAreaStores) {
     return closing;
   }
 
+  function leave(state) {
+    const closing = close();
+    session.setState({ ...NOBODY, ...state });
+    return closing;
+  }
+
   return {
     stored,
     credentials,
     lock,
     inTurn: pLimit(1),
     close,
+    leave,
 
     async open(status) {
       showAccount();
@@ -59,8 +66,7 @@ export function createTransitions(core, withAreaStores) {
 
     /** Asks for a new sign-in. The account's data and its queue stay. */
     async end(notice) {
-      session.setState({ ...NOBODY, status: 'signedOut', notice, login: stored.get().login });
-      await close();
+      await leave({ status: 'signedOut', notice, login: stored.get().login });
       if (stored.get().ended) return;
       log.info(`a new sign-in is needed: ${notice}`);
       await stored.change({ ended: notice });
@@ -69,11 +75,11 @@ export function createTransitions(core, withAreaStores) {
     /** Removes the account's data and its queue. */
     async erase(order) {
       try {
-        await Promise.all([close(), stored.forget()]);
+        await Promise.all([leave({ status: 'starting' }), stored.forget()]);
         await wipe(core, order);
       } finally {
         credentials.forget();
-        session.setState({ ...NOBODY, status: 'signedOut', notice: order.notice, login: '' });
+        session.setState({ status: 'signedOut', notice: order.notice, login: '' });
       }
     },
   };

@@ -8,7 +8,7 @@ const CHECK_AFTER_MS = 15 * TICK_MS;
 /** Finds the session that the device was left with, and keeps it true as time passes. */
 export function watchSession(core, transitions, signal) {
   const { device, log, settings, session } = core;
-  const { stored, lock, inTurn } = transitions;
+  const { stored, credentials, lock, inTurn } = transitions;
   const { check } = session.getState();
 
   function spendTime() {
@@ -21,6 +21,14 @@ export function watchSession(core, transitions, signal) {
   const endIfOverdue = () =>
     inTurn(() => isRunning() && spendTime() <= 0 && transitions.end('offline_too_long'));
 
+  async function reasonToEnd() {
+    if (stored.get().ended) return stored.get().ended;
+    if (spendTime() <= 0) return 'offline_too_long';
+    // An iOS backup carries the files to another phone, but not the token.
+    const hasToken = await credentials.token().then(Boolean, () => true);
+    return hasToken ? null : 'session_ended';
+  }
+
   async function restore() {
     await Promise.all([log.load(), settings.getState().load()]);
     const order = await unfinishedWipe(device);
@@ -30,11 +38,10 @@ export function watchSession(core, transitions, signal) {
       await removeSecrets(device);
       return session.setState({ status: 'signedOut' });
     }
+    const ended = await reasonToEnd();
     if (signal.aborted) return;
-    const ended = stored.get().ended ?? (spendTime() <= 0 && 'offline_too_long');
-    await (ended
-      ? transitions.end(ended)
-      : transitions.open(lock.fallsAtStart() ? 'locked' : 'open'));
+    if (ended) await transitions.end(ended);
+    else await transitions.open(lock.fallsAtStart() ? 'locked' : 'open');
     check();
   }
 

@@ -27,3 +27,19 @@ export function intercept({ device: { network } }, answer) {
 }
 
 export const valuesOf = (records, field = 'title') => records.map((record) => record[field]).sort();
+
+export const uploadOf = ({ id, title }) => ({
+  filePath: `plans/${id}.geojson`,
+  route: '/admin/documents',
+  query: { id, filename: `${title}.geojson` },
+});
+
+export async function importPlan(
+  app,
+  title,
+  content = '{"type":"Point","coordinates":[7.8,48.1]}',
+) {
+  const fields = { id: app.device.ids.next(), title };
+  await app.device.files.write(uploadOf(fields).filePath, content);
+  return app.records.getState().saveWithFile('documents', fields, uploadOf(fields));
+}

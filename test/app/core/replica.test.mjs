@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import difference from 'lodash/difference.js';
+import times from 'lodash/times.js';
+import { saveRecords } from '../../../backend/src/services/records.js';
+import { until } from '../../../backend/test/support/index.js';
+import { openApp, when } from '../support/index.mjs';
+import {
+  FIRE,
+  HYDRANT,
+  importPlan,
+  intercept,
+  startStation,
+  uploadOf,
+  valuesOf,
+} from './support.mjs';
+
+const { backend, open } = await startStation();
+const records = (app) => app.records.getState();
+const paths = (app) => [...app.device.files.entries.keys()];
+const addHydrants = ({ orgId }, count) =>
+  saveRecords(
+    backend.context,
+    { orgId },
+    'hydrants',
+    times(count, (ref) => ({ ...HYDRANT, ref: `H-${ref}` })),
+  );
+
+test('one edit rewrites one file of its collection, and the other records keep their identity', async (t) => {
+  const { app, org } = await open(t, 'admin');
+  await addHydrants(org, 1600);
+  await app.syncNow();
+  const [before, pathsBefore] = [records(app), paths(app)];
+  await before.save('hydrants', { id: before.hydrants[700].id, status: 'defect' });
+  await app.syncNow();
+
+  assert.deepEqual(
+    difference(paths(app), pathsBefore).map((path) => path.split('/')[0]),
+    ['records', 'vault'],
+  );
+  assert.equal(paths(app).length, pathsBefore.length);
+  assert.equal(difference(records(app).hydrants, before.hydrants).length, 1);
+  assert.equal(records(app).objects, before.objects);
+});
+
+test('whichever file is cut short, nothing shows as complete until it has been fetched again', async (t) => {
+  const { app, org } = await open(t, 'commander');
+  await addHydrants(org, 600);
+  await records(app).save('incidents', FIRE);
+  await app.syncNow();
+  for (const index of paths(app).keys()) {
+    const path = paths(app).sort()[index];
+    app.device.network.setConnected(false);
+    await app.device.files.write(path, await app.device.files.read(path, { length: 40 }));
+    await app.restart();
+    assert.equal(records(app).complete, false, path);
+
+    app.device.network.setConnected(true);
+    await app.syncNow();
+    app.device.network.setConnected(false);
+    await app.restart();
+    const { complete, hydrants, incidents } = records(app);
+    assert.deepEqual([complete, hydrants.length, incidents.length], [true, 600, 1], path);
+  }
+});
+
+test('a first sync that is cut goes on from its last page after a restart', async (t) => {
+  const { org } = await open(t, 'member');
+  await addHydrants(org, 5100);
+  const app = await openApp(t, { backend });
+  let pages = 0;
+  const mend = intercept(app, ({ route }, send) =>
+    route === 'GET /sync' && pages++ ? Promise.reject(new Error('cut')) : send(),
+  );
+  await assert.rejects(app.signIn(org.member));
+  await until(() => paths(app).some((path) => path.startsWith('vault/records')));
+  await app.restart();
+  const firstPage = records(app).hydrants;
+  assert.ok(firstPage.length > 0 && !records(app).complete);
+
+  mend();
+  await app.syncNow();
+  assert.equal(records(app).hydrants.length, 5100);
+  assert.equal(records(app).hydrants[0], firstPage[0]);
+});
+
+test('a small change arrives over the socket, and a silent socket is replaced on return', async (t) => {
+  const { app, org } = await open(t, 'member');
+  const sockets = t.mock.method(app.device.network, 'openSocket');
+  await app.restart();
+  await addHydrants(org, 1);
+  await when(app.records, ({ hydrants }) => hydrants.length === 1);
+
+  app.device.appState.setActive(false);
+  sockets.mock.calls.at(-1).result.onmessage = null;
+  await addHydrants(org, 1);
+  app.device.appState.setActive(true);
+  await when(app.records, ({ hydrants }) => hydrants.length === 2);
+  assert.equal(sockets.mock.callCount(), 2);
+});
+
+test('after a restore a device returns its acknowledged and its waiting work, files included', async (t) => {
+  const { app, org } = await open(t, 'admin');
+  const member = await openApp(t, { backend, as: org.member });
+  const [renamed, deleted, contested] = await records(app).saveMany(
+    times(3, () => ({ ...FIRE, collection: 'incidents' })),
+  );
+  await app.syncNow();
+  const restore = await backend.dump(org.orgId);
+
+  await records(app).save('incidents', { id: renamed.id, title: 'Renamed' });
+  await records(app).save('incidents', { id: contested.id, title: 'Before the restore' });
+  await records(app).remove('incidents', deleted.id);
+  const added = await records(app).save('incidents', { ...FIRE, title: 'Added' });
+  const plan = await importPlan(app, 'Depot');
+  await records(app).save('objects', { name: 'Depot', lat: 48, lon: 7, documentIds: [plan.id] });
+  await app.syncNow();
+  await member.syncNow();
+  [app, member].forEach(({ device }) => device.network.setConnected(false));
+  await records(app).save('notes', { incidentId: added.id, text: 'Waiting' });
+
+  await restore();
+  await saveRecords(backend.context, org.commander.user, 'incidents', [
+    { id: contested.id, title: 'After the restore' },
+  ]);
+  await app.restart();
+  app.sync.getState().uploadAgainWith(uploadOf);
+  for (const each of [app, member]) {
+    each.device.network.setConnected(true);
+    await each.syncNow();
+    const { incidents, notes, documents, objects, conflicts } = records(each);
+    assert.deepEqual(valuesOf(incidents), ['Added', 'After the restore', 'Renamed']);
+    assert.deepEqual(valuesOf(conflicts), ['Before the restore']);
+    assert.deepEqual([notes[0].text, objects[0].documentIds], ['Waiting', [plan.id]]);
+    assert.equal((await org.member.get(`/documents/${documents[0].remoteKey}`)).status, 200);
+  }
+});
