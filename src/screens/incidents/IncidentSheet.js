@@ -8,6 +8,7 @@ import {
   Card,
   IconButton,
   Notice,
+  Row,
   Sheet,
   space,
   Text,
@@ -46,7 +47,7 @@ function Scene({ lat, lon }) {
 export function IncidentSheet({ incident, onSwitch }) {
   const { t } = useText();
   const services = useServices();
-  const { closeTool, openTool, pickPoint } = services.map.getState();
+  const { closeTool, openTool, peek, pickPoint } = services.map.getState();
   const navigation = useNavigation();
   const canCommand = useCanCommand();
   const save = useSave();
@@ -89,6 +90,18 @@ export function IncidentSheet({ incident, onSwitch }) {
     >
       <ConflictNotice about={id} />
       {placed ? <Scene lat={lat} lon={lon} /> : <Notice message={t('incident.unplacedHint')} />}
+      {placed && (
+        <Card>
+          <Row
+            icon="partly-sunny"
+            title={t('hazards.layer.weather')}
+            onPress={() => peek('weather', {}, { over: true })}
+          />
+          {canCommand && (
+            <Row icon="cloud" title={t('hazards.layer.plume')} onPress={() => openTool('plume')} />
+          )}
+        </Card>
+      )}
     </Sheet>
   );
 }

@@ -1,0 +1,40 @@
+import attempt from 'lodash/attempt.js';
+import isError from 'lodash/isError.js';
+import { z } from 'zod';
+import { alarm } from '../../../domain/schemas/incidents.js';
+import { exportSituation } from '../../../domain/situation/exportSituation.js';
+import { fileNameOf } from '../../../domain/situation/incident.js';
+import { raiseAlarm } from '../services/incidents/raiseAlarm.js';
+import { readSituation } from '../services/incidents/readSituation.js';
+import { makeReport } from '../services/incidents/report/makeReport.js';
+import { pathId } from './pathId.js';
+
+const isTimeZone = (timeZone) =>
+  !isError(attempt(() => new Intl.DateTimeFormat('en', { timeZone })));
+
+const readerQuery = z.object({
+  language: z.enum(['en', 'de']).default('en'),
+  units: z.enum(['metric', 'us']).default('metric'),
+  timeZone: z
+    .string()
+    .refine(isTimeZone, 'Expected a time zone such as Europe/Berlin')
+    .default('UTC'),
+});
+
+export async function receiveAlarm(req, res) {
+  const outcome = await raiseAlarm(req.app.locals.context, req.user, alarm.parse(req.body));
+  res.status(outcome.repeated ? 200 : 201).json(outcome);
+}
+
+export async function sendReport(req, res) {
+  const { context } = req.app.locals;
+  const reader = readerQuery.parse(req.query);
+  const situation = await readSituation(context, req.user.orgId, pathId(req));
+  const pdf = await makeReport(context, situation, reader);
+  res.attachment(fileNameOf(situation.incident, 'pdf')).send(pdf);
+}
+
+export async function sendSituation(req, res) {
+  const situation = await readSituation(req.app.locals.context, req.user.orgId, pathId(req));
+  res.attachment(fileNameOf(situation.incident, 'geojson')).json(exportSituation(situation));
+}

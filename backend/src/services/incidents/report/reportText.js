@@ -1,0 +1,27 @@
+import { createInstance } from 'i18next';
+import { createFormat } from '../../../../../domain/format.js';
+import de from '../../../../../domain/situation/words/de.js';
+import en from '../../../../../domain/situation/words/en.js';
+
+const i18n = createInstance();
+i18n.init({
+  resources: { en: { translation: en }, de: { translation: de } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+const REGIONS = { en: 'en-GB', de: 'de-DE' };
+
+/** The app's `{ t, format }`, with times in the reader's zone and not the server's. */
+export function createReportText({ language, units, timeZone }) {
+  const translate = i18n.getFixedT(language);
+  // PDFKit prints a soft hyphen wherever it stands.
+  const t = (...phrase) => translate(...phrase).replaceAll('\u00ad', '');
+  const clock = (style) => {
+    const { format } = new Intl.DateTimeFormat(REGIONS[language], { ...style, timeZone });
+    return (when) => format(new Date(when));
+  };
+  const [date, time] = [clock({ dateStyle: 'medium' }), clock({ timeStyle: 'short' })];
+  const dateTime = (when) => `${date(when)}, ${time(when)}`;
+  return { t, format: { ...createFormat({ t, language, units }), date, time, dateTime } };
+}

@@ -1,0 +1,191 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { writePbf } from '../../dev/town/writePbf.mjs';
+import { logOf } from '../../domain/situation/log.js';
+import { circleAround, geometryFor } from '../../domain/situation/shapes.js';
+import { drawRoads } from '../../test/support/roads.mjs';
+import { jobsDone, makeOrganization, startBackend } from './support/index.js';
+
+const osm = drawRoads('A   B\n\n\nD   C', {
+  AB: { name: 'Mill Street' },
+  BCDA: { name: 'Ring Road' },
+});
+const { A, B, C } = osm.at;
+const at = (minute) => new Date(Date.UTC(2026, 5, 1, 21, minute)).toISOString();
+
+const backend = await startBackend();
+after(() => backend.close());
+const { admin, commander, member } = await makeOrganization(backend);
+await admin.post('/admin/map-data', writePbf(osm));
+await jobsDone(backend);
+
+async function push(
+  collection,
+  minute,
+  fields,
+  { id = randomUUID(), version } = {},
+  by = commander,
+) {
+  const [result] = await by.push({
+    [collection]: [{ id, baseVersion: version ?? 0, updatedAt: at(minute), ...fields }],
+  });
+  assert.equal(result.status, 'applied');
+  return result;
+}
+
+const incident = await push('incidents', 0, { title: 'Склад (Hall B) fire', keyword: 'F3', ...A });
+const incidentId = incident.id;
+await push('drawings', 2, {
+  incidentId,
+  kind: 'polygon',
+  color: 'red',
+  geometry: geometryFor('polygon', [A, B, C]),
+});
+await push('drawings', 3, {
+  incidentId,
+  kind: 'polygon',
+  color: '#e53935',
+  ...circleAround(A, 100),
+});
+const engine = await push('symbols', 4, {
+  incidentId,
+  symbolCode: 'engine',
+  label: 'Engine 1',
+  ...B,
+});
+await push('symbols', 9, C, engine, admin);
+await push(
+  'symbols',
+  6,
+  { deleted: true },
+  await push('symbols', 5, { incidentId, symbolCode: 'from-the-future', ...B }),
+);
+await push('incidents', 70, { status: 'closed', closedAt: at(70) }, incident);
+await push('notes', 8, { incidentId, text: 'Gas is shut off {{item}} $t(sign.gas)' });
+
+async function reportText(id, query = '') {
+  const { status, headers, body } = await member.get(`/incidents/${id}/report${query}`);
+  assert.equal(status, 200);
+  assert.equal(new Headers(headers).get('content-type'), 'application/pdf');
+  const pdf = await getDocument({ data: new Uint8Array(body) }).promise;
+  const pages = [];
+  for (let page = 1; page <= pdf.numPages; page += 1) {
+    const { items } = await (await pdf.getPage(page)).getTextContent();
+    pages.push(items.map(({ str }) => str).join(' '));
+  }
+  return pages.join(' ').replace(/\s+/g, ' ');
+}
+
+const assertHolds = (text, phrases) =>
+  phrases.forEach((phrase) => assert.ok(text.includes(phrase), `${phrase} in: ${text}`));
+
+test('the log tells who did what, at the time it was done, also after the close', async () => {
+  const log = logOf(await member.pull(), incidentId);
+  assert.deepEqual(
+    log.map((event) => [event.at, event.action, event.shape, event.actorId]),
+    [
+      [0, 'opened'],
+      [2, 'added', 'polygon'],
+      [3, 'added', 'circle'],
+      [4, 'added', 'symbol'],
+      [5, 'added', 'symbol'],
+      [6, 'removed', 'symbol'],
+      [8, 'added', 'note'],
+      [9, 'moved', 'symbol', admin],
+      [70, 'closed'],
+    ].map(([minute, action, shape, by = commander]) => [at(minute), action, shape, by.user.id]),
+  );
+});
+
+test('the report holds the facts, the roads, the legend and the log', async () => {
+  assertHolds(await reportText(incidentId, '?timeZone=Europe/Berlin'), [
+    'Склад (Hall B) fire',
+    '1 Jun 2026, 23:00',
+    '2 Jun 2026, 00:10',
+    '1 h 10 min',
+    'Mill Street',
+    'OpenStreetMap',
+    'Danger circle 100 m',
+    '1.5 ha',
+    'Engine “Engine 1” moved',
+    'Unknown sign deleted',
+    'Gas is shut off {{item}} $t(sign.gas)',
+    admin.user.displayName,
+  ]);
+  assertHolds(await reportText(incidentId, '?language=de&units=us'), [
+    'Einsatzbericht',
+    'Löschfahrzeug',
+    'Gefahrenkreis 328 ft',
+    '21:00',
+  ]);
+});
+
+test('a report without a position and with a long log loses no entry', async () => {
+  const { id } = await push('incidents', 0, { title: 'Flood', lat: null, lon: null });
+  const texts = Array.from(
+    { length: 60 },
+    (_, nth) => `${'water rising '.repeat(nth * 2)}mark ${nth}.`,
+  );
+  await commander.push({
+    notes: texts.map((text) => ({ id: randomUUID(), incidentId: id, text })),
+  });
+  assertHolds(await reportText(id), [
+    'no position',
+    'Page 4 of',
+    ...texts.map((_, nth) => ` ${nth}.`),
+  ]);
+});
+
+test('the situation exports as GeoJSON, without what was deleted', async () => {
+  const { body } = await member.get(`/incidents/${incidentId}/situation`);
+  const { features } = Buffer.isBuffer(body) ? JSON.parse(body) : body;
+  assert.deepEqual(
+    features.map(({ properties }) => properties.layer),
+    ['incident', 'drawing', 'drawing', 'symbol'],
+  );
+  assert.deepEqual(features[1].geometry, geometryFor('polygon', [A, C, B]));
+  assert.equal(features[2].properties.radiusM, 100);
+  assert.deepEqual(features[3].geometry.coordinates, [C.lon, C.lat]);
+});
+
+test('another organization finds nothing, and an unknown time zone is refused', async () => {
+  const stranger = (await makeOrganization(backend)).admin;
+  for (const part of ['report', 'situation'])
+    assert.equal((await stranger.get(`/incidents/${incidentId}/${part}`)).status, 404);
+  assert.equal(
+    (await member.get(`/incidents/${incidentId}/report?timeZone=Mars/Base`)).status,
+    400,
+  );
+});
+
+test('a drawing whose geometry does not fit its kind is refused', async () => {
+  const open = {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [9, 48],
+        [9.1, 48],
+        [9.1, 48.1],
+        [9, 48.1],
+      ],
+    ],
+  };
+  const drawings = [
+    { kind: 'text', geometry: geometryFor('line', [A, B]) },
+    { kind: 'polygon', geometry: open },
+  ];
+  const results = await commander.push({
+    drawings: drawings.map((drawing) => ({
+      id: randomUUID(),
+      incidentId,
+      color: 'red',
+      ...drawing,
+    })),
+  });
+  assert.deepEqual(
+    results.map(({ reason }) => reason),
+    ['invalid', 'invalid'],
+  );
+});

@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { makeOrganization, startBackend } from '../../../backend/test/support/index.js';
+import { geometryFor } from '../../../domain/situation/shapes.js';
+import {
+  mayKeepBoth,
+  resolveConflict,
+  sidesOf,
+} from '../../../src/services/incidents/conflicts.js';
+import { openApp } from '../support/index.mjs';
+
+const backend = await startBackend();
+after(() => backend.close());
+const { commander } = await makeOrganization(backend);
+
+const LINE = {
+  kind: 'line',
+  color: 'red',
+  geometry: geometryFor('line', [
+    { lat: 48, lon: 9 },
+    { lat: 48.1, lon: 9 },
+  ]),
+};
+const [BLUE, NAMED, DELETED] = [{ color: 'blue' }, { text: 'Hose' }, { deleted: true }];
+
+const CASES = [
+  [BLUE, NAMED, 'current', ['red Hose']],
+  [BLUE, NAMED, 'copy', ['blue']],
+  [BLUE, NAMED, 'both', ['blue', 'red Hose']],
+  [BLUE, DELETED, 'current', []],
+  [BLUE, DELETED, 'copy', ['blue']],
+  [DELETED, NAMED, 'current', ['red Hose']],
+  [DELETED, NAMED, 'copy', []],
+];
+
+for (const [older, newer, keep, left] of CASES) {
+  test(`${Object.keys(older)} against a newer ${Object.keys(newer)}: keeping ${keep}`, async (t) => {
+    const app = await openApp(t, { backend, as: commander });
+    const { save, find } = app.records.getState();
+    const incident = await save('incidents', { title: 'Fire', lat: 48, lon: 9 });
+    const { id } = await save('drawings', { ...LINE, incidentId: incident.id });
+    await app.syncNow();
+    const baseVersion = find('drawings', id).version;
+    await save('drawings', { id, ...newer });
+    await app.syncNow();
+    await commander.push({
+      drawings: [
+        { ...LINE, id, baseVersion, updatedAt: '2026-01-01T00:00:00Z', text: null, ...older },
+      ],
+    });
+    await app.syncNow();
+
+    const [copy] = app.records.getState().conflicts;
+    assert.equal(
+      mayKeepBoth(copy, sidesOf(copy, find('drawings', id))),
+      ![older, newer].includes(DELETED),
+    );
+    await resolveConflict(app.records, copy, keep);
+    await app.syncNow();
+
+    const stored = (await commander.pull()).drawings.filter(
+      (one) => one.incidentId === incident.id && !one.deleted,
+    );
+    assert.deepEqual(stored.map(({ color, text }) => [color, text].join(' ').trim()).sort(), left);
+    assert.deepEqual(app.records.getState().conflicts, []);
+  });
+}
