@@ -4,7 +4,7 @@ import { distanceM, METRES_PER_DEGREE, RADIANS } from '../geo.js';
 
 const SAME_POINT_M = 0.05;
 
-const between = (a, b, share) => ({
+export const between = (a, b, share) => ({
   lat: a.lat + (b.lat - a.lat) * share,
   lon: a.lon + (b.lon - a.lon) * share,
 });

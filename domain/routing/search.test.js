@@ -105,7 +105,7 @@ test('a route costs what a plain Dijkstra finds, and exists when that finds one'
         if (plainCost(graph, [], starts, goals, trip.vehicle) < expected) outcomes.diverted++;
       }
     }),
-    { seed: 112, numRuns: Number(process.env.RUNS ?? 200) },
+    { seed: 112, numRuns: 200 },
   );
   for (const [outcome, count] of Object.entries(outcomes))
     assert.ok(count > 50, `${outcome}: ${count}`);
@@ -140,6 +140,6 @@ test('four regions, apart or overlapping, give a route as good as the whole extr
         }
       },
     ),
-    { seed: 911, numRuns: Number(process.env.RUNS ?? 100) },
+    { seed: 911, numRuns: 100 },
   );
 });

@@ -77,7 +77,10 @@ export const randomTown = fc
     const ways = streets.map((tags, id) => ({
       id,
       refs: PAIRS[id],
-      tags: { ...tags, name: PAIRS[id].join('-') },
+      tags: {
+        ...tags,
+        name: (tags.oneway === '-1' ? PAIRS[id].toReversed() : PAIRS[id]).join('-'),
+      },
     }));
     return { osm: { nodes, ways, relations: rules.map(relationOf) }, rules };
   });

@@ -1,7 +1,7 @@
 import { FOOT_M, MILE_M } from '../../units.js';
 
-const POUND_T = 0.00045359237;
-const INCH_M = FOOT_M / 12;
+export const POUND_T = 0.00045359237;
+export const INCH_M = FOOT_M / 12;
 
 const LENGTHS = [
   [/^(m|met(er|re)s?)?$/, 1],

@@ -1,1 +1,41 @@
-export const RoadsOverlay = () => null;
+import { useEffect, useMemo, useState } from 'react';
+import { useAppStore } from '../../context/services.js';
+import { roadsInView, roadsLayer } from '../../services/route/roadsLayer.js';
+import { ORDER, useMapLayer } from '../map/useMapLayer.js';
+
+const NOWHERE = [];
+
+function Roads({ mappedBoxes }) {
+  const { roadFiles, graphs: readGraphs } = useAppStore('mapData');
+  const night = useAppStore('map', (map) => map.night);
+  // As text, so that a camera which has moved within the same view draws nothing anew.
+  const view = useAppStore('map', ({ camera }) => JSON.stringify(roadsInView(camera, mappedBoxes)));
+  const [graphs, setGraphs] = useState([]);
+  const wanted = useMemo(() => JSON.parse(view), [view]);
+  const needed = Boolean(wanted);
+
+  useEffect(() => {
+    let current = true;
+    if (needed) readGraphs().then((read) => current && setGraphs(read));
+    return () => {
+      current = false;
+    };
+  }, [needed, readGraphs, roadFiles]);
+
+  const description = useMemo(
+    () => roadsLayer(wanted ? graphs : [], wanted ?? {}, mappedBoxes, night),
+    [graphs, wanted, mappedBoxes, night],
+  );
+  useMapLayer('roads', ORDER.roads, description);
+  return null;
+}
+
+/** Draws the downloaded roads wherever there is no base map. */
+export function RoadsOverlay() {
+  const missing = useAppStore('map', (map) => map.baseMap === 'missing');
+  const online = useAppStore('connection', (connection) => connection.online);
+  const heldBoxes = useAppStore('regions', (regions) => regions.heldBoxes);
+  const hasRoads = useAppStore('mapData', ({ roadFiles }) => roadFiles.length > 0);
+  if (!hasRoads || (online && !missing)) return null;
+  return <Roads mappedBoxes={missing ? NOWHERE : heldBoxes} />;
+}

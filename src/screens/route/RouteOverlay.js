@@ -1,1 +1,71 @@
-export const RouteOverlay = () => null;
+import { useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, target, Touchable, useDialogs, widths } from '../../components/index.js';
+import { useAppearance } from '../../context/appearance.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { pinLayer } from '../../services/map/selectionLayer.js';
+import { routeLayer } from '../../services/route/routeLayer.js';
+import { topTool } from '../../stores/map/tools.js';
+import { ORDER, useMapLayer } from '../map/useMapLayer.js';
+import { useMapMargins } from '../map/useMapMargins.js';
+import { GuidanceBanner } from './GuidanceBanner.js';
+import { HazardWarnings } from './HazardWarnings.js';
+
+/** Keeps the next maneuver in sight under other sheets, and leads back to the full guidance. */
+function GuidanceStrip() {
+  const { t } = useText();
+  const { wide } = useAppearance();
+  const { left, right } = useMapMargins();
+  const cover = useAppStore('map', (map) => map.cover);
+  const openTool = useAppStore('map', (map) => map.openTool);
+  // Opening the guidance would close that tool, and with it whatever was typed or drawn there.
+  const inOtherTool = useAppStore('map', ({ tool }) => Boolean(tool) && tool.name !== 'navigate');
+  const place = wide
+    ? [styles.wide, { bottom: cover.bottom }]
+    : { top: cover.top + space.sm, left };
+  const banner = <GuidanceBanner compact />;
+  return (
+    <View style={[styles.strip, place, { right: right + target.main + space.sm }]}>
+      {inOtherTool ? (
+        banner
+      ) : (
+        <Touchable label={t('route.backToGuidance')} onPress={() => openTool('navigate')}>
+          {banner}
+        </Touchable>
+      )}
+      <HazardWarnings />
+    </View>
+  );
+}
+
+export function RouteOverlay() {
+  const { t } = useText();
+  const { toast } = useDialogs();
+  const { status, route, progress, from, to, end } = useAppStore('guidance');
+  const night = useAppStore('map', (map) => map.night);
+  const toolOpen = useAppStore('map', ({ tool }) => tool?.name === 'navigate');
+  const toolShown = useAppStore('map', (map) => topTool(map)?.name === 'navigate');
+
+  const line = useMemo(
+    () => from && routeLayer({ route, progress, from, to }, night),
+    [route, progress, from, to, night],
+  );
+  const pin = useMemo(() => to && pinLayer('route-goal', to), [to]);
+  useMapLayer('route', ORDER.route, line);
+  useMapLayer('route-goal', ORDER.selection, pin);
+
+  const arrivedUnseen = status === 'arrived' && !toolOpen;
+  useEffect(() => {
+    if (!arrivedUnseen) return;
+    toast(t('route.arrived'));
+    end();
+  }, [arrivedUnseen, end, t, toast]);
+
+  return from && status !== 'arrived' && !toolShown ? <GuidanceStrip /> : null;
+}
+
+const styles = StyleSheet.create({
+  strip: { position: 'absolute', gap: space.sm, pointerEvents: 'box-none' },
+  wide: { left: widths.panel + 2 * space.lg, flexDirection: 'column-reverse' },
+});

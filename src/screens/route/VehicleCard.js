@@ -1,1 +1,33 @@
-export const VehicleCard = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { Card, Row, ToggleRow } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { VEHICLE_FORMS } from '../../services/route/vehicleForm.js';
+
+export function VehicleCard() {
+  const { t, format, units } = useText();
+  const navigation = useNavigation();
+  const { vehicle, muted, change } = useAppStore('settings');
+  const { length, weight } = VEHICLE_FORMS[units];
+  const sizes = {
+    height: length(vehicle.heightM, format),
+    width: length(vehicle.widthM, format),
+    weight: weight(vehicle.weightT, format),
+  };
+  return (
+    <Card title={t('route.title')}>
+      <Row
+        icon="bus-outline"
+        title={t('vehicle.title')}
+        subtitle={t('vehicle.summary', sizes)}
+        onPress={() => navigation.navigate('Vehicle')}
+      />
+      <ToggleRow
+        icon="volume-high-outline"
+        title={t('route.spoken')}
+        value={!muted}
+        onChange={(spoken) => change({ muted: !spoken })}
+      />
+    </Card>
+  );
+}

@@ -1,1 +1,3 @@
-export const routeTools = {};
+import { NavigateTool } from './NavigateTool.js';
+
+export const routeTools = { navigate: NavigateTool };

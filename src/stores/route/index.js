@@ -1,3 +1,12 @@
+import { createGuidanceStore } from './guidance.js';
 import { createMapDataStore } from './mapData.js';
+import { createMapUploadStore } from './mapUpload.js';
 
-export const createRouteStores = (services) => ({ mapData: createMapDataStore(services) });
+export function createRouteStores(services) {
+  const mapData = createMapDataStore(services);
+  return {
+    mapData,
+    guidance: createGuidanceStore({ ...services, mapData }),
+    mapUpload: createMapUploadStore(services),
+  };
+}

@@ -11,6 +11,7 @@ import {
   offeredFiles,
   sweepFiles,
 } from '../../services/route/regionFiles.js';
+import { onChange } from './onChange.js';
 
 const RETRY_EVERY_MS = 60_000;
 
@@ -106,17 +107,13 @@ export function createMapDataStore(services) {
     graphs: () => readGraphs(get().roadFiles),
   }));
 
-  const onChangeOf =
-    (...keys) =>
-    (now, before) =>
-      keys.some((key) => now[key] !== before[key]) && fetchMissing();
   const timer = setInterval(() => problem && fetchMissing(), RETRY_EVERY_MS);
   untilAborted(
     signal,
     () => clearInterval(timer),
-    records.subscribe(onChangeOf('mapData', 'regions', 'complete')),
-    regions.subscribe(onChangeOf('wantedIds')),
-    connection.subscribe(onChangeOf('online')),
+    onChange(records, ['mapData', 'regions', 'complete'], fetchMissing),
+    onChange(regions, ['wantedIds'], fetchMissing),
+    onChange(connection, ['online'], fetchMissing),
   );
   fetchMissing();
   return store;

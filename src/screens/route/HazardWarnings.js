@@ -1,0 +1,20 @@
+import { floating, Notice } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { shownWarning } from '../../services/route/wording.js';
+
+const ICONS = { danger: 'warning', plume: 'cloud' };
+
+export function HazardWarnings() {
+  const text = useText();
+  const warnings = useAppStore('guidance', (guidance) => guidance.warnings);
+  return warnings.map((warning) => (
+    <Notice
+      key={warning.kind}
+      tone="danger"
+      icon={ICONS[warning.kind]}
+      message={shownWarning(text, warning)}
+      style={floating}
+    />
+  ));
+}

@@ -1,0 +1,17 @@
+import { Notice } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { lastStretchOf, shownDistance } from '../../services/route/wording.js';
+
+/** Says so when the road that the vehicle can use ends short of the destination. */
+export function LastStretch() {
+  const text = useText();
+  const { route, to } = useAppStore('guidance');
+  const stretch = route && lastStretchOf(route, to);
+  if (!stretch) return null;
+  const facts = {
+    distance: shownDistance(text, stretch.metres),
+    compass: text.format.compass(stretch.degrees),
+  };
+  return <Notice icon="walk" message={text.t('route.lastStretch', facts)} />;
+}

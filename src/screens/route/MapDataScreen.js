@@ -1,0 +1,112 @@
+import { useEffect } from 'react';
+import { MAX_MAP_FILE_BYTES } from '../../../domain/routing/osm/mapFile.js';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Notice,
+  ProgressBar,
+  Screen,
+  Text,
+  useDialogs,
+} from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { AwaitingServer, OutdatedNotice } from '../admin/ServerState.js';
+import { useServerData } from '../admin/useServerData.js';
+import { ExtractCards } from './ExtractCards.js';
+
+const ASK_AGAIN_MS = 1000;
+
+function Working({ title, name, fraction, detail }) {
+  return (
+    <Card padded title={title}>
+      <Text variant="strong">{name}</Text>
+      <ProgressBar label={title} value={fraction} />
+      <Text variant="caption" tone="muted">
+        {detail}
+      </Text>
+    </Card>
+  );
+}
+
+function Load({ load: { status, filename, progress, problem }, extract }) {
+  const { t, format } = useText();
+  if (status === 'failed') {
+    const reason = format.error({ code: problem });
+    const message = [t('mapData.failed', { filename }), reason, extract && t('mapData.oldStays')];
+    return <Notice tone="danger" message={message.filter(Boolean).join(' ')} />;
+  }
+  const detail = t(`mapData.${status}`, { percent: Math.round(progress * 100) });
+  return (
+    <Working title={t('mapData.building')} name={filename} fraction={progress} detail={detail} />
+  );
+}
+
+export function MapDataScreen() {
+  const { t, format } = useText();
+  const { picker } = useServices().device;
+  const { attempt } = useDialogs();
+  const { sending, send, cancel } = useAppStore('mapUpload');
+  const online = useAppStore('connection', (connection) => connection.online);
+  const server = useServerData('/admin/map-data');
+  const { data, error, reload } = server;
+  const building = Boolean(data?.load) && data.load.status !== 'failed';
+
+  useEffect(() => {
+    if (!building) return undefined;
+    const timer = setTimeout(reload, ASK_AGAIN_MS);
+    return () => clearTimeout(timer);
+  }, [building, data, error, reload]);
+
+  async function upload() {
+    const [picked] = await picker.pick({ multiple: false });
+    if (picked) await send(picked);
+    reload();
+  }
+
+  const footer = sending ? (
+    <Button variant="secondary" label={t('mapData.cancel')} onPress={cancel} />
+  ) : (
+    <Button
+      icon="cloud-upload"
+      label={t(data?.extract ? 'mapData.replace' : 'mapData.upload')}
+      disabled={!online}
+      onPress={() => attempt(upload)}
+    />
+  );
+  return (
+    <Screen title={t('mapData.title')} subtitle={t('mapData.subtitle')} footer={data && footer}>
+      <OutdatedNotice {...server} />
+      {!data && <AwaitingServer {...server} />}
+      {sending && (
+        <Working
+          title={t('mapData.sending')}
+          name={sending.name}
+          fraction={sending.sentBytes / sending.sizeBytes}
+          detail={t('mapData.sent', {
+            sent: format.bytes(sending.sentBytes),
+            size: format.bytes(sending.sizeBytes),
+          })}
+        />
+      )}
+      {data?.load && !sending && <Load {...data} />}
+      {data?.extract && <ExtractCards extract={data.extract} />}
+      {data && !data.extract && !building && !sending && (
+        <EmptyState
+          icon="navigate"
+          title={t('mapData.emptyTitle')}
+          message={t('mapData.emptyMessage')}
+        />
+      )}
+      {data && (
+        <Card padded title={t('mapData.sourceTitle')}>
+          <Text>{t('mapData.source', { limit: format.bytes(MAX_MAP_FILE_BYTES) })}</Text>
+          <Text variant="caption" tone="muted">
+            {t('mapData.credit')}
+          </Text>
+        </Card>
+      )}
+    </Screen>
+  );
+}

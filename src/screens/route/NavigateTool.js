@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent } from 'react';
+import { isPlaced } from '../../../domain/situation/incident.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { incidentPlace } from '../../stores/route/guidance.js';
+import { ArrivedSheet } from './ArrivedSheet.js';
+import { StartSheet } from './StartSheet.js';
+import { UnderWay } from './UnderWay.js';
+
+/** Guides to `to`. Without one it shows the drive under way, or leads to the active incident. */
+export function NavigateTool({ to }) {
+  const { guidance, incident, map, position } = useServices();
+  const status = useAppStore('guidance', (state) => state.status);
+  const { start, end } = guidance.getState();
+
+  function leave() {
+    const { closeTool, setFollowing, moveTo } = map.getState();
+    end();
+    setFollowing(false);
+    moveTo({ bearing: 0 });
+    closeTool();
+  }
+
+  const begin = useEffectEvent(() => {
+    const { active } = incident.getState();
+    if (position.getState().permission !== 'granted') position.getState().request();
+    if (to) start(to);
+    else if (!['idle', 'arrived'].includes(status)) return;
+    else if (active && isPlaced(active)) start(incidentPlace(active));
+    else end();
+  });
+  useEffect(() => begin(), []);
+
+  if (status === 'arrived') return <ArrivedSheet onClose={leave} />;
+  if (status === 'idle' || status === 'locating') {
+    return <StartSheet onClose={leave} />;
+  }
+  return <UnderWay onEnd={leave} />;
+}

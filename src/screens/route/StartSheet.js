@@ -1,0 +1,82 @@
+import orderBy from 'lodash/orderBy.js';
+import { useState } from 'react';
+import { isPlaced } from '../../../domain/situation/incident.js';
+import { Button, Card, Notice, Row, Sheet } from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { incidentPlace } from '../../stores/route/guidance.js';
+
+const MOST_INCIDENTS = 3;
+
+/** Asks for what a route still lacks: a start when the device has no position, and a destination. */
+export function StartSheet({ onClose }) {
+  const { t } = useText();
+  const { guidance, map } = useServices();
+  const to = useAppStore('guidance', (state) => state.to);
+  const located = useAppStore('position', ({ fix }) => Boolean(fix));
+  const denied = useAppStore('position', ({ permission }) => permission === 'denied');
+  const incidents = useAppStore('records', (records) => records.incidents);
+  const [origin, setOrigin] = useState(null);
+  const { start, startFrom } = guidance.getState();
+  const pick = (title) => map.getState().pickPoint({ title });
+
+  async function chooseStart() {
+    const place = await pick(t('route.startPoint'));
+    if (!place) return;
+    setOrigin(place);
+    startFrom(place);
+  }
+
+  function goTo(place) {
+    if (!place) return;
+    start(place);
+    if (origin && !located) startFrom(origin);
+  }
+
+  if (!located && !origin && (denied || to)) {
+    return (
+      <Sheet
+        title={t(denied ? 'route.needsStart' : 'route.locating')}
+        subtitle={to && t('route.to', { title: to.title })}
+        onClose={onClose}
+        footer={<Button icon="pin" label={t('route.setStart')} onPress={chooseStart} />}
+      >
+        <Notice
+          tone={denied ? 'warning' : 'muted'}
+          icon="locate"
+          message={t(denied ? 'route.locationDenied' : 'route.noFixYet')}
+        />
+      </Sheet>
+    );
+  }
+
+  const open = incidents.filter((one) => one.status === 'active' && isPlaced(one));
+  const chooseDestination = async () => goTo(await pick(t('route.destination')));
+  return (
+    <Sheet
+      title={t('route.whereTo')}
+      subtitle={origin ? t('route.from', { title: origin.title }) : t('route.fromHere')}
+      onClose={onClose}
+      footer={
+        <Button icon="search" label={t('route.chooseDestination')} onPress={chooseDestination} />
+      }
+    >
+      {open.length > 0 && (
+        <Card title={t('route.openIncidents')}>
+          {orderBy(open, 'createdAt', 'desc')
+            .slice(0, MOST_INCIDENTS)
+            .map((one) => (
+              <Row
+                key={one.id}
+                icon="flame"
+                iconTone="danger"
+                title={one.title}
+                subtitle={one.address}
+                onPress={() => goTo(incidentPlace(one))}
+              />
+            ))}
+        </Card>
+      )}
+    </Sheet>
+  );
+}

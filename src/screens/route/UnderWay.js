@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { Button, ButtonRow, IconButton, Notice, Sheet, useNow } from '../../components/index.js';
+import { useAppearance } from '../../context/appearance.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { MapTop } from '../map/MapTop.js';
+import { GuidanceBanner } from './GuidanceBanner.js';
+import { HazardWarnings } from './HazardWarnings.js';
+import { LastStretch } from './LastStretch.js';
+import { StepList } from './StepList.js';
+import { useRouteCamera } from './useRouteCamera.js';
+
+function useHeading() {
+  const { t, format } = useText();
+  const { progress, to } = useAppStore('guidance');
+  const now = useNow();
+  if (!progress) return { title: to.title, subtitle: to.address !== to.title && to.address };
+  const { remainingS, remainingM } = progress;
+  return {
+    title: `${format.duration(Math.max(60, remainingS))} · ${format.distance(Math.round(remainingM / 10) * 10)}`,
+    subtitle: t('route.eta', { time: format.time(now + remainingS * 1000), title: to.title }),
+  };
+}
+
+export function UnderWay({ onEnd }) {
+  const { t } = useText();
+  const { wide } = useAppearance();
+  const { map } = useServices();
+  const { status, route, from, startFrom } = useAppStore('guidance');
+  const { muted, change } = useAppStore('settings');
+  const online = useAppStore('connection', (connection) => connection.online);
+  const following = useAppStore('map', (state) => state.following);
+  const { recenter, showAll } = useRouteCamera();
+  const [listing, setListing] = useState(wide);
+  const heading = useHeading();
+
+  async function moveStart() {
+    const place = await map.getState().pickPoint({ title: t('route.startPoint'), initial: from });
+    if (place) startFrom(place);
+  }
+
+  const actions = (
+    <>
+      {from.live && (
+        <IconButton
+          icon={muted ? 'volume-mute' : 'volume-high'}
+          tone={muted ? 'warning' : 'plain'}
+          label={t(muted ? 'route.unmute' : 'route.mute')}
+          onPress={() => change({ muted: !muted })}
+        />
+      )}
+      <IconButton icon="scan" label={t('route.overview')} onPress={showAll} />
+      {route && (
+        <IconButton
+          icon="list"
+          variant={listing ? 'secondary' : 'bare'}
+          aria-expanded={listing}
+          label={t('route.steps')}
+          onPress={() => setListing(!listing)}
+        />
+      )}
+    </>
+  );
+  const footer = (
+    <ButtonRow>
+      {from.live ? (
+        <Button
+          grow
+          icon="navigate"
+          variant={following ? 'secondary' : 'primary'}
+          label={t('route.recenter')}
+          onPress={recenter}
+        />
+      ) : (
+        <Button
+          grow
+          icon="pin"
+          variant="secondary"
+          label={t('route.moveStart')}
+          onPress={moveStart}
+        />
+      )}
+      <Button grow icon="close" variant="dark" label={t('route.end')} onPress={onEnd} />
+    </ButtonRow>
+  );
+
+  return (
+    <>
+      <MapTop replace>
+        <GuidanceBanner />
+        <HazardWarnings />
+      </MapTop>
+      <Sheet {...heading} actions={actions} footer={footer}>
+        {status === 'direct' && (
+          <Notice tone="muted" message={t(online ? 'route.noRoad' : 'route.noRoadHere')} />
+        )}
+        <LastStretch />
+        {listing && route && <StepList />}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { bboxOf } from '../../../domain/geo.js';
+import { fromPosition } from '../../../domain/geojson.js';
+import { useAppStore, useServices } from '../../context/services.js';
+
+const DRIVING_ZOOM = 16;
+// Faster than anyone walks to the engine.
+const DRIVING_FROM_MS = 3;
+
+/** Shows the whole route while the vehicle stands, and locks on to it when it first drives off. */
+export function useRouteCamera() {
+  const { guidance, map } = useServices();
+  const route = useAppStore('guidance', (state) => state.route);
+  const driving = useAppStore('guidance', ({ from }) => from?.speedMs >= DRIVING_FROM_MS);
+  const hasLocked = useRef(false);
+
+  function recenter() {
+    hasLocked.current = true;
+    map.getState().setFollowing(true, { zoom: DRIVING_ZOOM, headingUp: true });
+  }
+
+  function showAll() {
+    const { from, to } = guidance.getState();
+    const line = route?.geometry.coordinates.map(fromPosition) ?? [];
+    if (from) map.getState().fit(bboxOf([from, to, ...line]), { maxZoom: DRIVING_ZOOM });
+  }
+
+  const frame = useEffectEvent(() => hasLocked.current || (driving ? recenter() : showAll()));
+  useEffect(() => {
+    frame();
+  }, [route, driving]);
+
+  return { recenter, showAll };
+}

@@ -1,0 +1,97 @@
+import { distanceM } from '../../../domain/geo.js';
+import { createTrack, progressOn } from '../../../domain/routing/progress.js';
+import { hazardsAlong, warningsAt } from './hazardsOnRoute.js';
+import { planRoute } from './planRoute.js';
+
+const ARRIVED_M = 20;
+const PARKED_M = 40;
+const USABLE_ACCURACY_M = 75;
+// One stray fix is noise, unless it is this many times too far off.
+const PLAINLY_ASTRAY = 4;
+// How far the vehicle must have come since the last plan before another could differ.
+const REROUTE_AFTER_M = 30;
+const RETRY_AFTER_M = 150;
+
+/**
+ * One drive to `to`. It hears of each position through `moveTo`, plans and replans by itself, and
+ * tells `report` what to show, until `signal` aborts.
+ */
+export function createJourney(services, to, signal, report) {
+  const { records, settings, log } = services;
+  let from = null;
+  let plannedFrom = null;
+  const plans = { begun: 0, ended: 0 };
+  let [track, hazards, lastM, strayFixes] = [null, [], 0, 0];
+
+  function hasArrived(progress) {
+    if (!from.live || from.accuracyM > USABLE_ACCURACY_M) return false;
+    const standing = from.headingDeg === undefined;
+    if (!progress) return distanceM(from, to) < (standing ? PARKED_M : ARRIVED_M);
+    const atEnd =
+      progress.remainingM < ARRIVED_M && distanceM(from, track.line.at(-1)) < 2 * PARKED_M;
+    return atEnd || (standing && distanceM(from, to) < PARKED_M);
+  }
+
+  function show() {
+    const progress = track && progressOn(track, from, lastM);
+    const route = track?.route ?? null;
+    if (hasArrived(progress)) {
+      report({ status: 'arrived', from, route, progress: null, rerouting: false });
+      return null;
+    }
+    if (progress?.astray <= 1) lastM = progress.atM;
+    report({
+      status: track ? 'guiding' : plans.ended > 0 ? 'direct' : 'planning',
+      from,
+      route,
+      progress,
+      rerouting: Boolean(track) && plans.ended < plans.begun,
+      warnings: track
+        ? warningsAt(hazards, progress.atM)
+        : warningsAt(hazardsAlong([from, to], records.getState()), 0),
+    });
+    return progress;
+  }
+
+  function checkHazards() {
+    if (!from || signal.aborted) return;
+    hazards = track ? hazardsAlong([...track.line, to], records.getState()) : [];
+    show();
+  }
+
+  async function plan() {
+    if (!from) return;
+    const [turn, origin] = [++plans.begun, from];
+    plannedFrom = origin;
+    show();
+    const trip = { from: origin, to, vehicle: settings.getState().vehicle };
+    const route = await planRoute(services, trip, signal).catch((error) => {
+      log.error('routing failed', error);
+    });
+    if (turn < plans.begun) return;
+    plans.ended = turn;
+    [track, lastM, strayFixes] = [route ? createTrack(route, origin) : null, 0, 0];
+    checkHazards();
+  }
+
+  function needsPlan(progress) {
+    const movedM = distanceM(plannedFrom, from);
+    if (plans.ended < plans.begun || signal.aborted) return false;
+    if (!progress) return movedM > RETRY_AFTER_M;
+    strayFixes = progress.astray > 1 || progress.wrongWay ? strayFixes + 1 : 0;
+    return movedM > REROUTE_AFTER_M && (strayFixes > 1 || progress.astray > PLAINLY_ASTRAY);
+  }
+
+  return {
+    plan,
+    checkHazards,
+    retry: () => track || plan(),
+    /** `position` is `live` when it is the device's own, and has a `headingDeg` while it moves. */
+    moveTo(position) {
+      const first = position.live !== from?.live || !position.live;
+      from = position;
+      if (first) track = null;
+      if (first || needsPlan(show())) plan();
+    },
+  };
+}

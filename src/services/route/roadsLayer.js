@@ -1,0 +1,84 @@
+import { bboxContains } from '../../../domain/geo.js';
+import { fromPosition, lineFeature, toPosition } from '../../../domain/geojson.js';
+import { RANK } from '../../../domain/routing/ranks.js';
+import { runsIn } from '../../../domain/routing/runs.js';
+import { geojsonSource, labelPaint } from '../map/layerParts.js';
+
+const ROAD_COLORS = {
+  day: { main: '#fbdf9d', minor: '#ffffff', casing: '#cfc3b2' },
+  night: { main: '#7d6b48', minor: '#505050', casing: '#161616' },
+};
+const FROM_ZOOM = [
+  [15, RANK.lane],
+  [13, RANK.street],
+  [11, RANK.through],
+  [9, RANK.main],
+  [-Infinity, RANK.motorway],
+];
+
+const holds = (box, points) => points.every((point) => bboxContains(box, point));
+
+/**
+ * What to draw for a camera, as `{ bbox, leastRank }`, or null where one of `mappedBoxes` fills the
+ * view. The box lies on a grid, so that it stays the same while the map moves a little.
+ */
+export function roadsInView({ bbox, zoom }, mappedBoxes) {
+  const corners = [bbox.slice(0, 2), bbox.slice(2)].map(fromPosition);
+  if (mappedBoxes.some((box) => holds(box, corners))) return null;
+  const cell = 180 / 2 ** Math.floor(zoom);
+  const outward = (degrees, side) =>
+    (side < 2 ? Math.floor(degrees / cell - 0.5) : Math.ceil(degrees / cell + 0.5)) * cell;
+  return { bbox: bbox.map(outward), leastRank: FROM_ZOOM.find(([least]) => zoom >= least)[1] };
+}
+
+const byRank = (main, street, lane) => [
+  'step',
+  ['get', 'rank'],
+  main,
+  RANK.street,
+  street,
+  RANK.lane,
+  lane,
+];
+
+const roadLine = (id, color, extra) => ({
+  id,
+  source: 'roads',
+  type: 'line',
+  layout: { 'line-cap': 'round', 'line-join': 'round', 'line-sort-key': ['-', 0, ['get', 'rank']] },
+  paint: {
+    'line-color': color,
+    'line-width': [
+      ...['interpolate', ['exponential', 1.5], ['zoom']],
+      ...[11, byRank(1.5 + extra, extra, extra)],
+      ...[18, byRank(26 + extra, 16 + extra, 7 + extra)],
+    ],
+  },
+});
+
+/** The routing roads, standing in for the base map outside `mappedBoxes`. */
+export function roadsLayer(graphs, { bbox, leastRank }, mappedBoxes, night) {
+  const { main, minor, casing } = ROAD_COLORS[night ? 'night' : 'day'];
+  const features = graphs
+    .flatMap((graph) => runsIn(graph, bbox, leastRank))
+    .filter(({ line }) => !mappedBoxes.some((box) => holds(box, line)))
+    .map(({ line, rank, name }) => lineFeature(line.map(toPosition), { rank, name }));
+  return {
+    sources: {
+      roads: geojsonSource(features),
+      'roads-names': geojsonSource(features.filter(({ properties }) => properties.name)),
+    },
+    layers: [
+      roadLine('roads-casing', casing, 1.5),
+      roadLine('roads', byRank(main, minor, minor), 0),
+      {
+        id: 'roads-names',
+        source: 'roads-names',
+        type: 'symbol',
+        minzoom: 13,
+        layout: { 'symbol-placement': 'line', 'text-field': ['get', 'name'], 'text-size': 13 },
+        paint: labelPaint(night),
+      },
+    ],
+  };
+}

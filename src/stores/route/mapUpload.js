@@ -1,0 +1,45 @@
+import { createStore } from 'zustand/vanilla';
+import { checkMapFile, SIGNATURE_END } from '../../../domain/routing/osm/mapFile.js';
+
+const PATH = 'outgoing/extract.osm.pbf';
+
+/** An admin's extract on its way to the server. `sending` is `{ name, sizeBytes, sentBytes }`. */
+export function createMapUploadStore({ api, device, log, signal }) {
+  let cancelling = null;
+  const removeCopy = () =>
+    device.files
+      .remove(PATH)
+      .catch((error) => signal.aborted || log.error('extract not removed', error));
+  // The app may have been ended in the middle of an upload.
+  const tidied = removeCopy();
+
+  return createStore((set) => ({
+    sending: null,
+    cancel: () => cancelling?.abort(),
+
+    async send(picked) {
+      const { name, sizeBytes } = picked;
+      const onProgress = (sentBytes) => set({ sending: { name, sizeBytes, sentBytes } });
+      const letSleep = device.keepAwake.hold();
+      cancelling = new AbortController();
+      try {
+        checkMapFile(sizeBytes, await picked.read({ offset: 0, length: SIGNATURE_END }));
+        onProgress(0);
+        await tidied;
+        await picked.keep(PATH);
+        await api.upload('/admin/map-data', PATH, {
+          query: { filename: name },
+          signal: cancelling.signal,
+          onProgress,
+        });
+      } catch (error) {
+        await picked.discard();
+        if (error.code !== 'cancelled') throw error;
+      } finally {
+        letSleep();
+        await removeCopy();
+        set({ sending: null });
+      }
+    },
+  }));
+}
