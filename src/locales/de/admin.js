@@ -2,7 +2,7 @@ export default {
   admin: {
     title: 'Verwaltung',
     server: 'Auf dem Server',
-    noLongerAdmin: 'Ihr Konto hat keine Administratorrechte mehr',
+    noLongerAdmin: 'Ihr Konto gehört nicht mehr zur Administration',
     homeOffline:
       'Offline. Regionen, Hydranten, Objekte und Dokumente können Sie trotzdem ändern. Sie werden später gesendet.',
     offlineTitle: 'Dafür ist eine Verbindung nötig',
@@ -42,7 +42,7 @@ export default {
       noneFound: 'Kein Benutzer passt – versuchen Sie einen kürzeren Begriff',
       choose: 'Wählen Sie einen Benutzer, oder legen Sie einen an',
       add: 'Neuer Benutzer',
-      disabled: 'Gesperrt',
+      disabled: 'Inaktiv',
       neverSynced: 'Noch kein Abgleich',
       synced: 'Abgleich {{age}}',
       lastSync: 'Letzter Abgleich',
@@ -71,13 +71,13 @@ export default {
       newPassword: 'Neues Passwort',
       resetConfirm: 'Zurücksetzen',
       resetDone: 'Passwort zurückgesetzt',
-      disable: 'Konto sperren',
-      disableTitle: '{{name}} sperren?',
+      disable: 'Konto deaktivieren',
+      disableTitle: '{{name}} deaktivieren?',
       disableMessage:
         'Jedes Gerät mit diesem Konto wird bei der nächsten Verbindung abgemeldet, und seine Daten werden gelöscht. Noch nicht gesendete Arbeit geht verloren.',
-      disableConfirm: 'Sperren',
-      nowDisabled: '{{name}} ist gesperrt',
-      enable: 'Konto freigeben',
+      disableConfirm: 'Deaktivieren',
+      nowDisabled: '{{name}} ist deaktiviert',
+      enable: 'Konto aktivieren',
       nowEnabled: '{{name}} kann sich wieder anmelden',
     },
     keys: {
@@ -179,6 +179,6 @@ export default {
   errors: {
     login_taken: 'Ein anderes Konto verwendet das bereits',
     last_admin:
-      'Der letzte aktive Administrator kann weder gesperrt werden noch eine andere Rolle erhalten. Machen Sie zuerst jemand anderen zum Administrator.',
+      'Das letzte aktive Konto der Administration lässt sich weder deaktivieren noch herabstufen. Geben Sie diese Rolle zuerst einem anderen Konto.',
   },
 };
