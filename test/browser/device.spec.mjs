@@ -1,4 +1,4 @@
-import { DEVICE_CONTRACT } from '../contract/device.js';
+import { DEVICE_CONTRACT } from '../contract/device.mjs';
 import { expect, field, setSwitches, shown, tap, test } from './support/index.mjs';
 
 /** A member of the page's device, to be called from here. */

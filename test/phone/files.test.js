@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { files } from '../../src/device/files.js';
 import { picker } from '../../src/device/picker.js';
 import { secrets } from '../../src/device/secrets.js';
-import { DEVICE_CONTRACT } from '../contract/device.js';
+import { DEVICE_CONTRACT } from '../contract/device.mjs';
 import { disk } from '../doubles/fileSystem.js';
 import { keychain } from '../doubles/secureStore.js';
 

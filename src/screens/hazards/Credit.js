@@ -1,11 +1,24 @@
-import { Text } from '../../components/index.js';
+import { useState } from 'react';
+import { Text, Touchable } from '../../components/index.js';
 import { useText } from '../../context/text.js';
 
+const FOLDED_FROM = 140;
+
+/** Names where data comes from. A long licence notice unfolds on a tap. */
 export function Credit({ credit }) {
   const { t } = useText();
-  return credit ? (
-    <Text variant="caption" tone="muted">
+  const [whole, setWhole] = useState(false);
+  if (!credit) return null;
+  const long = credit.length >= FOLDED_FROM;
+  const words = (
+    <Text variant="caption" tone="muted" numberOfLines={long && !whole ? 3 : undefined}>
       {t('hazards.credit', { credit })}
     </Text>
-  ) : null;
+  );
+  if (!long) return words;
+  return (
+    <Touchable aria-expanded={whole} onPress={() => setWhole(!whole)}>
+      {words}
+    </Touchable>
+  );
 }

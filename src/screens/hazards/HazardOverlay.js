@@ -3,7 +3,7 @@ import { useNow } from '../../components/index.js';
 import { useAppStore } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { gaugesLayer } from '../../services/hazards/gaugesLayer.js';
-import { plumeLayer } from '../../services/hazards/plumeLayer.js';
+import { gasSourcesLayer, plumeLayer } from '../../services/hazards/plumeLayer.js';
 import { frameAt, radarLayer } from '../../services/hazards/radarLayer.js';
 import { ORDER, useMapLayer } from '../map/useMapLayer.js';
 import { usePlumeRuns } from './usePlumeRuns.js';
@@ -37,16 +37,19 @@ function Gauges({ night }) {
   return null;
 }
 
-/** The run that is being edited stands in for its saved self. */
+/** The run that is being edited stands in for its saved self, and its legend carries the label. */
 function Plumes({ night }) {
-  const label = useText().t('plume.estimate');
+  const { t } = useText();
   const saved = usePlumeRuns();
   const draft = useAppStore('hazardView', (view) => view.plumeDraft);
-  const description = useMemo(() => {
+  const [areas, sources] = useMemo(() => {
+    if (!draft && !saved.length) return [null, null];
     const runs = [...saved.filter(({ id }) => id !== draft?.id), draft?.run].filter(Boolean);
-    return runs.length || draft ? plumeLayer(runs, { label, night }) : null;
-  }, [saved, draft, label, night]);
-  useMapLayer('plume', ORDER.plume, description);
+    const label = draft ? null : t('plume.estimate');
+    return [plumeLayer(runs, { night }), gasSourcesLayer(runs, { label, night })];
+  }, [saved, draft, t, night]);
+  useMapLayer('plume', ORDER.plume, areas);
+  useMapLayer('gas-sources', ORDER.gauges, sources);
   return null;
 }
 

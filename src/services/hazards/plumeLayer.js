@@ -7,21 +7,18 @@ export const CAUTION_COLOR_ON_DARK = cautionColor(true);
 
 const coloured = (contour, level) => ({
   ...contour,
-  properties: { ...contour.properties, color: CONTOUR_COLORS[level], level },
+  properties: { ...contour.properties, color: CONTOUR_COLORS[level] },
 });
 
 // The label stands on the side that the wind comes from, clear of the plume.
 const anchorFor = ({ windDirDeg }) => (windDirDeg >= 80 && windDirDeg <= 280 ? 'top' : 'bottom');
 
-export function plumeLayer(runs, { label, night }) {
-  const sites = runs.map((run) => pointFeature(run, { id: run.id, anchor: anchorFor(run) }));
+export function plumeLayer(runs, { night }) {
   const caution = cautionColor(night);
   return {
     sources: {
       'plume-caution': geojsonSource(runs.map(cautionAreaOf)),
       'plume-contours': geojsonSource(runs.flatMap((run) => run.contours.features.map(coloured))),
-      'plume-sources': geojsonSource(sites),
-      'plume-labels': geojsonSource(sites),
     },
     layers: [
       {
@@ -49,6 +46,19 @@ export function plumeLayer(runs, { label, night }) {
         layout: { 'line-join': 'round' },
         paint: { 'line-color': ['get', 'color'], 'line-width': 2 },
       },
+    ],
+  };
+}
+
+/** Apart from the contours, because it is drawn above the hydrants and they below. */
+export function gasSourcesLayer(runs, { label, night }) {
+  const sites = runs.map((run) => pointFeature(run, { label, anchor: anchorFor(run) }));
+  return {
+    sources: {
+      'plume-sources': geojsonSource(sites),
+      'plume-labels': geojsonSource(label ? sites : []),
+    },
+    layers: [
       {
         id: 'plume-sources',
         source: 'plume-sources',
@@ -60,7 +70,7 @@ export function plumeLayer(runs, { label, night }) {
         source: 'plume-labels',
         type: 'symbol',
         layout: {
-          'text-field': label,
+          'text-field': ['get', 'label'],
           'text-size': 12,
           'text-max-width': 11,
           'text-anchor': ['get', 'anchor'],

@@ -11,7 +11,7 @@ import {
   runOf,
   windNear,
 } from '../../../src/services/hazards/plumeForm.js';
-import { plumeLayer } from '../../../src/services/hazards/plumeLayer.js';
+import { gasSourcesLayer, plumeLayer } from '../../../src/services/hazards/plumeLayer.js';
 import { radarLayer } from '../../../src/services/hazards/radarLayer.js';
 import { assertValidLayer } from '../../support/styleSpec.mjs';
 
@@ -81,7 +81,8 @@ test('the layers are valid, and an old reading is marked on the map', () => {
     ['412 cm', '412 cm · stale'],
   );
   assertValidLayer(gauges);
-  assertValidLayer(plumeLayer([enter({})], { label: 'Estimate', night: false }));
+  assertValidLayer(plumeLayer([enter({})], { night: false }));
+  assertValidLayer(gasSourcesLayer([enter({})], { label: 'Estimate', night: false }));
   assertValidLayer(radarLayer({ uri: 'file:///frame.png', bbox: [7, 49, 9, 51] }));
 });
 

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { STABILITY_CLASSES } from '../../../../domain/hazards/dispersion.js';
 import { Choice, Text } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
@@ -9,13 +10,15 @@ export function ClassPage({ form: { values, suggestion, fill } }) {
   const stability = values.stability ?? suggestion?.stability;
   return (
     <>
-      <Choice
-        scroll
-        label={t('plume.stability')}
-        options={OPTIONS}
-        value={stability}
-        onChange={(chosen) => fill({ stability: chosen })}
-      />
+      <View style={styles.classes}>
+        <Choice
+          scroll
+          label={t('plume.stability')}
+          options={OPTIONS}
+          value={stability}
+          onChange={(chosen) => fill({ stability: chosen })}
+        />
+      </View>
       {stability && <Text variant="label">{t(`plume.class.${stability}`)}</Text>}
       {suggestion && (
         <Text variant="caption" tone={suggestion.stability === stability ? 'muted' : 'warning'}>
@@ -28,3 +31,6 @@ export function ClassPage({ form: { values, suggestion, fill } }) {
     </>
   );
 }
+
+// Six pills need all of the narrowest phone's width.
+const styles = StyleSheet.create({ classes: { marginHorizontal: -1 } });

@@ -6,7 +6,8 @@ import { aeglLevelOf } from '../../../services/hazards/plumeForm.js';
 
 const SUMMARIES = {
   source: ({ run }, { format }) => `${format.number(run.rateGs, 1)} g/s`,
-  wind: ({ run }, { format }) => format.windSpeed(run.windSpeedMs),
+  wind: ({ run, windIsStale }, { t, format }) =>
+    windIsStale ? t('hazards.stale') : format.windSpeed(run.windSpeedMs),
   class: ({ run }) => run.stability,
   limits: ({ run }, { t }) =>
     run.thresholds.every((mgM3) => aeglLevelOf(run, mgM3)) ? 'AEGL' : t('plume.ownLimits'),
@@ -18,6 +19,8 @@ export function PageTabs({ form, page, wrong, onChange }) {
   const text = useText();
   const tabs = Object.entries(SUMMARIES).map(([name, summarize]) => {
     const chosen = name === page;
+    const stale = name === 'wind' && form.windIsStale;
+    const tone = stale ? 'warning' : 'plain';
     return (
       <Touchable
         key={name}
@@ -32,7 +35,7 @@ export function PageTabs({ form, page, wrong, onChange }) {
         {wrong.includes(name) ? (
           <Icon name="alert-circle" size={18} tone={chosen ? 'dark' : 'danger'} />
         ) : (
-          <Text variant="label" tone={chosen ? 'dark' : 'plain'}>
+          <Text variant="label" tone={chosen ? 'dark' : tone}>
             {form.run ? summarize(form, text) : '–'}
           </Text>
         )}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import findKey from 'lodash/findKey.js';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   Button,
   IconButton,
@@ -35,18 +35,15 @@ const PAGES = {
   limits: { Page: LimitsPage, fields: LIMIT_FIELDS },
   objects: { Page: ObjectsPage, fields: [] },
 };
-// On a phone each page gets this share of the window, so that the plume keeps the rest.
-const PAGE_SHARE = 0.22;
 
 export function PlumeSheet({ start, saveAtOnce }) {
   const { t } = useText();
   const dialogs = useDialogs();
   const { wide } = useAppearance();
-  const { height } = useWindowDimensions();
   const closeTool = useAppStore('map', (map) => map.closeTool);
   const form = usePlumeForm(start);
   const { save, chooseMore } = usePlumeActions(start.id);
-  const [page, setPage] = useState(form.run ? 'source' : 'wind');
+  const [page, setPage] = useState(form.run && !form.windIsStale ? 'source' : 'wind');
   useShownRun(start.id, form);
 
   const saveNow = useEffectEvent(() => save?.(form.run));
@@ -97,7 +94,6 @@ export function PlumeSheet({ start, saveAtOnce }) {
         <ScrollView
           key={page}
           keyboardShouldPersistTaps="handled"
-          style={wide ? styles.roomy : { height: PAGE_SHARE * height }}
           contentContainerStyle={styles.page}
         >
           <Page form={form} />
@@ -109,6 +105,6 @@ export function PlumeSheet({ start, saveAtOnce }) {
 
 const styles = StyleSheet.create({
   save: { minHeight: target.least, paddingHorizontal: space.gap },
-  roomy: { height: 320 },
-  page: { gap: space.sm },
+  // Every page of the form fits this height, so the map holds still between them.
+  page: { minHeight: 140, gap: space.sm },
 });

@@ -32,33 +32,32 @@ export function WindPage({ form }) {
   return (
     <>
       <FieldRow>
-        <NumberField
-          form={form}
-          name="windSpeed"
-          label={t('plume.speed', { unit: WIND_UNITS[text.units].label })}
-          onChangeText={(windSpeed) => enter({ windSpeed })}
+        <WindDial
+          fromDeg={fromDeg}
+          size={80}
+          onChange={(degrees) => enter(directionValues(degrees, text))}
         />
         <NumberField
           form={form}
           name="windFrom"
           label={t('plume.from')}
-          unit="°"
           onChangeText={enterDirection('windFrom', 'windToward')}
         />
         <NumberField
           form={form}
           name="windToward"
           label={t('plume.toward')}
-          unit="°"
           onChangeText={enterDirection('windToward', 'windFrom')}
+        />
+        <NumberField
+          form={form}
+          name="windSpeed"
+          label={t('plume.speed', { unit: WIND_UNITS[text.units].label })}
+          style={styles.speed}
+          onChangeText={(windSpeed) => enter({ windSpeed })}
         />
       </FieldRow>
       <View style={styles.course}>
-        <WindDial
-          fromDeg={fromDeg}
-          size={96}
-          onChange={(degrees) => enter(directionValues(degrees, text))}
-        />
         <View style={styles.words}>
           {fromDeg !== null && <Text variant="label">{windCourse(fromDeg, text)}</Text>}
           {values.windAt ? (
@@ -68,15 +67,17 @@ export function WindPage({ form }) {
               {t(wind ? 'plume.windEntered' : 'plume.noWind')}
             </Text>
           )}
-          {wind && wind.windAt !== values.windAt && (
-            <Button
-              variant="secondary"
-              label={t('plume.takeWind')}
-              style={styles.low}
-              onPress={() => form.fill(windValues(wind, text))}
-            />
-          )}
         </View>
+        {wind && wind.windAt !== values.windAt && (
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('hazards.layer.weather')}
+            aria-label={t('plume.takeWind')}
+            style={styles.low}
+            onPress={() => form.fill(windValues(wind, text))}
+          />
+        )}
       </View>
       {run?.windSpeedMs < CALM_BELOW_MS && <Notice message={t('plume.calm')} />}
       {run?.windSpeedMs < LEAST_WIND_MS && (
@@ -90,7 +91,8 @@ export function WindPage({ form }) {
 }
 
 const styles = StyleSheet.create({
-  course: { flexDirection: 'row', gap: space.gap },
+  speed: { flex: 1.15 },
+  course: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1, gap: 2 },
-  low: { minHeight: target.least, marginTop: space.xs },
+  low: { minHeight: target.least, paddingHorizontal: space.gap },
 });

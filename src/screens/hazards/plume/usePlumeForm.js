@@ -66,6 +66,7 @@ export function usePlumeForm(start) {
     run,
     suggestion,
     wind,
+    windIsStale: Boolean(values.windAt) && isStale('weather', values.windAt, now),
     errors: formState.errors,
     dirty: formState.isDirty,
   };
