@@ -53,7 +53,7 @@ test('an admin answers what a list leaves open, marks a hydrant defect and expor
   await audit(page, 'hydrant-list');
   const content = 'Nr;Rechtswert;Hochwert\n=U1;669.700,5;5.671.000,5\n=U2;669.900,5;5.671.100,5';
   await pickFile(page, 'Import list', { name: 'Liste.CSV', content });
-  await expect(shown(page, 'No column found for: Kind (kind).')).toBeVisible();
+  await expect(shown(page, 'No column found for: Kind.')).toBeVisible();
   await audit(page, 'list-question');
   await tap(page, 'Give one kind');
   await tap(page, 'Pillar');

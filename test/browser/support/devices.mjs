@@ -10,7 +10,14 @@ export const SIZES = {
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 const ON_THIS_MACHINE = /^(blob:|data:|(http|ws):\/\/(localhost|127\.0\.0\.1)[:/])/;
 
-export const launchOptions = () => ({ executablePath: findChromium() });
+export const launchOptions = () => ({
+  executablePath: findChromium(),
+  // Chromium's own background services must not call out either.
+  args: [
+    '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+  ],
+});
 
 /** Opens the preview as a fresh install. Console errors and outside requests land in `faults`. */
 export async function openDevice(

@@ -15,7 +15,7 @@ function answersTo({ question, missing: [field] }, corrections) {
 /** What the importer will not guess, with the ways to answer it. */
 export function OpenQuestion({ plan, corrections }) {
   const { t, format } = useText();
-  const columns = plan.missing.map((field) => `${t(`lists.field.${field}`)} (${field})`).join(', ');
+  const columns = plan.missing.map((field) => t(`lists.field.${field}`)).join(', ');
   const { code, details } = plan.question;
   return (
     <Notice message={format.error({ code, details: { ...details, columns } })}>
