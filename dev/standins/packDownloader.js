@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy.js';
 import { tileRange } from '../../domain/regions/tiles.js';
 
 const TILES_AT_ONCE = 24;
-const TILE_BYTES = { least: 1500, likely: 6000, most: 12_000 };
+const TILE_BYTES = { least: 2000, likely: 9000, most: 16_000 };
 
 const rangesOf = ({ bbox, minZoom, maxZoom }) =>
   range(minZoom, maxZoom + 1).map((zoom) => [zoom, ...tileRange(bbox, zoom)]);
@@ -35,10 +35,11 @@ export function createPackDownloader(storage, fetchBytes) {
   const running = new Map();
 
   async function load(pack, onProgress, signal) {
-    const style = JSON.parse(new TextDecoder().decode(await fetchBytes(pack.styleUrl, signal)));
-    const tiles = Object.values(style.sources).flatMap((source) => tileUrls(pack, source.tiles[0]));
-    const urls = [pack.styleUrl, ...tiles];
-    await storage.define(pack.name, urls);
+    const styleBytes = await fetchBytes(pack.styleUrl, signal);
+    const style = JSON.parse(new TextDecoder().decode(styleBytes));
+    const urls = Object.values(style.sources).flatMap((source) => tileUrls(pack, source.tiles[0]));
+    await storage.define(pack.name, [pack.styleUrl, ...urls]);
+    await storage.write([[pack.styleUrl, styleBytes]]);
     const counts = { required: urls.length, completed: 0, errored: 0, bytes: 0 };
     for (const some of chunk(urls, TILES_AT_ONCE)) {
       const stored = await storage.read(some);
@@ -76,9 +77,10 @@ export function createPackDownloader(storage, fetchBytes) {
     async count(name) {
       const urls = await storage.urlsOf(name);
       if (!urls) return null;
-      const stored = (await storage.read(urls)).filter(Boolean);
+      const [style, ...tiles] = await storage.read(urls);
+      const stored = style ? tiles.filter(Boolean) : [];
       return {
-        required: urls.length,
+        required: tiles.length,
         completed: stored.length,
         errored: 0,
         bytes: sumBy(stored, 'byteLength'),

@@ -10,7 +10,7 @@ export default {
     emptyAdmin: 'Legen Sie Ihr Einsatzgebiet fest, damit Ihre Kräfte die Karte dafür laden können.',
     emptyMember: 'Ihr Administrator legt fest, welche Regionen Sie laden können.',
     edge: 'Ende der geladenen Karte',
-    required: 'Pflicht',
+    aboutRequired: 'Etwa {{size}} · Pflicht',
     about: 'Etwa {{size}}',
     progress: '{{done}} von {{total}} MB',
     timeLeft: 'noch {{time}}',

@@ -9,7 +9,7 @@ export default {
     emptyAdmin: 'Frame the area that your crews cover, so that they can download its map.',
     emptyMember: 'Your administrator sets the regions that you can download.',
     edge: 'Downloaded map ends here',
-    required: 'Required',
+    aboutRequired: 'About {{size}} · required',
     about: 'About {{size}}',
     progress: '{{done}} of {{total}} MB',
     timeLeft: '{{time}} left',

@@ -1,1 +1,19 @@
-export const CoverageOverlay = () => null;
+import { useMemo } from 'react';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { coverageLayer } from '../../services/regions/coverageLayer.js';
+import { ORDER, useMapLayer } from '../map/useMapLayer.js';
+
+/** Offline, shows where the downloaded map ends. */
+export function CoverageOverlay() {
+  const { t } = useText();
+  const online = useAppStore('connection', (connection) => connection.online);
+  const night = useAppStore('map', (map) => map.night);
+  const boxes = useAppStore('regions', (regions) => regions.heldBoxes);
+  const description = useMemo(
+    () => coverageLayer(online ? [] : boxes, { night, label: t('regions.edge') }),
+    [online, boxes, night, t],
+  );
+  useMapLayer('coverage', ORDER.coverage, description);
+  return null;
+}

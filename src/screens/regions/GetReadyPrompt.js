@@ -1,1 +1,106 @@
-export const GetReadyPrompt = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  colors,
+  floating,
+  Icon,
+  IconButton,
+  ProgressBar,
+  radius,
+  space,
+  Text,
+  Touchable,
+  widths,
+} from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { useReadiness } from './useReadiness.js';
+
+const DONE_SHOWS_MS = 4000;
+
+/** Offers a device that lacks its maps everything in one tap, and follows that download. */
+export function GetReadyPrompt() {
+  const { t, format } = useText();
+  const navigation = useNavigation();
+  const { mapStyles } = useServices().device.config;
+  const loaded = useAppStore('regions', (regions) => regions.loaded);
+  const { maps, online, loading, lacking, missingBytes, getReady } = useReadiness();
+  const { answer, setAnswer } = useAppStore('readyPrompt', (prompt) => prompt);
+
+  const accepted = answer === 'accepted';
+  const offer = accepted ? lacking : ['missing', 'failed'].includes(maps.state);
+  const done = accepted && !offer && !loading;
+
+  useEffect(() => {
+    if (!done) return undefined;
+    const timer = setTimeout(() => setAnswer(null), DONE_SHOWS_MS);
+    return () => clearTimeout(timer);
+  }, [done, setAnswer]);
+
+  if (!mapStyles || !loaded || !online || answer === 'dismissed' || !(offer || accepted))
+    return null;
+
+  function accept() {
+    setAnswer('accepted');
+    getReady();
+  }
+
+  const title = t(`regions.prompt.${offer ? 'offer' : done ? 'done' : 'loading'}`);
+  return (
+    <View style={styles.prompt}>
+      <Touchable
+        label={title}
+        onPress={offer ? accept : () => navigation.navigate('Regions')}
+        style={styles.body}
+      >
+        <View style={[styles.tile, offer && styles.inviting]}>
+          <Icon
+            name={done ? 'checkmark-circle' : 'download'}
+            tone={offer ? 'dark' : done ? 'ready' : 'plain'}
+          />
+        </View>
+        <View style={styles.texts}>
+          <Text variant="strong">{title}</Text>
+          {offer && (
+            <Text variant="caption" tone="muted">
+              {t('regions.prompt.size', { size: format.bytes(missingBytes) })}
+            </Text>
+          )}
+          {!offer && !done && (
+            <ProgressBar label={title} value={maps.fraction} style={styles.bar} />
+          )}
+        </View>
+      </Touchable>
+      <IconButton
+        icon="close"
+        label={t('regions.prompt.hide')}
+        onPress={() => setAnswer('dismissed')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: {
+    ...floating,
+    maxWidth: widths.panel,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.gap, padding: space.sm },
+  tile: {
+    width: 42,
+    height: 42,
+    borderRadius: radius.tile,
+    backgroundColor: colors.background,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  inviting: { backgroundColor: colors.cream },
+  texts: { flex: 1 },
+  bar: { marginVertical: space.xs },
+});

@@ -1,0 +1,98 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  Card,
+  IconButton,
+  Notice,
+  ProgressBar,
+  Row,
+  space,
+  Tag,
+  target,
+} from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { SyncTag } from '../settings/SyncTag.js';
+import { describeDownload } from './describeDownload.js';
+import { RegionThumbnail } from './RegionThumbnail.js';
+import { useRegionActions } from './useRegionActions.js';
+
+const TAGS = {
+  none: {},
+  queued: { icon: 'time' },
+  waiting: { icon: 'cloud-offline', tone: 'warning' },
+  paused: { icon: 'pause', tone: 'warning' },
+  ready: { icon: 'checkmark-circle', tone: 'ready' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
+};
+
+const PAUSE = { words: 'pause', action: 'pause', icon: 'pause', variant: 'secondary' };
+const BUTTONS = {
+  none: { words: 'download', action: 'download', icon: 'download', variant: 'primary' },
+  queued: PAUSE,
+  downloading: PAUSE,
+  paused: { words: 'resume', action: 'download', icon: 'play', variant: 'primary' },
+  failed: { words: 'retry', action: 'download', icon: 'refresh', variant: 'primary' },
+  ready: { words: 'options', action: 'options', icon: 'ellipsis-vertical', variant: 'bare' },
+};
+
+/** One region with its state and its next step. A tap on the card offers the other actions. */
+export function RegionCard({ region, download }) {
+  const text = useText();
+  const { t, format } = text;
+  const { mapPacks } = useServices().device;
+  const online = useAppStore('connection', (connection) => connection.online);
+  const actions = useRegionActions(region, download);
+
+  const { status, held, progress, problem } = download;
+  const { name } = region;
+  const { words, action, ...look } = BUTTONS[status];
+  const tag = status === 'queued' && !online ? 'waiting' : status;
+
+  return (
+    <Card role="group" aria-label={name}>
+      <Row
+        leading={<RegionThumbnail region={region} />}
+        title={name}
+        subtitle={describeDownload(
+          { ...download, required: region.required },
+          mapPacks.estimate(region).likely,
+          text,
+        )}
+        onPress={actions.options}
+        action={
+          <IconButton
+            {...look}
+            size={target.main}
+            label={t(`regions.action.${words}`, { name })}
+            onPress={actions[action]}
+            style={status !== 'ready' && styles.button}
+          />
+        }
+      >
+        {status === 'downloading' ? (
+          <ProgressBar
+            label={t('regions.status.downloading')}
+            value={progress?.fraction}
+            style={styles.bar}
+          />
+        ) : (
+          <View style={styles.tags}>
+            <Tag label={t(`regions.status.${tag}`)} {...TAGS[tag]} />
+            {(region.syncState === 'local' || region.rejected) && <SyncTag record={region} />}
+          </View>
+        )}
+      </Row>
+      {problem && <Notice tone="danger" message={format.error(problem)} style={styles.notice} />}
+      {held && !problem && status !== 'ready' && (
+        <Notice tone="muted" message={t('regions.changed')} style={styles.notice} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginLeft: space.xs, marginRight: space.sm },
+  bar: { marginTop: space.sm },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
+  notice: { margin: space.gap, marginTop: 0 },
+});

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { bboxOf } from '../../../domain/geo.js';
+import { bboxRing, fromPosition } from '../../../domain/geojson.js';
+import { space } from '../../components/index.js';
+import { useAppStore } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { coverageLayer, regionOutlinesLayer } from '../../services/regions/coverageLayer.js';
+import { MapPreview } from '../map/MapPreview.js';
+
+/** All regions on one map, shaded where nothing is downloaded. */
+export function RegionsOverview({ regions }) {
+  const { t } = useText();
+  const night = useAppStore('map', (map) => map.night);
+  const heldBoxes = useAppStore('regions', (state) => state.heldBoxes);
+  const descriptions = useMemo(
+    () => [
+      coverageLayer(heldBoxes, { night, label: t('regions.edge') }),
+      regionOutlinesLayer(regions, { night }),
+    ],
+    [heldBoxes, regions, night, t],
+  );
+  const bbox = bboxOf(regions.flatMap((region) => bboxRing(region.bbox).map(fromPosition)));
+  return <MapPreview interactive bbox={bbox} descriptions={descriptions} style={styles.map} />;
+}
+
+const styles = StyleSheet.create({ map: { flex: 1, marginBottom: space.md } });

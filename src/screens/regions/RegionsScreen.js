@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasRole } from '../../../domain/roles.js';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Notice,
+  Screen,
+  space,
+  SplitView,
+  useNow,
+} from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { ReadyCard } from './ReadyCard.js';
+import { RegionCard } from './RegionCard.js';
+import { RegionsOverview } from './RegionsOverview.js';
+
+function useStorageLine(usedBytes) {
+  const { t, format } = useText();
+  const { device, log } = useServices();
+  const [freeBytes, setFreeBytes] = useState(null);
+  const now = useNow();
+  useEffect(() => {
+    device.files
+      .freeBytes()
+      .then(setFreeBytes, (error) => log.error('could not read free storage', error));
+  }, [device, log, usedBytes, now]);
+  const used = t('regions.used', { size: format.bytes(usedBytes) });
+  return freeBytes === null
+    ? used
+    : `${used} · ${t('regions.free', { size: format.bytes(freeBytes) })}`;
+}
+
+function Heading() {
+  const { t } = useText();
+  const { mapStyles } = useServices().device.config;
+  const online = useAppStore('connection', (connection) => connection.online);
+  return (
+    <View style={styles.heading}>
+      {!mapStyles && <Notice message={t('errors.no_map_token')} />}
+      {!online && <Notice icon="cloud-offline" message={t('regions.offline')} />}
+      <ReadyCard />
+    </View>
+  );
+}
+
+const renderRegion = ({ item }) => (
+  <View style={styles.item}>
+    <RegionCard {...item} />
+  </View>
+);
+
+export function RegionsScreen({ navigation }) {
+  const { t } = useText();
+  const { loaded, list, downloads, usedBytes } = useAppStore('regions', (regions) => regions);
+  const admin = useAppStore('session', (session) => hasRole(session.user, 'admin'));
+  const bar = { title: t('regions.title'), subtitle: useStorageLine(usedBytes) };
+  const add = {
+    icon: 'add',
+    label: t('regions.editor.new'),
+    onPress: () => navigation.navigate('RegionEditor'),
+  };
+
+  if (!loaded) {
+    return (
+      <Screen {...bar}>
+        <EmptyState busy title={t('regions.checking')} />
+      </Screen>
+    );
+  }
+  if (list.length === 0) {
+    return (
+      <Screen {...bar}>
+        <EmptyState
+          icon="map"
+          title={t('regions.emptyTitle')}
+          message={t(admin ? 'regions.emptyAdmin' : 'regions.emptyMember')}
+        >
+          {admin && <Button {...add} />}
+        </EmptyState>
+        <Heading />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...bar}
+      full
+      scroll={false}
+      actions={admin && <IconButton variant="dark" style={styles.add} {...add} />}
+    >
+      <SplitView detail={<RegionsOverview regions={list} />}>
+        <FlashList
+          data={list.map((region) => ({ region, download: downloads[region.id] }))}
+          keyExtractor={({ region }) => region.id}
+          renderItem={renderRegion}
+          ListHeaderComponent={Heading}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </SplitView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: space.gap, paddingBottom: space.md },
+  item: { paddingBottom: space.gap },
+  add: { marginRight: space.sm },
+});

@@ -1,0 +1,89 @@
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clampZoom } from '../../../../domain/viewport.js';
+import { IconButton, space, target } from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { regionOutlinesLayer } from '../../../services/regions/coverageLayer.js';
+import { boxUnder, FRAME_PADDING, frameAround } from '../../../services/regions/framing.js';
+import { MapPreview } from '../../map/MapPreview.js';
+import { Frame } from './Frame.js';
+
+const CLOSEST_ZOOM = 16;
+
+/** A map that moves under a frame. Only a hand changes `bbox`; a change of size refits to it. */
+export function FramingMap({ bbox, others, tooLarge, onChange, style }) {
+  const { t } = useText();
+  const night = useAppStore('map', (map) => map.night);
+  const descriptions = useMemo(() => [regionOutlinesLayer(others, { night })], [others, night]);
+  const [room, setRoom] = useState(null);
+  const [fitted, setFitted] = useState(bbox);
+  const touched = useRef(false);
+
+  const { width, height } = room ? frameAround(fitted, room) : {};
+
+  function fit(box) {
+    touched.current = false;
+    setFitted(box);
+  }
+
+  function reframe(change) {
+    const frame = frameAround(bbox, room);
+    const box = boxUnder({ ...frame, ...change(frame) });
+    fit(box);
+    onChange(box);
+  }
+
+  function measure({ nativeEvent: { layout } }) {
+    if (!layout.width || !layout.height) return;
+    fit(bbox);
+    setRoom(layout);
+  }
+
+  const zoomBy = (step) => reframe(({ zoom }) => ({ zoom: clampZoom(zoom + step, CLOSEST_ZOOM) }));
+  return (
+    <View style={style} onLayout={measure}>
+      <MapPreview
+        interactive
+        bbox={fitted}
+        padding={FRAME_PADDING}
+        descriptions={descriptions}
+        onCamera={(_camera, byUser) => {
+          if (byUser) touched.current = true;
+        }}
+        onIdle={(camera) => touched.current && onChange(boxUnder({ ...camera, width, height }))}
+        style={styles.map}
+      >
+        {room && (
+          <Frame
+            room={room}
+            size={{ width, height }}
+            tooLarge={tooLarge}
+            onResize={(size) => reframe(() => size)}
+          />
+        )}
+        <View style={styles.buttons}>
+          <IconButton
+            overMap
+            size={target.least}
+            icon="add"
+            label={t('regions.editor.smaller')}
+            onPress={() => zoomBy(0.5)}
+          />
+          <IconButton
+            overMap
+            size={target.least}
+            icon="remove"
+            label={t('regions.editor.larger')}
+            onPress={() => zoomBy(-0.5)}
+          />
+        </View>
+      </MapPreview>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  buttons: { position: 'absolute', top: space.sm, right: space.sm, gap: space.sm },
+});

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { bboxCenter, distanceM } from '../../../../domain/geo.js';
+import { countTilePacks, TILE_PACK_LIMIT } from '../../../../domain/regions/tilePacks.js';
+import { Card, ProgressBar, space, Text } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+
+const percentOfLimit = (areas) => Math.ceil((100 * countTilePacks(areas)) / TILE_PACK_LIMIT);
+
+function Figure({ label, value, tone }) {
+  return (
+    <View style={styles.figure}>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <Text variant="strong" tone={tone}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** An area's extent, estimated size and share of Mapbox's limit, alone and with `companions`. */
+export function RegionBudget({ area, companions }) {
+  const { t, format } = useText();
+  const { least, most } = useServices().device.mapPacks.estimate(area);
+  const [west, south] = area.bbox;
+  const middle = bboxCenter(area.bbox);
+  const sides = [{ lon: west }, { lat: south }].map((edge) =>
+    format.distance(2 * distanceM(middle, { ...middle, ...edge })),
+  );
+  const share = (percent) => ({
+    value: t('regions.editor.percent', { value: format.number(percent) }),
+    tone: percent > 100 ? 'danger' : 'plain',
+  });
+  const alone = percentOfLimit([area]);
+  return (
+    <Card>
+      <View style={styles.figures}>
+        <Figure label={t('regions.editor.extent')} value={sides.join(' × ')} />
+        <Figure
+          label={t('regions.editor.size')}
+          value={`${format.bytes(least)} – ${format.bytes(most)}`}
+        />
+        <Figure label={t('regions.editor.share')} {...share(alone)} />
+        <ProgressBar label={t('regions.editor.share')} value={alone / 100} />
+        {companions.length > 0 && (
+          <Figure
+            label={t('regions.editor.shareTogether')}
+            {...share(percentOfLimit([area, ...companions]))}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { paddingHorizontal: space.md, paddingVertical: space.gap, gap: space.xs },
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import compact from 'lodash/compact.js';
+import { hasRole } from '../../../domain/roles.js';
+import { useDialogs } from '../../components/index.js';
+import { useAppStore, useServices } from '../../context/services.js';
+import { useText } from '../../context/text.js';
+import { useShowOnMap } from '../map/useShowOnMap.js';
+
+/** What a person can do with one region of the list. */
+export function useRegionActions({ id, name, bbox }, { status, held }) {
+  const { t } = useText();
+  const { regions, map } = useServices();
+  const [dialogs, navigation, showOnMap] = [useDialogs(), useNavigation(), useShowOnMap()];
+  const admin = useAppStore('session', (session) => hasRole(session.user, 'admin'));
+
+  const actions = {
+    download: () => dialogs.attempt(() => regions.getState().download(id)),
+    pause: () => regions.getState().pause(id),
+    cancel: () => regions.getState().remove(id),
+    edit: () => navigation.navigate('RegionEditor', { id }),
+    show() {
+      showOnMap();
+      map.getState().fit(bbox);
+    },
+    async remove() {
+      const sure = await dialogs.confirm({
+        title: t('regions.removeTitle', { name }),
+        message: t('regions.removeMessage'),
+        confirmLabel: t('common.delete'),
+        danger: true,
+      });
+      if (sure) regions.getState().remove(id);
+    },
+    async options() {
+      const options = compact([
+        { value: 'show', icon: 'map' },
+        admin && { value: 'edit', icon: 'create' },
+        !held && status !== 'none' && { value: 'cancel', icon: 'close-circle', danger: true },
+        held && { value: 'remove', icon: 'trash', danger: true },
+      ]).map((option) => ({ ...option, label: t(`regions.menu.${option.value}`) }));
+      const chosen = await dialogs.choose({ title: name, options });
+      if (chosen) actions[chosen]();
+    },
+  };
+  return actions;
+}
