@@ -1,10 +1,10 @@
-import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { isBlankRow } from './csvTable.js';
 import { createHomeTest } from './homeArea.js';
 import { planList } from './listPlan.js';
 import { createPositionReader } from './positionReader.js';
+import { createRepeatTest } from './repeats.js';
 import { ROW_FILLERS } from './rowFillers.js';
 
 const SLICE_ROWS = 2000;
@@ -38,7 +38,7 @@ export function* checkList(table, { collection, regions = [], choices = {} }) {
   const warn = (code) => (warnings[code] ??= []).push(lines[at]);
   const readPosition = createPositionReader(plan);
   const { fill, words } = ROW_FILLERS[collection](plan, choices, warn);
-  const bySpot = new Map();
+  const isRepeat = createRepeatTest(rows.length);
 
   function take(cells) {
     if (cells.length > width && !isBlankRow(cells.slice(width))) return 'extra_cells';
@@ -49,10 +49,7 @@ export function* checkList(table, { collection, regions = [], choices = {} }) {
     if (!home && isHome(lon, lat)) return 'position_swapped';
     const reason = fill(item, cells);
     if (reason) return reason;
-    const spot = ((lat * 1e7) ^ (lon * 7e9)) & 0x3fffffff;
-    const neighbour = bySpot.get(spot);
-    if (neighbour && isEqual(neighbour, item)) return 'repeated';
-    bySpot.set(spot, item);
+    if (isRepeat(item)) return 'repeated';
     if (!home && regions.length) warn('far_away');
     items.push(item);
     return null;

@@ -48,18 +48,18 @@ const isUnitRow = (cells) =>
 
 /** Yields its progress, and returns `{ headers, rows, lines }` with each row's line in the file. */
 export function* csvTable(original) {
-  const text = original.replace(/\r\n?/g, '\n');
+  const text = original.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   const header = findHeader(text);
-  const rows = [];
+  let rows = [];
   const lines = [];
   let { line, offset } = header;
   while (offset < text.length) {
     const { slice, data, errors } = parseSlice(text, offset, header.delimiter);
     const spansLines = slice.includes('"') && slice.split('\n').length > data.length;
     const first = rows.length;
-    for (let at = 0; at < data.length; at++) {
-      rows.push(data[at]);
-      lines.push(line);
+    rows = rows.concat(data);
+    for (let at = 0, count = data.length; at < count; at++) {
+      lines[first + at] = line;
       line += spansLines ? data[at].join('').split('\n').length : 1;
     }
     // A stray quote that swallows the following lines would lose their rows unseen.

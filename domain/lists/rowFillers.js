@@ -4,10 +4,10 @@ import { ADDRESS_PARTS, NEEDS_APOSTROPHE } from './fields.js';
 import { readFlow } from './numbers.js';
 import { meaningOf } from './words.js';
 
-const CLEAN_TEXT = /^[!-&(-~]([ -~]*[!-~])?$/;
+const PLAIN_WORD = /^[(-~]*$/;
 
 function readText(cell = '') {
-  if (CLEAN_TEXT.test(cell)) return cell;
+  if (PLAIN_WORD.test(cell)) return cell;
   const text = storable(cell).trim();
   return text.startsWith("'") && NEEDS_APOSTROPHE.test(text) ? text.slice(1) : text;
 }
@@ -15,8 +15,11 @@ function readText(cell = '') {
 /** Lists repeat a few values many times, so each different cell is read once. */
 function readOnce(read) {
   const seen = new Map();
+  let last, value;
   const lookUp = (cell = '') => {
-    let value = seen.get(cell);
+    if (cell === last) return value;
+    last = cell;
+    value = seen.get(cell);
     if (value === undefined) seen.set(cell, (value = read(cell)));
     return value;
   };
@@ -41,7 +44,9 @@ function fillIdentity(item, cells, { id, ref }) {
     const { data } = idSchema.safeParse(readText(cells[id]));
     if (data) item.id = data;
   }
-  return ref === null || fillText(item, 'ref', readText(cells[ref]));
+  const text = ref === null ? '' : readText(cells[ref]);
+  if (text) item.ref = text;
+  return text.length <= PLACE_LIMITS.ref;
 }
 
 function hydrantFiller({ columns, flowUnit, spareKindColumn }, choices, warn) {
