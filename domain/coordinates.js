@@ -37,7 +37,7 @@ function readAngle(text) {
     axis: side && ('NS'.includes(side) ? 'lat' : 'lon'),
     parts: parts.length,
     marked: Boolean(side) || text.includes('°'),
-    whole: !/[.,]/.test(text),
+    whole: !/[.,°]/.test(text),
   };
 }
 
@@ -47,8 +47,9 @@ export const parseAngle = (text) =>
 
 function pairUp(first, second) {
   if (!first || !second || (first.axis && first.axis === second.axis)) return null;
+  // Whole numbers alone are houses, as in "12 14", or roads, as in "N2 E35".
+  if ([first, second].every((angle) => angle.parts === 1 && angle.whole)) return null;
   if (!(first.marked && second.marked)) {
-    // Bare whole numbers, such as "12 14", are house numbers.
     if (first.parts !== second.parts || (first.parts < 3 && (first.whole || second.whole)))
       return null;
   }

@@ -10,6 +10,7 @@ export const mapImages = {
   'hydrant-underground-defect': require('./hydrant-underground-defect.png'),
   'hydrant-underground': require('./hydrant-underground.png'),
   'object-building': require('./object-building.png'),
+  'object-cluster': require('./object-cluster.png'),
   'object-hospital': require('./object-hospital.png'),
   'object-industry': require('./object-industry.png'),
   'object-other': require('./object-other.png'),

@@ -33,6 +33,7 @@ const HYDRANTS = {
 const windows = (xs, ys) => xs.flatMap((x) => ys.map((y) => `M${x} ${y}h2.2v2.2h-2.2Z`)).join('');
 
 const OBJECTS = {
+  cluster: '',
   building: `M-6-8H6V8H1.5V4H-1.5V8H-6Z${windows([-3.5, 1.3], [-5.5, -1.4])}`,
   site: 'M-6.5-8H-4.5V-7H7.5L4.5-3L7.5 1H-4.5V8H-6.5Z',
   school: 'M0-7L9-2.5V3.5H7.6V-1.8L0 2L-9-2.5ZM-5.2 1L0 3.6L5.2 1V4.6Q0 9-5.2 4.6Z',

@@ -35,11 +35,12 @@ export function findAddresses(book, query, ranking) {
     return true;
   }
 
-  function isPostcode(street, mask, leastLength = 1) {
-    const code = codes.find((run) => run.mask === mask)?.text;
-    return (
-      code?.length >= leastLength &&
-      postcodes[street].toLowerCase().replace(/[ -]/g, '').includes(`;${code}`)
+  function isPostcode(street, words, leastLength = 1) {
+    return codes.some(
+      ({ mask, text }) =>
+        !(words & ~mask) &&
+        text.length >= leastLength &&
+        postcodes[street].toLowerCase().replace(/[ -]/g, '').includes(`;${text}`),
     );
   }
 
@@ -61,6 +62,10 @@ export function findAddresses(book, query, ranking) {
     }
     if (left ? isPostcode(street, left, LEAST_LONE_POSTCODE) : !unknown) return add(street, rank);
     if (!unknown) return false;
+    // 12c stands beside 12.
+    const plain = String(parseInt(unknown.key, 10));
+    if (hasHouse(houses[street], plain))
+      add(street, penalty + RANK.prefixLacksNumber + RANK.tieBreak, `${plain}|`);
     return add(
       street,
       penalty + (whole ? RANK.streetLacksNumber : RANK.prefixLacksNumber),
@@ -77,7 +82,8 @@ export function findAddresses(book, query, ranking) {
     if (sure && town.typo && read(street, sure, main, whole, town.sure | town.typo, RANK.typo))
       return;
     // A whole street name stands even beside a town or postcode that the map data does not know.
-    if (whole) read(street, whole, whole, whole, all, RANK.wordsIgnored);
-    else if (typoWhole) read(street, typo, typo, typo, all, RANK.wordsIgnored + RANK.typo);
+    const ignored = RANK.wordsIgnored + (town.sure ? 0 : RANK.tieBreak);
+    if (whole) read(street, whole, whole, whole, all, ignored);
+    else if (typoWhole) read(street, typo, typo, typo, all, ignored + RANK.typo);
   });
 }

@@ -15,8 +15,8 @@ const expand = (record) => [recordResult('object', record)];
 function rankOf(name, address, all) {
   const sure = name.sure | address.sure;
   // Among exact names, an object comes before the street that it is named after.
-  if (name.whole === all) return RANK.exact - 0.5;
-  if (sure === all) return address.whole === all ? RANK.exact + 0.5 : RANK.prefix;
+  if (name.whole === all) return RANK.exact - RANK.tieBreak;
+  if (sure === all) return address.whole === all ? RANK.exact + RANK.tieBreak : RANK.prefix;
   if (name.typoWhole === all) return RANK.typo + RANK.exact;
   return (sure | name.typo) === all || (sure | address.typo) === all
     ? RANK.typo + RANK.prefix

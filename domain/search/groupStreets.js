@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 import { bboxOf, METRES_PER_DEGREE, RADIANS } from '../geo.js';
 import { spellingsOf } from './words.js';
 
@@ -26,7 +27,6 @@ function join(streets, address) {
   if (least > (town ? SAME_TOWN_M : NO_TOWN_M)) {
     const squeeze = Math.cos(lat * RADIANS);
     streets.push({
-      name: address.street,
       town: town || '',
       box: [lon, lat, lon, lat],
       squeeze,
@@ -44,14 +44,14 @@ function join(streets, address) {
   home.addresses.push(address);
 }
 
-function splitByPlace(addresses) {
+function splitByPlace(addresses, name) {
   const [west, south, east, north] = bboxOf(addresses);
   const along = east - west > north - south ? 'lon' : 'lat';
   addresses.sort((a, b) => a[along] - b[along]);
   const streets = [];
   for (const address of addresses) if (address.town) join(streets, address);
   for (const address of addresses) if (!address.town) join(streets, address);
-  return streets;
+  return streets.map((street) => ({ ...street, name }));
 }
 
 /** Gathers addresses into `{ name, town, addresses }`. Every village has its own Church Street. */
@@ -63,6 +63,6 @@ export function groupStreets(addresses) {
   }
   const alike = groupBy([...byName.keys()], (name) => spellingsOf(name).at(-1).join(''));
   return Object.values(alike).flatMap((names) =>
-    splitByPlace([].concat(...names.map((name) => byName.get(name)))),
+    splitByPlace([].concat(...names.map((name) => byName.get(name))), maxBy(names, 'length')),
   );
 }

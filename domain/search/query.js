@@ -44,17 +44,18 @@ function numbersOf(words) {
  * Takes a text apart. A mask has one bit for each word, and `all` has them all. `runs` are all
  * rows of neighbouring words, joined, longest first. `numbers` are those that may be a house number.
  */
-export function parseQuery(text) {
-  const spellings = spellingsOf(text.slice(0, MAX_QUERY_LENGTH)).map((words) =>
-    words.slice(0, MAX_WORDS),
-  );
+export function parseQuery(typed) {
+  const text = typed.slice(0, MAX_QUERY_LENGTH);
+  const spellings = spellingsOf(text).map((words) => words.slice(0, MAX_WORDS));
   const [words] = spellings;
   const runs = runsOf(spellings);
-  return {
-    words,
-    all: (1 << words.length) - 1,
-    runs,
-    codes: runs.filter((run) => run.text.length <= 9 && /\d/.test(run.text)),
-    numbers: numbersOf(words),
-  };
+  const afterCommas = [...text.matchAll(/,/g)].map(
+    ({ index }) => wordsOf(text.slice(0, index)).length,
+  );
+  const spansComma = ({ mask }) => afterCommas.some((word) => ((mask >> (word - 1)) & 3) === 3);
+  const numbers = numbersOf(words).filter((number) => !spansComma(number));
+  // A British postcode begins with letters.
+  const mayBeCode = (run) =>
+    /\d/.test(run.text) ? run.text.length <= 9 : numbers.length && run.text.length <= 2;
+  return { words, all: (1 << words.length) - 1, runs, codes: runs.filter(mayBeCode), numbers };
 }

@@ -12,6 +12,7 @@ export const RANK = {
   prefixLacksNumber: 4,
   typo: 5,
   wordsIgnored: 10,
+  tieBreak: 0.5,
 };
 
 // More than any distance in degrees.
@@ -22,14 +23,16 @@ export const recordResult = (kind, record) => ({ kind, record, lat: record.lat, 
 /**
  * Gathers hits and gives the best, nearer first among equals. One letter can hit thousands, so a
  * hit stays cheap: `expand(subject, room)` turns it into results only if it is among the best.
+ * `copies` is how often one result may come.
  */
-export function createRanking(origin) {
+export function createRanking(origin, copies) {
+  const kept = MAX_RESULTS * copies;
   const squeeze = Math.cos(origin.lat * RADIANS);
   let hits = [];
   let worst = Infinity;
 
   function trim() {
-    worst = new Float64Array(hits.map((hit) => hit.score)).sort()[MAX_RESULTS - 1];
+    worst = new Float64Array(hits.map((hit) => hit.score)).sort()[kept - 1];
     hits = hits.filter((hit) => hit.score <= worst);
   }
 
@@ -38,8 +41,7 @@ export function createRanking(origin) {
       const north = lat - origin.lat;
       const east = (lon - origin.lon) * squeeze;
       const score = rank * RANK_STEP + Math.sqrt(north * north + east * east);
-      if (score < worst && hits.push({ score, rank, expand, subject }) % (3 * MAX_RESULTS) === 0)
-        trim();
+      if (score < worst && hits.push({ score, rank, expand, subject }) % (2 * kept) === 0) trim();
     },
 
     best(isRepeat) {

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import { parseCoordinates } from '../coordinates.js';
 import { distanceM } from '../geo.js';
 import { findAddresses } from './findAddresses.js';
@@ -5,6 +6,8 @@ import { findHydrants } from './findHydrants.js';
 import { findObjects } from './findObjects.js';
 import { parseQuery } from './query.js';
 import { createRanking } from './ranking.js';
+
+const MOST_OVERLAPS = 4;
 
 // A street that a region cuts has another middle in each book that holds a piece of it.
 const SAME_WITHIN_M = { street: 1500, address: 100 };
@@ -44,7 +47,7 @@ export function searchPlaces({ books = [], objects = [], hydrants = [] }, text, 
   const query = parseQuery(text);
   if (!query.words.length) return [];
 
-  const ranking = createRanking(origin);
+  const ranking = createRanking(origin, clamp(books.length, 1, MOST_OVERLAPS));
   for (const index of objects) findObjects(index, query, ranking);
   for (const book of books) findAddresses(book, query, ranking);
   for (const index of hydrants) findHydrants(index, query, ranking);

@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { formatPoint } from '../../../domain/coordinates.js';
 import { bboxCenter } from '../../../domain/geo.js';
 import { openAddressBook } from '../../../domain/search/addressBook.js';
+import { nearestAddress } from '../../../domain/search/nearestAddress.js';
 import { searchPlaces } from '../../../domain/search/searchPlaces.js';
 import { MB } from '../../../domain/units.js';
 import { findExtract } from '../models/mapData.js';
@@ -29,6 +30,13 @@ export async function geocode(context, orgId, text, origin) {
     context: () => readBlob(context, orgId, extract.addresses),
   });
   return searchPlaces({ books: [book] }, text, origin ?? bboxCenter(extract.bbox)).map((result) =>
-    result.kind === 'coordinates' ? { ...result, label: formatPoint(result), exact: true } : result,
+    result.kind === 'coordinates'
+      ? {
+          ...result,
+          label: formatPoint(result),
+          exact: true,
+          nearest: nearestAddress([book], result),
+        }
+      : result,
   );
 }

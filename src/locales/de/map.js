@@ -59,7 +59,6 @@ export default {
   },
   place: {
     pin: 'Markierter Punkt',
-    address: 'Adresse',
     near: 'Bei {{address}}',
     nearAt: '{{distance}} von {{address}}',
     navigate: 'Route hierher',

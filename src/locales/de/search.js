@@ -13,7 +13,5 @@ export default {
     noAddresses: 'Keine Adressen auf diesem Gerät. Sie kommen mit einer Offline-Region.',
     unknownNumber: 'Nr. {{number}} nicht gefunden – gezeigt wird die Straße',
     coordinates: 'Koordinaten',
-    online: 'Vom Server',
-    hydrantWord: 'Hydrant',
   },
 };

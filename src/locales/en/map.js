@@ -59,7 +59,6 @@ export default {
   },
   place: {
     pin: 'Dropped pin',
-    address: 'Address',
     near: 'Near {{address}}',
     nearAt: '{{distance}} from {{address}}',
     navigate: 'Navigate here',

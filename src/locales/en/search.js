@@ -13,7 +13,5 @@ export default {
     noAddresses: 'No addresses on this device. They come with an offline region.',
     unknownNumber: 'No. {{number}} not found – showing the street',
     coordinates: 'Coordinates',
-    online: 'From the server',
-    hydrantWord: 'hydrant',
   },
 };

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { formatPoint } from '../../../domain/coordinates.js';
+import { distanceM } from '../../../domain/geo.js';
 import { coordinateAt, freeMiddle } from '../../../domain/viewport.js';
 import { Button, colors, Notice, Sheet, Text, useBackButton } from '../../components/index.js';
 import { useAppStore, useServices } from '../../context/services.js';
@@ -40,7 +41,7 @@ function Crosshair({ x, y }) {
 /** Lets the user name a place, by the crosshair or by search. */
 export function PickPoint({ title, initial, onPick }) {
   const { t } = useText();
-  const { device, map, search } = useServices();
+  const { device, map } = useServices();
   const { moveTo, closeTool, focus, isAimedAt } = map.getState();
   const camera = useAppStore('map', (state) => state.camera);
   const size = useAppStore('map', (state) => state.size);
@@ -51,7 +52,7 @@ export function PickPoint({ title, initial, onPick }) {
   const middle = freeMiddle(size, cover);
   const chosen = isAimedAt(found) ? found : null;
   const point = chosen ?? coordinateAt({ ...camera, ...size }, middle);
-  const near = useNearestAddress(point);
+  const { address, near } = useNearestAddress(point);
 
   useEffect(() => {
     if (initial) moveTo({ center: initial });
@@ -66,14 +67,10 @@ export function PickPoint({ title, initial, onPick }) {
     setSearching(false);
   }
 
-  async function confirm() {
+  function confirm() {
     const spot = isAimedAt(initial) ? initial : focus();
-    const address = !isAimedAt(found) && (await search.getState().nearestAddress(spot));
-    onPick(
-      isAimedAt(found)
-        ? found
-        : pinPlace(spot, address?.distanceM <= AT_ADDRESS_M ? address.label : undefined),
-    );
+    const there = address && distanceM(spot, address) <= AT_ADDRESS_M;
+    onPick(isAimedAt(found) ? found : pinPlace(spot, there ? address.label : undefined));
     device.haptics.tap();
   }
 

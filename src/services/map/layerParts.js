@@ -4,7 +4,6 @@ export const MAP_COLORS = {
   water: '#1f6fd0',
   defect: '#77736e',
   object: '#1c1c1c',
-  objectAtNight: '#6b6259',
   cream: '#fff3e5',
   rim: '#ffffff',
   pin: '#e53935',

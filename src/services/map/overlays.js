@@ -13,8 +13,8 @@ export const ORDER = Object.fromEntries(
     'places',
     'gauges',
     'symbols',
-    'selection',
     'position',
+    'selection',
     'editing',
   ].map((name, index) => [name, index]),
 );

@@ -11,23 +11,29 @@ const SPARSE = { below: 15, most: 400 };
 
 const figuresOf = (count) => (count < 1000 ? String(count) : `${Math.round(count / 1000)}k`);
 
-function clusterParts(name, clusters, color) {
-  const source = geojsonSource(
-    clusters.map((cluster) =>
-      pointFeature(cluster, { count: cluster.count, figures: figuresOf(cluster.count) }),
-    ),
-  );
-  const id = `${name}-clusters`;
-  const paint = {
-    'circle-color': color,
+const HYDRANT_CLUSTER = {
+  type: 'circle',
+  paint: {
+    'circle-color': MAP_COLORS.water,
     'circle-radius': ['step', ['get', 'count'], 11, 10, 13, 100, 16],
-    'circle-stroke-color': color,
+    'circle-stroke-color': MAP_COLORS.water,
     'circle-stroke-opacity': 0.3,
     'circle-stroke-width': 4,
-  };
+  },
+};
+const OBJECT_CLUSTER = {
+  type: 'symbol',
+  layout: iconLayout('object-cluster', { 'icon-size': ['step', ['get', 'count'], 0.8, 100, 1.05] }),
+};
+
+function clusterParts(name, clusters, look) {
+  const source = geojsonSource(
+    clusters.map((one) => pointFeature(one, { count: one.count, figures: figuresOf(one.count) })),
+  );
+  const id = `${name}-clusters`;
   return {
     sources: { [id]: source, [`${name}-counts`]: source },
-    layers: [{ id, source: id, type: 'circle', paint }, figuresLayer(`${name}-counts`, 12)],
+    layers: [{ id, source: id, ...look }, figuresLayer(`${name}-counts`, 12)],
   };
 }
 
@@ -37,7 +43,7 @@ export const hydrantIcon = ({ kind, status }) =>
 export function hydrantsLayer(hydrants, window) {
   const most = window[4] < SPARSE.below ? SPARSE.most : HYDRANTS.most;
   const { singles, clusters } = clusterIn(hydrants, window, { ...HYDRANTS, most });
-  const { sources, layers } = clusterParts('hydrant', clusters, MAP_COLORS.water);
+  const { sources, layers } = clusterParts('hydrant', clusters, HYDRANT_CLUSTER);
   const points = singles.map((one) => pointFeature(one, { id: one.id, icon: hydrantIcon(one) }));
   const layout = iconLayout(['get', 'icon'], {
     'icon-size': ['interpolate', ['linear'], ['zoom'], 14, 0.65, 16, 1],
@@ -52,11 +58,7 @@ export function hydrantsLayer(hydrants, window) {
 
 export function objectsLayer(objects, window, night) {
   const { singles, clusters } = clusterIn(objects, window, OBJECTS);
-  const { sources, layers } = clusterParts(
-    'object',
-    clusters,
-    night ? MAP_COLORS.objectAtNight : MAP_COLORS.object,
-  );
+  const { sources, layers } = clusterParts('object', clusters, OBJECT_CLUSTER);
   const points = singles.map((one) =>
     pointFeature(one, { id: one.id, icon: `object-${one.type}` }),
   );

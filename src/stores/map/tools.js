@@ -1,3 +1,8 @@
+import compact from 'lodash/compact.js';
+
+// These only lead somewhere else, so nobody comes back to them.
+const MENUS = ['layers', 'search'];
+
 /**
  * The sheets over the map. `tool` is the one that the user opened. `peeks` lie over it for a moment
  * (search, layers, a tapped hydrant), and it comes back as it was when they close.
@@ -18,13 +23,12 @@ export function createToolSlice(set, get) {
 
     openTool: (name, params) => keepPeeks([], { tool: entry(name, params) }),
 
-    /** A sheet replaces one of its own kind, unless it asks to lie `over` it. */
+    /** A sheet takes the place of one of its own kind. With `over`, the open tool always stays. */
     peek(name, params, { over = false } = {}) {
-      const { tool, peeks, openTool } = get();
-      const pickers = peeks.filter((peek) => peek.name === 'pick');
-      const replaces = !tool || [name, 'layers', 'search'].includes(tool.name);
-      if (replaces && !over && !pickers.length) openTool(name, params);
-      else keepPeeks([...pickers, entry(name, params)]);
+      const { tool, peeks } = get();
+      const stays = (open) => (over && open === tool) || ![name, ...MENUS].includes(open.name);
+      const [first, ...others] = [...compact([tool, ...peeks]).filter(stays), entry(name, params)];
+      keepPeeks(others, { tool: first });
     },
 
     closeTool() {

@@ -25,10 +25,13 @@ export function PlaceSheet({ place: opened }) {
   const place = record ? recordPlace(kind, record, t) : opened;
   const gone = kind !== 'pin' && (!record || record.deleted);
   const object = kind === 'object' && !gone ? record : null;
-  const near = useNearestAddress(place);
+  const { near } = useNearestAddress(place);
   useShowPlace(place);
 
-  const where = kind === 'pin' && place.address ? place.locality : place.address || near;
+  const where =
+    kind === 'pin' && place.address
+      ? place.locality
+      : place.address || near || (kind === 'pin' && t('place.pin'));
   const subtitle = [object && t(`object.type.${object.type}`), where].filter(Boolean).join(' · ');
   const actions = (
     <ButtonRow>

@@ -1,26 +1,40 @@
 import { useEffect, useState } from 'react';
-import { useAppStore } from '../../../context/services.js';
+import { formatPoint } from '../../../../domain/coordinates.js';
+import { useAppStore, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 
 /** Within this, an address names the spot. */
 export const AT_ADDRESS_M = 40;
 
-/** Words where a point lies, such as "Near Mill Street 12". Null while no address is near. */
-export function useNearestAddress({ lat, lon }) {
+/**
+ * The `address` nearest to a place that has none of its own, and `near`, which words it. Outside
+ * the downloaded regions the server is asked, if it can be reached.
+ */
+export function useNearestAddress({ lat, lon, address: own }) {
   const { t, format } = useText();
-  const nearestAddress = useAppStore('search', (search) => search.nearestAddress);
-  const books = useAppStore('search', (search) => search.books);
-  const [found, setFound] = useState(null);
+  const { search, connection } = useServices();
+  const books = useAppStore('search', (state) => state.books);
+  const [address, setAddress] = useState(null);
 
   useEffect(() => {
-    let wanted = true;
-    nearestAddress({ lat, lon }).then((address) => wanted && setFound(address));
-    return () => {
-      wanted = false;
-    };
-  }, [nearestAddress, books, lat, lon]);
+    const request = new AbortController();
+    async function find(point) {
+      const { nearestAddress, geocode } = search.getState();
+      const local = await nearestAddress(point);
+      if (request.signal.aborted) return;
+      setAddress(local);
+      if (local || !connection.getState().online) return;
+      const [result] = await geocode(formatPoint(point), point, request.signal);
+      if (!request.signal.aborted) setAddress(result?.nearest);
+    }
+    if (!own) find({ lat, lon });
+    return () => request.abort();
+  }, [search, connection, books, lat, lon, own]);
 
-  if (!found) return null;
-  const values = { address: found.label, distance: format.distance(found.distanceM) };
-  return t(found.distanceM <= AT_ADDRESS_M ? 'place.near' : 'place.nearAt', values);
+  if (!address || own) return {};
+  const values = { address: address.label, distance: format.distance(address.distanceM) };
+  return {
+    address,
+    near: t(address.distanceM <= AT_ADDRESS_M ? 'place.near' : 'place.nearAt', values),
+  };
 }
