@@ -1,4 +1,4 @@
-import { isDigits, numberKey, spellingsOf } from './words.js';
+import { isDigits, numberKey, spellingsOf, wordsOf } from './words.js';
 
 export const MAX_QUERY_LENGTH = 200;
 

@@ -3,7 +3,7 @@ import { useAppStore, useServices } from '../../context/services.js';
 import { groundColor } from '../../services/map/layerParts.js';
 
 // Android never reports a style that fails to load, and nothing is drawn until one has loaded.
-const PATIENCE_MS = { pack: 20_000, network: 8000, cache: 1500 };
+const PATIENCE_MS = { pack: 20_000, network: 8000, cache: 2500 };
 
 /**
  * Chooses the style for a map view, and a plain ground when that style does not come. It tries

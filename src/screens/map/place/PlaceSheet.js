@@ -9,8 +9,9 @@ import { PlanRows } from '../../info/PlanRows.js';
 import { HydrantFacts } from './HydrantFacts.js';
 import { NearestHydrants } from './NearestHydrants.js';
 import { PositionCard } from './PositionCard.js';
+import { useFramePlace } from './useFramePlace.js';
 import { useNearestAddress } from './useNearestAddress.js';
-import { useShowPlace } from './useShowPlace.js';
+import { usePin } from './usePin.js';
 
 /** An object, a hydrant or a pin. It follows its record, so an edit shows at once. */
 export function PlaceSheet({ place: opened }) {
@@ -26,7 +27,8 @@ export function PlaceSheet({ place: opened }) {
   const gone = kind !== 'pin' && (!record || record.deleted);
   const object = kind === 'object' && !gone ? record : null;
   const { near } = useNearestAddress(place);
-  useShowPlace(place);
+  usePin(place);
+  useFramePlace(place);
 
   const where =
     kind === 'pin' && place.address
