@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
 import { MB } from '../../domain/units.js';
+import { DriveControls } from './DriveControls.js';
 import { Logins } from './Logins.js';
 import './panel.css';
 import { AMPLE_BYTES, standAt, switches } from './switches.js';
@@ -67,6 +68,7 @@ function Panel({ preview }) {
           <legend>Position</legend>
           <button onClick={() => standAt(preview.center)}>Back to the town centre</button>
         </fieldset>
+        <DriveControls />
         {preview.alarmKey && <TestAlarm preview={preview} />}
       </div>
       <button className="tab" aria-expanded={open} onClick={() => setOpen(!open)}>
