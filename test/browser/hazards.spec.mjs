@@ -69,8 +69,7 @@ test('acceptance 9: a plume at 5 m/s toward 90°, class D, extends east with the
 
   await test.step('the run joins a new incident, and syncs', async () => {
     await tap(page, 'Save');
-    await field(page, 'Title').fill('Gas leak');
-    await tap(page, 'Save');
+    await field(page, 'Title').press('Enter');
     await expect(control(page, 'Gas plume')).toBeVisible();
     const request = await station.as('member');
     await expect
@@ -141,6 +140,7 @@ test('acceptance 10: weather older than 60 min shows the stale tag while offline
   await expect(control(page, /m\/s from W.*°C/s)).toContainText('stale');
   await tap(page, /m\/s from W/);
   await audit(page, 'weather');
+  await tap(page, 'Close');
 
   await test.step('the radar plays from the device', async () => {
     const picture = () => page.evaluate(() => globalThis.cordonDev.maps[0].getSource('radar')?.url);

@@ -4,7 +4,8 @@ import { stations } from '@neaps/tide-database';
 import fc from 'fast-check';
 import { pointFeature } from '../../../domain/geojson.js';
 import { readFeedsConfig } from '../../src/config/feeds.js';
-import { fetchGauges, readGauges } from '../../src/services/hazards/sources/gaugeFeatures.js';
+import { fetchGaugeFeatures } from '../../src/services/hazards/sources/featurePages.js';
+import { readGauges } from '../../src/services/hazards/sources/gaugeFeatures.js';
 import { predictTides } from '../../src/services/hazards/sources/tideTables.js';
 import { startSource } from './support.js';
 
@@ -21,8 +22,8 @@ const reading = (properties) =>
     { lat: 40, lon: -92 },
     { site: 'A', value: '2.5', unit: 'ft', at: '2026-07-01T12:00:00+02:00', ...properties },
   );
-const levelsOf = (...list) =>
-  readGauges(list.map(reading), SOURCE).map(({ id, levelCm }) => [id, levelCm]);
+const read = (features) => readGauges({ features, stations: [], source: SOURCE });
+const levelsOf = (...list) => read(list.map(reading)).map(({ id, levelCm }) => [id, levelCm]);
 
 test('no source is built in, and a wrong setting is named', () => {
   assert.deepEqual(readFeedsConfig({ WEATHER_URL: '' }), {
@@ -43,7 +44,7 @@ test('no source is built in, and a wrong setting is named', () => {
 });
 
 test('mapped fields, units, decimal commas and each kind of time are read', () => {
-  assert.deepEqual(readGauges([reading({ site: 'B' })], SOURCE), [
+  assert.deepEqual(read([reading({ site: 'B' })]), [
     {
       id: 'B',
       name: 'B',
@@ -59,7 +60,7 @@ test('mapped fields, units, decimal commas and each kind of time are read', () =
     ['A', 0],
   ]);
   for (const at of [FROM, FROM / 1000, '2026-07-01 00:00:00Z']) {
-    assert.equal(readGauges([reading({ at })], SOURCE)[0].measuredAt, '2026-07-01T00:00:00.000Z');
+    assert.equal(read([reading({ at })])[0].measuredAt, '2026-07-01T00:00:00.000Z');
   }
 });
 
@@ -88,7 +89,7 @@ test('one damaged feature does not take the others with it', () => {
     fc.dictionary(fc.constantFrom('title', 'value', 'unit', 'at'), fc.jsonValue()).map(reading),
   );
   const property = fc.property(damaged, (feature) => {
-    const readings = readGauges([feature, reading({ site: 'whole' })], SOURCE);
+    const readings = read([feature, reading({ site: 'whole' })]);
     return (
       readings.at(-1).id === 'whole' && readings.every(({ levelCm }) => Number.isFinite(levelCm))
     );
@@ -110,7 +111,9 @@ test('pages are followed, and names come from a list of stations', async (t) => 
     namesUrl: `${server.url}sites`,
   };
   assert.deepEqual(
-    (await fetchGauges(source, new Date(FROM))).map(({ name }) => name),
+    readGauges({ ...(await fetchGaugeFeatures(source, new Date(FROM))), source }).map(
+      ({ name }) => name,
+    ),
     ['A', 'Pier'],
   );
   assert.equal(server.asked[0].searchParams.get('datetime'), '2026-07-01T00:00:00.000Z/..');

@@ -47,6 +47,7 @@ export default {
     pause: 'Anhalten',
     slider: 'Zeit des Radarbilds',
     overview: 'Umland zeigen',
+    showLegend: 'Legende',
     legend: 'Farbskala des Radars',
   },
   gas: {
@@ -115,7 +116,10 @@ export default {
     showMore: 'Weitere zeigen',
     noObjects:
       'Kein Objekt Ihrer Organisation liegt im Bereich. Andere Gebäude können betroffen sein.',
-    saved: 'Gaswolke in {{title}} gespeichert',
+    saved: 'Gaswolke im Einsatz gespeichert',
+    whichIncident: 'In welchem Einsatz speichern?',
+    needsIncident: 'Die Gaswolke wird in einem neuen Einsatz an der Austrittsstelle gespeichert.',
+    incidentTitle: 'Gasaustritt',
     deleted: 'Gaswolke gelöscht',
     runs: 'Gaswolken dieses Einsatzes',
     another: 'Weitere Austrittsstelle',

@@ -43,16 +43,12 @@ function FeedRow({ layer, onOpen }) {
 export function HazardLayerRows() {
   const { t } = useText();
   const navigation = useNavigation();
-  const { openTool, peek, closeTool } = useServices().map.getState();
+  const { openTool, peek } = useServices().map.getState();
   const [oldest] = usePlumeRuns();
-  const swapFor = (tool) => () => {
-    closeTool();
-    peek(tool);
-  };
   return (
     <>
-      <FeedRow layer="weather" onOpen={swapFor('weather')} />
-      <FeedRow layer="radar" onOpen={swapFor('radar')} />
+      <FeedRow layer="weather" onOpen={() => peek('weather')} />
+      <FeedRow layer="radar" onOpen={() => peek('radar')} />
       <LayerRow
         layer="plume"
         time={oldest && timeOfRun(oldest)}

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
 import { bboxOf, growBbox } from '../../../domain/geo.js';
-import { colors, IconButton, radius, Sheet, space, useNow } from '../../components/index.js';
+import { IconButton, Sheet, useNow } from '../../components/index.js';
 import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { siteOf } from '../../services/hazards/focus.js';
@@ -9,24 +8,11 @@ import { frameAt } from '../../services/hazards/radarLayer.js';
 import { Credit } from './Credit.js';
 import { StaleTag } from './DataAge.js';
 import { FeedAbsence, FeedTrouble } from './FeedState.js';
+import { RadarLegend } from './RadarLegend.js';
 import { RadarPlayer } from './RadarPlayer.js';
 import { useFeed } from './useFeed.js';
 
 const OVERVIEW_M = 25_000;
-
-/** The source's own colour key, which is drawn for a white page. */
-function Legend({ legend: { uri, width, height } }) {
-  const { t } = useText();
-  return (
-    <View style={styles.legend}>
-      <Image
-        aria-label={t('radar.legend')}
-        source={{ uri }}
-        style={[styles.key, { maxWidth: width, aspectRatio: width / height }]}
-      />
-    </View>
-  );
-}
 
 export function RadarTool() {
   const { t, format } = useText();
@@ -67,7 +53,7 @@ export function RadarTool() {
         <>
           <FeedTrouble feed={feed} />
           {frames.length > 1 && <RadarPlayer frames={frames} frame={frame} onShow={show} />}
-          {legend && <Legend legend={legend} />}
+          {legend && <RadarLegend legend={legend} />}
           <Credit credit={feed.data.credit} />
         </>
       ) : (
@@ -76,13 +62,3 @@ export function RadarTool() {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  legend: {
-    alignItems: 'center',
-    padding: space.sm,
-    borderRadius: radius.tile,
-    backgroundColor: colors.paper,
-  },
-  key: { width: '100%' },
-});

@@ -4,17 +4,21 @@ import { HOUR_MS, LEVELS_SPAN_MS } from '../../../../domain/hazards/freshness.js
 import { trendOf } from '../../../../domain/hazards/levels.js';
 import { findLevels, listGaugesBetween, saveGaugeReadings } from '../../models/gauges.js';
 import { readFeed } from './feedCache.js';
-import { fetchGauges } from './sources/gaugeFeatures.js';
+import { fetchGaugeFeatures } from './sources/featurePages.js';
 import { tidesOf } from './tides.js';
 
 const WITHIN_M = 100_000;
 const MOST_GAUGES = 20;
 // Gauges that report by satellite deliver their readings hours late.
 const OVERLAP_MS = 6 * HOUR_MS;
+const READER = new URL('./sources/gaugeFeatures.js', import.meta.url);
 
 export async function loadGauges(context, { fetchedAt }, source) {
   const since = Math.max(Date.now() - LEVELS_SPAN_MS, new Date(fetchedAt) - OVERLAP_MS);
-  const readings = await fetchGauges(source, new Date(since));
+  const readings = await context.workers.run(READER, 'readGauges', {
+    ...(await fetchGaugeFeatures(source, new Date(since))),
+    source: context.config.feeds.gauges,
+  });
   await saveGaugeReadings(context.db, null, readings);
   return { readings: readings.length };
 }

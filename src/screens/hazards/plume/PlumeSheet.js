@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import findKey from 'lodash/findKey.js';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
   Button,
@@ -36,18 +36,15 @@ const PAGES = {
   objects: { Page: ObjectsPage, fields: [] },
 };
 
-export function PlumeSheet({ start, saveAtOnce }) {
+export function PlumeSheet({ start }) {
   const { t } = useText();
   const dialogs = useDialogs();
   const { wide } = useAppearance();
   const closeTool = useAppStore('map', (map) => map.closeTool);
   const form = usePlumeForm(start);
-  const { save, chooseMore } = usePlumeActions(start.id);
+  const { save, chooseMore } = usePlumeActions(start);
   const [page, setPage] = useState(form.run && !form.windIsStale ? 'source' : 'wind');
   useShownRun(start.id, form);
-
-  const saveNow = useEffectEvent(() => save?.(form.run));
-  useEffect(() => void (saveAtOnce && saveNow()), [saveAtOnce]);
 
   const isWrong = ({ fields }) => fields.some((name) => form.errors[name]);
   const mayLeave = async () => !save || !form.dirty || dialogs.confirmDiscard();

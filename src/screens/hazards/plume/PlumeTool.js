@@ -1,15 +1,11 @@
 import { useState } from 'react';
 import { useServices } from '../../../context/services.js';
 import { likelySource } from '../../../services/hazards/focus.js';
-import { NeedsIncident } from '../../incidents/NeedsIncident.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
 import { PlumeSheet } from './PlumeSheet.js';
 
-/**
- * Opens a new run at `place`, or the saved run `id`, or else the incident's newest run. `unsaved`
- * is a run that waits for an incident to be saved to.
- */
-export function PlumeTool({ place, id, unsaved }) {
+/** Opens a new run at `place`, or the saved run `id`, or else the incident's newest run. */
+export function PlumeTool({ place, id }) {
   const services = useServices();
   const runs = usePlumeRuns();
   const [start] = useState(() => {
@@ -17,11 +13,5 @@ export function PlumeTool({ place, id, unsaved }) {
     const { lat, lon } = place ?? likelySource(services);
     return saved ?? { lat, lon };
   });
-
-  if (!unsaved) return <PlumeSheet start={start} />;
-  return (
-    <NeedsIncident tool="plume" params={{ unsaved }}>
-      <PlumeSheet start={unsaved} saveAtOnce />
-    </NeedsIncident>
-  );
+  return <PlumeSheet start={start} />;
 }

@@ -5,28 +5,33 @@ import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { useCanCommand } from '../../incidents/useCanCommand.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
+import { useIncidentFor } from './useIncidentFor.js';
 
-/** Anyone may work out a plume. Only a commander's joins the incident. `id` is the saved run's. */
-export function usePlumeActions(id) {
+/** Anyone may work out a plume. Only a commander's joins the incident. A new run has no ids. */
+export function usePlumeActions({ id, incidentId }) {
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const { device, incident, map, records } = useServices();
+  const { device, map, records } = useServices();
   const { openTool, closeTool, focus } = map.getState();
   const commands = useCanCommand();
+  const incidentFor = useIncidentFor();
   const runs = usePlumeRuns();
   // Made once, so that a double tap saves one run.
   const [newId] = useState(() => device.ids.next());
 
-  async function save(run) {
-    const { active } = incident.getState();
-    if (!active) return openTool('plume', { unsaved: run });
-    const own = runs.some((saved) => saved.id === id) ? id : newId;
-    const fields = { ...run, id: own, incidentId: active.id };
-    if (!(await dialogs.attempt(() => records.getState().save('plumes', fields)))) return;
-    device.haptics.success();
-    dialogs.toast(t('plume.saved', { title: active.title }));
-    closeTool();
-  }
+  const save = (run) =>
+    dialogs.attempt(async () => {
+      const fields = {
+        ...run,
+        id: id ?? newId,
+        incidentId: incidentId ?? (await incidentFor(run)),
+      };
+      if (!fields.incidentId) return;
+      await records.getState().save('plumes', { ...fields, deleted: false });
+      device.haptics.success();
+      dialogs.toast(t('plume.saved'));
+      closeTool();
+    });
 
   async function remove() {
     if (!(await dialogs.attempt(() => records.getState().remove('plumes', id)))) return;

@@ -1,18 +1,10 @@
 import get from 'lodash/get.js';
-import { z } from 'zod';
 import { CM_PER_UNIT } from '../../../../../domain/hazards/levels.js';
 import { Problem } from '../../../../../domain/Problem.js';
 import { gaugeReading } from '../../../../../domain/schemas/readings.js';
-import { fetchJson, linkWithin } from './request.js';
 
-const MOST_PAGES = 100;
 // Loggers write a row of nines where they have no value.
 const NO_VALUE = /^-9{3,}(\.[09]+)?$/;
-
-const collection = z.object({
-  features: z.array(z.unknown()),
-  links: z.array(z.object({ rel: z.string().optional(), href: z.string() })).catch([]),
-});
 
 const textOf = (value) => (['string', 'number'].includes(typeof value) ? `${value}`.trim() : '');
 const propertyOf = (feature, field) => get(feature?.properties, field);
@@ -55,7 +47,7 @@ function mixedGauges(readings) {
 }
 
 /** The water levels among `features`. Others, such as discharges and forecasts, are left out. */
-export function readGauges(features, source, stations = []) {
+export function readGauges({ features, stations, source }) {
   const { fields } = source;
   const names = new Map(
     stations.map((station) => [idOf(station, fields), textOf(propertyOf(station, fields.name))]),
@@ -77,28 +69,5 @@ export function readGauges(features, source, stations = []) {
     mixed.size
       ? 'Each gauge has several series; filter GAUGES_URL to one'
       : `The features have no ${lacks[results[0].error.issues[0].path[0]] ?? 'point in degrees'}`,
-  );
-}
-
-async function fetchFeatures(address, source) {
-  const pages = [];
-  for (let url = address; url;) {
-    if (pages.length === MOST_PAGES) throw new Problem('source_too_large', 'Over 100 pages');
-    const { data: page } = collection.safeParse(await fetchJson(url, source));
-    if (!page) throw new Problem('source_unreadable', 'The reply is not a FeatureCollection');
-    pages.push(page.features);
-    const next = page.features.length > 0 && page.links.find(({ rel }) => rel === 'next');
-    url = next && linkWithin(url, next.href);
-    if (next && !url) throw new Problem('source_mismatch', 'The next page is on another server');
-  }
-  return pages.flat();
-}
-
-export async function fetchGauges(source, since) {
-  const features = await fetchFeatures(source.url.replace('{since}', since.toISOString()), source);
-  return readGauges(
-    features,
-    source,
-    source.namesUrl ? await fetchFeatures(source.namesUrl, source) : [],
   );
 }

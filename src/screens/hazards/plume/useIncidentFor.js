@@ -1,0 +1,46 @@
+import { incident as incidentSchema } from '../../../../domain/schemas/incidents.js';
+import { useDialogs } from '../../../components/index.js';
+import { useServices } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { useOpenIncidents } from '../../incidents/useOpenIncidents.js';
+
+/**
+ * Gives the id of the incident that a new run joins, or null if the user backs out. Without an
+ * active one it asks in dialogs, so that the run stays on the map and in its form meanwhile.
+ */
+export function useIncidentFor() {
+  const { t } = useText();
+  const dialogs = useDialogs();
+  const { incident } = useServices();
+  const open = useOpenIncidents();
+
+  async function createAt({ lat, lon }) {
+    const title = await dialogs.prompt({
+      title: t('incident.new'),
+      message: t('plume.needsIncident'),
+      label: t('incident.title'),
+      initial: t('plume.incidentTitle'),
+      schema: incidentSchema.shape.title,
+    });
+    return title && (await incident.getState().create({ title, lat, lon })).id;
+  }
+
+  return async function incidentFor(run) {
+    const { active, activate } = incident.getState();
+    if (active) return active.id;
+    if (!open.length) return createAt(run);
+    const options = [
+      ...open.map(({ id, title, address }) => ({
+        value: id,
+        label: title,
+        hint: address,
+        icon: 'flame',
+      })),
+      { value: 'new', label: t('incident.new'), icon: 'add' },
+    ];
+    const choice = await dialogs.choose({ title: t('plume.whichIncident'), options });
+    if (choice === 'new') return createAt(run);
+    if (choice) activate(choice);
+    return choice;
+  };
+}
