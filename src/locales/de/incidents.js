@@ -115,7 +115,7 @@ export default {
       units: 'Einheiten',
       hazards: 'Gefahren',
       command: 'Führung',
-      water: 'Wasserversorgung',
+      water: 'Wasser',
     },
     hint: 'Zeichen auf die Karte ziehen',
     hintChosen: 'Zum Setzen die Karte antippen',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { isPlaced, locationOf, summaryOf } from '../../../domain/situation/incident.js';
 import {
@@ -17,10 +17,10 @@ import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { PlanRows } from '../info/PlanRows.js';
 import { NearestHydrants } from '../map/place/NearestHydrants.js';
+import { useFramePlace } from '../map/place/useFramePlace.js';
 import { ConflictNotice } from './conflicts/ConflictNotice.js';
 import { useCanCommand } from './useCanCommand.js';
 import { useSave } from './useSave.js';
-import { useShowIncident } from './useShowIncident.js';
 
 /** An object this near counts as the one at the incident. */
 const OBJECT_WITHIN_M = 100;
@@ -29,8 +29,7 @@ function Scene({ lat, lon }) {
   const { objectAt } = useServices().places.getState();
   const point = useMemo(() => ({ lat, lon }), [lat, lon]);
   const object = useAppStore('records', () => objectAt(point, OBJECT_WITHIN_M));
-  const showIncident = useShowIncident();
-  useEffect(() => showIncident(point), [showIncident, point]);
+  useFramePlace(point);
   return (
     <>
       {object && (object.documentIds.length > 0 || object.notes !== '') && (

@@ -46,14 +46,22 @@ const badges = (offset) => ({
   layout: icon({ 'icon-offset': offset }),
 });
 
-const captions = (night) => [
-  {
-    type: 'symbol',
-    filter: isNot('text'),
-    minzoom: CAPTIONS_FROM_ZOOM,
-    layout: CAPTION,
-    paint: { ...labelPaint(night), 'text-halo-width': 2 },
+const measures = (night, filter, offset) => ({
+  type: 'symbol',
+  filter,
+  minzoom: CAPTIONS_FROM_ZOOM,
+  layout: {
+    ...CAPTION,
+    'text-offset': offset,
+    'text-allow-overlap': ['step', ['zoom'], false, 15, true],
   },
+  paint: { ...labelPaint(night), 'text-halo-width': 2 },
+});
+
+// A measure stands above its line, or below an area's middle, where a sign is likely to be.
+const captions = (night) => [
+  measures(night, ['all', isNot('text'), isNot('polygon')], [0, -1.1]),
+  measures(night, is('polygon'), [0, 2.2]),
   {
     type: 'symbol',
     filter: is('text'),

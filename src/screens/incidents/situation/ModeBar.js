@@ -1,15 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
-import {
-  colors,
-  radius,
-  space,
-  target,
-  Text,
-  tones,
-  Touchable,
-} from '../../../components/index.js';
+import { colors } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
+import { Segment, Segments } from './Segments.js';
 
 // Each tool shows the mark that it makes.
 const MARKS = {
@@ -21,62 +13,33 @@ const MARKS = {
   circle: 'M2.5 12A9.5 9.5 0 1 0 21.5 12A9.5 9.5 0 1 0 2.5 12M12 7V13M12 16.8V17',
 };
 
-export const TAPPED_OUT = ['line', 'polygon', 'arrow'];
+const TAPPED_OUT = ['line', 'polygon', 'arrow'];
 
 /** While a shape is being tapped out, it can only become another shape of that sort. */
 export function ModeBar({ mode, drafting, onChange }) {
   const { t } = useText();
   return (
-    <View role="radiogroup" aria-label={t('draw.tools')} style={styles.bar}>
-      {Object.entries(MARKS).map(([name, mark]) => {
-        const tone = name === mode ? 'dark' : 'plain';
-        return (
-          <Touchable
-            key={name}
-            role="radio"
-            label={t(`draw.mode.${name}`)}
-            aria-checked={name === mode}
-            disabled={drafting && !TAPPED_OUT.includes(name)}
-            onPress={() => onChange(name)}
-            style={[styles.mode, name === mode && styles.chosen]}
-          >
-            <Svg width={24} height={24}>
-              <Path
-                d={mark}
-                fill="none"
-                stroke={tones[tone].color}
-                strokeWidth={2.2}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            </Svg>
-            <Text
-              variant="label"
-              tone={tone}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-              style={styles.label}
-            >
-              {t(`draw.mode.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <Segments label={t('draw.tools')}>
+      {Object.entries(MARKS).map(([name, mark]) => (
+        <Segment
+          key={name}
+          label={t(`draw.mode.${name}`)}
+          chosen={name === mode}
+          disabled={drafting && !TAPPED_OUT.includes(name)}
+          onPress={() => onChange(name)}
+        >
+          <Svg width={24} height={24}>
+            <Path
+              d={mark}
+              fill="none"
+              stroke={name === mode ? colors.onCream : colors.cream}
+              strokeWidth={2.2}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </Svg>
+        </Segment>
+      ))}
+    </Segments>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.surface },
-  mode: {
-    flexGrow: 1,
-    minHeight: target.main + space.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 2,
-    paddingTop: space.xs,
-    borderRadius: radius.card,
-  },
-  chosen: { backgroundColor: colors.cream },
-  label: { fontSize: 13 },
-});

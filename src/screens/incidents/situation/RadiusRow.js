@@ -1,38 +1,12 @@
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { typedNumber } from '../../../../domain/schemas/fields.js';
 import { RADIUS_LIMITS_M } from '../../../../domain/schemas/incidents.js';
 import { FOOT_M } from '../../../../domain/units.js';
-import {
-  colors,
-  Icon,
-  radius,
-  space,
-  Text,
-  Touchable,
-  useDialogs,
-} from '../../../components/index.js';
+import { Icon, useDialogs } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
+import { Segment, Segments } from './Segments.js';
 
 const USUAL_M = [50, 100, 300, 1000];
-
-function Option({ label, chosen, children, ...props }) {
-  return (
-    <Touchable
-      role="radio"
-      label={label}
-      aria-checked={chosen}
-      style={[styles.option, chosen && styles.chosen]}
-      {...props}
-    >
-      {children ?? (
-        <Text variant="label" tone={chosen ? 'dark' : 'plain'}>
-          {label}
-        </Text>
-      )}
-    </Touchable>
-  );
-}
 
 /** A danger circle's radius in metres: a usual one, or one typed in the user's units. */
 export function RadiusRow({ value, onChange }) {
@@ -62,31 +36,23 @@ export function RadiusRow({ value, onChange }) {
   }
 
   return (
-    <View role="radiogroup" aria-label={t('draw.radius')} style={styles.row}>
+    <Segments label={t('draw.radius')}>
       {USUAL_M.map((metres) => (
-        <Option
+        <Segment
           key={metres}
           label={worded(metres)}
           chosen={metres === value}
           onPress={() => onChange(metres)}
         />
       ))}
-      <Option label={typed ? worded(value) : t('draw.otherRadius')} chosen={typed} onPress={ask}>
+      <Segment
+        label={typed ? worded(value) : t('draw.otherRadius')}
+        caption={typed && worded(value)}
+        chosen={typed}
+        onPress={ask}
+      >
         {typed ? null : <Icon name="keypad" size={20} />}
-      </Option>
-    </View>
+      </Segment>
+    </Segments>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
-  option: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.xs,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-  },
-  chosen: { backgroundColor: colors.cream },
-});

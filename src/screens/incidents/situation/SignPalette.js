@@ -3,12 +3,13 @@ import { memo, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tacticalSymbol } from '../../../../domain/schemas/incidents.js';
 import { SIGN_GROUPS } from '../../../../domain/situation/signs.js';
-import { Button, Choice, Field, Sheet, space } from '../../../components/index.js';
+import { Button, Field, Sheet, space } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useAppStore, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { useMapGestures } from '../../map/useMapGestures.js';
 import { useSave } from '../useSave.js';
+import { Segment, Segments } from './Segments.js';
 import { SignTile, TILE_HEIGHT } from './SignTile.js';
 import { useSelectAt } from './useSelection.js';
 
@@ -47,10 +48,6 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
   const onPress = sign ? (at) => put(sign, at) : selectAt;
   useMapGestures({ onPress, onLongPress: onPress });
 
-  const groups = Object.keys(SIGN_GROUPS).map((value) => ({
-    value,
-    label: t(`symbols.group.${value}`),
-  }));
   const footer = (
     <View style={styles.row}>
       <Field
@@ -78,14 +75,17 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
   );
   return (
     <Sheet scroll={false} footer={footer}>
-      <Choice
-        scroll
-        hideLabel
-        label={t('symbols.groups')}
-        options={groups}
-        value={group}
-        onChange={(chosen) => setShown({ group: chosen, page: 0 })}
-      />
+      <Segments label={t('symbols.groups')}>
+        {Object.keys(SIGN_GROUPS).map((name) => (
+          <Segment
+            key={name}
+            label={t(`symbols.group.${name}`)}
+            caption={t(`symbols.group.${name}`).replace(' ', '\n')}
+            chosen={name === group}
+            onPress={() => setShown({ group: name, page: 0 })}
+          />
+        ))}
+      </Segments>
       <View
         role="radiogroup"
         aria-label={t(`symbols.group.${group}`)}

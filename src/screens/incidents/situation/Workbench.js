@@ -1,14 +1,19 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, IconButton, radius, space, Text } from '../../../components/index.js';
 import { useAppStore, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
+import { OfflineBadge } from '../../map/controls/OfflineBadge.js';
 import { MapTop } from '../../map/MapTop.js';
 import { useToolShown } from '../../map/toolShown.js';
+import { IncidentChip } from '../IncidentChip.js';
 import { useCanCommand } from '../useCanCommand.js';
 import { useSave } from '../useSave.js';
 import { ItemSheet } from './ItemSheet.js';
 import { useSelected } from './useSelection.js';
+
+// On a lower screen the search bar gives its room to the map.
+const SEARCH_STAYS_FROM = 700;
 
 function UndoBar({ hint }) {
   const { t } = useText();
@@ -49,6 +54,7 @@ export function Workbench({ hint, children }) {
   const selected = useSelected();
   const canCommand = useCanCommand();
   const shown = useToolShown();
+  const short = useWindowDimensions().height < SEARCH_STAYS_FROM;
 
   useEffect(() => {
     if (!shown) return;
@@ -61,7 +67,13 @@ export function Workbench({ hint, children }) {
 
   return (
     <>
-      <MapTop>
+      <MapTop replace={short}>
+        {short && (
+          <View style={styles.bar}>
+            <IncidentChip />
+            <OfflineBadge />
+          </View>
+        )}
         <UndoBar hint={!selected && hint} />
       </MapTop>
       {selected ? <ItemSheet item={selected} /> : children}

@@ -5,55 +5,62 @@ import { Gesture } from 'react-native-gesture-handler';
 const SLIP = 10;
 const HOLD_MS = 450;
 
-function createDrag() {
-  let handlers = {};
-  let start = null;
-  let dragged = false;
+// These stand apart from the gestures, because Babel turns a function that is written into a
+// gesture into a worklet, which sees only copies of the variables around it.
+function followFinger() {
+  let [handlers, start, dragged] = [{}, null, false];
   const spotOf = ({ absoluteX: x, absoluteY: y }) => ({ x, y, dx: x - start.x, dy: y - start.y });
+  return {
+    listen(latest) {
+      handlers = latest;
+    },
+    down({ absoluteX, absoluteY }) {
+      [start, dragged] = [{ x: absoluteX, y: absoluteY }, false];
+    },
+    move(event) {
+      dragged = true;
+      handlers.onMove(spotOf(event));
+    },
+    drop: (event, completed) => (completed ? handlers.onDrop(spotOf(event)) : handlers.onCancel()),
+    tap: () => handlers.onTap(),
+    hold: () => handlers.onHold(),
+    held: (_, completed) => completed && !dragged && handlers.onHeld(),
+    wasDragged: () => dragged,
+  };
+}
 
+function createDrag(pressable) {
+  const finger = followFinger();
   const pan = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
     .minDistance(SLIP)
-    .onBegin(({ absoluteX, absoluteY }) => {
-      start = { x: absoluteX, y: absoluteY };
-      dragged = false;
-    })
-    .onStart(() => {
-      dragged = true;
-    })
-    .onUpdate((event) => handlers.onMove(spotOf(event)))
-    .onEnd((event, completed) =>
-      completed ? handlers.onDrop(spotOf(event)) : handlers.onCancel(),
-    );
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(SLIP)
-    .maxDuration(HOLD_MS)
-    .onStart(() => handlers.onTap?.());
-  const hold = Gesture.LongPress()
-    .runOnJS(true)
-    .maxDistance(SLIP)
-    .minDuration(HOLD_MS)
-    .onStart(() => handlers.onHold?.())
-    .onEnd((_, completed) => completed && !dragged && handlers.onHeld?.());
-
-  return {
-    gesture: Gesture.Simultaneous(pan, tap, hold),
-    wasDragged: () => dragged,
-    listen(latest) {
-      handlers = latest;
-    },
-  };
+    .onBegin(finger.down)
+    .onStart(finger.move)
+    .onUpdate(finger.move)
+    .onEnd(finger.drop);
+  // On a phone, a gesture that recognizes a press takes it away from a button inside it.
+  if (!pressable) return { ...finger, gesture: pan };
+  const gesture = Gesture.Simultaneous(
+    pan,
+    Gesture.Tap().runOnJS(true).maxDistance(SLIP).maxDuration(HOLD_MS).onStart(finger.tap),
+    Gesture.LongPress()
+      .runOnJS(true)
+      .maxDistance(SLIP)
+      .minDuration(HOLD_MS)
+      .onStart(finger.hold)
+      .onEnd(finger.held),
+  );
+  return { ...finger, gesture };
 }
 
 /**
- * A `gesture` for `{ onMove(spot), onDrop(spot), onCancel, onTap?, onHold?, onHeld? }`. A spot is the
- * finger's `{ x, y }` in the window and its way `{ dx, dy }` since it came down. `onHold` comes while
- * the finger rests, and `onHeld` when it then lifts without having dragged.
+ * A `gesture` for `{ onMove(spot), onDrop(spot), onCancel }`. A spot is the finger's `{ x, y }` in
+ * the window and its way `{ dx, dy }` since it came down. With `onTap` go `onHold`, which comes
+ * while the finger rests, and `onHeld`, when it then lifts without having dragged.
  */
 export function useDrag(handlers) {
-  const [drag] = useState(createDrag);
+  const [drag] = useState(() => createDrag(Boolean(handlers.onTap)));
   useEffect(() => drag.listen(handlers));
   return drag;
 }
