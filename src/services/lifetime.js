@@ -1,10 +1,15 @@
 import { Problem } from '../../domain/Problem.js';
 
-/** Calls each of `stops` when `signal` aborts. */
+const stopsOf = new WeakMap();
+
+/** Calls each of `stops` when `signal` aborts. An account's many holders share one listener. */
 export function untilAborted(signal, ...stops) {
-  const stopAll = () => stops.forEach((stop) => stop());
-  if (signal.aborted) stopAll();
-  else signal.addEventListener('abort', stopAll, { once: true });
+  if (signal.aborted) return stops.forEach((stop) => stop());
+  if (!stopsOf.has(signal)) {
+    stopsOf.set(signal, new Set());
+    signal.addEventListener('abort', () => stopsOf.get(signal).forEach((stop) => stop()));
+  }
+  stops.forEach((stop) => stopsOf.get(signal).add(stop));
 }
 
 export function refuseIfAborted(signal) {
@@ -16,7 +21,7 @@ export function createDeadline(signals) {
   const controller = new AbortController();
   const abort = () => controller.abort();
   let timer;
-  signals.forEach((signal) => signal.addEventListener('abort', abort));
+  signals.forEach((signal) => untilAborted(signal, abort));
   return {
     signal: controller.signal,
     allow(ms) {
@@ -25,7 +30,7 @@ export function createDeadline(signals) {
     },
     end() {
       clearTimeout(timer);
-      signals.forEach((signal) => signal.removeEventListener('abort', abort));
+      signals.forEach((signal) => stopsOf.get(signal)?.delete(abort));
     },
   };
 }

@@ -14,7 +14,6 @@ export function createSyncStores(services, getToken) {
 
   const replica = createReplica(services);
   const queue = createQueue(services, (names) => {
-    if (!names.length) return;
     show(names);
     count();
   });

@@ -13,7 +13,7 @@ const storable = ({ entry, receipt, ...edit }) => edit;
 /**
  * The latest unsettled edit of each record. An edit is `{ collection, editId, baseVersion,
  * record, upload?, listed?, recovered?, rejected? }`. In memory it also has its `entry` on the disk and,
- * once the server has taken it, a `receipt`. `onChange` hears the collections whose edits changed.
+ * once the server has taken it, a `receipt`. `onChange` hears of each change, with the collections to show again.
  */
 export function createQueue({ device, log, user }, onChange) {
   const disk = createQueueEntries(device, user.id);
@@ -23,7 +23,7 @@ export function createQueue({ device, log, user }, onChange) {
   const entries = new Map();
   const outdated = new Set();
 
-  const announce = (edits) => onChange([...new Set(edits.map(shownIn))]);
+  const announce = (edits) => edits.length && onChange([...new Set(edits.map(shownIn))]);
   const latest = (edit) => stored[edit.collection].get(edit.record.id);
   const stillQueued = (edits) =>
     edits.filter((edit) => latest(edit)?.editId === edit.editId).map(latest);
@@ -71,16 +71,17 @@ export function createQueue({ device, log, user }, onChange) {
     async add(edits) {
       for (const edit of edits) storing[edit.collection].set(edit.record.id, edit);
       const written = inOrder(async () => (await disk.append(edits.map(storable))).forEach(adopt));
-      try {
-        announce(edits);
-        await written;
-      } finally {
-        for (const edit of edits) {
-          const shown = storing[edit.collection];
-          if (shown.get(edit.record.id) === edit) shown.delete(edit.record.id);
-        }
-        announce(edits);
+      announce(edits);
+      const failure = await written.catch((error) => error);
+      for (const edit of edits) {
+        const shown = storing[edit.collection];
+        if (shown.get(edit.record.id) === edit) shown.delete(edit.record.id);
       }
+      if (failure) {
+        announce(edits);
+        throw failure;
+      }
+      onChange([]);
       tidy();
     },
 

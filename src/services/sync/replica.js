@@ -1,6 +1,5 @@
 import difference from 'lodash/difference.js';
 import mapValues from 'lodash/mapValues.js';
-import sortBy from 'lodash/sortBy.js';
 import { COLLECTIONS } from '../../../domain/collections.js';
 import { coalesce } from '../pacing.js';
 import { createShardFiles } from './shardFiles.js';
@@ -35,7 +34,7 @@ export function createReplica({ device, vault, signal }) {
     /** A file was lost. What is left serves until everything has been fetched again. */
     damaged: false,
 
-    /** Small collections come first, so that none waits for a large one. */
+    /** Each collection is shown as soon as it is read, so the map never waits for old incidents. */
     async load(onLoaded) {
       const manifest = await vault.read(MANIFEST, FORMAT);
       const names = Object.keys(replica.tables);
@@ -44,7 +43,7 @@ export function createReplica({ device, vault, signal }) {
         const damaged = difference(names, Object.keys(seals)).length > 0;
         Object.assign(replica, { cursor: manifest.cursor, whole: manifest.whole, damaged });
       }
-      for (const name of sortBy(names, (each) => seals[each]?.length)) {
+      for (const name of names) {
         if (!(await shardFiles.readInto(replica.tables[name], seals[name] ?? [])))
           replica.damaged = true;
         onLoaded(name);

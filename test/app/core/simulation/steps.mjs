@@ -35,9 +35,10 @@ export function createSteps({ dice, backends, org, incidentId, stragglers, histo
 
   // Begins before the next steps' transactions and, if the server let it, would commit after them.
   function commitSlowly() {
+    const text = newMark();
+    history.serverMarks.push(text);
     const holdMs = dice.below(40);
-    const write = (batch) =>
-      batch.save('notes', [{ incidentId, text: newMark() }]).then(() => sleep(holdMs));
+    const write = (batch) => batch.save('notes', [{ incidentId, text }]).then(() => sleep(holdMs));
     history.commits.push(changeRecords(dice.pick(backends).context, org.admin.user, write));
   }
 
