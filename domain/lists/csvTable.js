@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
 import { countFieldNames } from './columnNames.js';
+import { NEEDS_APOSTROPHE } from './fields.js';
 import { checkTableSize } from './limits.js';
 import { refusal } from './messages.js';
 import { flowUnitIn } from './numbers.js';
@@ -31,12 +32,16 @@ function findHeader(text) {
   return { delimiter, offset, line: above + 1 };
 }
 
+const withoutApostrophe = (cell) =>
+  cell[0] === "'" && NEEDS_APOSTROPHE.test(cell) ? cell.slice(1) : cell;
+
 /** Parses from `start` to a line end that is outside quotes. */
 function parseSlice(text, start, delimiter) {
   for (let size = SLICE_CHARS; ; size *= 2) {
     const lineEnd = text.indexOf('\n', start + size);
     const slice = text.slice(start, lineEnd < 0 ? undefined : lineEnd);
-    const { data, errors } = Papa.parse(slice, { delimiter, newline: '\n' });
+    const transform = slice.includes("'") && withoutApostrophe;
+    const { data, errors } = Papa.parse(slice, { delimiter, newline: '\n', transform });
     if (lineEnd < 0 || !errors.some(({ code }) => code === 'MissingQuotes'))
       return { slice, data, errors };
   }

@@ -1,16 +1,12 @@
 import { id as idSchema, storable } from '../schemas/fields.js';
 import { PLACE_LIMITS } from '../schemas/places.js';
-import { ADDRESS_PARTS, NEEDS_APOSTROPHE } from './fields.js';
+import { ADDRESS_PARTS } from './fields.js';
 import { readFlow } from './numbers.js';
 import { meaningOf } from './words.js';
 
 const PLAIN_WORD = /^[(-~]*$/;
 
-function readText(cell = '') {
-  if (PLAIN_WORD.test(cell)) return cell;
-  const text = storable(cell).trim();
-  return text.startsWith("'") && NEEDS_APOSTROPHE.test(text) ? text.slice(1) : text;
-}
+const readText = (cell = '') => (PLAIN_WORD.test(cell) ? cell : storable(cell).trim());
 
 /** Lists repeat a few values many times, so each different cell is read once. */
 function readOnce(read) {

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  selected: { backgroundColor: colors.hairline },
+  selected: { backgroundColor: colors.raised },
   body: {
     flex: 1,
     minHeight: 64,

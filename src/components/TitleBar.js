@@ -4,7 +4,8 @@ import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { space, target } from './theme.js';
 
-export function TitleBar({ title, subtitle, onBack, actions, style }) {
+/** `compact` keeps the bar's height steady under a subtitle that changes. */
+export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
   const { t } = useText();
   return (
     <View style={[styles.bar, !onBack && styles.flush, style]}>
@@ -12,11 +13,11 @@ export function TitleBar({ title, subtitle, onBack, actions, style }) {
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onBack()} />
       )}
       <View style={styles.texts}>
-        <Text variant="title" role="heading" numberOfLines={2}>
+        <Text variant={compact ? 'heading' : 'title'} role="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={2}>
+          <Text variant="caption" tone="muted" numberOfLines={compact ? 1 : 2}>
             {subtitle}
           </Text>
         ) : null}

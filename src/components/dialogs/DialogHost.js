@@ -31,10 +31,10 @@ export function DialogHost({ children }) {
     () =>
       session.subscribe((now, before) => {
         if (before.status !== 'open' || now.status === 'open') return;
-        setOpen([]);
+        for (const dialog of open) dialog.props.answer(null);
         setToast(null);
       }),
-    [session],
+    [session, open],
   );
 
   const dialogs = useMemo(() => {
