@@ -110,8 +110,7 @@ export default {
     limit: { low: 'Niedrig, mg/m³', middle: 'Mittel, mg/m³', high: 'Hoch, mg/m³' },
     ownLimits: 'Eigene',
     aegl: '{{gas}}, AEGL-1 bis 3 für 60 min: {{ppm}} ppm oder {{mg}} mg/m³. Quelle: US EPA.',
-    noAegl:
-      'Geben Sie die Grenzwerte Ihres Gases ein, oder wählen Sie unter „Quelle“ ein Gas mit AEGL-Werten.',
+    noAegl: 'Geben Sie die Grenzwerte Ihres Gases ein, oder wählen Sie ein Gas mit AEGL-Werten.',
     above: 'Über {{limit}} mg/m³',
     showMore: 'Weitere zeigen',
     noObjects:

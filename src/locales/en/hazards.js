@@ -102,8 +102,7 @@ export default {
     limit: { low: 'Low, mg/m³', middle: 'Middle, mg/m³', high: 'High, mg/m³' },
     ownLimits: 'Own',
     aegl: '{{gas}}, AEGL-1 to 3 for 60 min: {{ppm}} ppm, or {{mg}} mg/m³. Source: US EPA.',
-    noAegl:
-      'Enter the thresholds of your gas, or choose a gas under Source to take its AEGL values.',
+    noAegl: 'Enter the thresholds of your gas, or choose a gas to take its AEGL values.',
     above: 'Above {{limit}} mg/m³',
     showMore: 'Show more',
     noObjects: 'None of your organization’s objects lies in the area. Other buildings may.',

@@ -25,14 +25,16 @@ function Contours({ run }) {
   return <View style={styles.entries}>{entries.reverse()}</View>;
 }
 
-export function PlumeLegend({ run }) {
+export function PlumeLegend({ run, overMap }) {
   const text = useText();
   const { t } = text;
   return (
-    <View style={styles.legend}>
-      <Text variant="label" tone="warning">
-        {t('plume.estimate')}
-      </Text>
+    <View style={[styles.legend, overMap && floating]}>
+      {overMap && (
+        <Text variant="label" tone="warning">
+          {t('plume.estimate')}
+        </Text>
+      )}
       {run ? (
         <>
           <Contours run={run} />
@@ -57,7 +59,6 @@ export function PlumeLegend({ run }) {
 
 const styles = StyleSheet.create({
   legend: {
-    ...floating,
     gap: space.xs,
     paddingHorizontal: space.gap,
     paddingVertical: space.sm,

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import findKey from 'lodash/findKey.js';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   Button,
   IconButton,
@@ -36,6 +36,7 @@ const PAGES = {
   objects: { Page: ObjectsPage, fields: [] },
 };
 
+/** A phone shows one page at a time, so that the plume stays in view. A side panel shows all. */
 export function PlumeSheet({ start }) {
   const { t } = useText();
   const dialogs = useDialogs();
@@ -51,14 +52,17 @@ export function PlumeSheet({ start }) {
   const close = async () => (await mayLeave()) && closeTool();
   useBackButton([useToolShown(), useIsFocused(), form.dirty].every(Boolean), close);
 
-  const { Page } = PAGES[page];
+  const shownPages = Object.entries(PAGES).filter(([name]) => wide || name === page);
   return (
     <>
-      <MapTop replace={!wide}>
-        <PlumeLegend run={form.run} />
-      </MapTop>
+      {!wide && (
+        <MapTop replace>
+          <PlumeLegend run={form.run} overMap />
+        </MapTop>
+      )}
       <Sheet
         title={t('hazards.layer.plume')}
+        subtitle={wide && t('plume.estimate')}
         scroll={false}
         onClose={close}
         actions={
@@ -82,18 +86,25 @@ export function PlumeSheet({ start }) {
           </>
         }
       >
-        <PageTabs
-          form={form}
-          page={page}
-          wrong={Object.keys(PAGES).filter((name) => isWrong(PAGES[name]))}
-          onChange={setPage}
-        />
+        {!wide && (
+          <PageTabs
+            form={form}
+            page={page}
+            wrong={Object.keys(PAGES).filter((name) => isWrong(PAGES[name]))}
+            onChange={setPage}
+          />
+        )}
         <ScrollView
           key={page}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.page}
+          contentContainerStyle={styles.pages}
         >
-          <Page form={form} />
+          {wide && <PlumeLegend run={form.run} />}
+          {shownPages.map(([name, { Page }]) => (
+            <View key={name} style={[styles.page, !wide && styles.even]}>
+              <Page form={form} />
+            </View>
+          ))}
         </ScrollView>
       </Sheet>
     </>
@@ -102,6 +113,8 @@ export function PlumeSheet({ start }) {
 
 const styles = StyleSheet.create({
   save: { minHeight: target.least, paddingHorizontal: space.gap },
+  pages: { gap: space.gap },
+  page: { gap: space.sm },
   // Every page of the form fits this height, so the map holds still between them.
-  page: { minHeight: 140, gap: space.sm },
+  even: { minHeight: 140 },
 });
