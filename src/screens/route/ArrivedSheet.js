@@ -6,7 +6,7 @@ import { NearestHydrants } from '../map/place/NearestHydrants.js';
 import { HazardWarnings } from './HazardWarnings.js';
 import { LastStretch } from './LastStretch.js';
 
-const SAME_SITE_M = 50;
+const SAME_SITE_M = 100;
 
 /** What a crew needs as it gets off: the plans of the place, and water. */
 export function ArrivedSheet({ onClose }) {

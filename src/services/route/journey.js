@@ -20,6 +20,8 @@ export function createJourney(services, to, signal, report) {
   const { records, settings, log } = services;
   let from = null;
   let plannedFrom = null;
+  // Set while no route is to be had. `left` is the one that the vehicle strayed from, if any.
+  let noRoute = null;
   const plans = { begun: 0, ended: 0 };
   let [track, hazards, lastM, strayFixes] = [null, [], 0, 0];
 
@@ -41,7 +43,7 @@ export function createJourney(services, to, signal, report) {
     }
     if (progress?.astray <= 1) lastM = progress.atM;
     report({
-      status: track ? 'guiding' : plans.ended > 0 ? 'direct' : 'planning',
+      status: track ? 'guiding' : noRoute ? 'direct' : 'planning',
       from,
       route,
       progress,
@@ -59,7 +61,7 @@ export function createJourney(services, to, signal, report) {
     show();
   }
 
-  async function plan() {
+  async function plan(left) {
     if (!from) return;
     const [turn, origin] = [++plans.begun, from];
     plannedFrom = origin;
@@ -70,7 +72,17 @@ export function createJourney(services, to, signal, report) {
     });
     if (turn < plans.begun) return;
     plans.ended = turn;
+    noRoute = route ? null : { left };
     [track, lastM, strayFixes] = [route ? createTrack(route, origin) : null, 0, 0];
+    checkHazards();
+  }
+
+  // The server's route is still good when the connection that would bring a new one is gone.
+  function rejoin(left) {
+    const { astray, wrongWay } = progressOn(left, from);
+    if (astray > 1 || wrongWay) return;
+    [track, noRoute] = [left, null];
+    plans.ended = ++plans.begun;
     checkHazards();
   }
 
@@ -83,15 +95,16 @@ export function createJourney(services, to, signal, report) {
   }
 
   return {
-    plan,
+    replan: () => plan(null),
     checkHazards,
-    retry: () => track || plan(),
+    retry: () => track || plan(noRoute?.left),
     /** `position` is `live` when it is the device's own, and has a `headingDeg` while it moves. */
     moveTo(position) {
       const first = position.live !== from?.live || !position.live;
       from = position;
-      if (first) track = null;
-      if (first || needsPlan(show())) plan();
+      if (first) [track, noRoute] = [null, null];
+      if (noRoute?.left) rejoin(noRoute.left);
+      if (first || needsPlan(show())) plan(track ?? noRoute?.left);
     },
   };
 }

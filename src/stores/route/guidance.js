@@ -63,7 +63,7 @@ export function createGuidanceStore(services) {
       session.getState().holdLock(),
       incident.subscribe(followIncident),
       onChange(position, ['fix'], followDevice),
-      onChange(settings, ['vehicle'], journey.plan),
+      onChange(settings, ['vehicle'], journey.replan),
       onChange(records, ['incidents', 'drawings', 'plumes'], journey.checkHazards),
       onChange(mapData, ['roadFiles'], journey.retry),
       onChange(connection, ['online'], ({ online }) => online && journey.retry()),

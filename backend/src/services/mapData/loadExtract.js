@@ -11,7 +11,7 @@ import { BUILD_TASKS, publishCuts } from './regionCuts.js';
 const REPORT_EVERY_MS = 500;
 
 /** Ten times what a slow server needs. A malformed block can hold the parser in a loop. */
-export const buildLimitS = (sizeBytes) => 60 + Math.ceil((10 * sizeBytes) / MB);
+const buildLimitS = (sizeBytes) => 60 + Math.ceil((10 * sizeBytes) / MB);
 
 async function build({ db, workers }, orgId, { path, sizeBytes, onProgress }) {
   const regions = await listRecords(db, orgId, 'regions');

@@ -8,7 +8,7 @@ import { findBlob, removeBlob } from '../../models/blobs.js';
 import { failUpload, insertUpload, removeUpload, setUploadProgress } from '../../models/mapData.js';
 import { readBlob, storeBlob, withBlobFile } from '../blobs.js';
 import { changeRecords } from '../records.js';
-import { buildLimitS, loadExtract } from './loadExtract.js';
+import { loadExtract } from './loadExtract.js';
 
 /** Stores an admin's file and queues its build. It replaces an upload that is not yet in service. */
 export async function acceptUpload(context, actor, source, filename) {
@@ -24,9 +24,8 @@ export async function acceptUpload(context, actor, source, filename) {
   await changeRecords(context, actor, async ({ db }) => {
     await removeUpload(db, orgId);
     await insertUpload(db, orgId, { key, filename });
-    const expireInSeconds = 2 * buildLimitS(blob.sizeBytes);
     const job = { actor: { id, orgId, displayName }, key, filename };
-    await context.jobs.send('load-map-data', job, { db, expireInSeconds });
+    await context.jobs.send('load-map-data', job, { db });
   });
 }
 

@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { jobsDone } from '../../../backend/test/support/index.js';
+import { writePbf } from '../../../dev/town/writePbf.mjs';
+import { MAX_MAP_FILE_BYTES } from '../../../domain/routing/osm/mapFile.js';
+import { createFakeDevice } from '../../fakes/index.js';
+import { when } from '../support/index.mjs';
+import { backend, equipOrganization, loadTown, openDevice, settled, town } from './scene.mjs';
+
+const { admin, member, regionIds } = await equipOrganization();
+const [townId] = regionIds;
+
+const stateOf = (app) => app.mapData.getState();
+const filesOf = ({ device }, folder = 'mapData/') =>
+  [...device.files.entries.keys()].filter((path) => path.includes(folder));
+
+test('roads and addresses come with a region, outlast a restart and go with it', async (t) => {
+  const app = await openDevice(t, member, [townId]);
+  assert.deepEqual(
+    regionIds.map((id) => stateOf(app).byRegion[id].ready),
+    [true, false],
+  );
+
+  app.device.network.setConnected(false);
+  await app.restart();
+  await settled(app, 1);
+  assert.deepEqual(
+    [(await stateOf(app).graphs()).length, stateOf(app).addressFiles.length],
+    [1, 1],
+  );
+
+  app.regions.getState().remove(townId);
+  await when(app.mapData, ({ roadFiles }) => roadFiles.length === 0);
+  assert.deepEqual([filesOf(app), await stateOf(app).graphs()], [[], []]);
+});
+
+test('the old roads serve while newer ones do not fit, and are replaced when they do', async (t) => {
+  const app = await openDevice(t, member, [townId]);
+  const [old] = await stateOf(app).graphs();
+  app.device.disk.freeBytes = 0;
+  await loadTown(admin);
+  assert.equal((await settled(app, 0)).problem, 'storage_full');
+  assert.deepEqual(await stateOf(app).graphs(), [old]);
+
+  app.device.disk.freeBytes = 1e9;
+  await stateOf(app).fetchMissing();
+  const editions = (await stateOf(app).graphs()).map(({ edition }) => edition);
+  assert.deepEqual(editions, [app.records.getState().find('mapData', townId).edition]);
+  assert.deepEqual([filesOf(app).length, stateOf(app).readiness.problem], [2, undefined]);
+});
+
+test('a truncated or altered file is not ready, and is fetched again', async (t) => {
+  const app = await openDevice(t, member, [townId]);
+  const { files, network } = app.device;
+  const [path] = stateOf(app).roadFiles;
+  const whole = Buffer.from(files.entries.get(path));
+
+  for (const damaged of [
+    whole.subarray(0, 100),
+    whole.map((byte, i) => (i === 900 ? ~byte : byte)),
+  ]) {
+    network.setConnected(false);
+    files.entries.set(path, damaged);
+    await app.restart();
+    await stateOf(app).fetchMissing();
+    assert.deepEqual(await stateOf(app).graphs(), []);
+    await settled(app, 0);
+
+    network.setConnected(true);
+    await settled(app, 1);
+    assert.equal((await stateOf(app).graphs()).length, 1);
+  }
+});
+
+test('a download that is cut off goes on when the connection returns', async (t) => {
+  const app = await openDevice(t, member);
+  const { network } = app.device;
+  const { fetch } = network;
+  network.fetch = (url, options) => {
+    if (url.includes('/addresses')) Object.assign(network, { fetch }).setConnected(false);
+    return fetch(url, options);
+  };
+  await app.regions.getState().download(townId);
+  await when(app.mapData, ({ readiness }) => readiness.total === 1 && !readiness.busy);
+  assert.deepEqual([stateOf(app).readiness.present, stateOf(app).addressFiles], [0, []]);
+  network.setConnected(true);
+  assert.equal((await settled(app, 1)).missingBytes, 0);
+});
+
+test('a build without a base map keeps the roads of every region', async (t) => {
+  const device = createFakeDevice({ config: { backendUrl: backend.url, mapStyles: null } });
+  const app = await openDevice(t, member, [], device);
+  assert.equal((await settled(app, 2)).total, 2);
+});
+
+test('an admin’s file is judged before it is sent, and no copy of it stays', async (t) => {
+  const app = await openDevice(t, admin);
+  const { picker, network } = app.device;
+  async function send(file) {
+    picker.offer(file);
+    await app.mapUpload.getState().send((await picker.pick({}))[0]);
+  }
+
+  const content = writePbf(town);
+  await assert.rejects(send({ name: 'town.osm', content: '<osm/>' }), { code: 'map_file_type' });
+  await assert.rejects(
+    send({ name: 'europe.osm.pbf', content, sizeBytes: MAX_MAP_FILE_BYTES + 1 }),
+    {
+      code: 'map_file_too_large',
+    },
+  );
+  assert.ok(!network.requests.some(({ url }) => url.includes('map-data')));
+
+  await send({ name: 'Köln & Umland.osm.pbf', content });
+  await jobsDone(backend);
+  assert.equal((await admin.get('/admin/map-data')).body.extract.filename, 'Köln & Umland.osm.pbf');
+  assert.deepEqual([filesOf(app, 'outgoing/'), app.mapUpload.getState().sending], [[], null]);
+});
