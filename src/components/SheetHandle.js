@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useText } from '../context/text.js';
@@ -9,9 +10,13 @@ const DRAG_FROM = 16;
 /** The top of a sheet, around its title. `onDrag` gets 1 for a pull up and -1 for a push down. */
 export function SheetHandle({ folded, onToggle, onDrag, children }) {
   const { t } = useText();
+  // A mouse that lets go after a drag also clicks.
+  const [dragged, setDragged] = useState(false);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_FROM, DRAG_FROM])
+    .onBegin(() => setDragged(false))
+    .onStart(() => setDragged(true))
     .onEnd(({ translationY, velocityY }) => onDrag((translationY || velocityY) < 0 ? 1 : -1));
   return (
     <GestureDetector gesture={drag}>
@@ -23,7 +28,7 @@ export function SheetHandle({ folded, onToggle, onDrag, children }) {
         <Touchable
           label={t(folded ? 'map.unfold' : 'map.fold')}
           aria-expanded={!folded}
-          onPress={onToggle}
+          onPress={dragged ? () => setDragged(false) : onToggle}
           style={styles.handle}
         >
           <View style={styles.grip} />

@@ -1,6 +1,7 @@
 import Supercluster from 'supercluster';
 import { bboxCenter, RADIANS } from '../../../domain/geo.js';
 import { fromPosition, pointFeature } from '../../../domain/geojson.js';
+import { mercatorBox } from '../../../domain/regions/tiles.js';
 
 // Clustering a whole city at every zoom takes a phone seconds. So only what is around the view is
 // clustered, for one zoom, and points that share a small cell go in as one.
@@ -8,6 +9,7 @@ import { fromPosition, pointFeature } from '../../../domain/geojson.js';
 const TILE_POINTS = 512;
 const CELL_POINTS = 32;
 const WINDOW_STEP_POINTS = 256;
+const MOST_CLUSTERS = 300;
 
 const degreesPerPoint = (level) => 360 / TILE_POINTS / 2 ** level;
 
@@ -51,6 +53,14 @@ function cellsOf(records, level, lat) {
   return [...cells.values()];
 }
 
+/** The radius at which a full window holds no more than the most clusters. */
+function crowdedRadius(window) {
+  const [left, top, right, bottom] = mercatorBox(window);
+  return (
+    TILE_POINTS * 2 ** window[4] * Math.sqrt(((right - left) * (bottom - top)) / MOST_CLUSTERS)
+  );
+}
+
 /**
  * What to draw in a window: `singles` (records) and `clusters` (`{ lat, lon, count }`). From the
  * level `singleFrom` on, nothing is clustered unless there would be more than `most` points.
@@ -64,7 +74,7 @@ export function clusterIn(records, window, { singleFrom, most, radius }) {
   const found = new Supercluster({
     minZoom: level,
     maxZoom: level,
-    radius,
+    radius: cells.length > MOST_CLUSTERS ? Math.max(radius, crowdedRadius(window)) : radius,
     map: ({ count }) => ({ count }),
     reduce(sum, { count }) {
       sum.count += count;

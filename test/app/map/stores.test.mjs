@@ -1,0 +1,182 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import {
+  jobsDone,
+  makeOrganization,
+  startBackend,
+  until,
+} from '../../../backend/test/support/index.js';
+import { writePbf } from '../../../dev/town/writePbf.mjs';
+import { bboxContains, destination, distanceM } from '../../../domain/geo.js';
+import { searchPlaces } from '../../../domain/search/searchPlaces.js';
+import { recentResults, withOnlineResults } from '../../../src/services/search/results.js';
+import { createMapStores } from '../../../src/stores/map/index.js';
+import { createRegionStores } from '../../../src/stores/regions/index.js';
+import { createMapDataStore } from '../../../src/stores/route/mapData.js';
+import { createSearchStores } from '../../../src/stores/search/index.js';
+import { drawRoads } from '../../support/roads.mjs';
+import { openApp, when } from '../support/index.mjs';
+
+const backend = await startBackend();
+after(() => backend.close());
+const { admin } = await makeOrganization(backend);
+const BBOX = [8.98, 47.99, 9.02, 48.01];
+const town = drawRoads(
+  'A-B',
+  { AB: { name: 'Mill Street' } },
+  { tagged: { B: { 'addr:street': 'Mill Street', 'addr:housenumber': '7' } } },
+);
+const { A, B } = town.at;
+await admin.post('/admin/regions', {
+  name: 'Town',
+  bbox: BBOX,
+  minZoom: 0,
+  maxZoom: 14,
+  required: true,
+});
+await admin.post('/admin/map-data?filename=town.osm.pbf', writePbf(town));
+await jobsDone(backend);
+
+const areas = [
+  createMapStores,
+  createRegionStores,
+  (services) => ({ mapData: createMapDataStore(services) }),
+  createSearchStores,
+];
+const open = (t) => openApp(t, { backend, as: admin, areas });
+const sheets = ({ tool, peeks }) => [tool, ...peeks].map((one) => one?.name);
+
+test('a first start shows the regions, and the next opens where the map was left', async (t) => {
+  const app = await open(t);
+  const { bbox } = await when(app.map, ({ camera }) => camera.zoom > 10 && camera);
+  assert.ok(
+    bboxContains(bbox, { lon: BBOX[0], lat: BBOX[1] }) &&
+      bboxContains(bbox, { lon: BBOX[2], lat: BBOX[3] }),
+  );
+
+  const left = { center: B, zoom: 17, bearing: 30 };
+  app.map.getState().jumpTo(left);
+  await until(() =>
+    [...app.device.storage.entries.values()].some((value) => value.includes('"bearing":30')),
+  );
+  await app.restart();
+  const { center, zoom, bearing } = app.map.getState().camera;
+  assert.deepEqual({ center, zoom, bearing }, left);
+});
+
+test('a move aims at the part of the map that a sheet leaves free', async (t) => {
+  const map = (await open(t)).map.getState();
+  map.moveTo({ center: B, zoom: 16 });
+  map.setCover({ top: 100, bottom: 544, left: 0 });
+  map.zoomBy(1);
+  assert.deepEqual(Object.values(map.pointOf(B)).map(Math.round), [195, 200]);
+  assert.equal(map.view().zoom, 17);
+});
+
+test('the map follows the position until a hand moves it', async (t) => {
+  const app = await open(t);
+  const map = app.map.getState();
+  map.setFollowing(true, { headingUp: true });
+  app.device.location.moveTo({ ...B, headingDeg: 90, speedMs: 10 });
+  app.device.location.moveTo({ ...B, headingDeg: 200, speedMs: 0 });
+  assert.equal(map.view().bearing, 90);
+  map.cameraMoved(map.view(), true);
+  app.device.location.moveTo(destination(B, 500, 0));
+  assert.ok(distanceM(map.focus(), B) < 0.1);
+});
+
+test('the position rests in the background, and goes with its permission', async (t) => {
+  const app = await open(t);
+  app.device.location.moveTo(A);
+  app.device.appState.setActive(false);
+  assert.equal(app.device.location.watchers(), 0);
+  app.device.location.status = 'denied';
+  app.device.appState.setActive(true);
+  await when(app.position, ({ permission, fix }) => permission === 'denied' && fix === null);
+});
+
+test('the automatic style follows the sun where the map is', async (t) => {
+  const app = await open(t);
+  const nightAt = async (time, mapMode) => {
+    t.mock.method(app.device.clock, 'now', () => Date.parse(time));
+    const changed = app.settings.getState().change({ mapMode });
+    const { night } = app.map.getState();
+    t.mock.restoreAll();
+    await changed;
+    return night;
+  };
+  await when(app.map, ({ camera }) => camera.zoom > 10);
+  assert.equal(await nightAt('2027-01-07T17:00Z', 'day'), false);
+  assert.equal(await nightAt('2027-01-07T17:00Z', 'auto'), true);
+  assert.equal(await nightAt('2027-07-07T17:00Z', 'night'), true);
+  assert.equal(await nightAt('2027-07-07T17:00Z', 'auto'), false);
+});
+
+test('sheets lie over a tool without ending it, and a picker always answers', async (t) => {
+  const { map } = await open(t);
+  const { openTool, peek, closeTool, pickPoint } = map.getState();
+  openTool('incidentEditor');
+  const { tool } = map.getState();
+  ['layers', 'place', 'search', 'place'].forEach((name) => peek(name));
+  assert.deepEqual(sheets(map.getState()), ['incidentEditor', 'place']);
+  closeTool();
+
+  const picked = pickPoint({});
+  map.getState().peeks[0].params.onPick(B);
+  assert.equal(await picked, B);
+  assert.equal(map.getState().tool, tool);
+  const dropped = pickPoint({});
+  openTool('navigate');
+  assert.equal(await dropped, null);
+  assert.deepEqual(sheets(map.getState()), ['navigate']);
+});
+
+test('a truncated address file is fetched again, and then serves offline', async (t) => {
+  const app = await open(t);
+  await when(app.regions, ({ loaded }) => loaded);
+  await app.regions.getState().fetchMissing();
+  const path = await when(
+    app.mapData,
+    ({ addressFiles, readiness }) => !readiness.busy && addressFiles[0],
+  );
+  const { entries } = app.device.files;
+  entries.set(path, entries.get(path).subarray(0, 40));
+
+  const { keepReady, geocode, nearestAddress } = app.search.getState();
+  keepReady();
+  const local = searchPlaces(
+    await when(app.search, (state) => state.books.length && state),
+    '7 mill st',
+    A,
+  );
+  const online = await geocode('7 mill st', A);
+  assert.deepEqual(
+    [...local, ...online].map(({ title }) => title),
+    ['Mill Street 7', 'Mill Street 7'],
+  );
+  assert.deepEqual(withOnlineResults(local, online), local);
+
+  app.device.network.setConnected(false);
+  assert.deepEqual(await geocode('7 mill st', A), []);
+  assert.equal((await nearestAddress(A)).title, 'Mill Street 7');
+});
+
+test('search and its history follow a renamed and a deleted object', async (t) => {
+  const app = await open(t);
+  const found = (text) => when(app.search, (state) => searchPlaces(state, text, A)[0]);
+  const recent = () =>
+    recentResults(app.search.getState().recent, app.records.getState().find).map(
+      ({ record }) => record.name,
+    );
+  app.search.getState().keepReady();
+  const { id } = await app.records.getState().save('objects', { name: 'Old dairy', ...A });
+  app.search.getState().remember(await found('dairy'));
+  await app.records.getState().save('objects', { id, name: 'Brewery' });
+  app.search.getState().remember(await found('brewery'));
+  await app.syncNow();
+
+  await app.restart();
+  assert.deepEqual(recent(), ['Brewery']);
+  await app.records.getState().remove('objects', id);
+  assert.deepEqual(recent(), []);
+});
