@@ -8,6 +8,22 @@ import { ROUTES } from './routes/index.js';
 
 const EXPOSED = ['Content-Range', 'Content-Disposition', 'ETag', 'Retry-After'];
 
+// No reply is a page, so nothing may load or frame anything, and the headers for pages can go.
+const FOR_AN_API = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xPoweredBy: false,
+  xXssProtection: false,
+};
+
 // A phone's HTTP cache would keep replies beyond the wipe of its account.
 function neverCached(_req, res, next) {
   res.setHeader('Cache-Control', 'no-store');
@@ -20,7 +36,7 @@ export function createApp(context) {
   app.locals.context = context;
 
   if (logLevel === 'info') app.use(requestLog(context.log));
-  app.use(helmet(), neverCached, compression());
+  app.use(helmet(FOR_AN_API), neverCached, compression({ level: 3 }));
   if (corsOrigins.length > 0) {
     app.use(cors({ origin: corsOrigins, exposedHeaders: EXPOSED, maxAge: 7200 }));
   }

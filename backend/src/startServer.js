@@ -6,6 +6,7 @@ import { createApp } from './createApp.js';
 import { workJobs } from './jobs/work.js';
 import { listenForNotices } from './models/notices.js';
 import { openContext } from './openContext.js';
+import { createAccountReader } from './services/accounts/accountReader.js';
 import { createThrottle } from './services/accounts/throttle.js';
 import { createTokens } from './services/accounts/tokens.js';
 import { serveLive } from './services/live/serveLive.js';
@@ -29,7 +30,13 @@ async function drain(server) {
 export async function startServer(config) {
   const tokens = createTokens(config);
   const opened = await openContext(config, { serving: true });
-  const context = { ...opened.context, tokens, throttled: createThrottle(opened.context.db) };
+  const { db } = opened.context;
+  const context = {
+    ...opened.context,
+    tokens,
+    throttled: createThrottle(db),
+    readAccount: createAccountReader(db),
+  };
 
   try {
     const notices = await listenForNotices(context);

@@ -64,12 +64,13 @@ export function storeRows(db, orgId, rows) {
 export async function readPage(db, orgId, { since, until, mostRecords, mostBytes }) {
   const { rows } = await db.query({
     name: 'read-page',
+    // A limit that the planner cannot see keeps it on the index, even before an import is analyzed.
     text: `SELECT collection, '[' || string_agg(data::text, ',') || ']' AS json, max(version) AS last
            FROM (SELECT collection, data, version,
                    sum(size_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING)
                      - size_bytes AS bytes_before
                  FROM records WHERE org_id = $1 AND version > $2 AND version <= $3
-                 ORDER BY version LIMIT $4) page
+                 ORDER BY version LIMIT (SELECT $4::integer)) page
            WHERE bytes_before < $5 GROUP BY collection`,
     values: [orgId, since, until, mostRecords, mostBytes],
   });

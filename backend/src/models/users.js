@@ -11,9 +11,9 @@ function toAccount(row) {
   return { user, passwordHash, tokenStamp, orgName, head };
 }
 
-export async function findAccount(db, userId) {
-  const text = `${ACCOUNTS} WHERE u.id = $1`;
-  return toAccount((await db.query({ name: 'find-account', text, values: [userId] })).rows[0]);
+export async function findAccounts(db, userIds) {
+  const text = `${ACCOUNTS} WHERE u.id = ANY($1)`;
+  return (await db.query({ name: 'find-accounts', text, values: [userIds] })).rows.map(toAccount);
 }
 
 export async function findAccountByLogin(db, login) {

@@ -6,7 +6,6 @@ import { useText } from '../../context/text.js';
 import { AdminHomeScreen } from './home/AdminHomeScreen.js';
 import { IntakeKeysScreen } from './keys/IntakeKeysScreen.js';
 import { AdminRecordScreen } from './record/AdminRecordScreen.js';
-import { UserEditorScreen } from './users/UserEditorScreen.js';
 import { UsersScreen } from './users/UsersScreen.js';
 
 // A role can be taken away while one of these screens is open.
@@ -26,7 +25,6 @@ export const adminScreens = mapValues(
   {
     Admin: AdminHomeScreen,
     Users: UsersScreen,
-    UserEditor: UserEditorScreen,
     IntakeKeys: IntakeKeysScreen,
     AdminRecord: AdminRecordScreen,
   },

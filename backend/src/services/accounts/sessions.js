@@ -2,7 +2,7 @@ import { Problem } from '../../../../domain/Problem.js';
 import { foldLogin } from '../../../../domain/schemas/accounts.js';
 import { announce } from '../../models/notices.js';
 import { listRecords } from '../../models/records.js';
-import { findAccount, findAccountByLogin, writePassword } from '../../models/users.js';
+import { findAccountByLogin, findAccounts, writePassword } from '../../models/users.js';
 import { hashPassword, isPasswordOf } from './passwords.js';
 
 const inactive = () =>
@@ -18,9 +18,9 @@ function checkPassword(context, account, { login, password, address }) {
 }
 
 /** The account that a token stands for, as it is in the database now. */
-export async function authenticate({ db, tokens }, token) {
+export async function authenticate({ readAccount, tokens }, token) {
   const claims = tokens.read(token);
-  const account = claims && (await findAccount(db, claims.sub));
+  const account = claims && (await readAccount(claims.sub));
   // Before the token's age and stamp: a device must hear this however long it was away.
   if (account && !account.user.active) throw inactive();
   if (!account || claims.stamp !== account.tokenStamp || claims.exp * 1000 <= Date.now()) {
@@ -60,6 +60,7 @@ export async function replacePassword(context, account, { currentPassword, newPa
   return context.db.transaction(async (db) => {
     await writePassword(db, user, passwordHash);
     await announce(db, { topic: 'account', orgId: user.orgId, userId: user.id });
-    return sessionOf({ ...context, db }, await findAccount(db, user.id));
+    const [renewed] = await findAccounts(db, [user.id]);
+    return sessionOf({ ...context, db }, renewed);
   });
 }

@@ -42,7 +42,7 @@ export function IntakeKeysScreen() {
 
   if (issued) {
     return (
-      <Screen title={t('admin.keys.issued')}>
+      <Screen title={t('admin.keys.issued')} onBack={() => setIssued(null)}>
         <IssuedKeyCard issued={issued} onDone={() => setIssued(null)} />
       </Screen>
     );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { password as passwordSchema } from '../../../../domain/schemas/accounts.js';
 import { Card, Row, useDialogs } from '../../../components/index.js';
 import { useServices } from '../../../context/services.js';
@@ -11,8 +10,7 @@ export function AccessCard({ user, onChanged }) {
   const { t, format } = useText();
   const { api, device, user: me } = useServices();
   const dialogs = useDialogs();
-  const [active, setActive] = useState(user.active);
-  const { id, username, displayName: name, lastSyncAt } = user;
+  const { id, username, displayName: name, active, lastSyncAt } = user;
   const send = (fields) => dialogs.attempt(() => api.patch(`/admin/users/${id}`, fields));
 
   async function resetPassword() {
@@ -32,9 +30,8 @@ export function AccessCard({ user, onChanged }) {
 
   async function switchTo(wanted) {
     if (!(await send({ active: wanted }))) return;
-    setActive(wanted);
     dialogs.toast(t(wanted ? 'admin.users.nowEnabled' : 'admin.users.nowDisabled', { name }));
-    onChanged?.();
+    onChanged();
   }
 
   async function disable() {

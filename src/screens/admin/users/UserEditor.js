@@ -2,13 +2,7 @@ import pick from 'lodash/pick.js';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { newUser, userProfile } from '../../../../domain/schemas/accounts.js';
-import {
-  Button,
-  space,
-  useDialogs,
-  useLeaveGuard,
-  useSchemaForm,
-} from '../../../components/index.js';
+import { Button, space, useDialogs, useSchemaForm } from '../../../components/index.js';
 import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { AccessCard } from './AccessCard.js';
@@ -18,7 +12,7 @@ import { UserFields } from './UserFields.js';
 const BLANK = { displayName: '', username: '', email: '', role: 'member' };
 
 /** Creates an account or, given a `user`, changes that one. */
-export function UserEditor({ user, onDirty, onDone }) {
+export function UserEditor({ user, onDirty, onSaved, onAccessChanged }) {
   const { t, format } = useText();
   const { api, device } = useServices();
   const dialogs = useDialogs();
@@ -29,7 +23,6 @@ export function UserEditor({ user, onDirty, onDone }) {
   );
   const form = useSchemaForm(user ? userProfile : newUser, initial);
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
-  const leave = useLeaveGuard(isDirty);
 
   useEffect(() => {
     onDirty?.(isDirty);
@@ -56,14 +49,14 @@ export function UserEditor({ user, onDirty, onDone }) {
         return;
       }
       device.haptics.success();
-      leave(onDone);
+      onSaved();
     }),
   );
 
   return (
     <View style={styles.editor}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.cards}>
-        {user && <AccessCard user={user} onChanged={isDirty ? undefined : onDone} />}
+        {user && <AccessCard user={user} onChanged={onAccessChanged} />}
         <UserFields control={form.control} withPassword={!user} />
       </ScrollView>
       <Button

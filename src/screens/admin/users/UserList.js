@@ -45,7 +45,7 @@ export function UserList({ users, selectedId, onOpen, onAdd }) {
                 user={item}
                 now={now}
                 selected={item.id === selectedId}
-                onPress={() => onOpen(item)}
+                onPress={() => onOpen(item.id)}
               />
             </CardSlice>
           )}

@@ -1,5 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { EmptyState, Screen, SplitView, useDialogs } from '../../../components/index.js';
+import { StyleSheet, View } from 'react-native';
+import {
+  EmptyState,
+  Screen,
+  space,
+  useBackButton,
+  useDialogs,
+  useLeaveGuard,
+  widths,
+} from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useText } from '../../../context/text.js';
 import { AwaitingServer, OutdatedNotice } from '../ServerState.js';
@@ -7,54 +17,71 @@ import { useServerData } from '../useServerData.js';
 import { UserEditor } from './UserEditor.js';
 import { UserList } from './UserList.js';
 
-export function UsersScreen({ navigation }) {
+const NEW = 'new';
+
+/** The editor stands beside the list or in its place, so turning the device loses nothing typed. */
+export function UsersScreen() {
   const { t } = useText();
   const { wide } = useAppearance();
   const dialogs = useDialogs();
   const server = useServerData('/admin/users');
-  const users = server.data?.users;
-  const [beside, setBeside] = useState(null);
+  const [openId, setOpenId] = useState(null);
   const [dirty, setDirty] = useState(false);
 
-  async function edit(user) {
-    if (!wide) navigation.navigate('UserEditor', { user });
-    else if (beside && beside.user?.id === user?.id) return;
-    else if (!dirty || (await dialogs.confirmDiscard())) setBeside({ user });
+  const users = server.data?.users;
+  const user = users?.find(({ id }) => id === openId);
+  const editorAlone = Boolean(openId) && !wide;
+
+  async function open(id) {
+    if (id !== openId && (!dirty || (await dialogs.confirmDiscard()))) setOpenId(id);
   }
 
   function finish() {
-    setBeside(null);
+    setOpenId(null);
     server.reload();
   }
 
-  const detail = beside ? (
-    <UserEditor key={beside.user?.id} user={beside.user} onDirty={setDirty} onDone={finish} />
-  ) : (
-    <EmptyState icon="people" title={t('admin.users.choose')} />
-  );
-  const active = users?.filter((user) => user.active).length;
-  const tally = users && { active, total: users.length };
+  useLeaveGuard(dirty);
+  useBackButton(useIsFocused() && editorAlone, () => open(null));
+
+  const tally = users && { active: users.filter((one) => one.active).length, total: users.length };
+  const heading = editorAlone
+    ? { title: user?.displayName ?? t('admin.users.add'), onBack: () => open(null) }
+    : { title: t('admin.areas.users'), subtitle: tally && t('admin.users.tally', tally) };
 
   return (
-    <Screen
-      full
-      scroll={false}
-      title={t('admin.areas.users')}
-      subtitle={tally && t('admin.users.tally', tally)}
-    >
+    <Screen full scroll={false} {...heading}>
       <OutdatedNotice {...server} />
       {users ? (
-        <SplitView detail={detail}>
-          <UserList
-            users={users}
-            selectedId={beside?.user?.id}
-            onOpen={edit}
-            onAdd={() => edit()}
-          />
-        </SplitView>
+        <View style={styles.panes}>
+          <View style={[wide ? styles.list : styles.fill, editorAlone && styles.hidden]}>
+            <UserList users={users} selectedId={openId} onOpen={open} onAdd={() => open(NEW)} />
+          </View>
+          {openId && (
+            <UserEditor
+              key={openId}
+              user={user}
+              onDirty={setDirty}
+              onSaved={finish}
+              onAccessChanged={dirty ? server.reload : finish}
+            />
+          )}
+          {!openId && wide && (
+            <View style={styles.fill}>
+              <EmptyState icon="people" title={t('admin.users.choose')} />
+            </View>
+          )}
+        </View>
       ) : (
         <AwaitingServer {...server} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: space.md },
+  list: { width: widths.panel, maxWidth: '46%' },
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+});
