@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import range from 'lodash/range.js';
+import Papa from 'papaparse';
 import { COLLECTIONS } from '../collections.js';
 import { distanceM } from '../geo.js';
 import { Problem } from '../Problem.js';
@@ -211,7 +212,7 @@ test('any export imports again unchanged, and holds no formula', () => {
         assert.deepEqual(finish(mergeList(collection, items, stored)), { added: [], changed: [] });
         if (format === 'csv')
           assert.ok(
-            !finish(readTable(Buffer.from(file))).rows.some((cells) =>
+            !Papa.parse(file).data.some((cells) =>
               cells.slice(2).some((cell) => /^[=+@-]/.test(cell)),
             ),
           );
