@@ -51,7 +51,7 @@ export default {
       'Er verschwindet von allen Karten. Tagebuch und Lage bleiben erhalten, und Sie können ihn wieder öffnen.',
     reopen: 'Wieder öffnen',
     report: 'Bericht',
-    reportHint: 'PDF mit Eckdaten, Lageskizze und Tagebuch',
+    reportHint: 'PDF mit Lageskizze und Tagebuch',
     export: 'Lage exportieren',
     exportHint: 'Zeichnungen und Zeichen als GeoJSON',
     overview: 'Überblick',

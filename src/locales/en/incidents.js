@@ -49,7 +49,7 @@ export default {
     closeMessage: 'It leaves every map. Its log and drawings are kept, and you can reopen it.',
     reopen: 'Reopen',
     report: 'Report',
-    reportHint: 'PDF with the facts, a sketch and the log',
+    reportHint: 'PDF with sketch and log',
     export: 'Export situation',
     exportHint: 'Drawings and symbols as GeoJSON',
     overview: 'Overview',

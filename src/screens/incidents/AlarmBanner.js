@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isPlaced, summaryOf } from '../../../domain/situation/incident.js';
@@ -17,6 +18,9 @@ import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { useShowOnMap } from '../map/useShowOnMap.js';
 
+// A finger that was already on its way to the map must not answer the banner.
+const NOTICED_AFTER_MS = 600;
+
 /** Announces a new incident over any screen. Only a tap on it changes the active incident. */
 export function AlarmBanner() {
   const { t, format } = useText();
@@ -25,10 +29,16 @@ export function AlarmBanner() {
   const showOnMap = useShowOnMap();
   const incident = useAppStore('alarms', ({ waiting }) => waiting[0]);
   const others = useAppStore('alarms', ({ waiting }) => waiting.length - 1);
+  const id = incident?.id;
+  const [noticedId, setNoticedId] = useState();
+  useEffect(() => {
+    const timer = setTimeout(() => setNoticedId(id), NOTICED_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [id]);
   if (!incident) return null;
 
   function open() {
-    chosen.getState().activate(incident.id);
+    chosen.getState().activate(id);
     showOnMap('incident');
   }
 
@@ -66,10 +76,11 @@ export function AlarmBanner() {
             <Button
               grow
               variant="secondary"
+              disabled={noticedId !== id}
               label={t('alarm.dismiss')}
-              onPress={() => alarms.getState().acknowledge(incident.id)}
+              onPress={() => alarms.getState().acknowledge(id)}
             />
-            <Button grow label={t('alarm.open')} onPress={open} />
+            <Button grow disabled={noticedId !== id} label={t('alarm.open')} onPress={open} />
           </ButtonRow>
         </View>
       </View>

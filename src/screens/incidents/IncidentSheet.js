@@ -1,47 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { isPlaced, locationOf, summaryOf } from '../../../domain/situation/incident.js';
-import {
-  Button,
-  ButtonRow,
-  Card,
-  IconButton,
-  Notice,
-  Row,
-  Sheet,
-  space,
-  Text,
-} from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { Button, ButtonRow, Card, IconButton, Notice, Row, Sheet } from '../../components/index.js';
+import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
-import { PlanRows } from '../info/PlanRows.js';
-import { NearestHydrants } from '../map/place/NearestHydrants.js';
-import { useFramePlace } from '../map/place/useFramePlace.js';
 import { ConflictNotice } from './conflicts/ConflictNotice.js';
+import { Scene } from './Scene.js';
 import { useCanCommand } from './useCanCommand.js';
 import { useSave } from './useSave.js';
-
-/** An object this near counts as the one at the incident. */
-const OBJECT_WITHIN_M = 100;
-
-function Scene({ lat, lon }) {
-  const { objectAt } = useServices().places.getState();
-  const point = useMemo(() => ({ lat, lon }), [lat, lon]);
-  const object = useAppStore('records', () => objectAt(point, OBJECT_WITHIN_M));
-  useFramePlace(point);
-  return (
-    <>
-      {object && (object.documentIds.length > 0 || object.notes !== '') && (
-        <Card title={object.name} icon="business">
-          <PlanRows documentIds={object.documentIds} />
-          {object.notes ? <Text style={styles.notes}>{object.notes}</Text> : null}
-        </Card>
-      )}
-      <NearestHydrants point={point} />
-    </>
-  );
-}
 
 export function IncidentSheet({ incident, onSwitch }) {
   const { t } = useText();
@@ -104,5 +69,3 @@ export function IncidentSheet({ incident, onSwitch }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ notes: { padding: space.gap } });

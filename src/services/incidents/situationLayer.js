@@ -2,16 +2,20 @@ import partition from 'lodash/partition.js';
 import { isSymbol } from '../../../domain/situation/shapes.js';
 import { geojsonSource, iconLayout, labelPaint, MAP_COLORS } from '../map/layerParts.js';
 
-const CAPTIONS_FROM_ZOOM = 13;
+const CAPTIONS_FROM_ZOOM = 14;
 const COLOR = ['get', 'color'];
 const CAPTION = { 'text-field': ['get', 'caption'], 'text-size': 13 };
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
-const SHRINKING = ['interpolate', ['linear'], ['zoom'], 11, 0.35, 15, 1];
+const byZoom = (far, near) => ['interpolate', ['linear'], ['zoom'], 13, far, 16, near];
 
 const is = (part) => ['==', ['get', 'part'], part];
 const isNot = (part) => ['!=', ['get', 'part'], part];
 const icon = (more) =>
-  iconLayout(['get', 'image'], { 'icon-ignore-placement': true, 'icon-size': SHRINKING, ...more });
+  iconLayout(['get', 'image'], {
+    'icon-ignore-placement': true,
+    'icon-size': byZoom(0.35, 1),
+    ...more,
+  });
 
 const AREAS = [
   {
@@ -53,7 +57,7 @@ const measures = (night, filter, offset) => ({
   layout: {
     ...CAPTION,
     'text-offset': offset,
-    'text-allow-overlap': ['step', ['zoom'], false, 15, true],
+    'text-allow-overlap': ['step', ['zoom'], false, 16, true],
   },
   paint: { ...labelPaint(night), 'text-halo-width': 2 },
 });
@@ -77,7 +81,7 @@ const NAMES = [
     layout: iconLayout('label-pill', {
       ...CAPTION,
       'text-anchor': 'top',
-      'text-offset': [0, 2.1],
+      'text-offset': byZoom(['literal', [0, 0.9]], ['literal', [0, 2.1]]),
       'text-allow-overlap': true,
       'icon-text-fit': 'both',
       'icon-text-fit-padding': [2, 7, 2, 7],

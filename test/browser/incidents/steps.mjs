@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { control, tap } from '../support/actions.mjs';
 import { mapIdle, renderedFeatures } from '../support/map.mjs';
 
-const DRAG_STEPS = 6;
+const DRAG_STEPS = 4;
 
 /** Pushes records as another commander's device would, and gives them with their ids and versions. */
 export async function pushRecords(request, collection, list) {

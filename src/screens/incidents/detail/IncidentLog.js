@@ -8,8 +8,8 @@ import { useCanCommand } from '../useCanCommand.js';
 import { LogEntry } from './LogEntry.js';
 import { NoteField } from './NoteField.js';
 
-// New entries come into view, unless the reader has scrolled down to older ones.
-const FOLLOW_NEWEST = { autoscrollToTopThreshold: 80 };
+// The list would otherwise put a new entry above its visible top.
+const FOLLOW_NEWEST = { disabled: true };
 
 /** Who did what and when, newest first. */
 export function IncidentLog({ incidentId }) {

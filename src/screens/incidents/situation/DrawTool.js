@@ -47,8 +47,8 @@ function DrawSheet() {
     circle: (at) => save(() => sketch.drawCircle(at)),
   };
   const onPress = taps[mode] ?? addVertex;
-  // A slow, gloved tap in the middle of a shape is still a tap.
-  useMapGestures({ onPress, onLongPress: drafting ? onPress : selectAt });
+  // In the middle of a shape, a resting finger is about to move the map.
+  useMapGestures({ onPress, onLongPress: drafting ? undefined : selectAt });
 
   const footer = drafting ? (
     <ButtonRow>

@@ -109,7 +109,7 @@ export function drawLegend(doc, report, text) {
   heading(doc, text.t('report.legend'), 2 * SWATCH);
   const width = COLUMN / COLUMNS - SWATCH - 14;
   for (const row of chunk(entries, COLUMNS)) {
-    const top = room(doc, 2 * SWATCH);
+    const top = room(doc, SWATCH);
     const ends = row.map((entry, nth) => {
       const left = PAGE.margin + (nth * COLUMN) / COLUMNS;
       drawSample(doc, entry, { x: left + SWATCH / 2, y: top + SWATCH / 2 });

@@ -35,11 +35,18 @@ function drawSituation(doc, { incident, items, view }, { format }) {
   for (const drawing of drawings) {
     const words = captionOf(drawing, format);
     const look = drawing.kind === 'text' && { size: 10, color: inkOf(drawing.color).day };
+    const { x, y } = pointOf(view, captionPointOf(drawing));
+    const down = { text: 0, polygon: 19 }[shapeOf(drawing)] ?? -9;
     if (words)
-      caption(doc, words, pointOf(view, captionPointOf(drawing)), {
-        ...look,
-        ground: COLORS.paper,
-      });
+      caption(
+        doc,
+        words,
+        { x, y: y + down },
+        {
+          ...look,
+          ground: COLORS.paper,
+        },
+      );
   }
   for (const symbol of symbols) {
     const { x, y } = pointOf(view, symbol);
