@@ -8,8 +8,9 @@ CREATE TABLE document_pages (
   page integer NOT NULL,
   stage text NOT NULL DEFAULT 'unread' CHECK (stage IN ('unread', 'scanned', 'done')),
   text text NOT NULL DEFAULT '',
-  -- Emptied once the previews of all pages are in one blob.
+  -- These two are emptied once they are in blobs.
   preview text NOT NULL DEFAULT '',
+  reduced bytea,
   long_side_pt integer,
   PRIMARY KEY (key, page)
 );

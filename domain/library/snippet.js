@@ -3,8 +3,8 @@ import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import sum from 'lodash/sum.js';
 import { fold, indexWordsIn, toWordList, wordsIn } from './words.js';
 
-const BEFORE = 3;
-const AFTER = 14;
+/** How many chunks are shown before and after a passage. */
+const CONTEXT = { alone: [2, 12], each: [1, 1] };
 const NEAR = 6;
 const MAX_CHUNK_LENGTH = 60;
 
@@ -28,9 +28,11 @@ function findMatches(text, finders) {
   const words = toWordList(located.map(({ word }) => word));
   const matches = [];
   finders.forEach((find, term) =>
-    find(words, (at, grade) =>
-      matches.push({ ...located[sortedLastIndex(starts, at) - 1], term, grade }),
-    ),
+    find(words, (at, grade) => {
+      const word = sortedLastIndex(starts, at) - 1;
+      const { first, last } = located[word];
+      if (first === last || at === starts[word]) matches.push({ first, last, term, grade });
+    }),
   );
   return matches.sort((a, b) => a.first - b.first);
 }
@@ -39,36 +41,49 @@ function findMatches(text, finders) {
 function passageAt(matches, start) {
   const { first } = matches[start];
   const ofTerm = [];
+  let last;
   for (let m = start; matches[m]?.first <= first + NEAR; m++) {
     const { term, grade } = matches[m];
+    last = matches[m].last;
     ofTerm[term] = Math.max(ofTerm[term] ?? 0, grade + 2 * NEAR - (matches[m].first - first));
   }
-  return { first, fit: sum(ofTerm) };
+  return { first, last, ofTerm, fit: sum(ofTerm) };
+}
+
+/** The best passage and, if that lacks a term, the best one that has it. */
+function choosePassages(matches) {
+  const passages = matches.map((_, start) => passageAt(matches, start));
+  const best = maxBy(passages, 'fit');
+  const second = maxBy(
+    passages.filter((_, start) => !best.ofTerm[matches[start].term]),
+    'fit',
+  );
+  return second ? [best, second] : [best];
 }
 
 /**
- * The passage of a tidy page text that fits a search best, as `{ fit, runs: [{ text, hit }] }`,
- * or null if no term is on the page.
+ * What of a tidy page text fits a search best, as `{ fit, runs: [{ text, hit }] }`, or null if no
+ * term is on the page.
  */
 export function snippetOf(text, finders) {
   const matches = findMatches(text, finders);
-  const best = maxBy(
-    matches.map((_, start) => passageAt(matches, start)),
-    'fit',
-  );
-  if (!best) return null;
+  if (matches.length === 0) return null;
+  const passages = choosePassages(matches);
+  const [before, after] = passages.length > 1 ? CONTEXT.each : CONTEXT.alone;
+  const isShown = (at) =>
+    passages.some(({ first, last }) => at >= first - before && at <= last + after);
   const hits = new Set(matches.flatMap(({ first, last }) => [first, last]));
-  const chunks = text.split(' ');
-  const [from, to] = [Math.max(0, best.first - BEFORE), best.first + AFTER];
+
   const runs = [];
-  const add = (chunk, hit) => {
-    if (runs.at(-1)?.hit === hit) runs.at(-1).text += ` ${chunk}`;
-    else runs.push({ text: chunk, hit });
-  };
-  if (from > 0) add('…', false);
-  chunks
-    .slice(from, to)
-    .forEach((chunk, i) => add(chunk.slice(0, MAX_CHUNK_LENGTH), hits.has(from + i)));
-  if (to < chunks.length) add('…', false);
-  return { fit: best.fit, runs };
+  text.split(' ').forEach((chunk, at) => {
+    const shown = isShown(at);
+    if (!shown && at > 0 && !isShown(at - 1)) return;
+    const run = {
+      text: shown ? chunk.slice(0, MAX_CHUNK_LENGTH) : '…',
+      hit: shown && hits.has(at),
+    };
+    if (runs.at(-1)?.hit === run.hit) runs.at(-1).text += ` ${run.text}`;
+    else runs.push(run);
+  });
+  return { fit: passages[0].fit, runs };
 }

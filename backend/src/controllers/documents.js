@@ -1,5 +1,5 @@
 import { judgeSize, typeOf } from '../../../domain/library/fileTypes.js';
-import { isBeingRead } from '../../../domain/library/newDocument.js';
+import { DERIVED, isBeingRead } from '../../../domain/library/newDocument.js';
 import { Problem } from '../../../domain/Problem.js';
 import { id } from '../../../domain/schemas/fields.js';
 import { documentUpload } from '../../../domain/schemas/library.js';
@@ -37,8 +37,8 @@ export async function sendText(req, res) {
 }
 
 export async function sendParts(req, res) {
-  const { text, preview } = await requested(req);
-  const blob = [text, preview].find((parts) => parts?.key === req.params.id);
+  const document = await requested(req);
+  const blob = DERIVED.map((kind) => document[kind]).find((each) => each?.key === req.params.id);
   if (!blob) throw notFound();
   await sendBlob(req, res, blob);
 }

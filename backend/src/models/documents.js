@@ -27,20 +27,24 @@ export async function listPagesAt(db, key, stage) {
 
 export async function listPages(db, key) {
   const { rows } = await db.query(
-    `SELECT stage, text, preview, long_side_pt AS "longSidePt" FROM document_pages
+    `SELECT stage, text, preview, reduced, long_side_pt AS "longSidePt" FROM document_pages
      WHERE key = $1 ORDER BY page`,
     [key],
   );
   return rows;
 }
 
-export const updatePage = (db, key, { page, stage, text, preview = '', longSidePt }) =>
+export const updatePage = (db, key, { page, stage, text, preview = '', reduced, longSidePt }) =>
   db.query(
     `UPDATE document_pages
-     SET stage = $3, text = $4, preview = $5, long_side_pt = coalesce($6, long_side_pt)
+     SET stage = $3, text = $4, preview = $5, reduced = $6,
+       long_side_pt = coalesce($7, long_side_pt)
      WHERE key = $1 AND page = $2`,
-    [key, page, stage, text, preview, longSidePt],
+    [key, page, stage, text, preview, reduced, longSidePt],
   );
 
-export const clearPreviews = (db, key) =>
-  db.query(`UPDATE document_pages SET preview = '' WHERE key = $1 AND preview <> ''`, [key]);
+export const clearPictures = (db, key) =>
+  db.query(
+    `UPDATE document_pages SET preview = '', reduced = NULL WHERE key = $1 AND preview <> ''`,
+    [key],
+  );

@@ -56,7 +56,7 @@ export default {
       found_other: '{{count}} Dokumente gefunden',
       similar: 'Kein genauer Treffer · {{count}} ähnlich',
       onPage_zero: 'Seite {{page}}:',
-      onPage: 'Seite {{page}} +{{count}}:',
+      onPage: 'Seite {{page}} (+{{count}}):',
       indexing: 'Neue Dokumente werden noch in die Suche aufgenommen.',
     },
     options: 'Listenoptionen',

@@ -54,7 +54,7 @@ export default {
       found_other: '{{count}} documents found',
       similar: 'No exact match · {{count}} similar',
       onPage_zero: 'Page {{page}}:',
-      onPage: 'Page {{page}} +{{count}}:',
+      onPage: 'Page {{page}} (+{{count}}):',
       indexing: 'New documents are still being added to the search.',
     },
     options: 'List options',

@@ -18,7 +18,7 @@ export function useOpenDocument(showBeside) {
       Keyboard.dismiss();
       const params = { documentId: id, ...where };
       if (mime === MIME.geojson) {
-        shelf.getState().noteOpened(id);
+        shelf.getState().noteOpened({ id });
         // Over the open tool, so that a running navigation goes on.
         map.getState().peek('documentLayer', { id });
         showOnMap();

@@ -30,7 +30,7 @@ export function createDownloader(services, inventory, onChange) {
         onChange();
       };
       inventory.note(path, null);
-      await transfers.download({ path, route, blob, signal, onProgress });
+      await transfers.download({ path, route, blob, onProgress });
       inventory.note(path, blob.sizeBytes);
     }
   }

@@ -4,6 +4,8 @@ import { idInPath, LIBRARY_FOLDER, piecesOf } from './pieces.js';
 
 const extensionOf = (path) => path.slice(path.lastIndexOf('.') + 1);
 
+const opensAlike = (mime, other) => mime && (mime === MIME.geojson) === (other === MIME.geojson);
+
 /** Knows the size of every file of the library on this device. A begun download has none. */
 export function createInventory({ device: { files }, transfers }) {
   const sizesById = new Map();
@@ -29,7 +31,7 @@ export function createInventory({ device: { files }, transfers }) {
     const usable = [...wanted, ...pathsOf(document.id)].filter(
       (path) => sizeOf(path) && !missing.some((piece) => piece.path === path),
     );
-    const path = usable.find((each) => MIME[extensionOf(each)]);
+    const path = usable.find((each) => opensAlike(MIME[extensionOf(each)], document.mime));
     if (!path) return { missing };
     const stem = path.slice(0, path.lastIndexOf('.'));
     const beside = (kind) => usable.find((each) => each.startsWith(stem) && each.endsWith(kind));
@@ -37,9 +39,11 @@ export function createInventory({ device: { files }, transfers }) {
       missing,
       path,
       mime: MIME[extensionOf(path)],
+      fileId: extensionOf(stem),
       outdated: path !== wanted[0],
       textPath: beside('text'),
       previewPath: beside('preview'),
+      reducedPath: beside('reduced'),
     };
   }
 
@@ -66,7 +70,7 @@ export function createInventory({ device: { files }, transfers }) {
     },
 
     /**
-     * What can be opened of a document, `{ path, mime, textPath, previewPath }`, and the pieces
+     * What can be opened of a document, as the paths of its pieces, and the pieces
      * that are `missing`. Until a new file is whole, this is the `outdated` one.
      */
     copyOf(document) {

@@ -1,4 +1,5 @@
 import { typeOf } from '../../../domain/library/fileTypes.js';
+import { DERIVED } from '../../../domain/library/newDocument.js';
 import { oncePerRecord } from '../../../domain/situation/oncePerRecord.js';
 
 export const LIBRARY_FOLDER = 'library';
@@ -20,7 +21,7 @@ export function uploadOf(document) {
 function describe(document) {
   const { remoteKey, file, sizeBytes } = document;
   const route = `/documents/${remoteKey}`;
-  const beside = ['text', 'preview'].filter((kind) => document[kind]);
+  const beside = DERIVED.filter((kind) => document[kind]);
   return [
     { path: localPathOf(document), sizeBytes, route, blob: file },
     ...beside.map((kind) => ({

@@ -10,8 +10,14 @@ function pathsInUse(inventory, id, { find, complete }, nowMs) {
   if (!document) return complete ? [] : all;
   if (document.uploadPath || syncStateOf(document) === 'local') return all;
   if (document.deleted) return nowMs - Date.parse(document.updatedAt) < UNDO_MS ? all : [];
-  const { path, textPath, previewPath } = inventory.copyOf(document);
-  return [path, textPath, previewPath, ...piecesOf(document).map((piece) => piece.path)];
+  const { path, textPath, previewPath, reducedPath } = inventory.copyOf(document);
+  return [
+    path,
+    textPath,
+    previewPath,
+    reducedPath,
+    ...piecesOf(document).map((piece) => piece.path),
+  ];
 }
 
 /** Removes the files of deleted documents and of replaced versions, but none of `busyIds`. */

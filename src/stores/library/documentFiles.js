@@ -22,7 +22,7 @@ export function createDocumentFiles(services) {
 
   function readinessOf(copies) {
     const lacking = copies.filter(({ missing }) => missing.length > 0);
-    const problems = [...failures.values()];
+    const problems = [...failures.values()].filter((code) => code !== 'offline');
     return {
       total: copies.length,
       present: copies.length - lacking.length,
@@ -85,11 +85,6 @@ export function createDocumentFiles(services) {
         if (damaged) await inventory.discard(path);
       }
       await reconcile();
-    },
-
-    async discard(path) {
-      await inventory.discard(path);
-      reconcile();
     },
 
     /** Takes a picked file in as the file of `document`, unless `save()` then fails. */

@@ -1,9 +1,11 @@
+import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
 import uniq from 'lodash/uniq.js';
 import { createStore } from 'zustand/vanilla';
 import { createLibrarySearch, indexNames } from '../../../domain/library/searchLibrary.js';
 import { snippetOf } from '../../../domain/library/snippet.js';
 import { readPagePart } from '../../services/library/pageParts.js';
+import { idInPath } from '../../services/library/pieces.js';
 import { createTextIndex } from '../../services/library/textIndex.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { coalesce } from '../../services/pacing.js';
@@ -43,23 +45,27 @@ export function createDocumentSearch(services) {
 
   const updateIndex = createTextIndex(services, {
     sizeOf: documentFiles.getState().sizeOf,
-    onDamaged: documentFiles.getState().discard,
+    onDamaged: (path) =>
+      documentFiles.getState().repair(records.getState().find('documents', idInPath(path))),
     onChange: (segments) => store.setState({ segments }),
   });
 
-  let indexed;
+  let paths;
   const update = coalesce(async () => {
-    const { scanned, copies } = documentFiles.getState();
-    const paths = [...copies.values()].flatMap(({ textPath }) => textPath ?? []);
-    const same = paths.length === indexed?.length && paths.every((path, i) => path === indexed[i]);
-    if (!scanned || same) return;
-    indexed = paths;
-    // A new array, because the same segments now answer for other documents.
-    store.setState(({ segments }) => ({ indexing: true, segments: [...segments] }));
-    await updateIndex(paths).catch((error) => signal.aborted || log.error('not indexed', error));
-    store.setState({ indexing: false });
+    const taken = paths;
+    await updateIndex(taken).catch((error) => signal.aborted || log.error('not indexed', error));
+    store.setState({ indexing: taken !== paths });
   });
 
-  untilAborted(signal, documentFiles.subscribe(update));
+  function follow({ scanned, copies }) {
+    const present = [...copies.values()].flatMap(({ textPath }) => textPath ?? []);
+    if (!scanned || isEqual(present, paths)) return;
+    paths = present;
+    // A new array, because the same segments now answer for other documents.
+    store.setState(({ segments }) => ({ indexing: true, segments: [...segments] }));
+    update();
+  }
+
+  untilAborted(signal, documentFiles.subscribe(follow));
   return store;
 }

@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy.js';
 import { packParts } from '../../../../domain/library/parts.js';
-import { clearPreviews, listDocumentsOfFile, listPages } from '../../models/documents.js';
+import { DERIVED } from '../../../../domain/library/newDocument.js';
+import { clearPictures, listDocumentsOfFile, listPages } from '../../models/documents.js';
 import { storeBlob } from '../blobs.js';
 import { changeRecords } from '../records.js';
 import { PASSES } from './passes.js';
@@ -20,27 +21,30 @@ export const publishFailure = (context, document, reading) =>
     patchDocuments(batch, document, { reading }),
   );
 
-/** Hands devices what a pass has read, as one blob of page texts and one of previews. */
+/** Hands devices what a pass has read, and queues OCR if pages need it. */
 export async function publishPages(context, document) {
   const { orgId, remoteKey: key } = document;
   const pages = await listPages(context.db, key);
-  const store = (field) =>
-    pages.some((page) => page[field])
-      ? storeBlob(context, orgId, packParts(pages.map((page) => page[field])))
-      : document[field];
   const fields = {
     reading: pages.some(({ stage }) => stage === PASSES.ocr.stage) ? PASSES.ocr.reading : 'done',
     pageCount: pages.length,
     longSidePt: maxBy(pages, 'longSidePt')?.longSidePt ?? null,
   };
   try {
-    fields.text = await store('text');
-    fields.preview = await store('preview');
+    for (const kind of DERIVED) {
+      const parts = pages.map((page) => page[kind]);
+      if (!parts.some(Boolean)) continue;
+      fields[kind] = await storeBlob(
+        context,
+        orgId,
+        kind === 'reduced' ? parts[0] : packParts(parts),
+      );
+    }
     await changeRecords(context, { orgId }, async (batch) => {
       const { db } = batch;
       await patchDocuments(batch, document, fields);
       await releaseBlobs(db, document);
-      await clearPreviews(db, key);
+      await clearPictures(db, key);
       if (fields.reading !== 'done')
         await context.jobs.send(PASSES.ocr.job, { orgId, key }, { db });
     });

@@ -26,7 +26,8 @@ export function createReader({ signal }, timeoutMs) {
   return async function ask(request) {
     signal.throwIfAborted();
     if (!child?.connected) {
-      child = fork(MAIN, { env: pick(process.env, INHERITED), execArgv: [], stdio: 'ignore' });
+      const env = pick(process.env, INHERITED);
+      child = fork(MAIN, { env, execArgv: [], stdio: 'ignore', serialization: 'advanced' });
     }
     const asked = child;
     stopIn(timeoutMs);

@@ -1,8 +1,8 @@
+import { DERIVED } from '../../../../domain/library/newDocument.js';
 import { removeBlob } from '../../models/blobs.js';
 import { listDocumentsOfFile } from '../../models/documents.js';
 
-const keysOf = ({ file, text, preview }) =>
-  [file, text, preview].flatMap((blob) => blob?.key ?? []);
+const keysOf = (document) => ['file', ...DERIVED].flatMap((kind) => document[kind]?.key ?? []);
 
 /** Removes the blobs of a former or intended state of a document, unless a record names them. */
 export async function releaseBlobs(db, state) {

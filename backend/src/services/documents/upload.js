@@ -9,6 +9,8 @@ import { changeRecords } from '../records.js';
 import { PASSES } from './passes.js';
 import { releaseBlobs } from './releaseBlobs.js';
 
+const FORMER_FILES = 10;
+
 function judgeDocument(name, head) {
   const mime = judgeFile({ name, sizeBytes: head.length, head });
   if (mime !== MIME.csv) return mime;
@@ -41,11 +43,15 @@ async function saveDocument(batch, upload, received) {
   }
   const before = await findRecord(db, actor.orgId, 'documents', id);
   if (before?.file.sha256 === received.file.sha256) return before;
+  // A retry that arrives after somebody else's newer file must not bring the old one back.
+  if (before?.formerFileIds?.includes(fileId)) return before;
   if (before?.fileId === fileId) throw new Problem('file_id_taken', 'fileId names another file');
 
   const [document] = await batch.save('documents', [
     {
-      ...(!before && { title: title ?? titleOf(filename), folder }),
+      ...(before
+        ? { formerFileIds: [before.fileId, ...(before.formerFileIds ?? [])].slice(0, FORMER_FILES) }
+        : { title: title ?? titleOf(filename), folder }),
       ...received,
       ...UNREAD,
       id,

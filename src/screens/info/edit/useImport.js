@@ -39,6 +39,7 @@ export function useImport(folder) {
   };
 
   function report(message, refused) {
+    setImporting(false);
     if (refused.length === 0) {
       device.haptics.success();
       return dialogs.toast(message);

@@ -14,9 +14,10 @@ export function DocumentViewer({ documentId, page, query, ...bar }) {
   const loaded = useAppStore('records', (records) => records.loaded.documents);
   const document = useDocument(documentId);
   const copy = useNeededCopy(document);
+  const { fileId } = copy;
   const remember = useCallback(
-    (shown) => shelf.getState().noteOpened(documentId, shown),
-    [shelf, documentId],
+    (shown) => shelf.getState().noteOpened({ id: documentId, fileId, page: shown }),
+    [shelf, documentId, fileId],
   );
 
   if (document && copy.path) {
@@ -27,7 +28,7 @@ export function DocumentViewer({ documentId, page, query, ...bar }) {
         {...bar}
         document={document}
         title={document.title}
-        initialPage={page ?? shelf.getState().lastPageOf(documentId)}
+        initialPage={page ?? shelf.getState().lastPageOf(fileId)}
         initialQuery={query}
         onPage={remember}
         onDamaged={() => documentFiles.getState().repair(document)}
@@ -37,7 +38,7 @@ export function DocumentViewer({ documentId, page, query, ...bar }) {
   const gone = loaded && !document;
   return (
     <>
-      <TitleBar title={document?.title ?? t('viewer.document')} onBack={bar.onBack} />
+      <TitleBar compact title={document?.title ?? t('viewer.document')} onBack={bar.onBack} />
       {gone && (
         <EmptyState icon="trash-outline" title={t('viewer.gone')} message={t('viewer.goneHint')} />
       )}

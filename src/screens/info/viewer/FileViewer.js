@@ -39,23 +39,23 @@ export function FileViewer(props) {
 
   const toggle = (icon, label, on, setOn) => (
     <IconButton
-      icon={icon}
+      icon={on ? 'close' : icon}
       label={label}
       aria-expanded={on}
-      variant={on ? 'secondary' : 'bare'}
       onPress={() => setOn(!on)}
     />
   );
   return (
     <>
       <TitleBar
+        compact
         title={title}
         subtitle={whereIn(viewing, t)}
         onBack={props.onBack}
         style={styles.title}
         actions={
           <>
-            {textPath && toggle('search', t('viewer.find'), finding, setFinding)}
+            {textPath && !browsing && toggle('search', t('viewer.find'), finding, setFinding)}
             {(pageCount > 1 || outline.length > 0) &&
               toggle('list', t('viewer.contents'), browsing, setBrowsing)}
             {props.actions}
@@ -63,11 +63,11 @@ export function FileViewer(props) {
         }
       />
       {outdated && <Notice message={t('viewer.outdated')} style={styles.notice} />}
-      {finding && (
-        <FindBar document={document} initialQuery={props.initialQuery} viewing={viewing} />
-      )}
       <View style={styles.body}>
         <View style={styles.body} aria-hidden={browsing} collapsable={false}>
+          {finding && (
+            <FindBar document={document} initialQuery={props.initialQuery} viewing={viewing} />
+          )}
           <PageArea {...props} viewing={viewing} />
           {!viewing.problem && (
             <View style={styles.controls}>

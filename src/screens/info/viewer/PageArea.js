@@ -8,10 +8,12 @@ import { useLoaded } from '../useLoaded.js';
 import { PictureView } from './PictureView.js';
 import { Unopened } from './Unopened.js';
 
-export function PageArea({ path, mime, viewing, onDamaged }) {
+export function PageArea({ path, reducedPath = path, mime, viewing, onDamaged }) {
   const { t } = useText();
   const { files, PdfView } = useServices().device;
-  const { value: uri, error } = useLoaded(useCallback(() => files.uri(path), [files, path]));
+  const { value: uri, error } = useLoaded(
+    useCallback(() => files.uri(reducedPath), [files, reducedPath]),
+  );
   const problem = error ?? viewing.problem;
   const FileView = mime === MIME.pdf ? PdfView : PictureView;
 
@@ -23,7 +25,7 @@ export function PageArea({ path, mime, viewing, onDamaged }) {
   if (problem) return <Unopened problem={problem} viewing={viewing} />;
   return (
     <View style={styles.area}>
-      {uri && <FileView key={viewing.attempt} uri={uri} {...viewing.viewProps} />}
+      {uri && <FileView key={[uri, viewing.attempt]} uri={uri} {...viewing.viewProps} />}
       {!viewing.loaded && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.cream} />
       )}

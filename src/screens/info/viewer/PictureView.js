@@ -2,11 +2,9 @@ import { useEffect, useImperativeHandle, useState } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { MAX_PICTURE_PIXELS } from '../../../../domain/library/newDocument.js';
 import { Problem } from '../../../../domain/Problem.js';
 import { usePanAndZoom } from './usePanAndZoom.js';
-
-/** Android ends an app that draws a bitmap of more than 100 MB. */
-const MOST_PIXELS = 24_500_000;
 
 function Picture({ ref, uri, pixels, frame, fit, maxZoom, onZoom, onLoad, onError }) {
   const widthScale = frame.width / pixels.width;
@@ -14,8 +12,9 @@ function Picture({ ref, uri, pixels, frame, fit, maxZoom, onZoom, onLoad, onErro
   const fitted = { width: pixels.width * scale, height: pixels.height * scale };
 
   // Both systems decode a picture at the size of its view, so that is large and then scaled down.
-  const whole = pixels.width * pixels.height <= MOST_PIXELS;
-  const share = whole ? 1 : Math.sqrt(MOST_PIXELS / 4 / (pixels.width * pixels.height));
+  const whole = pixels.width * pixels.height <= MAX_PICTURE_PIXELS;
+  // Until the server's reduced copy is here. Android may decode up to twice the width it is asked.
+  const share = whole ? 1 : Math.sqrt(MAX_PICTURE_PIXELS / 4 / (pixels.width * pixels.height));
   const width = (pixels.width * share) / PixelRatio.get();
   const size = { width, height: (width * pixels.height) / pixels.width };
   const { gesture, style, zoomTo } = usePanAndZoom({

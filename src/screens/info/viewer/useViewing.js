@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp.js';
 import { useReducer, useRef } from 'react';
 import { maxZoomFor } from './zoom.js';
 
@@ -16,7 +15,7 @@ export function useViewing({ initialPage = 1, document }) {
     ...UNOPENED,
     attempt: 0,
     fit: 'page',
-    page: clamp(initialPage, 1, document?.pageCount ?? Infinity),
+    page: initialPage,
     pageCount: 0,
     outline: [],
     maxZoom: maxZoomFor(document?.longSidePt),

@@ -7,7 +7,8 @@ import sumBy from 'lodash/sumBy.js';
 import sharp from 'sharp';
 import { createWorker, OEM, PSM } from 'tesseract.js';
 
-const LANGUAGES = ['eng', 'deu'];
+// German goes first: the English model is sure of a word even where it has dropped the umlauts.
+const LANGUAGES = ['deu', 'eng'];
 const CONFIDENCE = { kept: 40, sure: 80 };
 
 /** The largest picture that is read: an A4 page at 300 dpi is 9 million, an A0 plan at 150 is 35. */
@@ -64,7 +65,8 @@ export async function recognize(image) {
   for (const degrees of [0, 90, 270, 180]) {
     const reading = await readTurned(picture, degrees);
     if (!best || reading.sure > best.sure) best = reading;
-    if (best.sure >= best.seen / 2) break;
+    const wordless = degrees > 0 && best.seen + reading.seen === 0;
+    if (wordless || best.sure > best.seen / 2) break;
   }
   return { text: best.text };
 }

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { MAX_PICTURE_PIXELS } from '../../../../../domain/library/newDocument.js';
 import { OCR_PIXELS, recognize } from './ocr.js';
 import { previewOf } from './preview.js';
 
@@ -9,10 +10,21 @@ export async function open(file) {
   const image = () => sharp(file, { autoOrient: true }).flatten({ background: 'white' });
   const { width, height } = (await image().metadata()).autoOrient;
   const pixels = width * height;
-  const scale = Math.min(pixels < ENLARGE_BELOW_PIXELS ? 2 : 1, Math.sqrt(OCR_PIXELS / pixels));
+  const widthAt = (most) => Math.floor(width * Math.sqrt(most / pixels));
+  const reduce = () =>
+    image()
+      .resize(widthAt(MAX_PICTURE_PIXELS) - 1)
+      .jpeg({ quality: 85 })
+      .toBuffer();
+  const ocrWidth = Math.min(pixels < ENLARGE_BELOW_PIXELS ? 2 * width : width, widthAt(OCR_PIXELS));
   return {
     countPages: () => 1,
-    read: async () => ({ text: '', preview: await previewOf(image()), scanned: true }),
-    recognize: () => recognize(image().resize(Math.ceil(width * scale))),
+    read: async () => ({
+      text: '',
+      scanned: true,
+      preview: await previewOf(image()),
+      reduced: pixels > MAX_PICTURE_PIXELS ? await reduce() : null,
+    }),
+    recognize: () => recognize(image().resize(ocrWidth)),
   };
 }

@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import sharp from 'sharp';
+import { makePdf, write } from '../../dev/demo/library/paper.mjs';
+import { photograph } from '../../dev/demo/library/scan.mjs';
+import { MAX_PICTURE_PIXELS } from '../../domain/library/newDocument.js';
+import { brokenPdf, pdfOf, uploadPath } from '../../test/support/documents.mjs';
+import { open } from '../src/services/documents/reader/picture.js';
+import { createReader } from '../src/services/documents/readerProcess.js';
+import { jobsDone, makeOrganization, startBackend } from './support/index.js';
+
+const backend = await startBackend();
+after(() => backend.close());
+
+async function pictureOf(words) {
+  const typed = await makePdf((pdf) =>
+    write(pdf.addPage({ size: [420, 260] }), words, 30, 60, { size: 16 }),
+  );
+  return (await photograph(typed)).png().toBuffer();
+}
+
+test('scans are read in both languages and any way up, and bad files stall nothing', async () => {
+  const { admin } = await makeOrganization(backend);
+  const german = await pictureOf('Löschwasserrückhaltung für Halle 3/05');
+  const english = await pictureOf('Close the penstock before using foam');
+  const files = {
+    'torn.pdf': brokenPdf(),
+    'torn.png': german.subarray(0, 30),
+    'locked.pdf': await pdfOf(['Keys'], { userPassword: 'halligan' }),
+    'stamped.pdf': await makePdf((pdf) =>
+      pdf
+        .addPage({ size: [420, 260] })
+        .image(german, 0, 0, { width: 420 })
+        .text('Received', 30, 150),
+    ),
+    'sideways.jpg': await sharp(english).rotate(270).jpeg().toBuffer(),
+  };
+  const paths = [];
+  for (const [filename, bytes] of Object.entries(files)) {
+    paths.push(`/documents/${(await admin.post(uploadPath({ filename }), bytes)).body.remoteKey}`);
+  }
+  assert.equal((await admin.get(`${paths.at(-1)}/text`)).status, 202);
+
+  await jobsDone(backend);
+  const [tornPdf, tornPng, locked, stamped, sideways] = await Promise.all(
+    paths.map(async (path) => (await admin.get(`${path}/text`)).body),
+  );
+  assert.deepEqual(
+    [tornPdf, tornPng, locked],
+    ['unreadable', 'unreadable', 'locked'].map((reading) => ({ reading, pages: [] })),
+  );
+  assert.deepEqual((await admin.get(paths[0])).body, files['torn.pdf']);
+  assert.match(stamped.pages[0], /^Received.*Löschwasserrückhaltung für Halle 3\/05/);
+  assert.match(sideways.pages[0], /Close the penstock/);
+});
+
+test('a picture too large for a phone gets a reduced, upright copy', async () => {
+  const create = { width: 7000, height: 4000, channels: 3, background: 'white' };
+  const photo = await sharp({ create }).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  const { width, height } = await sharp((await (await open(photo)).read()).reduced).metadata();
+  assert.ok(height > width && height > 6000 && width * height <= MAX_PICTURE_PIXELS);
+});
+
+test('a reader that overruns its time is ended', async () => {
+  const ask = createReader(backend.context, 1);
+  await assert.rejects(ask({ task: 'countPages' }), /ended with SIGKILL/);
+  await assert.rejects(ask({ task: 'countPages' }), /ended with SIGKILL/);
+});

@@ -1,0 +1,36 @@
+import { after } from 'node:test';
+import { makeOrganization, startBackend, until } from '../../../backend/test/support/index.js';
+import { isBeingRead } from '../../../domain/library/newDocument.js';
+import { createLibraryStores } from '../../../src/stores/library/index.js';
+import { uploadPath } from '../../support/documents.mjs';
+import { openApp, when } from '../support/index.mjs';
+
+export const backend = await startBackend();
+after(() => backend.close());
+
+/** A new organization, with `upload` as its admin and `open(role)` for a device. */
+export async function makeLibrary(t) {
+  const org = await makeOrganization(backend);
+  return {
+    ...org,
+    upload: async (query, bytes) => (await org.admin.post(uploadPath(query), bytes)).body,
+    open: (role, device) =>
+      openApp(t, { backend, device, as: org[role], areas: [createLibraryStores] }),
+  };
+}
+
+/** Waits until the server has read `count` documents and the device holds all of each. */
+export const allArrived = (app, count) =>
+  when(app.documentFiles, ({ readiness, copies }) => {
+    const read = [...copies.values()].every(({ document }) => !isBeingRead(document));
+    return read && !readiness.busy && readiness.total === count && readiness.present === count;
+  });
+
+export const copyOf = (app, { id }) => app.documentFiles.getState().copies.get(id);
+
+export const filesUnder = (app, folder) =>
+  [...app.device.files.entries.keys()].filter((path) => path.startsWith(folder));
+
+export const search = (app, query) => app.documentSearch.getState().searchOf().everywhere(query);
+
+export const found = (app, query) => until(() => search(app, query).results[0]);

@@ -1,0 +1,54 @@
+import { expect, shown, tap } from '../support/index.mjs';
+
+/** Opens the information center from the map, once every document has arrived. */
+export async function openLibrary(page) {
+  await tap(page, 'Info');
+  await expect(shown(page, /all on this device|alle auf dem Gerät/)).toBeVisible();
+}
+
+/** Taps a control that opens the file picker, and picks paths or `{ name: content }`. */
+export async function pickFiles(page, name, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, name);
+  const inMemory = ([filename, content]) => ({
+    name: filename,
+    mimeType: '',
+    buffer: Buffer.from(content),
+  });
+  await (
+    await chooser
+  ).setFiles(Array.isArray(files) ? files : Object.entries(files).map(inMemory));
+}
+
+export const pdfView = (page) => page.getByTestId('pdf-view').filter({ visible: true });
+
+export const pageIsDrawn = (page, number) =>
+  expect(
+    pdfView(page).locator(`[data-page-number="${number}"]:not(.loadingIcon) canvas`).first(),
+  ).toBeInViewport();
+
+/** Canvas pixels for each screen pixel, in the sharpest canvas at the middle of the PDF view. */
+export const sharpnessOf = (page) =>
+  pdfView(page).evaluate((view) => {
+    const frame = view.getBoundingClientRect();
+    const [x, y] = [frame.x + frame.width / 2, frame.y + frame.height / 2];
+    const sharpness = [...view.querySelectorAll('canvas')].map((canvas) => {
+      const { left, right, top, bottom, width } = canvas.getBoundingClientRect();
+      const covers = left < x && x < right && top < y && y < bottom;
+      return covers ? canvas.width / width / globalThis.devicePixelRatio : 0;
+    });
+    return Math.max(0, ...sharpness);
+  });
+
+/** Spreads two fingers around a point, to `factor` times their distance. */
+export async function pinch(page, { x, y }, factor) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, spread) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: spread ? [-1, 1].map((side, id) => ({ id, x: x + side * spread, y })) : [],
+    });
+  await touch('touchStart', 30);
+  for (let step = 1; step <= 8; step++) await touch('touchMove', 30 * factor ** (step / 8));
+  await touch('touchEnd');
+}

@@ -1,0 +1,12 @@
+import { randomBytes } from 'node:crypto';
+import { makePdf } from '../../dev/demo/library/paper.mjs';
+
+/** A PDF with one page for each text. */
+export const pdfOf = (texts, options) =>
+  makePdf((pdf) => texts.forEach((text) => pdf.addPage().text(text)), options);
+
+/** Starts as a PDF does, and is none. */
+export const brokenPdf = (sizeBytes = 2000) =>
+  Buffer.concat([Buffer.from('%PDF-1.7\n'), randomBytes(sizeBytes)], sizeBytes);
+
+export const uploadPath = (query) => `/admin/documents?${new URLSearchParams(query)}`;
