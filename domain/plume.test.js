@@ -133,6 +133,7 @@ test('objects are listed under the area that is drawn around them', () => {
     areas.findLastIndex((area) => booleanPointInPolygon(toPosition(object), area));
   objectsByZone(RUN, objects).forEach((zone, level) => {
     assert.ok(zone.length > 0);
+    for (const entry of zone) near(entry.distanceM, distanceM(RUN, entry.object), 1e-5);
     assert.deepEqual(
       new Set(zone.map(({ object }) => object)),
       new Set(objects.filter((object) => zoneOf(object) === level)),

@@ -16,11 +16,9 @@ export function Logins({ logins = [] }) {
     <fieldset className="logins">
       <legend>Demo logins (click to fill in)</legend>
       {logins.map((account) => (
-        <button key={account.login} onClick={() => fillIn(account)}>
-          <span>{account.role}</span>
-          <code>
-            {account.login} / {account.password}
-          </code>
+        <button key={account.login} title={account.role} onClick={() => fillIn(account)}>
+          <span>{account.login}</span>
+          <code>{account.password}</code>
         </button>
       ))}
     </fieldset>

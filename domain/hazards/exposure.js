@@ -1,13 +1,18 @@
-import sortBy from 'lodash/sortBy.js';
-import { bboxContains, bboxOf, bearingDeg, distanceM, growBbox, RADIANS } from '../geo.js';
-import { CAUTION_SWEEP_DEG, cautionAreaOf, oppositeDeg } from '../plume.js';
+import partition from 'lodash/partition.js';
+import { METRES_PER_DEGREE, RADIANS } from '../geo.js';
+import { CAUTION_SWEEP_DEG, cautionAreaOf, plumeContours, releaseOf } from '../plume.js';
 import { concentrationMgM3 } from './dispersion.js';
 
-const FIRST_TYPES = ['school', 'hospital'];
 // An object is stored as a point but has a size, so one this close to the source is at it.
 const AT_SOURCE_M = 10;
+const SWEEP_COSINE = Math.cos(CAUTION_SWEEP_DEG * RADIANS);
 
-export const isSensitive = (object) => FIRST_TYPES.includes(object.type);
+export const isSensitive = ({ type }) => type === 'school' || type === 'hospital';
+
+function ordered(zone) {
+  zone.sort((a, b) => a.distanceM - b.distanceM);
+  return partition(zone, ({ object }) => isSensitive(object)).flat();
+}
 
 /**
  * The objects that a run reaches, each listed once: `zones[3]` are those inside the highest
@@ -15,25 +20,35 @@ export const isSensitive = (object) => FIRST_TYPES.includes(object.type);
  * Entries are `{ object, distanceM }`, schools and hospitals first and then by distance.
  */
 export function objectsByZone(run, objects) {
+  const release = releaseOf(run);
+  const { lat, lon, thresholds } = run;
   const { reachM, calm } = cautionAreaOf(run).properties;
-  const around = growBbox(bboxOf([run]), reachM + AT_SOURCE_M);
-  const towardDeg = oppositeDeg(run.windDirDeg);
+  const [widest] = plumeContours({ ...release, thresholds: [Math.min(...thresholds)] }).features;
+  const [sinLat, cosLat] = [Math.sin, Math.cos].map((of) => of(lat * RADIANS));
+  const [sinWind, cosWind] = [Math.sin, Math.cos].map((of) => of(release.windTowardDeg * RADIANS));
 
-  function zoneOf(object, metres) {
-    if (metres <= AT_SOURCE_M) return run.thresholds.length;
-    if (metres > reachM) return null;
-    const off = (bearingDeg(run, object) - towardDeg) * RADIANS;
-    const mgM3 = concentrationMgM3(run, metres * Math.cos(off), metres * Math.sin(off));
-    const exceeded = run.thresholds.filter((threshold) => mgM3 >= threshold).length;
-    const swept = calm || Math.cos(off) >= Math.cos(CAUTION_SWEEP_DEG * RADIANS);
-    return exceeded || swept ? exceeded : null;
+  function zoneAt(x, y, distanceM) {
+    if (distanceM <= AT_SOURCE_M) return thresholds.length;
+    const mgM3 = 2 * Math.abs(y) > widest.properties.widthM ? 0 : concentrationMgM3(run, x, y);
+    const exceeded = mgM3 && thresholds.filter((threshold) => mgM3 >= threshold).length;
+    return exceeded || calm || x >= distanceM * SWEEP_COSINE ? exceeded : -1;
   }
 
-  const zones = [[], ...run.thresholds.map(() => [])];
+  const zones = [[], ...thresholds.map(() => [])];
   for (const object of objects) {
-    if (!bboxContains(around, object)) continue;
-    const metres = distanceM(run, object);
-    zones[zoneOf(object, metres)]?.push({ object, distanceM: metres });
+    // This runs on each keystroke, so it uses a series that is true to centimetres within 10 km.
+    const up = object.lat - lat;
+    const across = object.lon - lon;
+    const east = across * (cosLat - sinLat * up * RADIANS) * METRES_PER_DEGREE;
+    const north = up * METRES_PER_DEGREE + (east * sinLat * across * RADIANS) / 2;
+    const distanceM = Math.sqrt(east * east + north * north);
+    if (distanceM > reachM && distanceM > AT_SOURCE_M) continue;
+    const zone = zoneAt(
+      east * sinWind + north * cosWind,
+      east * cosWind - north * sinWind,
+      distanceM,
+    );
+    if (zone >= 0) zones[zone].push({ object, distanceM });
   }
-  return zones.map((zone) => sortBy(zone, [({ object }) => !isSensitive(object), 'distanceM']));
+  return zones.map(ordered);
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { stopFeedRounds } from '../../../backend/test/hazards/support.js';
 import { jobsDone, makeOrganization, startBackend } from '../../../backend/test/support/index.js';
 import { startFeeds } from '../../../dev/feeds/index.mjs';
 import { MINUTE_MS } from '../../../domain/hazards/freshness.js';
@@ -13,7 +14,7 @@ const LAYERS = ['weather', 'radar', 'gauges'];
 
 const feeds = await startFeeds({ town: { center: TOWN } });
 const backend = await startBackend({ env: { ...feeds.env, GAUGES_TIDAL: '' } });
-await backend.context.jobs.boss.unschedule('keep-feeds');
+await stopFeedRounds(backend);
 const { member } = await makeOrganization(backend);
 await Promise.all(LAYERS.map((layer) => member.get(`/${layer}?lat=50&lon=8&bbox=8,50,8,50`)));
 await jobsDone(backend);
