@@ -3,7 +3,6 @@ import { bearingDeg, destination, distanceM } from '../../domain/geo.js';
 import { fromPosition } from '../../domain/geojson.js';
 import { pointAlong } from '../../domain/routing/lines.js';
 import { circleAround } from '../../domain/situation/shapes.js';
-import { drawRoads } from '../support/roads.mjs';
 import { joinIncident, pushRecords } from './incidents/steps.mjs';
 import {
   audit,
@@ -17,6 +16,7 @@ import {
   test,
 } from './support/index.mjs';
 import { cameraOf, jumpTo, mapIdle, renderedFeatures, sourceFeatures } from './support/map.mjs';
+import { getReady } from './support/regions.mjs';
 
 const objectNamed = ({ town }, name) => town.objects.find((object) => object.name === name);
 const moveTo = (page, { lat, lon }, headingDeg = null) =>
@@ -38,8 +38,7 @@ test('offline, one tap guides a crew to the incident, around a wrong turn, to it
   const commander = await station.as('commander');
   const { lat, lon } = objectNamed(station, 'General hospital');
   const page = await open('member');
-  await tap(page, /^Get ready for offline use/);
-  await expect(shown(page, 'Ready for offline use')).toBeVisible({ timeout: 120_000 });
+  await getReady(page);
   const [incident] = await pushRecords(commander, 'incidents', [{ title: 'Ward fire', lat, lon }]);
   const circle = { kind: 'polygon', color: '#e53935', ...circleAround(incident, 100) };
   await pushRecords(commander, 'drawings', [{ incidentId: incident.id, ...circle }]);
@@ -135,9 +134,11 @@ test('with no roads and no connection it shows the direct line and its bearing',
 
 test('an admin uploads map data, hears what is wrong with a file, and sets the vehicle', async ({
   open,
+  station,
 }) => {
   const page = await open('admin');
-  const file = writePbf(drawRoads('A-------B', { AB: {} }));
+  const nodes = [0, 400].map((id) => ({ id, ...destination(station.town.center, id, 90) }));
+  const file = writePbf({ nodes, ways: [{ id: 1, refs: [0, 400], tags: { highway: 'road' } }] });
   async function upload(name, buffer) {
     const chooser = page.waitForEvent('filechooser');
     await tap(page, 'Upload a newer extract');
@@ -162,7 +163,7 @@ test('an admin uploads map data, hears what is wrong with a file, and sets the v
     shown(page, /^half.osm.pbf was not loaded. The file is damaged.*stays in service.$/),
   ).toBeVisible();
   await audit(page, 'map-data-failed');
-  await upload('elsewhere.osm.pbf', file);
+  await upload('one-road.osm.pbf', file);
   await expect(shown(page, /^400 m of roads · 0 addresses/)).toBeVisible();
   await expect(shown(page, 'The extract does not cover this region')).toBeVisible();
   await audit(page, 'map-data');

@@ -10,7 +10,7 @@ import { splitRoads } from './splitRoads.js';
  * The road graph file of a whole extract, from what the collector kept of it. `edition` names the
  * extract: only graphs of one edition share their edge ids and can be driven across.
  */
-export function buildGraph(extract, edition) {
+export function buildGraph(extract, edition, regionBoxes = []) {
   const allEdges = splitRoads(extract);
   const islands = findIslands(allEdges);
   const kept = new Set(islands);
@@ -23,6 +23,6 @@ export function buildGraph(extract, edition) {
   // There is room to turn around at a junction, and no other choice at a dead end.
   for (const node of nodes) node.turning = node.degree !== 2;
   const trails = banTrails(edges, extract.restrictions);
-  islands.forEach(measureLandmarks);
+  for (const island of islands) measureLandmarks(island, regionBoxes);
   return packGraph(edges, { edition, bbox: bboxOf(nodes), ...trails });
 }

@@ -1,12 +1,15 @@
 import FlatQueue from 'flatqueue';
 import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
+import { bboxContains } from '../../geo.js';
 import { LANDMARKS } from '../graphFile.js';
 import { RANK } from '../ranks.js';
 import { otherEnd } from './islands.js';
 
 // Nearly two hours. Capping a cost keeps it fit to steer by.
 const FARTHEST = 0xffff;
+// A landmark helps most near a trip's ends, so all but these go where the devices route.
+const FAR_LANDMARKS = 3;
 
 /** `links` holds, for each node, its neighbours and the costs to them in turn. */
 function costsFrom(landmark, links) {
@@ -32,7 +35,7 @@ function costsFrom(landmark, links) {
  * every node its cost to each. The costs ignore one-ways, turns and limits, so they never differ
  * between two nodes by more than the drive between them, for any vehicle and in any region.
  */
-export function measureLandmarks({ nodes }) {
+export function measureLandmarks({ nodes }, regionBoxes) {
   nodes.forEach((node, row) => (node.row = row));
   const links = nodes.map((node) =>
     node.edges.flatMap((edge) => [otherEnd(edge, node).row, edge.cost]),
@@ -40,10 +43,14 @@ export function measureLandmarks({ nodes }) {
   const candidates = range(nodes.length).filter((row) =>
     nodes[row].edges.some(({ kind }) => kind.rank < RANK.lane),
   );
+  const inRegions = candidates.filter((row) =>
+    regionBoxes.some((box) => bboxContains(box, nodes[row])),
+  );
   const table = new Uint16Array(nodes.length * LANDMARKS);
   const toNearest = costsFrom(0, links);
   for (let landmark = 0; landmark < LANDMARKS; landmark++) {
-    const costs = costsFrom(maxBy(candidates, (row) => toNearest[row]) ?? 0, links);
+    const among = landmark >= FAR_LANDMARKS && inRegions.length > 0 ? inRegions : candidates;
+    const costs = costsFrom(maxBy(among, (row) => toNearest[row]) ?? 0, links);
     for (let row = 0; row < costs.length; row++) {
       table[row * LANDMARKS + landmark] = costs[row];
       if (landmark === 0 || costs[row] < toNearest[row]) toNearest[row] = costs[row];

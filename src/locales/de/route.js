@@ -143,6 +143,7 @@ export default {
     map_file_unsupported:
       'Die Datei enthält den Bearbeitungsverlauf oder ist ungewöhnlich komprimiert. Nehmen Sie einen normalen Auszug.',
     map_file_no_roads: 'Die Datei enthält keine befahrbaren Straßen.',
+    map_file_elsewhere: 'Die Datei deckt keine Ihrer Regionen ab.',
     map_load_failed:
       'Der Server konnte sie nicht verarbeiten. Versuchen Sie einen kleineren Auszug oder fragen Sie den Betreiber.',
     roads_version:

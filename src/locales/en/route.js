@@ -141,6 +141,7 @@ export default {
     map_file_unsupported:
       'The file holds edit history or has an unusual compression. Use an ordinary extract.',
     map_file_no_roads: 'The file holds no roads that an engine can use.',
+    map_file_elsewhere: 'The file covers none of your regions.',
     map_load_failed: 'The server could not process it. Try a smaller extract, or ask its operator.',
     roads_version: 'These roads were made for another version of Cordon. Update the app.',
   },

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { bboxOf, growBbox } from '../../../domain/geo.js';
 import { Button, Card, Sheet } from '../../components/index.js';
 import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
@@ -7,6 +9,7 @@ import { HazardWarnings } from './HazardWarnings.js';
 import { LastStretch } from './LastStretch.js';
 
 const SAME_SITE_M = 100;
+const SURROUNDINGS_M = 150;
 
 /** What a crew needs as it gets off: the plans of the place, and water. */
 export function ArrivedSheet({ onClose }) {
@@ -14,6 +17,11 @@ export function ArrivedSheet({ onClose }) {
   const { objectAt } = useServices().places.getState();
   const to = useAppStore('guidance', (guidance) => guidance.to);
   const object = useAppStore('records', () => objectAt(to, SAME_SITE_M));
+  const fit = useAppStore('map', (map) => map.fit);
+  useEffect(() => {
+    fit(growBbox(bboxOf([to]), SURROUNDINGS_M));
+  }, [fit, to]);
+
   return (
     <Sheet
       title={t('route.arrived')}

@@ -7,6 +7,7 @@ import { useText } from '../../context/text.js';
 import { pinLayer } from '../../services/map/selectionLayer.js';
 import { routeLayer } from '../../services/route/routeLayer.js';
 import { topTool } from '../../stores/map/tools.js';
+import { samePoint } from '../../stores/route/guidance.js';
 import { ORDER, useMapLayer } from '../map/useMapLayer.js';
 import { useMapMargins } from '../map/useMapMargins.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
@@ -44,6 +45,7 @@ export function RouteOverlay() {
   const { toast } = useDialogs();
   const { status, route, progress, from, to, end } = useAppStore('guidance');
   const night = useAppStore('map', (map) => map.night);
+  const toIncident = useAppStore('incident', ({ active }) => active && to && samePoint(active, to));
   const toolOpen = useAppStore('map', ({ tool }) => tool?.name === 'navigate');
   const toolShown = useAppStore('map', (map) => topTool(map)?.name === 'navigate');
 
@@ -53,7 +55,7 @@ export function RouteOverlay() {
   );
   const pin = useMemo(() => to && pinLayer('route-goal', to), [to]);
   useMapLayer('route', ORDER.route, line);
-  useMapLayer('route-goal', ORDER.selection, pin);
+  useMapLayer('route-goal', ORDER.selection, toIncident ? null : pin);
 
   const arrivedUnseen = status === 'arrived' && !toolOpen;
   useEffect(() => {

@@ -39,7 +39,7 @@ export function StartSheet({ onClose }) {
         title={t(denied ? 'route.needsStart' : 'route.locating')}
         subtitle={to && t('route.to', { title: to.title })}
         onClose={onClose}
-        footer={<Button icon="pin" label={t('route.setStart')} onPress={chooseStart} />}
+        footer={<Button icon="location" label={t('route.setStart')} onPress={chooseStart} />}
       >
         <Notice
           tone={denied ? 'warning' : 'muted'}

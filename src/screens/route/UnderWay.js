@@ -74,7 +74,7 @@ export function UnderWay({ onEnd }) {
       ) : (
         <Button
           grow
-          icon="pin"
+          icon="location"
           variant="secondary"
           label={t('route.moveStart')}
           onPress={moveStart}

@@ -25,10 +25,12 @@ export function useRouteCamera() {
     if (from) map.getState().fit(bboxOf([from, to, ...line]), { maxZoom: DRIVING_ZOOM });
   }
 
-  const frame = useEffectEvent(() => hasLocked.current || (driving ? recenter() : showAll()));
-  useEffect(() => {
-    frame();
-  }, [route, driving]);
+  const frame = useEffectEvent(() => {
+    if (hasLocked.current) return;
+    if (driving || (map.getState().following && guidance.getState().from?.live)) recenter();
+    else showAll();
+  });
+  useEffect(() => frame(), [route, driving]);
 
   return { recenter, showAll };
 }

@@ -9,9 +9,9 @@ export function createAnnouncer({ device, settings }) {
   function sentencesFor(text, now, before) {
     const { status, route, progress, warnings } = now;
     const entered = (wanted) => status === wanted && before.status !== wanted;
-    if (entered('arrived')) return [spokenArrival(text, route, now.to)];
-
-    const sentences = entered('direct') ? [text.t('route.say.direct')] : [];
+    const sentences = [];
+    if (entered('arrived')) sentences.push(spokenArrival(text, route, now.to));
+    if (entered('direct')) sentences.push(text.t('route.say.direct'));
     if (status === 'guiding' && !now.rerouting) {
       if (route !== before.route) cueAt = createCues(route);
       const cue = cueAt(progress, now.from.speedMs);

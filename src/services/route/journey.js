@@ -37,21 +37,16 @@ export function createJourney(services, to, signal, report) {
   function show() {
     const progress = track && progressOn(track, from, lastM);
     const route = track?.route ?? null;
+    if (!track) hazards = noRoute ? hazardsAlong([from, to], records.getState()) : [];
+    const warnings = warningsAt(hazards, progress?.atM ?? 0);
     if (hasArrived(progress)) {
-      report({ status: 'arrived', from, route, progress: null, rerouting: false });
+      report({ status: 'arrived', from, route, progress: null, rerouting: false, warnings });
       return null;
     }
     if (progress?.astray <= 1) lastM = progress.atM;
-    report({
-      status: track ? 'guiding' : noRoute ? 'direct' : 'planning',
-      from,
-      route,
-      progress,
-      rerouting: Boolean(track) && plans.ended < plans.begun,
-      warnings: track
-        ? warningsAt(hazards, progress.atM)
-        : warningsAt(hazardsAlong([from, to], records.getState()), 0),
-    });
+    const status = track ? 'guiding' : noRoute ? 'direct' : 'planning';
+    const rerouting = Boolean(track) && plans.ended < plans.begun;
+    report({ status, from, route, progress, rerouting, warnings });
     return progress;
   }
 

@@ -24,7 +24,7 @@ export const incidentPlace = ({ lat, lon, title, address }) => ({
   address,
 });
 
-const samePoint = (a, b) => a.lat === b.lat && a.lon === b.lon;
+export const samePoint = (a, b) => a.lat === b.lat && a.lon === b.lon;
 
 /**
  * Navigation, which goes on whatever is on the screen. `status` is 'idle', 'locating' (no start

@@ -37,7 +37,11 @@ function cutRegion(graph, { addresses, rivers }, { id, bbox }) {
 export async function buildExtract({ path, regions, progress }) {
   const read = await readExtract(path, (fraction) => (progress[0] = 0.55 * fraction));
   progress[0] = 0.6;
-  const roads = buildGraph(read, randomUUID());
+  const roads = buildGraph(
+    read,
+    randomUUID(),
+    regions.map(({ bbox }) => bbox),
+  );
   const graph = loadGraph(roads);
   progress[0] = 0.75;
   const whole = filesOf(roads, graph, read.addresses, graph.bbox);

@@ -27,6 +27,13 @@ async function build({ db, workers }, orgId, { path, sizeBytes, onProgress }) {
   }
 }
 
+/** The file of another district would take the roads off every device. */
+async function refuseElsewhere(db, orgId, cuts) {
+  const hasRoads = ({ roadKm }) => roadKm > 0;
+  if (cuts.some(hasRoads) || !(await listRecords(db, orgId, 'mapData')).some(hasRoads)) return;
+  throw new Problem('map_file_elsewhere', 'The file covers none of the regions.');
+}
+
 /**
  * Builds roads and addresses from an .osm.pbf file, for the whole of it and for each region, and
  * puts them into service in one step. Resolves to the extract, or to null if the upload
@@ -36,6 +43,7 @@ export async function loadExtract(context, actor, { path, filename, uploadKey, o
   const { orgId } = actor;
   const { size: sizeBytes } = await stat(path);
   const built = await build(context, orgId, { path, sizeBytes, onProgress });
+  await refuseElsewhere(context.db, orgId, built.cuts);
   const stored = await storeEach(context, orgId, [built.whole, ...built.cuts]);
   const [whole, ...cuts] = stored;
 
