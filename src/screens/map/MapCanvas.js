@@ -5,10 +5,10 @@ import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { overlaysOf } from '../../services/map/overlays.js';
 import { pinPlace } from '../../services/map/place.js';
-import { topTool } from '../../stores/map/tools.js';
+import { PASSING, topTool } from '../../stores/map/tools.js';
 
 // A tap beside them closes these sheets, since they hold nothing that could be lost.
-const PASSING = ['place', 'layers', 'search'];
+const LIGHT_SHEETS = ['place', ...PASSING];
 
 /** The home screen's map view, tied to the stores. */
 export function MapCanvas(viewProps) {
@@ -23,7 +23,7 @@ export function MapCanvas(viewProps) {
   function onPress(at) {
     Keyboard.dismiss();
     if (drawn.getState().touch('onPress', at)) return;
-    if (PASSING.includes(topTool(map.getState())?.name)) closeTool();
+    if (LIGHT_SHEETS.includes(topTool(map.getState())?.name)) closeTool();
   }
 
   function onLongPress(at) {

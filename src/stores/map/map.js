@@ -21,13 +21,15 @@ const SUN_CHECK_MS = 60_000;
 
 export function createMapStore(services, position) {
   const { device, prefs, records, settings, signal, sync } = services;
-  let headingUp = false;
+  // The zoom is used once, on the first fix.
+  let [headingUp, zoom] = [false, undefined];
 
-  function follow(zoom) {
+  function follow() {
     const { fix } = position.getState();
     if (!fix || !map.getState().following) return;
     const camera = { center: fix, zoom, bearing: headingUp ? courseOf(fix) : undefined };
     map.getState().moveTo(camera, { following: true, durationMs: FOLLOW_MS });
+    zoom = undefined;
   }
 
   const map = createStore((set, get) => ({
@@ -43,9 +45,13 @@ export function createMapStore(services, position) {
       prefs.set(SAVED_LAYERS, get().layers);
     },
     setFollowing(following, options = {}) {
-      headingUp = Boolean(options.headingUp);
+      ({ headingUp, zoom } = options);
       set({ following });
-      follow(options.zoom);
+      follow();
+    },
+    turnNorth() {
+      headingUp = false;
+      get().moveTo({ bearing: 0 });
     },
     setBaseMap: (baseMap) => set({ baseMap }),
   }));
@@ -76,7 +82,7 @@ export function createMapStore(services, position) {
     () => clearInterval(sunTimer),
     settings.subscribe(chooseStyle),
     map.subscribe((now, before) => now.camera !== before.camera && chooseStyle()),
-    position.subscribe(() => follow()),
+    position.subscribe(follow),
     ...[records, sync, position].map((store) => store.subscribe(goHome)),
   );
   goHome();

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact.js';
 
-// These only lead somewhere else, so nobody comes back to them.
-const MENUS = ['layers', 'search'];
+/** These hold nothing to come back to, so they give way to the next sheet. */
+export const PASSING = ['layers', 'search', 'weather', 'gauge'];
 
 /**
  * The sheets over the map. `tool` is the one that the user opened. `peeks` lie over it for a moment
@@ -26,7 +26,7 @@ export function createToolSlice(set, get) {
     /** A sheet takes the place of one of its own kind. With `over`, the open tool always stays. */
     peek(name, params, { over = false } = {}) {
       const { tool, peeks } = get();
-      const stays = (open) => (over && open === tool) || ![name, ...MENUS].includes(open.name);
+      const stays = (open) => (over && open === tool) || ![name, ...PASSING].includes(open.name);
       const [first, ...others] = [...compact([tool, ...peeks]).filter(stays), entry(name, params)];
       keepPeeks(others, { tool: first });
     },

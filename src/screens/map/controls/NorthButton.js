@@ -8,10 +8,10 @@ import { useText } from '../../../context/text.js';
 export function NorthButton() {
   const { t } = useText();
   const bearing = useAppStore('map', (map) => Math.round(map.camera.bearing) % 360);
-  const moveTo = useAppStore('map', (map) => map.moveTo);
+  const turnNorth = useAppStore('map', (map) => map.turnNorth);
   if (!bearing) return null;
   return (
-    <Touchable label={t('map.north')} onPress={() => moveTo({ bearing: 0 })} style={styles.button}>
+    <Touchable label={t('map.north')} onPress={turnNorth} style={styles.button}>
       <View aria-hidden style={{ transform: [{ rotate: `${-bearing}deg` }] }}>
         <Svg width={32} height={32} viewBox="-16 -16 32 32">
           <Path d="M0-16 6 0H-6Z" fill={colors.red} />
