@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { createMapPacks } from '../../src/device/mapPacks.js';
 import { downloadPack } from '../../src/services/regions/downloadPack.js';
 import { downloadRegion } from '../../src/services/regions/downloadRegion.js';
-import { EXPECTED_OF_MAP_PACKS, observeMapPacks } from '../contract/mapPacks.js';
+import { EXPECTED_OF_MAP_PACKS, observeMapPacks } from '../contract/mapPacks.mjs';
 import { loadSteadily, restartMapbox, tileStore } from '../doubles/mapboxOffline.js';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { mapboxToken: 'pk.test' } } }));

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { coverageLayer, regionOutlinesLayer } from '../../../src/services/regions/coverageLayer.js';
-import { boxUnder, frameAround } from '../../../src/services/regions/framing.js';
+import { boxUnder, createFrameReader, frameAround } from '../../../src/services/regions/framing.js';
 import { createProgressMeter } from '../../../src/services/regions/progressMeter.js';
-import { EXPECTED_OF_MAP_PACKS, observeMapPacks } from '../../contract/mapPacks.js';
+import { EXPECTED_OF_MAP_PACKS, observeMapPacks } from '../../contract/mapPacks.mjs';
 import { createMapPacks } from '../../fakes/mapPacks.js';
 import { assertValidLayer } from '../../support/styleSpec.mjs';
 
@@ -54,4 +54,18 @@ test('the frame around a box covers that box', () => {
     }),
     { seed: 112 },
   );
+});
+
+test('a hand moves the framed box, and a keyboard that shrinks the map does not', () => {
+  const [tall, shrinking, short] = [400, 300, 200].map((height) =>
+    frameAround(BOX, { width: 400, height }),
+  );
+  const reader = createFrameReader();
+  [tall, shrinking, short].forEach(reader.expect);
+  assert.equal(reader.read(shrinking, short, BOX), null);
+  assert.equal(reader.read(short, short, BOX), BOX);
+
+  const moved = { ...short, center: { ...short.center, lon: 9.05 } };
+  assert.equal(reader.read(moved, short, BOX)[0].toFixed(3), '9.000');
+  assert.equal(reader.read(moved, tall, BOX), null);
 });

@@ -24,7 +24,9 @@ export function Frame({ room, size, tooLarge, onResize }) {
     .onEnd((event) => onResize(pulled(event)))
     .onFinalize(() => setDragged(null));
 
-  const [left, top] = [(room.width - width) / 2, (room.height - height) / 2];
+  const [left, top] = [room.width - width, room.height - height].map((spare) =>
+    Math.max(0, spare / 2),
+  );
   const margins = {
     borderLeftWidth: left,
     borderRightWidth: left,

@@ -1,11 +1,16 @@
-import { useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampZoom } from '../../../../domain/viewport.js';
 import { IconButton, space, target } from '../../../components/index.js';
 import { useAppStore } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { regionOutlinesLayer } from '../../../services/regions/coverageLayer.js';
-import { boxUnder, FRAME_PADDING, frameAround } from '../../../services/regions/framing.js';
+import {
+  boxUnder,
+  createFrameReader,
+  FRAME_PADDING,
+  frameAround,
+} from '../../../services/regions/framing.js';
 import { MapPreview } from '../../map/MapPreview.js';
 import { Frame } from './Frame.js';
 
@@ -18,67 +23,66 @@ export function FramingMap({ bbox, others, tooLarge, onChange, style }) {
   const descriptions = useMemo(() => [regionOutlinesLayer(others, { night })], [others, night]);
   const [room, setRoom] = useState(null);
   const [fitted, setFitted] = useState(bbox);
-  const touched = useRef(false);
+  const [reader] = useState(createFrameReader);
+  const frame = useMemo(() => room && frameAround(fitted, room), [fitted, room]);
+  useLayoutEffect(() => {
+    if (frame) reader.expect(frame);
+  }, [reader, frame]);
 
-  const { width, height } = room ? frameAround(fitted, room) : {};
-
-  function fit(box) {
-    touched.current = false;
-    setFitted(box);
+  function follow(camera) {
+    const box = reader.read(camera, frame, fitted);
+    if (box) onChange(box);
   }
 
   function reframe(change) {
-    const frame = frameAround(bbox, room);
-    const box = boxUnder({ ...frame, ...change(frame) });
-    fit(box);
+    const now = frameAround(bbox, room);
+    const box = boxUnder({ ...now, ...change(now) });
+    setFitted(box);
     onChange(box);
   }
 
   function measure({ nativeEvent: { layout } }) {
     if (!layout.width || !layout.height) return;
-    fit(bbox);
+    setFitted(bbox);
     setRoom(layout);
   }
 
   const zoomBy = (step) => reframe(({ zoom }) => ({ zoom: clampZoom(zoom + step, CLOSEST_ZOOM) }));
   return (
     <View style={style} onLayout={measure}>
-      <MapPreview
-        interactive
-        bbox={fitted}
-        padding={FRAME_PADDING}
-        descriptions={descriptions}
-        onCamera={(_camera, byUser) => {
-          if (byUser) touched.current = true;
-        }}
-        onIdle={(camera) => touched.current && onChange(boxUnder({ ...camera, width, height }))}
-        style={styles.map}
-      >
-        {room && (
+      {frame && (
+        <MapPreview
+          interactive
+          bbox={fitted}
+          padding={FRAME_PADDING}
+          descriptions={descriptions}
+          onIdle={follow}
+          style={styles.map}
+        >
           <Frame
             room={room}
-            size={{ width, height }}
+            size={frame}
             tooLarge={tooLarge}
             onResize={(size) => reframe(() => size)}
           />
-        )}
-        <View style={styles.buttons}>
-          <IconButton
-            overMap
-            size={target.least}
-            icon="add"
-            label={t('regions.editor.smaller')}
-            onPress={() => zoomBy(0.5)}
-          />
-          <IconButton
-            overMap
-            size={target.least}
-            icon="remove"
-            label={t('regions.editor.larger')}
-            onPress={() => zoomBy(-0.5)}
-          />
-        </View>
-      </MapPreview>
+          <View style={styles.buttons}>
+            <IconButton
+              overMap
+              size={target.least}
+              icon="add"
+              label={t('regions.editor.smaller')}
+              onPress={() => zoomBy(tooLarge ? 1 : 0.5)}
+            />
+            <IconButton
+              overMap
+              size={target.least}
+              icon="remove"
+              label={t('regions.editor.larger')}
+              onPress={() => zoomBy(-0.5)}
+            />
+          </View>
+        </MapPreview>
+      )}
     </View>
   );
 }

@@ -10,20 +10,22 @@ import { useText } from '../../../context/text.js';
 
 const FIRST_REACH_M = 3000;
 const TOWN_ZOOM = 8;
+const CONTINENTS = [-70, -10, 70, 70];
 
-/** A new region starts where the map was left or, if that shows no town yet, where the device is. */
-function newRegion({ map, position, records }) {
-  const { center, zoom } = map.getState().camera;
-  const around = zoom < TOWN_ZOOM ? (position.getState().fix ?? center) : center;
-  const required = records.getState().regions.length === 0;
-  return {
-    name: '',
-    bbox: growBbox(bboxOf([around]), FIRST_REACH_M),
-    minZoom: 0,
-    maxZoom: MAX_ZOOM,
-    required,
-  };
+/** Where the map was left or, if that shows no town yet, where the device is. */
+function firstBox({ map, position }) {
+  const { camera, focus } = map.getState();
+  const around = camera.zoom < TOWN_ZOOM ? position.getState().fix : focus();
+  return around ? growBbox(bboxOf([around]), FIRST_REACH_M) : CONTINENTS;
 }
+
+const newRegion = (services) => ({
+  name: '',
+  bbox: firstBox(services),
+  minZoom: 0,
+  maxZoom: MAX_ZOOM,
+  required: services.records.getState().regions.length === 0,
+});
 
 export function useRegionForm(id) {
   const { t } = useText();
