@@ -17,6 +17,8 @@ import {
 import { useAppStore, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { shareList } from '../../../services/lists/shareList.js';
+import { hydrantIcon } from '../../../services/map/placesLayer.js';
+import { PlaceIcon } from '../../map/place/PlaceIcon.js';
 import { useShowOnMap } from '../../map/useShowOnMap.js';
 import { SyncTag } from '../../settings/SyncTag.js';
 import { placeOf } from './placeOf.js';
@@ -43,11 +45,10 @@ function PlaceRow({ collection, record }) {
     collection === 'objects'
       ? [t(`object.type.${record.type}`), record.address]
       : [t(`hydrant.status.${record.status}`), record.flowLpm && format.flow(record.flowLpm)];
-  const defect = record.status === 'defect';
+  const icon = collection === 'objects' ? `object-${record.type}` : hydrantIcon(record);
   return (
     <Row
-      icon={defect ? 'construct' : ICONS[collection]}
-      iconTone={defect ? 'warning' : 'plain'}
+      leading={<PlaceIcon name={icon} />}
       title={place.title}
       subtitle={facts.filter(Boolean).join(' · ')}
       onPress={() => showOnMap('place', { place })}
