@@ -1,9 +1,11 @@
+import upperFirst from 'lodash/upperFirst.js';
 import { coalesce } from './pacing.js';
 import { createEntries } from './storage/entries.js';
 
 const FORMAT = 1;
 const KEY = 'log';
 const SHARED_FILE = 'exports/cordon-log.txt';
+const NO_FAULTS = ['cancelled', 'offline'];
 const MOST_LINES = 300;
 const MOST_CHARACTERS = 300;
 
@@ -15,7 +17,7 @@ export function createLog(device) {
   const store = coalesce(() => entries.set(KEY, lines).catch(() => {}));
 
   function add(level, text) {
-    const message = text.slice(0, MOST_CHARACTERS);
+    const message = upperFirst(text.slice(0, MOST_CHARACTERS));
     const repeated = lines[0]?.message === message;
     const line = {
       at: device.clock.now(),
@@ -30,7 +32,7 @@ export function createLog(device) {
   return {
     info: (message) => add('info', message),
     error(message, error) {
-      if (error?.code === 'cancelled') return;
+      if (NO_FAULTS.includes(error?.code)) return;
       add('error', [...new Set([message, error?.code, error?.message])].filter(Boolean).join(': '));
     },
     /** Newest first. */

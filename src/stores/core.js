@@ -7,10 +7,14 @@ import { watchSession } from './session/watch.js';
 import { createSettings } from './settings.js';
 
 /** `online` means that our backend answered the last request. */
-const createConnection = () =>
+const createConnection = (log) =>
   createStore((set, get) => ({
     online: false,
-    report: (online) => online !== get().online && set({ online }),
+    report(online) {
+      if (online === get().online) return;
+      log.info(online ? 'connected to the server' : 'lost the connection to the server');
+      set({ online });
+    },
   }));
 
 /**
@@ -19,7 +23,7 @@ const createConnection = () =>
  */
 export function createCore(device, withAreaStores) {
   const log = createLog(device);
-  const connection = createConnection();
+  const connection = createConnection(log);
   const core = {
     device,
     log,

@@ -29,7 +29,7 @@ export default {
     synced: 'Sync finished',
     account: 'Account',
     offlineUnlock: 'Offline unlock',
-    offlineUnlockHint: 'Until {{date}}. Each connection extends it.',
+    offlineUnlockHint: 'Until {{date}} · renews online',
     lock: 'Biometric lock',
     lockHint: 'At start and after {{minutes}} min away. Never during an incident or navigation.',
     noScreenLock: 'Set up a screen lock in this device’s settings first. A passcode is enough.',

@@ -8,7 +8,7 @@ const SHORT_BELOW = 720;
 export function Gate({ subtitle, children }) {
   const short = useWindowDimensions().height < SHORT_BELOW;
   return (
-    <Screen>
+    <Screen full>
       <LanguageButton />
       <View style={[styles.column, !short && styles.lifted]}>
         <View style={[styles.brand, !short && styles.roomy]}>

@@ -18,11 +18,11 @@ export function SettingsScreen({ navigation }) {
       <View style={[styles.cards, wide && styles.beside]}>
         <View style={column}>
           <SyncCard />
-          <AccountCard />
-        </View>
-        <View style={column}>
           <DisplayCard />
           <VehicleCard />
+        </View>
+        <View style={column}>
+          <AccountCard />
           <Card title={t('settings.device')}>
             <Row
               icon="server-outline"

@@ -5,8 +5,8 @@ const FORMAT = 1;
 const KEY = 'session';
 
 /**
- * Whose data is on the device: `{ user, organization, login, allowance, holding, ended }`.
- * `ended` says why that account has to sign in again.
+ * Whose data is on the device: `{ ownerId, user, organization, login, allowance, holding, ended }`.
+ * `ownerId` is the user id in that account's keys, and `ended` says why it has to sign in again.
  */
 export function createStoredSession({ device, log }) {
   const entries = createEntries(device.storage, FORMAT);

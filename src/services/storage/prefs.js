@@ -4,9 +4,9 @@ import { createEntries } from './entries.js';
 const FORMAT = 1;
 
 /** An account's small values, read once and then served from memory. */
-export async function loadPrefs({ device, log, user }) {
+export async function loadPrefs({ device, log, ownerId }) {
   const entries = createEntries(device.storage, FORMAT);
-  const prefix = `prefs/${user.id}/`;
+  const prefix = `prefs/${ownerId}/`;
   const values = new Map(await entries.under(prefix));
   const inOrder = pLimit(1);
   return {

@@ -1,7 +1,7 @@
 import sum from 'lodash/sum.js';
 
 const FOLDERS = {
-  documents: ['library', 'parts/library', 'vault/library-index'],
+  documents: ['library', 'parts/library', 'library-index'],
   roads: ['mapData', 'parts/mapData'],
   records: ['records'],
 };

@@ -15,8 +15,8 @@ const storable = ({ entry, receipt, ...edit }) => edit;
  * record, upload?, listed?, recovered?, rejected? }`. In memory it also has its `entry` on the disk and,
  * once the server has taken it, a `receipt`. `onChange` hears of each change, with the collections to show again.
  */
-export function createQueue({ device, log, user }, onChange) {
-  const disk = createQueueEntries(device, user.id);
+export function createQueue({ device, log, ownerId }, onChange) {
+  const disk = createQueueEntries(device, ownerId);
   const inOrder = pLimit(1);
   const stored = byCollection();
   const storing = byCollection();

@@ -9,7 +9,7 @@ import { createSyncStores } from '../sync.js';
  * Opens everything that belongs to one signed-in account. After `close()` none of it can reach the
  * server or write to the device, whoever signs in next.
  */
-export async function openAccount(core, { user, getToken, onRefusal }) {
+export async function openAccount(core, { user, ownerId, getToken, onRefusal }) {
   const lifetime = new AbortController();
   const { signal } = lifetime;
   const { device, settled } = closableDevice(core.device, signal);
@@ -20,8 +20,9 @@ export async function openAccount(core, { user, getToken, onRefusal }) {
     device,
     api,
     user,
+    ownerId,
     signal,
-    prefs: await loadPrefs({ device, log: core.log, user }),
+    prefs: await loadPrefs({ device, log: core.log, ownerId }),
     vault: createVault(device),
     transfers: createTransfers({ device, api }),
   };

@@ -1,3 +1,4 @@
+import isMatch from 'lodash/isMatch.js';
 import { Problem } from '../../../domain/Problem.js';
 import { createBackendClient } from '../../services/backendClient.js';
 import { coalesce } from '../../services/pacing.js';
@@ -6,11 +7,17 @@ import { handOver } from '../../services/session/wipe.js';
 
 const A_SESSION = { expects: 'user.orgId' };
 
+/** An account that a restored dump lacked is issued again under its name, but with a new id. */
+function isOwner(stored, { id, orgId, username }) {
+  if (stored?.user.id === id) return true;
+  return stored?.ended === 'session_ended' && isMatch(stored.user, { orgId, username });
+}
+
 /** What the user and the server can do to a session. */
 export function createActions(core, transitions, getSignal) {
   const { device, api, log, settings, connection, session } = core;
   const { stored, credentials, inTurn } = transitions;
-  const erase = (notice) => transitions.erase({ queueOf: stored.get().user.id, notice });
+  const erase = (notice) => transitions.erase({ queueOf: stored.get().ownerId, notice });
 
   const check = coalesce(() =>
     inTurn(async () => {
@@ -37,7 +44,7 @@ export function createActions(core, transitions, getSignal) {
     try {
       await Promise.all([transitions.leave(), stored.forget()]);
       await handOver(core, owner.user.id);
-      await stored.begin(owner);
+      await stored.begin({ ...owner, ownerId: owner.user.id });
     } catch (error) {
       session.setState({ status: 'signedOut' });
       throw error;
@@ -49,7 +56,7 @@ export function createActions(core, transitions, getSignal) {
   async function enter({ token, user, organization }, { login, password }) {
     const allowance = freshAllowance(device.clock.now());
     const owner = { user, organization, login, allowance, ended: null };
-    await (stored.get()?.user.id === user.id ? stored.change(owner) : makeRoomFor(owner));
+    await (isOwner(stored.get(), user) ? stored.change(owner) : makeRoomFor(owner));
     await credentials.keepToken(token);
     log.info('signed in');
     if (session.getState().account) session.setState({ status: 'open' });

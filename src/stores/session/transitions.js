@@ -50,7 +50,7 @@ export function createTransitions(core, withAreaStores) {
     async open(status) {
       showAccount();
       opened = await openAccount(core, {
-        user: stored.get().user,
+        ...stored.get(),
         getToken: credentials.token,
         onRefusal,
       });

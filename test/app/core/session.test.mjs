@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { makeOrganization } from '../../../backend/test/support/index.js';
+import { makeAccount, makeOrganization } from '../../../backend/test/support/index.js';
 import { openApp, when } from '../support/index.mjs';
 import { FIRE, importPlan, intercept, startStation, valuesOf } from './support.mjs';
 
@@ -92,6 +92,20 @@ test('a reset password asks for a new sign-in, after which the kept queue is sen
   await assert.rejects(app.signIn(org.commander), { code: 'sign_in_failed' });
   await app.signIn({ ...org.commander, password });
   assert.deepEqual(valuesOf((await org.member.pull()).incidents), [FIRE.title]);
+});
+
+test('an account that a restore lost finds its work once it has been issued again', async (t) => {
+  const { app, org } = await withUnsentIncident(t);
+  const { id, username } = org.commander.user;
+  await backend.context.db.query('DELETE FROM logins WHERE user_id = $1', [id]);
+  await backend.context.db.query('DELETE FROM users WHERE id = $1', [id]);
+  app.device.network.setConnected(true);
+  await signedOut(app);
+
+  await app.signIn(await makeAccount(backend, org.admin, 'commander', { username }));
+  assert.deepEqual(valuesOf((await org.member.pull()).incidents), [FIRE.title]);
+  await session(app).signOut();
+  assert.deepEqual(leftovers(app), []);
 });
 
 test('the next account neither sees nor sends the work of the one before, who finds it again', async (t) => {

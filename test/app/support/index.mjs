@@ -57,7 +57,8 @@ export async function openApp(t, { backend, as, areas = [], device: given }) {
     /** Pushes and pulls to the end, and throws if that fails. */
     async syncNow() {
       const { sync } = session().account;
-      if (!(await sync.getState().syncNow())) throw new Error(core.log.lines()[0].message);
+      if (!(await sync.getState().syncNow()))
+        throw new Error(`${sync.getState().problem}; last logged: ${core.log.lines()[0]?.message}`);
     },
   };
 
