@@ -135,6 +135,7 @@ test('the map clusters, keeps its layers and place, and draws without a base map
 
   await tap(page, 'Layers');
   await tap(page, /Objects/, 'switch');
+  await expect(shown(page, /^Synced /)).toBeVisible();
   await audit(page, 'layers');
   await tap(page, 'Close');
   const [depot] = station.town.objects;

@@ -1,11 +1,11 @@
 import debounce from 'lodash/debounce.js';
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../components/index.js';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { overlaysOf } from '../../services/map/overlays.js';
-import { bboxInView, cameraFitting, coordinateAt } from '../../../domain/viewport.js';
+import { bboxInView, cameraFitting } from '../../../domain/viewport.js';
 import { useBaseMap } from './useBaseMap.js';
 
 const WORLD = [-170, -60, 170, 70];
@@ -14,7 +14,6 @@ const REST_MS = 120;
 const CREDITS = { bottom: space.xs, left: space.sm };
 
 function SizedPreview({
-  ref,
   width,
   height,
   descriptions = [],
@@ -22,7 +21,6 @@ function SizedPreview({
   padding = space.lg,
   interactive = false,
   onIdle,
-  onCamera,
 }) {
   const { MapView } = useServices().device;
   const { t } = useText();
@@ -49,9 +47,6 @@ function SizedPreview({
   useEffect(() => {
     listener.current?.({ ...camera, bbox: bboxInView({ ...camera, width, height }) });
   }, [camera, width, height]);
-  useImperativeHandle(ref, () => ({
-    coordinateAt: (point) => coordinateAt({ ...camera, width, height }, point),
-  }));
 
   return (
     <MapView
@@ -63,10 +58,7 @@ function SizedPreview({
       interactive={interactive}
       rotates={false}
       credits={CREDITS}
-      onCamera={(moved, byUser) => {
-        onCamera?.(moved, byUser);
-        rest(moved);
-      }}
+      onCamera={rest}
     />
   );
 }

@@ -42,7 +42,7 @@ function Crosshair({ x, y }) {
 export function PickPoint({ title, initial, onPick }) {
   const { t } = useText();
   const { device, map } = useServices();
-  const { moveTo, closeTool, focus, isAimedAt } = map.getState();
+  const { moveTo, closeTool, focus, isAimedAt, view } = map.getState();
   const camera = useAppStore('map', (state) => state.camera);
   const size = useAppStore('map', (state) => state.size);
   const cover = useAppStore('map', (state) => state.cover);
@@ -55,8 +55,8 @@ export function PickPoint({ title, initial, onPick }) {
   const { address, near } = useNearestAddress(point);
 
   useEffect(() => {
-    if (initial) moveTo({ center: initial });
-  }, [initial, moveTo]);
+    if (initial) moveTo({ center: initial, zoom: Math.max(view().zoom, HOUSE_ZOOM - 1) });
+  }, [initial, moveTo, view]);
   const aim = (center) => moveTo({ center });
   useMapGestures({ onPress: aim, onLongPress: aim });
   useBackButton(searching, () => setSearching(false));

@@ -28,13 +28,13 @@ export const labelPaint = (night) => ({
   'text-halo-width': 1.6,
 });
 
-/** White figures on top of a disc. */
-export const figuresLayer = (id, size) => ({
+/** Figures on top of a disc. */
+export const figuresLayer = (id, size, color = MAP_COLORS.rim) => ({
   id,
   source: id,
   type: 'symbol',
   layout: { 'text-field': ['get', 'figures'], 'text-size': size, 'text-allow-overlap': true },
-  paint: { 'text-color': MAP_COLORS.rim },
+  paint: { 'text-color': color },
 });
 
 /** A style that needs neither a connection nor a pack. */

@@ -11,29 +11,33 @@ const SPARSE = { below: 15, most: 400 };
 
 const figuresOf = (count) => (count < 1000 ? String(count) : `${Math.round(count / 1000)}k`);
 
-const HYDRANT_CLUSTER = {
+// Hollow, so that a group of five is never taken for the fifth nearest hydrant.
+const POOL = {
+  day: { ground: '#e3effc', ink: '#14549f' },
+  night: { ground: '#1b3350', ink: '#b5d8fb' },
+};
+const hydrantCluster = ({ ground }) => ({
   type: 'circle',
   paint: {
-    'circle-color': MAP_COLORS.water,
+    'circle-color': ground,
     'circle-radius': ['step', ['get', 'count'], 11, 10, 13, 100, 16],
     'circle-stroke-color': MAP_COLORS.water,
-    'circle-stroke-opacity': 0.3,
-    'circle-stroke-width': 4,
+    'circle-stroke-width': 2,
   },
-};
+});
 const OBJECT_CLUSTER = {
   type: 'symbol',
   layout: iconLayout('object-cluster', { 'icon-size': ['step', ['get', 'count'], 0.8, 100, 1.05] }),
 };
 
-function clusterParts(name, clusters, look) {
+function clusterParts(name, clusters, look, ink) {
   const source = geojsonSource(
     clusters.map((one) => pointFeature(one, { count: one.count, figures: figuresOf(one.count) })),
   );
   const id = `${name}-clusters`;
   return {
     sources: { [id]: source, [`${name}-counts`]: source },
-    layers: [{ id, source: id, ...look }, figuresLayer(`${name}-counts`, 12)],
+    layers: [{ id, source: id, ...look }, figuresLayer(`${name}-counts`, 12, ink)],
   };
 }
 
@@ -43,7 +47,8 @@ export const hydrantIcon = ({ kind, status }) =>
 export function hydrantsLayer(hydrants, window) {
   const most = window[4] < SPARSE.below ? SPARSE.most : HYDRANTS.most;
   const { singles, clusters } = clusterIn(hydrants, window, { ...HYDRANTS, most });
-  const { sources, layers } = clusterParts('hydrant', clusters, HYDRANT_CLUSTER);
+  const pool = night ? POOL.night : POOL.day;
+  const { sources, layers } = clusterParts('hydrant', clusters, hydrantCluster(pool), pool.ink);
   const points = singles.map((one) => pointFeature(one, { id: one.id, icon: hydrantIcon(one) }));
   const layout = iconLayout(['get', 'icon'], {
     'icon-size': ['interpolate', ['linear'], ['zoom'], 14, 0.65, 16, 1],

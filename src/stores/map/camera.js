@@ -82,7 +82,7 @@ export function createCameraSlice({ prefs, signal }, set, get) {
     cover,
     size,
 
-    moveTo({ animate = true, ...wanted }, { durationMs = animate ? MOVE_MS : 0, following } = {}) {
+    moveTo(wanted, { durationMs, following } = {}) {
       if (wanted.center) aimAt(() => wanted, { durationMs, following });
       else go(wanted, durationMs);
     },
@@ -91,8 +91,12 @@ export function createCameraSlice({ prefs, signal }, set, get) {
       cameraMoved({ ...live, ...camera, zoom: viewport.clampZoom(camera.zoom ?? live.zoom) }, true);
       mapView?.moveTo(live, 0);
     },
-    fit: (bbox, { maxZoom = 17, ...options } = {}) =>
-      aimAt(() => viewport.cameraFitting(bbox, freeArea(), maxZoom), options),
+    fit(bbox, { minZoom = 0, maxZoom = 17, ...options } = {}) {
+      aimAt(() => {
+        const camera = viewport.cameraFitting(bbox, freeArea(), maxZoom);
+        return { ...camera, zoom: Math.max(minZoom, camera.zoom) };
+      }, options);
+    },
     zoomBy(steps) {
       aim = null;
       go({ zoom: (goal ?? live).zoom + steps }, MOVE_MS / 2);
@@ -104,7 +108,6 @@ export function createCameraSlice({ prefs, signal }, set, get) {
 
     view,
     coordinateAt: (point) => viewport.coordinateAt(view(), point),
-    toCoordinate: async (point) => get().coordinateAt(point),
     pointOf: (coordinate) => viewport.pointOf(view(), coordinate),
     metresPerPoint: () => viewport.metresPerPoint(live),
     isAimedAt: (point) => Boolean(point) && point === target,

@@ -3,6 +3,7 @@ import { bboxOf, growBbox } from '../../../../domain/geo.js';
 import { useServices } from '../../../context/services.js';
 import { useToolShown } from '../toolShown.js';
 
+const STREETS_READABLE_FROM = 14.5;
 const LEAST_AROUND_M = 10;
 // Hydrants beyond this would zoom the place itself out of sight.
 const WATER_WITHIN_M = 400;
@@ -26,6 +27,7 @@ export function useFramePlace({ lat, lon }) {
         { lat: 2 * lat - hydrant.lat, lon: 2 * lon - hydrant.lon },
       ]);
     fit(growBbox(bboxOf([{ lat, lon }, ...water]), LEAST_AROUND_M), {
+      minZoom: STREETS_READABLE_FROM,
       maxZoom: water.length ? 17 : 16,
     });
   }, [map, places, shown, lat, lon]);
