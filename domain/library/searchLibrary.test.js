@@ -39,6 +39,8 @@ test('words and codes are found as people type them', async () => {
     ['Rauch-\nund Wärmeabzug', 'und', 'und'],
     ['The ﬁre lift', 'fire', 'fire'],
     ['Plan 3/05 a b c d e f g h i j k l m n o Solvent', 'solvent 3/05', '3/05|Solvent'],
+    ['CO₂ flooding', 'co2', 'CO₂'],
+    ['A 2½ inch hose', '21', null],
     ['Gas shut-off', 'shut off', 'shut-off'],
     ['Пожарный гидрант', 'гидрант', 'гидрант'],
     ['Sprinkier valve', 'sprinkler', '~Sprinkier'],

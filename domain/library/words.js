@@ -1,7 +1,14 @@
+const LIGATURES = /[\u0132\u0133\ufb00-\ufb06\uff01-\uff5e]/g;
+const INDEX_AFTER_LETTER = /[a-z][²³\u2080-\u2089]+/g;
+
+// Applied to all of a text, this would turn 2½ into 21/2 and 10³ into 103.
+const plain = (text) => text.normalize('NFKC');
+
 /** Text as it is stored and shown: one line, with words and codes that the layout tore mended. */
 export const tidy = (text) =>
   text
-    .normalize('NFKC')
+    .normalize()
+    .replace(LIGATURES, plain)
     .replace(/[\u2010-\u2013\u2212]/g, '-')
     .replace(/\u00ad\s*/g, '')
     .replace(/(\p{Ll})- *\n\s*(?!und |oder |and |or )(?=\p{Ll})/gu, '$1')
@@ -16,6 +23,7 @@ export const fold = (text) =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/ß/g, 'ss')
+    .replace(INDEX_AFTER_LETTER, plain)
     .replace(/([aou])e/g, '$1')
     .replace(/([a-z])-(?=\d)/g, '$1');
 

@@ -51,7 +51,7 @@ export async function showPdf(container, options, signal) {
   signal.throwIfAborted();
   const viewer = createViewer(pdfjs, { container, abortSignal: signal });
   const loading = pdfjs.load({ data, password });
-  const resizes = new ResizeObserver(() => container.clientWidth && zoomTo(zoom));
+  const resizes = new ResizeObserver(refit);
   signal.addEventListener('abort', () => {
     resizes.disconnect();
     viewer.setDocument(null);
@@ -75,11 +75,18 @@ export async function showPdf(container, options, signal) {
     onZoom(zoom);
   }
 
+  function refit() {
+    const shown = viewer.currentPageNumber;
+    if (!scale()) return;
+    zoomTo(zoom);
+    if (zoom === 1) viewer.currentPageNumber = shown;
+  }
+
   await new Promise((resolve) => {
     viewer.eventBus.on('pagesinit', resolve);
     viewer.setDocument(pdf);
   });
-  if (container.clientWidth) viewer.currentScale = scale();
+  if (scale()) viewer.currentScale = scale();
   viewer.currentPageNumber = page;
   viewer.eventBus.on('pagechanging', ({ pageNumber }) => onPage(pageNumber));
   resizes.observe(container);

@@ -12,18 +12,20 @@ import { LibraryPane } from './list/LibraryPane.js';
 import { ListActions } from './list/ListActions.js';
 import { useSummary } from './list/useSummary.js';
 import { useTree } from './useDocuments.js';
+import { useLowScreen } from './useLowScreen.js';
 import { useOpenDocument } from './useOpenDocument.js';
 import { ViewerPane } from './ViewerPane.js';
 
 export function InfoScreen({ navigation, route }) {
   const { t } = useText();
-  const { wide } = useAppearance();
+  const low = useLowScreen();
+  const split = useAppearance().wide && !low;
   const tree = useTree();
   const admin = useAppStore('session', (session) => hasRole(session.user, 'admin'));
   const [path, setPath] = useState(route.params?.folder ?? '');
   const [query, setQuery] = useState('');
   const [beside, setBeside] = useState(null);
-  const open = useOpenDocument(wide ? setBeside : null);
+  const open = useOpenDocument(split ? setBeside : null);
 
   // Somebody else may rename or delete the folder while it is open.
   const folder = tree.get(trailTo(path).findLast((each) => tree.has(each)));
@@ -37,9 +39,23 @@ export function InfoScreen({ navigation, route }) {
   useBackButton(useIsFocused() && Boolean(stepBack) && !editing.moving, stepBack);
 
   if (editing.moving) return <MoveScreen tree={tree} from={folder.path} editing={editing} />;
+  const list = (
+    <LibraryPane
+      folder={folder}
+      query={query}
+      editing={admin ? editing : null}
+      shownId={split && beside?.documentId}
+      onQuery={setQuery}
+      onFolder={(next) => {
+        setQuery('');
+        setPath(next);
+      }}
+      onDocument={open}
+    />
+  );
   return (
     <Screen
-      full
+      full={split}
       scroll={false}
       title={
         editing.selection
@@ -50,20 +66,7 @@ export function InfoScreen({ navigation, route }) {
       onBack={stepBack || navigation.goBack}
       actions={<ListActions admin={admin} editing={editing} searching={Boolean(query)} />}
     >
-      <SplitView detail={<ViewerPane shown={beside} />}>
-        <LibraryPane
-          folder={folder}
-          query={query}
-          editing={admin ? editing : null}
-          shownId={wide && beside?.documentId}
-          onQuery={setQuery}
-          onFolder={(next) => {
-            setQuery('');
-            setPath(next);
-          }}
-          onDocument={open}
-        />
-      </SplitView>
+      {split ? <SplitView detail={<ViewerPane shown={beside} />}>{list}</SplitView> : list}
     </Screen>
   );
 }

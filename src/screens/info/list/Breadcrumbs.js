@@ -1,12 +1,13 @@
 import { Fragment, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { nameOf, trailTo } from '../../../../domain/library/paths.js';
+import { nameOf, parentOf, trailTo } from '../../../../domain/library/paths.js';
 import { Icon, space, Text, Touchable } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 
 export function Breadcrumbs({ path, onFolder }) {
   const { t } = useText();
   const trail = useRef(null);
+  const labelOf = (step) => nameOf(step) || t('info.topLevel');
   return (
     <ScrollView
       ref={trail}
@@ -20,10 +21,14 @@ export function Breadcrumbs({ path, onFolder }) {
       {trailTo(path).map((step) => (
         <Fragment key={step}>
           {step !== '' && <Icon name="chevron-forward" size={16} tone="muted" />}
-          <Touchable onPress={() => onFolder(step)} style={styles.crumb}>
-            <Text variant="label" tone={step === path ? 'plain' : 'muted'}>
-              {nameOf(step) || t('info.topLevel')}
-            </Text>
+          <Touchable label={labelOf(step)} onPress={() => onFolder(step)} style={styles.crumb}>
+            {step === '' && parentOf(path) ? (
+              <Icon name="library" size={20} tone="muted" />
+            ) : (
+              <Text variant="label" tone={step === path ? 'plain' : 'muted'}>
+                {labelOf(step)}
+              </Text>
+            )}
           </Touchable>
         </Fragment>
       ))}
@@ -34,5 +39,5 @@ export function Breadcrumbs({ path, onFolder }) {
 const styles = StyleSheet.create({
   trail: { flexGrow: 0, flexShrink: 0, marginVertical: -space.gap },
   crumbs: { alignItems: 'center' },
-  crumb: { justifyContent: 'center', paddingHorizontal: space.xs },
+  crumb: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
 });

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Notice, space, TitleBar } from '../../../components/index.js';
 import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
+import { useLowScreen } from '../useLowScreen.js';
 import { Contents } from './Contents.js';
+import { Controls } from './Controls.js';
 import { FindBar } from './FindBar.js';
 import { PageArea } from './PageArea.js';
-import { PageStrip } from './PageStrip.js';
 import { useViewing } from './useViewing.js';
-import { ZoomButtons } from './ZoomButtons.js';
 
 function whereIn({ outline, page, pageCount }, t) {
   if (pageCount < 2) return null;
@@ -26,7 +26,8 @@ export function FileViewer(props) {
   const { title, document, textPath, previewPath, outdated, onPage } = props;
   const { t } = useText();
   const { keepAwake } = useServices().device;
-  const viewing = useViewing(props);
+  const low = useLowScreen();
+  const viewing = useViewing(props, low ? 'width' : 'page');
   const { loaded, page, pageCount, outline } = viewing;
   const [finding, setFinding] = useState(Boolean(props.initialQuery));
   const [browsing, setBrowsing] = useState(false);
@@ -52,7 +53,7 @@ export function FileViewer(props) {
         title={title}
         subtitle={whereIn(viewing, t)}
         onBack={props.onBack}
-        style={styles.title}
+        style={!low && styles.title}
         actions={
           <>
             {textPath && !browsing && toggle('search', t('viewer.find'), finding, setFinding)}
@@ -64,19 +65,23 @@ export function FileViewer(props) {
       />
       {outdated && <Notice message={t('viewer.outdated')} style={styles.notice} />}
       <View style={styles.body}>
-        <View style={styles.body} aria-hidden={browsing} collapsable={false}>
-          {finding && (
-            <FindBar document={document} initialQuery={props.initialQuery} viewing={viewing} />
-          )}
-          <PageArea {...props} viewing={viewing} />
-          {!viewing.problem && (
-            <View style={styles.controls}>
-              {(pageCount || document?.pageCount) > 1 && (
-                <PageStrip previewPath={previewPath} viewing={viewing} />
-              )}
-              <ZoomButtons viewing={viewing} />
-            </View>
-          )}
+        <View
+          style={[styles.body, low && styles.across]}
+          aria-hidden={browsing}
+          collapsable={false}
+        >
+          <View style={styles.body}>
+            {finding && (
+              <FindBar document={document} initialQuery={props.initialQuery} viewing={viewing} />
+            )}
+            <PageArea {...props} viewing={viewing} />
+          </View>
+          <Controls
+            viewing={viewing}
+            upright={low}
+            previews={!finding && (pageCount || document?.pageCount) > 1}
+            previewPath={previewPath}
+          />
         </View>
         {browsing && (
           <Contents
@@ -94,15 +99,5 @@ const styles = StyleSheet.create({
   title: { marginVertical: space.sm },
   notice: { marginHorizontal: space.md, marginBottom: space.sm },
   body: { flex: 1 },
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: space.md,
-    rowGap: space.sm,
-    paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    paddingBottom: space.gap,
-  },
+  across: { flexDirection: 'row' },
 });

@@ -6,12 +6,12 @@ import { zoomAbove, zoomBelow } from './zoom.js';
 const OTHER_FIT = { page: 'width', width: 'page' };
 const FIT_ICONS = { page: 'scan-outline', width: 'swap-horizontal' };
 
-export function ZoomButtons({ viewing: { loaded, zoom, maxZoom, fit, zoomTo, reopen } }) {
+export function ZoomButtons({ upright, viewing: { loaded, zoom, maxZoom, fit, zoomTo, reopen } }) {
   const { t } = useText();
   const percent = Math.round(zoom * 100);
   const look = { variant: 'secondary', size: target.main, style: styles.button };
   return (
-    <View style={styles.row}>
+    <View style={upright ? styles.column : styles.row}>
       <IconButton
         {...look}
         icon="remove"
@@ -47,5 +47,6 @@ export function ZoomButtons({ viewing: { loaded, zoom, maxZoom, fit, zoomTo, reo
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexBasis: 300, maxWidth: 420, flexDirection: 'row', gap: space.sm },
+  column: { width: 92, padding: space.sm, paddingTop: 0, gap: space.sm },
   button: { flexGrow: 1, minWidth: 64, paddingHorizontal: 0 },
 });

@@ -9,12 +9,12 @@ const merge = (state, change) => ({ ...state, ...change });
  * The state of an open file, the commands for it, and `viewProps` for the view that draws it.
  * A view takes its settings once, so a new fit or password is a new `attempt` at the same page.
  */
-export function useViewing({ initialPage = 1, document }) {
+export function useViewing({ initialPage = 1, document }, initialFit) {
   const view = useRef(null);
   const [state, change] = useReducer(merge, {
     ...UNOPENED,
     attempt: 0,
-    fit: 'page',
+    fit: initialFit,
     page: initialPage,
     pageCount: 0,
     outline: [],
