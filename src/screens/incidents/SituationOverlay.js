@@ -1,6 +1,8 @@
-import { memo, useMemo } from 'react';
+import mapValues from 'lodash/mapValues.js';
+import { memo, useMemo, useState } from 'react';
 import { useAppStore, useServices } from '../../context/services.js';
 import { conflictMarks } from '../../services/incidents/conflictLayer.js';
+import { createSourceKeeper } from '../../services/incidents/descriptions.js';
 import { draftLayer } from '../../services/incidents/editingLayer.js';
 import { incidentLayer } from '../../services/incidents/incidentLayer.js';
 import { situationLayers } from '../../services/incidents/situationLayer.js';
@@ -28,15 +30,16 @@ function Flames({ activeId }) {
 const Batch = memo(function Batch({ name, rank, look }) {
   const { peek } = useServices().map.getState();
   const items = useAppStore('situation', ({ batches }) => batches[name]);
+  const [keepSources] = useState(createSourceKeeper);
   const { areas, drawings, symbols } = useMemo(() => {
-    const layers = situationLayers(`situation-${name}`, items, look);
+    const layers = mapValues(situationLayers(`situation-${name}`, items, look), keepSources);
     const open = ({ properties: { id } }) => peek('situationItem', { id });
     return {
       areas: layers.areas,
       drawings: { ...layers.drawings, onPress: open },
       symbols: { ...layers.symbols, onPress: open, onLongPress: open },
     };
-  }, [name, items, look, peek]);
+  }, [name, items, look, peek, keepSources]);
   useMapLayer(`situation-areas-${rank}`, ORDER.drawings, areas);
   useMapLayer(`situation-drawings-${rank}`, ORDER.drawings, drawings);
   useMapLayer(`situation-symbols-${rank}`, ORDER.symbols, symbols);

@@ -3,7 +3,8 @@ import { bboxRing, fromPosition, pointFeature, polygonFeature } from '../../../d
 import { isPlaced } from '../../../domain/situation/incident.js';
 import { verticesOf } from '../../../domain/situation/shapes.js';
 import { iconLayout, MAP_COLORS } from '../map/layerParts.js';
-import { describeParts, situationLayers } from './situationLayer.js';
+import { describeParts } from './descriptions.js';
+import { situationLayers } from './situationLayer.js';
 
 const MARGIN_M = 40;
 

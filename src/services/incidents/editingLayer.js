@@ -3,7 +3,7 @@ import { inkOf } from '../../../domain/situation/inks.js';
 import { geometryFor } from '../../../domain/situation/shapes.js';
 import { coordinateAt } from '../../../domain/viewport.js';
 import { iconLayout, MAP_COLORS } from '../map/layerParts.js';
-import { describeParts } from './situationLayer.js';
+import { describeParts } from './descriptions.js';
 
 const COLOR = ['get', 'color'];
 const isType = (type) => ['==', ['geometry-type'], type];

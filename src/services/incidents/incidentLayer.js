@@ -1,7 +1,7 @@
 import { pointFeature } from '../../../domain/geojson.js';
 import { isPlaced } from '../../../domain/situation/incident.js';
 import { iconLayout } from '../map/layerParts.js';
-import { describeParts } from './situationLayer.js';
+import { describeParts } from './descriptions.js';
 
 const FLAMES = [
   { type: 'symbol', layout: iconLayout('incident', { 'icon-size': ['get', 'size'] }) },

@@ -6,7 +6,7 @@ import { oncePerRecord } from '../../../domain/situation/oncePerRecord.js';
 import { isSymbol, verticesOf } from '../../../domain/situation/shapes.js';
 import { metresPerPoint } from '../../../domain/viewport.js';
 import { hitTest } from '../map/hitTest.js';
-import { describeParts } from './situationLayer.js';
+import { describeParts } from './descriptions.js';
 
 const boxOf = oncePerRecord((item) => bboxOf(verticesOf(item)));
 

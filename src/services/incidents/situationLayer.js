@@ -1,6 +1,7 @@
 import partition from 'lodash/partition.js';
 import { isSymbol } from '../../../domain/situation/shapes.js';
-import { geojsonSource, iconLayout, labelPaint, MAP_COLORS } from '../map/layerParts.js';
+import { iconLayout, labelPaint, MAP_COLORS } from '../map/layerParts.js';
+import { describeParts } from './descriptions.js';
 
 const CAPTIONS_FROM_ZOOM = 14;
 const COLOR = ['get', 'color'];
@@ -83,25 +84,14 @@ const NAMES = [
       'text-anchor': 'top',
       'text-offset': byZoom(['literal', [0, 0.9]], ['literal', [0, 2.1]]),
       'text-allow-overlap': true,
+      'text-ignore-placement': true,
+      'icon-ignore-placement': true,
       'icon-text-fit': 'both',
       'icon-text-fit-padding': [2, 7, 2, 7],
     }),
     paint: { 'text-color': MAP_COLORS.cream },
   },
 ];
-
-/** A map description from `{ name: [features, layers] }`, with ids that begin with `id`. */
-export function describeParts(id, parts) {
-  const named = Object.entries(parts).map(([name, part]) => [`${id}-${name}`, ...part]);
-  return {
-    sources: Object.fromEntries(
-      named.map(([source, features]) => [source, geojsonSource(features)]),
-    ),
-    layers: named.flatMap(([source, , layers]) =>
-      layers.map((layer, nth) => ({ ...layer, id: `${source}-${nth}`, source })),
-    ),
-  };
-}
 
 /** Three map descriptions of `items`. Areas stand alone, so that a tap inside one is the map's. */
 export function situationLayers(id, items, { featuresOf, night }) {

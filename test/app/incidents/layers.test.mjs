@@ -10,6 +10,7 @@ import { coordinateAt, pointOf } from '../../../domain/viewport.js';
 import { createText } from '../../../src/locales/index.js';
 import { differencesOf, titleOf } from '../../../src/services/incidents/conflictFacts.js';
 import { conflictMap, conflictMarks } from '../../../src/services/incidents/conflictLayer.js';
+import { createSourceKeeper } from '../../../src/services/incidents/descriptions.js';
 import { draftLayer, handlesLayer } from '../../../src/services/incidents/editingLayer.js';
 import { incidentLayer } from '../../../src/services/incidents/incidentLayer.js';
 import { itemAt } from '../../../src/services/incidents/itemAt.js';
@@ -113,6 +114,17 @@ test('a new item leaves the settled ones as they are, and a changed one is drawn
   assert.equal(second.settled, first.settled);
   const third = splitByAge(second, [{ id: 0 }, ...many.slice(1), arrow]);
   assert.deepEqual([third.settled.length, third.fresh], [1999, [{ id: 0 }, arrow]]);
+});
+
+test('an edit renews only the sources that it changes', () => {
+  const keep = createSourceKeeper();
+  const [before, after] = [symbol, { ...symbol, rotationDeg: 45 }].map(
+    (item) => keep(situationLayers('test', [item], lookOf(false)).symbols).sources,
+  );
+  assert.deepEqual(
+    Object.keys(after).filter((id) => after[id] !== before[id]),
+    ['test-signs'],
+  );
 });
 
 test('a second finger turns a stroke into a move of the map', async () => {
