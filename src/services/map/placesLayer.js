@@ -44,7 +44,7 @@ function clusterParts(name, clusters, look, ink) {
 export const hydrantIcon = ({ kind, status }) =>
   `hydrant-${kind}${status === 'defect' ? '-defect' : ''}`;
 
-export function hydrantsLayer(hydrants, window) {
+export function hydrantsLayer(hydrants, window, night) {
   const most = window[4] < SPARSE.below ? SPARSE.most : HYDRANTS.most;
   const { singles, clusters } = clusterIn(hydrants, window, { ...HYDRANTS, most });
   const pool = night ? POOL.night : POOL.day;

@@ -109,7 +109,6 @@ export function createCameraSlice({ prefs, signal }, set, get) {
     view,
     coordinateAt: (point) => viewport.coordinateAt(view(), point),
     pointOf: (coordinate) => viewport.pointOf(view(), coordinate),
-    metresPerPoint: () => viewport.metresPerPoint(live),
     isAimedAt: (point) => Boolean(point) && point === target,
     focus: () => get().coordinateAt(middle()),
 
