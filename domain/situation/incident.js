@@ -2,6 +2,9 @@ import kebabCase from 'lodash/kebabCase.js';
 import { bboxOf, growBbox } from '../geo.js';
 import { verticesOf } from './shapes.js';
 
+/** An object this near counts as the one at an incident. */
+export const OBJECT_WITHIN_M = 100;
+
 const MARGIN_M = 60;
 
 /** False for an alarm whose address could not be placed. */

@@ -66,6 +66,7 @@ export default {
     fromDispatch: 'Alarm',
     open: 'Einsatz öffnen',
     dismiss: 'Ausblenden',
+    showAll: 'Alle in der Liste zeigen',
     more_one: '{{count}} weiterer',
     more_other: '{{count}} weitere',
   },

@@ -63,6 +63,7 @@ export default {
     fromDispatch: 'Alarm',
     open: 'Open incident',
     dismiss: 'Dismiss',
+    showAll: 'Show all in the list',
     more_one: '{{count}} more',
     more_other: '{{count}} more',
   },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +27,7 @@ export function AlarmBanner() {
   const { t, format } = useText();
   const { alarms, incident: chosen } = useServices();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const showOnMap = useShowOnMap();
   const incident = useAppStore('alarms', ({ waiting }) => waiting[0]);
   const others = useAppStore('alarms', ({ waiting }) => waiting.length - 1);
@@ -40,6 +42,13 @@ export function AlarmBanner() {
   function open() {
     chosen.getState().activate(id);
     showOnMap('incident');
+  }
+
+  // On a night of storms there are too many to answer one by one.
+  function showAll() {
+    const { waiting, acknowledge } = alarms.getState();
+    acknowledge(...waiting.map((one) => one.id));
+    navigation.navigate('Incidents');
   }
 
   const summary = summaryOf(incident);
@@ -82,6 +91,15 @@ export function AlarmBanner() {
             />
             <Button grow disabled={noticedId !== id} label={t('alarm.open')} onPress={open} />
           </ButtonRow>
+          {others > 0 && (
+            <Button
+              variant="secondary"
+              icon="list"
+              disabled={noticedId !== id}
+              label={t('alarm.showAll')}
+              onPress={showAll}
+            />
+          )}
         </View>
       </View>
     </View>

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { OBJECT_WITHIN_M } from '../../../domain/situation/incident.js';
 import { Card, space, Tag, Text } from '../../components/index.js';
 import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
@@ -7,9 +8,6 @@ import { nearestHydrants } from '../../stores/map/places.js';
 import { PlanRows } from '../info/PlanRows.js';
 import { NearestHydrants } from '../map/place/NearestHydrants.js';
 import { useShowIncident } from './useShowIncident.js';
-
-/** An object this near counts as the one at the incident. */
-const OBJECT_WITHIN_M = 100;
 
 // The plans may push the hydrants out of sight, so the one that matters first stands above them.
 function NearestWater({ point }) {
