@@ -7,7 +7,6 @@ import { useText } from '../../context/text.js';
 import { pinLayer } from '../../services/map/selectionLayer.js';
 import { routeLayer } from '../../services/route/routeLayer.js';
 import { topTool } from '../../stores/map/tools.js';
-import { samePoint } from '../../stores/route/guidance.js';
 import { ORDER, useMapLayer } from '../map/useMapLayer.js';
 import { useMapMargins } from '../map/useMapMargins.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
@@ -43,9 +42,8 @@ function GuidanceStrip() {
 export function RouteOverlay() {
   const { t } = useText();
   const { toast } = useDialogs();
-  const { status, route, progress, from, to, end } = useAppStore('guidance');
+  const { status, route, progress, from, to, toIncident, end } = useAppStore('guidance');
   const night = useAppStore('map', (map) => map.night);
-  const toIncident = useAppStore('incident', ({ active }) => active && to && samePoint(active, to));
   const toolOpen = useAppStore('map', ({ tool }) => tool?.name === 'navigate');
   const toolShown = useAppStore('map', (map) => topTool(map)?.name === 'navigate');
 

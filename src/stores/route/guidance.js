@@ -9,6 +9,7 @@ import { onChange } from './onChange.js';
 const IDLE = {
   status: 'idle',
   to: null,
+  toIncident: false,
   from: null,
   route: null,
   progress: null,
@@ -24,14 +25,14 @@ export const incidentPlace = ({ lat, lon, title, address }) => ({
   address,
 });
 
-export const samePoint = (a, b) => a.lat === b.lat && a.lon === b.lon;
+const samePoint = (a, b) => a.lat === b.lat && a.lon === b.lon;
 
 /**
  * Navigation, which goes on whatever is on the screen. `status` is 'idle', 'locating' (no start
  * yet), 'planning', 'guiding', 'direct' (no route) or 'arrived'.
  */
 export function createGuidanceStore(services) {
-  const { connection, device, incident, mapData, position, records, session, settings } = services;
+  const { connection, device, mapData, position, records, session, settings } = services;
   let underWay = null;
 
   function start(to) {
@@ -52,23 +53,26 @@ export function createGuidanceStore(services) {
       else if (store.getState().from?.live) start(to);
     }
 
-    function followIncident({ active }, { active: before }) {
-      const isGoal = before && before.id === active?.id && samePoint(before, to);
-      if (isGoal && isPlaced(active) && !samePoint(active, to)) start(incidentPlace(active));
+    const goal = records
+      .getState()
+      .incidents.find((one) => one.status === 'active' && samePoint(one, to));
+    function followIncident({ find }) {
+      const now = goal && find('incidents', goal.id);
+      if (now && isPlaced(now) && !samePoint(now, to)) start(incidentPlace(now));
     }
 
     untilAborted(
       ending.signal,
       device.keepAwake.hold(),
       session.getState().holdLock(),
-      incident.subscribe(followIncident),
+      onChange(records, ['incidents'], followIncident),
       onChange(position, ['fix'], followDevice),
       onChange(settings, ['vehicle'], journey.replan),
       onChange(records, ['incidents', 'drawings', 'plumes'], journey.checkHazards),
       onChange(mapData, ['roadFiles'], journey.retry),
       onChange(connection, ['online'], ({ online }) => online && journey.retry()),
     );
-    store.setState({ status: 'locating', to });
+    store.setState({ status: 'locating', to, toIncident: Boolean(goal) });
     followDevice();
   }
 
