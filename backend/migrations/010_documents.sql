@@ -11,6 +11,7 @@ CREATE TABLE document_pages (
   -- These two are emptied once they are in blobs.
   preview text NOT NULL DEFAULT '',
   reduced bytea,
-  long_side_pt integer,
+  width_pt integer,
+  height_pt integer,
   PRIMARY KEY (key, page)
 );

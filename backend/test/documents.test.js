@@ -49,11 +49,12 @@ test('a PDF comes back in ranges, with its text and previews', async () => {
     'Ground floor',
     'Solvent store 3/05',
   ]);
-  const [{ pageCount, preview }] = (await member.pull()).documents;
+  const [{ pageCount, paper, preview }] = (await member.pull()).documents;
   const previews = await readParts(
     readerOf((await member.get(`${path}/parts/${preview.key}`)).body),
   );
   assert.deepEqual([pageCount, previews.length], [2, 2]);
+  assert.deepEqual(paper, { firstWidthPt: 612, widthPt: 612, heightPt: 792 });
   assert.match(textOfPart(previews[1]), /^data:image\/jpeg;base64,\/9j\//);
 
   const stranger = (await makeOrganization(backend)).admin;

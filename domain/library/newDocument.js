@@ -17,7 +17,7 @@ export const DERIVED = ['text', 'preview', 'reduced'];
 export const UNREAD = {
   reading: 'text',
   pageCount: null,
-  longSidePt: null,
+  paper: null,
   text: null,
   preview: null,
   reduced: null,

@@ -21,7 +21,7 @@ const problemOf = ({ message }) =>
  * Android loads the file again for any changed prop, so the page and the zoom that the reader
  * reaches by hand stay out of the props until something else has to change.
  */
-function NativePdf({ ref, size, uri, password, initialPage, fit, maxZoom, ...events }) {
+function NativePdf({ ref, size, uri, password, initialPage, fit, minZoom, maxZoom, ...events }) {
   const pdf = useRef(null);
   const now = useRef({ page: initialPage, jumpedTo: initialPage, zoom: 1, loaded: false });
   const [given, setGiven] = useState({ page: initialPage, scale: 1, size });
@@ -61,6 +61,7 @@ function NativePdf({ ref, size, uri, password, initialPage, fit, maxZoom, ...eve
       password={password}
       page={given.page}
       scale={given.scale}
+      minScale={minZoom}
       maxScale={maxZoom}
       fitPolicy={FIT_POLICIES[fit]}
       enableDoubleTapZoom
@@ -79,7 +80,7 @@ function NativePdf({ ref, size, uri, password, initialPage, fit, maxZoom, ...eve
       }}
       onScaleChanged={(scale) => {
         // Android measures against the first page it drew, which may have had another width.
-        now.current.zoom = Math.min(maxZoom, Math.max(1, scale));
+        now.current.zoom = Math.min(maxZoom, Math.max(minZoom, scale));
         events.onZoom(now.current.zoom);
       }}
       onError={(error) => {
@@ -92,7 +93,7 @@ function NativePdf({ ref, size, uri, password, initialPage, fit, maxZoom, ...eve
 
 /**
  * Shows the PDF at `uri` as continuous pages. `uri`, `password`, `initialPage`, `fit` ("width" or
- * "page") and `maxZoom` hold for the view's life. Zoom 1 is the fit. It reports through
+ * "page"), `minZoom` and `maxZoom` hold for the view's life. Zoom 1 is the fit. It reports through
  * `onLoad({ pageCount, outline })`, `onPage`, `onZoom` and `onError(problem)`, and once loaded its
  * `ref` takes `goToPage(page)` and `zoomTo(zoom)`.
  */

@@ -29,6 +29,7 @@ function open(file, settings) {
       uri="file:///data/plan.pdf"
       initialPage={2}
       fit="page"
+      minZoom={1}
       maxZoom={20}
       {...settings}
       {...props}

@@ -27,20 +27,24 @@ export async function listPagesAt(db, key, stage) {
 
 export async function listPages(db, key) {
   const { rows } = await db.query(
-    `SELECT stage, text, preview, reduced, long_side_pt AS "longSidePt" FROM document_pages
-     WHERE key = $1 ORDER BY page`,
+    `SELECT stage, text, preview, reduced, width_pt AS "widthPt", height_pt AS "heightPt"
+     FROM document_pages WHERE key = $1 ORDER BY page`,
     [key],
   );
   return rows;
 }
 
-export const updatePage = (db, key, { page, stage, text, preview = '', reduced, longSidePt }) =>
+export const updatePage = (
+  db,
+  key,
+  { page, stage, text, preview = '', reduced, widthPt, heightPt },
+) =>
   db.query(
     `UPDATE document_pages
      SET stage = $3, text = $4, preview = $5, reduced = $6,
-       long_side_pt = coalesce($7, long_side_pt)
+       width_pt = coalesce($7, width_pt), height_pt = coalesce($8, height_pt)
      WHERE key = $1 AND page = $2`,
-    [key, page, stage, text, preview, reduced, longSidePt],
+    [key, page, stage, text, preview, reduced, widthPt, heightPt],
   );
 
 export const clearPictures = (db, key) =>

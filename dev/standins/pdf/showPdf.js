@@ -45,7 +45,7 @@ function middleOfPage(viewer) {
 
 /** Shows a PDF in `container` until `signal` aborts. Resolves to its facts and its commands. */
 export async function showPdf(container, options, signal) {
-  const { uri, password, initialPage, fit, maxZoom, onPage, onZoom } = options;
+  const { uri, password, initialPage, fit, minZoom, maxZoom, onPage, onZoom } = options;
   const [pdfjs, file] = await Promise.all([pdfjsStarted, fetch(uri)]);
   const data = await file.arrayBuffer();
   signal.throwIfAborted();
@@ -60,8 +60,8 @@ export async function showPdf(container, options, signal) {
 
   const pdf = await loading.promise;
   const page = clamp(initialPage, 1, pdf.numPages);
-  const pdfPage = await pdf.getPage(page);
-  const size = pdfPage.getViewport({ scale: pdfjs.PixelsPerInch.PDF_TO_CSS_UNITS });
+  const first = await pdf.getPage(1);
+  const size = first.getViewport({ scale: pdfjs.PixelsPerInch.PDF_TO_CSS_UNITS });
   let zoom = 1;
   const scale = () =>
     zoom *
@@ -70,7 +70,7 @@ export async function showPdf(container, options, signal) {
       fit === 'page' ? container.clientHeight / size.height : Infinity,
     );
   function zoomTo(wanted, point = middleOfPage(viewer)) {
-    zoom = clamp(wanted, 1, maxZoom);
+    zoom = clamp(wanted, minZoom, maxZoom);
     keepInPlace(viewer, point, () => (viewer.currentScale = scale()));
     onZoom(zoom);
   }

@@ -20,16 +20,19 @@ export function createDownloader(services, inventory, onChange) {
 
   const fetchable = (document) => inventory.copyOf(document).missing.filter(({ blob }) => blob);
 
+  /** A begun download did fit, and has taken part of its room already. */
+  const fits = async (path, blob) =>
+    (await device.files.freeBytes()) >=
+    RESERVE_BYTES + (inventory.begun.has(path) ? 0 : blob.sizeBytes);
+
   async function fetchPieces(document) {
     for (const { path, route, blob } of fetchable(document)) {
-      if ((await device.files.freeBytes()) < blob.sizeBytes + RESERVE_BYTES) {
-        throw new Problem('storage_full');
-      }
+      if (!(await fits(path, blob))) throw new Problem('storage_full');
       const onProgress = (bytes) => {
         if (blob === document.file) progress.set(document.id, bytes / blob.sizeBytes);
         onChange();
       };
-      inventory.note(path, null);
+      inventory.begin(path);
       await transfers.download({ path, route, blob, onProgress });
       inventory.note(path, blob.sizeBytes);
     }

@@ -10,6 +10,7 @@ const opensAlike = (mime, other) => mime && (mime === MIME.geojson) === (other =
 export function createInventory({ device: { files }, transfers }) {
   const sizesById = new Map();
   const copies = new Map();
+  const begun = new Set();
 
   const pathsOf = (id) => [...(sizesById.get(id)?.keys() ?? [])];
   const sizeOf = (path) => sizesById.get(idInPath(path))?.get(path);
@@ -24,6 +25,11 @@ export function createInventory({ device: { files }, transfers }) {
   }
 
   const measure = async (path) => note(path, await files.size(path));
+
+  function begin(path) {
+    begun.add(path);
+    note(path, null);
+  }
 
   function findCopy(document) {
     const missing = missingOf(document);
@@ -53,18 +59,20 @@ export function createInventory({ device: { files }, transfers }) {
     sizeOf,
     note,
     measure,
+    begin,
+    begun,
 
     async scan() {
       const pace = createPacer();
-      const names = [files.list(LIBRARY_FOLDER), transfers.unfinished(LIBRARY_FOLDER)];
-      for (const name of (await Promise.all(names)).flat()) {
-        await measure(`${LIBRARY_FOLDER}/${name}`).then(pace);
-      }
+      const pathOf = (name) => `${LIBRARY_FOLDER}/${name}`;
+      (await transfers.unfinished(LIBRARY_FOLDER)).map(pathOf).forEach(begin);
+      for (const name of await files.list(LIBRARY_FOLDER)) await measure(pathOf(name)).then(pace);
     },
 
     async discard(path) {
       const id = idInPath(path);
       sizesById.get(id)?.delete(path);
+      begun.delete(path);
       copies.delete(id);
       await transfers.discard(path);
     },

@@ -65,6 +65,8 @@ test('the old copy serves until the new one is whole, which resumes after a kill
   await found(app, 'solvent');
 
   release();
+  // Room for the rest and the reserve, but not for the whole file again.
+  app.device.disk.freeBytes = 21_000_000;
   const ranges = [];
   intercept(app.device, (range) => ranges.push(range));
   await app.restart();

@@ -1,4 +1,3 @@
-import maxBy from 'lodash/maxBy.js';
 import { packParts } from '../../../../domain/library/parts.js';
 import { DERIVED } from '../../../../domain/library/newDocument.js';
 import { clearPictures, listDocumentsOfFile, listPages } from '../../models/documents.js';
@@ -21,6 +20,13 @@ export const publishFailure = (context, document, reading) =>
     patchDocuments(batch, document, { reading }),
   );
 
+function paperOf(pages) {
+  const sized = pages.filter(({ widthPt }) => widthPt);
+  const most = (side) => Math.max(...sized.map((page) => page[side]));
+  if (sized.length === 0) return null;
+  return { firstWidthPt: sized[0].widthPt, widthPt: most('widthPt'), heightPt: most('heightPt') };
+}
+
 /** Hands devices what a pass has read, and queues OCR if pages need it. */
 export async function publishPages(context, document) {
   const { orgId, remoteKey: key } = document;
@@ -28,7 +34,7 @@ export async function publishPages(context, document) {
   const fields = {
     reading: pages.some(({ stage }) => stage === PASSES.ocr.stage) ? PASSES.ocr.reading : 'done',
     pageCount: pages.length,
-    longSidePt: maxBy(pages, 'longSidePt')?.longSidePt ?? null,
+    paper: paperOf(pages),
   };
   try {
     for (const kind of DERIVED) {

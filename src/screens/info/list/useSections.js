@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { fold } from '../../../../domain/library/words.js';
 import { nearest } from '../../../../domain/nearest.js';
+import { isPlaced, OBJECT_WITHIN_M } from '../../../../domain/situation/incident.js';
 import { useAppStore } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { useDocuments } from '../useDocuments.js';
 
 const RECENT = 5;
-const AT_OBJECT_M = 100;
 
 function useIncidentPlans() {
   const incident = useAppStore('incident', ({ active }) => active);
   const objects = useAppStore('records', (records) => records.objects);
   const [near] = useMemo(
-    () => (incident?.lat == null ? [] : nearest(objects, incident, 1, AT_OBJECT_M)),
+    () => (incident && isPlaced(incident) ? nearest(objects, incident, 1, OBJECT_WITHIN_M) : []),
     [incident, objects],
   );
   return [incident?.title, useDocuments(near?.point.documentIds)];

@@ -6,7 +6,8 @@ import { zoomAbove, zoomBelow } from './zoom.js';
 const OTHER_FIT = { page: 'width', width: 'page' };
 const FIT_ICONS = { page: 'scan-outline', width: 'swap-horizontal' };
 
-export function ZoomButtons({ upright, viewing: { loaded, zoom, maxZoom, fit, zoomTo, reopen } }) {
+export function ZoomButtons({ upright, viewing }) {
+  const { loaded, zoom, minZoom, maxZoom, fit, zoomTo, reopen } = viewing;
   const { t } = useText();
   const percent = Math.round(zoom * 100);
   const look = { variant: 'secondary', size: target.main, style: styles.button };
@@ -16,8 +17,8 @@ export function ZoomButtons({ upright, viewing: { loaded, zoom, maxZoom, fit, zo
         {...look}
         icon="remove"
         label={t('viewer.zoomOut')}
-        disabled={!loaded || percent <= 100}
-        onPress={() => zoomTo(zoomBelow(zoom))}
+        disabled={!loaded || percent <= Math.round(minZoom * 100)}
+        onPress={() => zoomTo(zoomBelow(zoom, minZoom))}
       />
       <Button
         variant="secondary"

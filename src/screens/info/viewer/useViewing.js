@@ -1,5 +1,5 @@
 import { useReducer, useRef } from 'react';
-import { maxZoomFor } from './zoom.js';
+import { zoomLimitsFor } from './zoom.js';
 
 const UNOPENED = { loaded: false, problem: null, zoom: 1 };
 
@@ -18,9 +18,9 @@ export function useViewing({ initialPage = 1, document }, initialFit) {
     page: initialPage,
     pageCount: 0,
     outline: [],
-    maxZoom: maxZoomFor(document?.longSidePt),
+    ...zoomLimitsFor(document?.paper),
   });
-  const { page, fit, password, maxZoom } = state;
+  const { page, fit, password, minZoom, maxZoom } = state;
   const reopen = (settings) => change({ ...UNOPENED, ...settings, attempt: state.attempt + 1 });
 
   return {
@@ -40,6 +40,7 @@ export function useViewing({ initialPage = 1, document }, initialFit) {
       initialPage: page,
       fit,
       password,
+      minZoom,
       maxZoom,
       onLoad: (facts) => change({ ...facts, loaded: true, page: Math.min(page, facts.pageCount) }),
       onPage: (shown) => change({ page: shown }),

@@ -1,17 +1,24 @@
 import clamp from 'lodash/clamp.js';
 
-const STOPS = [1, 1.5, 2, 3, 5, 7, 10, 15, 20, 30];
+const STOPS = [0.5, 1, 1.5, 2, 3, 5, 7, 10, 15, 20, 30];
 const POINTS_PER_STEP = 170;
-const UNKNOWN_PAGE_PT = 3370;
+const A0 = { firstWidthPt: 2384, widthPt: 2384, heightPt: 3370 };
 
 /**
- * 10 for A4 and 20 for A0. A double tap goes half way, so a limit that suits a site plan would
- * leave a handful of letters of a text page on the screen.
+ * Zoom 1 fits the first page, so a wider plan behind a cover sheet needs less to be seen whole.
+ * The most is 10 for A4 and 20 for A0: a double tap goes half way, and a limit that suits a site
+ * plan would leave a handful of letters of a text page on the screen.
  */
-export const maxZoomFor = (longSidePt) =>
-  clamp(Math.round((longSidePt ?? UNKNOWN_PAGE_PT) / POINTS_PER_STEP), 10, STOPS.at(-1));
+export function zoomLimitsFor(paper) {
+  const { firstWidthPt, widthPt, heightPt } = paper ?? A0;
+  return {
+    minZoom: firstWidthPt / widthPt,
+    maxZoom: clamp(Math.round(Math.max(widthPt, heightPt) / POINTS_PER_STEP), 10, STOPS.at(-1)),
+  };
+}
 
 export const zoomAbove = (zoom, most) =>
   Math.min(most, STOPS.find((stop) => stop > zoom * 1.05) ?? most);
 
-export const zoomBelow = (zoom) => STOPS.findLast((stop) => stop < zoom / 1.05) ?? 1;
+export const zoomBelow = (zoom, least) =>
+  Math.max(least, STOPS.findLast((stop) => stop < zoom / 1.05) ?? least);

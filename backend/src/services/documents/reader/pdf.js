@@ -71,7 +71,8 @@ export async function open(file) {
         text: [printed, ...filledIn].join('\n'),
         preview: await previewOf(image),
         scanned: await hidesWords(page, printed),
-        longSidePt: Math.round(Math.min(LARGEST_PAGE_PT, Math.max(width, height))),
+        widthPt: Math.ceil(Math.min(LARGEST_PAGE_PT, width)),
+        heightPt: Math.ceil(Math.min(LARGEST_PAGE_PT, height)),
       };
     }),
     recognize: withPage(async (page, { width, height }) => {
