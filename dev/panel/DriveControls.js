@@ -56,7 +56,14 @@ export function DriveControls() {
           {text}
         </button>
       ))}
-      <button onClick={leaveRoute}>Leave the route</button>
+      <button
+        onClick={() => {
+          setPace(0);
+          leaveRoute();
+        }}
+      >
+        Leave the route
+      </button>
     </fieldset>
   );
 }

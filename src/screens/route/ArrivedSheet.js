@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { bboxOf, growBbox } from '../../../domain/geo.js';
+import { OBJECT_WITHIN_M } from '../../../domain/situation/incident.js';
 import { Button, Card, Sheet } from '../../components/index.js';
 import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
@@ -8,7 +9,6 @@ import { NearestHydrants } from '../map/place/NearestHydrants.js';
 import { HazardWarnings } from './HazardWarnings.js';
 import { LastStretch } from './LastStretch.js';
 
-const SAME_SITE_M = 100;
 const SURROUNDINGS_M = 150;
 
 /** What a crew needs as it gets off: the plans of the place, and water. */
@@ -16,7 +16,7 @@ export function ArrivedSheet({ onClose }) {
   const { t } = useText();
   const { objectAt } = useServices().places.getState();
   const to = useAppStore('guidance', (guidance) => guidance.to);
-  const object = useAppStore('records', () => objectAt(to, SAME_SITE_M));
+  const object = useAppStore('records', () => objectAt(to, OBJECT_WITHIN_M));
   const fit = useAppStore('map', (map) => map.fit);
   useEffect(() => {
     fit(growBbox(bboxOf([to]), SURROUNDINGS_M));

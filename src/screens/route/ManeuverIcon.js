@@ -10,11 +10,7 @@ const ARROWS = {
   keep: { way: 'M24 44v-9q0-6 3.5-11L33 16', tip: [33, 16, 35], other: 'M24 35q0-6-3.5-11L10 9' },
   exit: { way: 'M14 44v-4q0-7 5-12l10-10', tip: [30, 17, 45], other: 'M14 40V6' },
   uturn: { way: 'M36 44V18a10.5 10.5 0 0 0-21 0v12', tip: [15, 31, 180] },
-  leaveRoundabout: {
-    way: 'M18 43a12 12 0 0 0 8.5-20.5L33 16',
-    tip: [33, 16, 45],
-    other: 'M18 43a12 12 0 1 1 8.5-20.5',
-  },
+  leaveRoundabout: { way: 'M24 25V16', tip: [24, 14, 0], other: 'M24 26a9 9 0 1 0 .01 0z' },
 };
 const STROKE = { fill: 'none', strokeWidth: 6, strokeLinecap: 'round', strokeLinejoin: 'round' };
 

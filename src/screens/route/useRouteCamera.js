@@ -3,7 +3,7 @@ import { bboxOf } from '../../../domain/geo.js';
 import { fromPosition } from '../../../domain/geojson.js';
 import { useAppStore, useServices } from '../../context/services.js';
 
-const DRIVING_ZOOM = 16;
+const DRIVING_ZOOM = 15.5;
 // Faster than anyone walks to the engine.
 const DRIVING_FROM_MS = 3;
 

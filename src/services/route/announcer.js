@@ -2,9 +2,15 @@ import { createCues } from '../../../domain/routing/cues.js';
 import { createText } from '../../locales/index.js';
 import { spokenArrival, spokenCue, spokenWarning } from './wording.js';
 
+const HAZARD_NEAR_M = 250;
+
+/** A hazard is told when it is first known, when it is near, and on entering it. */
+const urgencyOf = ({ inM }) => Number(inM <= HAZARD_NEAR_M) + Number(inM === 0);
+
 /** Returns the listener that speaks what changes in the guidance store. */
 export function createAnnouncer({ device, settings }) {
   let cueAt;
+  let told = {};
 
   function sentencesFor(text, now, before) {
     const { status, route, progress, warnings } = now;
@@ -17,15 +23,19 @@ export function createAnnouncer({ device, settings }) {
       const cue = cueAt(progress, now.from.speedMs);
       if (cue) sentences.push(spokenCue(text, cue, route, progress));
     }
-    const isKnown = ({ kind, inM }) =>
-      before.warnings.some((old) => old.kind === kind && (inM > 0 || old.inM === 0));
-    return sentences.concat(
-      warnings.filter((one) => !isKnown(one)).map((one) => spokenWarning(text, one)),
-    );
+    const fresh = warnings.filter((one) => !(told[one.kind] >= urgencyOf(one)));
+    // Urgency falls again only for a hazard well ahead, or a position that jitters would repeat it.
+    const toldOf = (one) =>
+      one.inM > 2 * HAZARD_NEAR_M ? 0 : Math.max(urgencyOf(one), told[one.kind] ?? 0);
+    told = Object.fromEntries(warnings.map((one) => [one.kind, toldOf(one)]));
+    return sentences.concat(fresh.map((one) => spokenWarning(text, one)));
   }
 
   return (now, before) => {
-    if (now.status === 'idle') device.speech.stop();
+    if (now.status === 'idle') {
+      device.speech.stop();
+      told = {};
+    }
     // A route from a chosen start is read, not driven.
     if (!now.from?.live) return;
     const { language, units, muted } = settings.getState();

@@ -158,7 +158,10 @@ test('it warns of danger circles and plumes as they are drawn, and follows a mov
   await save('drawings', circle(at.B));
   assert.deepEqual(heard(app), ['The route enters a danger area in 300 meters']);
   await drive(app, 'ABE');
-  assert.ok(heard(app).includes('You are inside a danger area'));
+  assert.deepEqual(
+    heard(app).filter((sentence) => sentence.includes('danger')),
+    ['The route enters a danger area in 250 meters', 'You are inside a danger area'],
+  );
   assert.deepEqual(stateOf(app).warnings, []);
 
   const run = {
