@@ -1,5 +1,6 @@
 import { createInterface } from 'node:readline';
 import { Problem } from '../../domain/Problem.js';
+import { PASSWORD_MIN } from '../../domain/schemas/accounts.js';
 
 /** Asks twice at a terminal, without showing what is typed. Otherwise reads one line of input. */
 export async function askPassword(username) {
@@ -17,6 +18,9 @@ export async function askPassword(username) {
 
   try {
     const password = await ask(`Password for ${username}: `);
+    if (password.length < PASSWORD_MIN) {
+      throw new Problem('invalid', `The password needs at least ${PASSWORD_MIN} characters`);
+    }
     if (terminal && password !== (await ask('Once more: '))) {
       throw new Problem('invalid', 'The two passwords differ');
     }

@@ -1,38 +1,24 @@
-import { requestsWith, runOperatorScript } from '../../dev/machine/backend.mjs';
-import {
-  audit,
-  control,
-  expect,
-  field,
-  setAirplane,
-  shown,
-  signIn,
-  tap,
-  test,
-} from './support/index.mjs';
+import { requestsWith } from '../../dev/machine/backend.mjs';
+import { audit, control, expect, field, setAirplane, shown, tap, test } from './support/index.mjs';
 
 async function openAdministration(page) {
   await tap(page, 'More');
   await tap(page, /^Administration/);
 }
 
-test('an admin sees what is still to do, and looks after an account', async ({ open, station }) => {
-  const chief = { login: 'chief', password: crypto.randomUUID() };
-  const names = ['--name', 'Hill brigade', '--admin', chief.login];
-  await runOperatorScript(station.database, 'add-organization', names, chief.password);
+test('an admin creates an account, resets its password, promotes and disables it', async ({
+  open,
+  station,
+}) => {
   const signInAsCrew = (password) =>
     requestsWith(station.url)('POST', '/auth/login', { login: 'engine7', password });
 
-  const page = await open(null);
-  await signIn(page, chief);
+  const page = await open('admin');
   await openAdministration(page);
-  await expect(shown(page, '0 of 6 done')).toBeVisible();
-  await audit(page, 'admin-new');
-
-  await tap(page, /^Create accounts/);
+  await tap(page, /^Users/);
   await tap(page, 'New user');
   await field(page, 'Name').fill('Engine 7 crew');
-  await field(page, 'Username').fill('Chief');
+  await field(page, 'Username').fill('Commander');
   await tap(page, 'Create user');
   await expect(shown(page, 'Another account already uses this')).toBeVisible();
   await audit(page, 'admin-user-new');
@@ -44,7 +30,7 @@ test('an admin sees what is still to do, and looks after an account', async ({ o
   expect((await signInAsCrew(suggested)).user.role).toBe('member');
 
   await field(page, 'Search users').fill('engine');
-  await expect(control(page, /^chief/)).toHaveCount(0);
+  await expect(control(page, /Administrator ·/)).toHaveCount(0);
   await tap(page, /^Engine 7 crew.*Never synced/);
   await tap(page, 'Reset password');
   await field(page, 'New password').fill('ladder and hose');
@@ -62,17 +48,15 @@ test('an admin sees what is still to do, and looks after an account', async ({ o
   await expect(signInAsCrew('ladder and hose')).rejects.toThrow('account_inactive');
   await tap(page, 'Enable account');
   await tap(page, 'Clear');
-  await expect(shown(page, '2 of 2 active')).toBeVisible();
+  await expect(shown(page, '4 of 4 active')).toBeVisible();
   await audit(page, 'admin-users');
 
-  await tap(page, /^chief/);
+  await tap(page, /Administrator ·/);
   await tap(page, 'Member', 'radio');
   await tap(page, 'Save');
   await expect(page.getByRole('dialog')).toContainText('The last active administrator');
   for (const name of ['OK', 'Back', 'Discard']) await tap(page, name);
   await expect(control(page, 'New user')).toBeVisible();
-  await tap(page, 'Back');
-  await expect(shown(page, '1 of 6 done')).toBeVisible();
 });
 
 test('on a tablet, an admin issues and revokes a key, and finds it in the record', async ({

@@ -59,7 +59,7 @@ async function workQueue(context, notices, name) {
 
 /**
  * Works each queue, one job at a time, and resolves once the server stops. pg-boss's own `work`
- * does not await a job's completion, so a lost connection at that moment would end the process.
+ * does not await a job's completion, so a connection lost at that moment would have it run twice.
  */
 export const workJobs = (context, notices) =>
   Promise.all(

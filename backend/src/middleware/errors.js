@@ -3,6 +3,8 @@ import { Problem } from '../../../domain/Problem.js';
 import { isConnectionLoss } from '../models/database.js';
 import { problemOf } from '../services/problems.js';
 
+const DISCARD_MS = 30_000;
+
 export function unknownRoute() {
   throw new Problem('not_found', 'No such route');
 }
@@ -14,14 +16,19 @@ function ownFault(error, req) {
     : new Problem('server_error', 'The server failed. Its log has the cause.');
 }
 
+/** Many clients look at the reply only once they have sent their whole body. */
+function discardBody(req) {
+  const patience = setTimeout(() => req.destroy(), DISCARD_MS).unref();
+  req.once('end', () => clearTimeout(patience)).resume();
+}
+
 export function answerError(error, req, res, _next) {
   if (res.headersSent || res.destroyed) return void res.destroy();
 
   const problem = problemOf(error) ?? ownFault(error, req);
   const { status, ...details } = problem.details;
   if (details.retryAfterS) res.set('Retry-After', details.retryAfterS);
-  // Many clients look at the reply only once they have sent their whole body.
-  req.resume();
+  if (!req.complete) discardBody(req);
   res
     .status(statusOf(problem))
     .type('json')

@@ -15,10 +15,6 @@ export async function findOrganization(db, nameOrId) {
   return rows[0] ?? null;
 }
 
-export async function listOrganizations(db) {
-  return (await db.query('SELECT id, name FROM organizations ORDER BY name')).rows;
-}
-
 /** Makes the organization's other writers wait for this transaction, and returns its last version. */
 export async function lockOrganization(db, orgId) {
   const { rows } = await db.query({

@@ -71,9 +71,9 @@ export default {
       resetConfirm: 'Reset',
       resetDone: 'Password reset',
       disable: 'Disable account',
-      disableTitle: 'Disable {{name}}?',
+      disableTitle: 'Disable this account?',
       disableMessage:
-        'Each device with this account is signed out and wiped when it next connects. Work that it has not synced is lost.',
+        'Each device with the account “{{name}}” is signed out and wiped when it next connects. Work that it has not synced is lost.',
       disableConfirm: 'Disable',
       nowDisabled: '{{name}} is disabled',
       enable: 'Enable account',

@@ -36,8 +36,8 @@ export function AccessCard({ user, onChanged }) {
 
   async function disable() {
     const confirmed = await dialogs.confirm({
-      title: t('admin.users.disableTitle', { name }),
-      message: t('admin.users.disableMessage'),
+      title: t('admin.users.disableTitle'),
+      message: t('admin.users.disableMessage', { name }),
       confirmLabel: t('admin.users.disableConfirm'),
       danger: true,
     });
