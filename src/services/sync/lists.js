@@ -1,5 +1,4 @@
 import chunk from 'lodash/chunk.js';
-import union from 'lodash/union.js';
 import { sameContent } from '../../../domain/sync/content.js';
 import { createPacer } from '../pacing.js';
 import { isShown } from './edits.js';
@@ -8,33 +7,42 @@ import { LISTS } from './queue.js';
 const FORMAT = 1;
 const PART_ROWS = 1000;
 
+/** A line of a list remembers its result, which so keeps its identity until `known` changes. */
+function layOver(known, line) {
+  if (!line) return known;
+  if (!line.record || line.known !== known) {
+    line.known = known;
+    line.record = { version: 0, ...known, deleted: false, ...line.patch, syncState: 'local' };
+  }
+  return line.record;
+}
+
+const withList = (table, lines) => ({
+  get: (id) => layOver(table.get(id), lines.get(id)),
+  rows() {
+    const rows = table.rows().map((row) => layOver(row, lines.get(row.id)));
+    lines.forEach((line, id) => table.get(id) ?? rows.push(layOver(undefined, line)));
+    return rows;
+  },
+});
+
 /**
  * Imported lists that wait for the server. Each is one edit in the queue, which uploads the list's
  * file. Until then its patches, kept in files, are laid over the records of its `target` collection.
  */
 export function createLists({ device, vault, replica, queue }) {
-  const patchesOf = new Map();
-  const laidOver = new WeakMap();
+  const linesOf = new Map();
   const queued = () => [...queue.of(LISTS).values()];
-
-  function layOver(known, patch) {
-    if (!patch) return known;
-    if (!laidOver.has(patch) || laidOver.get(patch).known !== known) {
-      const record = { version: 0, ...known, deleted: false, ...patch, syncState: 'local' };
-      laidOver.set(patch, { known, record });
-    }
-    return laidOver.get(patch).record;
-  }
 
   async function keep(id, parts, fetchPart) {
     const pace = createPacer();
-    const patches = new Map();
+    const lines = new Map();
     for (let part = 0; part < parts; part++) {
       for (const patch of await fetchPart(`lists/${id}/${part}`, part))
-        patches.set(patch.id, patch);
+        lines.set(patch.id, { patch });
       await pace();
     }
-    patchesOf.set(id, patches);
+    linesOf.set(id, lines);
   }
 
   return {
@@ -56,28 +64,18 @@ export function createLists({ device, vault, replica, queue }) {
         );
         await queue.add([{ collection: LISTS, editId: queue.nextEditId(), record, upload }]);
       } catch (error) {
-        patchesOf.delete(id);
+        linesOf.delete(id);
         await vault.remove(`lists/${id}`);
         throw error;
       }
     },
 
     /** The collection's table as it will be once its lists have been imported. */
-    tableOf(collection) {
-      const table = replica.tables[collection];
-      const lists = queued()
+    tableOf: (collection) =>
+      queued()
         .filter((list) => list.record.target === collection && isShown(list))
-        .flatMap((list) => patchesOf.get(list.record.id) ?? []);
-      if (!lists.length) return table;
-      const get = (id) =>
-        lists.reduce((known, patches) => layOver(known, patches.get(id)), table.get(id));
-      const ids = () =>
-        union(
-          table.rows().map((row) => row.id),
-          ...lists.map((patches) => [...patches.keys()]),
-        );
-      return { get, rows: () => ids().map(get) };
-    },
+        .flatMap((list) => linesOf.get(list.record.id) ?? [])
+        .reduce(withList, replica.tables[collection]),
 
     /** Moves the edits that were made on a list's rows onto the versions that those rows were given. */
     rebaseFollowers() {
@@ -93,7 +91,7 @@ export function createLists({ device, vault, replica, queue }) {
 
     async removeFilesOf(edits) {
       for (const { record, upload } of edits.filter((edit) => edit.collection === LISTS)) {
-        patchesOf.delete(record.id);
+        linesOf.delete(record.id);
         await Promise.all([
           vault.remove(`lists/${record.id}`),
           device.files.remove(upload.filePath),

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { changeRecords } from '../../../../backend/src/services/records.js';
+import { intercept } from '../support.mjs';
 
 const HOUR = 3_600_000;
 
@@ -20,14 +21,13 @@ export function createSteps({ dice, backends, org, incidentId, stragglers, histo
   }
 
   const onANote = (act) => (app) => {
-    const note = dice.pick(app.records.getState().notes.slice(0, 4));
+    const note = dice.pick(app.records.getState().notes.slice(0, 3));
     if (!note) return create(app);
     touch(note.id, app);
     return act(app.records.getState(), note);
   };
-  const edit = onANote(({ save }, { id, text }) =>
-    save('notes', { id, text: `${text} ${newMark()}` }),
-  );
+  const addMark = ({ save }, { id, text }) => save('notes', { id, text: `${text} ${newMark()}` });
+  const edit = onANote(addMark);
   const remove = onANote((records, note) => {
     history.deletedMarks.push(...marksOf(note));
     return records.remove('notes', note.id);
@@ -43,6 +43,18 @@ export function createSteps({ dice, backends, org, incidentId, stragglers, histo
   }
 
   const sync = (app) => app.sync.getState().syncNow();
+  // The device hears of the others' versions underneath an edit that it could not send, and goes on.
+  async function editUnheard(app) {
+    const mend = intercept(app, ({ route }, send) =>
+      route === 'POST /sync' ? Promise.reject(new Error('cut')) : send(),
+    );
+    await edit(app);
+    await sync(app);
+    const note = app.records.getState().notes.find(({ syncState }) => syncState === 'local');
+    if (note) await addMark(app.records.getState(), note);
+    mend();
+  }
+
   const toggleLink = (app) => app.device.network.setConnected(dice.below(3) > 0);
   const skewClock = (app) => app.device.clock.advance((dice.below(25) - 12) * HOUR);
   const restart = (app) => app.restart();
@@ -54,7 +66,8 @@ export function createSteps({ dice, backends, org, incidentId, stragglers, histo
     edit,
     edit,
     edit,
-    edit,
+    editUnheard,
+    editUnheard,
     remove,
     sync,
     sync,
