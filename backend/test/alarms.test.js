@@ -117,7 +117,7 @@ test('a numbered repeat brings what dispatch changed and keeps what the commande
     message: 'Bin fire',
   };
   await edit((await raise(alarm)).incident, { lat: 48.001, lon: 9.001 });
-  const raised = await raise({ ...alarm, keyword: 'F3' });
+  const raised = await raise({ ...alarm, keyword: 'F3', address: 'MILL STREET 12' });
   assert.deepEqual(
     [raised.incident.title, raised.incident.keyword, raised.incident.lat],
     ['F3', 'F3', 48.001],

@@ -1,7 +1,8 @@
-import { destination } from '../../domain/geo.js';
+import { destination, distanceM } from '../../domain/geo.js';
+import { fromPosition } from '../../domain/geojson.js';
 import { joinIncident, pushRecords, situationShown } from './incidents/steps.mjs';
 import { audit, control, expect, field, setAirplane, shown, tap, test } from './support/index.mjs';
-import { longPress } from './support/map.mjs';
+import { jumpTo, longPress, sourceFeatures } from './support/map.mjs';
 
 test('an alarm rings, is placed, logged, closed and reported', async ({ open, station }) => {
   const page = await open('commander');
@@ -28,6 +29,17 @@ test('an alarm rings, is placed, logged, closed and reported', async ({ open, st
   await expect(control(page, 'Nearest hydrants', 'group').getByRole('button')).toHaveCount(5);
   await audit(page, 'incident-sheet');
 
+  await tap(page, 'Close');
+  const pin = destination(station.town.center, 400, 45);
+  await jumpTo(page, pin);
+  await longPress(page, pin);
+  await tap(page, 'Set as incident location');
+  await tap(page, 'Move “Barn fire” here');
+  await expect(shown(page, 'Incident location set')).toBeVisible();
+  const [flame] = await sourceFeatures(page, 'incidents-flames');
+  expect(distanceM(fromPosition(flame.geometry.coordinates), pin)).toBeLessThan(3);
+
+  await tap(page, /^Incident Barn fire/);
   await tap(page, 'Details');
   await tap(page, 'Log', 'radio');
   await setAirplane(page, true);

@@ -145,9 +145,11 @@ test('each tool draws, and what is drawn can be moved, reshaped, turned and take
     await tap(page, 'Done');
   });
 
-  await test.step('a tapped sign is placed, moved, turned, deleted and brought back', async () => {
+  await test.step('a sign from the next page is placed, moved, turned, deleted and brought back', async () => {
     await tap(page, 'Symbols');
-    await tap(page, 'Ladder', 'radio');
+    const tanker = await centerOf(control(page, 'Tanker', 'radio'));
+    await swipe(page, tanker, { ...tanker, x: 40 });
+    await tap(page, 'Boat', 'radio');
     await tapMap(page, { x: 100, y: 400 });
     await swipe(page, await grip('body'), { x: 180, y: 340 });
     await expect

@@ -44,7 +44,8 @@ async function earlierOf(db, orgId, fingerprint, { externalId }) {
 
 /** What a repeat changes: only what dispatch now says differently, so a commander's corrections stand. */
 function amendments({ incident, alarm: before }, news, position) {
-  const moved = news.address || news.lat || news.lon;
+  const moved =
+    news.lat || news.lon || plain(news.address ?? before.address) !== plain(before.address);
   const namedByKeyword = incident.title === before.keyword;
   return {
     id: incident.id,

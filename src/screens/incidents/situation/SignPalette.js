@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk.js';
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tacticalSymbol } from '../../../../domain/schemas/incidents.js';
 import { SIGN_GROUPS } from '../../../../domain/situation/signs.js';
@@ -26,6 +26,7 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
   const { wide } = useAppearance();
   const tall = useWindowDimensions().height >= TALL_FROM;
   const save = useSave();
+  const palette = useRef(null);
   const selectAt = useSelectAt();
   const { sign, label, choose, place } = useAppStore('sketch', (sketch) => sketch);
   const [{ group, page }, setShown] = useState({ group: 'vehicles', page: 0 });
@@ -39,11 +40,13 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
     return save(() => place(code, at));
   }
 
-  function drop(code, spot) {
-    const { cover, size, coordinateAt } = map.getState();
-    if (spot.x > cover.left && spot.y < size.height - cover.bottom) put(code, coordinateAt(spot));
-    else if (Math.abs(spot.dx) > SWIPE) turnPage(-Math.sign(spot.dx));
-  }
+  // A drag that ends on the palette itself is a swipe to another page.
+  const drop = (code, spot) =>
+    palette.current.measureInWindow((left, top, width) => {
+      const onMap = spot.y < top - space.md || spot.x > left + width + space.md;
+      if (onMap) put(code, map.getState().coordinateAt(spot));
+      else if (Math.abs(spot.dx) > SWIPE) turnPage(-Math.sign(spot.dx));
+    });
 
   const onPress = sign ? (at) => put(sign, at) : selectAt;
   useMapGestures({ onPress, onLongPress: onPress });
@@ -75,17 +78,19 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
   );
   return (
     <Sheet scroll={false} footer={footer}>
-      <Segments label={t('symbols.groups')}>
-        {Object.keys(SIGN_GROUPS).map((name) => (
-          <Segment
-            key={name}
-            label={t(`symbols.group.${name}`)}
-            caption={t(`symbols.group.${name}`).replace(' ', '\n')}
-            chosen={name === group}
-            onPress={() => setShown({ group: name, page: 0 })}
-          />
-        ))}
-      </Segments>
+      <View ref={palette} collapsable={false}>
+        <Segments label={t('symbols.groups')}>
+          {Object.keys(SIGN_GROUPS).map((name) => (
+            <Segment
+              key={name}
+              label={t(`symbols.group.${name}`)}
+              caption={t(`symbols.group.${name}`).replace(' ', '\n')}
+              chosen={name === group}
+              onPress={() => setShown({ group: name, page: 0 })}
+            />
+          ))}
+        </Segments>
+      </View>
       <View
         role="radiogroup"
         aria-label={t(`symbols.group.${group}`)}
