@@ -21,6 +21,9 @@ export function findAddresses(book, query, ranking) {
   const { north, east, town: townOf, houses, postcodes } = book.streets;
   const { all, numbers, codes } = query;
   const towns = matchNames(book.townTerms, query);
+  const wholeTowns = [...towns.values()].reduce((mask, town) => mask | town.whole, 0);
+  // Shorter words may belong to a house number or a postcode.
+  const longWords = query.words.reduce((mask, word, at) => mask | ((word.length > 2) << at), 0);
   const numeric = [...numbers, ...codes].reduce((mask, run) => mask | run.mask, 0);
 
   function add(street, rank, start, exact, unknownNumber) {
@@ -77,8 +80,11 @@ export function findAddresses(book, query, ranking) {
 
   matchNames(book.streetTerms, query).forEach(({ sure, main, whole, typo, typoWhole }, street) => {
     const town = towns.get(Math.abs(townOf[street])) ?? NO_MATCH;
-    if (sure && read(street, whole || sure, main, whole, town.sure, 0)) return;
-    if (typo && read(street, sure | typo, typo, typoWhole, town.sure, RANK.typo)) return;
+    // "Triesen" begins "Triesenberg", but names another town.
+    const begun = town.sure & ~town.whole & ~sure & ~typo & longWords;
+    const doubt = begun & wholeTowns ? RANK.prefix : begun && RANK.tieBreak / 2;
+    if (sure && read(street, whole || sure, main, whole, town.sure, doubt)) return;
+    if (typo && read(street, sure | typo, typo, typoWhole, town.sure, RANK.typo + doubt)) return;
     if (sure && town.typo && read(street, sure, main, whole, town.sure | town.typo, RANK.typo))
       return;
     // A whole street name stands even beside a town or postcode that the map data does not know.

@@ -145,6 +145,25 @@ test('only a house given in full is exact', () => {
     assert.deepEqual(exact(text), [], text);
 });
 
+test('a town that only begins like the one named is never taken for it', () => {
+  const books = [
+    bookOf([
+      ...street('Landstrasse', 48, '92/94', 'Triesenberg'),
+      ...street('Landstrasse', 48.1, '92', 'Triesen'),
+    ]),
+  ];
+  const read = (text) =>
+    find(text, { books }).map(({ locality, exact }) => [locality.split(' ').at(-1), exact]);
+  assert.deepEqual(read('Landstrasse 92, Triesen'), [
+    ['Triesen', true],
+    ['Triesenberg', false],
+  ]);
+  assert.deepEqual(read('Landstrasse 94, Triesen'), [
+    ['Triesen', false],
+    ['Triesenberg', false],
+  ]);
+});
+
 test('overlapping regions give a house once, and do not call it unknown', () => {
   const books = [bookOf(ADDRESSES), bookOf(ADDRESSES), bookOf(street('Mühlenweg', 48.002, '5'))];
   assert.deepEqual(names('Mühlenweg 3', { books }), ['Mühlenweg 3']);

@@ -128,6 +128,7 @@ test('the map clusters, keeps its layers and place, and draws without a base map
   const page = await open('member');
   await drawn(page, 'hydrant-clusters').toBeGreaterThan(3);
   await expect(control(page, 'Draw')).toHaveCount(0);
+  await mapIdle(page);
   await audit(page, 'map');
   await tap(page, 'Show my position');
   await drawn(page, 'hydrant-clusters').toBe(0);
