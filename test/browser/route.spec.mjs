@@ -60,16 +60,16 @@ test('offline, one tap guides a crew to the incident, around a wrong turn, to it
   await jumpTo(page, incident);
   await tap(page, 'Recenter');
   await expect.poll(() => metresFromCamera(page, here)).toBeLessThan(200);
-  await settle(page, 'route-driving');
+  await audit(page, 'route-driving');
   await tap(page, 'All turns');
   await expect(shown(page, 'Arrive at the destination')).toBeAttached();
-  await settle(page, 'route-turns');
+  await audit(page, 'route-turns');
 
   await page.evaluate(() => window.cordonDev.pressBack());
   const astray = destination(here, 300, bearingDeg(incident, here) + 60);
   await moveTo(page, astray);
   await expect.poll(async () => distanceM((await roadAhead(page))[0], astray)).toBeLessThan(100);
-  await settle(page, 'route-behind-the-map');
+  await audit(page, 'route-behind-the-map');
   await tap(page, 'Back to navigation');
 
   await moveTo(page, (await roadAhead(page)).at(-1));
