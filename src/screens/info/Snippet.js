@@ -7,7 +7,7 @@ export function Snippet({ runs = [], children, ...props }) {
       {children}
       {runs.map(({ text, hit }, index) => (
         <Text key={index} variant={hit ? 'label' : 'caption'} tone={hit ? 'warning' : 'muted'}>
-          {` ${text}`}
+          {` ${text}`.replace(/ …$/, '\u00a0…')}
         </Text>
       ))}
     </Text>

@@ -20,10 +20,7 @@ import { PageGrid } from './PageGrid.js';
 const DEEPEST_INDENT = 3;
 
 function Outline({ outline, page, onPage }) {
-  const here = Math.max(
-    0,
-    outline.findLastIndex((entry) => entry.page <= page),
-  );
+  const here = outline.findLastIndex((entry) => entry.page <= page);
   const renderEntry = ({ item, index }) => (
     <CardSlice first={index === 0} last={index === outline.length - 1}>
       <Row

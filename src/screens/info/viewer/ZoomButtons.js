@@ -49,5 +49,5 @@ export function ZoomButtons({ upright, viewing }) {
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexBasis: 300, maxWidth: 420, flexDirection: 'row', gap: space.sm },
   column: { width: 92, padding: space.sm, paddingTop: 0, gap: space.sm },
-  button: { flexGrow: 1, minWidth: 64, paddingHorizontal: 0 },
+  button: { flex: 1, width: 'auto', paddingHorizontal: 0, paddingVertical: 0 },
 });
