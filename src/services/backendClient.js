@@ -27,6 +27,12 @@ function encode(body) {
   return { body: JSON.stringify(body), type: 'application/json' };
 }
 
+// On iOS, a body that breaks off before its first read never ends, not even on an abort.
+const abortOf = (signal) =>
+  new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('Aborted'))),
+  );
+
 const readJson = (response) => ([202, 204].includes(response.status) ? null : response.json());
 
 async function readBytes(response, onBytes) {
@@ -58,7 +64,10 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
     const url = `${device.config.backendUrl}${path}${search && `?${search}`}`;
     const deadline = createDeadline(signals);
     try {
-      const reply = await perform(url, token ? { Authorization: `Bearer ${token}` } : {}, deadline);
+      const reply = await Promise.race([
+        perform(url, token ? { Authorization: `Bearer ${token}` } : {}, deadline),
+        abortOf(deadline.signal),
+      ]);
       if (expects && !has(reply, expects)) throw new Error('A foreign answer');
       signals.forEach(refuseIfAborted);
       onReach(true);
