@@ -6,6 +6,7 @@ const TRANSFORMED = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
+  '@noble',
   '@rnmapbox',
   '@shopify',
   'flatbush',

@@ -11,11 +11,13 @@ import { accountScreens } from './accountScreens.js';
 const Stack = createNativeStackNavigator();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+// From iOS 26, any drag to the right would leave the screen, also one on a plan or a chart.
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function ScreenStack({ screens, children }) {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={OPTIONS}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

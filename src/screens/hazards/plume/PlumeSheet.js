@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import findKey from 'lodash/findKey.js';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import {
   Button,
   IconButton,
   Sheet,
+  snug,
   space,
   target,
   useBackButton,
@@ -50,7 +50,7 @@ export function PlumeSheet({ start }) {
   const isWrong = ({ fields }) => fields.some((name) => form.errors[name]);
   const mayLeave = async () => !save || !form.dirty || dialogs.confirmDiscard();
   const close = async () => (await mayLeave()) && closeTool();
-  useBackButton([useToolShown(), useIsFocused(), form.dirty].every(Boolean), close);
+  useBackButton(useToolShown() && form.dirty, close);
 
   const shownPages = Object.entries(PAGES).filter(([name]) => wide || name === page);
   return (
@@ -97,6 +97,7 @@ export function PlumeSheet({ start }) {
         <ScrollView
           key={page}
           keyboardShouldPersistTaps="handled"
+          style={snug}
           contentContainerStyle={styles.pages}
         >
           {wide && <PlumeLegend run={form.run} />}
