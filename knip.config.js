@@ -1,0 +1,32 @@
+module.exports = {
+  ignoreBinaries: ['pg_restore'],
+  workspaces: {
+    '.': {
+      entry: [
+        '*.config.js',
+        'plugins/*.js',
+        'src/screens/admin/places/import/ListImportScreen.js',
+        'bench/**/*.mjs',
+        'test/**/*.{test,spec}.{js,mjs}',
+        'test/browser/keep-stage.mjs',
+      ],
+      project: ['*.{js,mjs}', '{src,assets,plugins,test,bench}/**/*.{js,mjs}'],
+      // The app's configuration refuses to load without a build's settings; it uses these.
+      expo: false,
+      ignoreDependencies: [
+        'expo-build-properties',
+        'expo-dev-client',
+        'expo-modules-core',
+        'expo-splash-screen',
+        'expo-system-ui',
+      ],
+    },
+    backend: {
+      entry: ['scripts/*.js', 'test/**/*.test.js'],
+      // Read as files.
+      ignoreDependencies: ['@expo-google-fonts/nunito', '@tesseract.js-data/.+'],
+    },
+    domain: { entry: ['**/*.test.js'] },
+    dev: { entry: ['scripts/*.mjs'], ignoreDependencies: ['maplibre-gl', 'react-native-web'] },
+  },
+};
