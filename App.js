@@ -8,12 +8,14 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Boundary } from './src/components/Boundary.js';
 import { DialogHost } from './src/components/dialogs/DialogHost.js';
 import { colors } from './src/components/theme.js';
 import { AppearanceProvider } from './src/context/appearance.js';
 import { ServicesProvider } from './src/context/services.js';
 import { TextProvider } from './src/context/text.js';
 import { RootStack } from './src/navigation/RootStack.js';
+import { Broken } from './src/screens/fallbacks.js';
 import { withAreaStores } from './src/stores/areas.js';
 import { createCore } from './src/stores/core.js';
 
@@ -31,7 +33,11 @@ export function App({ device }) {
         <ServicesProvider services={core}>
           <TextProvider>
             <AppearanceProvider>
-              <DialogHost>{fontsLoaded || fontError ? <RootStack /> : null}</DialogHost>
+              <DialogHost>
+                <Boundary name="the app" Fallback={Broken}>
+                  {fontsLoaded || fontError ? <RootStack /> : null}
+                </Boundary>
+              </DialogHost>
             </AppearanceProvider>
           </TextProvider>
         </ServicesProvider>

@@ -1,10 +1,12 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
+import { Boundary } from '../components/Boundary.js';
 import { colors } from '../components/index.js';
 import { ServicesProvider, useAppStore } from '../context/services.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
+import { BrokenOverlay, BrokenScreen } from '../screens/fallbacks.js';
 import { AlarmBanner } from '../screens/incidents/AlarmBanner.js';
 import { accountScreens } from './accountScreens.js';
 
@@ -14,10 +16,16 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 // From iOS 26, any drag to the right would leave the screen, also one on a plan or a chart.
 const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
+const guarded = ({ route, children }) => (
+  <Boundary name={`the ${route.name} screen`} Fallback={BrokenScreen}>
+    {children}
+  </Boundary>
+);
+
 function ScreenStack({ screens, children }) {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={guarded}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
@@ -46,7 +54,9 @@ export function RootStack() {
         >
           <ServicesProvider services={account}>
             <ScreenStack screens={accountScreens}>
-              <AlarmBanner />
+              <Boundary name="an alarm" Fallback={BrokenOverlay}>
+                <AlarmBanner />
+              </Boundary>
             </ScreenStack>
           </ServicesProvider>
         </View>

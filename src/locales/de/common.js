@@ -9,7 +9,6 @@ export default {
     discardMessage: 'Ihre Eingaben sind noch nicht gespeichert.',
     discardTitle: 'Änderungen verwerfen?',
     done: 'Fertig',
-    edit: 'Bearbeiten',
     failed: 'Das hat nicht geklappt',
     hideTyping: 'Eingabe verbergen',
     keepEditing: 'Weiter bearbeiten',
@@ -19,6 +18,11 @@ export default {
     save: 'Speichern',
     showTyping: 'Eingabe anzeigen',
     undo: 'Rückgängig',
+  },
+  broken: {
+    title: 'Anzeige nicht möglich',
+    message: 'Alles Gespeicherte ist sicher. Die Ursache steht im Protokoll unter Einstellungen.',
+    overlay: 'Einige Angaben lassen sich nicht anzeigen. Tippen Sie für einen neuen Versuch.',
   },
   form: {
     required: 'Bitte ausfüllen',

@@ -9,7 +9,6 @@ export default {
     discardMessage: 'What you entered has not been saved.',
     discardTitle: 'Discard your changes?',
     done: 'Done',
-    edit: 'Edit',
     failed: 'That did not work',
     hideTyping: 'Hide what is typed',
     keepEditing: 'Keep editing',
@@ -19,6 +18,11 @@ export default {
     save: 'Save',
     showTyping: 'Show what is typed',
     undo: 'Undo',
+  },
+  broken: {
+    title: 'This could not be shown',
+    message: 'All that was saved is safe. The cause is in the log under Settings.',
+    overlay: 'Some information could not be shown. Tap to try again.',
   },
   form: {
     required: 'Fill this in',

@@ -1,4 +1,6 @@
 import { memo } from 'react';
+import { Boundary } from '../../components/Boundary.js';
+import { BrokenOverlay } from '../fallbacks.js';
 import { HazardOverlay } from '../hazards/HazardOverlay.js';
 import { SituationOverlay } from '../incidents/SituationOverlay.js';
 import { DocumentOverlay } from '../info/DocumentOverlay.js';
@@ -8,18 +10,22 @@ import { RouteOverlay } from '../route/RouteOverlay.js';
 import { PlacesOverlay } from './PlacesOverlay.js';
 import { PositionOverlay } from './PositionOverlay.js';
 
-/** All that is drawn on the map whichever tool is open. */
+const OVERLAYS = {
+  RoadsOverlay,
+  CoverageOverlay,
+  HazardOverlay,
+  DocumentOverlay,
+  RouteOverlay,
+  PlacesOverlay,
+  PositionOverlay,
+  SituationOverlay,
+};
+
+/** All that is drawn on the map whichever tool is open. One that fails takes no other with it. */
 export const Overlays = memo(function Overlays() {
-  return (
-    <>
-      <RoadsOverlay />
-      <CoverageOverlay />
-      <HazardOverlay />
-      <DocumentOverlay />
-      <RouteOverlay />
-      <PlacesOverlay />
-      <PositionOverlay />
-      <SituationOverlay />
-    </>
-  );
+  return Object.entries(OVERLAYS).map(([name, Overlay]) => (
+    <Boundary key={name} name={name} Fallback={BrokenOverlay}>
+      <Overlay />
+    </Boundary>
+  ));
 });

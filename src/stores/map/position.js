@@ -1,9 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 import { untilAborted } from '../../services/lifetime.js';
 
+const FIX_HOLDS_MS = 30_000;
+
 /** Where the device is. It watches only while the app is in front and has the permission. */
 export function createPositionStore({ device, log, signal }) {
   let stopWatching = null;
+  let fixAt = 0;
+
+  function onFix(fix) {
+    fixAt = device.clock.now();
+    store.setState({ fix });
+  }
 
   function pause() {
     stopWatching?.();
@@ -16,7 +24,7 @@ export function createPositionStore({ device, log, signal }) {
       if (signal.aborted) return permission;
       store.setState({ permission });
       if (permission === 'granted') {
-        stopWatching ??= device.location.watch((fix) => store.setState({ fix }));
+        stopWatching ??= device.location.watch(onFix);
       } else {
         pause();
         store.setState({ fix: null });
@@ -33,10 +41,13 @@ export function createPositionStore({ device, log, signal }) {
     request: () => settle(device.location.request()),
   }));
 
-  // The permission may have been changed in the system's settings meanwhile.
-  const stopListening = device.appState.subscribe((active) =>
-    active ? settle(device.location.permission()) : pause(),
-  );
+  // Meanwhile the device may have moved, or lost the permission in the system's settings.
+  function resume() {
+    if (Math.abs(device.clock.now() - fixAt) > FIX_HOLDS_MS) store.setState({ fix: null });
+    settle(device.location.permission());
+  }
+
+  const stopListening = device.appState.subscribe((active) => (active ? resume() : pause()));
   untilAborted(signal, stopListening, pause);
   settle(device.location.permission()).then((permission) => {
     if (permission === 'undetermined' && !signal.aborted) store.getState().request();

@@ -95,6 +95,20 @@ test('the position rests in the background, and goes with its permission', async
   await when(app.position, ({ permission, fix }) => permission === 'denied' && fix === null);
 });
 
+test('a position from before a long absence is not taken for the present one', async (t) => {
+  const { device, position } = await open(t);
+  device.location.moveTo(A);
+  for (const [awayMs, lat] of [
+    [5000, A.lat],
+    [3600_000, undefined],
+  ]) {
+    device.appState.setActive(false);
+    device.clock.advance(awayMs);
+    device.appState.setActive(true);
+    assert.equal(position.getState().fix?.lat, lat);
+  }
+});
+
 test('the automatic style follows the sun where the map is', async (t) => {
   const app = await open(t);
   const nightAt = async (time, mapMode) => {

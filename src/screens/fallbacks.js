@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  floating,
+  Notice,
+  Screen,
+  Sheet,
+  space,
+  Touchable,
+  widths,
+} from '../components/index.js';
+import { useAppStore, useServices } from '../context/services.js';
+import { useText } from '../context/text.js';
+
+export function Broken({ retry, children }) {
+  const { t } = useText();
+  return (
+    <EmptyState
+      icon="alert-circle"
+      tone="danger"
+      title={t('broken.title')}
+      message={t('broken.message')}
+    >
+      <Button icon="refresh" label={t('common.retry')} onPress={retry} />
+      {children}
+    </EmptyState>
+  );
+}
+
+/** The home screen has no way back, so it leads on to the menu, and from there to the plans. */
+export function BrokenScreen({ retry }) {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const way = navigation.canGoBack()
+    ? { label: t('common.back'), onPress: navigation.goBack }
+    : { label: t('map.bar.more'), onPress: () => navigation.navigate('More') };
+  return (
+    <Screen>
+      <Broken retry={retry}>
+        <Button variant="secondary" {...way} />
+      </Broken>
+    </Screen>
+  );
+}
+
+export function BrokenTool({ retry }) {
+  const { t } = useText();
+  const closeTool = useAppStore('map', (map) => map.closeTool);
+  return (
+    <Sheet
+      title={t('broken.title')}
+      onClose={closeTool}
+      footer={<Button icon="refresh" label={t('common.retry')} onPress={retry} />}
+    >
+      <Notice tone="danger" message={t('broken.message')} />
+    </Sheet>
+  );
+}
+
+/** A layer that is missing must not pass for an empty one. Any change of the records may mend it. */
+export function BrokenOverlay({ retry }) {
+  const { t } = useText();
+  const { records } = useServices();
+  const top = useAppStore('map', (map) => map.cover.top);
+  useEffect(() => records.subscribe(retry), [records, retry]);
+  return (
+    <Touchable onPress={retry} style={[styles.overlay, { top }]}>
+      <Notice tone="danger" message={t('broken.overlay')} style={floating} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: widths.panel,
+    padding: space.gap,
+  },
+});
