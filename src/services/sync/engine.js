@@ -19,7 +19,15 @@ export function createEngine(services) {
   const { device, log, signal, replica, queue, lists, loading, show, report, checkAccount } =
     services;
   const store = () => replica.store().catch((error) => log.error('could not store records', error));
-  const context = { ...services, store };
+  // Ends with the network link, so that a dead request does not hold its lane until it times out.
+  let link = new AbortController();
+  const api = {
+    ...services.api,
+    get: (path, options) => services.api.get(path, { ...options, signal: link.signal }),
+    post: (path, body, options) =>
+      services.api.post(path, body, { ...options, signal: link.signal }),
+  };
+  const context = { ...services, api, store };
   // False after any break, in which the server may have been restored from a backup.
   let caughtUp = false;
   let running = 0;
@@ -57,7 +65,7 @@ export function createEngine(services) {
         caughtUp = false;
         if (!signal.aborted) retry.failed();
         log.error('sync failed', error);
-        report({ problem: error.code ?? 'unknown' });
+        report({ problem: error.code === 'cancelled' ? 'offline' : (error.code ?? 'unknown') });
         return false;
       } finally {
         report({ syncing: --running > 0 });
@@ -113,13 +121,20 @@ export function createEngine(services) {
     live.reconnect();
     syncNow();
   }
+  function onNetwork(connected) {
+    if (!connected) {
+      link.abort();
+      link = new AbortController();
+    }
+    wake();
+  }
   // Any request that fails shows the device as offline, so this finds out whether it is.
   const probe = debounce(syncNow, PROBE_AFTER_MS);
   untilAborted(
     signal,
     probe.cancel,
     services.connection.subscribe(({ online }) => (online ? probe.cancel() : probe())),
-    device.network.subscribe(wake),
+    device.network.subscribe(onNetwork),
     device.appState.subscribe((active) => active && wake()),
   );
   return { syncNow, wake, drop };

@@ -99,6 +99,22 @@ test('a small change arrives over the socket, and a silent socket is replaced on
   assert.equal(sockets.mock.callCount(), 2);
 });
 
+test('a reply that never ends holds sync back no longer than its link lasts', async (t) => {
+  const { app, org } = await open(t, 'member');
+  const mend = await new Promise((resolve) => {
+    const json = () => new Promise(() => resolve(undo));
+    const undo = intercept(app, ({ route }, send) =>
+      route === 'GET /sync' ? { ok: true, json } : send(),
+    );
+    app.sync.getState().syncNow();
+  });
+  mend();
+  app.device.network.setConnected(false);
+  await addHydrants(org, 1);
+  app.device.network.setConnected(true);
+  await when(app.records, ({ hydrants }) => hydrants.length === 1);
+});
+
 test('after a restore a device returns its acknowledged and its waiting work, files included', async (t) => {
   const { app, org } = await open(t, 'admin');
   const member = await openApp(t, { backend, as: org.member });
