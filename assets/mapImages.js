@@ -1,10 +1,8 @@
-import mapValues from 'lodash/mapValues.js';
 import { hazardImages } from './hazards/index.js';
 import { mapImages } from './map/index.js';
 import { signImages } from './signs/index.js';
 
-/** Every picture that a layer may name. All have three pixels to a point. */
-export const allMapImages = mapValues(
-  { ...mapImages, ...signImages, ...hazardImages },
-  (image) => ({ image, scale: 3 }),
-);
+export const PIXELS_PER_POINT = 3;
+
+/** Every picture that a layer may name. */
+export const allMapImages = { ...mapImages, ...signImages, ...hazardImages };

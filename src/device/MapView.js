@@ -1,22 +1,15 @@
 import Mapbox from '@rnmapbox/maps';
-import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { allMapImages } from '../../assets/mapImages.js';
-import { fromPosition, toPosition } from '../../domain/geojson.js';
+import { fromPosition } from '../../domain/geojson.js';
 import { plainStyle } from '../services/map/layerParts.js';
 import { ZOOMS } from '../../domain/viewport.js';
 import { startMapbox } from './mapbox.js';
 import { MapOverlays } from './MapOverlays.js';
+import { stopAt, useMapCamera } from './useMapCamera.js';
 
 const LOGO_WIDTH = 92;
-
-const stopAt = ({ center, zoom, bearing }, durationMs) => ({
-  centerCoordinate: toPosition(center),
-  zoomLevel: zoom,
-  heading: bearing,
-  animationMode: durationMs ? 'easeTo' : 'none',
-  animationDuration: durationMs,
-});
 
 const touchAt = ({ geometry, properties }) => ({
   ...fromPosition(geometry.coordinates),
@@ -26,6 +19,7 @@ const touchAt = ({ geometry, properties }) => ({
 
 /**
  * Draws `overlays` on the style at `styleUrl`, or on a plain `ground` when that is null.
+ * A map that fills the window has a `safeArea`.
  * `credits` is the free corner for the logo, and `ref` gets `moveTo(camera, durationMs)`.
  */
 export function MapView({
@@ -47,38 +41,24 @@ export function MapView({
 }) {
   const [started, setStarted] = useState(false);
   const [firstStop] = useState(() => stopAt(initialCamera, 0));
-  const camera = useRef(null);
-  const waiting = useRef(null);
+  const { attach, moveTo, letGo } = useMapCamera();
 
   useEffect(() => {
     startMapbox().then(setStarted);
   }, []);
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      moveTo(to, durationMs) {
-        if (camera.current) camera.current.setCamera(stopAt(to, durationMs));
-        else waiting.current = to;
-      },
-    }),
-    [],
-  );
-
-  const attachCamera = useCallback((handle) => {
-    camera.current = handle;
-    if (!handle || !waiting.current) return;
-    handle.setCamera(stopAt(waiting.current, 0));
-    waiting.current = null;
-  }, []);
+  useImperativeHandle(ref, () => ({ moveTo }), [moveTo]);
 
   // iOS measures from the safe area, Android from the edge.
   const logo =
     Platform.OS === 'ios' && safeArea
       ? { bottom: credits.bottom - safeArea.bottom, left: credits.left - safeArea.left }
       : credits;
-  const reportCamera = ({ properties: { center, zoom, heading }, gestures }) =>
+
+  function reportCamera({ properties: { center, zoom, heading }, gestures }) {
+    if (gestures.isGestureActive) letGo();
     onCamera({ center: fromPosition(center), zoom, bearing: heading }, gestures.isGestureActive);
+  }
 
   return (
     <View aria-label={label} style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}>
@@ -88,6 +68,8 @@ export function MapView({
           {...(styleUrl
             ? { styleURL: styleUrl }
             : { styleJSON: JSON.stringify(plainStyle(ground)) })}
+          // Android's fast surface ignores round corners and scrolling, so a small map does without.
+          surfaceView={Boolean(safeArea)}
           projection="mercator"
           pitchEnabled={false}
           scrollEnabled={interactive}
@@ -107,7 +89,7 @@ export function MapView({
           onLongPress={(event) => onLongPress?.(touchAt(event))}
         >
           <Mapbox.Camera
-            ref={attachCamera}
+            ref={attach}
             defaultSettings={firstStop}
             minZoomLevel={ZOOMS.least}
             maxZoomLevel={ZOOMS.most}

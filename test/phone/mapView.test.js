@@ -1,8 +1,10 @@
 // Runs the adapter on the library's own JavaScript, over the native modules that it mocks itself.
 import '@rnmapbox/maps/setup-jest';
+import Mapbox from '@rnmapbox/maps';
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { NativeModules, Platform } from 'react-native';
+import { mapImages } from '../../assets/map/index.js';
 import { MapView } from '../../src/device/MapView.js';
 import { overlaysOf } from '../../src/services/map/overlays.js';
 import { hydrantsLayer, objectsLayer } from '../../src/services/map/placesLayer.js';
@@ -120,11 +122,40 @@ test('layers use packed fonts and bundled pictures, and none of the parts that f
     expect(props.aboveLayerID ?? props.belowLayerID ?? props.layerIndex).toBeUndefined();
     expect(props.minZoomLevel).toBeLessThan(props.maxZoomLevel);
   }
-  expect(natives(/^RNMBXImages$/).map(({ props }) => props.images.pin.scale)).toEqual([3]);
+  expect(natives(/^RNMBXImages$/).map(({ props }) => props.images.pin)).toEqual([mapImages.pin]);
   expect(natives(/^RNMBX(Image|MarkerView|PointAnnotation|NativeUserLocation)$/)).toHaveLength(0);
   // A source that listens would swallow the map's own press.
   expect(natives(/ShapeSource/).some(({ props }) => props.hasPressListener)).toBe(false);
   expect(warn).not.toHaveBeenCalled();
+});
+
+test('an icon has its size and offset in points, though its picture has no scale', async () => {
+  const {
+    sources,
+    layers: [layer],
+  } = pin('a');
+  const icon = (layout, id) => ({
+    ...layer,
+    id: `${id}`,
+    layout: { 'icon-image': 'pin', ...layout },
+  });
+  const layouts = [
+    { 'icon-offset': [25, -20] },
+    { 'icon-size': ['get', 'size'] },
+    { 'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.75, 15, 3] },
+    { 'icon-size': ['step', ['zoom'], 1.5, 12, 6] },
+    { 'icon-text-fit': 'both' },
+  ];
+  await show([{ sources, layers: layouts.map(icon) }]);
+  const styles = screen.UNSAFE_getAllByType(Mapbox.SymbolLayer).map(({ props }) => props.style);
+  expect(styles[0].iconOffset).toEqual([75, -60]);
+  expect(styles.map(({ iconSize }) => iconSize)).toEqual([
+    1 / 3,
+    ['/', ['get', 'size'], 3],
+    ['interpolate', ['linear'], ['zoom'], 12, 0.25, 15, 1],
+    ['step', ['zoom'], 0.5, 12, 2],
+    undefined,
+  ]);
 });
 
 test('data is serialised only when it changes, and then stays in its layer', async () => {
@@ -188,4 +219,26 @@ test('of the moves asked for before the map exists, the last is made', async () 
   expect(RNMBXCameraModule.updateCameraStop.mock.calls).toMatchObject([
     [1, { zoom: 11, duration: 0 }],
   ]);
+});
+
+test('iOS is sent to its goal once more after a move, unless a hand has taken over', async () => {
+  const ref = createRef();
+  await show([], { ref, onCamera() {} });
+  jest.useFakeTimers();
+  const moveTo = (zoom, ms) => ref.current.moveTo({ center: HERE, zoom, bearing: 0 }, ms);
+  function laterStops() {
+    RNMBXCameraModule.updateCameraStop.mockClear();
+    jest.advanceTimersByTime(1000);
+    return RNMBXCameraModule.updateCameraStop.mock.calls.map(([, stop]) => stop);
+  }
+
+  moveTo(9, 400);
+  moveTo(11, 0);
+  expect(laterStops()).toMatchObject(Platform.OS === 'ios' ? [{ zoom: 11, duration: 0 }] : []);
+
+  moveTo(12, 400);
+  const payload = { properties: { center: [8, 50] }, gestures: { isGestureActive: true } };
+  nativeMap().props.onCameraChanged({ nativeEvent: { payload } });
+  expect(laterStops()).toEqual([]);
+  jest.useRealTimers();
 });

@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { allMapImages } from '../../../assets/mapImages.js';
+import { allMapImages, PIXELS_PER_POINT } from '../../../assets/mapImages.js';
 import { fetchMapResource } from '../mapPacks.js';
 
 const VENDOR = '/vendor/maplibre';
@@ -20,9 +20,9 @@ async function loadLibrary() {
   return maplibre;
 }
 
-async function loadImage([name, { image, scale }]) {
+async function loadImage([name, image]) {
   const response = await fetch(Asset.fromModule(image).uri);
-  return [name, await createImageBitmap(await response.blob()), { pixelRatio: scale }];
+  return [name, await createImageBitmap(await response.blob()), { pixelRatio: PIXELS_PER_POINT }];
 }
 
 /** `[maplibre, images]`, fetched as the page starts, since a later map may open offline. */
