@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { Problem } from '../../domain/Problem.js';
 
@@ -18,22 +18,21 @@ const problemOf = ({ message }) =>
   new Problem(/password required/i.test(message) ? 'document_locked' : 'document_damaged', message);
 
 /**
- * Android loads the file again for any changed prop, so the page and the zoom that the reader
+ * Both systems load the file again for any changed prop, so the page and the zoom that the reader
  * reaches by hand stay out of the props until something else has to change.
  */
 function NativePdf({ ref, size, uri, password, initialPage, fit, minZoom, maxZoom, ...events }) {
   const pdf = useRef(null);
-  const now = useRef({ page: initialPage, jumpedTo: initialPage, zoom: 1, loaded: false });
+  const now = useRef({ page: initialPage, zoom: 1, loaded: false });
   const [given, setGiven] = useState({ page: initialPage, scale: 1, size });
 
   useImperativeHandle(ref, () => ({
     goToPage(page) {
-      Object.assign(now.current, { page, jumpedTo: page });
+      now.current.page = page;
       pdf.current.setPage(page);
     },
     zoomTo(zoom) {
-      // iOS zooms in place unless `page` differs from the page that it was last sent to.
-      const page = Platform.OS === 'ios' ? now.current.jumpedTo : now.current.page;
+      const { page } = now.current;
       now.current.zoom = zoom;
       setGiven((last) => ({ ...last, page, scale: zoom === last.scale ? zoom + NUDGE : zoom }));
     },
@@ -42,7 +41,6 @@ function NativePdf({ ref, size, uri, password, initialPage, fit, minZoom, maxZoo
   // Both systems go back to the page and the scale in the props when the view changes its size.
   useEffect(() => {
     const { page, zoom } = now.current;
-    now.current.jumpedTo = page;
     setGiven((last) => (last.size === size ? last : { page, scale: zoom, size }));
   }, [size]);
 
