@@ -45,6 +45,8 @@ export function Field({
         <TextInput
           aria-label={label}
           keyboardAppearance="dark"
+          // iOS brings a field of several lines above the keyboard only if it does not scroll itself.
+          scrollEnabled={false}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={cream ? colors.onCreamMuted : colors.muted}
           {...(secret && {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SheetCover, useBackButton } from '../../components/index.js';
@@ -43,7 +42,7 @@ function ToolLayer({ tool, shown, top, onCover }) {
 /** Stands before the tools, so that one that guards its form gets the back button first. */
 function CloseOnBack() {
   useBackButton(
-    useIsFocused(),
+    true,
     useAppStore('map', (map) => map.closeTool),
   );
   return null;
