@@ -50,7 +50,7 @@ function mimeOf(extension, start) {
   return named === MIME.csv && (UTF_16.test(start) || !start.includes('\0')) && named;
 }
 
-export const tooLarge = () =>
+const tooLarge = () =>
   new Problem('file_too_large', `The file is larger than ${LIMIT_MB} MB`, { limitMb: LIMIT_MB });
 
 export const unsupported = () => new Problem('unsupported_type', 'File type not supported');

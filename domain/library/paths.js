@@ -1,4 +1,4 @@
-export const namesIn = (path) =>
+const namesIn = (path) =>
   path
     .split('/')
     .map((name) => name.trim())

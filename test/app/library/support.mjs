@@ -5,7 +5,7 @@ import { createLibraryStores } from '../../../src/stores/library/index.js';
 import { uploadPath } from '../../support/documents.mjs';
 import { openApp, when } from '../support/index.mjs';
 
-export const backend = await startBackend();
+const backend = await startBackend();
 after(() => backend.close());
 
 /** A new organization, with `upload` as its admin and `open(role)` for a device. */
