@@ -6,7 +6,7 @@ import { fromMercator, toMercator } from './regions/tiles.js';
 
 export const ZOOMS = { least: 1, most: 20 };
 
-const worldPoints = (zoom) => 512 * 2 ** zoom;
+export const worldPoints = (zoom) => 512 * 2 ** zoom;
 
 export const clampZoom = (zoom, most = ZOOMS.most) => Math.max(ZOOMS.least, Math.min(most, zoom));
 

@@ -7,7 +7,7 @@ import { TitleBar } from './TitleBar.js';
 /**
  * A full page, clear of the system bars and the keyboard. `header` and `footer` stay put while
  * the body scrolls. A body that scrolls by itself passes `scroll={false}`; `full` takes a
- * tablet's whole width, and `bleed` drops the side margins.
+ * tablet's whole width.
  */
 export function Screen({
   title,
@@ -18,11 +18,10 @@ export function Screen({
   footer,
   scroll = true,
   full,
-  bleed,
   children,
 }) {
   const navigation = useNavigation();
-  const body = [styles.body, !bleed && styles.margins];
+  const body = [styles.body, styles.margins];
   return (
     <SafeAreaView style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={[styles.column, !full && styles.page]}>

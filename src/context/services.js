@@ -1,5 +1,6 @@
 import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { hasRole } from '../../domain/roles.js';
 
 const Services = createContext(null);
 
@@ -16,3 +17,6 @@ export const useServices = () => use(Services);
 export function useAppStore(name, selector) {
   return useStore(useServices()[name], selector);
 }
+
+/** Whether the user has at least that role now. It can be taken away while a screen is open. */
+export const useHasRole = (role) => useAppStore('session', ({ user }) => hasRole(user, role));

@@ -136,7 +136,6 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
     get: (path, options) => call('GET', path, undefined, options),
     post: (path, body, options) => call('POST', path, body, options),
     patch: (path, body, options) => call('PATCH', path, body, options),
-    put: (path, body, options) => call('PUT', path, body, options),
     delete: (path, options) => call('DELETE', path, undefined, options),
     bytes: (path, options) => call('GET', path, undefined, options, readBytes),
     upload,

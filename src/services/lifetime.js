@@ -12,6 +12,12 @@ export function untilAborted(signal, ...stops) {
   stops.forEach((stop) => stopsOf.get(signal).add(stop));
 }
 
+/** Calls `work` at intervals, until the returned function is called. */
+export function every(ms, work) {
+  const timer = setInterval(work, ms);
+  return () => clearInterval(timer);
+}
+
 export function refuseIfAborted(signal) {
   if (signal?.aborted) throw new Problem('cancelled');
 }

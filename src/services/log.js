@@ -1,10 +1,10 @@
 import upperFirst from 'lodash/upperFirst.js';
 import { coalesce } from './pacing.js';
 import { createEntries } from './storage/entries.js';
+import { shareAsFile } from './storage/scratch.js';
 
 const FORMAT = 1;
 const KEY = 'log';
-const SHARED_FILE = 'exports/cordon-log.txt';
 const NO_FAULTS = ['cancelled', 'offline'];
 const MOST_LINES = 300;
 const MOST_CHARACTERS = 300;
@@ -47,10 +47,10 @@ export function createLog(device) {
   };
 }
 
-export async function shareLog({ files, sharing, config }, lines, title) {
+export function shareLog(device, lines, title) {
   const rows = lines.map(({ at, level, message, times }) =>
     [new Date(at).toISOString(), level, times, message].join('\t'),
   );
-  await files.write(SHARED_FILE, [`Cordon ${config.version}`, ...rows, ''].join('\n'));
-  await sharing.share(SHARED_FILE, { mime: 'text/plain', title });
+  const text = [`Cordon ${device.config.version}`, ...rows, ''].join('\n');
+  return shareAsFile(device, 'cordon-log.txt', text, { mime: 'text/plain', title });
 }

@@ -2,16 +2,15 @@ import mapValues from 'lodash/mapValues.js';
 import { createStore } from 'zustand/vanilla';
 import { COLLECTIONS } from '../../domain/collections.js';
 import { Problem } from '../../domain/Problem.js';
+import { isoNow } from '../services/isoNow.js';
 import { createPacer } from '../services/pacing.js';
+import { sameItems } from '../services/sameItems.js';
 import { isShown, makeEdit, mayWrite } from '../services/sync/edits.js';
 import { asConflict, overlay, shownRecord } from '../services/sync/overlay.js';
 
 const EDITS_A_SLICE = 200;
 
-const keepIfSame = (before, after) =>
-  before.length === after.length && before.every((record, index) => record === after[index])
-    ? before
-    : after;
+const keepIfSame = (before, after) => (sameItems(before, after) ? before : after);
 
 /** The organization's records as the user sees them: the server's, under this device's edits. */
 export function createRecords({ device, log, session, replica, queue, lists, onSaved }) {
@@ -23,7 +22,7 @@ export function createRecords({ device, log, session, replica, queue, lists, onS
     const known = lists.tableOf(collection).get(id);
     const earlier = isShown(queued) ? queued : undefined;
     const { user } = session.getState();
-    const now = new Date(device.clock.now()).toISOString();
+    const now = isoNow(device.clock);
     const made = makeEdit({
       collection,
       fields: { ...fields, id },

@@ -21,7 +21,8 @@ export default {
   },
   broken: {
     title: 'Anzeige nicht möglich',
-    message: 'Alles Gespeicherte ist sicher. Die Ursache steht im Protokoll unter Einstellungen.',
+    message:
+      'Alles Gespeicherte ist sicher. Die Ursache steht im Geräteprotokoll unter Einstellungen.',
     overlay: 'Einige Angaben lassen sich nicht anzeigen. Tippen Sie für einen neuen Versuch.',
   },
   form: {

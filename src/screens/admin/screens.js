@@ -1,7 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
-import { hasRole } from '../../../domain/roles.js';
 import { EmptyState, Screen } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useHasRole } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { AdminHomeScreen } from './home/AdminHomeScreen.js';
 import { IntakeKeysScreen } from './keys/IntakeKeysScreen.js';
@@ -12,7 +11,7 @@ import { UsersScreen } from './users/UsersScreen.js';
 const forAdmins = (AdminScreen) =>
   function AdminsOnly(props) {
     const { t } = useText();
-    const allowed = useAppStore('session', (session) => hasRole(session.user, 'admin'));
+    const allowed = useHasRole('admin');
     if (allowed) return <AdminScreen {...props} />;
     return (
       <Screen title={t('admin.title')}>

@@ -5,8 +5,9 @@ import { useAppStore, useServices } from '../../context/services.js';
 /**
  * What the server answers at `path`, as `{ data, error, reload }`. It is asked again whenever the
  * screen returns or the connection changes, and the last answer stays if that fails.
+ * While the server is at work on something, `againInMs(data)` says when to look again.
  */
-export function useServerData(path) {
+export function useServerData(path, againInMs) {
   const { api } = useServices();
   const online = useAppStore('connection', (connection) => connection.online);
   const focused = useIsFocused();
@@ -29,6 +30,13 @@ export function useServerData(path) {
     setAnswer((last) => ({ ...last, error: null }));
     setRound((last) => last + 1);
   }, []);
+
+  const waitMs = answer.data && againInMs?.(answer.data);
+  useEffect(() => {
+    if (!waitMs) return undefined;
+    const timer = setTimeout(() => setRound((last) => last + 1), waitMs);
+    return () => clearTimeout(timer);
+  }, [answer, waitMs]);
 
   return { ...answer, reload };
 }

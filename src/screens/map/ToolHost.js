@@ -1,8 +1,10 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Boundary } from '../../components/Boundary.js';
 import { SheetCover, useBackButton } from '../../components/index.js';
 import { useAppStore } from '../../context/services.js';
 import { placesTools } from '../admin/places/tools.js';
+import { BrokenTool } from '../fallbacks.js';
 import { hazardsTools } from '../hazards/tools.js';
 import { incidentsTools } from '../incidents/tools.js';
 import { infoTools } from '../info/tools.js';
@@ -23,7 +25,11 @@ const TOOLS = {
 
 const Tool = memo(function Tool({ name, params }) {
   const Component = TOOLS[name];
-  return <Component {...params} />;
+  return (
+    <Boundary name={`the ${name} tool`} Fallback={BrokenTool}>
+      <Component {...params} />
+    </Boundary>
+  );
 });
 
 function ToolLayer({ tool, shown, top, onCover }) {

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasRole } from '../../../domain/roles.js';
 import {
   Button,
   EmptyState,
@@ -12,7 +11,7 @@ import {
   SplitView,
   useNow,
 } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useAppStore, useHasRole, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { ReadyCard } from './ReadyCard.js';
 import { RegionCard } from './RegionCard.js';
@@ -56,7 +55,7 @@ const renderRegion = ({ item }) => (
 export function RegionsScreen({ navigation }) {
   const { t } = useText();
   const { loaded, list, downloads, usedBytes } = useAppStore('regions', (regions) => regions);
-  const admin = useAppStore('session', (session) => hasRole(session.user, 'admin'));
+  const admin = useHasRole('admin');
   const bar = { title: t('regions.title'), subtitle: useStorageLine(usedBytes) };
   const add = {
     icon: 'add',

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact.js';
-import { hasRole } from '../../../domain/roles.js';
 import { useDialogs } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useHasRole, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { useShowOnMap } from '../map/useShowOnMap.js';
 
@@ -11,7 +10,7 @@ export function useRegionActions({ id, name, bbox }, { status, held }) {
   const { t } = useText();
   const { regions, map } = useServices();
   const [dialogs, navigation, showOnMap] = [useDialogs(), useNavigation(), useShowOnMap()];
-  const admin = useAppStore('session', (session) => hasRole(session.user, 'admin'));
+  const admin = useHasRole('admin');
 
   const actions = {
     download: () => dialogs.attempt(() => regions.getState().download(id)),

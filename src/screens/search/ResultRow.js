@@ -1,27 +1,18 @@
 import { distanceM } from '../../../domain/geo.js';
 import { Row, Text } from '../../components/index.js';
 import { useText } from '../../context/text.js';
-import { hydrantIcon } from '../../services/map/placesLayer.js';
+import { recordLook } from '../../services/map/place.js';
 import { placeOfResult } from '../../services/search/results.js';
 import { PlaceIcon } from '../map/place/PlaceIcon.js';
 
 const ICONS = { address: 'home', street: 'trail-sign', coordinates: 'locate' };
 const ICON_SIZE = 46;
 
-function lookOf({ kind, record, locality }, { t, format }) {
-  if (kind === 'object') {
-    return {
-      picture: `object-${record.type}`,
-      facts: [t(`object.type.${record.type}`), record.address],
-    };
-  }
-  if (kind === 'hydrant') {
-    const flow = record.flowLpm && format.flow(record.flowLpm);
-    return { picture: hydrantIcon(record), facts: [t(`hydrant.status.${record.status}`), flow] };
-  }
+function lookOf({ kind, record, locality }, text) {
+  if (record) return recordLook(kind, record, text);
   return {
     icon: ICONS[kind],
-    facts: [kind === 'coordinates' ? t('search.coordinates') : locality],
+    facts: [kind === 'coordinates' ? text.t('search.coordinates') : locality],
   };
 }
 

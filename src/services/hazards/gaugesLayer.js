@@ -1,6 +1,6 @@
 import { pointFeature } from '../../../domain/geojson.js';
 import { isStale } from '../../../domain/hazards/freshness.js';
-import { geojsonSource, iconLayout, labelPaint } from '../map/layerParts.js';
+import { geojsonSource, iconLayout, labelLayer } from '../map/layerParts.js';
 
 export function gaugesLayer(gauges, { now, night, text: { t, format } }) {
   const points = gauges.map((gauge) => {
@@ -15,18 +15,11 @@ export function gaugesLayer(gauges, { now, night, text: { t, format } }) {
     sources: { gauges: geojsonSource(points), 'gauge-labels': geojsonSource(points) },
     layers: [
       { id: 'gauges', source: 'gauges', type: 'symbol', layout: iconLayout(['get', 'icon']) },
-      {
-        id: 'gauge-labels',
-        source: 'gauge-labels',
-        type: 'symbol',
-        layout: {
-          'text-field': ['get', 'label'],
-          'text-size': 14,
-          'text-anchor': 'top',
-          'text-offset': [0, 1.6],
-        },
-        paint: labelPaint(night),
-      },
+      labelLayer('gauge-labels', 'label', night, {
+        'text-size': 14,
+        'text-anchor': 'top',
+        'text-offset': [0, 1.6],
+      }),
     ],
   };
 }

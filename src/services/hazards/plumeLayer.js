@@ -1,6 +1,6 @@
 import { pointFeature } from '../../../domain/geojson.js';
 import { cautionAreaOf, CONTOUR_COLORS } from '../../../domain/plume.js';
-import { geojsonSource, iconLayout, labelPaint } from '../map/layerParts.js';
+import { geojsonSource, iconLayout, labelLayer } from '../map/layerParts.js';
 
 const cautionColor = (night) => (night ? '#d9b8ff' : '#6a1fb5');
 export const CAUTION_COLOR_ON_DARK = cautionColor(true);
@@ -65,20 +65,13 @@ export function gasSourcesLayer(runs, { label, night }) {
         type: 'symbol',
         layout: iconLayout('gas-source', { 'icon-size': 0.7 }),
       },
-      {
-        id: 'plume-labels',
-        source: 'plume-labels',
-        type: 'symbol',
-        layout: {
-          'text-field': ['get', 'label'],
-          'text-size': 12,
-          'text-max-width': 11,
-          'text-anchor': ['get', 'anchor'],
-          'text-radial-offset': 1.6,
-          'text-allow-overlap': true,
-        },
-        paint: labelPaint(night),
-      },
+      labelLayer('plume-labels', 'label', night, {
+        'text-size': 12,
+        'text-max-width': 11,
+        'text-anchor': ['get', 'anchor'],
+        'text-radial-offset': 1.6,
+        'text-allow-overlap': true,
+      }),
     ],
   };
 }

@@ -2,16 +2,16 @@ import Supercluster from 'supercluster';
 import { bboxCenter, RADIANS } from '../../../domain/geo.js';
 import { fromPosition, pointFeature } from '../../../domain/geojson.js';
 import { mercatorBox } from '../../../domain/regions/tiles.js';
+import { worldPoints } from '../../../domain/viewport.js';
 
 // Clustering a whole city at every zoom takes a phone seconds. So only what is around the view is
 // clustered, for one zoom, and points that share a small cell go in as one.
 
-const TILE_POINTS = 512;
 const CELL_POINTS = 32;
 const WINDOW_STEP_POINTS = 256;
 const MOST_CLUSTERS = 300;
 
-const degreesPerPoint = (level) => 360 / TILE_POINTS / 2 ** level;
+const degreesPerPoint = (level) => 360 / worldPoints(level);
 
 /**
  * The view with a margin, snapped to a grid so that a short pan changes nothing:
@@ -56,9 +56,7 @@ function cellsOf(records, level, lat) {
 /** The radius at which a full window holds no more than the most clusters. */
 function crowdedRadius(window) {
   const [left, top, right, bottom] = mercatorBox(window);
-  return (
-    TILE_POINTS * 2 ** window[4] * Math.sqrt(((right - left) * (bottom - top)) / MOST_CLUSTERS)
-  );
+  return worldPoints(window[4]) * Math.sqrt(((right - left) * (bottom - top)) / MOST_CLUSTERS);
 }
 
 /**

@@ -28,6 +28,17 @@ export const labelPaint = (night) => ({
   'text-halo-width': 1.6,
 });
 
+/** The property `field` of each feature of the source `id`, as text with a halo. */
+export const labelLayer = (id, field, night, layout) => ({
+  id,
+  source: id,
+  type: 'symbol',
+  layout: { 'text-field': ['get', field], 'text-size': 13, ...layout },
+  paint: labelPaint(night),
+});
+
+export const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' };
+
 /** Figures on top of a disc. */
 export const figuresLayer = (id, size, color = MAP_COLORS.rim) => ({
   id,

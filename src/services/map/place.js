@@ -1,4 +1,6 @@
+import invert from 'lodash/invert.js';
 import { formatPoint } from '../../../domain/coordinates.js';
+import { hydrantIcon } from './placesLayer.js';
 
 export const objectPlace = ({ id, lat, lon, name, address }) => ({
   kind: 'object',
@@ -27,6 +29,19 @@ export const pinPlace = ({ lat, lon }, address) => ({
 });
 
 export const COLLECTION_OF = { object: 'objects', hydrant: 'hydrants' };
+export const KIND_OF = invert(COLLECTION_OF);
 
 export const recordPlace = (kind, record, t) =>
   kind === 'object' ? objectPlace(record) : hydrantPlace(record, t);
+
+/** The map's `picture` of an object or a hydrant, and the `facts` under its name in a list. */
+export function recordLook(kind, record, { t, format }) {
+  if (kind === 'object') {
+    return {
+      picture: `object-${record.type}`,
+      facts: [t(`object.type.${record.type}`), record.address],
+    };
+  }
+  const flow = record.flowLpm && format.flow(record.flowLpm);
+  return { picture: hydrantIcon(record), facts: [t(`hydrant.status.${record.status}`), flow] };
+}

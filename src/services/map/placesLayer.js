@@ -1,7 +1,7 @@
 import truncate from 'lodash/truncate.js';
 import { pointFeature } from '../../../domain/geojson.js';
 import { clusterIn } from './clusters.js';
-import { figuresLayer, geojsonSource, iconLayout, labelPaint, MAP_COLORS } from './layerParts.js';
+import { figuresLayer, geojsonSource, iconLayout, labelLayer, MAP_COLORS } from './layerParts.js';
 
 // With the objects' names, these stay under the 2,000 points that iOS parses without a stall.
 const HYDRANTS = { singleFrom: 14, most: 1200, radius: 72 };
@@ -74,19 +74,13 @@ export function objectsLayer(objects, window, night) {
     sources: { objects: geojsonSource(points), 'object-names': geojsonSource(names), ...sources },
     layers: [
       {
-        id: 'object-names',
-        source: 'object-names',
-        type: 'symbol',
-        minzoom: 14,
-        layout: {
-          'text-field': ['get', 'name'],
-          'text-size': 13,
+        ...labelLayer('object-names', 'name', night, {
           'text-anchor': 'top',
           'text-offset': [0, 1.45],
           'text-max-width': 9,
           'text-padding': 0,
-        },
-        paint: labelPaint(night),
+        }),
+        minzoom: 14,
       },
       {
         id: 'objects',

@@ -1,6 +1,6 @@
 import { bboxRing, lineFeature, pointFeature, polygonFeature } from '../../../domain/geojson.js';
 import { coverageOf } from '../../../domain/regions/coverage.js';
-import { geojsonSource, labelPaint, MAP_COLORS } from '../map/layerParts.js';
+import { geojsonSource, labelLayer, MAP_COLORS } from '../map/layerParts.js';
 
 const EDGE_COLOR = '#f08a00';
 
@@ -31,19 +31,11 @@ export function coverageLayer(boxes, { night, label }) {
         type: 'line',
         paint: { 'line-color': EDGE_COLOR, 'line-width': 3, 'line-dasharray': [3, 1.5] },
       },
-      {
-        id: 'coverage-label',
-        source: 'coverage-label',
-        type: 'symbol',
-        layout: {
-          'symbol-placement': 'line',
-          'symbol-spacing': 220,
-          'text-field': ['get', 'label'],
-          'text-size': 13,
-          'text-offset': [0, -1],
-        },
-        paint: labelPaint(night),
-      },
+      labelLayer('coverage-label', 'label', night, {
+        'symbol-placement': 'line',
+        'symbol-spacing': 220,
+        'text-offset': [0, -1],
+      }),
     ],
   };
 }
@@ -65,19 +57,12 @@ export function regionOutlinesLayer(regions, { night }) {
         type: 'line',
         paint: { 'line-color': ink, 'line-opacity': 0.75, 'line-width': 1.5 },
       },
-      {
-        id: 'region-names',
-        source: 'region-names',
-        type: 'symbol',
-        layout: {
-          'text-field': ['get', 'name'],
-          'text-size': 14,
-          'text-anchor': 'top-left',
-          'text-justify': 'left',
-          'text-offset': [0.5, 0.4],
-        },
-        paint: labelPaint(night),
-      },
+      labelLayer('region-names', 'name', night, {
+        'text-size': 14,
+        'text-anchor': 'top-left',
+        'text-justify': 'left',
+        'text-offset': [0.5, 0.4],
+      }),
     ],
   };
 }

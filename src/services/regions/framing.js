@@ -2,20 +2,17 @@ import ceil from 'lodash/ceil.js';
 import clamp from 'lodash/clamp.js';
 import floor from 'lodash/floor.js';
 import { MAX_LATITUDE, mercatorBox } from '../../../domain/regions/tiles.js';
-import { bboxInView, cameraFitting, pointOf } from '../../../domain/viewport.js';
+import { bboxInView, cameraFitting, pointOf, worldPoints } from '../../../domain/viewport.js';
 
 export const FRAME_PADDING = 32;
 
 const MAX_FIT_ZOOM = 17;
-const TILE_POINTS = 512;
 
 /** The camera that fits `bbox` into a map of that size, with the box's own size in points. */
 export function frameAround(bbox, { width, height }) {
   const room = { width: width - 2 * FRAME_PADDING, height: height - 2 * FRAME_PADDING };
   const camera = cameraFitting(bbox, room, MAX_FIT_ZOOM);
-  const [left, top, right, bottom] = mercatorBox(bbox).map(
-    (at) => at * TILE_POINTS * 2 ** camera.zoom,
-  );
+  const [left, top, right, bottom] = mercatorBox(bbox).map((at) => at * worldPoints(camera.zoom));
   return { ...camera, width: right - left, height: bottom - top };
 }
 

@@ -1,10 +1,11 @@
+import { isoNow } from '../isoNow.js';
 import { areaOf, bytesOf, isWhole, packsOf, regionIdOf } from './packs.js';
 
 /** What the ledger says of an area once all of it is on the device. */
 export const heldArea = (area, bytes, clock) => ({
   ...areaOf(area),
   bytes,
-  downloadedAt: new Date(clock.now()).toISOString(),
+  downloadedAt: isoNow(clock),
 });
 
 /**

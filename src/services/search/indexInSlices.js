@@ -1,6 +1,5 @@
 import { breathe } from '../pacing.js';
-
-const same = (a, b) => a.length === b.length && a.every((record, at) => record === b[at]);
+import { sameItems } from '../sameItems.js';
 
 /**
  * Indexes `size` records at a time, with a pause for the screen between them. Each index holds its
@@ -10,7 +9,7 @@ export async function indexInSlices(records, index, size, before) {
   const indexes = [];
   for (let from = 0; from < records.length; from += size) {
     const [slice, old] = [records.slice(from, from + size), before[indexes.length]];
-    if (old && same(slice, old.records)) indexes.push(old);
+    if (old && sameItems(slice, old.records)) indexes.push(old);
     else {
       if (from) await breathe();
       indexes.push(index(slice));

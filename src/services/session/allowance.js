@@ -1,4 +1,4 @@
-export const OFFLINE_DAYS = 30;
+const OFFLINE_DAYS = 30;
 export const OFFLINE_MS = OFFLINE_DAYS * 24 * 3600 * 1000;
 
 /** The time that a device may be used without the server, counted from a good check at `now`. */

@@ -1,5 +1,7 @@
 import chunk from 'lodash/chunk.js';
+import difference from 'lodash/difference.js';
 import { sameContent } from '../../../domain/sync/content.js';
+import { isoNow } from '../isoNow.js';
 import { createPacer } from '../pacing.js';
 import { isShown } from './edits.js';
 import { LISTS } from './queue.js';
@@ -45,9 +47,22 @@ export function createLists({ device, vault, replica, queue }) {
     linesOf.set(id, lines);
   }
 
+  /** An app that ends between storing a list and queueing it leaves files that nothing names. */
+  async function removeStrays() {
+    const named = queued().flatMap(({ record, upload }) => [
+      upload.filePath,
+      `vault/lists/${record.id}`,
+    ]);
+    for (const folder of ['lists', 'vault/lists']) {
+      const paths = (await device.files.list(folder)).map((name) => `${folder}/${name}`);
+      await Promise.allSettled(difference(paths, named).map((path) => device.files.remove(path)));
+    }
+  }
+
   return {
     /** A lost part costs only its preview: the uploaded file is what counts. */
     async load() {
+      await removeStrays();
       for (const { record } of queued()) {
         await keep(record.id, record.parts, async (name) => (await vault.read(name, FORMAT)) ?? []);
       }
@@ -56,7 +71,7 @@ export function createLists({ device, vault, replica, queue }) {
     async add(target, patches, upload) {
       const id = device.ids.next();
       const parts = chunk(patches, PART_ROWS);
-      const updatedAt = new Date(device.clock.now()).toISOString();
+      const updatedAt = isoNow(device.clock);
       const record = { id, target, title: upload.query?.filename, parts: parts.length, updatedAt };
       try {
         await keep(id, parts.length, (name, part) =>

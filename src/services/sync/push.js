@@ -2,6 +2,7 @@ import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import { linksOf } from '../../../domain/sync/content.js';
 import { PUSH_LIMITS } from '../../../domain/sync/wire.js';
+import { isoNow } from '../isoNow.js';
 import { batches } from './batches.js';
 import { isUnsent, onTheWire } from './edits.js';
 import { LISTS } from './queue.js';
@@ -22,7 +23,7 @@ function waitsForUpload(queue, { collection, record, upload, listed }) {
 }
 
 async function send({ api, device, queue }, edits) {
-  const body = { deviceId: queue.deviceId(), sentAt: new Date(device.clock.now()).toISOString() };
+  const body = { deviceId: queue.deviceId(), sentAt: isoNow(device.clock) };
   for (const edit of edits) (body[edit.collection] ??= []).push(onTheWire(edit));
   const reply = await api.post('/sync', body, { expects: 'results' });
   const results = keyBy(reply.results, 'id');

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { focusOf, roughly } from '../../services/hazards/focus.js';
 import { createRadarPictures } from '../../services/hazards/radarPictures.js';
-import { untilAborted } from '../../services/lifetime.js';
+import { every, untilAborted } from '../../services/lifetime.js';
 import { createFeedStore } from './feed.js';
 
 const CHECK_EVERY_MS = 2000;
@@ -37,10 +37,9 @@ export function createHazardStores(services) {
   };
 
   const check = () => Object.values(feeds).forEach((store) => store.getState().refreshIfDue());
-  const timer = setInterval(check, CHECK_EVERY_MS);
   untilAborted(
     signal,
-    () => clearInterval(timer),
+    every(CHECK_EVERY_MS, check),
     ...[connection, incident, position, device.appState].map((source) => source.subscribe(check)),
   );
 

@@ -1,15 +1,15 @@
 import isEqual from 'lodash/isEqual.js';
-import mapValues from 'lodash/mapValues.js';
 import noop from 'lodash/noop.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { createStore } from 'zustand/vanilla';
 import { Problem } from '../../../domain/Problem.js';
-import { untilAborted } from '../../services/lifetime.js';
+import { every, untilAborted } from '../../services/lifetime.js';
 import { checkRoom } from '../../services/regions/checkRoom.js';
 import { startDownloadQueue } from '../../services/regions/downloadQueue.js';
 import { describeDownloads, neededRegions } from '../../services/regions/downloadStatus.js';
 import { isCurrent } from '../../services/regions/packs.js';
+import { onReconnect, setChanged } from '../changes.js';
 import { createLedger } from './ledger.js';
 
 const RETRY_EVERY_MS = 5 * 60_000;
@@ -71,9 +71,7 @@ export function createRegionsStore(services) {
     },
   }));
 
-  const keepUnchanged = (before) =>
-    mapValues(describe(), (now, key) => (isEqual(now, before[key]) ? before[key] : now));
-  const publish = () => store.setState(keepUnchanged);
+  const publish = () => setChanged(store, describe());
 
   function followRegions() {
     const { find, complete } = records.getState();
@@ -91,15 +89,14 @@ export function createRegionsStore(services) {
   }
 
   const regionFacts = ({ regions, loaded, complete }) => [regions, loaded.regions, complete];
-  const timer = setInterval(retryFailed, RETRY_EVERY_MS);
   untilAborted(
     signal,
-    () => clearInterval(timer),
+    every(RETRY_EVERY_MS, retryFailed),
     ledger.subscribe(publish),
     records.subscribe(
       (now, before) => isEqual(regionFacts(now), regionFacts(before)) || followRegions(),
     ),
-    connection.subscribe((now, before) => now.online && !before.online && retryFailed()),
+    onReconnect(connection, retryFailed),
     device.appState.subscribe((active) => active && retryFailed()),
   );
   followRegions();

@@ -1,35 +1,39 @@
 import once from 'lodash/once.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
+import { openAddressBook } from '../../../domain/search/addressBook.js';
 import { indexHydrants } from '../../../domain/search/findHydrants.js';
 import { indexObjects } from '../../../domain/search/findObjects.js';
 import { nearestAddress } from '../../../domain/search/nearestAddress.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { coalesce } from '../../services/pacing.js';
-import { createAddressShelf } from '../../services/search/addressShelf.js';
+import { sameItems } from '../../services/sameItems.js';
 import { indexInSlices } from '../../services/search/indexInSlices.js';
 import { toRecent } from '../../services/search/results.js';
+import { readOnce } from '../../services/storage/readOnce.js';
+import { onChange } from '../changes.js';
 
 const SAVED_RECENT = 'search.recent.v1';
 const MOST_RECENT = 10;
 
 /** The indexes that search reads. None is built before it is asked for, so start-up pays nothing. */
 export function createSearchStore(services) {
-  const { api, map, mapData, position, prefs, records, signal } = services;
-  const readBooks = createAddressShelf(services);
+  const { api, device, map, mapData, position, prefs, records, signal } = services;
+  const readBooks = readOnce(
+    services,
+    async (path) => openAddressBook(await device.files.readText(path)),
+    // Fetching a file of another version again would only bring the same file.
+    (path, { code }) => code !== 'address_index_version' && mapData.getState().reportDamaged(path),
+  );
   let searchers = 0;
 
   const followFiles = once(() =>
-    untilAborted(
-      signal,
-      mapData.subscribe((now, before) => now.addressFiles !== before.addressFiles && loadBooks()),
-    ),
+    untilAborted(signal, onChange(mapData, ['addressFiles'], loadBooks)),
   );
   const loadBooks = coalesce(async () => {
     followFiles();
-    const books = await readBooks();
-    if (!shallow(books, search.getState().books)) search.setState({ books });
+    const books = await readBooks(mapData.getState().addressFiles);
+    if (!sameItems(books, search.getState().books)) search.setState({ books });
   });
 
   const prepare = coalesce(async () => {
@@ -92,11 +96,9 @@ export function createSearchStore(services) {
     forget: () => keepRecent([]),
   }));
 
-  const changed = (now, before) =>
-    ['objects', 'hydrants', 'loaded'].some((key) => now[key] !== before[key]);
   untilAborted(
     signal,
-    records.subscribe((now, before) => searchers && changed(now, before) && prepare()),
+    onChange(records, ['objects', 'hydrants', 'loaded'], () => searchers && prepare()),
   );
   return search;
 }

@@ -1,6 +1,7 @@
 import { createBackendClient } from '../../services/backendClient.js';
 import { closableDevice } from '../../services/storage/closableDevice.js';
 import { loadPrefs } from '../../services/storage/prefs.js';
+import { SCRATCH } from '../../services/storage/scratch.js';
 import { createTransfers } from '../../services/storage/transfers.js';
 import { createVault } from '../../services/storage/vault.js';
 import { createSyncStores } from '../sync.js';
@@ -15,6 +16,9 @@ export async function openAccount(core, { user, ownerId, getToken, onRefusal }) 
   const { device, settled } = closableDevice(core.device, signal);
   const onReach = core.connection.getState().report;
   const api = createBackendClient({ device, signal, getToken, onReach, onRefusal });
+  await device.files
+    .remove(SCRATCH)
+    .catch((error) => core.log.error('could not remove old files', error));
   const services = {
     ...core,
     device,

@@ -1,4 +1,4 @@
-import { untilAborted } from '../../services/lifetime.js';
+import { every, untilAborted } from '../../services/lifetime.js';
 import { endOf, OFFLINE_MS, spend } from '../../services/session/allowance.js';
 import { removeSecrets, unfinishedWipe } from '../../services/session/wipe.js';
 
@@ -68,10 +68,9 @@ export function watchSession(core, transitions, signal) {
     log.error('could not open the stored account', error);
     session.setState({ status: 'signedOut' });
   });
-  const timer = setInterval(tick, TICK_MS);
   untilAborted(
     signal,
-    () => clearInterval(timer),
+    every(TICK_MS, tick),
     device.appState.subscribe(onAppState),
     device.network.subscribe((connected) => connected && check()),
     transitions.close,

@@ -13,9 +13,10 @@ import {
 } from '../../../components/index.js';
 import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
+import { SCRATCH, shareAsFile } from '../../../services/storage/scratch.js';
 
 const PATHS = { alarm: ['/alarms'], readings: ['/readings/weather', '/readings/gauges'] };
-const SHARED_FILE = 'outbox/cordon-key.txt';
+const SHARED_FILE = 'cordon-key.txt';
 
 /** A new key's secret, which the server tells only once, with what the other system needs to know. */
 export function IssuedKeyCard({ issued, onDone }) {
@@ -30,15 +31,19 @@ export function IssuedKeyCard({ issued, onDone }) {
     ],
   ];
 
-  // Not right after sharing: the receiving app may read the file later. A sign-out removes it too.
-  useEffect(() => () => void device.files.remove(SHARED_FILE).catch(() => {}), [device]);
+  // Not right after sharing: the receiving app may read the file later.
+  useEffect(
+    () => () => void device.files.remove(`${SCRATCH}/${SHARED_FILE}`).catch(() => {}),
+    [device],
+  );
 
-  const share = () =>
-    dialogs.attempt(async () => {
-      const parts = [issued.name, ...facts.map((fact) => fact.join(':\n')), t('admin.keys.usage')];
-      await device.files.write(SHARED_FILE, `${parts.join('\n\n')}\n`);
-      await device.sharing.share(SHARED_FILE, { mime: 'text/plain', title: issued.name });
-    });
+  function share() {
+    const parts = [issued.name, ...facts.map((fact) => fact.join(':\n')), t('admin.keys.usage')];
+    const about = { mime: 'text/plain', title: issued.name };
+    return dialogs.attempt(() =>
+      shareAsFile(device, SHARED_FILE, `${parts.join('\n\n')}\n`, about),
+    );
+  }
 
   return (
     <Card padded title={issued.name} icon="key">

@@ -1,7 +1,6 @@
 import pick from 'lodash/pick.js';
-import { hasRole } from '../../../../domain/roles.js';
 import { Card, Row, useDialogs } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useAppStore, useHasRole, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 
 function PinRows({ place }) {
@@ -69,7 +68,7 @@ function RecordRows({ collection, id }) {
 /** What an admin can do to the place whose sheet is open. */
 export function PlaceAdminRows({ place }) {
   const { t } = useText();
-  const allowed = useAppStore('session', (session) => hasRole(session.user, 'admin'));
+  const allowed = useHasRole('admin');
   if (!allowed) return null;
   return (
     <Card title={t('placeEditor.manage')}>

@@ -10,9 +10,9 @@ import {
 } from '../../../components/index.js';
 import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
+import { KIND_OF, recordPlace } from '../../../services/map/place.js';
 import { useToolShown } from '../../map/toolShown.js';
 import { PLACE_FORMS } from './placeForms.js';
-import { placeOf } from './placeOf.js';
 
 function PlaceForm({ collection, record, spot }) {
   const text = useText();
@@ -37,7 +37,7 @@ function PlaceForm({ collection, record, spot }) {
       const edit = record ? { id: record.id, ...pick(fields, Object.keys(dirtyFields)) } : fields;
       const saved = await records.getState().save(collection, edit);
       device.haptics.success();
-      map.getState().openTool('place', { place: placeOf(collection, saved, t) });
+      map.getState().openTool('place', { place: recordPlace(KIND_OF[collection], saved, t) });
     }),
   );
 

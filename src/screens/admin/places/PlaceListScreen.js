@@ -17,11 +17,10 @@ import {
 import { useAppStore, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { shareList } from '../../../services/lists/shareList.js';
-import { hydrantIcon } from '../../../services/map/placesLayer.js';
+import { KIND_OF, recordLook, recordPlace } from '../../../services/map/place.js';
 import { PlaceIcon } from '../../map/place/PlaceIcon.js';
 import { useShowOnMap } from '../../map/useShowOnMap.js';
 import { SyncTag } from '../../settings/SyncTag.js';
-import { placeOf } from './placeOf.js';
 import { useListImport } from './useListImport.js';
 
 const ICONS = { objects: 'business', hydrants: 'water' };
@@ -37,18 +36,14 @@ function listed(collection, places, query) {
   return sortBy(found, labelOf);
 }
 
-function PlaceRow({ collection, record }) {
-  const { t, format } = useText();
+function PlaceRow({ kind, record }) {
+  const text = useText();
   const showOnMap = useShowOnMap();
-  const place = placeOf(collection, record, t);
-  const facts =
-    collection === 'objects'
-      ? [t(`object.type.${record.type}`), record.address]
-      : [t(`hydrant.status.${record.status}`), record.flowLpm && format.flow(record.flowLpm)];
-  const icon = collection === 'objects' ? `object-${record.type}` : hydrantIcon(record);
+  const place = recordPlace(kind, record, text.t);
+  const { picture, facts } = recordLook(kind, record, text);
   return (
     <Row
-      leading={<PlaceIcon name={icon} />}
+      leading={<PlaceIcon name={picture} />}
       title={place.title}
       subtitle={facts.filter(Boolean).join(' · ')}
       onPress={() => showOnMap('place', { place })}
@@ -134,7 +129,7 @@ export function PlaceListScreen({
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item, index }) => (
             <CardSlice first={index === 0} last={index === rows.length - 1}>
-              <PlaceRow collection={collection} record={item} />
+              <PlaceRow kind={KIND_OF[collection]} record={item} />
             </CardSlice>
           )}
         />

@@ -3,6 +3,7 @@ import { HEAD_BYTES, judgeSize } from '../../../../domain/library/fileTypes.js';
 import { judgeListFile } from '../../../../domain/lists/listFile.js';
 import { useDialogs } from '../../../components/index.js';
 import { useServices } from '../../../context/services.js';
+import { SCRATCH } from '../../../services/storage/scratch.js';
 
 /** Takes a picked file to the import preview. Resolves to whether the file was a list. */
 export function useListImport() {
@@ -11,7 +12,7 @@ export function useListImport() {
   const { device } = useServices();
   return (file, collection = 'hydrants') =>
     dialogs.attempt(async () => {
-      const path = `picked/${device.ids.next()}`;
+      const path = `${SCRATCH}/${device.ids.next()}`;
       try {
         judgeSize(file.sizeBytes);
         const head = await file.read({ offset: 0, length: HEAD_BYTES });

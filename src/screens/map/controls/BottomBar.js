@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { hasRole } from '../../../../domain/roles.js';
 import {
   colors,
   floating,
@@ -13,7 +12,7 @@ import {
   widths,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useAppStore } from '../../../context/services.js';
+import { useAppStore, useHasRole } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { useMapMargins } from '../useMapMargins.js';
 
@@ -34,7 +33,7 @@ export function BottomBar({ onHeight }) {
   const { navigate } = useNavigation();
   const { bottom, left, right } = useMapMargins();
   const openTool = useAppStore('map', (map) => map.openTool);
-  const commands = useAppStore('session', (session) => hasRole(session.user, 'commander'));
+  const commands = useHasRole('commander');
   return (
     <View
       style={[styles.bar, { bottom, left }, wide ? styles.panel : { right }]}

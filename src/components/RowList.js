@@ -1,0 +1,24 @@
+import { FlashList } from '@shopify/flash-list';
+import { CardSlice } from './Card.js';
+
+// The list would otherwise put a new first row above its visible top.
+const FROM_THE_TOP = { disabled: true };
+const idOf = ({ id }, index) => id ?? String(index);
+
+/** One card of any number of rows. `renderRow(item, index)` draws those in view. */
+export function RowList({ data, renderRow, ...props }) {
+  return (
+    <FlashList
+      data={data}
+      keyExtractor={idOf}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      renderItem={({ item, index }) => (
+        <CardSlice first={index === 0} last={index === data.length - 1}>
+          {renderRow(item, index)}
+        </CardSlice>
+      )}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const isoNow = (clock) => new Date(clock.now()).toISOString();
