@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import once from 'lodash/once.js';
 import { makeOrganization, startBackend } from './support/index.js';
+import { aHydrant } from './support/samples.js';
 
 const backend = await startBackend();
 after(() => backend.close());
@@ -57,4 +59,33 @@ test('previewed rows keep their ids and the fields that they lack', async () => 
     hydrants.map(({ id, status, flowLpm }) => [id, status, flowLpm]),
     [[row.id, 'defect', 900]],
   );
+});
+
+test('an exported row brings its hydrant back after a delete', async () => {
+  const { admin } = await makeOrganization(backend);
+  const id = randomUUID();
+  const file = `lat,lon,kind,cordon_id\n47.9,7.9,pillar,${id}`;
+  await send(admin, '', file);
+  const [{ version }] = (await admin.pull()).hydrants;
+  await admin.push({ hydrants: [{ id, baseVersion: version, deleted: true }] });
+  assert.equal((await send(admin, '', file)).body.added, 1);
+  const { hydrants } = await admin.pull();
+  assert.deepEqual(
+    hydrants.map((hydrant) => [hydrant.id, hydrant.deleted]),
+    [[id, false]],
+  );
+});
+
+test('others write while a list is being matched, and what they wrote is matched too', async (t) => {
+  const { admin } = await makeOrganization(backend);
+  const { workers } = backend.context;
+  const { run } = workers;
+  const hydrant = aHydrant();
+  const writeMeanwhile = once(() => admin.push({ hydrants: [hydrant] }));
+  t.mock.method(workers, 'run', async (url, name, argument) => {
+    if (name === 'merge') await writeMeanwhile();
+    return run(url, name, argument);
+  });
+  const { body } = await send(admin, '', `lat,lon,kind\n${hydrant.lat},${hydrant.lon},cistern`);
+  assert.deepEqual([body.added, body.changed], [0, 1]);
 });

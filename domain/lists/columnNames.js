@@ -2,6 +2,8 @@ import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
 import { plainWords } from './words.js';
 
+const PLAIN_NUMBER = /^(nr|no|n|number|nummer|numero)$/;
+
 const axis = (letter) =>
   `(point|pos|geo|gps|utm|rd|[ck]oord\\w*)? ?${letter}( ?([ck]oord\\w*|wert|wgs ?84|utm|rd|l93|lv ?95))?|[ck]oord.* ${letter}`;
 
@@ -37,7 +39,7 @@ const NAMES = mapValues(
     ],
     flowLpm: [
       'flow( ?(lpm|rate))?',
-      '(.* )?(flow|durchfluss\\w*|leistung|\\w*menge|debit|debiet|capacity|capaciteit)( .*)?|gpm|lpm|l min|m3 h|q',
+      '(?!.*\\b(date|datum|year|jahr|pressure|psi|druck|class|klasse|id)\\b)(.* )?(flow|durchfluss\\w*|leistung|\\w*menge|debit|debiet|capacity|capaciteit)( .*)?|gpm|lpm|l min|m3 h|q',
     ],
     ref: [
       'ref',
@@ -58,9 +60,9 @@ const NAMES = mapValues(
       'building',
     ],
     address: ['add?ress?e?|anschrift|addr full|(street|full) address'],
-    street: ['(addr )?street|strasse|str|ru|straat'],
+    street: ['(addr )?street( name)?|strasse(nname)?|str|ru|straat(naam)?'],
     place: ['addr place'],
-    houseNumber: ['(addr )?house ?(number|no)|haus ?(nummer|nr)|huisnummer'],
+    houseNumber: ['(addr )?house ?(number|no)|(haus|hs|h) ?(nummer|nr)|huisnummer'],
     postcode: ['(addr )?post ?code|zip( code)?|plz|code postal'],
     town: ['(addr )?city|town|ort|stadt|ville|commune|(woon)?plaats'],
     notes: [
@@ -75,12 +77,21 @@ const NAMES = mapValues(
 const bareName = (header) =>
   plainWords(header.slice(0, 100).replace(/,[CNDFL],\d.*|\s*[([].*/, ''));
 
+const rankAs = (field, name) => NAMES[field].findIndex((pattern) => pattern.test(name));
+
+// After the street, a plain number is the house's and not the place's own.
+const namesOf = (headers) =>
+  headers
+    .map(bareName)
+    .map((name, at, names) =>
+      PLAIN_NUMBER.test(name) && at > 0 && rankAs('street', names[at - 1]) >= 0
+        ? 'house number'
+        : name,
+    );
+
 /** The columns whose names fit `field`, as `{ column, rank }`, the best first. */
 export function columnsNamed(field, headers) {
-  const ranked = headers.map((header, column) => {
-    const name = bareName(header);
-    return { column, rank: NAMES[field].findIndex((pattern) => pattern.test(name)) };
-  });
+  const ranked = namesOf(headers).map((name, column) => ({ column, rank: rankAs(field, name) }));
   return sortBy(
     ranked.filter(({ rank }) => rank >= 0),
     'rank',
@@ -91,8 +102,6 @@ export function columnsNamed(field, headers) {
 export function countFieldNames(cells) {
   const fields = cells
     .map(bareName)
-    .map((name) =>
-      Object.keys(NAMES).find((field) => NAMES[field].some((pattern) => pattern.test(name))),
-    );
+    .map((name) => Object.keys(NAMES).find((field) => rankAs(field, name) >= 0));
   return new Set(fields.filter(Boolean)).size;
 }

@@ -7,6 +7,7 @@ import { refusal } from './messages.js';
 import { flowUnitIn } from './numbers.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const EMPTY_ROW_CHARS = `${DELIMITERS.join('')} \n`;
 const HEADER_WITHIN_LINES = 25;
 const SLICE_CHARS = 200_000;
 const UNIT = /^\s*([([].*[)\]]|°.?|deg(rees)?|grad|[kcm]?m|%|-|bar|wgs ?84)\s*$/i;
@@ -47,13 +48,21 @@ function parseSlice(text, start, delimiter) {
   }
 }
 
+/** A sheet whose columns were formatted to the bottom is saved with a million empty rows. */
+function withoutEmptyEnd(text) {
+  let end = text.length;
+  while (end > 0 && EMPTY_ROW_CHARS.includes(text[end - 1])) end--;
+  const lineEnd = text.indexOf('\n', end);
+  return lineEnd < 0 ? text : text.slice(0, lineEnd);
+}
+
 const isUnitRow = (cells) =>
   !cells.some((cell) => /\d[.,]\d|\d{3}/.test(cell)) &&
   cells.some((cell) => UNIT.test(cell) || flowUnitIn(cell));
 
 /** Yields its progress, and returns `{ headers, rows, lines }` with each row's line in the file. */
 export function* csvTable(original) {
-  const text = original.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  const text = withoutEmptyEnd(original.replaceAll('\r\n', '\n').replaceAll('\r', '\n'));
   const header = findHeader(text);
   let rows = [];
   const lines = [];

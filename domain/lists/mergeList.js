@@ -1,9 +1,9 @@
 import { around } from 'geokdbush';
-import KDBush from 'kdbush';
 import { distanceM } from '../geo.js';
+import { indexPoints } from '../nearest.js';
 
 // Two exports of one survey differ by rounding and datum, which stays under this.
-const SAME_SPOT_KM = 0.003;
+const SAME_SPOT_M = 3;
 const MOVED_M = 50;
 
 const DEFAULTS = {
@@ -20,6 +20,12 @@ const DEFAULTS = {
 
 const labelOf = (place) => place.ref || place.name || '';
 
+// Several objects can share one building, so another name there is another object.
+const fitsName = (item, place) => !item.name || item.name === place.name;
+
+const isTwin = (item, place) =>
+  item.lat === place.lat && item.lon === place.lon && fitsName(item, place);
+
 /** The places by label, without the labels that several share. */
 function byUniqueLabel(places) {
   const found = new Map();
@@ -29,11 +35,9 @@ function byUniqueLabel(places) {
 }
 
 function createSpotSearch(stored) {
-  const index = new KDBush(stored.length);
-  for (const { lon, lat } of stored) index.add(lon, lat);
-  index.finish();
+  const index = indexPoints(stored);
   return ({ lon, lat }, accept) =>
-    stored[around(index, lon, lat, 1, SAME_SPOT_KM, (at) => accept(stored[at]))[0]];
+    stored[around(index, lon, lat, 1, SAME_SPOT_M / 1000, (at) => accept(stored[at]))[0]];
 }
 
 /** Pairs rows with stored places, the surest evidence first, and no place twice. */
@@ -57,16 +61,16 @@ function* pairUp(items, stored) {
     return place && distanceM(item, place) <= metres ? place : null;
   };
 
+  // A row that was copied in a spreadsheet, to add a place, carries the id of the row that stayed.
+  yield* pairBy((item) => {
+    const place = byId.get(item.id);
+    return place && fitsName(item, place) && distanceM(item, place) <= SAME_SPOT_M && place;
+  });
   yield* pairBy((item) => byId.get(item.id));
-  yield* pairBy(namesakeWithin(SAME_SPOT_KM * 1000));
+  yield* pairBy(namesakeWithin(SAME_SPOT_M));
   const atSpot = createSpotSearch(stored.filter(isFree));
-  const isTwin = (item, place) =>
-    item.lat === place.lat && item.lon === place.lon && (!item.name || item.name === place.name);
   yield* pairBy((item) => atSpot(item, (place) => isFree(place) && isTwin(item, place)));
-  // Several objects can share one building, so another name there is another object.
-  yield* pairBy((item) =>
-    atSpot(item, (place) => isFree(place) && (!item.name || item.name === place.name)),
-  );
+  yield* pairBy((item) => atSpot(item, (place) => isFree(place) && fitsName(item, place)));
 
   // Two waterworks may both count from 1. A label follows a place any distance only when most of
   // the list's labels are already where the list says.

@@ -46,6 +46,14 @@ test('two objects in one building stay two', () => {
   assert.equal(merge([at(0, { name: 'Day care' })], stored, 'objects').added.length, 1);
 });
 
+test('a copied row does not take the place, and its plans, from the row that it was copied from', () => {
+  const stored = store([at(0, { name: 'Pharmacy' })], 'objects');
+  const [{ id }] = stored;
+  const rows = [at(900, { id, name: 'Day care' }), at(0, { id, name: 'Pharmacy' })];
+  const { added, changed } = merge(rows, stored, 'objects');
+  assert.deepEqual([added.map(({ name }) => name), changed], [['Day care'], []]);
+});
+
 test('importing any list again, in any order, does nothing', () => {
   const row = fc.record({ metres: fc.nat(30), ref: fc.constantFrom('', '', 'a', 'b', 'c') });
   fc.assert(

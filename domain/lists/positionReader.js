@@ -11,8 +11,7 @@ const isBlank = (cell) => cell === undefined || (typeof cell === 'string' && cel
 function readAxis(cell) {
   if (isBlank(cell)) return NaN;
   const number = readNumber(cell);
-  // A degree sign that went through the wrong encoding arrives as "?".
-  return Number.isNaN(number) ? (parseAngle(cell.replace(/[?\ufffd]/, '°')) ?? NaN) : number;
+  return Number.isNaN(number) ? (parseAngle(cell) ?? NaN) : number;
 }
 
 function whyUnreadable(latCell, lonCell) {

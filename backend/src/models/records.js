@@ -22,6 +22,25 @@ export async function listRecords(db, orgId, collection, where = {}) {
   return rows.map((row) => row.data);
 }
 
+/** The live records of a collection as JSON text, and the last version written to any of its own. */
+export async function readCollection(db, orgId, collection) {
+  const { rows } = await db.query(
+    `SELECT '[' || coalesce(string_agg(data::text, ',' ORDER BY version) FILTER (WHERE ${LIVE}), '')
+       || ']' AS json, coalesce(max(version), 0) AS version
+     FROM records WHERE org_id = $1 AND collection = $2`,
+    [orgId, collection],
+  );
+  return rows[0];
+}
+
+export async function hasChangedSince(db, orgId, collection, version) {
+  const { rowCount } = await db.query(
+    'SELECT FROM records WHERE org_id = $1 AND collection = $2 AND version > $3 LIMIT 1',
+    [orgId, collection, version],
+  );
+  return rowCount > 0;
+}
+
 /** The ledger's rows for those of `named`, a list of `{ collection, id }`, that exist. */
 export async function loadRows(db, orgId, named) {
   if (named.length === 0) return [];

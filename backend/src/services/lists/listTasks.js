@@ -40,7 +40,8 @@ export function readRows({ bytes, collection }) {
   }
 }
 
-export function merge({ collection, items, stored }) {
+export function merge({ collection, items, json }) {
+  const stored = JSON.parse(json);
   const used = new Set(stored.map((place) => place.id));
   function nextId(item) {
     const fresh = item.id && !used.has(item.id) ? item.id : randomUUID();
