@@ -8,6 +8,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
 import { BrokenOverlay, BrokenScreen } from '../screens/fallbacks.js';
 import { AlarmBanner } from '../screens/incidents/AlarmBanner.js';
+import { LostWorkAlert } from '../screens/settings/LostWorkAlert.js';
 import { accountScreens } from './accountScreens.js';
 
 const Stack = createNativeStackNavigator();
@@ -57,6 +58,7 @@ export function RootStack() {
               <Boundary name="an alarm" Fallback={BrokenOverlay}>
                 <AlarmBanner />
               </Boundary>
+              <LostWorkAlert />
             </ScreenStack>
           </ServicesProvider>
         </View>

@@ -34,6 +34,9 @@ export function createSyncStores(services, getToken) {
     waiting: [],
     rejected: [],
     uploads: {},
+    /** Unsent edits could not be read back. This stays, also over a restart, until it is acknowledged. */
+    lostWork: false,
+    acknowledgeLoss: queue.dropDamaged,
     syncNow: () => engine.syncNow(),
     async retry(edits) {
       await queue.amend(edits, () => ({ rejected: undefined }));
@@ -55,6 +58,7 @@ export function createSyncStores(services, getToken) {
     sync.setState({
       waiting,
       pending: waiting.length,
+      lostWork: queue.isDamaged(),
       rejected: edits.filter((edit) => edit.rejected),
     });
   }

@@ -121,6 +121,9 @@ export default {
     added: 'Neu',
     changed: 'Geändert',
     deleted: 'Gelöscht',
+    lostTitle: 'Nicht gesendete Änderungen verloren',
+    lostMessage:
+      'Änderungen, die auf diesem Gerät warteten, sind beschädigt und können nicht gesendet werden. Prüfen Sie Ihre letzten Offline-Eingaben und tragen Sie Fehlendes erneut ein.',
     discardTitle: 'Ihre Änderung an „{{name}}“ verwerfen?',
     discardMessage: 'Es gibt sie nur auf diesem Gerät, und sie lässt sich nicht zurückholen.',
     kind: {

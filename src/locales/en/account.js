@@ -120,6 +120,9 @@ export default {
     added: 'New',
     changed: 'Changed',
     deleted: 'Deleted',
+    lostTitle: 'Unsent work was lost',
+    lostMessage:
+      'Changes that waited on this device were damaged and cannot be sent. Check what you last entered offline, and enter what is missing again.',
     discardTitle: 'Discard your change to “{{name}}”?',
     discardMessage: 'It exists only on this device, and cannot be brought back.',
     kind: {

@@ -22,6 +22,7 @@ export function createQueue({ device, log, ownerId }, onChange) {
   const storing = byCollection();
   const entries = new Map();
   const outdated = new Set();
+  const damaged = [];
 
   const announce = (edits) => edits.length && onChange([...new Set(edits.map(shownIn))]);
   const latest = (edit) => stored[edit.collection].get(edit.record.id);
@@ -63,8 +64,17 @@ export function createQueue({ device, log, ownerId }, onChange) {
     async load() {
       for (const [entry, edits] of await disk.read()) {
         if (edits) adopt([entry, edits]);
-        else log.error('an entry of the write queue is damaged');
+        else damaged.push(entry);
       }
+      if (damaged.length) log.error('an entry of the write queue is damaged');
+    },
+
+    isDamaged: () => damaged.length > 0,
+
+    dropDamaged() {
+      damaged.splice(0).forEach((entry) => outdated.add(entry));
+      onChange([]);
+      return tidy();
     },
 
     /** Shows the edits at once, and takes them back if they cannot be stored. */

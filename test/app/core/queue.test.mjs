@@ -169,3 +169,26 @@ test('a save that breaks its schema is refused before it is queued', async (t) =
   await assert.rejects(save(app, 'incidents', { ...FIRE, lat: 91 }), { code: 'invalid' });
   assert.equal(app.sync.getState().pending, 0);
 });
+
+test('a damaged entry is told until it is acknowledged, and costs no other edit', async (t) => {
+  const { app } = await open(t, 'commander');
+  const { network, storage } = app.device;
+  network.setConnected(false);
+  for (const title of ['Lost', 'Kept']) await save(app, 'incidents', { ...FIRE, title });
+  const [key, text] = [...storage.entries].find(([, stored]) => stored.includes('"Lost"'));
+  storage.entries.set(key, text.slice(0, -1));
+
+  for (const [told, acknowledges] of [
+    [true, false],
+    [true, true],
+    [false, false],
+  ]) {
+    await app.restart();
+    assert.equal(app.sync.getState().lostWork, told);
+    if (acknowledges) await app.sync.getState().acknowledgeLoss();
+  }
+  assert.deepEqual(
+    app.sync.getState().waiting.map(({ record }) => record.title),
+    ['Kept'],
+  );
+});

@@ -1,6 +1,6 @@
 import { findChromium } from '../../../dev/machine/chromium.mjs';
 
-export const SIZES = {
+const SIZES = {
   small: { width: 360, height: 640 },
   phone: { width: 390, height: 844 },
   tablet: { width: 1180, height: 820 },
