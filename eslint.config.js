@@ -30,12 +30,14 @@ const absentGlobals = (allowed = []) => [
   ),
 ];
 const absentMembers = [
-  ...['toSorted', 'isWellFormed', 'toWellFormed'].map((property) => ({ property })),
+  ...['toSorted', 'isWellFormed', 'toWellFormed', 'throwIfAborted'].map((property) => ({
+    property,
+  })),
   ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
     (property) => ({ object: 'Intl', property }),
   ),
   { object: 'Array', property: 'fromAsync' },
-].map((member) => ({ ...member, message: 'Hermes lacks it.' }));
+].map((member) => ({ ...member, message: 'A phone lacks it.' }));
 
 const VIEWS = ['./src/screens', './src/components', './src/context', './src/navigation'];
 const zones = [

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { colors, radius, snug, space } from './theme.js';
+import { colors, radius, space } from './theme.js';
 import { Touchable } from './Touchable.js';
 
 /** One of a few `options` ({ value, label, icon? }), as pills that wrap or, with `scroll`, slide. */
@@ -37,7 +37,6 @@ export function Choice({ label, hideLabel, options, value, onChange, scroll }) {
           horizontal
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
-          style={snug}
           contentContainerStyle={styles.pills}
         >
           {pills}

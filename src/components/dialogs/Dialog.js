@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Text } from '../Text.js';
-import { colors, floating, radius, snug, space } from '../theme.js';
+import { colors, floating, radius, space } from '../theme.js';
 import { useBackButton } from '../useBackButton.js';
 
 /** A tap beside the dialog does nothing: gloves brush the screen too often. */
@@ -15,11 +15,7 @@ export function Dialog({ title, message, footer, onDismiss, children }) {
             {title}
           </Text>
           {message || children ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={snug}
-              contentContainerStyle={styles.body}
-            >
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {message ? <Text tone="muted">{message}</Text> : null}
               {children}
             </ScrollView>

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Logo, Screen, space, Text } from '../../components/index.js';
 import { LanguageButton } from './LanguageButton.js';
@@ -9,6 +10,8 @@ export function Gate({ subtitle, children }) {
   const short = useWindowDimensions().height < SHORT_BELOW;
   return (
     <Screen full>
+      {/* Under the lock, the day map would keep the status bar dark. */}
+      <StatusBar style="light" />
       <LanguageButton />
       <View style={[styles.column, !short && styles.lifted]}>
         <View style={[styles.brand, !short && styles.roomy]}>

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { formatPoint } from '../../../domain/coordinates.js';
 import { distanceM } from '../../../domain/geo.js';
@@ -57,6 +57,9 @@ export function PickPoint({ title, initial, onPick }) {
   useEffect(() => {
     if (initial) moveTo({ center: initial, zoom: Math.max(view().zoom, HOUSE_ZOOM - 1) });
   }, [initial, moveTo, view]);
+  // The form that asks for the point may have left the keyboard over this sheet's button.
+  useEffect(() => void Keyboard.dismiss(), []);
+
   const aim = (center) => moveTo({ center });
   useMapGestures({ onPress: aim, onLongPress: aim });
   useBackButton(searching, () => setSearching(false));

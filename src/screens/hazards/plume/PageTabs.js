@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, Icon, radius, snug, space, Text, Touchable } from '../../../components/index.js';
+import { colors, Icon, radius, space, Text, Touchable } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { aeglLevelOf } from '../../../services/hazards/plumeForm.js';
 
@@ -48,7 +48,6 @@ export function PageTabs({ form, page, wrong, onChange }) {
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        style={snug}
         contentContainerStyle={styles.tabs}
       >
         {tabs}

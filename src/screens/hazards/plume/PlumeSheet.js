@@ -5,7 +5,6 @@ import {
   Button,
   IconButton,
   Sheet,
-  snug,
   space,
   target,
   useBackButton,
@@ -97,7 +96,6 @@ export function PlumeSheet({ start }) {
         <ScrollView
           key={page}
           keyboardShouldPersistTaps="handled"
-          style={snug}
           contentContainerStyle={styles.pages}
         >
           {wide && <PlumeLegend run={form.run} />}
