@@ -12,8 +12,10 @@ module.exports = {
       ],
       project: ['*.{js,mjs}', '{src,assets,plugins,test,bench}/**/*.{js,mjs}'],
       // The app's configuration refuses to load without a build's settings; it uses these.
+      // The first is React Native's own polyfill, on which the phone tests run.
       expo: false,
       ignoreDependencies: [
+        'abort-controller',
         'expo-build-properties',
         'expo-dev-client',
         'expo-modules-core',
