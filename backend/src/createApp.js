@@ -1,7 +1,9 @@
+import { parse } from 'node:querystring';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
+import pickBy from 'lodash/pickBy.js';
 import { answerError, unknownRoute } from './middleware/errors.js';
 import { requestLog } from './middleware/requestLog.js';
 import { ROUTES } from './routes/index.js';
@@ -30,9 +32,16 @@ function neverCached(_req, res, next) {
   next();
 }
 
+// Scripts fill a template such as "?folder=&id=", so an empty parameter counts as absent.
+const parseQuery = (text) => pickBy(parse(text));
+
 export function createApp(context) {
   const { corsOrigins, trustedProxies, logLevel } = context.config;
-  const app = express().disable('etag').disable('x-powered-by').set('trust proxy', trustedProxies);
+  const app = express()
+    .disable('etag')
+    .disable('x-powered-by')
+    .set('trust proxy', trustedProxies)
+    .set('query parser', parseQuery);
   app.locals.context = context;
 
   if (logLevel === 'info') app.use(requestLog(context.log));

@@ -33,6 +33,12 @@ test('an address gives its label and position', async () => {
   assert.ok(distanceM(found, B) < 1);
 });
 
+test('a country, or parameters that are left empty, change nothing', async () => {
+  const plain = await ask({ q: 'Goethestr 12, Neudorf' });
+  assert.deepEqual(await ask({ q: 'Goethestr 12, Neudorf, Deutschland', lat: '', lon: '' }), plain);
+  assert.equal((await ask({ q: 'Goethestr 12, Lebanon' }))[0].exact, false);
+});
+
 test('of two equal addresses the one nearer to the caller comes first', async () => {
   assert.equal((await ask({ q: 'Goethestr 12', ...A }))[0].locality, 'Altdorf');
   assert.equal((await ask({ q: 'Goethestr 12', ...B }))[0].locality, 'Neudorf');
@@ -59,7 +65,7 @@ test('a missing, doubled or overlong question is refused', async () => {
     `q=${'a'.repeat(201)}`,
     'q=a&lat=1',
     'q=a&lat=91&lon=0',
-    'q=a&lat=&lon=',
+    'q=a&lat=&lon=1',
   ]) {
     assert.equal((await member.get(`/geocode?${query}`)).status, 400, query);
   }

@@ -95,6 +95,8 @@ test('regions are cut as they are added or moved, and leave no files behind', as
   const cutNow = async () => (await jobsDone(backend), (await admin.pull()).mapData[0]);
 
   const { id } = await addRegion(admin);
+  assert.equal((await admin.get(`/route?region=${id}`)).status, 200);
+  assert.equal(Math.round((await admin.get(`${trip(A, C)}&region=${id}`)).body.distanceM), 800);
   const first = await cutNow();
   await admin.patch(`/admin/regions/${id}`, { name: 'Renamed' });
   assert.deepEqual(await cutNow(), first);

@@ -55,7 +55,7 @@ export function openLedger({ actor, head, nowMs, newId }) {
   }
 
   /** What `before`, if there is one, becomes when the actor sets `fields`. */
-  const draft = (before, fields) => ({
+  const draft = ({ returnedBy, ...before } = {}, fields) => ({
     deleted: false,
     createdBy: by,
     createdAt: now,

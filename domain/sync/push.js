@@ -1,10 +1,12 @@
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import { Problem } from '../Problem.js';
 import { id as recordId } from '../schemas/fields.js';
 import { serverTimeOf } from './clock.js';
 import { linksOf } from './content.js';
 import { mergeEdit, recoverEdit } from './merge.js';
 import { readEdit } from './readEdit.js';
+import { authors } from './wire.js';
 
 /** The records that the edits of a push change or link to, as `{ collection, id }`. */
 export const recordsNamedBy = ({ edits }) =>
@@ -22,11 +24,18 @@ export const copiesNamedBy = (rows) =>
     (lineage.receipts ?? []).flatMap(({ copy }) => (copy ? { collection, id: copy.id } : [])),
   );
 
-function stateAfter(ledger, collection, edit, serverTime) {
+/** Nothing can prove the authors of a returned record, so it also names who vouches for them. */
+function authorsOfReturned({ actor }, sent, current) {
+  const { data } = authors.safeParse({ ...sent, ...pick(current, 'createdBy') });
+  return { ...(data && { updatedByName: undefined, ...data }), returnedBy: actor.id };
+}
+
+function stateAfter(ledger, { collection, sent }, edit, serverTime) {
   const { id, deleted, fields, conflictOf, wasDelete, recovered } = edit;
   const current = ledger.find(collection, id)?.record;
   const state = ledger.draft(current, {
     ...fields,
+    ...(recovered && authorsOfReturned(ledger, sent, current)),
     id,
     deleted,
     updatedAt: serverTime(edit.updatedAt),
@@ -58,7 +67,7 @@ export function applyPush(ledger, { deviceId, sentAt, edits }, digest) {
     const read = readEdit(ledger, collection, sent);
     const { baseVersion, earlier, editId = 0, recovered } = read;
     const serverTime = serverTimeOf({ nowMs, sentAt: recovered ? undefined : sentAt });
-    const state = stateAfter(ledger, collection, read, serverTime);
+    const state = stateAfter(ledger, { collection, sent }, read, serverTime);
     const madeOn = [...earlier, baseVersion].filter((one) => one > 0 && one <= baseVersion);
     const edit = { collection, state, baseVersion, madeOn, editId };
     if (recovered) return recoverEdit(ledger, edit);

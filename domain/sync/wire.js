@@ -20,6 +20,13 @@ export const editEnvelope = z.object({
   recovered: z.boolean().default(false),
 });
 
+/** Who wrote a record that is returned after a restore. An intake key has a name and no id. */
+export const authors = z.object({
+  createdBy: id.nullable(),
+  updatedBy: id.nullable(),
+  updatedByName: name().optional(),
+});
+
 // Each edit is checked on its own later, so that a bad one blocks no other.
 const edits = z.array(z.unknown()).optional();
 

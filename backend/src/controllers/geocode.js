@@ -2,14 +2,13 @@ import { z } from 'zod';
 import { lat, lon } from '../../../domain/schemas/fields.js';
 import { MAX_QUERY_LENGTH } from '../../../domain/search/query.js';
 import { geocode } from '../services/geocode.js';
-
-const degrees = (range) => z.string().trim().min(1).transform(Number).pipe(range).optional();
+import { queryNumber } from './queryNumber.js';
 
 const question = z
   .object({
     q: z.string().trim().min(1).max(MAX_QUERY_LENGTH),
-    lat: degrees(lat),
-    lon: degrees(lon),
+    lat: queryNumber(lat).optional(),
+    lon: queryNumber(lon).optional(),
   })
   .refine(
     (given) => (given.lat === undefined) === (given.lon === undefined),

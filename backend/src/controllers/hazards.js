@@ -10,16 +10,16 @@ import { gaugesNear } from '../services/hazards/gauges.js';
 import { radarAround } from '../services/hazards/radar.js';
 import { describeFeeds } from '../services/hazards/upkeep.js';
 import { weatherAt } from '../services/hazards/weather.js';
+import { queryNumber } from './queryNumber.js';
 
 const MOST_READINGS = 1000;
 
-const written = (schema) => z.string().trim().min(1).transform(Number).pipe(schema);
-const pointQuery = z.object({ lat: written(lat), lon: written(lon) });
+const pointQuery = z.object({ lat: queryNumber(lat), lon: queryNumber(lon) });
 const bboxQuery = z.object({
   bbox: z
     .string()
     .transform((sides) => sides.split(','))
-    .pipe(z.tuple([lon, lat, lon, lat].map(written)))
+    .pipe(z.tuple([lon, lat, lon, lat].map(queryNumber)))
     .refine(([w, s, e, n]) => w <= e && s <= n, 'Expected west,south,east,north'),
 });
 

@@ -1,4 +1,3 @@
-import omitBy from 'lodash/omitBy.js';
 import { z } from 'zod';
 import { judgeListFile } from '../../../domain/lists/listFile.js';
 import { FLOW_UNITS } from '../../../domain/lists/numbers.js';
@@ -16,10 +15,8 @@ const options = z
   })
   .partial();
 
-const optionsOf = (req) => options.parse(omitBy(req.query, (value) => value === ''));
-
 export const importFile = (collection) => async (req, res) => {
-  const { filename, ...choices } = optionsOf(req);
+  const { filename, ...choices } = options.parse(req.query);
   if (filename) judgeListFile({ name: filename, sizeBytes: req.body.length, head: req.body });
   const list = { reader: 'readFile', collection, filename, choices, bytes: req.body };
   res.json(await importList(req.app.locals.context, req.user, list));
@@ -29,7 +26,7 @@ export const importRows = (collection) => async (req, res) => {
   const list = {
     reader: 'readRows',
     collection,
-    filename: optionsOf(req).filename,
+    filename: options.parse(req.query).filename,
     bytes: req.body,
   };
   res.json(await importList(req.app.locals.context, req.user, list));

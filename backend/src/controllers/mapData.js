@@ -3,40 +3,39 @@ import { z } from 'zod';
 import { Problem } from '../../../domain/Problem.js';
 import { id, lat, lon, name } from '../../../domain/schemas/fields.js';
 import { findExtract, findUpload } from '../models/mapData.js';
-import { findRecord } from '../models/records.js';
 import { sendBlob } from '../services/blobs.js';
+import { cutOf } from '../services/mapData/regionCuts.js';
 import { routeOnExtract } from '../services/mapData/routing.js';
 import { acceptUpload } from '../services/mapData/uploads.js';
+import { queryNumber } from './queryNumber.js';
 
-const number = (schema) => z.string().trim().min(1).transform(Number).pipe(schema);
-const optional = (schema) => z.preprocess((value) => value || undefined, schema.optional());
 const point = z
   .string()
   .transform((text) => text.split(','))
-  .pipe(z.tuple([number(lat), number(lon)], 'Expected LAT,LON'))
+  .pipe(z.tuple([queryNumber(lat), queryNumber(lon)], 'Expected LAT,LON'))
   .transform((pair) => ({ lat: pair[0], lon: pair[1] }));
-const size = optional(number(z.number().positive().max(1000)));
+const size = queryNumber(z.number().positive().max(1000)).optional();
 
 const tripQuery = z.object({
   from: point,
   to: point,
-  headingDeg: optional(number(z.number().min(0).max(360))),
+  headingDeg: queryNumber(z.number().min(0).max(360)).optional(),
   heightM: size,
   widthM: size,
   weightT: size,
 });
 const regionQuery = z.object({ region: id });
-const uploadQuery = z.object({ filename: optional(name(255)) });
+const uploadQuery = z.object({ filename: name(255).optional() });
 
 async function sendRegionFile(req, res, file, mime) {
   const { region } = regionQuery.parse(req.query);
-  const cut = await findRecord(req.app.locals.context.db, req.user.orgId, 'mapData', region);
-  if (!cut || cut.deleted) throw new Problem('not_found', 'There is no map data for this region');
+  const cut = await cutOf(req.app.locals.context, req.user.orgId, region);
+  if (!cut) throw new Problem('not_found', 'There is no map data for this region');
   await sendBlob(req, res, cut[file], { mime });
 }
 
 export async function route(req, res) {
-  if (req.query.region !== undefined) return sendRegionFile(req, res, 'roads');
+  if (req.query.region && !req.query.from) return sendRegionFile(req, res, 'roads');
   const { from, to, headingDeg, ...vehicle } = tripQuery.parse(req.query);
   const trip = { from: { ...from, headingDeg }, to, vehicle };
   res.json(await routeOnExtract(req.app.locals.context, req.user.orgId, trip));

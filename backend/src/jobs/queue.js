@@ -7,11 +7,23 @@ export const LEASE_S = 60;
 
 const forBoss = (db) => ({ executeSql: (text, values) => db.query(text, values) });
 
+const lastResortOf = (name) => `${name}-failed`;
+
+// A try that ends with its server reports nothing, so only the queue can tell that none is left.
+const withLastResorts = (jobs) =>
+  Object.fromEntries(
+    Object.entries(jobs).flatMap(([name, job]) => [
+      ...(job.giveUp ? [[lastResortOf(name), { run: job.giveUp }]] : []),
+      [name, job],
+    ]),
+  );
+
 /**
- * Opens pg-boss with a queue for each of `definitions`. Only a `serving` process keeps the
+ * Opens pg-boss with a queue for each of `jobs`. Only a `serving` process keeps the
  * schedules and returns abandoned jobs to their queue.
  */
-export async function openQueue({ db, log }, definitions, { serving }) {
+export async function openQueue({ db, log }, jobs, { serving }) {
+  const definitions = withLastResorts(jobs);
   const boss = new PgBoss({
     db: forBoss(db),
     schedule: serving,
@@ -26,6 +38,7 @@ export async function openQueue({ db, log }, definitions, { serving }) {
     retryDelay: 2,
     retryBackoff: true,
     expireInSeconds: LEASE_S,
+    ...(definitions[name].giveUp && { deadLetter: lastResortOf(name) }),
   });
   for (const [name, { cron }] of Object.entries(definitions)) {
     // A "short" queue holds one waiting job for each singleton key.

@@ -43,6 +43,19 @@ export async function readChunk(db, orgId, key, { position, offset, length }) {
 export const removeBlob = (db, orgId, key) =>
   db.query('DELETE FROM blobs WHERE org_id = $1 AND key = $2', [orgId, key]);
 
-/** Removes what is left of uploads whose server stopped before their end. */
+/**
+ * Removes what a server had stored, whole or in part, when it was stopped before it could commit
+ * the row that names it. Whatever keeps a blob must be listed here.
+ */
 export const removeAbandonedBlobs = (db) =>
-  db.query(`DELETE FROM blobs WHERE sha256 IS NULL AND created_at < now() - interval '1 day'`);
+  db.query(
+    `WITH keepers AS (
+       SELECT data FROM records WHERE collection IN ('documents', 'mapData')
+       UNION ALL SELECT data FROM map_extracts
+     ), kept AS (
+       SELECT (jsonb_path_query(data, '$.*.key') #>> '{}') AS key FROM keepers
+       UNION ALL SELECT blob_key::text FROM map_uploads
+     )
+     DELETE FROM blobs WHERE created_at < now() - interval '1 day'
+       AND NOT EXISTS (SELECT FROM kept WHERE kept.key = blobs.key::text)`,
+  );

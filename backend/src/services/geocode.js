@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import { formatPoint } from '../../../domain/coordinates.js';
 import { bboxCenter } from '../../../domain/geo.js';
 import { openAddressBook } from '../../../domain/search/addressBook.js';
@@ -6,18 +5,10 @@ import { nearestAddress } from '../../../domain/search/nearestAddress.js';
 import { searchPlaces } from '../../../domain/search/searchPlaces.js';
 import { MB } from '../../../domain/units.js';
 import { findExtract } from '../models/mapData.js';
-import { readBlob } from './blobs.js';
+import { createBlobCache } from './blobCache.js';
+import { withoutCountry } from './withoutCountry.js';
 
-// By blob key, so new map data is served at once.
-const books = new LRUCache({
-  maxSize: 256 * MB,
-  ignoreFetchAbort: true,
-  sizeCalculation: ({ sizeBytes }) => sizeBytes,
-  async fetchMethod(_key, _stale, { context: read }) {
-    const bytes = await read();
-    return { book: openAddressBook(bytes.toString()), sizeBytes: bytes.length };
-  },
-});
+const readBook = createBlobCache((bytes) => openAddressBook(bytes.toString()), 256 * MB);
 
 /**
  * Searches the organization's map data as a device does. `exact` marks a house whose street and
@@ -26,10 +17,9 @@ const books = new LRUCache({
 export async function geocode(context, orgId, text, origin) {
   const extract = await findExtract(context.db, orgId);
   if (!extract) return [];
-  const { book } = await books.fetch(extract.addresses.key, {
-    context: () => readBlob(context, orgId, extract.addresses),
-  });
-  return searchPlaces({ books: [book] }, text, origin ?? bboxCenter(extract.bbox)).map((result) =>
+  const book = await readBook(context, orgId, extract.addresses);
+  const near = origin ?? bboxCenter(extract.bbox);
+  return searchPlaces({ books: [book] }, withoutCountry(text), near).map((result) =>
     result.kind === 'coordinates'
       ? {
           ...result,

@@ -7,8 +7,9 @@ export function tooLarge(limitBytes) {
   return new Problem('too_large', `Too large: the limit is ${limitMb} MB`, { limitMb });
 }
 
-function invalid({ issues: [{ path, message }] }) {
-  const field = path.join('.');
+function invalid({ issues: [issue] }) {
+  const field = issue.path.join('.');
+  const message = issue.message.endsWith('received undefined') ? 'Required' : issue.message;
   return new Problem('invalid', field ? `${field}: ${message}` : message, field ? { field } : {});
 }
 

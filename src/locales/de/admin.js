@@ -128,6 +128,10 @@ export default {
         enabled: 'Konto aktiviert',
       },
       keys: { issued: 'Schlüssel ausgestellt', revoked: 'Schlüssel widerrufen' },
+      record: {
+        returned_one: 'Eintrag nach Wiederherstellung nachgereicht',
+        returned_other: '{{amount}} Einträge nach Wiederherstellung nachgereicht',
+      },
       mapData: { loaded: 'Kartendaten geladen' },
       regions: {
         added_one: 'Region angelegt',

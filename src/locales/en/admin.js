@@ -122,6 +122,10 @@ export default {
         enabled: 'Account enabled',
       },
       keys: { issued: 'Key issued', revoked: 'Key revoked' },
+      record: {
+        returned_one: 'Item returned after a server restore',
+        returned_other: '{{amount}} items returned after a server restore',
+      },
       mapData: { loaded: 'Map data loaded' },
       regions: {
         added_one: 'Region added',

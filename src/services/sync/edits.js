@@ -3,6 +3,7 @@ import pick from 'lodash/pick.js';
 import { COLLECTIONS } from '../../../domain/collections.js';
 import { Problem } from '../../../domain/Problem.js';
 import { hasRole } from '../../../domain/roles.js';
+import { authors } from '../../../domain/sync/wire.js';
 
 const NOT_THE_CALLERS = [
   'syncState',
@@ -27,6 +28,7 @@ export const mayWrite = (user, collection) =>
 export const onTheWire = ({ collection, editId, baseVersion, recovered, record }) => ({
   ...COLLECTIONS[collection].schema.safeParse(record).data,
   ...pick(record, ENVELOPE),
+  ...(recovered && authors.safeParse(record).data),
   earlier: [...(record.earlier ?? []), record.version],
   editId,
   baseVersion,

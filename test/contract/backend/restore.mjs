@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import at from 'lodash/at.js';
+import { makeOrganization } from '../../../backend/test/support/index.js';
 import { anIncident, minutesAgo } from '../../../backend/test/support/samples.js';
 import { openScene } from './scene.mjs';
 
 const returning = (record) => ({ ...record, baseVersion: record.version, recovered: true });
+const authorsOf = (record) => at(record, 'createdBy', 'updatedBy', 'updatedByName', 'returnedBy');
 
 export function restoreContract(backend) {
   /** The incident is edited twice after a dump, and then the dump is restored. */
@@ -46,6 +49,23 @@ export function restoreContract(backend) {
       assert.deepEqual(await titles(), ['Queued meanwhile']);
     });
   }
+
+  test('a returned record keeps its authors, and names who returned it until it is edited', async () => {
+    const { admin, commander } = await makeOrganization(backend);
+    const restore = await backend.dump(admin.user.orgId);
+    const { id, ...fields } = anIncident();
+    const read = async () => (await admin.pull()).incidents.find((one) => one.id === id);
+    await commander.push({ incidents: [{ id, ...fields }] });
+    const lost = await read();
+    await restore();
+
+    await admin.push({ incidents: [returning(lost)] });
+    const back = await read();
+    assert.deepEqual(authorsOf(back), [...authorsOf(lost).slice(0, 3), admin.user.id]);
+    await admin.push({ incidents: [{ ...back, title: 'Edited', baseVersion: back.version }] });
+    const { id: adminId, displayName } = admin.user;
+    assert.deepEqual(authorsOf(await read()), [commander.user.id, adminId, displayName, undefined]);
+  });
 
   test('a lost version and an edit made since the restore are both kept', async () => {
     const { edit, titles, lost } = await loseTwoEdits();

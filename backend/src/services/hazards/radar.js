@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import chunk from 'lodash/chunk.js';
 import { bboxCenter, bboxContains, bboxOf, growBbox } from '../../../../domain/geo.js';
 import { Problem } from '../../../../domain/Problem.js';
 import { insertPicture, keepOnlyPictures } from '../../models/radarPictures.js';
+import { sha256 } from '../digest.js';
 import { areaFor, readFeed } from './feedCache.js';
 import { fetchCapabilities, fetchFrame, fetchLegend } from './sources/wms.js';
 import { observedTimes } from './sources/wmsTimes.js';
@@ -14,10 +14,7 @@ const CAPABILITIES_READER = new URL('./sources/wmsCapabilities.js', import.meta.
 
 /** A picture's key follows from all that decides its content, so it is never fetched twice. */
 const keyOf = ({ url, layer }, ...parts) =>
-  createHash('sha256')
-    .update(JSON.stringify([url, layer, parts]))
-    .digest('hex')
-    .slice(0, 32);
+  sha256(JSON.stringify([url, layer, parts])).slice(0, 32);
 
 /** Newest first. One frame may fail, as the oldest does when it has just expired. */
 async function fetchMissing(frames, held, fetchOne) {

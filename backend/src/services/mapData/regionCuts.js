@@ -38,13 +38,22 @@ export async function publishCuts(batch, cuts) {
   await queueMissingCuts(batch);
 }
 
-export async function cutRegions(context, { orgId }) {
+async function cutMissing(context, orgId) {
   const extract = await findExtract(context.db, orgId);
-  const regions = await uncutRegions(context.db, orgId, extract.edition);
+  const regions = extract ? await uncutRegions(context.db, orgId, extract.edition) : [];
   if (regions.length === 0) return;
   const roads = await readBlob(context, orgId, extract.roads);
   const features = await readBlob(context, orgId, extract.features);
   const built = await context.workers.run(BUILD_TASKS, 'cutExtract', { roads, features, regions });
   const cuts = await storeEach(context, orgId, built);
   await changeRecords(context, { orgId }, (batch) => publishCuts(batch, cuts));
+}
+
+export const cutRegions = (context, { orgId }) =>
+  context.inTurn(`cut ${orgId}`, () => cutMissing(context, orgId));
+
+/** A region's `mapData` record, if any. For a region that was only just added, it waits for it. */
+export async function cutOf(context, orgId, id) {
+  const find = async () => (await listRecords(context.db, orgId, 'mapData', { id }))[0];
+  return (await find()) ?? cutRegions(context, { orgId }).then(find);
 }

@@ -29,7 +29,7 @@ export async function acceptUpload(context, actor, source, filename) {
   });
 }
 
-export async function loadUpload(context, { actor, key, filename }, { lastTry }) {
+export async function loadUpload(context, { actor, key, filename }) {
   const { db, log } = context;
   const blob = await findBlob(db, actor.orgId, key);
   if (!blob) return;
@@ -40,8 +40,9 @@ export async function loadUpload(context, { actor, key, filename }, { lastTry })
       loadExtract(context, actor, { path, filename, uploadKey: key, onProgress }),
     );
   } catch (error) {
-    const badFile = error instanceof Problem && error.code.startsWith('map_file');
-    if (badFile || lastTry) await failUpload(db, key, badFile ? error.code : 'map_load_failed');
-    if (!badFile) throw error;
+    if (!(error instanceof Problem && error.code.startsWith('map_file'))) throw error;
+    await failUpload(db, key, error.code);
   }
 }
+
+export const giveUpUpload = ({ db }, { key }) => failUpload(db, key, 'map_load_failed');

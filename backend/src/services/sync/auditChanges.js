@@ -5,18 +5,23 @@ import { audit } from '../../models/audit.js';
 const MOST_NAMED = 5;
 
 function actionOf({ collection, before, after }) {
+  if (after.returnedBy) return 'record.returned';
   if (after.deleted) return `${collection}.deleted`;
   return `${collection}.${before && !before.deleted && !before.conflictOf ? 'changed' : 'added'}`;
 }
 
 const nameOf = (record) => record.name ?? record.title ?? record.path ?? record.ref;
 
-/** Enters the batch's changes to organization data into the record: a few by name, many by count. */
+const isForTheRecord = ({ collection, before, after }) =>
+  !after.conflictOf &&
+  (after.returnedBy || (COLLECTIONS[collection].writer === 'admin' && (before || !after.deleted)));
+
+/**
+ * Enters the batch's changes to organization data, and whatever it returns after a restore, into
+ * the record: a few by name, many by count.
+ */
 export async function auditChanges({ db, actor, ledger }) {
-  const changes = ledger.changes.filter(
-    ({ collection, before, after }) =>
-      COLLECTIONS[collection].writer === 'admin' && !after.conflictOf && (before || !after.deleted),
-  );
+  const changes = ledger.changes.filter(isForTheRecord);
   for (const [action, alike] of Object.entries(groupBy(changes, actionOf))) {
     const entries =
       alike.length > MOST_NAMED
