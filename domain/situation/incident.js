@@ -1,4 +1,5 @@
 import kebabCase from 'lodash/kebabCase.js';
+import orderBy from 'lodash/orderBy.js';
 import { bboxOf, growBbox } from '../geo.js';
 import { verticesOf } from './shapes.js';
 
@@ -9,6 +10,14 @@ const MARGIN_M = 60;
 
 /** False for an alarm whose address could not be placed. */
 export const isPlaced = (incident) => typeof incident.lat === 'number';
+
+/** The incidents that are not closed, newest first. */
+export const openAmong = (incidents) =>
+  orderBy(
+    incidents.filter(({ status }) => status === 'active'),
+    'createdAt',
+    'desc',
+  );
 
 /** Seconds from the start to the close, or to `now`. */
 export const runningS = ({ createdAt, closedAt, status, updatedAt }, now) =>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import {
   Button,
   Card,
@@ -79,14 +79,11 @@ export function FeedsScreen() {
   const services = useServices();
   const [site] = useState(() => roughly(siteOf(services)));
   const [checking, setChecking] = useState(false);
-  const server = useServerData(`/admin/feeds?lat=${site.lat}&lon=${site.lon}`);
+  const server = useServerData(
+    `/admin/feeds?lat=${site.lat}&lon=${site.lon}`,
+    ({ feeds }) => feeds.some(({ status }) => status === 'pending') && ASK_AGAIN_MS,
+  );
   const { data, reload } = server;
-
-  useEffect(() => {
-    if (!data?.feeds.some(({ status }) => status === 'pending')) return undefined;
-    const timer = setTimeout(reload, ASK_AGAIN_MS);
-    return () => clearTimeout(timer);
-  }, [data, reload]);
 
   async function check() {
     setChecking(true);

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { MAX_MAP_FILE_BYTES } from '../../../domain/routing/osm/mapFile.js';
 import {
   Button,
@@ -17,6 +16,8 @@ import { useServerData } from '../admin/useServerData.js';
 import { ExtractCards } from './ExtractCards.js';
 
 const ASK_AGAIN_MS = 1000;
+
+const isBuilding = (data) => Boolean(data.load) && data.load.status !== 'failed';
 
 function Working({ title, name, fraction, detail }) {
   return (
@@ -49,15 +50,8 @@ export function MapDataScreen() {
   const { attempt } = useDialogs();
   const { sending, send, cancel } = useAppStore('mapUpload');
   const online = useAppStore('connection', (connection) => connection.online);
-  const server = useServerData('/admin/map-data');
-  const { data, error, reload } = server;
-  const building = Boolean(data?.load) && data.load.status !== 'failed';
-
-  useEffect(() => {
-    if (!building) return undefined;
-    const timer = setTimeout(reload, ASK_AGAIN_MS);
-    return () => clearTimeout(timer);
-  }, [building, data, error, reload]);
+  const server = useServerData('/admin/map-data', (state) => isBuilding(state) && ASK_AGAIN_MS);
+  const { data, reload } = server;
 
   async function upload() {
     const [picked] = await picker.pick({ multiple: false });
@@ -92,7 +86,7 @@ export function MapDataScreen() {
       )}
       {data?.load && !sending && <Load {...data} />}
       {data?.extract && <ExtractCards extract={data.extract} />}
-      {data && !data.extract && !building && !sending && (
+      {data && !data.extract && !isBuilding(data) && !sending && (
         <EmptyState
           icon="navigate"
           title={t('mapData.emptyTitle')}

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { isPlaced } from '../../../domain/situation/incident.js';
 import { useAppStore, useServices } from '../../context/services.js';
-import { incidentPlace } from '../../stores/route/guidance.js';
+import { incidentPlace } from '../../services/map/place.js';
 import { ArrivedSheet } from './ArrivedSheet.js';
 import { StartSheet } from './StartSheet.js';
 import { UnderWay } from './UnderWay.js';

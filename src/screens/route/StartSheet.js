@@ -1,10 +1,10 @@
-import orderBy from 'lodash/orderBy.js';
 import { useState } from 'react';
 import { isPlaced } from '../../../domain/situation/incident.js';
 import { Button, Card, Notice, Row, Sheet } from '../../components/index.js';
 import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
-import { incidentPlace } from '../../stores/route/guidance.js';
+import { incidentPlace } from '../../services/map/place.js';
+import { useOpenIncidents } from '../incidents/useOpenIncidents.js';
 
 const MOST_INCIDENTS = 3;
 
@@ -15,7 +15,7 @@ export function StartSheet({ onClose }) {
   const to = useAppStore('guidance', (state) => state.to);
   const located = useAppStore('position', ({ fix }) => Boolean(fix));
   const denied = useAppStore('position', ({ permission }) => permission === 'denied');
-  const incidents = useAppStore('records', (records) => records.incidents);
+  const open = useOpenIncidents().filter(isPlaced);
   const [origin, setOrigin] = useState(null);
   const { start, startFrom } = guidance.getState();
   const pick = (title) => map.getState().pickPoint({ title });
@@ -50,7 +50,6 @@ export function StartSheet({ onClose }) {
     );
   }
 
-  const open = incidents.filter((one) => one.status === 'active' && isPlaced(one));
   const chooseDestination = async () => goTo(await pick(t('route.destination')));
   return (
     <Sheet
@@ -63,18 +62,16 @@ export function StartSheet({ onClose }) {
     >
       {open.length > 0 && (
         <Card title={t('route.openIncidents')}>
-          {orderBy(open, 'createdAt', 'desc')
-            .slice(0, MOST_INCIDENTS)
-            .map((one) => (
-              <Row
-                key={one.id}
-                icon="flame"
-                iconTone="danger"
-                title={one.title}
-                subtitle={one.address}
-                onPress={() => goTo(incidentPlace(one))}
-              />
-            ))}
+          {open.slice(0, MOST_INCIDENTS).map((one) => (
+            <Row
+              key={one.id}
+              icon="flame"
+              iconTone="danger"
+              title={one.title}
+              subtitle={one.address}
+              onPress={() => goTo(incidentPlace(one))}
+            />
+          ))}
         </Card>
       )}
     </Sheet>

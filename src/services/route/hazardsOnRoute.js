@@ -3,10 +3,11 @@ import uniqBy from 'lodash/uniqBy.js';
 import { cautionAreaOf } from '../../../domain/plume.js';
 import { crossingsOf } from '../../../domain/routing/crossings.js';
 import { dangerAreas } from '../../../domain/situation/dangerAreas.js';
+import { openAmong } from '../../../domain/situation/incident.js';
 
 /** Where a line runs through the danger circles and plumes of any open incident, in order. */
 export function hazardsAlong(line, { incidents, drawings, plumes }) {
-  const open = new Set(incidents.filter(({ status }) => status === 'active').map(({ id }) => id));
+  const open = new Set(openAmong(incidents).map(({ id }) => id));
   const current = (records) => records.filter(({ incidentId }) => open.has(incidentId));
   const areas = {
     danger: dangerAreas(current(drawings)),

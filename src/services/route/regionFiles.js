@@ -1,10 +1,13 @@
+import { Problem } from '../../../domain/Problem.js';
+import { loadGraph } from '../../../domain/routing/graphFile.js';
+
 const FOLDER = 'mapData';
 const ROUTES = { roads: '/route', addresses: '/addresses' };
 
 // A name says all that is known of a file, so the folder needs no ledger beside it.
 const pathOf = (regionId, kind, sha256) => `${FOLDER}/${regionId}.${sha256}.${kind}`;
 
-export function describePath(path) {
+function describePath(path) {
   const [regionId, sha256, kind] = path.slice(FOLDER.length + 1).split('.');
   return { path, regionId, sha256, kind };
 }
@@ -23,6 +26,12 @@ export async function listStoredFiles({ files }) {
   return Promise.all(
     paths.map(async (path) => ({ ...describePath(path), sizeBytes: await files.size(path) })),
   );
+}
+
+export async function readGraph({ files, digest }, path) {
+  const bytes = await files.read(path);
+  if ((await digest(bytes)) !== describePath(path).sha256) throw new Problem('roads_damaged');
+  return loadGraph(bytes);
 }
 
 export const isStored = (stored, { path, blob }) =>

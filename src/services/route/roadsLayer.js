@@ -2,7 +2,7 @@ import { bboxContains } from '../../../domain/geo.js';
 import { fromPosition, lineFeature, toPosition } from '../../../domain/geojson.js';
 import { RANK } from '../../../domain/routing/ranks.js';
 import { runsIn } from '../../../domain/routing/runs.js';
-import { geojsonSource, labelPaint } from '../map/layerParts.js';
+import { geojsonSource, labelLayer, ROUND_LINE } from '../map/layerParts.js';
 
 const ROAD_COLORS = {
   day: { main: '#fbdf9d', minor: '#ffffff', casing: '#cfc3b2' },
@@ -45,7 +45,7 @@ const roadLine = (id, color, extra) => ({
   id,
   source: 'roads',
   type: 'line',
-  layout: { 'line-cap': 'round', 'line-join': 'round', 'line-sort-key': ['-', 0, ['get', 'rank']] },
+  layout: { ...ROUND_LINE, 'line-sort-key': ['-', 0, ['get', 'rank']] },
   paint: {
     'line-color': color,
     'line-width': [
@@ -71,14 +71,7 @@ export function roadsLayer(graphs, { bbox, leastRank }, mappedBoxes, night) {
     layers: [
       roadLine('roads-casing', casing, 1.5),
       roadLine('roads', byRank(main, minor, minor), 0),
-      {
-        id: 'roads-names',
-        source: 'roads-names',
-        type: 'symbol',
-        minzoom: 13,
-        layout: { 'symbol-placement': 'line', 'text-field': ['get', 'name'], 'text-size': 13 },
-        paint: labelPaint(night),
-      },
+      { ...labelLayer('roads-names', 'name', night, { 'symbol-placement': 'line' }), minzoom: 13 },
     ],
   };
 }

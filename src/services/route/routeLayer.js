@@ -1,6 +1,6 @@
 import { fromPosition, lineFeature, pointFeature, toPosition } from '../../../domain/geojson.js';
 import { metresAlong, sliceLine } from '../../../domain/routing/lines.js';
-import { geojsonSource, MAP_COLORS } from '../map/layerParts.js';
+import { geojsonSource, MAP_COLORS, ROUND_LINE } from '../map/layerParts.js';
 
 // Blue means water on this map, and red danger.
 const ROUTE_COLORS = {
@@ -8,12 +8,11 @@ const ROUTE_COLORS = {
   night: { line: '#a98bff', casing: '#241259' },
 };
 const AROUND_TURN_M = 22;
-const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
 
 const widthOf = (far, near) => ['interpolate', ['linear'], ['zoom'], 11, far, 17, near];
 const linesSource = (lines) =>
   geojsonSource(lines.map((line) => lineFeature(line.map(toPosition))));
-const lineLayer = (id, source, paint) => ({ id, source, type: 'line', layout: ROUND, paint });
+const lineLayer = (id, source, paint) => ({ id, source, type: 'line', layout: ROUND_LINE, paint });
 
 const layersIn = ({ line, casing }) => [
   lineLayer('route-direct', 'route-direct', {

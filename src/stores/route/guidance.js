@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { isPlaced } from '../../../domain/situation/incident.js';
+import { isPlaced, openAmong } from '../../../domain/situation/incident.js';
 import { untilAborted } from '../../services/lifetime.js';
+import { incidentPlace } from '../../services/map/place.js';
 import { courseOf } from '../../services/map/positionLayer.js';
 import { createAnnouncer } from '../../services/route/announcer.js';
 import { createJourney } from '../../services/route/journey.js';
-import { onChange } from './onChange.js';
+import { onChange, onReconnect } from '../changes.js';
 
 const IDLE = {
   status: 'idle',
@@ -16,14 +17,6 @@ const IDLE = {
   rerouting: false,
   warnings: [],
 };
-
-export const incidentPlace = ({ lat, lon, title, address }) => ({
-  kind: 'pin',
-  lat,
-  lon,
-  title,
-  address,
-});
 
 const samePoint = (a, b) => a.lat === b.lat && a.lon === b.lon;
 
@@ -48,14 +41,13 @@ export function createGuidanceStore(services) {
     underWay = { journey, ending };
 
     function followDevice() {
-      const { fix } = position.getState();
+      const { fix, permission } = position.getState();
       if (fix) journey.moveTo({ ...fix, headingDeg: courseOf(fix), live: true });
-      else if (store.getState().from?.live) start(to);
+      // While the next fix is only awaited, the route stays: the server may be out of reach by now.
+      else if (permission !== 'granted' && store.getState().from?.live) start(to);
     }
 
-    const goal = records
-      .getState()
-      .incidents.find((one) => one.status === 'active' && samePoint(one, to));
+    const goal = openAmong(records.getState().incidents).find((one) => samePoint(one, to));
     function followIncident({ find }) {
       const now = goal && find('incidents', goal.id);
       if (now && isPlaced(now) && !samePoint(now, to)) start(incidentPlace(now));
@@ -66,11 +58,11 @@ export function createGuidanceStore(services) {
       device.keepAwake.hold(),
       session.getState().holdLock(),
       onChange(records, ['incidents'], followIncident),
-      onChange(position, ['fix'], followDevice),
+      onChange(position, ['fix', 'permission'], followDevice),
       onChange(settings, ['vehicle'], journey.replan),
       onChange(records, ['incidents', 'drawings', 'plumes'], journey.checkHazards),
       onChange(mapData, ['roadFiles'], journey.retry),
-      onChange(connection, ['online'], ({ online }) => online && journey.retry()),
+      onReconnect(connection, journey.retry),
     );
     store.setState({ status: 'locating', to, toIncident: Boolean(goal) });
     followDevice();

@@ -1,17 +1,16 @@
-import isEqual from 'lodash/isEqual.js';
-import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import { createStore } from 'zustand/vanilla';
-import { untilAborted } from '../../services/lifetime.js';
+import { every, untilAborted } from '../../services/lifetime.js';
 import { coalesce } from '../../services/pacing.js';
-import { createGraphShelf } from '../../services/route/graphShelf.js';
 import {
   isStored,
   listStoredFiles,
   offeredFiles,
+  readGraph,
   sweepFiles,
 } from '../../services/route/regionFiles.js';
-import { onChange } from './onChange.js';
+import { readOnce } from '../../services/storage/readOnce.js';
+import { onChange, setChanged } from '../changes.js';
 
 const RETRY_EVERY_MS = 60_000;
 
@@ -33,16 +32,12 @@ export function createMapDataStore(services) {
     const usable = stored.filter(({ path }) => !ofOtherVersion.has(path));
     const pathsOf = (kind) => usable.filter((file) => file.kind === kind).map(({ path }) => path);
     const lackOf = (cut) => offeredFiles(cut).filter((file) => !isStored(usable, file));
-    const bytesOf = (id) => sumBy(stored, (file) => (file.regionId === id ? file.sizeBytes : 0));
     const needed = cuts.filter(
       ({ id }) => wantedIds().includes(id) || find('regions', id)?.required,
     );
     return {
       roadFiles: pathsOf('roads'),
       addressFiles: pathsOf('addresses'),
-      byRegion: Object.fromEntries(
-        cuts.map((cut) => [cut.id, { ready: lackOf(cut).length === 0, bytes: bytesOf(cut.id) }]),
-      ),
       readiness: {
         total: needed.length,
         present: needed.filter((cut) => lackOf(cut).length === 0).length,
@@ -53,14 +48,13 @@ export function createMapDataStore(services) {
     };
   }
 
-  const keepUnchanged = (before) =>
-    mapValues(describe(), (now, key) => (isEqual(now, before[key]) ? before[key] : now));
-  const publish = () => store.setState(keepUnchanged);
+  const publish = () => setChanged(store, describe());
 
   async function takeStock() {
     const { mapData: cuts, complete } = records.getState();
     const offered = cuts.filter(({ id }) => wantedIds().includes(id)).flatMap(offeredFiles);
-    if (complete) await sweepFiles(services, wantedIds(), offered);
+    // A damaged list of downloads wants nothing until the map packs have been looked at.
+    if (complete && regions.getState().loaded) await sweepFiles(services, wantedIds(), offered);
     stored = await listStoredFiles(device);
     publish();
     return offered.filter((file) => !isStored(stored, file));
@@ -94,11 +88,12 @@ export function createMapDataStore(services) {
     await fetchMissing();
   }
 
-  const readGraphs = createGraphShelf(services, (path, { code }) => {
+  function onUnusable(path, { code }) {
     if (code !== 'roads_version') return reportDamaged(path);
     ofOtherVersion.add(path);
     return publish();
-  });
+  }
+  const readGraphs = readOnce(services, (path) => readGraph(device, path), onUnusable);
 
   const store = createStore((_set, get) => ({
     ...describe(),
@@ -107,12 +102,11 @@ export function createMapDataStore(services) {
     graphs: () => readGraphs(get().roadFiles),
   }));
 
-  const timer = setInterval(() => problem && fetchMissing(), RETRY_EVERY_MS);
   untilAborted(
     signal,
-    () => clearInterval(timer),
+    every(RETRY_EVERY_MS, () => problem && fetchMissing()),
     onChange(records, ['mapData', 'regions', 'complete'], fetchMissing),
-    onChange(regions, ['wantedIds'], fetchMissing),
+    onChange(regions, ['wantedIds', 'loaded'], fetchMissing),
     onChange(connection, ['online'], fetchMissing),
   );
   fetchMissing();

@@ -1,17 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { checkMapFile, SIGNATURE_END } from '../../../domain/routing/osm/mapFile.js';
+import { SCRATCH } from '../../services/storage/scratch.js';
 
-const PATH = 'outgoing/extract.osm.pbf';
+const PATH = `${SCRATCH}/extract.osm.pbf`;
 
 /** An admin's extract on its way to the server. `sending` is `{ name, sizeBytes, sentBytes }`. */
-export function createMapUploadStore({ api, device, log, signal }) {
+export function createMapUploadStore({ api, device, log }) {
   let cancelling = null;
-  const removeCopy = () =>
-    device.files
-      .remove(PATH)
-      .catch((error) => signal.aborted || log.error('extract not removed', error));
-  // The app may have been ended in the middle of an upload.
-  const tidied = removeCopy();
 
   return createStore((set) => ({
     sending: null,
@@ -25,7 +20,6 @@ export function createMapUploadStore({ api, device, log, signal }) {
       try {
         checkMapFile(sizeBytes, await picked.read({ offset: 0, length: SIGNATURE_END }));
         onProgress(0);
-        await tidied;
         await picked.keep(PATH);
         await api.upload('/admin/map-data', PATH, {
           query: { filename: name },
@@ -37,7 +31,7 @@ export function createMapUploadStore({ api, device, log, signal }) {
         if (error.code !== 'cancelled') throw error;
       } finally {
         letSleep();
-        await removeCopy();
+        await device.files.remove(PATH).catch((error) => log.error('extract not removed', error));
         set({ sending: null });
       }
     },

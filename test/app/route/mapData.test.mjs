@@ -17,8 +17,8 @@ const filesOf = ({ device }, folder = 'mapData/') =>
 test('roads and addresses come with a region, outlast a restart and go with it', async (t) => {
   const app = await openDevice(t, member, [townId]);
   assert.deepEqual(
-    regionIds.map((id) => stateOf(app).byRegion[id].ready),
-    [true, false],
+    regionIds.map((id) => filesOf(app, id).length),
+    [2, 0],
   );
 
   app.device.network.setConnected(false);
@@ -114,5 +114,5 @@ test('an admin’s file is judged before it is sent, and no copy of it stays', a
   await send({ name: 'Köln & Umland.osm.pbf', content });
   await jobsDone(backend);
   assert.equal((await admin.get('/admin/map-data')).body.extract.filename, 'Köln & Umland.osm.pbf');
-  assert.deepEqual([filesOf(app, 'outgoing/'), app.mapUpload.getState().sending], [[], null]);
+  assert.deepEqual([filesOf(app, 'scratch/'), app.mapUpload.getState().sending], [[], null]);
 });
