@@ -3,7 +3,6 @@ import { memo, useMemo, useState } from 'react';
 import { useAppStore, useServices } from '../../context/services.js';
 import { conflictMarks } from '../../services/incidents/conflictLayer.js';
 import { createSourceKeeper } from '../../services/incidents/descriptions.js';
-import { draftLayer } from '../../services/incidents/editingLayer.js';
 import { incidentLayer } from '../../services/incidents/incidentLayer.js';
 import { situationLayers } from '../../services/incidents/situationLayer.js';
 import { ORDER, useMapLayer } from '../map/useMapLayer.js';
@@ -57,17 +56,6 @@ function ConflictMarks() {
   return null;
 }
 
-function Draft({ night }) {
-  const draft = useAppStore('sketch', (sketch) => sketch.draft);
-  const color = useAppStore('sketch', (sketch) => sketch.color);
-  useMapLayer(
-    'sketch-draft',
-    ORDER.editing,
-    useMemo(() => draftLayer(draft, color, night), [draft, color, night]),
-  );
-  return null;
-}
-
 /** The open incidents, and the active one's situation with the gestures that edit it. */
 export function SituationOverlay() {
   const look = useSituationLook();
@@ -82,12 +70,7 @@ export function SituationOverlay() {
           <Batch key={name} name={name} rank={rank} look={look} />
         ))}
       {shown && <ConflictMarks />}
-      {shown && canCommand && (
-        <>
-          <Draft night={look.night} />
-          <GestureLayer />
-        </>
-      )}
+      {shown && canCommand && <GestureLayer />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useAppStore } from '../../../context/services.js';
 import { topTool } from '../../../stores/map/tools.js';
+import { Draft } from './Draft.js';
 import { Grips } from './Grips.js';
 import { PenSurface } from './PenSurface.js';
 
@@ -8,6 +9,8 @@ export function GestureLayer() {
   const tool = useAppStore('map', (map) => topTool(map)?.name);
   const mode = useAppStore('sketch', ({ mode, selectedId }) => (selectedId ? 'select' : mode));
   const placing = useAppStore('sketch', ({ sign }) => sign !== null);
+  const drafting = useAppStore('sketch', ({ draft }) => draft.points.length > 0);
+  if (tool === 'draw' && drafting) return <Draft />;
   if (tool === 'draw' && mode === 'freehand') return <PenSurface />;
   const gripping = { draw: mode === 'select', symbols: !placing, situationItem: true };
   return gripping[tool] ? <Grips /> : null;

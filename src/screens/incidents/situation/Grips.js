@@ -6,7 +6,7 @@ import { dragHandle, handlesOf, withoutVertex } from '../../../../domain/situati
 import { isSymbol } from '../../../../domain/situation/shapes.js';
 import { target } from '../../../components/index.js';
 import { useAppStore, useServices } from '../../../context/services.js';
-import { handlesLayer } from '../../../services/incidents/editingLayer.js';
+import { handlesLayer } from '../../../services/incidents/handlesLayer.js';
 import { ORDER, useMapLayer } from '../../map/useMapLayer.js';
 import { useSave } from '../useSave.js';
 import { Ghost } from './Ghost.js';

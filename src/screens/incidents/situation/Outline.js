@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 import { inkOf } from '../../../../domain/situation/inks.js';
+import { colors } from '../../../components/index.js';
 import { useAppStore } from '../../../context/services.js';
 
 /** A line under a moving finger. It is drawn over the map, so the map has nothing to redraw. */
-export function Outline({ spots, color, closed }) {
+export function Outline({ spots, color, closed, unfinished }) {
   const ink = useAppStore('map', ({ night }) => inkOf(color)[night ? 'night' : 'day']);
   return (
     <View style={styles.over}>
@@ -17,7 +18,20 @@ export function Outline({ spots, color, closed }) {
           strokeWidth={closed ? 3 : 4.5}
           strokeLinecap="round"
           strokeLinejoin="round"
+          strokeDasharray={unfinished ? [7, 9] : undefined}
         />
+        {unfinished &&
+          spots.map(({ x, y }, nth) => (
+            <Circle
+              key={nth}
+              cx={x}
+              cy={y}
+              r={7}
+              fill={colors.paper}
+              stroke={ink}
+              strokeWidth={3}
+            />
+          ))}
       </Svg>
     </View>
   );
