@@ -1,6 +1,7 @@
 import { truncate, writeFile } from 'node:fs/promises';
 import { brokenPdf, pdfOf } from '../support/documents.mjs';
-import { openLibrary, pageIsDrawn, pickFiles } from './library/steps.mjs';
+import { openLibrary, pageIsDrawn } from './library/steps.mjs';
+import { pickFiles } from './support/files.mjs';
 import { audit, control, expect, field, setAirplane, shown, tap, test } from './support/index.mjs';
 
 test('acceptance 12: a 150 MB PDF is rejected with a size message', async ({ open }, testInfo) => {

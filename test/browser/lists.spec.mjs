@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import range from 'lodash/range.js';
-import { pickFile } from './support/files.mjs';
+import { pickFiles } from './support/files.mjs';
 import { audit, control, expect, field, setAirplane, shown, tap, test } from './support/index.mjs';
 
 async function openList(page, name) {
@@ -29,7 +29,7 @@ test('acceptance 8: a CSV of 15 rows, 3 without lat, gives 12 imported and 3 ski
   await expect(control(page, /^Object plans/)).toBeVisible();
   await setAirplane(page, true);
 
-  await pickFile(page, 'Import', { name: 'waterworks.csv', content });
+  await pickFiles(page, 'Import', { 'waterworks.csv': content });
   await expect(shown(page, 'Latitude is missing')).toBeVisible();
   await expect(shown(page, 'Lines 4, 9 and 14')).toBeVisible();
   await audit(page, 'list-preview');
@@ -52,7 +52,7 @@ test('an admin answers what a list leaves open, marks a hydrant defect and expor
   await openList(page, /Hydrants/);
   await audit(page, 'hydrant-list');
   const content = 'Nr;Rechtswert;Hochwert\n=U1;669.700,5;5.671.000,5\n=U2;669.900,5;5.671.100,5';
-  await pickFile(page, 'Import list', { name: 'Liste.CSV', content });
+  await pickFiles(page, 'Import list', { 'Liste.CSV': content });
   await expect(shown(page, 'No column found for: Kind.')).toBeVisible();
   await audit(page, 'list-question');
   await tap(page, 'Give one kind');

@@ -2,7 +2,7 @@ import { runOperatorScript } from '../../dev/machine/backend.mjs';
 import { writePbf } from '../../dev/town/writePbf.mjs';
 import { pdfOf } from '../support/documents.mjs';
 import { pageIsDrawn } from './library/steps.mjs';
-import { pickFile } from './support/files.mjs';
+import { pickFiles } from './support/files.mjs';
 import {
   audit,
   control,
@@ -47,8 +47,8 @@ test('from an empty server to a crew that opens a plan offline', async ({ open, 
   await tap(admin, 'Save');
 
   await tap(admin, /^Load map data/);
-  const extract = { name: 'hill.osm.pbf', content: oneStreetAt({ lat, lon }) };
-  await pickFile(admin, 'Upload an extract', extract);
+  const extract = { 'hill.osm.pbf': oneStreetAt({ lat, lon }) };
+  await pickFiles(admin, 'Upload an extract', extract);
   await expect(shown(admin, 'Ready')).toBeVisible();
   await tap(admin, 'Back');
 
@@ -57,12 +57,12 @@ test('from an empty server to a crew that opens a plan offline', async ({ open, 
     [/^Add objects/, `lat,lon,name\n${lat},${lon},Hill dairy`, 'Import 1 object'],
   ]) {
     await tap(admin, step);
-    await pickFile(admin, 'Import list', { name: 'list.csv', content });
+    await pickFiles(admin, 'Import list', { 'list.csv': content });
     for (const name of [confirm, 'OK', 'Back']) await tap(admin, name);
   }
 
   await tap(admin, /^Add documents/);
-  await pickFile(admin, 'Import', { name: 'Dairy plan.pdf', content: await pdfOf(['Ammonia']) });
+  await pickFiles(admin, 'Import', { 'Dairy plan.pdf': await pdfOf(['Ammonia']) });
   await expect(control(admin, /^Dairy plan/)).toBeVisible();
   await tap(admin, 'Back');
   await expect(shown(admin, '5 of 6 done')).toBeVisible();

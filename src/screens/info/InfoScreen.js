@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { parentOf, trailTo } from '../../../domain/library/paths.js';
-import { hasRole } from '../../../domain/roles.js';
 import { Screen, SplitView, useBackButton } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useAppStore } from '../../context/services.js';
+import { useHasRole } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { MoveScreen } from './edit/MoveScreen.js';
 import { useEditing } from './edit/useEditing.js';
@@ -21,7 +20,7 @@ export function InfoScreen({ navigation, route }) {
   const low = useLowScreen();
   const split = useAppearance().wide && !low;
   const tree = useTree();
-  const admin = useAppStore('session', (session) => hasRole(session.user, 'admin'));
+  const admin = useHasRole('admin');
   const [path, setPath] = useState(route.params?.folder ?? '');
   const [query, setQuery] = useState('');
   const [beside, setBeside] = useState(null);

@@ -1,6 +1,6 @@
 import { bboxCenter, bboxOf } from '../../../domain/geo.js';
 import { feature, fromPosition, pointFeature } from '../../../domain/geojson.js';
-import { geojsonSource, labelPaint, MAP_COLORS } from '../map/layerParts.js';
+import { geojsonSource, labelLayer, MAP_COLORS } from '../map/layerParts.js';
 
 const DEFAULT_COLOR = '#a040d0';
 const HEX_COLOR = /^#([\da-f]{3}){1,2}$/i;
@@ -74,18 +74,7 @@ export function documentLayer(id, features, night) {
           'circle-stroke-width': 2,
         },
       },
-      {
-        id: labels,
-        source: labels,
-        type: 'symbol',
-        layout: {
-          'text-field': ['get', 'name'],
-          'text-size': 13,
-          'text-anchor': 'top',
-          'text-offset': [0, 0.9],
-        },
-        paint: labelPaint(night),
-      },
+      labelLayer(labels, 'name', night, { 'text-anchor': 'top', 'text-offset': [0, 0.9] }),
     ],
   };
 }

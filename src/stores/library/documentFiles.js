@@ -6,8 +6,9 @@ import { createDownloader } from '../../services/library/downloader.js';
 import { createInventory } from '../../services/library/inventory.js';
 import { localPathOf, piecesOf, uploadOf } from '../../services/library/pieces.js';
 import { sweep, UNDO_MS } from '../../services/library/sweep.js';
-import { untilAborted } from '../../services/lifetime.js';
+import { every, untilAborted } from '../../services/lifetime.js';
 import { coalesce } from '../../services/pacing.js';
+import { onChange, onReconnect } from '../changes.js';
 
 const PUBLISH_MS = 200;
 
@@ -61,6 +62,13 @@ export function createDocumentFiles(services) {
     await tidy();
   });
 
+  async function discardDamaged(document) {
+    for (const { path, blob } of piecesOf(document)) {
+      const damaged = blob && inventory.sizeOf(path) && !(await transfers.verify(path, blob));
+      if (damaged) await inventory.discard(path);
+    }
+  }
+
   const store = createStore(() => ({
     scanned: false,
     /** By document id: what the inventory says of it, how far its download is, and why it failed. */
@@ -80,10 +88,7 @@ export function createDocumentFiles(services) {
 
     /** Fetches again those of a document's files that are not what the server sent. */
     async repair(document) {
-      for (const { path, blob } of piecesOf(document)) {
-        const damaged = blob && inventory.sizeOf(path) && !(await transfers.verify(path, blob));
-        if (damaged) await inventory.discard(path);
-      }
+      await discardDamaged(document).catch((error) => log.error('document not checked', error));
       await reconcile();
     },
 
@@ -105,19 +110,16 @@ export function createDocumentFiles(services) {
     },
   }));
 
-  const sweeper = setInterval(() => scanned && tidy(), UNDO_MS);
   sync.getState().uploadAgainWith((document) => {
     const lacking = scanned && inventory.sizeOf(localPathOf(document)) !== document.sizeBytes;
     return lacking ? null : uploadOf(document);
   });
   untilAborted(
     signal,
-    () => clearInterval(sweeper),
+    every(UNDO_MS, () => scanned && tidy()),
     publishSoon.cancel,
-    connection.subscribe(({ online }, before) => online && !before.online && reconcile()),
-    records.subscribe((now, before) => {
-      if (['documents', 'loaded', 'complete'].some((key) => now[key] !== before[key])) reconcile();
-    }),
+    onReconnect(connection, reconcile),
+    onChange(records, ['documents', 'loaded', 'complete'], reconcile),
   );
   reconcile();
   return store;

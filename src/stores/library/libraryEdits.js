@@ -5,6 +5,7 @@ import { MIME, unsupported } from '../../../domain/library/fileTypes.js';
 import { isDrawable, readLayer } from '../../../domain/library/layer.js';
 import { titleOf, UNREAD } from '../../../domain/library/newDocument.js';
 import { parentOf } from '../../../domain/library/paths.js';
+import { isoNow } from '../../services/isoNow.js';
 import { judgePicked } from '../../services/library/judgePicked.js';
 import { uploadOf } from '../../services/library/pieces.js';
 
@@ -31,7 +32,7 @@ export function createLibraryEdits({ device, records, documentFiles }) {
     if (mime === MIME.csv) throw unsupported();
     if (mime === MIME.geojson && isDrawable(sizeBytes)) readLayer(await picked.read());
 
-    const uploadedAt = new Date(device.clock.now()).toISOString();
+    const uploadedAt = isoNow(device.clock);
     const unsent = {
       mime,
       sizeBytes,

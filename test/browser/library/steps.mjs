@@ -6,20 +6,6 @@ export async function openLibrary(page) {
   await expect(shown(page, /all on this device|alle auf dem Gerät/)).toBeVisible();
 }
 
-/** Taps a control that opens the file picker, and picks paths or `{ name: content }`. */
-export async function pickFiles(page, name, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, name);
-  const inMemory = ([filename, content]) => ({
-    name: filename,
-    mimeType: '',
-    buffer: Buffer.from(content),
-  });
-  await (
-    await chooser
-  ).setFiles(Array.isArray(files) ? files : Object.entries(files).map(inMemory));
-}
-
 export const pdfView = (page) => page.getByTestId('pdf-view').filter({ visible: true });
 
 export const pageIsDrawn = (page, number) =>

@@ -1,11 +1,9 @@
 import { tap } from './actions.mjs';
 
-/** Taps the button that opens the file picker, and picks a path or a `{ name, content }`. */
-export async function pickFile(page, button, file) {
+const inMemory = ([name, content]) => ({ name, mimeType: '', buffer: Buffer.from(content) });
+
+/** Taps the button that opens the file picker, and picks a list of paths or `{ name: content }`. */
+export async function pickFiles(page, button, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
-  await chooser.setFiles(
-    file.name
-      ? { name: file.name, mimeType: 'application/octet-stream', buffer: Buffer.from(file.content) }
-      : file,
-  );
+  await chooser.setFiles(Array.isArray(files) ? files : Object.entries(files).map(inMemory));
 }
