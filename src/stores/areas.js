@@ -4,7 +4,7 @@ import { createLibraryStores } from './library/index.js';
 import { createMapStores } from './map/index.js';
 import { createRegionStores } from './regions/index.js';
 import { createRouteStores } from './route/index.js';
-import { createSearchStores } from './search/index.js';
+import { createSearchStores } from './search.js';
 
 const AREAS = [
   createMapStores,

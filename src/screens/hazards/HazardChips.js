@@ -1,20 +1,26 @@
 import compact from 'lodash/compact.js';
 import { StyleSheet, View } from 'react-native';
+import { distanceM } from '../../../domain/geo.js';
 import { oppositeDeg } from '../../../domain/plume.js';
 import { colors, floating, Icon, radius, space, Text, Touchable } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
+import { siteOf } from '../../services/hazards/focus.js';
+import { WIND_HOLDS_M } from '../../services/hazards/plumeForm.js';
 import { frameAt } from '../../services/hazards/radarLayer.js';
+import { isOpen } from '../../stores/map/tools.js';
 import { StaleTag } from './DataAge.js';
 import { LAYER_ICONS } from './layerIcons.js';
 import { useFeed } from './useFeed.js';
 import { timeOfRun, usePlumeRuns } from './usePlumeRuns.js';
 import { weatherWords } from './weatherWords.js';
 
-function Chip({ layer, icon, text, time, onPress }) {
+function Chip({ layer, icon, text, time }) {
   const peek = useAppStore('map', (map) => map.peek);
+  // Opening a sheet again would empty its form.
+  const open = useAppStore('map', (map) => isOpen(map, layer));
   return (
-    <Touchable style={styles.chip} onPress={onPress ?? (() => peek(layer))}>
+    <Touchable style={styles.chip} onPress={() => open || peek(layer)}>
       {icon || <Icon name={LAYER_ICONS[layer]} size={20} />}
       <Text variant="label" style={styles.text}>
         {text}
@@ -36,10 +42,27 @@ function WindArrow({ fromDeg }) {
   );
 }
 
+/** Offline, the last weather can be that of another place. Gives the words that say so. */
+function useFarOff(weather) {
+  const { t, format } = useText();
+  const services = useServices();
+  const describe = () => {
+    const site = siteOf(services);
+    const awayM = weather && distanceM(site, weather);
+    return (
+      awayM > WIND_HOLDS_M &&
+      t(`weather.awayFrom.${site.kind}`, { distance: format.distance(awayM) })
+    );
+  };
+  useAppStore('incident', describe);
+  return useAppStore('position', describe);
+}
+
 function WeatherChip() {
   const text = useText();
   const { t, format } = text;
   const { data, time, absence } = useFeed('weather');
+  const farOff = useFarOff(data);
   if (absence) return <Chip layer="weather" text={t(`hazards.absence.${absence}`)} />;
   const { wind, temperature, rain } = weatherWords(data, text);
   const blows = wind && data.windDirDeg !== null;
@@ -50,7 +73,7 @@ function WeatherChip() {
     <Chip
       layer="weather"
       icon={blows && <WindArrow fromDeg={data.windDirDeg} />}
-      text={compact([windFrom, compact([temperature, rain]).join(' · ')]).join('\n')}
+      text={compact([windFrom, compact([temperature, rain]).join(' · '), farOff]).join('\n')}
       time={time}
     />
   );
@@ -71,17 +94,9 @@ function RadarChip() {
 
 function PlumeChip() {
   const { t } = useText();
-  const openTool = useAppStore('map', (map) => map.openTool);
   const [oldest] = usePlumeRuns();
   if (!oldest) return null;
-  return (
-    <Chip
-      layer="plume"
-      text={t('hazards.layer.plume')}
-      time={timeOfRun(oldest)}
-      onPress={() => openTool('plume')}
-    />
-  );
+  return <Chip layer="plume" text={t('hazards.layer.plume')} time={timeOfRun(oldest)} />;
 }
 
 export function HazardChips() {

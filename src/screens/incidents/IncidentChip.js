@@ -12,6 +12,7 @@ import {
 } from '../../components/index.js';
 import { useAppStore } from '../../context/services.js';
 import { useText } from '../../context/text.js';
+import { isOpen } from '../../stores/map/tools.js';
 import { useCanCommand } from './useCanCommand.js';
 import { useOpenIncidents } from './useOpenIncidents.js';
 
@@ -55,6 +56,8 @@ export function IncidentChip() {
   const active = useAppStore('incident', (incident) => incident.active);
   const peek = useAppStore('map', (map) => map.peek);
   const open = useOpenIncidents();
+  // Opening the editor again would empty its form.
+  const editing = useAppStore('map', (map) => isOpen(map, 'incidentEditor'));
   const canCommand = useCanCommand();
 
   if (active) return <ActiveChip incident={active} onPress={() => peek('incident')} />;
@@ -68,9 +71,8 @@ export function IncidentChip() {
       />
     );
   return (
-    canCommand && (
-      <Chip icon="add" title={t('incident.new')} onPress={() => peek('incidentEditor')} />
-    )
+    canCommand &&
+    !editing && <Chip icon="add" title={t('incident.new')} onPress={() => peek('incidentEditor')} />
   );
 }
 

@@ -3,25 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Boundary } from '../../components/Boundary.js';
 import { SheetCover, useBackButton } from '../../components/index.js';
 import { useAppStore } from '../../context/services.js';
-import { placesTools } from '../admin/places/tools.js';
 import { BrokenTool } from '../fallbacks.js';
-import { hazardsTools } from '../hazards/tools.js';
-import { incidentsTools } from '../incidents/tools.js';
-import { infoTools } from '../info/tools.js';
-import { routeTools } from '../route/tools.js';
-import { searchTools } from '../search/tools.js';
-import { mapTools } from './tools.js';
+import { TOOLS } from './tools.js';
 import { ToolShown } from './toolShown.js';
-
-const TOOLS = {
-  ...mapTools,
-  ...searchTools,
-  ...routeTools,
-  ...incidentsTools,
-  ...hazardsTools,
-  ...infoTools,
-  ...placesTools,
-};
 
 const Tool = memo(function Tool({ name, params }) {
   const Component = TOOLS[name];

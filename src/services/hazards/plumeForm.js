@@ -16,7 +16,7 @@ export const WIND_UNITS = {
 
 const NEW_RUN = { rateGs: 100, gas: null, stability: null, thresholds: [1, 10, 100] };
 // Further off, the wind may be another valley's.
-const WIND_HOLDS_M = 30_000;
+export const WIND_HOLDS_M = 30_000;
 
 /** A run as it is typed, with the wind in the user's unit. A null `stability` takes the suggested. */
 export function plumeFormSchema(units) {

@@ -51,4 +51,6 @@ export function createToolSlice(set, get) {
   };
 }
 
+export const isOpen = ({ tool, peeks }, name) => [tool, ...peeks].some((one) => one?.name === name);
+
 export const topTool = ({ tool, peeks }) => peeks.at(-1) ?? tool;

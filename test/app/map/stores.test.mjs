@@ -13,7 +13,7 @@ import { recentResults, withOnlineResults } from '../../../src/services/search/r
 import { createMapStores } from '../../../src/stores/map/index.js';
 import { createRegionStores } from '../../../src/stores/regions/index.js';
 import { createMapDataStore } from '../../../src/stores/route/mapData.js';
-import { createSearchStores } from '../../../src/stores/search/index.js';
+import { createSearchStores } from '../../../src/stores/search.js';
 import { drawRoads } from '../../support/roads.mjs';
 import { openApp, when } from '../support/index.mjs';
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
 import { IconButton, useNow } from '../../../components/index.js';
 import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
@@ -6,8 +7,6 @@ import { DocumentRow } from '../DocumentRow.js';
 import { FolderRow } from './FolderRow.js';
 import { ResultRow } from './ResultRow.js';
 import { useMenu } from './useMenu.js';
-
-const MINUTE_MS = 60_000;
 
 function RecentRow({ at, ...props }) {
   const { format } = useText();

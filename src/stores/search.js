@@ -1,23 +1,23 @@
 import once from 'lodash/once.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { createStore } from 'zustand/vanilla';
-import { openAddressBook } from '../../../domain/search/addressBook.js';
-import { indexHydrants } from '../../../domain/search/findHydrants.js';
-import { indexObjects } from '../../../domain/search/findObjects.js';
-import { nearestAddress } from '../../../domain/search/nearestAddress.js';
-import { untilAborted } from '../../services/lifetime.js';
-import { coalesce } from '../../services/pacing.js';
-import { sameItems } from '../../services/sameItems.js';
-import { indexInSlices } from '../../services/search/indexInSlices.js';
-import { toRecent } from '../../services/search/results.js';
-import { readOnce } from '../../services/storage/readOnce.js';
-import { onChange } from '../changes.js';
+import { openAddressBook } from '../../domain/search/addressBook.js';
+import { indexHydrants } from '../../domain/search/findHydrants.js';
+import { indexObjects } from '../../domain/search/findObjects.js';
+import { nearestAddress } from '../../domain/search/nearestAddress.js';
+import { untilAborted } from '../services/lifetime.js';
+import { coalesce } from '../services/pacing.js';
+import { sameItems } from '../services/sameItems.js';
+import { indexInSlices } from '../services/search/indexInSlices.js';
+import { toRecent } from '../services/search/results.js';
+import { readOnce } from '../services/storage/readOnce.js';
+import { onChange } from './changes.js';
 
 const SAVED_RECENT = 'search.recent.v1';
 const MOST_RECENT = 10;
 
 /** The indexes that search reads. None is built before it is asked for, so start-up pays nothing. */
-export function createSearchStore(services) {
+export function createSearchStores(services) {
   const { api, device, map, mapData, position, prefs, records, signal } = services;
   const readBooks = readOnce(
     services,
@@ -100,5 +100,5 @@ export function createSearchStore(services) {
     signal,
     onChange(records, ['objects', 'hydrants', 'loaded'], () => searchers && prepare()),
   );
-  return search;
+  return { search };
 }

@@ -1,0 +1,47 @@
+import mapValues from 'lodash/mapValues.js';
+import { EmptyState, Screen } from '../components/index.js';
+import { useHasRole } from '../context/services.js';
+import { useText } from '../context/text.js';
+import { AdminHomeScreen } from '../screens/admin/home/AdminHomeScreen.js';
+import { IntakeKeysScreen } from '../screens/admin/keys/IntakeKeysScreen.js';
+import { PlaceListScreen } from '../screens/admin/places/PlaceListScreen.js';
+import { AdminRecordScreen } from '../screens/admin/record/AdminRecordScreen.js';
+import { UsersScreen } from '../screens/admin/users/UsersScreen.js';
+import { FeedsScreen } from '../screens/hazards/FeedsScreen.js';
+import { DeletedScreen } from '../screens/info/DeletedScreen.js';
+import { RegionEditorScreen } from '../screens/regions/editor/RegionEditorScreen.js';
+import { MapDataScreen } from '../screens/route/MapDataScreen.js';
+
+// The importer brings thousands of map projections with it, so it loads on first use.
+function ListImport(props) {
+  const { ListImportScreen } = require('../screens/admin/places/import/ListImportScreen.js');
+  return <ListImportScreen {...props} />;
+}
+
+const forAdmins = (AdminScreen) =>
+  function AdminsOnly(props) {
+    const { t } = useText();
+    const allowed = useHasRole('admin');
+    if (allowed) return <AdminScreen {...props} />;
+    return (
+      <Screen title={t('admin.title')}>
+        <EmptyState icon="lock-closed" title={t('admin.noLongerAdmin')} />
+      </Screen>
+    );
+  };
+
+export const adminScreens = mapValues(
+  {
+    Admin: AdminHomeScreen,
+    AdminPlaces: PlaceListScreen,
+    AdminRecord: AdminRecordScreen,
+    DeletedDocuments: DeletedScreen,
+    Feeds: FeedsScreen,
+    IntakeKeys: IntakeKeysScreen,
+    MapData: MapDataScreen,
+    RegionEditor: RegionEditorScreen,
+    Users: UsersScreen,
+    ListImport,
+  },
+  forAdmins,
+);

@@ -1,3 +1,0 @@
-import { PlaceEditor } from './PlaceEditor.js';
-
-export const placesTools = { editPlace: PlaceEditor };

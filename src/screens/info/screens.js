@@ -1,9 +1,0 @@
-import { DeletedScreen } from './DeletedScreen.js';
-import { InfoScreen } from './InfoScreen.js';
-import { ViewerScreen } from './ViewerScreen.js';
-
-export const infoScreens = {
-  Info: InfoScreen,
-  Viewer: ViewerScreen,
-  DeletedDocuments: DeletedScreen,
-};

@@ -1,3 +1,0 @@
-import { LayerSheet } from './LayerSheet.js';
-
-export const infoTools = { documentLayer: LayerSheet };

@@ -1,4 +1,0 @@
-import { MapScreen } from './MapScreen.js';
-import { MoreScreen } from './MoreScreen.js';
-
-export const mapScreens = { Map: MapScreen, More: MoreScreen };

@@ -1,3 +1,0 @@
-import { NavigateTool } from './NavigateTool.js';
-
-export const routeTools = { navigate: NavigateTool };

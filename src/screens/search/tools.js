@@ -1,3 +1,0 @@
-import { SearchTool } from './SearchTool.js';
-
-export const searchTools = { search: SearchTool };

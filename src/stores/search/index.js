@@ -1,3 +1,0 @@
-import { createSearchStore } from './search.js';
-
-export const createSearchStores = (services) => ({ search: createSearchStore(services) });
