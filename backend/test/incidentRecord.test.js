@@ -189,3 +189,23 @@ test('a drawing whose geometry does not fit its kind is refused', async () => {
     ['invalid', 'invalid'],
   );
 });
+
+test('after a restore, the log names the authors and the admin record who returned their work', async () => {
+  const { orgId, admin: closer, commander: opener } = await makeOrganization(backend);
+  const restore = await backend.dump(orgId);
+  const opened = await push('incidents', 0, { title: 'Flood', ...A }, {}, opener);
+  await push('incidents', 9, { status: 'closed' }, opened, closer);
+  const [lost] = (await opener.pull()).incidents;
+  await restore();
+
+  await push('incidents', 9, { ...lost, recovered: true }, lost, opener);
+  assert.deepEqual(
+    logOf(await opener.pull(), lost.id).map((event) => [event.at, event.action, event.actorName]),
+    [
+      [at(0), 'opened', 'Duty commander'],
+      [at(9), 'closed', 'Administrator'],
+    ],
+  );
+  const [{ action, actorId }] = (await closer.get('/admin/record')).body.entries;
+  assert.deepEqual([action, actorId], ['record.returned', opener.user.id]);
+});

@@ -36,7 +36,10 @@ function byUniqueLabel(places) {
 
 function createSpotSearch(stored) {
   const index = indexPoints(stored);
-  return ({ lon, lat }, accept) =>
+  // A geocoder puts thousands of unknown addresses on one spot, where each would try all the others.
+  const names = new Set(stored.map(({ name }) => name));
+  return ({ lon, lat, name }, accept) =>
+    (!name || names.has(name)) &&
     stored[around(index, lon, lat, 1, SAME_SPOT_M / 1000, (at) => accept(stored[at]))[0]];
 }
 

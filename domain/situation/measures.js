@@ -1,5 +1,6 @@
 import { area } from '@turf/area';
-import { bboxCenter, bboxOf, distanceM } from '../geo.js';
+import { bboxCenter, bboxOf } from '../geo.js';
+import { lengthOf } from '../routing/lines.js';
 import { shapeOf, verticesOf } from './shapes.js';
 
 // The check is quadratic, and only outlines tapped out by hand cross themselves.
@@ -23,9 +24,7 @@ export function measureOf(item) {
   if (shape === 'circle') return { radiusM: item.radiusM };
   const points = verticesOf(item);
   if (shape === 'polygon') return crossesItself(points) ? {} : { areaM2: area(item.geometry) };
-  return {
-    lengthM: points.slice(1).reduce((sum, to, from) => sum + distanceM(points[from], to), 0),
-  };
+  return { lengthM: lengthOf(points) };
 }
 
 /** The measure in the reader's units, or ''. */

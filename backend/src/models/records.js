@@ -84,7 +84,8 @@ export async function readPage(db, orgId, { since, until, mostRecords, mostBytes
   const { rows } = await db.query({
     name: 'read-page',
     // A limit that the planner cannot see keeps it on the index, even before an import is analyzed.
-    text: `SELECT collection, '[' || string_agg(data::text, ',') || ']' AS json, max(version) AS last
+    text: `SELECT collection, max(version) AS last,
+             '[' || string_agg(data::text, ',' ORDER BY version) || ']' AS json
            FROM (SELECT collection, data, version,
                    sum(size_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING)
                      - size_bytes AS bytes_before
