@@ -19,10 +19,12 @@ export const SheetCover = createContext({ top: 0, report: null });
 
 const SIZES = ['folded', 'open', 'tall'];
 const OPEN_SHARE = 0.6;
+const ROOMY_SHARE = 0.66;
 
 /**
  * A tool over the map: at the bottom of a phone, at the side of a wide screen. Its handle folds it
- * down to its title and footer, or pulls it up over the map. `tall` starts it pulled up.
+ * down to its title and footer, or pulls it up over the map. `tall` starts it pulled up, and
+ * `roomy` lets it take a little more of the map.
  */
 export function Sheet({
   title,
@@ -33,6 +35,7 @@ export function Sheet({
   footer,
   scroll = true,
   tall,
+  roomy,
   children,
 }) {
   const { t } = useText();
@@ -43,6 +46,7 @@ export function Sheet({
   const [height, setHeight] = useState(0);
   const [size, setSize] = useState(tall ? 'tall' : 'open');
   const left = insets.left + space.gap;
+  const share = roomy ? ROOMY_SHARE : OPEN_SHARE;
   const folded = size === 'folded' && !wide;
 
   useEffect(() => {
@@ -58,7 +62,7 @@ export function Sheet({
     : [
         styles.bottom,
         { marginTop: insets.top + space.sm, paddingBottom: insets.bottom + space.gap },
-        size !== 'tall' && { maxHeight: OPEN_SHARE * window.height + insets.bottom },
+        size !== 'tall' && { maxHeight: share * window.height + insets.bottom },
       ];
   const close = onClose && (
     <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />

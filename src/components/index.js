@@ -2,6 +2,7 @@ export { Button, ButtonRow } from './Button.js';
 export { Card, CardSlice, CardStrip } from './Card.js';
 export { Choice } from './Choice.js';
 export { useDialogs } from './dialogs/DialogHost.js';
+export { useToastsClearOf } from './dialogs/Toast.js';
 export { EmptyState } from './EmptyState.js';
 export { Field } from './Field.js';
 export { FormChoice, FormField, useSchemaForm } from './Form.js';

@@ -145,7 +145,7 @@ test('acceptance 10: weather older than 60 min shows the stale tag while offline
   await test.step('the radar plays from the device', async () => {
     const picture = () => page.evaluate(() => globalThis.cordonDev.maps[0].getSource('radar')?.url);
     await tap(page, /^Radar \d/);
-    await expect(page.getByLabel('Colour key of the radar')).toBeVisible();
+    await expect(page.getByLabel('Color key of the radar')).toBeVisible();
     await expect.poll(picture).toMatch(/^blob:/);
     await audit(page, 'radar');
     const newest = await picture();

@@ -97,6 +97,14 @@ test('acceptance 4: the object sheet lists the five nearest hydrants by distance
   await tapMap(page, depot);
 
   const rows = rowsOf(page, 'Nearest hydrants');
+  const lines = nearest.map(
+    (one, at) => `${at + 1}.+${Math.round(distanceM(depot, one))} m [NESW]+`,
+  );
+  await expect(rows).toHaveText(new RegExp(`^${lines.join('')}$`));
+  for (const part of [rows, control(page, /^Mill Street depot, fire plan/)])
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+
+  await rows.click();
   await expect(rows).toHaveText(
     nearest.map(
       (one, at) =>
@@ -126,6 +134,8 @@ test('the map clusters, keeps its layers and place, and draws without a base map
   station,
 }) => {
   const page = await open('member');
+  await expect.poll(() => renderedFeatures(page, { layer: 'street-name' })).not.toEqual([]);
+  await jumpTo(page, station.town.center, 12);
   await drawn(page, 'hydrant-clusters').toBeGreaterThan(3);
   await expect(control(page, 'Draw')).toHaveCount(0);
   await mapIdle(page);

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { Choose, Confirm, Inform, Prompt } from './questions.js';
-import { Toast } from './Toast.js';
+import { Toast, ToastObstacle } from './Toast.js';
 
 const Dialogs = createContext(null);
 
@@ -24,6 +24,7 @@ export function DialogHost({ children }) {
   const { log, session } = useServices();
   const [open, setOpen] = useState([]);
   const [toast, setToast] = useState(null);
+  const [cover, setCover] = useState(null);
   const hideToast = useCallback(() => setToast(null), []);
 
   // Nothing that one account was asked may stay on the lock or sign-in screen.
@@ -79,9 +80,9 @@ export function DialogHost({ children }) {
   return (
     <Dialogs value={dialogs}>
       <View style={styles.app} aria-hidden={Boolean(top)} collapsable={false}>
-        {children}
+        <ToastObstacle value={setCover}>{children}</ToastObstacle>
       </View>
-      {toast && <Toast key={toast.id} {...toast} onGone={hideToast} />}
+      {toast && <Toast key={toast.id} {...toast} cover={cover} onGone={hideToast} />}
       {top && <top.Question key={top.id} {...top.props} />}
     </Dialogs>
   );

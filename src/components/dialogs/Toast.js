@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../Button.js';
 import { Text } from '../Text.js';
@@ -8,8 +8,21 @@ import { colors, floating, radius, space, target } from '../theme.js';
 const READ_MS = 4000;
 const ACT_MS = 8000;
 const ABOVE_BOTTOM_BAR = 96;
+const LEAST_ROOM = 96;
 
-export function Toast({ message, actionLabel, onAction, onGone }) {
+export const ToastObstacle = createContext(null);
+
+/** Keeps toasts off the `{ bottom, left }` points of the window that a sheet covers. */
+export function useToastsClearOf(cover) {
+  const setCover = use(ToastObstacle);
+  useEffect(() => {
+    setCover(cover);
+    return () => setCover(null);
+  }, [setCover, cover]);
+}
+
+export function Toast({ message, actionLabel, cover, onAction, onGone }) {
+  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   useEffect(() => {
     const timer = setTimeout(onGone, onAction ? ACT_MS : READ_MS);
@@ -19,8 +32,12 @@ export function Toast({ message, actionLabel, onAction, onGone }) {
     onGone();
     onAction();
   };
+  const left = (cover?.left ?? 0) + space.md;
+  const bottom = cover?.bottom
+    ? Math.min(cover.bottom + space.sm, height - insets.top - LEAST_ROOM)
+    : insets.bottom + ABOVE_BOTTOM_BAR;
   return (
-    <View style={[styles.place, { bottom: insets.bottom + ABOVE_BOTTOM_BAR }]}>
+    <View style={[styles.place, { bottom, left }]}>
       <View style={[styles.toast, !onAction && styles.untouchable]}>
         <Text variant="strong" tone="dark" role="alert" aria-live="polite" style={styles.message}>
           {message}
@@ -36,7 +53,6 @@ export function Toast({ message, actionLabel, onAction, onGone }) {
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
-    left: space.md,
     right: space.md,
     alignItems: 'center',
     pointerEvents: 'box-none',

@@ -46,7 +46,7 @@ export default {
     slider: 'Time of the radar picture',
     overview: 'Show the wider area',
     showLegend: 'Legend',
-    legend: 'Colour key of the radar',
+    legend: 'Color key of the radar',
   },
   gas: {
     ammonia: 'Ammonia',

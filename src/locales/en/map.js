@@ -63,6 +63,7 @@ export default {
     nearAt: '{{distance}} from {{address}}',
     navigate: 'Navigate here',
     nearestHydrants: 'Nearest hydrants',
+    nearestWater: 'Nearest water: {{kind}}, {{way}}',
     noHydrants: 'No hydrants on this device. An administrator can import them.',
     hoses_one: '{{count}} hose',
     hoses_other: '{{count}} hoses',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { isPlaced, locationOf, summaryOf } from '../../../domain/situation/incident.js';
 import { Button, ButtonRow, Card, IconButton, Notice, Row, Sheet } from '../../components/index.js';
 import { useServices } from '../../context/services.js';
@@ -7,6 +8,7 @@ import { ConflictNotice } from './conflicts/ConflictNotice.js';
 import { Scene } from './Scene.js';
 import { useCanCommand } from './useCanCommand.js';
 import { useSave } from './useSave.js';
+import { useShowIncident } from './useShowIncident.js';
 
 export function IncidentSheet({ incident, onSwitch }) {
   const { t } = useText();
@@ -17,6 +19,8 @@ export function IncidentSheet({ incident, onSwitch }) {
   const save = useSave();
   const { id, title, address, lat, lon } = incident;
   const placed = isPlaced(incident);
+  const showIncident = useShowIncident();
+  useEffect(() => showIncident({ lat, lon }), [showIncident, lat, lon]);
 
   async function setLocation() {
     const place = await pickPoint({ title: address || title });

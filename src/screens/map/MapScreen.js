@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../components/index.js';
+import { space, useToastsClearOf } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
 import { useAppStore, useServices } from '../../context/services.js';
 import { topTool } from '../../stores/map/tools.js';
@@ -43,6 +43,7 @@ export function MapScreen() {
     bottom: Math.max(bottom + space.xs, margins.bottom),
   };
 
+  useToastsClearOf(focused ? sheet : null);
   useEffect(() => setBaseMap(baseMap.status), [setBaseMap, baseMap.status]);
   useEffect(
     () => setCover({ top: coverTop, bottom: coverBottom, left }),

@@ -21,6 +21,8 @@ export function createCameraSlice({ prefs, signal }, set, get) {
   // `target` is the point last asked for, until a hand moves the map.
   let [goal, aim, target] = [null, null, null];
 
+  let moves = 0;
+
   const view = () => ({ ...live, ...size });
   const middle = () => viewport.freeMiddle(size, cover);
   const snapshot = () => ({ ...live, bbox: viewport.bboxInView(view()) });
@@ -34,6 +36,7 @@ export function createCameraSlice({ prefs, signal }, set, get) {
     if (signal.aborted) return;
     live = camera;
     if (byUser) {
+      moves += 1;
       [goal, aim, target] = [null, null, null];
       if (get().following || !get().placed) set({ following: false, placed: true });
     }
@@ -60,6 +63,7 @@ export function createCameraSlice({ prefs, signal }, set, get) {
 
   function aimAt(wanted, { durationMs, following = false } = {}) {
     if (following !== get().following || !get().placed) set({ following, placed: true });
+    moves += 1;
     [aim, target] = [wanted, wanted().center];
     go(wanted(), durationMs);
   }
@@ -98,6 +102,7 @@ export function createCameraSlice({ prefs, signal }, set, get) {
       }, options);
     },
     zoomBy(steps) {
+      moves += 1;
       aim = null;
       go({ zoom: (goal ?? live).zoom + steps }, MOVE_MS / 2);
     },
@@ -107,6 +112,8 @@ export function createCameraSlice({ prefs, signal }, set, get) {
     },
 
     view,
+    /** Grows whenever a hand or a tool moves the map. */
+    moveCount: () => moves,
     coordinateAt: (point) => viewport.coordinateAt(view(), point),
     pointOf: (coordinate) => viewport.pointOf(view(), coordinate),
     isAimedAt: (point) => Boolean(point) && point === target,

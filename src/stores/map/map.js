@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { isDark } from '../../../domain/daylight.js';
+import { bboxContains } from '../../../domain/geo.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { homeBbox } from '../../services/map/homeBbox.js';
 import { courseOf } from '../../services/map/positionLayer.js';
@@ -16,6 +17,7 @@ const LAYERS = {
   plume: true,
   gauges: false,
 };
+const STREET_ZOOM = 15.5;
 const FOLLOW_MS = 800;
 const SUN_CHECK_MS = 60_000;
 
@@ -66,14 +68,19 @@ export function createMapStore(services, position) {
     if (night !== before) map.setState({ night });
   }
 
+  // A new device shows the organization's area and, from a position inside it, the streets around.
+  let overview = null;
   function goHome() {
-    const { placed, fit, moveTo } = map.getState();
-    if (placed) return;
-    const bbox = homeBbox(records.getState());
+    const { placed, tool, fit, moveTo, moveCount } = map.getState();
+    if (placed && (tool || overview?.moves !== moveCount())) return;
+    const bbox = overview?.bbox ?? homeBbox(records.getState());
     const { fix } = position.getState();
-    if (bbox) fit(bbox, { maxZoom: 15, durationMs: 0 });
-    else if (fix && sync.getState().lastSyncAt)
-      moveTo({ center: fix, zoom: 13 }, { durationMs: 0 });
+    if (fix && (bbox ? bboxContains(bbox, fix) : sync.getState().lastSyncAt)) {
+      moveTo({ center: fix, zoom: STREET_ZOOM }, { durationMs: 0 });
+    } else if (bbox && !placed) {
+      fit(bbox, { maxZoom: 15, durationMs: 0 });
+      overview = { bbox, moves: moveCount() };
+    }
   }
 
   const sunTimer = setInterval(chooseStyle, SUN_CHECK_MS);

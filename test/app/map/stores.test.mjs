@@ -194,3 +194,14 @@ test('search and its history follow a renamed and a deleted object', async (t) =
   await app.records.getState().remove('objects', id);
   assert.deepEqual(recent(), []);
 });
+
+test('a first position in the area leads to its streets, unless the map was moved', async (t) => {
+  for (const moved of [false, true]) {
+    const app = await open(t);
+    const { view, zoomBy } = await when(app.map, (map) => map.placed && map);
+    if (moved) zoomBy(-1);
+    app.device.location.moveTo(B);
+    await when(app.position, ({ fix }) => fix);
+    assert.equal(view().zoom > 15, !moved);
+  }
+});

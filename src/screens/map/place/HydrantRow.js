@@ -4,31 +4,49 @@ import { colors, radius, space, Text, Touchable } from '../../../components/inde
 import { useText } from '../../../context/text.js';
 import { MAP_COLORS } from '../../../services/map/layerParts.js';
 
+export const supplyOf = ({ status, flowLpm }, { t, format }) =>
+  status === 'defect' ? t('hydrant.status.defect') : flowLpm && format.flow(flowLpm);
+
+export const wayTo = ({ distanceM, bearingDeg }, { format }) =>
+  `${format.distance(distanceM)} ${format.compass(bearingDeg)}`;
+
+/** The disc that the hydrant also has on the map. */
+export function HydrantNumber({ number, hydrant, size = 28 }) {
+  return (
+    <View
+      style={[
+        styles.disc,
+        { width: size, height: size },
+        hydrant.status === 'defect' && styles.defect,
+      ]}
+    >
+      <Text variant="label" maxFontSizeMultiplier={1.2} style={styles.number}>
+        {number}
+      </Text>
+    </View>
+  );
+}
+
 export function HydrantRow({ number, hydrant, distanceM, bearingDeg, onPress }) {
-  const { t, format, units } = useText();
-  const defect = hydrant.status === 'defect';
-  const [tone, quiet] = defect ? ['faint', 'faint'] : ['plain', 'muted'];
-  const supply = defect
-    ? t('hydrant.status.defect')
-    : hydrant.flowLpm && format.flow(hydrant.flowLpm);
+  const text = useText();
+  const { t, units } = text;
+  const [tone, quiet] = hydrant.status === 'defect' ? ['faint', 'faint'] : ['plain', 'muted'];
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <View style={[styles.disc, defect && styles.defect]}>
-        <Text variant="label" maxFontSizeMultiplier={1.2} style={styles.number}>
-          {number}
-        </Text>
-      </View>
+      <HydrantNumber number={number} hydrant={hydrant} />
       <View style={styles.what}>
         <Text variant="strong" tone={tone}>
           {t(`hydrant.kind.${hydrant.kind}`)}
         </Text>
         <Text variant="caption" tone={quiet} numberOfLines={1}>
-          {[supply || t('place.flowUnknown'), hydrant.ref].filter(Boolean).join(' · ')}
+          {[supplyOf(hydrant, text) || t('place.flowUnknown'), hydrant.ref]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </View>
       <View style={styles.where}>
         <Text variant="strong" tone={tone}>
-          {`${format.distance(distanceM)} ${format.compass(bearingDeg)}`}
+          {wayTo({ distanceM, bearingDeg }, text)}
         </Text>
         <Text variant="caption" tone={quiet}>
           {t('place.hoses', { count: leastHoses(distanceM, units) })}
@@ -49,8 +67,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
   },
   disc: {
-    width: 28,
-    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -1,23 +1,28 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { hoseLengthM } from '../../../../domain/hoses.js';
 import { Card, space, Text } from '../../../components/index.js';
 import { useAppStore } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
-import { hydrantPlace } from '../../../services/map/place.js';
 import { nearestLayer } from '../../../services/map/selectionLayer.js';
 import { nearestHydrants } from '../../../stores/map/places.js';
 import { useToolShown } from '../toolShown.js';
 import { ORDER, useMapLayer } from '../useMapLayer.js';
 import { HydrantRow } from './HydrantRow.js';
+import { HydrantSummary } from './HydrantSummary.js';
+import { useOpenHydrant } from './useOpenHydrant.js';
 
 const COUNT = 5;
 
-/** The five hydrants nearest to `point`, as a card and numbered on the map. A hydrant skips itself. */
-export function NearestHydrants({ point: { id, lat, lon } }) {
+/**
+ * The five hydrants nearest to `point`, as a card and numbered on the map. A hydrant skips itself.
+ * Where room is short, `brief` starts with a line for each, and a tap opens the full rows.
+ */
+export function NearestHydrants({ point: { id, lat, lon }, brief }) {
   const { t, format, units } = useText();
   const shown = useToolShown();
-  const peek = useAppStore('map', (map) => map.peek);
+  const [opened, setOpened] = useState(false);
+  const openHydrant = useOpenHydrant();
   const hydrants = useAppStore('records', (records) => records.hydrants);
   const loaded = useAppStore('records', (records) => records.loaded.hydrants);
 
@@ -32,21 +37,26 @@ export function NearestHydrants({ point: { id, lat, lon } }) {
   const description = useMemo(() => nearestLayer({ lat, lon }, nearest), [lat, lon, nearest]);
   useMapLayer('nearest', ORDER.selection, shown ? description : null);
 
+  const title = t('place.nearestHydrants');
+  const card = { title, role: 'group', 'aria-label': title };
+  if (brief && !opened && nearest.length > 0) {
+    return (
+      <Card {...card} icon="chevron-down">
+        <HydrantSummary nearest={nearest} onPress={() => setOpened(true)} />
+      </Card>
+    );
+  }
+
   const length = format.distance(hoseLengthM(units));
   const note = nearest.length ? t('place.hoseNote', { length }) : t('place.noHydrants');
   return (
-    <Card
-      title={t('place.nearestHydrants')}
-      icon="water"
-      role="group"
-      aria-label={t('place.nearestHydrants')}
-    >
+    <Card {...card} icon="water">
       {nearest.map((found, index) => (
         <HydrantRow
           key={found.hydrant.id}
           number={index + 1}
           {...found}
-          onPress={() => peek('place', { place: hydrantPlace(found.hydrant, t) }, { over: true })}
+          onPress={() => openHydrant(found.hydrant)}
         />
       ))}
       <Text variant="caption" tone="muted" style={styles.note}>

@@ -47,7 +47,13 @@ export function PlaceSheet({ place: opened }) {
   );
 
   return (
-    <Sheet title={place.title} subtitle={subtitle} onClose={closeTool} footer={actions}>
+    <Sheet
+      roomy={kind === 'object'}
+      title={place.title}
+      subtitle={subtitle}
+      onClose={closeTool}
+      footer={actions}
+    >
       {gone && <Notice message={t('place.gone')} />}
       {place.unknownNumber ? (
         <Notice message={t('search.unknownNumber', { number: place.unknownNumber })} />
@@ -64,7 +70,7 @@ export function PlaceSheet({ place: opened }) {
           <PlanRows documentIds={object.documentIds} />
         </Card>
       )}
-      <NearestHydrants point={place} />
+      <NearestHydrants point={place} brief={kind === 'object'} />
       <PositionCard point={place} />
       {commands && (
         <Button

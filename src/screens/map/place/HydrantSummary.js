@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { space, Text, Touchable } from '../../../components/index.js';
+import { useText } from '../../../context/text.js';
+import { HydrantNumber, supplyOf, wayTo } from './HydrantRow.js';
+
+/** A line for each hydrant. The lines are too low for a glove, so together they are one control. */
+export function HydrantSummary({ nearest, onPress }) {
+  const text = useText();
+  return (
+    <Touchable aria-expanded={false} onPress={onPress} style={styles.list}>
+      {nearest.map((found, index) => {
+        const { hydrant } = found;
+        const tone = hydrant.status === 'defect' ? 'faint' : 'plain';
+        const facts = [text.t(`hydrant.kind.${hydrant.kind}`), supplyOf(hydrant, text)];
+        return (
+          <View key={hydrant.id} style={styles.line}>
+            <HydrantNumber number={index + 1} hydrant={hydrant} size={24} />
+            <Text tone={tone} style={styles.facts}>
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+            <Text variant="strong" tone={tone}>
+              {wayTo(found, text)}
+            </Text>
+          </View>
+        );
+      })}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gap, paddingVertical: space.sm, gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  facts: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, radius, space, Text, tones, Touchable } from '../../../components/index.js';
+import { useAppStore } from '../../../context/services.js';
+import { useText } from '../../../context/text.js';
+import { nearestHydrants } from '../../../stores/map/places.js';
+import { wayTo } from './HydrantRow.js';
+import { useOpenHydrant } from './useOpenHydrant.js';
+
+/** The nearest hydrant that is not defect, in one line. */
+export function NearestWater({ point }) {
+  const text = useText();
+  const open = useOpenHydrant();
+  const hydrants = useAppStore('records', (records) => records.loaded.hydrants && records.hydrants);
+  const water = useMemo(
+    () =>
+      hydrants &&
+      nearestHydrants(hydrants, point).find(({ hydrant }) => hydrant.status !== 'defect'),
+    [hydrants, point],
+  );
+  if (!water) return null;
+  const kind = text.t(`hydrant.title.${water.hydrant.kind}`);
+  const way = wayTo(water, text);
+  return (
+    <Touchable
+      label={text.t('place.nearestWater', { kind, way })}
+      onPress={() => open(water.hydrant)}
+      style={styles.line}
+    >
+      <Icon name="water" size={20} tone="water" />
+      <Text variant="strong" style={styles.kind}>
+        {kind}
+      </Text>
+      <Text variant="strong" tone="water">
+        {way}
+      </Text>
+      <Icon name="chevron-forward" size={20} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gap,
+    borderRadius: radius.card,
+    backgroundColor: tones.water.ground,
+  },
+  kind: { flex: 1 },
+});
