@@ -11,7 +11,7 @@ import { useAppearance } from '../context/appearance.js';
 import { useText } from '../context/text.js';
 import { IconButton } from './IconButton.js';
 import { SheetHandle } from './SheetHandle.js';
-import { colors, floating, radius, snug, space, widths } from './theme.js';
+import { colors, floating, radius, space, widths } from './theme.js';
 import { TitleBar } from './TitleBar.js';
 
 /** From the map: where its top bar ends, and `report`, to hear how much of it the sheet covers. */
@@ -101,7 +101,7 @@ export function Sheet({
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            style={[snug, folded && styles.hidden]}
+            style={folded && styles.hidden}
             contentContainerStyle={styles.body}
           >
             {children}

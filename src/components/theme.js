@@ -61,9 +61,6 @@ export const type = {
 /** The largest system text scale that the layouts follow. */
 export const MAX_FONT_SCALE = 1.5;
 
-/** For a scroll view in a box that fits its content. On a phone it would stretch that box. */
-export const snug = { flexGrow: 0 };
-
 /** Lifts a control off the map. */
 export const floating = {
   boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)',

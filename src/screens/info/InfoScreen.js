@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { parentOf, trailTo } from '../../../domain/library/paths.js';
 import { Screen, SplitView, useBackButton } from '../../components/index.js';
@@ -35,7 +34,7 @@ export function InfoScreen({ navigation, route }) {
     (editing.selection && editing.endSelection) ||
     (query && (() => setQuery(''))) ||
     (folder.path && (() => setPath(parentOf(folder.path))));
-  useBackButton(useIsFocused() && Boolean(stepBack) && !editing.moving, stepBack);
+  useBackButton(Boolean(stepBack) && !editing.moving, stepBack);
 
   if (editing.moving) return <MoveScreen tree={tree} from={folder.path} editing={editing} />;
   const list = (

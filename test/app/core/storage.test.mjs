@@ -117,3 +117,10 @@ test('a table acts as a Map, and its snapshots stay as they were taken', () => {
   };
   fc.assert(fc.property(runs, actsAsMap), { seed: 5, numRuns: 25 });
 });
+
+test('a call ends at its deadline though its body ignores the abort', async () => {
+  const device = createFakeDevice();
+  device.network.fetch = async () => new Response(new ReadableStream());
+  const api = createBackendClient({ device, onReach() {} });
+  await assert.rejects(api.bytes('/plan', { timeoutMs: 10 }), { code: 'offline' });
+});

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -42,7 +41,7 @@ export function UsersScreen() {
   }
 
   useLeaveGuard(dirty);
-  useBackButton(useIsFocused() && editorAlone, () => open(null));
+  useBackButton(editorAlone, () => open(null));
 
   const tally = users && { active: users.filter((one) => one.active).length, total: users.length };
   const heading = editorAlone
