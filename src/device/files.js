@@ -71,9 +71,11 @@ export const files = {
   read: async (path, range) => readBytes(existing(path), range),
   readText: async (path) => existing(path).text(),
   write: (path, content) =>
-    typeof content === 'string'
-      ? store(path, content.length, (file) => file.write(content))
-      : putBytes(path, content, FileMode.Truncate),
+    putBytes(
+      path,
+      typeof content === 'string' ? new TextEncoder().encode(content) : content,
+      FileMode.Truncate,
+    ),
   append: (path, bytes) => putBytes(path, bytes, FileMode.Append),
   move: async (from, to) => moveInto(existing(from), to),
   async remove(path) {

@@ -141,18 +141,6 @@ export default {
     },
     deleted: 'Gelöscht',
     kept: 'Nicht gelöscht',
-    kind: {
-      regions: 'Region',
-      folders: 'Ordner',
-      documents: 'Dokument',
-      objects: 'Objekt',
-      hydrants: 'Hydrant',
-      incidents: 'Einsatz',
-      drawings: 'Zeichnung',
-      symbols: 'Zeichen',
-      plumes: 'Gaswolke',
-      notes: 'Notiz',
-    },
     field: {
       edited: 'Geändert',
       state: 'Zustand',

@@ -138,18 +138,6 @@ export default {
     },
     deleted: 'Deleted',
     kept: 'Not deleted',
-    kind: {
-      regions: 'Region',
-      folders: 'Folder',
-      documents: 'Document',
-      objects: 'Object',
-      hydrants: 'Hydrant',
-      incidents: 'Incident',
-      drawings: 'Drawing',
-      symbols: 'Symbol',
-      plumes: 'Gas plume',
-      notes: 'Note',
-    },
     field: {
       edited: 'Edited',
       state: 'State',

@@ -1,14 +1,6 @@
 import { useState } from 'react';
-import {
-  Button,
-  Card,
-  Row,
-  Screen,
-  Tag,
-  Text,
-  useDialogs,
-  useNow,
-} from '../../components/index.js';
+import { Button, Card, Row, Screen, Tag, Text, useNow } from '../../components/index.js';
+import { useBusy } from '../../components/useBusy.js';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { roughly, siteOf } from '../../services/hazards/focus.js';
@@ -75,10 +67,9 @@ function Feeds({ feeds, stations }) {
 
 export function FeedsScreen() {
   const { t } = useText();
-  const dialogs = useDialogs();
   const services = useServices();
   const [site] = useState(() => roughly(siteOf(services)));
-  const [checking, setChecking] = useState(false);
+  const [checking, whileChecking] = useBusy();
   const server = useServerData(
     `/admin/feeds?lat=${site.lat}&lon=${site.lon}`,
     ({ feeds }) => feeds.some(({ status }) => status === 'pending') && ASK_AGAIN_MS,
@@ -86,11 +77,7 @@ export function FeedsScreen() {
   const { data, reload } = server;
 
   async function check() {
-    setChecking(true);
-    await dialogs.attempt(() =>
-      services.api.post('/admin/feeds/check', undefined, { query: site }),
-    );
-    setChecking(false);
+    await whileChecking(() => services.api.post('/admin/feeds/check', undefined, { query: site }));
     reload();
   }
 

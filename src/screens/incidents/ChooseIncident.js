@@ -1,8 +1,7 @@
 import { Button, ButtonRow, Card, Sheet, Text, useNow } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useAppStore, useHasRole, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { IncidentRow } from './IncidentRow.js';
-import { useCanCommand } from './useCanCommand.js';
 import { useOpenIncidents } from './useOpenIncidents.js';
 import { useShowIncident } from './useShowIncident.js';
 
@@ -13,7 +12,7 @@ export function ChooseIncident({ next, onChosen }) {
   const { active, activate } = useAppStore('incident', (incident) => incident);
   const open = useOpenIncidents();
   const now = useNow();
-  const canCommand = useCanCommand();
+  const canCommand = useHasRole('commander');
   const showIncident = useShowIncident();
 
   function choose(incident) {

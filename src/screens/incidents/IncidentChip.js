@@ -10,10 +10,9 @@ import {
   Touchable,
   useNow,
 } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useAppStore, useHasRole } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { isOpen } from '../../stores/map/tools.js';
-import { useCanCommand } from './useCanCommand.js';
 import { useOpenIncidents } from './useOpenIncidents.js';
 
 function Chip({ icon, color, title, time, label = title, onPress }) {
@@ -58,7 +57,7 @@ export function IncidentChip() {
   const open = useOpenIncidents();
   // Opening the editor again would empty its form.
   const editing = useAppStore('map', (map) => isOpen(map, 'incidentEditor'));
-  const canCommand = useCanCommand();
+  const canCommand = useHasRole('commander');
 
   if (active) return <ActiveChip incident={active} onPress={() => peek('incident')} />;
   if (open.length > 0)

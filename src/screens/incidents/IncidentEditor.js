@@ -6,19 +6,10 @@ import { z } from 'zod';
 import { formatPoint } from '../../../domain/coordinates.js';
 import { incident as incidentSchema } from '../../../domain/schemas/incidents.js';
 import { isPlaced, locationOf } from '../../../domain/situation/incident.js';
-import {
-  Button,
-  Card,
-  FormField,
-  Row,
-  Sheet,
-  useBackButton,
-  useDialogs,
-  useSchemaForm,
-} from '../../components/index.js';
+import { Button, Card, FormField, Row, Sheet, useSchemaForm } from '../../components/index.js';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
-import { useToolShown } from '../map/toolShown.js';
+import { useCloseGuard } from '../map/useCloseGuard.js';
 import { useSave } from './useSave.js';
 import { useShowIncident } from './useShowIncident.js';
 
@@ -71,7 +62,6 @@ export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
   const { t } = useText();
   const { incident, map, records } = useServices();
   const { closeTool, openTool } = map.getState();
-  const dialogs = useDialogs();
   const save = useSave();
   const showIncident = useShowIncident();
   const [initial] = useState(() => valuesOf(id && records.getState().find('incidents', id), place));
@@ -91,16 +81,13 @@ export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
     else openTool(next.name, next.params);
   });
 
-  async function leave() {
-    if (!isDirty || (await dialogs.confirmDiscard())) closeTool();
-  }
-  useBackButton(useToolShown() && isDirty, leave);
+  const { close } = useCloseGuard(isDirty);
 
   return (
     <Sheet
       tall
       title={t(id ? 'incident.edit' : 'incident.new')}
-      onClose={leave}
+      onClose={close}
       footer={
         <Button icon="checkmark" label={t('common.save')} busy={isSubmitting} onPress={submit} />
       }

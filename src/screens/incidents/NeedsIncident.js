@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useAppStore } from '../../context/services.js';
+import { useAppStore, useHasRole } from '../../context/services.js';
 import { ChooseIncident } from './ChooseIncident.js';
 import { IncidentEditor } from './IncidentEditor.js';
-import { useCanCommand } from './useCanCommand.js';
 import { useOpenIncidents } from './useOpenIncidents.js';
 
 /** Stands in for the map tool named `tool` until an incident has been chosen or created. */
@@ -12,7 +11,7 @@ export function NeedsIncident({ tool, params, children }) {
 }
 
 function GetIncident({ next }) {
-  const canCommand = useCanCommand();
+  const canCommand = useHasRole('commander');
   const open = useOpenIncidents();
   // Decided once, so that an alarm doesn't take the form away mid-word.
   const [creating] = useState(canCommand && open.length === 0);

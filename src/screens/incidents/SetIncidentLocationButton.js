@@ -1,9 +1,8 @@
 import pick from 'lodash/pick.js';
 import { locationOf } from '../../../domain/situation/incident.js';
 import { Button, useDialogs } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useHasRole, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
-import { useCanCommand } from './useCanCommand.js';
 import { useSave } from './useSave.js';
 
 export function SetIncidentLocationButton({ place }) {
@@ -11,7 +10,7 @@ export function SetIncidentLocationButton({ place }) {
   const { incident, map } = useServices();
   const dialogs = useDialogs();
   const save = useSave();
-  if (!useCanCommand()) return null;
+  if (!useHasRole('commander')) return null;
 
   async function moveHere(active) {
     const { change } = incident.getState();

@@ -1,13 +1,12 @@
 import mapValues from 'lodash/mapValues.js';
 import { memo, useMemo, useState } from 'react';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useAppStore, useHasRole, useServices } from '../../context/services.js';
 import { conflictMarks } from '../../services/incidents/conflictLayer.js';
 import { createSourceKeeper } from '../../services/incidents/descriptions.js';
 import { incidentLayer } from '../../services/incidents/incidentLayer.js';
 import { situationLayers } from '../../services/incidents/situationLayer.js';
 import { ORDER, useMapLayer } from '../map/useMapLayer.js';
 import { GestureLayer } from './situation/GestureLayer.js';
-import { useCanCommand } from './useCanCommand.js';
 import { useOpenIncidents } from './useOpenIncidents.js';
 import { useSituationLook } from './useSituationLook.js';
 
@@ -59,7 +58,7 @@ function ConflictMarks() {
 /** The open incidents, and the active one's situation with the gestures that edit it. */
 export function SituationOverlay() {
   const look = useSituationLook();
-  const canCommand = useCanCommand();
+  const canCommand = useHasRole('commander');
   const activeId = useAppStore('situation', (situation) => situation.incidentId);
   const shown = useAppStore('map', (map) => map.layers.drawings) && activeId !== null;
   return (

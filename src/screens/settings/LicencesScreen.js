@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import licences from '../../../assets/licences.json';
-import { CardSlice, Row, Screen, space, useDialogs } from '../../components/index.js';
+import { Row, Screen, space, useDialogs } from '../../components/index.js';
+import { RowList } from '../../components/RowList.js';
 import { useText } from '../../context/text.js';
 
 export function LicencesScreen() {
@@ -12,18 +12,16 @@ export function LicencesScreen() {
     texts[text] ?? t('settings.about.publishedUnder', { licence });
   return (
     <Screen scroll={false} title={t('settings.about.licences')}>
-      <FlashList
+      <RowList
         data={packages}
         keyExtractor={({ name }) => name}
         contentContainerStyle={styles.list}
-        renderItem={({ item, index }) => (
-          <CardSlice first={index === 0} last={index === packages.length - 1}>
-            <Row
-              title={item.name}
-              subtitle={item.licence}
-              onPress={() => dialogs.inform({ title: item.name, message: textOf(item) })}
-            />
-          </CardSlice>
+        renderRow={(item) => (
+          <Row
+            title={item.name}
+            subtitle={item.licence}
+            onPress={() => dialogs.inform({ title: item.name, message: textOf(item) })}
+          />
         )}
       />
     </Screen>

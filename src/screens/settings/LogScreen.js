@@ -1,8 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  CardSlice,
   EmptyState,
   IconButton,
   Row,
@@ -11,6 +9,7 @@ import {
   Tag,
   useDialogs,
 } from '../../components/index.js';
+import { RowList } from '../../components/RowList.js';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { shareLog } from '../../services/log.js';
@@ -46,19 +45,17 @@ export function LogScreen() {
   return (
     <Screen scroll={false} title={title} subtitle={t('settings.log.stays')} actions={actions}>
       {lines.length ? (
-        <FlashList
+        <RowList
           data={lines}
           contentContainerStyle={styles.list}
-          renderItem={({ item, index }) => (
-            <CardSlice first={index === 0} last={index === lines.length - 1}>
-              <Row
-                icon={item.level === 'error' ? 'warning-outline' : 'information-circle-outline'}
-                iconTone={item.level === 'error' ? 'warning' : 'muted'}
-                title={format.dateTime(item.at)}
-                subtitle={item.message}
-                trailing={item.times > 1 && <Tag label={`${format.number(item.times)} ×`} />}
-              />
-            </CardSlice>
+          renderRow={(item) => (
+            <Row
+              icon={item.level === 'error' ? 'warning-outline' : 'information-circle-outline'}
+              iconTone={item.level === 'error' ? 'warning' : 'muted'}
+              title={format.dateTime(item.at)}
+              subtitle={item.message}
+              trailing={item.times > 1 && <Tag label={`${format.number(item.times)} ×`} />}
+            />
           )}
         />
       ) : (

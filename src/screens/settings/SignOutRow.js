@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { colors, Row, useDialogs } from '../../components/index.js';
+import { useBusy } from '../../components/useBusy.js';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 
@@ -8,14 +8,8 @@ export function SignOutRow() {
   const { t } = useText();
   const dialogs = useDialogs();
   const { session, sync } = useServices();
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
   const unsynced = () => sync.getState().pending + sync.getState().rejected.length;
-
-  async function whileBusy(work) {
-    setBusy(true);
-    await dialogs.attempt(work);
-    setBusy(false);
-  }
 
   async function askAboutUnsynced(title) {
     const count = unsynced();

@@ -35,7 +35,7 @@ export function UnsyncedRow({ edit }) {
   const dialogs = useDialogs();
   const { sync } = useServices();
   const sent = useAppStore('sync', ({ uploads }) => uploads[record.id]);
-  const kind = t(`unsynced.kind.${collection}`);
+  const kind = t(`recordKind.${collection}`);
   const name = nameOf(record) || kind;
   const change = (record.deleted && 'deleted') || (baseVersion ? 'changed' : 'added');
   const facts = [name !== kind && kind, t(`unsynced.${change}`), format.dateTime(record.updatedAt)];

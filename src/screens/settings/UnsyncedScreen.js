@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { CardSlice, EmptyState, Notice, Screen } from '../../components/index.js';
+import { EmptyState, Notice, Screen } from '../../components/index.js';
+import { RowList } from '../../components/RowList.js';
 import { useAppStore } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { SyncNowButton } from './SyncNowButton.js';
@@ -34,15 +34,10 @@ export function UnsyncedScreen() {
       }
       footer={waiting.length > 0 && <SyncNowButton />}
     >
-      <FlashList
+      <RowList
         data={edits}
         keyExtractor={(edit) => edit.record.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item, index }) => (
-          <CardSlice first={index === 0} last={index === edits.length - 1}>
-            <UnsyncedRow edit={item} />
-          </CardSlice>
-        )}
+        renderRow={(item) => <UnsyncedRow edit={item} />}
       />
     </Screen>
   );

@@ -83,6 +83,6 @@ export function titleOf(copy, text) {
     copy.path ||
     copy.text ||
     copy.ref ||
-    text.t(`conflict.kind.${copy.collection}`)
+    text.t(`recordKind.${copy.collection}`)
   );
 }

@@ -2,8 +2,9 @@ import { MIME } from '../../../domain/library/fileTypes.js';
 import { Problem } from '../../../domain/Problem.js';
 import { exportSituation } from '../../../domain/situation/exportSituation.js';
 import { fileNameOf, itemsOf } from '../../../domain/situation/incident.js';
+import { SCRATCH } from '../storage/scratch.js';
 
-const FOLDER = 'incident-files';
+const FOLDER = `${SCRATCH}/incident`;
 const REPORT_TIMEOUT_MS = 60_000;
 
 // Only the latest file is kept. Each gets a folder of its own, since viewers cache by path.

@@ -1,12 +1,11 @@
 import partition from 'lodash/partition.js';
 import { isSymbol } from '../../../domain/situation/shapes.js';
-import { iconLayout, labelPaint, MAP_COLORS } from '../map/layerParts.js';
+import { iconLayout, labelPaint, MAP_COLORS, ROUND_LINE } from '../map/layerParts.js';
 import { describeParts } from './descriptions.js';
 
 const CAPTIONS_FROM_ZOOM = 14;
 const COLOR = ['get', 'color'];
 const CAPTION = { 'text-field': ['get', 'caption'], 'text-size': 13 };
-const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
 const byZoom = (far, near) => ['interpolate', ['linear'], ['zoom'], 13, far, 16, near];
 
 const is = (part) => ['==', ['get', 'part'], part];
@@ -34,7 +33,7 @@ const LINES = [
   {
     type: 'line',
     filter: isNot('circle'),
-    layout: ROUND,
+    layout: ROUND_LINE,
     paint: { 'line-color': COLOR, 'line-width': ['case', is('polygon'), 3, 4.5] },
   },
 ];

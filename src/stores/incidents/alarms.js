@@ -1,10 +1,11 @@
 import differenceBy from 'lodash/differenceBy.js';
 import isEqual from 'lodash/isEqual.js';
-import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
 import { createStore } from 'zustand/vanilla';
+import { openAmong } from '../../../domain/situation/incident.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
+import { onChange } from '../changes.js';
 
 const SEEN = 'seenIncidentIds';
 
@@ -20,7 +21,7 @@ export function createAlarmStore({ records, prefs, incident, device, signal }) {
   function refresh(acknowledged = []) {
     const { incidents, find } = records.getState();
     const [known, waiting] = partition(
-      incidents.filter(({ status }) => status === 'active'),
+      openAmong(incidents),
       (one) => seen.has(one.id) || acknowledged.includes(one.id) || syncStateOf(one) === 'local',
     );
     // A closed incident is forgotten, so that reopening it raises it again.
@@ -33,13 +34,13 @@ export function createAlarmStore({ records, prefs, incident, device, signal }) {
       device.sound.alarm();
       device.haptics.warning();
     }
-    store.setState({ waiting: orderBy(waiting, 'createdAt', 'desc') });
+    store.setState({ waiting });
   }
 
   refresh();
   untilAborted(
     signal,
-    records.subscribe((state, before) => state.incidents !== before.incidents && refresh()),
+    onChange(records, ['incidents'], () => refresh()),
     incident.subscribe(({ active }) => active && refresh([active.id])),
   );
   return store;

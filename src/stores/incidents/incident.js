@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import { isoNow } from '../../services/isoNow.js';
 import { untilAborted } from '../../services/lifetime.js';
+import { onChange } from '../changes.js';
 
 const CHOSEN = 'activeIncidentId';
 
@@ -7,7 +9,6 @@ const CHOSEN = 'activeIncidentId';
 export function createIncidentStore({ records, prefs, session, device, signal }) {
   let chosenId = prefs.get(CHOSEN) ?? null;
   let releaseLock = null;
-  const now = () => new Date(device.clock.now()).toISOString();
   const save = (fields) => records.getState().save('incidents', fields);
 
   const store = createStore(() => ({
@@ -18,7 +19,7 @@ export function createIncidentStore({ records, prefs, session, device, signal })
     },
     /** Creates an incident and makes it the active one. */
     async create(fields) {
-      const created = await save({ ...fields, status: 'active', createdAt: now() });
+      const created = await save({ ...fields, status: 'active', createdAt: isoNow(device.clock) });
       store.getState().activate(created.id);
       return created;
     },
@@ -26,7 +27,7 @@ export function createIncidentStore({ records, prefs, session, device, signal })
     async close(id) {
       const wasChosen = chosenId === id;
       try {
-        await save({ id, status: 'closed', closedAt: now() });
+        await save({ id, status: 'closed', closedAt: isoNow(device.clock) });
       } catch (error) {
         if (wasChosen) store.getState().activate(id);
         throw error;
@@ -55,10 +56,6 @@ export function createIncidentStore({ records, prefs, session, device, signal })
   }
 
   refresh();
-  untilAborted(
-    signal,
-    records.subscribe((state, before) => state.incidents !== before.incidents && refresh()),
-    () => holdLock(false),
-  );
+  untilAborted(signal, onChange(records, ['incidents'], refresh), () => holdLock(false));
   return store;
 }

@@ -1,11 +1,13 @@
 import isEqual from 'lodash/isEqual.js';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import { NO_HISTORY, remember, stepOf, travel } from '../../../domain/situation/history.js';
 import { itemsOf } from '../../../domain/situation/incident.js';
 import { collectionOf } from '../../../domain/situation/shapes.js';
 import { NO_BATCHES, splitByAge } from '../../services/incidents/splitByAge.js';
 import { untilAborted } from '../../services/lifetime.js';
+import { sameItems } from '../../services/sameItems.js';
+import { onChange } from '../changes.js';
 
 /** The drawings and symbols of the active incident, and this device's undo history for each incident. */
 export function createSituationStore({ records, incident, signal }) {
@@ -14,15 +16,13 @@ export function createSituationStore({ records, incident, signal }) {
   const save = (collection, fields) => records.getState().save(collection, fields);
 
   // Edits take turns, so that two quick taps on Undo take back two steps.
-  let last = Promise.resolve();
+  const inTurn = pLimit(1);
   function edit(work) {
     const { incidentId } = store.getState();
-    const turn = last.then(async () => {
+    return inTurn(async () => {
       histories.set(incidentId, await work(historyOf(incidentId), incidentId));
       store.setState((state) => ({ history: historyOf(state.incidentId) }));
     });
-    last = turn.catch(() => {});
-    return turn;
   }
 
   const go = (direction) => () =>
@@ -61,7 +61,7 @@ export function createSituationStore({ records, incident, signal }) {
     const incidentId = incident.getState().active?.id ?? null;
     const items = incidentId ? itemsOf(records.getState(), incidentId) : [];
     const state = store.getState();
-    if (incidentId === state.incidentId && shallow(items, state.items)) return;
+    if (incidentId === state.incidentId && sameItems(items, state.items)) return;
     store.setState({
       incidentId,
       items,
@@ -74,9 +74,7 @@ export function createSituationStore({ records, incident, signal }) {
   untilAborted(
     signal,
     incident.subscribe(refresh),
-    records.subscribe((state, before) => {
-      if (state.drawings !== before.drawings || state.symbols !== before.symbols) refresh();
-    }),
+    onChange(records, ['drawings', 'symbols'], refresh),
   );
   return store;
 }

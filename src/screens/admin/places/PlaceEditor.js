@@ -1,17 +1,11 @@
 import pick from 'lodash/pick.js';
 import { useEffect, useState } from 'react';
 import { formatPoint } from '../../../../domain/coordinates.js';
-import {
-  Button,
-  Sheet,
-  useBackButton,
-  useDialogs,
-  useSchemaForm,
-} from '../../../components/index.js';
+import { Button, Sheet, useDialogs, useSchemaForm } from '../../../components/index.js';
 import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { KIND_OF, recordPlace } from '../../../services/map/place.js';
-import { useToolShown } from '../../map/toolShown.js';
+import { useCloseGuard } from '../../map/useCloseGuard.js';
 import { PLACE_FORMS } from './placeForms.js';
 
 function PlaceForm({ collection, record, spot }) {
@@ -26,10 +20,7 @@ function PlaceForm({ collection, record, spot }) {
   });
   const { isDirty, isSubmitting, dirtyFields } = formState;
 
-  async function close() {
-    if (!isDirty || (await dialogs.confirmDiscard())) map.getState().closeTool();
-  }
-  useBackButton(useToolShown() && isDirty, close);
+  const { close } = useCloseGuard(isDirty);
 
   const save = handleSubmit((fields) =>
     dialogs.attempt(async () => {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -6,7 +5,6 @@ import { LIST_FORMATS } from '../../../../domain/lists/exportList.js';
 import {
   Button,
   ButtonRow,
-  CardSlice,
   EmptyState,
   IconButton,
   Row,
@@ -14,6 +12,7 @@ import {
   SearchField,
   useDialogs,
 } from '../../../components/index.js';
+import { RowList } from '../../../components/RowList.js';
 import { useAppStore, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { shareList } from '../../../services/lists/shareList.js';
@@ -122,16 +121,9 @@ export function PlaceListScreen({
       )}
       {count > 0 && !rows.length && <EmptyState icon="search" title={t('placeList.noMatch')} />}
       {rows.length > 0 && (
-        <FlashList
+        <RowList
           data={rows}
-          keyExtractor={(record) => record.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item, index }) => (
-            <CardSlice first={index === 0} last={index === rows.length - 1}>
-              <PlaceRow kind={KIND_OF[collection]} record={item} />
-            </CardSlice>
-          )}
+          renderRow={(item) => <PlaceRow kind={KIND_OF[collection]} record={item} />}
         />
       )}
     </Screen>

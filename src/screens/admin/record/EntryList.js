@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, CardSlice, CardStrip, space, useDialogs } from '../../../components/index.js';
+import { Button, CardSlice, CardStrip, space } from '../../../components/index.js';
+import { useBusy } from '../../../components/useBusy.js';
 import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { EntryRow } from './EntryRow.js';
@@ -10,18 +11,13 @@ import { EntryRow } from './EntryRow.js';
 export function EntryList({ newest }) {
   const { t, format } = useText();
   const { api } = useServices();
-  const dialogs = useDialogs();
   const [{ entries, more }, setRecord] = useState(newest);
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
   const dayAt = (index) => entries[index] && format.date(entries[index].at);
 
   async function showOlder() {
-    setBusy(true);
-    await dialogs.attempt(async () => {
-      const older = await api.get('/admin/record', { query: { before: entries.at(-1).id } });
-      setRecord({ entries: [...entries, ...older.entries], more: older.more });
-    });
-    setBusy(false);
+    const older = await api.get('/admin/record', { query: { before: entries.at(-1).id } });
+    setRecord({ entries: [...entries, ...older.entries], more: older.more });
   }
 
   function renderEntry({ item, index }) {
@@ -42,7 +38,7 @@ export function EntryList({ newest }) {
       variant="secondary"
       label={t('admin.record.older')}
       busy={busy}
-      onPress={showOlder}
+      onPress={() => whileBusy(showOlder)}
       style={styles.spaced}
     />
   );

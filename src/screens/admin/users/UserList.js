@@ -1,19 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import deburr from 'lodash/deburr.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  CardSlice,
-  EmptyState,
-  SearchField,
-  space,
-  useNow,
-} from '../../../components/index.js';
+import { Button, EmptyState, SearchField, space, useNow } from '../../../components/index.js';
+import { RowList } from '../../../components/RowList.js';
 import { useText } from '../../../context/text.js';
 import { UserRow } from './UserRow.js';
-
-const FROM_THE_TOP = { disabled: true };
 
 const fold = (text) => deburr(text).toLowerCase();
 
@@ -34,20 +25,15 @@ export function UserList({ users, selectedId, onOpen, onAdd }) {
       {found.length === 0 ? (
         <EmptyState icon="search" title={t('admin.users.noneFound')} />
       ) : (
-        <FlashList
+        <RowList
           data={found}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={FROM_THE_TOP}
-          renderItem={({ item, index }) => (
-            <CardSlice first={index === 0} last={index === found.length - 1}>
-              <UserRow
-                user={item}
-                now={now}
-                selected={item.id === selectedId}
-                onPress={() => onOpen(item.id)}
-              />
-            </CardSlice>
+          renderRow={(item) => (
+            <UserRow
+              user={item}
+              now={now}
+              selected={item.id === selectedId}
+              onPress={() => onOpen(item.id)}
+            />
           )}
         />
       )}

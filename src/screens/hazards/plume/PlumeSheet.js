@@ -1,21 +1,12 @@
 import findKey from 'lodash/findKey.js';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  Button,
-  IconButton,
-  Sheet,
-  space,
-  target,
-  useBackButton,
-  useDialogs,
-} from '../../../components/index.js';
+import { Button, IconButton, Sheet, space, target } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useAppStore } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { LIMIT_FIELDS } from '../../../services/hazards/plumeForm.js';
 import { MapTop } from '../../map/MapTop.js';
-import { useToolShown } from '../../map/toolShown.js';
+import { useCloseGuard } from '../../map/useCloseGuard.js';
 import { ClassPage } from './ClassPage.js';
 import { LimitsPage } from './LimitsPage.js';
 import { ObjectsPage } from './ObjectsPage.js';
@@ -38,18 +29,14 @@ const PAGES = {
 /** A phone shows one page at a time, so that the plume stays in view. A side panel shows all. */
 export function PlumeSheet({ start }) {
   const { t } = useText();
-  const dialogs = useDialogs();
   const { wide } = useAppearance();
-  const closeTool = useAppStore('map', (map) => map.closeTool);
   const form = usePlumeForm(start);
   const { save, chooseMore } = usePlumeActions(start);
   const [page, setPage] = useState(form.run && !form.windIsStale ? 'source' : 'wind');
   useShownRun(start.id, form);
 
   const isWrong = ({ fields }) => fields.some((name) => form.errors[name]);
-  const mayLeave = async () => !save || !form.dirty || dialogs.confirmDiscard();
-  const close = async () => (await mayLeave()) && closeTool();
-  useBackButton(useToolShown() && form.dirty, close);
+  const { close, mayLeave } = useCloseGuard(Boolean(save) && form.dirty);
 
   const shownPages = Object.entries(PAGES).filter(([name]) => wide || name === page);
   return (

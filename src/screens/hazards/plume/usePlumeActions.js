@@ -1,9 +1,8 @@
 import compact from 'lodash/compact.js';
 import { useState } from 'react';
 import { useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useHasRole, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
-import { useCanCommand } from '../../incidents/useCanCommand.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
 import { useIncidentFor } from './useIncidentFor.js';
 
@@ -13,7 +12,7 @@ export function usePlumeActions({ id, incidentId }) {
   const dialogs = useDialogs();
   const { device, map, records } = useServices();
   const { openTool, closeTool, focus } = map.getState();
-  const commands = useCanCommand();
+  const commands = useHasRole('commander');
   const incidentFor = useIncidentFor();
   const runs = usePlumeRuns();
   // Made once, so that a double tap saves one run.

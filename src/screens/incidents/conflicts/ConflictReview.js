@@ -60,7 +60,7 @@ export function ConflictReview({ copy }) {
             {titleOf(copy, text)}
           </Text>
           <Text variant="caption" tone="muted">
-            {[text.t(`conflict.kind.${collection}`), incident?.title].filter(Boolean).join(' · ')}
+            {[text.t(`recordKind.${collection}`), incident?.title].filter(Boolean).join(' · ')}
           </Text>
         </View>
         {map && (

@@ -1,8 +1,7 @@
 import { Button, ButtonRow, useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useHasRole, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { useShowOnMap } from '../../map/useShowOnMap.js';
-import { useCanCommand } from '../useCanCommand.js';
 import { useSave } from '../useSave.js';
 
 export function IncidentActions({ incident: { id, title, status } }) {
@@ -11,7 +10,7 @@ export function IncidentActions({ incident: { id, title, status } }) {
   const dialogs = useDialogs();
   const save = useSave();
   const showOnMap = useShowOnMap();
-  const canCommand = useCanCommand();
+  const canCommand = useHasRole('commander');
 
   function workOn() {
     activate(id);

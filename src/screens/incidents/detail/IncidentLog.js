@@ -1,20 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { logOf } from '../../../../domain/situation/log.js';
-import { CardSlice, EmptyState, Notice } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { EmptyState, Notice } from '../../../components/index.js';
+import { RowList } from '../../../components/RowList.js';
+import { useAppStore, useHasRole } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
-import { useCanCommand } from '../useCanCommand.js';
 import { LogEntry } from './LogEntry.js';
 import { NoteField } from './NoteField.js';
-
-// The list would otherwise put a new entry above its visible top.
-const FOLLOW_NEWEST = { disabled: true };
 
 /** Who did what and when, newest first. */
 export function IncidentLog({ incidentId }) {
   const { t } = useText();
-  const canCommand = useCanCommand();
+  const canCommand = useHasRole('commander');
   const events = useAppStore('records', (records) => records.events);
   const notes = useAppStore('records', (records) => records.notes);
   const loaded = useAppStore('records', (records) => records.loaded.events);
@@ -42,16 +38,9 @@ export function IncidentLog({ incidentId }) {
           title={t(loaded ? 'incident.logEmpty' : 'common.loading')}
         />
       ) : (
-        <FlashList
+        <RowList
           data={entries}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={FOLLOW_NEWEST}
-          renderItem={({ item, index }) => (
-            <CardSlice first={index === 0} last={index === entries.length - 1}>
-              <LogEntry entry={item} above={entries[index - 1]} />
-            </CardSlice>
-          )}
+          renderRow={(item, index) => <LogEntry entry={item} above={entries[index - 1]} />}
         />
       )}
     </>

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Card, colors, Row, useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useBusy } from '../../../components/useBusy.js';
+import { useHasRole, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { fetchReport, shareSituation } from '../../../services/incidents/incidentFiles.js';
 import { useShowOnMap } from '../../map/useShowOnMap.js';
-import { useCanCommand } from '../useCanCommand.js';
 
 export function RecordRows({ incident }) {
   const { t, language, units } = useText();
@@ -14,16 +13,12 @@ export function RecordRows({ incident }) {
   const dialogs = useDialogs();
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
-  const canCommand = useCanCommand();
-  const [busy, setBusy] = useState(false);
+  const canCommand = useHasRole('commander');
+  const [busy, whileBusy] = useBusy();
 
   async function openReport() {
-    setBusy(true);
-    await dialogs.attempt(async () => {
-      const file = await fetchReport(services, incident, { language, units });
-      if (navigation.isFocused()) navigation.navigate('Viewer', { file });
-    });
-    setBusy(false);
+    const file = await fetchReport(services, incident, { language, units });
+    if (navigation.isFocused()) navigation.navigate('Viewer', { file });
   }
 
   return (
@@ -38,7 +33,7 @@ export function RecordRows({ incident }) {
           ) : undefined
         }
         disabled={busy}
-        onPress={openReport}
+        onPress={() => whileBusy(openReport)}
       />
       <Row
         icon="share-social"

@@ -1,9 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import orderBy from 'lodash/orderBy.js';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  CardSlice,
   Choice,
   EmptyState,
   Notice,
@@ -11,20 +9,18 @@ import {
   space,
   useNow,
 } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { RowList } from '../../../components/RowList.js';
+import { useAppStore, useHasRole } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
 import { IncidentRow } from '../IncidentRow.js';
-import { useCanCommand } from '../useCanCommand.js';
 
 const STATUSES = ['active', 'closed'];
 const SEARCH_FROM = 8;
-// A new incident goes on top, where it must be seen.
-const STAY_AT_TOP = { disabled: true };
 
 function Nothing({ status, searching, any }) {
   const { t } = useText();
-  const canCommand = useCanCommand();
+  const canCommand = useHasRole('commander');
   const loaded = useAppStore('records', (records) => records.loaded.incidents);
   if (!loaded) return <EmptyState busy title={t('common.loading')} />;
   if (searching) return <EmptyState icon="search" title={t('incident.noMatch')} />;
@@ -78,21 +74,16 @@ export function IncidentList({ shownId, onOpen, children }) {
       {shown.length === 0 ? (
         <Nothing status={status} searching={query !== ''} any={incidents.length > 0} />
       ) : (
-        <FlashList
+        <RowList
           key={status}
           data={shown}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={STAY_AT_TOP}
-          renderItem={({ item, index }) => (
-            <CardSlice first={index === 0} last={index === shown.length - 1}>
-              <IncidentRow
-                incident={item}
-                now={now}
-                selected={item.id === shownId}
-                onPress={() => onOpen(item.id)}
-              />
-            </CardSlice>
+          renderRow={(item) => (
+            <IncidentRow
+              incident={item}
+              now={now}
+              selected={item.id === shownId}
+              onPress={() => onOpen(item.id)}
+            />
           )}
         />
       )}

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, EmptyState, Screen, SplitView } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useAppStore } from '../../../context/services.js';
+import { useAppStore, useHasRole } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { useShowOnMap } from '../../map/useShowOnMap.js';
 import { IncidentDetail } from '../detail/IncidentDetail.js';
-import { useCanCommand } from '../useCanCommand.js';
 import { IncidentList } from './IncidentList.js';
 
 export function IncidentsScreen() {
@@ -14,7 +13,7 @@ export function IncidentsScreen() {
   const { wide } = useAppearance();
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
-  const canCommand = useCanCommand();
+  const canCommand = useHasRole('commander');
   const activeId = useAppStore('incident', ({ active }) => active?.id);
   const [shownId, setShownId] = useState(activeId);
 

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { describeItem } from '../../../../domain/situation/describe.js';
 import { useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useHasRole, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { syncStateOf } from '../../../services/sync/syncState.js';
 import { useToolShown } from '../../map/toolShown.js';
 import { useMapGestures } from '../../map/useMapGestures.js';
-import { useCanCommand } from '../useCanCommand.js';
 import { useSave } from '../useSave.js';
 import { ItemFacts } from './ItemFacts.js';
 import { useSelectAt, useSelected } from './useSelection.js';
@@ -50,5 +49,5 @@ export function ItemTool({ id }) {
     });
   }, [sketch, shown]);
 
-  return useCanCommand() ? <Workbench /> : <ReadOnly onClose={closeTool} />;
+  return useHasRole('commander') ? <Workbench /> : <ReadOnly onClose={closeTool} />;
 }

@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, IconButton, radius, space, Text } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useAppStore, useHasRole, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { OfflineBadge } from '../../map/controls/OfflineBadge.js';
 import { MapTop } from '../../map/MapTop.js';
 import { useToolShown } from '../../map/toolShown.js';
 import { IncidentChip } from '../IncidentChip.js';
-import { useCanCommand } from '../useCanCommand.js';
 import { useSave } from '../useSave.js';
 import { ItemSheet } from './ItemSheet.js';
 import { useSelected } from './useSelection.js';
@@ -52,7 +51,7 @@ function UndoBar({ hint }) {
 export function Workbench({ hint, children }) {
   const { map, sketch } = useServices();
   const selected = useSelected();
-  const canCommand = useCanCommand();
+  const canCommand = useHasRole('commander');
   const shown = useToolShown();
   const short = useWindowDimensions().height < SEARCH_STAYS_FROM;
 

@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { typedNumber } from '../../../../domain/schemas/fields.js';
 import {
   Button,
-  CardSlice,
   Choice,
   colors,
   Row,
@@ -14,6 +12,7 @@ import {
   useBackButton,
   useDialogs,
 } from '../../../components/index.js';
+import { RowList } from '../../../components/RowList.js';
 import { useText } from '../../../context/text.js';
 import { PageGrid } from './PageGrid.js';
 
@@ -21,24 +20,22 @@ const DEEPEST_INDENT = 3;
 
 function Outline({ outline, page, onPage }) {
   const here = outline.findLastIndex((entry) => entry.page <= page);
-  const renderEntry = ({ item, index }) => (
-    <CardSlice first={index === 0} last={index === outline.length - 1}>
-      <Row
-        leading={
-          item.depth > 0 && (
-            <View style={{ width: Math.min(item.depth, DEEPEST_INDENT) * space.gap }} />
-          )
-        }
-        title={item.title}
-        tone={item.depth > 0 ? 'muted' : 'plain'}
-        selected={index === here}
-        trailing={<Text tone="muted">{item.page}</Text>}
-        onPress={() => onPage(item.page)}
-      />
-    </CardSlice>
+  const renderEntry = (item, index) => (
+    <Row
+      leading={
+        item.depth > 0 && (
+          <View style={{ width: Math.min(item.depth, DEEPEST_INDENT) * space.gap }} />
+        )
+      }
+      title={item.title}
+      tone={item.depth > 0 ? 'muted' : 'plain'}
+      selected={index === here}
+      trailing={<Text tone="muted">{item.page}</Text>}
+      onPress={() => onPage(item.page)}
+    />
   );
   return (
-    <FlashList data={outline} renderItem={renderEntry} initialScrollIndex={Math.max(0, here - 2)} />
+    <RowList data={outline} renderRow={renderEntry} initialScrollIndex={Math.max(0, here - 2)} />
   );
 }
 
