@@ -6,7 +6,7 @@ import { runScript } from './runScript.js';
 
 const USAGE = 'Usage: node backend/scripts/add-organization.js --name NAME --admin USERNAME';
 
-await runScript(async (context) => {
+await runScript(USAGE, async (context) => {
   const options = { name: { type: 'string' }, admin: { type: 'string' } };
   const { name, admin: username } = parseArgs({ options }).values;
   if (!name || !username) throw new Problem('invalid', USAGE);

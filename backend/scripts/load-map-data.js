@@ -12,7 +12,7 @@ function showProgress(fraction) {
   if (process.stderr.isTTY) process.stderr.write(`${Math.round(fraction * 100)}%\r`);
 }
 
-await runScript(async (context) => {
+await runScript(USAGE, async (context) => {
   const options = { org: { type: 'string' } };
   const { values, positionals } = parseArgs({ options, allowPositionals: true });
   if (!values.org || positionals.length !== 1) throw new Problem('invalid', USAGE);

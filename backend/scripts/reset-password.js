@@ -8,7 +8,7 @@ import { runScript } from './runScript.js';
 
 const USAGE = 'Usage: node backend/scripts/reset-password.js USERNAME';
 
-await runScript(async (context) => {
+await runScript(USAGE, async (context) => {
   const [login] = parseArgs({ allowPositionals: true }).positionals;
   if (!login) throw new Problem('invalid', USAGE);
   const { user } = (await findAccountByLogin(context.db, foldLogin(login.normalize()))) ?? {};

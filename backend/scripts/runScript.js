@@ -3,7 +3,7 @@ import { explainFailure } from '../src/explainFailure.js';
 import { openContext } from '../src/openContext.js';
 
 /** Runs an operator's command on the migrated database, and reports a failure in one line. */
-export async function runScript(work) {
+export async function runScript(usage, work) {
   try {
     const { context, close } = await openContext(readEnvironment({ LOG_LEVEL: 'error' }));
     try {
@@ -12,7 +12,7 @@ export async function runScript(work) {
       await close();
     }
   } catch (error) {
-    console.error(explainFailure(error));
+    console.error(/^ERR_PARSE_ARGS/.test(error.code) ? usage : explainFailure(error));
     process.exitCode = 1;
   }
 }

@@ -4,6 +4,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import pickBy from 'lodash/pickBy.js';
+import { refuseForms } from './middleware/bodies.js';
 import { answerError, unknownRoute } from './middleware/errors.js';
 import { requestLog } from './middleware/requestLog.js';
 import { ROUTES } from './routes/index.js';
@@ -49,6 +50,7 @@ export function createApp(context) {
   if (corsOrigins.length > 0) {
     app.use(cors({ origin: corsOrigins, exposedHeaders: EXPOSED, maxAge: 7200 }));
   }
+  app.use(refuseForms);
   for (const routes of ROUTES) app.use(routes(context));
   return app.use(unknownRoute, answerError);
 }

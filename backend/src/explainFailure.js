@@ -13,6 +13,5 @@ export function explainFailure(error) {
   if (isConnectionLoss(error)) {
     return `Cannot reach PostgreSQL (${message || code}). Start it, or check DATABASE_URL.`;
   }
-  if (/^ERR_PARSE_ARGS/.test(code)) return message;
   return problemOf(error)?.message ?? error.stack;
 }

@@ -36,6 +36,8 @@ const SPELLINGS = {
     'x,y,lat,lng,kind,flow\n419754,5314139,47.97553,7.92482,pillar,"1,200"',
   'the year of a flow test beside the flow':
     'lat,lon,kind,Flow test year,Rated flow\n47.97553,7.92482,pillar,2019,1200',
+  'names in camel case, beside a volume and a date':
+    'GPSLatitude,GPSLongitude,HydrantType,Capacity (m³),FlowGPM,StatusDate\n47.97553,7.92482,pillar,300,317,2020',
   'OpenStreetMap tags': JSON.stringify({
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [7.92482, 47.97553] },
@@ -160,6 +162,20 @@ test('a number after the street is the house number, and a repeat need not follo
   const { items, problems } = check(file, { collection: 'objects' });
   assert.deepEqual(items[0], { lat: 47.9, lon: 7.9, name: 'Kita', address: 'Weg 3' });
   assert.deepEqual(problems, [{ line: 4, code: 'repeated' }]);
+});
+
+test('an address gets its town from other columns, but not twice', () => {
+  const file =
+    'name;lat;lon;address;city;zip\nA;47.9;7.9;Auweg 3;Au;79280\nB;47.9;7.9;Weg 4, Au;Au;';
+  assert.deepEqual(
+    check(file, { collection: 'objects' }).items.map(({ address }) => address),
+    ['Auweg 3, 79280 Au', 'Weg 4, Au'],
+  );
+});
+
+test('an id column that nobody filled is not taken for the number', () => {
+  const rows = range(8).map((at) => `${at % 2},47.9${at},7.9,UH`);
+  assert.equal(check(['Id,lat,lon,kind', ...rows].join('\n')).plan.columns.ref, null);
 });
 
 test('empty rows down to the bottom of a sheet do not count against the limit', () => {

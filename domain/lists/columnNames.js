@@ -3,6 +3,8 @@ import sortBy from 'lodash/sortBy.js';
 import { plainWords } from './words.js';
 
 const PLAIN_NUMBER = /^(nr|no|n|number|nummer|numero)$/;
+// As in "FlowGPM" and "GPSLatitude".
+const BEFORE_HUMP = /[a-z](?=[A-Z])|[A-Z](?=[A-Z][a-z])/g;
 
 const axis = (letter) =>
   `(point|pos|geo|gps|utm|rd|[ck]oord\\w*)? ?${letter}( ?([ck]oord\\w*|wert|wgs ?84|utm|rd|l93|lv ?95))?|[ck]oord.* ${letter}`;
@@ -35,7 +37,7 @@ const NAMES = mapValues(
     status: [
       'status|statut',
       'zustand|condition|etat|tostand|betriebs(zustand|status)|disponibilite',
-      '(status|statut|etat) .*|.* status',
+      '(?!.*\\b(date|datum)\\b)(status|statut|etat) .*|.* status',
     ],
     flowLpm: [
       'flow( ?(lpm|rate))?',
@@ -73,11 +75,16 @@ const NAMES = mapValues(
   (patterns) => patterns.map((pattern) => new RegExp(`^(${pattern})$`)),
 );
 
-// GIS programs add the column's type or unit: "BAUART (string)", "X,N,19,6".
-const bareName = (header) =>
-  plainWords(header.slice(0, 100).replace(/,[CNDFL],\d.*|\s*[([].*/, ''));
-
 const rankAs = (field, name) => NAMES[field].findIndex((pattern) => pattern.test(name));
+const fieldNamed = (name) => Object.keys(NAMES).find((field) => rankAs(field, name) >= 0);
+
+function bareName(header) {
+  // GIS programs add the column's type or unit: "BAUART (string)", "X,N,19,6".
+  const bare = header.slice(0, 100).replace(/,[CNDFL],\d.*|\s*[([].*/, '');
+  const name = plainWords(bare);
+  const parted = bare.replace(BEFORE_HUMP, '$& ');
+  return parted === bare || fieldNamed(name) ? name : plainWords(parted);
+}
 
 // After the street, a plain number is the house's and not the place's own.
 const namesOf = (headers) =>
@@ -99,9 +106,5 @@ export function columnsNamed(field, headers) {
 }
 
 /** How many different fields a row of cells names, which tells a header from a title. */
-export function countFieldNames(cells) {
-  const fields = cells
-    .map(bareName)
-    .map((name) => Object.keys(NAMES).find((field) => rankAs(field, name) >= 0));
-  return new Set(fields.filter(Boolean)).size;
-}
+export const countFieldNames = (cells) =>
+  new Set(cells.map(bareName).map(fieldNamed).filter(Boolean)).size;

@@ -8,10 +8,14 @@ export const FLOW_UNITS = {
   gpm: { label: 'gpm', lpm: GALLON_L, pattern: /gpm|gal(lons)?[ /]*(per )?min/ },
 };
 
-export function flowUnitIn(text) {
-  const plain = text.normalize('NFKC').toLowerCase().replace(/_/g, ' ');
-  return Object.keys(FLOW_UNITS).find((unit) => FLOW_UNITS[unit].pattern.test(plain));
-}
+const plain = (text) => text.normalize('NFKC').toLowerCase().replace(/_/g, ' ');
+const unitThat = (fits) => Object.keys(FLOW_UNITS).find((unit) => fits(FLOW_UNITS[unit].pattern));
+
+export const flowUnitIn = (text) => unitThat((pattern) => pattern.test(plain(text)));
+
+/** A column such as "Capacity (m³)" tells what a cistern holds, not what flows. */
+export const namesVolume = (header) =>
+  /\b(m3|cbm|l|lit(er|re)s?|gal(lons)?)\b/.test(plain(header)) && !flowUnitIn(header);
 
 const DECIMAL = /^[-+]?(\d+[.,]?\d*|[.,]\d+)(e[-+]?\d+)?$/i;
 const GROUPED = /^[-+]?\d{1,3}([.,])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
@@ -35,7 +39,9 @@ export function readFlow(cell, columnUnit) {
   const text = cell.normalize('NFKC').trim();
   if (NO_FLOW.test(text)) return null;
   const [digits] = text.match(/^[\d.,'’\s]*(e[-+]?\d+)?/i);
-  const unit = digits === text ? columnUnit : flowUnitIn(text.slice(digits.length));
+  // Of a range, a crew can count on the lower end.
+  const rest = plain(text.slice(digits.length)).replace(/^[-–] ?\d[\d.,]*\s*/, '');
+  const unit = rest ? unitThat((pattern) => rest.search(pattern) === 0) : columnUnit;
   if (!unit) return NaN;
   // No hydrant gives 1.2 litres or gallons a minute, so there "1.200" and "1,200" are thousands.
   const thousands = (unit === 'lpm' || unit === 'gpm') && /^[1-9]\d?[.,]\d{3}\s*$/.test(digits);

@@ -13,7 +13,7 @@ function decode(bytes) {
 /** Reads a CSV or GeoJSON file. Yields its progress from 0 to 1, and returns the table. */
 export function* readTable(bytes) {
   const text = decode(bytes);
-  const table = yield* /^\s*{/.test(text) ? geojsonTable(text) : csvTable(text);
+  const table = yield* /^[\s[]*{/.test(text) ? geojsonTable(text) : csvTable(text);
   if (table.rows.every(isBlankRow)) throw refusal('list_empty');
   return table;
 }

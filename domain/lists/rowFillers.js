@@ -67,16 +67,22 @@ function hydrantFiller({ columns, flowUnit, spareKindColumn }, choices, warn) {
   return { fill, words };
 }
 
+function addressOf(textOf) {
+  const [street, place, number, postcode, town] = ADDRESS_PARTS.map(textOf);
+  const given = textOf('address');
+  const hasLocality = (town && given.endsWith(town)) || (postcode && given.includes(postcode));
+  const first = given || `${street || place} ${number}`.trim();
+  return [first, !hasLocality && `${postcode} ${town}`.trim()].filter(Boolean).join(', ');
+}
+
 function objectFiller({ columns }, choices, warn) {
   const words = { type: wordReader('type', choices) };
   function fill(item, cells) {
     const textOf = (field) => readText(cells[columns[field]]);
-    const [street, place, number, postcode, town] = ADDRESS_PARTS.map(textOf);
-    const lines = [`${street || place} ${number}`.trim(), `${postcode} ${town}`.trim()];
     const fits =
       fillIdentity(item, cells, columns) &&
       fillText(item, 'name', textOf('name')) &&
-      fillText(item, 'address', textOf('address') || lines.filter(Boolean).join(', ')) &&
+      fillText(item, 'address', addressOf(textOf)) &&
       fillText(item, 'notes', textOf('notes'));
     if (!fits) return 'text_too_long';
     const type = words.type(cells[columns.type]);

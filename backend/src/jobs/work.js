@@ -22,8 +22,7 @@ async function runLeased(context, job) {
   const renew = () => renewLease(context.db, job).catch(() => {});
   const lease = setInterval(renew, (LEASE_S * 1000) / 4).unref();
   try {
-    const lastTry = job.retryCount >= job.retryLimit;
-    await context.jobs.definitions[job.name].run(context, job.data, { lastTry });
+    await context.jobs.definitions[job.name].run(context, job.data);
   } finally {
     clearInterval(lease);
   }

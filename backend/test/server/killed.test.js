@@ -4,6 +4,7 @@ import { insertUpload, removeUpload } from '../../src/models/mapData.js';
 import { announce } from '../../src/models/notices.js';
 import { storeBlob } from '../../src/services/blobs.js';
 import { jobsDone, startBackend } from '../support/index.js';
+import { aLayerFile } from '../support/samples.js';
 import { furnish } from './furnish.js';
 
 const backend = await startBackend();
@@ -47,6 +48,15 @@ test('an extract is taken over, and one that takes every server down fails', asy
     [serving.filename, load.filename, load.problem],
     ['second', 'third', 'map_load_failed'],
   );
+});
+
+test('a document is taken over, and is not left as being read after its last try', async (t) => {
+  const upload = () => admin.post('/admin/documents?filename=a.geojson&id=', aLayerFile());
+  const documents = [await killedDuring(t, 1, upload), await killedDuring(t, 4, upload)];
+  await takeOver();
+  const readingOf = async ({ remoteKey }) =>
+    (await admin.get(`/documents/${remoteKey}/text`)).body.reading;
+  assert.deepEqual(await Promise.all(documents.map(readingOf)), ['done', 'unreadable']);
 });
 
 test('the sweep removes an old blob that nothing names, and no other', async () => {

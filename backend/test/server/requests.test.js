@@ -111,3 +111,11 @@ test("the record tells admins' actions, newest first, in pages", async () => {
     ],
   );
 });
+
+test('a file in a multipart form is refused, and not stored with its wrapping', async () => {
+  const { admin } = await makeOrganization(backend);
+  const form = Buffer.from('--x\r\n\r\n%PDF-1.7\r\n--x--');
+  const headers = { 'Content-Type': 'multipart/form-data; boundary=x' };
+  const { status, body } = await admin.post('/admin/documents?filename=a.pdf', form, { headers });
+  assert.deepEqual([status, body.error.code], [415, 'unsupported_form']);
+});

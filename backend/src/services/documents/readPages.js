@@ -52,18 +52,25 @@ async function takeTurn(context, pass, { orgId, file, mime }) {
   });
 }
 
+const findDocument = async ({ db }, { orgId, key }) =>
+  (await listDocumentsOfFile(db, orgId, key))[0];
+
 /** Takes one of the `PASSES` a step further through the file `key`. */
-export async function readPages(context, pass, { orgId, key }, { lastTry }) {
-  const findDocument = async () => (await listDocumentsOfFile(context.db, orgId, key))[0];
-  const document = await findDocument();
+export async function readPages(context, pass, file) {
+  const document = await findDocument(context, file);
   if (document?.reading !== pass.reading) return;
   try {
     if (await takeTurn(context, pass, document)) await publishPages(context, document);
-    else await context.jobs.send(pass.job, { orgId, key });
+    else await context.jobs.send(pass.job, file);
   } catch (error) {
-    if (!(await findDocument())) return;
-    if (context.signal.aborted || !(error.byFile || lastTry)) throw error;
+    if (!(await findDocument(context, file))) return;
+    if (context.signal.aborted || !error.byFile) throw error;
     const reading = error.name === 'PasswordException' ? 'locked' : 'unreadable';
     await publishFailure(context, document, reading);
   }
+}
+
+export async function giveUpReading(context, pass, file) {
+  const document = await findDocument(context, file);
+  if (document?.reading === pass.reading) await publishFailure(context, document, 'unreadable');
 }

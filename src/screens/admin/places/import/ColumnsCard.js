@@ -44,7 +44,7 @@ function describe(field, { table, choices, result: { plan } }, t) {
           unit: FLOW_UNITS[flowUnit].label,
         }),
     ],
-    address: [named('address') || named(...ADDRESS_PARTS)],
+    address: [named('address') ? named('address', 'postcode', 'town') : named(...ADDRESS_PARTS)],
   };
   return (details[field] ?? [named(field)]).filter(Boolean).join(' · ');
 }
