@@ -67,3 +67,11 @@ export const floating = {
   borderWidth: 1,
   borderColor: colors.hairline,
 };
+
+export const pill = {
+  ...floating,
+  flexDirection: 'row',
+  alignItems: 'center',
+  borderRadius: radius.pill,
+  backgroundColor: colors.surface,
+};

@@ -1,8 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
-import { Boundary } from '../components/Boundary.js';
-import { colors } from '../components/index.js';
+import { Boundary, colors } from '../components/index.js';
 import { ServicesProvider, useAppStore } from '../context/services.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
+  ButtonRow,
   EmptyState,
   floating,
   Notice,
@@ -24,8 +25,10 @@ export function Broken({ retry, children }) {
       title={t('broken.title')}
       message={t('broken.message')}
     >
-      <Button icon="refresh" label={t('common.retry')} onPress={retry} />
-      {children}
+      <ButtonRow>
+        {children}
+        <Button icon="refresh" label={t('common.retry')} onPress={retry} />
+      </ButtonRow>
     </EmptyState>
   );
 }
@@ -34,14 +37,13 @@ export function Broken({ retry, children }) {
 export function BrokenScreen({ retry }) {
   const { t } = useText();
   const navigation = useNavigation();
+  const signedIn = navigation.getState().routeNames.includes('More');
   const way = navigation.canGoBack()
     ? { label: t('common.back'), onPress: navigation.goBack }
     : { label: t('map.bar.more'), onPress: () => navigation.navigate('More') };
   return (
     <Screen>
-      <Broken retry={retry}>
-        <Button variant="secondary" {...way} />
-      </Broken>
+      <Broken retry={retry}>{signedIn && <Button variant="secondary" {...way} />}</Broken>
     </Screen>
   );
 }

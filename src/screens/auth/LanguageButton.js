@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, floating, Icon, radius, space, Text, Touchable } from '../../components/index.js';
+import { Icon, pill, space, Text, Touchable } from '../../components/index.js';
 import { useAppStore } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 
@@ -20,15 +20,11 @@ export function LanguageButton() {
 
 const styles = StyleSheet.create({
   button: {
-    ...floating,
+    ...pill,
     alignSelf: 'flex-end',
     marginTop: space.md,
     marginRight: space.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 6,
     paddingHorizontal: space.md,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
   },
 });

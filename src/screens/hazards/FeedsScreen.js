@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Button, Card, Row, Screen, Tag, Text, useNow } from '../../components/index.js';
-import { useBusy } from '../../components/useBusy.js';
+import { Button, Card, Row, Screen, Tag, Text, useBusy, useNow } from '../../components/index.js';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { roughly, siteOf } from '../../services/hazards/focus.js';

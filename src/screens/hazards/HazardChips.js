@@ -2,7 +2,7 @@ import compact from 'lodash/compact.js';
 import { StyleSheet, View } from 'react-native';
 import { distanceM } from '../../../domain/geo.js';
 import { oppositeDeg } from '../../../domain/plume.js';
-import { colors, floating, Icon, radius, space, Text, Touchable } from '../../components/index.js';
+import { colors, Icon, pill, radius, space, Text, Touchable } from '../../components/index.js';
 import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { siteOf } from '../../services/hazards/focus.js';
@@ -112,14 +112,10 @@ export function HazardChips() {
 
 const styles = StyleSheet.create({
   chip: {
-    ...floating,
+    ...pill,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.gap,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
   },
   text: { flexShrink: 1 },
   arrow: {

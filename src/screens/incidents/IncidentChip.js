@@ -1,15 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { runningS } from '../../../domain/situation/incident.js';
-import {
-  colors,
-  floating,
-  Icon,
-  radius,
-  space,
-  Text,
-  Touchable,
-  useNow,
-} from '../../components/index.js';
+import { colors, Icon, pill, space, Text, Touchable, useNow } from '../../components/index.js';
 import { useAppStore, useHasRole } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { isOpen } from '../../stores/map/tools.js';
@@ -85,15 +76,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   chip: {
-    ...floating,
+    ...pill,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.xs,
     paddingLeft: space.gap,
     paddingRight: space.md,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
   },
   title: { flexShrink: 1 },
   time: { flexShrink: 0 },

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { isPlaced, locationOf, summaryOf } from '../../../domain/situation/incident.js';
 import { Button, ButtonRow, Card, IconButton, Notice, Row, Sheet } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useHasRole, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
+import { incidentPlace } from '../../services/map/place.js';
 import { ConflictNotice } from './conflicts/ConflictNotice.js';
 import { Scene } from './Scene.js';
-import { useCanCommand } from './useCanCommand.js';
 import { useSave } from './useSave.js';
 import { useShowIncident } from './useShowIncident.js';
 
@@ -15,7 +15,7 @@ export function IncidentSheet({ incident, onSwitch }) {
   const services = useServices();
   const { closeTool, openTool, peek, pickPoint } = services.map.getState();
   const navigation = useNavigation();
-  const canCommand = useCanCommand();
+  const canCommand = useHasRole('commander');
   const save = useSave();
   const { id, title, address, lat, lon } = incident;
   const placed = isPlaced(incident);
@@ -30,7 +30,7 @@ export function IncidentSheet({ incident, onSwitch }) {
     await save(() => services.incident.getState().change(id, location));
   }
 
-  const navigate = () => openTool('navigate', { to: { kind: 'pin', lat, lon, title, address } });
+  const navigate = () => openTool('navigate', { to: incidentPlace(incident) });
   const footer = (
     <ButtonRow>
       {placed && <Button grow icon="navigate" label={t('incident.navigate')} onPress={navigate} />}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Boundary } from '../../components/Boundary.js';
+import { Boundary } from '../../components/index.js';
 import { BrokenOverlay } from '../fallbacks.js';
 import { HazardOverlay } from '../hazards/HazardOverlay.js';
 import { SituationOverlay } from '../incidents/SituationOverlay.js';

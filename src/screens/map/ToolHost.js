@@ -1,7 +1,6 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Boundary } from '../../components/Boundary.js';
-import { SheetCover, useBackButton } from '../../components/index.js';
+import { Boundary, SheetCover, useBackButton } from '../../components/index.js';
 import { useAppStore } from '../../context/services.js';
 import { BrokenTool } from '../fallbacks.js';
 import { TOOLS } from './tools.js';

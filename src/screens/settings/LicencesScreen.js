@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import licences from '../../../assets/licences.json';
-import { Row, Screen, space, useDialogs } from '../../components/index.js';
-import { RowList } from '../../components/RowList.js';
+import { Row, RowList, Screen, space, useDialogs } from '../../components/index.js';
 import { useText } from '../../context/text.js';
 
 export function LicencesScreen() {

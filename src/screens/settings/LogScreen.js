@@ -4,12 +4,12 @@ import {
   EmptyState,
   IconButton,
   Row,
+  RowList,
   Screen,
   space,
   Tag,
   useDialogs,
 } from '../../components/index.js';
-import { RowList } from '../../components/RowList.js';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { shareLog } from '../../services/log.js';

@@ -1,6 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { colors, Row, useDialogs } from '../../components/index.js';
-import { useBusy } from '../../components/useBusy.js';
+import { colors, Row, useBusy, useDialogs } from '../../components/index.js';
 import { useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 

@@ -1,5 +1,4 @@
-import { EmptyState, Notice, Screen } from '../../components/index.js';
-import { RowList } from '../../components/RowList.js';
+import { EmptyState, Notice, RowList, Screen } from '../../components/index.js';
 import { useAppStore } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { SyncNowButton } from './SyncNowButton.js';

@@ -1,10 +1,9 @@
 import { createDrawnStore } from './drawn.js';
 import { createMapStore } from './map.js';
-import { createPlacesStore } from './places.js';
 import { createPositionStore } from './position.js';
 
 export function createMapStores(services) {
   const position = createPositionStore(services);
   const map = createMapStore(services, position);
-  return { position, map, drawn: createDrawnStore(map), places: createPlacesStore(services) };
+  return { position, map, drawn: createDrawnStore(map) };
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { isDark } from '../../../domain/daylight.js';
 import { bboxContains } from '../../../domain/geo.js';
-import { untilAborted } from '../../services/lifetime.js';
+import { every, untilAborted } from '../../services/lifetime.js';
 import { homeBbox } from '../../services/map/homeBbox.js';
 import { courseOf } from '../../services/map/positionLayer.js';
 import { createCameraSlice } from './camera.js';
@@ -83,10 +83,9 @@ export function createMapStore(services, position) {
     }
   }
 
-  const sunTimer = setInterval(chooseStyle, SUN_CHECK_MS);
   untilAborted(
     signal,
-    () => clearInterval(sunTimer),
+    every(SUN_CHECK_MS, chooseStyle),
     settings.subscribe(chooseStyle),
     map.subscribe((now, before) => now.camera !== before.camera && chooseStyle()),
     position.subscribe(follow),

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import times from 'lodash/times.js';
 import { syncStateOf } from '../../../src/services/sync/syncState.js';
-import { openApp, when } from '../support/index.mjs';
-import { FIRE, HYDRANT, intercept, startStation, valuesOf } from './support.mjs';
+import { intercept, openApp, when } from '../support/index.mjs';
+import { FIRE, HYDRANT, startStation, valuesOf } from './support.mjs';
 
 const { backend, open } = await startStation();
 const save = (app, ...edit) => app.records.getState().save(...edit);

@@ -4,16 +4,8 @@ import difference from 'lodash/difference.js';
 import times from 'lodash/times.js';
 import { saveRecords } from '../../../backend/src/services/records.js';
 import { until } from '../../../backend/test/support/index.js';
-import { openApp, when } from '../support/index.mjs';
-import {
-  FIRE,
-  HYDRANT,
-  importPlan,
-  intercept,
-  startStation,
-  uploadOf,
-  valuesOf,
-} from './support.mjs';
+import { intercept, openApp, when } from '../support/index.mjs';
+import { FIRE, HYDRANT, importPlan, startStation, uploadOf, valuesOf } from './support.mjs';
 
 const { backend, open } = await startStation();
 const records = (app) => app.records.getState();

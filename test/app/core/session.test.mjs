@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { makeAccount, makeOrganization } from '../../../backend/test/support/index.js';
-import { openApp, when } from '../support/index.mjs';
-import { FIRE, importPlan, intercept, startStation, valuesOf } from './support.mjs';
+import { intercept, openApp, when } from '../support/index.mjs';
+import { FIRE, importPlan, startStation, valuesOf } from './support.mjs';
 
 const { backend, open } = await startStation();
 const session = (app) => app.session.getState();

@@ -16,16 +16,6 @@ export async function startStation() {
   return { backend, open };
 }
 
-/** Lets `answer(request, send)` stand between the app and the network. Returns the undo. */
-export function intercept({ device: { network } }, answer) {
-  const real = network.fetch;
-  network.fetch = async (url, options) =>
-    answer({ ...options, route: `${options.method} ${new URL(url).pathname}` }, () =>
-      real(url, options),
-    );
-  return () => Object.assign(network, { fetch: real });
-}
-
 export const valuesOf = (records, field = 'title') => records.map((record) => record[field]).sort();
 
 export const uploadOf = ({ id, title }) => ({

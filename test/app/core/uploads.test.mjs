@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { when } from '../support/index.mjs';
-import { FIRE, HYDRANT, importPlan, intercept, startStation, valuesOf } from './support.mjs';
+import { intercept, when } from '../support/index.mjs';
+import { FIRE, HYDRANT, importPlan, startStation, valuesOf } from './support.mjs';
 
 const { open } = await startStation();
 const records = (app) => app.records.getState();

@@ -4,8 +4,8 @@ import { until } from '../../../backend/test/support/index.js';
 import { Problem } from '../../../domain/Problem.js';
 import { SCRATCH } from '../../../src/services/storage/scratch.js';
 import { createListImport } from '../../../src/stores/lists/listImport.js';
-import { filesUnder, makeLibrary } from '../library/support.mjs';
-import { when } from '../support/index.mjs';
+import { makeLibrary } from '../library/support.mjs';
+import { filesUnder, when } from '../support/index.mjs';
 
 async function pick({ device: { picker } }, name, content) {
   picker.offer({ name, content });

@@ -4,18 +4,15 @@ import { until } from '../../../backend/test/support/index.js';
 import { CHUNK_BYTES } from '../../../domain/blobs.js';
 import { UNDO_MS } from '../../../src/services/library/sweep.js';
 import { brokenPdf, pdfOf } from '../../support/documents.mjs';
-import { when } from '../support/index.mjs';
-import { allArrived, copyOf, filesUnder, found, makeLibrary, search } from './support.mjs';
+import { filesUnder, intercept, when } from '../support/index.mjs';
+import { allArrived, copyOf, found, makeLibrary, search } from './support.mjs';
 
 /** Lets `decide(range)` hold up or fail each request for a document. */
-function intercept({ network }, decide) {
-  const { fetch } = network;
-  network.fetch = async (url, options) => {
-    if (String(url).includes('/documents/')) await decide(options.headers.Range, options.signal);
-    return fetch(url, options);
-  };
-  return () => (network.fetch = fetch);
-}
+const holdDocuments = (app, decide) =>
+  intercept(app, async ({ route, headers, signal }, send) => {
+    if (route.startsWith('GET /documents/')) await decide(headers.Range, signal);
+    return send();
+  });
 
 const hang = (signal) => new Promise((_, reject) => signal.addEventListener('abort', reject));
 
@@ -50,8 +47,8 @@ test('the old copy serves until the new one is whole, which resumes after a kill
   const app = await library.open('member');
   await allArrived(app, 1);
 
-  const release = intercept(
-    app.device,
+  const release = holdDocuments(
+    app,
     (range, signal) => range.startsWith('bytes=0-') || hang(signal),
   );
   await library.upload({ filename: 'Depot.pdf', id: document.id }, newer);
@@ -68,7 +65,7 @@ test('the old copy serves until the new one is whole, which resumes after a kill
   // Room for the rest and the reserve, but not for the whole file again.
   app.device.disk.freeBytes = 21_000_000;
   const ranges = [];
-  intercept(app.device, (range) => ranges.push(range));
+  holdDocuments(app, (range) => ranges.push(range));
   await app.restart();
   await until(() => ranges.length > 0 && filesUnder(app, 'library/').length === 1);
   await allArrived(app, 1);

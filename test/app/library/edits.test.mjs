@@ -7,8 +7,8 @@ import { documentLayer } from '../../../src/services/library/documentLayer.js';
 import { importPicked } from '../../../src/services/library/importPicked.js';
 import { brokenPdf, pdfOf } from '../../support/documents.mjs';
 import { assertValidLayer } from '../../support/styleSpec.mjs';
-import { when } from '../support/index.mjs';
-import { allArrived, filesUnder, found, makeLibrary } from './support.mjs';
+import { filesUnder, when } from '../support/index.mjs';
+import { allArrived, found, makeLibrary } from './support.mjs';
 
 const treeOf = ({ records }) => buildTree(records.getState().documents, records.getState().folders);
 

@@ -28,9 +28,6 @@ export const allArrived = (app, count) =>
 
 export const copyOf = (app, { id }) => app.documentFiles.getState().copies.get(id);
 
-export const filesUnder = (app, folder) =>
-  [...app.device.files.entries.keys()].filter((path) => path.startsWith(folder));
-
 export const search = (app, query) => app.documentSearch.getState().searchOf().everywhere(query);
 
 export const found = (app, query) => until(() => search(app, query).results[0]);

@@ -16,11 +16,11 @@ import { createText } from '../../../src/locales/index.js';
 import { windowAround } from '../../../src/services/map/clusters.js';
 import { hitTest } from '../../../src/services/map/hitTest.js';
 import { geojsonSource } from '../../../src/services/map/layerParts.js';
+import { nearestHydrants } from '../../../src/services/map/nearby.js';
 import { hydrantsLayer, objectsLayer } from '../../../src/services/map/placesLayer.js';
 import { positionLayer } from '../../../src/services/map/positionLayer.js';
 import { scaleFor } from '../../../src/services/map/scale.js';
 import { nearestLayer, pinLayer } from '../../../src/services/map/selectionLayer.js';
-import { nearestHydrants } from '../../../src/stores/map/places.js';
 import { cityPlaces } from '../../support/cityPlaces.mjs';
 import { assertValidLayer } from '../../support/styleSpec.mjs';
 

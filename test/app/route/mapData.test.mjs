@@ -4,20 +4,18 @@ import { jobsDone } from '../../../backend/test/support/index.js';
 import { writePbf } from '../../../dev/town/writePbf.mjs';
 import { MAX_MAP_FILE_BYTES } from '../../../domain/routing/osm/mapFile.js';
 import { createFakeDevice } from '../../fakes/index.js';
-import { when } from '../support/index.mjs';
+import { filesUnder, when } from '../support/index.mjs';
 import { backend, equipOrganization, loadTown, openDevice, settled, town } from './scene.mjs';
 
 const { admin, member, regionIds } = await equipOrganization();
 const [townId] = regionIds;
 
 const stateOf = (app) => app.mapData.getState();
-const filesOf = ({ device }, folder = 'mapData/') =>
-  [...device.files.entries.keys()].filter((path) => path.includes(folder));
 
 test('roads and addresses come with a region, outlast a restart and go with it', async (t) => {
   const app = await openDevice(t, member, [townId]);
   assert.deepEqual(
-    regionIds.map((id) => filesOf(app, id).length),
+    regionIds.map((id) => filesUnder(app, `mapData/${id}`).length),
     [2, 0],
   );
 
@@ -31,7 +29,7 @@ test('roads and addresses come with a region, outlast a restart and go with it',
 
   app.regions.getState().remove(townId);
   await when(app.mapData, ({ roadFiles }) => roadFiles.length === 0);
-  assert.deepEqual([filesOf(app), await stateOf(app).graphs()], [[], []]);
+  assert.deepEqual([filesUnder(app, 'mapData/'), await stateOf(app).graphs()], [[], []]);
 });
 
 test('the old roads serve while newer ones do not fit, and are replaced when they do', async (t) => {
@@ -46,7 +44,10 @@ test('the old roads serve while newer ones do not fit, and are replaced when the
   await stateOf(app).fetchMissing();
   const editions = (await stateOf(app).graphs()).map(({ edition }) => edition);
   assert.deepEqual(editions, [app.records.getState().find('mapData', townId).edition]);
-  assert.deepEqual([filesOf(app).length, stateOf(app).readiness.problem], [2, undefined]);
+  assert.deepEqual(
+    [filesUnder(app, 'mapData/').length, stateOf(app).readiness.problem],
+    [2, undefined],
+  );
 });
 
 test('a truncated or altered file is not ready, and is fetched again', async (t) => {
@@ -114,5 +115,5 @@ test('an admin’s file is judged before it is sent, and no copy of it stays', a
   await send({ name: 'Köln & Umland.osm.pbf', content });
   await jobsDone(backend);
   assert.equal((await admin.get('/admin/map-data')).body.extract.filename, 'Köln & Umland.osm.pbf');
-  assert.deepEqual([filesOf(app, 'scratch/'), app.mapUpload.getState().sending], [[], null]);
+  assert.deepEqual([filesUnder(app, 'scratch/'), app.mapUpload.getState().sending], [[], null]);
 });

@@ -20,6 +20,19 @@ export function when(store, test) {
   });
 }
 
+/** Lets `answer(request, send)` stand between the app and the network. Returns the undo. */
+export function intercept({ device: { network } }, answer) {
+  const real = network.fetch;
+  network.fetch = async (url, options) =>
+    answer({ ...options, route: `${options.method} ${new URL(url).pathname}` }, () =>
+      real(url, options),
+    );
+  return () => Object.assign(network, { fetch: real });
+}
+
+export const filesUnder = ({ device }, start) =>
+  [...device.files.entries.keys()].filter((path) => path.startsWith(start));
+
 /**
  * Starts the app's real core on a fake device, and stops it when the test `t` ends. With `as`, it
  * is signed in and synced. `areas` are the `create…Stores` functions to run, in their order.

@@ -8,11 +8,11 @@ import {
   EmptyState,
   IconButton,
   Row,
+  RowList,
   Screen,
   SearchField,
   useDialogs,
 } from '../../../components/index.js';
-import { RowList } from '../../../components/RowList.js';
 import { useAppStore, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { shareList } from '../../../services/lists/shareList.js';

@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, CardSlice, CardStrip, space } from '../../../components/index.js';
-import { useBusy } from '../../../components/useBusy.js';
+import { Button, CardSlice, CardStrip, space, useBusy } from '../../../components/index.js';
 import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { EntryRow } from './EntryRow.js';

@@ -1,8 +1,14 @@
 import deburr from 'lodash/deburr.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, SearchField, space, useNow } from '../../../components/index.js';
-import { RowList } from '../../../components/RowList.js';
+import {
+  Button,
+  EmptyState,
+  RowList,
+  SearchField,
+  space,
+  useNow,
+} from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { UserRow } from './UserRow.js';
 

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { logOf } from '../../../../domain/situation/log.js';
-import { EmptyState, Notice } from '../../../components/index.js';
-import { RowList } from '../../../components/RowList.js';
+import { EmptyState, Notice, RowList } from '../../../components/index.js';
 import { useAppStore, useHasRole } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { LogEntry } from './LogEntry.js';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator } from 'react-native';
-import { Card, colors, Row, useDialogs } from '../../../components/index.js';
-import { useBusy } from '../../../components/useBusy.js';
+import { Card, colors, Row, useBusy, useDialogs } from '../../../components/index.js';
 import { useHasRole, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { fetchReport, shareSituation } from '../../../services/incidents/incidentFiles.js';

@@ -5,11 +5,11 @@ import {
   Choice,
   EmptyState,
   Notice,
+  RowList,
   SearchField,
   space,
   useNow,
 } from '../../../components/index.js';
-import { RowList } from '../../../components/RowList.js';
 import { useAppStore, useHasRole } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';

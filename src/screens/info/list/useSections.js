@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { fold } from '../../../../domain/library/words.js';
-import { nearest } from '../../../../domain/nearest.js';
-import { isPlaced, OBJECT_WITHIN_M } from '../../../../domain/situation/incident.js';
 import { useAppStore } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
+import { objectAt } from '../../../services/map/nearby.js';
 import { useDocuments } from '../useDocuments.js';
 
 const RECENT = 5;
@@ -11,11 +10,8 @@ const RECENT = 5;
 function useIncidentPlans() {
   const incident = useAppStore('incident', ({ active }) => active);
   const objects = useAppStore('records', (records) => records.objects);
-  const [near] = useMemo(
-    () => (incident && isPlaced(incident) ? nearest(objects, incident, 1, OBJECT_WITHIN_M) : []),
-    [incident, objects],
-  );
-  return [incident?.title, useDocuments(near?.point.documentIds)];
+  const object = useMemo(() => incident && objectAt(objects, incident), [incident, objects]);
+  return [incident?.title, useDocuments(object?.documentIds)];
 }
 
 function useRecent() {

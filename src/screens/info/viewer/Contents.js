@@ -7,12 +7,12 @@ import {
   Choice,
   colors,
   Row,
+  RowList,
   space,
   Text,
   useBackButton,
   useDialogs,
 } from '../../../components/index.js';
-import { RowList } from '../../../components/RowList.js';
 import { useText } from '../../../context/text.js';
 import { PageGrid } from './PageGrid.js';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, floating, Icon, radius, space, Text } from '../../../components/index.js';
+import { colors, Icon, pill, space, Text } from '../../../components/index.js';
 import { useAppStore } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 
@@ -19,14 +19,11 @@ export function OfflineBadge() {
 
 const styles = StyleSheet.create({
   badge: {
-    ...floating,
+    ...pill,
     minHeight: 44,
     marginLeft: 'auto',
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 6,
     paddingHorizontal: space.gap,
-    borderRadius: radius.pill,
     backgroundColor: colors.amberSolid,
     pointerEvents: 'none',
   },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, radius, space, Text, tones, Touchable } from '../../../components/index.js';
 import { useAppStore } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
-import { nearestHydrants } from '../../../stores/map/places.js';
+import { nearestHydrants } from '../../../services/map/nearby.js';
 import { wayTo } from './HydrantRow.js';
 import { useOpenHydrant } from './useOpenHydrant.js';
 

@@ -1,6 +1,5 @@
-import { hasRole } from '../../../../domain/roles.js';
 import { Button, ButtonRow, Card, Notice, Sheet, Text } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useAppStore, useHasRole, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { COLLECTION_OF, recordPlace } from '../../../services/map/place.js';
 import { PlaceAdminRows } from '../../admin/places/PlaceAdminRows.js';
@@ -17,7 +16,7 @@ import { usePin } from './usePin.js';
 export function PlaceSheet({ place: opened }) {
   const { t } = useText();
   const { openTool, closeTool } = useServices().map.getState();
-  const commands = useAppStore('session', (session) => hasRole(session.user, 'commander'));
+  const commands = useHasRole('commander');
   const { kind, id } = opened;
   const record = useAppStore(
     'records',

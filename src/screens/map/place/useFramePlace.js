@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { bboxOf, growBbox } from '../../../../domain/geo.js';
 import { useServices } from '../../../context/services.js';
+import { nearestHydrants } from '../../../services/map/nearby.js';
 import { useToolShown } from '../toolShown.js';
 
 const STREETS_READABLE_FROM = 14.5;
@@ -10,7 +11,7 @@ const WATER_WITHIN_M = 400;
 
 /** Centres the map on a point, with its nearest hydrants in view. A null `lat` leaves it alone. */
 export function useFramePlace({ lat, lon }) {
-  const { map, places } = useServices();
+  const { map, records } = useServices();
   const shown = useToolShown();
 
   useEffect(() => {
@@ -18,9 +19,7 @@ export function useFramePlace({ lat, lon }) {
     const { fit, following, tool } = map.getState();
     if (!shown || lat === null || (following && tool?.name === 'navigate')) return;
     // Each hydrant counts with its mirror image, which keeps the point in the middle.
-    const water = places
-      .getState()
-      .nearestHydrants({ lat, lon })
+    const water = nearestHydrants(records.getState().hydrants, { lat, lon })
       .filter(({ distanceM }) => distanceM <= WATER_WITHIN_M)
       .flatMap(({ hydrant }) => [
         hydrant,
@@ -30,5 +29,5 @@ export function useFramePlace({ lat, lon }) {
       minZoom: STREETS_READABLE_FROM,
       maxZoom: water.length ? 17 : 16,
     });
-  }, [map, places, shown, lat, lon]);
+  }, [map, records, shown, lat, lon]);
 }

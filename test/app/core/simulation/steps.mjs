@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { changeRecords } from '../../../../backend/src/services/records.js';
-import { intercept } from '../support.mjs';
+import { intercept } from '../../support/index.mjs';
+import {} from '../support.mjs';
 
 const HOUR = 3_600_000;
 
