@@ -1,5 +1,5 @@
 module.exports = {
-  ignoreBinaries: ['pg_restore'],
+  ignoreBinaries: ['pg_dump', 'pg_restore'],
   workspaces: {
     '.': {
       entry: [
@@ -9,6 +9,7 @@ module.exports = {
         'bench/**/*.mjs',
         'test/**/*.{test,spec}.{js,mjs}',
         'test/browser/keep-stage.mjs',
+        'test/fixtures/*.mjs',
       ],
       project: ['*.{js,mjs}', '{src,assets,plugins,test,bench}/**/*.{js,mjs}'],
       // The app's configuration refuses to load without a build's settings; it uses these.
