@@ -89,3 +89,14 @@ test('others write while a list is being matched, and what they wrote is matched
   const { body } = await send(admin, '', `lat,lon,kind\n${hydrant.lat},${hydrant.lon},cistern`);
   assert.deepEqual([body.added, body.changed], [0, 1]);
 });
+
+test('a list that names no kind and no known status keeps what a hydrant has', async () => {
+  const { admin } = await makeOrganization(backend);
+  await send(admin, '', 'lat,lon,kind,status\n47.911,7.9,cistern,defect');
+  await send(admin, '?kind=pillar', 'lat,lon,status\n47.911,7.9,existing\n47.92,7.9,existing');
+  const { hydrants } = await admin.pull();
+  assert.deepEqual(hydrants.map(({ kind, status }) => `${kind} ${status}`).sort(), [
+    'cistern defect',
+    'pillar unknown',
+  ]);
+});

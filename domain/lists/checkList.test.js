@@ -138,7 +138,7 @@ test('a flow of 0 and an empty status are left out, and doubts are pointed out',
   assert.deepEqual(items[0], { lat: 47.911, lon: 7.9, kind: 'underground' });
   assert.deepEqual(
     [items[1].kind, items[1].status, items[2].status],
-    ['cistern', 'unknown', 'defect'],
+    ['cistern', undefined, 'defect'],
   );
   assert.deepEqual(warnings, {
     far_away: [3],

@@ -91,8 +91,11 @@ export function* mergeList(collection, items, stored, nextId) {
   const pairs = yield* pairUp(items, stored);
   const added = [];
   const changed = [];
-  for (const [at, item] of items.entries()) {
-    const place = pairs.get(item);
+  for (const [at, row] of items.entries()) {
+    const place = pairs.get(row);
+    const { kindIsGiven, ...item } = row;
+    // A kind that the admin gave for the whole file must not undo a correction on the map.
+    if (place && kindIsGiven) item.kind = place.kind;
     const differs = (field) => field !== 'id' && item[field] !== place[field];
     if (!place) added.push({ ...DEFAULTS[collection](item), ...item, id: nextId(item) });
     else if (Object.keys(item).some(differs)) changed.push({ ...item, id: place.id });

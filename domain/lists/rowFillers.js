@@ -53,12 +53,13 @@ function hydrantFiller({ columns, flowUnit, spareKindColumn }, choices, warn) {
   const { kind: kindAt, status: statusAt, flowLpm: flowAt } = columns;
   function fill(item, cells) {
     const kind = kindAt === null ? '' : kindOf(cells[kindAt]);
-    item.kind = kind || spareKindOf(cells[spareKindColumn]) || choices.kind;
+    item.kind = kind || spareKindOf(cells[spareKindColumn]);
+    if (!item.kind) Object.assign(item, { kind: choices.kind, kindIsGiven: true });
     if (!item.kind) return kind === null ? 'kind_unknown' : 'kind_missing';
     if (!fillIdentity(item, cells, columns)) return 'text_too_long';
     const status = statusAt === null ? '' : statusOf(cells[statusAt]);
-    if (status !== '') item.status = status ?? 'unknown';
-    if (status === null) warn('status_unknown');
+    if (status) item.status = status;
+    else if (status === null) warn('status_unknown');
     const flow = flowAt === null ? null : flowOf(cells[flowAt]);
     if (flow) item.flowLpm = flow;
     else if (flow !== null) warn('flow_unreadable');

@@ -1,16 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import sum from 'lodash/sum.js';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Card,
-  EmptyState,
-  ProgressBar,
-  Row,
-  Screen,
-  space,
-  Text,
-  useNow,
-} from '../../components/index.js';
+import { Card, EmptyState, ProgressBar, Row, Screen, space, Text } from '../../components/index.js';
 import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { measureStorage } from '../../services/storage/usage.js';
@@ -27,11 +19,11 @@ export function StorageScreen({ navigation }) {
   const { t, format } = useText();
   const { device } = useServices();
   const maps = useAppStore('regions', (regions) => regions.usedBytes);
-  const now = useNow();
+  const focused = useIsFocused();
   const [usage, setUsage] = useState(null);
   useEffect(() => {
-    measureStorage(device.files).then(setUsage, (error) => setUsage({ error }));
-  }, [device, now]);
+    if (focused) measureStorage(device.files).then(setUsage, (error) => setUsage({ error }));
+  }, [device, focused]);
 
   const title = t('settings.storage.title');
   if (!usage?.parts) {
