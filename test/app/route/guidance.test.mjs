@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { until } from '../../../backend/test/support/index.js';
 import { destination } from '../../../domain/geo.js';
 import { plumeContours, releaseOf } from '../../../domain/plume.js';
 import { circleAround } from '../../../domain/situation/shapes.js';
@@ -96,6 +97,11 @@ test('it crosses regions offline, asks the server beyond them, and else shows th
   assert.match(routeRequests(app).at(-1).url, /heightM=3.3&widthM=2.5&weightT=16/);
 
   app.device.network.setConnected(false);
+  app.device.appState.setActive(false);
+  app.device.clock.advance(60_000);
+  app.device.appState.setActive(true);
+  await until(app.device.location.watchers);
+  assert.equal(stateOf(app).status, 'guiding', 'a phone call does not cost the server’s route');
   app.device.location.moveTo(at.E);
   await reaches(app, 'direct');
   await drive(app, 'EBC');
