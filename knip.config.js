@@ -1,5 +1,5 @@
 module.exports = {
-  ignoreBinaries: ['pg_dump', 'pg_restore'],
+  ignoreBinaries: ['pg_restore'],
   workspaces: {
     '.': {
       entry: [

@@ -48,7 +48,7 @@ export function sigmaZ(stability, xM) {
 }
 
 /** C(x, 0) = Q / (π·u·σy·σz), at ground level. */
-export function centrelineMgM3({ rateGs, windSpeedMs, stability }, xM) {
+function centrelineMgM3({ rateGs, windSpeedMs, stability }, xM) {
   const wind = Math.max(windSpeedMs, LEAST_WIND_MS);
   return (rateGs * 1000) / (Math.PI * wind * sigmaY(stability, xM) * sigmaZ(stability, xM));
 }
