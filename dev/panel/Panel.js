@@ -66,7 +66,7 @@ function Panel({ preview }) {
         ))}
         <fieldset>
           <legend>Position</legend>
-          <button onClick={() => standAt(preview.center)}>Back to the town centre</button>
+          <button onClick={() => standAt(preview.center)}>Back to the town center</button>
         </fieldset>
         <DriveControls />
         {preview.alarmKey && <TestAlarm preview={preview} />}

@@ -81,3 +81,23 @@
     sans-serif;
   writing-mode: vertical-rl;
 }
+
+/* On a wide screen the app's own panels stand at the left. */
+@media (min-width: 700px) {
+  #demo-panel {
+    right: 0;
+    left: auto;
+    flex-direction: row-reverse;
+  }
+
+  #demo-panel .controls {
+    border-radius: 12px 0 0 12px;
+  }
+
+  #demo-panel .tab {
+    width: 16px;
+    border-radius: 6px 0 0 6px;
+    font-size: 12px;
+    line-height: 16px;
+  }
+}

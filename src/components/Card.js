@@ -6,7 +6,7 @@ import { colors, radius, space } from './theme.js';
 export function CardStrip({ title, icon }) {
   return (
     <View style={styles.strip}>
-      <Text variant="strong" tone="dark" role="heading" style={styles.title}>
+      <Text variant="strong" tone="dark" role="heading" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       {icon && <Icon name={icon} size={18} tone="dark" />}

@@ -1,13 +1,15 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAppearance } from '../context/appearance.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { colors, radius, space } from './theme.js';
 
 /** The empty, loading (`busy`) or failed state of a screen. `children` offer the next step. */
 export function EmptyState({ icon, busy, tone = 'muted', title, message, children }) {
+  const { low } = useAppearance();
   return (
-    <View style={styles.state}>
-      <View style={styles.disc}>
+    <View style={[styles.state, low && styles.tight]}>
+      <View style={!low && styles.disc}>
         {busy ? (
           <ActivityIndicator aria-label={title} size="large" color={colors.cream} />
         ) : (
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
     padding: space.lg,
     gap: space.gap,
   },
+  tight: { paddingVertical: 0, gap: space.xs },
   disc: {
     width: 80,
     height: 80,

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  selected: { backgroundColor: colors.raised },
+  selected: { backgroundColor: colors.selected },
   body: {
     flex: 1,
     minHeight: 64,

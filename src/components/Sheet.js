@@ -19,12 +19,12 @@ export const SheetCover = createContext({ top: 0, report: null });
 
 const SIZES = ['folded', 'open', 'tall'];
 const OPEN_SHARE = 0.6;
-const ROOMY_SHARE = 0.66;
+const LEAST_MAP = 160;
 
 /**
  * A tool over the map: at the bottom of a phone, at the side of a wide screen. Its handle folds it
  * down to its title and footer, or pulls it up over the map. `tall` starts it pulled up, and
- * `roomy` lets it take a little more of the map.
+ * `roomy` lets it take all but a strip of the map.
  */
 export function Sheet({
   title,
@@ -46,7 +46,10 @@ export function Sheet({
   const [height, setHeight] = useState(0);
   const [size, setSize] = useState(tall ? 'tall' : 'open');
   const left = insets.left + space.gap;
-  const share = roomy ? ROOMY_SHARE : OPEN_SHARE;
+  const openHeight = Math.max(
+    OPEN_SHARE * window.height + insets.bottom,
+    roomy ? window.height - top - LEAST_MAP : 0,
+  );
   const folded = size === 'folded' && !wide;
 
   useEffect(() => {
@@ -62,7 +65,7 @@ export function Sheet({
     : [
         styles.bottom,
         { marginTop: insets.top + space.sm, paddingBottom: insets.bottom + space.gap },
-        size !== 'tall' && { maxHeight: share * window.height + insets.bottom },
+        size !== 'tall' && { maxHeight: openHeight },
       ];
   const close = onClose && (
     <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />

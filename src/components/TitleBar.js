@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useText } from '../context/text.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
-import { space, target } from './theme.js';
+import { space, target, TIGHT_FONT_SCALE } from './theme.js';
 
 /** `compact` keeps the bar's height steady under a subtitle that changes. */
 export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
@@ -13,7 +13,12 @@ export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onBack()} />
       )}
       <View style={styles.texts}>
-        <Text variant={compact ? 'heading' : 'title'} role="heading" numberOfLines={2}>
+        <Text
+          variant={compact ? 'heading' : 'title'}
+          role="heading"
+          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -2,6 +2,7 @@ export const colors = {
   background: '#2e2e2e',
   surface: '#1c1c1c',
   raised: '#484848',
+  selected: '#3d3d3d',
   cream: '#fff3e5',
   muted: '#c4bbb0',
   faint: '#a39d95',
@@ -60,6 +61,9 @@ export const type = {
 
 /** The largest system text scale that the layouts follow. */
 export const MAX_FONT_SCALE = 1.5;
+
+/** The largest scale for titles, chips and tabs, which cannot take more lines. */
+export const TIGHT_FONT_SCALE = 1.15;
 
 /** Lifts a control off the map. */
 export const floating = {

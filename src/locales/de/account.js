@@ -37,7 +37,7 @@ export default {
     display: 'Anzeige',
     language: { label: 'Sprache', en: 'English', de: 'Deutsch' },
     units: { label: 'Einheiten', metric: 'Metrisch', us: 'US' },
-    mapMode: { label: 'Karte', auto: 'Automatisch', day: 'Tag', night: 'Nacht' },
+    mapMode: { label: 'Karte', auto: 'Auto', day: 'Tag', night: 'Nacht' },
     device: 'Dieses Gerät',
     password: {
       title: 'Passwort ändern',

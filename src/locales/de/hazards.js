@@ -20,7 +20,7 @@ export default {
     },
     advice: {
       noSource:
-        'Der Server Ihrer Organisation hat für diese Ebene keine Quelle. Wenden Sie sich an Ihre Administration.',
+        'Der Server Ihrer Organisation hat für diese Ebene keine Quelle. Wer ihn betreibt, kann eine einrichten.',
       offline:
         'Die Daten werden geladen, sobald eine Verbindung besteht, und bleiben dann auf dem Gerät.',
       failing: 'Die Quelle liefert nicht. Cordon versucht es weiter.',

@@ -7,7 +7,7 @@ export default {
     status: { active: 'Laufend', closed: 'Beendet' },
     statusLabel: 'Status',
     search: 'Einsätze durchsuchen',
-    empty: 'Keine Einsätze – legen Sie einen an',
+    empty: 'Keine Einsätze – jetzt anlegen',
     emptyHint: 'Alarme der Leitstelle erscheinen hier von selbst.',
     emptyForMember:
       'Die Einsatzleitung legt ihn an. Alarme der Leitstelle erscheinen hier von selbst.',

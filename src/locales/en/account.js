@@ -36,7 +36,7 @@ export default {
     display: 'Display',
     language: { label: 'Language', en: 'English', de: 'Deutsch' },
     units: { label: 'Units', metric: 'Metric', us: 'US' },
-    mapMode: { label: 'Map', auto: 'Automatic', day: 'Day', night: 'Night' },
+    mapMode: { label: 'Map', auto: 'Auto', day: 'Day', night: 'Night' },
     device: 'This device',
     password: {
       title: 'Change password',

@@ -16,7 +16,7 @@ export default {
     section: {
       folders: 'Folders',
       documents: 'Documents',
-      favourites: 'Favourites',
+      favourites: 'Favorites',
       recent: 'Recently opened',
     },
     state: {
@@ -60,8 +60,8 @@ export default {
     options: 'List options',
     actionsFor: 'Actions for {{name}}',
     action: {
-      favourite: 'Add to favourites',
-      unfavourite: 'Remove from favourites',
+      favourite: 'Add to favorites',
+      unfavourite: 'Remove from favorites',
       showFolder: 'Show in folder',
       rename: 'Rename',
       move: 'Move',

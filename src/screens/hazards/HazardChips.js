@@ -2,7 +2,16 @@ import compact from 'lodash/compact.js';
 import { StyleSheet, View } from 'react-native';
 import { distanceM } from '../../../domain/geo.js';
 import { oppositeDeg } from '../../../domain/plume.js';
-import { colors, Icon, pill, radius, space, Text, Touchable } from '../../components/index.js';
+import {
+  colors,
+  Icon,
+  pill,
+  radius,
+  space,
+  Text,
+  TIGHT_FONT_SCALE,
+  Touchable,
+} from '../../components/index.js';
 import { useAppStore, useServices } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { siteOf } from '../../services/hazards/focus.js';
@@ -22,7 +31,7 @@ function Chip({ layer, icon, text, time }) {
   return (
     <Touchable style={styles.chip} onPress={() => open || peek(layer)}>
       {icon || <Icon name={LAYER_ICONS[layer]} size={20} />}
-      <Text variant="label" style={styles.text}>
+      <Text variant="label" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.text}>
         {text}
       </Text>
       <StaleTag layer={layer} time={time} />

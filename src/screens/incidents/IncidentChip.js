@@ -1,6 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { runningS } from '../../../domain/situation/incident.js';
-import { colors, Icon, pill, space, Text, Touchable, useNow } from '../../components/index.js';
+import {
+  colors,
+  Icon,
+  pill,
+  space,
+  Text,
+  TIGHT_FONT_SCALE,
+  Touchable,
+  useNow,
+} from '../../components/index.js';
 import { useAppStore, useHasRole } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { isOpen } from '../../stores/map/tools.js';
@@ -11,11 +20,21 @@ function Chip({ icon, color, title, time, label = title, onPress }) {
     <View style={styles.room}>
       <Touchable label={label} onPress={onPress} style={styles.chip}>
         <Icon name={icon} size={20} color={color} />
-        <Text variant="strong" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {time && (
-          <Text variant="caption" tone="muted" style={styles.time}>
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+            style={styles.time}
+          >
             · {time}
           </Text>
         )}

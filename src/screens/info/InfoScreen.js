@@ -10,14 +10,13 @@ import { LibraryPane } from './list/LibraryPane.js';
 import { ListActions } from './list/ListActions.js';
 import { useSummary } from './list/useSummary.js';
 import { useTree } from './useDocuments.js';
-import { useLowScreen } from './useLowScreen.js';
 import { useOpenDocument } from './useOpenDocument.js';
 import { ViewerPane } from './ViewerPane.js';
 
 export function InfoScreen({ navigation, route }) {
   const { t } = useText();
-  const low = useLowScreen();
-  const split = useAppearance().wide && !low;
+  const { wide, low } = useAppearance();
+  const split = wide && !low;
   const tree = useTree();
   const admin = useHasRole('admin');
   const [path, setPath] = useState(route.params?.folder ?? '');

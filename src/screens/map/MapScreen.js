@@ -19,7 +19,7 @@ import { useMapMargins } from './useMapMargins.js';
 
 export function MapScreen() {
   const { resize, setBaseMap, setCover } = useServices().map.getState();
-  const { wide } = useAppearance();
+  const { wide, low } = useAppearance();
   const margins = useMapMargins();
   const focused = useIsFocused();
   const baseMap = useBaseMap();
@@ -33,7 +33,9 @@ export function MapScreen() {
 
   const barBottom = margins.top + topBarHeight;
   const topArea = useMemo(() => ({ barBottom, report: setToolTop }), [barBottom]);
-  const top = toolTop?.bottom ?? barBottom;
+  // On a phone held sideways, a side panel also takes the search bar's room.
+  const searchYields = wide && low && toolOpen;
+  const top = toolTop?.bottom ?? (searchYields ? margins.top - space.sm : barBottom);
   const left = sheet?.left ?? 0;
   const bottom = toolOpen ? (sheet?.bottom ?? 0) : margins.bottom + bottomBarHeight;
   // On a wide screen the bars keep to the left, and leave the map its whole height.
@@ -60,7 +62,12 @@ export function MapScreen() {
         {!toolOpen && <BottomBar onHeight={setBottomBarHeight} />}
         {(wide || !sheet?.whole) && <MapButtons />}
         {!toolTop?.replace && !sheet?.whole && (
-          <TopBar baseMap={baseMap} toolOpen={toolOpen} onHeight={setTopBarHeight} />
+          <TopBar
+            withSearch={!searchYields}
+            baseMap={baseMap}
+            toolOpen={toolOpen}
+            onHeight={setTopBarHeight}
+          />
         )}
         <ToolHost top={top} onCover={setSheet} />
       </TopArea>

@@ -8,6 +8,7 @@ import { HazardWarnings } from './HazardWarnings.js';
 import { LastStretch } from './LastStretch.js';
 
 const SURROUNDINGS_M = 150;
+const HOUSES_SHOW_FROM = 15;
 
 /** What a crew needs as it gets off: the plans of the place, and water. */
 export function ArrivedSheet({ onClose }) {
@@ -15,7 +16,7 @@ export function ArrivedSheet({ onClose }) {
   const to = useAppStore('guidance', (guidance) => guidance.to);
   const fit = useAppStore('map', (map) => map.fit);
   useEffect(() => {
-    fit(growBbox(bboxOf([to]), SURROUNDINGS_M));
+    fit(growBbox(bboxOf([to]), SURROUNDINGS_M), { minZoom: HOUSES_SHOW_FROM });
   }, [fit, to]);
 
   return (

@@ -5,7 +5,7 @@ import { useText } from '../../context/text.js';
 const CHOICES = {
   language: ['en', 'de'],
   units: ['metric', 'us'],
-  mapMode: ['auto', 'day', 'night'],
+  mapMode: ['day', 'night', 'auto'],
 };
 
 export function DisplayCard() {

@@ -1,6 +1,14 @@
 import sumBy from 'lodash/sumBy.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, Icon, radius, space, Text, Touchable } from '../../../components/index.js';
+import {
+  colors,
+  Icon,
+  radius,
+  space,
+  Text,
+  TIGHT_FONT_SCALE,
+  Touchable,
+} from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { aeglLevelOf } from '../../../services/hazards/plumeForm.js';
 
@@ -29,13 +37,21 @@ export function PageTabs({ form, page, wrong, onChange }) {
         style={[styles.tab, chosen && styles.chosen]}
         onPress={() => onChange(name)}
       >
-        <Text variant="caption" tone={chosen ? 'dark' : 'muted'}>
+        <Text
+          variant="caption"
+          tone={chosen ? 'dark' : 'muted'}
+          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+        >
           {text.t(`plume.page.${name}`)}
         </Text>
         {wrong.includes(name) ? (
           <Icon name="alert-circle" size={18} tone={chosen ? 'dark' : 'danger'} />
         ) : (
-          <Text variant="label" tone={chosen ? 'dark' : tone}>
+          <Text
+            variant="label"
+            tone={chosen ? 'dark' : tone}
+            maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+          >
             {form.run ? summarize(form, text) : '–'}
           </Text>
         )}

@@ -8,7 +8,7 @@ import { useToolShown } from '../../map/toolShown.js';
 import { useMapGestures } from '../../map/useMapGestures.js';
 import { useSave } from '../useSave.js';
 import { ItemFacts } from './ItemFacts.js';
-import { useSelectAt, useSelected } from './useSelection.js';
+import { useSelectAt, useSelected, useSignKeptInView } from './useSelection.js';
 import { Workbench } from './Workbench.js';
 
 function ReadOnly({ onClose }) {
@@ -25,6 +25,7 @@ export function ItemTool({ id }) {
   const dialogs = useDialogs();
   const save = useSave();
   const shown = useToolShown();
+  useSignKeptInView(shown);
 
   // The undo button leaves with this tool, so a deletion offers its own.
   const leave = useEffectEvent((lastId) => {

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useAppStore, useServices } from '../../../context/services.js';
 import { itemAt } from '../../../services/incidents/itemAt.js';
 
@@ -8,6 +9,20 @@ export function useSelected() {
     'situation',
     ({ items }) => (selectedId && items.find(({ id }) => id === selectedId)) ?? null,
   );
+}
+
+/** Moves the map when the selected sign's own sheet has come to lie over it. */
+export function useSignKeptInView(shown) {
+  const { pointOf, moveTo } = useServices().map.getState();
+  const selected = useSelected();
+  const cover = useAppStore('map', (map) => map.cover);
+  const size = useAppStore('map', (map) => map.size);
+  const reveal = useEffectEvent(() => {
+    if (!shown || !selected?.symbolCode) return;
+    const { x, y } = pointOf(selected);
+    if (x < cover.left || y > size.height - cover.bottom) moveTo({ center: selected });
+  });
+  useEffect(() => reveal(), [cover]);
 }
 
 /** Gives the function that selects the item under a tap on the map, or nothing if there is none. */

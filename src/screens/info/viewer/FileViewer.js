@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Notice, space, TitleBar } from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
 import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
-import { useLowScreen } from '../useLowScreen.js';
 import { Contents } from './Contents.js';
 import { Controls } from './Controls.js';
 import { FindBar } from './FindBar.js';
@@ -26,7 +26,7 @@ export function FileViewer(props) {
   const { title, document, textPath, previewPath, outdated, onPage } = props;
   const { t } = useText();
   const { keepAwake } = useServices().device;
-  const low = useLowScreen();
+  const { low } = useAppearance();
   const viewing = useViewing(props, low ? 'width' : 'page');
   const { loaded, page, pageCount, outline } = viewing;
   const [finding, setFinding] = useState(Boolean(props.initialQuery));

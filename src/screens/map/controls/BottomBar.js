@@ -8,6 +8,7 @@ import {
   space,
   target,
   Text,
+  TIGHT_FONT_SCALE,
   Touchable,
   widths,
 } from '../../../components/index.js';
@@ -20,7 +21,7 @@ function BarButton({ icon, label, onPress }) {
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} />
-      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

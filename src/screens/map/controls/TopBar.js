@@ -12,7 +12,7 @@ import { OfflineBadge } from './OfflineBadge.js';
 import { SearchButton } from './SearchButton.js';
 
 /** On a wide screen the chips stand beside the search, so that a side panel has more height. */
-export function TopBar({ baseMap, toolOpen, onHeight }) {
+export function TopBar({ baseMap, toolOpen, withSearch, onHeight }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const { top, left, right } = useMapMargins();
@@ -21,7 +21,14 @@ export function TopBar({ baseMap, toolOpen, onHeight }) {
     <View style={[styles.chips, wide && styles.beside]}>
       <IncidentChip />
       <OfflineBadge />
-      <HazardChips />
+      {/* Where the map has room, they leave the first line to the incident's title. */}
+      {wide || toolOpen ? (
+        <HazardChips />
+      ) : (
+        <View style={[styles.chips, styles.ownLine]}>
+          <HazardChips />
+        </View>
+      )}
     </View>
   );
   return (
@@ -30,15 +37,17 @@ export function TopBar({ baseMap, toolOpen, onHeight }) {
         style={[styles.column, wide ? styles.panel : styles.whole]}
         onLayout={({ nativeEvent: { layout } }) => layout.height && onHeight(layout.height)}
       >
-        <View style={styles.row}>
-          <SearchButton onPress={() => peek('search')} />
-          <IconButton
-            overMap
-            icon="layers"
-            label={t('layers.title')}
-            onPress={() => peek('layers')}
-          />
-        </View>
+        {withSearch && (
+          <View style={styles.row}>
+            <SearchButton onPress={() => peek('search')} />
+            <IconButton
+              overMap
+              icon="layers"
+              label={t('layers.title')}
+              onPress={() => peek('layers')}
+            />
+          </View>
+        )}
         {!wide && chips}
         {!toolOpen && baseMap.status === 'missing' && <BaseMapNotice {...baseMap} />}
         {!toolOpen && <GetReadyPrompt />}
@@ -57,5 +66,6 @@ const styles = StyleSheet.create({
   whole: { flex: 1 },
   row: { ...loose, flexDirection: 'row' },
   chips: { ...loose, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  ownLine: { width: '100%' },
   beside: { flex: 1, paddingTop: space.xs },
 });

@@ -1,6 +1,14 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, radius, space, Text, tones, Touchable } from '../../../components/index.js';
+import {
+  Icon,
+  radius,
+  space,
+  Text,
+  TIGHT_FONT_SCALE,
+  tones,
+  Touchable,
+} from '../../../components/index.js';
 import { useAppStore } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
@@ -28,10 +36,10 @@ export function NearestWater({ point }) {
       style={styles.line}
     >
       <Icon name="water" size={20} tone="water" />
-      <Text variant="strong" style={styles.kind}>
+      <Text variant="strong" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.kind}>
         {kind}
       </Text>
-      <Text variant="strong" tone="water">
+      <Text variant="strong" tone="water" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
         {way}
       </Text>
       <Icon name="chevron-forward" size={20} />

@@ -1,0 +1,130 @@
+import { fromPosition } from '../../../domain/geojson.js';
+import { pageIsDrawn } from '../library/steps.mjs';
+import { pickFiles } from '../support/files.mjs';
+import { field, setAirplane, setSwitches, shown, signIn } from '../support/index.mjs';
+import { jumpTo, longPress, sourceFeatures } from '../support/map.mjs';
+import { getReady } from '../support/regions.mjs';
+import { stageFire } from './scene.mjs';
+
+const [BACK, CLOSE, DONE] = ['common.back', 'common.close', 'common.done'];
+const MORE = 'map.bar.more';
+
+const type =
+  (key, text) =>
+  ({ page, t }) =>
+    field(page, t(key)).fill(text);
+const see =
+  (key) =>
+  ({ page, t }) =>
+    shown(page, t(key)).waitFor();
+const airplane =
+  (on) =>
+  ({ page }) =>
+    setAirplane(page, on);
+const biometrics =
+  (outcome) =>
+  ({ page }) =>
+    setSwitches(page, { biometrics: outcome });
+const restart = ({ page }) => page.reload();
+const firstPage = ({ page }) => pageIsDrawn(page, 1);
+const standAt =
+  (name) =>
+  ({ page, station }) => {
+    const { lat, lon } = station.town.objects.find((object) => object.name === name);
+    return setSwitches(page, { position: { lat, lon, headingDeg: null, speedMs: 0 } });
+  };
+
+async function holdSign({ page }) {
+  const signs = await Promise.all(
+    ['fresh', 'settled'].map((age) => sourceFeatures(page, `situation-${age}-signs`)),
+  );
+  const spot = fromPosition(signs.flat()[0].geometry.coordinates);
+  await jumpTo(page, spot);
+  await longPress(page, spot);
+}
+
+function importList({ page, t, station }) {
+  const { lat, lon } = station.town.center;
+  const content = `lat,lon,kind\n${lat},${lon},pillar\n${lat + 0.00123},${lon},cistern\n,${lon},pillar`;
+  return pickFiles(page, t('placeList.import'), { 'waterworks.csv': content });
+}
+
+/** A row names a screen, then the steps to it from the row above. Later tours start on the map. */
+// prettier-ignore
+export const TOURS = {
+  start: [
+    ['sign-in', see('auth.issued')],
+    ['first-view', ({ page, station }) => signIn(page, station.loginOf('admin')), see('regions.prompt.offer')],
+    ['unlock', ({ page }) => getReady(page), biometrics('failed'), restart, see('auth.failed')],
+    ['no-incidents', biometrics('ok'), 'auth.unlock', MORE, 'more.Incidents.title'],
+    ['alarm', BACK, BACK, standAt('Fire station 1'), ({ station, title }) => stageFire(station, title), see('alarm.open')],
+    ['choose-incident', 'alarm.dismiss', 'incident.choose'],
+    ['plume', CLOSE, 'layers.title', see('hazards.layer.weather'), 'hazards.open.plume', see('plume.estimate')],
+    ['plume-incident', 'common.save', see('plume.whichIncident')],
+    ['plume-saved', /^Warehouse fire/, see('plume.saved')],
+  ],
+  incident: [
+    ['incident-sheet', 'incident.chip'],
+    ['incident', 'incident.details'],
+    ['incident-log', 'incident.log'],
+    ['incident-editor', 'incident.overview', 'incident.edit'],
+    ['pick-point', 'incident.location'],
+    ['draw', CLOSE, CLOSE, 'map.bar.draw', 'draw.mode.circle'],
+    ['symbols', DONE, 'map.bar.symbols'],
+    ['symbol', DONE, holdSign],
+    ['navigation', DONE, 'map.bar.navigate', see('route.recenter')],
+    ['arrived', standAt('Mill Street depot'), see('route.arrived')],
+    ['map-offline', DONE, airplane(true), see('map.offline')],
+  ],
+  map: [
+    ['search', airplane(false), /^(Search|Suche)/],
+    ['search-results', type('search.hint', 'mill')],
+    ['object', /^Mill Street depot/],
+    ['object-editor', 'placeEditor.objects.edit'],
+    ['layers', CLOSE, 'layers.title'],
+    ['weather', 'hazards.open.weather'],
+    ['radar', CLOSE, 'layers.title', 'hazards.open.radar'],
+    ['map', CLOSE],
+  ],
+  library: [
+    ['library', 'map.bar.info'],
+    ['library-menu', 'info.actionsFor'],
+    ['library-move', 'info.action.move'],
+    ['library-deleted', BACK, 'info.options', 'info.action.deleted'],
+    ['library-search', BACK, type('info.search.label', 'solvent')],
+    ['viewer-find', /^Mill Street depot, fire plan$/, firstPage],
+    ['viewer-contents', 'viewer.contents'],
+  ],
+  more: [
+    ['more', MORE],
+    ['incidents', 'more.Incidents.title'],
+    ['gauges', BACK, 'more.Gauges.title'],
+    ['gauge', /^Harbour pier/],
+  ],
+  regions: [
+    ['regions', MORE, 'more.Regions.title'],
+    ['region-editor', 'regions.editor.new'],
+  ],
+  admin: [
+    ['admin', MORE, 'more.Admin.title'],
+    ['map-data', 'admin.areas.mapData'],
+    ['keys', BACK, 'admin.areas.keys'],
+    ['feeds', BACK, 'admin.areas.feeds'],
+    ['record', BACK, 'admin.areas.record'],
+    ['hydrants', BACK, 'admin.areas.hydrants'],
+    ['list-import', importList, see('lists.columns')],
+    ['users', BACK, BACK, 'admin.areas.users'],
+    ['user', 'admin.users.add'],
+  ],
+  settings: [
+    ['settings', MORE, 'more.Settings.title'],
+    ['unsynced', 'unsynced.title'],
+    ['vehicle', BACK, 'vehicle.title'],
+    ['password', BACK, 'settings.password.title'],
+    ['storage', BACK, 'settings.storage.title'],
+    ['log', BACK, 'settings.log.title'],
+    ['about', BACK, 'settings.about.title'],
+    ['licences', 'settings.about.licences'],
+    ['sign-out', BACK, BACK, 'signOut.label'],
+  ],
+};
