@@ -8,6 +8,7 @@ import { startNode } from '../dev/machine/processes.mjs';
 
 const nodeTests = (...folders) => [
   '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
+  '--disable-warning=ExperimentalWarning',
   '--test',
   '--test-reporter=spec',
   // More files at once would use up a default PostgreSQL's connections.

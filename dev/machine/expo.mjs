@@ -45,5 +45,7 @@ export async function servePreview(port) {
 
 export async function exportPreview(folder) {
   await copyVendorFiles();
-  await startExpo(['export', 'dev', '-p', 'web', '--output-dir', folder]).succeeded();
+  await startExpo(['export', '-p', 'web', '--output-dir', folder], {
+    cwd: inRepo('dev'),
+  }).succeeded();
 }
