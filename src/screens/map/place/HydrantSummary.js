@@ -1,29 +1,33 @@
 import { StyleSheet, View } from 'react-native';
-import { space, Text, Touchable } from '../../../components/index.js';
+import { Card, space, Text, Touchable } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { HydrantNumber, supplyOf, wayTo } from './HydrantRow.js';
 
-/** A line for each hydrant. The lines are too low for a glove, so together they are one control. */
+/** A line for each hydrant. The lines are too low for a glove, so the card is one control. */
 export function HydrantSummary({ nearest, onPress }) {
   const text = useText();
   return (
-    <Touchable aria-expanded={false} onPress={onPress} style={styles.list}>
-      {nearest.map((found, index) => {
-        const { hydrant } = found;
-        const tone = hydrant.status === 'defect' ? 'faint' : 'plain';
-        const facts = [text.t(`hydrant.kind.${hydrant.kind}`), supplyOf(hydrant, text)];
-        return (
-          <View key={hydrant.id} style={styles.line}>
-            <HydrantNumber number={index + 1} hydrant={hydrant} size={24} />
-            <Text tone={tone} style={styles.facts}>
-              {facts.filter(Boolean).join(' · ')}
-            </Text>
-            <Text variant="strong" tone={tone}>
-              {wayTo(found, text)}
-            </Text>
-          </View>
-        );
-      })}
+    <Touchable aria-expanded={false} onPress={onPress}>
+      <Card title={text.t('place.nearestHydrants')} icon="chevron-down">
+        <View style={styles.list}>
+          {nearest.map((found, index) => {
+            const { hydrant } = found;
+            const tone = hydrant.status === 'defect' ? 'faint' : 'plain';
+            const facts = [text.t(`hydrant.kind.${hydrant.kind}`), supplyOf(hydrant, text)];
+            return (
+              <View key={hydrant.id} style={styles.line}>
+                <HydrantNumber number={index + 1} hydrant={hydrant} size={24} />
+                <Text tone={tone} style={styles.facts}>
+                  {facts.filter(Boolean).join(' · ')}
+                </Text>
+                <Text variant="strong" tone={tone}>
+                  {wayTo(found, text)}
+                </Text>
+              </View>
+            );
+          })}
+        </View>
+      </Card>
     </Touchable>
   );
 }

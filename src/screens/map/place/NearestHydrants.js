@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hoseLengthM } from '../../../../domain/hoses.js';
 import { Card, space, Text } from '../../../components/index.js';
 import { useAppStore } from '../../../context/services.js';
@@ -38,19 +38,19 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
   useMapLayer('nearest', ORDER.selection, shown ? description : null);
 
   const title = t('place.nearestHydrants');
-  const card = { title, role: 'group', 'aria-label': title };
+  const group = { role: 'group', 'aria-label': title };
   if (brief && !opened && nearest.length > 0) {
     return (
-      <Card {...card} icon="chevron-down">
+      <View {...group}>
         <HydrantSummary nearest={nearest} onPress={() => setOpened(true)} />
-      </Card>
+      </View>
     );
   }
 
   const length = format.distance(hoseLengthM(units));
   const note = nearest.length ? t('place.hoseNote', { length }) : t('place.noHydrants');
   return (
-    <Card {...card} icon="water">
+    <Card {...group} title={title} icon="water">
       {nearest.map((found, index) => (
         <HydrantRow
           key={found.hydrant.id}

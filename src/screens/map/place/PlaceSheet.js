@@ -47,7 +47,7 @@ export function PlaceSheet({ place: opened }) {
 
   return (
     <Sheet
-      roomy={kind === 'object'}
+      roomy={object?.documentIds.length > 1}
       title={place.title}
       subtitle={subtitle}
       onClose={closeTool}
