@@ -31,11 +31,11 @@ export function MapScreen() {
   const [toolTop, setToolTop] = useState(null);
   const [sheet, setSheet] = useState(null);
 
-  const barBottom = margins.top + topBarHeight;
-  const topArea = useMemo(() => ({ barBottom, report: setToolTop }), [barBottom]);
   // On a phone held sideways, a side panel also takes the search bar's room.
   const searchYields = wide && low && toolOpen;
-  const top = toolTop?.bottom ?? (searchYields ? margins.top - space.sm : barBottom);
+  const barBottom = margins.top + (searchYields ? -space.sm : topBarHeight);
+  const topArea = useMemo(() => ({ barBottom, report: setToolTop }), [barBottom]);
+  const top = toolTop?.bottom ?? barBottom;
   const left = sheet?.left ?? 0;
   const bottom = toolOpen ? (sheet?.bottom ?? 0) : margins.bottom + bottomBarHeight;
   // On a wide screen the bars keep to the left, and leave the map its whole height.

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, IconButton, radius, space, Text } from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
 import { useAppStore, useHasRole, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { OfflineBadge } from '../../map/controls/OfflineBadge.js';
@@ -53,7 +54,8 @@ export function Workbench({ hint, children }) {
   const selected = useSelected();
   const canCommand = useHasRole('commander');
   const shown = useToolShown();
-  const short = useWindowDimensions().height < SEARCH_STAYS_FROM;
+  const { wide } = useAppearance();
+  const short = useWindowDimensions().height < SEARCH_STAYS_FROM && !wide;
 
   useEffect(() => {
     if (!shown) return;
