@@ -38,7 +38,7 @@ export function* checkList(table, { collection, regions = [], choices = {} }) {
   const warn = (code) => (warnings[code] ??= []).push(lines[at]);
   const readPosition = createPositionReader(plan);
   const { fill, words } = ROW_FILLERS[collection](plan, choices, warn);
-  const isRepeat = createRepeatTest(rows.length);
+  const isRepeat = createRepeatTest();
 
   function take(cells) {
     if (cells.length > width && !isBlankRow(cells.slice(width))) return 'extra_cells';

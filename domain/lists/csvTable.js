@@ -65,17 +65,19 @@ export function* csvTable(original) {
   const text = withoutEmptyEnd(original.replaceAll('\r\n', '\n').replaceAll('\r', '\n'));
   const header = findHeader(text);
   let rows = [];
-  const lines = [];
+  let lines = [];
   let { line, offset } = header;
   while (offset < text.length) {
     const { slice, data, errors } = parseSlice(text, offset, header.delimiter);
     const spansLines = slice.includes('"') && slice.split('\n').length > data.length;
     const first = rows.length;
     rows = rows.concat(data);
+    const starts = new Array(data.length);
     for (let at = 0, count = data.length; at < count; at++) {
-      lines[first + at] = line;
+      starts[at] = line;
       line += spansLines ? data[at].join('').split('\n').length : 1;
     }
+    lines = lines.concat(starts);
     // A stray quote that swallows the following lines would lose their rows unseen.
     const open = errors.find(
       ({ code, row }) => code === 'MissingQuotes' || data[row].join('').includes('\n'),

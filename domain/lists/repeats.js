@@ -1,20 +1,13 @@
-/**
- * A test of whether an item equals one that it was given before, for up to `most` items. It probes
- * a fixed table by position, since a growing Map costs a third of a whole check without a JIT.
- */
-export function createRepeatTest(most) {
-  const size = 2 * most + 1;
-  const table = new Array(size);
-  const sharingASpot = new Set();
+import isEqual from 'lodash/isEqual.js';
+
+/** A test of whether an item equals the last one that it was given at the same position. */
+export function createRepeatTest() {
+  const bySpot = new Map();
   return (item) => {
-    const { lat, lon } = item;
-    let slot = (((lat * 1e7) ^ (lon * 7e9)) & 0x3fffffff) % size;
-    for (let other = table[slot]; other; other = table[(slot = (slot + 1) % size)]) {
-      if (other.lat !== lat || other.lon !== lon) continue;
-      const known = sharingASpot.add(JSON.stringify(other)).size;
-      return sharingASpot.add(JSON.stringify(item)).size === known;
-    }
-    table[slot] = item;
-    return false;
+    // A small integer is the one key that costs no allocation.
+    const spot = ((item.lat * 1e7) ^ (item.lon * 7e9)) & 0x3fffffff;
+    const earlier = bySpot.get(spot);
+    bySpot.set(spot, item);
+    return earlier !== undefined && isEqual(earlier, item);
   };
 }

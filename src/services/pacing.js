@@ -15,9 +15,10 @@ export function coalesce(work) {
   };
 }
 
-const SLICE_MS = 8;
+// Each pause costs up to a frame, so shorter slices would leave the work mostly waiting.
+const SLICE_MS = 24;
 
-/** Returns a function to await in a long loop. It breathes once half a frame has been used. */
+/** Returns a function to await in a long loop. It breathes once a slice of time has been used. */
 export function createPacer() {
   let since = performance.now();
   return async () => {

@@ -5,7 +5,7 @@ import { createPacer } from '../pacing.js';
 import { readSealed, sealed, writeWhole } from '../storage/sealedFiles.js';
 
 const FOLDER = 'records';
-const READ_TOGETHER = 4;
+const READ_TOGETHER = 24;
 
 const nameOf = (seal) => `${seal}.json`;
 const pathOf = (seal) => `${FOLDER}/${nameOf(seal)}`;
