@@ -76,7 +76,12 @@ await runScript(async () => {
         CORS_ORIGINS: `http://localhost:${previewPort},http://127.0.0.1:${previewPort}`,
       },
     });
-    const alarmKey = await renewAlarmKey(backend.url);
+    // Somebody who tries the demo may change the admin's password or role.
+    const alarmKey = await renewAlarmKey(backend.url).catch(() =>
+      console.warn(
+        `Test alarms need the demo's admin login; drop the database ${database} to get it back.`,
+      ),
+    );
     const preview = {
       backendUrl: backend.url,
       tilesUrl: tiles.url,
