@@ -1,13 +1,16 @@
-import isEqual from 'lodash/isEqual.js';
-
-/** A test of whether an item equals the last one that it was given at the same position. */
+/** A test of whether an item equals one that it was given before. */
 export function createRepeatTest() {
-  const bySpot = new Map();
+  const firstAt = new Map();
+  const sharingASpot = new Set();
   return (item) => {
-    // A small integer is the one key that costs no allocation.
+    // A small integer is the one key that costs no allocation, and few rows share theirs.
     const spot = ((item.lat * 1e7) ^ (item.lon * 7e9)) & 0x3fffffff;
-    const earlier = bySpot.get(spot);
-    bySpot.set(spot, item);
-    return earlier !== undefined && isEqual(earlier, item);
+    const first = firstAt.get(spot);
+    if (!first) {
+      firstAt.set(spot, item);
+      return false;
+    }
+    const known = sharingASpot.add(JSON.stringify(first)).size;
+    return sharingASpot.add(JSON.stringify(item)).size === known;
   };
 }
