@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { CardSlice } from './Card.js';
+import { LongList } from './LongList.js';
 
 // The list would otherwise put a new first row above its visible top.
 const FROM_THE_TOP = { disabled: true };
@@ -8,7 +8,7 @@ const idOf = ({ id }, index) => id ?? String(index);
 /** One card of any number of rows. `renderRow(item, index)` draws those in view. */
 export function RowList({ data, renderRow, ...props }) {
   return (
-    <FlashList
+    <LongList
       data={data}
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"

@@ -10,6 +10,7 @@ export { FormChoice, FormField, useSchemaForm } from './Form.js';
 export { Icon } from './Icon.js';
 export { IconButton } from './IconButton.js';
 export { Logo } from './Logo.js';
+export { LongList } from './LongList.js';
 export { Notice } from './Notice.js';
 export { ProgressBar } from './ProgressBar.js';
 export { Row } from './Row.js';

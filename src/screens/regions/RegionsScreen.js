@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
   IconButton,
+  LongList,
   Notice,
   Screen,
   space,
@@ -92,7 +92,7 @@ export function RegionsScreen({ navigation }) {
       actions={admin && <IconButton variant="dark" style={styles.add} {...add} />}
     >
       <SplitView detail={<RegionsOverview regions={list} />}>
-        <FlashList
+        <LongList
           data={list.map((region) => ({ region, download: downloads[region.id] }))}
           keyExtractor={({ region }) => region.id}
           renderItem={renderRegion}

@@ -1,7 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, CardSlice, CardStrip, EmptyState, Notice, space } from '../../components/index.js';
+import {
+  Button,
+  CardSlice,
+  CardStrip,
+  EmptyState,
+  LongList,
+  Notice,
+  space,
+} from '../../components/index.js';
 import { useAppStore } from '../../context/services.js';
 import { useText } from '../../context/text.js';
 import { ResultRow } from './ResultRow.js';
@@ -39,7 +46,7 @@ export function SearchResults({ text, results, busy, origin, bottom, onChoose })
   return (
     <View role="group" aria-label={title} style={[styles.list, styles.margins]}>
       <CardStrip title={title} />
-      <FlashList
+      <LongList
         ref={list}
         data={results}
         keyboardShouldPersistTaps="handled"

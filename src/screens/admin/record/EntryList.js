@@ -1,7 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, CardSlice, CardStrip, space, useBusy } from '../../../components/index.js';
+import {
+  Button,
+  CardSlice,
+  CardStrip,
+  LongList,
+  space,
+  useBusy,
+} from '../../../components/index.js';
 import { useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
 import { EntryRow } from './EntryRow.js';
@@ -42,7 +48,7 @@ export function EntryList({ newest }) {
     />
   );
   return (
-    <FlashList
+    <LongList
       data={entries}
       keyExtractor={({ id }) => String(id)}
       renderItem={renderEntry}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardSlice, CardStrip, space } from '../../../components/index.js';
+import { CardSlice, CardStrip, LongList, space } from '../../../components/index.js';
 
 const STAY_AT_TOP = { disabled: true };
 
@@ -37,7 +36,7 @@ export function CardList({ topic, sections, renderRow }) {
     );
   };
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={lines}
       renderItem={renderLine}

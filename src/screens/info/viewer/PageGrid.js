@@ -1,8 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import range from 'lodash/range.js';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, Icon, radius, space, Text, Touchable } from '../../../components/index.js';
+import {
+  colors,
+  Icon,
+  LongList,
+  radius,
+  space,
+  Text,
+  Touchable,
+} from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { PagePreview } from '../PagePreview.js';
 
@@ -32,7 +39,7 @@ export function PageGrid({ previewPath, page, pageCount, onPage }) {
       onLayout={(event) => setColumns(Math.floor(event.nativeEvent.layout.width / CELL_WIDTH))}
     >
       {columns > 0 && (
-        <FlashList
+        <LongList
           data={pages}
           numColumns={columns}
           renderItem={renderPage}
