@@ -2,6 +2,7 @@ import pick from 'lodash/pick.js';
 import { Card, Row, useDialogs } from '../../../components/index.js';
 import { useAppStore, useHasRole, useServices } from '../../../context/services.js';
 import { useText } from '../../../context/text.js';
+import { COLLECTION_OF } from '../../../services/map/place.js';
 
 function PinRows({ place }) {
   const { t } = useText();
@@ -75,7 +76,7 @@ export function PlaceAdminRows({ place }) {
       {place.kind === 'pin' ? (
         <PinRows place={place} />
       ) : (
-        <RecordRows collection={`${place.kind}s`} id={place.id} />
+        <RecordRows collection={COLLECTION_OF[place.kind]} id={place.id} />
       )}
     </Card>
   );
