@@ -1,20 +1,18 @@
 import upperFirst from 'lodash/upperFirst.js';
 import { coalesce } from './pacing.js';
-import { createEntries } from './storage/entries.js';
 import { shareAsFile } from './storage/scratch.js';
+import { createValues } from './storage/values.js';
 
-const FORMAT = 1;
-const KEY = 'log';
 const NO_FAULTS = ['cancelled', 'offline'];
 const MOST_LINES = 300;
 const MOST_CHARACTERS = 300;
 
 /** The app's last events. They stay on the device unless the user shares them. */
 export function createLog(device) {
-  const entries = createEntries(device.storage, FORMAT);
+  const values = createValues({ storage: device.storage });
   let lines = [];
   // A log that cannot be stored has nowhere to say so.
-  const store = coalesce(() => entries.set(KEY, lines).catch(() => {}));
+  const store = coalesce(() => values.set('log', lines).catch(() => {}));
 
   function add(level, text) {
     const message = upperFirst(text.slice(0, MOST_CHARACTERS));
@@ -38,7 +36,7 @@ export function createLog(device) {
     /** Newest first. */
     lines: () => lines,
     async load() {
-      lines = (await entries.get(KEY)) ?? [];
+      lines = await values.get('log');
     },
     clear() {
       lines = [];

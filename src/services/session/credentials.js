@@ -1,9 +1,8 @@
 import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { pack, unpack } from '../storage/entries.js';
+import { decode, definitionOf, encode } from '../storage/formats.js';
 
-const FORMAT = 1;
 const TOKEN = 'token';
 const VERIFIER = 'verifier';
 // What a phone's interpreter manages in about a second. The keychain is the verifier's real guard.
@@ -18,7 +17,8 @@ const derive = async (password, { salt, rounds }) =>
 /** What the keychain holds: the session token, and a hash that lets the password unlock offline. */
 export function createCredentials({ secrets, ids }) {
   let token = null;
-  const keep = (verifier) => secrets.set(VERIFIER, pack(FORMAT, verifier));
+  const definition = definitionOf('keychain', VERIFIER);
+  const storeVerifier = (verifier) => secrets.set(VERIFIER, encode(definition, verifier));
   return {
     /** Rejects while the keychain cannot be read, which is no reason to sign anyone out. */
     token: async () => (token ??= await secrets.get(TOKEN)),
@@ -32,14 +32,14 @@ export function createCredentials({ secrets, ids }) {
     async keepPassword(password) {
       await secrets.remove(VERIFIER);
       const recipe = { salt: ids.next(), rounds: ROUNDS };
-      await keep({ ...recipe, hash: await derive(password, recipe), tries: 0 });
+      await storeVerifier({ ...recipe, hash: await derive(password, recipe), tries: 0 });
     },
     /** True or false, or null when only the server can tell. */
     async isPassword(password) {
-      const verifier = unpack(FORMAT, await secrets.get(VERIFIER));
+      const verifier = decode(definition, await secrets.get(VERIFIER)).value;
       if (!verifier || verifier.tries >= OFFLINE_TRIES) return null;
       const right = verifier.hash === (await derive(password, verifier));
-      await keep({ ...verifier, tries: right ? 0 : verifier.tries + 1 });
+      await storeVerifier({ ...verifier, tries: right ? 0 : verifier.tries + 1 });
       return right;
     },
   };

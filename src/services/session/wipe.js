@@ -1,11 +1,10 @@
-import { createEntries } from '../storage/entries.js';
+import { createValues } from '../storage/values.js';
 import { queuedFiles, QUEUE_KEYS } from '../sync/queueEntries.js';
 import { SECRET_KEYS } from './credentials.js';
 
-const FORMAT = 1;
 const MARK = 'wipe';
 const PARKED = 'parked';
-const OF_THE_DEVICE = ['settings', MARK];
+const SURVIVES_A_WIPE = ['settings', MARK];
 
 const parkedPath = ({ userId, filePath }) => `${PARKED}/${userId}/${filePath}`;
 
@@ -17,21 +16,22 @@ async function moveIfThere(files, from, to) {
 export const removeSecrets = ({ secrets }) =>
   Promise.all(SECRET_KEYS.map((key) => secrets.remove(key)));
 
-/** The order of a wipe that was interrupted, or null. */
-export const unfinishedWipe = ({ storage }) => createEntries(storage, FORMAT).get(MARK);
+/** The order of a wipe that was interrupted, or null. One that cannot be read spares every queue. */
+export const unfinishedWipe = async ({ storage }) =>
+  (await storage.getItem(MARK)) && createValues({ storage }).get(MARK);
 
 /**
  * Removes all but the device's settings and the unsent work of accounts other than
- * `order.queueOf`. Files that wait in those queues are parked where the next account never looks.
+ * `order.queueOf`. Files that wait in those queues are moved to `parked/`, which no account reads.
  */
 export async function wipe({ device, log }, order) {
   const { files, storage } = device;
   // A full disk must not keep the wipe from starting.
-  await createEntries(storage, FORMAT)
+  await createValues({ storage })
     .set(MARK, order)
     .catch(() => {});
   const isKept = (key) =>
-    OF_THE_DEVICE.includes(key) ||
+    SURVIVES_A_WIPE.includes(key) ||
     (key.startsWith(QUEUE_KEYS) && !key.startsWith(`${QUEUE_KEYS}${order.queueOf}/`));
   await log.clear();
   await storage.multiRemove(['log', ...(await storage.getAllKeys()).filter((key) => !isKept(key))]);

@@ -16,7 +16,7 @@ const storable = ({ entry, receipt, ...edit }) => edit;
  * once the server has taken it, a `receipt`. `onChange` hears of each change, with the collections to show again.
  */
 export function createQueue({ device, log, ownerId }, onChange) {
-  const disk = createQueueEntries(device, ownerId);
+  const disk = createQueueEntries(device, ownerId, log);
   const inOrder = pLimit(1);
   const stored = byCollection();
   const storing = byCollection();
@@ -66,7 +66,6 @@ export function createQueue({ device, log, ownerId }, onChange) {
         if (edits) adopt([entry, edits]);
         else damaged.push(entry);
       }
-      if (damaged.length) log.error('an entry of the write queue is damaged');
     },
 
     isDamaged: () => damaged.length > 0,

@@ -1,38 +1,36 @@
+import max from 'lodash/max.js';
 import { createPacer } from '../pacing.js';
-import { createEntries } from '../storage/entries.js';
+import { createValues } from '../storage/values.js';
 import { batches } from './batches.js';
 
-const FORMAT = 1;
 // Android cannot read a row of more than 2 MB back.
 const ENTRY_SIZE = { count: 500, characters: 250_000 };
 const IDS_RESERVED = 1000;
+const ENTRIES = 'entry/';
+const FILE_PATH = /"filePath":"([^"]+)"/g;
 
 export const QUEUE_KEYS = 'queue/';
 
 /** An account's write queue in AsyncStorage: numbered entries, each a list of edits. */
-export function createQueueEntries({ storage, ids }, userId) {
-  const entries = createEntries(storage, FORMAT);
-  const root = `${QUEUE_KEYS}${userId}/`;
-  const prefix = `${root}entry/`;
-  const senderKey = `${root}sender`;
-  // Lists the entries of a save that is under way, since iOS writes one key at a time.
-  const unfinishedKey = `${root}unfinished`;
+export function createQueueEntries({ storage, ids }, userId, log) {
+  const values = createValues({ storage, log }, 'queue', userId);
   let sender;
   let lastEntry = 0;
   let lastEditId = 0;
 
+  // `unfinished` lists the entries of a save that is under way, since iOS writes one key at a time.
   async function dropUnfinished() {
-    const keys = await entries.get(unfinishedKey);
+    const keys = await values.get('unfinished');
     if (!keys) return;
     await storage.multiRemove(keys);
-    await entries.remove(unfinishedKey);
+    await values.remove('unfinished');
   }
 
   // The server takes an edit id that it has seen for a repeat, so none may be used again.
   async function reserveEditIds() {
     if (lastEditId <= sender.reservedUpTo) return;
     const reserved = { ...sender, reservedUpTo: lastEditId + IDS_RESERVED };
-    await entries.set(senderKey, reserved);
+    await values.set('sender', reserved);
     sender = reserved;
   }
 
@@ -40,36 +38,39 @@ export function createQueueEntries({ storage, ids }, userId) {
     deviceId: () => sender.deviceId,
     nextEditId: () => ++lastEditId,
 
-    /** `[key, edits]`, oldest first. The edits of a damaged entry are null. */
+    /** `[name, edits]`, oldest first. The edits of an entry that cannot be read are null. */
     async read() {
       await dropUnfinished();
-      sender = (await entries.get(senderKey)) ?? { deviceId: ids.next(), reservedUpTo: 0 };
-      const all = await entries.under(prefix);
-      lastEntry = Number(all.at(-1)?.[0].slice(prefix.length) ?? 0);
+      sender = (await values.get('sender')) ?? { deviceId: ids.next(), reservedUpTo: 0 };
+      const all = await values.under(ENTRIES);
+      // Entries that were set aside keep their numbers too.
+      const prefix = values.keyOf(ENTRIES);
+      const last = max((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
+      lastEntry = last ? parseInt(last.slice(prefix.length), 10) : 0;
       lastEditId = all
         .flatMap(([, edits]) => edits ?? [])
         .reduce((most, { editId }) => Math.max(most, editId), sender.reservedUpTo);
       return all;
     },
 
-    /** Stores all of `edits` or none, and returns their `[key, edits]`. */
+    /** Stores all of `edits` or none, and returns their `[name, edits]`. */
     async append(edits) {
       await reserveEditIds();
       const pace = createPacer();
       const added = [];
       for (const batch of batches(edits, ENTRY_SIZE)) {
-        added.push([prefix + String(++lastEntry).padStart(10, '0'), batch]);
+        added.push([ENTRIES + String(++lastEntry).padStart(10, '0'), batch]);
         await pace();
       }
       const several = added.length > 1;
       if (several)
-        await entries.set(
-          unfinishedKey,
-          added.map(([key]) => key),
+        await values.set(
+          'unfinished',
+          added.map(([name]) => values.keyOf(name)),
         );
       try {
-        for (const [key, batch] of added) await entries.set(key, batch).then(pace);
-        if (several) await entries.remove(unfinishedKey);
+        for (const [name, batch] of added) await values.set(name, batch).then(pace);
+        if (several) await values.remove('unfinished');
       } catch (error) {
         await dropUnfinished();
         throw error;
@@ -77,17 +78,17 @@ export function createQueueEntries({ storage, ids }, userId) {
       return added;
     },
 
-    rewrite: (key, edits) => (edits.length ? entries.set(key, edits) : entries.remove(key)),
+    rewrite: (name, edits) => (edits.length ? values.set(name, edits) : values.remove(name)),
   };
 }
 
-/** `{ userId, filePath }` for each file that waits in any account's queue. */
+/**
+ * `{ userId, filePath }` for each file that waits in any account's queue. It looks at the stored
+ * text, so that it also finds the files of entries which this version cannot read.
+ */
 export async function queuedFiles(storage) {
-  const all = await createEntries(storage, FORMAT).under(QUEUE_KEYS);
-  return all.flatMap(([key, value]) =>
-    [value]
-      .flat()
-      .filter((item) => item?.upload)
-      .map(({ upload }) => ({ userId: key.split('/')[1], filePath: upload.filePath })),
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(QUEUE_KEYS));
+  return (keys.length ? await storage.multiGet(keys) : []).flatMap(([key, text]) =>
+    [...text.matchAll(FILE_PATH)].map(([, filePath]) => ({ userId: key.split('/')[1], filePath })),
   );
 }

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { COLLECTIONS } from '../../../domain/collections.js';
+import { DEFAULT_VEHICLE } from '../../../domain/routing/vehicle.js';
+
+// A shape asks only for what its readers rely on, and lets other fields pass.
+const { array, boolean, looseObject: object, number, record, string } = z;
+const strings = array(string());
+
+const edit = object({
+  collection: z.enum([...Object.keys(COLLECTIONS), 'lists']),
+  editId: number(),
+  record: object({ id: string() }),
+  upload: object({ filePath: string() }).optional(),
+});
+
+const session = object({
+  // The user id in this account's keys. It stays when a restored server gives the user a new id.
+  ownerId: string(),
+  user: object({ id: string(), orgId: string() }),
+  allowance: object({ leftMs: number(), seenAt: number() }),
+});
+
+const settings = object({
+  language: z.enum(['en', 'de']),
+  units: z.enum(['metric', 'us']),
+  mapMode: z.enum(['day', 'night', 'auto']),
+  biometricLock: boolean(),
+  vehicle: object({}),
+  muted: boolean(),
+}).partial();
+
+/** Only choices are stored, so that the other settings keep following the phone. */
+export const defaultSettings = ({ language, usUnits }) => ({
+  language: language === 'de' ? 'de' : 'en',
+  units: usUnits ? 'us' : 'metric',
+  mapMode: 'auto',
+  biometricLock: true,
+  vehicle: DEFAULT_VEHICLE,
+  muted: false,
+});
+
+const camera = object({ center: object({ lat: number(), lon: number() }), zoom: number() });
+const WORLD = { center: { lat: 30, lon: 10 }, zoom: 1, bearing: 0 };
+
+/**
+ * Every JSON value on the device, by place and name. A name such as `entry/12` is defined by its
+ * first part. `initial` serves while there is no value (null unless given), and `key` is for one that
+ * is stored under another name. `migrations[0]` turns format 1 into format 2, and so on.
+ */
+export const STORED = {
+  device: {
+    settings: { shape: settings, initial: {} },
+    session: { shape: session },
+    log: { shape: array(object({ at: number(), message: string() })), initial: [] },
+    wipe: { shape: object({ queueOf: string().nullable() }), initial: { queueOf: null } },
+  },
+  prefs: {
+    activeIncidentId: { shape: string().nullable() },
+    activeUsers: { shape: number() },
+    camera: { shape: camera, initial: WORLD, key: 'map.camera.v1' },
+    documentLayers: { shape: strings, initial: [] },
+    favouriteIds: { shape: strings, initial: [], key: 'shelf.favouriteIds' },
+    lastSyncAt: { shape: string() },
+    libraryOrder: { shape: string(), initial: 'title', key: 'shelf.order' },
+    mapLayers: { shape: record(string(), boolean()), initial: {}, key: 'map.layers.v1' },
+    openedDocuments: { shape: array(object({ id: string() })), initial: [], key: 'shelf.opened' },
+    recentSearches: { shape: array(object({})), initial: [], key: 'search.recent.v1' },
+    regionDownloads: { shape: record(string(), object({})), initial: {} },
+    seenIncidentIds: { shape: strings, initial: [] },
+  },
+  queue: {
+    entry: { shape: array(edit) },
+    sender: { shape: object({ deviceId: string(), reservedUpTo: number() }) },
+    unfinished: { shape: strings },
+  },
+  keychain: {
+    verifier: { shape: object({ salt: string(), rounds: number(), hash: string() }) },
+  },
+  vault: {
+    hazards: { shape: object({}) },
+    lists: { shape: array(object({ id: string() })), initial: [] },
+    records: { shape: object({ seals: record(string(), strings) }) },
+  },
+};
