@@ -1,15 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { renewLease } from '../models/jobs.js';
+import { isConnectionLoss } from '../models/database.js';
 import { LEASE_S } from './queue.js';
 
 const POLL_MS = 3000;
 const RETRY_MS = 500;
 
-/** An outcome that the database never heard of would have the job run again. */
-async function report({ signal }, send) {
+/** Tries until the database has recorded the outcome, because otherwise the job would run again. */
+async function reportOutcome({ jobs, signal }, job, failure) {
   for (;;) {
     try {
-      return await send();
+      return await jobs.release(job, failure);
     } catch (error) {
       if (signal.aborted) throw error;
       await sleep(RETRY_MS);
@@ -17,28 +17,22 @@ async function report({ signal }, send) {
   }
 }
 
-async function runLeased(context, job) {
-  // A renewal that fails is made up for by the next.
-  const renew = () => renewLease(context.db, job).catch(() => {});
-  const lease = setInterval(renew, (LEASE_S * 1000) / 4).unref();
-  try {
-    await context.jobs.definitions[job.name].run(context, job.data);
-  } finally {
-    clearInterval(lease);
-  }
-}
-
 async function runNext(context, name) {
-  const { boss } = context.jobs;
-  const [job] = await boss.fetch(name, { includeMetadata: true });
+  const { jobs, signal, log } = context;
+  const job = await jobs.claim(name);
   if (!job) return false;
-  await runLeased(context, job).then(
-    () => report(context, () => boss.complete(name, job.id)),
-    (error) => {
-      if (!context.signal.aborted) context.log.error(`Job ${name} failed`, error);
-      return report(context, () => boss.fail(name, job.id, { message: error.message }));
-    },
-  );
+  // A renewal that fails is made up for by the next.
+  const renew = () => jobs.renewLease(job).catch(() => {});
+  const renewals = setInterval(renew, (LEASE_S * 1000) / 4).unref();
+  let failure;
+  try {
+    await jobs.definitions[name].run(context, job.data);
+  } catch (error) {
+    if (!signal.aborted) log.error(`Job ${name} failed`, error);
+    failure = error;
+  }
+  clearInterval(renewals);
+  await reportOutcome(context, job, failure);
   return true;
 }
 
@@ -51,7 +45,9 @@ async function workQueue(context, notices, name) {
 
   while (!signal.aborted) {
     rest = new AbortController();
-    const ran = await runNext(context, name).catch((error) => log.error(`Queue ${name}`, error));
+    const ran = await runNext(context, name).catch((error) => {
+      if (!isConnectionLoss(error)) log.error(`Queue ${name}`, error);
+    });
     if (!ran) await sleep(POLL_MS, null, { signal: rest.signal }).catch(() => {});
   }
 }

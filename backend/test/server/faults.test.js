@@ -44,6 +44,32 @@ test('two servers run each job once', async () => {
   );
 });
 
+test('a running job is taken over once its lease runs out, and a renewal postpones that', async () => {
+  const { jobs } = one.context;
+  const leases = `pgboss.job WHERE name = 'lease-expired' AND state = 'created' AND id = $1`;
+  const leaseOf = async (id) => (await operator.query(`SELECT * FROM ${leases}`, [id])).rows[0];
+  const endings = [];
+  runJob = () => new Promise((end) => endings.push(end));
+  const id = await jobs.send('probe', {}, { retryDelay: 0, retryBackoff: false });
+  await until(() => endings.length === 1);
+
+  const first = await leaseOf(id);
+  await until(async () => {
+    await jobs.renewLease({ name: 'probe', id });
+    return (await leaseOf(id)).start_after > first.start_after;
+  });
+  assert.equal(endings.length, 1);
+
+  await operator.query(
+    `UPDATE pgboss.job SET start_after = now() WHERE name = 'lease-expired' AND id = $1`,
+    [id],
+  );
+  await until(() => endings.length === 2);
+  for (const end of endings) end();
+  await jobsDone(one);
+  assert.deepEqual([endings.length, await leaseOf(id)], [2, undefined]);
+});
+
 test('a job that was sent in a failed transaction never runs', async () => {
   const ran = [];
   runJob = (data) => ran.push(data);
