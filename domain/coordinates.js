@@ -1,4 +1,5 @@
 import { parseGridReference } from './gridReference.js';
+import { parseDecimal } from './text.js';
 
 const MAX_LENGTH = 80;
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
@@ -7,7 +8,7 @@ const ANGLE = new RegExp(
   `^([NSEWO])? ?([+-])?(${NUMBER})(?: ?°|(?: ?[°:D-] ?| )(${NUMBER})(?: ?'|(?: ?[':M-] ?| )(${NUMBER})(?: ?")?)?)? ?([NSEWO])?$`,
 );
 
-const tidy = (text) =>
+const normalizeMarks = (text) =>
   text
     .toUpperCase()
     // Exports that lose the degree sign leave a question mark in its place.
@@ -26,7 +27,7 @@ function readAngle(text) {
   const parts = rest.filter(Boolean);
   const side = before ?? after;
   const southOrWest = side === 'S' || side === 'W';
-  const [degrees, minutes = 0, seconds = 0] = parts.map((part) => Number(part.replace(',', '.')));
+  const [degrees, minutes = 0, seconds = 0] = parts.map(parseDecimal);
   if ((before && after) || (side && sign === (southOrWest ? '+' : '-'))) return null;
   // Rounding can leave a full 60 seconds.
   if (minutes >= 60 || seconds > 60 || /[.,]/.test(parts.slice(0, -1).join(''))) return null;
@@ -43,7 +44,7 @@ function readAngle(text) {
 
 /** One latitude or longitude, decimal or in degrees, minutes and seconds. Null if it is neither. */
 export const parseAngle = (text) =>
-  text.length > MAX_LENGTH ? null : (readAngle(tidy(text))?.degrees ?? null);
+  text.length > MAX_LENGTH ? null : (readAngle(normalizeMarks(text))?.degrees ?? null);
 
 function pairUp(first, second) {
   if (!first || !second || (first.axis && first.axis === second.axis)) return null;
@@ -74,7 +75,7 @@ function parseAnglePair(text) {
 /** A position in decimal degrees, degrees-minutes-seconds, UTM or MGRS. Null for any other text. */
 export function parseCoordinates(text) {
   if (text.length > MAX_LENGTH || !/\d\D+\d/.test(text)) return null;
-  const bare = tidy(text.replace(/[()[\]]|^\s*(geo:|utm(ref)?|mgrs)/gi, ''));
+  const bare = normalizeMarks(text.replace(/[()[\]]|^\s*(geo:|utm(ref)?|mgrs)/gi, ''));
   return parseGridReference(bare) ?? parseAnglePair(bare);
 }
 

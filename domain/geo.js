@@ -14,6 +14,21 @@ export function distanceM(a, b) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(h)));
 }
 
+export const metresPerDegreeLon = (lat) => METRES_PER_DEGREE * Math.cos(lat * RADIANS);
+
+/**
+ * Returns `measure(northDeg, eastDeg)`, the length in metres of a small offset near `lat`. It takes
+ * the ground as flat, which is much quicker than `distanceM` for many points around one place.
+ */
+export function flatRulerAt(lat) {
+  const perDegreeLon = metresPerDegreeLon(lat);
+  return (northDeg, eastDeg) => {
+    const north = northDeg * METRES_PER_DEGREE;
+    const east = eastDeg * perDegreeLon;
+    return Math.sqrt(north * north + east * east);
+  };
+}
+
 /** The compass course from `a` toward `b`. */
 export function bearingDeg(a, b) {
   const [from, to, across] = [a.lat * RADIANS, b.lat * RADIANS, (b.lon - a.lon) * RADIANS];
@@ -60,6 +75,6 @@ export function bboxOf(points) {
 
 export function growBbox(box, metres) {
   const lat = metres / METRES_PER_DEGREE;
-  const lon = lat / Math.cos(bboxCenter(box).lat * RADIANS);
+  const lon = metres / metresPerDegreeLon(bboxCenter(box).lat);
   return [box[0] - lon, box[1] - lat, box[2] + lon, box[3] + lat];
 }

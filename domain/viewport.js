@@ -1,4 +1,4 @@
-import { bboxOf, METRES_PER_DEGREE, normalizeDeg, RADIANS } from './geo.js';
+import { bboxOf, metresPerDegreeLon, normalizeDeg, RADIANS } from './geo.js';
 import { fromMercator, toMercator } from './regions/tiles.js';
 
 // The map is a flat Web Mercator plane that never tilts, so its geometry needs no native call.
@@ -38,7 +38,7 @@ export function pointOf(view, coordinate) {
 }
 
 export const metresPerPoint = ({ center, zoom }) =>
-  (360 * METRES_PER_DEGREE * Math.cos(center.lat * RADIANS)) / worldPoints(zoom);
+  (360 * metresPerDegreeLon(center.lat)) / worldPoints(zoom);
 
 /** The box around all that is in view. A view across the date line gets every longitude. */
 export function bboxInView(view) {

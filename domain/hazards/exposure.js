@@ -1,6 +1,6 @@
-import partition from 'lodash/partition.js';
-import { METRES_PER_DEGREE, RADIANS } from '../geo.js';
-import { CAUTION_SWEEP_DEG, cautionAreaOf, plumeContours, releaseOf } from '../plume.js';
+import sortBy from 'lodash/sortBy.js';
+import { bearingDeg, distanceM, RADIANS } from '../geo.js';
+import { CAUTION_SWEEP_DEG, cautionAreaOf, releaseOf } from '../plume.js';
 import { concentrationMgM3 } from './dispersion.js';
 
 // An object is stored as a point but has a size, so one this close to the source is at it.
@@ -9,10 +9,7 @@ const SWEEP_COSINE = Math.cos(CAUTION_SWEEP_DEG * RADIANS);
 
 export const isSensitive = ({ type }) => type === 'school' || type === 'hospital';
 
-function ordered(zone) {
-  zone.sort((a, b) => a.distanceM - b.distanceM);
-  return partition(zone, ({ object }) => isSensitive(object)).flat();
-}
+const sensitiveFirst = (zone) => sortBy(zone, [({ object }) => !isSensitive(object), 'distanceM']);
 
 /**
  * The objects that a run reaches, each listed once: `zones[3]` are those inside the highest
@@ -20,35 +17,23 @@ function ordered(zone) {
  * Entries are `{ object, distanceM }`, schools and hospitals first and then by distance.
  */
 export function objectsByZone(run, objects) {
-  const release = releaseOf(run);
-  const { lat, lon, thresholds } = run;
+  const { thresholds, windTowardDeg } = releaseOf(run);
   const { reachM, calm } = cautionAreaOf(run).properties;
-  const [widest] = plumeContours({ ...release, thresholds: [Math.min(...thresholds)] }).features;
-  const [sinLat, cosLat] = [Math.sin, Math.cos].map((of) => of(lat * RADIANS));
-  const [sinWind, cosWind] = [Math.sin, Math.cos].map((of) => of(release.windTowardDeg * RADIANS));
 
-  function zoneAt(x, y, distanceM) {
-    if (distanceM <= AT_SOURCE_M) return thresholds.length;
-    const mgM3 = 2 * Math.abs(y) > widest.properties.widthM ? 0 : concentrationMgM3(run, x, y);
-    const exceeded = mgM3 && thresholds.filter((threshold) => mgM3 >= threshold).length;
-    return exceeded || calm || x >= distanceM * SWEEP_COSINE ? exceeded : -1;
+  function zoneOf(object, metres) {
+    if (metres <= AT_SOURCE_M) return thresholds.length;
+    if (metres > reachM) return null;
+    const offWind = (bearingDeg(run, object) - windTowardDeg) * RADIANS;
+    const mgM3 = concentrationMgM3(run, metres * Math.cos(offWind), metres * Math.sin(offWind));
+    const exceeded = thresholds.filter((threshold) => mgM3 >= threshold).length;
+    return exceeded > 0 || calm || Math.cos(offWind) >= SWEEP_COSINE ? exceeded : null;
   }
 
   const zones = [[], ...thresholds.map(() => [])];
   for (const object of objects) {
-    // This runs on each keystroke, so it uses a series that is true to centimetres within 10 km.
-    const up = object.lat - lat;
-    const across = object.lon - lon;
-    const east = across * (cosLat - sinLat * up * RADIANS) * METRES_PER_DEGREE;
-    const north = up * METRES_PER_DEGREE + (east * sinLat * across * RADIANS) / 2;
-    const distanceM = Math.sqrt(east * east + north * north);
-    if (distanceM > reachM && distanceM > AT_SOURCE_M) continue;
-    const zone = zoneAt(
-      east * sinWind + north * cosWind,
-      east * cosWind - north * sinWind,
-      distanceM,
-    );
-    if (zone >= 0) zones[zone].push({ object, distanceM });
+    const metres = distanceM(run, object);
+    const zone = zoneOf(object, metres);
+    if (zone !== null) zones[zone].push({ object, distanceM: metres });
   }
-  return zones.map(ordered);
+  return zones.map(sensitiveFirst);
 }

@@ -3,6 +3,7 @@
  * Pages are numbered through all documents: those of `keys[k]` start at `firstPages[k]`. Word `w`
  * starts at `wordStarts[w]` in `words`, and its pages start at `postingStarts[w]` in `postings`.
  */
+import { bisect } from '../bisect.js';
 import { packParts, readerOf, readParts, textOfPart } from './parts.js';
 import { fold, indexWordsIn, toWordList } from './words.js';
 
@@ -66,12 +67,7 @@ export function markPages(index, find, grades, shift) {
   const { words, wordStarts, postingStarts, postings } = index;
   let found = false;
   find(words, (at, grade) => {
-    let word = 0;
-    for (let beyond = wordStarts.length - 1; beyond - word > 1;) {
-      const middle = (word + beyond) >>> 1;
-      if (wordStarts[middle] <= at) word = middle;
-      else beyond = middle;
-    }
+    const word = bisect(1, wordStarts.length - 1, (w) => wordStarts[w] <= at) - 1;
     const bits = grade << shift;
     for (let p = postingStarts[word], end = postingStarts[word + 1]; p < end; p++) {
       grades[postings[p]] |= bits;

@@ -1,18 +1,27 @@
 import mapValues from 'lodash/mapValues.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { bboxContains, growBbox } from '../geo.js';
 import { isBlankRow } from './csvTable.js';
-import { createHomeTest } from './homeArea.js';
 import { planList } from './listPlan.js';
 import { createPositionReader } from './positionReader.js';
-import { createRepeatTest } from './repeats.js';
 import { ROW_FILLERS } from './rowFillers.js';
 
 const SLICE_ROWS = 2000;
 const LOW_FLOW_LPM = 200;
+const NEAR_REGION_M = 30_000;
+const SETTLED_WORLD = [-180, -60, 180, 80];
 
-const wordsSeen = ({ seen }) =>
+/** A test of whether a position is near one of the regions or, without any, where people live. */
+function createHomeTest(regions) {
+  const boxes = regions.length
+    ? regions.map(({ bbox }) => growBbox(bbox, NEAR_REGION_M))
+    : [SETTLED_WORLD];
+  return (lat, lon) => boxes.some((box) => bboxContains(box, { lat, lon }));
+}
+
+const wordsSeen = ({ cache }) =>
   uniqBy(
-    [...seen].map(([cell, value]) => ({ word: cell.trim(), value })),
+    [...cache].map(([cell = '', value]) => ({ word: cell.trim(), value })),
     'word',
   ).filter(({ word }) => word);
 
@@ -38,9 +47,9 @@ export function* checkList(table, { collection, regions = [], choices = {} }) {
   const warn = (code) => (warnings[code] ??= []).push(lines[at]);
   const readPosition = createPositionReader(plan);
   const { fill, words } = ROW_FILLERS[collection](plan, choices, warn);
-  const isRepeat = createRepeatTest();
+  const seen = new Set();
 
-  function take(cells) {
+  function addRow(cells) {
     if (cells.length > width && !isBlankRow(cells.slice(width))) return 'extra_cells';
     const item = readPosition(cells);
     if (typeof item === 'string') return isBlankRow(cells) ? null : item;
@@ -49,7 +58,9 @@ export function* checkList(table, { collection, regions = [], choices = {} }) {
     if (!home && isHome(lon, lat)) return 'position_swapped';
     const reason = fill(item, cells);
     if (reason) return reason;
-    if (isRepeat(item)) return 'repeated';
+    const key = JSON.stringify(item);
+    if (seen.has(key)) return 'repeated';
+    seen.add(key);
     if (!home && regions.length) warn('far_away');
     items.push(item);
     return null;
@@ -57,7 +68,7 @@ export function* checkList(table, { collection, regions = [], choices = {} }) {
 
   while (at < rows.length) {
     for (const end = Math.min(rows.length, at + SLICE_ROWS); at < end; at++) {
-      const code = take(rows[at]);
+      const code = addRow(rows[at]);
       if (code) problems.push({ line: lines[at], code });
     }
     yield at / rows.length;

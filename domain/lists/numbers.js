@@ -1,4 +1,5 @@
 import { PLACE_LIMITS } from '../schemas/places.js';
+import { foldText, parseDecimal } from '../text.js';
 import { GALLON_L } from '../units.js';
 
 export const FLOW_UNITS = {
@@ -8,14 +9,14 @@ export const FLOW_UNITS = {
   gpm: { label: 'gpm', lpm: GALLON_L, pattern: /gpm|gal(lons)?[ /]*(per )?min/ },
 };
 
-const plain = (text) => text.normalize('NFKC').toLowerCase().replace(/_/g, ' ');
+const foldUnit = (text) => foldText(text).replace(/_/g, ' ');
 const unitThat = (fits) => Object.keys(FLOW_UNITS).find((unit) => fits(FLOW_UNITS[unit].pattern));
 
-export const flowUnitIn = (text) => unitThat((pattern) => pattern.test(plain(text)));
+export const flowUnitIn = (text) => unitThat((pattern) => pattern.test(foldUnit(text)));
 
 /** A column such as "Capacity (m³)" tells what a cistern holds, not what flows. */
 export const namesVolume = (header) =>
-  /\b(m3|cbm|l|lit(er|re)s?|gal(lons)?)\b/.test(plain(header)) && !flowUnitIn(header);
+  /\b(m3|cbm|l|lit(er|re)s?|gal(lons)?)\b/.test(foldUnit(header)) && !flowUnitIn(header);
 
 const DECIMAL = /^[-+]?(\d+[.,]?\d*|[.,]\d+)(e[-+]?\d+)?$/i;
 const GROUPED = /^[-+]?\d{1,3}([.,])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
@@ -27,9 +28,9 @@ export function readNumber(cell) {
     .replace(/[\s'’]/g, '')
     .replace('−', '-');
   if (digits.length > 40) return NaN;
-  if (DECIMAL.test(digits)) return Number(digits.replace(',', '.'));
+  if (DECIMAL.test(digits)) return parseDecimal(digits);
   const grouping = digits.match(GROUPED)?.[1];
-  return grouping ? Number(digits.split(grouping).join('').replace(',', '.')) : NaN;
+  return grouping ? parseDecimal(digits.split(grouping).join('')) : NaN;
 }
 
 const NO_FLOW = /^(|[-–?]|n\/?a|null|unknown|unbekannt|inconnu|onbekend)$/i;
@@ -40,7 +41,7 @@ export function readFlow(cell, columnUnit) {
   if (NO_FLOW.test(text)) return null;
   const [digits] = text.match(/^[\d.,'’\s]*(e[-+]?\d+)?/i);
   // Of a range, a crew can count on the lower end.
-  const rest = plain(text.slice(digits.length)).replace(/^[-–] ?\d[\d.,]*\s*/, '');
+  const rest = foldUnit(text.slice(digits.length)).replace(/^[-–] ?\d[\d.,]*\s*/, '');
   const unit = rest ? unitThat((pattern) => rest.search(pattern) === 0) : columnUnit;
   if (!unit) return NaN;
   // No hydrant gives 1.2 litres or gallons a minute, so there "1.200" and "1,200" are thousands.

@@ -1,26 +1,18 @@
+import memoize from 'lodash/memoize.js';
 import { id as idSchema, storable } from '../schemas/fields.js';
 import { PLACE_LIMITS } from '../schemas/places.js';
 import { ADDRESS_PARTS } from './fields.js';
 import { readFlow } from './numbers.js';
 import { meaningOf } from './words.js';
 
-const PLAIN_WORD = /^[(-~]*$/;
-
-const readText = (cell = '') => (PLAIN_WORD.test(cell) ? cell : storable(cell).trim());
+const readText = (cell = '') => storable(cell).trim();
 
 /** Lists repeat a few values many times, so each different cell is read once. */
-function readOnce(read) {
-  const seen = new Map();
-  let last, value;
-  const lookUp = (cell = '') => {
-    if (cell === last) return value;
-    last = cell;
-    value = seen.get(cell);
-    if (value === undefined) seen.set(cell, (value = read(cell)));
-    return value;
-  };
-  return Object.assign(lookUp, { seen });
-}
+const readOnce = (read) =>
+  Object.assign(
+    memoize((cell = '') => read(cell)),
+    { cache: new Map() },
+  );
 
 /** Gives a word's meaning, '' for an empty cell, and null for a word that has none. */
 function wordReader(field, choices) {

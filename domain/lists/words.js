@@ -1,10 +1,8 @@
-import deburr from 'lodash/deburr.js';
+import { foldText, mergeUmlautSpellings } from '../text.js';
 
 /** Lower-case words without accents or punctuation, so that spellings of one term compare equal. */
 export const plainWords = (text) =>
-  deburr(text.normalize('NFKC'))
-    .toLowerCase()
-    .replace(/([aou])e/g, '$1')
+  mergeUmlautSpellings(foldText(text))
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 

@@ -1,4 +1,4 @@
-import { distanceM, METRES_PER_DEGREE, RADIANS } from '../geo.js';
+import { distanceM, METRES_PER_DEGREE, metresPerDegreeLon } from '../geo.js';
 
 // A line is a list of `{ lat, lon }`.
 
@@ -35,13 +35,13 @@ export const sliceLine = (line, fromM, toM, metres = metresAlong(line)) => [
 
 /** Returns the function that finds how near a segment comes to `point`, and at what share of it. */
 export function approachTo(point) {
-  const squeeze = Math.cos(point.lat * RADIANS);
+  const perDegreeLon = metresPerDegreeLon(point.lat);
   return (a, b) => {
-    const x = (a.lon - point.lon) * squeeze;
-    const y = a.lat - point.lat;
-    const dx = (b.lon - a.lon) * squeeze;
-    const dy = b.lat - a.lat;
+    const x = (a.lon - point.lon) * perDegreeLon;
+    const y = (a.lat - point.lat) * METRES_PER_DEGREE;
+    const dx = (b.lon - a.lon) * perDegreeLon;
+    const dy = (b.lat - a.lat) * METRES_PER_DEGREE;
     const share = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
-    return { share, offM: Math.hypot(x + dx * share, y + dy * share) * METRES_PER_DEGREE };
+    return { share, offM: Math.hypot(x + dx * share, y + dy * share) };
   };
 }

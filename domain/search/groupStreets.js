@@ -1,19 +1,16 @@
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
-import { bboxOf, METRES_PER_DEGREE, RADIANS } from '../geo.js';
+import { bboxOf, flatRulerAt } from '../geo.js';
 import { spellingsOf } from './words.js';
 
 // The widest gap within one street: where both sides name the same town, and where one names none.
 const SAME_TOWN_M = 3000;
 const NO_TOWN_M = 1000;
 
-function gapM({ box, squeeze }, { lat, lon }) {
-  const east = Math.max(0, box[0] - lon, lon - box[2]) * squeeze;
-  const north = Math.max(0, box[1] - lat, lat - box[3]);
-  return Math.sqrt(east * east + north * north) * METRES_PER_DEGREE;
-}
+const gapM = ({ box, measure }, { lat, lon }) =>
+  measure(Math.max(0, box[1] - lat, lat - box[3]), Math.max(0, box[0] - lon, lon - box[2]));
 
-function join(streets, address) {
+function addToNearestStreet(streets, address) {
   const { lat, lon, town } = address;
   let [home, least] = [null, Infinity];
   for (const street of streets) {
@@ -25,11 +22,10 @@ function join(streets, address) {
     }
   }
   if (least > (town ? SAME_TOWN_M : NO_TOWN_M)) {
-    const squeeze = Math.cos(lat * RADIANS);
     streets.push({
       town: town || '',
       box: [lon, lat, lon, lat],
-      squeeze,
+      measure: flatRulerAt(lat),
       addresses: [address],
     });
     return;
@@ -49,8 +45,8 @@ function splitByPlace(addresses, name) {
   const along = east - west > north - south ? 'lon' : 'lat';
   addresses.sort((a, b) => a[along] - b[along]);
   const streets = [];
-  for (const address of addresses) if (address.town) join(streets, address);
-  for (const address of addresses) if (!address.town) join(streets, address);
+  for (const address of addresses) if (address.town) addToNearestStreet(streets, address);
+  for (const address of addresses) if (!address.town) addToNearestStreet(streets, address);
   return streets.map((street) => ({ ...street, name }));
 }
 

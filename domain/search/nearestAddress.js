@@ -1,13 +1,13 @@
-import { distanceM, METRES_PER_DEGREE, RADIANS } from '../geo.js';
+import { distanceM, flatRulerAt } from '../geo.js';
 import { addressResult } from './addressBook.js';
-import { toSteps, unpackHouses } from './houses.js';
+import { STEPS_PER_DEGREE, toSteps, unpackHouses } from './houses.js';
 
 const REACHES_M = [50, 500];
 
 function nearestWithin(books, point, reachM) {
   const [north, east] = [toSteps(point.lat), toSteps(point.lon)];
-  const squeeze = Math.cos(point.lat * RADIANS);
-  let least = toSteps(reachM / METRES_PER_DEGREE);
+  const measure = flatRulerAt(point.lat);
+  let leastM = reachM;
   let best = null;
   for (const book of books) {
     const { streets } = book;
@@ -15,10 +15,12 @@ function nearestWithin(books, point, reachM) {
       const up = streets.north[street] - north;
       const across = streets.east[street] - east;
       const reach = streets.reach[street];
-      if (Math.abs(up) - reach > least || (Math.abs(across) - reach) * squeeze > least) continue;
+      const gap = measure(Math.max(0, Math.abs(up) - reach), Math.max(0, Math.abs(across) - reach));
+      if (gap / STEPS_PER_DEGREE > leastM) continue;
       for (const house of streets.houses[street] ? unpackHouses(streets.houses[street]) : [null]) {
-        const steps = Math.hypot(up + (house?.north ?? 0), (across + (house?.east ?? 0)) * squeeze);
-        if (steps < least) [least, best] = [steps, [book, street, house]];
+        const metres =
+          measure(up + (house?.north ?? 0), across + (house?.east ?? 0)) / STEPS_PER_DEGREE;
+        if (metres < leastM) [leastM, best] = [metres, [book, street, house]];
       }
     }
   }

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
-import { RADIANS } from '../geo.js';
+import { flatRulerAt } from '../geo.js';
 
 export const MAX_RESULTS = 50;
 
@@ -15,8 +15,8 @@ export const RANK = {
   tieBreak: 0.5,
 };
 
-// More than any distance in degrees.
-const RANK_STEP = 1000;
+// More than any distance in metres, so that distance only orders hits of one rank.
+const RANK_STEP = 2e8;
 
 export const recordResult = (kind, record) => ({ kind, record, lat: record.lat, lon: record.lon });
 
@@ -27,7 +27,7 @@ export const recordResult = (kind, record) => ({ kind, record, lat: record.lat, 
  */
 export function createRanking(origin, copies) {
   const kept = MAX_RESULTS * copies;
-  const squeeze = Math.cos(origin.lat * RADIANS);
+  const measure = flatRulerAt(origin.lat);
   let hits = [];
   let worst = Infinity;
 
@@ -38,9 +38,7 @@ export function createRanking(origin, copies) {
 
   return {
     add(rank, lat, lon, expand, subject) {
-      const north = lat - origin.lat;
-      const east = (lon - origin.lon) * squeeze;
-      const score = rank * RANK_STEP + Math.sqrt(north * north + east * east);
+      const score = rank * RANK_STEP + measure(lat - origin.lat, lon - origin.lon);
       if (score < worst && hits.push({ score, rank, expand, subject }) % (2 * kept) === 0) trim();
     },
 

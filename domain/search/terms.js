@@ -1,3 +1,4 @@
+import { bisect } from '../bisect.js';
 import { spellingsOf } from './words.js';
 
 // A term is a name from one of its words to its end, without spaces: "Old Mill Road" gives
@@ -33,14 +34,7 @@ export function indexTerms(names) {
   return index;
 }
 
-function firstFrom(terms, text, from, to) {
-  while (from < to) {
-    const middle = (from + to) >> 1;
-    if (terms[middle] < text) from = middle + 1;
-    else to = middle;
-  }
-  return from;
-}
+const firstFrom = (terms, text, from, to) => bisect(from, to, (at) => terms[at] < text);
 
 /** Calls `visit(termNumber, whole)` for each term that begins with `text`. */
 export function eachPrefixed(terms, text, visit, from = 0, to = terms.length) {

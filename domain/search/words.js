@@ -1,4 +1,4 @@
-import deburr from 'lodash/deburr.js';
+import { foldText } from '../text.js';
 
 const UMLAUTS = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 const SHORT_FORMS = new Map(
@@ -21,15 +21,11 @@ const SHORT_FORMS = new Map(
 
 // A run of digits, or a run of letters of any script.
 const WORD = /\d+|[a-z\u00c0-\u02af\u0370-\u1fff\u3040-\ud7ff]+/g;
-const ASCII = /^[ -~]*$/;
 
 export const isDigits = (word) => word.charCodeAt(0) <= 57;
 
 /** The words of a text in lower case, without accents or punctuation. "12a" is two words. */
-export function wordsOf(text) {
-  const plain = ASCII.test(text) ? text : deburr(text.normalize('NFKD'));
-  return plain.toLowerCase().replace(/['’]/g, '').match(WORD) ?? [];
-}
+export const wordsOf = (text) => foldText(text).replace(/['’]/g, '').match(WORD) ?? [];
 
 function writeOut(word, index, words) {
   if (word === 'st') {
@@ -45,11 +41,9 @@ function writeOut(word, index, words) {
  */
 export function spellingsOf(text) {
   const spellings = [wordsOf(text)];
-  if (!ASCII.test(text)) {
-    const lower = text.normalize().toLowerCase();
-    const doubled = lower.replace(/[äöüøå]/g, (letter) => UMLAUTS[letter]);
-    if (doubled !== lower) spellings.push(wordsOf(doubled));
-  }
+  const lower = text.normalize().toLowerCase();
+  const doubled = lower.replace(/[äöüøå]/g, (letter) => UMLAUTS[letter]);
+  if (doubled !== lower) spellings.push(wordsOf(doubled));
   for (const words of spellings.slice()) {
     const long = words.map(writeOut);
     if (long.some((word, index) => word !== words[index])) spellings.push(long);

@@ -1,3 +1,5 @@
+import { bisect } from '../../bisect.js';
+
 const PAGE_BITS = 16;
 const PAGE_ROWS = 1 << PAGE_BITS;
 
@@ -12,6 +14,7 @@ export function createPairTable(ValueArray) {
   let sorted = true;
   let order;
   const idAt = (row) => ids[row >> PAGE_BITS][row % PAGE_ROWS];
+  const rowAt = (rank) => (order ? order[rank] : rank);
 
   return {
     add(id, first, second) {
@@ -31,18 +34,11 @@ export function createPairTable(ValueArray) {
       if (!sorted) {
         order ??= new Uint32Array(count).map((_, row) => row).sort((a, b) => idAt(a) - idAt(b));
       }
-      for (let low = 0, high = count - 1; low <= high;) {
-        const middle = (low + high) >>> 1;
-        const row = order ? order[middle] : middle;
-        const found = idAt(row);
-        if (found === id) {
-          const page = pairs[row >> PAGE_BITS];
-          return [page[2 * (row % PAGE_ROWS)], page[2 * (row % PAGE_ROWS) + 1]];
-        }
-        if (found < id) low = middle + 1;
-        else high = middle - 1;
-      }
-      return undefined;
+      const rank = bisect(0, count, (at) => idAt(rowAt(at)) < id);
+      const row = rowAt(rank);
+      if (rank === count || idAt(row) !== id) return undefined;
+      const page = pairs[row >> PAGE_BITS];
+      return [page[2 * (row % PAGE_ROWS)], page[2 * (row % PAGE_ROWS) + 1]];
     },
   };
 }

@@ -2,19 +2,20 @@ import get from 'lodash/get.js';
 import { CM_PER_UNIT } from '../../../../../domain/hazards/levels.js';
 import { Problem } from '../../../../../domain/Problem.js';
 import { gaugeReading } from '../../../../../domain/schemas/readings.js';
+import { parseDecimal } from '../../../../../domain/text.js';
 
 // Loggers write a row of nines where they have no value.
-const NO_VALUE = /^-9{3,}(\.[09]+)?$/;
+const NO_VALUE = /^-9{3,}([.,][09]+)?$/;
 
 const textOf = (value) => (['string', 'number'].includes(typeof value) ? `${value}`.trim() : '');
 const propertyOf = (feature, field) => get(feature?.properties, field);
 const idOf = (feature, fields) => textOf(propertyOf(feature, fields.id) ?? feature?.id);
 
 function levelOf(feature, { fields, unit }) {
-  const level = textOf(propertyOf(feature, fields.level)).replace(',', '.');
+  const level = textOf(propertyOf(feature, fields.level));
   const unitName = fields.unit ? textOf(propertyOf(feature, fields.unit)).toLowerCase() : unit;
   if (!level || NO_VALUE.test(level) || !Object.hasOwn(CM_PER_UNIT, unitName)) return null;
-  return Math.round(level * CM_PER_UNIT[unitName] * 10) / 10;
+  return Math.round(parseDecimal(level) * CM_PER_UNIT[unitName] * 10) / 10;
 }
 
 function timeOf(value) {

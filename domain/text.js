@@ -1,0 +1,26 @@
+import deburr from 'lodash/deburr.js';
+
+const ASCII = /^[ -~]*$/;
+
+/**
+ * Text in lower case and without accents, for comparing. Stored address indexes are spelled this
+ * way, so a change here needs a new version of their format.
+ */
+export const foldText = (text) =>
+  (ASCII.test(text) ? text : deburr(text.normalize('NFKD'))).toLowerCase();
+
+/** In folded text, makes "loeschen" equal to "löschen", which has become "loschen". */
+export const mergeUmlautSpellings = (folded) => folded.replace(/([aou])e/g, '$1');
+
+/** The `items` whose `textOf(item)` holds every word of `query`, whatever its case and accents. */
+export function filterByWords(items, query, textOf) {
+  const words = foldText(query).match(/\S+/g);
+  if (!words) return items;
+  return items.filter((item) => {
+    const text = foldText(textOf(item));
+    return words.every((word) => text.includes(word));
+  });
+}
+
+/** Like `Number`, but also takes a decimal comma. */
+export const parseDecimal = (text) => Number(text.replace(',', '.'));
