@@ -11,20 +11,10 @@ import { ROUTES } from './routes/index.js';
 
 const EXPOSED = ['Content-Range', 'Content-Disposition', 'ETag', 'Retry-After'];
 
-// No reply is a page, so nothing may load or frame anything, and the headers for pages can go.
-const FOR_AN_API = {
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
-  },
-  crossOriginOpenerPolicy: false,
-  originAgentCluster: false,
-  referrerPolicy: false,
-  xDnsPrefetchControl: false,
-  xDownloadOptions: false,
-  xPermittedCrossDomainPolicies: false,
-  xPoweredBy: false,
-  xXssProtection: false,
+// No reply is a web page, so none may load anything or be framed.
+const contentSecurityPolicy = {
+  useDefaults: false,
+  directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
 };
 
 // A phone's HTTP cache would keep replies beyond the wipe of its account.
@@ -40,13 +30,12 @@ export function createApp(context) {
   const { corsOrigins, trustedProxies, logLevel } = context.config;
   const app = express()
     .disable('etag')
-    .disable('x-powered-by')
     .set('trust proxy', trustedProxies)
     .set('query parser', parseQuery);
   app.locals.context = context;
 
   if (logLevel === 'info') app.use(requestLog(context.log));
-  app.use(helmet(FOR_AN_API), neverCached, compression({ level: 3 }));
+  app.use(helmet({ contentSecurityPolicy }), neverCached, compression({ level: 3 }));
   if (corsOrigins.length > 0) {
     app.use(cors({ origin: corsOrigins, exposedHeaders: EXPOSED, maxAge: 7200 }));
   }

@@ -7,16 +7,14 @@ import { pipeline } from 'node:stream/promises';
 import { CHUNK_BYTES } from '../../../domain/blobs.js';
 import { Problem } from '../../../domain/Problem.js';
 import { beginBlob, finishBlob, insertChunk, readChunk, removeBlob } from '../models/blobs.js';
-import { freeBuffers } from './freeBuffers.js';
 import { tooLarge } from './problems.js';
 
 // The size of a row. pg copies each value several times, so small rows keep memory flat.
 const ROW_BYTES = 256 * 1024;
-const FREE_EVERY_BYTES = 4 * ROW_BYTES;
 
-/** Yields one and the same buffer, filled anew each time. */
+/** Cuts `source` into rows. The yielded buffer is reused, so use it before asking for the next. */
 async function* inRows(source, maxBytes) {
-  // A request must outlive its refusal, or the sender would never hear the reason.
+  // Destroying a refused request would close its socket before the error reply is sent.
   const pieces = source.iterator?.({ destroyOnReturn: false }) ?? source;
   const row = Buffer.allocUnsafe(ROW_BYTES);
   let filled = 0;
@@ -53,7 +51,6 @@ export async function storeBlob({ db }, orgId, source, { maxBytes = Infinity } =
       whole.update(bytes);
       chunk.update(bytes);
       sizeBytes += bytes.length;
-      if (sizeBytes % FREE_EVERY_BYTES === 0) freeBuffers();
       if (sizeBytes % CHUNK_BYTES > 0) continue;
       chunks.push(chunk.digest('hex'));
       chunk = createHash('sha256');
@@ -78,7 +75,6 @@ async function* bytesOf({ db }, orgId, blob, { start = 0, end = Infinity } = {})
     if (!bytes) throw new Problem('not_found', 'The file has been removed');
     yield bytes;
     at += length;
-    if (at % FREE_EVERY_BYTES === 0) freeBuffers();
   }
 }
 

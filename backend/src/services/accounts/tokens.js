@@ -1,6 +1,5 @@
 import { createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
-import { LRUCache } from 'lru-cache';
 import { Problem } from '../../../../domain/Problem.js';
 
 const SECRET_MIN = 16;
@@ -11,11 +10,6 @@ export function createTokens({ jwtSecret = '' }) {
     throw new Problem('bad_setting', `JWT_SECRET ${fault}. Make one with: openssl rand -hex 32`);
   }
   const key = createSecretKey(jwtSecret, 'utf8');
-  const verified = new LRUCache({
-    max: 10_000,
-    memoMethod: (token) =>
-      jwt.verify(token, key, { algorithms: ['HS256'], ignoreExpiration: true }),
-  });
 
   return {
     issue: ({ user, tokenStamp }) =>
@@ -24,7 +18,7 @@ export function createTokens({ jwtSecret = '' }) {
     /** The claims of a token that this server signed, expired or not, or null. */
     read(token) {
       try {
-        return verified.memo(token);
+        return jwt.verify(token, key, { algorithms: ['HS256'], ignoreExpiration: true });
       } catch {
         return null;
       }
