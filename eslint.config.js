@@ -69,7 +69,17 @@ const zones = [
 ];
 
 module.exports = [
-  { ignores: ['.cache/', '**/.expo/', 'dev/public/vendor/', 'test-results/', 'android/', 'ios/'] },
+  {
+    ignores: [
+      '.cache/',
+      '**/.expo/',
+      'dev/dist/',
+      'dev/public/vendor/',
+      'test-results/',
+      'android/',
+      'ios/',
+    ],
+  },
   ...expo,
   {
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },

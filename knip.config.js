@@ -8,7 +8,6 @@ module.exports = {
         'src/screens/admin/places/import/ListImportScreen.js',
         'bench/**/*.mjs',
         'test/**/*.{test,spec}.{js,mjs}',
-        'test/browser/keep-stage.mjs',
         'test/fixtures/*.mjs',
       ],
       project: ['*.{js,mjs}', '{src,assets,plugins,test,bench}/**/*.{js,mjs}'],

@@ -4,6 +4,4 @@ const ACCOUNTS = [
   { role: 'member', login: 'member', displayName: 'Engine 1 crew' },
 ];
 
-export const loginsWith = (password) => ACCOUNTS.map((account) => ({ ...account, password }));
-
-export const DEMO_LOGINS = loginsWith('cordon-demo');
+export const DEMO_LOGINS = ACCOUNTS.map((account) => ({ ...account, password: 'cordon-demo' }));

@@ -43,19 +43,21 @@ async function fill({ database, url, town, logins: [admin, ...crew] }) {
   ]);
 }
 
-/**
- * Makes the database `name` and fills it through the operator's scripts and the API.
- * It gets its name last, so that an interrupted run leaves no half-filled demo.
- */
-export async function createDemoDatabase({ name, town, logins }) {
-  const database = `${name}_filling`;
-  await dropDatabase(database);
-  await createDatabase(database);
+/** Fills an empty database with the demo, through the operator's scripts and the API. */
+export async function seedDemo({ database, town, logins }) {
   const backend = await startBackend({ database });
   try {
     await fill({ database, url: backend.url, town, logins });
   } finally {
     await backend.stop();
   }
+}
+
+/** The database gets its name last, so that an interrupted run leaves no half-filled demo. */
+export async function createDemoDatabase({ name, town, logins }) {
+  const database = `${name}_filling`;
+  await dropDatabase(database);
+  await createDatabase(database);
+  await seedDemo({ database, town, logins });
   await renameDatabase(database, name);
 }

@@ -1,8 +1,25 @@
-import { cp } from 'node:fs/promises';
+import { existsSync, renameSync, statSync } from 'node:fs';
+import { cp, readdir, rm, utimes } from 'node:fs/promises';
+import path from 'node:path';
+import sortBy from 'lodash/sortBy.js';
+import { fingerprint } from './fingerprint.mjs';
 import { inRepo } from './paths.mjs';
 import { startNode } from './processes.mjs';
 
 const QUIET = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+const EXPORTS = inRepo('dev/dist');
+const KEPT_EXPORTS = 3;
+const SOURCES = [
+  import.meta.filename,
+  'dev/index.js',
+  'dev/app.json',
+  'dev/metro.config.js',
+  'src',
+  'assets',
+  'babel.config.js',
+  'package-lock.json',
+];
 
 // The stand-ins load these workers and their data by address.
 const VENDOR = {
@@ -43,9 +60,28 @@ export async function servePreview(port) {
   return { ...metro, url };
 }
 
-export async function exportPreview(folder) {
-  await copyVendorFiles();
-  await startExpo(['export', '-p', 'web', '--output-dir', folder], {
-    cwd: inRepo('dev'),
-  }).succeeded();
+/** A run that began before the last edit may still be serving the export before this one. */
+async function removeOldExports() {
+  const folders = (await readdir(EXPORTS)).map((name) => path.join(EXPORTS, name));
+  const newestFirst = sortBy(folders, (folder) => -statSync(folder).mtimeMs);
+  for (const folder of newestFirst.slice(KEPT_EXPORTS))
+    await rm(folder, { recursive: true, force: true });
+}
+
+/** Resolves to the folder of the preview's production build, which is kept until a source changes. */
+export async function exportPreview() {
+  const folder = path.join(EXPORTS, fingerprint(SOURCES));
+  if (!existsSync(folder)) {
+    const draft = `${folder}-${process.pid}`;
+    await copyVendorFiles();
+    await startExpo(['export', '-p', 'web', '--output-dir', draft], {
+      cwd: inRepo('dev'),
+    }).succeeded();
+    // Another run was quicker, or a file was saved meanwhile: this build serves this run alone.
+    if (existsSync(folder) || !folder.endsWith(fingerprint(SOURCES))) return draft;
+    renameSync(draft, folder);
+  }
+  await utimes(folder, new Date(), new Date());
+  await removeOldExports();
+  return folder;
 }

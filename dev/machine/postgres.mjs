@@ -31,18 +31,22 @@ function adviseOnConnection(error, { host, username, pathname }) {
   return `No PostgreSQL server answers at ${host}; start one, or set DATABASE_URL to its address.`;
 }
 
-async function onServer(sql, values) {
+/** Runs `work` with a connection to the database that DATABASE_URL names. */
+export async function withServer(work) {
   const url = serverUrl();
   const client = new pg.Client({ connectionString: url.href, connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error) => {
     throw new Advice(adviseOnConnection(error, url));
   });
   try {
-    return (await client.query(sql, values)).rows;
+    return await work(client);
   } finally {
     await client.end();
   }
 }
+
+const onServer = (sql, values) =>
+  withServer(async (client) => (await client.query(sql, values)).rows);
 
 export async function checkPostgres() {
   const [{ role, allowed }] = await onServer(

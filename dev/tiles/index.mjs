@@ -1,11 +1,11 @@
 import { once as event } from 'node:events';
-import { statSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import cors from 'cors';
 import express from 'express';
 import once from 'lodash/once.js';
 import { MAX_ZOOM } from '../../domain/regions/tiles.js';
+import { fingerprint } from '../machine/fingerprint.mjs';
 import { cached, cacheFolder } from '../town/cache.mjs';
 import { readShapes } from '../town/readShapes.mjs';
 import { mapStyle } from './mapStyle.mjs';
@@ -18,7 +18,7 @@ const HOST = '127.0.0.1';
  * cut when it is first asked for, and kept on disk.
  */
 export async function startTileServer({ town: { pbfPath }, port = 0 }) {
-  const folder = cacheFolder(import.meta.url, [pbfPath, statSync(pbfPath).mtimeMs]);
+  const folder = cacheFolder(import.meta.url, fingerprint([pbfPath]));
   const loadCutter = once(async () => createTileCutter(await readShapes(pbfPath)));
   const app = express();
   const server = createServer(app).listen(port, HOST);

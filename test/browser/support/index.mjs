@@ -1,6 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
 import { openDevice, signIn } from './devices.mjs';
-import { readStage } from './setup.mjs';
 import { openStation } from './station.mjs';
 
 export * from './actions.mjs';
@@ -10,16 +10,22 @@ export { expect, signIn };
 export const test = base.extend({
   emptyServer: [false, { option: true }],
 
-  async station({ emptyServer }, provide, testInfo) {
-    const station = await openStation(await readStage(), { empty: emptyServer });
+  stage: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
+    async ({}, provide) => provide(JSON.parse(await readFile(process.env.STAGE_FILE, 'utf8'))),
+    { scope: 'worker' },
+  ],
+
+  async station({ stage, emptyServer }, provide, testInfo) {
+    const station = await openStation(stage, { empty: emptyServer });
     await provide(station);
     if (testInfo.errors.length) await testInfo.attach('server log', { body: station.output() });
     await station.close();
   },
 
   /** `open(role, options)` gives a new device, signed in unless the role is null. */
-  async open({ browser, station }, provide, testInfo) {
-    const scene = { browser, station, stage: await readStage(), faults: [] };
+  async open({ browser, stage, station }, provide, testInfo) {
+    const scene = { browser, station, stage, faults: [] };
     const pages = [];
     await provide(async (role, options) => {
       const page = await openDevice(scene, options);

@@ -1,14 +1,12 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { inRepo } from '../../../dev/machine/paths.mjs';
-import { buildStage, KEPT_STAGE } from './stage.mjs';
+import { buildStage } from './stage.mjs';
 
-const factsFile = () => (process.env.KEPT_STAGE ? KEPT_STAGE : inRepo('.cache/run-stage.json'));
-
-export const readStage = async () => JSON.parse(await readFile(factsFile(), 'utf8'));
-
+/** Playwright's global setup. Its workers inherit the environment, and find the stage by it. */
 export default async function setUp() {
-  if (process.env.KEPT_STAGE) return undefined;
   const stage = await buildStage();
-  await writeFile(factsFile(), JSON.stringify(stage.facts));
-  return stage.close;
+  const file = inRepo(`.cache/stage-${process.pid}.json`);
+  await writeFile(file, JSON.stringify(stage.facts));
+  process.env.STAGE_FILE = file;
+  return () => Promise.all([stage.close(), rm(file)]);
 }

@@ -1,38 +1,30 @@
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import express from 'express';
-import { loginsWith } from '../../../dev/demo/logins.mjs';
-import { createDemoDatabase } from '../../../dev/demo/seed.mjs';
+import { DEMO_LOGINS } from '../../../dev/demo/logins.mjs';
 import { startFeeds } from '../../../dev/feeds/index.mjs';
-import { exportPreview, servePreview } from '../../../dev/machine/expo.mjs';
-import { inRepo } from '../../../dev/machine/paths.mjs';
-import { freePort, LOOPBACK } from '../../../dev/machine/ports.mjs';
-import { dropDatabase } from '../../../dev/machine/postgres.mjs';
+import { exportPreview } from '../../../dev/machine/expo.mjs';
+import { LOOPBACK } from '../../../dev/machine/ports.mjs';
 import { startTileServer } from '../../../dev/tiles/index.mjs';
 import { prepareTown } from '../../../dev/town/index.mjs';
-
-export const KEPT_STAGE = inRepo('.cache/stage.json');
-
-export const throwawayName = () => `cordon_test_${randomBytes(6).toString('hex')}`;
+import { demoTemplate } from './demoTemplate.mjs';
 
 async function serveExport() {
-  const folder = inRepo('dev/dist');
-  await exportPreview(folder);
-  const server = express().use(express.static(folder)).listen(0, LOOPBACK);
+  const server = express()
+    .use(express.static(await exportPreview()))
+    .listen(0, LOOPBACK);
   await once(server, 'listening');
-  return { url: `http://${LOOPBACK}:${server.address().port}`, stop: () => server.close() };
+  return { url: `http://${LOOPBACK}:${server.address().port}`, close: () => server.close() };
 }
 
 /** What all browser tests share: the preview, tiles, feeds and a demo database to copy. */
-export async function buildStage({ followEdits } = {}) {
-  const template = throwawayName();
-  const logins = loginsWith(randomBytes(12).toString('base64url'));
+export async function buildStage() {
+  const logins = DEMO_LOGINS;
   const town = await prepareTown({ extract: process.env.DEMO_EXTRACT });
-  const [preview, tiles, feeds] = await Promise.all([
-    followEdits ? servePreview(await freePort()) : serveExport(),
-    startTileServer({ town, port: await freePort() }),
-    startFeeds({ town, port: await freePort() }),
-    createDemoDatabase({ name: template, town, logins }),
+  const [preview, tiles, feeds, template] = await Promise.all([
+    serveExport(),
+    startTileServer({ town }),
+    startFeeds({ town }),
+    demoTemplate({ town, logins }),
   ]);
   return {
     facts: {
@@ -43,7 +35,6 @@ export async function buildStage({ followEdits } = {}) {
       logins,
       town,
     },
-    close: () =>
-      Promise.all([preview.stop(), tiles.close(), feeds.close(), dropDatabase(template)]),
+    close: () => Promise.all([preview.close(), tiles.close(), feeds.close()]),
   };
 }

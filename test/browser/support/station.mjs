@@ -1,13 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { requestsAs, startBackend } from '../../../dev/machine/backend.mjs';
 import { freePort } from '../../../dev/machine/ports.mjs';
-import { createDatabase, dropDatabase } from '../../../dev/machine/postgres.mjs';
-import { throwawayName } from './stage.mjs';
+import { dropDatabase } from '../../../dev/machine/postgres.mjs';
+import { createThrowaway } from '../../../dev/machine/testDatabases.mjs';
 
 /** A real server on its own copy of the demo or, with `empty`, on a database that holds nothing. */
 export async function openStation(stage, { empty } = {}) {
-  const database = throwawayName();
-  await createDatabase(database, empty ? undefined : stage.template);
+  const database = await createThrowaway(empty ? undefined : stage.template);
   const settings = {
     database,
     port: await freePort(),
