@@ -76,7 +76,11 @@ module.exports = () => {
       ['expo-local-authentication', { faceIDPermission: 'Cordon unlocks with Face ID.' }],
       [
         'expo-build-properties',
-        { android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } } },
+        {
+          android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } },
+          // An app built with Xcode 27 launches only with the scene life cycle.
+          ios: { enableSceneSupport: true },
+        },
       ],
       './plugins/withQueueRoom.js',
     ],

@@ -74,6 +74,16 @@ test('iOS explains each thing that it asks for, and asks for nothing more', () =
   assert.match(plist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
 });
 
+test('iOS starts through a scene, without which a build from Xcode 27 cannot launch', () => {
+  assert.match(
+    generated('ios/Cordon/Info.plist'),
+    /<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+  );
+  const delegate = generated('ios/Cordon/AppDelegate.swift');
+  assert.match(delegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /UIWindow\(frame:|startReactNative/);
+});
+
 test('neither platform is set to call an outside service', () => {
   const files = [
     'android/app/src/main/AndroidManifest.xml',
