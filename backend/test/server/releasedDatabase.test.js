@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import map from 'lodash/map.js';
-import pg from 'pg';
 import { COLLECTIONS } from '../../../domain/collections.js';
 import { readerOf, readParts, textOfPart } from '../../../domain/library/parts.js';
 import { loadGraph } from '../../../domain/routing/graphFile.js';
@@ -11,18 +9,11 @@ import { findOrganization } from '../../src/models/organizations.js';
 import { listUsers } from '../../src/models/users.js';
 import { sha256 } from '../../src/services/digest.js';
 import { changeUser } from '../../src/services/users.js';
-import { createDatabase, jobsDone, randomText, signIn, startBackend } from '../support/index.js';
+import { jobsDone, randomText, signIn } from '../support/index.js';
+import { startBackendOn } from '../support/released.js';
 
-const FIXTURE = new URL('../../../test/fixtures/database-1.0.sql', import.meta.url);
-
-const database = await createDatabase();
-const loader = new pg.Client(database.url);
-await loader.connect();
-await loader.query(readFileSync(FIXTURE, 'utf8'));
-await loader.end();
-
-const backend = await startBackend({ env: { DATABASE_URL: database.url } });
-after(() => backend.close().then(database.drop));
+const backend = await startBackendOn('database-1.0.sql');
+after(backend.close);
 const { context } = backend;
 await context.jobs.send('sweep-uploads');
 await jobsDone(backend);

@@ -1,0 +1,26 @@
+import { readFileSync } from 'node:fs';
+import jwt from 'jsonwebtoken';
+import pg from 'pg';
+import { inRepo } from '../../../dev/machine/paths.mjs';
+import { createDatabase, randomText, startBackend } from './index.js';
+
+/** Today's backend on a copy of the database that a release left in `test/fixtures/<dump>`. */
+export async function startBackendOn(dump) {
+  const database = await createDatabase();
+  const loader = new pg.Client(database.url);
+  await loader.connect();
+  await loader.query(readFileSync(inRepo('test/fixtures', dump), 'utf8'));
+  await loader.end();
+
+  const secret = randomText(32);
+  const backend = await startBackend({ env: { DATABASE_URL: database.url, JWT_SECRET: secret } });
+  return {
+    ...backend,
+    /** A token with the release's claims, as if it had been issued just now with this secret. */
+    signAgain(token) {
+      const { iat, exp, ...claims } = jwt.decode(token);
+      return jwt.sign(claims, secret, { expiresIn: exp - iat });
+    },
+    close: () => backend.close().then(database.drop),
+  };
+}
