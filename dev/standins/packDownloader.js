@@ -86,7 +86,7 @@ export function createPackDownloader(storage, fetchBytes) {
         bytes: sumBy(stored, 'byteLength'),
       };
     },
-    settle: async () => {},
+    storeStyle: async () => {},
     remove,
     async removeAll() {
       await Promise.all([...running.keys()].map(stop));

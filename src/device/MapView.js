@@ -44,7 +44,7 @@ export function MapView({
   const { attach, moveTo, letGo } = useMapCamera();
 
   useEffect(() => {
-    startMapbox().then(setStarted);
+    startMapbox().then(() => setStarted(true));
   }, []);
 
   useImperativeHandle(ref, () => ({ moveTo }), [moveTo]);

@@ -10,12 +10,9 @@ const MAP_STYLES = {
 export function readConfig() {
   const { extra, version } = Constants.expoConfig;
   const [locale] = getLocales();
-  // A null in the app's config arrives here as an empty object.
-  const mapboxToken = (typeof extra.mapboxToken === 'string' && extra.mapboxToken) || null;
   return {
     backendUrl: extra.backendUrl,
-    mapboxToken,
-    mapStyles: mapboxToken && MAP_STYLES,
+    mapStyles: MAP_STYLES,
     version,
     language: locale.languageCode === 'de' ? 'de' : 'en',
     usUnits: locale.measurementSystem === 'us',

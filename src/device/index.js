@@ -15,9 +15,8 @@ import { appState, backButton, clock, digest, ids, sharing } from './system.js';
 
 /** All that the app needs of a phone. */
 export function createPhoneDevice() {
-  const config = readConfig();
   return {
-    config,
+    config: readConfig(),
     storage: AsyncStorage,
     secrets,
     files,
@@ -38,6 +37,6 @@ export function createPhoneDevice() {
     backButton,
     MapView,
     PdfView,
-    mapPacks: createMapPacks(config),
+    mapPacks: createMapPacks(),
   };
 }

@@ -26,7 +26,7 @@ const countsOf = (status) => ({
       : (status.completedResourceSize ?? 0),
 });
 
-export function createMapPacks({ mapboxToken }) {
+export function createMapPacks() {
   const listening = new Map();
 
   function listenersFor(name, { onProgress, onError }) {
@@ -99,11 +99,11 @@ export function createMapPacks({ mapboxToken }) {
       oneAtATime(() => startMapbox().then(() => call(...values)));
 
   return {
-    ...(mapboxToken ? mapValues(calls, inTurn) : { removeAll: async () => {} }),
+    ...mapValues(calls, inTurn),
     estimate: estimateBytes,
 
     // iOS fetches a style apart from its tiles and never says when it has. Drawing it once does.
-    async settle({ styleUrl, bbox }) {
+    async storeStyle({ styleUrl, bbox }) {
       if (Platform.OS !== 'ios') return;
       await snapshotManager.takeSnap({
         styleURL: styleUrl,

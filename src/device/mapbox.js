@@ -2,14 +2,8 @@ import Mapbox from '@rnmapbox/maps';
 import Constants from 'expo-constants';
 import once from 'lodash/once.js';
 
-/**
- * Resolves to whether Mapbox may be used. On Android even the telemetry switch builds a map, and
- * any map without a token crashes, so the token comes first and nothing is called without one.
- */
+/** On Android the telemetry switch builds a map, which crashes unless the token is set first. */
 export const startMapbox = once(async () => {
-  const token = Constants.expoConfig.extra.mapboxToken;
-  if (typeof token !== 'string' || !token) return false;
-  await Mapbox.setAccessToken(token);
+  await Mapbox.setAccessToken(Constants.expoConfig.extra.mapboxToken);
   Mapbox.setTelemetryEnabled(false);
-  return true;
 });

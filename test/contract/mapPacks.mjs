@@ -30,7 +30,7 @@ export async function observeMapPacks(mapPacks, styleUrl, [west, south]) {
   await mapPacks.stop('small');
   await mapPacks.remove('small');
   const reported = await download(small);
-  await mapPacks.settle(small);
+  await mapPacks.storeStyle(small);
   seen.countAgreesWithProgress =
     JSON.stringify(await mapPacks.count('small')) === JSON.stringify(reported);
 

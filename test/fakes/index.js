@@ -9,7 +9,6 @@ import { createFakeClock, createFakeSystem } from './system.js';
 
 const CONFIG = {
   backendUrl: 'http://127.0.0.1:9',
-  mapboxToken: 'pk.test',
   mapStyles: { day: 'mapbox://styles/test/day', night: 'mapbox://styles/test/night' },
   version: '1.0.0',
   language: 'en',

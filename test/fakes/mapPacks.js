@@ -45,7 +45,7 @@ export function createMapPacks() {
     }),
     stop: recorded('stop', (name) => void listeners.delete(name)),
     count: recorded('count', (name) => stored.get(name) ?? null),
-    settle: recorded('settle', () => {}),
+    storeStyle: recorded('storeStyle', () => {}),
     remove: recorded('remove', (name) => [listeners, stored].forEach((all) => all.delete(name))),
     removeAll: recorded('removeAll', () => [listeners, stored].forEach((all) => all.clear())),
   };

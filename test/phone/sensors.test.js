@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-import Constants from 'expo-constants';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { AppState, Platform } from 'react-native';
 import { biometrics } from '../../src/device/biometrics.js';
@@ -138,14 +137,7 @@ test('an alarm sounds from its start past the silent switch, also without a moto
   expect(mockAudio).toEqual([{ playsInSilentMode: true }, 0, 'play']);
 });
 
-test('without a token there are no map styles', () => {
-  Constants.expoConfig.extra.mapboxToken = {};
-  expect(readConfig()).toMatchObject({
-    mapboxToken: null,
-    mapStyles: null,
-    language: 'en',
-    usUnits: true,
-  });
-  Constants.expoConfig.extra.mapboxToken = 'pk.token';
+test('the config has hosted map styles, and the phone’s language and units', () => {
+  expect(readConfig()).toMatchObject({ language: 'en', usUnits: true });
   expect(readConfig().mapStyles.night).toMatch(/^mapbox:/);
 });

@@ -52,7 +52,7 @@ export async function downloadRegion({ device, log }, region, { signal, onProgre
       onProgress({ ...measure(counts, clock.now()), night, ...areaOf(region) });
     verified.push(await persevere(mapPacks, pack, { signal, onCounts, onLateError }));
     const settled = mapPacks
-      .settle(pack)
+      .storeStyle(pack)
       .catch((error) => log.error('could not draw a map style', error));
     await wait(SETTLE_MS, signal, settled);
   }
