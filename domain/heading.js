@@ -1,7 +1,7 @@
 import { normalizeDeg, RADIANS } from './geo.js';
 
 const SMOOTHING = 0.4;
-// Held flatter than this, a device keeps its top edge, as its screen does.
+// When a device is held flatter than this, the edge that was last on top still counts as its top.
 const TURNS_FROM = Math.sin(35 * RADIANS);
 
 const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];

@@ -5,7 +5,7 @@ import { createLog } from './config/log.js';
 import { openDatabase } from './models/database.js';
 import { migrate } from './models/migrate.js';
 import { afterWrite } from './services/sync/afterWrite.js';
-import { createTurns } from './services/turns.js';
+import { createKeyedQueue } from './services/keyedQueue.js';
 import { createWorkers } from './services/workers.js';
 
 /**
@@ -26,7 +26,7 @@ export async function openContext(config, { serving = false } = {}) {
     jobs,
     afterWrite,
     signal: stopping.signal,
-    inTurn: createTurns(),
+    inTurn: createKeyedQueue(),
     workers: createWorkers(),
     // Threads of their own, so that nobody waits for a scanned book to sign in.
     passwordWorkers: createWorkers(),

@@ -7,7 +7,7 @@ export const titleOf = (filename) => storable(stemOf(filename).slice(0, MAX_TITL
 /** Android ends an app that draws a bitmap of more than 100 MB. */
 export const MAX_PICTURE_PIXELS = 24_500_000;
 
-/** The blobs that the server makes of a file. Only a larger picture than that is `reduced`. */
+/** The blobs that the server makes of a file. Only an oversized picture has a `reduced` one. */
 export const DERIVED = ['text', 'preview', 'reduced'];
 
 /**

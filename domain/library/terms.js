@@ -33,7 +33,7 @@ function spelled(text, unfinished) {
   };
 }
 
-/** Finds words one slip away, by the typist or by OCR. One half of the term is then still whole. */
+/** Finds words that differ by one typing or OCR error, which leaves half of the term intact. */
 function misspelled(text) {
   const slips = [...text].flatMap((letter, i, letters) => {
     const [before, after] = [letters.slice(0, i).join(''), letters.slice(i + 1)];

@@ -9,7 +9,7 @@ import { Problem } from '../Problem.js';
 import { HYDRANT_KINDS, HYDRANT_STATUSES, OBJECT_TYPES } from '../schemas/places.js';
 import { checkList } from './checkList.js';
 import { LIST_FORMATS } from './exportList.js';
-import { finish } from './finish.js';
+import { runToEnd } from './runToEnd.js';
 import { mergeList } from './mergeList.js';
 import { readTable } from './readTable.js';
 
@@ -17,7 +17,9 @@ const regions = [{ bbox: [7.8, 47.9, 8, 48] }];
 const PILLAR = { lat: 47.97553, lon: 7.92482, kind: 'pillar', flowLpm: 1200 };
 
 const check = (file, options) =>
-  finish(checkList(finish(readTable(Buffer.from(file))), { collection: 'hydrants', ...options }));
+  runToEnd(
+    checkList(runToEnd(readTable(Buffer.from(file))), { collection: 'hydrants', ...options }),
+  );
 const assertNear = (place, point) => assert.ok(distanceM(place, point) < 2, JSON.stringify(place));
 
 const SPELLINGS = {
@@ -223,8 +225,11 @@ test('any export imports again unchanged, and holds no formula', () => {
         }));
         const file = LIST_FORMATS[format].write(collection, stored);
         const { items } = check(file, { collection });
-        assert.deepEqual(finish(mergeList(collection, items, [], ({ id }) => id)).added, stored);
-        assert.deepEqual(finish(mergeList(collection, items, stored)), { added: [], changed: [] });
+        assert.deepEqual(runToEnd(mergeList(collection, items, [], ({ id }) => id)).added, stored);
+        assert.deepEqual(runToEnd(mergeList(collection, items, stored)), {
+          added: [],
+          changed: [],
+        });
         if (format === 'csv')
           assert.ok(
             !Papa.parse(file).data.some((cells) =>

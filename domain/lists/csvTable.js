@@ -78,7 +78,7 @@ export function* csvTable(original) {
       line += spansLines ? data[at].join('').split('\n').length : 1;
     }
     lines = lines.concat(starts);
-    // A stray quote that swallows the following lines would lose their rows unseen.
+    // A stray quote joins the following lines into one cell, which would silently drop their rows.
     const open = errors.find(
       ({ code, row }) => code === 'MissingQuotes' || data[row].join('').includes('\n'),
     );

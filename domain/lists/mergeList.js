@@ -36,7 +36,7 @@ function byUniqueLabel(places) {
 
 function createSpotSearch(stored) {
   const index = indexPoints(stored);
-  // A geocoder puts thousands of unknown addresses on one spot, where each would try all the others.
+  // A geocoder can put thousands of rows on one spot. Checking the name first keeps that linear.
   const names = new Set(stored.map(({ name }) => name));
   return ({ lon, lat, name }, accept) =>
     (!name || names.has(name)) &&
@@ -64,7 +64,7 @@ function* pairUp(items, stored) {
     return place && distanceM(item, place) <= metres ? place : null;
   };
 
-  // A row that was copied in a spreadsheet, to add a place, carries the id of the row that stayed.
+  // A row copied in a spreadsheet repeats an id, so the row still at that place is matched first.
   yield* pairBy((item) => {
     const place = byId.get(item.id);
     return place && fitsName(item, place) && distanceM(item, place) <= SAME_SPOT_M && place;

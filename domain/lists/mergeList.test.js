@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { destination } from '../geo.js';
-import { finish } from './finish.js';
+import { runToEnd } from './runToEnd.js';
 import { mergeList } from './mergeList.js';
 
 const at = (metres, fields) => ({ ...destination({ lat: 48, lon: 8 }, metres, 90), ...fields });
 const merge = (items, stored, collection = 'hydrants') =>
-  finish(mergeList(collection, items, stored, () => randomUUID()));
+  runToEnd(mergeList(collection, items, stored, () => randomUUID()));
 const store = (items, collection) => merge(items, [], collection).added;
 
 test('a second import changes what the file holds and keeps the rest', () => {

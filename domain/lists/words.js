@@ -37,7 +37,7 @@ const MEANINGS = {
   },
 };
 
-// What follows tells where a thing is: an "Unterflurhydrant am Bach" is no brook.
+// A location is ignored, so that an "Unterflurhydrant am Bach" is not read as open water.
 const WHEREABOUTS = / (am|an der|bei|beim|neben|at|by|near|next to|pres|bij|naast) .*/;
 
 /** The kind, status or type that a cell names in English, German, French, Dutch or OSM's tags. */

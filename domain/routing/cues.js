@@ -22,7 +22,7 @@ export function createCues({ maneuvers }) {
     if (leavesRoundabout && atM - maneuvers[next - 1].atM < 2 * NOW.metres) return null;
     if (stage === 2) return type === 'arrive' ? null : 'now';
     if (first && toNextM < 1.5 * readyM) said = 3 * next + 1;
-    // Two sentences need room between them.
+    // The early cue is left out where it would run into the cue to act.
     return first || (stage === 1 && !leavesRoundabout && toNextM > 2 * nowM) ? 'ahead' : null;
   };
 }

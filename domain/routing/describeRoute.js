@@ -1,8 +1,8 @@
-import { toUnits, UNITS_PER_DEGREE } from './coordinates.js';
+import { toUnits, UNITS_PER_DEGREE } from './graphUnits.js';
 import { legsOf } from './legs.js';
 import { maneuversOf } from './maneuvers.js';
 
-const tidy = (degrees) => toUnits(degrees) / UNITS_PER_DEGREE;
+const roundDegrees = (degrees) => toUnits(degrees) / UNITS_PER_DEGREE;
 
 /** A path as `{ distanceM, durationS, geometry, maneuvers }`, the geometry a GeoJSON LineString. */
 export function describeRoute(path) {
@@ -10,7 +10,7 @@ export function describeRoute(path) {
   const coordinates = [];
   for (const { line } of legs) {
     for (let i = coordinates.length === 0 ? 0 : 1; i < line.length; i++) {
-      coordinates.push([tidy(line[i].lon), tidy(line[i].lat)]);
+      coordinates.push([roundDegrees(line[i].lon), roundDegrees(line[i].lat)]);
     }
   }
   const maneuvers = maneuversOf(legs, path.turnsAround);

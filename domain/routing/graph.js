@@ -1,5 +1,5 @@
 import sortedIndexOf from 'lodash/sortedIndexOf.js';
-import { pointAt, toUnits } from './coordinates.js';
+import { pointAt, toUnits } from './graphUnits.js';
 import { GATE_SHIFT } from './graphFile.js';
 
 export const placeOf = ({ places }, node) => pointAt(places[2 * node], places[2 * node + 1]);

@@ -21,7 +21,7 @@ export function maneuverBetween(before, { junction, kind, name }) {
   if (turnsAround) return 'uturn';
   const sameRoad = name === before.name && (name !== '' || kind.rank === before.kind.rank);
   const bend = Math.abs(degrees);
-  // Nobody on a street mistakes a driveway for the way on.
+  // Driveways and tracks do not count as choices for a driver who stays on a street.
   const rivals = others.filter((other) => other.kind.rank < RANK.lane || kind.rank === RANK.lane);
 
   if (bend >= TURN_DEG) {

@@ -6,7 +6,7 @@ import { signedDeg } from './turns.js';
 const OFF_COURSE_M = 35;
 const WRONG_WAY_DEG = 120;
 const PASSED_M = 8;
-// Where a route passes one place twice, the pass that is due and runs the vehicle's way wins.
+// Where a route passes a place twice, prefer the pass nearest the last fix and in its direction.
 const LOOK_BACK_M = 40;
 const LEAP_HANDICAP_M = 20;
 const WRONG_WAY_HANDICAP_M = 30;

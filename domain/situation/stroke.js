@@ -3,7 +3,7 @@ import { MOST_VERTICES } from '../schemas/incidents.js';
 import { coordinateAt } from '../viewport.js';
 import { gapBetween } from './handles.js';
 
-// In screen points: what stays within the first is a brushed screen, and the second is not seen.
+// In screen points: the least size of a deliberate stroke, and the detail too small to see.
 const SHORTEST = 12;
 const TOLERANCE = 0.8;
 

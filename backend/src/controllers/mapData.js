@@ -43,9 +43,9 @@ export async function route(req, res) {
 
 export const addresses = (req, res) => sendRegionFile(req, res, 'addresses', 'application/json');
 
-export async function show(req, res) {
+export async function status(req, res) {
   const { db } = req.app.locals.context;
-  // In this order, an upload that goes into service in between is not missed by both.
+  // The upload is read first: if it goes into service between the queries, the second finds it.
   const load = await findUpload(db, req.user.orgId);
   const extract = await findExtract(db, req.user.orgId);
   res.json({
@@ -57,5 +57,5 @@ export async function show(req, res) {
 export async function upload(req, res) {
   const { filename = 'extract.osm.pbf' } = uploadQuery.parse(req.query);
   await acceptUpload(req.app.locals.context, req.user, req, filename);
-  await show(req, res.status(202));
+  await status(req, res.status(202));
 }

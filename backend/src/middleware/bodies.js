@@ -32,7 +32,7 @@ export const jsonBody = (limitBytes = 64 * 1024) => bodyReader(json, limitBytes,
 export const rawBody = (limitBytes) =>
   bodyReader(raw, limitBytes, (body) => body ?? Buffer.alloc(0));
 
-/** A form's wrapping would be stored as a part of the file. */
+/** Refuses multipart forms, whose boundaries and headers would be stored as part of the file. */
 export function refuseForms(req, _res, next) {
   if (!req.is('multipart')) return next();
   throw new Problem('unsupported_form', 'Send the file itself as the body, not a multipart form');

@@ -16,10 +16,10 @@ function ownFault(error, req) {
     : new Problem('server_error', 'The server failed. Its log has the cause.');
 }
 
-/** Many clients look at the reply only once they have sent their whole body. */
+/** Reads a refused body to its end, as many clients read the reply only after sending all. */
 function discardBody(req) {
-  const patience = setTimeout(() => req.destroy(), DISCARD_MS).unref();
-  req.once('end', () => clearTimeout(patience)).resume();
+  const timeout = setTimeout(() => req.destroy(), DISCARD_MS).unref();
+  req.once('end', () => clearTimeout(timeout)).resume();
 }
 
 export function answerError(error, req, res, _next) {

@@ -11,8 +11,8 @@ export const insertCommit = (db, orgId, { first, last, notice }) =>
   });
 
 /**
- * Those of `versions` that this database never handed out, as `{ version, kept }`, where `kept` is
- * the last version before it that it did.
+ * The `versions` that this database does not know, as after a restore from a backup. Each is
+ * `{ version, kept }`, where `kept` is the last earlier version that it does know.
  */
 export async function findLostVersions(db, orgId, versions) {
   if (versions.length === 0) return [];

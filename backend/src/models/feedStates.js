@@ -32,7 +32,7 @@ export const insertFeedState = (db, key, feed, params) =>
 export const markAsked = (db, key) =>
   db.query('UPDATE feed_states SET asked_at = now() WHERE key = $1', [key]);
 
-/** True for the one caller that may refresh. The claim of a server that died runs out. */
+/** True for the one caller that may refresh. The claim expires, in case its server dies. */
 export async function claimRefresh(db, key, { early }) {
   const { rowCount } = await db.query(
     `UPDATE feed_states SET claimed_at = now(), due_at = now() + interval '3 minutes'

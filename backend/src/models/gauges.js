@@ -54,7 +54,7 @@ export async function listOwnGauges(db, orgId) {
   return rows;
 }
 
-/** A silent gauge stays for a week with its last readings, so that its silence shows. */
+/** A gauge that stops reporting is kept for a week, so that users see it as stale. */
 export async function deleteOldLevels(db) {
   await db.query(`DELETE FROM gauges WHERE measured_at < now() - interval '7 days'`);
   await db.query(

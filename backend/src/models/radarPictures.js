@@ -9,8 +9,8 @@ export async function findPicture(db, key) {
   return rows[0]?.png ?? null;
 }
 
-/** The others go a little later, since a device may still be working through the previous list. */
-export async function keepOnlyPictures(db, stateKey, keys) {
+/** Removal waits 15 minutes, since a device may still be downloading from the previous list. */
+export async function removePicturesExcept(db, stateKey, keys) {
   await db.query('UPDATE radar_pictures SET listed_at = now() WHERE key = ANY($1)', [keys]);
   await db.query(
     `DELETE FROM radar_pictures WHERE state_key = $1 AND listed_at < now() - interval '15 minutes'`,

@@ -6,5 +6,5 @@ export const mapDataRoutes = () =>
   Router()
     .get('/route', allow('member'), mapData.route)
     .get('/addresses', allow('member'), mapData.addresses)
-    .get('/admin/map-data', allow('admin'), mapData.show)
+    .get('/admin/map-data', allow('admin'), mapData.status)
     .post('/admin/map-data', allow('admin'), mapData.upload);

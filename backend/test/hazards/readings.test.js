@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { keepFeeds } from '../../src/services/hazards/upkeep.js';
+import { refreshFeedsInUse } from '../../src/services/hazards/upkeep.js';
 import { clientOf, issueKey, makeOrganization, startBackend } from '../support/index.js';
 
 const HERE = 'lat=50&lon=8';
@@ -97,7 +97,7 @@ test('48 hours are kept, and a silent gauge stays for a week', async () => {
     level(3 * 1440, 9, 'silent'),
     level(8 * 1440, 8, 'gone'),
   ]);
-  await keepFeeds(backend.context);
+  await refreshFeedsInUse(backend.context);
   const { gauges } = await read(`/gauges?${HERE}`);
   assert.deepEqual(
     Object.fromEntries(gauges.map(({ id, levels }) => [id, levels.map(([, cm]) => cm)])),

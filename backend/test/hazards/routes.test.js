@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startFeeds } from '../../../dev/feeds/index.mjs';
 import { destination } from '../../../domain/geo.js';
-import { keepFeeds } from '../../src/services/hazards/upkeep.js';
+import { refreshFeedsInUse } from '../../src/services/hazards/upkeep.js';
 import {
   clientOf,
   jobsDone,
@@ -47,7 +47,7 @@ const readAll = (point = TOWN) => Promise.all(pathsFor(point).map(settled));
 const refuse = () => Promise.reject(new Error('Down for maintenance'));
 
 async function refreshAll() {
-  await keepFeeds(backend.context);
+  await refreshFeedsInUse(backend.context);
   await jobsDone(backend);
 }
 

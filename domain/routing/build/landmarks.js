@@ -6,9 +6,9 @@ import { LANDMARKS } from '../graphFile.js';
 import { RANK } from '../ranks.js';
 import { otherEnd } from './islands.js';
 
-// Nearly two hours. Capping a cost keeps it fit to steer by.
+// Nearly two hours. A capped cost is still a lower bound, which is all that the search needs.
 const FARTHEST = 0xffff;
-// A landmark helps most near a trip's ends, so all but these go where the devices route.
+// A landmark helps most near a trip's ends, so all but these lie inside the regions.
 const FAR_LANDMARKS = 3;
 
 /** `links` holds, for each node, its neighbours and the costs to them in turn. */

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { bboxOf } from '../../geo.js';
-import { toUnits } from '../coordinates.js';
+import { toUnits } from '../graphUnits.js';
 import { BORDER, GATE_SHIFT, LANDMARKS, RESTRICTED, TURNING, writeGraph } from '../graphFile.js';
 
 /** Numbers things in the order they are first asked for. */

@@ -1,4 +1,4 @@
-import { metresOf, tonnesOf } from './measures.js';
+import { metresOf, tonnesOf } from './amounts.js';
 
 const ALLOWED = new Set(['yes', 'designated', 'official', 'permissive']);
 const FORBIDDEN = new Set(['no', 'military']);

@@ -42,7 +42,7 @@ function delayOf(tags) {
   if (MOVABLE_BOLLARDS.has(tags.bollard)) return UNLOCKING_S;
   if (access === 'closed' || tags.locked === 'yes') return null;
   if (isGate) return access === 'limited' ? UNLOCKING_S : GATE_S;
-  // A bare `access=yes` on a stile or a block speaks of those who fit through it.
+  // A bare `access=yes` on a stile or a block is meant for walkers and cyclists.
   return access === 'open' && (tags.motorcar ?? tags.motor_vehicle) ? GATE_S : null;
 }
 

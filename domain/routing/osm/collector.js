@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize.js';
-import { pointAt, toUnits } from '../coordinates.js';
-import { createAddressBook } from './addressBook.js';
+import { pointAt, toUnits } from '../graphUnits.js';
+import { createAddressCollector } from './addresses.js';
 import { barrierOf } from './barriers.js';
 import { createPairTable } from './pairTable.js';
 import { restrictionOf } from './restrictions.js';
@@ -14,7 +14,7 @@ const RIVERS = new Set(['river', 'canal']);
  */
 export function createCollector() {
   const nodes = createPairTable(Int32Array);
-  const addressBook = createAddressBook();
+  const addresses = createAddressCollector();
   const roads = new Map();
   // Equal kinds of road or gate become one object, which a graph then stores once.
   const shared = memoize((value) => value, JSON.stringify);
@@ -28,11 +28,11 @@ export function createCollector() {
     if (!tags) return;
     const barrier = barrierOf(tags);
     if (barrier) barriers.set(id, shared(barrier));
-    addressBook.addNode(id, lat, lon, tags);
+    addresses.addNode(id, lat, lon, tags);
   }
 
   function addWay(way) {
-    addressBook.addWay(way);
+    addresses.addWay(way);
     if (RIVERS.has(way.tags?.waterway)) rivers.push(way.refs);
     const road = way.tags && roadOf(way.tags);
     if (!road) return;
@@ -43,7 +43,7 @@ export function createCollector() {
   function addRelation(relation) {
     const restriction = restrictionOf(relation);
     if (restriction) restrictions.push(restriction);
-    addressBook.addRelation(relation);
+    addresses.addRelation(relation);
   }
 
   function locate(nodeId) {
@@ -63,7 +63,7 @@ export function createCollector() {
       restrictions,
       locate,
       rivers: rivers.map((refs) => refs.map(locate).filter(Boolean)),
-      addresses: addressBook.finish(locate),
+      addresses: addresses.finish(locate),
     }),
   };
 }

@@ -1,6 +1,6 @@
 import { RANK } from '../ranks.js';
 import { accessOf, limitsOf } from './access.js';
-import { kmhOf } from './measures.js';
+import { kmhOf } from './amounts.js';
 
 // Rank, an engine's usual speed and its top speed in km/h, and how much it shuns such a road.
 const CLASSES = new Map(

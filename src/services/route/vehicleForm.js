@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { VEHICLE_RANGES } from '../../../domain/routing/vehicle.js';
-import { INCH_M, POUND_T } from '../../../domain/routing/osm/measures.js';
+import { INCH_M, POUND_T } from '../../../domain/routing/osm/amounts.js';
 import { typedNumber } from '../../../domain/schemas/fields.js';
 import { FOOT_M } from '../../../domain/units.js';
 

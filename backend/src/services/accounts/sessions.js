@@ -9,9 +9,9 @@ const inactive = () =>
   new Problem('account_inactive', 'Account inactive – contact your administrator');
 
 function checkPassword(context, account, { login, password, address }) {
-  // Failures count against one password, so that a reset lets its owner in at once.
+  // Failures are counted per password, so a password reset also lifts the lockout.
   const guessedAt = `${login} ${account?.tokenStamp}`;
-  // In turn, so that a crew whose tablets share one account can all sign in at the same moment.
+  // One at a time, or tablets that sign in to one account together would trip the throttle.
   return context.inTurn(`${address} ${login}`, () =>
     context.throttled(guessedAt, address, () => isPasswordOf(context, account, password)),
   );
@@ -21,7 +21,7 @@ function checkPassword(context, account, { login, password, address }) {
 export async function authenticate({ readAccount, tokens }, token) {
   const claims = tokens.read(token);
   const account = claims && (await readAccount(claims.sub));
-  // Before the token's age and stamp: a device must hear this however long it was away.
+  // Checked before expiry, so that a device with an old token still learns of a closed account.
   if (account && !account.user.active) throw inactive();
   if (!account || claims.stamp !== account.tokenStamp || claims.exp * 1000 <= Date.now()) {
     throw new Problem('unauthorized', 'Sign in to continue');

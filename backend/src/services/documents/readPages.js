@@ -13,8 +13,8 @@ import { createReader } from './readerProcess.js';
 const MAX_PAGES = 5000;
 const MAX_PAGE_CHARACTERS = 200_000;
 
-/** A long document then goes to the back of its queue, so that it holds up no other. */
-const TURN_MS = 20_000;
+/** After this long a document goes to the back of its queue, so that it holds up no other. */
+const TIME_SLICE_MS = 20_000;
 
 const readers = new WeakMap();
 
@@ -43,7 +43,7 @@ async function takeTurn(context, pass, { orgId, file, mime }) {
   return withBlobFile(context, orgId, file, async (path) => {
     const ask = (request) => readerFor(context, pass)({ ...request, file: path, mime });
     await insertPages(db, file.key, Math.min(MAX_PAGES, await ask({ task: 'countPages' })));
-    const end = performance.now() + TURN_MS;
+    const end = performance.now() + TIME_SLICE_MS;
     for (const page of await listPagesAt(db, file.key, pass.stage)) {
       if (performance.now() > end) return false;
       await updatePage(db, file.key, await readPage(context, ask, pass, page));

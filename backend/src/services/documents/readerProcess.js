@@ -8,7 +8,7 @@ const IDLE_MS = 5000;
 /**
  * Returns `ask(request)`, which a process of its own answers. Unlike a thread, that may crash on a
  * file or need a gigabyte for a scan without harm to the server, and it knows none of its secrets.
- * An error has `byFile` set if the reader lived to report it.
+ * An error has `byFile` set if the reader reported it, and not if the reader crashed.
  */
 export function createReader({ signal }, timeoutMs) {
   let child;

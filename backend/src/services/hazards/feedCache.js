@@ -25,8 +25,8 @@ export function nearestWithin(places, point, metres) {
 }
 
 /**
- * The area whose data serves `point`. Any that is near enough does, so no grid line splits a town
- * in two. A new one is centred on a grid point, which tells the source no one's position.
+ * The area whose data serves `point`. An existing one nearby is reused, so that a town shares one.
+ * A new one is centred on a grid point, so that the source never learns a user's position.
  */
 export async function areaFor({ db }, feed, point, { withinM, gridDeg }) {
   const find = async (from) =>

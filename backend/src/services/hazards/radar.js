@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import { bboxCenter, bboxContains, bboxOf, growBbox } from '../../../../domain/geo.js';
 import { Problem } from '../../../../domain/Problem.js';
-import { insertPicture, keepOnlyPictures } from '../../models/radarPictures.js';
+import { insertPicture, removePicturesExcept } from '../../models/radarPictures.js';
 import { sha256 } from '../digest.js';
 import { areaFor, readFeed } from './feedCache.js';
 import { fetchCapabilities, fetchFrame, fetchLegend } from './sources/wms.js';
@@ -65,7 +65,7 @@ export async function loadRadar(context, state, source) {
     );
   });
   const legend = await legendFor(context.db, state, source, capabilities);
-  await keepOnlyPictures(
+  await removePicturesExcept(
     context.db,
     state.key,
     [...frames, legend].map((picture) => picture?.key),

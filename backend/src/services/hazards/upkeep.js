@@ -11,7 +11,7 @@ import { readWeatherFeed } from './weather.js';
 const READERS = { weather: readWeatherFeed, radar: readRadarFeed, gauges: readGaugesFeed };
 
 /** Refreshes the areas in use, and the gauges always, so that their 48 hours have no holes. */
-export async function keepFeeds(context) {
+export async function refreshFeedsInUse(context) {
   const { db } = context;
   const sources = context.config.feeds;
   for (const state of await listWantedStates(db)) {

@@ -6,7 +6,7 @@ import { sha256 } from '../digest.js';
 import { changeRecords } from '../records.js';
 import { placeAlarm } from './placeAlarm.js';
 
-// Dispatch numbers come round again, and so do alarms from one address.
+// How long an alarm counts as a repeat. Dispatch reuses numbers, and one address can burn twice.
 const NUMBERED_MINUTES = 24 * 60;
 const UNNUMBERED_MINUTES = 60;
 

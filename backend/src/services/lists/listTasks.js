@@ -4,7 +4,7 @@ import pick from 'lodash/pick.js';
 import { z } from 'zod';
 import { COLLECTIONS } from '../../../../domain/collections.js';
 import { checkList } from '../../../../domain/lists/checkList.js';
-import { finish } from '../../../../domain/lists/finish.js';
+import { runToEnd } from '../../../../domain/lists/runToEnd.js';
 import { MAX_ROWS } from '../../../../domain/lists/limits.js';
 import { mergeList } from '../../../../domain/lists/mergeList.js';
 import { readTable } from '../../../../domain/lists/readTable.js';
@@ -12,7 +12,9 @@ import { Problem } from '../../../../domain/Problem.js';
 import { id } from '../../../../domain/schemas/fields.js';
 
 export function readFile({ bytes, ...options }) {
-  const { plan, items, problems, warnings } = finish(checkList(finish(readTable(bytes)), options));
+  const { plan, items, problems, warnings } = runToEnd(
+    checkList(runToEnd(readTable(bytes)), options),
+  );
   if (plan.question) throw plan.question;
   return { items, problems, warnings };
 }
@@ -48,5 +50,5 @@ export function merge({ collection, items, json }) {
     used.add(fresh);
     return fresh;
   }
-  return finish(mergeList(collection, items, stored, nextId));
+  return runToEnd(mergeList(collection, items, stored, nextId));
 }

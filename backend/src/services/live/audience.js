@@ -11,7 +11,7 @@ const AS_TEXT = { binary: false };
 const changed = ({ since, head, records }) =>
   JSON.stringify({ type: 'changed', since: toCursor(since), cursor: toCursor(head), records });
 
-/** Reads a commit that was too large for its notice, unless devices had better pull it in pages. */
+/** Reads a commit that did not fit into its notice. Devices pull a very large one themselves. */
 async function readCommit(db, { orgId, since, head }) {
   const page = await readPage(db, orgId, { since, until: head, ...INLINE });
   if (!page.some(({ last }) => last === head)) return undefined;

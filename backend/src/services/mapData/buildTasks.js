@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import { bboxContains, growBbox } from '../../../../domain/geo.js';
 import { buildGraph } from '../../../../domain/routing/build/buildGraph.js';
 import { cutGraph } from '../../../../domain/routing/build/cutGraph.js';
-import { sketchOf } from '../../../../domain/routing/build/sketch.js';
+import { thumbnailOf } from '../../../../domain/routing/build/thumbnail.js';
 import { edgesIn, lineOf } from '../../../../domain/routing/graph.js';
 import { loadGraph } from '../../../../domain/routing/graphFile.js';
 import { lengthOf } from '../../../../domain/routing/lines.js';
@@ -30,7 +30,7 @@ function cutRegion(graph, { addresses, rivers }, { id, bbox }) {
   const addressBox = growBbox(bbox, ADDRESS_MARGIN_M);
   const inside = addresses.filter((address) => bboxContains(addressBox, address));
   const roads = cutGraph(graph, growBbox(bbox, ROAD_MARGIN_M));
-  return { id, ...filesOf(roads, graph, inside, bbox), sketch: sketchOf(graph, rivers, bbox) };
+  return { id, ...filesOf(roads, graph, inside, bbox), sketch: thumbnailOf(graph, rivers, bbox) };
 }
 
 /** `progress` is a shared array whose one number rises from 0 to 1. */

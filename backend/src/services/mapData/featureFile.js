@@ -1,6 +1,6 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { Problem } from '../../../../domain/Problem.js';
-import { pointAt, toUnits } from '../../../../domain/routing/coordinates.js';
+import { pointAt, toUnits } from '../../../../domain/routing/graphUnits.js';
 
 const VERSION = 1;
 

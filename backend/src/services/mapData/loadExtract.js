@@ -27,7 +27,7 @@ async function build({ db, workers }, orgId, { path, sizeBytes, onProgress }) {
   }
 }
 
-/** The file of another district would take the roads off every device. */
+/** Refuses the extract of another district, which would leave every device without roads. */
 async function refuseElsewhere(db, orgId, cuts) {
   const hasRoads = ({ roadKm }) => roadKm > 0;
   if (cuts.some(hasRoads) || !(await listRecords(db, orgId, 'mapData')).some(hasRoads)) return;

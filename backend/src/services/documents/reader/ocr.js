@@ -58,7 +58,7 @@ async function readTurned(picture, degrees) {
   };
 }
 
-/** The words in a sharp image. Plans go into the scanner any way up, so nonsense is tried turned. */
+/** The words in a `sharp` image. Plans are scanned any way up, so a poor result is retried rotated. */
 export async function recognize(image) {
   const picture = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
   let best;

@@ -1,6 +1,6 @@
 export const PREVIEW_PIXELS = 192;
 
-/** A small picture of a sharp image, as an address that the app shows as it is. */
+/** A thumbnail of a `sharp` image, as a data URL. */
 export async function previewOf(image) {
   const jpeg = await image
     .resize(PREVIEW_PIXELS, PREVIEW_PIXELS, { fit: 'inside' })

@@ -2,7 +2,7 @@
  * Returns `inTurn(key, work)`, which runs the work for one key one after another. Writers wait here
  * for their organization, so that a long import cannot tie up every database connection.
  */
-export function createTurns() {
+export function createKeyedQueue() {
   const lastInLine = new Map();
   return (key, work) => {
     const done = (lastInLine.get(key) ?? Promise.resolve()).then(work);

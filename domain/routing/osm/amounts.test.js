@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { kmhOf, metresOf, tonnesOf } from './measures.js';
+import { kmhOf, metresOf, tonnesOf } from './amounts.js';
 
 const reads = (read, expected, spellings) => {
   for (const spelling of spellings) assert.equal(read(spelling), expected, spelling);

@@ -15,7 +15,7 @@ const reachOf = (line) => Math.hypot(line.at(-1).x - line[0].x, line.at(-1).y - 
  * A thumbnail of a box: its longest rivers, main roads and streets, each line a flat list of whole
  * x and y, from 0 at the west and north to 255 at the east and south.
  */
-export function sketchOf(graph, rivers, bbox) {
+export function thumbnailOf(graph, rivers, bbox) {
   const [west, south, east, north] = bbox;
   const project = ({ lat, lon }) => ({
     x: Math.round(((lon - west) / (east - west)) * SIDE),

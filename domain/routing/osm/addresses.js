@@ -50,7 +50,7 @@ function oncePerTown(streets) {
 const isPlaced = (entry) => entry.street !== '' && !Number.isNaN(entry.lat);
 
 /** Gathers `{ street, number, postcode, town, lat, lon }`. Streets and localities have no number. */
-export function createAddressBook() {
+export function createAddressCollector() {
   const entries = { node: new Map(), way: new Map(), relation: new Map() };
   // Two opposite nodes of every way place a building that is mapped as a relation of ways.
   const corners = createPairTable(Float64Array);
