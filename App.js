@@ -12,17 +12,16 @@ import { Boundary } from './src/components/Boundary.js';
 import { DialogHost } from './src/components/dialogs/DialogHost.js';
 import { colors } from './src/components/theme.js';
 import { AppearanceProvider } from './src/context/appearance.js';
-import { ServicesProvider } from './src/context/services.js';
+import { Core } from './src/context/stores.js';
 import { TextProvider } from './src/context/text.js';
 import { RootStack } from './src/navigation/RootStack.js';
 import { Broken } from './src/screens/fallbacks.js';
-import { withAreaStores } from './src/stores/areas.js';
-import { createCore } from './src/stores/core.js';
+import { createCore } from './src/stores/wiring.js';
 
 const FONTS = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...Ionicons.font };
 
 export function App({ device }) {
-  const [core] = useState(() => createCore(device, withAreaStores));
+  const [core] = useState(() => createCore(device));
   const [fontsLoaded, fontError] = useFonts(FONTS);
   useEffect(() => core.start(), [core]);
 
@@ -30,7 +29,7 @@ export function App({ device }) {
     <GestureHandlerRootView style={styles.app}>
       <StatusBar style="light" />
       <SafeAreaProvider>
-        <ServicesProvider services={core}>
+        <Core value={core}>
           <TextProvider>
             <AppearanceProvider>
               <DialogHost>
@@ -40,7 +39,7 @@ export function App({ device }) {
               </DialogHost>
             </AppearanceProvider>
           </TextProvider>
-        </ServicesProvider>
+        </Core>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import { useServices } from '../context/services.js';
+import { useLog } from '../context/stores.js';
 
 class Catcher extends Component {
   state = { failed: false };
@@ -22,5 +22,5 @@ class Catcher extends Component {
 
 /** Logs a render error of its children under `name`, and shows `<Fallback retry>` in their place. */
 export function Boundary(props) {
-  return <Catcher {...props} log={useServices().log} />;
+  return <Catcher {...props} log={useLog()} />;
 }

@@ -1,12 +1,12 @@
 import { createContext, use, useMemo } from 'react';
 import { createText } from '../locales/index.js';
-import { useAppStore } from './services.js';
+import { useSettings } from './stores.js';
 
 const Words = createContext(null);
 
 export function TextProvider({ children }) {
-  const language = useAppStore('settings', (settings) => settings.language);
-  const units = useAppStore('settings', (settings) => settings.units);
+  const language = useSettings((settings) => settings.language);
+  const units = useSettings((settings) => settings.units);
   const text = useMemo(() => createText({ language, units }), [language, units]);
   return <Words value={text}>{children}</Words>;
 }

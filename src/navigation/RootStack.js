@@ -2,7 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { Boundary, colors } from '../components/index.js';
-import { ServicesProvider, useAppStore } from '../context/services.js';
+import { Account, useSession } from '../context/stores.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
 import { BrokenOverlay, BrokenScreen } from '../screens/fallbacks.js';
@@ -37,8 +37,8 @@ function ScreenStack({ screens, children }) {
 
 /** One stack for each sign-in state. The lock covers the account's stack, so no work is lost to it. */
 export function RootStack() {
-  const status = useAppStore('session', (session) => session.status);
-  const account = useAppStore('session', (session) => session.account);
+  const status = useSession((session) => session.status);
+  const account = useSession((session) => session.account);
   const locked = status === 'locked';
 
   if (status === 'starting') return null;
@@ -52,14 +52,14 @@ export function RootStack() {
           collapsable={false}
           style={[styles.fill, locked && styles.hidden]}
         >
-          <ServicesProvider services={account}>
+          <Account value={account}>
             <ScreenStack screens={accountScreens}>
               <Boundary name="an alarm" Fallback={BrokenOverlay}>
                 <AlarmBanner />
               </Boundary>
               <LostWorkAlert />
             </ScreenStack>
-          </ServicesProvider>
+          </Account>
         </View>
       )}
       {locked && (

@@ -13,7 +13,7 @@ import {
   Touchable,
   widths,
 } from '../components/index.js';
-import { useAppStore, useServices } from '../context/services.js';
+import { useCamera, useRecordStore, useToolActions } from '../context/stores.js';
 import { useText } from '../context/text.js';
 
 export function Broken({ retry, children }) {
@@ -50,7 +50,7 @@ export function BrokenScreen({ retry }) {
 
 export function BrokenTool({ retry }) {
   const { t } = useText();
-  const closeTool = useAppStore('map', (map) => map.closeTool);
+  const { closeTool } = useToolActions();
   return (
     <Sheet
       title={t('broken.title')}
@@ -65,8 +65,8 @@ export function BrokenTool({ retry }) {
 /** A layer that is missing must not pass for an empty one. Any change of the records may mend it. */
 export function BrokenOverlay({ retry }) {
   const { t } = useText();
-  const { records } = useServices();
-  const top = useAppStore('map', (map) => map.cover.top);
+  const records = useRecordStore();
+  const top = useCamera((map) => map.cover.top);
   useEffect(() => records.subscribe(retry), [records, retry]);
   return (
     <Touchable onPress={retry} style={[styles.overlay, { top }]}>

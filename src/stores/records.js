@@ -1,5 +1,4 @@
 import mapValues from 'lodash/mapValues.js';
-import { createStore } from 'zustand/vanilla';
 import { COLLECTIONS } from '../../domain/collections.js';
 import { Problem } from '../../domain/Problem.js';
 import { isoNow } from '../services/isoNow.js';
@@ -7,6 +6,7 @@ import { createPacer } from '../services/pacing.js';
 import { sameItems } from '../services/sameItems.js';
 import { isShown, makeEdit, mayWrite } from '../services/sync/edits.js';
 import { asConflict, overlay, shownRecord } from '../services/sync/overlay.js';
+import { createStore } from './store.js';
 
 const EDITS_A_SLICE = 200;
 
@@ -57,29 +57,33 @@ export function createRecords({ device, log, session, replica, queue, lists, onS
     sizeBytes: await device.files.size(upload.filePath),
   });
 
-  const records = createStore(() => ({
-    ...mapValues(COLLECTIONS, () => []),
-    deleted: mapValues(COLLECTIONS, () => []),
-    conflicts: [],
-    loaded: mapValues(COLLECTIONS, () => false),
-    /** Only while this is true does a record's absence mean that the organization has none such. */
-    complete: false,
-    find: (collection, id) =>
-      shownRecord(lists.tableOf(collection).get(id), queue.get(collection, id)),
-    save: (collection, fields) => save(collection, fields),
-    saveMany: (changes) => write(changes),
-    saveWithFile: async (collection, fields, upload) =>
-      save(collection, fields, await measured(upload)),
-    async saveList(collection, patches, upload) {
-      if (!mayWrite(session.getState().user, collection)) throw new Problem('forbidden');
-      await loading;
-      await lists.add(collection, patches, await measured(upload));
-      // A waiting edit lies over the list, and would hide what the list changes in its record.
-      const covered = patches.filter(({ id }) => isShown(queue.get(collection, id)));
-      await write(covered.map((patch) => ({ ...patch, collection })));
+  const records = createStore(
+    {
+      ...mapValues(COLLECTIONS, () => []),
+      deleted: mapValues(COLLECTIONS, () => []),
+      conflicts: [],
+      loaded: mapValues(COLLECTIONS, () => false),
+      /** Only while this is true does a record's absence mean that the organization has none such. */
+      complete: false,
     },
-    remove: (collection, id) => save(collection, { id, deleted: true }),
-  }));
+    () => ({
+      find: (collection, id) =>
+        shownRecord(lists.tableOf(collection).get(id), queue.get(collection, id)),
+      save: (collection, fields) => save(collection, fields),
+      saveMany: (changes) => write(changes),
+      saveWithFile: async (collection, fields, upload) =>
+        save(collection, fields, await measured(upload)),
+      async saveList(collection, patches, upload) {
+        if (!mayWrite(session.getState().user, collection)) throw new Problem('forbidden');
+        await loading;
+        await lists.add(collection, patches, await measured(upload));
+        // A waiting edit lies over the list, and would hide what the list changes in its record.
+        const covered = patches.filter(({ id }) => isShown(queue.get(collection, id)));
+        await write(covered.map((patch) => ({ ...patch, collection })));
+      },
+      remove: (collection, id) => save(collection, { id, deleted: true }),
+    }),
+  );
 
   function show(names, loaded = records.getState().loaded) {
     const state = records.getState();

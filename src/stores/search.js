@@ -1,6 +1,5 @@
 import once from 'lodash/once.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { createStore } from 'zustand/vanilla';
 import { openAddressBook } from '../../domain/search/addressBook.js';
 import { indexHydrants } from '../../domain/search/findHydrants.js';
 import { indexObjects } from '../../domain/search/findObjects.js';
@@ -11,19 +10,28 @@ import { sameItems } from '../services/sameItems.js';
 import { indexInSlices } from '../services/search/indexInSlices.js';
 import { toRecent } from '../services/search/results.js';
 import { readOnce } from '../services/storage/readOnce.js';
-import { onChange } from './changes.js';
+import { createStore, onChange } from './store.js';
 
 const SAVED_RECENT = 'search.recent.v1';
 const MOST_RECENT = 10;
 
 /** The indexes that search reads. None is built before it is asked for, so start-up pays nothing. */
-export function createSearchStores(services) {
-  const { api, device, map, mapData, position, prefs, records, signal } = services;
+export function createSearchStore({
+  device,
+  log,
+  api,
+  signal,
+  prefs,
+  records,
+  position,
+  camera,
+  mapData,
+}) {
   const readBooks = readOnce(
-    services,
+    { log, signal },
     async (path) => openAddressBook(await device.files.readText(path)),
     // Fetching a file of another version again would only bring the same file.
-    (path, { code }) => code !== 'address_index_version' && mapData.getState().reportDamaged(path),
+    (path, { code }) => code !== 'address_index_version' && mapData.actions.reportDamaged(path),
   );
   let searchers = 0;
 
@@ -47,58 +55,55 @@ export function createSearchStores(services) {
     });
   });
 
-  function keepRecent(recent) {
+  function saveRecent(recent) {
     search.setState({ recent });
     prefs.set(SAVED_RECENT, recent);
   }
 
-  const search = createStore((_set, get) => ({
-    books: [],
-    objects: [],
-    hydrants: [],
-    ready: false,
-    recent: prefs.get(SAVED_RECENT) ?? [],
+  const search = createStore(
+    { books: [], objects: [], hydrants: [], ready: false, recent: prefs.get(SAVED_RECENT) ?? [] },
+    (_set, get) => ({
+      /** Builds the indexes, and keeps them up to date until the returned function is called. */
+      keepReady() {
+        searchers++;
+        prepare();
+        return () => {
+          searchers--;
+        };
+      },
 
-    /** Builds the indexes, and keeps them up to date until the returned function is called. */
-    keepReady() {
-      searchers++;
-      prepare();
-      return () => {
-        searchers--;
-      };
-    },
+      /** What "nearer" is measured from: the user, or else what the map shows. */
+      origin: () => position.getState().fix ?? camera.actions.focus(),
 
-    /** What "nearer" is measured from: the user, or else what the map shows. */
-    origin: () => position.getState().fix ?? map.getState().focus(),
+      /** The server's results. The device's own stand without them, so a failure gives none. */
+      geocode(q, { lat, lon }, requestSignal) {
+        // A kilometre is enough to rank by, and tells the server no more than that.
+        const query = { q, lat: lat.toFixed(2), lon: lon.toFixed(2) };
+        return api
+          .get('/geocode', { query, signal: requestSignal })
+          .then(({ results }) => results ?? [])
+          .catch(() => []);
+      },
 
-    /** The server's results. The device's own stand without them, so a failure gives none. */
-    geocode(q, { lat, lon }, requestSignal) {
-      // A kilometre is enough to rank by, and tells the server no more than that.
-      const query = { q, lat: lat.toFixed(2), lon: lon.toFixed(2) };
-      return api
-        .get('/geocode', { query, signal: requestSignal })
-        .then(({ results }) => results ?? [])
-        .catch(() => []);
-    },
+      async nearestAddress(point) {
+        await loadBooks();
+        return nearestAddress(get().books, point);
+      },
 
-    async nearestAddress(point) {
-      await loadBooks();
-      return nearestAddress(get().books, point);
-    },
-
-    remember(result) {
-      const all = uniqBy(
-        [toRecent(result), ...get().recent],
-        ({ id, label, lat, lon }) => id ?? `${label} ${lat} ${lon}`,
-      );
-      keepRecent(all.slice(0, MOST_RECENT));
-    },
-    forget: () => keepRecent([]),
-  }));
+      remember(result) {
+        const all = uniqBy(
+          [toRecent(result), ...get().recent],
+          ({ id, label, lat, lon }) => id ?? `${label} ${lat} ${lon}`,
+        );
+        saveRecent(all.slice(0, MOST_RECENT));
+      },
+      forget: () => saveRecent([]),
+    }),
+  );
 
   untilAborted(
     signal,
     onChange(records, ['objects', 'hydrants', 'loaded'], () => searchers && prepare()),
   );
-  return { search };
+  return search;
 }

@@ -1,8 +1,8 @@
 import pick from 'lodash/pick.js';
-import { createStore } from 'zustand/vanilla';
 import { DEFAULT_VEHICLE } from '../../domain/routing/vehicle.js';
 import { coalesce } from '../services/pacing.js';
 import { createEntries } from '../services/storage/entries.js';
+import { createStore } from './store.js';
 
 const FORMAT = 1;
 const KEY = 'settings';
@@ -24,8 +24,7 @@ export function createSettings({ device, log }) {
     entries.set(KEY, chosen).catch((error) => log.error('could not store the settings', error)),
   );
 
-  return createStore((set) => ({
-    ...defaults,
+  return createStore(defaults, (set) => ({
     change(patch) {
       chosen = { ...chosen, ...patch };
       set(patch);

@@ -1,56 +1,72 @@
 import omit from 'lodash/omit.js';
-import { createStore } from 'zustand/vanilla';
 import { isUnsent } from '../services/sync/edits.js';
 import { createEngine } from '../services/sync/engine.js';
 import { createLists } from '../services/sync/lists.js';
 import { createQueue } from '../services/sync/queue.js';
 import { createReplica } from '../services/sync/replica.js';
 import { createRecords } from './records.js';
+import { createStore } from './store.js';
 
 /** An account's `records`, and the `sync` store that tells how they stand with the server. */
-export function createSyncStores(services, getToken) {
-  const { prefs, session, log } = services;
+export function createSyncStores({
+  device,
+  log,
+  api,
+  signal,
+  prefs,
+  vault,
+  connection,
+  session,
+  ownerId,
+  getToken,
+}) {
   let uploadOf = () => null;
 
-  const replica = createReplica(services);
-  const queue = createQueue(services, (names) => {
+  const replica = createReplica({ device, vault, signal });
+  const queue = createQueue({ device, log, ownerId }, (names) => {
     show(names);
     count();
   });
-  const lists = createLists({ ...services, replica, queue });
+  const lists = createLists({ device, vault, replica, queue });
   const { records, show, load } = createRecords({
-    ...services,
+    device,
+    log,
+    session,
     replica,
     queue,
     lists,
     onSaved: () => engine.syncNow(),
   });
 
-  const sync = createStore(() => ({
-    lastSyncAt: prefs.get('lastSyncAt') ?? null,
-    syncing: false,
-    problem: null,
-    pending: 0,
-    waiting: [],
-    rejected: [],
-    uploads: {},
-    /** Unsent edits could not be read back. This stays, also over a restart, until it is acknowledged. */
-    lostWork: false,
-    acknowledgeLoss: queue.dropDamaged,
-    syncNow: () => engine.syncNow(),
-    async retry(edits) {
-      await queue.amend(edits, () => ({ rejected: undefined }));
-      return engine.syncNow();
+  const sync = createStore(
+    {
+      lastSyncAt: prefs.get('lastSyncAt') ?? null,
+      syncing: false,
+      problem: null,
+      pending: 0,
+      waiting: [],
+      rejected: [],
+      uploads: {},
+      /** Unsent edits could not be read back. This stays, also over a restart, until it is acknowledged. */
+      lostWork: false,
     },
-    async discard(edits) {
-      await engine.drop(edits);
-      engine.syncNow();
-    },
-    /** `describe(record)` gives the upload of a stored file that a restored server has lost. */
-    uploadAgainWith(describe) {
-      uploadOf = describe;
-    },
-  }));
+    () => ({
+      acknowledgeLoss: queue.dropDamaged,
+      syncNow: () => engine.syncNow(),
+      async retry(edits) {
+        await queue.amend(edits, () => ({ rejected: undefined }));
+        return engine.syncNow();
+      },
+      async discard(edits) {
+        await engine.drop(edits);
+        engine.syncNow();
+      },
+      /** `describe(record)` gives the upload of a stored file that a restored server has lost. */
+      uploadAgainWith(describe) {
+        uploadOf = describe;
+      },
+    }),
+  );
 
   function count() {
     const edits = queue.all();
@@ -74,7 +90,12 @@ export function createSyncStores(services, getToken) {
   const loading = load(count);
   loading.catch((error) => log.error('could not read the stored records', error));
   const engine = createEngine({
-    ...services,
+    device,
+    log,
+    api,
+    signal,
+    connection,
+    session,
     replica,
     queue,
     lists,
@@ -82,7 +103,7 @@ export function createSyncStores(services, getToken) {
     show,
     report,
     getToken,
-    checkAccount: () => session.getState().check(),
+    checkAccount: () => session.actions.check(),
     uploadOf: (record) => uploadOf(record),
     onUpload: (id, fraction) =>
       sync.setState(({ uploads }) => ({

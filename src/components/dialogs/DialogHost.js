@@ -1,7 +1,7 @@
 import uniqueId from 'lodash/uniqueId.js';
 import { createContext, use, useCallback, useEffect, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useServices } from '../../context/services.js';
+import { useLog, useSessionStore } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { Choose, Confirm, Inform, Prompt } from './questions.js';
 import { Toast, ToastObstacle } from './Toast.js';
@@ -21,7 +21,8 @@ export const useDialogs = () => use(Dialogs);
 
 export function DialogHost({ children }) {
   const { t, format } = useText();
-  const { log, session } = useServices();
+  const log = useLog();
+  const session = useSessionStore();
   const [open, setOpen] = useState([]);
   const [toast, setToast] = useState(null);
   const [cover, setCover] = useState(null);

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useApi, useConnection } from '../../context/stores.js';
 
 /**
  * What the server answers at `path`, as `{ data, error, reload }`. It is asked again whenever the
@@ -8,8 +8,8 @@ import { useAppStore, useServices } from '../../context/services.js';
  * While the server is at work on something, `againInMs(data)` says when to look again.
  */
 export function useServerData(path, againInMs) {
-  const { api } = useServices();
-  const online = useAppStore('connection', (connection) => connection.online);
+  const api = useApi();
+  const online = useConnection((connection) => connection.online);
   const focused = useIsFocused();
   const [round, setRound] = useState(0);
   const [answer, setAnswer] = useState({ data: null, error: null });

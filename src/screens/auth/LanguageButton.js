@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Icon, pill, space, Text, Touchable } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useSettingsActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 export function LanguageButton() {
   const { t, language } = useText();
-  const change = useAppStore('settings', (settings) => settings.change);
+  const { change } = useSettingsActions();
   return (
     <Touchable
       label={t('auth.switchLanguage')}

@@ -1,13 +1,13 @@
 import { credentials } from '../../../domain/schemas/accounts.js';
 import { Button, FormField, useSchemaForm } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useSessionActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 const schema = credentials.pick({ password: true });
 
 export function PasswordUnlock() {
   const { t, format } = useText();
-  const unlockWithPassword = useAppStore('session', (session) => session.unlockWithPassword);
+  const { unlockWithPassword } = useSessionActions();
   const { control, handleSubmit, setError, formState } = useSchemaForm(schema, { password: '' });
   const submit = handleSubmit(({ password }) =>
     unlockWithPassword(password).catch((error) => {

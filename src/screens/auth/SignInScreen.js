@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { credentials } from '../../../domain/schemas/accounts.js';
 import { Button, FormField, Notice, Text, useSchemaForm } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useDevice, useSession, useSessionActions, useSessionStore } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { Gate } from './Gate.js';
 
 /** With `onCancel`, it offers another account in place of a locked one. */
 export function SignInScreen({ onCancel }) {
   const { t, format } = useText();
-  const { session, device } = useServices();
-  const notice = useAppStore('session', (state) => state.notice);
+  const session = useSessionStore();
+  const sessionActions = useSessionActions();
+  const device = useDevice();
+  const notice = useSession((state) => state.notice);
   const [failure, setFailure] = useState(null);
   const { control, handleSubmit, setFocus, formState } = useSchemaForm(credentials, {
     login: onCancel ? '' : session.getState().login,
@@ -19,7 +21,7 @@ export function SignInScreen({ onCancel }) {
   const submit = handleSubmit(async (typed) => {
     setFailure(null);
     try {
-      await session.getState().signIn(typed);
+      await sessionActions.signIn(typed);
     } catch (error) {
       device.haptics.warning();
       setFailure(error.code === 'offline' ? { code: 'sign_in_offline' } : error);

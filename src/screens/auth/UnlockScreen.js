@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, Notice, Text, useBackButton } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useSession, useSessionActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { Gate } from './Gate.js';
 import { PasswordUnlock } from './PasswordUnlock.js';
@@ -9,7 +9,8 @@ import { SignInScreen } from './SignInScreen.js';
 
 export function UnlockScreen() {
   const { t, format } = useText();
-  const { user, organization, unlockUntil, unlock } = useAppStore('session');
+  const { user, organization, unlockUntil } = useSession();
+  const { unlock } = useSessionActions();
   const [outcome, setOutcome] = useState(null);
   const [typing, setTyping] = useState(false);
   const [switching, setSwitching] = useState(false);

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button, Card, Row, Screen, Tag, Text, useBusy, useNow } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useApi, useHazardViewActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { roughly, siteOf } from '../../services/hazards/focus.js';
+import { roughly } from '../../stores/hazards/view.js';
 import { AwaitingServer, OutdatedNotice } from '../admin/ServerState.js';
 import { useServerData } from '../admin/useServerData.js';
 import { DataAge } from './DataAge.js';
@@ -66,8 +66,9 @@ function Feeds({ feeds, stations }) {
 
 export function FeedsScreen() {
   const { t } = useText();
-  const services = useServices();
-  const [site] = useState(() => roughly(siteOf(services)));
+  const api = useApi();
+  const { currentSite } = useHazardViewActions();
+  const [site] = useState(() => roughly(currentSite()));
   const [checking, whileChecking] = useBusy();
   const server = useServerData(
     `/admin/feeds?lat=${site.lat}&lon=${site.lon}`,
@@ -76,7 +77,7 @@ export function FeedsScreen() {
   const { data, reload } = server;
 
   async function check() {
-    await whileChecking(() => services.api.post('/admin/feeds/check', undefined, { query: site }));
+    await whileChecking(() => api.post('/admin/feeds/check', undefined, { query: site }));
     reload();
   }
 

@@ -12,9 +12,17 @@ import {
   TIGHT_FONT_SCALE,
   Touchable,
 } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useCamera,
+  useHazardView,
+  useHazardViewActions,
+  useIncident,
+  useLayerSwitches,
+  usePosition,
+  useToolActions,
+  useTools,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { siteOf } from '../../services/hazards/focus.js';
 import { WIND_HOLDS_M } from '../../services/hazards/plumeForm.js';
 import { frameAt } from '../../services/hazards/radarLayer.js';
 import { isOpen } from '../../stores/map/tools.js';
@@ -25,9 +33,9 @@ import { timeOfRun, usePlumeRuns } from './usePlumeRuns.js';
 import { weatherWords } from './weatherWords.js';
 
 function Chip({ layer, icon, text, time }) {
-  const peek = useAppStore('map', (map) => map.peek);
+  const { peek } = useToolActions();
   // Opening a sheet again would empty its form.
-  const open = useAppStore('map', (map) => isOpen(map, layer));
+  const open = useTools((map) => isOpen(map, layer));
   return (
     <Touchable style={styles.chip} onPress={() => open || peek(layer)}>
       {icon || <Icon name={LAYER_ICONS[layer]} size={20} />}
@@ -41,7 +49,7 @@ function Chip({ layer, icon, text, time }) {
 
 /** Points where the wind blows on the map as it is turned. */
 function WindArrow({ fromDeg }) {
-  const bearing = useAppStore('map', (map) => map.camera.bearing);
+  const bearing = useCamera((map) => map.camera.bearing);
   return (
     <View
       style={[styles.arrow, { transform: [{ rotate: `${oppositeDeg(fromDeg) - bearing}deg` }] }]}
@@ -54,17 +62,17 @@ function WindArrow({ fromDeg }) {
 /** Offline, the last weather can be that of another place. Gives the words that say so. */
 function useFarOff(weather) {
   const { t, format } = useText();
-  const services = useServices();
+  const { currentSite } = useHazardViewActions();
   const describe = () => {
-    const site = siteOf(services);
+    const site = currentSite();
     const awayM = weather && distanceM(site, weather);
     return (
       awayM > WIND_HOLDS_M &&
       t(`weather.awayFrom.${site.kind}`, { distance: format.distance(awayM) })
     );
   };
-  useAppStore('incident', describe);
-  return useAppStore('position', describe);
+  useIncident(describe);
+  return usePosition(describe);
 }
 
 function WeatherChip() {
@@ -93,7 +101,7 @@ function RadarChip() {
   const { frames, time, absence } = useFeed('radar');
   const shown = frameAt(
     frames,
-    useAppStore('hazardView', (view) => view.radarTime),
+    useHazardView((view) => view.radarTime),
   );
   const text = absence
     ? t(`hazards.absence.${absence}`)
@@ -109,7 +117,7 @@ function PlumeChip() {
 }
 
 export function HazardChips() {
-  const layers = useAppStore('map', (map) => map.layers);
+  const layers = useLayerSwitches((map) => map.layers);
   return (
     <>
       {layers.weather && <WeatherChip />}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconButton, ToggleRow } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useLayerSwitchActions, useLayerSwitches, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { DataAge } from './DataAge.js';
 import { LAYER_ICONS } from './layerIcons.js';
@@ -9,8 +9,8 @@ import { timeOfRun, usePlumeRuns } from './usePlumeRuns.js';
 
 function LayerRow({ layer, time, missing, onOpen }) {
   const { t } = useText();
-  const shown = useAppStore('map', (map) => map.layers[layer]);
-  const setLayer = useAppStore('map', (map) => map.setLayer);
+  const shown = useLayerSwitches((map) => map.layers[layer]);
+  const { setLayer } = useLayerSwitchActions();
   return (
     <ToggleRow
       icon={LAYER_ICONS[layer]}
@@ -43,7 +43,7 @@ function FeedRow({ layer, onOpen }) {
 export function HazardLayerRows() {
   const { t } = useText();
   const navigation = useNavigation();
-  const { openTool, peek } = useServices().map.getState();
+  const { openTool, peek } = useToolActions();
   const [oldest] = usePlumeRuns();
   return (
     <>

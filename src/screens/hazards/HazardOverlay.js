@@ -1,6 +1,13 @@
 import { useMemo } from 'react';
 import { useNow } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import {
+  useGaugeFeed,
+  useHazardView,
+  useLayerSwitches,
+  useMapLook,
+  useRadarFeed,
+  useToolActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { gaugesLayer } from '../../services/hazards/gaugesLayer.js';
 import { gasSourcesLayer, plumeLayer } from '../../services/hazards/plumeLayer.js';
@@ -11,8 +18,8 @@ import { usePlumeRuns } from './usePlumeRuns.js';
 const STALE_CHECK_MS = 30_000;
 
 function Radar() {
-  const time = useAppStore('hazardView', (view) => view.radarTime);
-  const frame = useAppStore('radar', ({ frames }) => frameAt(frames, time));
+  const time = useHazardView((view) => view.radarTime);
+  const frame = useRadarFeed(({ frames }) => frameAt(frames, time));
   useMapLayer(
     'radar',
     ORDER.radar,
@@ -24,8 +31,8 @@ function Radar() {
 function Gauges({ night }) {
   const text = useText();
   const now = useNow(STALE_CHECK_MS);
-  const gauges = useAppStore('gauges', (feed) => feed.data);
-  const peek = useAppStore('map', (map) => map.peek);
+  const gauges = useGaugeFeed((feed) => feed.data);
+  const { peek } = useToolActions();
   const description = useMemo(
     () => ({
       ...gaugesLayer(gauges ?? [], { now, night, text }),
@@ -41,7 +48,7 @@ function Gauges({ night }) {
 function Plumes({ night }) {
   const { t } = useText();
   const saved = usePlumeRuns();
-  const draft = useAppStore('hazardView', (view) => view.plumeDraft);
+  const draft = useHazardView((view) => view.plumeDraft);
   const [areas, sources] = useMemo(() => {
     if (!draft && !saved.length) return [null, null];
     const runs = [...saved.filter(({ id }) => id !== draft?.id), draft?.run].filter(Boolean);
@@ -54,8 +61,8 @@ function Plumes({ night }) {
 }
 
 export function HazardOverlay() {
-  const layers = useAppStore('map', (map) => map.layers);
-  const night = useAppStore('map', (map) => map.night);
+  const layers = useLayerSwitches((map) => map.layers);
+  const night = useMapLook((map) => map.night);
   return (
     <>
       {layers.radar && <Radar />}

@@ -1,9 +1,14 @@
 import { useEffect } from 'react';
 import { bboxOf, growBbox } from '../../../domain/geo.js';
 import { IconButton, Sheet, useNow } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useCameraActions,
+  useHazardView,
+  useHazardViewActions,
+  useLayerSwitchActions,
+  useToolActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { siteOf } from '../../services/hazards/focus.js';
 import { frameAt } from '../../services/hazards/radarLayer.js';
 import { Credit } from './Credit.js';
 import { StaleTag } from './DataAge.js';
@@ -16,24 +21,25 @@ const OVERVIEW_M = 25_000;
 
 export function RadarTool() {
   const { t, format } = useText();
-  const services = useServices();
-  const { map, hazardView } = services;
+  const { currentSite, setRadarTime } = useHazardViewActions();
+  const layerSwitchActions = useLayerSwitchActions();
+  const cameraActions = useCameraActions();
+  const toolActions = useToolActions();
   const now = useNow();
   const feed = useFeed('radar');
   const { frames, legend } = feed;
   const frame = frameAt(
     frames,
-    useAppStore('hazardView', (view) => view.radarTime),
+    useHazardView((view) => view.radarTime),
   );
 
   useEffect(() => {
-    map.getState().setLayer('radar', true);
-    return () => hazardView.setState({ radarTime: null });
-  }, [map, hazardView]);
+    layerSwitchActions.setLayer('radar', true);
+    return () => setRadarTime(null);
+  }, [layerSwitchActions, setRadarTime]);
 
-  const show = (next) =>
-    hazardView.setState({ radarTime: next === frames.at(-1) ? null : next?.time });
-  const zoomOut = () => map.getState().fit(growBbox(bboxOf([siteOf(services)]), OVERVIEW_M));
+  const chooseFrame = (next) => setRadarTime(next === frames.at(-1) ? null : next?.time);
+  const zoomOut = () => cameraActions.fit(growBbox(bboxOf([currentSite()]), OVERVIEW_M));
 
   return (
     <Sheet
@@ -47,12 +53,12 @@ export function RadarTool() {
           </>
         )
       }
-      onClose={map.getState().closeTool}
+      onClose={toolActions.closeTool}
     >
       {frame ? (
         <>
           <FeedTrouble feed={feed} />
-          {frames.length > 1 && <RadarPlayer frames={frames} frame={frame} onShow={show} />}
+          {frames.length > 1 && <RadarPlayer frames={frames} frame={frame} onShow={chooseFrame} />}
           {legend && <RadarLegend legend={legend} />}
           <Credit credit={feed.data.credit} />
         </>

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { distanceM } from '../../../domain/geo.js';
 import { Card, Sheet, space, Text } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useHazardViewActions, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { siteOf } from '../../services/hazards/focus.js';
 import { Credit } from './Credit.js';
 import { DataAge } from './DataAge.js';
 import { FeedAbsence, FeedTrouble } from './FeedState.js';
@@ -41,15 +40,16 @@ function Conditions({ weather }) {
 
 export function WeatherTool() {
   const { t, format } = useText();
-  const services = useServices();
+  const toolActions = useToolActions();
+  const { currentSite } = useHazardViewActions();
   const feed = useFeed('weather');
-  const site = siteOf(services);
+  const site = currentSite();
   const distance = feed.data && format.distance(distanceM(site, feed.data));
   return (
     <Sheet
       title={t('hazards.layer.weather')}
       subtitle={distance && t(`weather.awayFrom.${site.kind}`, { distance })}
-      onClose={services.map.getState().closeTool}
+      onClose={toolActions.closeTool}
     >
       {feed.absence ? (
         <FeedAbsence feed={feed} />

@@ -1,5 +1,5 @@
 import max from 'lodash/max.js';
-import { useAppStore } from '../../context/services.js';
+import { useConnection, useFeedState } from '../../context/stores.js';
 
 const DATA_TIME = {
   weather: ({ data }) => data?.fetchedAt,
@@ -16,8 +16,8 @@ function absenceOf({ status, problem, loaded, refreshing }, online) {
 
 /** A layer's store, with the `time` of its data or, if it has none, the `absence` that says why. */
 export function useFeed(name) {
-  const feed = useAppStore(name, (state) => state);
-  const online = useAppStore('connection', (connection) => connection.online);
+  const feed = useFeedState(name);
+  const online = useConnection((connection) => connection.online);
   const time = DATA_TIME[name](feed);
   return { ...feed, name, online, time, absence: time ? null : absenceOf(feed, online) };
 }

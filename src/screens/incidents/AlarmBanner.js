@@ -15,7 +15,12 @@ import {
   Text,
   widths,
 } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useAlarmActions,
+  useAlarmStore,
+  useAlarms,
+  useIncidentActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useShowOnMap } from '../map/useShowOnMap.js';
 
@@ -25,12 +30,14 @@ const NOTICED_AFTER_MS = 600;
 /** Announces a new incident over any screen. Only a tap on it changes the active incident. */
 export function AlarmBanner() {
   const { t, format } = useText();
-  const { alarms, incident: chosen } = useServices();
+  const alarms = useAlarmStore();
+  const alarmActions = useAlarmActions();
+  const incidentActions = useIncidentActions();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
-  const incident = useAppStore('alarms', ({ waiting }) => waiting[0]);
-  const others = useAppStore('alarms', ({ waiting }) => waiting.length - 1);
+  const incident = useAlarms(({ waiting }) => waiting[0]);
+  const others = useAlarms(({ waiting }) => waiting.length - 1);
   const id = incident?.id;
   const [noticedId, setNoticedId] = useState();
   useEffect(() => {
@@ -40,13 +47,14 @@ export function AlarmBanner() {
   if (!incident) return null;
 
   function open() {
-    chosen.getState().activate(id);
+    incidentActions.activate(id);
     showOnMap('incident');
   }
 
   // On a night of storms there are too many to answer one by one.
   function showAll() {
-    const { waiting, acknowledge } = alarms.getState();
+    const { waiting } = alarms.getState();
+    const { acknowledge } = alarmActions;
     acknowledge(...waiting.map((one) => one.id));
     navigation.navigate('Incidents');
   }
@@ -87,7 +95,7 @@ export function AlarmBanner() {
               variant="secondary"
               disabled={noticedId !== id}
               label={t('alarm.dismiss')}
-              onPress={() => alarms.getState().acknowledge(id)}
+              onPress={() => alarmActions.acknowledge(id)}
             />
             <Button grow disabled={noticedId !== id} label={t('alarm.open')} onPress={open} />
           </ButtonRow>

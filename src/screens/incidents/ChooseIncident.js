@@ -1,5 +1,10 @@
 import { Button, ButtonRow, Card, Sheet, Text, useNow } from '../../components/index.js';
-import { useAppStore, useHasRole, useServices } from '../../context/services.js';
+import {
+  useHasRole,
+  useIncident,
+  useIncidentActions,
+  useToolActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { IncidentRow } from './IncidentRow.js';
 import { useOpenIncidents } from './useOpenIncidents.js';
@@ -8,8 +13,9 @@ import { useShowIncident } from './useShowIncident.js';
 /** Chooses this device's active incident. The tool `next` opens after creating one. */
 export function ChooseIncident({ next, onChosen }) {
   const { t } = useText();
-  const { openTool, closeTool } = useServices().map.getState();
-  const { active, activate } = useAppStore('incident', (incident) => incident);
+  const { openTool, closeTool } = useToolActions();
+  const { active } = useIncident();
+  const { activate } = useIncidentActions();
   const open = useOpenIncidents();
   const now = useNow();
   const canCommand = useHasRole('commander');

@@ -10,7 +10,7 @@ import {
   Touchable,
   useNow,
 } from '../../components/index.js';
-import { useAppStore, useHasRole } from '../../context/services.js';
+import { useHasRole, useIncident, useToolActions, useTools } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { isOpen } from '../../stores/map/tools.js';
 import { useOpenIncidents } from './useOpenIncidents.js';
@@ -62,11 +62,11 @@ function ActiveChip({ incident, onPress }) {
 /** The active incident and its running time or, without one, the way to get one. */
 export function IncidentChip() {
   const { t } = useText();
-  const active = useAppStore('incident', (incident) => incident.active);
-  const peek = useAppStore('map', (map) => map.peek);
+  const active = useIncident((incident) => incident.active);
+  const { peek } = useToolActions();
   const open = useOpenIncidents();
   // Opening the editor again would empty its form.
-  const editing = useAppStore('map', (map) => isOpen(map, 'incidentEditor'));
+  const editing = useTools((map) => isOpen(map, 'incidentEditor'));
   const canCommand = useHasRole('commander');
 
   if (active) return <ActiveChip incident={active} onPress={() => peek('incident')} />;

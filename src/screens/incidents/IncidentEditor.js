@@ -7,7 +7,7 @@ import { formatPoint } from '../../../domain/coordinates.js';
 import { incident as incidentSchema } from '../../../domain/schemas/incidents.js';
 import { isPlaced, locationOf } from '../../../domain/situation/incident.js';
 import { Button, Card, FormField, Row, Sheet, useSchemaForm } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useIncidentActions, useRecordActions, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useCloseGuard } from '../map/useCloseGuard.js';
 import { useSave } from './useSave.js';
@@ -21,7 +21,7 @@ const FORM = z.object({
 
 function LocationField({ control }) {
   const { t } = useText();
-  const { pickPoint } = useServices().map.getState();
+  const { pickPoint } = useToolActions();
   const { field, fieldState } = useController({ control, name: 'location' });
   const { value, onChange } = field;
   const point = value && isPlaced(value) ? value : undefined;
@@ -60,11 +60,12 @@ function valuesOf(incident, place) {
 /** Edits the incident `id`, or creates one, at `place` if given, and goes on to the tool `next`. */
 export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
   const { t } = useText();
-  const { incident, map, records } = useServices();
-  const { closeTool, openTool } = map.getState();
+  const incidentActions = useIncidentActions();
+  const recordActions = useRecordActions();
+  const { closeTool, openTool } = useToolActions();
   const save = useSave();
   const showIncident = useShowIncident();
-  const [initial] = useState(() => valuesOf(id && records.getState().find('incidents', id), place));
+  const [initial] = useState(() => valuesOf(id && recordActions.find('incidents', id), place));
   const { control, handleSubmit, formState, setFocus } = useSchemaForm(FORM, initial);
   const { isDirty, isSubmitting } = formState;
 
@@ -73,7 +74,7 @@ export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
     const { location, ...texts } = id
       ? pickBy(values, (value, name) => !isEqual(value, initial[name]))
       : values;
-    const { change, create } = incident.getState();
+    const { change, create } = incidentActions;
     const fields = { ...texts, ...location };
     if (!(await save(() => (id ? change(id, fields) : create(fields))))) return;
     showIncident(values.location);

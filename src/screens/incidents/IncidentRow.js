@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { isPlaced, runningS, summaryOf } from '../../../domain/situation/incident.js';
 import { Row, space, Tag, Text } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useIncident } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
 import { SyncTag } from '../settings/SyncTag.js';
 
 export function IncidentRow({ incident, now, ...props }) {
   const { t, format } = useText();
-  const chosen = useAppStore('incident', ({ active }) => active?.id === incident.id);
+  const chosen = useIncident(({ active }) => active?.id === incident.id);
   const open = incident.status === 'active';
   const tags = [
     chosen && <Tag key="chosen" tone="ready" icon="map" label={t('incident.onThisDevice')} />,

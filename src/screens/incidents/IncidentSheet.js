@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { isPlaced, locationOf, summaryOf } from '../../../domain/situation/incident.js';
 import { Button, ButtonRow, Card, IconButton, Notice, Row, Sheet } from '../../components/index.js';
-import { useHasRole, useServices } from '../../context/services.js';
+import { useHasRole, useIncidentActions, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { ConflictNotice } from './conflicts/ConflictNotice.js';
@@ -12,8 +12,8 @@ import { useShowIncident } from './useShowIncident.js';
 
 export function IncidentSheet({ incident, onSwitch }) {
   const { t } = useText();
-  const services = useServices();
-  const { closeTool, openTool, peek, pickPoint } = services.map.getState();
+  const incidentActions = useIncidentActions();
+  const { closeTool, openTool, peek, pickPoint } = useToolActions();
   const navigation = useNavigation();
   const canCommand = useHasRole('commander');
   const save = useSave();
@@ -27,7 +27,7 @@ export function IncidentSheet({ incident, onSwitch }) {
     if (!place) return;
     // What dispatch said of the place stays, since it may name a gate or a floor.
     const location = { ...locationOf(place), ...(address && { address }) };
-    await save(() => services.incident.getState().change(id, location));
+    await save(() => incidentActions.change(id, location));
   }
 
   const navigate = () => openTool('navigate', { to: incidentPlace(incident) });

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useIncident, useToolActions } from '../../context/stores.js';
 import { useToolShown } from '../map/toolShown.js';
 import { ChooseIncident } from './ChooseIncident.js';
 import { IncidentSheet } from './IncidentSheet.js';
@@ -7,8 +7,8 @@ import { useOpenIncidents } from './useOpenIncidents.js';
 
 /** The active incident's sheet, or the choice of one. */
 export function IncidentTool({ choosing = false }) {
-  const { closeTool } = useServices().map.getState();
-  const active = useAppStore('incident', (incident) => incident.active);
+  const { closeTool } = useToolActions();
+  const active = useIncident((incident) => incident.active);
   const shown = useToolShown();
   const allClosed = useOpenIncidents().length === 0;
   const [switching, setSwitching] = useState(choosing && Boolean(active));

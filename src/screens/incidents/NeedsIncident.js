@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useAppStore, useHasRole } from '../../context/services.js';
+import { useHasRole, useIncident } from '../../context/stores.js';
 import { ChooseIncident } from './ChooseIncident.js';
 import { IncidentEditor } from './IncidentEditor.js';
 import { useOpenIncidents } from './useOpenIncidents.js';
 
 /** Stands in for the map tool named `tool` until an incident has been chosen or created. */
 export function NeedsIncident({ tool, params, children }) {
-  const hasActive = useAppStore('incident', ({ active }) => Boolean(active));
+  const hasActive = useIncident(({ active }) => Boolean(active));
   return hasActive ? children : <GetIncident next={{ name: tool, params }} />;
 }
 

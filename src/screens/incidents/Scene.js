@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, space, Text } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useRecords } from '../../context/stores.js';
 import { objectAt } from '../../services/map/nearby.js';
 import { PlanRows } from '../info/PlanRows.js';
 import { NearestHydrants } from '../map/place/NearestHydrants.js';
@@ -10,7 +10,7 @@ import { NearestWater } from '../map/place/NearestWater.js';
 /** What a crew needs at a location: the notes and plans of the object there, and water. */
 export function Scene({ lat, lon }) {
   const point = useMemo(() => ({ lat, lon }), [lat, lon]);
-  const object = useAppStore('records', ({ objects }) => objectAt(objects, point));
+  const object = useRecords(({ objects }) => objectAt(objects, point));
   return (
     <>
       {object && (object.documentIds.length > 0 || object.notes !== '') && (

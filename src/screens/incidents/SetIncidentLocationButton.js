@@ -1,22 +1,29 @@
 import pick from 'lodash/pick.js';
 import { locationOf } from '../../../domain/situation/incident.js';
 import { Button, useDialogs } from '../../components/index.js';
-import { useHasRole, useServices } from '../../context/services.js';
+import {
+  useHasRole,
+  useIncidentActions,
+  useIncidentStore,
+  useToolActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useSave } from './useSave.js';
 
 export function SetIncidentLocationButton({ place }) {
   const { t } = useText();
-  const { incident, map } = useServices();
+  const incidentActions = useIncidentActions();
+  const incident = useIncidentStore();
+  const toolActions = useToolActions();
   const dialogs = useDialogs();
   const save = useSave();
   if (!useHasRole('commander')) return null;
 
   async function moveHere(active) {
-    const { change } = incident.getState();
+    const { change } = incidentActions;
     const before = pick(active, 'lat', 'lon', 'address');
     if (!(await save(() => change(active.id, locationOf(place))))) return;
-    map.getState().closeTool();
+    toolActions.closeTool();
     dialogs.toast(t('incident.moved'), {
       actionLabel: t('common.undo'),
       onAction: () => save(() => change(active.id, before)),
@@ -33,7 +40,7 @@ export function SetIncidentLocationButton({ place }) {
       ? await dialogs.choose({ title: t('incident.setAsLocation'), options })
       : 'new';
     if (choice === 'move') await moveHere(active);
-    if (choice === 'new') map.getState().openTool('incidentEditor', { place });
+    if (choice === 'new') toolActions.openTool('incidentEditor', { place });
   }
 
   return (

@@ -1,6 +1,12 @@
 import mapValues from 'lodash/mapValues.js';
 import { memo, useMemo, useState } from 'react';
-import { useAppStore, useHasRole, useServices } from '../../context/services.js';
+import {
+  useHasRole,
+  useLayerSwitches,
+  useRecords,
+  useSituation,
+  useToolActions,
+} from '../../context/stores.js';
 import { conflictMarks } from '../../services/incidents/conflictLayer.js';
 import { createSourceKeeper } from '../../services/incidents/descriptions.js';
 import { incidentLayer } from '../../services/incidents/incidentLayer.js';
@@ -11,7 +17,7 @@ import { useOpenIncidents } from './useOpenIncidents.js';
 import { useSituationLook } from './useSituationLook.js';
 
 function Flames({ activeId }) {
-  const { peek } = useServices().map.getState();
+  const { peek } = useToolActions();
   const open = useOpenIncidents();
   const description = useMemo(
     () => ({
@@ -26,8 +32,8 @@ function Flames({ activeId }) {
 
 // `rank` keeps the fresh batch above the settled one.
 const Batch = memo(function Batch({ name, rank, look }) {
-  const { peek } = useServices().map.getState();
-  const items = useAppStore('situation', ({ batches }) => batches[name]);
+  const { peek } = useToolActions();
+  const items = useSituation(({ batches }) => batches[name]);
   const [keepSources] = useState(createSourceKeeper);
   const { areas, drawings, symbols } = useMemo(() => {
     const layers = mapValues(situationLayers(`situation-${name}`, items, look), keepSources);
@@ -45,8 +51,8 @@ const Batch = memo(function Batch({ name, rank, look }) {
 });
 
 function ConflictMarks() {
-  const items = useAppStore('situation', (situation) => situation.items);
-  const conflicts = useAppStore('records', (records) => records.conflicts);
+  const items = useSituation((situation) => situation.items);
+  const conflicts = useRecords((records) => records.conflicts);
   useMapLayer(
     'situation-conflicts',
     ORDER.selection,
@@ -59,8 +65,8 @@ function ConflictMarks() {
 export function SituationOverlay() {
   const look = useSituationLook();
   const canCommand = useHasRole('commander');
-  const activeId = useAppStore('situation', (situation) => situation.incidentId);
-  const shown = useAppStore('map', (map) => map.layers.drawings) && activeId !== null;
+  const activeId = useSituation((situation) => situation.incidentId);
+  const shown = useLayerSwitches((map) => map.layers.drawings) && activeId !== null;
   return (
     <>
       <Flames activeId={activeId} />

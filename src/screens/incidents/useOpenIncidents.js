@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { openAmong } from '../../../domain/situation/incident.js';
-import { useAppStore } from '../../context/services.js';
+import { useRecords } from '../../context/stores.js';
 
 export function useOpenIncidents() {
-  const incidents = useAppStore('records', (records) => records.incidents);
+  const incidents = useRecords((records) => records.incidents);
   return useMemo(() => openAmong(incidents), [incidents]);
 }

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { useDialogs } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useDevice } from '../../context/stores.js';
 
 /** Runs an edit. The hand feels that it was stored, and a failure is shown. Gives whether it worked. */
 export function useSave() {
   const dialogs = useDialogs();
-  const { haptics } = useServices().device;
+  const { haptics } = useDevice();
   return useCallback(
     (work) =>
       dialogs.attempt(async () => {

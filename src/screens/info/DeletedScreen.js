@@ -1,15 +1,15 @@
 import orderBy from 'lodash/orderBy.js';
 import { useMemo } from 'react';
 import { EmptyState, IconButton, Row, Screen, useDialogs } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useLibraryActions, useRecords } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { CardList } from './list/CardList.js';
 
 export function DeletedScreen() {
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const deleted = useAppStore('records', (records) => records.deleted.documents);
-  const restore = useAppStore('libraryEdits', (edits) => edits.restore);
+  const deleted = useRecords((records) => records.deleted.documents);
+  const { restore } = useLibraryActions();
   const sections = useMemo(() => {
     const items = orderBy(deleted, 'updatedAt', 'desc');
     return [{ key: 'deleted', kind: 'document', title: t('info.bin.latestFirst'), items }];

@@ -1,15 +1,15 @@
 import sortBy from 'lodash/sortBy.js';
 import { MIME } from '../../../domain/library/fileTypes.js';
 import { ToggleRow } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useDocumentLayerActions, useDocumentLayers, useRecords } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useCopy } from './useDocuments.js';
 
 function LayerRow({ document: { id, title, uploadedAt } }) {
   const { t, format } = useText();
-  const shown = useAppStore('documentLayers', (state) => state.shownIds.includes(id));
-  const problem = useAppStore('documentLayers', (state) => state.layers[id]?.problem);
-  const setShown = useAppStore('documentLayers', (state) => state.setShown);
+  const shown = useDocumentLayers((state) => state.shownIds.includes(id));
+  const problem = useDocumentLayers((state) => state.layers[id]?.problem);
+  const { setShown } = useDocumentLayerActions();
   const state = useCopy(id)?.path
     ? t('info.fileOf', { date: format.date(uploadedAt) })
     : t('info.state.missing');
@@ -26,7 +26,7 @@ function LayerRow({ document: { id, title, uploadedAt } }) {
 
 /** A switch for each GeoJSON document, as rows of the Layers sheet. */
 export function DocumentLayerRows() {
-  const documents = useAppStore('records', (records) => records.documents);
+  const documents = useRecords((records) => records.documents);
   const layers = documents.filter(({ mime }) => mime === MIME.geojson);
   return sortBy(layers, 'title').map((document) => (
     <LayerRow key={document.id} document={document} />

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useAppStore } from '../../context/services.js';
+import { useDocumentLayers, useMapLook, useToolActions } from '../../context/stores.js';
 import { documentLayer } from '../../services/library/documentLayer.js';
 import { ORDER, useMapLayer } from '../map/useMapLayer.js';
 
 function DocumentLayer({ id, features }) {
-  const night = useAppStore('map', (map) => map.night);
-  const peek = useAppStore('map', (map) => map.peek);
+  const night = useMapLook((map) => map.night);
+  const { peek } = useToolActions();
   const description = useMemo(
     () => ({
       ...documentLayer(id, features, night),
@@ -18,7 +18,7 @@ function DocumentLayer({ id, features }) {
 }
 
 export function DocumentOverlay() {
-  const layers = useAppStore('documentLayers', (state) => state.layers);
+  const layers = useDocumentLayers((state) => state.layers);
   return Object.entries(layers).map(
     ([id, { features }]) => features && <DocumentLayer key={id} id={id} features={features} />,
   );

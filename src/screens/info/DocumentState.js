@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { isBeingRead } from '../../../domain/library/newDocument.js';
 import { ProgressBar, space, Tag } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useDocumentFiles, useSync } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
 import { SyncTag } from '../settings/SyncTag.js';
@@ -23,9 +23,9 @@ function stateOf(document, copy, scanned) {
 /** Says what keeps a document from being ready everywhere, and nothing once it is. */
 export function DocumentState({ document, copy }) {
   const { t } = useText();
-  const sent = useAppStore('sync', (sync) => sync.uploads[document.id]);
-  const received = useAppStore('documentFiles', (files) => files.progress[document.id]);
-  const state = useAppStore('documentFiles', (files) => stateOf(document, copy, files.scanned));
+  const sent = useSync((sync) => sync.uploads[document.id]);
+  const received = useDocumentFiles((files) => files.progress[document.id]);
+  const state = useDocumentFiles((files) => stateOf(document, copy, files.scanned));
 
   if (sent !== undefined) {
     return <ProgressBar label={t('info.state.uploading')} value={sent} style={styles.state} />;

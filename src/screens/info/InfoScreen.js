@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { parentOf, trailTo } from '../../../domain/library/paths.js';
 import { Screen, SplitView, useBackButton } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useHasRole } from '../../context/services.js';
+import { useHasRole } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { MoveScreen } from './edit/MoveScreen.js';
 import { useEditing } from './edit/useEditing.js';

@@ -9,7 +9,12 @@ import {
   Sheet,
   Text,
 } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useCameraActions,
+  useDocumentLayerActions,
+  useDocumentLayers,
+  useToolActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { factsOf, nameOfFeature } from '../../services/library/documentLayer.js';
 import { NotOnDevice } from './NotOnDevice.js';
@@ -37,12 +42,12 @@ function Facts({ properties }) {
 /** Puts the GeoJSON document `id` on the map, or tells of its feature number `index`. */
 export function LayerSheet({ id, index }) {
   const { t, format } = useText();
-  const { fit, closeTool } = useServices().map.getState();
+  const { fit } = useCameraActions();
+  const { closeTool } = useToolActions();
   const document = useDocument(id);
   const { absent } = useNeededCopy(document);
-  const setShown = useAppStore('documentLayers', (state) => state.setShown);
-  const { features, bbox, problem } =
-    useAppStore('documentLayers', (state) => state.layers[id]) ?? {};
+  const { setShown } = useDocumentLayerActions();
+  const { features, bbox, problem } = useDocumentLayers((state) => state.layers[id]) ?? {};
   const properties = features?.[index]?.properties;
 
   useEffect(() => setShown(id, true), [id, setShown]);

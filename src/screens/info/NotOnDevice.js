@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, ProgressBar } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useConnection, useDocumentFileActions, useDocumentFiles } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 /** Stands in for a document whose file has not arrived, and says why. */
 export function NotOnDevice({ document }) {
   const { t, format } = useText();
-  const online = useAppStore('connection', (connection) => connection.online);
-  const progress = useAppStore('documentFiles', (files) => files.progress[document.id]);
-  const code = useAppStore('documentFiles', (files) => files.failures.get(document.id));
-  const need = useAppStore('documentFiles', (files) => files.need);
+  const online = useConnection((connection) => connection.online);
+  const progress = useDocumentFiles((files) => files.progress[document.id]);
+  const code = useDocumentFiles((files) => files.failures.get(document.id));
+  const { need } = useDocumentFileActions();
 
   if (!online) {
     return (

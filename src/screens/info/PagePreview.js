@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { colors } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useDevice } from '../../context/stores.js';
 import { readPagePart } from '../../services/library/pageParts.js';
 import { useLoaded } from './useLoaded.js';
 
 /** A page's picture from the previews at `path`. `children` stand in while there is none. */
 export function PagePreview({ path, page = 1, resizeMode = 'cover', style, children }) {
-  const { files } = useServices().device;
+  const { files } = useDevice();
   const { value: uri } = useLoaded(
     useCallback(() => path && readPagePart(files, path, page), [files, path, page]),
   );

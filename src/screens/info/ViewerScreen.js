@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, IconButton, useDialogs } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useDevice } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { DocumentViewer } from './viewer/DocumentViewer.js';
 import { FileViewer } from './viewer/FileViewer.js';
 
 function ShareButton({ file: { path, mime, title } }) {
   const { t } = useText();
-  const { sharing } = useServices().device;
+  const { sharing } = useDevice();
   const { attempt } = useDialogs();
   const share = () => attempt(() => sharing.share(path, { mime, title }));
   return <IconButton icon="share-outline" label={t('viewer.share')} onPress={share} />;

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useAppStore } from '../../context/services.js';
+import { useDocumentFiles, useRecords, useShelf, useShelfActions } from '../../context/stores.js';
 
 /** The documents with these ids, in their order and without deleted ones. */
 export function useDocuments(ids) {
-  const documents = useAppStore('records', (records) => records.documents);
+  const documents = useRecords((records) => records.documents);
   return useMemo(() => {
     if (!ids?.length) return [];
     const byId = new Map(ids.map((id) => [id, null]));
@@ -15,10 +15,11 @@ export function useDocuments(ids) {
 export const useDocument = (id) => useDocuments(useMemo(() => [id], [id]))[0];
 
 /** What this device holds of a document. */
-export const useCopy = (id) => useAppStore('documentFiles', (files) => files.copies.get(id));
+export const useCopy = (id) => useDocumentFiles((files) => files.copies.get(id));
 
 export function useTree() {
-  const documents = useAppStore('records', (records) => records.documents);
-  const folders = useAppStore('records', (records) => records.folders);
-  return useAppStore('shelf', ({ treeOf, order }) => treeOf(documents, folders, order));
+  const documents = useRecords((records) => records.documents);
+  const folders = useRecords((records) => records.folders);
+  const { treeOf } = useShelfActions();
+  return useShelf(({ order }) => treeOf(documents, folders, order));
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 import { MIME } from '../../../domain/library/fileTypes.js';
-import { useServices } from '../../context/services.js';
+import { useShelfActions, useToolActions } from '../../context/stores.js';
 import { useShowOnMap } from '../map/useShowOnMap.js';
 
 /**
@@ -12,19 +12,20 @@ import { useShowOnMap } from '../map/useShowOnMap.js';
 export function useOpenDocument(showBeside) {
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
-  const { map, shelf } = useServices();
+  const toolActions = useToolActions();
+  const shelfActions = useShelfActions();
   return useCallback(
     ({ id, mime }, where) => {
       Keyboard.dismiss();
       const params = { documentId: id, ...where };
       if (mime === MIME.geojson) {
-        shelf.getState().noteOpened({ id });
+        shelfActions.noteOpened({ id });
         // Over the open tool, so that a running navigation goes on.
-        map.getState().peek('documentLayer', { id });
+        toolActions.peek('documentLayer', { id });
         showOnMap();
       } else if (showBeside) showBeside(params);
       else navigation.navigate('Viewer', params);
     },
-    [map, navigation, shelf, showBeside, showOnMap],
+    [toolActions, navigation, shelfActions, showBeside, showOnMap],
   );
 }

@@ -10,7 +10,14 @@ import {
   useDialogs,
   useNow,
 } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useLayerSwitchActions,
+  useLayerSwitches,
+  useSettings,
+  useSettingsActions,
+  useSync,
+  useToolActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { HazardLayerRows } from '../hazards/HazardLayerRows.js';
 import { DocumentLayerRows } from '../info/DocumentLayerRows.js';
@@ -45,11 +52,12 @@ function Legend() {
 export function LayersSheet() {
   const { t, format } = useText();
   const { attempt } = useDialogs();
-  const { map, settings } = useServices();
-  const { setLayer, closeTool } = map.getState();
-  const layers = useAppStore('map', (state) => state.layers);
-  const mode = useAppStore('settings', (state) => state.mapMode);
-  const syncedAt = useAppStore('sync', (sync) => sync.lastSyncAt);
+  const settingsActions = useSettingsActions();
+  const { setLayer } = useLayerSwitchActions();
+  const { closeTool } = useToolActions();
+  const layers = useLayerSwitches((state) => state.layers);
+  const mode = useSettings((state) => state.mapMode);
+  const syncedAt = useSync((sync) => sync.lastSyncAt);
   const now = useNow();
   const age = syncedAt
     ? t('layers.synced', { age: format.age(syncedAt, now) })
@@ -66,7 +74,7 @@ export function LayersSheet() {
           label: t(`layers.${value}`),
         }))}
         value={mode}
-        onChange={(mapMode) => attempt(() => settings.getState().change({ mapMode }))}
+        onChange={(mapMode) => attempt(() => settingsActions.change({ mapMode }))}
       />
       <Card>
         {Object.entries(OWN_LAYERS).map(([name, icon]) => (

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useCameraActions,
+  useDevice,
+  useDrawn,
+  useDrawnActions,
+  useToolActions,
+  useToolStore,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { overlaysOf } from '../../services/map/overlays.js';
 import { pinPlace } from '../../services/map/place.js';
@@ -12,22 +19,25 @@ const LIGHT_SHEETS = ['place', ...PASSING];
 
 /** The home screen's map view, tied to the stores. */
 export function MapCanvas(viewProps) {
-  const { device, map, drawn } = useServices();
+  const device = useDevice();
+  const toolStore = useToolStore();
+  const drawnActions = useDrawnActions();
   const { t } = useText();
   const safeArea = useSafeAreaInsets();
-  const descriptions = useAppStore('drawn', (state) => state.descriptions);
-  const gesturesTaken = useAppStore('drawn', (state) => state.gesturesTaken);
-  const { attach, cameraMoved, closeTool, peek, view } = map.getState();
+  const descriptions = useDrawn((state) => state.descriptions);
+  const gesturesTaken = useDrawn((state) => state.gesturesTaken);
+  const { attach, cameraMoved, view } = useCameraActions();
+  const { closeTool, peek } = useToolActions();
   const [initialCamera] = useState(view);
 
   function onPress(at) {
     Keyboard.dismiss();
-    if (drawn.getState().touch('onPress', at)) return;
-    if (LIGHT_SHEETS.includes(topTool(map.getState())?.name)) closeTool();
+    if (drawnActions.touch('onPress', at)) return;
+    if (LIGHT_SHEETS.includes(topTool(toolStore.getState())?.name)) closeTool();
   }
 
   function onLongPress(at) {
-    if (drawn.getState().touch('onLongPress', at)) return;
+    if (drawnActions.touch('onLongPress', at)) return;
     device.haptics.tap();
     peek('place', { place: pinPlace(at) });
   }

@@ -2,7 +2,7 @@ import debounce from 'lodash/debounce.js';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useDevice } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { overlaysOf } from '../../services/map/overlays.js';
 import { bboxInView, cameraFitting } from '../../../domain/viewport.js';
@@ -22,7 +22,7 @@ function SizedPreview({
   interactive = false,
   onIdle,
 }) {
-  const { MapView } = useServices().device;
+  const { MapView } = useDevice();
   const { t } = useText();
   const { viewProps } = useBaseMap();
   const [west, south, east, north] = bbox ?? WORLD;

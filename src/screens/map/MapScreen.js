@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, useToastsClearOf } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useCameraActions, useMapLook, useMapLookActions, useTools } from '../../context/stores.js';
 import { topTool } from '../../stores/map/tools.js';
 import { BottomBar } from './controls/BottomBar.js';
 import { MapButtons } from './controls/MapButtons.js';
@@ -18,13 +18,14 @@ import { useBaseMap } from './useBaseMap.js';
 import { useMapMargins } from './useMapMargins.js';
 
 export function MapScreen() {
-  const { resize, setBaseMap, setCover } = useServices().map.getState();
+  const { resize, setCover } = useCameraActions();
+  const { setBaseMap } = useMapLookActions();
   const { wide, low } = useAppearance();
   const margins = useMapMargins();
   const focused = useIsFocused();
   const baseMap = useBaseMap();
-  const night = useAppStore('map', (map) => map.night);
-  const toolOpen = useAppStore('map', (map) => Boolean(topTool(map)));
+  const night = useMapLook((map) => map.night);
+  const toolOpen = useTools((map) => Boolean(topTool(map)));
 
   const [topBarHeight, setTopBarHeight] = useState(0);
   const [bottomBarHeight, setBottomBarHeight] = useState(0);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasRole } from '../../../domain/roles.js';
 import { Card, Logo, Row, Screen } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useSession } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 function Link({ route, ...look }) {
@@ -19,8 +19,8 @@ function Link({ route, ...look }) {
 
 export function MoreScreen() {
   const { t } = useText();
-  const user = useAppStore('session', (session) => session.user);
-  const organization = useAppStore('session', (session) => session.organization);
+  const user = useSession((session) => session.user);
+  const organization = useSession((session) => session.organization);
   if (!user) return null;
   return (
     <Screen title={t('more.title')}>

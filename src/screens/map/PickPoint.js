@@ -5,7 +5,7 @@ import { formatPoint } from '../../../domain/coordinates.js';
 import { distanceM } from '../../../domain/geo.js';
 import { coordinateAt, freeMiddle } from '../../../domain/viewport.js';
 import { Button, colors, Notice, Sheet, Text, useBackButton } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useCamera, useCameraActions, useDevice, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { pinPlace } from '../../services/map/place.js';
 import { SearchPanel } from '../search/SearchPanel.js';
@@ -41,11 +41,12 @@ function Crosshair({ x, y }) {
 /** Lets the user name a place, by the crosshair or by search. */
 export function PickPoint({ title, initial, onPick }) {
   const { t } = useText();
-  const { device, map } = useServices();
-  const { moveTo, closeTool, focus, isAimedAt, view } = map.getState();
-  const camera = useAppStore('map', (state) => state.camera);
-  const size = useAppStore('map', (state) => state.size);
-  const cover = useAppStore('map', (state) => state.cover);
+  const device = useDevice();
+  const { moveTo, focus, isAimedAt, view } = useCameraActions();
+  const { closeTool } = useToolActions();
+  const camera = useCamera((state) => state.camera);
+  const size = useCamera((state) => state.size);
+  const cover = useCamera((state) => state.cover);
   const [searching, setSearching] = useState(false);
   const [found, setFound] = useState(null);
 

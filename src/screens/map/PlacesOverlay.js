@@ -1,7 +1,15 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { fromPosition } from '../../../domain/geojson.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useCamera,
+  useCameraActions,
+  useLayerSwitches,
+  useMapLook,
+  useRecordActions,
+  useRecords,
+  useToolActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { windowAround } from '../../services/map/clusters.js';
 import { hydrantPlace, objectPlace } from '../../services/map/place.js';
@@ -11,20 +19,20 @@ import { ORDER, useMapLayer } from './useMapLayer.js';
 const CLUSTER_ZOOM_STEP = 2;
 
 function usePlacesLayer(collection, describe, placeOf) {
-  const { map, records } = useServices();
+  const toolActions = useToolActions();
+  const cameraActions = useCameraActions();
+  const recordActions = useRecordActions();
   const { t } = useText();
-  const list = useAppStore('records', (state) => state[collection]);
-  const on = useAppStore('map', (state) => state.layers[collection]);
-  const night = useAppStore('map', (state) => state.night);
-  const window = useAppStore(
-    'map',
-    useShallow((state) => windowAround(state.camera)),
-  );
+  const list = useRecords((state) => state[collection]);
+  const on = useLayerSwitches((state) => state.layers[collection]);
+  const night = useMapLook((state) => state.night);
+  const window = useCamera(useShallow((state) => windowAround(state.camera)));
 
   const description = useMemo(() => {
     function onPress({ geometry, properties: { id } }) {
-      const { peek, moveTo, view } = map.getState();
-      if (id) peek('place', { place: placeOf(records.getState().find(collection, id), t) });
+      const { peek } = toolActions;
+      const { moveTo, view } = cameraActions;
+      if (id) peek('place', { place: placeOf(recordActions.find(collection, id), t) });
       else
         moveTo({
           center: fromPosition(geometry.coordinates),
@@ -32,7 +40,19 @@ function usePlacesLayer(collection, describe, placeOf) {
         });
     }
     return on ? { ...describe(list, window, night), onPress } : null;
-  }, [on, list, window, night, collection, describe, placeOf, map, records, t]);
+  }, [
+    on,
+    list,
+    window,
+    night,
+    collection,
+    describe,
+    placeOf,
+    toolActions,
+    cameraActions,
+    recordActions,
+    t,
+  ]);
   useMapLayer(collection, ORDER.places, description);
 }
 

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useAppStore } from '../../context/services.js';
+import { usePosition } from '../../context/stores.js';
 import { positionLayer } from '../../services/map/positionLayer.js';
 import { ORDER, useMapLayer } from './useMapLayer.js';
 
 export function PositionOverlay() {
-  const fix = useAppStore('position', (position) => position.fix);
+  const fix = usePosition((position) => position.fix);
   const description = useMemo(() => fix && positionLayer(fix), [fix]);
   useMapLayer('position', ORDER.position, description);
   return null;

@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Boundary, SheetCover, useBackButton } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useToolActions, useTools } from '../../context/stores.js';
 import { BrokenTool } from '../fallbacks.js';
 import { TOOLS } from './tools.js';
 import { ToolShown } from './toolShown.js';
@@ -30,17 +30,14 @@ function ToolLayer({ tool, shown, top, onCover }) {
 
 /** Stands before the tools, so that one that guards its form gets the back button first. */
 function CloseOnBack() {
-  useBackButton(
-    true,
-    useAppStore('map', (map) => map.closeTool),
-  );
+  useBackButton(true, useToolActions().closeTool);
   return null;
 }
 
 /** Shows the topmost tool, and keeps those under it mounted. `top` is where the top bar ends. */
 export function ToolHost({ top, onCover }) {
-  const tool = useAppStore('map', (map) => map.tool);
-  const peeks = useAppStore('map', (map) => map.peeks);
+  const tool = useTools((map) => map.tool);
+  const peeks = useTools((map) => map.peeks);
   const open = [tool, ...peeks].filter((one) => TOOLS[one?.name]);
   return (
     <>

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useConnection, useDevice, useMapLook, useRegions } from '../../context/stores.js';
 import { groundColor } from '../../services/map/layerParts.js';
 
 // Android never reports a style that fails to load, and nothing is drawn until one has loaded.
@@ -10,10 +10,10 @@ const PATIENCE_MS = { pack: 20_000, network: 8000, cache: 2500 };
  * again when the connection or the downloaded regions change. `viewProps` go to the view.
  */
 export function useBaseMap() {
-  const { mapStyles } = useServices().device.config;
-  const night = useAppStore('map', (map) => map.night);
-  const online = useAppStore('connection', (connection) => connection.online);
-  const packs = useAppStore('regions', (regions) => regions.heldBoxes.length);
+  const { mapStyles } = useDevice().config;
+  const night = useMapLook((map) => map.night);
+  const online = useConnection((connection) => connection.online);
+  const packs = useRegions((regions) => regions.heldBoxes.length);
   const url = mapStyles?.[night ? 'night' : 'day'] ?? null;
   const chances = `${online} ${packs}`;
 

@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { useServices } from '../../context/services.js';
+import { useDrawnActions } from '../../context/stores.js';
 import { useToolShown } from './toolShown.js';
 
 /** Takes every tap and long press on the map for `{ onPress(at), onLongPress(at) }`, unless null. */
 export function useMapGestures(handlers) {
-  const { takeGestures } = useServices().drawn.getState();
+  const { takeGestures } = useDrawnActions();
   const active = useToolShown() && Boolean(handlers);
   const latest = useRef(handlers);
   useEffect(() => {

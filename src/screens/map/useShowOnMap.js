@@ -1,16 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useServices } from '../../context/services.js';
+import { useToolActions } from '../../context/stores.js';
 
 /** Returns to the map from any screen, and opens the named tool there. */
 export function useShowOnMap() {
   const navigation = useNavigation();
-  const { map } = useServices();
+  const toolActions = useToolActions();
   return useCallback(
     (toolName, params) => {
-      if (toolName) map.getState().openTool(toolName, params);
+      if (toolName) toolActions.openTool(toolName, params);
       navigation.dispatch(StackActions.popTo('Map'));
     },
-    [map, navigation],
+    [toolActions, navigation],
   );
 }

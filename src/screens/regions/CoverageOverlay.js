@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useAppStore } from '../../context/services.js';
+import { useConnection, useMapLook, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { coverageLayer } from '../../services/regions/coverageLayer.js';
 import { ORDER, useMapLayer } from '../map/useMapLayer.js';
@@ -7,9 +7,9 @@ import { ORDER, useMapLayer } from '../map/useMapLayer.js';
 /** Offline, shows where the downloaded map ends. */
 export function CoverageOverlay() {
   const { t } = useText();
-  const online = useAppStore('connection', (connection) => connection.online);
-  const night = useAppStore('map', (map) => map.night);
-  const boxes = useAppStore('regions', (regions) => regions.heldBoxes);
+  const online = useConnection((connection) => connection.online);
+  const night = useMapLook((map) => map.night);
+  const boxes = useRegions((regions) => regions.heldBoxes);
   const description = useMemo(
     () => coverageLayer(online ? [] : boxes, { night, label: t('regions.edge') }),
     [online, boxes, night, t],

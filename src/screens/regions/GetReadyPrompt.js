@@ -13,7 +13,12 @@ import {
   Touchable,
   widths,
 } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useDevice,
+  useReadyPrompt,
+  useReadyPromptActions,
+  useRegions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useReadiness } from './useReadiness.js';
 
@@ -23,10 +28,11 @@ const DONE_SHOWS_MS = 4000;
 export function GetReadyPrompt() {
   const { t, format } = useText();
   const navigation = useNavigation();
-  const { mapStyles } = useServices().device.config;
-  const loaded = useAppStore('regions', (regions) => regions.loaded);
+  const { mapStyles } = useDevice().config;
+  const loaded = useRegions((regions) => regions.loaded);
   const { maps, online, loading, lacking, missingBytes, getReady } = useReadiness();
-  const { answer, setAnswer } = useAppStore('readyPrompt', (prompt) => prompt);
+  const { answer } = useReadyPrompt();
+  const { setAnswer } = useReadyPromptActions();
 
   const accepted = answer === 'accepted';
   const offer = accepted ? lacking : ['missing', 'failed'].includes(maps.state);

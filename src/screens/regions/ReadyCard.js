@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button, Card, Icon, Row, space, Tag, useNow } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useRecords, useSession } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useReadiness } from './useReadiness.js';
 
@@ -23,7 +23,7 @@ function Part({ name, state, ...row }) {
 
 function PlacesPart({ online }) {
   const { t } = useText();
-  const complete = useAppStore('records', (records) => records.complete);
+  const complete = useRecords((records) => records.complete);
   if (complete) return null;
   return (
     <Part
@@ -37,7 +37,7 @@ function PlacesPart({ online }) {
 
 function UnlockPart() {
   const { t } = useText();
-  const until = useAppStore('session', (session) => session.unlockUntil);
+  const until = useSession((session) => session.unlockUntil);
   const count = Math.max(0, Math.round((until - useNow()) / DAY_MS));
   const subtitle =
     count === 0 ? t('regions.ready.lastDay') : t('regions.ready.daysLeft', { count });
@@ -55,7 +55,7 @@ function UnlockPart() {
 export function ReadyCard() {
   const { t, format } = useText();
   const { maps, roads, documents, online, lacking, missingBytes, getReady } = useReadiness();
-  const roadsExist = useAppStore('records', (records) => records.mapData.length > 0);
+  const roadsExist = useRecords((records) => records.mapData.length > 0);
 
   function describe({ state, present, total }, unit, whenNone) {
     const figures = { count: total, present: format.number(present), total: format.number(total) };

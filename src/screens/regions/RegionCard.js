@@ -9,7 +9,7 @@ import {
   Tag,
   target,
 } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useConnection, useDevice } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { SyncTag } from '../settings/SyncTag.js';
 import { describeDownload } from './describeDownload.js';
@@ -39,8 +39,8 @@ const BUTTONS = {
 export function RegionCard({ region, download }) {
   const text = useText();
   const { t, format } = text;
-  const { mapPacks } = useServices().device;
-  const online = useAppStore('connection', (connection) => connection.online);
+  const { mapPacks } = useDevice();
+  const online = useConnection((connection) => connection.online);
   const actions = useRegionActions(region, download);
 
   const { status, held, progress, problem } = download;

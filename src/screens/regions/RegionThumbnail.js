@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { mercatorBox } from '../../../domain/regions/tiles.js';
 import { colors, Icon, radius, space } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useRecords } from '../../context/stores.js';
 
 const SIDE = 84;
 const NARROWEST = 24;
@@ -19,10 +19,7 @@ const pathOf = (lines) => lines.map((line) => `M${line.slice(0, 2)}L${line.slice
 
 /** A region's shape, with its main roads and rivers once the server has map data. */
 export const RegionThumbnail = memo(function RegionThumbnail({ region }) {
-  const sketch = useAppStore(
-    'records',
-    ({ mapData }) => mapData.find(({ id }) => id === region.id)?.sketch,
-  );
+  const sketch = useRecords(({ mapData }) => mapData.find(({ id }) => id === region.id)?.sketch);
   const [left, top, right, bottom] = mercatorBox(region.bbox);
   const scale = SIDE / Math.max(right - left, bottom - top);
   const [width, height] = [right - left, bottom - top].map((span) =>

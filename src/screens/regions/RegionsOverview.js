@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { bboxOf } from '../../../domain/geo.js';
 import { bboxRing, fromPosition } from '../../../domain/geojson.js';
 import { space } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useMapLook, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { coverageLayer, regionOutlinesLayer } from '../../services/regions/coverageLayer.js';
 import { MapPreview } from '../map/MapPreview.js';
@@ -11,8 +11,8 @@ import { MapPreview } from '../map/MapPreview.js';
 /** All regions on one map, shaded where nothing is downloaded. */
 export function RegionsOverview({ regions }) {
   const { t } = useText();
-  const night = useAppStore('map', (map) => map.night);
-  const heldBoxes = useAppStore('regions', (state) => state.heldBoxes);
+  const night = useMapLook((map) => map.night);
+  const heldBoxes = useRegions((state) => state.heldBoxes);
   const descriptions = useMemo(
     () => [
       coverageLayer(heldBoxes, { night, label: t('regions.edge') }),

@@ -11,7 +11,7 @@ import {
   SplitView,
   useNow,
 } from '../../components/index.js';
-import { useAppStore, useHasRole, useServices } from '../../context/services.js';
+import { useConnection, useDevice, useHasRole, useLog, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { ReadyCard } from './ReadyCard.js';
 import { RegionCard } from './RegionCard.js';
@@ -19,7 +19,8 @@ import { RegionsOverview } from './RegionsOverview.js';
 
 function useStorageLine(usedBytes) {
   const { t, format } = useText();
-  const { device, log } = useServices();
+  const device = useDevice();
+  const log = useLog();
   const [freeBytes, setFreeBytes] = useState(null);
   const now = useNow();
   useEffect(() => {
@@ -35,8 +36,8 @@ function useStorageLine(usedBytes) {
 
 function Heading() {
   const { t } = useText();
-  const { mapStyles } = useServices().device.config;
-  const online = useAppStore('connection', (connection) => connection.online);
+  const { mapStyles } = useDevice().config;
+  const online = useConnection((connection) => connection.online);
   return (
     <View style={styles.heading}>
       {!mapStyles && <Notice message={t('errors.no_map_token')} />}
@@ -54,7 +55,7 @@ const renderRegion = ({ item }) => (
 
 export function RegionsScreen({ navigation }) {
   const { t } = useText();
-  const { loaded, list, downloads, usedBytes } = useAppStore('regions', (regions) => regions);
+  const { loaded, list, downloads, usedBytes } = useRegions();
   const admin = useHasRole('admin');
   const bar = { title: t('regions.title'), subtitle: useStorageLine(usedBytes) };
   const add = {

@@ -1,19 +1,34 @@
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import { useDialogs } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useConnection,
+  useDevice,
+  useDocumentFileActions,
+  useDocumentFiles,
+  useMapData,
+  useMapDataActions,
+  useRecords,
+  useRegionDownloadActions,
+  useRegions,
+  useSyncActions,
+} from '../../context/stores.js';
 import { mapReadiness, stateOf } from '../../services/regions/readiness.js';
 
 /** What the device holds for offline use, and the one action that fetches the rest. */
 export function useReadiness() {
-  const { device, regions, mapData, documentFiles, sync } = useServices();
+  const device = useDevice();
+  const regionDownloadActions = useRegionDownloadActions();
+  const mapDataActions = useMapDataActions();
+  const documentFileActions = useDocumentFileActions();
+  const syncActions = useSyncActions();
   const dialogs = useDialogs();
-  const online = useAppStore('connection', (connection) => connection.online);
-  const complete = useAppStore('records', (records) => records.complete);
-  const list = useAppStore('regions', (state) => state.list);
-  const downloads = useAppStore('regions', (state) => state.downloads);
-  const roads = useAppStore('mapData', (state) => state.readiness);
-  const documents = useAppStore('documentFiles', (state) => state.readiness);
+  const online = useConnection((connection) => connection.online);
+  const complete = useRecords((records) => records.complete);
+  const list = useRegions((state) => state.list);
+  const downloads = useRegions((state) => state.downloads);
+  const roads = useMapData((state) => state.readiness);
+  const documents = useDocumentFiles((state) => state.readiness);
 
   const maps = mapReadiness({ list, downloads }, device.mapPacks.estimate);
   const parts = mapValues({ maps, roads, documents }, (part) => ({
@@ -30,11 +45,13 @@ export function useReadiness() {
     missingBytes: sumBy(Object.values(parts), 'missingBytes'),
     getReady() {
       device.haptics.tap();
-      sync.getState().syncNow();
-      const stores = [regions, mapData, documentFiles];
-      return dialogs.attempt(() =>
-        Promise.all(stores.map((store) => store.getState().fetchMissing())),
-      );
+      syncActions.syncNow();
+      const fetchers = [
+        regionDownloadActions.fetchMissing,
+        mapDataActions.fetchMissing,
+        documentFileActions.fetchMissing,
+      ];
+      return dialogs.attempt(() => Promise.all(fetchers.map((fetchMissing) => fetchMissing())));
     },
   };
 }

@@ -1,25 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact.js';
 import { useDialogs } from '../../components/index.js';
-import { useHasRole, useServices } from '../../context/services.js';
+import { useCameraActions, useHasRole, useRegionDownloadActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useShowOnMap } from '../map/useShowOnMap.js';
 
 /** What a person can do with one region of the list. */
 export function useRegionActions({ id, name, bbox }, { status, held }) {
   const { t } = useText();
-  const { regions, map } = useServices();
+  const regionDownloadActions = useRegionDownloadActions();
+  const cameraActions = useCameraActions();
   const [dialogs, navigation, showOnMap] = [useDialogs(), useNavigation(), useShowOnMap()];
   const admin = useHasRole('admin');
 
   const actions = {
-    download: () => dialogs.attempt(() => regions.getState().download(id)),
-    pause: () => regions.getState().pause(id),
-    cancel: () => regions.getState().remove(id),
+    download: () => dialogs.attempt(() => regionDownloadActions.download(id)),
+    pause: () => regionDownloadActions.pause(id),
+    cancel: () => regionDownloadActions.remove(id),
     edit: () => navigation.navigate('RegionEditor', { id }),
     show() {
       showOnMap();
-      map.getState().fit(bbox);
+      cameraActions.fit(bbox);
     },
     async remove() {
       const sure = await dialogs.confirm({
@@ -28,7 +29,7 @@ export function useRegionActions({ id, name, bbox }, { status, held }) {
         confirmLabel: t('common.delete'),
         danger: true,
       });
-      if (sure) regions.getState().remove(id);
+      if (sure) regionDownloadActions.remove(id);
     },
     async options() {
       const options = compact([

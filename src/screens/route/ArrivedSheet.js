@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { bboxOf, growBbox } from '../../../domain/geo.js';
 import { Button, Sheet } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useCameraActions, useGuidance } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { Scene } from '../incidents/Scene.js';
 import { HazardWarnings } from './HazardWarnings.js';
@@ -13,8 +13,8 @@ const HOUSES_SHOW_FROM = 15;
 /** What a crew needs as it gets off: the plans of the place, and water. */
 export function ArrivedSheet({ onClose }) {
   const { t } = useText();
-  const to = useAppStore('guidance', (guidance) => guidance.to);
-  const fit = useAppStore('map', (map) => map.fit);
+  const to = useGuidance((guidance) => guidance.to);
+  const { fit } = useCameraActions();
   useEffect(() => {
     fit(growBbox(bboxOf([to]), SURROUNDINGS_M), { minZoom: HOUSES_SHOW_FROM });
   }, [fit, to]);

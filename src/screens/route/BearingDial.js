@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { colors, fonts } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useDevice } from '../../context/stores.js';
 
 /**
  * A needle that points at the destination. While the vehicle moves, "ahead" is its course, since a
  * compass is of little use inside a cab.
  */
 export function BearingDial({ degrees, courseDeg, size }) {
-  const { compass } = useServices().device;
+  const { compass } = useDevice();
   const [compassDeg, setCompassDeg] = useState(0);
   useEffect(() => compass.watch((heading) => setCompassDeg(Math.round(heading))), [compass]);
   return (

@@ -1,5 +1,5 @@
 import { Card, Row, Tag } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useRecords, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 const STATES = {
@@ -11,8 +11,8 @@ const STATES = {
 /** The extract that is in service, and what each region got from it. */
 export function ExtractCards({ extract }) {
   const { t, format } = useText();
-  const regions = useAppStore('regions', ({ list }) => list);
-  const cuts = useAppStore('records', (records) => records.mapData);
+  const regions = useRegions(({ list }) => list);
+  const cuts = useRecords((records) => records.mapData);
   const contentsOf = ({ roadKm, addressCount }) =>
     t('mapData.contents', {
       roads: format.distance(roadKm * 1000),

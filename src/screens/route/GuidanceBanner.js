@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { bearingDeg, distanceM } from '../../../domain/geo.js';
 import { closeBehind } from '../../../domain/routing/progress.js';
 import { colors, floating, radius, space, Text } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useGuidance } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { actionOf, roadOf, shownDistance } from '../../services/route/wording.js';
 import { BearingDial } from './BearingDial.js';
@@ -48,7 +48,7 @@ function contentOf(text, { status, rerouting, route, progress, from, to }, size)
 /** The next thing to do, to be read at a glance. `compact` is for when other things share the map. */
 export function GuidanceBanner({ compact }) {
   const text = useText();
-  const content = contentOf(text, useAppStore('guidance'), compact ? 40 : 76);
+  const content = contentOf(text, useGuidance(), compact ? 40 : 76);
   const { picture, figure, line, note, noteTone = 'muted', following } = content;
 
   if (compact) {

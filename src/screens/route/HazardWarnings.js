@@ -1,5 +1,5 @@
 import { floating, Notice } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useGuidance } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { shownWarning } from '../../services/route/wording.js';
 
@@ -7,7 +7,7 @@ const ICONS = { danger: 'warning', plume: 'cloud' };
 
 export function HazardWarnings() {
   const text = useText();
-  const warnings = useAppStore('guidance', (guidance) => guidance.warnings);
+  const warnings = useGuidance((guidance) => guidance.warnings);
   return warnings.map((warning) => (
     <Notice
       key={warning.kind}

@@ -1,12 +1,12 @@
 import { Notice } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useGuidance } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { lastStretchOf, shownDistance } from '../../services/route/wording.js';
 
 /** Says so when the road that the vehicle can use ends short of the destination. */
 export function LastStretch() {
   const text = useText();
-  const { route, to } = useAppStore('guidance');
+  const { route, to } = useGuidance();
   const stretch = route && lastStretchOf(route, to);
   if (!stretch) return null;
   const facts = {

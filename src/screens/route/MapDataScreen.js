@@ -9,7 +9,12 @@ import {
   Text,
   useDialogs,
 } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useConnection,
+  useDevice,
+  useMapUpload,
+  useMapUploadActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { AwaitingServer, OutdatedNotice } from '../admin/ServerState.js';
 import { useServerData } from '../admin/useServerData.js';
@@ -46,10 +51,11 @@ function Load({ load: { status, filename, progress, problem }, extract }) {
 
 export function MapDataScreen() {
   const { t, format } = useText();
-  const { picker } = useServices().device;
+  const { picker } = useDevice();
   const { attempt } = useDialogs();
-  const { sending, send, cancel } = useAppStore('mapUpload');
-  const online = useAppStore('connection', (connection) => connection.online);
+  const { sending } = useMapUpload();
+  const { send, cancel } = useMapUploadActions();
+  const online = useConnection((connection) => connection.online);
   const server = useServerData('/admin/map-data', (state) => isBuilding(state) && ASK_AGAIN_MS);
   const { data, reload } = server;
 

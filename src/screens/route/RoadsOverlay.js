@@ -1,15 +1,23 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useAppStore } from '../../context/services.js';
+import {
+  useCamera,
+  useConnection,
+  useMapData,
+  useMapDataActions,
+  useMapLook,
+  useRegions,
+} from '../../context/stores.js';
 import { roadsInView, roadsLayer } from '../../services/route/roadsLayer.js';
 import { ORDER, useMapLayer } from '../map/useMapLayer.js';
 
 const NOWHERE = [];
 
 function Roads({ mappedBoxes }) {
-  const { roadFiles, graphs: readGraphs } = useAppStore('mapData');
-  const night = useAppStore('map', (map) => map.night);
+  const { roadFiles } = useMapData();
+  const { graphs: readGraphs } = useMapDataActions();
+  const night = useMapLook((map) => map.night);
   // As text, so that a camera which has moved within the same view draws nothing anew.
-  const view = useAppStore('map', ({ camera }) => JSON.stringify(roadsInView(camera, mappedBoxes)));
+  const view = useCamera(({ camera }) => JSON.stringify(roadsInView(camera, mappedBoxes)));
   const [graphs, setGraphs] = useState([]);
   const wanted = useMemo(() => JSON.parse(view), [view]);
   const needed = Boolean(wanted);
@@ -32,10 +40,10 @@ function Roads({ mappedBoxes }) {
 
 /** Draws the downloaded roads wherever there is no base map. */
 export function RoadsOverlay() {
-  const missing = useAppStore('map', (map) => map.baseMap === 'missing');
-  const online = useAppStore('connection', (connection) => connection.online);
-  const heldBoxes = useAppStore('regions', (regions) => regions.heldBoxes);
-  const hasRoads = useAppStore('mapData', ({ roadFiles }) => roadFiles.length > 0);
+  const missing = useMapLook((map) => map.baseMap === 'missing');
+  const online = useConnection((connection) => connection.online);
+  const heldBoxes = useRegions((regions) => regions.heldBoxes);
+  const hasRoads = useMapData(({ roadFiles }) => roadFiles.length > 0);
   if (!hasRoads || (online && !missing)) return null;
   return <Roads mappedBoxes={missing ? NOWHERE : heldBoxes} />;
 }

@@ -2,7 +2,14 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, target, Touchable, useDialogs, widths } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useAppStore } from '../../context/services.js';
+import {
+  useCamera,
+  useGuidance,
+  useGuidanceActions,
+  useMapLook,
+  useToolActions,
+  useTools,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { pinLayer } from '../../services/map/selectionLayer.js';
 import { routeLayer } from '../../services/route/routeLayer.js';
@@ -17,10 +24,10 @@ function GuidanceStrip() {
   const { t } = useText();
   const { wide } = useAppearance();
   const { left, right } = useMapMargins();
-  const cover = useAppStore('map', (map) => map.cover);
-  const openTool = useAppStore('map', (map) => map.openTool);
+  const cover = useCamera((map) => map.cover);
+  const { openTool } = useToolActions();
   // Opening the guidance would close that tool, and with it whatever was typed or drawn there.
-  const inOtherTool = useAppStore('map', ({ tool }) => Boolean(tool) && tool.name !== 'navigate');
+  const inOtherTool = useTools(({ tool }) => Boolean(tool) && tool.name !== 'navigate');
   const place = wide
     ? [styles.wide, { bottom: cover.bottom }]
     : { top: cover.top + space.sm, left };
@@ -42,10 +49,11 @@ function GuidanceStrip() {
 export function RouteOverlay() {
   const { t } = useText();
   const { toast } = useDialogs();
-  const { status, route, progress, from, to, toIncident, end } = useAppStore('guidance');
-  const night = useAppStore('map', (map) => map.night);
-  const toolOpen = useAppStore('map', ({ tool }) => tool?.name === 'navigate');
-  const toolShown = useAppStore('map', (map) => topTool(map)?.name === 'navigate');
+  const { status, route, progress, from, to, toIncident } = useGuidance();
+  const { end } = useGuidanceActions();
+  const night = useMapLook((map) => map.night);
+  const toolOpen = useTools(({ tool }) => tool?.name === 'navigate');
+  const toolShown = useTools((map) => topTool(map)?.name === 'navigate');
 
   const line = useMemo(
     () => from && routeLayer({ route, progress, from, to }, night),

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { isPlaced } from '../../../domain/situation/incident.js';
 import { Button, Card, Notice, Row, Sheet } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useGuidance,
+  useGuidanceActions,
+  usePosition,
+  useToolActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { useOpenIncidents } from '../incidents/useOpenIncidents.js';
@@ -11,14 +16,14 @@ const MOST_INCIDENTS = 3;
 /** Asks for what a route still lacks: a start when the device has no position, and a destination. */
 export function StartSheet({ onClose }) {
   const { t } = useText();
-  const { guidance, map } = useServices();
-  const to = useAppStore('guidance', (state) => state.to);
-  const located = useAppStore('position', ({ fix }) => Boolean(fix));
-  const denied = useAppStore('position', ({ permission }) => permission === 'denied');
+  const toolActions = useToolActions();
+  const to = useGuidance((state) => state.to);
+  const located = usePosition(({ fix }) => Boolean(fix));
+  const denied = usePosition(({ permission }) => permission === 'denied');
   const open = useOpenIncidents().filter(isPlaced);
   const [origin, setOrigin] = useState(null);
-  const { start, startFrom } = guidance.getState();
-  const pick = (title) => map.getState().pickPoint({ title });
+  const { start, startFrom } = useGuidanceActions();
+  const pick = (title) => toolActions.pickPoint({ title });
 
   async function chooseStart() {
     const place = await pick(t('route.startPoint'));

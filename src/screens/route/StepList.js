@@ -1,5 +1,5 @@
 import { Card, Row, Text } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useGuidance } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { actionOf, roadOf, shownDistance } from '../../services/route/wording.js';
 import { ManeuverIcon } from './ManeuverIcon.js';
@@ -7,7 +7,7 @@ import { ManeuverIcon } from './ManeuverIcon.js';
 /** The maneuvers still to come, each with the distance from the one before. */
 export function StepList() {
   const text = useText();
-  const { route, progress, to } = useAppStore('guidance');
+  const { route, progress, to } = useGuidance();
   const coming = route.maneuvers.slice(progress.next);
   return (
     <Card role="group" aria-label={text.t('route.steps')}>

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { Button, ButtonRow, IconButton, Notice, Sheet, useNow } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useCamera,
+  useConnection,
+  useGuidance,
+  useGuidanceActions,
+  useSettings,
+  useSettingsActions,
+  useToolActions,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { MapTop } from '../map/MapTop.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
@@ -12,7 +20,7 @@ import { useRouteCamera } from './useRouteCamera.js';
 
 function useHeading() {
   const { t, format } = useText();
-  const { progress, to } = useAppStore('guidance');
+  const { progress, to } = useGuidance();
   const now = useNow();
   if (!progress) return { title: to.title, subtitle: to.address !== to.title && to.address };
   const { remainingS, remainingM } = progress;
@@ -25,17 +33,19 @@ function useHeading() {
 export function UnderWay({ onEnd }) {
   const { t } = useText();
   const { wide } = useAppearance();
-  const { map } = useServices();
-  const { status, route, from, startFrom } = useAppStore('guidance');
-  const { muted, change } = useAppStore('settings');
-  const online = useAppStore('connection', (connection) => connection.online);
-  const following = useAppStore('map', (state) => state.following);
+  const toolActions = useToolActions();
+  const { status, route, from } = useGuidance();
+  const { startFrom } = useGuidanceActions();
+  const { muted } = useSettings();
+  const { change } = useSettingsActions();
+  const online = useConnection((connection) => connection.online);
+  const following = useCamera((state) => state.following);
   const { recenter, showAll } = useRouteCamera();
   const [listing, setListing] = useState(wide);
   const heading = useHeading();
 
   async function moveStart() {
-    const place = await map.getState().pickPoint({ title: t('route.startPoint'), initial: from });
+    const place = await toolActions.pickPoint({ title: t('route.startPoint'), initial: from });
     if (place) startFrom(place);
   }
 

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, Row, ToggleRow } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useSettings, useSettingsActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { VEHICLE_FORMS } from '../../services/route/vehicleForm.js';
 
 export function VehicleCard() {
   const { t, format, units } = useText();
   const navigation = useNavigation();
-  const { vehicle, muted, change } = useAppStore('settings');
+  const { vehicle, muted } = useSettings();
+  const { change } = useSettingsActions();
   const { length, weight } = VEHICLE_FORMS[units];
   const sizes = {
     height: length(vehicle.heightM, format),

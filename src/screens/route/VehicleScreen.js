@@ -10,13 +10,14 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useSettings, useSettingsActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { VEHICLE_FORMS } from '../../services/route/vehicleForm.js';
 
 export function VehicleScreen() {
   const { t, format, units } = useText();
-  const { vehicle, change } = useAppStore('settings');
+  const { vehicle } = useSettings();
+  const { change } = useSettingsActions();
   const { rows, schema, valuesOf } = VEHICLE_FORMS[units];
   const typed = (sizes) => mapValues(valuesOf(sizes), (value) => format.typed(value));
   const { control, handleSubmit, formState, reset } = useSchemaForm(schema, typed(vehicle));

@@ -1,7 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { bboxOf } from '../../../domain/geo.js';
 import { fromPosition } from '../../../domain/geojson.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useCameraActions,
+  useCameraStore,
+  useGuidance,
+  useGuidanceStore,
+} from '../../context/stores.js';
 
 const DRIVING_ZOOM = 15.5;
 // Faster than anyone walks to the engine.
@@ -9,25 +14,27 @@ const DRIVING_FROM_MS = 3;
 
 /** Shows the whole route while the vehicle stands, and locks on to it when it first drives off. */
 export function useRouteCamera() {
-  const { guidance, map } = useServices();
-  const route = useAppStore('guidance', (state) => state.route);
-  const driving = useAppStore('guidance', ({ from }) => from?.speedMs >= DRIVING_FROM_MS);
+  const guidance = useGuidanceStore();
+  const cameraActions = useCameraActions();
+  const cameraStore = useCameraStore();
+  const route = useGuidance((state) => state.route);
+  const driving = useGuidance(({ from }) => from?.speedMs >= DRIVING_FROM_MS);
   const hasLocked = useRef(false);
 
   function recenter() {
     hasLocked.current = true;
-    map.getState().setFollowing(true, { zoom: DRIVING_ZOOM, headingUp: true });
+    cameraActions.setFollowing(true, { zoom: DRIVING_ZOOM, headingUp: true });
   }
 
   function showAll() {
     const { from, to } = guidance.getState();
     const line = route?.geometry.coordinates.map(fromPosition) ?? [];
-    if (from) map.getState().fit(bboxOf([from, to, ...line]), { maxZoom: DRIVING_ZOOM });
+    if (from) cameraActions.fit(bboxOf([from, to, ...line]), { maxZoom: DRIVING_ZOOM });
   }
 
   const frame = useEffectEvent(() => {
     if (hasLocked.current) return;
-    if (driving || (map.getState().following && guidance.getState().from?.live)) recenter();
+    if (driving || (cameraStore.getState().following && guidance.getState().from?.live)) recenter();
     else showAll();
   });
   useEffect(() => frame(), [route, driving]);

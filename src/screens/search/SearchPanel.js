@@ -11,7 +11,7 @@ import {
   widths,
 } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useAppStore } from '../../context/services.js';
+import { useSearchActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { placeOfResult } from '../../services/search/results.js';
 import { useMapMargins } from '../map/useMapMargins.js';
@@ -24,7 +24,7 @@ export function SearchPanel({ onChoose, onClose }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const { top, bottom, left } = useMapMargins();
-  const remember = useAppStore('search', (search) => search.remember);
+  const { remember } = useSearchActions();
   const [text, setText] = useState('');
   const found = useSearch(text);
   useWholePanel();

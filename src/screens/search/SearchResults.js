@@ -9,14 +9,14 @@ import {
   Notice,
   space,
 } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useConnection, useSearchActions, useSearchIndex } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { ResultRow } from './ResultRow.js';
 
 function Nothing({ text, busy }) {
   const { t } = useText();
-  const online = useAppStore('connection', (connection) => connection.online);
-  const noAddresses = useAppStore('search', (search) => search.ready && !search.books.length);
+  const online = useConnection((connection) => connection.online);
+  const noAddresses = useSearchIndex((search) => search.ready && !search.books.length);
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.margins}>
       {!text && (
@@ -36,7 +36,7 @@ function Nothing({ text, busy }) {
 
 export function SearchResults({ text, results, busy, origin, bottom, onChoose }) {
   const { t } = useText();
-  const forget = useAppStore('search', (search) => search.forget);
+  const { forget } = useSearchActions();
   const list = useRef(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,8 +1,9 @@
-import { useServices } from '../../context/services.js';
+import { useCameraActions, useToolActions } from '../../context/stores.js';
 import { SearchPanel } from './SearchPanel.js';
 
 export function SearchTool() {
-  const { closeTool, peek, setFollowing } = useServices().map.getState();
+  const { closeTool, peek } = useToolActions();
+  const { setFollowing } = useCameraActions();
   function show(place) {
     closeTool();
     setFollowing(false);

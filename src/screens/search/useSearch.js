@@ -1,16 +1,20 @@
 import debounce from 'lodash/debounce.js';
 import { useEffect, useMemo, useState } from 'react';
 import { searchPlaces } from '../../../domain/search/searchPlaces.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import {
+  useConnection,
+  useRecordActions,
+  useSearchActions,
+  useSearchIndex,
+} from '../../context/stores.js';
 import { recentResults, withOnlineResults } from '../../services/search/results.js';
 
 const PAUSE_MS = 250;
 const LEAST_ONLINE_LENGTH = 3;
 
 function useOnlineResults(text, origin) {
-  const geocode = useAppStore('search', (search) => search.geocode);
-  const asks =
-    useAppStore('connection', ({ online }) => online) && text.length >= LEAST_ONLINE_LENGTH;
+  const { geocode } = useSearchActions();
+  const asks = useConnection(({ online }) => online) && text.length >= LEAST_ONLINE_LENGTH;
   const [answer, setAnswer] = useState(null);
 
   useEffect(() => {
@@ -34,10 +38,11 @@ function useOnlineResults(text, origin) {
 
 /** The results for what is typed: the device's own at once, the server's below them when they come. */
 export function useSearch(typed) {
-  const { search } = useServices();
-  const { books, objects, hydrants, ready, recent, keepReady } = useAppStore('search');
-  const find = useAppStore('records', (records) => records.find);
-  const [origin] = useState(search.getState().origin);
+  const searchActions = useSearchActions();
+  const { books, objects, hydrants, ready, recent } = useSearchIndex();
+  const { keepReady } = useSearchActions();
+  const { find } = useRecordActions();
+  const [origin] = useState(searchActions.origin);
   const text = typed.trim();
   useEffect(() => keepReady(), [keepReady]);
 

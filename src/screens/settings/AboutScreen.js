@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Logo, Row, Screen, space, Text } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useDevice } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 const DESTINATIONS = {
@@ -13,7 +13,7 @@ const CREDITS = { maps: 'earth-outline', feeds: 'rainy-outline', signs: 'shapes-
 
 export function AboutScreen({ navigation }) {
   const { t } = useText();
-  const { version, backendUrl } = useServices().device.config;
+  const { version, backendUrl } = useDevice().config;
   const rowsOf = (icons) =>
     Object.entries(icons).map(([name, icon]) => (
       <Row

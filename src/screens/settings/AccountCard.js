@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, Row, ToggleRow, useDialogs } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useDevice, useSession, useSettings, useSettingsActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { LOCK_AFTER_MINUTES } from '../../services/session/lock.js';
 import { SignOutRow } from './SignOutRow.js';
@@ -9,9 +9,10 @@ export function AccountCard() {
   const { t, format } = useText();
   const navigation = useNavigation();
   const dialogs = useDialogs();
-  const { device } = useServices();
-  const { user, organization, unlockUntil } = useAppStore('session');
-  const { biometricLock, change } = useAppStore('settings');
+  const device = useDevice();
+  const { user, organization, unlockUntil } = useSession();
+  const { biometricLock } = useSettings();
+  const { change } = useSettingsActions();
 
   async function setLock(on) {
     if (!on || (await device.biometrics.available())) change({ biometricLock: on });

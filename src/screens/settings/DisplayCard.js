@@ -1,5 +1,5 @@
 import { Card, Choice } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useSettings, useSettingsActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 const CHOICES = {
@@ -10,7 +10,8 @@ const CHOICES = {
 
 export function DisplayCard() {
   const { t } = useText();
-  const settings = useAppStore('settings');
+  const settings = useSettings();
+  const { change } = useSettingsActions();
   return (
     <Card padded title={t('settings.display')}>
       {Object.entries(CHOICES).map(([name, values]) => (
@@ -19,7 +20,7 @@ export function DisplayCard() {
           label={t(`settings.${name}.label`)}
           options={values.map((value) => ({ value, label: t(`settings.${name}.${value}`) }))}
           value={settings[name]}
-          onChange={(value) => settings.change({ [name]: value })}
+          onChange={(value) => change({ [name]: value })}
         />
       ))}
     </Card>

@@ -10,14 +10,15 @@ import {
   Tag,
   useDialogs,
 } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import { useDevice, useLog } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { shareLog } from '../../services/log.js';
 
 export function LogScreen() {
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const { log, device } = useServices();
+  const log = useLog();
+  const device = useDevice();
   const [lines, setLines] = useState(log.lines);
   const title = t('settings.log.title');
 

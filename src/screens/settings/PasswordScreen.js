@@ -10,7 +10,7 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useConnection, useDevice, useSessionActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 const schema = passwordChange
@@ -23,8 +23,9 @@ const schema = passwordChange
 export function PasswordScreen() {
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const { session, device } = useServices();
-  const online = useAppStore('connection', (connection) => connection.online);
+  const sessionActions = useSessionActions();
+  const device = useDevice();
+  const online = useConnection((connection) => connection.online);
   const [failure, setFailure] = useState(null);
   const { control, handleSubmit, setError, setFocus, formState } = useSchemaForm(schema, {
     currentPassword: '',
@@ -36,7 +37,7 @@ export function PasswordScreen() {
   const submit = handleSubmit(async ({ repeated, ...passwords }) => {
     setFailure(null);
     try {
-      await session.getState().changePassword(passwords);
+      await sessionActions.changePassword(passwords);
       device.haptics.success();
       dialogs.toast(t('settings.password.changed'));
       leave();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Row, Screen, space } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useServices } from '../../context/services.js';
+import { useDevice } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { VehicleCard } from '../route/VehicleCard.js';
 import { AccountCard } from './AccountCard.js';
@@ -11,7 +11,7 @@ import { SyncCard } from './SyncCard.js';
 export function SettingsScreen({ navigation }) {
   const { t } = useText();
   const { wide } = useAppearance();
-  const { version } = useServices().device.config;
+  const { version } = useDevice().config;
   const column = [styles.cards, wide && styles.half];
   return (
     <Screen full={wide} title={t('settings.title')}>

@@ -1,12 +1,20 @@
 import { ActivityIndicator } from 'react-native';
 import { colors, Row, useBusy, useDialogs } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import {
+  useSessionActions,
+  useSessionStore,
+  useSyncActions,
+  useSyncStore,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 export function SignOutRow() {
   const { t } = useText();
   const dialogs = useDialogs();
-  const { session, sync } = useServices();
+  const session = useSessionStore();
+  const sessionActions = useSessionActions();
+  const sync = useSyncStore();
+  const syncActions = useSyncActions();
   const [busy, whileBusy] = useBusy();
   const unsynced = () => sync.getState().pending + sync.getState().rejected.length;
 
@@ -29,7 +37,7 @@ export function SignOutRow() {
       options: sync.getState().pending ? [send, lose] : [lose],
     });
     if (choice !== 'send') return choice === 'lose';
-    await whileBusy(sync.getState().syncNow);
+    await whileBusy(syncActions.syncNow);
     return (
       unsynced() === 0 ||
       (session.getState().status === 'open' && askAboutUnsynced('signOut.notSent'))
@@ -45,7 +53,7 @@ export function SignOutRow() {
           confirmLabel: t('signOut.label'),
           danger: true,
         });
-    if (confirmed) await whileBusy(session.getState().signOut);
+    if (confirmed) await whileBusy(sessionActions.signOut);
   }
 
   return (

@@ -3,7 +3,7 @@ import sum from 'lodash/sum.js';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, EmptyState, ProgressBar, Row, Screen, space, Text } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useDevice, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { measureStorage } from '../../services/storage/usage.js';
 
@@ -17,8 +17,8 @@ const PARTS = {
 
 export function StorageScreen({ navigation }) {
   const { t, format } = useText();
-  const { device } = useServices();
-  const maps = useAppStore('regions', (regions) => regions.usedBytes);
+  const device = useDevice();
+  const maps = useRegions((regions) => regions.usedBytes);
   const focused = useIsFocused();
   const [usage, setUsage] = useState(null);
   useEffect(() => {

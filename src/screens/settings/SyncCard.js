@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Card, Notice, Row, space, Tag, useNow } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useConnection, useRecords, useSync } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { SyncNowButton } from './SyncNowButton.js';
 
@@ -9,9 +9,9 @@ export function SyncCard() {
   const { t, format } = useText();
   const navigation = useNavigation();
   const now = useNow();
-  const online = useAppStore('connection', (connection) => connection.online);
-  const conflicts = useAppStore('records', (records) => records.conflicts.length);
-  const { lastSyncAt, pending, rejected, problem } = useAppStore('sync');
+  const online = useConnection((connection) => connection.online);
+  const conflicts = useRecords((records) => records.conflicts.length);
+  const { lastSyncAt, pending, rejected, problem } = useSync();
   const unsynced = [
     pending > 0 && t('unsynced.waitingCount', { count: pending }),
     rejected.length > 0 && t('unsynced.refusedCount', { count: rejected.length }),

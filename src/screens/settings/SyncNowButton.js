@@ -1,17 +1,25 @@
 import { useState } from 'react';
 import { Button, useDialogs } from '../../components/index.js';
-import { useServices } from '../../context/services.js';
+import {
+  useAccountSignal,
+  useSessionActions,
+  useSyncActions,
+  useSyncStore,
+} from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 export function SyncNowButton() {
   const { t, format } = useText();
-  const { sync, session, signal } = useServices();
+  const syncActions = useSyncActions();
+  const sync = useSyncStore();
+  const sessionActions = useSessionActions();
+  const signal = useAccountSignal();
   const dialogs = useDialogs();
   const [busy, setBusy] = useState(false);
 
   async function syncNow() {
     setBusy(true);
-    const [synced] = await Promise.all([sync.getState().syncNow(), session.getState().check()]);
+    const [synced] = await Promise.all([syncActions.syncNow(), sessionActions.check()]);
     if (signal.aborted) return;
     setBusy(false);
     dialogs.toast(synced ? t('settings.synced') : format.error({ code: sync.getState().problem }));

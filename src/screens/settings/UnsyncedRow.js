@@ -9,7 +9,7 @@ import {
   space,
   useDialogs,
 } from '../../components/index.js';
-import { useAppStore, useServices } from '../../context/services.js';
+import { useSync, useSyncActions, useSyncStore } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 const ICONS = {
@@ -33,8 +33,9 @@ export function UnsyncedRow({ edit }) {
   const { collection, record, rejected, baseVersion } = edit;
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const { sync } = useServices();
-  const sent = useAppStore('sync', ({ uploads }) => uploads[record.id]);
+  const syncActions = useSyncActions();
+  const sync = useSyncStore();
+  const sent = useSync(({ uploads }) => uploads[record.id]);
   const kind = t(`recordKind.${collection}`);
   const name = nameOf(record) || kind;
   const change = (record.deleted && 'deleted') || (baseVersion ? 'changed' : 'added');
@@ -47,13 +48,13 @@ export function UnsyncedRow({ edit }) {
       confirmLabel: t('common.discard'),
       danger: true,
     });
-    if (confirmed) await dialogs.attempt(() => sync.getState().discard([edit]));
+    if (confirmed) await dialogs.attempt(() => syncActions.discard([edit]));
   }
 
   // What kept one item back for a reason has usually kept its neighbours back too.
   function retry() {
-    const state = sync.getState();
-    state.retry(state.rejected.filter((other) => other.rejected.code === rejected.code));
+    const all = sync.getState().rejected;
+    syncActions.retry(all.filter((other) => other.rejected.code === rejected.code));
   }
 
   return (

@@ -1,14 +1,14 @@
 import { EmptyState, Notice, RowList, Screen } from '../../components/index.js';
-import { useAppStore } from '../../context/services.js';
+import { useConnection, useSync } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { SyncNowButton } from './SyncNowButton.js';
 import { UnsyncedRow } from './UnsyncedRow.js';
 
 export function UnsyncedScreen() {
   const { t } = useText();
-  const waiting = useAppStore('sync', (sync) => sync.waiting);
-  const rejected = useAppStore('sync', (sync) => sync.rejected);
-  const online = useAppStore('connection', (connection) => connection.online);
+  const waiting = useSync((sync) => sync.waiting);
+  const rejected = useSync((sync) => sync.rejected);
+  const online = useConnection((connection) => connection.online);
   const edits = [...rejected, ...waiting];
 
   if (!edits.length) {

@@ -18,12 +18,11 @@ function contentOf(copy, current) {
 }
 
 /** Ends a conflict by keeping 'current', 'copy' or 'both'. */
-export function resolveConflict(records, copy, keep) {
+export function resolveConflict({ find, saveMany }, copy, choice) {
   const { collection, id, conflictOf, wasDelete } = copy;
-  const { find, saveMany } = records.getState();
-  if (keep === 'both') return saveMany([{ collection, id, conflictOf: null }]);
+  if (choice === 'both') return saveMany([{ collection, id, conflictOf: null }]);
   const dismissal = { collection, id, deleted: true };
-  if (keep === 'current') return saveMany([dismissal]);
+  if (choice === 'current') return saveMany([dismissal]);
   const content = wasDelete
     ? { deleted: true }
     : { ...contentOf(copy, find(collection, conflictOf)), deleted: false };

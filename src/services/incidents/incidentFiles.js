@@ -8,7 +8,7 @@ const FOLDER = `${SCRATCH}/incident`;
 const REPORT_TIMEOUT_MS = 60_000;
 
 // Only the latest file is kept. Each gets a folder of its own, since viewers cache by path.
-async function keep({ files, ids }, incident, extension, content) {
+async function writeLatest({ files, ids }, incident, extension, content) {
   const path = `${FOLDER}/${ids.next()}/${fileNameOf(incident, extension)}`;
   await files.remove(FOLDER);
   await files.write(path, content);
@@ -16,8 +16,8 @@ async function keep({ files, ids }, incident, extension, content) {
 }
 
 /** Sends this device's edits, then fetches the server's report. Gives `{ path, title, mime }`. */
-export async function fetchReport({ api, sync, device }, incident, { language, units }) {
-  await sync.getState().syncNow();
+export async function fetchReport({ api, device, syncNow }, incident, { language, units }) {
+  await syncNow();
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const pdf = await api
     .bytes(`/incidents/${incident.id}/report`, {
@@ -27,14 +27,18 @@ export async function fetchReport({ api, sync, device }, incident, { language, u
     .catch((error) => {
       throw error.code === 'offline' ? new Problem('report_offline') : error;
     });
-  return keep(device, incident, 'pdf', pdf);
+  return writeLatest(device, incident, 'pdf', pdf);
 }
 
 /** Hands the situation to the share sheet as GeoJSON. It is made on the device, so it works offline. */
-export async function shareSituation({ records, device }, incident) {
-  const all = records.getState();
-  const plumes = all.plumes.filter(({ incidentId }) => incidentId === incident.id);
-  const geojson = exportSituation({ incident, items: itemsOf(all, incident.id), plumes });
-  const { path, ...about } = await keep(device, incident, 'geojson', JSON.stringify(geojson));
+export async function shareSituation(device, records, incident) {
+  const plumes = records.plumes.filter(({ incidentId }) => incidentId === incident.id);
+  const geojson = exportSituation({ incident, items: itemsOf(records, incident.id), plumes });
+  const { path, ...about } = await writeLatest(
+    device,
+    incident,
+    'geojson',
+    JSON.stringify(geojson),
+  );
   await device.sharing.share(path, about);
 }

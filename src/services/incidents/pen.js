@@ -9,11 +9,11 @@ const spread = ([a, b]) => Math.max(1, gapBetween(a, b));
  * Follows the fingers on the freehand surface: one draws, and two move and zoom the map.
  * `onTrail` gets the screen spots drawn so far, and `onStroke` the points of a finished stroke.
  */
-export function createPen(map, { onTrail, onStroke }) {
+export function createPen({ view, jumpTo, setFollowing }, { onTrail, onStroke }) {
   let trail = [];
   let hold = null;
 
-  function show(spots) {
+  function setTrail(spots) {
     trail = spots;
     onTrail(trail);
   }
@@ -21,12 +21,11 @@ export function createPen(map, { onTrail, onStroke }) {
   function carryMap(fingers) {
     const zoom = clampZoom(hold.view.zoom + Math.log2(spread(fingers) / hold.spread));
     const onAnchor = { ...hold.view, zoom, center: hold.anchor };
-    map.getState().jumpTo({ center: centerPutting(onAnchor, between(fingers)), zoom });
+    jumpTo({ center: centerPutting(onAnchor, between(fingers)), zoom });
   }
 
   return {
     down(fingers) {
-      const { view, setFollowing } = map.getState();
       setFollowing(false);
       hold =
         fingers.length > 1
@@ -36,17 +35,17 @@ export function createPen(map, { onTrail, onStroke }) {
               spread: spread(fingers),
             }
           : null;
-      show(hold ? [] : [...fingers]);
+      setTrail(hold ? [] : [...fingers]);
     },
     move(fingers) {
-      if (!hold) show([...trail, fingers[0]]);
+      if (!hold) setTrail([...trail, fingers[0]]);
       else if (fingers.length > 1) carryMap(fingers);
     },
     async lift() {
       const drawn = trail;
-      const points = strokePoints(drawn, map.getState().view());
+      const points = strokePoints(drawn, view());
       if (points) await onStroke(points);
-      if (trail === drawn) show([]);
+      if (trail === drawn) setTrail([]);
     },
   };
 }

@@ -39,7 +39,7 @@ export function createDownloader(services, inventory, onChange) {
   }
 
   async function fetchNow(id) {
-    const document = records.getState().find('documents', id);
+    const document = records.actions.find('documents', id);
     if (!document || document.deleted || progress.has(id) || !fetchable(document).length) return;
     progress.set(id, 0);
     onChange();

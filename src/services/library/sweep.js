@@ -24,7 +24,12 @@ function pathsInUse(inventory, id, { find, complete }, nowMs) {
 export async function sweep({ device, records }, inventory, busyIds) {
   for (const id of inventory.ids()) {
     if (busyIds.has(id)) continue;
-    const used = pathsInUse(inventory, id, records.getState(), device.clock.now());
+    const used = pathsInUse(
+      inventory,
+      id,
+      { find: records.actions.find, complete: records.getState().complete },
+      device.clock.now(),
+    );
     const unused = inventory.pathsOf(id).filter((path) => !used.includes(path));
     if (unused.length > 0) await Promise.all(unused.map(inventory.discard));
   }

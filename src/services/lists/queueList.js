@@ -2,10 +2,12 @@ import { mergeList } from '../../../domain/lists/mergeList.js';
 import { paced } from './paced.js';
 
 /** Stores previewed rows on the device as one change, which the server takes whole or not at all. */
-export async function queueList({ device, records }, { collection, filename, items }, pace) {
-  const merging = mergeList(collection, items, records.getState()[collection], () =>
-    device.ids.next(),
-  );
+export async function queueList(
+  { device, saveList },
+  { collection, filename, items, known },
+  pace,
+) {
+  const merging = mergeList(collection, items, known, () => device.ids.next());
   const { added, changed } = await paced(merging, pace);
   const rows = [...added, ...changed];
   if (!rows.length) return;
@@ -13,7 +15,7 @@ export async function queueList({ device, records }, { collection, filename, ite
   try {
     await device.files.write(filePath, JSON.stringify(rows));
     const route = `/admin/import/${collection}/rows`;
-    await records.getState().saveList(collection, rows, { filePath, route, query: { filename } });
+    await saveList(collection, rows, { filePath, route, query: { filename } });
   } catch (error) {
     await device.files.remove(filePath);
     throw error;

@@ -18,7 +18,7 @@ const asProblem = (error) => (error instanceof Problem ? error : new Problem('pa
  */
 export function startDownloadQueue(services, ledger) {
   const { device, records, connection, log, signal } = services;
-  const { note, showProgress } = ledger.getState();
+  const { note, showProgress } = ledger.actions;
   let inventoryTaken = false;
   let active = null;
 

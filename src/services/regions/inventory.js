@@ -23,7 +23,8 @@ export async function takeInventory({ device, records }, ledger) {
     return counts.every(isWhole) ? bytesOf(counts) : null;
   }
 
-  const { entries, want, note } = ledger.getState();
+  const { entries } = ledger.getState();
+  const { want, note } = ledger.actions;
   for (const [id, { held }] of Object.entries(entries)) {
     if (held && (await verifiedBytes(id, held)) === null) note(id, { held: null });
   }
@@ -37,7 +38,8 @@ export async function takeInventory({ device, records }, ledger) {
 export async function removeUnusedPacks({ device, records, signal }, ledger) {
   function isUnused(name) {
     const id = regionIdOf(name);
-    const { find, complete } = records.getState();
+    const { find } = records.actions;
+    const { complete } = records.getState();
     const [region, entry] = [find('regions', id), ledger.getState().entries[id]];
     // Until all records are there, an unknown region may only be one that has not arrived.
     if (!region && !complete) return false;

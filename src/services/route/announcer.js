@@ -7,8 +7,8 @@ const HAZARD_NEAR_M = 250;
 /** A hazard is told when it is first known, when it is near, and on entering it. */
 const urgencyOf = ({ inM }) => Number(inM <= HAZARD_NEAR_M) + Number(inM === 0);
 
-/** Returns the listener that speaks what changes in the guidance store. */
-export function createAnnouncer({ device, settings }) {
+/** Returns the function that speaks what has changed from one state of guidance to the next. */
+export function createAnnouncer(speech) {
   let cueAt;
   let told = {};
 
@@ -31,15 +31,14 @@ export function createAnnouncer({ device, settings }) {
     return sentences.concat(fresh.map((one) => spokenWarning(text, one)));
   }
 
-  return (now, before) => {
+  return (now, before, { language, units, muted }) => {
     if (now.status === 'idle') {
-      device.speech.stop();
+      speech.stop();
       told = {};
     }
     // A route from a chosen start is read, not driven.
     if (!now.from?.live) return;
-    const { language, units, muted } = settings.getState();
     const sentences = sentencesFor(createText({ language, units }), now, before);
-    if (!muted) sentences.forEach((sentence) => device.speech.say(sentence, language));
+    if (!muted) sentences.forEach((sentence) => speech.say(sentence, language));
   };
 }

@@ -1,7 +1,6 @@
 import { distanceM } from '../../../domain/geo.js';
 import { createTrack, progressOn } from '../../../domain/routing/progress.js';
-import { hazardsAlong, warningsAt } from './hazardsOnRoute.js';
-import { planRoute } from './planRoute.js';
+import { warningsAt } from './hazardsOnRoute.js';
 
 const ARRIVED_M = 20;
 const PARKED_M = 40;
@@ -16,8 +15,7 @@ const RETRY_AFTER_M = 150;
  * One drive to `to`. It hears of each position through `moveTo`, plans and replans by itself, and
  * tells `report` what to show, until `signal` aborts.
  */
-export function createJourney(services, to, signal, report) {
-  const { records, settings, log } = services;
+export function createJourney({ findRoute, hazardsAlong }, to, signal, report) {
   let from = null;
   let plannedFrom = null;
   // Set while no route is to be had. `left` is the one that the vehicle strayed from, if any.
@@ -34,10 +32,10 @@ export function createJourney(services, to, signal, report) {
     return atEnd || (standing && distanceM(from, to) < PARKED_M);
   }
 
-  function show() {
+  function reportProgress() {
     const progress = track && progressOn(track, from, lastM);
     const route = track?.route ?? null;
-    if (!track) hazards = noRoute ? hazardsAlong([from, to], records.getState()) : [];
+    if (!track) hazards = noRoute ? hazardsAlong([from, to]) : [];
     const warnings = warningsAt(hazards, progress?.atM ?? 0);
     if (hasArrived(progress)) {
       report({ status: 'arrived', from, route, progress: null, rerouting: false, warnings });
@@ -52,19 +50,16 @@ export function createJourney(services, to, signal, report) {
 
   function checkHazards() {
     if (!from || signal.aborted) return;
-    hazards = track ? hazardsAlong([...track.line, to], records.getState()) : [];
-    show();
+    hazards = track ? hazardsAlong([...track.line, to]) : [];
+    reportProgress();
   }
 
   async function plan(left) {
     if (!from) return;
     const [turn, origin] = [++plans.begun, from];
     plannedFrom = origin;
-    show();
-    const trip = { from: origin, to, vehicle: settings.getState().vehicle };
-    const route = await planRoute(services, trip, signal).catch((error) => {
-      log.error('routing failed', error);
-    });
+    reportProgress();
+    const route = await findRoute(origin, to, signal);
     if (turn < plans.begun) return;
     plans.ended = turn;
     noRoute = route ? null : { left };
@@ -99,7 +94,7 @@ export function createJourney(services, to, signal, report) {
       from = position;
       if (first) [track, noRoute] = [null, null];
       if (noRoute?.left) rejoin(noRoute.left);
-      if (first || needsPlan(show())) plan(track ?? noRoute?.left);
+      if (first || needsPlan(reportProgress())) plan(track ?? noRoute?.left);
     },
   };
 }

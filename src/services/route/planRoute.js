@@ -1,8 +1,7 @@
 import { bboxContains } from '../../../domain/geo.js';
 import { findRoute } from '../../../domain/routing/findRoute.js';
 
-function askServer({ api, connection, log }, { from, to, vehicle }, signal) {
-  if (!connection.getState().online) return null;
+function askServer({ api, log }, { from, to, vehicle }, signal) {
   const query = {
     from: `${from.lat},${from.lon}`,
     to: `${to.lat},${to.lon}`,
@@ -17,11 +16,11 @@ function askServer({ api, connection, log }, { from, to, vehicle }, signal) {
 }
 
 /** A route on the device's roads where they hold both ends, else the server's. Null for none. */
-export async function planRoute(services, trip, signal) {
-  const graphs = await services.mapData.getState().graphs();
+export async function planRoute({ api, log, graphs, online }, trip, signal) {
+  const fromServer = () => (online ? askServer({ api, log }, trip, signal) : null);
   const held = [trip.from, trip.to].every((end) =>
     graphs.some(({ bbox }) => bboxContains(bbox, end)),
   );
-  if (held) return findRoute(graphs, trip) ?? askServer(services, trip, signal);
-  return (await askServer(services, trip, signal)) ?? findRoute(graphs, trip);
+  if (held) return findRoute(graphs, trip) ?? fromServer();
+  return (await fromServer()) ?? findRoute(graphs, trip);
 }

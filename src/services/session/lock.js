@@ -3,12 +3,10 @@ import once from 'lodash/once.js';
 export const LOCK_AFTER_MINUTES = 5;
 
 /** Decides when the lock falls. A hold outlasts a restart, so a crash mid-incident locks nobody out. */
-export function createLock({ device, settings, session }, stored) {
+export function createLock({ clock, stored, isOn, isLocked }) {
   let holds = new Set();
   let leftAt = null;
-  const isOn = () => settings.getState().biometricLock;
-  const noteHolds = () =>
-    stored.change({ holding: holds.size > 0 && session.getState().status !== 'locked' });
+  const noteHolds = () => stored.change({ holding: holds.size > 0 && !isLocked() });
 
   return {
     noteHolds,
@@ -25,10 +23,10 @@ export function createLock({ device, settings, session }, stored) {
       holds = new Set();
     },
     left() {
-      leftAt ??= device.clock.now();
+      leftAt ??= clock.now();
     },
     fallsOnReturn() {
-      const awayMs = leftAt === null ? 0 : Math.abs(device.clock.now() - leftAt);
+      const awayMs = leftAt === null ? 0 : Math.abs(clock.now() - leftAt);
       leftAt = null;
       return isOn() && holds.size === 0 && awayMs >= LOCK_AFTER_MINUTES * 60_000;
     },

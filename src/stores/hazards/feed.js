@@ -1,6 +1,6 @@
-import { createStore } from 'zustand/vanilla';
 import { distanceM } from '../../../domain/geo.js';
 import { MINUTE_MS, REFRESH_MS } from '../../../domain/hazards/freshness.js';
+import { createStore } from '../store.js';
 
 const FORMAT = 1;
 const MOVED_M = 5000;
@@ -11,22 +11,21 @@ const SOONER_MS = { pending: 4000, failing: MINUTE_MS };
  * `problem` is why this device could not fetch or keep the data. `load(point, before)` gives
  * `{ status, data }`, and `present(data)` may add to the state what only holds for this run.
  */
-export function createFeedStore(services, { name, focus, load, present, initial }) {
-  const { connection, device, log, signal, vault } = services;
+export function createFeedStore(
+  { connection, device, log, signal, vault },
+  { name, focus, load, present, initial },
+) {
   const file = `hazards/${name}`;
   let asked = null;
   let running = null;
 
-  const store = createStore(() => ({
-    ...initial,
-    data: null,
-    status: null,
-    problem: null,
-    loaded: false,
-    refreshing: false,
-    refresh,
-    refreshIfDue,
-  }));
+  const store = createStore(
+    { ...initial, data: null, status: null, problem: null, loaded: false, refreshing: false },
+    () => ({
+      refresh,
+      refreshIfDue,
+    }),
+  );
 
   const restored = vault
     .read(file, FORMAT)

@@ -1,11 +1,10 @@
 import differenceBy from 'lodash/differenceBy.js';
 import isEqual from 'lodash/isEqual.js';
 import partition from 'lodash/partition.js';
-import { createStore } from 'zustand/vanilla';
 import { openAmong } from '../../../domain/situation/incident.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
-import { onChange } from '../changes.js';
+import { createStore, onChange } from '../store.js';
 
 const SEEN = 'seenIncidentIds';
 
@@ -16,10 +15,11 @@ const SEEN = 'seenIncidentIds';
 export function createAlarmStore({ records, prefs, incident, device, signal }) {
   let seen = new Set(prefs.get(SEEN) ?? []);
 
-  const store = createStore(() => ({ waiting: [], acknowledge: (...ids) => refresh(ids) }));
+  const store = createStore({ waiting: [] }, () => ({ acknowledge: (...ids) => refresh(ids) }));
 
   function refresh(acknowledged = []) {
-    const { incidents, find } = records.getState();
+    const { incidents } = records.getState();
+    const { find } = records.actions;
     const [known, waiting] = partition(
       openAmong(incidents),
       (one) => seen.has(one.id) || acknowledged.includes(one.id) || syncStateOf(one) === 'local',

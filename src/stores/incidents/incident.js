@@ -1,7 +1,6 @@
-import { createStore } from 'zustand/vanilla';
 import { isoNow } from '../../services/isoNow.js';
 import { untilAborted } from '../../services/lifetime.js';
-import { onChange } from '../changes.js';
+import { createStore, onChange } from '../store.js';
 
 const CHOSEN = 'activeIncidentId';
 
@@ -9,10 +8,9 @@ const CHOSEN = 'activeIncidentId';
 export function createIncidentStore({ records, prefs, session, device, signal }) {
   let chosenId = prefs.get(CHOSEN) ?? null;
   let releaseLock = null;
-  const save = (fields) => records.getState().save('incidents', fields);
+  const save = (fields) => records.actions.save('incidents', fields);
 
-  const store = createStore(() => ({
-    active: null,
+  const store = createStore({ active: null }, () => ({
     activate(id) {
       choose(id);
       refresh();
@@ -20,7 +18,7 @@ export function createIncidentStore({ records, prefs, session, device, signal })
     /** Creates an incident and makes it the active one. */
     async create(fields) {
       const created = await save({ ...fields, status: 'active', createdAt: isoNow(device.clock) });
-      store.getState().activate(created.id);
+      store.actions.activate(created.id);
       return created;
     },
     change: (id, fields) => save({ ...fields, id }),
@@ -29,7 +27,7 @@ export function createIncidentStore({ records, prefs, session, device, signal })
       try {
         await save({ id, status: 'closed', closedAt: isoNow(device.clock) });
       } catch (error) {
-        if (wasChosen) store.getState().activate(id);
+        if (wasChosen) store.actions.activate(id);
         throw error;
       }
     },
@@ -44,11 +42,11 @@ export function createIncidentStore({ records, prefs, session, device, signal })
   function holdLock(hold) {
     if (hold === Boolean(releaseLock)) return;
     releaseLock?.();
-    releaseLock = hold ? session.getState().holdLock() : null;
+    releaseLock = hold ? session.actions.holdLock() : null;
   }
 
   function refresh() {
-    const chosen = chosenId && records.getState().find('incidents', chosenId);
+    const chosen = chosenId && records.actions.find('incidents', chosenId);
     const active = chosen && !chosen.deleted && chosen.status === 'active' ? chosen : null;
     if (chosen && !active) choose(null);
     if (active !== store.getState().active) store.setState({ active });

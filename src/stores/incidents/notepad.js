@@ -1,18 +1,20 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore } from '../store.js';
 
 /** The log note being typed for each incident. It is still there after a look at the map. */
 export const createNotepadStore = ({ records }) =>
-  createStore((set, get) => ({
-    drafts: {},
-    type: (incidentId, text) => set({ drafts: { ...get().drafts, [incidentId]: text } }),
-    async add(incidentId) {
-      const { drafts, type } = get();
+  createStore({ drafts: {} }, (set, get) => {
+    const type = (incidentId, text) => set({ drafts: { ...get().drafts, [incidentId]: text } });
+
+    async function add(incidentId) {
+      const text = get().drafts[incidentId];
       type(incidentId, '');
       try {
-        await records.getState().save('notes', { incidentId, text: drafts[incidentId] });
+        await records.actions.save('notes', { incidentId, text });
       } catch (error) {
-        type(incidentId, drafts[incidentId]);
+        type(incidentId, text);
         throw error;
       }
-    },
-  }));
+    }
+
+    return { type, add };
+  });

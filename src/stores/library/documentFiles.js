@@ -1,23 +1,25 @@
 import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
 import throttle from 'lodash/throttle.js';
-import { createStore } from 'zustand/vanilla';
 import { createDownloader } from '../../services/library/downloader.js';
 import { createInventory } from '../../services/library/inventory.js';
 import { localPathOf, piecesOf, uploadOf } from '../../services/library/pieces.js';
 import { sweep, UNDO_MS } from '../../services/library/sweep.js';
 import { every, untilAborted } from '../../services/lifetime.js';
 import { coalesce } from '../../services/pacing.js';
-import { onChange, onReconnect } from '../changes.js';
+import { createStore, onChange, onReconnect } from '../store.js';
 
 const PUBLISH_MS = 200;
 
 /** Keeps every document, with its text and previews, on this device. */
-export function createDocumentFiles(services) {
-  const { records, connection, sync, transfers, signal, log } = services;
-  const inventory = createInventory(services);
+export function createDocumentFiles({ device, log, signal, transfers, connection, records, sync }) {
+  const inventory = createInventory({ device, transfers });
   const publishSoon = throttle(publish, PUBLISH_MS);
-  const { progress, failures, ...downloader } = createDownloader(services, inventory, publishSoon);
+  const { progress, failures, ...downloader } = createDownloader(
+    { device, records, connection, transfers, signal, log },
+    inventory,
+    publishSoon,
+  );
   const importing = new Set();
   let scanned = false;
 
@@ -51,7 +53,9 @@ export function createDocumentFiles(services) {
   const logged = (what, work) =>
     coalesce(() => work().catch((error) => signal.aborted || log.error(what, error)));
 
-  const tidy = logged('documents not swept', () => sweep(services, inventory, importing));
+  const tidy = logged('documents not swept', () =>
+    sweep({ device, records }, inventory, importing),
+  );
 
   const reconcile = logged('documents not checked', async () => {
     if (!records.getState().loaded.documents || signal.aborted) return;
@@ -69,48 +73,52 @@ export function createDocumentFiles(services) {
     }
   }
 
-  const store = createStore(() => ({
-    scanned: false,
-    /** By document id: what the inventory says of it, how far its download is, and why it failed. */
-    copies: new Map(),
-    progress: {},
-    failures: new Map(),
-    readiness: readinessOf([]),
-    sizeOf: inventory.sizeOf,
-    fetchMissing: reconcile,
-
-    /** Looks at a document's files now, and fetches what it lacks ahead of all others. */
-    async need(document) {
-      await Promise.all(piecesOf(document).map(({ path }) => inventory.measure(path)));
-      if (connection.getState().online) downloader.fetchNow(document.id);
-      publish();
+  const store = createStore(
+    {
+      scanned: false,
+      /** By document id: what the inventory says of it, how far its download is, and why it failed. */
+      copies: new Map(),
+      progress: {},
+      failures: new Map(),
+      readiness: readinessOf([]),
     },
+    () => ({
+      sizeOf: inventory.sizeOf,
+      fetchMissing: reconcile,
 
-    /** Fetches again those of a document's files that are not what the server sent. */
-    async repair(document) {
-      await discardDamaged(document).catch((error) => log.error('document not checked', error));
-      await reconcile();
-    },
-
-    /** Takes a picked file in as the file of `document`, unless `save()` then fails. */
-    async adopt(document, picked, save) {
-      const path = localPathOf(document);
-      importing.add(document.id);
-      try {
-        await picked.keep(path);
-        await inventory.measure(path);
-        return await save();
-      } catch (error) {
-        await inventory.discard(path);
-        throw error;
-      } finally {
-        importing.delete(document.id);
+      /** Looks at a document's files now, and fetches what it lacks ahead of all others. */
+      async need(document) {
+        await Promise.all(piecesOf(document).map(({ path }) => inventory.measure(path)));
+        if (connection.getState().online) downloader.fetchNow(document.id);
         publish();
-      }
-    },
-  }));
+      },
 
-  sync.getState().uploadAgainWith((document) => {
+      /** Fetches again those of a document's files that are not what the server sent. */
+      async repair(document) {
+        await discardDamaged(document).catch((error) => log.error('document not checked', error));
+        await reconcile();
+      },
+
+      /** Takes a picked file in as the file of `document`, unless `save()` then fails. */
+      async adopt(document, picked, save) {
+        const path = localPathOf(document);
+        importing.add(document.id);
+        try {
+          await picked.keep(path);
+          await inventory.measure(path);
+          return await save();
+        } catch (error) {
+          await inventory.discard(path);
+          throw error;
+        } finally {
+          importing.delete(document.id);
+          publish();
+        }
+      },
+    }),
+  );
+
+  sync.actions.uploadAgainWith((document) => {
     const lacking = scanned && inventory.sizeOf(localPathOf(document)) !== document.sizeBytes;
     return lacking ? null : uploadOf(document);
   });

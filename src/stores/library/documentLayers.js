@@ -1,11 +1,11 @@
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
-import { createStore } from 'zustand/vanilla';
 import { MIME } from '../../../domain/library/fileTypes.js';
 import { checkLayerSize, readLayer } from '../../../domain/library/layer.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { coalesce } from '../../services/pacing.js';
+import { createStore } from '../store.js';
 
 const SHOWN = 'documentLayers';
 
@@ -16,7 +16,7 @@ export function createDocumentLayers({ device, prefs, documentFiles, signal, log
       checkLayerSize(await device.files.size(path));
       return { path, ...readLayer(await device.files.read(path)) };
     } catch (problem) {
-      await documentFiles.getState().repair(document);
+      await documentFiles.actions.repair(document);
       return { path, problem };
     }
   }
@@ -36,17 +36,21 @@ export function createDocumentLayers({ device, prefs, documentFiles, signal, log
 
   const update = coalesce(() => readShown().catch((error) => log.error('layer not read', error)));
 
-  const store = createStore((set, get) => ({
-    shownIds: prefs.get(SHOWN) ?? [],
-    /** By document id, once it has been read: `{ features, bbox }` or `{ problem }`. */
-    layers: {},
-    setShown(id, shown) {
-      const shownIds = shown ? union(get().shownIds, [id]) : without(get().shownIds, id);
-      set({ shownIds, layers: pick(get().layers, shownIds) });
-      prefs.set(SHOWN, shownIds);
-      update();
+  const store = createStore(
+    {
+      shownIds: prefs.get(SHOWN) ?? [],
+      /** By document id, once it has been read: `{ features, bbox }` or `{ problem }`. */
+      layers: {},
     },
-  }));
+    (set, get) => ({
+      setShown(id, shown) {
+        const shownIds = shown ? union(get().shownIds, [id]) : without(get().shownIds, id);
+        set({ shownIds, layers: pick(get().layers, shownIds) });
+        prefs.set(SHOWN, shownIds);
+        update();
+      },
+    }),
+  );
 
   untilAborted(signal, documentFiles.subscribe(update));
   return store;

@@ -1,7 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
 import uniq from 'lodash/uniq.js';
-import { createStore } from 'zustand/vanilla';
 import { createLibrarySearch, indexNames } from '../../../domain/library/searchLibrary.js';
 import { snippetOf } from '../../../domain/library/snippet.js';
 import { readPagePart } from '../../services/library/pageParts.js';
@@ -9,13 +8,13 @@ import { idInPath } from '../../services/library/pieces.js';
 import { createTextIndex } from '../../services/library/textIndex.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { coalesce } from '../../services/pacing.js';
+import { createStore } from '../store.js';
 import { rememberLast } from './rememberLast.js';
 
 const PAGES_COMPARED = 8;
 
 /** Search in titles, folders and page texts. It indexes each text as it arrives. */
-export function createDocumentSearch(services) {
-  const { device, records, documentFiles, signal, log } = services;
+export function createDocumentSearch({ device, log, signal, records, documentFiles }) {
   const textPathOf = ({ id }) => documentFiles.getState().copies.get(id)?.textPath;
   const namesOf = rememberLast(indexNames);
   const searchOf = rememberLast((documents, segments) =>
@@ -27,9 +26,7 @@ export function createDocumentSearch(services) {
     return { page, ...snippetOf(text, finders) };
   }
 
-  const store = createStore(() => ({
-    segments: [],
-    indexing: true,
+  const store = createStore({ segments: [], indexing: true }, () => ({
     /** `{ everywhere(query), within(document, query) }`, the same until its arguments change. */
     searchOf: (documents = records.getState().documents, segments = store.getState().segments) =>
       searchOf(documents, segments),
@@ -43,12 +40,15 @@ export function createDocumentSearch(services) {
     },
   }));
 
-  const updateIndex = createTextIndex(services, {
-    sizeOf: documentFiles.getState().sizeOf,
-    onDamaged: (path) =>
-      documentFiles.getState().repair(records.getState().find('documents', idInPath(path))),
-    onChange: (segments) => store.setState({ segments }),
-  });
+  const updateIndex = createTextIndex(
+    { device, signal, log },
+    {
+      sizeOf: documentFiles.actions.sizeOf,
+      onDamaged: (path) =>
+        documentFiles.actions.repair(records.actions.find('documents', idInPath(path))),
+      onChange: (segments) => store.setState({ segments }),
+    },
+  );
 
   let paths;
   const update = coalesce(async () => {

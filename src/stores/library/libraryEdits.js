@@ -1,5 +1,4 @@
 import uniq from 'lodash/uniq.js';
-import { createStore } from 'zustand/vanilla';
 import { planDelete, planFolderRename, planMove } from '../../../domain/library/changes.js';
 import { MIME, unsupported } from '../../../domain/library/fileTypes.js';
 import { isDrawable, readLayer } from '../../../domain/library/layer.js';
@@ -8,10 +7,11 @@ import { parentOf } from '../../../domain/library/paths.js';
 import { isoNow } from '../../services/isoNow.js';
 import { judgePicked } from '../../services/library/judgePicked.js';
 import { uploadOf } from '../../services/library/pieces.js';
+import { createStore } from '../store.js';
 
 /** An admin's changes to the library. Those of several records resolve to their undo. */
 export function createLibraryEdits({ device, records, documentFiles }) {
-  const { save, saveMany, saveWithFile, find } = records.getState();
+  const { save, saveMany, saveWithFile, find } = records.actions;
 
   /** A folder that only its contents imply would vanish with the last of them. */
   function keepParentsOf({ ids, paths }) {
@@ -43,10 +43,10 @@ export function createLibraryEdits({ device, records, documentFiles }) {
     };
     const document = { id, title, folder, ...unsent, ...UNREAD };
     const queue = () => saveWithFile('documents', document, uploadOf(document));
-    return documentFiles.getState().adopt(document, picked, queue);
+    return documentFiles.actions.adopt(document, picked, queue);
   }
 
-  return createStore(() => ({
+  return createStore({}, () => ({
     importFile: (picked, folder) =>
       takeFile(picked, { id: device.ids.next(), title: titleOf(picked.name), folder }),
     replaceFile: (id, picked) => takeFile(picked, find('documents', id)),

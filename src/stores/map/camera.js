@@ -2,17 +2,20 @@ import debounce from 'lodash/debounce.js';
 import isEqual from 'lodash/isEqual.js';
 import * as viewport from '../../../domain/viewport.js';
 import { untilAborted } from '../../services/lifetime.js';
+import { courseOf } from '../../services/map/positionLayer.js';
+import { createStore } from '../store.js';
 
 const SAVED = 'map.camera.v1';
 const WORLD = { center: { lat: 30, lon: 10 }, zoom: 1, bearing: 0 };
 const MOVE_MS = 450;
+const FOLLOW_MS = 800;
 const REST_MS = 120;
 // A sheet has its height only a moment after it asked for a view, so the request stands that long.
 const AIM_STANDS_MS = 1200;
 const FIT_MARGIN = { across: 72, down: 30 };
 
 /** Where the map looks. Frames of a moving map stay out of the state, so a pan renders nothing. */
-export function createCameraSlice({ prefs, signal }, set, get) {
+export function createCameraStore({ signal, prefs, position }) {
   let live = prefs.get(SAVED) ?? WORLD;
   let size = { width: 390, height: 844 };
   let cover = { top: 0, bottom: 0, left: 0 };
@@ -22,10 +25,22 @@ export function createCameraSlice({ prefs, signal }, set, get) {
   let [goal, aim, target] = [null, null, null];
 
   let moves = 0;
+  // `followZoom` is used once, on the first fix.
+  let [headingUp, followZoom] = [false, undefined];
 
   const view = () => ({ ...live, ...size });
   const middle = () => viewport.freeMiddle(size, cover);
   const snapshot = () => ({ ...live, bbox: viewport.bboxInView(view()) });
+
+  // `placed` is false until the map has been sent anywhere, on a first start.
+  const store = createStore({
+    camera: snapshot(),
+    placed: live !== WORLD,
+    following: false,
+    cover,
+    size,
+  });
+  const { setState: set, getState: get } = store;
 
   const publish = debounce(() => set({ camera: snapshot() }), REST_MS, { maxWait: 1000 });
   const save = debounce(() => get().placed && prefs.set(SAVED, live), REST_MS);
@@ -78,14 +93,29 @@ export function createCameraSlice({ prefs, signal }, set, get) {
     height: size.height - cover.top - cover.bottom - 2 * FIT_MARGIN.down,
   });
 
-  return {
-    camera: snapshot(),
-    /** False until the map has been sent anywhere, on a first start. */
-    placed: live !== WORLD,
-    following: false,
-    cover,
-    size,
+  function followPosition() {
+    const { fix } = position.getState();
+    if (!fix || !get().following) return;
+    const wanted = {
+      center: fix,
+      zoom: followZoom,
+      bearing: headingUp ? courseOf(fix) : undefined,
+    };
+    aimAt(() => wanted, { following: true, durationMs: FOLLOW_MS });
+    followZoom = undefined;
+  }
+  untilAborted(signal, position.subscribe(followPosition));
 
+  const actions = {
+    setFollowing(following, options = {}) {
+      ({ headingUp, zoom: followZoom } = options);
+      set({ following });
+      followPosition();
+    },
+    turnNorth() {
+      headingUp = false;
+      go({ bearing: 0 });
+    },
     moveTo(wanted, { durationMs, following } = {}) {
       if (wanted.center) aimAt(() => wanted, { durationMs, following });
       else go(wanted, durationMs);
@@ -117,7 +147,7 @@ export function createCameraSlice({ prefs, signal }, set, get) {
     coordinateAt: (point) => viewport.coordinateAt(view(), point),
     pointOf: (coordinate) => viewport.pointOf(view(), coordinate),
     isAimedAt: (point) => Boolean(point) && point === target,
-    focus: () => get().coordinateAt(middle()),
+    focus: () => viewport.coordinateAt(view(), middle()),
 
     cameraMoved,
     attach(handle) {
@@ -136,4 +166,5 @@ export function createCameraSlice({ prefs, signal }, set, get) {
       reframe();
     },
   };
+  return { ...store, actions };
 }

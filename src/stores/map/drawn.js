@@ -1,27 +1,24 @@
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { createStore } from 'zustand/vanilla';
 import { hitTest } from '../../services/map/hitTest.js';
+import { createStore } from '../store.js';
 
 /** What the screens have put on the map, and who gets a touch on it. */
-export function createDrawnStore(map) {
+export function createDrawnStore({ camera }) {
   let entries = [];
   let takers = [];
 
-  return createStore((set, get) => ({
-    descriptions: [],
-    gesturesTaken: false,
-
+  return createStore({ descriptions: [], gesturesTaken: false }, (set, get) => ({
     /** Draws a description until the returned function is called. Of two with one id, the later shows. */
     draw(id, order, description) {
       const entry = { id, order, description };
-      const keep = (kept) => {
+      const setEntries = (kept) => {
         entries = kept;
         const shown = sortBy(uniqBy(entries, 'id'), ['order', 'id']);
         set({ descriptions: shown.map((one) => one.description) });
       };
-      keep([entry, ...entries]);
-      return () => keep(entries.filter((other) => other !== entry));
+      setEntries([entry, ...entries]);
+      return () => setEntries(entries.filter((other) => other !== entry));
     },
 
     /** Sends all touches to `take(gesture, at)` until the returned function is called. */
@@ -41,7 +38,7 @@ export function createDrawnStore(map) {
         return true;
       }
       const listening = get().descriptions.filter((description) => description[gesture]);
-      const hit = hitTest(listening, map.getState().view(), at);
+      const hit = hitTest(listening, camera.actions.view(), at);
       hit?.description[gesture](hit.feature, at);
       return Boolean(hit);
     },

@@ -1,5 +1,5 @@
-import { createStore } from 'zustand/vanilla';
 import { untilAborted } from '../../services/lifetime.js';
+import { createStore } from '../store.js';
 
 const FIX_HOLDS_MS = 30_000;
 
@@ -18,7 +18,7 @@ export function createPositionStore({ device, log, signal }) {
     stopWatching = null;
   }
 
-  async function settle(answer) {
+  async function applyPermission(answer) {
     try {
       const permission = await answer;
       if (signal.aborted) return permission;
@@ -35,22 +35,20 @@ export function createPositionStore({ device, log, signal }) {
     return store.getState().permission;
   }
 
-  const store = createStore(() => ({
-    permission: 'undetermined',
-    fix: null,
-    request: () => settle(device.location.request()),
+  const store = createStore({ permission: 'undetermined', fix: null }, () => ({
+    request: () => applyPermission(device.location.request()),
   }));
 
   // Meanwhile the device may have moved, or lost the permission in the system's settings.
   function resume() {
     if (Math.abs(device.clock.now() - fixAt) > FIX_HOLDS_MS) store.setState({ fix: null });
-    settle(device.location.permission());
+    applyPermission(device.location.permission());
   }
 
   const stopListening = device.appState.subscribe((active) => (active ? resume() : pause()));
   untilAborted(signal, stopListening, pause);
-  settle(device.location.permission()).then((permission) => {
-    if (permission === 'undetermined' && !signal.aborted) store.getState().request();
+  applyPermission(device.location.permission()).then((permission) => {
+    if (permission === 'undetermined' && !signal.aborted) store.actions.request();
   });
   return store;
 }

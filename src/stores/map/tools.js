@@ -1,4 +1,5 @@
 import compact from 'lodash/compact.js';
+import { createStore } from '../store.js';
 
 /** These hold nothing to come back to, so they give way to the next sheet. */
 export const PASSING = ['layers', 'search', 'weather', 'gauge'];
@@ -7,34 +8,33 @@ export const PASSING = ['layers', 'search', 'weather', 'gauge'];
  * The sheets over the map. `tool` is the one that the user opened. `peeks` lie over it for a moment
  * (search, layers, a tapped hydrant), and it comes back as it was when they close.
  */
-export function createToolSlice(set, get) {
+export function createToolStore({ camera }) {
+  const store = createStore({ tool: null, peeks: [] });
+  const { setState: set, getState: get } = store;
   let opened = 0;
   const entry = (name, params = {}) => ({ name, params, key: opened++ });
 
-  function keepPeeks(peeks, more) {
+  function setPeeks(peeks, more) {
     const dropped = get().peeks.filter((peek) => !peeks.includes(peek));
     set({ peeks, ...more });
     dropped.forEach((peek) => peek.onGone?.());
   }
 
-  return {
-    tool: null,
-    peeks: [],
-
-    openTool: (name, params) => keepPeeks([], { tool: entry(name, params) }),
+  const actions = {
+    openTool: (name, params) => setPeeks([], { tool: entry(name, params) }),
 
     /** A sheet takes the place of one of its own kind. With `over`, the open tool always stays. */
     peek(name, params, { over = false } = {}) {
       const { tool, peeks } = get();
       const stays = (open) => (over && open === tool) || ![name, ...PASSING].includes(open.name);
       const [first, ...others] = [...compact([tool, ...peeks]).filter(stays), entry(name, params)];
-      keepPeeks(others, { tool: first });
+      setPeeks(others, { tool: first });
     },
 
     closeTool() {
-      const { peeks, holdStill } = get();
-      holdStill();
-      if (peeks.length) keepPeeks(peeks.slice(0, -1));
+      const { peeks } = get();
+      camera.actions.holdStill();
+      if (peeks.length) setPeeks(peeks.slice(0, -1));
       else set({ tool: null });
     },
 
@@ -43,12 +43,13 @@ export function createToolSlice(set, get) {
         const picker = { ...entry('pick', { ...params, onPick }), onGone: () => resolve(null) };
         function onPick(place) {
           resolve(place);
-          keepPeeks(get().peeks.filter((peek) => peek !== picker));
+          setPeeks(get().peeks.filter((peek) => peek !== picker));
         }
-        get().setFollowing(false);
-        keepPeeks([...get().peeks, picker]);
+        camera.actions.setFollowing(false);
+        setPeeks([...get().peeks, picker]);
       }),
   };
+  return { ...store, actions };
 }
 
 export const isOpen = ({ tool, peeks }, name) => [tool, ...peeks].some((one) => one?.name === name);

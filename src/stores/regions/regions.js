@@ -2,24 +2,24 @@ import isEqual from 'lodash/isEqual.js';
 import noop from 'lodash/noop.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { createStore } from 'zustand/vanilla';
 import { Problem } from '../../../domain/Problem.js';
 import { every, untilAborted } from '../../services/lifetime.js';
 import { checkRoom } from '../../services/regions/checkRoom.js';
 import { startDownloadQueue } from '../../services/regions/downloadQueue.js';
 import { describeDownloads, neededRegions } from '../../services/regions/downloadStatus.js';
 import { isCurrent } from '../../services/regions/packs.js';
-import { onReconnect, setChanged } from '../changes.js';
+import { createStore, onReconnect, setChanged } from '../store.js';
 import { createLedger } from './ledger.js';
 
 const RETRY_EVERY_MS = 5 * 60_000;
 
-export function createRegionsStore(services) {
-  const { device, records, connection, signal } = services;
+export function createRegionsStore({ device, log, signal, prefs, connection, records }) {
   const available = Boolean(device.config.mapStyles);
-  const ledger = createLedger(services);
-  const { want, note, forget } = ledger.getState();
-  const updateQueue = available ? startDownloadQueue(services, ledger) : noop;
+  const ledger = createLedger({ prefs, signal });
+  const { want, note, forget } = ledger.actions;
+  const updateQueue = available
+    ? startDownloadQueue({ device, records, connection, log, signal }, ledger)
+    : noop;
 
   function describe() {
     const { regions, loaded } = records.getState();
@@ -39,13 +39,11 @@ export function createRegionsStore(services) {
     };
   }
 
-  const store = createStore((_set, get) => ({
-    ...describe(),
-
+  const store = createStore({ ...describe() }, (_set, get) => ({
     /** Starts, resumes or retries. Rejects when there is no room, and then changes nothing. */
     async download(id) {
       if (!available) throw new Problem('no_map_token');
-      const region = records.getState().find('regions', id);
+      const region = records.actions.find('regions', id);
       const { entries } = ledger.getState();
       if (!isCurrent(entries[id]?.held, region)) await checkRoom(device, region, entries);
       want(id);
@@ -55,7 +53,7 @@ export function createRegionsStore(services) {
     /** Downloads each needed region that has room, and rejects if one has none. */
     async fetchMissing() {
       await Promise.all(
-        neededRegions(get().list, get().downloads).map(({ id }) => get().download(id)),
+        neededRegions(get().list, get().downloads).map(({ id }) => store.actions.download(id)),
       );
     },
 
@@ -74,7 +72,8 @@ export function createRegionsStore(services) {
   const publish = () => setChanged(store, describe());
 
   function followRegions() {
-    const { find, complete } = records.getState();
+    const { find } = records.actions;
+    const { complete } = records.getState();
     const isGone = (id) => find('regions', id)?.deleted ?? complete;
     Object.keys(ledger.getState().entries).filter(isGone).forEach(forget);
     publish();

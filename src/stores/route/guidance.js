@@ -1,11 +1,12 @@
-import { createStore } from 'zustand/vanilla';
 import { isPlaced, openAmong } from '../../../domain/situation/incident.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { courseOf } from '../../services/map/positionLayer.js';
 import { createAnnouncer } from '../../services/route/announcer.js';
+import { hazardsAlong } from '../../services/route/hazardsOnRoute.js';
 import { createJourney } from '../../services/route/journey.js';
-import { onChange, onReconnect } from '../changes.js';
+import { planRoute } from '../../services/route/planRoute.js';
+import { createStore, onChange, onReconnect } from '../store.js';
 
 const IDLE = {
   status: 'idle',
@@ -24,14 +25,40 @@ const samePoint = (a, b) => a.lat === b.lat && a.lon === b.lon;
  * Navigation, which goes on whatever is on the screen. `status` is 'idle', 'locating' (no start
  * yet), 'planning', 'guiding', 'direct' (no route) or 'arrived'.
  */
-export function createGuidanceStore(services) {
-  const { connection, device, mapData, position, records, session, settings } = services;
+export function createGuidanceStore({
+  device,
+  log,
+  api,
+  signal,
+  connection,
+  settings,
+  session,
+  records,
+  position,
+  mapData,
+}) {
+  const announce = createAnnouncer(device.speech);
   let underWay = null;
+
+  const roads = {
+    async findRoute(from, to, requestSignal) {
+      const trip = { from, to, vehicle: settings.getState().vehicle };
+      try {
+        const graphs = await mapData.actions.graphs();
+        const { online } = connection.getState();
+        return await planRoute({ api, log, graphs, online }, trip, requestSignal);
+      } catch (error) {
+        log.error('routing failed', error);
+        return null;
+      }
+    },
+    hazardsAlong: (line) => hazardsAlong(line, records.getState()),
+  };
 
   function start(to) {
     end();
     const ending = new AbortController();
-    const journey = createJourney(services, to, ending.signal, (state) => {
+    const journey = createJourney(roads, to, ending.signal, (state) => {
       if (state.status === 'arrived') {
         ending.abort();
         device.haptics.success();
@@ -56,7 +83,7 @@ export function createGuidanceStore(services) {
     untilAborted(
       ending.signal,
       device.keepAwake.hold(),
-      session.getState().holdLock(),
+      session.actions.holdLock(),
       onChange(records, ['incidents'], followIncident),
       onChange(position, ['fix', 'permission'], followDevice),
       onChange(settings, ['vehicle'], journey.replan),
@@ -75,8 +102,7 @@ export function createGuidanceStore(services) {
     store.setState(IDLE);
   }
 
-  const store = createStore(() => ({
-    ...IDLE,
+  const store = createStore({ ...IDLE }, () => ({
     start,
     end,
     /** Plans from a chosen point, until the device knows its own. */
@@ -84,9 +110,9 @@ export function createGuidanceStore(services) {
   }));
 
   untilAborted(
-    services.signal,
+    signal,
     end,
-    store.subscribe(createAnnouncer(services)),
+    store.subscribe((now, before) => announce(now, before, settings.getState())),
     onChange(settings, ['muted'], () => device.speech.stop()),
   );
   return store;

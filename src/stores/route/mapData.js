@@ -1,5 +1,4 @@
 import sumBy from 'lodash/sumBy.js';
-import { createStore } from 'zustand/vanilla';
 import { every, untilAborted } from '../../services/lifetime.js';
 import { coalesce } from '../../services/pacing.js';
 import {
@@ -10,13 +9,20 @@ import {
   sweepFiles,
 } from '../../services/route/regionFiles.js';
 import { readOnce } from '../../services/storage/readOnce.js';
-import { onChange, setChanged } from '../changes.js';
+import { createStore, onChange, setChanged } from '../store.js';
 
 const RETRY_EVERY_MS = 60_000;
 
 /** Keeps the roads and addresses of this device's regions. Old ones serve until the new are whole. */
-export function createMapDataStore(services) {
-  const { device, records, regions, connection, transfers, signal, log } = services;
+export function createMapDataStore({
+  device,
+  log,
+  signal,
+  transfers,
+  connection,
+  records,
+  regions,
+}) {
   const ofOtherVersion = new Set();
   let stored = [];
   let busy = true;
@@ -28,7 +34,8 @@ export function createMapDataStore(services) {
     keepsAll ? records.getState().regions.map(({ id }) => id) : regions.getState().wantedIds;
 
   function describe() {
-    const { mapData: cuts, find } = records.getState();
+    const { mapData: cuts } = records.getState();
+    const { find } = records.actions;
     const usable = stored.filter(({ path }) => !ofOtherVersion.has(path));
     const pathsOf = (kind) => usable.filter((file) => file.kind === kind).map(({ path }) => path);
     const lackOf = (cut) => offeredFiles(cut).filter((file) => !isStored(usable, file));
@@ -54,7 +61,8 @@ export function createMapDataStore(services) {
     const { mapData: cuts, complete } = records.getState();
     const offered = cuts.filter(({ id }) => wantedIds().includes(id)).flatMap(offeredFiles);
     // A damaged list of downloads wants nothing until the map packs have been looked at.
-    if (complete && regions.getState().loaded) await sweepFiles(services, wantedIds(), offered);
+    if (complete && regions.getState().loaded)
+      await sweepFiles({ device, transfers }, wantedIds(), offered);
     stored = await listStoredFiles(device);
     publish();
     return offered.filter((file) => !isStored(stored, file));
@@ -93,10 +101,9 @@ export function createMapDataStore(services) {
     ofOtherVersion.add(path);
     return publish();
   }
-  const readGraphs = readOnce(services, (path) => readGraph(device, path), onUnusable);
+  const readGraphs = readOnce({ log, signal }, (path) => readGraph(device, path), onUnusable);
 
-  const store = createStore((_set, get) => ({
-    ...describe(),
+  const store = createStore({ ...describe() }, (_set, get) => ({
     fetchMissing,
     reportDamaged,
     graphs: () => readGraphs(get().roadFiles),

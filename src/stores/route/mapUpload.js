@@ -1,6 +1,6 @@
-import { createStore } from 'zustand/vanilla';
 import { checkMapFile, SIGNATURE_END } from '../../../domain/routing/osm/mapFile.js';
 import { SCRATCH } from '../../services/storage/scratch.js';
+import { createStore } from '../store.js';
 
 const PATH = `${SCRATCH}/extract.osm.pbf`;
 
@@ -8,8 +8,7 @@ const PATH = `${SCRATCH}/extract.osm.pbf`;
 export function createMapUploadStore({ api, device, log }) {
   let cancelling = null;
 
-  return createStore((set) => ({
-    sending: null,
+  return createStore({ sending: null }, (set) => ({
     cancel: () => cancelling?.abort(),
 
     async send(picked) {

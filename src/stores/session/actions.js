@@ -14,15 +14,23 @@ function isOwner(stored, { id, orgId, username }) {
 }
 
 /** What the user and the server can do to a session. */
-export function createActions(core, transitions, getSignal) {
-  const { device, api, log, settings, connection, session } = core;
+export function createActions({
+  device,
+  log,
+  settings,
+  connection,
+  session,
+  transitions,
+  getSignal,
+}) {
+  const onReach = connection.actions.report;
+  const api = createBackendClient({ device, onReach });
   const { stored, credentials, inTurn } = transitions;
   const erase = (notice) => transitions.erase({ queueOf: stored.get().ownerId, notice });
 
   const check = coalesce(() =>
     inTurn(async () => {
       if (!stored.get()) return;
-      const onReach = connection.getState().report;
       const asOwner = createBackendClient({
         device,
         signal: getSignal(),
@@ -43,14 +51,13 @@ export function createActions(core, transitions, getSignal) {
   async function makeRoomFor(owner) {
     try {
       await Promise.all([transitions.leave(), stored.forget()]);
-      await handOver(core, owner.user.id);
+      await handOver({ device, log }, owner.user.id);
       await stored.begin({ ...owner, ownerId: owner.user.id });
     } catch (error) {
       session.setState({ status: 'signedOut' });
       throw error;
     }
-    if (!(await device.biometrics.available()))
-      settings.getState().change({ biometricLock: false });
+    if (!(await device.biometrics.available())) settings.actions.change({ biometricLock: false });
   }
 
   async function enter({ token, user, organization }, { login, password }) {

@@ -4,26 +4,29 @@ import { createCredentials } from '../../services/session/credentials.js';
 import { createLock } from '../../services/session/lock.js';
 import { createStoredSession } from '../../services/session/storedSession.js';
 import { wipe } from '../../services/session/wipe.js';
-import { openAccount } from './account.js';
 
 export const NOBODY = { user: null, organization: null, account: null, unlockUntil: null };
 
 /** The steps from one sign-in state to another. Callers take them `inTurn`, one at a time. */
-export function createTransitions(core, withAreaStores) {
-  const { device, log, session } = core;
-  const stored = createStoredSession(core);
+export function createTransitions({ device, log, settings, session, openAccount }) {
+  const stored = createStoredSession({ device, log });
   const credentials = createCredentials(device);
-  const lock = createLock(core, stored);
+  const lock = createLock({
+    clock: device.clock,
+    stored,
+    isOn: () => settings.getState().biometricLock,
+    isLocked: () => session.getState().status === 'locked',
+  });
   let opened = null;
 
-  function showAccount() {
+  function publishAccount() {
     const { user, organization, allowance, login } = stored.get();
     session.setState({ user, organization, login, unlockUntil: endOf(allowance) });
   }
 
   // A refusal only prompts the check, whose answer alone ends or wipes an account.
   function onRefusal({ status, code }) {
-    if (status === 401 || code === 'account_inactive') session.getState().check();
+    if (status === 401 || code === 'account_inactive') session.actions.check();
   }
 
   function close() {
@@ -48,20 +51,16 @@ export function createTransitions(core, withAreaStores) {
     leave,
 
     async open(status) {
-      showAccount();
-      opened = await openAccount(core, {
-        ...stored.get(),
-        getToken: credentials.token,
-        onRefusal,
-      });
-      session.setState({ status, notice: null, account: withAreaStores(opened.services) });
+      publishAccount();
+      opened = await openAccount({ ...stored.get(), getToken: credentials.token, onRefusal });
+      session.setState({ status, notice: null, account: opened.account });
     },
 
     /** Takes in the server's answer to a sign-in, a check or a change of password. */
     async renew({ token, user, organization }) {
       await credentials.keepToken(token);
       await stored.change({ user, organization, allowance: freshAllowance(device.clock.now()) });
-      showAccount();
+      publishAccount();
     },
 
     /** Asks for a new sign-in. The account's data and its queue stay. */
@@ -76,7 +75,7 @@ export function createTransitions(core, withAreaStores) {
     async erase(order) {
       try {
         await Promise.all([leave({ status: 'starting' }), stored.forget()]);
-        await wipe(core, order);
+        await wipe({ device, log }, order);
       } finally {
         credentials.forget();
         session.setState({ status: 'signedOut', notice: order.notice, login: '' });

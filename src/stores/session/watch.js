@@ -6,10 +6,9 @@ const TICK_MS = 60_000;
 const CHECK_AFTER_MS = 15 * TICK_MS;
 
 /** Finds the session that the device was left with, and keeps it true as time passes. */
-export function watchSession(core, transitions, signal) {
-  const { device, log, settings, session } = core;
+export function watchSession({ device, log, settings, session, transitions, signal }) {
   const { stored, credentials, lock, inTurn } = transitions;
-  const { check } = session.getState();
+  const { check } = session.actions;
 
   function spendTime() {
     const allowance = spend(stored.get().allowance, device.clock.now());
@@ -30,7 +29,7 @@ export function watchSession(core, transitions, signal) {
   }
 
   async function restore() {
-    await Promise.all([log.load(), settings.getState().load()]);
+    await Promise.all([log.load(), settings.actions.load()]);
     const order = await unfinishedWipe(device);
     if (order) return transitions.erase(order);
     if (!(await stored.load())) {

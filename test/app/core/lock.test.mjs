@@ -14,7 +14,7 @@ const session = (app) => app.session.getState();
 async function openOffline(t) {
   const opened = await open(t, 'commander');
   opened.app.device.network.setConnected(false);
-  await session(opened.app).check();
+  await opened.app.session.actions.check();
   return opened;
 }
 
@@ -22,7 +22,7 @@ async function statusAfterAway(app, ms) {
   app.device.appState.setActive(false);
   app.device.clock.advance(ms);
   app.device.appState.setActive(true);
-  await session(app).check();
+  await app.session.actions.check();
   return session(app).status;
 }
 
@@ -37,27 +37,27 @@ test('the lock falls at start and after five minutes away, and only a good promp
   assert.equal(await statusAfterClosed(app, 0), 'locked');
   for (const outcome of ['failed', 'cancelled', 'unavailable', 'ok']) {
     app.device.biometrics.outcome = outcome;
-    await session(app).unlock();
+    await app.session.actions.unlock();
     assert.equal(session(app).status, outcome === 'ok' ? 'open' : 'locked');
   }
   assert.equal(await statusAfterAway(app, 4 * MINUTE), 'open');
   assert.equal(await statusAfterAway(app, 5 * MINUTE), 'locked');
 
-  await app.settings.getState().change({ biometricLock: false });
+  await app.settings.actions.change({ biometricLock: false });
   assert.equal(await statusAfterClosed(app, DAY), 'open');
   assert.equal(await statusAfterAway(app, DAY), 'open');
 });
 
 test('a hold keeps the lock off, also when the app ends in the middle of it', async (t) => {
   const { app } = await openOffline(t);
-  app.signal.addEventListener('abort', session(app).holdLock());
+  app.signal.addEventListener('abort', app.session.actions.holdLock());
   assert.equal(await statusAfterAway(app, 60 * MINUTE), 'open');
   assert.equal(await statusAfterClosed(app, MINUTE), 'open');
-  session(app).holdLock()();
+  app.session.actions.holdLock()();
   assert.equal(await statusAfterAway(app, 60 * MINUTE), 'locked');
 
-  session(app).holdLock();
-  await session(app).check();
+  app.session.actions.holdLock();
+  await app.session.actions.check();
   assert.equal(await statusAfterClosed(app, 0), 'locked');
 });
 
@@ -65,17 +65,19 @@ test('the password unlocks offline, until ten wrong ones leave it to the server'
   const { app, org } = await openOffline(t);
   const { password } = org.commander;
   await statusAfterClosed(app, 0);
-  await session(app).unlockWithPassword(password);
+  await app.session.actions.unlockWithPassword(password);
   assert.equal(session(app).status, 'open');
   assert.ok(![...app.device.secrets.entries.values()].join().includes(password));
 
   await statusAfterClosed(app, 0);
   for (let tries = 0; tries < 10; tries++) {
-    await assert.rejects(session(app).unlockWithPassword('mistyped'), { code: 'wrong_password' });
+    await assert.rejects(app.session.actions.unlockWithPassword('mistyped'), {
+      code: 'wrong_password',
+    });
   }
-  await assert.rejects(session(app).unlockWithPassword(password), { code: 'offline' });
+  await assert.rejects(app.session.actions.unlockWithPassword(password), { code: 'offline' });
   app.device.network.setConnected(true);
-  await session(app).unlockWithPassword(password);
+  await app.session.actions.unlockWithPassword(password);
   assert.equal(session(app).status, 'open');
 });
 
@@ -89,7 +91,7 @@ test('a device with no screen lock is not locked', async (t) => {
 
 test('after 30 days offline only a sign-in opens the app, whatever the clock is set to', async (t) => {
   const { app, org } = await openOffline(t);
-  await app.records.getState().save('incidents', FIRE);
+  await app.records.actions.save('incidents', FIRE);
   assert.equal(await statusAfterClosed(app, 29 * DAY), 'locked');
   assert.equal(await statusAfterClosed(app, -20 * DAY), 'locked');
   assert.equal(await statusAfterAway(app, DAY + MINUTE), 'signedOut');
@@ -97,7 +99,7 @@ test('after 30 days offline only a sign-in opens the app, whatever the clock is 
   assert.equal(session(app).notice, 'offline_too_long');
 
   app.device.network.setConnected(true);
-  await session(app).check();
+  await app.session.actions.check();
   assert.equal(session(app).status, 'signedOut');
   await app.signIn(org.commander);
   assert.equal((await org.member.pull()).incidents.length, 1);
@@ -115,11 +117,11 @@ test('the limit also ends an app that stays open, but not in the middle of an in
   app.stop();
   t.mock.timers.enable({ apis: ['setInterval'] });
   await app.restart();
-  const release = session(app).holdLock();
+  const release = app.session.actions.holdLock();
   app.device.clock.advance(31 * DAY);
   t.mock.timers.tick(MINUTE);
-  await session(app).check();
-  await session(app).check();
+  await app.session.actions.check();
+  await app.session.actions.check();
   assert.equal(session(app).status, 'open');
   release();
   t.mock.timers.tick(MINUTE);

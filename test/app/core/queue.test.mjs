@@ -7,7 +7,7 @@ import { intercept, openApp, when } from '../support/index.mjs';
 import { FIRE, HYDRANT, startStation, valuesOf } from './support.mjs';
 
 const { backend, open } = await startStation();
-const save = (app, ...edit) => app.records.getState().save(...edit);
+const save = (app, ...edit) => app.records.actions.save(...edit);
 const entryKeys = (app) =>
   [...app.device.storage.entries.keys()].filter((key) => key.includes('/entry/'));
 const refusal = (status, code) => Response.json({ error: { code } }, { status });
@@ -39,7 +39,7 @@ test('edits whose replies were lost neither double nor conflict with their succe
     return reply;
   });
   const { id } = await save(app, 'incidents', FIRE);
-  assert.equal(await app.sync.getState().syncNow(), false);
+  assert.equal(await app.sync.actions.syncNow(), false);
   await app.restart();
   await save(app, 'incidents', { id, title: 'Second alarm' });
   mend();
@@ -58,7 +58,7 @@ test('a refused edit blocks no other, keeps its reason over a restart, and can b
   assert.equal((await org.member.pull()).incidents.length, 1);
 
   await org.admin.push({ incidents: [{ ...FIRE, id: incidentId }] });
-  await app.sync.getState().retry(app.sync.getState().rejected);
+  await app.sync.actions.retry(app.sync.getState().rejected);
   assert.deepEqual(valuesOf((await org.member.pull()).notes, 'text'), ['Roof is open']);
 });
 
@@ -74,7 +74,7 @@ test('discarding a refused edit brings the server’s record back', async (t) =>
   const refused = await when(app.sync, ({ rejected }) => rejected[0]);
   assert.equal(refused.rejected.code, 'forbidden');
 
-  await app.sync.getState().discard([refused]);
+  await app.sync.actions.discard([refused]);
   assert.deepEqual(valuesOf(app.records.getState().incidents), [FIRE.title]);
   await assert.rejects(save(app, 'incidents', FIRE), { code: 'forbidden' });
 });
@@ -89,10 +89,10 @@ for (const [status, code, left] of [
       body?.includes('Culprit') ? refusal(status, code) : send(),
     );
     const titles = ['A', 'Culprit', 'B', 'C', 'D'];
-    await app.records
-      .getState()
-      .saveMany(titles.map((title) => ({ ...FIRE, collection: 'incidents', title })));
-    await app.sync.getState().syncNow();
+    await app.records.actions.saveMany(
+      titles.map((title) => ({ ...FIRE, collection: 'incidents', title })),
+    );
+    await app.sync.actions.syncNow();
     assert.deepEqual(valuesOf((await org.member.pull()).incidents), ['A', 'B', 'C', 'D']);
     assert.deepEqual(
       app.sync.getState()[left].map(({ record }) => record.title),
@@ -127,13 +127,13 @@ test('a large save is all or nothing when the app ends in the middle, and goes i
   const { setItem } = storage;
   storage.setItem = (key, value) =>
     setItem(key, value).then(() => key.endsWith('002') && app.stop());
-  await assert.rejects(app.records.getState().saveMany(rows));
+  await assert.rejects(app.records.actions.saveMany(rows));
   assert.equal(entryKeys(app).length, 2);
   storage.setItem = setItem;
   await app.restart();
   assert.deepEqual(app.records.getState().hydrants, []);
 
-  await app.records.getState().saveMany(rows);
+  await app.records.actions.saveMany(rows);
   await app.syncNow();
   assert.equal((await org.member.pull()).hydrants.length, 1200);
   const pushes = app.device.network.requests.filter(
@@ -185,7 +185,7 @@ test('a damaged entry is told until it is acknowledged, and costs no other edit'
   ]) {
     await app.restart();
     assert.equal(app.sync.getState().lostWork, told);
-    if (acknowledges) await app.sync.getState().acknowledgeLoss();
+    if (acknowledges) await app.sync.actions.acknowledgeLoss();
   }
   assert.deepEqual(
     app.sync.getState().waiting.map(({ record }) => record.title),

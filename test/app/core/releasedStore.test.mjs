@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { withAreaStores } from '../../../src/stores/areas.js';
 import { createFakeDevice } from '../../fakes/index.js';
 import { openApp } from '../support/index.mjs';
 
@@ -16,7 +15,7 @@ test('what version 1.0 stored on a device opens offline, unsent work included', 
   await device.storage.multiSet(Object.entries(storage));
   for (const [path, text] of Object.entries(files)) await device.files.write(path, text);
 
-  const app = await openApp(t, { device, areas: [withAreaStores] });
+  const app = await openApp(t, { device });
   const { complete, hydrants, objects, notes } = app.records.getState();
   assert.deepEqual([complete, hydrants[0].ref, objects[0].name], [true, 'H-1', 'Depot']);
   assert.deepEqual([notes[0].text, notes[0].syncState], ['Roof is open', 'local']);

@@ -9,7 +9,8 @@ import { FIRE, HYDRANT, importPlan, startStation, uploadOf, valuesOf } from './s
 
 const { backend, open } = await startStation();
 const records = (app) => app.records.getState();
-const paths = (app) => [...app.device.files.entries.keys()];
+const paths = (app) =>
+  [...app.device.files.entries.keys()].filter((path) => !path.includes('hazards/'));
 const addHydrants = ({ orgId }, count) =>
   saveRecords(
     backend.context,
@@ -23,7 +24,7 @@ test('one edit rewrites one file of its collection, and the other records keep t
   await addHydrants(org, 1600);
   await app.syncNow();
   const [before, pathsBefore] = [records(app), paths(app)];
-  await before.save('hydrants', { id: before.hydrants[700].id, status: 'defect' });
+  await app.records.actions.save('hydrants', { id: before.hydrants[700].id, status: 'defect' });
   await app.syncNow();
 
   assert.deepEqual(
@@ -38,7 +39,7 @@ test('one edit rewrites one file of its collection, and the other records keep t
 test('whichever file is cut short, nothing shows as complete until it has been fetched again', async (t) => {
   const { app, org } = await open(t, 'commander');
   await addHydrants(org, 600);
-  await records(app).save('incidents', FIRE);
+  await app.records.actions.save('incidents', FIRE);
   await app.syncNow();
   for (const index of paths(app).keys()) {
     const path = paths(app).sort()[index];
@@ -98,7 +99,7 @@ test('a reply that never ends holds sync back no longer than its link lasts', as
     const undo = intercept(app, ({ route }, send) =>
       route === 'GET /sync' ? { ok: true, json } : send(),
     );
-    app.sync.getState().syncNow();
+    app.sync.actions.syncNow();
   });
   mend();
   app.device.network.setConnected(false);
@@ -110,29 +111,34 @@ test('a reply that never ends holds sync back no longer than its link lasts', as
 test('after a restore a device returns its acknowledged and its waiting work, files included', async (t) => {
   const { app, org } = await open(t, 'admin');
   const member = await openApp(t, { backend, as: org.member });
-  const [renamed, deleted, contested] = await records(app).saveMany(
+  const [renamed, deleted, contested] = await app.records.actions.saveMany(
     times(3, () => ({ ...FIRE, collection: 'incidents' })),
   );
   await app.syncNow();
   const restore = await backend.dump(org.orgId);
 
-  await records(app).save('incidents', { id: renamed.id, title: 'Renamed' });
-  await records(app).save('incidents', { id: contested.id, title: 'Before the restore' });
-  await records(app).remove('incidents', deleted.id);
-  const added = await records(app).save('incidents', { ...FIRE, title: 'Added' });
+  await app.records.actions.save('incidents', { id: renamed.id, title: 'Renamed' });
+  await app.records.actions.save('incidents', { id: contested.id, title: 'Before the restore' });
+  await app.records.actions.remove('incidents', deleted.id);
+  const added = await app.records.actions.save('incidents', { ...FIRE, title: 'Added' });
   const plan = await importPlan(app, 'Depot');
-  await records(app).save('objects', { name: 'Depot', lat: 48, lon: 7, documentIds: [plan.id] });
+  await app.records.actions.save('objects', {
+    name: 'Depot',
+    lat: 48,
+    lon: 7,
+    documentIds: [plan.id],
+  });
   await app.syncNow();
   await member.syncNow();
   [app, member].forEach(({ device }) => device.network.setConnected(false));
-  await records(app).save('notes', { incidentId: added.id, text: 'Waiting' });
+  await app.records.actions.save('notes', { incidentId: added.id, text: 'Waiting' });
 
   await restore();
   await saveRecords(backend.context, org.commander.user, 'incidents', [
     { id: contested.id, title: 'After the restore' },
   ]);
   await app.restart();
-  app.sync.getState().uploadAgainWith(uploadOf);
+  app.sync.actions.uploadAgainWith(uploadOf);
   for (const each of [app, member]) {
     each.device.network.setConnected(true);
     await each.syncNow();

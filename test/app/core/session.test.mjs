@@ -14,7 +14,7 @@ const leftovers = ({ device }) =>
 async function withUnsentIncident(t) {
   const opened = await open(t, 'commander');
   opened.app.device.network.setConnected(false);
-  await opened.app.records.getState().save('incidents', FIRE);
+  await opened.app.records.actions.save('incidents', FIRE);
   return opened;
 }
 
@@ -65,8 +65,8 @@ test('what a proxy or a captive portal answers counts as offline and removes not
   for (const status of [200, 401, 403, 502]) {
     for (const body of ['<h1>Guest network</h1>', '{"error":"Forbidden"}', 'null']) {
       const mend = intercept(app, () => new Response(body, { status }));
-      await session(app).check();
-      assert.equal(await app.sync.getState().syncNow(), false);
+      await app.session.actions.check();
+      assert.equal(await app.sync.actions.syncNow(), false);
       assert.deepEqual(
         [session(app).status, app.connection.getState().online, app.sync.getState().pending],
         ['open', false, 1],
@@ -104,14 +104,14 @@ test('an account that a restore lost finds its work once it has been issued agai
 
   await app.signIn(await makeAccount(backend, org.admin, 'commander', { username }));
   assert.deepEqual(valuesOf((await org.member.pull()).incidents), [FIRE.title]);
-  await session(app).signOut();
+  await app.session.actions.signOut();
   assert.deepEqual(leftovers(app), []);
 });
 
 test('the next account neither sees nor sends the work of the one before, who finds it again', async (t) => {
   const { app, org } = await open(t, 'admin');
   app.device.network.setConnected(false);
-  await app.records.getState().save('incidents', FIRE);
+  await app.records.actions.save('incidents', FIRE);
   const plan = await importPlan(app, 'Depot');
   await app.prefs.set('recent', ['Mill Street']);
   app.device.clock.advance(31 * 86_400_000);
@@ -125,13 +125,13 @@ test('the next account neither sees nor sends the work of the one before, who fi
     assert.equal(app.prefs.get('recent'), undefined);
     assert.equal(await app.device.files.size(plan.uploadPath), null);
     assert.deepEqual((await next.pull()).incidents, []);
-    await session(app).signOut();
+    await app.session.actions.signOut();
   }
 
   await app.signIn(org.admin);
   const { incidents, documents } = await org.member.pull();
   assert.deepEqual(valuesOf([...incidents, ...documents]), ['Depot', FIRE.title]);
-  await session(app).signOut();
+  await app.session.actions.signOut();
   assert.deepEqual(leftovers(app), []);
 });
 
@@ -142,14 +142,17 @@ test('a change of password keeps this device signed in and signs the others out'
     currentPassword: org.member.password,
     newPassword: `${org.member.password}!`,
   };
-  await assert.rejects(session(app).changePassword({ ...passwords, currentPassword: 'other' }), {
-    code: 'wrong_password',
-  });
-  await session(app).changePassword(passwords);
+  await assert.rejects(
+    app.session.actions.changePassword({ ...passwords, currentPassword: 'other' }),
+    {
+      code: 'wrong_password',
+    },
+  );
+  await app.session.actions.changePassword(passwords);
   await signedOut(other);
 
   await app.restart({ unlock: false });
-  await session(app).unlockWithPassword(passwords.newPassword);
+  await app.session.actions.unlockWithPassword(passwords.newPassword);
   await app.syncNow();
   assert.equal(session(app).status, 'open');
 });
@@ -157,7 +160,7 @@ test('a change of password keeps this device signed in and signs the others out'
 test('secrets that outlived an uninstall are removed', async (t) => {
   const { app } = await open(t, 'member');
   app.stop();
-  await session(app).check();
+  await app.session.actions.check();
   app.device.storage.entries.clear();
   app.device.files.entries.clear();
   await app.restart();
@@ -171,15 +174,15 @@ test('a keychain that cannot be read signs nobody out', async (t) => {
     Promise.reject(new Error('locked')),
   );
   await app.restart();
-  await session(app).check();
+  await app.session.actions.check();
   assert.equal(session(app).status, 'open');
   locked.mock.restore();
-  assert.equal(await app.sync.getState().syncNow(), true);
+  assert.equal(await app.sync.actions.syncNow(), true);
 });
 
 test('data that a backup carried to another phone stays shut without a sign-in', async (t) => {
   const { app } = await withUnsentIncident(t);
-  await session(app).check();
+  await app.session.actions.check();
   app.device.secrets.entries.clear();
   await app.restart();
   assert.deepEqual([session(app).status, session(app).notice], ['signedOut', 'session_ended']);

@@ -31,5 +31,5 @@ export async function importPlan(
 ) {
   const fields = { id: app.device.ids.next(), title };
   await app.device.files.write(uploadOf(fields).filePath, content);
-  return app.records.getState().saveWithFile('documents', fields, uploadOf(fields));
+  return app.records.actions.saveWithFile('documents', fields, uploadOf(fields));
 }

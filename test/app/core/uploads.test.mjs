@@ -15,7 +15,7 @@ async function importList(app, rows) {
     route: '/admin/import/hydrants/rows',
     query: { filename: 'north.csv' },
   };
-  await records(app).saveList('hydrants', rows, upload);
+  await app.records.actions.saveList('hydrants', rows, upload);
 }
 const listFiles = (app) =>
   [...app.device.files.entries.keys()].filter((path) => path.includes('lists/'));
@@ -29,9 +29,9 @@ test('a rename and a link wait behind their upload, while other edits pass it', 
   );
   const { id } = await importPlan(app, 'Depot');
   await when(app.sync, ({ uploads }) => id in uploads);
-  await records(app).save('documents', { id, title: 'Depot, ground floor' });
-  await records(app).save('objects', { name: 'Depot', lat: 48, lon: 7, documentIds: [id] });
-  await records(app).save('incidents', FIRE);
+  await app.records.actions.save('documents', { id, title: 'Depot, ground floor' });
+  await app.records.actions.save('objects', { name: 'Depot', lat: 48, lon: 7, documentIds: [id] });
+  await app.records.actions.save('incidents', FIRE);
   await when(app.records, ({ incidents }) => incidents[0].version);
   assert.deepEqual((await org.member.pull()).objects, []);
 
@@ -50,7 +50,7 @@ test('an upload whose reply was lost makes one document', async (t) => {
     return reply;
   });
   await importPlan(app, 'Depot');
-  assert.equal(await app.sync.getState().syncNow(), false);
+  assert.equal(await app.sync.actions.syncNow(), false);
   mend();
   await app.restart();
   await app.syncNow();
@@ -73,13 +73,13 @@ test('a refused or cut-off file is listed with its reason and stops no other', a
 
 test('a list shows offline, and edits from before and after it end in that order with no conflict', async (t) => {
   const { app, org } = await open(t, 'admin');
-  const old = await records(app).save('hydrants', { ...HYDRANT, ref: 'H-1' });
+  const old = await app.records.actions.save('hydrants', { ...HYDRANT, ref: 'H-1' });
   await app.syncNow();
   app.device.network.setConnected(false);
   const added = { ...HYDRANT, id: randomUUID(), ref: 'H-2', status: 'ok', flowLpm: null };
-  await records(app).save('hydrants', { id: old.id, status: 'defect' });
+  await app.records.actions.save('hydrants', { id: old.id, status: 'defect' });
   await importList(app, [added, { ...HYDRANT, id: old.id, flowLpm: 800 }]);
-  await records(app).save('hydrants', { id: added.id, flowLpm: 1600 });
+  await app.records.actions.save('hydrants', { id: added.id, flowLpm: 1600 });
   await app.restart();
 
   const expected = [
@@ -104,7 +104,8 @@ test('a refused list is one item, and discarding it takes its rows off the map',
     { ...HYDRANT, id: randomUUID(), kind: 'tap' },
   ]);
   await app.syncNow();
-  const { rejected, discard } = app.sync.getState();
+  const { rejected } = app.sync.getState();
+  const { discard } = app.sync.actions;
   assert.deepEqual(
     rejected.map(({ record }) => record.title),
     ['north.csv'],

@@ -67,7 +67,7 @@ test('each small stored value, cut short, costs no download and no unsent work',
   const { entries } = app.device.storage;
   app.device.network.setConnected(false);
   const incidentId = app.incident.getState().active.id;
-  await app.records.getState().save('notes', { incidentId, text: 'Gas is off' });
+  await app.records.actions.save('notes', { incidentId, text: 'Gas is off' });
 
   const values = [...entries.keys()].filter((key) => !/^session$|\/entry\//.test(key));
   // The map's own store answers later than the records load.
@@ -76,7 +76,7 @@ test('each small stored value, cut short, costs no download and no unsent work',
   mapPacks.names = async () => {
     await when(app.session, ({ account }) => account);
     await when(app.records, ({ complete }) => complete);
-    await app.mapData.getState().fetchMissing();
+    await app.mapData.actions.fetchMissing();
     return names();
   };
   for (const key of values) {
@@ -100,11 +100,11 @@ test('when the documents folder moves, all still works and waiting files are sti
   const { files, storage, picker, network } = app.device;
   network.setConnected(false);
   picker.offer({ name: 'Silo.pdf', content: await pdfOf(['Grain dust']) });
-  await app.libraryEdits.getState().importFile((await picker.pick())[0], '');
+  await app.libraryEdits.actions.importFile((await picker.pick())[0], '');
   const items = [{ name: 'Silo', lat: 50, lon: 8 }];
   await queueList(
-    app,
-    { collection: 'objects', filename: 'farms.csv', items },
+    { device: app.device, saveList: app.records.actions.saveList },
+    { collection: 'objects', filename: 'farms.csv', items, known: [] },
     { signal: app.signal, onProgress() {} },
   );
 

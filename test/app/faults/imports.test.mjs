@@ -16,15 +16,15 @@ async function pick({ device: { picker } }, name, content) {
 const IMPORTS = {
   async documents(app, name) {
     const picked = await pick(app, `${name}.geojson`, '{"type":"Point","coordinates":[8,50]}');
-    await app.libraryEdits.getState().importFile(picked, '');
+    await app.libraryEdits.actions.importFile(picked, '');
   },
   async objects(app, name) {
     const params = { collection: 'objects', path: `${SCRATCH}/list`, filename: 'list.csv' };
     const list = createListImport(app.session.getState().account, params);
     await (await pick(app, 'list.csv', `name,lat,lon\n${name},50.1,8.1`)).keep(params.path);
-    list.getState().start();
+    list.actions.start();
     await when(list, ({ progress }) => progress === null);
-    await list.getState().commit();
+    await list.actions.commit();
   },
 };
 

@@ -12,7 +12,6 @@ import {
 import { startFeeds } from '../../../dev/feeds/index.mjs';
 import { writePbf } from '../../../dev/town/writePbf.mjs';
 import { bboxOf, growBbox } from '../../../domain/geo.js';
-import { withAreaStores } from '../../../src/stores/areas.js';
 import { pdfOf, uploadPath } from '../../support/documents.mjs';
 import { drawRoads } from '../../support/roads.mjs';
 import { openApp, when } from '../support/index.mjs';
@@ -50,15 +49,12 @@ async function whatWorks(app) {
   return {
     records: records.complete && records.hydrants.length > 0,
     maps: Object.values(downloads)[0]?.status === 'ready',
-    roads: (await app.mapData.getState().graphs()).length === 1,
+    roads: (await app.mapData.actions.graphs()).length === 1,
     addresses: Boolean(
-      await app.search
-        .getState()
-        .nearestAddress(town.at.B)
-        .then(() => app.search.getState().books[0]),
+      await app.search.actions.nearestAddress(town.at.B).then(() => app.search.getState().books[0]),
     ),
     documents: copies.length > 0 && copies.every(({ missing }) => missing.length === 0),
-    words: app.documentSearch.getState().searchOf().everywhere('solvent').results.length > 0,
+    words: app.documentSearch.actions.searchOf().everywhere('solvent').results.length > 0,
     weather: Boolean(app.weather.getState().data),
     gauges: app.gauges.getState().data?.length > 0,
     radar: Boolean(legend) && frames.length === data.frames.length,
@@ -77,9 +73,9 @@ export async function untilOnlyFailing(app, parts, message) {
 
 /** The whole app, on a device that holds something of everything. */
 export async function openEquipped(t) {
-  const app = await openApp(t, { backend, as: admin, areas: [withAreaStores] });
-  app.incident.getState().activate(incidentId);
-  await app.regions.getState().fetchMissing();
+  const app = await openApp(t, { backend, as: admin });
+  app.incident.actions.activate(incidentId);
+  await app.regions.actions.fetchMissing();
   await untilOnlyFailing(app, []);
   return app;
 }

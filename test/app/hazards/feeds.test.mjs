@@ -4,9 +4,6 @@ import { stopFeedRounds } from '../../../backend/test/hazards/support.js';
 import { jobsDone, makeOrganization, startBackend } from '../../../backend/test/support/index.js';
 import { startFeeds } from '../../../dev/feeds/index.mjs';
 import { MINUTE_MS } from '../../../domain/hazards/freshness.js';
-import { createHazardStores } from '../../../src/stores/hazards/index.js';
-import { createIncidentStores } from '../../../src/stores/incidents/index.js';
-import { createMapStores } from '../../../src/stores/map/index.js';
 import { openApp, when } from '../support/index.mjs';
 
 const TOWN = { lat: 50, lon: 8 };
@@ -34,8 +31,7 @@ const takeRequests = (app) =>
 const layersAsked = (app) => takeRequests(app).map((path) => path.split('?')[0]);
 
 async function appInTown(t, prepare) {
-  const areas = [createMapStores, createIncidentStores, createHazardStores];
-  const app = await openApp(t, { backend, as: member, areas });
+  const app = await openApp(t, { backend, as: member });
   prepare?.(app.device);
   app.position.setState({ fix: { lat: 50.00123, lon: 8.00321 } });
   await each(app, 'refreshIfDue');
@@ -100,7 +96,7 @@ test('a refresh that is cut goes on where it stopped', async (t) => {
         ? Promise.reject(new TypeError('Cut'))
         : fetch(url, options);
   });
-  await app.radar.getState().refresh();
+  await app.radar.actions.refresh();
   const { frames } = app.radar.getState();
   assert.ok(frames.length >= 11);
   assert.ok(pictures <= frames.length + 4, `${pictures} requests`);

@@ -36,7 +36,7 @@ const CASES = [
 for (const [older, newer, keep, left] of CASES) {
   test(`${Object.keys(older)} against a newer ${Object.keys(newer)}: keeping ${keep}`, async (t) => {
     const app = await openApp(t, { backend, as: commander });
-    const { save, find } = app.records.getState();
+    const { save, find } = app.records.actions;
     const incident = await save('incidents', { title: 'Fire', lat: 48, lon: 9 });
     const { id } = await save('drawings', { ...LINE, incidentId: incident.id });
     await app.syncNow();
@@ -55,7 +55,7 @@ for (const [older, newer, keep, left] of CASES) {
       mayKeepBoth(copy, sidesOf(copy, find('drawings', id))),
       ![older, newer].includes(DELETED),
     );
-    await resolveConflict(app.records, copy, keep);
+    await resolveConflict(app.records.actions, copy, keep);
     await app.syncNow();
 
     const stored = (await commander.pull()).drawings.filter(

@@ -4,7 +4,6 @@ import fc from 'fast-check';
 import sortBy from 'lodash/sortBy.js';
 import { makeOrganization, startBackend } from '../../../backend/test/support/index.js';
 import { movedBy, verticesOf } from '../../../domain/situation/shapes.js';
-import { createIncidentStores } from '../../../src/stores/incidents/index.js';
 import { openApp } from '../support/index.mjs';
 
 const backend = await startBackend();
@@ -20,32 +19,32 @@ const CORNERS = [
 const [HERE, THERE] = CORNERS;
 
 async function atIncident(t, id) {
-  const app = await openApp(t, { backend, as: org.commander, areas: [createIncidentStores] });
-  const { create, activate } = app.incident.getState();
+  const app = await openApp(t, { backend, as: org.commander });
+  const { create, activate } = app.incident.actions;
   if (id) activate(id);
   else await create({ title: 'Fire', ...HERE });
-  return { app, sketch: app.sketch.getState, situation: app.situation.getState };
+  return { app, drafting: app.drafting.actions, situation: app.situation.getState };
 }
 
 test('undo takes back one vertex of a draft, then whole items', async (t) => {
-  const { sketch, situation } = await atIncident(t);
-  sketch().setMode('polygon');
-  CORNERS.forEach(sketch().addVertex);
-  await sketch().undo();
-  await sketch().undo();
-  await sketch().finish();
-  assert.deepEqual([situation().items, sketch().draft.points.length], [[], 2]);
+  const { app, drafting, situation } = await atIncident(t);
+  drafting.setMode('polygon');
+  CORNERS.forEach(drafting.addVertex);
+  await drafting.undo();
+  await drafting.undo();
+  await drafting.finish();
+  assert.deepEqual([situation().items, app.drafting.getState().draft.points.length], [[], 2]);
 
-  await sketch().redo();
-  await Promise.all([sketch().finish(), sketch().finish()]);
+  await drafting.redo();
+  await Promise.all([drafting.finish(), drafting.finish()]);
   assert.deepEqual(situation().items.map(verticesOf), [CORNERS.slice(0, 3)]);
-  await sketch().drawCircle(HERE);
-  await Promise.all([sketch().undo(), sketch().undo()]);
+  await drafting.drawCircle(HERE);
+  await Promise.all([drafting.undo(), drafting.undo()]);
   assert.deepEqual(situation().items, []);
 });
 
 test('any run of edits is undone and redone state by state', async (t) => {
-  const { app, sketch, situation } = await atIncident(t);
+  const { app, drafting, situation } = await atIncident(t);
   app.device.network.setConnected(false);
   const picture = () =>
     sortBy(situation().items, 'id').map((item) => [
@@ -54,14 +53,15 @@ test('any run of edits is undone and redone state by state', async (t) => {
       item.label ?? item.text ?? null,
     ]);
   const edits = [
-    () => sketch().place('engine', HERE),
-    () => sketch().draw('arrow', CORNERS),
-    (item) => situation().change(item, movedBy(item, HERE, THERE)),
-    (item, step) => situation().change(item, { [item.kind ? 'text' : 'label']: `Step ${step}` }),
-    (item) => situation().remove(item),
+    () => drafting.place('engine', HERE),
+    () => drafting.draw('arrow', CORNERS),
+    (item) => app.situation.actions.change(item, movedBy(item, HERE, THERE)),
+    (item, step) =>
+      app.situation.actions.change(item, { [item.kind ? 'text' : 'label']: `Step ${step}` }),
+    (item) => app.situation.actions.remove(item),
   ];
   const holds = async (picks) => {
-    await app.incident.getState().create({ title: 'Fire', ...HERE });
+    await app.incident.actions.create({ title: 'Fire', ...HERE });
     const pictures = [picture()];
     for (const [step, [edit, nth]] of picks.entries()) {
       const { items } = situation();
@@ -73,7 +73,7 @@ test('any run of edits is undone and redone state by state', async (t) => {
       ['redo', pictures],
     ]) {
       for (const wanted of expected.slice(1)) {
-        await sketch()[go]();
+        await drafting[go]();
         assert.deepEqual(picture(), wanted);
       }
     }
@@ -86,30 +86,30 @@ test('any run of edits is undone and redone state by state', async (t) => {
 
 test('undo leaves alone what another device changed on the same item', async (t) => {
   const one = await atIncident(t);
-  await one.sketch().place('engine', HERE);
-  await one.situation().change(one.situation().items[0], THERE);
+  await one.drafting.place('engine', HERE);
+  await one.app.situation.actions.change(one.situation().items[0], THERE);
   await one.app.syncNow();
   const other = await atIncident(t, one.situation().incidentId);
-  await other.situation().change(other.situation().items[0], { label: 'Engine 7' });
+  await other.app.situation.actions.change(other.situation().items[0], { label: 'Engine 7' });
   await other.app.syncNow();
   await one.app.syncNow();
-  await one.sketch().undo();
+  await one.drafting.undo();
   const [{ lon, label }] = one.situation().items;
   assert.deepEqual([lon, label], [HERE.lon, 'Engine 7']);
 });
 
 test('a draft and the history stay with their incident', async (t) => {
-  const { app, sketch, situation } = await atIncident(t);
+  const { app, drafting, situation } = await atIncident(t);
   const { incidentId } = situation();
-  await sketch().place('engine', HERE);
-  CORNERS.forEach(sketch().addVertex);
-  await app.incident.getState().create({ title: 'Crash', ...THERE });
-  await sketch().finish();
-  await sketch().undo();
+  await drafting.place('engine', HERE);
+  CORNERS.forEach(drafting.addVertex);
+  await app.incident.actions.create({ title: 'Crash', ...THERE });
+  await drafting.finish();
+  await drafting.undo();
   assert.deepEqual(situation().items, []);
 
-  app.incident.getState().activate(incidentId);
-  await sketch().finish();
+  app.incident.actions.activate(incidentId);
+  await drafting.finish();
   assert.deepEqual(
     situation().items.map((item) => item.incidentId),
     [incidentId, incidentId],
@@ -117,10 +117,10 @@ test('a draft and the history stay with their incident', async (t) => {
 });
 
 test('a numbered label counts on, and any other is used once', async (t) => {
-  const { sketch, situation } = await atIncident(t);
+  const { drafting, situation } = await atIncident(t);
   for (const label of ['Engine 09', undefined, 'Roof', undefined]) {
-    if (label) sketch().choose({ label });
-    await sketch().place('engine', HERE);
+    if (label) drafting.choose({ label });
+    await drafting.place('engine', HERE);
   }
   assert.deepEqual(
     situation()
@@ -131,20 +131,20 @@ test('a numbered label counts on, and any other is used once', async (t) => {
 });
 
 test('on a full disk the draft, the note and the active incident are all kept', async (t) => {
-  const { app, sketch, situation } = await atIncident(t);
+  const { app, drafting, situation } = await atIncident(t);
   const { incidentId } = situation();
   await app.syncNow();
-  CORNERS.forEach(sketch().addVertex);
-  app.notepad.getState().type(incidentId, 'Roof is unsafe');
+  CORNERS.forEach(drafting.addVertex);
+  app.notepad.actions.type(incidentId, 'Roof is unsafe');
   const { freeBytes } = app.device.disk;
   app.device.disk.freeBytes = 0;
-  for (const work of [sketch().finish, app.notepad.getState().add, app.incident.getState().close]) {
+  for (const work of [drafting.finish, app.notepad.actions.add, app.incident.actions.close]) {
     await assert.rejects(work(incidentId), { code: 'storage_full' });
   }
   assert.deepEqual([situation().items, situation().history.undo], [[], []]);
 
   app.device.disk.freeBytes = freeBytes;
-  await sketch().finish();
+  await drafting.finish();
   assert.deepEqual(situation().items.map(verticesOf), [CORNERS]);
   assert.equal(app.notepad.getState().drafts[incidentId], 'Roof is unsafe');
 });

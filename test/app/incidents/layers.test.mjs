@@ -128,15 +128,12 @@ test('an edit renews only the sources that it changes', () => {
 
 test('a second finger turns a stroke into a move of the map', async () => {
   let [camera, strokes] = [view, 0];
-  const state = {
+  const actions = {
     view: () => camera,
     setFollowing() {},
     jumpTo: (to) => (camera = { ...camera, ...to }),
   };
-  const pen = createPen(
-    { getState: () => state },
-    { onTrail() {}, onStroke: () => (strokes += 1) },
-  );
+  const pen = createPen(actions, { onTrail() {}, onStroke: () => (strokes += 1) });
   pen.down([{ x: 10, y: 100 }]);
   pen.move([{ x: 100, y: 100 }]);
   pen.down([

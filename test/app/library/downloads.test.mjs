@@ -36,7 +36,7 @@ test('documents arrive by themselves, and are searched after a restart offline',
   await app.restart();
   assert.deepEqual((await found(app, 'v7')).pages, [2]);
   const { results, finders } = search(app, 'gas valve');
-  const { page, runs } = await app.documentSearch.getState().bestSnippet(results[0], finders);
+  const { page, runs } = await app.documentSearch.actions.bestSnippet(results[0], finders);
   assert.deepEqual([results.length, page, runs[1]], [9, 2, { text: 'gas valve', hit: true }]);
 });
 
@@ -55,7 +55,7 @@ test('the old copy serves until the new one is whole, which resumes after a kill
   await until(() =>
     filesUnder(app, 'parts/').some((path) => app.device.files.entries.get(path).length),
   );
-  await app.documentFiles.getState().need(app.records.getState().documents[0]);
+  await app.documentFiles.actions.need(app.records.getState().documents[0]);
   assert.equal(copyOf(app, document).outdated, true);
   assert.deepEqual(app.device.files.entries.get(copyOf(app, document).path), old);
   assert.equal(app.documentFiles.getState().readiness.present, 0);
@@ -114,7 +114,7 @@ test('damaged files never count as ready and come again; deleted ones go', async
 
   const { path } = copyOf(app, document);
   entries.get(path).fill(0);
-  await app.documentFiles.getState().repair(app.records.getState().documents[0]);
+  await app.documentFiles.actions.repair(app.records.getState().documents[0]);
   await until(() => entries.get(path)?.equals(bytes));
 
   await library.admin.push({
@@ -123,6 +123,6 @@ test('damaged files never count as ready and come again; deleted ones go', async
   await allArrived(app, 0);
   assert.equal(filesUnder(app, 'library/').length, 3);
   app.device.clock.advance(UNDO_MS);
-  await app.documentFiles.getState().fetchMissing();
+  await app.documentFiles.actions.fetchMissing();
   await until(() => filesUnder(app, 'library').length === 0);
 });

@@ -16,7 +16,7 @@ async function importFiles(app, files, { purpose = 'layer', namesakes = 'replace
   app.device.picker.offer(...files);
   const picks = await app.device.picker.pick({ multiple: true });
   const ask = { purposeOf: async () => purpose, aboutNamesakes: async () => namesakes };
-  return importPicked(picks, treeOf(app).get(''), app.libraryEdits.getState(), ask);
+  return importPicked(picks, treeOf(app).get(''), app.libraryEdits.actions, ask);
 }
 
 test('a file imported, linked, replaced and renamed offline arrives as one document', async (t) => {
@@ -25,12 +25,10 @@ test('a file imported, linked, replaced and renamed offline arrives as one docum
   app.device.network.setConnected(false);
   await importFiles(app, [{ name: 'Depot.pdf', content: await pdfOf(['Draft']) }]);
   const [{ id }] = app.records.getState().documents;
-  await app.records
-    .getState()
-    .save('objects', { name: 'Depot', lat: 1, lon: 2, documentIds: [id] });
+  await app.records.actions.save('objects', { name: 'Depot', lat: 1, lon: 2, documentIds: [id] });
   const final = await pdfOf(['Solvent store']);
   await importFiles(app, [{ name: 'Depot.pdf', content: final }]);
-  await app.libraryEdits.getState().renameDocument(id, 'Depot, ground floor');
+  await app.libraryEdits.actions.renameDocument(id, 'Depot, ground floor');
 
   await app.restart();
   app.device.network.setConnected(true);
@@ -82,7 +80,7 @@ test('an emptied folder stays, and a deleted one comes back with undo', async (t
     brokenPdf(),
   );
   const [app, other] = [await library.open('admin'), await library.open('commander')];
-  const edits = app.libraryEdits.getState();
+  const edits = app.libraryEdits.actions;
   const seenByOther = async () => {
     await app.syncNow();
     await other.syncNow();
@@ -97,7 +95,7 @@ test('an emptied folder stays, and a deleted one comes back with undo', async (t
   await undo();
   assert.deepEqual(await seenByOther(), [':1', 'Sites/North:0', 'Sites:1']);
   assert.deepEqual(app.records.getState().conflicts, []);
-  await assert.rejects(other.libraryEdits.getState().renameDocument(id, 'Mine'), {
+  await assert.rejects(other.libraryEdits.actions.renameDocument(id, 'Mine'), {
     code: 'forbidden',
   });
 });
@@ -108,7 +106,7 @@ test('a GeoJSON document is a valid map layer that outlives a restart', async (t
     { name: 'Festival.geojson', content: festivalLayer({ lat: 48, lon: 8 }) },
   ]);
   const [{ id }] = app.records.getState().documents;
-  app.documentLayers.getState().setShown(id, true);
+  app.documentLayers.actions.setShown(id, true);
   await allArrived(app, 1);
 
   await app.restart();
@@ -120,6 +118,6 @@ test('a GeoJSON document is a valid map layer that outlives a restart', async (t
     [1, 1, 3, 5],
   );
 
-  await app.libraryEdits.getState().remove({ ids: [id], paths: [] });
+  await app.libraryEdits.actions.remove({ ids: [id], paths: [] });
   await when(app.documentLayers, ({ layers }) => !layers[id]);
 });

@@ -1,7 +1,6 @@
 import { after } from 'node:test';
 import { makeOrganization, startBackend, until } from '../../../backend/test/support/index.js';
 import { isBeingRead } from '../../../domain/library/newDocument.js';
-import { createLibraryStores } from '../../../src/stores/library/index.js';
 import { uploadPath } from '../../support/documents.mjs';
 import { openApp, when } from '../support/index.mjs';
 
@@ -14,8 +13,7 @@ export async function makeLibrary(t) {
   return {
     ...org,
     upload: async (query, bytes) => (await org.admin.post(uploadPath(query), bytes)).body,
-    open: (role, device) =>
-      openApp(t, { backend, device, as: org[role], areas: [createLibraryStores] }),
+    open: (role, device) => openApp(t, { backend, device, as: org[role] }),
   };
 }
 
@@ -28,6 +26,6 @@ export const allArrived = (app, count) =>
 
 export const copyOf = (app, { id }) => app.documentFiles.getState().copies.get(id);
 
-export const search = (app, query) => app.documentSearch.getState().searchOf().everywhere(query);
+export const search = (app, query) => app.documentSearch.actions.searchOf().everywhere(query);
 
 export const found = (app, query) => until(() => search(app, query).results[0]);

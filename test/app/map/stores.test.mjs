@@ -10,10 +10,6 @@ import { writePbf } from '../../../dev/town/writePbf.mjs';
 import { bboxContains, destination, distanceM } from '../../../domain/geo.js';
 import { searchPlaces } from '../../../domain/search/searchPlaces.js';
 import { recentResults, withOnlineResults } from '../../../src/services/search/results.js';
-import { createMapStores } from '../../../src/stores/map/index.js';
-import { createRegionStores } from '../../../src/stores/regions/index.js';
-import { createMapDataStore } from '../../../src/stores/route/mapData.js';
-import { createSearchStores } from '../../../src/stores/search.js';
 import { drawRoads } from '../../support/roads.mjs';
 import { openApp, when } from '../support/index.mjs';
 
@@ -37,35 +33,29 @@ await admin.post('/admin/regions', {
 await admin.post('/admin/map-data?filename=town.osm.pbf', writePbf(town));
 await jobsDone(backend);
 
-const areas = [
-  createMapStores,
-  createRegionStores,
-  (services) => ({ mapData: createMapDataStore(services) }),
-  createSearchStores,
-];
-const open = (t) => openApp(t, { backend, as: admin, areas });
+const open = (t) => openApp(t, { backend, as: admin });
 const sheets = ({ tool, peeks }) => [tool, ...peeks].map((one) => one?.name);
 
 test('a first start shows the regions, and the next opens where the map was left', async (t) => {
   const app = await open(t);
-  const { bbox } = await when(app.map, ({ camera }) => camera.zoom > 10 && camera);
+  const { bbox } = await when(app.camera, ({ camera }) => camera.zoom > 10 && camera);
   assert.ok(
     bboxContains(bbox, { lon: BBOX[0], lat: BBOX[1] }) &&
       bboxContains(bbox, { lon: BBOX[2], lat: BBOX[3] }),
   );
 
   const left = { center: B, zoom: 17, bearing: 30 };
-  app.map.getState().jumpTo(left);
+  app.camera.actions.jumpTo(left);
   await until(() =>
     [...app.device.storage.entries.values()].some((value) => value.includes('"bearing":30')),
   );
   await app.restart();
-  const { center, zoom, bearing } = app.map.getState().camera;
+  const { center, zoom, bearing } = app.camera.getState().camera;
   assert.deepEqual({ center, zoom, bearing }, left);
 });
 
 test('a move aims at the part of the map that a sheet leaves free', async (t) => {
-  const map = (await open(t)).map.getState();
+  const map = (await open(t)).camera.actions;
   map.moveTo({ center: B, zoom: 16 });
   map.setCover({ top: 100, bottom: 544, left: 0 });
   map.zoomBy(1);
@@ -75,7 +65,7 @@ test('a move aims at the part of the map that a sheet leaves free', async (t) =>
 
 test('the map follows the position until a hand moves it', async (t) => {
   const app = await open(t);
-  const map = app.map.getState();
+  const map = app.camera.actions;
   map.setFollowing(true, { headingUp: true });
   app.device.location.moveTo({ ...B, headingDeg: 90, speedMs: 10 });
   app.device.location.moveTo({ ...B, headingDeg: 200, speedMs: 0 });
@@ -113,13 +103,13 @@ test('the automatic style follows the sun where the map is', async (t) => {
   const app = await open(t);
   const nightAt = async (time, mapMode) => {
     t.mock.method(app.device.clock, 'now', () => Date.parse(time));
-    const changed = app.settings.getState().change({ mapMode });
-    const { night } = app.map.getState();
+    const changed = app.settings.actions.change({ mapMode });
+    const { night } = app.mapLook.getState();
     t.mock.restoreAll();
     await changed;
     return night;
   };
-  await when(app.map, ({ camera }) => camera.zoom > 10);
+  await when(app.camera, ({ camera }) => camera.zoom > 10);
   assert.equal(await nightAt('2027-01-07T17:00Z', 'day'), false);
   assert.equal(await nightAt('2027-01-07T17:00Z', 'auto'), true);
   assert.equal(await nightAt('2027-07-07T17:00Z', 'night'), true);
@@ -127,28 +117,28 @@ test('the automatic style follows the sun where the map is', async (t) => {
 });
 
 test('sheets lie over a tool without ending it, and a picker always answers', async (t) => {
-  const { map } = await open(t);
-  const { openTool, peek, closeTool, pickPoint } = map.getState();
+  const { tools } = await open(t);
+  const { openTool, peek, closeTool, pickPoint } = tools.actions;
   openTool('incidentEditor');
-  const { tool } = map.getState();
+  const { tool } = tools.getState();
   ['layers', 'place', 'search', 'place'].forEach((name) => peek(name));
-  assert.deepEqual(sheets(map.getState()), ['incidentEditor', 'place']);
+  assert.deepEqual(sheets(tools.getState()), ['incidentEditor', 'place']);
   closeTool();
 
   const picked = pickPoint({});
-  map.getState().peeks[0].params.onPick(B);
+  tools.getState().peeks[0].params.onPick(B);
   assert.equal(await picked, B);
-  assert.equal(map.getState().tool, tool);
+  assert.equal(tools.getState().tool, tool);
   const dropped = pickPoint({});
   openTool('navigate');
   assert.equal(await dropped, null);
-  assert.deepEqual(sheets(map.getState()), ['navigate']);
+  assert.deepEqual(sheets(tools.getState()), ['navigate']);
 });
 
 test('a truncated address file is fetched again, and then serves offline', async (t) => {
   const app = await open(t);
   await when(app.regions, ({ loaded }) => loaded);
-  await app.regions.getState().fetchMissing();
+  await app.regions.actions.fetchMissing();
   const path = await when(
     app.mapData,
     ({ addressFiles, readiness }) => !readiness.busy && addressFiles[0],
@@ -156,7 +146,7 @@ test('a truncated address file is fetched again, and then serves offline', async
   const { entries } = app.device.files;
   entries.set(path, entries.get(path).subarray(0, 40));
 
-  const { keepReady, geocode, nearestAddress } = app.search.getState();
+  const { keepReady, geocode, nearestAddress } = app.search.actions;
   keepReady();
   const local = searchPlaces(
     await when(app.search, (state) => state.books.length && state),
@@ -179,26 +169,27 @@ test('search and its history follow a renamed and a deleted object', async (t) =
   const app = await open(t);
   const found = (text) => when(app.search, (state) => searchPlaces(state, text, A)[0]);
   const recent = () =>
-    recentResults(app.search.getState().recent, app.records.getState().find).map(
+    recentResults(app.search.getState().recent, app.records.actions.find).map(
       ({ record }) => record.name,
     );
-  app.search.getState().keepReady();
-  const { id } = await app.records.getState().save('objects', { name: 'Old dairy', ...A });
-  app.search.getState().remember(await found('dairy'));
-  await app.records.getState().save('objects', { id, name: 'Brewery' });
-  app.search.getState().remember(await found('brewery'));
+  app.search.actions.keepReady();
+  const { id } = await app.records.actions.save('objects', { name: 'Old dairy', ...A });
+  app.search.actions.remember(await found('dairy'));
+  await app.records.actions.save('objects', { id, name: 'Brewery' });
+  app.search.actions.remember(await found('brewery'));
   await app.syncNow();
 
   await app.restart();
   assert.deepEqual(recent(), ['Brewery']);
-  await app.records.getState().remove('objects', id);
+  await app.records.actions.remove('objects', id);
   assert.deepEqual(recent(), []);
 });
 
 test('a first position in the area leads to its streets, unless the map was moved', async (t) => {
   for (const moved of [false, true]) {
     const app = await open(t);
-    const { view, zoomBy } = await when(app.map, (map) => map.placed && map);
+    const { view, zoomBy } = app.camera.actions;
+    await when(app.camera, ({ placed }) => placed);
     if (moved) zoomBy(-1);
     app.device.location.moveTo(B);
     await when(app.position, ({ fix }) => fix);

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import { CENTER, NORTH, openScene, RIVER } from './scene.mjs';
 
 test('one action downloads the required regions, one at a time, by day and by night', async (t) => {
-  const { state, packs, device, downloadOf, running, becomes } = await openScene(t);
+  const { app, state, packs, device, downloadOf, running, becomes } = await openScene(t);
   packs.manual = true;
-  await state().fetchMissing();
+  await app.regions.actions.fetchMissing();
   await running(CENTER);
   assert.deepEqual(
     [CENTER, RIVER, NORTH].map((one) => downloadOf(one).status),
@@ -26,35 +26,35 @@ test('one action downloads the required regions, one at a time, by day and by ni
 });
 
 test('a pause lets the next region go, outlasts a restart and resumes where it was', async (t) => {
-  const { state, packs, downloadOf, running, becomes, restart } = await openScene(t);
+  const { app, packs, downloadOf, running, becomes, restart } = await openScene(t);
   packs.manual = true;
-  await state().fetchMissing();
+  await app.regions.actions.fetchMissing();
   await running(CENTER);
   const name = packs.current();
   packs.report({ completed: 4 });
   packs.manual = false;
-  state().pause(CENTER.id);
+  app.regions.actions.pause(CENTER.id);
   await becomes(RIVER, 'ready');
 
   await restart();
   assert.equal(downloadOf(CENTER).status, 'paused');
   assert.equal(downloadOf(CENTER).progress.bytes, 4e6);
   assert.equal(packs.stored.get(name).completed, 4);
-  await state().download(CENTER.id);
+  await app.regions.actions.download(CENTER.id);
   await becomes(CENTER, 'ready');
 });
 
 test('cancelling and deleting remove a region’s own packs and leave an overlapping one', async (t) => {
-  const { state, packs, downloadOf, running, becomes, until } = await openScene(t);
-  await state().fetchMissing();
+  const { app, packs, downloadOf, running, becomes, until } = await openScene(t);
+  await app.regions.actions.fetchMissing();
   await becomes(RIVER, 'ready');
   packs.manual = true;
-  await state().download(NORTH.id);
+  await app.regions.actions.download(NORTH.id);
   await running(NORTH);
 
-  state().remove(CENTER.id);
+  app.regions.actions.remove(CENTER.id);
   await until(() => packs.stored.size === 3);
-  state().remove(NORTH.id);
+  app.regions.actions.remove(NORTH.id);
   await until(() => packs.stored.size === 2);
   assert.ok([...packs.stored.keys()].every((name) => name.startsWith(RIVER.id)));
   assert.deepEqual(
@@ -64,31 +64,32 @@ test('cancelling and deleting remove a region’s own packs and leave an overlap
 });
 
 test('storage below the size plus 10% blocks a download and names both figures', async (t) => {
-  const { state, device, downloadOf, becomes } = await openScene(t);
+  const { app, device, downloadOf, becomes } = await openScene(t);
   const neededBytes = CENTER.sizeMb * 1_100_000;
   device.disk.freeBytes = neededBytes - 1;
-  await assert.rejects(state().download(CENTER.id), {
+  await assert.rejects(app.regions.actions.download(CENTER.id), {
     code: 'region_no_room',
     details: { neededMb: neededBytes / 1e6, freeMb: (neededBytes - 100_000) / 1e6 },
   });
   assert.equal(downloadOf(CENTER).status, 'none');
   device.disk.freeBytes = neededBytes;
-  await state().download(CENTER.id);
+  await app.regions.actions.download(CENTER.id);
   await becomes(CENTER, 'ready');
 });
 
 test('regions that fit alone but not together are refused on the device', async (t) => {
-  const { state, change, becomes } = await openScene(t);
+  const { app, change, becomes } = await openScene(t);
   await change(CENTER, { bbox: [8, 50, 8.25, 50.15] });
   await change(NORTH, { bbox: [9, 50, 9.25, 50.15] });
-  await state().download(CENTER.id);
+  await app.regions.actions.download(CENTER.id);
   await becomes(CENTER, 'ready');
-  await assert.rejects(state().download(NORTH.id), { code: 'pack_limit' });
+  await assert.rejects(app.regions.actions.download(NORTH.id), { code: 'pack_limit' });
 });
 
 test('a changed region keeps its old packs until the new ones are whole', async (t) => {
-  const { state, packs, downloadOf, change, becomes, running, until, restart } = await openScene(t);
-  await state().download(CENTER.id);
+  const { app, state, packs, downloadOf, change, becomes, running, until, restart } =
+    await openScene(t);
+  await app.regions.actions.download(CENTER.id);
   await becomes(CENTER, 'ready');
   const old = [...packs.stored.keys()];
   packs.manual = true;
@@ -111,8 +112,8 @@ test('a changed region keeps its old packs until the new ones are whole', async 
 });
 
 test('a region that the organization deletes leaves the device', async (t) => {
-  const { state, packs, change, becomes, until } = await openScene(t);
-  await state().download(CENTER.id);
+  const { app, state, packs, change, becomes, until } = await openScene(t);
+  await app.regions.actions.download(CENTER.id);
   await becomes(CENTER, 'ready');
   await change(CENTER, { deleted: true });
   await until(() => packs.stored.size === 0);
@@ -120,12 +121,12 @@ test('a region that the organization deletes leaves the device', async (t) => {
 });
 
 test('a build without a token lists the regions and never asks for a pack', async (t) => {
-  const { state, packs } = await openScene(t, { mapStyles: null });
+  const { app, state, packs } = await openScene(t, { mapStyles: null });
   assert.ok(state().loaded);
   assert.deepEqual(
     state().list.map(({ name }) => name),
     ['Center', 'River', 'North'],
   );
-  await assert.rejects(state().download(CENTER.id), { code: 'no_map_token' });
+  await assert.rejects(app.regions.actions.download(CENTER.id), { code: 'no_map_token' });
   assert.ok(packs.calls.every(([method]) => method === 'removeAll'));
 });

@@ -5,7 +5,7 @@ import { CENTER, openScene, RIVER } from './scene.mjs';
 async function openMidDownload(t) {
   const scene = await openScene(t);
   scene.packs.manual = true;
-  await scene.state().download(CENTER.id);
+  await scene.app.regions.actions.download(CENTER.id);
   await scene.running(CENTER);
   scene.packs.report({ completed: 4 });
   return scene;
@@ -19,7 +19,7 @@ async function failWith(t, fault) {
   packs.manual = true;
   packs.start = (...values) => start(...values).then(() => packs.manual && fault(scene));
   t.mock.timers.enable({ apis: ['setTimeout'] });
-  await scene.state().download(CENTER.id);
+  await scene.app.regions.actions.download(CENTER.id);
   await scene.becomes(CENTER, 'failed', 1000);
   t.mock.timers.reset();
   return scene;
@@ -27,7 +27,7 @@ async function failWith(t, fault) {
 
 async function openReady(t) {
   const scene = await openScene(t);
-  await scene.state().fetchMissing();
+  await scene.app.regions.actions.fetchMissing();
   await scene.becomes(RIVER, 'ready');
   await scene.connect(false);
   return scene;
@@ -112,19 +112,19 @@ test('damaged records cost no map', async (t) => {
 });
 
 test('packs that cannot be read are not called ready, nor thrown away', async (t) => {
-  const { state, packs, downloadOf, restart, becomes } = await openReady(t);
+  const { app, packs, downloadOf, restart, becomes } = await openReady(t);
   const names = t.mock.method(packs, 'names', () => Promise.reject(new Error('Locked')));
   await restart();
   assert.equal(downloadOf(CENTER).problem.code, 'packs_unreadable');
   names.mock.restore();
-  await state().download(CENTER.id);
+  await app.regions.actions.download(CENTER.id);
   await becomes(CENTER, 'ready');
   assert.equal(packs.stored.size, 4);
 });
 
 test('signing out in the middle of a download leaves no pack', async (t) => {
   const { app, packs, until, device } = await openMidDownload(t);
-  await app.session.getState().signOut();
+  await app.session.actions.signOut();
   await until(() => !device.keepAwake.held());
   assert.equal(packs.stored.size, 0);
 });

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as turn } from 'node:timers/promises';
 import { region } from '../../../domain/schemas/regions.js';
-import { createRegionStores } from '../../../src/stores/regions/index.js';
 import { createMemoryBackend } from '../../backend/index.js';
 import { createFakeDevice } from '../../fakes/index.js';
 import { openApp, when } from '../support/index.mjs';
@@ -44,7 +43,6 @@ export async function openScene(t, config) {
   const app = await openApp(t, {
     device,
     as: { login: ACCOUNT.username, ...ACCOUNT },
-    areas: [createRegionStores],
   });
   const state = () => app.regions.getState();
   const downloadOf = ({ id }) => state().downloads[id];

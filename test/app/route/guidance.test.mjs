@@ -19,7 +19,7 @@ const routeRequests = (app) =>
 
 function setOut(app, to, status = 'guiding') {
   app.device.location.moveTo(at.A);
-  stateOf(app).start({ kind: 'pin', title: 'Fire', ...to });
+  app.guidance.actions.start({ kind: 'pin', title: 'Fire', ...to });
   return reaches(app, status);
 }
 
@@ -49,12 +49,12 @@ test('offline, it speaks each turn twice, announces the arrival and lets the scr
 
 test('it speaks German and US units, and nothing when muted', async (t) => {
   const app = await openDevice(t, member, regionIds);
-  app.settings.getState().change({ language: 'de', units: 'us' });
+  app.settings.actions.change({ language: 'de', units: 'us' });
   await setOut(app, at.G);
   assert.deepEqual(app.device.speech.spoken.splice(0), [
     { text: 'In 0,2 Meilen rechts abbiegen, auf Mill Lane', language: 'de' },
   ]);
-  app.settings.getState().change({ muted: true });
+  app.settings.actions.change({ muted: true });
   await drive(app, 'ABEFG');
   assert.deepEqual([stateOf(app).status, heard(app)], ['arrived', []]);
 });
@@ -73,7 +73,7 @@ test('it reroutes after a missed turn or for another vehicle, but not for one st
 
   await setOut(app, at.G);
   assert.equal(nextStreet(stateOf(app)), 'Mill Lane');
-  app.settings.getState().change({ vehicle: { heightM: 3.8, widthM: 2.5, weightT: 18 } });
+  app.settings.actions.change({ vehicle: { heightM: 3.8, widthM: 2.5, weightT: 18 } });
   await when(app.guidance, (state) => nextStreet(state) === 'Church Way');
   assert.deepEqual(routeRequests(app), []);
 });
@@ -123,7 +123,7 @@ test('a server that stalls holds nothing up, and its answer after the end is dro
   await setOut(app, at.G, 'planning');
   const answer = await asked;
   assert.equal(routeLayer(stateOf(app), false).sources['route-direct'].data.features.length, 1);
-  stateOf(app).end();
+  app.guidance.actions.end();
   await answer();
   await drive(app, 'AB');
   assert.deepEqual(
@@ -134,9 +134,9 @@ test('a server that stalls holds nothing up, and its answer after the end is dro
 
 test('without a position it plans silently from a chosen start, until there is one', async (t) => {
   const app = await openDevice(t, member, regionIds);
-  stateOf(app).start(at.G);
+  app.guidance.actions.start(at.G);
   assert.equal(stateOf(app).status, 'locating');
-  stateOf(app).startFrom(at.E);
+  app.guidance.actions.startFrom(at.E);
   await reaches(app, 'guiding');
   assert.deepEqual([Math.round(stateOf(app).route.distanceM), heard(app)], [800, []]);
 
@@ -148,8 +148,8 @@ test('without a position it plans silently from a chosen start, until there is o
 test('it warns of danger circles and plumes as they are drawn, and follows a moved incident', async (t) => {
   const brigade = await equipOrganization();
   const app = await openDevice(t, brigade.commander, brigade.regionIds);
-  const { save } = app.records.getState();
-  const { id: incidentId } = await app.incident.getState().create({ title: 'Leak', ...at.G });
+  const { save } = app.records.actions;
+  const { id: incidentId } = await app.incident.actions.create({ title: 'Leak', ...at.G });
   await setOut(app, at.G);
   heard(app);
 
@@ -184,6 +184,6 @@ test('it warns of danger circles and plumes as they are drawn, and follows a mov
 
   await save('incidents', { id: incidentId, ...at.A });
   await when(app.guidance, ({ route }) => route?.maneuvers.at(-1).street === 'High Street');
-  await app.incident.getState().close(incidentId);
+  await app.incident.actions.close(incidentId);
   assert.deepEqual([stateOf(app).status, stateOf(app).warnings], ['guiding', []]);
 });

@@ -23,27 +23,27 @@ test('roads and addresses come with a region, outlast a restart and go with it',
   await app.restart();
   await settled(app, 1);
   assert.deepEqual(
-    [(await stateOf(app).graphs()).length, stateOf(app).addressFiles.length],
+    [(await app.mapData.actions.graphs()).length, stateOf(app).addressFiles.length],
     [1, 1],
   );
 
-  app.regions.getState().remove(townId);
+  app.regions.actions.remove(townId);
   await when(app.mapData, ({ roadFiles }) => roadFiles.length === 0);
-  assert.deepEqual([filesUnder(app, 'mapData/'), await stateOf(app).graphs()], [[], []]);
+  assert.deepEqual([filesUnder(app, 'mapData/'), await app.mapData.actions.graphs()], [[], []]);
 });
 
 test('the old roads serve while newer ones do not fit, and are replaced when they do', async (t) => {
   const app = await openDevice(t, member, [townId]);
-  const [old] = await stateOf(app).graphs();
+  const [old] = await app.mapData.actions.graphs();
   app.device.disk.freeBytes = 0;
   await loadTown(admin);
   assert.equal((await settled(app, 0)).problem, 'storage_full');
-  assert.deepEqual(await stateOf(app).graphs(), [old]);
+  assert.deepEqual(await app.mapData.actions.graphs(), [old]);
 
   app.device.disk.freeBytes = 1e9;
-  await stateOf(app).fetchMissing();
-  const editions = (await stateOf(app).graphs()).map(({ edition }) => edition);
-  assert.deepEqual(editions, [app.records.getState().find('mapData', townId).edition]);
+  await app.mapData.actions.fetchMissing();
+  const editions = (await app.mapData.actions.graphs()).map(({ edition }) => edition);
+  assert.deepEqual(editions, [app.records.actions.find('mapData', townId).edition]);
   assert.deepEqual(
     [filesUnder(app, 'mapData/').length, stateOf(app).readiness.problem],
     [2, undefined],
@@ -63,13 +63,13 @@ test('a truncated or altered file is not ready, and is fetched again', async (t)
     network.setConnected(false);
     files.entries.set(path, damaged);
     await app.restart();
-    await stateOf(app).fetchMissing();
-    assert.deepEqual(await stateOf(app).graphs(), []);
+    await app.mapData.actions.fetchMissing();
+    assert.deepEqual(await app.mapData.actions.graphs(), []);
     await settled(app, 0);
 
     network.setConnected(true);
     await settled(app, 1);
-    assert.equal((await stateOf(app).graphs()).length, 1);
+    assert.equal((await app.mapData.actions.graphs()).length, 1);
   }
 });
 
@@ -81,7 +81,7 @@ test('a download that is cut off goes on when the connection returns', async (t)
     if (url.includes('/addresses')) Object.assign(network, { fetch }).setConnected(false);
     return fetch(url, options);
   };
-  await app.regions.getState().download(townId);
+  await app.regions.actions.download(townId);
   await when(app.mapData, ({ readiness }) => readiness.total === 1 && !readiness.busy);
   assert.deepEqual([stateOf(app).readiness.present, stateOf(app).addressFiles], [0, []]);
   network.setConnected(true);
@@ -99,7 +99,7 @@ test('an admin’s file is judged before it is sent, and no copy of it stays', a
   const { picker, network } = app.device;
   async function send(file) {
     picker.offer(file);
-    await app.mapUpload.getState().send((await picker.pick({}))[0]);
+    await app.mapUpload.actions.send((await picker.pick({}))[0]);
   }
 
   const content = writePbf(town);

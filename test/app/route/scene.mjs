@@ -4,10 +4,6 @@ import { jobsDone, makeOrganization, startBackend } from '../../../backend/test/
 import { writePbf } from '../../../dev/town/writePbf.mjs';
 import { bboxOf, bearingDeg, growBbox } from '../../../domain/geo.js';
 import { lengthOf, pointAlong } from '../../../domain/routing/lines.js';
-import { createIncidentStores } from '../../../src/stores/incidents/index.js';
-import { createMapStores } from '../../../src/stores/map/index.js';
-import { createRegionStores } from '../../../src/stores/regions/index.js';
-import { createRouteStores } from '../../../src/stores/route/index.js';
 import { drawRoads } from '../../support/roads.mjs';
 import { openApp, when } from '../support/index.mjs';
 
@@ -66,9 +62,8 @@ export const settled = (app, present) =>
 
 /** A signed-in device that holds the regions `regionIds`. */
 export async function openDevice(t, as, regionIds = [], device) {
-  const areas = [createMapStores, createRegionStores, createIncidentStores, createRouteStores];
-  const app = await openApp(t, { backend, as, areas, device });
-  for (const id of regionIds) await app.regions.getState().download(id);
+  const app = await openApp(t, { backend, as, device });
+  for (const id of regionIds) await app.regions.actions.download(id);
   if (regionIds.length > 0) await settled(app, regionIds.length);
   return app;
 }

@@ -1,4 +1,4 @@
-import { createCore } from '../../../src/stores/core.js';
+import { createCore } from '../../../src/stores/wiring.js';
 import { createFakeDevice } from '../../fakes/index.js';
 
 const PATIENCE_MS = 30_000;
@@ -35,13 +35,11 @@ export const filesUnder = ({ device }, start) =>
 
 /**
  * Starts the app's real core on a fake device, and stops it when the test `t` ends. With `as`, it
- * is signed in and synced. `areas` are the `create…Stores` functions to run, in their order.
+ * is signed in and synced.
  * The result has the services of the core and of the open account, also after a `restart()`.
  */
-export async function openApp(t, { backend, as, areas = [], device: given }) {
+export async function openApp(t, { backend, as, device: given }) {
   const device = given ?? createFakeDevice({ config: { backendUrl: backend.url } });
-  const withAreas = (account) =>
-    areas.reduce((all, create) => ({ ...all, ...create(all) }), account);
   let core;
   let stop;
   const session = () => core.session.getState();
@@ -53,24 +51,24 @@ export async function openApp(t, { backend, as, areas = [], device: given }) {
     /** Ends the app and starts it again. Resolves when the stored records have been read. */
     async restart({ unlock = true } = {}) {
       stop?.();
-      core = createCore(device, withAreas);
+      core = createCore(device);
       stop = core.start();
       await when(core.session, ({ status }) => status !== 'starting');
       const { account } = session();
-      if (unlock && session().status === 'locked') await session().unlock();
+      if (unlock && session().status === 'locked') await core.session.actions.unlock();
       if (account)
         await when(account.records, ({ loaded }) => Object.values(loaded).every(Boolean));
     },
 
     async signIn({ login, password }) {
-      await session().signIn({ login, password });
+      await core.session.actions.signIn({ login, password });
       await controls.syncNow();
     },
 
     /** Pushes and pulls to the end, and throws if that fails. */
     async syncNow() {
       const { sync } = session().account;
-      if (!(await sync.getState().syncNow()))
+      if (!(await sync.actions.syncNow()))
         throw new Error(`${sync.getState().problem}; last logged: ${core.log.lines()[0]?.message}`);
     },
   };
@@ -79,6 +77,6 @@ export async function openApp(t, { backend, as, areas = [], device: given }) {
   await controls.restart();
   if (as) await controls.signIn(as);
   return new Proxy(controls, {
-    get: (own, name) => own[name] ?? (session().account ?? core)[name],
+    get: (own, name) => own[name] ?? session().account?.[name] ?? core[name],
   });
 }

@@ -1,5 +1,5 @@
 import { Card, Notice, Row, Screen } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useConnection, useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { AREAS } from './areas.js';
 import { CountTiles } from './CountTiles.js';
@@ -10,8 +10,8 @@ const ON_THE_SERVER = ['mapData', 'keys', 'feeds', 'record'];
 
 export function AdminHomeScreen({ navigation }) {
   const { t } = useText();
-  const organization = useAppStore('session', (session) => session.organization);
-  const online = useAppStore('connection', (connection) => connection.online);
+  const organization = useSession((session) => session.organization);
+  const online = useConnection((connection) => connection.online);
   const counts = useCounts();
   return (
     <Screen title={t('admin.title')} subtitle={organization?.name}>

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { usePrefs, useRecords } from '../../../context/stores.js';
 import { useServerData } from '../useServerData.js';
 
 const COUNTED = ['regions', 'mapData', 'hydrants', 'objects', 'documents', 'incidents'];
@@ -8,7 +8,7 @@ const LAST_USER_COUNT = 'activeUsers';
 
 /** Accounts are not synced, so the server's last count serves while there is no connection. */
 function useUserCount() {
-  const { prefs } = useServices();
+  const prefs = usePrefs();
   const count = useServerData('/admin/users').data?.users.filter(({ active }) => active).length;
   useEffect(() => {
     if (count) prefs.set(LAST_USER_COUNT, count);
@@ -24,8 +24,7 @@ const countIn = (records, name) =>
 
 /** How many of each thing the organization has, or null where that is not known yet. */
 export function useCounts() {
-  const synced = useAppStore(
-    'records',
+  const synced = useRecords(
     useShallow((records) =>
       Object.fromEntries(COUNTED.map((name) => [name, countIn(records, name)])),
     ),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { KEY_KINDS, newKey } from '../../../../domain/schemas/accounts.js';
 import { Screen, useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useApi } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { AwaitingServer, OutdatedNotice } from '../ServerState.js';
 import { useServerData } from '../useServerData.js';
@@ -10,7 +10,7 @@ import { KeyCard } from './KeyCard.js';
 
 export function IntakeKeysScreen() {
   const { t } = useText();
-  const { api } = useServices();
+  const api = useApi();
   const dialogs = useDialogs();
   const server = useServerData('/admin/keys');
   const [issued, setIssued] = useState(null);

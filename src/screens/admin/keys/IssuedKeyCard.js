@@ -11,7 +11,7 @@ import {
   Text,
   useDialogs,
 } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useDevice } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { SCRATCH, shareAsFile } from '../../../services/storage/scratch.js';
 
@@ -21,7 +21,7 @@ const SHARED_FILE = 'cordon-key.txt';
 /** A new key's secret, which the server tells only once, with what the other system needs to know. */
 export function IssuedKeyCard({ issued, onDone }) {
   const { t } = useText();
-  const { device } = useServices();
+  const device = useDevice();
   const dialogs = useDialogs();
   const facts = [
     [t('admin.keys.secret'), issued.secret],

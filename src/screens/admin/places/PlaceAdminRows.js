@@ -1,13 +1,19 @@
 import pick from 'lodash/pick.js';
 import { Card, Row, useDialogs } from '../../../components/index.js';
-import { useAppStore, useHasRole, useServices } from '../../../context/services.js';
+import {
+  useDevice,
+  useHasRole,
+  useRecordActions,
+  useRecord,
+  useToolActions,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { COLLECTION_OF } from '../../../services/map/place.js';
 
 function PinRows({ place }) {
   const { t } = useText();
-  const { map } = useServices();
-  const add = (collection) => () => map.getState().openTool('editPlace', { collection, at: place });
+  const toolActions = useToolActions();
+  const add = (collection) => () => toolActions.openTool('editPlace', { collection, at: place });
   return (
     <>
       <Row icon="water" title={t('placeEditor.addHydrant')} onPress={add('hydrants')} />
@@ -18,16 +24,17 @@ function PinRows({ place }) {
 
 function RecordRows({ collection, id }) {
   const { t } = useText();
-  const { device, map, records } = useServices();
+  const device = useDevice();
+  const toolActions = useToolActions();
+  const recordActions = useRecordActions();
   const dialogs = useDialogs();
-  const defect = useAppStore('records', (all) => all.find(collection, id)?.status === 'defect');
-  const save = (fields) =>
-    dialogs.attempt(() => records.getState().save(collection, { ...fields, id }));
+  const defect = useRecord(collection, id)?.status === 'defect';
+  const save = (fields) => dialogs.attempt(() => recordActions.save(collection, { ...fields, id }));
 
   async function change(fields, message) {
     const before = {
       deleted: false,
-      ...pick(records.getState().find(collection, id), Object.keys(fields)),
+      ...pick(recordActions.find(collection, id), Object.keys(fields)),
     };
     if (!(await save(fields))) return;
     device.haptics.success();
@@ -35,13 +42,13 @@ function RecordRows({ collection, id }) {
   }
 
   async function move() {
-    const initial = records.getState().find(collection, id);
-    const spot = await map.getState().pickPoint({ title: t('placeEditor.move'), initial });
+    const initial = recordActions.find(collection, id);
+    const spot = await toolActions.pickPoint({ title: t('placeEditor.move'), initial });
     if (spot) await change(pick(spot, 'lat', 'lon'), 'placeEditor.moved');
   }
 
   function remove() {
-    map.getState().closeTool();
+    toolActions.closeTool();
     return change({ deleted: true }, 'placeEditor.deleted');
   }
 
@@ -58,7 +65,7 @@ function RecordRows({ collection, id }) {
       <Row
         icon="create"
         title={t(`placeEditor.${collection}.edit`)}
-        onPress={() => map.getState().openTool('editPlace', { collection, id })}
+        onPress={() => toolActions.openTool('editPlace', { collection, id })}
       />
       <Row icon="move" title={t('placeEditor.move')} onPress={move} />
       <Row icon="trash" tone="danger" title={t('common.delete')} trailing={null} onPress={remove} />

@@ -13,7 +13,7 @@ import {
   SearchField,
   useDialogs,
 } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useDevice, useRecordStore, useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { shareList } from '../../../services/lists/shareList.js';
 import { KIND_OF, recordLook, recordPlace } from '../../../services/map/place.js';
@@ -58,12 +58,13 @@ export function PlaceListScreen({
   },
 }) {
   const { t, format } = useText();
-  const services = useServices();
+  const device = useDevice();
+  const recordStore = useRecordStore();
   const dialogs = useDialogs();
   const showOnMap = useShowOnMap();
   const importList = useListImport();
-  const places = useAppStore('records', (records) => records[collection]);
-  const loaded = useAppStore('records', (records) => records.loaded[collection]);
+  const places = useRecords((records) => records[collection]);
+  const loaded = useRecords((records) => records.loaded[collection]);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const rows = useMemo(() => listed(collection, places, query), [collection, places, query]);
@@ -71,7 +72,7 @@ export function PlaceListScreen({
 
   const pickList = () =>
     dialogs.attempt(async () => {
-      const [file] = await services.device.picker.pick({ multiple: false });
+      const [file] = await device.picker.pick({ multiple: false });
       if (file) await importList(file, collection);
     });
 
@@ -84,7 +85,12 @@ export function PlaceListScreen({
     const chosen = await dialogs.choose({ title: t('placeList.export'), options });
     if (chosen)
       await dialogs.attempt(() =>
-        shareList(services, { collection, format: chosen, title: words('title') }),
+        shareList(device, {
+          collection,
+          records: recordStore.getState()[collection],
+          format: chosen,
+          title: words('title'),
+        }),
       );
   }
 

@@ -8,14 +8,14 @@ import {
   space,
   useBusy,
 } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useApi } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { EntryRow } from './EntryRow.js';
 
 /** The record by day, from its `newest` page back as far as the reader asks. */
 export function EntryList({ newest }) {
   const { t, format } = useText();
-  const { api } = useServices();
+  const api = useApi();
   const [{ entries, more }, setRecord] = useState(newest);
   const [busy, whileBusy] = useBusy();
   const dayAt = (index) => entries[index] && format.date(entries[index].at);

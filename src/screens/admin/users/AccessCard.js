@@ -1,6 +1,6 @@
 import { password as passwordSchema } from '../../../../domain/schemas/accounts.js';
 import { Card, Row, useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useApi, useDevice, useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { suggestPassword } from './suggestPassword.js';
 import { AS_TYPED } from './UserFields.js';
@@ -8,7 +8,9 @@ import { AS_TYPED } from './UserFields.js';
 /** What an admin does to an account at once, without saving the form. */
 export function AccessCard({ user, onChanged }) {
   const { t, format } = useText();
-  const { api, device, user: me } = useServices();
+  const api = useApi();
+  const device = useDevice();
+  const me = useSession(({ user }) => user);
   const dialogs = useDialogs();
   const { id, username, displayName: name, active, lastSyncAt } = user;
   const send = (fields) => dialogs.attempt(() => api.patch(`/admin/users/${id}`, fields));

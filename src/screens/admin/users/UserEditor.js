@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { newUser, userProfile } from '../../../../domain/schemas/accounts.js';
 import { Button, space, useDialogs, useSchemaForm } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useApi, useDevice } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { AccessCard } from './AccessCard.js';
 import { suggestPassword } from './suggestPassword.js';
@@ -14,7 +14,8 @@ const BLANK = { displayName: '', username: '', email: '', role: 'member' };
 /** Creates an account or, given a `user`, changes that one. */
 export function UserEditor({ user, onDirty, onSaved, onAccessChanged }) {
   const { t, format } = useText();
-  const { api, device } = useServices();
+  const api = useApi();
+  const device = useDevice();
   const dialogs = useDialogs();
   const [initial] = useState(() =>
     user

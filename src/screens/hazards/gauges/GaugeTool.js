@@ -1,5 +1,5 @@
 import { Sheet } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { GaugeDetail } from './GaugeDetail.js';
 import { GaugeGone } from './GaugeGone.js';
@@ -8,7 +8,7 @@ import { useGauge } from './useGauges.js';
 export function GaugeTool({ id }) {
   const { t } = useText();
   const gauge = useGauge(id);
-  const closeTool = useAppStore('map', (map) => map.closeTool);
+  const { closeTool } = useToolActions();
   return (
     <Sheet
       title={gauge?.name ?? t('hazards.layer.gauges')}

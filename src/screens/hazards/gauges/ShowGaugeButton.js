@@ -1,17 +1,27 @@
 import { Button } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import {
+  useCameraActions,
+  useLayerSwitchActions,
+  useToolActions,
+  useToolStore,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { topTool } from '../../../stores/map/tools.js';
 import { useShowOnMap } from '../../map/useShowOnMap.js';
 
 export function ShowGaugeButton({ gauge: { lat, lon } }) {
   const { t } = useText();
-  const { map } = useServices();
+  const toolActions = useToolActions();
+  const layerSwitchActions = useLayerSwitchActions();
+  const cameraActions = useCameraActions();
+  const toolStore = useToolStore();
   const showOnMap = useShowOnMap();
 
   function show() {
-    const { closeTool, setLayer, moveTo } = map.getState();
-    if (topTool(map.getState())?.name === 'layers') closeTool();
+    const { closeTool } = toolActions;
+    const { setLayer } = layerSwitchActions;
+    const { moveTo } = cameraActions;
+    if (topTool(toolStore.getState())?.name === 'layers') closeTool();
     setLayer('gauges', true);
     moveTo({ center: { lat, lon }, zoom: 14 });
     showOnMap();

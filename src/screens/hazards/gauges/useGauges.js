@@ -1,16 +1,15 @@
 import sortBy from 'lodash/sortBy.js';
 import { useMemo, useState } from 'react';
 import { bearingDeg, distanceM } from '../../../../domain/geo.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useGaugeFeed, useHazardViewActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { siteOf } from '../../../services/hazards/focus.js';
 
 /** The gauges, nearest to the `site` first, each with how far `away` it is in words. */
 export function useGauges() {
   const { format } = useText();
-  const services = useServices();
-  const [site] = useState(() => siteOf(services));
-  const data = useAppStore('gauges', (feed) => feed.data);
+  const { currentSite } = useHazardViewActions();
+  const [site] = useState(currentSite);
+  const data = useGaugeFeed((feed) => feed.data);
   const gauges = useMemo(
     () =>
       sortBy(data, (gauge) => distanceM(site, gauge)).map((gauge) => ({

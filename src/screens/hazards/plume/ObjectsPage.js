@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { isSensitive } from '../../../../domain/hazards/exposure.js';
 import { Card, Notice, Row, Text } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { objectPlace } from '../../../services/map/place.js';
 
@@ -9,7 +9,7 @@ const AT_A_TIME = 20;
 
 function Zone({ title, entries }) {
   const { t, format } = useText();
-  const peek = useAppStore('map', (map) => map.peek);
+  const { peek } = useToolActions();
   const [count, setCount] = useState(AT_A_TIME);
   return (
     <Card title={`${title} · ${format.number(entries.length)}`}>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatPoint } from '../../../../domain/coordinates.js';
 import { aeglMgM3, GASES } from '../../../../domain/hazards/gases.js';
 import { Button, space, target, Text, useDialogs } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { limitValues } from '../../../services/hazards/plumeForm.js';
 import { FieldRow, NumberField } from './NumberFields.js';
@@ -11,7 +11,7 @@ export function SourcePage({ form }) {
   const text = useText();
   const { t } = text;
   const dialogs = useDialogs();
-  const pickPoint = useAppStore('map', (map) => map.pickPoint);
+  const { pickPoint } = useToolActions();
   const { lat, lon } = form.values;
   const gas = form.values.gas ?? 'other';
 

@@ -1,6 +1,6 @@
 import { incident as incidentSchema } from '../../../../domain/schemas/incidents.js';
 import { useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useIncidentActions, useIncidentStore } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useOpenIncidents } from '../../incidents/useOpenIncidents.js';
 
@@ -11,7 +11,8 @@ import { useOpenIncidents } from '../../incidents/useOpenIncidents.js';
 export function useIncidentFor() {
   const { t } = useText();
   const dialogs = useDialogs();
-  const { incident } = useServices();
+  const incidentActions = useIncidentActions();
+  const incident = useIncidentStore();
   const open = useOpenIncidents();
 
   async function createAt({ lat, lon }) {
@@ -22,11 +23,12 @@ export function useIncidentFor() {
       initial: t('plume.incidentTitle'),
       schema: incidentSchema.shape.title,
     });
-    return title && (await incident.getState().create({ title, lat, lon })).id;
+    return title && (await incidentActions.create({ title, lat, lon })).id;
   }
 
   return async function incidentFor(run) {
-    const { active, activate } = incident.getState();
+    const { active } = incident.getState();
+    const { activate } = incidentActions;
     if (active) return active.id;
     if (!open.length) return createAt(run);
     const options = [

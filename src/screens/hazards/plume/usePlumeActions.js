@@ -1,7 +1,13 @@
 import compact from 'lodash/compact.js';
 import { useState } from 'react';
 import { useDialogs } from '../../../components/index.js';
-import { useHasRole, useServices } from '../../../context/services.js';
+import {
+  useCameraActions,
+  useDevice,
+  useHasRole,
+  useRecordActions,
+  useToolActions,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
 import { useIncidentFor } from './useIncidentFor.js';
@@ -10,8 +16,10 @@ import { useIncidentFor } from './useIncidentFor.js';
 export function usePlumeActions({ id, incidentId }) {
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const { device, map, records } = useServices();
-  const { openTool, closeTool, focus } = map.getState();
+  const device = useDevice();
+  const recordActions = useRecordActions();
+  const { openTool, closeTool } = useToolActions();
+  const { focus } = useCameraActions();
   const commands = useHasRole('commander');
   const incidentFor = useIncidentFor();
   const runs = usePlumeRuns();
@@ -26,15 +34,15 @@ export function usePlumeActions({ id, incidentId }) {
         incidentId: incidentId ?? (await incidentFor(run)),
       };
       if (!fields.incidentId) return;
-      await records.getState().save('plumes', { ...fields, deleted: false });
+      await recordActions.save('plumes', { ...fields, deleted: false });
       device.haptics.success();
       dialogs.toast(t('plume.saved'));
       closeTool();
     });
 
   async function remove() {
-    if (!(await dialogs.attempt(() => records.getState().remove('plumes', id)))) return;
-    const restore = () => records.getState().save('plumes', { id, deleted: false });
+    if (!(await dialogs.attempt(() => recordActions.remove('plumes', id)))) return;
+    const restore = () => recordActions.save('plumes', { id, deleted: false });
     dialogs.toast(t('plume.deleted'), {
       actionLabel: t('common.undo'),
       onAction: () => dialogs.attempt(restore),

@@ -4,7 +4,7 @@ import { objectsByZone } from '../../../../domain/hazards/exposure.js';
 import { isStale } from '../../../../domain/hazards/freshness.js';
 import { suggestStability } from '../../../../domain/hazards/stability.js';
 import { useSchemaForm } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useDevice, useRecords, useWeatherFeed } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import {
   formValuesOf,
@@ -18,8 +18,8 @@ import {
 export function usePlumeForm(start) {
   const text = useText();
   const { units } = text;
-  const { clock } = useServices().device;
-  const weather = useAppStore('weather', (feed) => feed.data);
+  const { clock } = useDevice();
+  const weather = useWeatherFeed((feed) => feed.data);
   const [now] = useState(() => clock.now());
   const [defaults] = useState(() => formValuesOf({ ...windNear(weather, start), ...start }, text));
 
@@ -55,7 +55,7 @@ export function usePlumeForm(start) {
     return { run: result, suggestion: suggest(result.windSpeedMs) };
   }, [schema, values, units, lat, lon, now, cloudPercent]);
 
-  const objects = useAppStore('records', (records) => records.objects);
+  const objects = useRecords((records) => records.objects);
   const zones = useMemo(() => run && objectsByZone(run, objects), [run, objects]);
 
   return {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, colors, space, Tag, Text } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useRecordActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { differencesOf } from '../../../services/incidents/conflictFacts.js';
 
@@ -17,7 +17,7 @@ function Pair({ children: [one, other] }) {
 export function Comparison({ collection, sides }) {
   const text = useText();
   const { t, format } = text;
-  const { find } = useServices().records.getState();
+  const { find } = useRecordActions();
   const edited = sides.map(({ updatedByName, updatedAt }) =>
     [updatedByName, format.dateTime(updatedAt)].filter(Boolean).join('\n'),
   );

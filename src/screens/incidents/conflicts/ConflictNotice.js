@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, Row } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 /** Leads to the review while a conflict waits: any, or one `about` that incident or record. */
 export function ConflictNotice({ about }) {
   const { t } = useText();
   const navigation = useNavigation();
-  const conflicts = useAppStore('records', (records) => records.conflicts).filter(
+  const conflicts = useRecords((records) => records.conflicts).filter(
     (copy) => !about || [copy.incidentId, copy.conflictOf].includes(about),
   );
   if (conflicts.length === 0) return null;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLLECTIONS } from '../../../../domain/collections.js';
 import { Button, ButtonRow, Notice, space, Text } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useRecordActions, useRecord, useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { titleOf } from '../../../services/incidents/conflictFacts.js';
 import { conflictMap } from '../../../services/incidents/conflictLayer.js';
@@ -17,10 +17,10 @@ const SHARE_OF_HEIGHT = 0.32;
 
 function Decision({ copy, sides }) {
   const { t } = useText();
-  const { records } = useServices();
+  const { find, saveMany } = useRecordActions();
   const save = useSave();
-  const allowed = useAppStore('session', ({ user }) => mayWrite(user, copy.collection));
-  const keep = (which) => () => save(() => resolveConflict(records, copy, which));
+  const allowed = useSession(({ user }) => mayWrite(user, copy.collection));
+  const keep = (which) => () => save(() => resolveConflict({ find, saveMany }, copy, which));
   if (!allowed)
     return (
       <Notice
@@ -44,11 +44,8 @@ export function ConflictReview({ copy }) {
   const { height } = useWindowDimensions();
   const look = useSituationLook();
   const { collection, conflictOf, incidentId } = copy;
-  const current = useAppStore('records', ({ find }) => find(collection, conflictOf));
-  const incident = useAppStore(
-    'records',
-    ({ find }) => incidentId && find('incidents', incidentId),
-  );
+  const current = useRecord(collection, conflictOf);
+  const incident = useRecord('incidents', incidentId);
   const sides = useMemo(() => sidesOf(copy, current), [copy, current]);
   const map = useMemo(() => conflictMap(collection, sides, look), [collection, sides, look]);
 

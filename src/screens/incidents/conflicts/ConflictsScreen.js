@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { EmptyState, IconButton, Screen } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { ConflictReview } from './ConflictReview.js';
 
 /** Shows one conflict at a time. Deciding it brings up the next. */
 export function ConflictsScreen({ route }) {
   const { t } = useText();
-  const conflicts = useAppStore('records', (records) => records.conflicts);
-  const loaded = useAppStore('records', (records) => Object.values(records.loaded).every(Boolean));
+  const conflicts = useRecords((records) => records.conflicts);
+  const loaded = useRecords((records) => Object.values(records.loaded).every(Boolean));
   const [place, setPlace] = useState(() =>
     Math.max(
       0,

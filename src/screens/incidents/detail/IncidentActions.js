@@ -1,12 +1,12 @@
 import { Button, ButtonRow, useDialogs } from '../../../components/index.js';
-import { useHasRole, useServices } from '../../../context/services.js';
+import { useHasRole, useIncidentActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useShowOnMap } from '../../map/useShowOnMap.js';
 import { useSave } from '../useSave.js';
 
 export function IncidentActions({ incident: { id, title, status } }) {
   const { t } = useText();
-  const { activate, close, reopen } = useServices().incident.getState();
+  const { activate, close, reopen } = useIncidentActions();
   const dialogs = useDialogs();
   const save = useSave();
   const showOnMap = useShowOnMap();

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Choice, EmptyState, space } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useRecord } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { IncidentLog } from './IncidentLog.js';
 import { IncidentOverview } from './IncidentOverview.js';
 
 export function IncidentDetail({ id }) {
   const { t } = useText();
-  const incident = useAppStore('records', (records) => records.find('incidents', id));
+  const incident = useRecord('incidents', id);
   const [part, setPart] = useState('overview');
   if (!incident || incident.deleted)
     return <EmptyState icon="flame-outline" title={t('incident.gone')} />;

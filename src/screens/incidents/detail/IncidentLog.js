@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { logOf } from '../../../../domain/situation/log.js';
 import { EmptyState, Notice, RowList } from '../../../components/index.js';
-import { useAppStore, useHasRole } from '../../../context/services.js';
+import { useHasRole, useRecords, useSync } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { LogEntry } from './LogEntry.js';
 import { NoteField } from './NoteField.js';
@@ -10,11 +10,10 @@ import { NoteField } from './NoteField.js';
 export function IncidentLog({ incidentId }) {
   const { t } = useText();
   const canCommand = useHasRole('commander');
-  const events = useAppStore('records', (records) => records.events);
-  const notes = useAppStore('records', (records) => records.notes);
-  const loaded = useAppStore('records', (records) => records.loaded.events);
-  const count = useAppStore(
-    'sync',
+  const events = useRecords((records) => records.events);
+  const notes = useRecords((records) => records.notes);
+  const loaded = useRecords((records) => records.loaded.events);
+  const count = useSync(
     ({ waiting }) =>
       waiting.filter(
         ({ collection, id, record }) =>

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { describeEvent } from '../../../../domain/situation/describe.js';
 import { colors, space, Text } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { SyncTag } from '../../settings/SyncTag.js';
 
 /** One line of the log, under its date where that differs from the entry `above`. */
 export function LogEntry({ entry, above }) {
   const text = useText();
-  const ownName = useAppStore('session', ({ user }) => user?.displayName);
+  const ownName = useSession(({ user }) => user?.displayName);
   const day = text.format.date(entry.at);
   const minor = entry.shape && entry.shape !== 'note';
   return (

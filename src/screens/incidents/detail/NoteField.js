@@ -1,6 +1,6 @@
 import { note } from '../../../../domain/schemas/incidents.js';
 import { Field, IconButton } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useNotepad, useNotepadActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useSave } from '../useSave.js';
 
@@ -9,7 +9,8 @@ const MOST = note.shape.text.maxLength;
 export function NoteField({ incidentId }) {
   const { t, format } = useText();
   const save = useSave();
-  const { drafts, type, add } = useAppStore('notepad', (notepad) => notepad);
+  const { drafts } = useNotepad();
+  const { type, add } = useNotepadActions();
   const draft = drafts[incidentId] ?? '';
   const tooLong = draft.trim().length > MOST;
   const ready = draft.trim() !== '' && !tooLong;

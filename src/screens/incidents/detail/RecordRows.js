@@ -1,14 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator } from 'react-native';
 import { Card, colors, Row, useBusy, useDialogs } from '../../../components/index.js';
-import { useHasRole, useServices } from '../../../context/services.js';
+import {
+  useApi,
+  useDevice,
+  useHasRole,
+  useRecordStore,
+  useSyncActions,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { fetchReport, shareSituation } from '../../../services/incidents/incidentFiles.js';
 import { useShowOnMap } from '../../map/useShowOnMap.js';
 
 export function RecordRows({ incident }) {
   const { t, language, units } = useText();
-  const services = useServices();
+  const api = useApi();
+  const device = useDevice();
+  const records = useRecordStore();
+  const { syncNow } = useSyncActions();
   const dialogs = useDialogs();
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
@@ -16,7 +25,7 @@ export function RecordRows({ incident }) {
   const [busy, whileBusy] = useBusy();
 
   async function openReport() {
-    const file = await fetchReport(services, incident, { language, units });
+    const file = await fetchReport({ api, device, syncNow }, incident, { language, units });
     if (navigation.isFocused()) navigation.navigate('Viewer', { file });
   }
 
@@ -39,7 +48,7 @@ export function RecordRows({ incident }) {
         title={t('incident.export')}
         subtitle={t('incident.exportHint')}
         disabled={busy}
-        onPress={() => dialogs.attempt(() => shareSituation(services, incident))}
+        onPress={() => dialogs.attempt(() => shareSituation(device, records.getState(), incident))}
       />
       {canCommand && (
         <Row

@@ -10,7 +10,7 @@ import {
   space,
   useNow,
 } from '../../../components/index.js';
-import { useAppStore, useHasRole } from '../../../context/services.js';
+import { useConnection, useHasRole, useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
 import { IncidentRow } from '../IncidentRow.js';
@@ -21,7 +21,7 @@ const SEARCH_FROM = 8;
 function Nothing({ status, searching, any }) {
   const { t } = useText();
   const canCommand = useHasRole('commander');
-  const loaded = useAppStore('records', (records) => records.loaded.incidents);
+  const loaded = useRecords((records) => records.loaded.incidents);
   if (!loaded) return <EmptyState busy title={t('common.loading')} />;
   if (searching) return <EmptyState icon="search" title={t('incident.noMatch')} />;
   if (any) return <EmptyState icon="flame-outline" title={t(`incident.noneOf.${status}`)} />;
@@ -32,8 +32,8 @@ function Nothing({ status, searching, any }) {
 export function IncidentList({ shownId, onOpen, children }) {
   const { t, format } = useText();
   const now = useNow();
-  const incidents = useAppStore('records', (records) => records.incidents);
-  const online = useAppStore('connection', (connection) => connection.online);
+  const incidents = useRecords((records) => records.incidents);
+  const online = useConnection((connection) => connection.online);
   const [status, setStatus] = useState('active');
   const [query, setQuery] = useState('');
 

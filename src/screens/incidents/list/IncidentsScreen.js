@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, EmptyState, Screen, SplitView } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useAppStore, useHasRole } from '../../../context/services.js';
+import { useHasRole, useIncident } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useShowOnMap } from '../../map/useShowOnMap.js';
 import { IncidentDetail } from '../detail/IncidentDetail.js';
@@ -14,7 +14,7 @@ export function IncidentsScreen() {
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
   const canCommand = useHasRole('commander');
-  const activeId = useAppStore('incident', ({ active }) => active?.id);
+  const activeId = useIncident(({ active }) => active?.id);
   const [shownId, setShownId] = useState(activeId);
 
   const detail = shownId ? (

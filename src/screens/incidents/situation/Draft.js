@@ -1,12 +1,12 @@
 import isEqual from 'lodash/isEqual.js';
 import { useEffect, useState } from 'react';
 import { pointOf } from '../../../../domain/viewport.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useCameraActions, useDrafting } from '../../../context/stores.js';
 import { Outline } from './Outline.js';
 
 /** The map's view in every frame. The store tells of it only when the map rests. */
 function useLiveView() {
-  const { view: read } = useServices().map.getState();
+  const { view: read } = useCameraActions();
   const [view, setView] = useState(read);
   useEffect(() => {
     let frame = requestAnimationFrame(function look() {
@@ -21,8 +21,8 @@ function useLiveView() {
 /** The shape that is being tapped out. It lies over the map, so a new point redraws nothing there. */
 export function Draft() {
   const view = useLiveView();
-  const { kind, points } = useAppStore('sketch', (sketch) => sketch.draft);
-  const color = useAppStore('sketch', (sketch) => sketch.color);
+  const { kind, points } = useDrafting((state) => state.draft);
+  const color = useDrafting((state) => state.color);
   const spots = points.map((point) => pointOf(view, point));
   return (
     <Outline

@@ -2,9 +2,14 @@ import { drawingText } from '../../../../domain/schemas/incidents.js';
 import { describeMeasure } from '../../../../domain/situation/measures.js';
 import { geometryFor } from '../../../../domain/situation/shapes.js';
 import { Button, ButtonRow, Sheet, useDialogs } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import {
+  useDevice,
+  useDrafting,
+  useDraftingActions,
+  useToolActions,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { canFinish } from '../../../stores/incidents/sketch.js';
+import { canFinish } from '../../../stores/incidents/drafting.js';
 import { useMapGestures } from '../../map/useMapGestures.js';
 import { NeedsIncident } from '../NeedsIncident.js';
 import { useSave } from '../useSave.js';
@@ -16,12 +21,21 @@ import { Workbench } from './Workbench.js';
 
 function DrawSheet() {
   const { t } = useText();
-  const { device, map } = useServices();
+  const device = useDevice();
+  const toolActions = useToolActions();
   const dialogs = useDialogs();
   const save = useSave();
   const selectAt = useSelectAt();
-  const sketch = useAppStore('sketch', (state) => state);
-  const { mode, draft, choose, setMode } = sketch;
+  const { mode, draft, radiusM, color: ink } = useDrafting();
+  const {
+    choose,
+    setMode,
+    draw,
+    drawCircle,
+    addVertex: addToDraft,
+    dropDraft,
+    finish,
+  } = useDraftingActions();
   const drafting = draft.points.length > 0;
 
   async function write(at) {
@@ -32,19 +46,19 @@ function DrawSheet() {
       hideLabel: true,
       schema: drawingText.min(1),
     });
-    if (text) await save(() => sketch.draw('text', [at], text));
+    if (text) await save(() => draw('text', [at], text));
   }
 
   function addVertex(at) {
     device.haptics.tap();
-    sketch.addVertex(at);
+    addToDraft(at);
   }
 
   const taps = {
     select: selectAt,
     freehand: selectAt,
     text: write,
-    circle: (at) => save(() => sketch.drawCircle(at)),
+    circle: (at) => save(() => drawCircle(at)),
   };
   const onPress = taps[mode] ?? addVertex;
   // In the middle of a shape, a resting finger is about to move the map.
@@ -52,13 +66,13 @@ function DrawSheet() {
 
   const footer = drafting ? (
     <ButtonRow>
-      <Button grow variant="secondary" label={t('common.discard')} onPress={sketch.dropDraft} />
+      <Button grow variant="secondary" label={t('common.discard')} onPress={dropDraft} />
       <Button
         grow
         icon="checkmark"
         label={t('draw.finish')}
         disabled={!canFinish(draft)}
-        onPress={() => save(sketch.finish)}
+        onPress={() => save(finish)}
       />
     </ButtonRow>
   ) : (
@@ -72,21 +86,16 @@ function DrawSheet() {
         label={t('draw.mode.select')}
         onPress={() => setMode('select')}
       />
-      <Button
-        grow
-        variant="secondary"
-        label={t('common.done')}
-        onPress={map.getState().closeTool}
-      />
+      <Button grow variant="secondary" label={t('common.done')} onPress={toolActions.closeTool} />
     </ButtonRow>
   );
   return (
     <Sheet footer={footer}>
       <ModeBar mode={mode} drafting={drafting} onChange={setMode} />
       {mode === 'circle' ? (
-        <RadiusRow value={sketch.radiusM} onChange={(radiusM) => choose({ radiusM })} />
+        <RadiusRow value={radiusM} onChange={(radiusM) => choose({ radiusM })} />
       ) : (
-        <InkRow value={sketch.color} onChange={(color) => choose({ color })} />
+        <InkRow value={ink} onChange={(color) => choose({ color })} />
       )}
     </Sheet>
   );
@@ -94,8 +103,8 @@ function DrawSheet() {
 
 export function DrawTool() {
   const { t, format } = useText();
-  const mode = useAppStore('sketch', (sketch) => sketch.mode);
-  const draft = useAppStore('sketch', (sketch) => sketch.draft);
+  const mode = useDrafting((state) => state.mode);
+  const draft = useDrafting((state) => state.draft);
   const { kind, points } = draft;
   const measure =
     canFinish(draft) && describeMeasure({ kind, geometry: geometryFor(kind, points) }, format);

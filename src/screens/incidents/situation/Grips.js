@@ -5,7 +5,13 @@ import { bboxContains } from '../../../../domain/geo.js';
 import { dragHandle, handlesOf, withoutVertex } from '../../../../domain/situation/handles.js';
 import { isSymbol } from '../../../../domain/situation/shapes.js';
 import { target } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import {
+  useCamera,
+  useDevice,
+  useDraftingActions,
+  useSituation,
+  useSituationActions,
+} from '../../../context/stores.js';
 import { handlesLayer } from '../../../services/incidents/handlesLayer.js';
 import { ORDER, useMapLayer } from '../../map/useMapLayer.js';
 import { useSave } from '../useSave.js';
@@ -18,12 +24,14 @@ const MOST_LOOSE_SYMBOLS = 30;
 
 /** An invisible spot that takes a finger. The map draws what is under it. */
 const Grip = memo(function Grip({ item, handle, view, onPreview }) {
-  const { device, situation, sketch } = useServices();
+  const device = useDevice();
+  const situationActions = useSituationActions();
+  const draftingActions = useDraftingActions();
   const save = useSave();
   const changeFor = ({ dx, dy }) =>
     dragHandle(item, handle, { x: handle.x + dx, y: handle.y + dy }, view);
-  const apply = (change) => change && save(() => situation.getState().change(item, change));
-  const select = () => sketch.getState().choose({ selectedId: item.id });
+  const apply = (change) => change && save(() => situationActions.change(item, change));
+  const select = () => draftingActions.choose({ selectedId: item.id });
 
   const { gesture } = useDrag({
     onMove: (spot) => onPreview({ ...item, ...changeFor(spot) }),
@@ -50,9 +58,9 @@ const Grip = memo(function Grip({ item, handle, view, onPreview }) {
 /** Lets a finger drag any symbol in view, and the handles of the selected item. */
 export function Grips() {
   const selected = useSelected();
-  const items = useAppStore('situation', (situation) => situation.items);
-  const camera = useAppStore('map', (map) => map.camera);
-  const size = useAppStore('map', (map) => map.size);
+  const items = useSituation((situation) => situation.items);
+  const camera = useCamera((map) => map.camera);
+  const size = useCamera((map) => map.size);
   const [preview, setPreview] = useState(null);
 
   const view = useMemo(() => ({ ...camera, ...size }), [camera, size]);

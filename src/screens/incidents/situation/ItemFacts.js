@@ -3,7 +3,7 @@ import { describeKind } from '../../../../domain/situation/describe.js';
 import { describeMeasure } from '../../../../domain/situation/measures.js';
 import { shapeOf } from '../../../../domain/situation/shapes.js';
 import { Notice, Sheet, space } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { SyncTag } from '../../settings/SyncTag.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
@@ -11,7 +11,7 @@ import { ConflictNotice } from '../conflicts/ConflictNotice.js';
 /** The sheet of a drawing or symbol: what it is, its measure and its sync state. */
 export function ItemFacts({ item, children, ...sheet }) {
   const text = useText();
-  const copy = useAppStore('records', ({ conflicts }) =>
+  const copy = useRecords(({ conflicts }) =>
     conflicts.find(({ conflictOf }) => conflictOf === item.id),
   );
   const [title, ...facts] = [

@@ -11,7 +11,7 @@ import {
   useBackButton,
   useDialogs,
 } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useDraftingActions, useSituationActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useToolShown } from '../../map/toolShown.js';
 import { useMapGestures } from '../../map/useMapGestures.js';
@@ -26,14 +26,15 @@ const TURN_DEG = 15;
 /** Edits the selected item. Its place and shape are changed on the map, by its handles. */
 export function ItemSheet({ item }) {
   const { t } = useText();
-  const { situation, sketch } = useServices();
+  const situationActions = useSituationActions();
+  const draftingActions = useDraftingActions();
   const dialogs = useDialogs();
   const save = useSave();
   const selectAt = useSelectAt();
   const shape = shapeOf(item);
-  const change = (fields) => save(() => situation.getState().change(item, fields));
+  const change = (fields) => save(() => situationActions.change(item, fields));
   const turn = (degrees) => change({ rotationDeg: normalizeDeg(item.rotationDeg + degrees) });
-  const deselect = () => sketch.getState().choose({ selectedId: null });
+  const deselect = () => draftingActions.choose({ selectedId: null });
 
   useMapGestures({ onPress: selectAt, onLongPress: selectAt });
   useBackButton(useToolShown(), deselect);
@@ -62,7 +63,7 @@ export function ItemSheet({ item }) {
         icon="trash"
         tone="danger"
         label={t('common.delete')}
-        onPress={() => save(() => situation.getState().remove(item))}
+        onPress={() => save(() => situationActions.remove(item))}
       />
       <Button grow variant="secondary" icon="pricetag-outline" label={wording} onPress={relabel} />
       <Button grow label={t('common.done')} onPress={deselect} />

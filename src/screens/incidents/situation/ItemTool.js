@@ -1,7 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { describeItem } from '../../../../domain/situation/describe.js';
 import { useDialogs } from '../../../components/index.js';
-import { useHasRole, useServices } from '../../../context/services.js';
+import {
+  useDraftingActions,
+  useDraftingStore,
+  useHasRole,
+  useRecordActions,
+  useSituationActions,
+  useToolActions,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { syncStateOf } from '../../../services/sync/syncState.js';
 import { useToolShown } from '../../map/toolShown.js';
@@ -20,8 +27,11 @@ function ReadOnly({ onClose }) {
 /** An item that was pressed with no editing tool open. It closes when nothing is selected. */
 export function ItemTool({ id }) {
   const text = useText();
-  const { map, records, situation, sketch } = useServices();
-  const { closeTool } = map.getState();
+  const recordActions = useRecordActions();
+  const situationActions = useSituationActions();
+  const draftingActions = useDraftingActions();
+  const draftingStore = useDraftingStore();
+  const { closeTool } = useToolActions();
   const dialogs = useDialogs();
   const save = useSave();
   const shown = useToolShown();
@@ -30,25 +40,25 @@ export function ItemTool({ id }) {
   // The undo button leaves with this tool, so a deletion offers its own.
   const leave = useEffectEvent((lastId) => {
     closeTool();
-    const { find } = records.getState();
+    const { find } = recordActions;
     const item = lastId && (find('symbols', lastId) ?? find('drawings', lastId));
     if (!item?.deleted || syncStateOf(item) !== 'local') return;
     dialogs.toast(text.t('event.removed', { item: describeItem(item, text) }), {
       actionLabel: text.t('common.undo'),
-      onAction: () => save(() => situation.getState().change(item, { deleted: false })),
+      onAction: () => save(() => situationActions.change(item, { deleted: false })),
     });
   });
 
   useEffect(() => {
-    sketch.getState().choose({ selectedId: id });
-  }, [sketch, id]);
+    draftingActions.choose({ selectedId: id });
+  }, [draftingActions, id]);
   useEffect(() => {
     if (!shown) return undefined;
-    if (!sketch.getState().selectedId) return leave();
-    return sketch.subscribe(({ selectedId }, before) => {
+    if (!draftingStore.getState().selectedId) return leave();
+    return draftingStore.subscribe(({ selectedId }, before) => {
       if (before.selectedId && !selectedId) leave(before.selectedId);
     });
-  }, [sketch, shown]);
+  }, [draftingStore, shown]);
 
   return useHasRole('commander') ? <Workbench /> : <ReadOnly onClose={closeTool} />;
 }

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { inkOf } from '../../../../domain/situation/inks.js';
 import { colors } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useMapLook } from '../../../context/stores.js';
 
 /** A line under a moving finger. It is drawn over the map, so the map has nothing to redraw. */
 export function Outline({ spots, color, closed, unfinished }) {
-  const ink = useAppStore('map', ({ night }) => inkOf(color)[night ? 'night' : 'day']);
+  const ink = useMapLook(({ night }) => inkOf(color)[night ? 'night' : 'day']);
   return (
     <View style={styles.over}>
       <Svg width="100%" height="100%">

@@ -1,21 +1,22 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useCameraActions, useDrafting, useDraftingActions } from '../../../context/stores.js';
 import { createPen } from '../../../services/incidents/pen.js';
 import { useSave } from '../useSave.js';
 import { Outline } from './Outline.js';
 
 export function PenSurface() {
-  const { map, sketch } = useServices();
+  const cameraActions = useCameraActions();
+  const draftingActions = useDraftingActions();
   const save = useSave();
-  const color = useAppStore('sketch', (state) => state.color);
+  const color = useDrafting((state) => state.color);
   const [trail, setTrail] = useState([]);
 
   const gesture = useMemo(() => {
-    const pen = createPen(map, {
+    const pen = createPen(cameraActions, {
       onTrail: setTrail,
-      onStroke: (points) => save(() => sketch.getState().draw('freehand', points)),
+      onStroke: (points) => save(() => draftingActions.draw('freehand', points)),
     });
     return Gesture.Pan()
       .runOnJS(true)
@@ -23,7 +24,7 @@ export function PenSurface() {
       .onTouchesDown(({ allTouches }) => pen.down(allTouches))
       .onTouchesMove(({ allTouches }) => pen.move(allTouches))
       .onFinalize(() => pen.lift());
-  }, [map, sketch, save]);
+  }, [cameraActions, draftingActions, save]);
 
   return (
     <>

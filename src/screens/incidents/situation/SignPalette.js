@@ -5,7 +5,12 @@ import { tacticalSymbol } from '../../../../domain/schemas/incidents.js';
 import { SIGN_GROUPS } from '../../../../domain/situation/signs.js';
 import { Button, Field, Sheet, space } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import {
+  useCameraActions,
+  useDrafting,
+  useDraftingActions,
+  useToolActions,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useMapGestures } from '../../map/useMapGestures.js';
 import { useSave } from '../useSave.js';
@@ -22,13 +27,15 @@ const MOST_LETTERS = tacticalSymbol.shape.label.unwrap().maxLength;
 /** The signs come in pages and never scroll, so a drag in any direction picks one up. */
 export const SignPalette = memo(function SignPalette({ onCarry }) {
   const { t } = useText();
-  const { map } = useServices();
+  const cameraActions = useCameraActions();
+  const toolActions = useToolActions();
   const { wide } = useAppearance();
   const tall = useWindowDimensions().height >= TALL_FROM;
   const save = useSave();
   const palette = useRef(null);
   const selectAt = useSelectAt();
-  const { sign, label, choose, place } = useAppStore('sketch', (sketch) => sketch);
+  const { sign, label } = useDrafting();
+  const { choose, place } = useDraftingActions();
   const [{ group, page }, setShown] = useState({ group: 'vehicles', page: 0 });
 
   const rowCount = tall ? (wide ? 4 : 2) : 1;
@@ -44,7 +51,7 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
   const drop = (code, spot) =>
     palette.current.measureInWindow((left, top, width) => {
       const onMap = spot.y < top - space.md || spot.x > left + width + space.md;
-      if (onMap) put(code, map.getState().coordinateAt(spot));
+      if (onMap) put(code, cameraActions.coordinateAt(spot));
       else if (Math.abs(spot.dx) > SWIPE) turnPage(-Math.sign(spot.dx));
     });
 
@@ -73,7 +80,7 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
           style={styles.pager}
         />
       )}
-      <Button label={t('common.done')} onPress={map.getState().closeTool} />
+      <Button label={t('common.done')} onPress={toolActions.closeTool} />
     </View>
   );
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAppStore } from '../../../context/services.js';
+import { useDrafting } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { NeedsIncident } from '../NeedsIncident.js';
 import { AtSpot } from './Ghost.js';
@@ -12,7 +12,7 @@ const CARRIED_SIZE = 96;
 
 export function SymbolsTool() {
   const { t } = useText();
-  const placing = useAppStore('sketch', ({ sign }) => sign !== null);
+  const placing = useDrafting(({ sign }) => sign !== null);
   const [carried, setCarried] = useState(null);
   return (
     <NeedsIncident tool="symbols">

@@ -2,7 +2,15 @@ import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, IconButton, radius, space, Text } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useAppStore, useHasRole, useServices } from '../../../context/services.js';
+import {
+  useCameraActions,
+  useDrafting,
+  useDraftingActions,
+  useHasRole,
+  useLayerSwitchActions,
+  useSituation,
+  useToolActions,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { OfflineBadge } from '../../map/controls/OfflineBadge.js';
 import { MapTop } from '../../map/MapTop.js';
@@ -17,10 +25,10 @@ const SEARCH_STAYS_FROM = 700;
 
 function UndoBar({ hint }) {
   const { t } = useText();
-  const { undo, redo } = useServices().sketch.getState();
+  const { undo, redo } = useDraftingActions();
   const save = useSave();
-  const draft = useAppStore('sketch', (sketch) => sketch.draft);
-  const history = useAppStore('situation', (situation) => situation.history);
+  const draft = useDrafting((state) => state.draft);
+  const history = useSituation((situation) => situation.history);
   return (
     <View style={styles.bar}>
       <IconButton
@@ -50,7 +58,10 @@ function UndoBar({ hint }) {
 
 /** What the editing tools share: undo and redo, a hint, and the selected item's sheet in place of theirs. */
 export function Workbench({ hint, children }) {
-  const { map, sketch } = useServices();
+  const toolActions = useToolActions();
+  const cameraActions = useCameraActions();
+  const layerSwitchActions = useLayerSwitchActions();
+  const draftingActions = useDraftingActions();
   const selected = useSelected();
   const canCommand = useHasRole('commander');
   const shown = useToolShown();
@@ -59,12 +70,17 @@ export function Workbench({ hint, children }) {
 
   useEffect(() => {
     if (!shown) return;
-    const { closeTool, setFollowing, setLayer } = map.getState();
+    const { closeTool } = toolActions;
+    const { setFollowing } = cameraActions;
+    const { setLayer } = layerSwitchActions;
     setLayer('drawings', true);
     setFollowing(false);
     if (!canCommand) closeTool();
-  }, [map, shown, canCommand]);
-  useEffect(() => () => sketch.getState().choose({ selectedId: null, sign: null }), [sketch]);
+  }, [toolActions, cameraActions, layerSwitchActions, shown, canCommand]);
+  useEffect(
+    () => () => draftingActions.choose({ selectedId: null, sign: null }),
+    [draftingActions],
+  );
 
   return (
     <>

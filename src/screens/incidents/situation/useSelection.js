@@ -1,22 +1,28 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useAppStore, useServices } from '../../../context/services.js';
+import {
+  useCamera,
+  useCameraActions,
+  useDrafting,
+  useDraftingActions,
+  useSituation,
+  useSituationStore,
+} from '../../../context/stores.js';
 import { itemAt } from '../../../services/incidents/itemAt.js';
 
 /** The selected drawing or symbol, or null. */
 export function useSelected() {
-  const selectedId = useAppStore('sketch', (sketch) => sketch.selectedId);
-  return useAppStore(
-    'situation',
+  const selectedId = useDrafting((state) => state.selectedId);
+  return useSituation(
     ({ items }) => (selectedId && items.find(({ id }) => id === selectedId)) ?? null,
   );
 }
 
 /** Moves the map when the selected sign's own sheet has come to lie over it. */
 export function useSignKeptInView(shown) {
-  const { pointOf, moveTo } = useServices().map.getState();
+  const { pointOf, moveTo } = useCameraActions();
   const selected = useSelected();
-  const cover = useAppStore('map', (map) => map.cover);
-  const size = useAppStore('map', (map) => map.size);
+  const cover = useCamera((map) => map.cover);
+  const size = useCamera((map) => map.size);
   const reveal = useEffectEvent(() => {
     if (!shown || !selected?.symbolCode) return;
     const { x, y } = pointOf(selected);
@@ -27,9 +33,11 @@ export function useSignKeptInView(shown) {
 
 /** Gives the function that selects the item under a tap on the map, or nothing if there is none. */
 export function useSelectAt() {
-  const { map, situation, sketch } = useServices();
+  const cameraActions = useCameraActions();
+  const situation = useSituationStore();
+  const draftingActions = useDraftingActions();
   return (at) => {
-    const item = itemAt(situation.getState().items, map.getState().view(), at);
-    sketch.getState().choose({ selectedId: item?.id ?? null });
+    const item = itemAt(situation.getState().items, cameraActions.view(), at);
+    draftingActions.choose({ selectedId: item?.id ?? null });
   };
 }

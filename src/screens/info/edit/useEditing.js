@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
 import { nameOf } from '../../../../domain/library/paths.js';
 import { useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useDevice, useLibraryActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useImport } from './useImport.js';
 import { useNaming } from './useNaming.js';
@@ -21,14 +21,15 @@ const wordsFor = (entries) => ({
 /** All that an admin can do in `folder`. An entry is a document or a folder of the tree. */
 export function useEditing(tree, folder) {
   const { t } = useText();
-  const { device, libraryEdits } = useServices();
+  const device = useDevice();
+  const libraryActions = useLibraryActions();
   const dialogs = useDialogs();
   const selecting = useSelection(folder);
   const [moving, setMoving] = useState(null);
 
   const undoable = (message, change) =>
     dialogs.attempt(async () => {
-      const undo = await change(libraryEdits.getState());
+      const undo = await change(libraryActions);
       selecting.endSelection();
       setMoving(null);
       device.haptics.success();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useDevice, useLibraryActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { importPicked } from '../../../services/library/importPicked.js';
 import { useListImport } from '../../admin/places/useListImport.js';
@@ -16,7 +16,8 @@ const ICONS = {
 
 export function useImport(folder) {
   const { t } = useText();
-  const { device, libraryEdits } = useServices();
+  const device = useDevice();
+  const libraryActions = useLibraryActions();
   const dialogs = useDialogs();
   const importList = useListImport();
   const [importing, setImporting] = useState(false);
@@ -61,12 +62,7 @@ export function useImport(folder) {
     importFiles: () =>
       whileBusy(async () => {
         const picks = await device.picker.pick({ multiple: true });
-        const { imported, refused, list } = await importPicked(
-          picks,
-          folder,
-          libraryEdits.getState(),
-          ask,
-        );
+        const { imported, refused, list } = await importPicked(picks, folder, libraryActions, ask);
         const message = imported > 0 && t('info.import.done', { count: imported });
         if (message || refused.length > 0) await report(message, refused);
         if (list) await importList(list.picked, list.collection);
@@ -77,7 +73,7 @@ export function useImport(folder) {
         const [picked] = await device.picker.pick();
         if (!picked) return;
         try {
-          await libraryEdits.getState().replaceFile(id, picked);
+          await libraryActions.replaceFile(id, picked);
           report(t('info.import.replaced', { name: title }), []);
         } catch (error) {
           await picked.discard();

@@ -1,14 +1,14 @@
 import { joinPath, parentOf } from '../../../../domain/library/paths.js';
 import { folderName, libraryDocument } from '../../../../domain/schemas/library.js';
 import { useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useLibraryActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 /** Asks for the name of a new folder, or for the new name of a folder or a document. */
 export function useNaming(tree, folder) {
   const { t } = useText();
   const dialogs = useDialogs();
-  const edits = useServices().libraryEdits.getState();
+  const edits = useLibraryActions();
 
   async function askFolderPath(parent, question, own) {
     const isFree = (typed) =>

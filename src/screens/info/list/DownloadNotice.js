@@ -1,5 +1,5 @@
 import { Notice, ProgressBar } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useConnection, useDocumentFiles } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 // A single new document arrives too quickly for a notice that moves the list.
@@ -8,12 +8,9 @@ const WORTH_A_BAR = 3;
 /** Shows how far the library has come to this device, or what keeps it away. */
 export function DownloadNotice() {
   const { t, format } = useText();
-  const online = useAppStore('connection', (connection) => connection.online);
-  const scanned = useAppStore('documentFiles', (files) => files.scanned);
-  const { total, present, missingBytes, problem } = useAppStore(
-    'documentFiles',
-    (files) => files.readiness,
-  );
+  const online = useConnection((connection) => connection.online);
+  const scanned = useDocumentFiles((files) => files.scanned);
+  const { total, present, missingBytes, problem } = useDocumentFiles((files) => files.readiness);
   const facts = { count: total - present, size: format.bytes(missingBytes) };
 
   if (!scanned || facts.count === 0) return null;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Notice, SearchField, space } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useConnection, useDocumentSearch, useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { EditButtons } from '../edit/EditButtons.js';
 import { useTree } from '../useDocuments.js';
@@ -13,9 +13,9 @@ import { useSections } from './useSections.js';
 
 function NothingHere({ folder, found, admin }) {
   const { t } = useText();
-  const online = useAppStore('connection', (connection) => connection.online);
-  const loaded = useAppStore('records', (records) => records.loaded.documents);
-  const complete = useAppStore('records', (records) => records.complete);
+  const online = useConnection((connection) => connection.online);
+  const loaded = useRecords((records) => records.loaded.documents);
+  const complete = useRecords((records) => records.complete);
   if (found) return <EmptyState icon="search" title={t('info.search.none')} />;
   if (!loaded || (!complete && online)) return <EmptyState busy title={t('common.loading')} />;
   if (!complete && !folder.path) {
@@ -41,7 +41,7 @@ export function LibraryPane({ folder, query, onQuery, ...rowProps }) {
   const { t } = useText();
   const { editing, onFolder } = rowProps;
   const found = useLibrarySearch(query);
-  const indexing = useAppStore('documentSearch', (search) => Boolean(found) && search.indexing);
+  const indexing = useDocumentSearch((search) => Boolean(found) && search.indexing);
   const sections = useSections(useTree(), folder, found);
   return (
     <View style={styles.pane}>

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
 import { IconButton, useNow } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useShelfActions, useShelfStore } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { checkable } from '../checkable.js';
 import { DocumentRow } from '../DocumentRow.js';
@@ -16,14 +16,16 @@ function RecentRow({ at, ...props }) {
 /** A folder or a document with its menu. `editing` is null for those who may change nothing. */
 export function LibraryRow({ item, section, found, editing, shownId, onFolder, onDocument }) {
   const { t, format } = useText();
-  const { shelf } = useServices();
+  const shelf = useShelfStore();
+  const shelfActions = useShelfActions();
   const showMenu = useMenu();
   const isFolder = section.kind === 'folder';
   const entry = item.document ?? item;
   const name = entry.name ?? entry.title;
 
   function offerActions() {
-    const { favouriteIds, toggleFavourite } = shelf.getState();
+    const { favouriteIds } = shelf.getState();
+    const { toggleFavourite } = shelfActions;
     const favourite = favouriteIds.includes(entry.id) ? 'unfavourite' : 'favourite';
     const elsewhere = found || section.key !== 'documents';
     const actions = {

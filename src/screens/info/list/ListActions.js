@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { SORT_ORDERS } from '../../../../domain/library/tree.js';
 import { IconButton, useDialogs } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useShelfActions, useShelfStore } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useMenu } from './useMenu.js';
 
@@ -10,7 +10,8 @@ const SORT_ICONS = { title: 'text', newest: 'calendar', largest: 'server' };
 /** The control at the right of the title. */
 export function ListActions({ admin, editing, searching }) {
   const { t } = useText();
-  const { shelf } = useServices();
+  const shelf = useShelfStore();
+  const shelfActions = useShelfActions();
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const showMenu = useMenu();
@@ -25,7 +26,7 @@ export function ListActions({ admin, editing, searching }) {
         label: t(`info.order.${value}`),
       })),
     });
-    if (order) shelf.getState().sortBy(order);
+    if (order) shelfActions.sortBy(order);
   }
 
   if (editing.selection) {

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { nameOf } from '../../../../domain/library/paths.js';
 import { Text } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useDocumentSearchActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { DocumentRow } from '../DocumentRow.js';
 import { Snippet } from '../Snippet.js';
@@ -10,7 +10,7 @@ import { useLoaded } from '../useLoaded.js';
 /** A found document with its best passage. `onPress` gets the page of that passage. */
 export function ResultRow({ result, finders, onPress, ...props }) {
   const { t } = useText();
-  const bestSnippet = useAppStore('documentSearch', (search) => search.bestSnippet);
+  const { bestSnippet } = useDocumentSearchActions();
   const { value: snippet } = useLoaded(
     useCallback(() => result.page && bestSnippet(result, finders), [bestSnippet, result, finders]),
   );

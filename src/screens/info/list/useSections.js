@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { fold } from '../../../../domain/library/words.js';
-import { useAppStore } from '../../../context/services.js';
+import { useIncident, useRecords, useShelf } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { objectAt } from '../../../services/map/nearby.js';
 import { useDocuments } from '../useDocuments.js';
@@ -8,14 +8,14 @@ import { useDocuments } from '../useDocuments.js';
 const RECENT = 5;
 
 function useIncidentPlans() {
-  const incident = useAppStore('incident', ({ active }) => active);
-  const objects = useAppStore('records', (records) => records.objects);
+  const incident = useIncident(({ active }) => active);
+  const objects = useRecords((records) => records.objects);
   const object = useMemo(() => incident && objectAt(objects, incident), [incident, objects]);
   return [incident?.title, useDocuments(object?.documentIds)];
 }
 
 function useRecent() {
-  const opened = useAppStore('shelf', (shelf) => shelf.opened);
+  const opened = useShelf((shelf) => shelf.opened);
   const documents = useDocuments(useMemo(() => opened.map(({ id }) => id), [opened]));
   return useMemo(
     () =>
@@ -30,7 +30,7 @@ function useRecent() {
 export function useSections(tree, folder, found) {
   const { t } = useText();
   const [incidentTitle, plans] = useIncidentPlans();
-  const favourites = useDocuments(useAppStore('shelf', (shelf) => shelf.favouriteIds));
+  const favourites = useDocuments(useShelf((shelf) => shelf.favouriteIds));
   const recent = useRecent();
 
   return useMemo(() => {

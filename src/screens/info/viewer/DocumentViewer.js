@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { EmptyState, TitleBar } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useDocumentFileActions, useRecords, useShelfActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { NotOnDevice } from '../NotOnDevice.js';
 import { useDocument } from '../useDocuments.js';
@@ -10,14 +10,15 @@ import { FileViewer } from './FileViewer.js';
 /** A document of the library, at `page` or where it was left. `bar` is `{ onBack, actions }`. */
 export function DocumentViewer({ documentId, page, query, ...bar }) {
   const { t } = useText();
-  const { shelf, documentFiles } = useServices();
-  const loaded = useAppStore('records', (records) => records.loaded.documents);
+  const shelfActions = useShelfActions();
+  const documentFileActions = useDocumentFileActions();
+  const loaded = useRecords((records) => records.loaded.documents);
   const document = useDocument(documentId);
   const copy = useNeededCopy(document);
   const { fileId } = copy;
   const remember = useCallback(
-    (shown) => shelf.getState().noteOpened({ id: documentId, fileId, page: shown }),
-    [shelf, documentId, fileId],
+    (shown) => shelfActions.noteOpened({ id: documentId, fileId, page: shown }),
+    [shelfActions, documentId, fileId],
   );
 
   if (document && copy.path) {
@@ -28,10 +29,10 @@ export function DocumentViewer({ documentId, page, query, ...bar }) {
         {...bar}
         document={document}
         title={document.title}
-        initialPage={page ?? shelf.getState().lastPageOf(fileId)}
+        initialPage={page ?? shelfActions.lastPageOf(fileId)}
         initialQuery={query}
         onPage={remember}
-        onDamaged={() => documentFiles.getState().repair(document)}
+        onDamaged={() => documentFileActions.repair(document)}
       />
     );
   }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Notice, space, TitleBar } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useServices } from '../../../context/services.js';
+import { useDevice } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { Contents } from './Contents.js';
 import { Controls } from './Controls.js';
@@ -25,7 +25,7 @@ function whereIn({ outline, page, pageCount }, t) {
 export function FileViewer(props) {
   const { title, document, textPath, previewPath, outdated, onPage } = props;
   const { t } = useText();
-  const { keepAwake } = useServices().device;
+  const { keepAwake } = useDevice();
   const { low } = useAppearance();
   const viewing = useViewing(props, low ? 'width' : 'page');
   const { loaded, page, pageCount, outline } = viewing;

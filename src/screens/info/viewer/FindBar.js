@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton, SearchField, space, Text } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useDocumentSearchActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { Snippet } from '../Snippet.js';
 import { useLibrarySearch } from '../useLibrarySearch.js';
@@ -22,7 +22,7 @@ export function FindBar({ document, initialQuery = '', viewing: { page, goToPage
   const [query, setQuery] = useState(initialQuery);
   const found = useLibrarySearch(query, document);
   const pages = found?.pages ?? [];
-  const snippetOn = useAppStore('documentSearch', (search) => search.snippetOn);
+  const { snippetOn } = useDocumentSearchActions();
   const { value: snippet } = useLoaded(
     useCallback(
       () => (found?.pages.includes(page) ? snippetOn(document, page, found.finders) : null),

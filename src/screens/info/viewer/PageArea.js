@@ -2,7 +2,7 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MIME } from '../../../../domain/library/fileTypes.js';
 import { colors } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useDevice } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useLoaded } from '../useLoaded.js';
 import { PictureView } from './PictureView.js';
@@ -10,7 +10,7 @@ import { Unopened } from './Unopened.js';
 
 export function PageArea({ path, reducedPath = path, mime, viewing, onDamaged }) {
   const { t } = useText();
-  const { files, PdfView } = useServices().device;
+  const { files, PdfView } = useDevice();
   const { value: uri, error } = useLoaded(
     useCallback(() => files.uri(reducedPath), [files, reducedPath]),
   );

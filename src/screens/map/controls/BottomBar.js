@@ -13,7 +13,7 @@ import {
   widths,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useAppStore, useHasRole } from '../../../context/services.js';
+import { useHasRole, useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useMapMargins } from '../useMapMargins.js';
 
@@ -33,7 +33,7 @@ export function BottomBar({ onHeight }) {
   const { wide } = useAppearance();
   const { navigate } = useNavigation();
   const { bottom, left, right } = useMapMargins();
-  const openTool = useAppStore('map', (map) => map.openTool);
+  const { openTool } = useToolActions();
   const commands = useHasRole('commander');
   return (
     <View

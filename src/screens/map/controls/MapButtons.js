@@ -1,7 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton, space, target, useDialogs } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import {
+  useCamera,
+  useCameraActions,
+  useCameraStore,
+  usePositionActions,
+  usePositionStore,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useMapMargins } from '../useMapMargins.js';
 import { NorthButton } from './NorthButton.js';
@@ -11,14 +17,18 @@ const STEP = target.main + space.sm;
 
 function LocateButton() {
   const { t } = useText();
-  const { map, position } = useServices();
+  const cameraStore = useCameraStore();
+  const cameraActions = useCameraActions();
+  const positionActions = usePositionActions();
+  const position = usePositionStore();
   const { toast } = useDialogs();
-  const following = useAppStore('map', (state) => state.following);
+  const following = useCamera((state) => state.following);
 
   async function locate() {
-    if ((await position.getState().request()) !== 'granted') return toast(t('map.locationDenied'));
+    if ((await positionActions.request()) !== 'granted') return toast(t('map.locationDenied'));
     if (!position.getState().fix) toast(t('map.waitingForPosition'));
-    const { camera, setFollowing } = map.getState();
+    const { camera } = cameraStore.getState();
+    const { setFollowing } = cameraActions;
     return setFollowing(true, { zoom: Math.max(camera.zoom, STREET_ZOOM) });
   }
 
@@ -38,9 +48,9 @@ export function MapButtons() {
   const { t } = useText();
   const { wide } = useAppearance();
   const { right } = useMapMargins();
-  const zoomBy = useAppStore('map', (map) => map.zoomBy);
-  const cover = useAppStore('map', (map) => map.cover);
-  const height = useAppStore('map', (map) => map.size.height);
+  const { zoomBy } = useCameraActions();
+  const cover = useCamera((map) => map.cover);
+  const height = useCamera((map) => map.size.height);
   const room = (height - cover.top - cover.bottom - space.gap) / STEP;
   return (
     <View style={[styles.buttons, { right, bottom: cover.bottom + (wide ? 0 : space.gap) }]}>

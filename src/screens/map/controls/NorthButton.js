@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, floating, radius, target, Touchable } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useCamera, useCameraActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 /** A needle that points north while the map is turned. A tap turns it back. */
 export function NorthButton() {
   const { t } = useText();
-  const bearing = useAppStore('map', (map) => Math.round(map.camera.bearing) % 360);
-  const turnNorth = useAppStore('map', (map) => map.turnNorth);
+  const bearing = useCamera((map) => Math.round(map.camera.bearing) % 360);
+  const { turnNorth } = useCameraActions();
   if (!bearing) return null;
   return (
     <Touchable label={t('map.north')} onPress={turnNorth} style={styles.button}>

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, Icon, pill, space, Text, TIGHT_FONT_SCALE } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useConnection } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 export function OfflineBadge() {
   const { t } = useText();
-  const offline = useAppStore('connection', (connection) => connection.online === false);
+  const offline = useConnection((connection) => connection.online === false);
   if (!offline) return null;
   return (
     <View role="status" aria-live="polite" style={styles.badge}>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, tones } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useCamera, useMapLook } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { groundColor } from '../../../services/map/layerParts.js';
 import { scaleFor } from '../../../services/map/scale.js';
@@ -11,9 +11,9 @@ const LEAST_MAP_HEIGHT = 220;
 
 export function ScaleBar({ left, bottom }) {
   const { format, units } = useText();
-  const camera = useAppStore('map', (map) => map.camera);
-  const night = useAppStore('map', (map) => map.night);
-  const room = useAppStore('map', ({ size, cover }) => size.height - cover.top - cover.bottom);
+  const camera = useCamera((map) => map.camera);
+  const night = useMapLook((map) => map.night);
+  const room = useCamera(({ size, cover }) => size.height - cover.top - cover.bottom);
   if (room < LEAST_MAP_HEIGHT) return null;
   const { metres, width } = scaleFor(camera, units);
   const tone = night ? 'plain' : 'dark';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton, space, widths } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useAppStore } from '../../../context/services.js';
+import { useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { HazardChips } from '../../hazards/HazardChips.js';
 import { IncidentChip } from '../../incidents/IncidentChip.js';
@@ -16,7 +16,7 @@ export function TopBar({ baseMap, toolOpen, withSearch, onHeight }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const { top, left, right } = useMapMargins();
-  const peek = useAppStore('map', (map) => map.peek);
+  const { peek } = useToolActions();
   const chips = (
     <View style={[styles.chips, wide && styles.beside]}>
       <IncidentChip />

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hoseLengthM } from '../../../../domain/hoses.js';
 import { Card, space, Text } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
 import { nearestLayer } from '../../../services/map/selectionLayer.js';
@@ -23,8 +23,8 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
   const shown = useToolShown();
   const [opened, setOpened] = useState(false);
   const openHydrant = useOpenHydrant();
-  const hydrants = useAppStore('records', (records) => records.hydrants);
-  const loaded = useAppStore('records', (records) => records.loaded.hydrants);
+  const hydrants = useRecords((records) => records.hydrants);
+  const loaded = useRecords((records) => records.loaded.hydrants);
 
   // Half of the list would give a wrong answer.
   const nearest = useMemo(

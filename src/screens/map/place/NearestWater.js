@@ -9,7 +9,7 @@ import {
   tones,
   Touchable,
 } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
 import { wayTo } from './HydrantRow.js';
@@ -19,7 +19,7 @@ import { useOpenHydrant } from './useOpenHydrant.js';
 export function NearestWater({ point }) {
   const text = useText();
   const open = useOpenHydrant();
-  const hydrants = useAppStore('records', (records) => records.loaded.hydrants && records.hydrants);
+  const hydrants = useRecords((records) => records.loaded.hydrants && records.hydrants);
   const water = useMemo(
     () =>
       hydrants &&

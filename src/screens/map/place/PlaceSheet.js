@@ -1,5 +1,5 @@
 import { Button, ButtonRow, Card, Notice, Sheet, Text } from '../../../components/index.js';
-import { useAppStore, useHasRole, useServices } from '../../../context/services.js';
+import { useHasRole, useRecord, useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { COLLECTION_OF, recordPlace } from '../../../services/map/place.js';
 import { PlaceAdminRows } from '../../admin/places/PlaceAdminRows.js';
@@ -15,13 +15,10 @@ import { usePin } from './usePin.js';
 /** An object, a hydrant or a pin. It follows its record, so an edit shows at once. */
 export function PlaceSheet({ place: opened }) {
   const { t } = useText();
-  const { openTool, closeTool } = useServices().map.getState();
+  const { openTool, closeTool } = useToolActions();
   const commands = useHasRole('commander');
   const { kind, id } = opened;
-  const record = useAppStore(
-    'records',
-    (records) => kind !== 'pin' && records.find(COLLECTION_OF[kind], id),
-  );
+  const record = useRecord(COLLECTION_OF[kind], id);
   const place = record ? recordPlace(kind, record, t) : opened;
   const gone = kind !== 'pin' && (!record || record.deleted);
   const object = kind === 'object' && !gone ? record : null;

@@ -3,7 +3,7 @@ import { formatPoint } from '../../../../domain/coordinates.js';
 import { bearingDeg, distanceM } from '../../../../domain/geo.js';
 import { formatMgrs } from '../../../../domain/gridReference.js';
 import { Card, space, Text } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { usePosition } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 function Fact({ label, value }) {
@@ -20,7 +20,7 @@ function Fact({ label, value }) {
 
 export function PositionCard({ point }) {
   const { t, format } = useText();
-  const fix = useAppStore('position', (position) => position.fix);
+  const fix = usePosition((position) => position.fix);
   const away =
     fix && `${format.distance(distanceM(fix, point))} ${format.compass(bearingDeg(fix, point))}`;
   return (

@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
 import { bboxOf, growBbox } from '../../../../domain/geo.js';
-import { useServices } from '../../../context/services.js';
+import {
+  useCameraActions,
+  useCameraStore,
+  useRecordStore,
+  useToolStore,
+} from '../../../context/stores.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
 import { useToolShown } from '../toolShown.js';
 
@@ -11,12 +16,17 @@ const WATER_WITHIN_M = 400;
 
 /** Centres the map on a point, with its nearest hydrants in view. A null `lat` leaves it alone. */
 export function useFramePlace({ lat, lon }) {
-  const { map, records } = useServices();
+  const cameraActions = useCameraActions();
+  const cameraStore = useCameraStore();
+  const toolStore = useToolStore();
+  const records = useRecordStore();
   const shown = useToolShown();
 
   useEffect(() => {
     // A crew that is being guided keeps its view of the road.
-    const { fit, following, tool } = map.getState();
+    const { fit } = cameraActions;
+    const { following } = cameraStore.getState();
+    const { tool } = toolStore.getState();
     if (!shown || lat === null || (following && tool?.name === 'navigate')) return;
     // Each hydrant counts with its mirror image, which keeps the point in the middle.
     const water = nearestHydrants(records.getState().hydrants, { lat, lon })
@@ -29,5 +39,5 @@ export function useFramePlace({ lat, lon }) {
       minZoom: STREETS_READABLE_FROM,
       maxZoom: water.length ? 17 : 16,
     });
-  }, [map, records, shown, lat, lon]);
+  }, [cameraActions, cameraStore, toolStore, records, shown, lat, lon]);
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { formatPoint } from '../../../../domain/coordinates.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import { useConnectionStore, useSearchActions, useSearchIndex } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 /** Within this, an address names the spot. */
@@ -12,14 +12,15 @@ export const AT_ADDRESS_M = 40;
  */
 export function useNearestAddress({ lat, lon, address: own }) {
   const { t, format } = useText();
-  const { search, connection } = useServices();
-  const books = useAppStore('search', (state) => state.books);
+  const searchActions = useSearchActions();
+  const connection = useConnectionStore();
+  const books = useSearchIndex((state) => state.books);
   const [address, setAddress] = useState(null);
 
   useEffect(() => {
     const request = new AbortController();
     async function find(point) {
-      const { nearestAddress, geocode } = search.getState();
+      const { nearestAddress, geocode } = searchActions;
       const local = await nearestAddress(point);
       if (request.signal.aborted) return;
       setAddress(local);
@@ -29,7 +30,7 @@ export function useNearestAddress({ lat, lon, address: own }) {
     }
     if (!own) find({ lat, lon });
     return () => request.abort();
-  }, [search, connection, books, lat, lon, own]);
+  }, [searchActions, connection, books, lat, lon, own]);
 
   if (!address || own) return {};
   const values = { address: address.label, distance: format.distance(address.distanceM) };

@@ -1,10 +1,10 @@
-import { useAppStore } from '../../../context/services.js';
+import { useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { hydrantPlace } from '../../../services/map/place.js';
 
 /** Gives the function that shows a hydrant's sheet over the open one. */
 export function useOpenHydrant() {
   const { t } = useText();
-  const peek = useAppStore('map', (map) => map.peek);
+  const { peek } = useToolActions();
   return (hydrant) => peek('place', { place: hydrantPlace(hydrant, t) }, { over: true });
 }

@@ -2,7 +2,7 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampZoom } from '../../../../domain/viewport.js';
 import { IconButton, space, target } from '../../../components/index.js';
-import { useAppStore } from '../../../context/services.js';
+import { useMapLook } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { regionOutlinesLayer } from '../../../services/regions/coverageLayer.js';
 import {
@@ -19,7 +19,7 @@ const CLOSEST_ZOOM = 16;
 /** A map that moves under a frame. Only a hand changes `bbox`; a change of size refits to it. */
 export function FramingMap({ bbox, others, tooLarge, onChange, style }) {
   const { t } = useText();
-  const night = useAppStore('map', (map) => map.night);
+  const night = useMapLook((map) => map.night);
   const descriptions = useMemo(() => [regionOutlinesLayer(others, { night })], [others, night]);
   const [room, setRoom] = useState(null);
   const [fitted, setFitted] = useState(bbox);

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { bboxCenter, distanceM } from '../../../../domain/geo.js';
 import { countTilePacks, TILE_PACK_LIMIT } from '../../../../domain/regions/tilePacks.js';
 import { Card, ProgressBar, space, Text } from '../../../components/index.js';
-import { useServices } from '../../../context/services.js';
+import { useDevice } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 const percentOfLimit = (areas) => Math.ceil((100 * countTilePacks(areas)) / TILE_PACK_LIMIT);
@@ -23,7 +23,7 @@ function Figure({ label, value, tone }) {
 /** An area's extent, estimated size and share of Mapbox's limit, alone and with `companions`. */
 export function RegionBudget({ area, companions }) {
   const { t, format } = useText();
-  const { least, most } = useServices().device.mapPacks.estimate(area);
+  const { least, most } = useDevice().mapPacks.estimate(area);
   const [west, south] = area.bbox;
   const middle = bboxCenter(area.bbox);
   const sides = [{ lon: west }, { lat: south }].map((edge) =>

@@ -5,7 +5,13 @@ import { fitsOnDevice } from '../../../../domain/regions/tilePacks.js';
 import { MAX_ZOOM } from '../../../../domain/regions/tiles.js';
 import { region as regionSchema } from '../../../../domain/schemas/regions.js';
 import { useDialogs, useLeaveGuard, useSchemaForm } from '../../../components/index.js';
-import { useAppStore, useServices } from '../../../context/services.js';
+import {
+  useCameraStore,
+  useDevice,
+  usePositionStore,
+  useRecordActions,
+  useRecords,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 const FIRST_REACH_M = 3000;
@@ -13,30 +19,33 @@ const TOWN_ZOOM = 8;
 const CONTINENTS = [-70, -10, 70, 70];
 
 /** Where the map was left or, if that shows no town yet, where the device is. */
-function firstBox({ map, position }) {
-  const { camera, focus } = map.getState();
-  const around = camera.zoom < TOWN_ZOOM ? position.getState().fix : focus();
+function firstBox(camera, fix) {
+  const around = camera.getState().camera.zoom < TOWN_ZOOM ? fix : camera.actions.focus();
   return around ? growBbox(bboxOf([around]), FIRST_REACH_M) : CONTINENTS;
 }
 
-const newRegion = (services) => ({
+const newRegion = (bbox, required) => ({
   name: '',
-  bbox: firstBox(services),
+  bbox,
   minZoom: 0,
   maxZoom: MAX_ZOOM,
-  required: services.records.getState().regions.length === 0,
+  required,
 });
 
 export function useRegionForm(id) {
   const { t } = useText();
-  const services = useServices();
-  const { records, device } = services;
+  const recordActions = useRecordActions();
+  const device = useDevice();
+  const position = usePositionStore();
+  const camera = useCameraStore();
   const dialogs = useDialogs();
-  const all = useAppStore('records', (state) => state.regions);
+  const all = useRecords((state) => state.regions);
   const others = useMemo(() => all.filter((region) => region.id !== id), [all, id]);
 
   const [initial] = useState(
-    () => (id && records.getState().find('regions', id)) || newRegion(services),
+    () =>
+      (id && recordActions.find('regions', id)) ||
+      newRegion(firstBox(camera, position.getState().fix), all.length === 0),
   );
   const { control, setValue, handleSubmit, formState } = useSchemaForm(regionSchema, initial);
   const leave = useLeaveGuard(formState.isDirty);
@@ -63,9 +72,7 @@ export function useRegionForm(id) {
       change('maxZoom', zoom);
       change('minZoom', Math.min(initial.minZoom, zoom));
     },
-    save: handleSubmit((fields) =>
-      finish(() => records.getState().save('regions', { ...fields, id })),
-    ),
+    save: handleSubmit((fields) => finish(() => recordActions.save('regions', { ...fields, id }))),
     async remove() {
       const sure = await dialogs.confirm({
         title: t('regions.editor.deleteTitle', { name: initial.name }),
@@ -73,7 +80,7 @@ export function useRegionForm(id) {
         confirmLabel: t('common.delete'),
         danger: true,
       });
-      if (sure) await finish(() => records.getState().remove('regions', id));
+      if (sure) await finish(() => recordActions.remove('regions', id));
     },
   };
 }

@@ -17,7 +17,7 @@ export function createSteps({ dice, backends, org, incidentId, stragglers, histo
     history.authors.set(id, new Set(history.authors.get(id)).add(author));
 
   async function create(app) {
-    const { id } = await app.records.getState().save('notes', { incidentId, text: newMark() });
+    const { id } = await app.records.actions.save('notes', { incidentId, text: newMark() });
     touch(id, app);
   }
 
@@ -25,7 +25,7 @@ export function createSteps({ dice, backends, org, incidentId, stragglers, histo
     const note = dice.pick(app.records.getState().notes.slice(0, 3));
     if (!note) return create(app);
     touch(note.id, app);
-    return act(app.records.getState(), note);
+    return act(app.records.actions, note);
   };
   const addMark = ({ save }, { id, text }) => save('notes', { id, text: `${text} ${newMark()}` });
   const edit = onANote(addMark);
@@ -43,7 +43,7 @@ export function createSteps({ dice, backends, org, incidentId, stragglers, histo
     history.commits.push(changeRecords(dice.pick(backends).context, org.admin.user, write));
   }
 
-  const sync = (app) => app.sync.getState().syncNow();
+  const sync = (app) => app.sync.actions.syncNow();
   // The device hears of the others' versions underneath an edit that it could not send, and goes on.
   async function editUnheard(app) {
     const mend = intercept(app, ({ route }, send) =>
@@ -52,7 +52,7 @@ export function createSteps({ dice, backends, org, incidentId, stragglers, histo
     await edit(app);
     await sync(app);
     const note = app.records.getState().notes.find(({ syncState }) => syncState === 'local');
-    if (note) await addMark(app.records.getState(), note);
+    if (note) await addMark(app.records.actions, note);
     mend();
   }
 

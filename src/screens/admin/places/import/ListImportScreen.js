@@ -11,7 +11,12 @@ import {
   useDialogs,
 } from '../../../../components/index.js';
 import { useAppearance } from '../../../../context/appearance.js';
-import { useAppStore, useServices } from '../../../../context/services.js';
+import {
+  useConnectionStore,
+  useDevice,
+  useRecordStore,
+  useRecords,
+} from '../../../../context/stores.js';
 import { useText } from '../../../../context/text.js';
 import { previewLayer } from '../../../../services/lists/previewLayer.js';
 import { createListImport } from '../../../../stores/lists/listImport.js';
@@ -50,24 +55,26 @@ function Preview({ collection, list }) {
 export function ListImportScreen({ navigation, route: { params } }) {
   const { collection, filename } = params;
   const { t, format } = useText();
-  const services = useServices();
+  const device = useDevice();
+  const records = useRecordStore();
+  const connection = useConnectionStore();
   const dialogs = useDialogs();
-  const [store] = useState(() => createListImport(services, params));
-  const list = useStore(store);
-  const loaded = useAppStore('records', (records) => records.loaded[collection]);
+  const [store] = useState(() => createListImport({ device, records }, params));
+  const list = { ...useStore(store), ...store.actions };
+  const loaded = useRecords((records) => records.loaded[collection]);
   const { result, error, progress, start } = list;
   useEffect(start, [start]);
 
   async function commit() {
     if (!(await dialogs.attempt(list.commit))) return;
-    services.device.haptics.success();
+    device.haptics.success();
     navigation.goBack();
     dialogs.inform({
       title: t('lists.result', {
         imported: format.number(result.items.length),
         skipped: format.number(result.problems.length),
       }),
-      message: t(services.connection.getState().online ? 'lists.sending' : 'lists.waiting'),
+      message: t(connection.getState().online ? 'lists.sending' : 'lists.waiting'),
     });
   }
 

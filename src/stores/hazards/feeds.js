@@ -1,23 +1,34 @@
-import { createStore } from 'zustand/vanilla';
-import { focusOf, roughly } from '../../services/hazards/focus.js';
 import { createRadarPictures } from '../../services/hazards/radarPictures.js';
 import { every, untilAborted } from '../../services/lifetime.js';
 import { createFeedStore } from './feed.js';
+import { roughly } from './view.js';
 
 const CHECK_EVERY_MS = 2000;
 
-export function createHazardStores(services) {
-  const { api, connection, device, incident, position, signal } = services;
-  // What open tools show on the map: the radar's frame (null for the newest) and an unsaved run.
-  const hazardView = createStore(() => ({ radarTime: null, plumeDraft: null }));
+/** The `weather`, `radar` and `gauges` stores, each refreshed when it is due. */
+export function createFeedStores({
+  device,
+  log,
+  api,
+  signal,
+  vault,
+  connection,
+  incident,
+  position,
+  hazardView,
+}) {
+  const { feedPoint } = hazardView.actions;
   const feed = (name, parts) =>
-    createFeedStore(services, { name, focus: () => focusOf(services), ...parts });
+    createFeedStore(
+      { connection, device, log, signal, vault },
+      { name, focus: feedPoint, ...parts },
+    );
 
   const feeds = {
     weather: feed('weather', {
       focus() {
         const { plumeDraft } = hazardView.getState();
-        return plumeDraft ? roughly(plumeDraft) : focusOf(services);
+        return plumeDraft ? roughly(plumeDraft) : feedPoint();
       },
       async load(query) {
         const { status, ...snapshot } = await api.get('/weather', { query });
@@ -26,7 +37,7 @@ export function createHazardStores(services) {
     }),
     radar: feed('radar', {
       initial: { frames: [], legend: null },
-      ...createRadarPictures(services),
+      ...createRadarPictures({ api, device }),
     }),
     gauges: feed('gauges', {
       async load(query) {
@@ -36,12 +47,12 @@ export function createHazardStores(services) {
     }),
   };
 
-  const check = () => Object.values(feeds).forEach((store) => store.getState().refreshIfDue());
+  const check = () => Object.values(feeds).forEach((store) => store.actions.refreshIfDue());
   untilAborted(
     signal,
     every(CHECK_EVERY_MS, check),
     ...[connection, incident, position, device.appState].map((source) => source.subscribe(check)),
   );
 
-  return { ...feeds, hazardView };
+  return feeds;
 }

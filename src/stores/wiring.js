@@ -1,0 +1,127 @@
+import { createBackendClient } from '../services/backendClient.js';
+import { createLog } from '../services/log.js';
+import { closableDevice } from '../services/storage/closableDevice.js';
+import { loadPrefs } from '../services/storage/prefs.js';
+import { SCRATCH } from '../services/storage/scratch.js';
+import { createTransfers } from '../services/storage/transfers.js';
+import { createVault } from '../services/storage/vault.js';
+import { createConnection } from './connection.js';
+import { createFeedStores } from './hazards/feeds.js';
+import { createHazardView } from './hazards/view.js';
+import { createAlarmStore } from './incidents/alarms.js';
+import { createDraftingStore } from './incidents/drafting.js';
+import { createIncidentStore } from './incidents/incident.js';
+import { createNotepadStore } from './incidents/notepad.js';
+import { createSituationStore } from './incidents/situation.js';
+import { createDocumentFiles } from './library/documentFiles.js';
+import { createDocumentLayers } from './library/documentLayers.js';
+import { createDocumentSearch } from './library/documentSearch.js';
+import { createLibraryEdits } from './library/libraryEdits.js';
+import { createShelf } from './library/shelf.js';
+import { createCameraStore } from './map/camera.js';
+import { createDrawnStore } from './map/drawn.js';
+import { chooseFirstView } from './map/firstView.js';
+import { createLayerSwitches } from './map/layerSwitches.js';
+import { createMapLook } from './map/look.js';
+import { createPositionStore } from './map/position.js';
+import { createToolStore } from './map/tools.js';
+import { createReadyPrompt } from './regions/readyPrompt.js';
+import { createRegionsStore } from './regions/regions.js';
+import { createGuidanceStore } from './route/guidance.js';
+import { createMapDataStore } from './route/mapData.js';
+import { createMapUploadStore } from './route/mapUpload.js';
+import { createSearchStore } from './search.js';
+import { createSession } from './session/session.js';
+import { createSettings } from './settings.js';
+import { createSyncStores } from './sync.js';
+
+/** What exists whoever is signed in. While an account is open, `session` holds it as `account`. */
+export function createCore(device) {
+  const log = createLog(device);
+  const connection = createConnection({ log });
+  const settings = createSettings({ device, log });
+  const { session, start } = createSession({
+    device,
+    log,
+    connection,
+    settings,
+    openAccount: (owner) => openAccount({ device, log, connection, settings, session }, owner),
+  });
+  return { device, log, connection, settings, session, start };
+}
+
+/**
+ * What belongs to one signed-in account. After `close()` none of it can reach the server or write
+ * to the device, whoever signs in next.
+ */
+async function openAccount(
+  { device: wholeDevice, log, connection, settings, session },
+  { user, ownerId, getToken, onRefusal },
+) {
+  const lifetime = new AbortController();
+  const { signal } = lifetime;
+  const { device, settled } = closableDevice(wholeDevice, signal);
+  const onReach = connection.actions.report;
+  const api = createBackendClient({ device, signal, getToken, onReach, onRefusal });
+  await device.files
+    .remove(SCRATCH)
+    .catch((error) => log.error('could not remove old files', error));
+  const prefs = await loadPrefs({ device, log, ownerId });
+  const vault = createVault(device);
+  const transfers = createTransfers({ device, api });
+  const stores = wireStores({
+    device,
+    log,
+    api,
+    signal,
+    prefs,
+    vault,
+    transfers,
+    connection,
+    settings,
+    session,
+    ownerId,
+    getToken,
+  });
+  return {
+    account: { device, api, user, signal, prefs, vault, transfers, ...stores },
+    close() {
+      lifetime.abort();
+      return settled();
+    },
+  };
+}
+
+// One line for each store, which may use those above it.
+// prettier-ignore
+function wireStores({ device, log, api, signal, prefs, vault, transfers, connection, settings, session, ownerId, getToken }) {
+  const { records, sync } = createSyncStores({ device, log, api, signal, prefs, vault, connection, session, ownerId, getToken });
+  const position = createPositionStore({ device, log, signal });
+  const camera = createCameraStore({ signal, prefs, position });
+  const tools = createToolStore({ camera });
+  chooseFirstView({ signal, records, sync, position, camera, tools });
+  const regions = createRegionsStore({ device, log, signal, prefs, connection, records });
+  const mapData = createMapDataStore({ device, log, signal, transfers, connection, records, regions });
+  const documentFiles = createDocumentFiles({ device, log, signal, transfers, connection, records, sync });
+  const incident = createIncidentStore({ device, signal, prefs, session, records });
+  const situation = createSituationStore({ signal, records, incident });
+  const hazardView = createHazardView({ incident, position, camera });
+  return {
+    records, sync, position, camera, tools, regions, mapData, documentFiles, incident, situation, hazardView,
+    layerSwitches: createLayerSwitches({ prefs }),
+    mapLook: createMapLook({ device, signal, settings, camera }),
+    drawn: createDrawnStore({ camera }),
+    readyPrompt: createReadyPrompt(),
+    documentLayers: createDocumentLayers({ device, log, signal, prefs, documentFiles }),
+    documentSearch: createDocumentSearch({ device, log, signal, records, documentFiles }),
+    libraryEdits: createLibraryEdits({ device, records, documentFiles }),
+    shelf: createShelf({ device, signal, prefs }),
+    alarms: createAlarmStore({ device, signal, prefs, records, incident }),
+    drafting: createDraftingStore({ signal, situation }),
+    notepad: createNotepadStore({ records }),
+    ...createFeedStores({ device, log, api, signal, vault, connection, incident, position, hazardView }),
+    guidance: createGuidanceStore({ device, log, api, signal, connection, settings, session, records, position, mapData }),
+    mapUpload: createMapUploadStore({ device, log, api }),
+    search: createSearchStore({ device, log, api, signal, prefs, records, position, camera, mapData }),
+  };
+}
