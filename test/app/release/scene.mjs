@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { startBackendOn } from '../../../backend/test/support/released.js';
 import { inRepo } from '../../../dev/machine/paths.mjs';
-import { withAreaStores } from '../../../src/stores/areas.js';
 import { createFakeDevice } from '../../fakes/index.js';
 import { openApp } from '../support/index.mjs';
 
@@ -25,7 +24,7 @@ export async function updateFrom(t, release) {
   for (const [path, content] of Object.entries(files))
     await device.files.write(path, Buffer.from(content, 'base64'));
 
-  const opening = openApp(t, { device, areas: [withAreaStores] });
+  const opening = openApp(t, { device });
   t.after(backend.close);
   return { app: await opening, backend, token, password, paths: Object.keys(files) };
 }

@@ -53,10 +53,10 @@ for (const release of RELEASES) {
     const unsentFiles = {};
 
     await t.test('its password unlocks it', async () => {
-      await assert.rejects(app.session.getState().unlockWithPassword('another'), {
+      await assert.rejects(app.session.actions.unlockWithPassword('another'), {
         code: 'wrong_password',
       });
-      await app.session.getState().unlockWithPassword(password);
+      await app.session.actions.unlockWithPassword(password);
       assert.deepEqual([app.session.getState().status, records().complete], ['open', true]);
     });
 
@@ -68,12 +68,12 @@ for (const release of RELEASES) {
 
     await t.test('it finds an address and a route', async () => {
       const [{ lat, lon }] = records().objects;
-      const address = await until(() => app.search.getState().nearestAddress({ lat, lon }));
+      const address = await until(() => app.search.actions.nearestAddress({ lat, lon }));
       assert.match(address.label, /Mill Street 1|1 Mill Street/);
 
       const to = records().hydrants.find(({ ref }) => ref === 'H-1');
       location.moveTo({ lat, lon });
-      app.guidance.getState().start({ kind: 'pin', title: 'Fire', lat: to.lat, lon: to.lon });
+      app.guidance.actions.start({ kind: 'pin', title: 'Fire', lat: to.lat, lon: to.lon });
       const route = await when(app.guidance, (guidance) => guidance.route);
       assert.equal(Math.round(route.distanceM), 300);
     });
@@ -83,7 +83,7 @@ for (const release of RELEASES) {
       assert.match(await files.readText(path), /^%PDF-/);
       assert.equal(await readPagePart(files, textPath, 2), 'Gas valve');
       assert.match(await readPagePart(files, previewPath, 2), /^data:image\/jpeg;base64,/);
-      const search = () => app.documentSearch.getState().searchOf().everywhere('valve');
+      const search = () => app.documentSearch.actions.searchOf().everywhere('valve');
       const { document, pages } = await until(() => search().results[0]);
       assert.deepEqual([document.title, pages], ['Depot', [2]]);
     });
@@ -101,7 +101,7 @@ for (const release of RELEASES) {
       assert.equal(app.incident.getState().active.title, 'Warehouse fire');
       const { favouriteIds, opened } = app.shelf.getState();
       assert.deepEqual([favouriteIds, opened[0].page], [[idOf('Depot')], 2]);
-      assert.equal(app.map.getState().layers.hydrants, false);
+      assert.equal(app.layerSwitches.getState().layers.hydrants, false);
       assert.equal(app.search.getState().recent[0].id, records().objects[0].id);
     });
 
