@@ -12,7 +12,6 @@ import { toRecent } from '../services/search/results.js';
 import { readOnce } from '../services/storage/readOnce.js';
 import { createStore, onChange } from './store.js';
 
-const SAVED_RECENT = 'search.recent.v1';
 const MOST_RECENT = 10;
 
 /** The indexes that search reads. None is built before it is asked for, so start-up pays nothing. */
@@ -57,11 +56,11 @@ export function createSearchStore({
 
   function saveRecent(recent) {
     search.setState({ recent });
-    prefs.set(SAVED_RECENT, recent);
+    prefs.set('recentSearches', recent);
   }
 
   const search = createStore(
-    { books: [], objects: [], hydrants: [], ready: false, recent: prefs.get(SAVED_RECENT) ?? [] },
+    { books: [], objects: [], hydrants: [], ready: false, recent: prefs.get('recentSearches') },
     (_set, get) => ({
       /** Builds the indexes, and keeps them up to date until the returned function is called. */
       keepReady() {

@@ -40,7 +40,7 @@ export function createSyncStores({
 
   const sync = createStore(
     {
-      lastSyncAt: prefs.get('lastSyncAt') ?? null,
+      lastSyncAt: prefs.get('lastSyncAt'),
       syncing: false,
       problem: null,
       pending: 0,

@@ -60,7 +60,7 @@ async function openAccount(
 ) {
   const lifetime = new AbortController();
   const { signal } = lifetime;
-  const { device, settled } = closableDevice(wholeDevice, signal);
+  const { device, writesEnded } = closableDevice(wholeDevice, signal);
   const onReach = connection.actions.report;
   const api = createBackendClient({ device, signal, getToken, onReach, onRefusal });
   await device.files
@@ -87,7 +87,7 @@ async function openAccount(
     account: { device, api, user, signal, prefs, vault, transfers, ...stores },
     close() {
       lifetime.abort();
-      return settled();
+      return writesEnded();
     },
   };
 }

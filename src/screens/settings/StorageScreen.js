@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Card, EmptyState, ProgressBar, Row, Screen, space, Text } from '../../components/index.js';
 import { useDevice, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { measureStorage } from '../../services/storage/usage.js';
 
 const PARTS = {
   maps: { icon: 'map-outline', screen: 'Regions' },
@@ -14,6 +13,20 @@ const PARTS = {
   records: { icon: 'water-outline' },
   other: { icon: 'rainy-outline' },
 };
+
+const FOLDERS = {
+  documents: ['library', 'parts/library', 'library-index'],
+  roads: ['mapData', 'parts/mapData'],
+  records: ['records'],
+};
+
+async function measureStorage(files) {
+  const parts = {};
+  for (const [name, folders] of Object.entries(FOLDERS))
+    parts[name] = sum(await Promise.all(folders.map((folder) => files.usedBytes(folder))));
+  parts.other = Math.max(0, (await files.usedBytes('')) - sum(Object.values(parts)));
+  return { parts, free: await files.freeBytes() };
+}
 
 export function StorageScreen({ navigation }) {
   const { t, format } = useText();

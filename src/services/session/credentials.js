@@ -5,7 +5,7 @@ import { decode, definitionOf, encode } from '../storage/formats.js';
 
 const TOKEN = 'token';
 const VERIFIER = 'verifier';
-// What a phone's interpreter manages in about a second. The keychain is the verifier's real guard.
+// What a phone's interpreter manages in about a second. The keychain is the main protection.
 const ROUNDS = 5000;
 const OFFLINE_TRIES = 10;
 
@@ -22,14 +22,14 @@ export function createCredentials({ secrets, ids }) {
   return {
     /** Rejects while the keychain cannot be read, which is no reason to sign anyone out. */
     token: async () => (token ??= await secrets.get(TOKEN)),
-    async keepToken(renewed) {
+    async storeToken(renewed) {
       token = renewed;
       await secrets.set(TOKEN, renewed);
     },
     forget() {
       token = null;
     },
-    async keepPassword(password) {
+    async storePasswordHash(password) {
       await secrets.remove(VERIFIER);
       const recipe = { salt: ids.next(), rounds: ROUNDS };
       await storeVerifier({ ...recipe, hash: await derive(password, recipe), tries: 0 });

@@ -2,30 +2,30 @@ import once from 'lodash/once.js';
 
 export const LOCK_AFTER_MINUTES = 5;
 
-/** Decides when the lock falls. A hold outlasts a restart, so a crash mid-incident locks nobody out. */
+/** Decides when the app locks. A hold is stored, so that a crash mid-incident locks nobody out. */
 export function createLock({ clock, stored, isOn, isLocked }) {
   let holds = new Set();
   let leftAt = null;
-  const noteHolds = () => stored.change({ holding: holds.size > 0 && !isLocked() });
+  const storeHolding = () => stored.change({ holding: holds.size > 0 && !isLocked() });
 
   return {
-    noteHolds,
+    storeHolding,
     isHeld: () => holds.size > 0,
-    fallsAtStart: () => isOn() && !stored.get().holding,
+    locksAtStart: () => isOn() && !stored.get().holding,
     hold() {
-      const release = once(() => holds.delete(release) && noteHolds());
+      const release = once(() => holds.delete(release) && storeHolding());
       holds.add(release);
-      noteHolds();
+      storeHolding();
       return release;
     },
-    /** Lets the holders go without a trace, as the end of the app would. */
+    /** Forgets the holders, but leaves the stored hold for the next start. */
     abandonHolds() {
       holds = new Set();
     },
-    left() {
+    noteBackground() {
       leftAt ??= clock.now();
     },
-    fallsOnReturn() {
+    locksOnReturn() {
       const awayMs = leftAt === null ? 0 : Math.abs(clock.now() - leftAt);
       leftAt = null;
       return isOn() && holds.size === 0 && awayMs >= LOCK_AFTER_MINUTES * 60_000;

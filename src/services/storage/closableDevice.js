@@ -8,8 +8,8 @@ const WRITES = {
 };
 
 /**
- * The device, refusing all writes once `signal` aborts. `settled()` waits for those under way, so
- * that nothing lands on the disk behind a wipe.
+ * The device, refusing all writes once `signal` aborts. `writesEnded()` waits for those under way,
+ * so that none reaches the disk after a wipe.
  */
 export function closableDevice(device, signal) {
   const underWay = new Set();
@@ -30,5 +30,5 @@ export function closableDevice(device, signal) {
       return writes.includes(name) ? (...args) => guard(() => call(...args)) : call;
     }),
   );
-  return { device: { ...device, ...parts }, settled: () => Promise.allSettled([...underWay]) };
+  return { device: { ...device, ...parts }, writesEnded: () => Promise.allSettled([...underWay]) };
 }

@@ -40,7 +40,6 @@ export const defaultSettings = ({ language, usUnits }) => ({
 });
 
 const camera = object({ center: object({ lat: number(), lon: number() }), zoom: number() });
-const WORLD = { center: { lat: 30, lon: 10 }, zoom: 1, bearing: 0 };
 
 /**
  * Every JSON value on the device, by place and name. A name such as `entry/12` is defined by its
@@ -57,7 +56,7 @@ export const STORED = {
   prefs: {
     activeIncidentId: { shape: string().nullable() },
     activeUsers: { shape: number() },
-    camera: { shape: camera, initial: WORLD, key: 'map.camera.v1' },
+    camera: { shape: camera, key: 'map.camera.v1' },
     documentLayers: { shape: strings, initial: [] },
     favouriteIds: { shape: strings, initial: [], key: 'shelf.favouriteIds' },
     lastSyncAt: { shape: string() },

@@ -14,7 +14,7 @@ export async function readSealed(device, path) {
   return text !== null && path.endsWith(`${(await sealed(device, text)).seal}.json`) ? text : null;
 }
 
-/** A disk that fills up can take a part of the bytes without a word. */
+/** Checks the size, because a disk that fills up can store part of a file and report no error. */
 export async function writeWhole({ files }, path, bytes) {
   await files.write(path, bytes);
   if ((await files.size(path)) !== bytes.length) throw new Problem('storage_full');

@@ -6,14 +6,12 @@ import { untilAborted } from '../../services/lifetime.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
 import { createStore, onChange } from '../store.js';
 
-const SEEN = 'seenIncidentIds';
-
 /**
  * The open incidents that this device's user has not yet acknowledged, newest first. They are told
  * apart by id and not by time, so a wrong clock or a late sync swallows no alarm.
  */
 export function createAlarmStore({ records, prefs, incident, device, signal }) {
-  let seen = new Set(prefs.get(SEEN) ?? []);
+  let seen = new Set(prefs.get('seenIncidentIds'));
 
   const store = createStore({ waiting: [] }, () => ({ acknowledge: (...ids) => refresh(ids) }));
 
@@ -27,7 +25,7 @@ export function createAlarmStore({ records, prefs, incident, device, signal }) {
     // A closed incident is forgotten, so that reopening it raises it again.
     const notLoaded = [...seen].filter((id) => !find('incidents', id));
     const nowSeen = new Set([...notLoaded, ...known.map(({ id }) => id)]);
-    if (!isEqual(nowSeen, seen)) prefs.set(SEEN, [...nowSeen]);
+    if (!isEqual(nowSeen, seen)) prefs.set('seenIncidentIds', [...nowSeen]);
     seen = nowSeen;
 
     if (differenceBy(waiting, store.getState().waiting, 'id').length > 0) {

@@ -2,11 +2,9 @@ import { isoNow } from '../../services/isoNow.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { createStore, onChange } from '../store.js';
 
-const CHOSEN = 'activeIncidentId';
-
 /** The incident that this device works on. Only its user chooses one, and closing it ends the choice. */
 export function createIncidentStore({ records, prefs, session, device, signal }) {
-  let chosenId = prefs.get(CHOSEN) ?? null;
+  let chosenId = prefs.get('activeIncidentId');
   let releaseLock = null;
   const save = (fields) => records.actions.save('incidents', fields);
 
@@ -36,7 +34,7 @@ export function createIncidentStore({ records, prefs, session, device, signal })
 
   function choose(id) {
     chosenId = id;
-    prefs.set(CHOSEN, id);
+    prefs.set('activeIncidentId', id);
   }
 
   function holdLock(hold) {

@@ -7,8 +7,6 @@ import { untilAborted } from '../../services/lifetime.js';
 import { coalesce } from '../../services/pacing.js';
 import { createStore } from '../store.js';
 
-const SHOWN = 'documentLayers';
-
 /** The GeoJSON documents that are on the map. */
 export function createDocumentLayers({ device, prefs, documentFiles, signal, log }) {
   async function read({ document, path }) {
@@ -38,7 +36,7 @@ export function createDocumentLayers({ device, prefs, documentFiles, signal, log
 
   const store = createStore(
     {
-      shownIds: prefs.get(SHOWN) ?? [],
+      shownIds: prefs.get('documentLayers'),
       /** By document id, once it has been read: `{ features, bbox }` or `{ problem }`. */
       layers: {},
     },
@@ -46,7 +44,7 @@ export function createDocumentLayers({ device, prefs, documentFiles, signal, log
       setShown(id, shown) {
         const shownIds = shown ? union(get().shownIds, [id]) : without(get().shownIds, id);
         set({ shownIds, layers: pick(get().layers, shownIds) });
-        prefs.set(SHOWN, shownIds);
+        prefs.set('documentLayers', shownIds);
         update();
       },
     }),

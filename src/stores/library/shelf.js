@@ -12,23 +12,28 @@ const STORE_EVERY_MS = 500;
 export function createShelf({ prefs, device, signal }) {
   return createStore(
     {
-      order: prefs.get('shelf.order') ?? 'title',
-      favouriteIds: prefs.get('shelf.favouriteIds') ?? [],
+      order: prefs.get('libraryOrder'),
+      favouriteIds: prefs.get('favouriteIds'),
       /** `{ id, fileId, page, at }`, the latest first. */
-      opened: prefs.get('shelf.opened') ?? [],
+      opened: prefs.get('openedDocuments'),
     },
     (set, get) => {
-      const setAndSave = (key, value) => {
-        set({ [key]: value });
-        prefs.set(`shelf.${key}`, value);
-      };
-      const storeOpened = throttle(() => prefs.set('shelf.opened', get().opened), STORE_EVERY_MS);
+      const storeOpened = throttle(
+        () => prefs.set('openedDocuments', get().opened),
+        STORE_EVERY_MS,
+      );
       untilAborted(signal, storeOpened.cancel);
       return {
         treeOf: rememberLast(buildTree),
 
-        sortBy: (order) => setAndSave('order', order),
-        toggleFavourite: (id) => setAndSave('favouriteIds', xor(get().favouriteIds, [id])),
+        sortBy(order) {
+          set({ order });
+          prefs.set('libraryOrder', order);
+        },
+        toggleFavourite(id) {
+          set({ favouriteIds: xor(get().favouriteIds, [id]) });
+          prefs.set('favouriteIds', get().favouriteIds);
+        },
         lastPageOf: (fileId) => get().opened.find((entry) => entry.fileId === fileId)?.page ?? 1,
         noteOpened(place) {
           const others = get().opened.filter(({ id }) => id !== place.id);

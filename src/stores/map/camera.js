@@ -5,7 +5,6 @@ import { untilAborted } from '../../services/lifetime.js';
 import { courseOf } from '../../services/map/positionLayer.js';
 import { createStore } from '../store.js';
 
-const SAVED = 'map.camera.v1';
 const WORLD = { center: { lat: 30, lon: 10 }, zoom: 1, bearing: 0 };
 const MOVE_MS = 450;
 const FOLLOW_MS = 800;
@@ -16,7 +15,7 @@ const FIT_MARGIN = { across: 72, down: 30 };
 
 /** Where the map looks. Frames of a moving map stay out of the state, so a pan renders nothing. */
 export function createCameraStore({ signal, prefs, position }) {
-  let live = prefs.get(SAVED) ?? WORLD;
+  let live = prefs.get('camera') ?? WORLD;
   let size = { width: 390, height: 844 };
   let cover = { top: 0, bottom: 0, left: 0 };
   let mapView = null;
@@ -43,7 +42,7 @@ export function createCameraStore({ signal, prefs, position }) {
   const { setState: set, getState: get } = store;
 
   const publish = debounce(() => set({ camera: snapshot() }), REST_MS, { maxWait: 1000 });
-  const save = debounce(() => get().placed && prefs.set(SAVED, live), REST_MS);
+  const save = debounce(() => get().placed && prefs.set('camera', live), REST_MS);
   const dropAim = debounce(() => ([goal, aim] = [null, null]), AIM_STANDS_MS);
   untilAborted(signal, publish.cancel, save.cancel, dropAim.cancel);
 

@@ -64,11 +64,11 @@ export function createActions({
     const allowance = freshAllowance(device.clock.now());
     const owner = { user, organization, login, allowance, ended: null };
     await (isOwner(stored.get(), user) ? stored.change(owner) : makeRoomFor(owner));
-    await credentials.keepToken(token);
+    await credentials.storeToken(token);
     log.info('signed in');
     if (session.getState().account) session.setState({ status: 'open' });
     else await transitions.open('open');
-    await credentials.keepPassword(password);
+    await credentials.storePasswordHash(password);
   }
 
   async function signIn(typed) {
@@ -108,7 +108,7 @@ export function createActions({
           .getState()
           .account.api.post('/auth/password', passwords, A_SESSION);
         await transitions.renew(reply);
-        await credentials.keepPassword(passwords.newPassword);
+        await credentials.storePasswordHash(passwords.newPassword);
       }),
   };
 }

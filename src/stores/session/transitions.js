@@ -58,7 +58,7 @@ export function createTransitions({ device, log, settings, session, openAccount 
 
     /** Takes in the server's answer to a sign-in, a check or a change of password. */
     async renew({ token, user, organization }) {
-      await credentials.keepToken(token);
+      await credentials.storeToken(token);
       await stored.change({ user, organization, allowance: freshAllowance(device.clock.now()) });
       publishAccount();
     },

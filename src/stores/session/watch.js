@@ -29,7 +29,8 @@ export function watchSession({ device, log, settings, session, transitions, sign
   }
 
   async function restore() {
-    await Promise.all([log.load(), settings.actions.load()]);
+    await log.load();
+    await settings.actions.load();
     const order = await unfinishedWipe(device);
     if (order) return transitions.erase(order);
     if (!(await stored.load())) {
@@ -40,25 +41,25 @@ export function watchSession({ device, log, settings, session, transitions, sign
     const ended = await reasonToEnd();
     if (signal.aborted) return;
     if (ended) await transitions.end(ended);
-    else await transitions.open(lock.fallsAtStart() ? 'locked' : 'open');
+    else await transitions.open(lock.locksAtStart() ? 'locked' : 'open');
     check();
   }
 
   async function tick() {
     if (!isRunning()) return check();
-    lock.noteHolds();
+    lock.storeHolding();
     if (spendTime() < OFFLINE_MS - CHECK_AFTER_MS) await check();
-    // The limit does not strike a crew that is looking at its route or its incident.
+    // A crew with a route or an incident open is not signed out by the offline limit.
     if (!lock.isHeld()) await endIfOverdue();
   }
 
   function onAppState(active) {
     if (!active) {
-      lock.left();
+      lock.noteBackground();
       if (isRunning()) spendTime();
       return;
     }
-    if (lock.fallsOnReturn() && isRunning()) session.setState({ status: 'locked' });
+    if (lock.locksOnReturn() && isRunning()) session.setState({ status: 'locked' });
     endIfOverdue();
     check();
   }

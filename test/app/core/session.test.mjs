@@ -113,7 +113,7 @@ test('the next account neither sees nor sends the work of the one before, who fi
   app.device.network.setConnected(false);
   await app.records.actions.save('incidents', FIRE);
   const plan = await importPlan(app, 'Depot');
-  await app.prefs.set('recent', ['Mill Street']);
+  await app.prefs.set('recentSearches', [{ label: 'Mill Street' }]);
   app.device.clock.advance(31 * 86_400_000);
   await app.restart();
   app.device.network.setConnected(true);
@@ -122,7 +122,7 @@ test('the next account neither sees nor sends the work of the one before, who fi
     await app.signIn(next);
     const { incidents, documents } = app.records.getState();
     assert.deepEqual([incidents, documents, app.sync.getState().pending], [[], [], 0]);
-    assert.equal(app.prefs.get('recent'), undefined);
+    assert.deepEqual(app.prefs.get('recentSearches'), []);
     assert.equal(await app.device.files.size(plan.uploadPath), null);
     assert.deepEqual((await next.pull()).incidents, []);
     await app.session.actions.signOut();

@@ -4,16 +4,15 @@ import { usePrefs, useRecords } from '../../../context/stores.js';
 import { useServerData } from '../useServerData.js';
 
 const COUNTED = ['regions', 'mapData', 'hydrants', 'objects', 'documents', 'incidents'];
-const LAST_USER_COUNT = 'activeUsers';
 
 /** Accounts are not synced, so the server's last count serves while there is no connection. */
 function useUserCount() {
   const prefs = usePrefs();
   const count = useServerData('/admin/users').data?.users.filter(({ active }) => active).length;
   useEffect(() => {
-    if (count) prefs.set(LAST_USER_COUNT, count);
+    if (count) prefs.set('activeUsers', count);
   }, [prefs, count]);
-  return count ?? prefs.get(LAST_USER_COUNT) ?? null;
+  return count ?? prefs.get('activeUsers');
 }
 
 // Before the first pull has ended, an empty collection proves nothing.
