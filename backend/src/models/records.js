@@ -77,22 +77,25 @@ export function storeRows(db, orgId, rows) {
 }
 
 /**
- * The next records with a version in (`since`, `until`], as `{ collection, json, last }` for each
+ * The next records after version `since`, as `{ collection, json, last, newest }` for each
  * collection that has any. They stay JSON text, because the server only passes them on.
+ * `newest` is the organization's last version. It comes from the same statement, because a record
+ * that is changed between two statements moves past a version that the first one read.
  */
-export async function readPage(db, orgId, { since, until, mostRecords, mostBytes }) {
+export async function readPage(db, orgId, { since, mostRecords, mostBytes }) {
   const { rows } = await db.query({
     name: 'read-page',
     // A limit that the planner cannot see keeps it on the index, even before an import is analyzed.
     text: `SELECT collection, max(version) AS last,
+             (SELECT max(version) FROM records WHERE org_id = $1) AS newest,
              '[' || string_agg(data::text, ',' ORDER BY version) || ']' AS json
            FROM (SELECT collection, data, version,
                    sum(size_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING)
                      - size_bytes AS bytes_before
-                 FROM records WHERE org_id = $1 AND version > $2 AND version <= $3
-                 ORDER BY version LIMIT (SELECT $4::integer)) page
-           WHERE bytes_before < $5 GROUP BY collection`,
-    values: [orgId, since, until, mostRecords, mostBytes],
+                 FROM records WHERE org_id = $1 AND version > $2
+                 ORDER BY version LIMIT (SELECT $3::integer)) page
+           WHERE bytes_before < $4 GROUP BY collection`,
+    values: [orgId, since, mostRecords, mostBytes],
   });
   return rows;
 }

@@ -30,9 +30,9 @@ export async function pullPage({ db }, { user, head }, { since, seen }) {
   };
 
   const from = reset ? 0 : since;
-  const page =
-    from < head ? await readPage(db, user.orgId, { since: from, until: head, ...PAGE }) : [];
+  const page = from < head ? await readPage(db, user.orgId, { since: from, ...PAGE }) : [];
   const reached =
     page.length > 0 ? Math.max(...page.map(({ last }) => last)) : Math.max(from, head);
-  return replyText({ cursor: toCursor(reached), more: reached < head, ...reset }, page);
+  const more = page.some(({ newest }) => newest > reached);
+  return replyText({ cursor: toCursor(reached), more, ...reset }, page);
 }
