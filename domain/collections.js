@@ -1,30 +1,53 @@
-import { drawing, incident, note, tacticalSymbol } from './schemas/incidents.js';
-import { folder, libraryDocument } from './schemas/library.js';
-import { hydrant, mapObject } from './schemas/places.js';
-import { plumeRun } from './schemas/plumes.js';
-import { region } from './schemas/regions.js';
+import mapValues from 'lodash/mapValues.js';
+import { drawings, symbols } from './kinds/drawings.js';
+import { events, incidents, notes } from './kinds/incidents.js';
+import { documents, folders } from './kinds/library.js';
+import { lists } from './kinds/lists.js';
+import { hydrants, objects } from './kinds/places.js';
+import { plumes } from './kinds/plumes.js';
+import { mapData, regions } from './kinds/regions.js';
+import { hasRole } from './roles.js';
 
-const ofIncident = { writer: 'commander', links: { incidentId: 'incidents' } };
+const DEFAULTS = { links: {}, files: [], name: () => '', features: () => [], marks: () => [] };
 
 /**
- * Everything that travels through `/sync`, with linked collections before those that link to them.
- * `schema` holds the fields that a device may write, `writer` the least role that may write them,
- * and `links` the fields that name other records. An `uploaded` record begins with its file, so a
- * push can change it but not create it. Only the server writes a collection without a schema.
+ * The kinds of record that `/sync` carries, with linked kinds before those that link to them.
+ * docs/architecture.md describes a definition's members.
  */
-export const COLLECTIONS = {
-  regions: { schema: region, writer: 'admin' },
-  mapData: {},
-  folders: { schema: folder, writer: 'admin' },
-  documents: { schema: libraryDocument, writer: 'admin', uploaded: true },
-  objects: { schema: mapObject, writer: 'admin', links: { documentIds: 'documents' } },
-  hydrants: { schema: hydrant, writer: 'admin' },
-  incidents: { schema: incident, writer: 'commander' },
-  drawings: { schema: drawing, ...ofIncident },
-  symbols: { schema: tacticalSymbol, ...ofIncident },
-  plumes: { schema: plumeRun, ...ofIncident },
-  notes: { schema: note, ...ofIncident },
-  events: {},
-};
+export const COLLECTIONS = mapValues(
+  {
+    regions,
+    mapData,
+    folders,
+    documents,
+    objects,
+    hydrants,
+    incidents,
+    drawings,
+    symbols,
+    plumes,
+    notes,
+    events,
+  },
+  (kind) => ({ ...DEFAULTS, ...kind }),
+);
+
+/** Every kind that a device can queue an edit of. */
+export const KINDS = { lists, ...COLLECTIONS };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);
+
+export const collectionsWhere = (test) =>
+  COLLECTION_NAMES.filter((name) => test(COLLECTIONS[name]));
+
+/** The collections whose records belong to an incident. */
+export const INCIDENT_PARTS = collectionsWhere(({ links }) => links.incidentId);
+
+export function mayWrite(user, collection) {
+  const { writer } = COLLECTIONS[collection];
+  return Boolean(writer) && hasRole(user, writer);
+}
+
+/** A record's own name, or else that of its kind. */
+export const nameOf = (collection, record, { t }) =>
+  KINDS[collection].name(record) || t(`recordKind.${collection}`);

@@ -1,5 +1,13 @@
-import { subjectOf } from './events.js';
+import { shapeOf } from './shapes.js';
 import { signOf } from './signs.js';
+
+/** What the log keeps of an item, so that an entry still reads right after the item has changed. */
+export const subjectOf = (item) => ({
+  shape: shapeOf(item),
+  symbolCode: item.symbolCode,
+  radiusM: item.radiusM ?? undefined,
+  text: item.label ?? item.text ?? '',
+});
 
 /** "Engine", "Polygon" or "Danger circle 100 m". `text` is the reader's `{ t, format }`. */
 function describeShape({ shape, symbolCode, radiusM }, { t, format }) {

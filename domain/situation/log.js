@@ -1,6 +1,10 @@
+import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
 
 const OPENING = ['opened', 'alarmed'];
+
+export const differs = (before, after, ...fields) =>
+  fields.some((field) => !isEqual(before[field] ?? null, after[field] ?? null));
 
 /**
  * An incident's log, oldest first. A note that the server has not logged yet is in it too, and

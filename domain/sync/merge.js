@@ -17,38 +17,38 @@ const copyOf = (loser, id) => ({
 });
 
 /** The copy that holds the losing edit which this one continues, unless somebody has dealt with it. */
-function untouchedCopy(ledger, { collection, baseVersion }, receipt) {
+function untouchedCopy(commit, { collection, baseVersion }, receipt) {
   if (receipt?.copy?.baseVersion !== baseVersion) return null;
-  const { record } = ledger.find(collection, receipt.copy.id);
+  const { record } = commit.find(collection, receipt.copy.id);
   return record.version === receipt.copy.version ? record : null;
 }
 
-function settleConflict(ledger, edit, current, receipt) {
+function keepNewerAndCopyOther(commit, edit, current, receipt) {
   const { collection, state, baseVersion, madeOn } = edit;
-  const ownCopy = untouchedCopy(ledger, edit, receipt);
+  const ownCopy = untouchedCopy(commit, edit, receipt);
   if (state.updatedAt <= current.updatedAt) {
-    const { id, version } = ledger.write(collection, copyOf(state, ownCopy?.id ?? ledger.newId()));
+    const { id, version } = commit.write(collection, copyOf(state, ownCopy?.id ?? commit.newId()));
     const copy = { id, version, baseVersion };
     return { status: 'conflict', won: false, version: current.version, copy };
   }
-  if (ownCopy) ledger.write(collection, { ...ownCopy, deleted: true });
-  ledger.write(collection, copyOf(current, ledger.newId()));
-  const { version } = ledger.write(collection, state, madeOn);
+  if (ownCopy) commit.write(collection, { ...ownCopy, deleted: true });
+  commit.write(collection, copyOf(current, commit.newId()));
+  const { version } = commit.write(collection, state, madeOn);
   return { status: 'conflict', won: true, version };
 }
 
-function decide(ledger, edit, receipt) {
+function decide(commit, edit, receipt) {
   const { collection, state, madeOn } = edit;
-  const row = ledger.find(collection, state.id);
+  const row = commit.find(collection, state.id);
   if (row && sameContent(collection, row.record, state)) {
     return { status: 'applied', version: row.record.version };
   }
   // A sender knows what it wrote itself, even if the reply with that version never reached it.
   const known = receipt && !receipt.copy ? [...madeOn, receipt.version] : madeOn;
   if (!row || known.some((version) => isCurrent(row, version))) {
-    return { status: 'applied', version: ledger.write(collection, state, madeOn).version };
+    return { status: 'applied', version: commit.write(collection, state, madeOn).version };
   }
-  return settleConflict(ledger, edit, row.record, receipt);
+  return keepNewerAndCopyOther(commit, edit, row.record, receipt);
 }
 
 /**
@@ -58,14 +58,14 @@ function decide(ledger, edit, receipt) {
  *
  * `state` is the record as the edit leaves it, and `madeOn` its base version with those before it.
  */
-export function mergeEdit(ledger, edit) {
+export function mergeEdit(commit, edit) {
   const { collection, state, sender, editId } = edit;
-  const receipts = ledger.find(collection, state.id)?.lineage.receipts ?? [];
+  const receipts = commit.find(collection, state.id)?.lineage.receipts ?? [];
   const receipt = receipts.find((kept) => kept.sender === sender);
   if (receipt && editId <= receipt.editId) return receipt;
 
-  const outcome = { ...decide(ledger, edit, receipt), sender, editId };
-  ledger.annotate(collection, state.id, {
+  const outcome = { ...decide(commit, edit, receipt), sender, editId };
+  commit.annotate(collection, state.id, {
     receipts: [...receipts.filter((kept) => kept !== receipt), outcome].slice(-MOST_RECEIPTS),
   });
   return outcome;
@@ -76,14 +76,14 @@ export function mergeEdit(ledger, edit) {
  * each return a different one, in any order: a version that the record has already passed through
  * changes nothing, and any other is merged like an edit.
  */
-export function recoverEdit(ledger, edit) {
+export function recoverEdit(commit, edit) {
   const { collection, state, baseVersion, madeOn } = edit;
-  const { record, lineage } = ledger.find(collection, state.id) ?? {};
+  const { record, lineage } = commit.find(collection, state.id) ?? {};
   if (record && union([record.version], record.earlier, lineage.returned).includes(baseVersion)) {
     return { status: 'applied', version: record.version };
   }
-  const outcome = decide(ledger, edit);
-  ledger.annotate(collection, state.id, {
+  const outcome = decide(commit, edit);
+  commit.annotate(collection, state.id, {
     returned: union(lineage?.returned, madeOn).slice(-MOST_RECEIPTS),
     ...(!outcome.copy && { recoveredFrom: baseVersion }),
   });

@@ -1,5 +1,6 @@
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
+import { COLLECTIONS } from '../collections.js';
 import { Problem } from '../Problem.js';
 import { id as recordId } from '../schemas/fields.js';
 import { serverTimeOf } from './clock.js';
@@ -30,33 +31,31 @@ function authorsOfReturned({ actor }, sent, current) {
   return { ...(data && { updatedByName: undefined, ...data }), returnedBy: actor.id };
 }
 
-function stateAfter(ledger, { collection, sent }, edit, serverTime) {
+function stateAfter(commit, { collection, sent }, edit, serverTime) {
   const { id, deleted, fields, conflictOf, wasDelete, recovered } = edit;
-  const current = ledger.find(collection, id)?.record;
-  const state = ledger.draft(current, {
+  const current = commit.find(collection, id)?.record;
+  const timeOf = (deviceTime) => serverTime(deviceTime ?? edit.updatedAt);
+  const state = commit.draft(current, {
     ...fields,
-    ...(recovered && authorsOfReturned(ledger, sent, current)),
+    ...(recovered && authorsOfReturned(commit, sent, current)),
     id,
     deleted,
     updatedAt: serverTime(edit.updatedAt),
-    createdAt: current?.createdAt ?? serverTime(edit.createdAt ?? edit.updatedAt),
+    createdAt: current?.createdAt ?? timeOf(edit.createdAt),
   });
-  if (collection === 'incidents') {
-    const closedAt = current?.closedAt ?? serverTime(fields.closedAt ?? edit.updatedAt);
-    state.closedAt = state.status === 'closed' ? closedAt : null;
-  }
+  Object.assign(state, COLLECTIONS[collection].serverFields?.(state, current, timeOf));
   if (recovered && conflictOf) return { ...state, conflictOf, wasDelete };
   return recovered || conflictOf === null ? omit(state, 'conflictOf', 'wasDelete') : state;
 }
 
 /**
- * Merges a parsed push into a ledger that holds the records it names, and returns one result for
+ * Merges a parsed push into a commit that holds the records it names, and returns one result for
  * each edit. `digest` hashes a text.
  */
-export function applyPush(ledger, { deviceId, sentAt, edits }, digest) {
-  const { actor, nowMs } = ledger;
+export function applyPush(commit, { deviceId, sentAt, edits }, digest) {
+  const { actor, nowMs } = commit;
 
-  // A script that does not number its edits is known again by what it sent.
+  // A script may not number its edits. A repeat is then recognized by its content.
   function senderOf({ editId, baseVersion, updatedAt, deleted, fields }, sent) {
     if (deviceId !== undefined && editId !== undefined) return [actor.id, deviceId];
     const given = Object.entries(fields).filter(([field]) => field in sent);
@@ -64,14 +63,14 @@ export function applyPush(ledger, { deviceId, sentAt, edits }, digest) {
   }
 
   function merge(collection, sent) {
-    const read = readEdit(ledger, collection, sent);
+    const read = readEdit(commit, collection, sent);
     const { baseVersion, earlier, editId = 0, recovered } = read;
     const serverTime = serverTimeOf({ nowMs, sentAt: recovered ? undefined : sentAt });
-    const state = stateAfter(ledger, { collection, sent }, read, serverTime);
+    const state = stateAfter(commit, { collection, sent }, read, serverTime);
     const madeOn = [...earlier, baseVersion].filter((one) => one > 0 && one <= baseVersion);
     const edit = { collection, state, baseVersion, madeOn, editId };
-    if (recovered) return recoverEdit(ledger, edit);
-    return mergeEdit(ledger, { ...edit, sender: digest(JSON.stringify(senderOf(read, sent))) });
+    if (recovered) return recoverEdit(commit, edit);
+    return mergeEdit(commit, { ...edit, sender: digest(JSON.stringify(senderOf(read, sent))) });
   }
 
   return edits.map(({ collection, sent }) => {
@@ -81,7 +80,7 @@ export function applyPush(ledger, { deviceId, sentAt, edits }, digest) {
       return { collection, id, status, version, won };
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
-      const version = ledger.find(collection, id)?.record.version ?? 0;
+      const version = commit.find(collection, id)?.record.version ?? 0;
       const { code: reason, message } = error;
       return { collection, id, status: 'rejected', version, reason, message };
     }

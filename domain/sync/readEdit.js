@@ -1,6 +1,5 @@
-import { COLLECTIONS } from '../collections.js';
+import { COLLECTIONS, mayWrite } from '../collections.js';
 import { Problem } from '../Problem.js';
-import { hasRole } from '../roles.js';
 import { linksOf } from './content.js';
 import { editEnvelope } from './wire.js';
 
@@ -14,11 +13,11 @@ function readFields(collection, sent, envelope, current) {
   return envelope.deleted && current ? {} : refuseInvalid(error);
 }
 
-function withKnownLinks(ledger, collection, fields, envelope, current) {
+function withKnownLinks(commit, collection, fields, envelope, current) {
   const held = new Set(linksOf(collection, current ?? {}).map((link) => link.id));
   const checked = { ...fields };
   for (const { field, collection: target, id } of linksOf(collection, fields)) {
-    if (held.has(id) || ledger.find(target, id)) continue;
+    if (held.has(id) || commit.find(target, id)) continue;
     if (!envelope.recovered || !Array.isArray(checked[field])) {
       throw new Problem('unknown_link', `${field}: No such record`);
     }
@@ -29,17 +28,18 @@ function withKnownLinks(ledger, collection, fields, envelope, current) {
 }
 
 /** Checks one pushed edit, and returns its envelope with its `fields`, or throws why it is refused. */
-export function readEdit(ledger, collection, sent) {
-  const { schema, writer, uploaded } = COLLECTIONS[collection];
-  if (!schema || !hasRole(ledger.actor, writer)) {
+export function readEdit(commit, collection, sent) {
+  if (!mayWrite(commit.actor, collection)) {
     throw new Problem('forbidden', `Your role may not change ${collection}`);
   }
   const { data: envelope, error } = editEnvelope.safeParse(sent);
   if (error) refuseInvalid(error);
 
-  const current = ledger.find(collection, envelope.id)?.record;
-  if (uploaded && !current) throw new Problem('not_found', 'Upload the file first');
+  const current = commit.find(collection, envelope.id)?.record;
+  if (COLLECTIONS[collection].upload && !current) {
+    throw new Problem('not_found', 'Upload the file first');
+  }
 
   const fields = readFields(collection, sent, envelope, current);
-  return { ...envelope, fields: withKnownLinks(ledger, collection, fields, envelope, current) };
+  return { ...envelope, fields: withKnownLinks(commit, collection, fields, envelope, current) };
 }

@@ -1,10 +1,10 @@
 import mapValues from 'lodash/mapValues.js';
-import { COLLECTIONS } from '../../domain/collections.js';
+import { COLLECTIONS, mayWrite } from '../../domain/collections.js';
 import { Problem } from '../../domain/Problem.js';
 import { isoNow } from '../services/isoNow.js';
 import { createPacer } from '../services/pacing.js';
 import { sameItems } from '../services/sameItems.js';
-import { isShown, makeEdit, mayWrite } from '../services/sync/edits.js';
+import { isShown, makeEdit } from '../services/sync/edits.js';
 import { asConflict, overlay, shownRecord } from '../services/sync/overlay.js';
 import { createStore } from './store.js';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { COLLECTION_NAMES } from '../../domain/collections.js';
-import { openLedger } from '../../domain/sync/ledger.js';
+import { openCommit } from '../../domain/sync/commit.js';
 import { applyPush } from '../../domain/sync/push.js';
 import { toCursor } from '../../domain/sync/wire.js';
 
@@ -8,7 +8,7 @@ const PAGE_RECORDS = 5000;
 
 const asStored = (value) => JSON.parse(JSON.stringify(value));
 
-/** One organization's records, kept by the same ledger and merge rule as on the real server. */
+/** One organization's records, written by the same code as on the real server. */
 export function createOrganization(name, onCommit = () => {}) {
   const id = randomUUID();
   let rows = new Map();
@@ -26,25 +26,25 @@ export function createOrganization(name, onCommit = () => {}) {
     return { lists, reached: next.at(-1)?.record.version ?? head() };
   }
 
-  // Within one millisecond, a restore could otherwise make the ledger repeat a version.
+  // Within one millisecond, a restore could otherwise make a commit repeat a version.
   let highest = 0;
 
-  function commit(actor, work) {
+  function change(actor, work) {
     const since = head();
-    const ledger = openLedger({
+    const commit = openCommit({
       actor: { ...actor, orgId: id },
       head: highest,
       nowMs: Date.now(),
       newId: randomUUID,
     });
-    ledger.load(rows.values());
-    const result = work(ledger);
-    for (const row of ledger.takeUnstored()) {
+    commit.load(rows.values());
+    const result = work(commit);
+    for (const row of commit.takeUnstored()) {
       rows.set(`${row.collection}/${row.record.id}`, asStored(row));
     }
-    if (ledger.changes.length === 0) return result;
+    if (commit.changes.length === 0) return result;
 
-    history = history.concat(ledger.changes.map(({ after }) => after.version));
+    history = history.concat(commit.changes.map(({ after }) => after.version));
     highest = head();
     const { lists, reached } = page(since);
     const records = reached === head() ? lists : undefined;
@@ -64,8 +64,8 @@ export function createOrganization(name, onCommit = () => {}) {
         .filter((record) => !record.deleted && !record.conflictOf),
 
     save: (actor, collection, list) =>
-      commit(actor, (ledger) => list.map((fields) => ledger.patch(collection, fields))),
-    push: (actor, push) => commit(actor, (ledger) => applyPush(ledger, push, String)),
+      change(actor, (commit) => list.map((fields) => commit.patch(collection, fields))),
+    push: (actor, push) => change(actor, (commit) => applyPush(commit, push, String)),
 
     pull({ since = 0, seen = 0 } = {}) {
       const firstLost = Math.min(...[since, seen].filter(isLost));

@@ -1,3 +1,5 @@
+import { collectionsWhere } from '../../../domain/collections.js';
+
 export async function beginBlob(db, orgId) {
   const { rows } = await db.query('INSERT INTO blobs (org_id) VALUES ($1) RETURNING key', [orgId]);
   return rows[0].key;
@@ -45,12 +47,12 @@ export const removeBlob = (db, orgId, key) =>
 
 /**
  * Removes what a server had stored, whole or in part, when it was stopped before it could commit
- * the row that names it. Whatever keeps a blob must be listed here.
+ * the row that names it. A table that names blobs must be listed here.
  */
 export const removeAbandonedBlobs = (db) =>
   db.query(
     `WITH keepers AS (
-       SELECT data FROM records WHERE collection IN ('documents', 'mapData')
+       SELECT data FROM records WHERE collection = ANY ($1)
        UNION ALL SELECT data FROM map_extracts
      ), kept AS (
        SELECT (jsonb_path_query(data, '$.*.key') #>> '{}') AS key FROM keepers
@@ -58,4 +60,5 @@ export const removeAbandonedBlobs = (db) =>
      )
      DELETE FROM blobs WHERE created_at < now() - interval '1 day'
        AND NOT EXISTS (SELECT FROM kept WHERE kept.key = blobs.key::text)`,
+    [collectionsWhere(({ files }) => files.length > 0)],
   );

@@ -41,7 +41,7 @@ export async function hasChangedSince(db, orgId, collection, version) {
   return rowCount > 0;
 }
 
-/** The ledger's rows for those of `named`, a list of `{ collection, id }`, that exist. */
+/** A commit's rows for those of `named`, a list of `{ collection, id }`, that exist. */
 export async function loadRows(db, orgId, named) {
   if (named.length === 0) return [];
   const { rows } = await db.query({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import chunk from 'lodash/chunk.js';
-import { openLedger } from '../../../domain/sync/ledger.js';
+import { openCommit } from '../../../domain/sync/commit.js';
 import { insertCommit } from '../models/commits.js';
 import { NOTICE_BYTES } from '../models/notices.js';
 import { lockOrganization } from '../models/organizations.js';
@@ -29,15 +29,15 @@ function noticeOf(orgId, since, changes) {
   return JSON.stringify(notice);
 }
 
-function openBatch(context, actor, db, ledger) {
+function openBatch(context, actor, db, commit) {
   async function load(named) {
     const rows = await loadRows(db, actor.orgId, named);
-    ledger.load(rows);
+    commit.load(rows);
     return rows;
   }
 
   async function store() {
-    const rows = ledger.takeUnstored();
+    const rows = commit.takeUnstored();
     if (rows.length > 0) await storeRows(db, actor.orgId, rows);
   }
 
@@ -45,13 +45,13 @@ function openBatch(context, actor, db, ledger) {
     const saved = [];
     for (const part of chunk(list, ROWS_PER_STATEMENT)) {
       await load(part.filter(({ id }) => id).map(({ id }) => ({ collection, id })));
-      for (const fields of part) saved.push(ledger.patch(collection, withoutUndefined(fields)));
+      for (const fields of part) saved.push(commit.patch(collection, withoutUndefined(fields)));
       await store();
     }
     return saved;
   }
 
-  return { context, actor, db, ledger, load, store, save };
+  return { context, actor, db, commit, load, store, save };
 }
 
 /**
@@ -62,11 +62,11 @@ export const changeRecords = (context, actor, work) =>
   context.inTurn(actor.orgId, () =>
     context.db.transaction(async (db) => {
       const head = await lockOrganization(db, actor.orgId);
-      const ledger = openLedger({ actor, head, nowMs: Date.now(), newId: randomUUID });
-      const batch = openBatch(context, actor, db, ledger);
+      const commit = openCommit({ actor, head, nowMs: Date.now(), newId: randomUUID });
+      const batch = openBatch(context, actor, db, commit);
       const result = await work(batch);
 
-      const { changes } = ledger;
+      const { changes } = commit;
       if (changes.length === 0) return result;
       await context.afterWrite(batch, [...changes]);
       await insertCommit(db, actor.orgId, {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { KINDS, nameOf } from '../../../domain/collections.js';
 import {
   Button,
   ButtonRow,
@@ -12,23 +13,6 @@ import {
 import { useSync, useSyncActions, useSyncStore } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
-const ICONS = {
-  lists: 'list-outline',
-  regions: 'map-outline',
-  folders: 'folder-outline',
-  documents: 'document-text-outline',
-  objects: 'business-outline',
-  hydrants: 'water-outline',
-  incidents: 'flame-outline',
-  drawings: 'pencil-outline',
-  symbols: 'shapes-outline',
-  plumes: 'cloud-outline',
-  notes: 'chatbox-outline',
-};
-
-const nameOf = ({ title, name, label, text, path, ref }) =>
-  title || name || label || text || path || ref;
-
 export function UnsyncedRow({ edit }) {
   const { collection, record, rejected, baseVersion } = edit;
   const { t, format } = useText();
@@ -37,7 +21,7 @@ export function UnsyncedRow({ edit }) {
   const sync = useSyncStore();
   const sent = useSync(({ uploads }) => uploads[record.id]);
   const kind = t(`recordKind.${collection}`);
-  const name = nameOf(record) || kind;
+  const name = nameOf(collection, record, { t });
   const change = (record.deleted && 'deleted') || (baseVersion ? 'changed' : 'added');
   const facts = [name !== kind && kind, t(`unsynced.${change}`), format.dateTime(record.updatedAt)];
 
@@ -60,7 +44,7 @@ export function UnsyncedRow({ edit }) {
   return (
     <>
       <Row
-        icon={ICONS[collection]}
+        icon={KINDS[collection].icon}
         iconTone={rejected ? 'danger' : 'plain'}
         title={name}
         subtitle={facts.filter(Boolean).join(' · ')}

@@ -1,5 +1,6 @@
+import { COLLECTIONS } from '../../../domain/collections.js';
 import { bboxOf, growBbox } from '../../../domain/geo.js';
-import { bboxRing, fromPosition, pointFeature, polygonFeature } from '../../../domain/geojson.js';
+import { feature, pointFeature } from '../../../domain/geojson.js';
 import { isPlaced } from '../../../domain/situation/incident.js';
 import { verticesOf } from '../../../domain/situation/shapes.js';
 import { iconLayout, MAP_COLORS } from '../map/layerParts.js';
@@ -42,28 +43,23 @@ const LETTERS = ofSide(({ offset }) => ({
   paint: { 'text-color': MAP_COLORS.object, 'text-translate': offset },
 }));
 
-const ringsOf = ({ bbox, contours }) =>
-  bbox
-    ? [bboxRing(bbox)]
-    : (contours?.features.map(({ geometry }) => geometry.coordinates[0]) ?? []);
-
 /** Both sides of a conflict for a map, as `{ bbox, descriptions }`, or null if they have no place. */
 export function conflictMap(collection, sides, look) {
-  const areItems = ['drawings', 'symbols'].includes(collection);
+  const { features, handDrawn } = COLLECTIONS[collection];
   const shown = sides.flatMap((record, nth) => {
-    const rings = ringsOf(record);
     const spots = isPlaced(record) ? [record] : [];
-    const points = areItems ? verticesOf(record) : [...spots, ...rings.flat().map(fromPosition)];
+    const shapes = features(record).filter(({ geometry }) => geometry);
+    const points = [...spots, ...shapes.flatMap(verticesOf)];
     return record.deleted || points.length === 0
       ? []
-      : { record, rings, spots, points, side: SIDES[nth] };
+      : { record, shapes, spots, points, side: SIDES[nth] };
   });
   if (shown.length === 0) return null;
 
-  const items = areItems ? shown.map(({ record }) => ({ ...record, syncState: 'synced' })) : [];
-  const outlines = shown.flatMap(({ rings, spots, side }) => [
-    ...rings.map((ring) => polygonFeature([ring], side)),
-    ...(areItems ? [] : spots.map((spot) => pointFeature(spot, side))),
+  const items = handDrawn ? shown.map(({ record }) => ({ ...record, syncState: 'synced' })) : [];
+  const outlines = (handDrawn ? [] : shown).flatMap(({ shapes, spots, side }) => [
+    ...shapes.map(({ geometry }) => feature(geometry, side)),
+    ...spots.map((spot) => pointFeature(spot, side)),
   ]);
   const letters = shown.map(({ points, side }) => pointFeature(points[0], side));
   return {

@@ -9,7 +9,7 @@ export const sidesOf = (copy, current) => [
 
 /** Both can stay unless one is a deletion, or they would share one file. */
 export const mayKeepBoth = ({ collection }, sides) =>
-  !COLLECTIONS[collection].uploaded && sides.every(({ deleted }) => !deleted);
+  !COLLECTIONS[collection].upload && sides.every(({ deleted }) => !deleted);
 
 // A field that the copy lacks is cleared, or the other side's value would survive in it.
 function contentOf(copy, current) {

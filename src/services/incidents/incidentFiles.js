@@ -1,7 +1,8 @@
+import { INCIDENT_PARTS } from '../../../domain/collections.js';
 import { MIME } from '../../../domain/library/fileTypes.js';
 import { Problem } from '../../../domain/Problem.js';
 import { exportSituation } from '../../../domain/situation/exportSituation.js';
-import { fileNameOf, itemsOf } from '../../../domain/situation/incident.js';
+import { fileNameOf } from '../../../domain/situation/incident.js';
 import { SCRATCH } from '../storage/scratch.js';
 
 const FOLDER = `${SCRATCH}/incident`;
@@ -32,8 +33,12 @@ export async function fetchReport({ api, device, syncNow }, incident, { language
 
 /** Hands the situation to the share sheet as GeoJSON. It is made on the device, so it works offline. */
 export async function shareSituation(device, records, incident) {
-  const plumes = records.plumes.filter(({ incidentId }) => incidentId === incident.id);
-  const geojson = exportSituation({ incident, items: itemsOf(records, incident.id), plumes });
+  const parts = INCIDENT_PARTS.flatMap((collection) =>
+    records[collection]
+      .filter(({ incidentId }) => incidentId === incident.id)
+      .map((record) => ({ collection, record })),
+  );
+  const geojson = exportSituation({ incident, parts });
   const { path, ...about } = await writeLatest(
     device,
     incident,

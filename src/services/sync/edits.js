@@ -1,8 +1,7 @@
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import { COLLECTIONS } from '../../../domain/collections.js';
+import { COLLECTIONS, mayWrite } from '../../../domain/collections.js';
 import { Problem } from '../../../domain/Problem.js';
-import { hasRole } from '../../../domain/roles.js';
 import { authors } from '../../../domain/sync/wire.js';
 
 const NOT_THE_CALLERS = [
@@ -21,9 +20,6 @@ const ENVELOPE = ['id', 'updatedAt', 'createdAt', 'deleted', 'conflictOf', 'wasD
 export const isShown = (edit) => Boolean(edit) && !edit.receipt?.pulled;
 
 export const isUnsent = (edit) => !edit.receipt && !edit.rejected;
-
-export const mayWrite = (user, collection) =>
-  Boolean(COLLECTIONS[collection].writer) && hasRole(user, COLLECTIONS[collection].writer);
 
 export const onTheWire = ({ collection, editId, baseVersion, recovered, record }) => ({
   ...COLLECTIONS[collection].schema.safeParse(record).data,

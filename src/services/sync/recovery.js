@@ -1,5 +1,4 @@
-import { COLLECTION_NAMES, COLLECTIONS } from '../../../domain/collections.js';
-import { mayWrite } from './edits.js';
+import { COLLECTION_NAMES, COLLECTIONS, mayWrite } from '../../../domain/collections.js';
 
 /**
  * Queues again what the server lost when it was restored from a backup that ends at `keptVersion`:
@@ -14,7 +13,7 @@ export async function requeueLostWork(
     const theirs = restored[edit.collection].get(record.id);
     const fileIsKept =
       theirs && (theirs.remoteKey === record.remoteKey || theirs.version > keptVersion);
-    if (!COLLECTIONS[edit.collection].uploaded || fileIsKept || edit.upload) return edit;
+    if (!COLLECTIONS[edit.collection].upload || fileIsKept || edit.upload) return edit;
     const upload = !record.deleted && !record.conflictOf && uploadOf(record);
     return upload
       ? {

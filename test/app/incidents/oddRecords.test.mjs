@@ -65,7 +65,7 @@ test('whatever item the server accepts from a script can be drawn, worded, dragg
           handle,
           dragHandle(one, handle, { x: 9, y: 9 }, view),
         ]),
-        exportSituation({ incident, items: [one], plumes: [] }),
+        exportSituation({ incident, parts: [{ collection, record: one }] }),
         hazardsAlong([{ lat: 47.99, lon: 9 }, HERE], {
           incidents: [incident],
           drawings: [],

@@ -1,8 +1,9 @@
-import { DERIVED } from '../../../../domain/library/newDocument.js';
+import { COLLECTIONS } from '../../../../domain/collections.js';
 import { removeBlob } from '../../models/blobs.js';
 import { listDocumentsOfFile } from '../../models/documents.js';
 
-const keysOf = (document) => ['file', ...DERIVED].flatMap((kind) => document[kind]?.key ?? []);
+const keysOf = (document) =>
+  COLLECTIONS.documents.files.flatMap((field) => document[field]?.key ?? []);
 
 /** Removes the blobs of a former or intended state of a document, unless a record names them. */
 export async function releaseBlobs(db, state) {

@@ -11,10 +11,13 @@ const AS_TEXT = { binary: false };
 const changed = ({ since, head, records }) =>
   JSON.stringify({ type: 'changed', since: toCursor(since), cursor: toCursor(head), records });
 
-/** Reads a commit that did not fit into its notice. Devices pull a very large one themselves. */
+/**
+ * Reads a commit that did not fit into its notice. Devices pull it themselves if it is very large,
+ * or if a later commit may have changed its records.
+ */
 async function readCommit(db, { orgId, since, head }) {
-  const page = await readPage(db, orgId, { since, until: head, ...INLINE });
-  if (!page.some(({ last }) => last === head)) return undefined;
+  const page = await readPage(db, orgId, { since, ...INLINE });
+  if (!page.some(({ last, newest }) => last === head && newest === head)) return undefined;
   return Object.fromEntries(page.map(({ collection, json }) => [collection, JSON.parse(json)]));
 }
 

@@ -1,9 +1,10 @@
+import { collectionsWhere } from '../../../../domain/collections.js';
 import { recordEvents } from '../incidents/recordEvents.js';
 import { onRegionsWritten } from '../mapData/onRegionsWritten.js';
 
 const HOOKS = [
   [onRegionsWritten, ['regions']],
-  [recordEvents, ['incidents', 'drawings', 'symbols', 'plumes', 'notes']],
+  [recordEvents, collectionsWhere(({ logSubject }) => logSubject)],
 ];
 
 /** What follows from written records, inside the transaction that wrote them. */

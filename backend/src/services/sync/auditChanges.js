@@ -10,23 +10,24 @@ function actionOf({ collection, before, after }) {
   return `${collection}.${before && !before.deleted && !before.conflictOf ? 'changed' : 'added'}`;
 }
 
-const nameOf = (record) => record.name ?? record.title ?? record.path ?? record.ref;
-
-const isForTheRecord = ({ collection, before, after }) =>
+const isAudited = ({ collection, before, after }) =>
   !after.conflictOf &&
   (after.returnedBy || (COLLECTIONS[collection].writer === 'admin' && (before || !after.deleted)));
 
 /**
  * Enters the batch's changes to organization data, and whatever it returns after a restore, into
- * the record: a few by name, many by count.
+ * the admin record: a few by name, many by count.
  */
-export async function auditChanges({ db, actor, ledger }) {
-  const changes = ledger.changes.filter(isForTheRecord);
+export async function auditChanges({ db, actor, commit }) {
+  const changes = commit.changes.filter(isAudited);
   for (const [action, alike] of Object.entries(groupBy(changes, actionOf))) {
     const entries =
       alike.length > MOST_NAMED
         ? [{ count: alike.length }]
-        : alike.map(({ after }) => ({ count: 1, name: nameOf(after) }));
+        : alike.map(({ collection, after }) => ({
+            count: 1,
+            name: COLLECTIONS[collection].name(after),
+          }));
     for (const details of entries) await audit(db, actor, action, details);
   }
 }

@@ -9,7 +9,7 @@ export const pushEdits = (context, user, push) =>
   changeRecords(context, user, async (batch) => {
     const rows = await batch.load(recordsNamedBy(push));
     await batch.load(copiesNamedBy(rows));
-    const results = applyPush(batch.ledger, push, digest);
+    const results = applyPush(batch.commit, push, digest);
     await batch.store();
     await auditChanges(batch);
     return results;

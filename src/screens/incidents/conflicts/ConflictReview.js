@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COLLECTIONS } from '../../../../domain/collections.js';
+import { COLLECTIONS, mayWrite } from '../../../../domain/collections.js';
 import { Button, ButtonRow, Notice, space, Text } from '../../../components/index.js';
 import { useRecordActions, useRecord, useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { titleOf } from '../../../services/incidents/conflictFacts.js';
 import { conflictMap } from '../../../services/incidents/conflictLayer.js';
 import { mayKeepBoth, resolveConflict, sidesOf } from '../../../services/incidents/conflicts.js';
-import { mayWrite } from '../../../services/sync/edits.js';
 import { MapPreview } from '../../map/MapPreview.js';
 import { useSave } from '../useSave.js';
 import { useSituationLook } from '../useSituationLook.js';

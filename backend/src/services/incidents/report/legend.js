@@ -1,13 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { cautionAreaOf, CONTOUR_COLORS } from '../../../../../domain/plume.js';
-import { describeKind } from '../../../../../domain/situation/describe.js';
 import { isPlaced } from '../../../../../domain/situation/incident.js';
-import { inkOf } from '../../../../../domain/situation/inks.js';
-import { captionOf } from '../../../../../domain/situation/measures.js';
-import { isSymbol, shapeOf } from '../../../../../domain/situation/shapes.js';
-import { signOf } from '../../../../../domain/situation/signs.js';
 import { COLORS, COLUMN, heading, PAGE, pen, room } from './page.js';
 import { caption, drawShape, stamp } from './strokes.js';
 
@@ -45,48 +39,19 @@ const SAMPLES = {
   circle: ROUND,
 };
 
-function plumeEntries(run, { t, format }) {
-  const reach = ({ reachM, cut }) =>
-    t(cut ? 'report.beyond' : 'report.reach', { distance: format.distance(reachM) });
-  return [
-    ...run.contours.features.map(({ properties }, level) => ({
-      name: `${t('shape.plume')} ${format.number(properties.thresholdMgM3, 3)} mg/m³`,
-      detail: reach(properties),
-      shape: 'plume',
-      color: CONTOUR_COLORS[level],
-    })),
-    {
-      name: t('report.caution'),
-      detail: reach(cautionAreaOf(run).properties),
-      shape: 'circle',
-      color: CONTOUR_COLORS[0],
-    },
-  ];
-}
-
-function entriesOf({ incident, items, plumes }, text) {
-  const { t, format } = text;
+function entriesOf({ incident, near, far }, { t }) {
   const alike = groupBy(
-    sortBy(items, (item) => !isSymbol(item)),
-    (item) => `${describeKind(item, text)} ${item.color}`,
+    sortBy(near, ({ image }) => !image),
+    ({ name, color }) => `${name} ${color}`,
   );
-  const ofItems = Object.values(alike).map((group) => {
-    const [first] = group;
-    const shape = shapeOf(first);
-    const detailOf = (item) =>
-      item.label ?? (shape === 'circle' ? item.text : captionOf(item, format));
-    return {
-      name: describeKind(first, text) + (group.length > 1 ? ` × ${group.length}` : ''),
-      detail: group.map(detailOf).filter(Boolean).join('; '),
-      ...(isSymbol(first)
-        ? { image: `sign-${signOf(first.symbolCode)}` }
-        : { shape, color: inkOf(first.color).day }),
-    };
-  });
   return [
     isPlaced(incident) && { name: t('report.scene'), image: 'incident', size: 20 },
-    ...ofItems,
-    ...plumes.flatMap((run) => plumeEntries(run, text)),
+    ...Object.values(alike).map((group) => ({
+      ...group[0],
+      name: group[0].name + (group.length > 1 ? ` × ${group.length}` : ''),
+      detail: group.flatMap(({ detail }) => detail || []).join('; '),
+    })),
+    ...far,
   ].filter(Boolean);
 }
 

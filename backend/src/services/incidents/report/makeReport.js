@@ -1,15 +1,17 @@
+import partition from 'lodash/partition.js';
+import { COLLECTIONS } from '../../../../../domain/collections.js';
 import { bboxOf } from '../../../../../domain/geo.js';
-import { fromPosition } from '../../../../../domain/geojson.js';
-import { cautionAreaOf } from '../../../../../domain/plume.js';
 import { runsIn } from '../../../../../domain/routing/runs.js';
 import { RANK } from '../../../../../domain/routing/ranks.js';
 import { situationBbox } from '../../../../../domain/situation/incident.js';
 import { logOf } from '../../../../../domain/situation/log.js';
+import { verticesOf } from '../../../../../domain/situation/shapes.js';
 import { bboxInView, cameraFitting } from '../../../../../domain/viewport.js';
 import { findOrganization } from '../../../models/organizations.js';
 import { listRecords } from '../../../models/records.js';
 import { graphOfExtract } from '../../mapData/routing.js';
 import { SKETCH } from './page.js';
+import { createReportText } from './reportText.js';
 
 const CLOSEST_ZOOM = 16.5;
 const BORDER = 30;
@@ -24,24 +26,27 @@ function frameOf(bbox, graph) {
 }
 
 /** The PDF report of a situation, for a `reader` of `{ language, units, timeZone }`. */
-export async function makeReport(context, situation, reader) {
-  const { id: incidentId, orgId } = situation.incident;
+export async function makeReport(context, { incident, parts }, reader) {
+  const { id: incidentId, orgId } = incident;
   const [organization, events, graph] = await Promise.all([
     findOrganization(context.db, orgId),
     listRecords(context.db, orgId, 'events', { incidentId }),
     graphOfExtract(context, orgId),
   ]);
-  const bbox = situationBbox(situation.incident, situation.items);
-  const downwind = situation.plumes.flatMap((run) =>
-    cautionAreaOf(run).geometry.coordinates[0].map(fromPosition),
+  const text = createReportText(reader);
+  const marks = parts.flatMap(({ collection, record }) =>
+    COLLECTIONS[collection].marks(record, text),
   );
+  const [far, near] = partition(marks, 'farReaching');
+  const bbox = situationBbox(incident, near);
   const pdf = await context.workers.run(WRITER, 'writeReport', {
-    ...situation,
+    incident,
+    near,
+    far,
     organization: organization.name,
     log: logOf({ events }, incidentId),
     scene: bbox && frameOf(bbox, graph),
-    // A plume reaches kilometres, so it gets a sketch of its own.
-    surroundings: downwind.length > 0 && frameOf(bboxOf(downwind), graph),
+    surroundings: far.length > 0 && frameOf(bboxOf(far.flatMap(verticesOf)), graph),
     reader,
     now: Date.now(),
   });

@@ -1,11 +1,8 @@
 import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import { fromPosition } from '../../../../../domain/geojson.js';
-import { cautionAreaOf, CONTOUR_COLORS } from '../../../../../domain/plume.js';
 import { isPlaced } from '../../../../../domain/situation/incident.js';
-import { inkOf } from '../../../../../domain/situation/inks.js';
-import { captionOf, captionPointOf } from '../../../../../domain/situation/measures.js';
-import { isSymbol, shapeOf } from '../../../../../domain/situation/shapes.js';
-import { signOf } from '../../../../../domain/situation/signs.js';
 import { metresPerPoint, pointOf } from '../../../../../domain/viewport.js';
 import { COLORS, heading, PAGE, pen, SKETCH } from './page.js';
 import { drawRoads } from './roads.js';
@@ -19,40 +16,25 @@ const spotsOf = ({ type, coordinates }, view) =>
     line.map((position) => pointOf(view, fromPosition(position))),
   );
 
-function drawPlume(doc, run, view) {
-  drawShape(doc, 'circle', spotsOf(cautionAreaOf(run).geometry, view), CONTOUR_COLORS[0]);
-  run.contours.features.forEach(({ geometry }, level) =>
-    drawShape(doc, 'plume', spotsOf(geometry, view), CONTOUR_COLORS[level]),
-  );
-}
+const wordsOf = (far, key) => uniq(far.map(({ farReaching }) => farReaching[key])).join(' · ');
 
-function drawSituation(doc, { incident, items, view }, { format }) {
-  const [symbols, drawings] = partition(items, isSymbol);
-  for (const drawing of drawings.filter(({ kind }) => kind !== 'text')) {
-    drawShape(doc, shapeOf(drawing), spotsOf(drawing.geometry, view), inkOf(drawing.color).day);
+function drawMarks(doc, { incident, near, far }, view) {
+  const [signs, shapes] = partition(near, 'image');
+  const ground = sortBy(far, ({ shape }) => shape !== 'circle');
+  for (const { shape, geometry, color } of [...ground, ...shapes]) {
+    if (shape !== 'text') drawShape(doc, shape, spotsOf(geometry, view), color);
   }
   if (isPlaced(incident)) stamp(doc, 'incident', pointOf(view, incident), 20);
-  for (const drawing of drawings) {
-    const words = captionOf(drawing, format);
-    const look = drawing.kind === 'text' && { size: 10, color: inkOf(drawing.color).day };
-    const { x, y } = pointOf(view, captionPointOf(drawing));
-    const down = { text: 0, polygon: 19 }[shapeOf(drawing)] ?? -9;
-    if (words)
-      caption(
-        doc,
-        words,
-        { x, y: y + down },
-        {
-          ...look,
-          ground: COLORS.paper,
-        },
-      );
+  for (const { shape, color, label, labelAt } of shapes.filter((mark) => mark.label)) {
+    const look = shape === 'text' && { size: 10, color };
+    const { x, y } = pointOf(view, labelAt);
+    const down = { text: 0, polygon: 19 }[shape] ?? -9;
+    caption(doc, label, { x, y: y + down }, { ...look, ground: COLORS.paper });
   }
-  for (const symbol of symbols) {
-    const { x, y } = pointOf(view, symbol);
-    stamp(doc, `sign-${signOf(symbol.symbolCode)}`, { x, y }, SIGN, symbol.rotationDeg);
-    if (symbol.label)
-      caption(doc, symbol.label, { x, y: y + 20 }, { color: COLORS.cream, ground: COLORS.ink });
+  for (const { image, geometry, turnDeg, label } of signs) {
+    const { x, y } = pointOf(view, fromPosition(geometry.coordinates));
+    stamp(doc, image, { x, y }, SIGN, turnDeg);
+    if (label) caption(doc, label, { x, y: y + 20 }, { color: COLORS.cream, ground: COLORS.ink });
   }
 }
 
@@ -87,13 +69,12 @@ function drawFrame(doc, frame, report, text) {
   doc.roundedRect(0, 0, SKETCH.width, SKETCH.height, 8).clip();
   doc.rect(0, 0, SKETCH.width, SKETCH.height).fill(COLORS.ground);
   drawRoads(doc, frame.roads, frame.view);
-  for (const run of report.plumes) drawPlume(doc, run, frame.view);
-  drawSituation(doc, { ...report, ...frame }, text);
+  drawMarks(doc, report, frame.view);
   drawMargins(doc, frame, text);
-  if (report.plumes.length > 0)
+  if (report.far.length > 0)
     caption(
       doc,
-      text.t('report.estimate'),
+      wordsOf(report.far, 'notice'),
       { x: SKETCH.width / 2, y: 16 },
       { size: 9, ground: COLORS.paper },
     );
@@ -110,6 +91,6 @@ export function drawScene(doc, report, text) {
 
 export function drawSurroundings(doc, report, text) {
   if (!report.surroundings) return;
-  heading(doc, text.t('shape.plume'), SKETCH.height);
-  drawFrame(doc, report.surroundings, { ...report, items: [] }, text);
+  heading(doc, wordsOf(report.far, 'heading'), SKETCH.height);
+  drawFrame(doc, report.surroundings, { ...report, near: [] }, text);
 }

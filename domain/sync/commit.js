@@ -10,7 +10,7 @@ const MOST_EARLIER = 20;
 const keyOf = (collection, id) => `${collection}/${id}`;
 
 /**
- * One commit in the making, for one organization. Its keeper loads the rows that it may touch, and
+ * One commit in the making, for one organization. The caller loads the rows that it may touch, and
  * stores what `takeUnstored` returns.
  *
  * A row is `{ collection, record, lineage }`. The lineage never leaves the server, and holds:
@@ -19,7 +19,7 @@ const keyOf = (collection, id) => `${collection}/${id}`;
  * - `returned`: versions that a restore from a dump had lost, and that devices have returned
  * - `recoveredFrom`: the one of those that the record still equals
  */
-export function openLedger({ actor, head, nowMs, newId }) {
+export function openCommit({ actor, head, nowMs, newId }) {
   const rows = new Map();
   const unstored = new Map();
   const changes = [];
@@ -29,7 +29,7 @@ export function openLedger({ actor, head, nowMs, newId }) {
 
   const find = (collection, id) => rows.get(keyOf(collection, id));
 
-  function keep(row) {
+  function stage(row) {
     const key = keyOf(row.collection, row.record.id);
     rows.set(key, row);
     unstored.set(key, row);
@@ -44,14 +44,14 @@ export function openLedger({ actor, head, nowMs, newId }) {
     else delete record.earlier;
 
     changes.push({ collection, before: row?.record ?? null, after: record });
-    keep({ collection, record, lineage: { ...row?.lineage, ...NEW_CONTENT } });
+    stage({ collection, record, lineage: { ...row?.lineage, ...NEW_CONTENT } });
     return record;
   }
 
   /** Changes a row's lineage and leaves its record and version alone. */
   function annotate(collection, id, notes) {
     const row = find(collection, id);
-    keep({ ...row, lineage: { ...row.lineage, ...notes } });
+    stage({ ...row, lineage: { ...row.lineage, ...notes } });
   }
 
   /** What `before`, if there is one, becomes when the actor sets `fields`. */

@@ -1,0 +1,41 @@
+import { formatPoint } from '../coordinates.js';
+import { pointFeature } from '../geojson.js';
+import { hydrant, mapObject } from '../schemas/places.js';
+
+const features = (place) => [pointFeature(place)];
+
+export const objects = {
+  schema: mapObject,
+  writer: 'admin',
+  links: { documentIds: 'documents' },
+  icon: 'business-outline',
+  name: ({ name }) => name,
+  facts: (object, { t }, find) => ({
+    name: object.name,
+    kind: t(`object.type.${object.type}`),
+    address: object.address,
+    position: formatPoint(object),
+    notes: object.notes,
+    number: object.ref,
+    plans: object.documentIds
+      .map((id) => find('documents', id)?.title)
+      .filter(Boolean)
+      .join(', '),
+  }),
+  features,
+};
+
+export const hydrants = {
+  schema: hydrant,
+  writer: 'admin',
+  icon: 'water-outline',
+  name: ({ ref }) => ref,
+  facts: (place, { t, format }) => ({
+    kind: t(`hydrant.kind.${place.kind}`),
+    status: t(`hydrant.status.${place.status}`),
+    flow: place.flowLpm && format.flow(place.flowLpm),
+    position: formatPoint(place),
+    number: place.ref,
+  }),
+  features,
+};
