@@ -11,7 +11,7 @@ import { FIRE, importPlan, startStation, valuesOf } from './support.mjs';
 
 const { open } = await startStation();
 
-const save = (app, title) => app.records.getState().save('incidents', { ...FIRE, title });
+const save = (app, title) => app.records.actions.save('incidents', { ...FIRE, title });
 const stored = (format, value) => JSON.stringify({ format, value });
 
 /** Makes the app a later version, whose queue has one more format. Returns the way back. */
@@ -97,7 +97,7 @@ test('a later version’s queue and its files outlast a rollback and another acc
   rollBack();
   await app.restart();
   assert.equal(app.sync.getState().lostWork, true);
-  await app.sync.getState().acknowledgeLoss();
+  await app.sync.actions.acknowledgeLoss();
   await app.restart();
   await save(app, 'Earlier');
   assert.deepEqual([app.sync.getState().lostWork, app.sync.getState().pending], [false, 1]);
@@ -105,7 +105,7 @@ test('a later version’s queue and its files outlast a rollback and another acc
   await app.restart();
   network.setConnected(true);
   await app.signIn(org.commander);
-  await app.session.getState().signOut();
+  await app.session.actions.signOut();
 
   raiseQueueFormat(t);
   await app.signIn(org.admin);
