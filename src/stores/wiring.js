@@ -67,7 +67,7 @@ async function openAccount(
     .remove(SCRATCH)
     .catch((error) => log.error('could not remove old files', error));
   const prefs = await loadPrefs({ device, log, ownerId });
-  const vault = createVault(device);
+  const vault = createVault(device, log);
   const transfers = createTransfers({ device, api });
   const stores = wireStores({
     device,

@@ -5,8 +5,8 @@ import { isoNow } from '../isoNow.js';
 import { createPacer } from '../pacing.js';
 import { isShown } from './edits.js';
 import { LISTS } from './queue.js';
+import { queuedFiles } from './queueEntries.js';
 
-const FORMAT = 1;
 const PART_ROWS = 1000;
 
 /** A line of a list remembers its result, which so keeps its identity until `known` changes. */
@@ -49,14 +49,15 @@ export function createLists({ device, vault, replica, queue }) {
 
   /** An app that ends between storing a list and queueing it leaves files that nothing names. */
   async function removeStrays() {
-    const named = queued().flatMap(({ record, upload }) => [
-      upload.filePath,
-      `vault/lists/${record.id}`,
-    ]);
-    for (const folder of ['lists', 'vault/lists']) {
-      const paths = (await device.files.list(folder)).map((name) => `${folder}/${name}`);
-      await Promise.allSettled(difference(paths, named).map((path) => device.files.remove(path)));
-    }
+    const pathsIn = async (folder) =>
+      (await device.files.list(folder)).map((name) => `${folder}/${name}`);
+    const paths = [...(await pathsIn('lists')), ...(await pathsIn('vault/lists'))];
+    if (!paths.length) return;
+    const named = [
+      ...(await queuedFiles(device.storage)).map(({ filePath }) => filePath),
+      ...queued().map(({ record }) => `vault/lists/${record.id}`),
+    ];
+    await Promise.allSettled(difference(paths, named).map((path) => device.files.remove(path)));
   }
 
   return {
@@ -64,7 +65,7 @@ export function createLists({ device, vault, replica, queue }) {
     async load() {
       await removeStrays();
       for (const { record } of queued()) {
-        await keep(record.id, record.parts, async (name) => (await vault.read(name, FORMAT)) ?? []);
+        await keep(record.id, record.parts, vault.read);
       }
     },
 
@@ -75,7 +76,7 @@ export function createLists({ device, vault, replica, queue }) {
       const record = { id, target, title: upload.query?.filename, parts: parts.length, updatedAt };
       try {
         await keep(id, parts.length, (name, part) =>
-          vault.write(name, FORMAT, parts[part]).then(() => parts[part]),
+          vault.write(name, parts[part]).then(() => parts[part]),
         );
         await queue.add([{ collection: LISTS, editId: queue.nextEditId(), record, upload }]);
       } catch (error) {

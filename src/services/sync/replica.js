@@ -5,9 +5,6 @@ import { coalesce } from '../pacing.js';
 import { createShardFiles } from './shardFiles.js';
 import { createTable } from './table.js';
 
-const FORMAT = 1;
-const MANIFEST = 'records';
-
 export const createTables = () => mapValues(COLLECTIONS, createTable);
 
 /** Puts a page's records into `tables`, and returns the names of the collections that changed. */
@@ -36,7 +33,7 @@ export function createReplica({ device, vault, signal }) {
 
     /** Each collection is shown as soon as it is read, so the map never waits for old incidents. */
     async load(onLoaded) {
-      const manifest = await vault.read(MANIFEST, FORMAT);
+      const manifest = await vault.read('records');
       const names = Object.keys(replica.tables);
       const seals = manifest?.seals ?? {};
       if (manifest) {
@@ -71,7 +68,7 @@ export function createReplica({ device, vault, signal }) {
       try {
         await shardFiles.write(Object.values(shards).flat());
         const seals = mapValues(shards, (each) => each.map((shard) => shard.seal));
-        await vault.write(MANIFEST, FORMAT, { cursor, whole, seals });
+        await vault.write('records', { cursor, whole, seals });
         await shardFiles.keepOnly(Object.values(seals).flat());
       } catch (error) {
         changed = true;

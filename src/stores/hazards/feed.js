@@ -2,7 +2,6 @@ import { distanceM } from '../../../domain/geo.js';
 import { MINUTE_MS, REFRESH_MS } from '../../../domain/hazards/freshness.js';
 import { createStore } from '../store.js';
 
-const FORMAT = 1;
 const MOVED_M = 5000;
 const SOONER_MS = { pending: 4000, failing: MINUTE_MS };
 
@@ -28,7 +27,7 @@ export function createFeedStore(
   );
 
   const restored = vault
-    .read(file, FORMAT)
+    .read(file)
     .then(async (kept) => store.setState({ ...kept, ...(await present?.(kept?.data ?? null)) }))
     .catch(report)
     .then(() => store.setState({ loaded: true }));
@@ -46,7 +45,7 @@ export function createFeedStore(
     const { status, data: fresh } = await load(point, before);
     const data = status === 'no_source' ? null : (fresh ?? before);
     // On a full disk the new data still shows; it only does not outlast a restart.
-    const problem = await vault.write(file, FORMAT, { status, data }).then(
+    const problem = await vault.write(file, { status, data }).then(
       () => null,
       (error) => error,
     );

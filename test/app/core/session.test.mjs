@@ -27,7 +27,7 @@ test('a disabled account is wiped at the next connection, map packs included', a
   await signedOut(app);
 
   assert.equal(session(app).notice, 'account_inactive');
-  await assert.rejects(vault.write('late', 1, {}), { code: 'cancelled' });
+  await assert.rejects(vault.write('hazards/late', {}), { code: 'cancelled' });
   await assert.rejects(api.get('/sync'), { code: 'cancelled' });
   assert.deepEqual(leftovers(app), []);
   assert.equal(removePacks.mock.callCount(), 1);

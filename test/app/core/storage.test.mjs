@@ -86,13 +86,20 @@ test('a server that says nothing for 8 s counts as offline', async (t) => {
 test('the vault keeps its old value when a write stops anywhere, and knows its format', async () => {
   const keepsTheOld = async (value, share) => {
     const device = createFakeDevice();
-    const vault = createVault(device);
-    await vault.write('weather', 1, { value });
+    const logged = [];
+    const log = { error: (_what, error) => logged.push(error.message) };
+    const vault = createVault(device, log);
+    await vault.write('hazards/weather', { value });
     const { write } = device.files;
     device.files.write = (path, bytes) => write(path, bytes.subarray(0, share % bytes.length));
-    await assert.rejects(vault.write('weather', 1, 'newer'), { code: 'storage_full' });
-    assert.deepEqual(await createVault(device).read('weather', 1), { value });
-    assert.equal(await vault.read('weather', 2), null);
+    await assert.rejects(vault.write('hazards/weather', { value: 'newer' }), {
+      code: 'storage_full',
+    });
+    assert.deepEqual(await createVault(device, log).read('hazards/weather'), { value });
+    const later = JSON.stringify({ format: 99, value: { value } });
+    await write(`vault/hazards/weather/9-${sha256(later).slice(0, 24)}.json`, later);
+    assert.equal(await vault.read('hazards/weather'), null);
+    assert.match(logged.join(), /format 99/);
   };
   await fc.assert(fc.asyncProperty(fc.string({ unit: 'binary' }), fc.nat(), keepsTheOld), {
     seed: 8,

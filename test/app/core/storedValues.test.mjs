@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { z } from 'zod';
+import { queueList } from '../../../src/services/lists/queueList.js';
 import { decode, encode } from '../../../src/services/storage/formats.js';
 import { STORED } from '../../../src/services/storage/schema.js';
 import { createValues } from '../../../src/services/storage/values.js';
 import { createFakeDevice } from '../../fakes/index.js';
 import { when } from '../support/index.mjs';
-import { FIRE, importPlan, startStation, valuesOf } from './support.mjs';
+import { FIRE, HYDRANT, importPlan, startStation, valuesOf } from './support.mjs';
 
 const { open } = await startStation();
 
@@ -93,6 +94,11 @@ test('a later version’s queue and its files outlast a rollback and another acc
   const rollBack = raiseQueueFormat(t);
   await save(app, 'Later');
   await importPlan(app, 'Depot');
+  await queueList(
+    { device: app.device, saveList: app.records.actions.saveList },
+    { collection: 'hydrants', filename: 'north.csv', items: [HYDRANT], known: [] },
+    { signal: app.signal, onProgress() {} },
+  );
 
   rollBack();
   await app.restart();
@@ -110,8 +116,9 @@ test('a later version’s queue and its files outlast a rollback and another acc
   raiseQueueFormat(t);
   await app.signIn(org.admin);
   await when(app.sync, ({ pending }) => pending === 0);
-  const { incidents, documents } = await org.member.pull();
+  const { incidents, documents, hydrants } = await org.member.pull();
   assert.deepEqual(valuesOf([...incidents, ...documents]), ['Depot', 'Earlier', 'Later']);
+  assert.equal(hydrants.length, 1);
 });
 
 test('an entry of an unknown kind is told, and stops no other', async (t) => {
