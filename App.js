@@ -15,7 +15,7 @@ import { AppearanceProvider } from './src/context/appearance.js';
 import { Core } from './src/context/stores.js';
 import { TextProvider } from './src/context/text.js';
 import { RootStack } from './src/navigation/RootStack.js';
-import { Broken } from './src/screens/fallbacks.js';
+import { Broken } from './src/screens/shared/fallbacks.js';
 import { createCore } from './src/stores/wiring.js';
 
 const FONTS = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...Ionicons.font };

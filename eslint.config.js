@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
@@ -40,7 +41,18 @@ const absentMembers = [
 ].map((member) => ({ ...member, message: 'A phone lacks it.' }));
 
 const VIEWS = ['./src/screens', './src/components', './src/context', './src/navigation'];
+// An area imports only itself and `shared`. The map screen stands above them all.
+const screenZones = readdirSync(`${__dirname}/src/screens`)
+  .filter((area) => area !== 'map')
+  .map((area) => ({
+    target: `./src/screens/${area}`,
+    from: './src/screens',
+    except: [...new Set([area, 'shared'])],
+    message: 'What two areas need belongs in src/screens/shared.',
+  }));
 const zones = [
+  ...screenZones,
+  { target: ['./src/screens', './src/components', './src/context'], from: './src/navigation' },
   {
     target: [
       './index.js',

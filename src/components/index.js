@@ -28,4 +28,5 @@ export { Touchable } from './Touchable.js';
 export { useBackButton } from './useBackButton.js';
 export { useBusy } from './useBusy.js';
 export { useLeaveGuard } from './useLeaveGuard.js';
+export { useLoaded } from './useLoaded.js';
 export { useNow } from './useNow.js';

@@ -5,9 +5,9 @@ import { Boundary, colors } from '../components/index.js';
 import { Account, useSession } from '../context/stores.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
-import { BrokenOverlay, BrokenScreen } from '../screens/fallbacks.js';
 import { AlarmBanner } from '../screens/incidents/AlarmBanner.js';
 import { LostWorkAlert } from '../screens/settings/LostWorkAlert.js';
+import { BrokenOverlay, BrokenScreen } from '../screens/shared/fallbacks.js';
 import { accountScreens } from './accountScreens.js';
 
 const Stack = createNativeStackNavigator();

@@ -1,7 +1,7 @@
 import { GaugeScreen } from '../screens/hazards/gauges/GaugeScreen.js';
 import { GaugesScreen } from '../screens/hazards/gauges/GaugesScreen.js';
 import { ConflictsScreen } from '../screens/incidents/conflicts/ConflictsScreen.js';
-import { IncidentScreen } from '../screens/incidents/detail/IncidentScreen.js';
+import { IncidentScreen } from '../screens/incidents/detail/IncidentDetail.js';
 import { IncidentsScreen } from '../screens/incidents/list/IncidentsScreen.js';
 import { InfoScreen } from '../screens/info/InfoScreen.js';
 import { ViewerScreen } from '../screens/info/ViewerScreen.js';

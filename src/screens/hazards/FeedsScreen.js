@@ -3,8 +3,8 @@ import { Button, Card, Row, Screen, Tag, Text, useBusy, useNow } from '../../com
 import { useApi, useHazardViewActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { roughly } from '../../stores/hazards/view.js';
-import { AwaitingServer, OutdatedNotice } from '../admin/ServerState.js';
-import { useServerData } from '../admin/useServerData.js';
+import { AwaitingServer, OutdatedNotice } from '../shared/ServerState.js';
+import { useServerData } from '../shared/useServerData.js';
 import { DataAge } from './DataAge.js';
 import { LAYER_ICONS } from './layerIcons.js';
 

@@ -17,12 +17,12 @@ import {
 } from '../../components/index.js';
 import {
   useAlarmActions,
-  useAlarmStore,
   useAlarms,
+  useAlarmStore,
   useIncidentActions,
 } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { useShowOnMap } from '../map/useShowOnMap.js';
+import { useShowOnMap } from '../shared/map/useShowOnMap.js';
 
 // A finger that was already on its way to the map must not answer the banner.
 const NOTICED_AFTER_MS = 600;

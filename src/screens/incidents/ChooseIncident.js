@@ -6,8 +6,8 @@ import {
   useToolActions,
 } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
+import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 import { IncidentRow } from './IncidentRow.js';
-import { useOpenIncidents } from './useOpenIncidents.js';
 import { useShowIncident } from './useShowIncident.js';
 
 /** Chooses this device's active incident. The tool `next` opens after creating one. */

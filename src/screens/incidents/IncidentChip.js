@@ -13,7 +13,7 @@ import {
 import { useHasRole, useIncident, useToolActions, useTools } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { isOpen } from '../../stores/map/tools.js';
-import { useOpenIncidents } from './useOpenIncidents.js';
+import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 
 function Chip({ icon, color, title, time, label = title, onPress }) {
   return (

@@ -9,7 +9,7 @@ import { isPlaced, locationOf } from '../../../domain/situation/incident.js';
 import { Button, Card, FormField, Row, Sheet, useSchemaForm } from '../../components/index.js';
 import { useIncidentActions, useRecordActions, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { useCloseGuard } from '../map/useCloseGuard.js';
+import { useCloseGuard } from '../shared/map/toolHooks.js';
 import { useSave } from './useSave.js';
 import { useShowIncident } from './useShowIncident.js';
 

@@ -4,7 +4,7 @@ import { Row, space, Tag, Text } from '../../components/index.js';
 import { useIncident } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
-import { SyncTag } from '../settings/SyncTag.js';
+import { SyncTag } from '../shared/SyncTag.js';
 
 export function IncidentRow({ incident, now, ...props }) {
   const { t, format } = useText();

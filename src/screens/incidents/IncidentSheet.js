@@ -5,8 +5,8 @@ import { Button, ButtonRow, Card, IconButton, Notice, Row, Sheet } from '../../c
 import { useHasRole, useIncidentActions, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { incidentPlace } from '../../services/map/place.js';
+import { Scene } from '../shared/places/Scene.js';
 import { ConflictNotice } from './conflicts/ConflictNotice.js';
-import { Scene } from './Scene.js';
 import { useSave } from './useSave.js';
 import { useShowIncident } from './useShowIncident.js';
 

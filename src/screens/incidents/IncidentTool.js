@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useIncident, useToolActions } from '../../context/stores.js';
-import { useToolShown } from '../map/toolShown.js';
+import { useToolShown } from '../shared/map/toolHooks.js';
+import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 import { ChooseIncident } from './ChooseIncident.js';
 import { IncidentSheet } from './IncidentSheet.js';
-import { useOpenIncidents } from './useOpenIncidents.js';
 
 /** The active incident's sheet, or the choice of one. */
 export function IncidentTool({ choosing = false }) {

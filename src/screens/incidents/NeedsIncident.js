@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useHasRole, useIncident } from '../../context/stores.js';
+import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 import { ChooseIncident } from './ChooseIncident.js';
 import { IncidentEditor } from './IncidentEditor.js';
-import { useOpenIncidents } from './useOpenIncidents.js';
 
 /** Stands in for the map tool named `tool` until an incident has been chosen or created. */
 export function NeedsIncident({ tool, params, children }) {

@@ -1,19 +1,24 @@
 import mapValues from 'lodash/mapValues.js';
 import { memo, useMemo, useState } from 'react';
 import {
+  useDrafting,
   useHasRole,
   useLayerSwitches,
   useRecords,
   useSituation,
   useToolActions,
+  useTools,
 } from '../../context/stores.js';
 import { conflictMarks } from '../../services/incidents/conflictLayer.js';
 import { createSourceKeeper } from '../../services/incidents/descriptions.js';
 import { incidentLayer } from '../../services/incidents/incidentLayer.js';
 import { situationLayers } from '../../services/incidents/situationLayer.js';
-import { ORDER, useMapLayer } from '../map/useMapLayer.js';
-import { GestureLayer } from './situation/GestureLayer.js';
-import { useOpenIncidents } from './useOpenIncidents.js';
+import { topTool } from '../../stores/map/tools.js';
+import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
+import { useOpenIncidents } from '../shared/useOpenIncidents.js';
+import { Draft } from './situation/Draft.js';
+import { Grips } from './situation/Grips.js';
+import { PenSurface } from './situation/PenSurface.js';
 import { useSituationLook } from './useSituationLook.js';
 
 function Flames({ activeId }) {
@@ -59,6 +64,18 @@ function ConflictMarks() {
     useMemo(() => conflictMarks(items, conflicts), [items, conflicts]),
   );
   return null;
+}
+
+/** Lies over the map and takes the drags that edit the situation. All others reach the map. */
+function GestureLayer() {
+  const tool = useTools((map) => topTool(map)?.name);
+  const mode = useDrafting(({ mode, selectedId }) => (selectedId ? 'select' : mode));
+  const placing = useDrafting(({ sign }) => sign !== null);
+  const drafting = useDrafting(({ draft }) => draft.points.length > 0);
+  if (tool === 'draw' && drafting) return <Draft />;
+  if (tool === 'draw' && mode === 'freehand') return <PenSurface />;
+  const gripping = { draw: mode === 'select', symbols: !placing, situationItem: true };
+  return gripping[tool] ? <Grips /> : null;
 }
 
 /** The open incidents, and the active one's situation with the gestures that edit it. */

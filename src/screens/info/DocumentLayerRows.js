@@ -3,7 +3,7 @@ import { MIME } from '../../../domain/library/fileTypes.js';
 import { ToggleRow } from '../../components/index.js';
 import { useDocumentLayerActions, useDocumentLayers, useRecords } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { useCopy } from './useDocuments.js';
+import { useCopy } from '../shared/documents/useDocuments.js';
 
 function LayerRow({ document: { id, title, uploadedAt } }) {
   const { t, format } = useText();

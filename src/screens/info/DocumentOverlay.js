@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useDocumentLayers, useMapLook, useToolActions } from '../../context/stores.js';
 import { documentLayer } from '../../services/library/documentLayer.js';
-import { ORDER, useMapLayer } from '../map/useMapLayer.js';
+import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
 
 function DocumentLayer({ id, features }) {
   const night = useMapLook((map) => map.night);

@@ -2,16 +2,25 @@ import { useState } from 'react';
 import { parentOf, trailTo } from '../../../domain/library/paths.js';
 import { Screen, SplitView, useBackButton } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useHasRole } from '../../context/stores.js';
+import { useDocumentFiles, useHasRole } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
+import { useTree } from '../shared/documents/useDocuments.js';
+import { useOpenDocument } from '../shared/documents/useOpenDocument.js';
 import { MoveScreen } from './edit/MoveScreen.js';
 import { useEditing } from './edit/useEditing.js';
 import { LibraryPane } from './list/LibraryPane.js';
 import { ListActions } from './list/ListActions.js';
-import { useSummary } from './list/useSummary.js';
-import { useTree } from './useDocuments.js';
-import { useOpenDocument } from './useOpenDocument.js';
 import { ViewerPane } from './ViewerPane.js';
+
+/** "48 documents · all on this device" */
+function useSummary(folder) {
+  const { t, format } = useText();
+  const scanned = useDocumentFiles((files) => files.scanned);
+  const missing = useDocumentFiles(({ readiness }) => readiness.total - readiness.present);
+  const count = t('info.documents', { count: folder.total, number: format.number(folder.total) });
+  if (folder.path || folder.total === 0 || !scanned) return count;
+  return `${count} · ${missing ? t('info.someMissing', { count: missing }) : t('info.allOnDevice')}`;
+}
 
 export function InfoScreen({ navigation, route }) {
   const { t } = useText();

@@ -17,8 +17,8 @@ import {
 } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { factsOf, nameOfFeature } from '../../services/library/documentLayer.js';
+import { useDocument } from '../shared/documents/useDocuments.js';
 import { NotOnDevice } from './NotOnDevice.js';
-import { useDocument } from './useDocuments.js';
 import { useNeededCopy } from './useNeededCopy.js';
 
 const MOST_FACTS = 50;

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
+import { useLoaded } from '../../components/index.js';
 import { useDocumentFileActions } from '../../context/stores.js';
-import { useCopy } from './useDocuments.js';
-import { useLoaded } from './useLoaded.js';
+import { useCopy } from '../shared/documents/useDocuments.js';
 
 /** The copy of a document that somebody is waiting for. `absent` says that its file is not here. */
 export function useNeededCopy(document) {

@@ -21,7 +21,7 @@ import {
 import { useText } from '../../context/text.js';
 import { HazardLayerRows } from '../hazards/HazardLayerRows.js';
 import { DocumentLayerRows } from '../info/DocumentLayerRows.js';
-import { PlaceIcon } from './place/PlaceIcon.js';
+import { PlaceIcon } from '../shared/places/PlaceIcon.js';
 
 const OWN_LAYERS = { hydrants: 'water', objects: 'business', drawings: 'pencil' };
 const MODES = { day: 'sunny', night: 'moon', auto: 'contrast' };

@@ -6,16 +6,16 @@ import { space, useToastsClearOf } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
 import { useCameraActions, useMapLook, useMapLookActions, useTools } from '../../context/stores.js';
 import { topTool } from '../../stores/map/tools.js';
+import { TopArea } from '../shared/map/MapTop.js';
+import { useBaseMap } from '../shared/map/useBaseMap.js';
+import { useMapMargins } from '../shared/map/useMapMargins.js';
 import { BottomBar } from './controls/BottomBar.js';
 import { MapButtons } from './controls/MapButtons.js';
 import { ScaleBar } from './controls/ScaleBar.js';
 import { TopBar } from './controls/TopBar.js';
 import { MapCanvas } from './MapCanvas.js';
-import { TopArea } from './MapTop.js';
 import { Overlays } from './Overlays.js';
 import { ToolHost } from './ToolHost.js';
-import { useBaseMap } from './useBaseMap.js';
-import { useMapMargins } from './useMapMargins.js';
 
 export function MapScreen() {
   const { resize, setCover } = useCameraActions();

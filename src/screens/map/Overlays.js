@@ -1,14 +1,13 @@
 import { memo } from 'react';
 import { Boundary } from '../../components/index.js';
-import { BrokenOverlay } from '../fallbacks.js';
-import { HazardOverlay } from '../hazards/HazardOverlay.js';
+import { HazardOverlay } from '../hazards/HazardOverlays.js';
 import { SituationOverlay } from '../incidents/SituationOverlay.js';
 import { DocumentOverlay } from '../info/DocumentOverlay.js';
 import { CoverageOverlay } from '../regions/CoverageOverlay.js';
 import { RoadsOverlay } from '../route/RoadsOverlay.js';
 import { RouteOverlay } from '../route/RouteOverlay.js';
-import { PlacesOverlay } from './PlacesOverlay.js';
-import { PositionOverlay } from './PositionOverlay.js';
+import { BrokenOverlay } from '../shared/fallbacks.js';
+import { PlacesOverlay, PositionOverlay } from './PlaceOverlays.js';
 
 const OVERLAYS = {
   RoadsOverlay,

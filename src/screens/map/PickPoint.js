@@ -9,10 +9,10 @@ import { useCamera, useCameraActions, useDevice, useToolActions } from '../../co
 import { useText } from '../../context/text.js';
 import { pinPlace } from '../../services/map/place.js';
 import { SearchPanel } from '../search/SearchPanel.js';
+import { MapTop } from '../shared/map/MapTop.js';
+import { useMapGestures } from '../shared/map/toolHooks.js';
 import { SearchButton } from './controls/SearchButton.js';
-import { MapTop } from './MapTop.js';
 import { AT_ADDRESS_M, useNearestAddress } from './place/useNearestAddress.js';
-import { useMapGestures } from './useMapGestures.js';
 
 const HOUSE_ZOOM = 16.5;
 const CROSSHAIR = 64;

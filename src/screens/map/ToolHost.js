@@ -2,9 +2,9 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Boundary, SheetCover, useBackButton } from '../../components/index.js';
 import { useToolActions, useTools } from '../../context/stores.js';
-import { BrokenTool } from '../fallbacks.js';
+import { BrokenTool } from '../shared/fallbacks.js';
+import { ToolShown } from '../shared/map/toolHooks.js';
 import { TOOLS } from './tools.js';
-import { ToolShown } from './toolShown.js';
 
 const Tool = memo(function Tool({ name, params }) {
   const Component = TOOLS[name];

@@ -10,7 +10,7 @@ import { ItemTool } from '../incidents/situation/ItemTool.js';
 import { SymbolsTool } from '../incidents/situation/SymbolsTool.js';
 import { LayerSheet } from '../info/LayerSheet.js';
 import { NavigateTool } from '../route/NavigateTool.js';
-import { SearchTool } from '../search/SearchTool.js';
+import { SearchTool } from '../search/SearchPanel.js';
 import { LayersSheet } from './LayersSheet.js';
 import { PickPoint } from './PickPoint.js';
 import { PlaceSheet } from './place/PlaceSheet.js';

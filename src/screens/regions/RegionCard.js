@@ -11,7 +11,7 @@ import {
 } from '../../components/index.js';
 import { useConnection, useDevice } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { SyncTag } from '../settings/SyncTag.js';
+import { SyncTag } from '../shared/SyncTag.js';
 import { describeDownload } from './describeDownload.js';
 import { RegionThumbnail } from './RegionThumbnail.js';
 import { useRegionActions } from './useRegionActions.js';

@@ -6,7 +6,7 @@ import { space } from '../../components/index.js';
 import { useMapLook, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { coverageLayer, regionOutlinesLayer } from '../../services/regions/coverageLayer.js';
-import { MapPreview } from '../map/MapPreview.js';
+import { MapPreview } from '../shared/map/MapPreview.js';
 
 /** All regions on one map, shaded where nothing is downloaded. */
 export function RegionsOverview({ regions }) {

@@ -3,7 +3,7 @@ import compact from 'lodash/compact.js';
 import { useDialogs } from '../../components/index.js';
 import { useCameraActions, useHasRole, useRegionDownloadActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { useShowOnMap } from '../map/useShowOnMap.js';
+import { useShowOnMap } from '../shared/map/useShowOnMap.js';
 
 /** What a person can do with one region of the list. */
 export function useRegionActions({ id, name, bbox }, { status, held }) {

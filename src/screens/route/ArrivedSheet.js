@@ -3,7 +3,7 @@ import { bboxOf, growBbox } from '../../../domain/geo.js';
 import { Button, Sheet } from '../../components/index.js';
 import { useCameraActions, useGuidance } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { Scene } from '../incidents/Scene.js';
+import { Scene } from '../shared/places/Scene.js';
 import { HazardWarnings } from './HazardWarnings.js';
 import { LastStretch } from './LastStretch.js';
 

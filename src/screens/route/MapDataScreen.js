@@ -16,8 +16,8 @@ import {
   useMapUploadActions,
 } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { AwaitingServer, OutdatedNotice } from '../admin/ServerState.js';
-import { useServerData } from '../admin/useServerData.js';
+import { AwaitingServer, OutdatedNotice } from '../shared/ServerState.js';
+import { useServerData } from '../shared/useServerData.js';
 import { ExtractCards } from './ExtractCards.js';
 
 const ASK_AGAIN_MS = 1000;

@@ -8,7 +8,7 @@ import {
   useRegions,
 } from '../../context/stores.js';
 import { roadsInView, roadsLayer } from '../../services/route/roadsLayer.js';
-import { ORDER, useMapLayer } from '../map/useMapLayer.js';
+import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
 
 const NOWHERE = [];
 

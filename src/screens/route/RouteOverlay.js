@@ -14,8 +14,8 @@ import { useText } from '../../context/text.js';
 import { pinLayer } from '../../services/map/selectionLayer.js';
 import { routeLayer } from '../../services/route/routeLayer.js';
 import { topTool } from '../../stores/map/tools.js';
-import { ORDER, useMapLayer } from '../map/useMapLayer.js';
-import { useMapMargins } from '../map/useMapMargins.js';
+import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
+import { useMapMargins } from '../shared/map/useMapMargins.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
 import { HazardWarnings } from './HazardWarnings.js';
 

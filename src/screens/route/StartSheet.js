@@ -9,7 +9,7 @@ import {
 } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { incidentPlace } from '../../services/map/place.js';
-import { useOpenIncidents } from '../incidents/useOpenIncidents.js';
+import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 
 const MOST_INCIDENTS = 3;
 

@@ -11,7 +11,7 @@ import {
   useToolActions,
 } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { MapTop } from '../map/MapTop.js';
+import { MapTop } from '../shared/map/MapTop.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
 import { HazardWarnings } from './HazardWarnings.js';
 import { LastStretch } from './LastStretch.js';

@@ -3,7 +3,7 @@ import { Row, Text } from '../../components/index.js';
 import { useText } from '../../context/text.js';
 import { recordLook } from '../../services/map/place.js';
 import { placeOfResult } from '../../services/search/results.js';
-import { PlaceIcon } from '../map/place/PlaceIcon.js';
+import { PlaceIcon } from '../shared/places/PlaceIcon.js';
 
 const ICONS = { address: 'home', street: 'trail-sign', coordinates: 'locate' };
 const ICON_SIZE = 46;

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import {
   colors,
@@ -7,17 +7,28 @@ import {
   IconButton,
   radius,
   SearchField,
+  SheetCover,
   space,
   widths,
 } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useSearchActions } from '../../context/stores.js';
+import { useCameraActions, useSearchActions, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { placeOfResult } from '../../services/search/results.js';
-import { useMapMargins } from '../map/useMapMargins.js';
-import { useWholePanel } from '../map/useWholePanel.js';
+import { useMapMargins } from '../shared/map/useMapMargins.js';
 import { SearchResults } from './SearchResults.js';
 import { useSearch } from './useSearch.js';
+
+/** Tells the map that a tool takes its whole height, so that the controls behind it go away. */
+function useWholePanel() {
+  const { report } = use(SheetCover);
+  const { wide } = useAppearance();
+  const { left } = useMapMargins();
+  useEffect(() => {
+    report?.({ whole: true, bottom: 0, left: wide ? left + widths.panel : 0 });
+    return () => report?.(null);
+  }, [report, wide, left]);
+}
 
 /** Fills a phone's screen, and stands beside the map on a wide one. `onChoose` gets a place. */
 export function SearchPanel({ onChoose, onClose }) {
@@ -65,6 +76,17 @@ export function SearchPanel({ onChoose, onClose }) {
       </View>
     </KeyboardAvoidingView>
   );
+}
+
+export function SearchTool() {
+  const { closeTool, peek } = useToolActions();
+  const { setFollowing } = useCameraActions();
+  function show(place) {
+    closeTool();
+    setFollowing(false);
+    peek('place', { place });
+  }
+  return <SearchPanel onChoose={show} onClose={closeTool} />;
 }
 
 const styles = StyleSheet.create({

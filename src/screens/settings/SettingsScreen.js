@@ -3,10 +3,10 @@ import { Card, Row, Screen, space } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
 import { useDevice } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { VehicleCard } from '../route/VehicleCard.js';
 import { AccountCard } from './AccountCard.js';
 import { DisplayCard } from './DisplayCard.js';
 import { SyncCard } from './SyncCard.js';
+import { VehicleCard } from './VehicleCard.js';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useText();

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { usePrefs, useRecords } from '../../../context/stores.js';
-import { useServerData } from '../useServerData.js';
+import { useServerData } from '../../shared/useServerData.js';
 
 const COUNTED = ['regions', 'mapData', 'hydrants', 'objects', 'documents', 'incidents'];
 

@@ -3,8 +3,8 @@ import { KEY_KINDS, newKey } from '../../../../domain/schemas/accounts.js';
 import { Screen, useDialogs } from '../../../components/index.js';
 import { useApi } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { AwaitingServer, OutdatedNotice } from '../ServerState.js';
-import { useServerData } from '../useServerData.js';
+import { AwaitingServer, OutdatedNotice } from '../../shared/ServerState.js';
+import { useServerData } from '../../shared/useServerData.js';
 import { IssuedKeyCard } from './IssuedKeyCard.js';
 import { KeyCard } from './KeyCard.js';
 

@@ -5,7 +5,7 @@ import { Button, Sheet, useDialogs, useSchemaForm } from '../../../components/in
 import { useDevice, useRecordActions, useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { KIND_OF, recordPlace } from '../../../services/map/place.js';
-import { useCloseGuard } from '../../map/useCloseGuard.js';
+import { useCloseGuard } from '../../shared/map/toolHooks.js';
 import { PLACE_FORMS } from './placeForms.js';
 
 function PlaceForm({ collection, record, spot }) {

@@ -13,14 +13,14 @@ import {
   SearchField,
   useDialogs,
 } from '../../../components/index.js';
-import { useDevice, useRecordStore, useRecords } from '../../../context/stores.js';
+import { useDevice, useRecords, useRecordStore } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { shareList } from '../../../services/lists/shareList.js';
 import { KIND_OF, recordLook, recordPlace } from '../../../services/map/place.js';
-import { PlaceIcon } from '../../map/place/PlaceIcon.js';
-import { useShowOnMap } from '../../map/useShowOnMap.js';
-import { SyncTag } from '../../settings/SyncTag.js';
-import { useListImport } from './useListImport.js';
+import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
+import { PlaceIcon } from '../../shared/places/PlaceIcon.js';
+import { SyncTag } from '../../shared/SyncTag.js';
+import { useListImport } from '../../shared/useListImport.js';
 
 const ICONS = { objects: 'business', hydrants: 'water' };
 

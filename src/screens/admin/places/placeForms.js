@@ -12,7 +12,7 @@ import {
 import { GALLON_L } from '../../../../domain/units.js';
 import { FormChoice, FormField } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
-import { DocumentPicker } from '../../info/DocumentPicker.js';
+import { DocumentPicker } from '../../shared/documents/DocumentPicker.js';
 
 const FLOW = { metric: { unit: 'l/min', litres: 1 }, us: { unit: 'gpm', litres: GALLON_L } };
 

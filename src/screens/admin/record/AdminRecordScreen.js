@@ -1,7 +1,7 @@
 import { Screen } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
-import { AwaitingServer, OutdatedNotice } from '../ServerState.js';
-import { useServerData } from '../useServerData.js';
+import { AwaitingServer, OutdatedNotice } from '../../shared/ServerState.js';
+import { useServerData } from '../../shared/useServerData.js';
 import { EntryList } from './EntryList.js';
 
 /** The record is never empty: it begins with the first admin's account. */

@@ -11,8 +11,8 @@ import {
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useText } from '../../../context/text.js';
-import { AwaitingServer, OutdatedNotice } from '../ServerState.js';
-import { useServerData } from '../useServerData.js';
+import { AwaitingServer, OutdatedNotice } from '../../shared/ServerState.js';
+import { useServerData } from '../../shared/useServerData.js';
 import { UserEditor } from './UserEditor.js';
 import { UserList } from './UserList.js';
 

@@ -7,7 +7,7 @@ import {
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { topTool } from '../../../stores/map/tools.js';
-import { useShowOnMap } from '../../map/useShowOnMap.js';
+import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 
 export function ShowGaugeButton({ gauge: { lat, lon } }) {
   const { t } = useText();

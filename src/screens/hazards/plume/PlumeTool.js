@@ -1,7 +1,103 @@
+import findKey from 'lodash/findKey.js';
 import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, IconButton, Sheet, space, target } from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
 import { useHazardViewActions } from '../../../context/stores.js';
+import { useText } from '../../../context/text.js';
+import { LIMIT_FIELDS } from '../../../services/hazards/plumeForm.js';
+import { MapTop } from '../../shared/map/MapTop.js';
+import { useCloseGuard } from '../../shared/map/toolHooks.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
-import { PlumeSheet } from './PlumeSheet.js';
+import { ClassPage } from './ClassPage.js';
+import { LimitsPage } from './LimitsPage.js';
+import { ObjectsPage } from './ObjectsPage.js';
+import { PageTabs } from './PageTabs.js';
+import { PlumeLegend } from './PlumeLegend.js';
+import { SourcePage } from './SourcePage.js';
+import { usePlumeActions } from './usePlumeActions.js';
+import { usePlumeForm } from './usePlumeForm.js';
+import { useShownRun } from './useShownRun.js';
+import { WindPage } from './WindPage.js';
+
+const PAGES = {
+  source: { Page: SourcePage, fields: ['rateGs'] },
+  wind: { Page: WindPage, fields: ['windSpeed', 'windFrom', 'windToward'] },
+  class: { Page: ClassPage, fields: [] },
+  limits: { Page: LimitsPage, fields: LIMIT_FIELDS },
+  objects: { Page: ObjectsPage, fields: [] },
+};
+
+/** A phone shows one page at a time, so that the plume stays in view. A side panel shows all. */
+function PlumeSheet({ start }) {
+  const { t } = useText();
+  const { wide } = useAppearance();
+  const form = usePlumeForm(start);
+  const { save, chooseMore } = usePlumeActions(start);
+  const [page, setPage] = useState(form.run && !form.windIsStale ? 'source' : 'wind');
+  useShownRun(start.id, form);
+
+  const isWrong = ({ fields }) => fields.some((name) => form.errors[name]);
+  const { close, mayLeave } = useCloseGuard(Boolean(save) && form.dirty);
+
+  const shownPages = Object.entries(PAGES).filter(([name]) => wide || name === page);
+  return (
+    <>
+      {!wide && (
+        <MapTop replace>
+          <PlumeLegend run={form.run} overMap />
+        </MapTop>
+      )}
+      <Sheet
+        title={t('hazards.layer.plume')}
+        subtitle={wide && t('plume.estimate')}
+        scroll={false}
+        onClose={close}
+        actions={
+          <>
+            {chooseMore && (
+              <IconButton
+                icon="ellipsis-vertical"
+                label={t('plume.runs')}
+                onPress={() => chooseMore(mayLeave)}
+              />
+            )}
+            {save && (
+              <Button
+                label={t('common.save')}
+                style={styles.save}
+                onPress={() =>
+                  form.run ? save(form.run) : setPage(findKey(PAGES, isWrong) ?? page)
+                }
+              />
+            )}
+          </>
+        }
+      >
+        {!wide && (
+          <PageTabs
+            form={form}
+            page={page}
+            wrong={Object.keys(PAGES).filter((name) => isWrong(PAGES[name]))}
+            onChange={setPage}
+          />
+        )}
+        <ScrollView
+          key={page}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.pages}
+        >
+          {wide && <PlumeLegend run={form.run} />}
+          {shownPages.map(([name, { Page }]) => (
+            <View key={name} style={[styles.page, !wide && styles.even]}>
+              <Page form={form} />
+            </View>
+          ))}
+        </ScrollView>
+      </Sheet>
+    </>
+  );
+}
 
 /** Opens a new run at `place`, or the saved run `id`, or else the incident's newest run. */
 export function PlumeTool({ place, id }) {
@@ -14,3 +110,11 @@ export function PlumeTool({ place, id }) {
   });
   return <PlumeSheet start={start} />;
 }
+
+const styles = StyleSheet.create({
+  save: { minHeight: target.least, paddingHorizontal: space.gap },
+  pages: { gap: space.gap },
+  page: { gap: space.sm },
+  // Every page of the form fits this height, so the map holds still between them.
+  even: { minHeight: 140 },
+});

@@ -2,7 +2,7 @@ import { incident as incidentSchema } from '../../../../domain/schemas/incidents
 import { useDialogs } from '../../../components/index.js';
 import { useIncidentActions, useIncidentStore } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { useOpenIncidents } from '../../incidents/useOpenIncidents.js';
+import { useOpenIncidents } from '../../shared/useOpenIncidents.js';
 
 /**
  * Gives the id of the incident that a new run joins, or null if the user backs out. Without an

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Choice, EmptyState, space } from '../../../components/index.js';
+import { summaryOf } from '../../../../domain/situation/incident.js';
+import { Choice, EmptyState, Screen, space } from '../../../components/index.js';
 import { useRecord } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { IncidentLog } from './IncidentLog.js';
@@ -22,6 +23,21 @@ export function IncidentDetail({ id }) {
       <Choice hideLabel label={incident.title} options={options} value={part} onChange={setPart} />
       {part === 'log' ? <IncidentLog incidentId={id} /> : <IncidentOverview incident={incident} />}
     </View>
+  );
+}
+
+export function IncidentScreen({ route }) {
+  const { t } = useText();
+  const { id } = route.params;
+  const incident = useRecord('incidents', id);
+  return (
+    <Screen
+      title={incident?.title ?? t('shape.incident')}
+      subtitle={incident && summaryOf(incident)}
+      scroll={false}
+    >
+      <IncidentDetail key={id} id={id} />
+    </Screen>
   );
 }
 

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { isPlaced, runningS } from '../../../../domain/situation/incident.js';
 import { Card, Notice, space, Tag, Text, useNow } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
-import { SyncTag } from '../../settings/SyncTag.js';
+import { SyncTag } from '../../shared/SyncTag.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
 import { IncidentActions } from './IncidentActions.js';
 import { RecordRows } from './RecordRows.js';

@@ -3,7 +3,7 @@ import { describeEvent } from '../../../../domain/situation/describe.js';
 import { colors, space, Text } from '../../../components/index.js';
 import { useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { SyncTag } from '../../settings/SyncTag.js';
+import { SyncTag } from '../../shared/SyncTag.js';
 
 /** One line of the log, under its date where that differs from the entry `above`. */
 export function LogEntry({ entry, above }) {

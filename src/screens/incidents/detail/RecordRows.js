@@ -10,7 +10,7 @@ import {
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { fetchReport, shareSituation } from '../../../services/incidents/incidentFiles.js';
-import { useShowOnMap } from '../../map/useShowOnMap.js';
+import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 
 export function RecordRows({ incident }) {
   const { t, language, units } = useText();

@@ -4,7 +4,7 @@ import { itemsOf, situationBbox } from '../../../../domain/situation/incident.js
 import { useRecords } from '../../../context/stores.js';
 import { incidentLayer } from '../../../services/incidents/incidentLayer.js';
 import { situationLayers } from '../../../services/incidents/situationLayer.js';
-import { MapPreview } from '../../map/MapPreview.js';
+import { MapPreview } from '../../shared/map/MapPreview.js';
 import { useSituationLook } from '../useSituationLook.js';
 
 const SHARE_OF_HEIGHT = 0.3;

@@ -4,7 +4,7 @@ import { Button, EmptyState, Screen, SplitView } from '../../../components/index
 import { useAppearance } from '../../../context/appearance.js';
 import { useHasRole, useIncident } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { useShowOnMap } from '../../map/useShowOnMap.js';
+import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 import { IncidentDetail } from '../detail/IncidentDetail.js';
 import { IncidentList } from './IncidentList.js';
 

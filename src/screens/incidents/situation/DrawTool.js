@@ -10,7 +10,7 @@ import {
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { canFinish } from '../../../stores/incidents/drafting.js';
-import { useMapGestures } from '../../map/useMapGestures.js';
+import { useMapGestures } from '../../shared/map/toolHooks.js';
 import { NeedsIncident } from '../NeedsIncident.js';
 import { useSave } from '../useSave.js';
 import { InkRow } from './InkRow.js';

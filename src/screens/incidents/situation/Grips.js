@@ -13,7 +13,7 @@ import {
   useSituationActions,
 } from '../../../context/stores.js';
 import { handlesLayer } from '../../../services/incidents/handlesLayer.js';
-import { ORDER, useMapLayer } from '../../map/useMapLayer.js';
+import { ORDER, useMapLayer } from '../../shared/map/useMapLayer.js';
 import { useSave } from '../useSave.js';
 import { Ghost } from './Ghost.js';
 import { useDrag } from './useDrag.js';

@@ -5,7 +5,7 @@ import { shapeOf } from '../../../../domain/situation/shapes.js';
 import { Notice, Sheet, space } from '../../../components/index.js';
 import { useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { SyncTag } from '../../settings/SyncTag.js';
+import { SyncTag } from '../../shared/SyncTag.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
 
 /** The sheet of a drawing or symbol: what it is, its measure and its sync state. */

@@ -13,8 +13,7 @@ import {
 } from '../../../components/index.js';
 import { useDraftingActions, useSituationActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { useToolShown } from '../../map/toolShown.js';
-import { useMapGestures } from '../../map/useMapGestures.js';
+import { useMapGestures, useToolShown } from '../../shared/map/toolHooks.js';
 import { useSave } from '../useSave.js';
 import { InkRow } from './InkRow.js';
 import { ItemFacts } from './ItemFacts.js';

@@ -11,8 +11,7 @@ import {
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { syncStateOf } from '../../../services/sync/syncState.js';
-import { useToolShown } from '../../map/toolShown.js';
-import { useMapGestures } from '../../map/useMapGestures.js';
+import { useMapGestures, useToolShown } from '../../shared/map/toolHooks.js';
 import { useSave } from '../useSave.js';
 import { ItemFacts } from './ItemFacts.js';
 import { useSelectAt, useSelected, useSignKeptInView } from './useSelection.js';

@@ -12,7 +12,7 @@ import {
   useToolActions,
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { useMapGestures } from '../../map/useMapGestures.js';
+import { useMapGestures } from '../../shared/map/toolHooks.js';
 import { useSave } from '../useSave.js';
 import { Segment, Segments } from './Segments.js';
 import { SignTile, TILE_HEIGHT } from './SignTile.js';

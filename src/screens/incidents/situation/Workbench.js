@@ -12,9 +12,9 @@ import {
   useToolActions,
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { OfflineBadge } from '../../map/controls/OfflineBadge.js';
-import { MapTop } from '../../map/MapTop.js';
-import { useToolShown } from '../../map/toolShown.js';
+import { MapTop } from '../../shared/map/MapTop.js';
+import { OfflineBadge } from '../../shared/map/OfflineBadge.js';
+import { useToolShown } from '../../shared/map/toolHooks.js';
 import { IncidentChip } from '../IncidentChip.js';
 import { useSave } from '../useSave.js';
 import { ItemSheet } from './ItemSheet.js';

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useDialogs } from '../../../components/index.js';
+import { Card, Row, useDialogs } from '../../../components/index.js';
 import { useDevice, useLibraryActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { importPicked } from '../../../services/library/importPicked.js';
-import { useListImport } from '../../admin/places/useListImport.js';
-import { RefusedFiles } from './RefusedFiles.js';
+import { useListImport } from '../../shared/useListImport.js';
 
 const ICONS = {
   layer: 'map',
@@ -13,6 +12,23 @@ const ICONS = {
   replace: 'sync',
   keepBoth: 'copy',
 };
+
+function RefusedFiles({ refused }) {
+  const { format } = useText();
+  return (
+    <Card>
+      {refused.map(({ name, error }, index) => (
+        <Row
+          key={index}
+          icon="alert-circle"
+          iconTone="danger"
+          title={name}
+          subtitle={format.error(error)}
+        />
+      ))}
+    </Card>
+  );
+}
 
 export function useImport(folder) {
   const { t } = useText();

@@ -1,11 +1,10 @@
 import { useCallback } from 'react';
 import { nameOf } from '../../../../domain/library/paths.js';
-import { Text } from '../../../components/index.js';
+import { Text, useLoaded } from '../../../components/index.js';
 import { useDocumentSearchActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { DocumentRow } from '../DocumentRow.js';
+import { DocumentRow } from '../../shared/documents/DocumentRow.js';
 import { Snippet } from '../Snippet.js';
-import { useLoaded } from '../useLoaded.js';
 
 /** A found document with its best passage. `onPress` gets the page of that passage. */
 export function ResultRow({ result, finders, onPress, ...props }) {

@@ -3,7 +3,7 @@ import { fold } from '../../../../domain/library/words.js';
 import { useIncident, useRecords, useShelf } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { objectAt } from '../../../services/map/nearby.js';
-import { useDocuments } from '../useDocuments.js';
+import { useDocuments } from '../../shared/documents/useDocuments.js';
 
 const RECENT = 5;
 

@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 import { EmptyState, TitleBar } from '../../../components/index.js';
 import { useDocumentFileActions, useRecords, useShelfActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
+import { useDocument } from '../../shared/documents/useDocuments.js';
 import { NotOnDevice } from '../NotOnDevice.js';
-import { useDocument } from '../useDocuments.js';
 import { useNeededCopy } from '../useNeededCopy.js';
 import { FileViewer } from './FileViewer.js';
 

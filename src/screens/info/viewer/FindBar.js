@@ -1,11 +1,10 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { IconButton, SearchField, space, Text } from '../../../components/index.js';
+import { IconButton, SearchField, space, Text, useLoaded } from '../../../components/index.js';
 import { useDocumentSearchActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
+import { useLibrarySearch } from '../../shared/documents/useLibrarySearch.js';
 import { Snippet } from '../Snippet.js';
-import { useLibrarySearch } from '../useLibrarySearch.js';
-import { useLoaded } from '../useLoaded.js';
 
 function describe(found, page, t) {
   if (!found) return t('viewer.findHint');

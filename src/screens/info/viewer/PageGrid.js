@@ -11,7 +11,7 @@ import {
   Touchable,
 } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
-import { PagePreview } from '../PagePreview.js';
+import { PagePreview } from '../../shared/documents/PagePreview.js';
 
 const CELL_WIDTH = 104;
 

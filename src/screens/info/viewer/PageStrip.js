@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, radius, target, Text, Touchable } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
-import { PagePreview } from '../PagePreview.js';
+import { PagePreview } from '../../shared/documents/PagePreview.js';
 
 const STEP = target.least + 4;
 const HEIGHT = 60;

@@ -15,7 +15,7 @@ import {
 import { useAppearance } from '../../../context/appearance.js';
 import { useHasRole, useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { useMapMargins } from '../useMapMargins.js';
+import { useMapMargins } from '../../shared/map/useMapMargins.js';
 
 function BarButton({ icon, label, onPress }) {
   return (

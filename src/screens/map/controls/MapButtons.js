@@ -9,7 +9,7 @@ import {
   usePositionStore,
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { useMapMargins } from '../useMapMargins.js';
+import { useMapMargins } from '../../shared/map/useMapMargins.js';
 import { NorthButton } from './NorthButton.js';
 
 const STREET_ZOOM = 16;

@@ -1,15 +1,28 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton, space, widths } from '../../../components/index.js';
+import {
+  floating,
+  IconButton,
+  Notice,
+  space,
+  Touchable,
+  widths,
+} from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { HazardChips } from '../../hazards/HazardChips.js';
 import { IncidentChip } from '../../incidents/IncidentChip.js';
 import { GetReadyPrompt } from '../../regions/GetReadyPrompt.js';
-import { useMapMargins } from '../useMapMargins.js';
-import { BaseMapNotice } from './BaseMapNotice.js';
-import { OfflineBadge } from './OfflineBadge.js';
+import { OfflineBadge } from '../../shared/map/OfflineBadge.js';
+import { useMapMargins } from '../../shared/map/useMapMargins.js';
 import { SearchButton } from './SearchButton.js';
+
+/** Says why the ground is plain. */
+function BaseMapNotice({ reason, retry }) {
+  const { t } = useText();
+  const notice = <Notice icon="map" message={t(`map.noBaseMap.${reason}`)} style={floating} />;
+  return reason === 'notSetUp' ? notice : <Touchable onPress={retry}>{notice}</Touchable>;
+}
 
 /** On a wide screen the chips stand beside the search, so that a side panel has more height. */
 export function TopBar({ baseMap, toolOpen, withSearch, onHeight }) {

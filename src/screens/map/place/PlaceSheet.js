@@ -1,16 +1,25 @@
+import { useMemo } from 'react';
 import { Button, ButtonRow, Card, Notice, Sheet, Text } from '../../../components/index.js';
 import { useHasRole, useRecord, useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { COLLECTION_OF, recordPlace } from '../../../services/map/place.js';
+import { pinLayer } from '../../../services/map/selectionLayer.js';
 import { PlaceAdminRows } from '../../admin/places/PlaceAdminRows.js';
 import { SetIncidentLocationButton } from '../../incidents/SetIncidentLocationButton.js';
-import { PlanRows } from '../../info/PlanRows.js';
+import { PlanRows } from '../../shared/documents/PlanRows.js';
+import { useToolShown } from '../../shared/map/toolHooks.js';
+import { ORDER, useMapLayer } from '../../shared/map/useMapLayer.js';
+import { NearestHydrants } from '../../shared/places/NearestHydrants.js';
 import { HydrantFacts } from './HydrantFacts.js';
-import { NearestHydrants } from './NearestHydrants.js';
 import { PositionCard } from './PositionCard.js';
 import { useFramePlace } from './useFramePlace.js';
 import { useNearestAddress } from './useNearestAddress.js';
-import { usePin } from './usePin.js';
+
+/** Marks a place on the map while its sheet shows. */
+function usePin({ kind, lat, lon }) {
+  const description = useMemo(() => pinLayer('place-pin', { kind, lat, lon }), [kind, lat, lon]);
+  useMapLayer('place-pin', ORDER.selection, useToolShown() ? description : null);
+}
 
 /** An object, a hydrant or a pin. It follows its record, so an edit shows at once. */
 export function PlaceSheet({ place: opened }) {

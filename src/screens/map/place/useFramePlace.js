@@ -7,7 +7,7 @@ import {
   useToolStore,
 } from '../../../context/stores.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
-import { useToolShown } from '../toolShown.js';
+import { useToolShown } from '../../shared/map/toolHooks.js';
 
 const STREETS_READABLE_FROM = 14.5;
 const LEAST_AROUND_M = 10;

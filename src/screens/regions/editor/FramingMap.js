@@ -11,7 +11,7 @@ import {
   FRAME_PADDING,
   frameAround,
 } from '../../../services/regions/framing.js';
-import { MapPreview } from '../../map/MapPreview.js';
+import { MapPreview } from '../../shared/map/MapPreview.js';
 import { Frame } from './Frame.js';
 
 const CLOSEST_ZOOM = 16;

@@ -14,13 +14,13 @@ import { useAppearance } from '../../../../context/appearance.js';
 import {
   useConnectionStore,
   useDevice,
-  useRecordStore,
   useRecords,
+  useRecordStore,
 } from '../../../../context/stores.js';
 import { useText } from '../../../../context/text.js';
 import { previewLayer } from '../../../../services/lists/previewLayer.js';
 import { createListImport } from '../../../../stores/lists/listImport.js';
-import { MapPreview } from '../../../map/MapPreview.js';
+import { MapPreview } from '../../../shared/map/MapPreview.js';
 import { ColumnsCard } from './ColumnsCard.js';
 import { Findings } from './Findings.js';
 import { OpenQuestion } from './OpenQuestion.js';

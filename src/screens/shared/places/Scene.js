@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, space, Text } from '../../components/index.js';
-import { useRecords } from '../../context/stores.js';
-import { objectAt } from '../../services/map/nearby.js';
-import { PlanRows } from '../info/PlanRows.js';
-import { NearestHydrants } from '../map/place/NearestHydrants.js';
-import { NearestWater } from '../map/place/NearestWater.js';
+import { Card, space, Text } from '../../../components/index.js';
+import { useRecords } from '../../../context/stores.js';
+import { objectAt } from '../../../services/map/nearby.js';
+import { PlanRows } from '../documents/PlanRows.js';
+import { NearestHydrants } from './NearestHydrants.js';
+import { NearestWater } from './NearestWater.js';
 
 /** What a crew needs at a location: the notes and plans of the object there, and water. */
 export function Scene({ lat, lon }) {

@@ -1,5 +1,10 @@
 import { useMemo } from 'react';
-import { useDocumentFiles, useRecords, useShelf, useShelfActions } from '../../context/stores.js';
+import {
+  useDocumentFiles,
+  useRecords,
+  useShelf,
+  useShelfActions,
+} from '../../../context/stores.js';
 
 /** The documents with these ids, in their order and without deleted ones. */
 export function useDocuments(ids) {

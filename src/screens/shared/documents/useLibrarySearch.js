@@ -1,5 +1,9 @@
 import { useDeferredValue, useMemo } from 'react';
-import { useDocumentSearch, useDocumentSearchActions, useRecords } from '../../context/stores.js';
+import {
+  useDocumentSearch,
+  useDocumentSearchActions,
+  useRecords,
+} from '../../../context/stores.js';
 
 /** What `typed` finds in the library or, given one, in a document. Null while nothing is typed. */
 export function useLibrarySearch(typed, document) {

@@ -1,8 +1,8 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, widths } from '../../components/index.js';
-import { useAppearance } from '../../context/appearance.js';
-import { useToolShown } from './toolShown.js';
+import { space, widths } from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
+import { useToolShown } from './toolHooks.js';
 import { useMapMargins } from './useMapMargins.js';
 
 /** `{ barBottom, report({ replace, bottom } | null) }`, from the map screen. */

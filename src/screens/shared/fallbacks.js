@@ -12,9 +12,9 @@ import {
   space,
   Touchable,
   widths,
-} from '../components/index.js';
-import { useCamera, useRecordStore, useToolActions } from '../context/stores.js';
-import { useText } from '../context/text.js';
+} from '../../components/index.js';
+import { useCamera, useRecordStore, useToolActions } from '../../context/stores.js';
+import { useText } from '../../context/text.js';
 
 export function Broken({ retry, children }) {
   const { t } = useText();

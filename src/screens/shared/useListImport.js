@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { HEAD_BYTES, judgeSize } from '../../../../domain/library/fileTypes.js';
-import { judgeListFile } from '../../../../domain/lists/listFile.js';
-import { useDialogs } from '../../../components/index.js';
-import { useDevice } from '../../../context/stores.js';
-import { SCRATCH } from '../../../services/storage/scratch.js';
+import { HEAD_BYTES, judgeSize } from '../../../domain/library/fileTypes.js';
+import { judgeListFile } from '../../../domain/lists/listFile.js';
+import { useDialogs } from '../../components/index.js';
+import { useDevice } from '../../context/stores.js';
+import { SCRATCH } from '../../services/storage/scratch.js';
 
 /** Takes a picked file to the import preview. Resolves to whether the file was a list. */
 export function useListImport() {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useConnection, useDevice, useMapLook, useRegions } from '../../context/stores.js';
-import { groundColor } from '../../services/map/layerParts.js';
+import { useConnection, useDevice, useMapLook, useRegions } from '../../../context/stores.js';
+import { groundColor } from '../../../services/map/layerParts.js';
 
 // Android never reports a style that fails to load, and nothing is drawn until one has loaded.
 const PATIENCE_MS = { pack: 20_000, network: 8000, cache: 2500 };

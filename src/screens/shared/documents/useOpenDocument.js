@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
-import { MIME } from '../../../domain/library/fileTypes.js';
-import { useShelfActions, useToolActions } from '../../context/stores.js';
+import { MIME } from '../../../../domain/library/fileTypes.js';
+import { useShelfActions, useToolActions } from '../../../context/stores.js';
 import { useShowOnMap } from '../map/useShowOnMap.js';
 
 /**

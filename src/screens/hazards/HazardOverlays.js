@@ -12,7 +12,7 @@ import { useText } from '../../context/text.js';
 import { gaugesLayer } from '../../services/hazards/gaugesLayer.js';
 import { gasSourcesLayer, plumeLayer } from '../../services/hazards/plumeLayer.js';
 import { frameAt, radarLayer } from '../../services/hazards/radarLayer.js';
-import { ORDER, useMapLayer } from '../map/useMapLayer.js';
+import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
 import { usePlumeRuns } from './usePlumeRuns.js';
 
 const STALE_CHECK_MS = 30_000;

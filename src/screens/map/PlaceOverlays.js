@@ -6,6 +6,7 @@ import {
   useCameraActions,
   useLayerSwitches,
   useMapLook,
+  usePosition,
   useRecordActions,
   useRecords,
   useToolActions,
@@ -14,7 +15,8 @@ import { useText } from '../../context/text.js';
 import { windowAround } from '../../services/map/clusters.js';
 import { hydrantPlace, objectPlace } from '../../services/map/place.js';
 import { hydrantsLayer, objectsLayer } from '../../services/map/placesLayer.js';
-import { ORDER, useMapLayer } from './useMapLayer.js';
+import { positionLayer } from '../../services/map/positionLayer.js';
+import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
 
 const CLUSTER_ZOOM_STEP = 2;
 
@@ -59,5 +61,12 @@ function usePlacesLayer(collection, describe, placeOf) {
 export function PlacesOverlay() {
   usePlacesLayer('hydrants', hydrantsLayer, hydrantPlace);
   usePlacesLayer('objects', objectsLayer, objectPlace);
+  return null;
+}
+
+export function PositionOverlay() {
+  const fix = usePosition((position) => position.fix);
+  const description = useMemo(() => fix && positionLayer(fix), [fix]);
+  useMapLayer('position', ORDER.position, description);
   return null;
 }

@@ -1,11 +1,11 @@
 import debounce from 'lodash/debounce.js';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space } from '../../components/index.js';
-import { useDevice } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
-import { overlaysOf } from '../../services/map/overlays.js';
-import { bboxInView, cameraFitting } from '../../../domain/viewport.js';
+import { bboxInView, cameraFitting } from '../../../../domain/viewport.js';
+import { radius, space } from '../../../components/index.js';
+import { useDevice } from '../../../context/stores.js';
+import { useText } from '../../../context/text.js';
+import { overlaysOf } from '../../../services/map/overlays.js';
 import { useBaseMap } from './useBaseMap.js';
 
 const WORLD = [-170, -60, 170, 70];

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { isBeingRead } from '../../../domain/library/newDocument.js';
-import { ProgressBar, space, Tag } from '../../components/index.js';
-import { useDocumentFiles, useSync } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
-import { syncStateOf } from '../../services/sync/syncState.js';
-import { SyncTag } from '../settings/SyncTag.js';
+import { isBeingRead } from '../../../../domain/library/newDocument.js';
+import { ProgressBar, space, Tag } from '../../../components/index.js';
+import { useDocumentFiles, useSync } from '../../../context/stores.js';
+import { useText } from '../../../context/text.js';
+import { syncStateOf } from '../../../services/sync/syncState.js';
+import { SyncTag } from '../SyncTag.js';
 
 const LOOKS = {
   missing: { icon: 'cloud-offline-outline', tone: 'warning' },

@@ -1,9 +1,8 @@
 import { useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { colors } from '../../components/index.js';
-import { useDevice } from '../../context/stores.js';
-import { readPagePart } from '../../services/library/pageParts.js';
-import { useLoaded } from './useLoaded.js';
+import { colors, useLoaded } from '../../../components/index.js';
+import { useDevice } from '../../../context/stores.js';
+import { readPagePart } from '../../../services/library/pageParts.js';
 
 /** A page's picture from the previews at `path`. `children` stand in while there is none. */
 export function PagePreview({ path, page = 1, resizeMode = 'cover', style, children }) {

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useToolActions } from '../../context/stores.js';
+import { useToolActions } from '../../../context/stores.js';
 
 /** Returns to the map from any screen, and opens the named tool there. */
 export function useShowOnMap() {

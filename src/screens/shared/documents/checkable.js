@@ -1,4 +1,4 @@
-import { Icon } from '../../components/index.js';
+import { Icon } from '../../../components/index.js';
 
 /** The props that make a row a checkbox. */
 export const checkable = (checked) => ({
