@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Logo, Screen, space, Text } from '../../components/index.js';
+import { Button, FormField, Logo, Screen, space, Text } from '../../components/index.js';
+import { useText } from '../../context/text.js';
 import { LanguageButton } from './LanguageButton.js';
 
 const SHORT_BELOW = 720;
@@ -28,6 +29,28 @@ export function Gate({ subtitle, children }) {
         {children}
       </View>
     </Screen>
+  );
+}
+
+/** The password field of a `form`, and the button that sends it. */
+export function PasswordEntry({ form, label, onSubmit, autoFocus }) {
+  const { t } = useText();
+  return (
+    <>
+      <FormField
+        cream
+        secret
+        autoFocus={autoFocus}
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        icon="lock-closed-outline"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={onSubmit}
+      />
+      <Button variant="dark" label={label} busy={form.formState.isSubmitting} onPress={onSubmit} />
+    </>
   );
 }
 

@@ -3,7 +3,7 @@ import { credentials } from '../../../domain/schemas/accounts.js';
 import { Button, FormField, Notice, Text, useSchemaForm } from '../../components/index.js';
 import { useDevice, useSession, useSessionActions, useSessionStore } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { Gate } from './Gate.js';
+import { Gate, PasswordEntry } from './Gate.js';
 
 /** With `onCancel`, it offers another account in place of a locked one. */
 export function SignInScreen({ onCancel }) {
@@ -13,10 +13,11 @@ export function SignInScreen({ onCancel }) {
   const device = useDevice();
   const notice = useSession((state) => state.notice);
   const [failure, setFailure] = useState(null);
-  const { control, handleSubmit, setFocus, formState } = useSchemaForm(credentials, {
+  const form = useSchemaForm(credentials, {
     login: onCancel ? '' : session.getState().login,
     password: '',
   });
+  const { control, handleSubmit, setFocus, formState } = form;
 
   const submit = handleSubmit(async (typed) => {
     setFailure(null);
@@ -48,23 +49,7 @@ export function SignInScreen({ onCancel }) {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormField
-        cream
-        secret
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        icon="lock-closed-outline"
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      <Button
-        variant="dark"
-        label={t('auth.signIn')}
-        busy={formState.isSubmitting}
-        onPress={submit}
-      />
+      <PasswordEntry form={form} label={t('auth.signIn')} onSubmit={submit} />
       {onCancel && (
         <Button
           variant="bare"

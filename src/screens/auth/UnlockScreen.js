@@ -1,11 +1,26 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Button, Notice, Text, useBackButton } from '../../components/index.js';
+import { credentials } from '../../../domain/schemas/accounts.js';
+import { Button, Notice, Text, useBackButton, useSchemaForm } from '../../components/index.js';
 import { useSession, useSessionActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { Gate } from './Gate.js';
-import { PasswordUnlock } from './PasswordUnlock.js';
+import { Gate, PasswordEntry } from './Gate.js';
 import { SignInScreen } from './SignInScreen.js';
+
+const schema = credentials.pick({ password: true });
+
+function PasswordUnlock() {
+  const { t, format } = useText();
+  const { unlockWithPassword } = useSessionActions();
+  const form = useSchemaForm(schema, { password: '' });
+  const submit = form.handleSubmit(({ password }) =>
+    unlockWithPassword(password).catch((error) => {
+      const message = error.code === 'offline' ? t('auth.tooManyOffline') : format.error(error);
+      form.setError('password', { message }, { shouldFocus: true });
+    }),
+  );
+  return <PasswordEntry autoFocus form={form} label={t('auth.unlock')} onSubmit={submit} />;
+}
 
 export function UnlockScreen() {
   const { t, format } = useText();

@@ -8,5 +8,5 @@ export function useNeededCopy(document) {
   const { need } = useDocumentFileActions();
   const looked = useLoaded(useCallback(() => document && need(document), [document, need]));
   const copy = useCopy(document?.id);
-  return { ...copy, absent: Boolean(looked.load) && !copy?.path };
+  return { ...copy, absent: looked.done && !copy?.path };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -9,6 +9,7 @@ import {
   Screen,
   space,
   SplitView,
+  useLoaded,
   useNow,
 } from '../../components/index.js';
 import { useConnection, useDevice, useHasRole, useLog, useRegions } from '../../context/stores.js';
@@ -21,15 +22,18 @@ function useStorageLine(usedBytes) {
   const { t, format } = useText();
   const device = useDevice();
   const log = useLog();
-  const [freeBytes, setFreeBytes] = useState(null);
-  const now = useNow();
-  useEffect(() => {
-    device.files
-      .freeBytes()
-      .then(setFreeBytes, (error) => log.error('could not read free storage', error));
-  }, [device, log, usedBytes, now]);
+  const { value: freeBytes } = useLoaded(
+    useCallback(
+      () =>
+        device.files
+          .freeBytes()
+          .catch((error) => void log.error('could not read free storage', error)),
+      [device, log],
+    ),
+    { renewOn: `${usedBytes} ${useNow()}` },
+  );
   const used = t('regions.used', { size: format.bytes(usedBytes) });
-  return freeBytes === null
+  return freeBytes === undefined
     ? used
     : `${used} · ${t('regions.free', { size: format.bytes(freeBytes) })}`;
 }

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useLoaded } from '../../components/index.js';
 import {
   useCamera,
   useConnection,
@@ -18,20 +19,11 @@ function Roads({ mappedBoxes }) {
   const night = useMapLook((map) => map.night);
   // As text, so that a camera which has moved within the same view draws nothing anew.
   const view = useCamera(({ camera }) => JSON.stringify(roadsInView(camera, mappedBoxes)));
-  const [graphs, setGraphs] = useState([]);
   const wanted = useMemo(() => JSON.parse(view), [view]);
-  const needed = Boolean(wanted);
-
-  useEffect(() => {
-    let current = true;
-    if (needed) readGraphs().then((read) => current && setGraphs(read));
-    return () => {
-      current = false;
-    };
-  }, [needed, readGraphs, roadFiles]);
+  const { value: graphs } = useLoaded(wanted && readGraphs, { renewOn: roadFiles, keepLast: true });
 
   const description = useMemo(
-    () => roadsLayer(wanted ? graphs : [], wanted ?? {}, mappedBoxes, night),
+    () => roadsLayer((wanted && graphs) || [], wanted ?? {}, mappedBoxes, night),
     [graphs, wanted, mappedBoxes, night],
   );
   useMapLayer('roads', ORDER.roads, description);

@@ -1,6 +1,6 @@
-import debounce from 'lodash/debounce.js';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { searchPlaces } from '../../../domain/search/searchPlaces.js';
+import { useLoaded } from '../../components/index.js';
 import {
   useConnection,
   useRecordActions,
@@ -15,21 +15,14 @@ const LEAST_ONLINE_LENGTH = 3;
 function useOnlineResults(text, origin) {
   const { geocode } = useSearchActions();
   const asks = useConnection(({ online }) => online) && text.length >= LEAST_ONLINE_LENGTH;
-  const [answer, setAnswer] = useState(null);
-
-  useEffect(() => {
-    if (!asks) return undefined;
-    const request = new AbortController();
-    const ask = debounce(async () => {
-      const results = await geocode(text, origin, request.signal);
-      if (!request.signal.aborted) setAnswer({ text, results });
-    }, PAUSE_MS);
-    ask();
-    return () => {
-      ask.cancel();
-      request.abort();
-    };
-  }, [asks, geocode, text, origin]);
+  const ask = useCallback(
+    async (signal) => {
+      await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+      return signal.aborted ? null : { text, results: await geocode(text, origin, signal) };
+    },
+    [geocode, text, origin],
+  );
+  const { value: answer } = useLoaded(asks && ask, { keepLast: true });
 
   return answer?.text === text
     ? { results: answer.results, waiting: false }

@@ -1,8 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import sum from 'lodash/sum.js';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, EmptyState, ProgressBar, Row, Screen, space, Text } from '../../components/index.js';
+import {
+  Card,
+  EmptyState,
+  ProgressBar,
+  Row,
+  Screen,
+  space,
+  Text,
+  useLoaded,
+} from '../../components/index.js';
 import { useDevice, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
@@ -33,19 +42,17 @@ export function StorageScreen({ navigation }) {
   const device = useDevice();
   const maps = useRegions((regions) => regions.usedBytes);
   const focused = useIsFocused();
-  const [usage, setUsage] = useState(null);
-  useEffect(() => {
-    if (focused) measureStorage(device.files).then(setUsage, (error) => setUsage({ error }));
-  }, [device, focused]);
+  const measure = useCallback(() => measureStorage(device.files), [device]);
+  const { value: usage, error } = useLoaded(focused && measure, { keepLast: true });
 
   const title = t('settings.storage.title');
-  if (!usage?.parts) {
+  if (error || !usage) {
     return (
       <Screen title={title}>
         <EmptyState
-          busy={!usage}
+          busy={!error}
           icon="alert-circle-outline"
-          title={usage ? format.error(usage.error) : t('common.loading')}
+          title={error ? format.error(error) : t('common.loading')}
         />
       </Screen>
     );

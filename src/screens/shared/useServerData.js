@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
+import { useLoaded } from '../../components/index.js';
 import { useApi, useConnection } from '../../context/stores.js';
 
 /**
@@ -11,32 +12,9 @@ export function useServerData(path, againInMs) {
   const api = useApi();
   const online = useConnection((connection) => connection.online);
   const focused = useIsFocused();
-  const [round, setRound] = useState(0);
-  const [answer, setAnswer] = useState({ data: null, error: null });
-
-  useEffect(() => {
-    if (!focused) return undefined;
-    const request = new AbortController();
-    const settle = (outcome) =>
-      request.signal.aborted || setAnswer((last) => ({ ...last, ...outcome }));
-    api.get(path, { signal: request.signal }).then(
-      (data) => settle({ data, error: null }),
-      (error) => settle({ error }),
-    );
-    return () => request.abort();
-  }, [api, path, focused, online, round]);
-
-  const reload = useCallback(() => {
-    setAnswer((last) => ({ ...last, error: null }));
-    setRound((last) => last + 1);
-  }, []);
-
-  const waitMs = answer.data && againInMs?.(answer.data);
-  useEffect(() => {
-    if (!waitMs) return undefined;
-    const timer = setTimeout(() => setRound((last) => last + 1), waitMs);
-    return () => clearTimeout(timer);
-  }, [answer, waitMs]);
-
-  return { ...answer, reload };
+  const { value, error, reload } = useLoaded(
+    useCallback((signal) => focused && api.get(path, { signal }), [api, path, focused]),
+    { renewOn: online, againInMs, keepLast: true },
+  );
+  return { data: value, error, reload };
 }

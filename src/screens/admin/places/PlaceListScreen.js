@@ -2,6 +2,7 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { LIST_FORMATS } from '../../../../domain/lists/exportList.js';
+import { filterByWords } from '../../../../domain/text.js';
 import {
   Button,
   ButtonRow,
@@ -29,8 +30,7 @@ const labelOf = ({ name = '', ref = '', address = '' }) =>
 
 /** Objects by name; hydrants with the defect ones first, since those are what an admin looks for. */
 function listed(collection, places, query) {
-  const wanted = query.trim().toLowerCase();
-  const found = wanted ? places.filter((place) => labelOf(place).includes(wanted)) : places;
+  const found = filterByWords(places, query, labelOf);
   if (collection === 'hydrants') return partition(found, { status: 'defect' }).flat();
   return sortBy(found, labelOf);
 }

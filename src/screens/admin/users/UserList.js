@@ -1,6 +1,6 @@
-import deburr from 'lodash/deburr.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { filterByWords } from '../../../../domain/text.js';
 import {
   Button,
   EmptyState,
@@ -12,18 +12,14 @@ import {
 import { useText } from '../../../context/text.js';
 import { UserRow } from './UserRow.js';
 
-const fold = (text) => deburr(text).toLowerCase();
-
 export function UserList({ users, selectedId, onOpen, onAdd }) {
   const { t } = useText();
   const now = useNow(30_000);
   const [query, setQuery] = useState('');
 
-  const words = fold(query).split(' ');
-  const found = users.filter(({ displayName, username, email, role }) => {
-    const text = fold([displayName, username, email, t(`role.${role}`)].join(' '));
-    return words.every((word) => text.includes(word));
-  });
+  const found = filterByWords(users, query, ({ displayName, username, email, role }) =>
+    [displayName, username, email, t(`role.${role}`)].join(' '),
+  );
 
   return (
     <View style={styles.column}>

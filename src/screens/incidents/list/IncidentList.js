@@ -1,6 +1,7 @@
 import orderBy from 'lodash/orderBy.js';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { filterByWords } from '../../../../domain/text.js';
 import {
   Choice,
   EmptyState,
@@ -17,6 +18,8 @@ import { IncidentRow } from '../IncidentRow.js';
 
 const STATUSES = ['active', 'closed'];
 const SEARCH_FROM = 8;
+
+const textOf = ({ title, keyword, address }) => `${title} ${keyword} ${address}`;
 
 function Nothing({ status, searching, any }) {
   const { t } = useText();
@@ -46,12 +49,7 @@ export function IncidentList({ shownId, onOpen, children }) {
       ),
     [incidents, status],
   );
-  const shown = useMemo(() => {
-    const words = query.toLowerCase().split(' ').filter(Boolean);
-    return ofStatus.filter(({ title, keyword, address }) =>
-      words.every((word) => `${title} ${keyword} ${address}`.toLowerCase().includes(word)),
-    );
-  }, [ofStatus, query]);
+  const shown = useMemo(() => filterByWords(ofStatus, query, textOf), [ofStatus, query]);
 
   const options = STATUSES.map((value) => {
     const count = value === status ? ofStatus.length : incidents.length - ofStatus.length;

@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { formatPoint } from '../../../../domain/coordinates.js';
-import { useConnectionStore, useSearchActions, useSearchIndex } from '../../../context/stores.js';
+import { useLoaded } from '../../../components/index.js';
+import { useConnection, useSearchActions, useSearchIndex } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 /** Within this, an address names the spot. */
@@ -12,25 +13,18 @@ export const AT_ADDRESS_M = 40;
  */
 export function useNearestAddress({ lat, lon, address: own }) {
   const { t, format } = useText();
-  const searchActions = useSearchActions();
-  const connection = useConnectionStore();
+  const { nearestAddress, geocode } = useSearchActions();
+  const online = useConnection((connection) => connection.online);
   const books = useSearchIndex((state) => state.books);
-  const [address, setAddress] = useState(null);
 
-  useEffect(() => {
-    const request = new AbortController();
-    async function find(point) {
-      const { nearestAddress, geocode } = searchActions;
-      const local = await nearestAddress(point);
-      if (request.signal.aborted) return;
-      setAddress(local);
-      if (local || !connection.getState().online) return;
-      const [result] = await geocode(formatPoint(point), point, request.signal);
-      if (!request.signal.aborted) setAddress(result?.nearest);
-    }
-    if (!own) find({ lat, lon });
-    return () => request.abort();
-  }, [searchActions, connection, books, lat, lon, own]);
+  const lookUp = useCallback(() => nearestAddress({ lat, lon }), [nearestAddress, lat, lon]);
+  const askServer = useCallback(
+    (signal) => geocode(formatPoint({ lat, lon }), { lat, lon }, signal),
+    [geocode, lat, lon],
+  );
+  const local = useLoaded(!own && lookUp, { renewOn: books, keepLast: true });
+  const remote = useLoaded(!own && online && local.done && !local.value && askServer);
+  const address = local.value ?? remote.value?.[0]?.nearest;
 
   if (!address || own) return {};
   const values = { address: address.label, distance: format.distance(address.distanceM) };
