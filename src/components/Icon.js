@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { tones } from './theme.js';
 
-/** Icons never speak alone, so screen readers skip them. */
+/** Hidden from screen readers, since every icon comes with a text or a label. */
 export function Icon({ name, size = 24, tone = 'plain', color = tones[tone].color, style }) {
   return <Ionicons name={name} size={size} color={color} style={style} aria-hidden />;
 }

@@ -10,7 +10,7 @@ const DRAG_FROM = 16;
 /** The top of a sheet, around its title. `onDrag` gets 1 for a pull up and -1 for a push down. */
 export function SheetHandle({ folded, onToggle, onDrag, children }) {
   const { t } = useText();
-  // A mouse that lets go after a drag also clicks.
+  // A mouse also clicks at the end of a drag, and that click must be ignored.
   const [dragged, setDragged] = useState(false);
   const drag = Gesture.Pan()
     .runOnJS(true)

@@ -28,7 +28,7 @@ export function DialogHost({ children }) {
   const [cover, setCover] = useState(null);
   const hideToast = useCallback(() => setToast(null), []);
 
-  // Nothing that one account was asked may stay on the lock or sign-in screen.
+  // Closes an account's dialogs, so that they do not show on the lock or sign-in screen.
   useEffect(
     () =>
       session.subscribe((now, before) => {

@@ -40,7 +40,7 @@ export function UnlockScreen() {
     Keyboard.dismiss();
     promptAtOnce();
   }, []);
-  // Otherwise the button would reach the screens under the lock.
+  // Always takes the back button, which would otherwise reach the screens under the lock.
   useBackButton(true, () => (switching ? setSwitching(false) : setTyping(false)));
 
   if (switching) return <SignInScreen onCancel={() => setSwitching(false)} />;

@@ -7,7 +7,7 @@ export function followFinger(onMove) {
     onResponderTerminationRequest: () => false,
     onResponderGrant(event) {
       report(event);
-      // Android's own scroll view gives way only on this answer.
+      // Returning true stops Android's native scroll view from taking the drag.
       return true;
     },
     onResponderMove: report,

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
 import { useIncident, useRecords } from '../../context/stores.js';
 
-/** A run is as old as its wind. */
+/** A run's age counts from when its wind was measured, since that is what goes stale. */
 export const timeOfRun = (run) => run.windAt ?? run.updatedAt;
 
 /** The saved runs of the active incident, oldest first. */

@@ -24,7 +24,7 @@ import {
 import { useText } from '../../context/text.js';
 import { useShowOnMap } from '../shared/map/useShowOnMap.js';
 
-// A finger that was already on its way to the map must not answer the banner.
+// The banner ignores taps at first, since those were aimed at what it has just covered.
 const NOTICED_AFTER_MS = 600;
 
 /** Announces a new incident over any screen. Only a tap on it changes the active incident. */
@@ -51,7 +51,7 @@ export function AlarmBanner() {
     showOnMap('incident');
   }
 
-  // On a night of storms there are too many to answer one by one.
+  // Acknowledges all waiting alarms at once, since a storm brings too many to answer one by one.
   function showAll() {
     const { waiting } = alarms.getState();
     const { acknowledge } = alarmActions;

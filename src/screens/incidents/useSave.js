@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useDialogs } from '../../components/index.js';
 import { useDevice } from '../../context/stores.js';
 
-/** Runs an edit. The hand feels that it was stored, and a failure is shown. Gives whether it worked. */
+/** Runs an edit, with haptic feedback once it is stored and a message if not. Gives whether it worked. */
 export function useSave() {
   const dialogs = useDialogs();
   const { haptics } = useDevice();

@@ -65,7 +65,7 @@ export function PickPoint({ title, initial, onPick }) {
   useMapGestures({ onPress: aim, onLongPress: aim });
   useBackButton(searching, () => setSearching(false));
 
-  function show(place) {
+  function aimAtResult(place) {
     moveTo({ center: place, zoom: HOUSE_ZOOM });
     setFound(place);
     setSearching(false);
@@ -78,7 +78,7 @@ export function PickPoint({ title, initial, onPick }) {
     device.haptics.tap();
   }
 
-  if (searching) return <SearchPanel onChoose={show} onClose={() => setSearching(false)} />;
+  if (searching) return <SearchPanel onChoose={aimAtResult} onClose={() => setSearching(false)} />;
   const footer = <Button icon="checkmark" label={t('pick.confirm')} onPress={confirm} />;
   return (
     <>

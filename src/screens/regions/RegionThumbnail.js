@@ -8,7 +8,7 @@ import { useRecords } from '../../context/stores.js';
 const SIDE = 84;
 const NARROWEST = 24;
 
-// A sketch spans its region with 256 units each way.
+// The thumbnail's coordinates run from 0 to 256 across the region.
 const STROKES = {
   minor: { stroke: colors.muted, strokeWidth: 2, opacity: 0.7 },
   water: { stroke: colors.blue, strokeWidth: 11, opacity: 0.75 },

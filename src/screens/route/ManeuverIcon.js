@@ -1,7 +1,7 @@
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { colors, fonts, Icon } from '../../components/index.js';
 
-// Each is drawn for the right: the way to go, its tip (x, y, course), and a road not taken.
+// Right turns, mirrored for left: the way to go, its tip (x, y, course), and a road not taken.
 const ARROWS = {
   straight: { way: 'M24 44V16', tip: [24, 15, 0] },
   slight: { way: 'M17 44V31q0-5 3.5-8.5L28 15', tip: [28, 15, 45] },

@@ -9,7 +9,7 @@ import {
 } from '../../context/stores.js';
 
 const DRIVING_ZOOM = 15.5;
-// Faster than anyone walks to the engine.
+// In m/s, above walking speed, so that the walk to the vehicle does not count as driving off.
 const DRIVING_FROM_MS = 3;
 
 /** Shows the whole route while the vehicle stands, and locks on to it when it first drives off. */

@@ -81,12 +81,12 @@ export function SearchPanel({ onChoose, onClose }) {
 export function SearchTool() {
   const { closeTool, peek } = useToolActions();
   const { setFollowing } = useCameraActions();
-  function show(place) {
+  function openPlace(place) {
     closeTool();
     setFollowing(false);
     peek('place', { place });
   }
-  return <SearchPanel onChoose={show} onClose={closeTool} />;
+  return <SearchPanel onChoose={openPlace} onClose={closeTool} />;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ export function LostWorkAlert() {
 
   const tell = useEffectEvent(async () => {
     await dialogs.inform({ title: t('unsynced.lostTitle'), message: t('unsynced.lostMessage') });
-    // The lock closes dialogs unread.
+    // Locking the app also closes the dialog. The loss then stays unacknowledged, and shows again.
     if (session.getState().status === 'open') syncActions.acknowledgeLoss();
   });
   useEffect(() => {

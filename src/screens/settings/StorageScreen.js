@@ -93,6 +93,6 @@ export function StorageScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   share: { marginVertical: space.xs },
-  // As long as the bars of the rows that have a chevron.
+  // Leaves a chevron's width free, so that all bars have the same length.
   level: { marginRight: space.xl },
 });

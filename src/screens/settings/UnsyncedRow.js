@@ -35,7 +35,7 @@ export function UnsyncedRow({ edit }) {
     if (confirmed) await dialogs.attempt(() => syncActions.discard([edit]));
   }
 
-  // What kept one item back for a reason has usually kept its neighbours back too.
+  // Retries all that was refused for the same reason, since one cause usually refuses many items.
   function retry() {
     const all = sync.getState().rejected;
     syncActions.retry(all.filter((other) => other.rejected.code === rejected.code));

@@ -62,7 +62,7 @@ export function BrokenTool({ retry }) {
   );
 }
 
-/** A layer that is missing must not pass for an empty one. Any change of the records may mend it. */
+/** Says that a layer failed, so that it is not taken for empty. Retries when the records change. */
 export function BrokenOverlay({ retry }) {
   const { t } = useText();
   const records = useRecordStore();

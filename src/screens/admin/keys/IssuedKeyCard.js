@@ -31,7 +31,7 @@ export function IssuedKeyCard({ issued, onDone }) {
     ],
   ];
 
-  // Not right after sharing: the receiving app may read the file later.
+  // The shared file is removed only on leaving, since the receiving app may read it late.
   useEffect(
     () => () => void device.files.remove(`${SCRATCH}/${SHARED_FILE}`).catch(() => {}),
     [device],

@@ -3,7 +3,7 @@ import { ROLES } from '../../../../domain/roles.js';
 import { Card, FormChoice, FormField, Text } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 
-/** For what is another person's: the keyboard must neither correct it nor fill in the admin's own. */
+/** For another user's login: the keyboard must neither correct it nor fill in the admin's own. */
 export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };
 
 export function UserFields({ control, withPassword }) {

@@ -17,7 +17,7 @@ export function ShowGaugeButton({ gauge: { lat, lon } }) {
   const toolStore = useToolStore();
   const showOnMap = useShowOnMap();
 
-  function show() {
+  function centerOnGauge() {
     const { closeTool } = toolActions;
     const { setLayer } = layerSwitchActions;
     const { moveTo } = cameraActions;
@@ -28,6 +28,11 @@ export function ShowGaugeButton({ gauge: { lat, lon } }) {
   }
 
   return (
-    <Button variant="secondary" icon="map-outline" label={t('gauges.showOnMap')} onPress={show} />
+    <Button
+      variant="secondary"
+      icon="map-outline"
+      label={t('gauges.showOnMap')}
+      onPress={centerOnGauge}
+    />
   );
 }

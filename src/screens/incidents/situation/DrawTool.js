@@ -61,7 +61,7 @@ function DrawSheet() {
     circle: (at) => save(() => drawCircle(at)),
   };
   const onPress = taps[mode] ?? addVertex;
-  // In the middle of a shape, a resting finger is about to move the map.
+  // While a shape is being drawn, a long press selects nothing: it is usually the start of a pan.
   useMapGestures({ onPress, onLongPress: drafting ? undefined : selectAt });
 
   const footer = drafting ? (

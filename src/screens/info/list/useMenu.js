@@ -14,7 +14,7 @@ const ICONS = {
   deleted: 'arrow-undo-outline',
 };
 
-/** Returns `show(title, actions)`, which offers the actions that are set and runs the chosen one. */
+/** Returns `openMenu(title, actions)`, which offers the actions that are set and runs the chosen one. */
 export function useMenu() {
   const { t } = useText();
   const dialogs = useDialogs();

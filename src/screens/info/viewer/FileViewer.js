@@ -32,7 +32,7 @@ export function FileViewer(props) {
   const [finding, setFinding] = useState(Boolean(props.initialQuery));
   const [browsing, setBrowsing] = useState(false);
 
-  // A plan is read with both hands busy.
+  // The screen stays on, since a crew reads a plan for minutes without touching it.
   useEffect(() => keepAwake.hold(), [keepAwake]);
   useEffect(() => {
     if (loaded) onPage?.(page);

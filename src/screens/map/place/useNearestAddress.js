@@ -4,7 +4,7 @@ import { useLoaded } from '../../../components/index.js';
 import { useConnection, useSearchActions, useSearchIndex } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
-/** Within this, an address names the spot. */
+/** A spot this close to an address counts as being at that address. */
 export const AT_ADDRESS_M = 40;
 
 /**

@@ -16,7 +16,7 @@ import { Frame } from './Frame.js';
 
 const CLOSEST_ZOOM = 16;
 
-/** A map that moves under a frame. Only a hand changes `bbox`; a change of size refits to it. */
+/** A map that moves under a frame. Only a gesture changes `bbox`; a resize refits the map. */
 export function FramingMap({ bbox, others, tooLarge, onChange, style }) {
   const { t } = useText();
   const night = useMapLook((map) => map.night);

@@ -51,7 +51,7 @@ export function useRegionForm(id) {
   const leave = useLeaveGuard(formState.isDirty);
   const area = useWatch({ control });
   const change = (field, value) => setValue(field, value, { shouldDirty: true });
-  // Every device holds all required regions at once.
+  // Every device downloads all required regions, so together they must fit Mapbox's limit.
   const companions = area.required ? others.filter(({ required }) => required) : [];
 
   async function finish(write) {

@@ -7,8 +7,8 @@ import {
 
 /** What `typed` finds in the library or, given one, in a document. Null while nothing is typed. */
 export function useLibrarySearch(typed, document) {
-  const settled = useDeferredValue(typed.trim());
-  const query = typed && settled;
+  const deferred = useDeferredValue(typed.trim());
+  const query = typed && deferred;
   const documents = useRecords((records) => records.documents);
   const segments = useDocumentSearch((search) => query && search.segments);
   const { searchOf } = useDocumentSearchActions();

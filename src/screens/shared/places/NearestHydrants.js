@@ -26,7 +26,7 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
   const hydrants = useRecords((records) => records.hydrants);
   const loaded = useRecords((records) => records.loaded.hydrants);
 
-  // Half of the list would give a wrong answer.
+  // Waits until all hydrants are loaded, since a part of them may lack the nearest.
   const nearest = useMemo(
     () =>
       nearestHydrants(loaded ? hydrants : [], { lat, lon }, COUNT + 1)

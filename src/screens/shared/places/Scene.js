@@ -15,7 +15,7 @@ export function Scene({ lat, lon }) {
     <>
       {object && (object.documentIds.length > 0 || object.notes !== '') && (
         <>
-          {/* The plans may push the hydrants out of sight. */}
+          {/* The nearest hydrant comes first, since many plans push the list out of sight. */}
           <NearestWater point={point} />
           <Card title={object.name} icon="business">
             <PlanRows documentIds={object.documentIds} />
