@@ -75,8 +75,8 @@ export function createGuidanceStore({
     }
 
     const goal = openAmong(records.getState().incidents).find((one) => samePoint(one, to));
-    function followIncident({ find }) {
-      const now = goal && find('incidents', goal.id);
+    function followIncident() {
+      const now = goal && records.actions.find('incidents', goal.id);
       if (now && isPlaced(now) && !samePoint(now, to)) start(incidentPlace(now));
     }
 

@@ -20,7 +20,7 @@ after(async () => {
   await feeds.close();
 });
 
-const each = (app, action) => Promise.all(LAYERS.map((layer) => app[layer].getState()[action]()));
+const each = (app, action) => Promise.all(LAYERS.map((layer) => app[layer].actions[action]()));
 const dataOf = (app) => LAYERS.map((layer) => app[layer].getState().data);
 const takeRequests = (app) =>
   app.device.network.requests
