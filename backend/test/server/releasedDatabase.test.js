@@ -12,7 +12,9 @@ import { changeUser } from '../../src/services/users.js';
 import { jobsDone, randomText, signIn } from '../support/index.js';
 import { startBackendOn } from '../support/released.js';
 
-const backend = await startBackendOn('database-1.0.sql');
+const FIXTURE = new URL('../../../test/fixtures/database-1.0.sql', import.meta.url);
+
+const backend = await startBackendOn(FIXTURE);
 after(backend.close);
 const { context } = backend;
 await context.jobs.send('sweep-uploads');

@@ -1,15 +1,14 @@
 import { readFileSync } from 'node:fs';
 import jwt from 'jsonwebtoken';
 import pg from 'pg';
-import { inRepo } from '../../../dev/machine/paths.mjs';
 import { createDatabase, randomText, startBackend } from './index.js';
 
-/** Today's backend on a copy of the database that a release left in `test/fixtures/<dump>`. */
+/** Today's backend on a copy of the database that a release left in the SQL file `dump`. */
 export async function startBackendOn(dump) {
   const database = await createDatabase();
   const loader = new pg.Client(database.url);
   await loader.connect();
-  await loader.query(readFileSync(inRepo('test/fixtures', dump), 'utf8'));
+  await loader.query(readFileSync(dump, 'utf8'));
   await loader.end();
 
   const secret = randomText(32);

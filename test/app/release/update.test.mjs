@@ -37,9 +37,9 @@ function assertWork(records, notes) {
   );
 }
 
-for (const release of RELEASES) {
-  test(`a device of ${release} is updated offline`, async (t) => {
-    const { app, backend, token, password, paths } = await updateFrom(t, release);
+for (const { name, folderOf, skip } of RELEASES) {
+  test(`a device of ${name} is updated offline`, { skip }, async (t) => {
+    const { app, backend, token, password, paths } = await updateFrom(t, await folderOf(t));
     const { files, location, mapPacks, network } = app.device;
     const records = () => app.records.getState();
     const idOf = (title) => records().documents.find((each) => each.title === title).id;
