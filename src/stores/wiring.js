@@ -1,5 +1,6 @@
 import { createBackendClient } from '../services/backendClient.js';
 import { createLog } from '../services/log.js';
+import { createKeeper } from '../services/offline/keeper.js';
 import { closableDevice } from '../services/storage/closableDevice.js';
 import { loadPrefs } from '../services/storage/prefs.js';
 import { SCRATCH } from '../services/storage/scratch.js';
@@ -33,6 +34,7 @@ import { createMapUploadStore } from './route/mapUpload.js';
 import { createSearchStore } from './search.js';
 import { createSession } from './session/session.js';
 import { createSettings } from './settings.js';
+import { onChange } from './store.js';
 import { createSyncStores } from './sync.js';
 
 /** What exists whoever is signed in. While an account is open, `session` holds it as `account`. */
@@ -68,7 +70,16 @@ async function openAccount(
     .catch((error) => log.error('could not remove old files', error));
   const prefs = await loadPrefs({ device, log, ownerId });
   const vault = createVault(device, log);
-  const transfers = createTransfers({ device, api });
+  const keeper = createKeeper({
+    files: device.files,
+    network: device.network,
+    appState: device.appState,
+    transfers: createTransfers({ device, api }),
+    isOnline: () => connection.getState().online,
+    onOnlineChange: (listener) => onChange(connection, ['online'], listener),
+    log,
+    signal,
+  });
   const stores = wireStores({
     device,
     log,
@@ -76,7 +87,7 @@ async function openAccount(
     signal,
     prefs,
     vault,
-    transfers,
+    keeper,
     connection,
     settings,
     session,
@@ -84,7 +95,7 @@ async function openAccount(
     getToken,
   });
   return {
-    account: { device, api, user, signal, prefs, vault, transfers, ...stores },
+    account: { device, api, user, signal, prefs, vault, ...stores },
     close() {
       lifetime.abort();
       return writesEnded();
@@ -94,15 +105,15 @@ async function openAccount(
 
 // One line for each store, which may use those above it.
 // prettier-ignore
-function wireStores({ device, log, api, signal, prefs, vault, transfers, connection, settings, session, ownerId, getToken }) {
+function wireStores({ device, log, api, signal, prefs, vault, keeper, connection, settings, session, ownerId, getToken }) {
   const { records, sync } = createSyncStores({ device, log, api, signal, prefs, vault, connection, session, ownerId, getToken });
   const position = createPositionStore({ device, log, signal });
   const camera = createCameraStore({ signal, prefs, position });
   const tools = createToolStore({ camera });
   chooseFirstView({ signal, records, sync, position, camera, tools });
-  const regions = createRegionsStore({ device, log, signal, prefs, connection, records });
-  const mapData = createMapDataStore({ device, log, signal, transfers, connection, records, regions });
-  const documentFiles = createDocumentFiles({ device, log, signal, transfers, connection, records, sync });
+  const regions = createRegionsStore({ device, log, signal, prefs, keeper, records });
+  const mapData = createMapDataStore({ device, log, signal, keeper, records, regions });
+  const documentFiles = createDocumentFiles({ device, log, signal, keeper, records, sync });
   const incident = createIncidentStore({ device, signal, prefs, session, records });
   const situation = createSituationStore({ signal, records, incident });
   const hazardView = createHazardView({ incident, position, camera });
@@ -119,7 +130,7 @@ function wireStores({ device, log, api, signal, prefs, vault, transfers, connect
     alarms: createAlarmStore({ device, signal, prefs, records, incident }),
     drafting: createDraftingStore({ signal, situation }),
     notepad: createNotepadStore({ records }),
-    ...createFeedStores({ device, log, api, signal, vault, connection, incident, position, hazardView }),
+    ...createFeedStores({ device, log, api, signal, vault, keeper, connection, incident, position, hazardView }),
     guidance: createGuidanceStore({ device, log, api, signal, connection, settings, session, records, position, mapData }),
     mapUpload: createMapUploadStore({ device, log, api }),
     search: createSearchStore({ device, log, api, signal, prefs, records, position, camera, mapData }),

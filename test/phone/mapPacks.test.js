@@ -2,7 +2,7 @@ import Mapbox from '@rnmapbox/maps';
 import { Platform } from 'react-native';
 import { createMapPacks } from '../../src/device/mapPacks.js';
 import { downloadPack } from '../../src/services/regions/downloadPack.js';
-import { downloadRegion } from '../../src/services/regions/downloadRegion.js';
+import { createPackSource } from '../../src/services/regions/packs.js';
 import { EXPECTED_OF_MAP_PACKS, observeMapPacks } from '../contract/mapPacks.mjs';
 import { loadSteadily, restartMapbox, tileStore } from '../doubles/mapboxOffline.js';
 
@@ -62,9 +62,15 @@ test('it keeps the contract of map packs, with telemetry off', async () => {
 });
 
 test('a region gets a pack for each style, north-east corner first, and iOS draws each once', async () => {
-  const device = { mapPacks, clock: Date, config: { mapStyles: STYLES } };
-  const options = { signal: new AbortController().signal, onProgress() {} };
-  expect(await outcomeOf(downloadRegion({ device }, { id: 'town', ...AREA }, options))).toBe(4000);
+  const keepAwake = { hold: () => () => {} };
+  const device = { mapPacks, keepAwake, clock: Date, config: { mapStyles: STYLES } };
+  const choices = { amend: jest.fn() };
+  const source = createPackSource({ device, choices });
+  const options = { signal: new AbortController().signal, tries: 0, onProgress() {} };
+  const [files, sizes] = [source.packsOf('town', AREA), {}];
+  for (const pack of files) sizes[pack.path] = await outcomeOf(source.fetch(pack, options));
+  source.switchTo({ id: 'town', files }, (path) => sizes[path]);
+  expect(choices.amend.mock.calls).toMatchObject([['town', { held: { bytes: 4000 } }]]);
   const created = [...tileStore.regions.values()].map((region) => region.options);
   expect(created).toMatchObject(
     Object.values(STYLES).map((styleURL) => ({ styleURL, minZoom: 0, maxZoom: 16 })),

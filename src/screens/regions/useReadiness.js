@@ -1,4 +1,3 @@
-import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import { useDialogs } from '../../components/index.js';
 import {
@@ -13,7 +12,6 @@ import {
   useRegions,
   useSyncActions,
 } from '../../context/stores.js';
-import { mapReadiness, stateOf } from '../../services/regions/readiness.js';
 
 /** What the device holds for offline use, and the one action that fetches the rest. */
 export function useReadiness() {
@@ -25,16 +23,11 @@ export function useReadiness() {
   const dialogs = useDialogs();
   const online = useConnection((connection) => connection.online);
   const complete = useRecords((records) => records.complete);
-  const list = useRegions((state) => state.list);
-  const downloads = useRegions((state) => state.downloads);
+  const maps = useRegions((state) => state.readiness);
   const roads = useMapData((state) => state.readiness);
   const documents = useDocumentFiles((state) => state.readiness);
 
-  const maps = mapReadiness({ list, downloads }, device.mapPacks.estimate);
-  const parts = mapValues({ maps, roads, documents }, (part) => ({
-    ...part,
-    state: stateOf(part, online),
-  }));
+  const parts = { maps, roads, documents };
   const states = Object.values(parts).map(({ state }) => state);
 
   return {

@@ -1,52 +1,56 @@
-import chunk from 'lodash/chunk.js';
 import compact from 'lodash/compact.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { bboxOf } from '../../../domain/geo.js';
+import { Problem } from '../../../domain/Problem.js';
 
-const FOLDER = 'radar';
-const AT_ONCE = 3;
+const pathOf = ({ key }) => `radar/${key}.png`;
+const picturesOf = (radar) => compact([radar?.legend, ...(radar?.frames ?? [])]).reverse();
 
-const pathOf = ({ key }) => `${FOLDER}/${key}.png`;
-const picturesOf = (radar) => compact([radar?.legend, ...(radar?.frames ?? [])]);
+const itemsOf = (radar, traits) =>
+  picturesOf(radar).map(({ key }) => ({
+    id: key,
+    files: [{ path: pathOf({ key }), route: `/radar/${key}`, sizeBytes: radar.sizes?.[key] }],
+    ...traits,
+  }));
 
 /** Keeps the radar's frames as files, so that the slider and a restart need no connection. */
-export function createRadarPictures({ api, device: { files } }) {
-  const isWhole = async (picture, sizes) =>
-    (await files.size(pathOf(picture))) === sizes[picture.key];
-  // What a cut refresh has stored, so that the next one goes on from there.
-  let stored = {};
+export function createRadarPictures({ api, files, keeper }) {
+  let shown;
+  let coming;
 
-  async function keep(picture) {
-    if (await isWhole(picture, stored)) return;
-    const bytes = await api.bytes(`/radar/${picture.key}`);
-    await files.write(pathOf(picture), bytes);
-    stored[picture.key] = bytes.length;
-  }
+  const kept = keeper.add({
+    name: 'radar',
+    folder: 'radar',
+    // The server drops old frames, so only those of its latest list are asked for.
+    wanted: () => uniqBy([...itemsOf(coming), ...itemsOf(shown, { paused: true })], 'id'),
+    spares: () => shown === undefined,
+  });
+  const lacking = () => kept.describe().items.filter(({ status }) => status !== 'ready');
 
   return {
-    async load(point, before) {
+    async load(point) {
       const query = { bbox: bboxOf([point]).join() };
       const { status, ...radar } = await api.get('/radar', { query });
       if (!radar.frames.length) return { status, data: null };
-      stored = { ...before?.sizes, ...stored };
-      const pictures = picturesOf(radar).reverse();
-      for (const some of chunk(pictures, AT_ONCE)) await Promise.all(some.map(keep));
-      stored = Object.fromEntries(pictures.map(({ key }) => [key, stored[key]]));
-      return { status, data: { ...radar, sizes: stored } };
+      coming = radar;
+      await kept.fetchMissing();
+      const failed = lacking().find((item) => item.status !== 'paused');
+      if (failed) throw failed.problem ?? new Problem('offline');
+      const sizes = picturesOf(radar).map((picture) => [picture.key, kept.sizeOf(pathOf(picture))]);
+      return { status, data: { ...radar, sizes: Object.fromEntries(sizes) } };
     },
 
-    /** Gives the whole pictures their addresses, and removes the files that are not listed. */
+    /** Switches to the pictures of `radar`, and gives the whole ones their addresses. */
     async present(radar) {
-      const listed = picturesOf(radar).map(pathOf);
-      for (const name of await files.list(FOLDER)) {
-        if (!listed.includes(`${FOLDER}/${name}`)) await files.remove(`${FOLDER}/${name}`);
-      }
-      const shown = async (picture) =>
-        picture && (await isWhole(picture, radar.sizes))
+      [shown, coming] = [radar, null];
+      await kept.update();
+      const withUri = async (picture) =>
+        picture && !lacking().some(({ id }) => id === picture.key)
           ? { ...picture, uri: await files.uri(pathOf(picture)) }
           : null;
       return {
-        frames: compact(await Promise.all((radar?.frames ?? []).map(shown))),
-        legend: await shown(radar?.legend),
+        frames: compact(await Promise.all((radar?.frames ?? []).map(withUri))),
+        legend: await withUri(radar?.legend),
       };
     },
   };

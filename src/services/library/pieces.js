@@ -1,13 +1,12 @@
-import { typeOf } from '../../../domain/library/fileTypes.js';
+import { MIME, typeOf } from '../../../domain/library/fileTypes.js';
 import { DERIVED } from '../../../domain/library/newDocument.js';
 import { oncePerRecord } from '../../../domain/situation/oncePerRecord.js';
+import { extensionOf } from '../offline/fileIndex.js';
 
 export const LIBRARY_FOLDER = 'library';
 
 /** Every path starts with the document's id, and goes on with the version of its file. */
 const stemOf = ({ id, fileId }) => `${LIBRARY_FOLDER}/${id}.${fileId}`;
-
-export const idInPath = (path) => path.slice(LIBRARY_FOLDER.length + 1).split('.')[0];
 
 export const localPathOf = (document) => `${stemOf(document)}.${typeOf(document.mime)}`;
 
@@ -18,7 +17,7 @@ export function uploadOf(document) {
   return { filePath: localPathOf(document), route: '/admin/documents', query };
 }
 
-function describe(document) {
+function filesOf(document) {
   const { remoteKey, file, sizeBytes } = document;
   const route = `/documents/${remoteKey}`;
   const beside = DERIVED.filter((kind) => document[kind]);
@@ -35,6 +34,33 @@ function describe(document) {
 
 /**
  * What a device keeps of a document: its file first, then its page texts and previews once the
- * server has made them. A file that has not been uploaded yet has no `blob`.
+ * server has made them. There is nothing to fetch until its file has been uploaded.
  */
-export const piecesOf = oncePerRecord(describe);
+export const itemOf = oncePerRecord((document) => ({
+  id: document.id,
+  files: filesOf(document),
+  paused: !document.file,
+  document,
+}));
+
+const opensAlike = (mime, other) => mime && (mime === MIME.geojson) === (other === MIME.geojson);
+
+/** What can be opened of a document. Until a new file is whole, this is the `outdated` one. */
+export const copyOf = oncePerRecord(({ item: { document }, missing, whole, older }) => {
+  const usable = [...whole, ...older];
+  const path = usable.find((each) => opensAlike(MIME[extensionOf(each)], document.mime));
+  if (!path) return { document, missing };
+  const stem = path.slice(0, path.lastIndexOf('.'));
+  const beside = (kind) => usable.find((each) => each.startsWith(stem) && each.endsWith(kind));
+  return {
+    document,
+    missing,
+    path,
+    mime: MIME[extensionOf(path)],
+    fileId: extensionOf(stem),
+    outdated: path !== localPathOf(document),
+    textPath: beside('text'),
+    previewPath: beside('preview'),
+    reducedPath: beside('reduced'),
+  };
+});

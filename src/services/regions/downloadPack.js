@@ -1,13 +1,17 @@
 import noop from 'lodash/noop.js';
 import { Problem } from '../../../domain/Problem.js';
 import { createDeadline, refuseIfAborted } from '../lifetime.js';
-import { isWhole } from './packs.js';
 
-// A pack whose tiles are already on the device can finish without a word.
-const FIRST_WORD_MS = 3000;
+// A pack whose tiles are already on the device can finish without reporting any progress.
+const FIRST_REPORT_MS = 3000;
+const STYLE_MS = 30_000;
+
+/** Mapbox also calls an empty or a partial pack complete, so only the counts are believed. */
+export const isWhole = (counts) =>
+  counts?.required > 0 && counts.completed === counts.required && counts.errored === 0;
 
 /** Runs a pack until it reports being whole (true), or falls silent or is aborted (false). */
-function run(mapPacks, pack, firstWordMs, { signal, patienceMs, onCounts, onLateError }) {
+function run(mapPacks, pack, firstReportMs, { signal, patienceMs, onCounts, onLateError }) {
   const deadline = createDeadline([signal]);
   return new Promise((resolve, reject) => {
     let whole = false;
@@ -23,15 +27,15 @@ function run(mapPacks, pack, firstWordMs, { signal, patienceMs, onCounts, onLate
     const onError = (error) => (whole ? onLateError(error) : reject(error));
     refuseIfAborted(signal);
     deadline.signal.addEventListener('abort', () => resolve(false));
-    deadline.allow(firstWordMs);
+    deadline.allow(firstReportMs);
     mapPacks.start(pack, { onProgress, onError }).catch(reject);
   }).finally(deadline.end);
 }
 
 async function runAndVerify(mapPacks, pack, options) {
   let counts;
-  for (const firstWordMs of [FIRST_WORD_MS, options.patienceMs]) {
-    const reportedWhole = await run(mapPacks, pack, firstWordMs, options);
+  for (const firstReportMs of [FIRST_REPORT_MS, options.patienceMs]) {
+    const reportedWhole = await run(mapPacks, pack, firstReportMs, options);
     // Counting a running pack would make it unstoppable.
     if (!reportedWhole) await mapPacks.stop(pack.name);
     refuseIfAborted(options.signal);
@@ -58,4 +62,19 @@ export async function downloadPack(mapPacks, pack, options) {
     await mapPacks.stop(pack.name);
     throw error;
   }
+}
+
+/** Gives the device a limited time to store a pack's style. */
+export async function waitForStyle({ mapPacks, log }, pack, signal) {
+  refuseIfAborted(signal);
+  const deadline = createDeadline([signal]);
+  await new Promise((resolve) => {
+    deadline.signal.addEventListener('abort', resolve);
+    deadline.allow(STYLE_MS);
+    mapPacks
+      .storeStyle(pack)
+      .catch((error) => log.error('could not store a map style', error))
+      .then(resolve);
+  }).finally(deadline.end);
+  refuseIfAborted(signal);
 }

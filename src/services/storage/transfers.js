@@ -1,10 +1,8 @@
 import memoize from 'lodash/memoize.js';
-import throttle from 'lodash/throttle.js';
 import pLimit from 'p-limit';
 import { CHUNK_BYTES } from '../../../domain/blobs.js';
 import { Problem } from '../../../domain/Problem.js';
-
-const PROGRESS_MS = 250;
+import { writeWhole } from './sealedFiles.js';
 
 /** Downloads in checked ranges, which resume after a break and never sit whole in memory. */
 export function createTransfers({ device, api }) {
@@ -22,9 +20,7 @@ export function createTransfers({ device, api }) {
       query,
       signal,
       headers: { Range: `bytes=${offset}-${end - 1}` },
-      onProgress: throttle((count) => onProgress?.(offset + count), PROGRESS_MS, {
-        trailing: false,
-      }),
+      onProgress: (count) => onProgress?.(offset + count),
     });
     // An append that was cut short left the start of this chunk, so it is checked once it is whole.
     const begun = offset % CHUNK_BYTES > 0;
@@ -35,10 +31,8 @@ export function createTransfers({ device, api }) {
     return 0;
   }
 
-  async function download(request) {
+  async function fetchInRanges(request, part) {
     const { blob, path, onProgress } = request;
-    if (await has(path, blob)) return;
-    const part = `parts/${path}/${blob.sha256}`;
     let offset = await files.size(part);
     if (offset === null || offset > blob.sizeBytes) {
       await files.remove(`parts/${path}`);
@@ -49,6 +43,15 @@ export function createTransfers({ device, api }) {
       offset = await fetchChunk(request, part, offset);
       onProgress?.(offset);
     }
+  }
+
+  /** A file without a `blob` has no known size or hash, and comes in one piece. */
+  async function download(request) {
+    const { blob, path, route, signal } = request;
+    if (blob && (await has(path, blob))) return;
+    const part = `parts/${path}/${blob?.sha256 ?? 'whole'}`;
+    if (blob) await fetchInRanges(request, part);
+    else await writeWhole(device, part, await api.bytes(route, { signal }));
     await files.remove(path);
     await files.move(part, path);
     await files.remove(`parts/${path}`);
@@ -66,6 +69,7 @@ export function createTransfers({ device, api }) {
     },
     /** The names in `dir` whose download has begun and not ended. */
     unfinished: (dir) => files.list(`parts/${dir}`),
+    arrivedBytes: (path) => files.usedBytes(`parts/${path}`),
     discard: (path) =>
       laneOf(path)(() => Promise.all([files.remove(path), files.remove(`parts/${path}`)])),
   };

@@ -12,6 +12,7 @@ export function createFeedStores({
   api,
   signal,
   vault,
+  keeper,
   connection,
   incident,
   position,
@@ -37,7 +38,7 @@ export function createFeedStores({
     }),
     radar: feed('radar', {
       initial: { frames: [], legend: null },
-      ...createRadarPictures({ api, device }),
+      ...createRadarPictures({ api, files: device.files, keeper }),
     }),
     gauges: feed('gauges', {
       async load(query) {

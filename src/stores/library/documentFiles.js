@@ -1,134 +1,123 @@
 import isEqual from 'lodash/isEqual.js';
-import sumBy from 'lodash/sumBy.js';
+import sortBy from 'lodash/sortBy.js';
 import throttle from 'lodash/throttle.js';
-import { createDownloader } from '../../services/library/downloader.js';
-import { createInventory } from '../../services/library/inventory.js';
-import { localPathOf, piecesOf, uploadOf } from '../../services/library/pieces.js';
-import { sweep, UNDO_MS } from '../../services/library/sweep.js';
+import { MB } from '../../../domain/units.js';
+import {
+  copyOf,
+  itemOf,
+  LIBRARY_FOLDER,
+  localPathOf,
+  uploadOf,
+} from '../../services/library/pieces.js';
 import { every, untilAborted } from '../../services/lifetime.js';
+import { itemIdOf } from '../../services/offline/fileIndex.js';
 import { coalesce } from '../../services/pacing.js';
-import { createStore, onChange, onReconnect } from '../store.js';
+import { queuedFiles } from '../../services/sync/queueEntries.js';
+import { syncStateOf } from '../../services/sync/syncState.js';
+import { createStore, onChange } from '../store.js';
 
 const PUBLISH_MS = 200;
 
-/** Keeps every document, with its text and previews, on this device. */
-export function createDocumentFiles({ device, log, signal, transfers, connection, records, sync }) {
-  const inventory = createInventory({ device, transfers });
-  const publishSoon = throttle(publish, PUBLISH_MS);
-  const { progress, failures, ...downloader } = createDownloader(
-    { device, records, connection, transfers, signal, log },
-    inventory,
-    publishSoon,
-  );
-  const importing = new Set();
-  let scanned = false;
+/** A deleted document's files stay this long, so that an undo sends nobody downloading again. */
+export const UNDO_MS = 10 * 60_000;
 
-  function readinessOf(copies) {
-    const lacking = copies.filter(({ missing }) => missing.length > 0);
-    const problems = [...failures.values()].filter((code) => code !== 'offline');
+/** Keeps every document, with its text and previews, on this device. */
+export function createDocumentFiles({ device, log, signal, keeper, records, sync }) {
+  const publishSoon = throttle(publish, PUBLISH_MS);
+  const importing = new Set();
+  let queuedIds;
+
+  const library = keeper.add({
+    name: 'documents',
+    folder: LIBRARY_FOLDER,
+    // Documents never take the last of the storage, which the situation's drawings may need.
+    reserveBytes: 20 * MB,
+    wanted() {
+      const { documents, objects, loaded } = records.getState();
+      if (!loaded.documents) return null;
+      const plans = new Set(objects.flatMap((object) => object.documentIds));
+      return sortBy(documents, ({ id }) => !plans.has(id), 'sizeBytes').map(itemOf);
+    },
+    spares(id) {
+      if (importing.has(id) || !queuedIds || queuedIds.includes(id)) return true;
+      const document = records.actions.find('documents', id);
+      if (!document) return !records.getState().complete;
+      if (document.uploadPath || syncStateOf(document) === 'local') return true;
+      return document.deleted && device.clock.now() - Date.parse(document.updatedAt) < UNDO_MS;
+    },
+    onChange: publishSoon,
+  });
+
+  /** A queue entry that cannot be read shows as no record, and its file may be the only copy. */
+  const readQueuedIds = coalesce(async () => {
+    if (queuedIds?.length === 0) return;
+    try {
+      queuedIds = (await queuedFiles(device.storage)).map(({ filePath }) => itemIdOf(filePath));
+      await library.update();
+    } catch (error) {
+      log.error('could not read the queue', error);
+    }
+  });
+
+  function describe(before) {
+    const { scanned, items, readiness } = library.describe();
+    const having = (status) => items.filter((item) => item.status === status);
     return {
-      total: copies.length,
-      present: copies.length - lacking.length,
-      missingBytes: sumBy(lacking, ({ missing }) => sumBy(missing, 'sizeBytes')),
-      busy: !scanned || progress.size > 0,
-      problem: problems.includes('storage_full') ? 'storage_full' : problems[0],
+      scanned,
+      /** By document id: what can be opened of it, how far its download is, and why it failed. */
+      copies: new Map(items.map(({ id, stock }) => [id, copyOf(stock)])),
+      progress: Object.fromEntries(
+        having('downloading').map(({ id, progress }) => [id, progress?.fraction ?? 0]),
+      ),
+      failures: new Map(having('failed').map(({ id, problem }) => [id, problem.code ?? 'unknown'])),
+      readiness: isEqual(readiness, before?.readiness) ? before.readiness : readiness,
     };
   }
 
   function publish() {
-    if (signal.aborted) return;
-    const before = store.getState();
-    const copies = records.getState().documents.map(inventory.copyOf);
-    const readiness = readinessOf(copies);
-    store.setState({
-      scanned,
-      copies: new Map(copies.map((copy) => [copy.document.id, copy])),
-      progress: Object.fromEntries(progress),
-      failures: new Map(failures),
-      readiness: isEqual(readiness, before.readiness) ? before.readiness : readiness,
-    });
-    if (before.readiness.busy && !readiness.busy) tidy();
+    store.setState(describe);
   }
 
-  const logged = (what, work) =>
-    coalesce(() => work().catch((error) => signal.aborted || log.error(what, error)));
+  const store = createStore(describe(), () => ({
+    sizeOf: library.sizeOf,
+    fetchMissing: library.fetchMissing,
+    need: ({ id }) => library.fetchFirst(id).then(publish),
+    repair: ({ id }) => library.verify(id).then(publish),
 
-  const tidy = logged('documents not swept', () =>
-    sweep({ device, records }, inventory, importing),
-  );
-
-  const reconcile = logged('documents not checked', async () => {
-    if (!records.getState().loaded.documents || signal.aborted) return;
-    if (!scanned) await inventory.scan();
-    scanned = true;
-    downloader.fetchMissing();
-    publish();
-    await tidy();
-  });
-
-  async function discardDamaged(document) {
-    for (const { path, blob } of piecesOf(document)) {
-      const damaged = blob && inventory.sizeOf(path) && !(await transfers.verify(path, blob));
-      if (damaged) await inventory.discard(path);
-    }
-  }
-
-  const store = createStore(
-    {
-      scanned: false,
-      /** By document id: what the inventory says of it, how far its download is, and why it failed. */
-      copies: new Map(),
-      progress: {},
-      failures: new Map(),
-      readiness: readinessOf([]),
+    /** Takes a picked file in as the file of `document`, unless `save()` then fails. */
+    async adopt(document, picked, save) {
+      const path = localPathOf(document);
+      importing.add(document.id);
+      try {
+        await picked.keep(path);
+        await library.measure(path);
+        return await save();
+      } catch (error) {
+        await library.discard(path);
+        throw error;
+      } finally {
+        importing.delete(document.id);
+      }
     },
-    () => ({
-      sizeOf: inventory.sizeOf,
-      fetchMissing: reconcile,
+  }));
 
-      /** Looks at a document's files now, and fetches what it lacks ahead of all others. */
-      async need(document) {
-        await Promise.all(piecesOf(document).map(({ path }) => inventory.measure(path)));
-        if (connection.getState().online) downloader.fetchNow(document.id);
-        publish();
-      },
-
-      /** Fetches again those of a document's files that are not what the server sent. */
-      async repair(document) {
-        await discardDamaged(document).catch((error) => log.error('document not checked', error));
-        await reconcile();
-      },
-
-      /** Takes a picked file in as the file of `document`, unless `save()` then fails. */
-      async adopt(document, picked, save) {
-        const path = localPathOf(document);
-        importing.add(document.id);
-        try {
-          await picked.keep(path);
-          await inventory.measure(path);
-          return await save();
-        } catch (error) {
-          await inventory.discard(path);
-          throw error;
-        } finally {
-          importing.delete(document.id);
-          publish();
-        }
-      },
-    }),
-  );
+  function followDocuments() {
+    library.update();
+    publishSoon.flush();
+    readQueuedIds();
+  }
 
   sync.actions.uploadAgainWith((document) => {
-    const lacking = scanned && inventory.sizeOf(localPathOf(document)) !== document.sizeBytes;
+    const lacking =
+      store.getState().scanned && library.sizeOf(localPathOf(document)) !== document.sizeBytes;
     return lacking ? null : uploadOf(document);
   });
   untilAborted(
     signal,
-    every(UNDO_MS, () => scanned && tidy()),
+    every(UNDO_MS, library.update),
     publishSoon.cancel,
-    onReconnect(connection, reconcile),
-    onChange(records, ['documents', 'loaded', 'complete'], reconcile),
+    onChange(records, ['documents', 'loaded', 'complete'], followDocuments),
   );
-  reconcile();
+  followDocuments();
   return store;
 }

@@ -4,9 +4,9 @@ import uniq from 'lodash/uniq.js';
 import { createLibrarySearch, indexNames } from '../../../domain/library/searchLibrary.js';
 import { snippetOf } from '../../../domain/library/snippet.js';
 import { readPagePart } from '../../services/library/pageParts.js';
-import { idInPath } from '../../services/library/pieces.js';
 import { createTextIndex } from '../../services/library/textIndex.js';
 import { untilAborted } from '../../services/lifetime.js';
+import { itemIdOf } from '../../services/offline/fileIndex.js';
 import { coalesce } from '../../services/pacing.js';
 import { createStore } from '../store.js';
 import { rememberLast } from './rememberLast.js';
@@ -45,7 +45,7 @@ export function createDocumentSearch({ device, log, signal, records, documentFil
     {
       sizeOf: documentFiles.actions.sizeOf,
       onDamaged: (path) =>
-        documentFiles.actions.repair(records.actions.find('documents', idInPath(path))),
+        documentFiles.actions.repair(records.actions.find('documents', itemIdOf(path))),
       onChange: (segments) => store.setState({ segments }),
     },
   );

@@ -1,103 +1,92 @@
-import isEqual from 'lodash/isEqual.js';
-import noop from 'lodash/noop.js';
+import keyBy from 'lodash/keyBy.js';
+import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { Problem } from '../../../domain/Problem.js';
-import { every, untilAborted } from '../../services/lifetime.js';
-import { checkRoom } from '../../services/regions/checkRoom.js';
-import { startDownloadQueue } from '../../services/regions/downloadQueue.js';
-import { describeDownloads, neededRegions } from '../../services/regions/downloadStatus.js';
-import { isCurrent } from '../../services/regions/packs.js';
-import { createStore, onReconnect, setChanged } from '../store.js';
-import { createLedger } from './ledger.js';
+import { untilAborted } from '../../services/lifetime.js';
+import { createChoices } from '../../services/regions/choices.js';
+import { createPackSource, isSameArea } from '../../services/regions/packs.js';
+import { createStore, onChange, setChanged } from '../store.js';
 
-const RETRY_EVERY_MS = 5 * 60_000;
+/** The organization's regions, and their maps on this device. */
+export function createRegionsStore({ device, log, signal, prefs, keeper, records }) {
+  const { find } = records.actions;
+  const allRegions = () =>
+    sortBy(
+      records.getState().regions,
+      ({ required }) => !required,
+      ({ name }) => name.toLowerCase(),
+    );
+  const choices = createChoices({ prefs, signal, onChange: () => maps.update() });
+  const source = createPackSource({ device, log, choices, allRegions });
 
-export function createRegionsStore({ device, log, signal, prefs, connection, records }) {
-  const available = Boolean(device.config.mapStyles);
-  const ledger = createLedger({ prefs, signal });
-  const { want, note, forget } = ledger.actions;
-  const updateQueue = available
-    ? startDownloadQueue({ device, records, connection, log, signal }, ledger)
-    : noop;
+  /** The regions that make a device ready: the required and the chosen ones, or else all. */
+  function neededRegions() {
+    const needed = allRegions().filter(({ id, required }) => required || choices.all()[id]);
+    return needed.length > 0 ? needed : allRegions();
+  }
+
+  function itemOf(region) {
+    const { id } = region;
+    const { held, paused } = choices.all()[id] ?? {};
+    const fallback = held ? source.packsOf(id, held).map(({ path }) => path) : [];
+    return { id, files: source.packsOf(id, region), offered: !choices.all()[id], paused, fallback };
+  }
+
+  const maps = keeper.add({
+    name: 'maps',
+    source,
+    noRoomCode: 'region_no_room',
+    wanted() {
+      const turnOf = ({ id }) => Object.keys(choices.all()).indexOf(id);
+      return records.getState().loaded.regions ? sortBy(neededRegions(), turnOf).map(itemOf) : null;
+    },
+    // Until all records are there, an unknown region may only be one that has not arrived.
+    spares: (id) => !find('regions', id) && !records.getState().complete,
+    onChange: () => setChanged(store, describe()),
+  });
 
   function describe() {
-    const { regions, loaded } = records.getState();
-    const { entries, verified } = ledger.getState();
-    const heldAreas = Object.values(entries).flatMap(({ held }) => held ?? []);
+    const { scanned, items, readiness } = maps.describe();
+    const list = allRegions();
     return {
-      loaded: available ? verified : loaded.regions,
-      list: sortBy(
-        regions,
-        ({ required }) => !required,
-        ({ name }) => name.toLowerCase(),
-      ),
-      downloads: describeDownloads(regions, ledger.getState()),
-      wantedIds: Object.keys(entries),
-      heldBoxes: heldAreas.map(({ bbox }) => bbox),
-      usedBytes: sumBy(heldAreas, 'bytes'),
+      loaded: scanned,
+      list,
+      readiness,
+      /** One that is not ready can still have `held`: its area before a change, which serves on. */
+      downloads: mapValues(keyBy(list, 'id'), ({ id }) => {
+        const { status = 'none', progress, problem } = items.find((item) => item.id === id) ?? {};
+        return { status, progress, problem, held: choices.all()[id]?.held };
+      }),
+      wantedIds: Object.keys(choices.all()),
+      heldBoxes: choices.heldAreas().map(({ bbox }) => bbox),
+      usedBytes: sumBy(choices.heldAreas(), 'bytes'),
     };
   }
 
-  const store = createStore({ ...describe() }, (_set, get) => ({
-    /** Starts, resumes or retries. Rejects when there is no room, and then changes nothing. */
-    async download(id) {
-      if (!available) throw new Problem('no_map_token');
-      const region = records.actions.find('regions', id);
-      const { entries } = ledger.getState();
-      if (!isCurrent(entries[id]?.held, region)) await checkRoom(device, region, entries);
-      want(id);
-      updateQueue();
-    },
+  /** Starts, resumes or retries. Rejects when there is no room, and then changes nothing. */
+  async function download(id) {
+    const region = find('regions', id);
+    if (!isSameArea(choices.all()[id]?.held, region)) await maps.checkRoom(itemOf(region));
+    maps.forgetFailures(id);
+    choices.add(id);
+  }
 
+  const store = createStore(describe(), () => ({
+    download,
     /** Downloads each needed region that has room, and rejects if one has none. */
-    async fetchMissing() {
-      await Promise.all(
-        neededRegions(get().list, get().downloads).map(({ id }) => store.actions.download(id)),
-      );
-    },
-
-    pause(id) {
-      note(id, { paused: true });
-      updateQueue();
-    },
-
+    fetchMissing: () => Promise.all(neededRegions().map(({ id }) => download(id))),
+    pause: (id) => choices.amend(id, { paused: true }),
     /** Cancels a download, or deletes a region from this device. */
-    remove(id) {
-      forget(id);
-      updateQueue();
-    },
+    remove: choices.remove,
   }));
 
-  const publish = () => setChanged(store, describe());
-
   function followRegions() {
-    const { find } = records.actions;
-    const { complete } = records.getState();
-    const isGone = (id) => find('regions', id)?.deleted ?? complete;
-    Object.keys(ledger.getState().entries).filter(isGone).forEach(forget);
-    publish();
-    updateQueue();
+    const isGone = (id) => find('regions', id)?.deleted ?? records.getState().complete;
+    Object.keys(choices.all()).filter(isGone).forEach(choices.remove);
+    maps.update();
   }
 
-  function retryFailed() {
-    for (const [id, { problem }] of Object.entries(ledger.getState().entries)) {
-      if (problem) note(id, { problem: null });
-    }
-    updateQueue();
-  }
-
-  const regionFacts = ({ regions, loaded, complete }) => [regions, loaded.regions, complete];
-  untilAborted(
-    signal,
-    every(RETRY_EVERY_MS, retryFailed),
-    ledger.subscribe(publish),
-    records.subscribe(
-      (now, before) => isEqual(regionFacts(now), regionFacts(before)) || followRegions(),
-    ),
-    onReconnect(connection, retryFailed),
-    device.appState.subscribe((active) => active && retryFailed()),
-  );
+  untilAborted(signal, onChange(records, ['regions', 'loaded', 'complete'], followRegions));
   followRegions();
   return store;
 }

@@ -1,121 +1,83 @@
-import sumBy from 'lodash/sumBy.js';
-import { every, untilAborted } from '../../services/lifetime.js';
-import { coalesce } from '../../services/pacing.js';
-import {
-  isStored,
-  listStoredFiles,
-  offeredFiles,
-  readGraph,
-  sweepFiles,
-} from '../../services/route/regionFiles.js';
+import { Problem } from '../../../domain/Problem.js';
+import { loadGraph } from '../../../domain/routing/graphFile.js';
+import { untilAborted } from '../../services/lifetime.js';
 import { readOnce } from '../../services/storage/readOnce.js';
 import { createStore, onChange, setChanged } from '../store.js';
 
-const RETRY_EVERY_MS = 60_000;
+const FOLDER = 'mapData';
+const ROUTES = { roads: '/route', addresses: '/addresses' };
 
-/** Keeps the roads and addresses of this device's regions. Old ones serve until the new are whole. */
-export function createMapDataStore({
-  device,
-  log,
-  signal,
-  transfers,
-  connection,
-  records,
-  regions,
-}) {
-  const ofOtherVersion = new Set();
-  let stored = [];
-  let busy = true;
-  let problem;
+const filesOf = (cut) =>
+  Object.entries(ROUTES).map(([type, route]) => ({
+    path: `${FOLDER}/${cut.id}.${cut[type].sha256}.${type}`,
+    sizeBytes: cut[type].sizeBytes,
+    blob: cut[type],
+    route,
+    query: { region: cut.id },
+  }));
 
-  // A build without a base map downloads no regions, and has only these roads to show.
-  const keepsAll = !device.config.mapStyles;
-  const wantedIds = () =>
-    keepsAll ? records.getState().regions.map(({ id }) => id) : regions.getState().wantedIds;
+async function readGraph({ files, digest }, path) {
+  const bytes = await files.read(path);
+  if (!path.includes(await digest(bytes))) throw new Problem('roads_damaged');
+  return loadGraph(bytes);
+}
 
-  function describe() {
-    const { mapData: cuts } = records.getState();
-    const { find } = records.actions;
-    const usable = stored.filter(({ path }) => !ofOtherVersion.has(path));
-    const pathsOf = (kind) => usable.filter((file) => file.kind === kind).map(({ path }) => path);
-    const lackOf = (cut) => offeredFiles(cut).filter((file) => !isStored(usable, file));
-    const needed = cuts.filter(
-      ({ id }) => wantedIds().includes(id) || find('regions', id)?.required,
-    );
+/** The roads and addresses of this device's regions. */
+export function createMapDataStore({ device, log, signal, keeper, records, regions }) {
+  const ofOtherVersion = new Map();
+  const isChosen = (id) => regions.getState().wantedIds.includes(id);
+  const isNeeded = ({ id }) => isChosen(id) || records.actions.find('regions', id)?.required;
+
+  function itemOf(cut) {
+    const files = filesOf(cut);
     return {
-      roadFiles: pathsOf('roads'),
-      addressFiles: pathsOf('addresses'),
-      readiness: {
-        total: needed.length,
-        present: needed.filter((cut) => lackOf(cut).length === 0).length,
-        missingBytes: sumBy(needed.flatMap(lackOf), 'blob.sizeBytes'),
-        busy,
-        problem: usable.length < stored.length ? 'roads_version' : problem,
-      },
+      id: cut.id,
+      files,
+      offered: !isChosen(cut.id),
+      problem: ofOtherVersion.get(files[0].path),
     };
   }
 
-  const publish = () => setChanged(store, describe());
-
-  async function takeStock() {
-    const { mapData: cuts, complete } = records.getState();
-    const offered = cuts.filter(({ id }) => wantedIds().includes(id)).flatMap(offeredFiles);
-    // A damaged list of downloads wants nothing until the map packs have been looked at.
-    if (complete && regions.getState().loaded)
-      await sweepFiles({ device, transfers }, wantedIds(), offered);
-    stored = await listStoredFiles(device);
-    publish();
-    return offered.filter((file) => !isStored(stored, file));
-  }
-
-  function noteFailure(error) {
-    if (signal.aborted) return;
-    problem = error.code ?? 'unknown';
-    log.error('roads and addresses not fetched', error);
-  }
-
-  async function fetchFiles() {
-    const missing = await takeStock();
-    for (const file of missing) {
-      if (!connection.getState().online || !wantedIds().includes(file.regionId)) continue;
-      await transfers.download(file).catch(noteFailure);
-      await takeStock();
-    }
-  }
-
-  const fetchMissing = coalesce(async () => {
-    if (signal.aborted) return;
-    [busy, problem] = [true, undefined];
-    await fetchFiles().catch(noteFailure);
-    busy = false;
-    publish();
+  const roads = keeper.add({
+    name: 'roads and addresses',
+    folder: FOLDER,
+    wanted: () => records.getState().mapData.filter(isNeeded).map(itemOf),
+    spares(id) {
+      const { mapData, complete } = records.getState();
+      // A damaged list of downloads names no region until the map packs have been looked at.
+      if (!complete || !regions.getState().loaded) return true;
+      return isChosen(id) && !mapData.some((cut) => cut.id === id);
+    },
+    onChange: () => setChanged(store, describe()),
   });
 
-  async function reportDamaged(path) {
-    await transfers.discard(path).catch(noteFailure);
-    await fetchMissing();
+  function describe() {
+    const usable = roads.servingPaths().filter((path) => !ofOtherVersion.has(path));
+    return {
+      roadFiles: usable.filter((path) => path.endsWith('.roads')),
+      addressFiles: usable.filter((path) => path.endsWith('.addresses')),
+      readiness: roads.describe().readiness,
+    };
   }
 
-  function onUnusable(path, { code }) {
-    if (code !== 'roads_version') return reportDamaged(path);
-    ofOtherVersion.add(path);
-    return publish();
+  function onUnusable(path, error) {
+    if (error.code !== 'roads_version') return roads.discard(path);
+    ofOtherVersion.set(path, error);
+    return roads.update();
   }
   const readGraphs = readOnce({ log, signal }, (path) => readGraph(device, path), onUnusable);
 
-  const store = createStore({ ...describe() }, (_set, get) => ({
-    fetchMissing,
-    reportDamaged,
+  const store = createStore(describe(), (_set, get) => ({
+    fetchMissing: roads.fetchMissing,
+    reportDamaged: roads.discard,
     graphs: () => readGraphs(get().roadFiles),
   }));
 
   untilAborted(
     signal,
-    every(RETRY_EVERY_MS, () => problem && fetchMissing()),
-    onChange(records, ['mapData', 'regions', 'complete'], fetchMissing),
-    onChange(regions, ['wantedIds', 'loaded'], fetchMissing),
-    onChange(connection, ['online'], fetchMissing),
+    onChange(records, ['mapData', 'regions', 'complete'], roads.update),
+    onChange(regions, ['wantedIds', 'loaded'], roads.update),
   );
-  fetchMissing();
+  roads.update();
   return store;
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { until } from '../../../backend/test/support/index.js';
 import { CHUNK_BYTES } from '../../../domain/blobs.js';
-import { UNDO_MS } from '../../../src/services/library/sweep.js';
+import { UNDO_MS } from '../../../src/stores/library/documentFiles.js';
 import { brokenPdf, pdfOf } from '../../support/documents.mjs';
 import { filesUnder, intercept, when } from '../support/index.mjs';
 import { allArrived, copyOf, found, makeLibrary, search } from './support.mjs';
