@@ -1,11 +1,11 @@
 /**
- * Binary search: the first index in [`from`, `to`) for which `isBefore` is false, or else `to`.
- * lodash's `sortedIndex` takes neither a range nor data that lies in several arrays.
+ * Binary search: the first index in [`from`, `to`) at which `sorted` is at least `value`, or else
+ * `to`. lodash's `sortedIndex` takes no range.
  */
-export function bisect(from, to, isBefore) {
+export function bisect(sorted, value, from = 0, to = sorted.length) {
   while (from < to) {
     const middle = (from + to) >>> 1;
-    if (isBefore(middle)) from = middle + 1;
+    if (sorted[middle] < value) from = middle + 1;
     else to = middle;
   }
   return from;

@@ -1,17 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import clamp from 'lodash/clamp.js';
+import sortBy from 'lodash/sortBy.js';
 import { bisect } from './bisect.js';
 
-test('bisect finds the boundary, and never looks outside its range', () => {
-  const property = fc.property(fc.nat(20), fc.nat(20), fc.nat(45), (from, length, boundary) => {
-    const to = from + length;
-    const found = bisect(from, to, (at) => {
-      assert.ok(at >= from && at < to);
-      return at < boundary;
-    });
-    assert.equal(found, clamp(boundary, from, to));
-  });
+test('bisect passes over exactly the smaller values within its range', () => {
+  const property = fc.property(
+    fc.array(fc.nat(9)),
+    fc.nat(10),
+    fc.nat(),
+    fc.nat(),
+    (list, value, ...ends) => {
+      const sorted = sortBy(list);
+      const [from, to] = sortBy(ends.map((end) => end % (list.length + 1)));
+      const smaller = sorted.slice(from, to).filter((other) => other < value);
+      assert.equal(bisect(sorted, value, from, to), from + smaller.length);
+    },
+  );
   fc.assert(property, { seed: 1 });
 });

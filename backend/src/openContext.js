@@ -26,7 +26,7 @@ export async function openContext(config, { serving = false } = {}) {
     jobs,
     afterWrite,
     signal: stopping.signal,
-    inTurn: createKeyedQueue(),
+    oneAtATime: createKeyedQueue(),
     workers: createWorkers(),
     // Threads of their own, so that nobody waits for a scanned book to sign in.
     passwordWorkers: createWorkers(),

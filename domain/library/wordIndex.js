@@ -67,7 +67,7 @@ export function markPages(index, find, grades, shift) {
   const { words, wordStarts, postingStarts, postings } = index;
   let found = false;
   find(words, (at, grade) => {
-    const word = bisect(1, wordStarts.length - 1, (w) => wordStarts[w] <= at) - 1;
+    const word = bisect(wordStarts, at + 1, 1, wordStarts.length - 1) - 1;
     const bits = grade << shift;
     for (let p = postingStarts[word], end = postingStarts[word + 1]; p < end; p++) {
       grades[postings[p]] |= bits;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseDecimal } from '../text.js';
 
 /** Any UUID, in lower case so that one record has one spelling. */
 export const id = z.guid().toLowerCase();
@@ -29,5 +30,5 @@ export const typedNumber = (schema) =>
       const params = { key: 'form.ambiguousNumber', whole: digits.replace(/[.,]/, ''), fraction };
       context.addIssue({ code: 'custom', input: typed, params });
     }
-    return digits === '' ? null : Number(digits.replace(',', '.'));
+    return digits === '' ? null : parseDecimal(digits);
   }, schema);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseDecimal } from '../text.js';
 import { id, instant, lat, lon, name, position, text } from './fields.js';
 
 export const MOST_VERTICES = 5000;
@@ -76,8 +77,7 @@ const filled = (schema) =>
   z.preprocess((value) => (value === '' || value === null ? undefined : value), schema.optional());
 const degrees = (schema) =>
   z.preprocess(
-    (value) =>
-      typeof value === 'string' && value.trim() ? Number(value.replace(',', '.')) : value,
+    (value) => (typeof value === 'string' && value.trim() ? parseDecimal(value) : value),
     schema,
   );
 

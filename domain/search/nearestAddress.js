@@ -3,10 +3,12 @@ import { addressResult } from './addressBook.js';
 import { STEPS_PER_DEGREE, toSteps, unpackHouses } from './houses.js';
 
 const REACHES_M = [50, 500];
+const STEP = 1 / STEPS_PER_DEGREE;
 
 function nearestWithin(books, point, reachM) {
   const [north, east] = [toSteps(point.lat), toSteps(point.lon)];
   const measure = flatRulerAt(point.lat);
+  const [stepUpM, stepAcrossM] = [measure(STEP, 0), measure(0, STEP)];
   let leastM = reachM;
   let best = null;
   for (const book of books) {
@@ -15,11 +17,10 @@ function nearestWithin(books, point, reachM) {
       const up = streets.north[street] - north;
       const across = streets.east[street] - east;
       const reach = streets.reach[street];
-      const gap = measure(Math.max(0, Math.abs(up) - reach), Math.max(0, Math.abs(across) - reach));
-      if (gap / STEPS_PER_DEGREE > leastM) continue;
+      if ((Math.abs(up) - reach) * stepUpM > leastM) continue;
+      if ((Math.abs(across) - reach) * stepAcrossM > leastM) continue;
       for (const house of streets.houses[street] ? unpackHouses(streets.houses[street]) : [null]) {
-        const metres =
-          measure(up + (house?.north ?? 0), across + (house?.east ?? 0)) / STEPS_PER_DEGREE;
+        const metres = measure(up + (house?.north ?? 0), across + (house?.east ?? 0)) * STEP;
         if (metres < leastM) [leastM, best] = [metres, [book, street, house]];
       }
     }

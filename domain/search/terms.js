@@ -34,11 +34,9 @@ export function indexTerms(names) {
   return index;
 }
 
-const firstFrom = (terms, text, from, to) => bisect(from, to, (at) => terms[at] < text);
-
 /** Calls `visit(termNumber, whole)` for each term that begins with `text`. */
 export function eachPrefixed(terms, text, visit, from = 0, to = terms.length) {
-  for (let at = firstFrom(terms, text, from, to); at < to && terms[at].startsWith(text); at++) {
+  for (let at = bisect(terms, text, from, to); at < to && terms[at].startsWith(text); at++) {
     visit(at, terms[at].length === text.length);
   }
 }
@@ -58,12 +56,12 @@ export function eachPrefixedWithTypo(terms, text, visit) {
     let branch = terms[from].length === at ? from + 1 : from;
     while (branch < to) {
       const stem = terms[branch].slice(0, at + 1);
-      const end = firstFrom(terms, stem + PAST_ALL, branch, to);
+      const end = bisect(terms, stem + PAST_ALL, branch, to);
       eachPrefixed(terms, stem + tail, visit, branch, end);
       eachPrefixed(terms, stem + typed + tail, visit, branch, end);
       branch = end;
     }
-    from = firstFrom(terms, head + typed, from, to);
-    to = firstFrom(terms, head + typed + PAST_ALL, from, to);
+    from = bisect(terms, head + typed, from, to);
+    to = bisect(terms, head + typed + PAST_ALL, from, to);
   }
 }

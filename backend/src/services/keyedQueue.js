@@ -1,6 +1,6 @@
 /**
- * Returns `inTurn(key, work)`, which runs the work for one key one after another. Writers wait here
- * for their organization, so that a long import cannot tie up every database connection.
+ * Returns `oneAtATime(key, work)`, which runs the work for each key in order. Writers wait here for
+ * their organization, so that a long import cannot tie up every database connection.
  */
 export function createKeyedQueue() {
   const lastInLine = new Map();

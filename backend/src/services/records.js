@@ -59,7 +59,7 @@ function openBatch(context, actor, db, commit) {
  * devices of what it saved. Inside, use `batch.db` and no other connection.
  */
 export const changeRecords = (context, actor, work) =>
-  context.inTurn(actor.orgId, () =>
+  context.oneAtATime(actor.orgId, () =>
     context.db.transaction(async (db) => {
       const head = await lockOrganization(db, actor.orgId);
       const commit = openCommit({ actor, head, nowMs: Date.now(), newId: randomUUID });

@@ -3,7 +3,7 @@ import takeWhile from 'lodash/takeWhile.js';
 import simplify from 'simplify-js';
 import { bboxesOverlap, bboxOf } from '../../geo.js';
 import { RANK } from '../ranks.js';
-import { runsIn } from '../runs.js';
+import { roadLinesIn } from '../roadLines.js';
 
 const SIDE = 255;
 const TOLERANCE = 1.5;
@@ -31,7 +31,7 @@ export function thumbnailOf(graph, rivers, bbox) {
     ).map((line) => line.flatMap(({ x, y }) => [x, y]));
   }
 
-  const runs = runsIn(graph, bbox, RANK.street);
+  const runs = roadLinesIn(graph, bbox, RANK.street);
   const roads = (test) => runs.filter(({ rank }) => test(rank)).map(({ line }) => line);
   return {
     water: draw(

@@ -1,7 +1,7 @@
 import { bboxContains } from '../../../domain/geo.js';
 import { fromPosition, lineFeature, toPosition } from '../../../domain/geojson.js';
 import { RANK } from '../../../domain/routing/ranks.js';
-import { runsIn } from '../../../domain/routing/runs.js';
+import { roadLinesIn } from '../../../domain/routing/roadLines.js';
 import { geojsonSource, labelLayer, ROUND_LINE } from '../map/layerParts.js';
 
 const ROAD_COLORS = {
@@ -60,7 +60,7 @@ const roadLine = (id, color, extra) => ({
 export function roadsLayer(graphs, { bbox, leastRank }, mappedBoxes, night) {
   const { main, minor, casing } = ROAD_COLORS[night ? 'night' : 'day'];
   const features = graphs
-    .flatMap((graph) => runsIn(graph, bbox, leastRank))
+    .flatMap((graph) => roadLinesIn(graph, bbox, leastRank))
     .filter(({ line }) => !mappedBoxes.some((box) => holds(box, line)))
     .map(({ line, rank, name }) => lineFeature(line.map(toPosition), { rank, name }));
   return {

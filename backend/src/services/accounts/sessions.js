@@ -12,7 +12,7 @@ function checkPassword(context, account, { login, password, address }) {
   // Failures are counted per password, so a password reset also lifts the lockout.
   const guessedAt = `${login} ${account?.tokenStamp}`;
   // One at a time, or tablets that sign in to one account together would trip the throttle.
-  return context.inTurn(`${address} ${login}`, () =>
+  return context.oneAtATime(`${address} ${login}`, () =>
     context.throttled(guessedAt, address, () => isPasswordOf(context, account, password)),
   );
 }

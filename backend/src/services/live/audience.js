@@ -69,7 +69,7 @@ export function createAudience(context) {
   }
 
   // Notices are handled in their order, so that no commit overtakes the closing of an account.
-  const inOrder = (orgId, work) => context.inTurn(`live ${orgId}`, work);
+  const inOrder = (orgId, work) => context.oneAtATime(`live ${orgId}`, work);
   const reviewRoom = (orgId, isAffected) =>
     inOrder(orgId, () => Promise.all([...(rooms.get(orgId) ?? [])].filter(isAffected).map(review)));
 

@@ -50,7 +50,7 @@ async function cutMissing(context, orgId) {
 }
 
 export const cutRegions = (context, { orgId }) =>
-  context.inTurn(`cut ${orgId}`, () => cutMissing(context, orgId));
+  context.oneAtATime(`cut ${orgId}`, () => cutMissing(context, orgId));
 
 /** A region's `mapData` record, if any. For a region that was only just added, it waits for it. */
 export async function cutOf(context, orgId, id) {

@@ -1,7 +1,7 @@
 import partition from 'lodash/partition.js';
 import { COLLECTIONS } from '../../../../../domain/collections.js';
 import { bboxOf } from '../../../../../domain/geo.js';
-import { runsIn } from '../../../../../domain/routing/runs.js';
+import { roadLinesIn } from '../../../../../domain/routing/roadLines.js';
 import { RANK } from '../../../../../domain/routing/ranks.js';
 import { situationBbox } from '../../../../../domain/situation/incident.js';
 import { logOf } from '../../../../../domain/situation/log.js';
@@ -22,7 +22,7 @@ function frameOf(bbox, graph) {
   const inner = { width: SKETCH.width - 2 * BORDER, height: SKETCH.height - 2 * BORDER };
   const view = { ...cameraFitting(bbox, inner, CLOSEST_ZOOM), ...SKETCH };
   const leastRank = view.zoom < STREETS_FROM_ZOOM ? RANK.through : RANK.lane;
-  return { view, roads: graph ? runsIn(graph, bboxInView(view), leastRank) : [] };
+  return { view, roads: graph ? roadLinesIn(graph, bboxInView(view), leastRank) : [] };
 }
 
 /** The PDF report of a situation, for a `reader` of `{ language, units, timeZone }`. */

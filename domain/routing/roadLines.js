@@ -1,7 +1,7 @@
 import { edgesIn, kindOf, lineOf, nameOf } from './graph.js';
 
 /** The roads in a box down to `leastRank`, as `{ rank, name, line }` joined across junctions. */
-export function runsIn(graph, bbox, leastRank) {
+export function roadLinesIn(graph, bbox, leastRank) {
   const runs = [];
   const byEnd = new Map();
   // In this order, the edges of one way follow each other.
