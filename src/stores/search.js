@@ -5,14 +5,30 @@ import { indexHydrants } from '../../domain/search/findHydrants.js';
 import { indexObjects } from '../../domain/search/findObjects.js';
 import { nearestAddress } from '../../domain/search/nearestAddress.js';
 import { untilAborted } from '../services/lifetime.js';
-import { coalesce } from '../services/pacing.js';
+import { breathe, coalesce } from '../services/pacing.js';
 import { sameItems } from '../services/sameItems.js';
-import { indexInSlices } from '../services/search/indexInSlices.js';
 import { toRecent } from '../services/search/results.js';
 import { readOnce } from '../services/storage/readOnce.js';
 import { createStore, onChange } from './store.js';
 
 const MOST_RECENT = 10;
+
+/**
+ * Indexes `size` records at a time, with a pause for the screen between them. Each index holds its
+ * `records`, and one of those `before` is kept if they have not changed.
+ */
+async function indexInSlices(records, index, size, before) {
+  const indexes = [];
+  for (let from = 0; from < records.length; from += size) {
+    const [slice, old] = [records.slice(from, from + size), before[indexes.length]];
+    if (old && sameItems(slice, old.records)) indexes.push(old);
+    else {
+      if (from) await breathe();
+      indexes.push(index(slice));
+    }
+  }
+  return indexes;
+}
 
 /** The indexes that search reads. None is built before it is asked for, so start-up pays nothing. */
 export function createSearchStore({

@@ -126,6 +126,7 @@ test('acceptance 10: weather older than 60 min shows the stale tag while offline
   await expect(control(page, /^Harbour pier/)).toContainText(/Predicted: (High|Low)/);
   await expect(control(page, /^North brook/)).toContainText('stale');
   await audit(page, 'gauges');
+  await Promise.all([page.waitForRequest(/\/gauges\?/), tap(page, 'Refresh')]);
   await tap(page, 'Back');
 
   await setAirplane(page, true);

@@ -16,14 +16,17 @@ export function describeParts(id, parts) {
 }
 
 /**
- * Gives a function that swaps a description's sources for their earlier selves where they hold the
- * same. The map then reads only the sources that an edit touched, and none for the server's echo.
+ * Gives a function that reuses a description's previous source objects where their content is equal.
+ * The map then reads only the sources that an edit changed, and none when the server confirms it.
  */
 export function createSourceKeeper() {
   const kept = new Map();
-  function keep(source, id) {
+  function reuseIfEqual(source, id) {
     if (!isEqual(kept.get(id), source)) kept.set(id, source);
     return kept.get(id);
   }
-  return (description) => ({ ...description, sources: mapValues(description.sources, keep) });
+  return (description) => ({
+    ...description,
+    sources: mapValues(description.sources, reuseIfEqual),
+  });
 }

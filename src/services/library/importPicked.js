@@ -11,7 +11,8 @@ import { judgePicked } from './judgePicked.js';
  */
 export async function importPicked(picks, folder, edits, ask) {
   const outcome = { imported: 0, refused: [], list: null };
-  const settle = async (picked, step) => {
+  // `step` resolves to whether it took the file.
+  const takeOrDiscard = async (picked, step) => {
     try {
       if (await step()) return;
     } catch (error) {
@@ -22,7 +23,7 @@ export async function importPicked(picks, folder, edits, ask) {
 
   const accepted = [];
   for (const picked of picks) {
-    await settle(picked, async () => {
+    await takeOrDiscard(picked, async () => {
       const mime = await judgePicked(picked);
       const purpose =
         mime === MIME.geojson ? await ask.purposeOf(picked) : mime === MIME.csv && 'hydrants';
@@ -43,7 +44,7 @@ export async function importPicked(picks, folder, edits, ask) {
   const namesakes = accepted.flatMap(({ namesake }) => namesake ?? []);
   const choice = namesakes.length > 0 && (await ask.aboutNamesakes(namesakes));
   for (const { picked, namesake } of accepted) {
-    await settle(picked, async () => {
+    await takeOrDiscard(picked, async () => {
       if (namesake && !choice) return false;
       if (namesake && choice === 'replace') await edits.replaceFile(namesake.id, picked);
       else await edits.importFile(picked, folder.path);

@@ -51,9 +51,9 @@ export async function wipe({ device, log }, order) {
 }
 
 /** Clears the device for another account, and gives that one back the files it left waiting. */
-export async function handOver(core, userId) {
-  const { files, storage } = core.device;
-  await wipe(core, (await unfinishedWipe(core.device)) ?? { queueOf: null });
+export async function handOver({ device, log }, userId) {
+  const { files, storage } = device;
+  await wipe({ device, log }, (await unfinishedWipe(device)) ?? { queueOf: null });
   await storage.removeItem(MARK);
   for (const file of await queuedFiles(storage)) {
     if (file.userId === userId) await moveIfThere(files, parkedPath(file), file.filePath);

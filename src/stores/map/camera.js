@@ -9,7 +9,7 @@ const WORLD = { center: { lat: 30, lon: 10 }, zoom: 1, bearing: 0 };
 const MOVE_MS = 450;
 const FOLLOW_MS = 800;
 const REST_MS = 120;
-// A sheet has its height only a moment after it asked for a view, so the request stands that long.
+// A sheet is measured after it asks for a view, so a new cover repeats the request for this long.
 const AIM_STANDS_MS = 1200;
 const FIT_MARGIN = { across: 72, down: 30 };
 
@@ -135,7 +135,7 @@ export function createCameraStore({ signal, prefs, position }) {
       aim = null;
       go({ zoom: (goal ?? live).zoom + steps }, MOVE_MS / 2);
     },
-    /** Keeps the map where it is heading, whatever covers it next. */
+    /** Stops a later change of cover from moving the map again. */
     holdStill() {
       aim = null;
     },

@@ -1,8 +1,22 @@
-import { bboxContains } from '../../../domain/geo.js';
+import { bboxContains, bboxOf } from '../../../domain/geo.js';
 import { untilAborted } from '../../services/lifetime.js';
-import { homeBbox } from '../../services/map/homeBbox.js';
 
 const STREET_ZOOM = 15.5;
+
+const corners = ({ bbox: [west, south, east, north] }) => [
+  { lat: south, lon: west },
+  { lat: north, lon: east },
+];
+
+/** Where an organization works: its required regions, else all of them, else its places. */
+function homeBbox({ regions, objects, hydrants, loaded }) {
+  if (!loaded.regions) return null;
+  const required = regions.filter((region) => region.required);
+  const points = [required.flatMap(corners), regions.flatMap(corners), objects, hydrants].find(
+    (list) => list.length,
+  );
+  return points ? bboxOf(points) : null;
+}
 
 /** A new device shows the organization's area and, from a position inside it, the streets around. */
 export function chooseFirstView({ signal, records, sync, position, camera, tools }) {

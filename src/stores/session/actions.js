@@ -48,7 +48,7 @@ export function createActions({
     }).catch((error) => error.code === 'offline' || log.error('the account check failed', error)),
   );
 
-  async function makeRoomFor(owner) {
+  async function switchOwner(owner) {
     try {
       await Promise.all([transitions.leave(), stored.forget()]);
       await handOver({ device, log }, owner.user.id);
@@ -63,7 +63,7 @@ export function createActions({
   async function enter({ token, user, organization }, { login, password }) {
     const allowance = freshAllowance(device.clock.now());
     const owner = { user, organization, login, allowance, ended: null };
-    await (isOwner(stored.get(), user) ? stored.change(owner) : makeRoomFor(owner));
+    await (isOwner(stored.get(), user) ? stored.change(owner) : switchOwner(owner));
     await credentials.storeToken(token);
     log.info('signed in');
     if (session.getState().account) session.setState({ status: 'open' });
@@ -79,7 +79,8 @@ export function createActions({
     await inTurn(() => enter(reply, typed));
   }
 
-  const lift = () => session.getState().status === 'locked' && session.setState({ status: 'open' });
+  const liftLock = () =>
+    session.getState().status === 'locked' && session.setState({ status: 'open' });
 
   return {
     check,
@@ -90,14 +91,14 @@ export function createActions({
     /** Resolves to the outcome of the device's prompt. */
     async unlock(prompt) {
       const outcome = await device.biometrics.authenticate(prompt);
-      if (outcome === 'ok') lift();
+      if (outcome === 'ok') liftLock();
       return outcome;
     },
 
     async unlockWithPassword(password) {
       const right = await credentials.isPassword(password);
       if (right === null) await signIn({ login: stored.get().login, password });
-      else if (right) lift();
+      else if (right) liftLock();
       else throw new Problem('wrong_password');
     },
 

@@ -5,7 +5,7 @@ import { removeSecrets, unfinishedWipe } from '../../services/session/wipe.js';
 const TICK_MS = 60_000;
 const CHECK_AFTER_MS = 15 * TICK_MS;
 
-/** Finds the session that the device was left with, and keeps it true as time passes. */
+/** Restores the stored session, then checks, locks and ends it as time passes. */
 export function watchSession({ device, log, settings, session, transitions, signal }) {
   const { stored, credentials, lock, inTurn } = transitions;
   const { check } = session.actions;

@@ -14,10 +14,10 @@ import {
   SearchField,
   useDialogs,
 } from '../../../components/index.js';
-import { useDevice, useRecords, useRecordStore } from '../../../context/stores.js';
+import { useDevice, useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { shareList } from '../../../services/lists/shareList.js';
 import { KIND_OF, recordLook, recordPlace } from '../../../services/map/place.js';
+import { shareAsFile } from '../../../services/storage/scratch.js';
 import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 import { PlaceIcon } from '../../shared/places/PlaceIcon.js';
 import { SyncTag } from '../../shared/SyncTag.js';
@@ -59,7 +59,6 @@ export function PlaceListScreen({
 }) {
   const { t, format } = useText();
   const device = useDevice();
-  const recordStore = useRecordStore();
   const dialogs = useDialogs();
   const showOnMap = useShowOnMap();
   const importList = useListImport();
@@ -83,15 +82,12 @@ export function PlaceListScreen({
       hint: t(`placeList.formatHint.${value}`),
     }));
     const chosen = await dialogs.choose({ title: t('placeList.export'), options });
-    if (chosen)
-      await dialogs.attempt(() =>
-        shareList(device, {
-          collection,
-          records: recordStore.getState()[collection],
-          format: chosen,
-          title: words('title'),
-        }),
-      );
+    if (!chosen) return;
+    const { write, mime } = LIST_FORMATS[chosen];
+    const about = { mime, title: words('title') };
+    await dialogs.attempt(() =>
+      shareAsFile(device, `${collection}.${chosen}`, write(collection, places), about),
+    );
   }
 
   const count = places.length;
