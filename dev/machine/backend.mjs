@@ -20,6 +20,16 @@ export async function startBackend({ database, port, env }) {
   return { ...server, url };
 }
 
+/** Runs `work(url)` against a server on `database`, and leaves no connection to it open. */
+export async function withBackend(database, work) {
+  const backend = await startBackend({ database });
+  try {
+    await work(backend.url);
+  } finally {
+    await backend.stop();
+  }
+}
+
 export const runOperatorScript = (database, script, args, input) =>
   runNode([`backend/scripts/${script}.js`, ...args], {
     env: { DATABASE_URL: databaseUrl(database) },

@@ -2,7 +2,7 @@ import { existsSync, renameSync, statSync } from 'node:fs';
 import { cp, readdir, rm, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import sortBy from 'lodash/sortBy.js';
-import { fingerprint } from './fingerprint.mjs';
+import { fingerprint, withImports } from './fingerprint.mjs';
 import { inRepo } from './paths.mjs';
 import { startNode } from './processes.mjs';
 
@@ -11,7 +11,6 @@ const QUIET = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLES
 const EXPORTS = inRepo('dev/dist');
 const KEPT_EXPORTS = 3;
 const SOURCES = [
-  import.meta.filename,
   'dev/index.js',
   'dev/app.json',
   'dev/metro.config.js',
@@ -60,6 +59,8 @@ export async function servePreview(port) {
   return { ...metro, url };
 }
 
+const markOfSources = () => fingerprint([import.meta.filename, ...withImports(...SOURCES)]);
+
 /** A run that began before the last edit may still be serving the export before this one. */
 async function removeOldExports() {
   const folders = (await readdir(EXPORTS)).map((name) => path.join(EXPORTS, name));
@@ -70,7 +71,7 @@ async function removeOldExports() {
 
 /** Resolves to the folder of the preview's production build, which is kept until a source changes. */
 export async function exportPreview() {
-  const folder = path.join(EXPORTS, fingerprint(SOURCES));
+  const folder = path.join(EXPORTS, markOfSources());
   if (!existsSync(folder)) {
     const draft = `${folder}-${process.pid}`;
     await copyVendorFiles();
@@ -78,7 +79,7 @@ export async function exportPreview() {
       cwd: inRepo('dev'),
     }).succeeded();
     // Another run was quicker, or a file was saved meanwhile: this build serves this run alone.
-    if (existsSync(folder) || !folder.endsWith(fingerprint(SOURCES))) return draft;
+    if (existsSync(folder) || !folder.endsWith(markOfSources())) return draft;
     renameSync(draft, folder);
   }
   await utimes(folder, new Date(), new Date());

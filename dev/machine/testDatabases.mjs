@@ -41,8 +41,8 @@ export async function createThrowaway(template) {
   return name;
 }
 
-async function makeTemplate(name, fill) {
-  const draft = await createThrowaway();
+async function makeTemplate(name, from, fill) {
+  const draft = await createThrowaway(from);
   try {
     await fill(draft);
     await renameDatabase(draft, name);
@@ -52,18 +52,18 @@ async function makeTemplate(name, fill) {
 }
 
 /**
- * Resolves to the name of a database that `fill(name)` has filled. Runs that give the same `mark`
- * share it: one fills it while the others wait.
+ * Resolves to the name of a database, empty or copied `from` another, that `fill(name)` has filled.
+ * Runs that give the same `mark` share it: one fills it while the others wait.
  */
-export const keptTemplate = (mark, fill) =>
+export const keptTemplate = ({ mark, from, fill }) =>
   locked(mark, async ({ user }) => {
     // A role may copy only its own databases.
-    const name = `cordon_template_${fingerprint([], [mark, user])}`;
+    const name = `cordon_template_${fingerprint([], [mark, from, user])}`;
     const kept = await locked('cordon stale databases', async (client) => {
       const found = await hasDatabase(name);
       await (found ? markUsed(client, name) : dropStale(client));
       return found;
     });
-    if (!kept) await makeTemplate(name, fill);
+    if (!kept) await makeTemplate(name, from, fill);
     return name;
   });

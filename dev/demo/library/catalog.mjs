@@ -2,6 +2,7 @@ import { concept } from './concepts.mjs';
 import { CONCEPTS } from './conceptTexts.mjs';
 import { festivalLayer } from './festivalLayer.mjs';
 import { hydrantMap, objectPlan, waterSupplyMap } from './plans.mjs';
+import { INSPECTION_TITLE, planTitleOf } from './planTitles.mjs';
 import { rescueSheet, VEHICLES } from './rescueSheets.mjs';
 import { photograph, scanOf } from './scan.mjs';
 import { readTownShapes } from './townMap.mjs';
@@ -19,15 +20,14 @@ const inspectionReport = ({ name }) =>
     'Close the penstock in the yard before foam is used, so that no run-off reaches the river.',
   ]);
 
-/** Yields the demo's files as `{ folder, filename, bytes, object }`, where `object` links to it. */
+/** Yields the demo's files as `{ folder, filename, bytes }`. */
 export async function* drawLibrary(plainTown, objects) {
   const [first] = objects;
   // The scan goes first, so that the server reads it while the others are drawn.
   yield {
     folder: planFolderOf(first),
-    filename: 'Sprinkler inspection (scan).pdf',
+    filename: `${INSPECTION_TITLE}.pdf`,
     bytes: await inspectionReport(first),
-    object: first,
   };
 
   const series = [
@@ -64,9 +64,8 @@ export async function* drawLibrary(plainTown, objects) {
   for (const [index, object] of objects.slice(0, OBJECTS_WITH_PLANS).entries()) {
     yield {
       folder: planFolderOf(object),
-      filename: `${object.name}, fire plan.pdf`,
+      filename: `${planTitleOf(object)}.pdf`,
       bytes: await objectPlan(object, index, town),
-      object,
     };
   }
 }

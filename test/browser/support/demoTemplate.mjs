@@ -1,17 +1,33 @@
 import pg from 'pg';
 import { hash } from '../../../backend/src/services/accounts/bcryptTasks.js';
-import { fingerprint } from '../../../dev/machine/fingerprint.mjs';
+import { seedRecords } from '../../../dev/demo/seedRecords.mjs';
+import { withBackend } from '../../../dev/machine/backend.mjs';
+import { fingerprint, withImports } from '../../../dev/machine/fingerprint.mjs';
 import { databaseUrl } from '../../../dev/machine/postgres.mjs';
 import { keptTemplate } from '../../../dev/machine/testDatabases.mjs';
 
 const QUICKEST_PASSWORD_COST = 4;
-const SOURCES = [
-  import.meta.filename,
-  'backend/server.js',
-  'backend/scripts',
+
+// What decides how the demo's documents and map data are stored. The code between them, such as
+// routes and sync, changes far more often, and the records' half is filled again when it does.
+const sourcesOfFiles = () => [
+  ...withImports(
+    'dev/demo/seedFiles.mjs',
+    'backend/src/services/documents/reader',
+    'backend/src/services/mapData/buildTasks.js',
+  ),
+  'backend/src/services/documents',
+  'backend/src/services/mapData',
+  'backend/src/services/blobs.js',
+  'backend/src/services/organizations.js',
+  'backend/src/models/blobs.js',
+  'backend/src/models/records.js',
   'backend/migrations',
-  'package-lock.json',
+  'backend/package.json',
 ];
+
+const sourcesOfRecords = () =>
+  withImports(import.meta.filename, 'backend/server.js', 'package-lock.json');
 
 /** A hash names its own cost, so the server as it ships checks these in a millisecond. */
 async function cheapenPasswords(database, logins) {
@@ -30,15 +46,22 @@ async function cheapenPasswords(database, logins) {
 }
 
 /** The demo's database. It is filled again each day, so that the times in it stay recent. */
-export function demoTemplate({ town, logins }) {
+export async function demoTemplate({ town, logins }) {
+  const fill = (database, seed) =>
+    withBackend(database, (url) => seed({ database, url, town, logins }));
   const { pbfPath, ...facts } = town;
-  const today = new Date().toDateString();
-  return keptTemplate(
-    fingerprint([...SOURCES, pbfPath], [facts, logins, today]),
-    async (database) => {
-      const { seedDemo } = await import('../../../dev/demo/seed.mjs');
-      await seedDemo({ database, town, logins });
+  const files = await keptTemplate({
+    mark: fingerprint([...sourcesOfFiles(), pbfPath], [facts, logins, new Date().toDateString()]),
+    // Most runs need not load the libraries that draw the documents.
+    fill: async (database) =>
+      fill(database, (await import('../../../dev/demo/seedFiles.mjs')).seedFiles),
+  });
+  return keptTemplate({
+    mark: fingerprint(sourcesOfRecords()),
+    from: files,
+    async fill(database) {
+      await fill(database, seedRecords);
       await cheapenPasswords(database, logins);
     },
-  );
+  });
 }

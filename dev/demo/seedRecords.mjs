@@ -1,0 +1,20 @@
+import { requestsAs } from '../machine/backend.mjs';
+import { INSPECTION_TITLE, planTitleOf } from './library/planTitles.mjs';
+import { push } from './push.mjs';
+
+const withPlans = (objects, documents) =>
+  objects.map((object, index) => {
+    const titles = [planTitleOf(object), ...(index === 0 ? [INSPECTION_TITLE] : [])];
+    const plans = titles.flatMap((title) => documents.filter((one) => one.title === title));
+    return { ...object, documentIds: plans.map(({ id }) => id) };
+  });
+
+/** The quick half of the demo, which follows `seedFiles`: the crew's accounts and the records. */
+export async function seedRecords({ url, town, logins: [admin, ...crew] }) {
+  const request = await requestsAs(url, admin);
+  const { documents } = await request('GET', '/sync');
+  for (const { login, ...account } of crew)
+    await request('POST', '/admin/users', { ...account, username: login });
+  await push(request, 'hydrants', town.hydrants);
+  await push(request, 'objects', withPlans(town.objects, documents));
+}
