@@ -11,6 +11,7 @@ async function start() {
   if (!switches.getState().position) standAt(preview.center);
   const device = createBrowserDevice(preview);
   probe.device = device;
+  probe.mapOptions = preview.mapOptions;
   registerRootComponent(() => <App device={device} />);
   if (preview.panel !== false) mountPanel(preview);
 }

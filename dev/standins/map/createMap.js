@@ -23,6 +23,7 @@ export function createMap([maplibre, images], container, camera, props) {
     attributionControl: false,
     transformRequest: throughPacks,
     locale: { 'Map.Title': label },
+    ...probe.mapOptions,
   });
   if (!rotates) map.touchZoomRotate.disableRotation();
   Object.assign(map.getCanvas().style, {

@@ -10,19 +10,20 @@ const SIZES = {
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 const ON_THIS_MACHINE = /^(blob:|data:|(http|ws):\/\/(localhost|127\.0\.0\.1)[:/])/;
 
-export const launchOptions = () => ({
+export const launchOptions = (flags = []) => ({
   executablePath: findChromium(),
   // Chromium's own background services must not call out either.
   args: [
     '--disable-quic',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    ...flags,
   ],
 });
 
 /** Opens the preview as a fresh install. Console errors and outside requests land in `faults`. */
 export async function openDevice(
   { browser, stage, station, faults },
-  { size = 'phone', language = 'en', panel = false, ...options } = {},
+  { size = 'phone', language = 'en', panel = false, mapOptions, ...options } = {},
 ) {
   const context = await browser.newContext({
     viewport: SIZES[size],
@@ -35,6 +36,7 @@ export async function openDevice(
     center: stage.town.center,
     logins: panel ? stage.logins : [],
     panel,
+    mapOptions,
   };
   await context.route(`${stage.previewUrl}/preview.json`, (route) => route.fulfill({ json }));
   const page = await context.newPage();

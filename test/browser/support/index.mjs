@@ -7,6 +7,9 @@ export * from './actions.mjs';
 export { audit } from './audit.mjs';
 export { expect, signIn };
 
+// The map is drawn in software, so pixels and frames that nobody looks at are saved.
+const mapOptions = { fadeDuration: 0, ...(!process.env.SCREENSHOTS && { pixelRatio: 0.25 }) };
+
 export const test = base.extend({
   emptyServer: [false, { option: true }],
 
@@ -28,7 +31,7 @@ export const test = base.extend({
     const scene = { browser, station, stage, faults: [] };
     const pages = [];
     await provide(async (role, options) => {
-      const page = await openDevice(scene, options);
+      const page = await openDevice(scene, { mapOptions, ...options });
       pages.push(page);
       if (role) await signIn(page, station.loginOf(role));
       return page;

@@ -12,6 +12,8 @@ export async function openStation(stage, { empty } = {}) {
     port: await freePort(),
     env: {
       ...(!empty && stage.feedSettings),
+      // Several stations and the Node suites share a default PostgreSQL's 100 connections.
+      DATABASE_POOL: '4',
       NODE_ENV: 'production',
       JWT_SECRET: randomBytes(32).toString('hex'),
       CORS_ORIGINS: stage.previewUrl,
