@@ -1,5 +1,7 @@
 // `npm test` runs every suite; `npm test -- unit browser` runs those named.
 import { readdirSync } from 'node:fs';
+import { PassThrough } from 'node:stream';
+import pLimit from 'p-limit';
 import { Advice, runScript } from '../dev/machine/advice.mjs';
 import { findChromium } from '../dev/machine/chromium.mjs';
 import { inRepo } from '../dev/machine/paths.mjs';
@@ -28,6 +30,24 @@ const SUITES = {
   browser: ['node_modules/@playwright/test/cli.js', 'test'],
 };
 
+/** The Node suites take turns, beside the browser suite, which takes longest. */
+const inTurn = pLimit(1);
+
+/** Starts a suite. What it prints waits in `output`, however much it is, until that is read. */
+function startSuite(name) {
+  const output = new PassThrough();
+  async function run() {
+    const env = process.stdout.isTTY ? { FORCE_COLOR: '1' } : {};
+    const { child, ended } = startNode(SUITES[name], { env });
+    for (const stream of [child.stdout, child.stderr])
+      stream.on('data', (chunk) => output.write(chunk));
+    const code = await ended;
+    output.end();
+    return code === 0;
+  }
+  return { name, output, passed: name === 'browser' ? run() : inTurn(run) };
+}
+
 await runScript(async () => {
   const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
   const unknown = names.find((name) => !SUITES[name]);
@@ -39,10 +59,14 @@ await runScript(async () => {
   findChromium();
 
   const failed = [];
-  for (const name of names) {
+  for (const { name, output, passed } of names.map(startSuite)) {
     console.log(`\n== ${name} tests ==\n`);
-    if ((await startNode(SUITES[name], { show: true }).ended) !== 0) failed.push(name);
+    for await (const chunk of output) process.stdout.write(chunk);
+    if (!(await passed)) failed.push(name);
   }
-  if (failed.length) throw new Advice(`\nThese suites failed: ${failed.join(', ')}.`);
-  console.log('\nEvery suite passed.');
+  // Ending the process here would cut off what a slow pipe has not yet taken.
+  process.exitCode = failed.length ? 1 : 0;
+  console.log(
+    failed.length ? `\nThese suites failed: ${failed.join(', ')}.` : '\nEvery suite passed.',
+  );
 });

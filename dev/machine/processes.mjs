@@ -7,14 +7,9 @@ const running = new Set();
 
 process.on('exit', () => running.forEach((child) => child.kill()));
 
-/** Starts a Node program that ends with this one. Its output is kept, unless `show` prints it. */
-export function startNode(args, { env, input, show, cwd = inRepo() } = {}) {
-  const shown = show ? 'inherit' : 'pipe';
-  const child = spawn(process.execPath, args, {
-    cwd,
-    env: { ...process.env, ...env },
-    stdio: ['pipe', shown, shown],
-  });
+/** Starts a Node program that ends with this one. The end of its output is kept. */
+export function startNode(args, { env, input, cwd = inRepo() } = {}) {
+  const child = spawn(process.execPath, args, { cwd, env: { ...process.env, ...env } });
   let output = '';
   const keep = (chunk) => (output = (output + chunk).slice(-20_000));
   child.stdout?.on('data', keep);
