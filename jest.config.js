@@ -17,15 +17,25 @@ const TRANSFORMED = [
   'tinyqueue',
 ];
 
+// The preset's own pattern, so that its entry is replaced.
+const SCRIPTS = '\\.[jt]sx?$';
+
+function transformerFor(platform) {
+  const [, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
+  return ['<rootDir>/test/phone/support/transformer.js', options];
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
+    // Names the cache's folder, which checkouts then share.
+    id: `cordon-${platform}`,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/phone'],
     testMatch: ['**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/setup.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: { [SCRIPTS]: transformerFor(platform), '\\.mjs$': transformerFor(platform) },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
