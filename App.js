@@ -15,13 +15,15 @@ import { AppearanceProvider } from './src/context/appearance.js';
 import { Core } from './src/context/stores.js';
 import { TextProvider } from './src/context/text.js';
 import { RootStack } from './src/navigation/RootStack.js';
+import { LAYERS } from './src/screens/map/layers.js';
+import { TOOLS } from './src/screens/map/tools.js';
 import { Broken } from './src/screens/shared/fallbacks.js';
 import { createCore } from './src/stores/wiring.js';
 
 const FONTS = { Nunito_400Regular, Nunito_700Bold, Nunito_800ExtraBold, ...Ionicons.font };
 
 export function App({ device }) {
-  const [core] = useState(() => createCore(device));
+  const [core] = useState(() => createCore(device, { layers: LAYERS, tools: TOOLS }));
   const [fontsLoaded, fontError] = useFonts(FONTS);
   useEffect(() => core.start(), [core]);
 

@@ -19,6 +19,8 @@ function hooksFor(Owner, name) {
 /** Inside an account, this is the device that stops writing once the account closes. */
 export const useDevice = () => (use(Account) ?? use(Core)).device;
 export const useLog = () => use(Core).log;
+/** The definitions of the map's `layers` and `tools`, for the areas, which cannot import them. */
+export const useMapParts = () => use(Core).mapParts;
 export const useApi = () => use(Account).api;
 export const usePrefs = () => use(Account).prefs;
 export const useAccountSignal = () => use(Account).signal;

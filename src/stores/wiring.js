@@ -38,7 +38,7 @@ import { onChange } from './store.js';
 import { createSyncStores } from './sync.js';
 
 /** What exists whoever is signed in. While an account is open, `session` holds it as `account`. */
-export function createCore(device) {
+export function createCore(device, mapParts = { layers: {}, tools: {} }) {
   const log = createLog(device);
   const connection = createConnection({ log });
   const settings = createSettings({ device, log });
@@ -47,9 +47,10 @@ export function createCore(device) {
     log,
     connection,
     settings,
-    openAccount: (owner) => openAccount({ device, log, connection, settings, session }, owner),
+    openAccount: (owner) =>
+      openAccount({ device, log, connection, settings, session, mapParts }, owner),
   });
-  return { device, log, connection, settings, session, start };
+  return { device, log, connection, settings, session, mapParts, start };
 }
 
 /**
@@ -57,7 +58,7 @@ export function createCore(device) {
  * to the device, whoever signs in next.
  */
 async function openAccount(
-  { device: wholeDevice, log, connection, settings, session },
+  { device: wholeDevice, log, connection, settings, session, mapParts },
   { user, ownerId, getToken, onRefusal },
 ) {
   const lifetime = new AbortController();
@@ -91,6 +92,7 @@ async function openAccount(
     connection,
     settings,
     session,
+    mapParts,
     ownerId,
     getToken,
   });
@@ -105,11 +107,11 @@ async function openAccount(
 
 // One line for each store, which may use those above it.
 // prettier-ignore
-function wireStores({ device, log, api, signal, prefs, vault, keeper, connection, settings, session, ownerId, getToken }) {
+function wireStores({ device, log, api, signal, prefs, vault, keeper, connection, settings, session, mapParts, ownerId, getToken }) {
   const { records, sync } = createSyncStores({ device, log, api, signal, prefs, vault, connection, session, ownerId, getToken });
   const position = createPositionStore({ device, log, signal });
   const camera = createCameraStore({ signal, prefs, position });
-  const tools = createToolStore({ camera });
+  const tools = createToolStore({ definitions: mapParts.tools, camera });
   chooseFirstView({ signal, records, sync, position, camera, tools });
   const regions = createRegionsStore({ device, log, signal, prefs, keeper, records });
   const mapData = createMapDataStore({ device, log, signal, keeper, records, regions });
@@ -119,7 +121,7 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
   const hazardView = createHazardView({ incident, position, camera });
   return {
     records, sync, position, camera, tools, regions, mapData, documentFiles, incident, situation, hazardView,
-    layerSwitches: createLayerSwitches({ prefs }),
+    layerSwitches: createLayerSwitches({ definitions: mapParts.layers, prefs }),
     mapLook: createMapLook({ device, signal, settings, camera }),
     drawn: createDrawnStore({ camera }),
     readyPrompt: createReadyPrompt(),

@@ -15,7 +15,6 @@ export default {
     noBaseMap: {
       notDownloaded: 'Keine Grundkarte: Laden Sie eine Region, sobald Sie Empfang haben.',
       unreachable: 'Keine Grundkarte: Laden fehlgeschlagen. Zum Wiederholen tippen.',
-      notSetUp: 'Keine Grundkarte: Diese App wurde ohne Mapbox-Token gebaut.',
     },
   },
   layers: {

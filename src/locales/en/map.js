@@ -15,7 +15,6 @@ export default {
     noBaseMap: {
       notDownloaded: 'No base map: download a region when you have a connection.',
       unreachable: 'No base map: it did not load. Tap to try again.',
-      notSetUp: 'No base map: this app was built without a Mapbox token.',
     },
   },
   layers: {

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { Button, Card, Row, Screen, Tag, Text, useBusy, useNow } from '../../components/index.js';
-import { useApi, useHazardViewActions } from '../../context/stores.js';
+import { useApi, useHazardViewActions, useMapParts } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { roughly } from '../../stores/hazards/view.js';
 import { AwaitingServer, OutdatedNotice } from '../shared/ServerState.js';
 import { useServerData } from '../shared/useServerData.js';
 import { DataAge } from './DataAge.js';
-import { LAYER_ICONS } from './layerIcons.js';
 
 const ASK_AGAIN_MS = 3000;
 const TAGS = {
@@ -17,10 +16,11 @@ const TAGS = {
 };
 
 function SourceRow({ feed: { name, status, host, fetchedAt, problem } }) {
+  const { layers } = useMapParts();
   const { t, format } = useText();
   const now = useNow();
   return (
-    <Row icon={LAYER_ICONS[name]} title={t(`hazards.layer.${name}`)} subtitle={host}>
+    <Row icon={layers[name]?.icon} title={t(`hazards.layer.${name}`)} subtitle={host}>
       {host && (
         <Text variant="caption" tone="muted">
           {fetchedAt
@@ -39,6 +39,7 @@ function SourceRow({ feed: { name, status, host, fetchedAt, problem } }) {
 }
 
 function Feeds({ feeds, stations }) {
+  const { layers } = useMapParts();
   const { t } = useText();
   return (
     <>
@@ -52,7 +53,7 @@ function Feeds({ feeds, stations }) {
       </Text>
       <Card title={t('feeds.stations')}>
         {stations.map(({ kind, id, name, measuredAt }) => (
-          <Row key={kind + id} icon={LAYER_ICONS[kind]} title={name}>
+          <Row key={kind + id} icon={layers[kind]?.icon} title={name}>
             <DataAge layer={kind} time={measuredAt} />
           </Row>
         ))}

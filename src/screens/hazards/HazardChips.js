@@ -17,7 +17,7 @@ import {
   useHazardView,
   useHazardViewActions,
   useIncident,
-  useLayerSwitches,
+  useMapParts,
   usePosition,
   useToolActions,
   useTools,
@@ -27,18 +27,18 @@ import { WIND_HOLDS_M } from '../../services/hazards/plumeForm.js';
 import { frameAt } from '../../services/hazards/radarLayer.js';
 import { isOpen } from '../../stores/map/tools.js';
 import { StaleTag } from './DataAge.js';
-import { LAYER_ICONS } from './layerIcons.js';
 import { useFeed } from './useFeed.js';
 import { timeOfRun, usePlumeRuns } from './usePlumeRuns.js';
 import { weatherWords } from './weatherWords.js';
 
 function Chip({ layer, icon, text, time }) {
+  const { layers } = useMapParts();
   const { peek } = useToolActions();
   // Opening a sheet again would empty its form.
   const open = useTools((map) => isOpen(map, layer));
   return (
     <Touchable style={styles.chip} onPress={() => open || peek(layer)}>
-      {icon || <Icon name={LAYER_ICONS[layer]} size={20} />}
+      {icon || <Icon name={layers[layer].icon} size={20} />}
       <Text variant="label" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.text}>
         {text}
       </Text>
@@ -75,7 +75,7 @@ function useFarOff(weather) {
   return usePosition(describe);
 }
 
-function WeatherChip() {
+export function WeatherChip() {
   const text = useText();
   const { t, format } = text;
   const { data, time, absence } = useFeed('weather');
@@ -96,7 +96,7 @@ function WeatherChip() {
   );
 }
 
-function RadarChip() {
+export function RadarChip() {
   const { t, format } = useText();
   const { frames, time, absence } = useFeed('radar');
   const shown = frameAt(
@@ -109,22 +109,11 @@ function RadarChip() {
   return <Chip layer="radar" text={text} time={time} />;
 }
 
-function PlumeChip() {
+export function PlumeChip() {
   const { t } = useText();
   const [oldest] = usePlumeRuns();
   if (!oldest) return null;
   return <Chip layer="plume" text={t('hazards.layer.plume')} time={timeOfRun(oldest)} />;
-}
-
-export function HazardChips() {
-  const layers = useLayerSwitches((map) => map.layers);
-  return (
-    <>
-      {layers.weather && <WeatherChip />}
-      {layers.radar && <RadarChip />}
-      {layers.plume && <PlumeChip />}
-    </>
-  );
 }
 
 const styles = StyleSheet.create({

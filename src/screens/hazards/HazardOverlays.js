@@ -3,7 +3,6 @@ import { useNow } from '../../components/index.js';
 import {
   useGaugeFeed,
   useHazardView,
-  useLayerSwitches,
   useMapLook,
   useRadarFeed,
   useToolActions,
@@ -12,23 +11,24 @@ import { useText } from '../../context/text.js';
 import { gaugesLayer } from '../../services/hazards/gaugesLayer.js';
 import { gasSourcesLayer, plumeLayer } from '../../services/hazards/plumeLayer.js';
 import { frameAt, radarLayer } from '../../services/hazards/radarLayer.js';
-import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
+import { useMapLayer } from '../shared/map/useMapLayer.js';
 import { usePlumeRuns } from './usePlumeRuns.js';
 
 const STALE_CHECK_MS = 30_000;
 
-function Radar() {
+export function RadarOverlay() {
   const time = useHazardView((view) => view.radarTime);
   const frame = useRadarFeed(({ frames }) => frameAt(frames, time));
   useMapLayer(
     'radar',
-    ORDER.radar,
+    'radar',
     useMemo(() => (frame ? radarLayer(frame) : null), [frame]),
   );
   return null;
 }
 
-function Gauges({ night }) {
+export function GaugesOverlay() {
+  const night = useMapLook((look) => look.night);
   const text = useText();
   const now = useNow(STALE_CHECK_MS);
   const gauges = useGaugeFeed((feed) => feed.data);
@@ -40,12 +40,13 @@ function Gauges({ night }) {
     }),
     [gauges, now, night, text, peek],
   );
-  useMapLayer('gauges', ORDER.gauges, description);
+  useMapLayer('gauges', 'gauges', description);
   return null;
 }
 
 /** The run that is being edited stands in for its saved self, and its legend carries the label. */
-function Plumes({ night }) {
+export function PlumeOverlay() {
+  const night = useMapLook((look) => look.night);
   const { t } = useText();
   const saved = usePlumeRuns();
   const draft = useHazardView((view) => view.plumeDraft);
@@ -55,19 +56,7 @@ function Plumes({ night }) {
     const label = draft ? null : t('plume.estimate');
     return [plumeLayer(runs, { night }), gasSourcesLayer(runs, { label, night })];
   }, [saved, draft, t, night]);
-  useMapLayer('plume', ORDER.plume, areas);
-  useMapLayer('gas-sources', ORDER.gauges, sources);
+  useMapLayer('plume', 'plume', areas);
+  useMapLayer('gas-sources', 'gauges', sources);
   return null;
-}
-
-export function HazardOverlay() {
-  const layers = useLayerSwitches((map) => map.layers);
-  const night = useMapLook((map) => map.night);
-  return (
-    <>
-      {layers.radar && <Radar />}
-      {layers.plume && <Plumes night={night} />}
-      {layers.gauges && <Gauges night={night} />}
-    </>
-  );
 }

@@ -3,7 +3,6 @@ import { memo, useMemo, useState } from 'react';
 import {
   useDrafting,
   useHasRole,
-  useLayerSwitches,
   useRecords,
   useSituation,
   useToolActions,
@@ -14,14 +13,16 @@ import { createSourceKeeper } from '../../services/incidents/descriptions.js';
 import { incidentLayer } from '../../services/incidents/incidentLayer.js';
 import { situationLayers } from '../../services/incidents/situationLayer.js';
 import { topTool } from '../../stores/map/tools.js';
-import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
+import { useMapLayer } from '../shared/map/useMapLayer.js';
 import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 import { Draft } from './situation/Draft.js';
 import { Grips } from './situation/Grips.js';
 import { PenSurface } from './situation/PenSurface.js';
 import { useSituationLook } from './useSituationLook.js';
 
-function Flames({ activeId }) {
+/** A flame for each open incident. */
+export function IncidentsOverlay() {
+  const activeId = useSituation((situation) => situation.incidentId);
   const { peek } = useToolActions();
   const open = useOpenIncidents();
   const description = useMemo(
@@ -31,7 +32,7 @@ function Flames({ activeId }) {
     }),
     [open, activeId, peek],
   );
-  useMapLayer('incidents', ORDER.symbols, open.length > 0 ? description : null);
+  useMapLayer('incidents', 'symbols', open.length > 0 ? description : null);
   return null;
 }
 
@@ -49,9 +50,9 @@ const Batch = memo(function Batch({ name, rank, look }) {
       symbols: { ...layers.symbols, onPress: open, onLongPress: open },
     };
   }, [name, items, look, peek, keepSources]);
-  useMapLayer(`situation-areas-${rank}`, ORDER.drawings, areas);
-  useMapLayer(`situation-drawings-${rank}`, ORDER.drawings, drawings);
-  useMapLayer(`situation-symbols-${rank}`, ORDER.symbols, symbols);
+  useMapLayer(`situation-areas-${rank}`, 'drawings', areas);
+  useMapLayer(`situation-drawings-${rank}`, 'drawings', drawings);
+  useMapLayer(`situation-symbols-${rank}`, 'symbols', symbols);
   return null;
 });
 
@@ -60,7 +61,7 @@ function ConflictMarks() {
   const conflicts = useRecords((records) => records.conflicts);
   useMapLayer(
     'situation-conflicts',
-    ORDER.selection,
+    'selection',
     useMemo(() => conflictMarks(items, conflicts), [items, conflicts]),
   );
   return null;
@@ -78,21 +79,18 @@ function GestureLayer() {
   return gripping[tool] ? <Grips /> : null;
 }
 
-/** The open incidents, and the active one's situation with the gestures that edit it. */
+/** The active incident's situation, with the gestures that edit it. */
 export function SituationOverlay() {
   const look = useSituationLook();
   const canCommand = useHasRole('commander');
-  const activeId = useSituation((situation) => situation.incidentId);
-  const shown = useLayerSwitches((map) => map.layers.drawings) && activeId !== null;
+  if (useSituation(({ incidentId }) => incidentId === null)) return null;
   return (
     <>
-      <Flames activeId={activeId} />
-      {shown &&
-        ['settled', 'fresh'].map((name, rank) => (
-          <Batch key={name} name={name} rank={rank} look={look} />
-        ))}
-      {shown && <ConflictMarks />}
-      {shown && canCommand && <GestureLayer />}
+      {['settled', 'fresh'].map((name, rank) => (
+        <Batch key={name} name={name} rank={rank} look={look} />
+      ))}
+      <ConflictMarks />
+      {canCommand && <GestureLayer />}
     </>
   );
 }

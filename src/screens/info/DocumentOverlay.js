@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useDocumentLayers, useMapLook, useToolActions } from '../../context/stores.js';
 import { documentLayer } from '../../services/library/documentLayer.js';
-import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
+import { useMapLayer } from '../shared/map/useMapLayer.js';
 
 function DocumentLayer({ id, features }) {
   const night = useMapLook((map) => map.night);
@@ -13,7 +13,7 @@ function DocumentLayer({ id, features }) {
     }),
     [id, features, night, peek],
   );
-  useMapLayer(`document-${id}`, ORDER.document, description);
+  useMapLayer(`document-${id}`, 'documents', description);
   return null;
 }
 

@@ -1,29 +1,18 @@
+import sortBy from 'lodash/sortBy.js';
 import { StyleSheet, View } from 'react-native';
 import { HYDRANT_KINDS } from '../../../domain/schemas/places.js';
+import { Card, Choice, Sheet, space, Text, useDialogs, useNow } from '../../components/index.js';
 import {
-  Card,
-  Choice,
-  Sheet,
-  space,
-  Text,
-  ToggleRow,
-  useDialogs,
-  useNow,
-} from '../../components/index.js';
-import {
-  useLayerSwitchActions,
-  useLayerSwitches,
+  useMapParts,
   useSettings,
   useSettingsActions,
   useSync,
   useToolActions,
 } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { HazardLayerRows } from '../hazards/HazardLayerRows.js';
-import { DocumentLayerRows } from '../info/DocumentLayerRows.js';
+import { LayerSwitch } from '../shared/map/LayerSwitch.js';
 import { PlaceIcon } from '../shared/places/PlaceIcon.js';
 
-const OWN_LAYERS = { hydrants: 'water', objects: 'business', drawings: 'pencil' };
 const MODES = { day: 'sunny', night: 'moon', auto: 'contrast' };
 
 function Legend() {
@@ -49,19 +38,24 @@ function Legend() {
   );
 }
 
-export function LayersSheet() {
+/** The row of a layer of synced records, which are as old as the last sync. */
+function RecordsRow({ layer }) {
   const { t, format } = useText();
-  const { attempt } = useDialogs();
-  const settingsActions = useSettingsActions();
-  const { setLayer } = useLayerSwitchActions();
-  const { closeTool } = useToolActions();
-  const layers = useLayerSwitches((state) => state.layers);
-  const mode = useSettings((state) => state.mapMode);
   const syncedAt = useSync((sync) => sync.lastSyncAt);
   const now = useNow();
   const age = syncedAt
     ? t('layers.synced', { age: format.age(syncedAt, now) })
     : t('layers.neverSynced');
+  return <LayerSwitch layer={layer} title={t(`layers.${layer}`)} subtitle={age} />;
+}
+
+export function LayersSheet() {
+  const { t } = useText();
+  const { attempt } = useDialogs();
+  const settingsActions = useSettingsActions();
+  const { closeTool } = useToolActions();
+  const mode = useSettings((state) => state.mapMode);
+  const listed = Object.entries(useMapParts().layers).filter(([, { row }]) => row);
 
   return (
     <Sheet title={t('layers.title')} onClose={closeTool}>
@@ -77,18 +71,9 @@ export function LayersSheet() {
         onChange={(mapMode) => attempt(() => settingsActions.change({ mapMode }))}
       />
       <Card>
-        {Object.entries(OWN_LAYERS).map(([name, icon]) => (
-          <ToggleRow
-            key={name}
-            icon={icon}
-            title={t(`layers.${name}`)}
-            subtitle={age}
-            value={layers[name]}
-            onChange={(on) => setLayer(name, on)}
-          />
+        {sortBy(listed, ([, { row }]) => row).map(([name, { Row = RecordsRow }]) => (
+          <Row key={name} layer={name} />
         ))}
-        <HazardLayerRows />
-        <DocumentLayerRows />
       </Card>
       <Legend />
     </Sheet>

@@ -12,10 +12,8 @@ import {
 import { useText } from '../../context/text.js';
 import { overlaysOf } from '../../services/map/overlays.js';
 import { pinPlace } from '../../services/map/place.js';
-import { PASSING, topTool } from '../../stores/map/tools.js';
-
-// A tap beside them closes these sheets, since they hold nothing that could be lost.
-const LIGHT_SHEETS = ['place', ...PASSING];
+import { topTool } from '../../stores/map/tools.js';
+import { TOOLS } from './tools.js';
 
 /** The home screen's map view, tied to the stores. */
 export function MapCanvas(viewProps) {
@@ -33,7 +31,8 @@ export function MapCanvas(viewProps) {
   function onPress(at) {
     Keyboard.dismiss();
     if (drawnActions.touch('onPress', at)) return;
-    if (LIGHT_SHEETS.includes(topTool(toolStore.getState())?.name)) closeTool();
+    const open = TOOLS[topTool(toolStore.getState())?.name];
+    if (open?.passing || open?.closesOnTap) closeTool();
   }
 
   function onLongPress(at) {

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, useToastsClearOf } from '../../components/index.js';
+import { Boundary, space, useToastsClearOf } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
 import { useCameraActions, useMapLook, useMapLookActions, useTools } from '../../context/stores.js';
 import { topTool } from '../../stores/map/tools.js';
+import { BrokenOverlay } from '../shared/fallbacks.js';
 import { TopArea } from '../shared/map/MapTop.js';
 import { useBaseMap } from '../shared/map/useBaseMap.js';
 import { useMapMargins } from '../shared/map/useMapMargins.js';
@@ -13,9 +14,18 @@ import { BottomBar } from './controls/BottomBar.js';
 import { MapButtons } from './controls/MapButtons.js';
 import { ScaleBar } from './controls/ScaleBar.js';
 import { TopBar } from './controls/TopBar.js';
+import { useLayerParts } from './layers.js';
 import { MapCanvas } from './MapCanvas.js';
-import { Overlays } from './Overlays.js';
 import { ToolHost } from './ToolHost.js';
+
+/** All that is drawn on the map whichever tool is open. One that fails takes no other with it. */
+const Overlays = memo(function Overlays() {
+  return useLayerParts('Overlay').map(([name, Overlay]) => (
+    <Boundary key={name} name={`the ${name} layer`} Fallback={BrokenOverlay}>
+      <Overlay />
+    </Boundary>
+  ));
+});
 
 export function MapScreen() {
   const { resize, setCover } = useCameraActions();

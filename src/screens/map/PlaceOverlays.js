@@ -4,7 +4,6 @@ import { fromPosition } from '../../../domain/geojson.js';
 import {
   useCamera,
   useCameraActions,
-  useLayerSwitches,
   useMapLook,
   usePosition,
   useRecordActions,
@@ -16,57 +15,41 @@ import { windowAround } from '../../services/map/clusters.js';
 import { hydrantPlace, objectPlace } from '../../services/map/place.js';
 import { hydrantsLayer, objectsLayer } from '../../services/map/placesLayer.js';
 import { positionLayer } from '../../services/map/positionLayer.js';
-import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
+import { useMapLayer } from '../shared/map/useMapLayer.js';
 
 const CLUSTER_ZOOM_STEP = 2;
 
-function usePlacesLayer(collection, describe, placeOf) {
-  const toolActions = useToolActions();
-  const cameraActions = useCameraActions();
-  const recordActions = useRecordActions();
+function Places({ collection, describe, placeOf }) {
+  const { peek } = useToolActions();
+  const { moveTo, view } = useCameraActions();
+  const { find } = useRecordActions();
   const { t } = useText();
   const list = useRecords((state) => state[collection]);
-  const on = useLayerSwitches((state) => state.layers[collection]);
   const night = useMapLook((state) => state.night);
   const window = useCamera(useShallow((state) => windowAround(state.camera)));
 
   const description = useMemo(() => {
     function onPress({ geometry, properties: { id } }) {
-      const { peek } = toolActions;
-      const { moveTo, view } = cameraActions;
-      if (id) peek('place', { place: placeOf(recordActions.find(collection, id), t) });
-      else
-        moveTo({
-          center: fromPosition(geometry.coordinates),
-          zoom: view().zoom + CLUSTER_ZOOM_STEP,
-        });
+      if (id) return peek('place', { place: placeOf(find(collection, id), t) });
+      moveTo({ center: fromPosition(geometry.coordinates), zoom: view().zoom + CLUSTER_ZOOM_STEP });
     }
-    return on ? { ...describe(list, window, night), onPress } : null;
-  }, [
-    on,
-    list,
-    window,
-    night,
-    collection,
-    describe,
-    placeOf,
-    toolActions,
-    cameraActions,
-    recordActions,
-    t,
-  ]);
-  useMapLayer(collection, ORDER.places, description);
-}
-
-export function PlacesOverlay() {
-  usePlacesLayer('hydrants', hydrantsLayer, hydrantPlace);
-  usePlacesLayer('objects', objectsLayer, objectPlace);
+    return { ...describe(list, window, night), onPress };
+  }, [list, window, night, collection, describe, placeOf, peek, moveTo, view, find, t]);
+  useMapLayer(collection, collection, description);
   return null;
 }
+
+export const HydrantsOverlay = () => (
+  <Places collection="hydrants" describe={hydrantsLayer} placeOf={hydrantPlace} />
+);
+
+export const ObjectsOverlay = () => (
+  <Places collection="objects" describe={objectsLayer} placeOf={objectPlace} />
+);
 
 export function PositionOverlay() {
   const fix = usePosition((position) => position.fix);
   const description = useMemo(() => fix && positionLayer(fix), [fix]);
-  useMapLayer('position', ORDER.position, description);
+  useMapLayer('position', 'position', description);
   return null;
 }

@@ -7,10 +7,10 @@ import { ToolShown } from '../shared/map/toolHooks.js';
 import { TOOLS } from './tools.js';
 
 const Tool = memo(function Tool({ name, params }) {
-  const Component = TOOLS[name];
+  const { Sheet } = TOOLS[name];
   return (
     <Boundary name={`the ${name} tool`} Fallback={BrokenTool}>
-      <Component {...params} />
+      <Sheet {...params} />
     </Boundary>
   );
 });

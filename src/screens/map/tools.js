@@ -15,22 +15,27 @@ import { LayersSheet } from './LayersSheet.js';
 import { PickPoint } from './PickPoint.js';
 import { PlaceSheet } from './place/PlaceSheet.js';
 
-/** Every sheet over the map, by the name that `openTool` and `peek` take. */
+/**
+ * Every tool of the map, by the name that `openTool` and `peek` take. `Sheet` gets their params.
+ * - `passing`: it holds nothing to come back to, so the next sheet or a tap on the map closes it.
+ * - `closesOnTap`: a tap on the map closes it, but it waits under the next sheet.
+ * - `button`: the bottom bar offers it from that role up, with the words `map.bar.NAME`.
+ */
 export const TOOLS = {
-  place: PlaceSheet,
-  layers: LayersSheet,
-  pick: PickPoint,
-  search: SearchTool,
-  navigate: NavigateTool,
-  incident: IncidentTool,
-  incidentEditor: IncidentEditor,
-  draw: DrawTool,
-  symbols: SymbolsTool,
-  situationItem: ItemTool,
-  gauge: GaugeTool,
-  plume: PlumeTool,
-  radar: RadarTool,
-  weather: WeatherTool,
-  documentLayer: LayerSheet,
-  editPlace: PlaceEditor,
+  place: { Sheet: PlaceSheet, closesOnTap: true },
+  layers: { Sheet: LayersSheet, passing: true },
+  pick: { Sheet: PickPoint },
+  search: { Sheet: SearchTool, passing: true },
+  navigate: { Sheet: NavigateTool, button: { icon: 'navigate', role: 'member' } },
+  incident: { Sheet: IncidentTool },
+  incidentEditor: { Sheet: IncidentEditor },
+  draw: { Sheet: DrawTool, button: { icon: 'pencil', role: 'commander' } },
+  symbols: { Sheet: SymbolsTool, button: { icon: 'shapes', role: 'commander' } },
+  situationItem: { Sheet: ItemTool },
+  gauge: { Sheet: GaugeTool, passing: true },
+  plume: { Sheet: PlumeTool },
+  radar: { Sheet: RadarTool },
+  weather: { Sheet: WeatherTool, passing: true },
+  documentLayer: { Sheet: LayerSheet },
+  editPlace: { Sheet: PlaceEditor },
 };

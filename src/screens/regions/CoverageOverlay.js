@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useConnection, useMapLook, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { coverageLayer } from '../../services/regions/coverageLayer.js';
-import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
+import { useMapLayer } from '../shared/map/useMapLayer.js';
 
 /** Offline, shows where the downloaded map ends. */
 export function CoverageOverlay() {
@@ -14,6 +14,6 @@ export function CoverageOverlay() {
     () => coverageLayer(online ? [] : boxes, { night, label: t('regions.edge') }),
     [online, boxes, night, t],
   );
-  useMapLayer('coverage', ORDER.coverage, description);
+  useMapLayer('coverage', 'coverage', description);
   return null;
 }

@@ -9,7 +9,7 @@ import {
   useRegions,
 } from '../../context/stores.js';
 import { roadsInView, roadsLayer } from '../../services/route/roadsLayer.js';
-import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
+import { useMapLayer } from '../shared/map/useMapLayer.js';
 
 const NOWHERE = [];
 
@@ -26,7 +26,7 @@ function Roads({ mappedBoxes }) {
     () => roadsLayer((wanted && graphs) || [], wanted ?? {}, mappedBoxes, night),
     [graphs, wanted, mappedBoxes, night],
   );
-  useMapLayer('roads', ORDER.roads, description);
+  useMapLayer('roads', 'roads', description);
   return null;
 }
 

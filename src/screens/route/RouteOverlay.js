@@ -14,7 +14,7 @@ import { useText } from '../../context/text.js';
 import { pinLayer } from '../../services/map/selectionLayer.js';
 import { routeLayer } from '../../services/route/routeLayer.js';
 import { topTool } from '../../stores/map/tools.js';
-import { ORDER, useMapLayer } from '../shared/map/useMapLayer.js';
+import { useMapLayer } from '../shared/map/useMapLayer.js';
 import { useMapMargins } from '../shared/map/useMapMargins.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
 import { HazardWarnings } from './HazardWarnings.js';
@@ -60,8 +60,8 @@ export function RouteOverlay() {
     [route, progress, from, to, night],
   );
   const pin = useMemo(() => to && pinLayer('route-goal', to), [to]);
-  useMapLayer('route', ORDER.route, line);
-  useMapLayer('route-goal', ORDER.selection, toIncident ? null : pin);
+  useMapLayer('route', 'route', line);
+  useMapLayer('route-goal', 'selection', toIncident ? null : pin);
 
   const arrivedUnseen = status === 'arrived' && !toolOpen;
   useEffect(() => {

@@ -1,24 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
 
-/** What lies above what, from the ground up. */
-export const ORDER = Object.fromEntries(
-  [
-    'roads',
-    'coverage',
-    'radar',
-    'document',
-    'plume',
-    'drawings',
-    'route',
-    'places',
-    'gauges',
-    'symbols',
-    'position',
-    'selection',
-    'editing',
-  ].map((name, index) => [name, index]),
-);
-
 const grouped = new WeakMap();
 
 function layersBySource(layers) {

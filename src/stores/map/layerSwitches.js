@@ -1,21 +1,14 @@
+import mapValues from 'lodash/mapValues.js';
 import { createStore } from '../store.js';
 
-const LAYERS = {
-  hydrants: true,
-  objects: true,
-  drawings: true,
-  weather: false,
-  radar: false,
-  plume: true,
-  gauges: false,
-};
-
 /** Which of the map's layers the user has switched on. */
-export const createLayerSwitches = ({ prefs }) =>
-  createStore({ layers: { ...LAYERS, ...prefs.get('mapLayers') } }, (set, get) => ({
+export function createLayerSwitches({ definitions, prefs }) {
+  const defaults = mapValues(definitions, ({ on = true }) => on);
+  return createStore({ layers: { ...defaults, ...prefs.get('mapLayers') } }, (set, get) => ({
     setLayer(name, on) {
       if (get().layers[name] === on) return;
       set({ layers: { ...get().layers, [name]: on } });
-      prefs.set('mapLayers', get().layers);
+      prefs.set('mapLayers', { ...prefs.get('mapLayers'), [name]: on });
     },
   }));
+}

@@ -1,14 +1,11 @@
 import compact from 'lodash/compact.js';
 import { createStore } from '../store.js';
 
-/** These hold nothing to come back to, so they give way to the next sheet. */
-export const PASSING = ['layers', 'search', 'weather', 'gauge'];
-
 /**
  * The sheets over the map. `tool` is the one that the user opened. `peeks` lie over it for a moment
  * (search, layers, a tapped hydrant), and it comes back as it was when they close.
  */
-export function createToolStore({ camera }) {
+export function createToolStore({ definitions, camera }) {
   const store = createStore({ tool: null, peeks: [] });
   const { setState: set, getState: get } = store;
   let opened = 0;
@@ -26,7 +23,8 @@ export function createToolStore({ camera }) {
     /** A sheet takes the place of one of its own kind. With `over`, the open tool always stays. */
     peek(name, params, { over = false } = {}) {
       const { tool, peeks } = get();
-      const stays = (open) => (over && open === tool) || ![name, ...PASSING].includes(open.name);
+      const stays = (open) =>
+        (over && open === tool) || (open.name !== name && !definitions[open.name]?.passing);
       const [first, ...others] = [...compact([tool, ...peeks]).filter(stays), entry(name, params)];
       setPeeks(others, { tool: first });
     },

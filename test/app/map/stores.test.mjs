@@ -33,7 +33,8 @@ await admin.post('/admin/regions', {
 await admin.post('/admin/map-data?filename=town.osm.pbf', writePbf(town));
 await jobsDone(backend);
 
-const open = (t) => openApp(t, { backend, as: admin });
+const mapParts = { tools: { layers: { passing: true }, search: { passing: true } } };
+const open = (t) => openApp(t, { backend, as: admin, mapParts });
 const sheets = ({ tool, peeks }) => [tool, ...peeks].map((one) => one?.name);
 
 test('a first start shows the regions, and the next opens where the map was left', async (t) => {

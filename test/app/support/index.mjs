@@ -38,7 +38,7 @@ export const filesUnder = ({ device }, start) =>
  * is signed in and synced.
  * The result has the services of the core and of the open account, also after a `restart()`.
  */
-export async function openApp(t, { backend, as, device: given }) {
+export async function openApp(t, { backend, as, device: given, mapParts }) {
   const device = given ?? createFakeDevice({ config: { backendUrl: backend.url } });
   let core;
   let stop;
@@ -51,7 +51,7 @@ export async function openApp(t, { backend, as, device: given }) {
     /** Ends the app and starts it again. Resolves when the stored records have been read. */
     async restart({ unlock = true } = {}) {
       stop?.();
-      core = createCore(device);
+      core = createCore(device, mapParts);
       stop = core.start();
       await when(core.session, ({ status }) => status !== 'starting');
       const { account } = session();

@@ -13,7 +13,7 @@ import {
   useSituationActions,
 } from '../../../context/stores.js';
 import { handlesLayer } from '../../../services/incidents/handlesLayer.js';
-import { ORDER, useMapLayer } from '../../shared/map/useMapLayer.js';
+import { useMapLayer } from '../../shared/map/useMapLayer.js';
 import { useSave } from '../useSave.js';
 import { Ghost } from './Ghost.js';
 import { useDrag } from './useDrag.js';
@@ -77,7 +77,7 @@ export function Grips() {
   }, [items, selected, handles, view]);
   useMapLayer(
     'sketch-handles',
-    ORDER.editing,
+    'editing',
     useMemo(() => handlesLayer(handles, view), [handles, view]),
   );
 

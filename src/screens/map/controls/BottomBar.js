@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { hasRole } from '../../../../domain/roles.js';
 import {
   colors,
   floating,
@@ -13,9 +14,10 @@ import {
   widths,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useHasRole, useToolActions } from '../../../context/stores.js';
+import { useSession, useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useMapMargins } from '../../shared/map/useMapMargins.js';
+import { TOOLS } from '../tools.js';
 
 function BarButton({ icon, label, onPress }) {
   return (
@@ -34,27 +36,22 @@ export function BottomBar({ onHeight }) {
   const { navigate } = useNavigation();
   const { bottom, left, right } = useMapMargins();
   const { openTool } = useToolActions();
-  const commands = useHasRole('commander');
+  const user = useSession((session) => session.user);
   return (
     <View
       style={[styles.bar, { bottom, left }, wide ? styles.panel : { right }]}
       onLayout={({ nativeEvent: { layout } }) => layout.height && onHeight(layout.height)}
     >
-      <BarButton
-        icon="navigate"
-        label={t('map.bar.navigate')}
-        onPress={() => openTool('navigate')}
-      />
-      {commands && (
-        <>
-          <BarButton icon="pencil" label={t('map.bar.draw')} onPress={() => openTool('draw')} />
+      {Object.entries(TOOLS)
+        .filter(([, { button }]) => button && hasRole(user, button.role))
+        .map(([name, { button }]) => (
           <BarButton
-            icon="shapes"
-            label={t('map.bar.symbols')}
-            onPress={() => openTool('symbols')}
+            key={name}
+            icon={button.icon}
+            label={t(`map.bar.${name}`)}
+            onPress={() => openTool(name)}
           />
-        </>
-      )}
+        ))}
       <BarButton icon="folder" label={t('map.bar.info')} onPress={() => navigate('Info')} />
       <BarButton
         icon="ellipsis-horizontal"

@@ -10,19 +10,12 @@ import {
 import { useAppearance } from '../../../context/appearance.js';
 import { useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { HazardChips } from '../../hazards/HazardChips.js';
 import { IncidentChip } from '../../incidents/IncidentChip.js';
 import { GetReadyPrompt } from '../../regions/GetReadyPrompt.js';
 import { OfflineBadge } from '../../shared/map/OfflineBadge.js';
 import { useMapMargins } from '../../shared/map/useMapMargins.js';
+import { useLayerParts } from '../layers.js';
 import { SearchButton } from './SearchButton.js';
-
-/** Says why the ground is plain. */
-function BaseMapNotice({ reason, retry }) {
-  const { t } = useText();
-  const notice = <Notice icon="map" message={t(`map.noBaseMap.${reason}`)} style={floating} />;
-  return reason === 'notSetUp' ? notice : <Touchable onPress={retry}>{notice}</Touchable>;
-}
 
 /** On a wide screen the chips stand beside the search, so that a side panel has more height. */
 export function TopBar({ baseMap, toolOpen, withSearch, onHeight }) {
@@ -30,17 +23,16 @@ export function TopBar({ baseMap, toolOpen, withSearch, onHeight }) {
   const { wide } = useAppearance();
   const { top, left, right } = useMapMargins();
   const { peek } = useToolActions();
+  const layerChips = useLayerParts('Chip').map(([name, Chip]) => <Chip key={name} />);
   const chips = (
     <View style={[styles.chips, wide && styles.beside]}>
       <IncidentChip />
       <OfflineBadge />
       {/* Where the map has room, they leave the first line to the incident's title. */}
       {wide || toolOpen ? (
-        <HazardChips />
+        layerChips
       ) : (
-        <View style={[styles.chips, styles.ownLine]}>
-          <HazardChips />
-        </View>
+        <View style={[styles.chips, styles.ownLine]}>{layerChips}</View>
       )}
     </View>
   );
@@ -62,7 +54,11 @@ export function TopBar({ baseMap, toolOpen, withSearch, onHeight }) {
           </View>
         )}
         {!wide && chips}
-        {!toolOpen && baseMap.status === 'missing' && <BaseMapNotice {...baseMap} />}
+        {!toolOpen && baseMap.status === 'missing' && (
+          <Touchable onPress={baseMap.retry}>
+            <Notice icon="map" message={t(`map.noBaseMap.${baseMap.reason}`)} style={floating} />
+          </Touchable>
+        )}
         {!toolOpen && <GetReadyPrompt />}
       </View>
       {wide && chips}

@@ -8,7 +8,7 @@ import { PlaceAdminRows } from '../../admin/places/PlaceAdminRows.js';
 import { SetIncidentLocationButton } from '../../incidents/SetIncidentLocationButton.js';
 import { PlanRows } from '../../shared/documents/PlanRows.js';
 import { useToolShown } from '../../shared/map/toolHooks.js';
-import { ORDER, useMapLayer } from '../../shared/map/useMapLayer.js';
+import { useMapLayer } from '../../shared/map/useMapLayer.js';
 import { NearestHydrants } from '../../shared/places/NearestHydrants.js';
 import { HydrantFacts } from './HydrantFacts.js';
 import { PositionCard } from './PositionCard.js';
@@ -18,7 +18,7 @@ import { useNearestAddress } from './useNearestAddress.js';
 /** Marks a place on the map while its sheet shows. */
 function usePin({ kind, lat, lon }) {
   const description = useMemo(() => pinLayer('place-pin', { kind, lat, lon }), [kind, lat, lon]);
-  useMapLayer('place-pin', ORDER.selection, useToolShown() ? description : null);
+  useMapLayer('place-pin', 'selection', useToolShown() ? description : null);
 }
 
 /** An object, a hydrant or a pin. It follows its record, so an edit shows at once. */

@@ -14,13 +14,13 @@ export function useBaseMap() {
   const night = useMapLook((map) => map.night);
   const online = useConnection((connection) => connection.online);
   const packs = useRegions((regions) => regions.heldBoxes.length);
-  const url = mapStyles?.[night ? 'night' : 'day'] ?? null;
+  const url = mapStyles[night ? 'night' : 'day'];
   const chances = `${online} ${packs}`;
 
   const [attempt, setAttempt] = useState({ url, status: 'loading' });
   const retry = () => setAttempt({ url, status: 'loading' });
   if (attempt.url !== url || (attempt.status === 'missing' && attempt.chances !== chances)) retry();
-  const status = url ? attempt.status : 'missing';
+  const { status } = attempt;
 
   useEffect(() => {
     if (status !== 'loading') return undefined;
@@ -34,7 +34,7 @@ export function useBaseMap() {
 
   return {
     status,
-    reason: url ? (online ? 'unreachable' : 'notDownloaded') : 'notSetUp',
+    reason: online ? 'unreachable' : 'notDownloaded',
     retry,
     viewProps: {
       styleUrl: status === 'missing' ? null : url,

@@ -7,7 +7,7 @@ import { useText } from '../../../context/text.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
 import { nearestLayer } from '../../../services/map/selectionLayer.js';
 import { useToolShown } from '../map/toolHooks.js';
-import { ORDER, useMapLayer } from '../map/useMapLayer.js';
+import { useMapLayer } from '../map/useMapLayer.js';
 import { HydrantRow } from './HydrantRow.js';
 import { HydrantSummary } from './HydrantSummary.js';
 import { useOpenHydrant } from './useOpenHydrant.js';
@@ -35,7 +35,7 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
     [loaded, hydrants, id, lat, lon],
   );
   const description = useMemo(() => nearestLayer({ lat, lon }, nearest), [lat, lon, nearest]);
-  useMapLayer('nearest', ORDER.selection, shown ? description : null);
+  useMapLayer('nearest', 'selection', shown ? description : null);
 
   const title = t('place.nearestHydrants');
   const group = { role: 'group', 'aria-label': title };

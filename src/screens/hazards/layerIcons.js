@@ -1,6 +1,0 @@
-export const LAYER_ICONS = {
-  weather: 'partly-sunny',
-  radar: 'rainy',
-  plume: 'cloud',
-  gauges: 'analytics',
-};
