@@ -61,8 +61,8 @@ export const [useWeatherFeed] = hooksFor(Account, 'weather');
 export const [useRadarFeed] = hooksFor(Account, 'radar');
 export const [useGaugeFeed] = hooksFor(Account, 'gauges');
 
-/** The state of the 'weather', 'radar' or 'gauges' feed. */
-export const useFeedState = (layer) => useStore(use(Account)[layer]);
+/** The store of the 'weather', 'radar' or 'gauges' feed. */
+export const useFeedStore = (layer) => use(Account)[layer];
 
 /** One record as the user sees it now, also if it is deleted. Undefined without an `id`. */
 export function useRecord(collection, id) {

@@ -1,5 +1,6 @@
 import max from 'lodash/max.js';
-import { useConnection, useFeedState } from '../../context/stores.js';
+import { useStore } from 'zustand';
+import { useConnection, useFeedStore } from '../../context/stores.js';
 
 const DATA_TIME = {
   weather: ({ data }) => data?.fetchedAt,
@@ -16,8 +17,10 @@ function absenceOf({ status, problem, loaded, refreshing }, online) {
 
 /** A layer's store, with the `time` of its data or, if it has none, the `absence` that says why. */
 export function useFeed(name) {
-  const feed = useFeedState(name);
+  const store = useFeedStore(name);
+  const feed = useStore(store);
+  const { refresh } = store.actions;
   const online = useConnection((connection) => connection.online);
   const time = DATA_TIME[name](feed);
-  return { ...feed, name, online, time, absence: time ? null : absenceOf(feed, online) };
+  return { ...feed, name, refresh, online, time, absence: time ? null : absenceOf(feed, online) };
 }
