@@ -71,6 +71,7 @@ const zones = [
   { target: './src/stores', from: VIEWS },
   { target: './src/services', from: ['./src/stores', ...VIEWS] },
   { target: './domain', from: ['./src', './backend'] },
+  { target: './domain/hazards', from: ['./domain/plume.js', './domain/plumeExposure.js'] },
   { target: './backend/src', from: './src' },
   { target: './backend/src/controllers', from: './backend/src/routes' },
   {

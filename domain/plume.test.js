@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { bearingDeg, destination, distanceM, RADIANS } from './geo.js';
 import { fromPosition, toPosition } from './geojson.js';
 import { concentrationMgM3, sigmaY, sigmaZ } from './hazards/dispersion.js';
-import { objectsByZone } from './hazards/exposure.js';
+import { objectsByZone } from './plumeExposure.js';
 import { cautionAreaOf, plumeContours, releaseOf } from './plume.js';
 import { plumeRun } from './schemas/plumes.js';
 

@@ -1,6 +1,6 @@
 import { GRADE, GRADE_BITS, termsOf } from './terms.js';
 import { createIndexBuilder, markPages } from './wordIndex.js';
-import { tidy } from './words.js';
+import { cleanText } from './words.js';
 
 const WEIGHT = { wholeTitle: 1000, title: 3, page: 2, folder: 1 };
 
@@ -15,8 +15,8 @@ export function indexNames(documents) {
   const builder = createIndexBuilder();
   for (const { id, title, folder } of documents) {
     builder.startDocument(id);
-    builder.addPage(tidy(title));
-    builder.addPage(tidy(folder.replaceAll('/', ' ')));
+    builder.addPage(cleanText(title));
+    builder.addPage(cleanText(folder.replaceAll('/', ' ')));
   }
   return builder.finish();
 }

@@ -4,14 +4,14 @@ import fc from 'fast-check';
 import { createLibrarySearch, indexNames } from './searchLibrary.js';
 import { snippetOf } from './snippet.js';
 import { createIndexBuilder, packIndex, readIndex } from './wordIndex.js';
-import { tidy } from './words.js';
+import { cleanText } from './words.js';
 
 async function searchOver(given) {
   const documents = given.map((one, id) => ({ id, title: '-', folder: '', pages: [], ...one }));
   const builders = [createIndexBuilder(), createIndexBuilder()];
   for (const { id, pages } of documents) {
     builders[id % 2].startDocument(id);
-    pages.map(tidy).forEach(builders[id % 2].addPage);
+    pages.map(cleanText).forEach(builders[id % 2].addPage);
   }
   const texts = await Promise.all(builders.map((each) => readIndex(packIndex(each.finish()))));
   return createLibrarySearch(documents, indexNames(documents), texts, ({ id }) => id);
@@ -20,7 +20,7 @@ async function searchOver(given) {
 async function marked(text, query) {
   const { results, finders, similar } = (await searchOver([{ pages: [text] }])).everywhere(query);
   if (results.length === 0) return null;
-  const hits = snippetOf(tidy(text), finders).runs.filter(({ hit }) => hit);
+  const hits = snippetOf(cleanText(text), finders).runs.filter(({ hit }) => hit);
   return (similar ? '~' : '') + hits.map((run) => run.text).join('|');
 }
 

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy.js';
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import sum from 'lodash/sum.js';
-import { fold, indexWordsIn, toWordList, wordsIn } from './words.js';
+import { foldForIndex, indexWordsIn, toWordList, wordsIn } from './words.js';
 
 /** How many chunks are shown before and after a passage. */
 const CONTEXT = { alone: [2, 12], each: [1, 1] };
@@ -22,7 +22,7 @@ function locateWords(chunks) {
 }
 
 function findMatches(text, finders) {
-  const located = locateWords(fold(text).split(' '));
+  const located = locateWords(foldForIndex(text).split(' '));
   const starts = [1];
   for (const { word } of located) starts.push(starts.at(-1) + word.length + 1);
   const words = toWordList(located.map(({ word }) => word));
@@ -62,7 +62,7 @@ function choosePassages(matches) {
 }
 
 /**
- * What of a tidy page text fits a search best, as `{ fit, runs: [{ text, hit }] }`, or null if no
+ * What of a cleanText page text fits a search best, as `{ fit, runs: [{ text, hit }] }`, or null if no
  * term is on the page.
  */
 export function snippetOf(text, finders) {

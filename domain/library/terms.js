@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq.js';
-import { fold, tidy, wordsIn } from './words.js';
+import { foldForIndex, cleanText, wordsIn } from './words.js';
 
 /** How well a word fits a term. Each grade has the bits of those below it, so OR keeps the best. */
 export const GRADE = { inside: 0b001, start: 0b011, whole: 0b111 };
@@ -61,7 +61,7 @@ function misspelled(text) {
  * list. `loose` does the same for a term that has no exact match anywhere.
  */
 export function termsOf(query) {
-  const texts = uniq(wordsIn(fold(tidy(query)))).slice(0, MAX_TERMS);
+  const texts = uniq(wordsIn(foldForIndex(cleanText(query)))).slice(0, MAX_TERMS);
   return texts.map((text) => ({
     exact: spelled(text, false),
     loose: text.length >= TYPO_FROM && !/\d/.test(text) ? misspelled(text) : spelled(text, true),

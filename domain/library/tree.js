@@ -1,9 +1,10 @@
 import orderBy from 'lodash/orderBy.js';
 import { nameOf, parentOf } from './paths.js';
-import { fold } from './words.js';
+import { foldForIndex } from './words.js';
 
 // Puts "Hall 2" before "Hall 10". Intl.Collator would too, but calls native code for each pair.
-const alphabetical = (name) => fold(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+const alphabetical = (name) =>
+  foldForIndex(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 
 const ORDERS = {
   title: [(document) => alphabetical(document.title), 'asc'],

@@ -5,7 +5,7 @@
  */
 import { bisect } from '../bisect.js';
 import { packParts, readerOf, readParts, textOfPart } from './parts.js';
-import { fold, indexWordsIn, toWordList } from './words.js';
+import { foldForIndex, indexWordsIn, toWordList } from './words.js';
 
 const pageNumbersFor = (firstPages) => (firstPages.at(-1) > 0xffff ? Uint32Array : Uint16Array);
 
@@ -21,7 +21,7 @@ export function createIndexBuilder() {
       starts.push(page);
     },
     addPage(text) {
-      for (const word of new Set(indexWordsIn(fold(text)))) {
+      for (const word of new Set(indexWordsIn(foldForIndex(text)))) {
         const pages = pagesOfWord.get(word);
         if (pages) pages.push(page);
         else pagesOfWord.set(word, [page]);

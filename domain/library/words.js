@@ -7,7 +7,7 @@ const INDEX_AFTER_LETTER = /[a-z][²³\u2080-\u2089]+/g;
 const toBasicForms = (text) => text.normalize('NFKC');
 
 /** Text as it is stored and shown: one line, with hyphenated words and split codes rejoined. */
-export const tidy = (text) =>
+export const cleanText = (text) =>
   text
     .normalize()
     .replace(LIGATURES, toBasicForms)
@@ -28,7 +28,7 @@ const foldKeepingSigns = (text) =>
     .replace(INDEX_AFTER_LETTER, toBasicForms);
 
 /** One spelling for "Löschwasser", "Loeschwasser" and "LOSCHWASSER", and for "B-12" and "b12". */
-export const fold = (text) =>
+export const foldForIndex = (text) =>
   mergeUmlautSpellings(foldKeepingSigns(text)).replace(/([a-z])-(?=\d)/g, '$1');
 
 // "3/05", "1.04" and "12a" are each one number, and "b12" is one word.

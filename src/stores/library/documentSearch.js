@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
 import uniq from 'lodash/uniq.js';
+import { memoizeOne } from 'memoize-one';
 import { createLibrarySearch, indexNames } from '../../../domain/library/searchLibrary.js';
 import { snippetOf } from '../../../domain/library/snippet.js';
 import { readPagePart } from '../../services/library/pageParts.js';
@@ -9,15 +10,14 @@ import { untilAborted } from '../../services/lifetime.js';
 import { itemIdOf } from '../../services/offline/fileIndex.js';
 import { coalesce } from '../../services/pacing.js';
 import { createStore } from '../store.js';
-import { rememberLast } from './rememberLast.js';
 
 const PAGES_COMPARED = 8;
 
 /** Search in titles, folders and page texts. It indexes each text as it arrives. */
 export function createDocumentSearch({ device, log, signal, records, documentFiles }) {
   const textPathOf = ({ id }) => documentFiles.getState().copies.get(id)?.textPath;
-  const namesOf = rememberLast(indexNames);
-  const searchOf = rememberLast((documents, segments) =>
+  const namesOf = memoizeOne(indexNames);
+  const searchOf = memoizeOne((documents, segments) =>
     createLibrarySearch(documents, namesOf(documents), segments, textPathOf),
   );
 

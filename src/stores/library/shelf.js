@@ -1,9 +1,9 @@
 import throttle from 'lodash/throttle.js';
 import xor from 'lodash/xor.js';
+import { memoizeOne } from 'memoize-one';
 import { buildTree } from '../../../domain/library/tree.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { createStore } from '../store.js';
-import { rememberLast } from './rememberLast.js';
 
 const REMEMBERED = 200;
 const STORE_EVERY_MS = 500;
@@ -24,7 +24,7 @@ export function createShelf({ prefs, device, signal }) {
       );
       untilAborted(signal, storeOpened.cancel);
       return {
-        treeOf: rememberLast(buildTree),
+        treeOf: memoizeOne(buildTree),
 
         sortBy(order) {
           set({ order });

@@ -1,4 +1,4 @@
-import { tidy } from '../../../../domain/library/words.js';
+import { cleanText } from '../../../../domain/library/words.js';
 import { storable } from '../../../../domain/schemas/fields.js';
 import {
   insertPages,
@@ -33,7 +33,7 @@ async function readPage(context, ask, { task }, { page, text }) {
     ...found,
     page,
     stage: found.scanned ? 'scanned' : 'done',
-    text: tidy(storable(`${text}\n${found.text}`.slice(0, MAX_PAGE_CHARACTERS))),
+    text: cleanText(storable(`${text}\n${found.text}`.slice(0, MAX_PAGE_CHARACTERS))),
   };
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { isSensitive } from '../../../../domain/hazards/exposure.js';
+import { isSensitive } from '../../../../domain/plumeExposure.js';
 import { Card, Notice, Row, Text } from '../../../components/index.js';
 import { useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';

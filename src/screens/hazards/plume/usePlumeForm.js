@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { objectsByZone } from '../../../../domain/hazards/exposure.js';
+import { objectsByZone } from '../../../../domain/plumeExposure.js';
 import { isStale } from '../../../../domain/hazards/freshness.js';
 import { suggestStability } from '../../../../domain/hazards/stability.js';
 import { useSchemaForm } from '../../../components/index.js';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { fold } from '../../../../domain/library/words.js';
+import { foldForIndex } from '../../../../domain/library/words.js';
 import { useIncident, useRecords, useShelf } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { objectAt } from '../../../services/map/nearby.js';
@@ -42,8 +42,10 @@ export function useSections(tree, folder, found) {
       ...more,
     });
     if (found) {
-      const typed = fold(found.query);
-      const folders = [...tree.values()].filter(({ name }) => name && fold(name).includes(typed));
+      const typed = foldForIndex(found.query);
+      const folders = [...tree.values()].filter(
+        ({ name }) => name && foldForIndex(name).includes(typed),
+      );
       const count = found.results.length;
       const title = t(found.similar ? 'info.search.similar' : 'info.search.found', { count });
       return [

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
-import { bearingDeg, distanceM, RADIANS } from '../geo.js';
-import { CAUTION_SWEEP_DEG, cautionAreaOf, releaseOf } from '../plume.js';
-import { concentrationMgM3 } from './dispersion.js';
+import { bearingDeg, distanceM, RADIANS } from './geo.js';
+import { CAUTION_SWEEP_DEG, cautionAreaOf, releaseOf } from './plume.js';
+import { concentrationMgM3 } from './hazards/dispersion.js';
 
 // An object is stored as a point but has a size, so one this close to the source is at it.
 const AT_SOURCE_M = 10;
