@@ -62,8 +62,8 @@ function choosePassages(matches) {
 }
 
 /**
- * What of a cleanText page text fits a search best, as `{ fit, runs: [{ text, hit }] }`, or null if no
- * term is on the page.
+ * The passages of a page's cleaned text that best fit a search, as `{ fit, runs: [{ text, hit }] }`,
+ * or null if no term is on the page.
  */
 export function snippetOf(text, finders) {
   const matches = findMatches(text, finders);
