@@ -4,9 +4,10 @@ import { folder, libraryDocument } from '../schemas/library.js';
 
 export const LIBRARY_FOLDER = 'library';
 
-/** Where a device keeps one version of a document's file. */
-export const localPathOf = ({ id, fileId, mime }) =>
-  `${LIBRARY_FOLDER}/${id}.${fileId}.${typeOf(mime)}`;
+/** On a device, every path starts with the document's id, and goes on with the version of its file. */
+export const localStemOf = ({ id, fileId }) => `${LIBRARY_FOLDER}/${id}.${fileId}`;
+
+export const localPathOf = (document) => `${localStemOf(document)}.${typeOf(document.mime)}`;
 
 export const folders = {
   schema: folder,

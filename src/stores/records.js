@@ -5,7 +5,8 @@ import { isoNow } from '../services/isoNow.js';
 import { createPacer } from '../services/pacing.js';
 import { sameItems } from '../services/sameItems.js';
 import { isShown, makeEdit } from '../services/sync/edits.js';
-import { asConflict, overlay, shownRecord } from '../services/sync/overlay.js';
+import { asConflict, shownRecord, shownRecords } from '../services/sync/shownRecords.js';
+import { uploadOf } from '../services/sync/uploads.js';
 import { createStore } from './store.js';
 
 const EDITS_A_SLICE = 200;
@@ -13,7 +14,7 @@ const EDITS_A_SLICE = 200;
 const keepIfSame = (before, after) => (sameItems(before, after) ? before : after);
 
 /** The organization's records as the user sees them: the server's, under this device's edits. */
-export function createRecords({ device, log, session, replica, queue, lists, onSaved }) {
+export function createRecords({ device, log, replica, queue, lists, getUser, onSaved }) {
   const copies = mapValues(COLLECTIONS, () => []);
   let loading;
 
@@ -21,16 +22,14 @@ export function createRecords({ device, log, session, replica, queue, lists, onS
     const queued = sameSave.get(id) ?? queue.get(collection, id);
     const known = lists.tableOf(collection).get(id);
     const earlier = isShown(queued) ? queued : undefined;
-    const { user } = session.getState();
-    const now = isoNow(device.clock);
     const made = makeEdit({
       collection,
       fields: { ...fields, id },
       upload,
       known,
       earlier,
-      user,
-      now,
+      user: getUser(),
+      now: isoNow(device.clock),
     });
     return { ...made, editId: queue.nextEditId() };
   }
@@ -52,10 +51,6 @@ export function createRecords({ device, log, session, replica, queue, lists, onS
   }
   const save = async (collection, fields, upload) =>
     (await write([{ ...fields, collection }], upload))[0];
-  const measured = async (upload) => ({
-    ...upload,
-    sizeBytes: await device.files.size(upload.filePath),
-  });
 
   const records = createStore(
     {
@@ -71,12 +66,13 @@ export function createRecords({ device, log, session, replica, queue, lists, onS
         shownRecord(lists.tableOf(collection).get(id), queue.get(collection, id)),
       save: (collection, fields) => save(collection, fields),
       saveMany: (changes) => write(changes),
-      saveWithFile: async (collection, fields, upload) =>
-        save(collection, fields, await measured(upload)),
-      async saveList(collection, patches, upload) {
-        if (!mayWrite(session.getState().user, collection)) throw new Problem('forbidden');
+      /** The file must be where the kind's `upload` says. */
+      saveWithFile: async (collection, fields) =>
+        save(collection, fields, await uploadOf(device.files, collection, fields)),
+      async saveList(collection, patches, filename) {
+        if (!mayWrite(getUser(), collection)) throw new Problem('forbidden');
         await loading;
-        await lists.add(collection, patches, await measured(upload));
+        await lists.add(collection, patches, filename);
         // A waiting edit lies over the list, and would hide what the list changes in its record.
         const covered = patches.filter(({ id }) => isShown(queue.get(collection, id)));
         await write(covered.map((patch) => ({ ...patch, collection })));
@@ -85,11 +81,11 @@ export function createRecords({ device, log, session, replica, queue, lists, onS
     }),
   );
 
-  function show(names, loaded = records.getState().loaded) {
+  function publishRecords(names, loaded = records.getState().loaded) {
     const state = records.getState();
     const next = { loaded, deleted: state.deleted };
     for (const name of names) {
-      const view = overlay(lists.tableOf(name), queue.of(name));
+      const view = shownRecords(lists.tableOf(name), queue.of(name));
       next[name] = keepIfSame(state[name], view.live);
       if (keepIfSame(state.deleted[name], view.deleted) === view.deleted) {
         next.deleted = { ...next.deleted, [name]: view.deleted };
@@ -108,14 +104,15 @@ export function createRecords({ device, log, session, replica, queue, lists, onS
   }
 
   function load(onQueueRead) {
-    const showLoaded = (name) => show([name], { ...records.getState().loaded, [name]: true });
+    const publishLoaded = (name) =>
+      publishRecords([name], { ...records.getState().loaded, [name]: true });
     loading = queue
       .load()
       .then(onQueueRead)
       .then(lists.load)
-      .then(() => replica.load(showLoaded));
+      .then(() => replica.load(publishLoaded));
     return loading;
   }
 
-  return { records, show, load };
+  return { records, publishRecords, load };
 }

@@ -1,9 +1,15 @@
 import omit from 'lodash/omit.js';
+import { isoNow } from '../services/isoNow.js';
+import { untilAborted } from '../services/lifetime.js';
 import { isUnsent } from '../services/sync/edits.js';
 import { createEngine } from '../services/sync/engine.js';
 import { createLists } from '../services/sync/lists.js';
+import { createPuller } from '../services/sync/pull.js';
+import { createPusher } from '../services/sync/push.js';
 import { createQueue } from '../services/sync/queue.js';
+import { createRecovery } from '../services/sync/recovery.js';
 import { createReplica } from '../services/sync/replica.js';
+import { createUploader } from '../services/sync/uploads.js';
 import { createRecords } from './records.js';
 import { createStore } from './store.js';
 
@@ -20,28 +26,34 @@ export function createSyncStores({
   ownerId,
   getToken,
 }) {
-  let uploadOf = () => null;
+  const { clock, files } = device;
+  const getUser = () => session.getState().user;
 
   const replica = createReplica({ device, vault, signal });
-  const queue = createQueue({ device, log, ownerId }, (names) => {
-    show(names);
-    count();
-  });
-  const lists = createLists({ device, vault, replica, queue });
-  const { records, show, load } = createRecords({
+  const queue = createQueue({
     device,
     log,
-    session,
+    ownerId,
+    onChange(collections) {
+      publishRecords(collections);
+      publishQueue();
+    },
+    onDrop: (edits) => lists.removeFilesOf(edits),
+  });
+  const lists = createLists({ device, vault, replica, queue });
+  const { records, publishRecords, load } = createRecords({
+    device,
+    log,
     replica,
     queue,
     lists,
+    getUser,
     onSaved: () => engine.syncNow(),
   });
 
   const sync = createStore(
     {
       lastSyncAt: prefs.get('lastSyncAt'),
-      syncing: false,
       problem: null,
       pending: 0,
       waiting: [],
@@ -58,17 +70,13 @@ export function createSyncStores({
         return engine.syncNow();
       },
       async discard(edits) {
-        await engine.drop(edits);
+        await queue.drop(edits);
         engine.syncNow();
-      },
-      /** `describe(record)` gives the upload of a stored file that a restored server has lost. */
-      uploadAgainWith(describe) {
-        uploadOf = describe;
       },
     }),
   );
 
-  function count() {
+  function publishQueue() {
     const edits = queue.all();
     const waiting = edits.filter(isUnsent);
     sync.setState({
@@ -79,38 +87,37 @@ export function createSyncStores({
     });
   }
 
-  function report({ syncedAt, ...state }) {
-    if (syncedAt) {
-      state.lastSyncAt = new Date(syncedAt).toISOString();
-      prefs.set('lastSyncAt', state.lastSyncAt);
-    }
-    sync.setState(state);
-  }
+  const onProgress = (id, fraction) =>
+    sync.setState(({ uploads }) => ({
+      uploads: fraction === undefined ? omit(uploads, id) : { ...uploads, [id]: fraction },
+    }));
+  const onRestore = createRecovery({ files, replica, queue, getUser });
 
-  const loading = load(count);
+  const loading = load(publishQueue);
   loading.catch((error) => log.error('could not read the stored records', error));
   const engine = createEngine({
     device,
     log,
-    api,
     signal,
-    connection,
-    session,
-    replica,
-    queue,
-    lists,
     loading,
-    show,
-    report,
+    queue,
+    puller: createPuller({ api, log, replica, queue, onChange: publishRecords, onRestore }),
+    pushEdits: createPusher({ api, clock, queue }),
+    uploadFiles: createUploader({ api, files, queue, onProgress }),
     getToken,
     checkAccount: () => session.actions.check(),
-    uploadOf: (record) => uploadOf(record),
-    onUpload: (id, fraction) =>
-      sync.setState(({ uploads }) => ({
-        uploads: fraction === undefined ? omit(uploads, id) : { ...uploads, [id]: fraction },
-      })),
+    onProblem: (problem) => sync.setState({ problem }),
+    onSynced() {
+      const lastSyncAt = isoNow(clock);
+      prefs.set('lastSyncAt', lastSyncAt);
+      sync.setState({ lastSyncAt });
+    },
   });
-  engine.wake();
+  untilAborted(
+    signal,
+    connection.subscribe(({ online }) => engine.noteReach(online)),
+  );
+  engine.reconnect();
 
   return { records, sync };
 }

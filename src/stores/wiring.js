@@ -115,7 +115,7 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
   chooseFirstView({ signal, records, sync, position, camera, tools });
   const regions = createRegionsStore({ device, log, signal, prefs, keeper, records });
   const mapData = createMapDataStore({ device, log, signal, keeper, records, regions });
-  const documentFiles = createDocumentFiles({ device, log, signal, keeper, records, sync });
+  const documentFiles = createDocumentFiles({ device, log, signal, keeper, records });
   const incident = createIncidentStore({ device, signal, prefs, session, records });
   const situation = createSituationStore({ signal, records, incident });
   const hazardView = createHazardView({ incident, position, camera });

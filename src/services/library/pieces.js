@@ -1,21 +1,8 @@
-import { MIME, typeOf } from '../../../domain/library/fileTypes.js';
+import { localPathOf, localStemOf } from '../../../domain/kinds/library.js';
+import { MIME } from '../../../domain/library/fileTypes.js';
 import { DERIVED } from '../../../domain/library/newDocument.js';
 import { oncePerRecord } from '../../../domain/situation/oncePerRecord.js';
 import { extensionOf } from '../offline/fileIndex.js';
-
-export const LIBRARY_FOLDER = 'library';
-
-/** Every path starts with the document's id, and goes on with the version of its file. */
-const stemOf = ({ id, fileId }) => `${LIBRARY_FOLDER}/${id}.${fileId}`;
-
-export const localPathOf = (document) => `${stemOf(document)}.${typeOf(document.mime)}`;
-
-/** The request that gives the server this device's copy of a document. */
-export function uploadOf(document) {
-  const { id, fileId, title, folder, sizeBytes, mime } = document;
-  const query = { id, fileId, title, folder, sizeBytes, filename: `${title}.${typeOf(mime)}` };
-  return { filePath: localPathOf(document), route: '/admin/documents', query };
-}
 
 function filesOf(document) {
   const { remoteKey, file, sizeBytes } = document;
@@ -24,7 +11,7 @@ function filesOf(document) {
   return [
     { path: localPathOf(document), sizeBytes, route, blob: file },
     ...beside.map((kind) => ({
-      path: `${stemOf(document)}.${document[kind].key}.${kind}`,
+      path: `${localStemOf(document)}.${document[kind].key}.${kind}`,
       sizeBytes: document[kind].sizeBytes,
       route: `${route}/parts/${document[kind].key}`,
       blob: document[kind],

@@ -10,14 +10,5 @@ export async function queueList(
   const merging = mergeList(collection, items, known, () => device.ids.next());
   const { added, changed } = await paced(merging, pace);
   const rows = [...added, ...changed];
-  if (!rows.length) return;
-  const filePath = `lists/${device.ids.next()}.json`;
-  try {
-    await device.files.write(filePath, JSON.stringify(rows));
-    const route = `/admin/import/${collection}/rows`;
-    await saveList(collection, rows, { filePath, route, query: { filename } });
-  } catch (error) {
-    await device.files.remove(filePath);
-    throw error;
-  }
+  if (rows.length > 0) await saveList(collection, rows, filename);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { COLLECTIONS } from '../../../domain/collections.js';
+import { KINDS } from '../../../domain/collections.js';
 import { DEFAULT_VEHICLE } from '../../../domain/routing/vehicle.js';
 
 // A shape asks only for what its readers rely on, and lets other fields pass.
@@ -7,11 +7,20 @@ const { array, boolean, looseObject: object, number, record, string } = z;
 const strings = array(string());
 
 const edit = object({
-  collection: z.enum([...Object.keys(COLLECTIONS), 'lists']),
+  collection: z.enum(Object.keys(KINDS)),
   editId: number(),
   record: object({ id: string() }),
+  steps: array(z.enum(['upload', 'push'])),
   upload: object({ filePath: string() }).optional(),
 });
+
+/** In format 1, an edit's steps followed from its `upload`. */
+function withSteps({ upload: former, ...rest }) {
+  if (!former) return { ...rest, steps: ['push'] };
+  const { thenPush, ...request } = former;
+  const upload = { ...request, expects: rest.collection === 'lists' ? 'imported' : 'version' };
+  return { ...rest, upload, steps: thenPush ? ['upload', 'push'] : ['upload'] };
+}
 
 const session = object({
   // The user id in this account's keys. It stays when a restored server gives the user a new id.
@@ -68,7 +77,7 @@ export const STORED = {
     seenIncidentIds: { shape: strings, initial: [] },
   },
   queue: {
-    entry: { shape: array(edit) },
+    entry: { shape: array(edit), migrations: [(edits) => edits.map(withSteps)] },
     sender: { shape: object({ deviceId: string(), reservedUpTo: number() }) },
     unfinished: { shape: strings },
   },

@@ -1,10 +1,9 @@
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import { COLLECTIONS, mayWrite } from '../../../domain/collections.js';
+import { COLLECTIONS, KINDS, mayWrite } from '../../../domain/collections.js';
 import { Problem } from '../../../domain/Problem.js';
-import { authors } from '../../../domain/sync/wire.js';
 
-const NOT_THE_CALLERS = [
+const SET_BY_SYNC = [
   'syncState',
   'rejected',
   'uploadPath',
@@ -14,22 +13,17 @@ const NOT_THE_CALLERS = [
   'conflictOf',
   'wasDelete',
 ];
-const ENVELOPE = ['id', 'updatedAt', 'createdAt', 'deleted', 'conflictOf', 'wasDelete'];
 
-/** An edit gives way to the server's record once a pull has brought that. */
+/** An edit is shown in place of the server's record until a pull has brought its result. */
 export const isShown = (edit) => Boolean(edit) && !edit.receipt?.pulled;
 
 export const isUnsent = (edit) => !edit.receipt && !edit.rejected;
 
-export const onTheWire = ({ collection, editId, baseVersion, recovered, record }) => ({
-  ...COLLECTIONS[collection].schema.safeParse(record).data,
-  ...pick(record, ENVELOPE),
-  ...(recovered && authors.safeParse(record).data),
-  earlier: [...(record.earlier ?? []), record.version],
-  editId,
-  baseVersion,
-  recovered,
-});
+/** Whether `step`, 'upload' or 'push', is the next request that this edit needs. */
+export const awaits = (edit, step) => edit?.steps[0] === step && isUnsent(edit);
+
+/** The collection whose rows this edit's file changes, if there is one. */
+export const patchedBy = ({ collection, record }) => KINDS[collection].patches?.(record);
 
 function checked(collection, record) {
   const { data, error } = COLLECTIONS[collection].schema.safeParse(record);
@@ -47,6 +41,13 @@ function baseOf(known, earlier) {
   };
 }
 
+/** An edit takes over the file and the changed fields of the `waiting` one that it replaces. */
+function stepsOf(ownUpload, waiting) {
+  const upload = ownUpload ?? waiting?.upload;
+  if (!upload) return { steps: ['push'] };
+  return { steps: waiting ? ['upload', 'push'] : ['upload'], upload };
+}
+
 /**
  * The edit that lays `fields` over a record. `known` is the record without this device's edits,
  * and `earlier` the queued edit that this one replaces, where there are such.
@@ -57,7 +58,7 @@ export function makeEdit({ collection, fields, upload, known, earlier, user, now
   if (!before && fields.deleted) throw new Problem('not_found');
   const record = checked(collection, {
     ...(before ?? { createdBy: user.id, createdAt: now, version: 0 }),
-    ...omit(fields, NOT_THE_CALLERS),
+    ...omit(fields, SET_BY_SYNC),
     ...(before?.conflictOf && fields.conflictOf === null && { conflictOf: null }),
     deleted: Boolean(fields.deleted ?? before?.deleted),
     orgId: user.orgId,
@@ -65,12 +66,6 @@ export function makeEdit({ collection, fields, upload, known, earlier, user, now
     updatedBy: user.id,
     updatedByName: user.displayName,
   });
-  const follows = Boolean(earlier) && !earlier.receipt;
-  const file = upload ?? (follows && earlier.upload);
-  return {
-    collection,
-    record,
-    ...baseOf(known, earlier),
-    ...(file && { upload: { ...file, thenPush: follows } }),
-  };
+  const waiting = earlier?.receipt ? undefined : earlier;
+  return { collection, record, ...baseOf(known, earlier), ...stepsOf(upload, waiting) };
 }

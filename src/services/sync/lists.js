@@ -1,15 +1,15 @@
 import chunk from 'lodash/chunk.js';
 import difference from 'lodash/difference.js';
-import { sameContent } from '../../../domain/sync/content.js';
+import { lists, LISTS_FOLDER } from '../../../domain/kinds/lists.js';
 import { isoNow } from '../isoNow.js';
 import { createPacer } from '../pacing.js';
 import { isShown } from './edits.js';
-import { LISTS } from './queue.js';
 import { queuedFiles } from './queueEntries.js';
+import { uploadOf } from './uploads.js';
 
 const PART_ROWS = 1000;
 
-/** A line of a list remembers its result, which so keeps its identity until `known` changes. */
+/** The result is cached on the line, so that it stays the same object until `known` changes. */
 function layOver(known, line) {
   if (!line) return known;
   if (!line.record || line.known !== known) {
@@ -34,9 +34,9 @@ const withList = (table, lines) => ({
  */
 export function createLists({ device, vault, replica, queue }) {
   const linesOf = new Map();
-  const queued = () => [...queue.of(LISTS).values()];
+  const queued = () => [...queue.of('lists').values()];
 
-  async function keep(id, parts, fetchPart) {
+  async function loadLines(id, parts, fetchPart) {
     const pace = createPacer();
     const lines = new Map();
     for (let part = 0; part < parts; part++) {
@@ -47,11 +47,16 @@ export function createLists({ device, vault, replica, queue }) {
     linesOf.set(id, lines);
   }
 
+  function removeFiles(id, filePath) {
+    linesOf.delete(id);
+    return Promise.all([vault.remove(`lists/${id}`), device.files.remove(filePath)]);
+  }
+
   /** An app that ends between storing a list and queueing it leaves files that nothing names. */
   async function removeStrays() {
     const pathsIn = async (folder) =>
       (await device.files.list(folder)).map((name) => `${folder}/${name}`);
-    const paths = [...(await pathsIn('lists')), ...(await pathsIn('vault/lists'))];
+    const paths = [...(await pathsIn(LISTS_FOLDER)), ...(await pathsIn('vault/lists'))];
     if (!paths.length) return;
     const named = [
       ...(await queuedFiles(device.storage)).map(({ filePath }) => filePath),
@@ -65,23 +70,26 @@ export function createLists({ device, vault, replica, queue }) {
     async load() {
       await removeStrays();
       for (const { record } of queued()) {
-        await keep(record.id, record.parts, vault.read);
+        await loadLines(record.id, record.parts, vault.read);
       }
     },
 
-    async add(target, patches, upload) {
+    async add(target, patches, title) {
       const id = device.ids.next();
       const parts = chunk(patches, PART_ROWS);
       const updatedAt = isoNow(device.clock);
-      const record = { id, target, title: upload.query?.filename, parts: parts.length, updatedAt };
+      const record = { id, target, title, parts: parts.length, updatedAt };
+      const { filePath } = lists.upload(record);
       try {
-        await keep(id, parts.length, (name, part) =>
+        await device.files.write(filePath, JSON.stringify(patches));
+        const upload = await uploadOf(device.files, 'lists', record);
+        await loadLines(id, parts.length, (name, part) =>
           vault.write(name, parts[part]).then(() => parts[part]),
         );
-        await queue.add([{ collection: LISTS, editId: queue.nextEditId(), record, upload }]);
+        const editId = queue.nextEditId();
+        await queue.add([{ collection: 'lists', editId, record, steps: ['upload'], upload }]);
       } catch (error) {
-        linesOf.delete(id);
-        await vault.remove(`lists/${id}`);
+        await removeFiles(id, filePath);
         throw error;
       }
     },
@@ -93,25 +101,9 @@ export function createLists({ device, vault, replica, queue }) {
         .flatMap((list) => linesOf.get(list.record.id) ?? [])
         .reduce(withList, replica.tables[collection]),
 
-    /** Moves the edits that were made on a list's rows onto the versions that those rows were given. */
-    rebaseFollowers() {
-      const imported = ({ collection, record }) => replica.tables[collection].get(record.id);
-      const isAsListed = (edit) =>
-        imported(edit) && sameContent(edit.collection, imported(edit), edit.listed);
-      const followers = queue.all().filter((edit) => edit.listed && isAsListed(edit));
-      return queue.amend(followers, (edit) => ({
-        baseVersion: imported(edit).version,
-        listed: undefined,
-      }));
-    },
-
     async removeFilesOf(edits) {
-      for (const { record, upload } of edits.filter((edit) => edit.collection === LISTS)) {
-        linesOf.delete(record.id);
-        await Promise.all([
-          vault.remove(`lists/${record.id}`),
-          device.files.remove(upload.filePath),
-        ]);
+      for (const { collection, record, upload } of edits) {
+        if (collection === 'lists') await removeFiles(record.id, upload.filePath);
       }
     },
   };

@@ -1,21 +1,20 @@
 import mapValues from 'lodash/mapValues.js';
 import pLimit from 'p-limit';
-import { COLLECTIONS } from '../../../domain/collections.js';
+import { KINDS } from '../../../domain/collections.js';
+import { patchedBy } from './edits.js';
 import { createQueueEntries } from './queueEntries.js';
 
-/** Imported lists wait in the queue as if they were a collection. */
-export const LISTS = 'lists';
-
-const byCollection = () => mapValues({ [LISTS]: {}, ...COLLECTIONS }, () => new Map());
-const shownIn = (edit) => (edit.collection === LISTS ? edit.record.target : edit.collection);
+const byCollection = () => mapValues(KINDS, () => new Map());
+const shownIn = (edit) => patchedBy(edit) ?? edit.collection;
 const storable = ({ entry, receipt, ...edit }) => edit;
 
 /**
- * The latest unsettled edit of each record. An edit is `{ collection, editId, baseVersion,
- * record, upload?, listed?, recovered?, rejected? }`. In memory it also has its `entry` on the disk and,
- * once the server has taken it, a `receipt`. `onChange` hears of each change, with the collections to show again.
+ * The latest edit of each record, until the server's version of it is on the device. An edit is
+ * `{ collection, editId, record, steps, baseVersion?, upload?, listed?, recovered?, rejected? }`.
+ * In memory it also has its `entry` on the disk and, once the server has taken it, a `receipt`.
+ * `onChange` hears the collections that look different now, and `onDrop` the edits that have left.
  */
-export function createQueue({ device, log, ownerId }, onChange) {
+export function createQueue({ device, log, ownerId, onChange, onDrop }) {
   const disk = createQueueEntries(device, ownerId, log);
   const inOrder = pLimit(1);
   const stored = byCollection();
@@ -38,7 +37,7 @@ export function createQueue({ device, log, ownerId }, onChange) {
   }
 
   // Oldest first, so that an edit is never removed while one that it replaced is still stored.
-  const tidy = () =>
+  const rewriteOutdated = () =>
     inOrder(async () => {
       for (const entry of [...outdated].sort()) {
         const kept = stillQueued(entries.get(entry) ?? []).filter((edit) => edit.entry === entry);
@@ -73,7 +72,7 @@ export function createQueue({ device, log, ownerId }, onChange) {
     dropDamaged() {
       damaged.splice(0).forEach((entry) => outdated.add(entry));
       onChange([]);
-      return tidy();
+      return rewriteOutdated();
     },
 
     /** Shows the edits at once, and takes them back if they cannot be stored. */
@@ -91,7 +90,7 @@ export function createQueue({ device, log, ownerId }, onChange) {
         throw failure;
       }
       onChange([]);
-      tidy();
+      rewriteOutdated();
     },
 
     /** Notes the server's answers, in memory only: after a restart the edits are sent again. */
@@ -108,16 +107,17 @@ export function createQueue({ device, log, ownerId }, onChange) {
         outdated.add(edit.entry);
       }
       announce(edits);
-      return tidy();
+      return rewriteOutdated();
     },
 
-    drop(edits) {
+    async drop(edits) {
       for (const edit of stillQueued(edits)) {
         stored[edit.collection].delete(edit.record.id);
         outdated.add(edit.entry);
       }
       announce(edits);
-      return tidy();
+      await rewriteOutdated();
+      await onDrop(edits);
     },
   };
 }

@@ -1,45 +1,41 @@
 import { COLLECTION_NAMES, COLLECTIONS, mayWrite } from '../../../domain/collections.js';
+import { uploadOf } from './uploads.js';
 
 /**
- * Queues again what the server lost when it was restored from a backup that ends at `keptVersion`:
- * every later record that this account may write. `restored` holds what the server has now.
+ * Gives the function that queues again what the server lost when it was restored from a backup that
+ * ends at `keptVersion`: every later record that this account may write, with its file if that was
+ * lost too. `restored` holds the tables that the server has now.
  */
-export async function requeueLostWork(
-  { replica, queue, session, uploadOf },
-  restored,
-  keptVersion,
-) {
-  function withFile(edit, record) {
-    const theirs = restored[edit.collection].get(record.id);
-    const fileIsKept =
-      theirs && (theirs.remoteKey === record.remoteKey || theirs.version > keptVersion);
-    if (!COLLECTIONS[edit.collection].upload || fileIsKept || edit.upload) return edit;
-    const upload = !record.deleted && !record.conflictOf && uploadOf(record);
-    return upload
-      ? {
-          ...edit,
-          recovered: undefined,
-          upload: { ...upload, sizeBytes: record.sizeBytes, thenPush: true },
-        }
-      : edit;
-  }
+export function createRecovery({ files, replica, queue, getUser }) {
+  return async function requeueLostWork(restored, keptVersion) {
+    async function lostUploadOf(collection, record) {
+      if (!COLLECTIONS[collection].upload || record.deleted || record.conflictOf) return null;
+      const theirs = restored[collection].get(record.id);
+      if (theirs?.remoteKey === record.remoteKey || theirs?.version > keptVersion) return null;
+      const upload = await uploadOf(files, collection, record);
+      return upload.sizeBytes === record.sizeBytes ? upload : null;
+    }
 
-  function editsFor(collection, record) {
-    const waiting = queue.get(collection, record.id);
-    const recovered = { collection, record, baseVersion: record.version, recovered: true };
-    const edit = withFile(waiting ?? recovered, record);
-    return edit === waiting ? [] : { ...edit, editId: queue.nextEditId() };
-  }
+    function editsFor({ collection, record, upload }) {
+      const waiting = queue.get(collection, record.id);
+      const edit = waiting ?? { collection, record, baseVersion: record.version };
+      const again = (fields) => ({ ...edit, ...fields, editId: queue.nextEditId() });
+      if (upload && !edit.upload) {
+        return again({ steps: ['upload', 'push'], upload, recovered: undefined });
+      }
+      return waiting ? [] : again({ steps: ['push'], recovered: true });
+    }
 
-  await queue.idle();
-  await queue.drop(queue.all().filter((edit) => edit.receipt?.pulled));
-  queue.acknowledge(queue.all(), () => undefined);
-  const { user } = session.getState();
-  const edits = COLLECTION_NAMES.filter((name) => mayWrite(user, name)).flatMap((name) =>
-    replica.tables[name]
-      .rows()
-      .filter((record) => record.version > keptVersion)
-      .flatMap((record) => editsFor(name, record)),
-  );
-  await queue.add(edits);
+    const lost = [];
+    for (const collection of COLLECTION_NAMES.filter((name) => mayWrite(getUser(), name))) {
+      const rows = replica.tables[collection].rows();
+      for (const record of rows.filter(({ version }) => version > keptVersion)) {
+        lost.push({ collection, record, upload: await lostUploadOf(collection, record) });
+      }
+    }
+    await queue.idle();
+    await queue.drop(queue.all().filter((edit) => edit.receipt?.pulled));
+    queue.acknowledge(queue.all(), () => undefined);
+    await queue.add(lost.flatMap(editsFor));
+  };
 }

@@ -1,51 +1,62 @@
+import { KINDS } from '../../../domain/collections.js';
 import { Problem } from '../../../domain/Problem.js';
-import { isUnsent } from './edits.js';
+import { awaits } from './edits.js';
 import { isRefusal } from './push.js';
-import { LISTS } from './queue.js';
 
-async function upload({ api, device, queue, onUpload }, edit) {
-  const { filePath, route, query, sizeBytes } = edit.upload;
-  const { id } = edit.record;
-  const sizeNow = await device.files.size(filePath);
-  if (sizeNow === null) throw new Problem('file_missing');
-  if (sizeNow !== sizeBytes) throw new Problem('file_damaged');
-  onUpload(id, 0);
-  const onProgress = (sentBytes) => onUpload(id, sentBytes / sizeBytes);
-  const expects = edit.collection === LISTS ? 'imported' : 'version';
-  const { version } = await api.upload(route, filePath, { query, onProgress, expects });
-  const receipt = { status: 'applied', version };
-
-  await queue.idle();
-  const latest = queue.get(edit.collection, id);
-  if (latest?.upload?.filePath !== filePath) return;
-  if (!latest.upload.thenPush) return queue.acknowledge([latest], () => receipt);
-  await queue.amend([latest], () => ({ upload: undefined, baseVersion: version }));
+/** The request that sends a record's file, with the size that the file has on this device. */
+export async function uploadOf(files, collection, record) {
+  const upload = KINDS[collection].upload(record);
+  return { ...upload, sizeBytes: await files.size(upload.filePath) };
 }
 
-/** Sends the waiting files one by one, and calls `afterEach` so that their records can follow. */
-export async function uploadFiles(context, afterEach) {
-  const { queue, onUpload } = context;
-  let fault;
-  for (const waiting of queue.all().filter((edit) => edit.upload && isUnsent(edit))) {
-    const [edit] = queue.stillQueued([waiting]);
-    if (!edit) continue;
-    try {
-      await upload(context, edit);
-      afterEach();
-    } catch (error) {
-      if (isRefusal(error) || ['file_missing', 'file_damaged'].includes(error.code)) {
-        await queue.amend([edit], () => ({
-          rejected: { code: error.code, details: error.details },
-        }));
-        afterEach();
-      } else if (error.status === 500) {
-        fault = error;
-      } else {
-        throw error;
-      }
-    } finally {
-      onUpload(edit.record.id, undefined);
-    }
+/**
+ * Gives the function that sends the waiting files one by one, and calls its `afterEach` so that
+ * their records can follow. `onProgress(id, fraction)` gets no fraction once an upload has ended.
+ */
+export function createUploader({ api, files, queue, onProgress }) {
+  async function send({ collection, record: { id }, upload }) {
+    const { filePath, route, query, expects, sizeBytes } = upload;
+    const sizeNow = await files.size(filePath);
+    if (sizeNow === null) throw new Problem('file_missing');
+    if (sizeNow !== sizeBytes) throw new Problem('file_damaged');
+    onProgress(id, 0);
+    const { version } = await api.upload(route, filePath, {
+      query,
+      expects,
+      onProgress: (sentBytes) => onProgress(id, sentBytes / sizeBytes),
+    });
+
+    // The record may have been edited again, or given another file, while this one was sent.
+    await queue.idle();
+    const latest = queue.get(collection, id);
+    if (latest?.upload?.filePath !== filePath) return;
+    const steps = latest.steps.slice(1);
+    if (steps.length === 0) queue.acknowledge([latest], () => ({ status: 'applied', version }));
+    else await queue.amend([latest], () => ({ steps, upload: undefined, baseVersion: version }));
   }
-  if (fault) throw fault;
+
+  return async function uploadFiles(afterEach) {
+    let fault;
+    for (const waiting of queue.all().filter((edit) => awaits(edit, 'upload'))) {
+      const [edit] = queue.stillQueued([waiting]);
+      if (!edit) continue;
+      try {
+        await send(edit);
+        afterEach();
+      } catch (error) {
+        const { code, details, status } = error;
+        if (isRefusal(error) || ['file_missing', 'file_damaged'].includes(code)) {
+          await queue.amend([edit], () => ({ rejected: { code, details } }));
+          afterEach();
+        } else if (status === 500) {
+          fault = error;
+        } else {
+          throw error;
+        }
+      } finally {
+        onProgress(edit.record.id);
+      }
+    }
+    if (fault) throw fault;
+  };
 }

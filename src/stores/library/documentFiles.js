@@ -1,14 +1,9 @@
 import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
 import throttle from 'lodash/throttle.js';
+import { LIBRARY_FOLDER, localPathOf } from '../../../domain/kinds/library.js';
 import { MB } from '../../../domain/units.js';
-import {
-  copyOf,
-  itemOf,
-  LIBRARY_FOLDER,
-  localPathOf,
-  uploadOf,
-} from '../../services/library/pieces.js';
+import { copyOf, itemOf } from '../../services/library/pieces.js';
 import { every, untilAborted } from '../../services/lifetime.js';
 import { itemIdOf } from '../../services/offline/fileIndex.js';
 import { coalesce } from '../../services/pacing.js';
@@ -22,7 +17,7 @@ const PUBLISH_MS = 200;
 export const UNDO_MS = 10 * 60_000;
 
 /** Keeps every document, with its text and previews, on this device. */
-export function createDocumentFiles({ device, log, signal, keeper, records, sync }) {
+export function createDocumentFiles({ device, log, signal, keeper, records }) {
   const publishSoon = throttle(publish, PUBLISH_MS);
   const importing = new Set();
   let queuedIds;
@@ -107,11 +102,6 @@ export function createDocumentFiles({ device, log, signal, keeper, records, sync
     readQueuedIds();
   }
 
-  sync.actions.uploadAgainWith((document) => {
-    const lacking =
-      store.getState().scanned && library.sizeOf(localPathOf(document)) !== document.sizeBytes;
-    return lacking ? null : uploadOf(document);
-  });
   untilAborted(
     signal,
     every(UNDO_MS, library.update),

@@ -6,7 +6,6 @@ import { titleOf, UNREAD } from '../../../domain/library/newDocument.js';
 import { parentOf } from '../../../domain/library/paths.js';
 import { isoNow } from '../../services/isoNow.js';
 import { judgePicked } from '../../services/library/judgePicked.js';
-import { uploadOf } from '../../services/library/pieces.js';
 import { createStore } from '../store.js';
 
 /** An admin's changes to the library. Those of several records resolve to their undo. */
@@ -42,7 +41,7 @@ export function createLibraryEdits({ device, records, documentFiles }) {
       remoteKey: null,
     };
     const document = { id, title, folder, ...unsent, ...UNREAD };
-    const queue = () => saveWithFile('documents', document, uploadOf(document));
+    const queue = () => saveWithFile('documents', document);
     return documentFiles.actions.adopt(document, picked, queue);
   }
 

@@ -5,7 +5,7 @@ import times from 'lodash/times.js';
 import { saveRecords } from '../../../backend/src/services/records.js';
 import { until } from '../../../backend/test/support/index.js';
 import { intercept, openApp, when } from '../support/index.mjs';
-import { FIRE, HYDRANT, importPlan, startStation, uploadOf, valuesOf } from './support.mjs';
+import { FIRE, HYDRANT, importPlan, startStation, valuesOf } from './support.mjs';
 
 const { backend, open } = await startStation();
 const records = (app) => app.records.getState();
@@ -138,7 +138,6 @@ test('after a restore a device returns its acknowledged and its waiting work, fi
     { id: contested.id, title: 'After the restore' },
   ]);
   await app.restart();
-  app.sync.actions.uploadAgainWith(uploadOf);
   for (const each of [app, member]) {
     each.device.network.setConnected(true);
     await each.syncNow();

@@ -1,5 +1,7 @@
 import { after } from 'node:test';
 import { makeOrganization, startBackend } from '../../../backend/test/support/index.js';
+import { localPathOf } from '../../../domain/kinds/library.js';
+import { MIME } from '../../../domain/library/fileTypes.js';
 import { openApp } from '../support/index.mjs';
 
 export const FIRE = { title: 'Warehouse fire', lat: 48.1, lon: 7.8 };
@@ -18,18 +20,13 @@ export async function startStation() {
 
 export const valuesOf = (records, field = 'title') => records.map((record) => record[field]).sort();
 
-export const uploadOf = ({ id, title }) => ({
-  filePath: `plans/${id}.geojson`,
-  route: '/admin/documents',
-  query: { id, filename: `${title}.geojson` },
-});
-
 export async function importPlan(
   app,
   title,
   content = '{"type":"Point","coordinates":[7.8,48.1]}',
 ) {
-  const fields = { id: app.device.ids.next(), title };
-  await app.device.files.write(uploadOf(fields).filePath, content);
-  return app.records.actions.saveWithFile('documents', fields, uploadOf(fields));
+  const [id, fileId] = [app.device.ids.next(), app.device.ids.next()];
+  const fields = { id, fileId, title, mime: MIME.geojson, sizeBytes: content.length };
+  await app.device.files.write(localPathOf(fields), content);
+  return app.records.actions.saveWithFile('documents', fields);
 }

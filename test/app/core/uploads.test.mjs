@@ -7,16 +7,7 @@ import { FIRE, HYDRANT, importPlan, startStation, valuesOf } from './support.mjs
 const { open } = await startStation();
 const records = (app) => app.records.getState();
 
-async function importList(app, rows) {
-  const filePath = `lists/${randomUUID()}.json`;
-  await app.device.files.write(filePath, JSON.stringify(rows));
-  const upload = {
-    filePath,
-    route: '/admin/import/hydrants/rows',
-    query: { filename: 'north.csv' },
-  };
-  await app.records.actions.saveList('hydrants', rows, upload);
-}
+const importList = (app, rows) => app.records.actions.saveList('hydrants', rows, 'north.csv');
 const listFiles = (app) =>
   [...app.device.files.entries.keys()].filter((path) => path.includes('lists/'));
 

@@ -1,12 +1,9 @@
-import memoize from 'lodash/memoize.js';
+import { oncePerRecord } from '../../../domain/situation/oncePerRecord.js';
 import { isShown } from './edits.js';
 
-/** Remembers `make(record)` for as long as the record lives, so that the result keeps its identity. */
-const remembered = (make) => Object.assign(memoize(make), { cache: new WeakMap() });
-
-const asCopy = remembered((record) => ({ ...record, syncState: 'conflict' }));
-const asLocal = remembered((record) => ({ ...record, syncState: 'local' }));
-const withMarks = remembered(({ record, upload, rejected, receipt }) => ({
+const asCopy = oncePerRecord((record) => ({ ...record, syncState: 'conflict' }));
+const asLocal = oncePerRecord((record) => ({ ...record, syncState: 'local' }));
+const withMarks = oncePerRecord(({ record, upload, rejected, receipt }) => ({
   ...(receipt ? record : asLocal(record)),
   ...(upload && { uploadPath: upload.filePath }),
   ...(rejected && { rejected }),
@@ -20,7 +17,7 @@ export function shownRecord(known, edit) {
 }
 
 /** A table under its queued `edits`, split into live records, conflict copies and deleted ones. */
-export function overlay(table, edits) {
+export function shownRecords(table, edits) {
   const view = { live: [], copies: [], deleted: [] };
   const place = (record) => {
     if (!record.conflictOf) (record.deleted ? view.deleted : view.live).push(record);
@@ -34,7 +31,7 @@ export function overlay(table, edits) {
   return view;
 }
 
-export const asConflict = remembered((record, collection) => ({
+export const asConflict = oncePerRecord((record, collection) => ({
   collection,
   ...record,
   syncState: 'conflict',
