@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { writePbf } from '../../dev/town/writePbf.mjs';
 import { logOf } from '../../domain/situation/log.js';
 import { circleAround, geometryFor } from '../../domain/situation/shapes.js';
 import { drawRoads } from '../../test/support/roads.mjs';
 import { jobsDone, makeOrganization, startBackend } from './support/index.js';
+import { pageTextsOf } from './support/pageTexts.js';
 
 const osm = drawRoads('A   B\n\n\nD   C', {
   AB: { name: 'Mill Street' },
@@ -69,13 +69,7 @@ async function reportText(id, query = '') {
   const { status, headers, body } = await member.get(`/incidents/${id}/report${query}`);
   assert.equal(status, 200);
   assert.equal(new Headers(headers).get('content-type'), 'application/pdf');
-  const pdf = await getDocument({ data: new Uint8Array(body) }).promise;
-  const pages = [];
-  for (let page = 1; page <= pdf.numPages; page += 1) {
-    const { items } = await (await pdf.getPage(page)).getTextContent();
-    pages.push(items.map(({ str }) => str).join(' '));
-  }
-  return pages.join(' ').replace(/\s+/g, ' ');
+  return (await pageTextsOf(body)).join(' ').replace(/\s+/g, ' ');
 }
 
 const assertHolds = (text, phrases) =>
