@@ -13,6 +13,7 @@ const TRANSFORMED = [
   'flatqueue',
   'geokdbush',
   'kdbush',
+  'memoize-one',
   'supercluster',
   'tinyqueue',
 ];
