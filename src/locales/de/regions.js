@@ -107,7 +107,6 @@ export default {
     },
   },
   errors: {
-    no_map_token: 'Diese Version von Cordon hat kein Mapbox-Token und kann keine Karten laden.',
     region_no_room:
       'Zu wenig Speicher: Der Download braucht {{neededMb, number}} MB, frei sind {{freeMb, number}} MB.',
     pack_limit:

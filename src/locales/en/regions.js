@@ -105,7 +105,6 @@ export default {
     },
   },
   errors: {
-    no_map_token: 'This build of Cordon has no Mapbox token, so it cannot download maps.',
     region_no_room:
       'Not enough storage: the download needs {{neededMb, number}} MB, and {{freeMb, number}} MB are free.',
     pack_limit:

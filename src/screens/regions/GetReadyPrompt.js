@@ -13,12 +13,7 @@ import {
   Touchable,
   widths,
 } from '../../components/index.js';
-import {
-  useDevice,
-  useReadyPrompt,
-  useReadyPromptActions,
-  useRegions,
-} from '../../context/stores.js';
+import { useReadyPrompt, useReadyPromptActions, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useReadiness } from './useReadiness.js';
 
@@ -28,7 +23,6 @@ const DONE_SHOWS_MS = 4000;
 export function GetReadyPrompt() {
   const { t, format } = useText();
   const navigation = useNavigation();
-  const { mapStyles } = useDevice().config;
   const loaded = useRegions((regions) => regions.loaded);
   const { maps, online, loading, lacking, missingBytes, getReady } = useReadiness();
   const { answer } = useReadyPrompt();
@@ -44,8 +38,7 @@ export function GetReadyPrompt() {
     return () => clearTimeout(timer);
   }, [done, setAnswer]);
 
-  if (!mapStyles || !loaded || !online || answer === 'dismissed' || !(offer || accepted))
-    return null;
+  if (!loaded || !online || answer === 'dismissed' || !(offer || accepted)) return null;
 
   function accept() {
     setAnswer('accepted');

@@ -40,11 +40,9 @@ function useStorageLine(usedBytes) {
 
 function Heading() {
   const { t } = useText();
-  const { mapStyles } = useDevice().config;
   const online = useConnection((connection) => connection.online);
   return (
     <View style={styles.heading}>
-      {!mapStyles && <Notice message={t('errors.no_map_token')} />}
       {!online && <Notice icon="cloud-offline" message={t('regions.offline')} />}
       <ReadyCard />
     </View>

@@ -26,12 +26,12 @@ const ACCOUNT = { username: 'chief', password: 'a long password' };
 const PATIENCE_MS = 20_000;
 
 /** A signed-in device of an organization with three regions, of which the first two overlap. */
-export async function openScene(t, config) {
+export async function openScene(t) {
   const backend = createMemoryBackend();
   const { organization } = backend.addOrganization({ name: 'Brigade', admin: ACCOUNT });
   backend.save(organization.id, 'regions', [CENTER, RIVER, NORTH]);
 
-  const device = createFakeDevice({ config });
+  const device = createFakeDevice();
   let connected = true;
   Object.assign(device.network, {
     fetch: (...request) =>

@@ -61,8 +61,8 @@ export const settled = (app, present) =>
   );
 
 /** A signed-in device that holds the regions `regionIds`. */
-export async function openDevice(t, as, regionIds = [], device) {
-  const app = await openApp(t, { backend, as, device });
+export async function openDevice(t, as, regionIds = []) {
+  const app = await openApp(t, { backend, as });
   for (const id of regionIds) await app.regions.actions.download(id);
   if (regionIds.length > 0) await settled(app, regionIds.length);
   return app;
