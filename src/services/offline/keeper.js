@@ -33,6 +33,7 @@ function keepKind(needs, kind) {
   const awaitingRetry = new Set();
   const retryTimer = createRetryTimer(fetchMissing, LONGEST_RETRY_WAIT_MS);
   let items = new Map();
+  let pendingIds = new Set();
   let scanned = false;
   let scanError;
 
@@ -92,7 +93,7 @@ function keepKind(needs, kind) {
         await fetchFile(id, run);
       }
     } catch (error) {
-      // Mapbox's errors have no codes, so a full disk is found by looking.
+      // Mapbox's errors have no codes, so only the free storage shows that the disk is full.
       const cause = (await checkRoom(item).catch((lack) => lack)) ?? error;
       if (!control.signal.aborted && isOnline()) noteFailure(run.file.path, cause);
     }
@@ -109,10 +110,11 @@ function keepKind(needs, kind) {
   }
 
   function startDue() {
-    for (const id of items.keys()) {
+    for (const id of pendingIds) {
       if (!scanned || running.size >= source.atOnce) break;
       const file = nextFileOf(id);
-      if (file && !awaitingRetry.has(file.path)) start(id);
+      if (!file) pendingIds.delete(id);
+      else if (!awaitingRetry.has(file.path)) start(id);
     }
     report();
   }
@@ -139,6 +141,7 @@ function keepKind(needs, kind) {
   function readWanted() {
     const wanted = signal.aborted ? null : kind.wanted();
     items = new Map(wanted?.map((item) => [item.id, item]));
+    pendingIds = new Set(items.keys());
     running.forEach((run, id) => nextFileOf(id)?.path === run.file?.path || run.control.abort());
     return Boolean(wanted);
   }
