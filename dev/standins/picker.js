@@ -5,7 +5,7 @@ const toPicked = (file) => ({
   sizeBytes: file.size,
   read: (range) => bytesOf(file, range),
   // A copy, since a browser's File only points at the original.
-  keep: async (path) => files.write(path, await bytesOf(file)),
+  moveTo: async (path) => files.write(path, await bytesOf(file)),
   discard: async () => {},
 });
 

@@ -9,7 +9,7 @@ function toPicked({ name, uri }) {
     name,
     sizeBytes: copy().size,
     read: (range) => readBytes(copy(), range),
-    keep: (path) => moveInto(copy(), path),
+    moveTo: (path) => moveInto(copy(), path),
     async discard() {
       if (copy().exists) copy().delete();
     },

@@ -10,7 +10,7 @@ export function createFakePicker(files) {
       name,
       sizeBytes: sizeBytes ?? bytes.length,
       read: async (range) => sliceOf(bytes, range),
-      keep: (path) => files.write(path, bytes),
+      moveTo: (path) => files.write(path, bytes),
       discard: async () => void discarded.push(name),
     };
   };

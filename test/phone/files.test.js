@@ -91,7 +91,7 @@ test('picked files are measured, and leave the cache when kept or discarded', as
   expect([kept.name, kept.sizeBytes, doubleTap]).toEqual(['a.csv', 7, []]);
   expect(await kept.read({ length: 3 })).toHaveLength(3);
 
-  await kept.keep('imports/a');
+  await kept.moveTo('imports/a');
   await Promise.all([kept.discard(), dropped.discard()]);
   expect([await files.readText('imports/a'), Paths.cache.list()]).toEqual(['lat,lon', []]);
 

@@ -17,7 +17,7 @@ export function useListImport() {
         judgeSize(file.sizeBytes);
         const head = await file.read({ offset: 0, length: HEAD_BYTES });
         judgeListFile({ name: file.name, sizeBytes: file.sizeBytes, head });
-        await file.keep(path);
+        await file.moveTo(path);
       } catch (error) {
         await file.discard();
         throw error;

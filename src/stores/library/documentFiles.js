@@ -84,7 +84,7 @@ export function createDocumentFiles({ device, log, signal, keeper, records }) {
       const path = localPathOf(document);
       importing.add(document.id);
       try {
-        await picked.keep(path);
+        await picked.moveTo(path);
         await library.measure(path);
         return await save();
       } catch (error) {

@@ -19,7 +19,7 @@ export function createMapUploadStore({ api, device, log }) {
       try {
         checkMapFile(sizeBytes, await picked.read({ offset: 0, length: SIGNATURE_END }));
         onProgress(0);
-        await picked.keep(PATH);
+        await picked.moveTo(PATH);
         await api.upload('/admin/map-data', PATH, {
           query: { filename: name },
           signal: cancelling.signal,

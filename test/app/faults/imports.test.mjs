@@ -21,7 +21,7 @@ const IMPORTS = {
   async objects(app, name) {
     const params = { collection: 'objects', path: `${SCRATCH}/list`, filename: 'list.csv' };
     const list = createListImport(app.session.getState().account, params);
-    await (await pick(app, 'list.csv', `name,lat,lon\n${name},50.1,8.1`)).keep(params.path);
+    await (await pick(app, 'list.csv', `name,lat,lon\n${name},50.1,8.1`)).moveTo(params.path);
     list.actions.start();
     await when(list, ({ progress }) => progress === null);
     await list.actions.commit();
