@@ -2,12 +2,15 @@ import deburr from 'lodash/deburr.js';
 
 const ASCII = /^[ -~]*$/;
 
+/** Printable ASCII can skip Unicode normalization, which is slow. */
+export const isAscii = (text) => ASCII.test(text);
+
 /**
  * Text in lower case and without accents, for comparing. Stored address indexes are spelled this
  * way, so a change here needs a new version of their format.
  */
 export const foldText = (text) =>
-  (ASCII.test(text) ? text : deburr(text.normalize('NFKD'))).toLowerCase();
+  (isAscii(text) ? text : deburr(text.normalize('NFKD'))).toLowerCase();
 
 /** In folded text, makes "loeschen" equal to "löschen", which has become "loschen". */
 export const mergeUmlautSpellings = (folded) => folded.replace(/([aou])e/g, '$1');

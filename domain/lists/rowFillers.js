@@ -1,11 +1,12 @@
 import memoize from 'lodash/memoize.js';
 import { id as idSchema, storable } from '../schemas/fields.js';
 import { PLACE_LIMITS } from '../schemas/places.js';
+import { isAscii } from '../text.js';
 import { ADDRESS_PARTS } from './fields.js';
 import { readFlow } from './numbers.js';
 import { meaningOf } from './words.js';
 
-const readText = (cell = '') => storable(cell).trim();
+const readText = (cell = '') => (isAscii(cell) ? cell : storable(cell)).trim();
 
 /** Lists repeat a few values many times, so each different cell is read once. */
 const readOnce = (read) =>

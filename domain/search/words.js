@@ -1,4 +1,4 @@
-import { foldText } from '../text.js';
+import { foldText, isAscii } from '../text.js';
 
 const UMLAUTS = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 const SHORT_FORMS = new Map(
@@ -41,9 +41,11 @@ function writeOut(word, index, words) {
  */
 export function spellingsOf(text) {
   const spellings = [wordsOf(text)];
-  const lower = text.normalize().toLowerCase();
-  const doubled = lower.replace(/[äöüøå]/g, (letter) => UMLAUTS[letter]);
-  if (doubled !== lower) spellings.push(wordsOf(doubled));
+  if (!isAscii(text)) {
+    const lower = text.normalize().toLowerCase();
+    const doubled = lower.replace(/[äöüøå]/g, (letter) => UMLAUTS[letter]);
+    if (doubled !== lower) spellings.push(wordsOf(doubled));
+  }
   for (const words of spellings.slice()) {
     const long = words.map(writeOut);
     if (long.some((word, index) => word !== words[index])) spellings.push(long);
