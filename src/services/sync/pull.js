@@ -40,13 +40,13 @@ export function createPuller({ api, log, replica, queue, onChange, onRestore }) 
     onChange(Object.keys(tables));
   }
 
-  async function replaceDamaged(signal, seen) {
+  async function fetchAllAgain(signal, seen) {
     const held = Math.max(
       seen,
       ...Object.values(replica.tables).map((table) => newest(table.rows())),
     );
     await startOver(signal, await fetchPage(signal, null, held), held);
-    log.info('damaged records were fetched again');
+    log.info('all records were fetched again');
   }
 
   async function fetchChanges(signal, seen) {
@@ -88,7 +88,7 @@ export function createPuller({ api, log, replica, queue, onChange, onRestore }) 
     async pull(signal) {
       const acknowledged = queue.all().filter((edit) => edit.receipt);
       const seen = newest(acknowledged.map((edit) => edit.receipt));
-      await (replica.damaged ? replaceDamaged : fetchChanges)(signal, seen);
+      await (replica.damaged || replica.lacksKinds ? fetchAllAgain : fetchChanges)(signal, seen);
       queue.acknowledge(acknowledged, ({ receipt }) => receipt && { ...receipt, pulled: true });
     },
 

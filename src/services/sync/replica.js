@@ -30,6 +30,8 @@ export function createReplica({ device, vault, signal }) {
     whole: false,
     /** A file was lost. What is left serves until everything has been fetched again. */
     damaged: false,
+    /** An older version stored the records, and passed over the kinds that it did not know. */
+    lacksKinds: false,
 
     /** Each collection is shown as soon as it is read, so the map never waits for old incidents. */
     async load(onLoaded) {
@@ -37,8 +39,8 @@ export function createReplica({ device, vault, signal }) {
       const names = Object.keys(replica.tables);
       const seals = manifest?.seals ?? {};
       if (manifest) {
-        const damaged = difference(names, Object.keys(seals)).length > 0;
-        Object.assign(replica, { cursor: manifest.cursor, whole: manifest.whole, damaged });
+        const lacksKinds = difference(names, Object.keys(seals)).length > 0;
+        Object.assign(replica, { cursor: manifest.cursor, whole: manifest.whole, lacksKinds });
       }
       for (const name of names) {
         if (!(await shardFiles.readInto(replica.tables[name], seals[name] ?? [])))
@@ -57,7 +59,7 @@ export function createReplica({ device, vault, signal }) {
     replace(tables, cursor) {
       changed = true;
       Object.assign(replica.tables, tables);
-      Object.assign(replica, { cursor, whole: true, damaged: false });
+      Object.assign(replica, { cursor, whole: true, damaged: false, lacksKinds: false });
     },
 
     store: coalesce(async () => {

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import difference from 'lodash/difference.js';
+import omit from 'lodash/omit.js';
 import times from 'lodash/times.js';
 import { saveRecords } from '../../../backend/src/services/records.js';
 import { until } from '../../../backend/test/support/index.js';
+import { createVault } from '../../../src/services/storage/vault.js';
 import { intercept, openApp, when } from '../support/index.mjs';
 import { FIRE, HYDRANT, importPlan, startStation, valuesOf } from './support.mjs';
 
@@ -55,6 +57,22 @@ test('whichever file is cut short, nothing shows as complete until it has been f
     const { complete, hydrants, incidents } = records(app);
     assert.deepEqual([complete, hydrants.length, incidents.length], [true, 600, 1], path);
   }
+});
+
+test('an update that adds a kind leaves the device ready offline, and then fetches that kind', async (t) => {
+  const { app, org } = await open(t, 'member');
+  await addHydrants(org, 3);
+  await app.syncNow();
+  app.device.network.setConnected(false);
+  app.stop();
+  const vault = createVault(app.device, { error: assert.fail });
+  await vault.write('records', omit(await vault.read('records'), 'seals.hydrants'));
+
+  await app.restart();
+  assert.deepEqual([records(app).hydrants, records(app).complete], [[], true]);
+  app.device.network.setConnected(true);
+  await app.syncNow();
+  assert.equal(records(app).hydrants.length, 3);
 });
 
 test('a first sync that is cut goes on from its last page after a restart', async (t) => {
