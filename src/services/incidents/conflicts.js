@@ -1,11 +1,27 @@
 import mapValues from 'lodash/mapValues.js';
-import { COLLECTIONS } from '../../../domain/collections.js';
+import { COLLECTIONS, nameOf } from '../../../domain/collections.js';
 
 /** The two sides of a conflict: the record in use, and the copy as its author left it. */
 export const sidesOf = (copy, current) => [
   current ?? { ...copy, id: copy.conflictOf, deleted: true },
   { ...copy, deleted: Boolean(copy.wasDelete) },
 ];
+
+/** What differs between two sides, in words: `[{ field, values: [one, other] }]`. */
+export function differencesOf(collection, sides, text, find) {
+  const facts = sides.map((side) =>
+    side.deleted
+      ? { state: text.t('conflict.deleted') }
+      : { state: text.t('conflict.kept'), ...COLLECTIONS[collection].facts(side, text, find) },
+  );
+  return Object.keys({ ...facts[0], ...facts[1] })
+    .map((field) => ({ field, values: facts.map((of) => of[field] || '–') }))
+    .filter(({ values: [one, other] }) => one !== other);
+}
+
+/** What a conflict is about, in a few words. */
+export const titleOf = (copy, text) =>
+  COLLECTIONS[copy.collection].heading?.(copy, text) ?? nameOf(copy.collection, copy, text);
 
 /** Both can stay unless one is a deletion, or they would share one file. */
 export const mayKeepBoth = ({ collection }, sides) =>

@@ -8,7 +8,7 @@ import { exportSituation } from '../../../domain/situation/exportSituation.js';
 import { dragHandle, handlesOf } from '../../../domain/situation/handles.js';
 import { collectionOf, geometryFor } from '../../../domain/situation/shapes.js';
 import { createText } from '../../../src/locales/index.js';
-import { differencesOf } from '../../../src/services/incidents/conflictFacts.js';
+import { differencesOf } from '../../../src/services/incidents/conflicts.js';
 import { conflictMap } from '../../../src/services/incidents/conflictLayer.js';
 import { itemAt } from '../../../src/services/incidents/itemAt.js';
 import { createFeatureMaker } from '../../../src/services/incidents/situationFeatures.js';

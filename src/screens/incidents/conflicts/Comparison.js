@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, colors, space, Tag, Text } from '../../../components/index.js';
 import { useRecordActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { differencesOf } from '../../../services/incidents/conflictFacts.js';
+import { differencesOf } from '../../../services/incidents/conflicts.js';
 
 function Pair({ children: [one, other] }) {
   return (

@@ -4,9 +4,13 @@ import { COLLECTIONS, mayWrite } from '../../../../domain/collections.js';
 import { Button, ButtonRow, Notice, space, Text } from '../../../components/index.js';
 import { useRecord, useRecordActions, useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { titleOf } from '../../../services/incidents/conflictFacts.js';
 import { conflictMap } from '../../../services/incidents/conflictLayer.js';
-import { mayKeepBoth, resolveConflict, sidesOf } from '../../../services/incidents/conflicts.js';
+import {
+  mayKeepBoth,
+  resolveConflict,
+  sidesOf,
+  titleOf,
+} from '../../../services/incidents/conflicts.js';
 import { MapPreview } from '../../shared/map/MapPreview.js';
 import { useSave } from '../useSave.js';
 import { useSituationLook } from '../useSituationLook.js';
