@@ -77,6 +77,8 @@ export async function exportPreview() {
     await copyVendorFiles();
     await startExpo(['export', '-p', 'web', '--output-dir', draft], {
       cwd: inRepo('dev'),
+      // Otherwise Expo runs npm to look for a global sharp, just to shrink the favicon.
+      env: { EXPO_IMAGE_UTILS_NO_SHARP: '1' },
     }).succeeded();
     // Another run was quicker, or a file was saved meanwhile: this build serves this run alone.
     if (existsSync(folder) || !folder.endsWith(markOfSources())) return draft;
