@@ -1,6 +1,7 @@
 // babel-jest with a narrower cache key. With its own, React Native is transformed anew for each
 // platform and each checkout, which takes a minute every time.
 const { createHash } = require('node:crypto');
+const fs = require('node:fs');
 const path = require('node:path');
 const once = require('lodash/once');
 const babelConfig = require('../../../babel.config.js');
@@ -24,16 +25,29 @@ function babelFor(caller) {
   };
 }
 
+/** Jest keeps a cache for each project, so the platforms share their results through this one. */
+function shared(file, make) {
+  if (!fs.existsSync(file)) {
+    const draft = `${file}.${process.pid}`;
+    fs.mkdirSync(path.dirname(file), { recursive: true });
+    fs.writeFileSync(draft, JSON.stringify(make()));
+    fs.renameSync(draft, file);
+  }
+  return JSON.parse(fs.readFileSync(file, 'utf8'));
+}
+
 exports.createTransformer = ({ caller }) => {
   const [own, forBoth] = [babelFor(caller), babelFor({ ...caller, platform: 'android' })];
   const choose = (source) => (NAMES_PLATFORM.test(source) ? own : forBoth);
+  const getCacheKey = (source, file, { config, instrument }) =>
+    digest(choose(source).key, instrument, path.relative(config.rootDir, file), source);
   return {
     canInstrument: true,
-    getCacheKey: (source, file, { config, instrument }) =>
-      digest(choose(source).key, instrument, path.relative(config.rootDir, file), source),
-    process: (source, ...rest) =>
-      choose(source)
-        .load()
-        .process(source, ...rest),
+    getCacheKey,
+    process: (source, file, request) =>
+      shared(
+        path.join(request.config.cacheDirectory, 'cordon', getCacheKey(source, file, request)),
+        () => choose(source).load().process(source, file, request),
+      ),
   };
 };
