@@ -40,6 +40,20 @@ const absentMembers = [
   { object: 'Array', property: 'fromAsync' },
 ].map((member) => ({ ...member, message: 'A phone lacks it.' }));
 
+const DEPENDENCY_BAG = {
+  selector: ':function > Identifier.params[name=/^(services|stores|core|context|deps)$/]',
+  message: 'Name each dependency, as in ({ device, log }).',
+};
+const STORE_USES = [
+  'Identifier[name=/^(getState|setState|actions)$/]',
+  'ImportDeclaration[source.value=/^zustand/]',
+  // `appState` and `network` are the device's own events.
+  'MemberExpression[object.type="Identifier"][object.name!=/^(appState|network)$/][property.name="subscribe"]',
+].map((selector) => ({
+  selector,
+  message: 'A service takes plain values and callbacks, not a store.',
+}));
+
 const VIEWS = ['./src/screens', './src/components', './src/context', './src/navigation'];
 // An area imports only itself and `shared`. The map screen stands above them all.
 const screenZones = readdirSync(`${__dirname}/src/screens`)
@@ -122,6 +136,11 @@ module.exports = [
   {
     files: ['domain/**', 'src/services/**', 'src/stores/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^@?(react|expo)' }] }] },
+  },
+  { files: ['src/stores/**'], rules: { 'no-restricted-syntax': ['error', DEPENDENCY_BAG] } },
+  {
+    files: ['src/services/**'],
+    rules: { 'no-restricted-syntax': ['error', DEPENDENCY_BAG, ...STORE_USES] },
   },
   { files: ['test/phone/**', 'test/doubles/**'], languageOptions: { globals: globals.jest } },
 ];
