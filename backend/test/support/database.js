@@ -1,10 +1,9 @@
-import { randomBytes } from 'node:crypto';
-import * as postgres from '../../../dev/machine/postgres.mjs';
+import { databaseUrl, dropDatabase } from '../../../dev/machine/postgres.mjs';
+import { createThrowaway } from '../../../dev/machine/testDatabases.mjs';
 
 export async function createDatabase() {
-  const name = `cordon_test_${randomBytes(6).toString('hex')}`;
-  await postgres.createDatabase(name);
-  return { name, url: postgres.databaseUrl(name), drop: () => postgres.dropDatabase(name) };
+  const name = await createThrowaway();
+  return { name, url: databaseUrl(name), drop: () => dropDatabase(name) };
 }
 
 /** Resolves to the function that puts one organization's records back to what they are now. */
