@@ -31,7 +31,8 @@ async function withinTwoTaps(page, first, second) {
 test('a drill from the alarm to the report, offline in between', async ({ open, station }) => {
   const { objects } = station.town;
   const [depot] = objects;
-  const page = await open('commander', { hasTouch: true });
+  // This journey keeps the animations, which the others switch off.
+  const page = await open('commander', { hasTouch: true, reducedMotion: 'no-preference' });
   const driveTo = ({ lat, lon }, headingDeg = null) =>
     setSwitches(page, { position: { lat, lon, headingDeg, speedMs: 10 } });
   await driveTo(objects.find(({ name }) => name === 'Fire station 1'));

@@ -14,6 +14,8 @@ import {
 } from './support/index.mjs';
 import { jumpTo, renderedFeatures, sourceFeatures, tapMap } from './support/map.mjs';
 
+test.use({ tides: true });
+
 const ESTIMATE = 'Estimate – not a substitute for measurement';
 
 const layerRow = (page, name) => control(page, new RegExp(`^${name}`), 'switch');

@@ -2,13 +2,15 @@ import { TOURS } from './screens/tours.mjs';
 import { walkerOf } from './screens/walk.mjs';
 import { audit, test } from './support/index.mjs';
 
+test.use({ tides: true });
+
 const DEVICES = [
   { size: 'small', language: 'de', mapMode: 'day' },
   { size: 'tablet', language: 'en', mapMode: 'night' },
 ];
 
-// The map is drawn in software, so every pixel and frame that nobody looks at is saved.
-const THRIFT = { reducedMotion: 'reduce', deviceScaleFactor: process.env.SCREENSHOTS ? 1 : 0.5 };
+// Audits read the layout, not the pixels.
+const deviceScaleFactor = process.env.SCREENSHOTS ? 1 : 0.5;
 
 for (const { size, language, mapMode } of DEVICES) {
   test(`every screen keeps its targets, labels and contrast: ${size}, ${language}, ${mapMode}`, async ({
@@ -16,7 +18,7 @@ for (const { size, language, mapMode } of DEVICES) {
     station,
   }) => {
     test.slow();
-    const page = await open(null, { size, language, ...THRIFT });
+    const page = await open(null, { size, language, deviceScaleFactor });
     const { take, backToMap } = walkerOf(page, language, { station });
 
     for (const [tour, rows] of Object.entries(TOURS)) {

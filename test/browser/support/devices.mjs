@@ -38,7 +38,15 @@ export async function openDevice(
     panel,
     mapOptions,
   };
-  await context.route(`${stage.previewUrl}/preview.json`, (route) => route.fulfill({ json }));
+  // The stage answers /preview.json from this. A route would slow every request of the page.
+  await context.addCookies([
+    {
+      name: 'preview',
+      value: encodeURIComponent(JSON.stringify(json)),
+      domain: new URL(stage.previewUrl).hostname,
+      path: '/preview.json',
+    },
+  ]);
   const page = await context.newPage();
   const watchAddress = (request) => {
     if (!ON_THIS_MACHINE.test(request.url()))

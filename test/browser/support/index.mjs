@@ -7,11 +7,16 @@ export * from './actions.mjs';
 export { audit } from './audit.mjs';
 export { expect, signIn };
 
-// The map is drawn in software, so pixels and frames that nobody looks at are saved.
-const mapOptions = { fadeDuration: 0, ...(!process.env.SCREENSHOTS && { pixelRatio: 0.25 }) };
+// Everything is drawn in software, so pixels and frames that nobody looks at are saved.
+const THRIFT = {
+  reducedMotion: 'reduce',
+  mapOptions: { fadeDuration: 0, ...(!process.env.SCREENSHOTS && { pixelRatio: 0.25 }) },
+};
 
 export const test = base.extend({
   emptyServer: [false, { option: true }],
+  /** Whether the harbour's gauge has predicted tides, whose tables take a server a second to load. */
+  tides: [false, { option: true }],
 
   stage: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
@@ -19,8 +24,8 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  async station({ stage, emptyServer }, provide, testInfo) {
-    const station = await openStation(stage, { empty: emptyServer });
+  async station({ stage, emptyServer, tides }, provide, testInfo) {
+    const station = await openStation(stage, { empty: emptyServer, tides });
     await provide(station);
     if (testInfo.errors.length) await testInfo.attach('server log', { body: station.output() });
     await station.close();
@@ -31,7 +36,7 @@ export const test = base.extend({
     const scene = { browser, station, stage, faults: [] };
     const pages = [];
     await provide(async (role, options) => {
-      const page = await openDevice(scene, { mapOptions, ...options });
+      const page = await openDevice(scene, { ...THRIFT, ...options });
       pages.push(page);
       if (role) await signIn(page, station.loginOf(role));
       return page;

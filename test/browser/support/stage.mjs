@@ -10,6 +10,9 @@ import { demoTemplate } from './demoTemplate.mjs';
 
 async function serveExport() {
   const server = express()
+    .get('/preview.json', ({ headers }, response) =>
+      response.type('json').send(new URLSearchParams(headers.cookie).get('preview')),
+    )
     .use(express.static(await exportPreview()))
     .listen(0, LOOPBACK);
   await once(server, 'listening');

@@ -5,13 +5,14 @@ import { dropDatabase } from '../../../dev/machine/postgres.mjs';
 import { createThrowaway } from '../../../dev/machine/testDatabases.mjs';
 
 /** A real server on its own copy of the demo or, with `empty`, on a database that holds nothing. */
-export async function openStation(stage, { empty } = {}) {
+export async function openStation(stage, { empty, tides } = {}) {
   const database = await createThrowaway(empty ? undefined : stage.template);
   const settings = {
     database,
     port: await freePort(),
     env: {
       ...(!empty && stage.feedSettings),
+      ...(!tides && { GAUGES_TIDAL: undefined }),
       // Several stations and the Node suites share a default PostgreSQL's 100 connections.
       DATABASE_POOL: '4',
       NODE_ENV: 'production',
