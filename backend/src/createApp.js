@@ -4,9 +4,9 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import pickBy from 'lodash/pickBy.js';
+import morgan from 'morgan';
 import { refuseForms } from './middleware/bodies.js';
 import { answerError, unknownRoute } from './middleware/errors.js';
-import { requestLog } from './middleware/requestLog.js';
 import { ROUTES } from './routes/index.js';
 
 const EXPOSED = ['Content-Range', 'Content-Disposition', 'ETag', 'Retry-After'];
@@ -16,6 +16,19 @@ const contentSecurityPolicy = {
   useDefaults: false,
   directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
 };
+
+/** Logs the route's pattern, not the URL, which may hold a searched address or a position. */
+const requestLog = (log) =>
+  morgan(
+    (tokens, req, res) =>
+      [
+        req.method,
+        req.route?.path ?? '(no route)',
+        tokens.status(req, res) ?? 'aborted',
+        `${tokens['total-time'](req, res, 0)} ms`,
+      ].join(' '),
+    { stream: { write: (line) => log.info(line.trimEnd()) } },
+  );
 
 // A phone's HTTP cache would keep replies beyond the wipe of its account.
 function neverCached(_req, res, next) {

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
+import { layouts } from './layouts.js';
 import { Text } from './Text.js';
-import { colors, radius, space } from './theme.js';
+import { colors, inLine, radius, space } from './theme.js';
 
 export function CardStrip({ title, icon }) {
   return (
     <View style={styles.strip}>
-      <Text variant="strong" tone="dark" role="heading" numberOfLines={2} style={styles.title}>
+      <Text variant="strong" tone="dark" role="heading" numberOfLines={2} style={layouts.fill}>
         {title}
       </Text>
       {icon && <Icon name={icon} size={18} tone="dark" />}
@@ -39,14 +40,12 @@ const styles = StyleSheet.create({
   card: { backgroundColor: colors.surface, borderRadius: radius.card, overflow: 'hidden' },
   strip: {
     ...top,
+    ...inLine,
     backgroundColor: colors.cream,
     paddingHorizontal: space.md,
     paddingVertical: 6,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.sm,
   },
-  title: { flex: 1 },
   // Every row has a hairline above it; this hides the first one.
   rows: { marginTop: -1 },
   padded: { padding: space.md, gap: space.gap },

@@ -1,7 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
-import { Text } from './Text.js';
-import { colors, radius, space } from './theme.js';
+import { layouts } from './layouts.js';
+import { Scroller } from './Scroller.js';
+import { Caption, Text } from './Text.js';
+import { colors, inLine, radius, space } from './theme.js';
 import { Touchable } from './Touchable.js';
 
 /** One of a few `options` ({ value, label, icon? }), as pills that wrap or, with `scroll`, slide. */
@@ -26,36 +28,24 @@ export function Choice({ label, hideLabel, options, value, onChange, scroll }) {
     );
   });
   return (
-    <View role="radiogroup" aria-label={label} style={styles.choice}>
-      {!hideLabel && (
-        <Text variant="caption" tone="muted">
-          {label}
-        </Text>
-      )}
+    <View role="radiogroup" aria-label={label} style={layouts.tight}>
+      {!hideLabel && <Caption>{label}</Caption>}
       {scroll ? (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.pills}
-        >
+        <Scroller horizontal contentContainerStyle={layouts.row}>
           {pills}
-        </ScrollView>
+        </Scroller>
       ) : (
-        <View style={[styles.pills, styles.wrap]}>{pills}</View>
+        <View style={[layouts.row, styles.wrap]}>{pills}</View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  choice: { gap: space.xs },
-  pills: { flexDirection: 'row', gap: space.sm },
   wrap: { flexWrap: 'wrap' },
   pill: {
+    ...inLine,
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.md,

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { colors, radius, space } from './theme.js';
+import { centered, colors, radius, space } from './theme.js';
 
 /** The empty, loading (`busy`) or failed state of a screen. `children` offer the next step. */
 export function EmptyState({ icon, busy, tone = 'muted', title, message, children }) {
@@ -30,21 +30,14 @@ export function EmptyState({ icon, busy, tone = 'muted', title, message, childre
 }
 
 const styles = StyleSheet.create({
-  state: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.lg,
-    gap: space.gap,
-  },
+  state: { ...centered, flexGrow: 1, padding: space.lg, gap: space.gap },
   tight: { paddingVertical: 0, gap: space.xs },
   disc: {
+    ...centered,
     width: 80,
     height: 80,
     borderRadius: radius.pill,
     backgroundColor: colors.hairline,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   message: { maxWidth: 360 },
 });

@@ -3,8 +3,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useText } from '../context/text.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
-import { Text } from './Text.js';
-import { colors, fonts, MAX_FONT_SCALE, radius, space, target, tones } from './theme.js';
+import { layouts } from './layouts.js';
+import { Caption, Text } from './Text.js';
+import { colors, fonts, inLine, MAX_FONT_SCALE, radius, space, target, tones } from './theme.js';
 
 /** A text input with its label above and its error below. `secret` adds the show/hide eye. */
 export function Field({
@@ -27,12 +28,8 @@ export function Field({
   const [revealed, setRevealed] = useState(false);
   const tone = cream ? 'dark' : 'plain';
   return (
-    <View style={[styles.field, style]}>
-      {!hideLabel && (
-        <Text variant="caption" tone="muted">
-          {label}
-        </Text>
-      )}
+    <View style={[layouts.tight, style]}>
+      {!hideLabel && <Caption>{label}</Caption>}
       <View
         style={[
           styles.box,
@@ -94,11 +91,9 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
   box: {
+    ...inLine,
     minHeight: target.main,
-    flexDirection: 'row',
-    alignItems: 'center',
     borderRadius: radius.card,
     borderWidth: 2,
     borderColor: colors.hairline,

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { controlLooks } from './controlLooks.js';
 import { Icon } from './Icon.js';
-import { floating, radius, target } from './theme.js';
+import { centered, floating, radius, target } from './theme.js';
 import { Touchable } from './Touchable.js';
 
 /** `overMap` makes it a main control that floats; `label` is what a screen reader says. */
@@ -31,5 +31,5 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.card, alignItems: 'center', justifyContent: 'center' },
+  button: { ...centered, borderRadius: radius.card },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
+import { layouts } from './layouts.js';
 import { Text } from './Text.js';
 import { radius, space, tones } from './theme.js';
 
@@ -15,9 +16,9 @@ export function Notice({
 }) {
   return (
     <View style={[styles.notice, { backgroundColor: tones[tone].ground }, style]}>
-      <View style={styles.line}>
+      <View style={layouts.line}>
         <Icon name={icon} size={20} tone={tone} />
-        <Text variant="label" tone={tone} role="alert" style={styles.message}>
+        <Text variant="label" tone={tone} role="alert" style={layouts.shrink}>
           {message}
         </Text>
       </View>
@@ -28,6 +29,4 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.card, padding: space.gap, gap: space.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  message: { flexShrink: 1 },
 });

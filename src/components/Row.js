@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
-import { Text } from './Text.js';
-import { colors, radius, space } from './theme.js';
+import { Caption, Text } from './Text.js';
+import { centered, colors, inLine, radius, space } from './theme.js';
 import { Touchable } from './Touchable.js';
 
 /**
@@ -41,11 +41,7 @@ export function Row({
           <Text variant="strong" tone={tone} numberOfLines={2}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
+          {subtitle ? <Caption>{subtitle}</Caption> : null}
           {children}
         </View>
         {trailing === undefined ? chevron : <View>{trailing}</View>}
@@ -56,30 +52,23 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
+  row: { ...inLine, borderTopWidth: 1, borderTopColor: colors.hairline },
   selected: { backgroundColor: colors.selected },
   body: {
+    ...inLine,
     flex: 1,
     minHeight: 64,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.gap,
     paddingHorizontal: space.gap,
     paddingVertical: space.sm,
   },
   beforeAction: { paddingRight: space.xs },
   tile: {
+    ...centered,
     width: 46,
     height: 46,
     borderRadius: radius.tile,
     backgroundColor: colors.background,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   texts: { flex: 1, gap: 1 },
   action: { paddingRight: space.xs, flexDirection: 'row' },

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { colors, space, widths } from './theme.js';
+import { layouts } from './layouts.js';
+import { Scroller } from './Scroller.js';
+import { space, widths } from './theme.js';
 import { TitleBar } from './TitleBar.js';
 
 /**
@@ -21,9 +23,9 @@ export function Screen({
   children,
 }) {
   const navigation = useNavigation();
-  const body = [styles.body, styles.margins];
+  const body = [layouts.cards, styles.margins];
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeAreaView style={layouts.screen}>
       <KeyboardAvoidingView behavior="padding" style={[styles.column, !full && styles.page]}>
         {title ? (
           <TitleBar
@@ -36,14 +38,9 @@ export function Screen({
         ) : null}
         {header ? <View style={[styles.header, styles.margins]}>{header}</View> : null}
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[body, styles.scrolled]}
-          >
-            {children}
-          </ScrollView>
+          <Scroller contentContainerStyle={[body, styles.scrolled]}>{children}</Scroller>
         ) : (
-          <View style={[body, styles.fixed]}>{children}</View>
+          <View style={[body, layouts.fill]}>{children}</View>
         )}
         {footer ? <View style={[styles.footer, styles.margins]}>{footer}</View> : null}
       </KeyboardAvoidingView>
@@ -52,14 +49,11 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
   page: { maxWidth: widths.page },
   title: { marginVertical: space.sm },
   margins: { paddingHorizontal: space.md },
   header: { gap: space.sm, paddingBottom: space.gap },
-  body: { gap: space.md },
   scrolled: { flexGrow: 1, paddingBottom: space.md },
-  fixed: { flex: 1 },
   footer: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
 });

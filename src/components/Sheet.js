@@ -1,15 +1,11 @@
 import { createContext, use, useEffect, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/appearance.js';
 import { useText } from '../context/text.js';
 import { IconButton } from './IconButton.js';
+import { layouts } from './layouts.js';
+import { Scroller } from './Scroller.js';
 import { SheetHandle } from './SheetHandle.js';
 import { colors, floating, radius, space, widths } from './theme.js';
 import { TitleBar } from './TitleBar.js';
@@ -102,15 +98,11 @@ export function Sheet({
           </SheetHandle>
         )}
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={folded && styles.hidden}
-            contentContainerStyle={styles.body}
-          >
+          <Scroller style={folded && layouts.hidden} contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
-          <View style={[styles.body, styles.shrink, folded && styles.hidden]}>{children}</View>
+          <View style={[styles.body, layouts.shrink, folded && layouts.hidden]}>{children}</View>
         )}
         {footer ? <View style={styles.body}>{footer}</View> : null}
       </View>
@@ -124,6 +116,4 @@ const styles = StyleSheet.create({
   bottom: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   side: { width: widths.panel, paddingVertical: space.gap, borderRadius: radius.sheet },
   body: { paddingHorizontal: space.md, gap: space.gap },
-  shrink: { flexShrink: 1 },
-  hidden: { display: 'none' },
 });

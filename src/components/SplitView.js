@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance.js';
+import { layouts } from './layouts.js';
 import { space, widths } from './theme.js';
 
 /** A list beside its detail on a wide screen; on a narrow one, the list alone. */
@@ -7,8 +8,8 @@ export function SplitView({ detail, children }) {
   const { wide } = useAppearance();
   return (
     <View style={styles.split}>
-      <View style={wide ? styles.list : styles.fill}>{children}</View>
-      {wide && <View style={styles.fill}>{detail}</View>}
+      <View style={wide ? styles.list : layouts.fill}>{children}</View>
+      {wide && <View style={layouts.fill}>{detail}</View>}
     </View>
   );
 }
@@ -16,5 +17,4 @@ export function SplitView({ detail, children }) {
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row', gap: space.md },
   list: { width: widths.panel, maxWidth: '46%' },
-  fill: { flex: 1 },
 });

@@ -15,3 +15,5 @@ export function Text({ variant = 'body', tone = 'plain', center, style, ...props
     />
   );
 }
+
+export const Caption = (props) => <Text variant="caption" tone="muted" {...props} />;

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../context/text.js';
 import { IconButton } from './IconButton.js';
-import { Text } from './Text.js';
-import { space, target, TIGHT_FONT_SCALE } from './theme.js';
+import { layouts } from './layouts.js';
+import { Caption, Text } from './Text.js';
+import { inLine, space, target, TIGHT_FONT_SCALE } from './theme.js';
 
 /** `compact` keeps the bar's height steady under a subtitle that changes. */
 export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
@@ -12,7 +13,7 @@ export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
       {onBack && (
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onBack()} />
       )}
-      <View style={styles.texts}>
+      <View style={layouts.fill}>
         <Text
           variant={compact ? 'heading' : 'title'}
           role="heading"
@@ -21,11 +22,7 @@ export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={compact ? 1 : 2}>
-            {subtitle}
-          </Text>
-        ) : null}
+        {subtitle ? <Caption numberOfLines={compact ? 1 : 2}>{subtitle}</Caption> : null}
       </View>
       {actions}
     </View>
@@ -33,13 +30,6 @@ export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    minHeight: target.main,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.xs,
-    paddingRight: space.sm,
-  },
+  bar: { ...inLine, minHeight: target.main, paddingLeft: space.xs, paddingRight: space.sm },
   flush: { paddingLeft: space.md },
-  texts: { flex: 1 },
 });

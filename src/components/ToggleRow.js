@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
 import { Row } from './Row.js';
-import { colors, radius } from './theme.js';
+import { centered, colors, radius } from './theme.js';
 
 /** The whole row is the switch, since a platform switch is too small for a glove. */
 export function ToggleRow({ value, onChange, ...props }) {
@@ -26,11 +26,10 @@ const styles = StyleSheet.create({
   track: { width: 54, padding: 3, borderRadius: radius.pill, backgroundColor: colors.raised },
   on: { backgroundColor: colors.green, alignItems: 'flex-end' },
   knob: {
+    ...centered,
     width: 26,
     height: 26,
     borderRadius: radius.pill,
     backgroundColor: colors.cream,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 });

@@ -65,6 +65,9 @@ export const MAX_FONT_SCALE = 1.5;
 /** The largest scale for titles, chips and tabs, which cannot take more lines. */
 export const TIGHT_FONT_SCALE = 1.15;
 
+export const inLine = { flexDirection: 'row', alignItems: 'center' };
+export const centered = { alignItems: 'center', justifyContent: 'center' };
+
 /** Lifts a control off the map. */
 export const floating = {
   boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)',
@@ -74,8 +77,7 @@ export const floating = {
 
 export const pill = {
   ...floating,
-  flexDirection: 'row',
-  alignItems: 'center',
+  ...inLine,
   borderRadius: radius.pill,
   backgroundColor: colors.surface,
 };

@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
-import { Boundary, colors } from '../components/index.js';
+import { Boundary, colors, layouts } from '../components/index.js';
 import { Account, useSession } from '../context/stores.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
@@ -50,7 +50,7 @@ export function RootStack() {
           key={account.user.id}
           aria-hidden={locked}
           collapsable={false}
-          style={[styles.fill, locked && styles.hidden]}
+          style={[layouts.fill, locked && styles.hidden]}
         >
           <Account value={account}>
             <ScreenStack screens={accountScreens}>
@@ -71,7 +71,4 @@ export function RootStack() {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

@@ -1,7 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { layouts } from '../layouts.js';
+import { Scroller } from '../Scroller.js';
 import { Text } from '../Text.js';
-import { colors, floating, radius, space } from '../theme.js';
+import { centered, colors, floating, radius, space } from '../theme.js';
 import { useBackButton } from '../useBackButton.js';
 
 /** A tap beside the dialog does nothing: gloves brush the screen too often. */
@@ -15,10 +17,10 @@ export function Dialog({ title, message, footer, onDismiss, children }) {
             {title}
           </Text>
           {message || children ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <Scroller contentContainerStyle={layouts.stack}>
               {message ? <Text tone="muted">{message}</Text> : null}
               {children}
-            </ScrollView>
+            </Scroller>
           ) : null}
           {footer}
         </View>
@@ -29,7 +31,7 @@ export function Dialog({ title, message, footer, onDismiss, children }) {
 
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim, padding: space.md },
-  center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  center: { ...centered, flex: 1 },
   dialog: {
     ...floating,
     width: '100%',
@@ -40,5 +42,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     backgroundColor: colors.background,
   },
-  body: { gap: space.gap },
 });

@@ -1,8 +1,9 @@
 import uniqueId from 'lodash/uniqueId.js';
 import { createContext, use, useCallback, useEffect, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useLog, useSessionStore } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
+import { layouts } from '../layouts.js';
 import { Choose, Confirm, Inform, Prompt } from './questions.js';
 import { Toast, ToastObstacle } from './Toast.js';
 
@@ -10,11 +11,11 @@ const Dialogs = createContext(null);
 
 /**
  * - `inform({ title, message })`
- * - `confirm({ title, message, confirmLabel, danger })` → boolean
+ * - `confirm({ title, message, confirmLabel })` → whether to go on with a destructive step
  * - `confirmDiscard()` → boolean
  * - `prompt({ title, label, initial, schema, confirmLabel })` → the parsed value, or null
  * - `choose({ title, options: [{ value, label, hint, icon, danger }], value })` → a value, or null
- * - `toast(message, { actionLabel, onAction })`
+ * - `toast(message, onUndo)`
  * - `attempt(work)` → whether `work` succeeded; a failure is shown and logged
  */
 export const useDialogs = () => use(Dialogs);
@@ -61,9 +62,8 @@ export function DialogHost({ children }) {
           message: t('common.discardMessage'),
           cancelLabel: t('common.keepEditing'),
           confirmLabel: t('common.discard'),
-          danger: true,
         }),
-      toast: (message, action) => setToast({ id: uniqueId(), message, ...action }),
+      toast: (message, onUndo) => setToast({ id: uniqueId(), message, onUndo }),
       async attempt(work) {
         try {
           await work();
@@ -80,7 +80,7 @@ export function DialogHost({ children }) {
   const [top] = open;
   return (
     <Dialogs value={dialogs}>
-      <View style={styles.app} aria-hidden={Boolean(top)} collapsable={false}>
+      <View style={layouts.fill} aria-hidden={Boolean(top)} collapsable={false}>
         <ToastObstacle value={setCover}>{children}</ToastObstacle>
       </View>
       {toast && <Toast key={toast.id} {...toast} cover={cover} onGone={hideToast} />}
@@ -88,5 +88,3 @@ export function DialogHost({ children }) {
     </Dialogs>
   );
 }
-
-const styles = StyleSheet.create({ app: { flex: 1 } });

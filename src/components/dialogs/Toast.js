@@ -1,9 +1,10 @@
 import { createContext, use, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '../../context/text.js';
 import { Button } from '../Button.js';
 import { Text } from '../Text.js';
-import { colors, floating, radius, space, target } from '../theme.js';
+import { colors, floating, inLine, radius, space, target } from '../theme.js';
 
 const READ_MS = 4000;
 const ACT_MS = 8000;
@@ -21,16 +22,17 @@ export function useToastsClearOf(cover) {
   }, [setCover, cover]);
 }
 
-export function Toast({ message, actionLabel, cover, onAction, onGone }) {
+export function Toast({ message, cover, onUndo, onGone }) {
+  const { t } = useText();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   useEffect(() => {
-    const timer = setTimeout(onGone, onAction ? ACT_MS : READ_MS);
+    const timer = setTimeout(onGone, onUndo ? ACT_MS : READ_MS);
     return () => clearTimeout(timer);
-  }, [onAction, onGone]);
+  }, [onUndo, onGone]);
   const act = () => {
     onGone();
-    onAction();
+    onUndo();
   };
   const left = (cover?.left ?? 0) + space.md;
   const bottom = cover?.bottom
@@ -38,12 +40,12 @@ export function Toast({ message, actionLabel, cover, onAction, onGone }) {
     : insets.bottom + ABOVE_BOTTOM_BAR;
   return (
     <View style={[styles.place, { bottom, left }]}>
-      <View style={[styles.toast, !onAction && styles.untouchable]}>
+      <View style={[styles.toast, !onUndo && styles.untouchable]}>
         <Text variant="strong" tone="dark" role="alert" aria-live="polite" style={styles.message}>
           {message}
         </Text>
-        {onAction && (
-          <Button variant="dark" label={actionLabel} onPress={act} style={styles.action} />
+        {onUndo && (
+          <Button variant="dark" label={t('common.undo')} onPress={act} style={styles.action} />
         )}
       </View>
     </View>
@@ -59,10 +61,9 @@ const styles = StyleSheet.create({
   },
   toast: {
     ...floating,
+    ...inLine,
     maxWidth: '100%',
     minHeight: target.least,
-    flexDirection: 'row',
-    alignItems: 'center',
     padding: space.xs,
     borderRadius: radius.card,
     backgroundColor: colors.cream,

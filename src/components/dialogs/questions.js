@@ -11,13 +11,8 @@ function Question({ title, message, cancelLabel, onCancel, accept, children }) {
   const { t } = useText();
   const footer = (
     <ButtonRow>
-      <Button
-        grow
-        variant="secondary"
-        label={cancelLabel ?? t('common.cancel')}
-        onPress={onCancel}
-      />
-      {accept && <Button grow {...accept} />}
+      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+      {accept && <Button {...accept} />}
     </ButtonRow>
   );
   return (
@@ -39,12 +34,8 @@ export function Inform({ answer, ...props }) {
   );
 }
 
-export function Confirm({ answer, confirmLabel, danger, ...props }) {
-  const accept = {
-    label: confirmLabel,
-    variant: danger ? 'danger' : 'primary',
-    onPress: () => answer(true),
-  };
+export function Confirm({ answer, confirmLabel, ...props }) {
+  const accept = { label: confirmLabel, variant: 'danger', onPress: () => answer(true) };
   return <Question {...props} accept={accept} onCancel={() => answer(false)} />;
 }
 

@@ -1,6 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, FormField, Logo, Screen, space, Text } from '../../components/index.js';
+import {
+  Button,
+  FormField,
+  inLine,
+  layouts,
+  Logo,
+  Screen,
+  space,
+  Text,
+} from '../../components/index.js';
 import { useText } from '../../context/text.js';
 import { LanguageButton } from './LanguageButton.js';
 
@@ -15,8 +24,8 @@ export function Gate({ subtitle, children }) {
       <StatusBar style="light" />
       <LanguageButton />
       <View style={[styles.column, !short && styles.lifted]}>
-        <View style={[styles.brand, !short && styles.roomy]}>
-          <View style={short ? styles.beside : styles.above}>
+        <View style={[layouts.tight, !short && styles.roomy]}>
+          <View style={short ? styles.beside : layouts.stack}>
             <Logo size={short ? 48 : 80} />
             <Text variant="display" role="heading">
               Cordon
@@ -65,9 +74,7 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   lifted: { paddingBottom: 96 },
-  brand: { gap: space.xs },
   roomy: { marginBottom: space.lg },
-  above: { gap: space.gap },
-  beside: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  beside: { ...inLine, gap: space.gap },
   subtitle: { fontSize: 18, lineHeight: 24 },
 });

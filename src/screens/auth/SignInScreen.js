@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { credentials } from '../../../domain/schemas/accounts.js';
-import { Button, FormField, Notice, Text, useSchemaForm } from '../../components/index.js';
+import { Button, Caption, FormField, Notice, useSchemaForm } from '../../components/index.js';
 import { useDevice, useSession, useSessionActions, useSessionStore } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { Gate, PasswordEntry } from './Gate.js';
@@ -58,9 +58,7 @@ export function SignInScreen({ onCancel }) {
           onPress={onCancel}
         />
       )}
-      <Text variant="caption" tone="muted" center>
-        {t('auth.issued')}
-      </Text>
+      <Caption center>{t('auth.issued')}</Caption>
     </Gate>
   );
 }

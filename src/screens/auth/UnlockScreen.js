@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { credentials } from '../../../domain/schemas/accounts.js';
-import { Button, Notice, Text, useBackButton, useSchemaForm } from '../../components/index.js';
+import { Button, Caption, Notice, useBackButton, useSchemaForm } from '../../components/index.js';
 import { useSession, useSessionActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { Gate, PasswordEntry } from './Gate.js';
@@ -69,9 +69,7 @@ export function UnlockScreen() {
         label={t('auth.otherAccount')}
         onPress={() => setSwitching(true)}
       />
-      <Text variant="caption" tone="muted" center>
-        {t('auth.offlineUntil', { date: format.date(unlockUntil) })}
-      </Text>
+      <Caption center>{t('auth.offlineUntil', { date: format.date(unlockUntil) })}</Caption>
     </Gate>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Text, Touchable } from '../../components/index.js';
+import { Caption, Touchable } from '../../components/index.js';
 import { useText } from '../../context/text.js';
 
 const FOLDED_FROM = 140;
@@ -11,9 +11,9 @@ export function Credit({ credit }) {
   if (!credit) return null;
   const long = credit.length >= FOLDED_FROM;
   const words = (
-    <Text variant="caption" tone="muted" numberOfLines={long && !whole ? 3 : undefined}>
+    <Caption numberOfLines={long && !whole ? 3 : undefined}>
       {t('hazards.credit', { credit })}
-    </Text>
+    </Caption>
   );
   if (!long) return words;
   return (

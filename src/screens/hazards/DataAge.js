@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { isStale } from '../../../domain/hazards/freshness.js';
-import { space, Tag, Text, useNow } from '../../components/index.js';
+import { Caption, inLine, layouts, space, Tag, useNow } from '../../components/index.js';
 import { useText } from '../../context/text.js';
 
 const TICK_MS = 2000;
@@ -9,7 +9,7 @@ export function StaleTag({ layer, time }) {
   const { t } = useText();
   const now = useNow(TICK_MS);
   if (!time || !isStale(layer, time, now)) return null;
-  return <Tag tone="warning" icon="time" label={t('hazards.stale')} style={styles.tag} />;
+  return <Tag tone="warning" icon="time" label={t('hazards.stale')} style={layouts.middle} />;
 }
 
 /** "14:05 · 12 minutes ago", after an optional `lead`, and the amber tag once that is too old. */
@@ -18,22 +18,14 @@ export function DataAge({ layer, time, lead }) {
   const now = useNow(TICK_MS);
   return (
     <View style={styles.line}>
-      <Text variant="caption" tone="muted" style={styles.text}>
+      <Caption style={layouts.shrink}>
         {`${lead ?? format.time(time)} · ${format.age(time, now)}`}
-      </Text>
+      </Caption>
       <StaleTag layer={layer} time={time} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: 2,
-  },
-  text: { flexShrink: 1 },
-  tag: { alignSelf: 'center' },
+  line: { ...inLine, flexWrap: 'wrap', columnGap: space.sm, rowGap: 2 },
 });

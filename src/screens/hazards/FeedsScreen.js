@@ -1,5 +1,15 @@
 import { useState } from 'react';
-import { Button, Card, Row, Screen, Tag, Text, useBusy, useNow } from '../../components/index.js';
+import {
+  Button,
+  Caption,
+  Card,
+  Row,
+  Screen,
+  Tag,
+  Text,
+  useBusy,
+  useNow,
+} from '../../components/index.js';
 import { useApi, useHazardViewActions, useMapParts } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { roughly } from '../../stores/hazards/view.js';
@@ -22,11 +32,11 @@ function SourceRow({ feed: { name, status, host, fetchedAt, problem } }) {
   return (
     <Row icon={layers[name]?.icon} title={t(`hazards.layer.${name}`)} subtitle={host}>
       {host && (
-        <Text variant="caption" tone="muted">
+        <Caption>
           {fetchedAt
             ? t('feeds.fetched', { age: format.age(fetchedAt, now) })
             : t('feeds.neverFetched')}
-        </Text>
+        </Caption>
       )}
       {problem && (
         <Text variant="caption" tone="danger">
@@ -48,9 +58,7 @@ function Feeds({ feeds, stations }) {
           <SourceRow key={feed.name} feed={feed} />
         ))}
       </Card>
-      <Text variant="caption" tone="muted">
-        {t('feeds.operator')}
-      </Text>
+      <Caption>{t('feeds.operator')}</Caption>
       <Card title={t('feeds.stations')}>
         {stations.map(({ kind, id, name, measuredAt }) => (
           <Row key={kind + id} icon={layers[kind]?.icon} title={name}>

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { distanceM } from '../../../domain/geo.js';
 import { oppositeDeg } from '../../../domain/plume.js';
 import {
+  centered,
   colors,
   Icon,
+  layouts,
   pill,
   radius,
   space,
@@ -39,7 +41,7 @@ function Chip({ layer, icon, text, time }) {
   return (
     <Touchable style={styles.chip} onPress={() => open || peek(layer)}>
       {icon || <Icon name={layers[layer].icon} size={20} />}
-      <Text variant="label" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.text}>
+      <Text variant="label" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={layouts.shrink}>
         {text}
       </Text>
       <StaleTag layer={layer} time={time} />
@@ -123,13 +125,11 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.gap,
   },
-  text: { flexShrink: 1 },
   arrow: {
+    ...centered,
     width: 32,
     height: 32,
     marginLeft: -space.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.cream,
   },

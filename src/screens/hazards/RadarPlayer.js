@@ -1,7 +1,15 @@
 import Slider from '@react-native-community/slider';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, IconButton, space, target, Text } from '../../components/index.js';
+import {
+  Caption,
+  colors,
+  IconButton,
+  inLine,
+  layouts,
+  space,
+  target,
+} from '../../components/index.js';
 import { useText } from '../../context/text.js';
 
 const LOOP_MS = 6000;
@@ -30,7 +38,7 @@ export function RadarPlayer({ frames, frame, onShow }) {
         label={t(playing ? 'radar.pause' : 'radar.play')}
         onPress={() => setPlaying(!playing)}
       />
-      <View style={styles.track}>
+      <View style={layouts.fill}>
         <Slider
           aria-label={t('radar.slider')}
           aria-valuemin={1}
@@ -52,9 +60,7 @@ export function RadarPlayer({ frames, frame, onShow }) {
         />
         <View style={styles.ends}>
           {[frames[0], frames.at(-1)].map(({ time }) => (
-            <Text key={time} variant="caption" tone="muted">
-              {format.time(time)}
-            </Text>
+            <Caption key={time}>{format.time(time)}</Caption>
           ))}
         </View>
       </View>
@@ -63,8 +69,7 @@ export function RadarPlayer({ frames, frame, onShow }) {
 }
 
 const styles = StyleSheet.create({
-  player: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
-  track: { flex: 1 },
+  player: { ...inLine, gap: space.gap },
   slider: { height: target.least },
   ends: {
     flexDirection: 'row',

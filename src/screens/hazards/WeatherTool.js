@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { distanceM } from '../../../domain/geo.js';
-import { Card, Sheet, space, Text } from '../../components/index.js';
+import { Card, inLine, Sheet, space, Text } from '../../components/index.js';
 import { useHazardViewActions, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { Credit } from './Credit.js';
@@ -64,6 +64,6 @@ export function WeatherTool() {
 }
 
 const styles = StyleSheet.create({
-  wind: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wind: { ...inLine, gap: space.md },
   words: { flex: 1, gap: 2 },
 });

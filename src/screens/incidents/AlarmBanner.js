@@ -9,6 +9,8 @@ import {
   colors,
   floating,
   Icon,
+  inLine,
+  layouts,
   radius,
   space,
   Tag,
@@ -31,7 +33,7 @@ const NOTICED_AFTER_MS = 600;
 export function AlarmBanner() {
   const { t, format } = useText();
   const alarms = useAlarmStore();
-  const alarmActions = useAlarmActions();
+  const { acknowledge } = useAlarmActions();
   const incidentActions = useIncidentActions();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -54,7 +56,6 @@ export function AlarmBanner() {
   // Acknowledges all waiting alarms at once, since a storm brings too many to answer one by one.
   function showAll() {
     const { waiting } = alarms.getState();
-    const { acknowledge } = alarmActions;
     acknowledge(...waiting.map((one) => one.id));
     navigation.navigate('Incidents');
   }
@@ -65,7 +66,7 @@ export function AlarmBanner() {
       <View role="alert" aria-live="assertive" style={styles.banner}>
         <View style={styles.strip}>
           <Icon name="notifications" size={20} tone="dark" />
-          <Text variant="strong" tone="dark" style={styles.kind}>
+          <Text variant="strong" tone="dark" style={layouts.fill}>
             {t(incident.alarmed ? 'alarm.fromDispatch' : 'incident.new')} ·{' '}
             {format.time(incident.createdAt)}
           </Text>
@@ -91,13 +92,12 @@ export function AlarmBanner() {
           )}
           <ButtonRow>
             <Button
-              grow
               variant="secondary"
               disabled={noticedId !== id}
               label={t('alarm.dismiss')}
-              onPress={() => alarmActions.acknowledge(id)}
+              onPress={() => acknowledge(id)}
             />
-            <Button grow disabled={noticedId !== id} label={t('alarm.open')} onPress={open} />
+            <Button disabled={noticedId !== id} label={t('alarm.open')} onPress={open} />
           </ButtonRow>
           {others > 0 && (
             <Button
@@ -133,13 +133,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...inLine,
     gap: space.sm,
     paddingHorizontal: space.gap,
     paddingVertical: 6,
     backgroundColor: colors.red,
   },
-  kind: { flex: 1 },
   body: { padding: space.gap, gap: space.gap },
 });

@@ -34,10 +34,9 @@ export function ChooseIncident({ next, onChosen }) {
 
   const footer = (active || canCommand) && (
     <ButtonRow>
-      {active && <Button grow variant="secondary" label={t('incident.none')} onPress={leave} />}
+      {active && <Button variant="secondary" label={t('incident.none')} onPress={leave} />}
       {canCommand && (
         <Button
-          grow
           icon="add"
           label={t('incident.new')}
           onPress={() => openTool('incidentEditor', { next })}

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { runningS } from '../../../domain/situation/incident.js';
 import {
+  Caption,
   colors,
   Icon,
+  layouts,
   pill,
   space,
   Text,
@@ -24,19 +26,14 @@ function Chip({ icon, color, title, time, label = title, onPress }) {
           variant="strong"
           numberOfLines={1}
           maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-          style={styles.title}
+          style={layouts.shrink}
         >
           {title}
         </Text>
         {time && (
-          <Text
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-            style={styles.time}
-          >
+          <Caption maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.time}>
             · {time}
-          </Text>
+          </Caption>
         )}
       </Touchable>
     </View>
@@ -101,6 +98,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.gap,
     paddingRight: space.md,
   },
-  title: { flexShrink: 1 },
   time: { flexShrink: 0 },
 });

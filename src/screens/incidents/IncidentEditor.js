@@ -60,7 +60,7 @@ function valuesOf(incident, place) {
 /** Edits the incident `id`, or creates one, at `place` if given, and goes on to the tool `next`. */
 export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
   const { t } = useText();
-  const incidentActions = useIncidentActions();
+  const { change, create } = useIncidentActions();
   const recordActions = useRecordActions();
   const { closeTool, openTool } = useToolActions();
   const save = useSave();
@@ -74,7 +74,6 @@ export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
     const { location, ...texts } = id
       ? pickBy(values, (value, name) => !isEqual(value, initial[name]))
       : values;
-    const { change, create } = incidentActions;
     const fields = { ...texts, ...location };
     if (!(await save(() => (id ? change(id, fields) : create(fields))))) return;
     showIncident(values.location);

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { isPlaced, runningS, summaryOf } from '../../../domain/situation/incident.js';
-import { Row, space, Tag, Text } from '../../components/index.js';
+import { Caption, layouts, Row, Tag, Text } from '../../components/index.js';
 import { useIncident } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
@@ -26,19 +26,16 @@ export function IncidentRow({ incident, now, ...props }) {
       trailing={
         <View style={styles.times}>
           <Text variant="label">{format.duration(runningS(incident, now))}</Text>
-          <Text variant="caption" tone="muted">
+          <Caption>
             {open ? format.time(incident.createdAt) : format.date(incident.createdAt)}
-          </Text>
+          </Caption>
         </View>
       }
       {...props}
     >
-      {tags.length > 0 && <View style={styles.tags}>{tags}</View>}
+      {tags.length > 0 && <View style={layouts.tags}>{tags}</View>}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  times: { alignItems: 'flex-end' },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
-});
+const styles = StyleSheet.create({ times: { alignItems: 'flex-end' } });

@@ -33,12 +33,11 @@ export function IncidentSheet({ incident, onSwitch }) {
   const navigate = () => openTool('navigate', { to: incidentPlace(incident) });
   const footer = (
     <ButtonRow>
-      {placed && <Button grow icon="navigate" label={t('incident.navigate')} onPress={navigate} />}
+      {placed && <Button icon="navigate" label={t('incident.navigate')} onPress={navigate} />}
       {!placed && canCommand && (
-        <Button grow icon="locate" label={t('incident.setLocation')} onPress={setLocation} />
+        <Button icon="locate" label={t('incident.setLocation')} onPress={setLocation} />
       )}
       <Button
-        grow
         variant="secondary"
         icon="reader-outline"
         label={t('incident.details')}

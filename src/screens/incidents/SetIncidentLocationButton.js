@@ -12,7 +12,7 @@ import { useSave } from './useSave.js';
 
 export function SetIncidentLocationButton({ place }) {
   const { t } = useText();
-  const incidentActions = useIncidentActions();
+  const { change } = useIncidentActions();
   const incident = useIncidentStore();
   const toolActions = useToolActions();
   const dialogs = useDialogs();
@@ -20,14 +20,10 @@ export function SetIncidentLocationButton({ place }) {
   if (!useHasRole('commander')) return null;
 
   async function moveHere(active) {
-    const { change } = incidentActions;
     const before = pick(active, 'lat', 'lon', 'address');
     if (!(await save(() => change(active.id, locationOf(place))))) return;
     toolActions.closeTool();
-    dialogs.toast(t('incident.moved'), {
-      actionLabel: t('common.undo'),
-      onAction: () => save(() => change(active.id, before)),
-    });
+    dialogs.toast(t('incident.moved'), () => save(() => change(active.id, before)));
   }
 
   async function setLocation() {
@@ -43,7 +39,5 @@ export function SetIncidentLocationButton({ place }) {
     if (choice === 'new') toolActions.openTool('incidentEditor', { place });
   }
 
-  return (
-    <Button grow variant="secondary" label={t('incident.setAsLocation')} onPress={setLocation} />
-  );
+  return <Button variant="secondary" label={t('incident.setAsLocation')} onPress={setLocation} />;
 }

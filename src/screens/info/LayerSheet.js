@@ -72,8 +72,8 @@ export function LayerSheet({ id, index }) {
       footer={
         features && (
           <ButtonRow>
-            <Button grow variant="secondary" label={t('info.layer.hide')} onPress={hide} />
-            <Button grow label={t('info.layer.keep')} onPress={() => closeTool()} />
+            <Button variant="secondary" label={t('info.layer.hide')} onPress={hide} />
+            <Button label={t('info.layer.keep')} onPress={() => closeTool()} />
           </ButtonRow>
         )
       }

@@ -1,15 +1,15 @@
-import { Text } from '../../components/index.js';
+import { Caption, Text } from '../../components/index.js';
 
 /** A passage with its hits marked. `children` go before it. */
 export function Snippet({ runs = [], children, ...props }) {
   return (
-    <Text variant="caption" tone="muted" numberOfLines={2} {...props}>
+    <Caption numberOfLines={2} {...props}>
       {children}
       {runs.map(({ text, hit }, index) => (
         <Text key={index} variant={hit ? 'label' : 'caption'} tone={hit ? 'warning' : 'muted'}>
           {` ${text}`.replace(/ …$/, '\u00a0…')}
         </Text>
       ))}
-    </Text>
+    </Caption>
   );
 }

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { colors, IconButton, useDialogs } from '../../components/index.js';
+import { IconButton, layouts, useDialogs } from '../../components/index.js';
 import { useDevice } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { DocumentViewer } from './viewer/DocumentViewer.js';
@@ -22,7 +21,7 @@ export function ViewerScreen({ navigation, route: { params } }) {
   const { file } = params;
   const onBack = navigation.goBack;
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeAreaView style={layouts.screen}>
       {file ? (
         <FileViewer
           key={file.path}
@@ -36,5 +35,3 @@ export function ViewerScreen({ navigation, route: { params } }) {
     </SafeAreaView>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.background } });

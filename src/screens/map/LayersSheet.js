@@ -1,7 +1,17 @@
 import sortBy from 'lodash/sortBy.js';
 import { StyleSheet, View } from 'react-native';
 import { HYDRANT_KINDS } from '../../../domain/schemas/places.js';
-import { Card, Choice, Sheet, space, Text, useDialogs, useNow } from '../../components/index.js';
+import {
+  Card,
+  Choice,
+  inLine,
+  layouts,
+  Sheet,
+  space,
+  Text,
+  useDialogs,
+  useNow,
+} from '../../components/index.js';
 import {
   useMapParts,
   useSettings,
@@ -28,7 +38,7 @@ function Legend() {
         {entries.map(([icon, label]) => (
           <View key={icon} style={styles.entry}>
             <PlaceIcon name={icon} size={30} />
-            <Text variant="caption" style={styles.label}>
+            <Text variant="caption" style={layouts.shrink}>
               {label}
             </Text>
           </View>
@@ -82,6 +92,5 @@ export function LayersSheet() {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  entry: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  label: { flexShrink: 1 },
+  entry: { ...inLine, width: '50%', gap: space.xs },
 });

@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Boundary, SheetCover, useBackButton } from '../../components/index.js';
+import { Boundary, layouts, SheetCover, useBackButton } from '../../components/index.js';
 import { useToolActions, useTools } from '../../context/stores.js';
 import { BrokenTool } from '../shared/fallbacks.js';
 import { ToolShown } from '../shared/map/toolHooks.js';
@@ -18,7 +18,7 @@ const Tool = memo(function Tool({ name, params }) {
 function ToolLayer({ tool, shown, top, onCover }) {
   const area = useMemo(() => ({ top, report: shown ? onCover : null }), [top, shown, onCover]);
   return (
-    <View style={[StyleSheet.absoluteFill, shown ? styles.shown : styles.hidden]}>
+    <View style={[StyleSheet.absoluteFill, shown ? styles.shown : layouts.hidden]}>
       <ToolShown value={shown}>
         <SheetCover value={area}>
           <Tool name={tool.name} params={tool.params} />
@@ -55,7 +55,4 @@ export function ToolHost({ top, onCover }) {
   );
 }
 
-const styles = StyleSheet.create({
-  shown: { pointerEvents: 'box-none' },
-  hidden: { display: 'none' },
-});
+const styles = StyleSheet.create({ shown: { pointerEvents: 'box-none' } });

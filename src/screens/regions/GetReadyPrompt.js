@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  Caption,
+  centered,
   colors,
   floating,
   Icon,
   IconButton,
+  inLine,
+  layouts,
   ProgressBar,
   radius,
   space,
@@ -59,12 +63,10 @@ export function GetReadyPrompt() {
             tone={offer ? 'dark' : done ? 'ready' : 'plain'}
           />
         </View>
-        <View style={styles.texts}>
+        <View style={layouts.fill}>
           <Text variant="strong">{title}</Text>
           {offer && (
-            <Text variant="caption" tone="muted">
-              {t('regions.prompt.size', { size: format.bytes(missingBytes) })}
-            </Text>
+            <Caption>{t('regions.prompt.size', { size: format.bytes(missingBytes) })}</Caption>
           )}
           {!offer && !done && (
             <ProgressBar label={title} value={maps.fraction} style={styles.bar} />
@@ -83,23 +85,20 @@ export function GetReadyPrompt() {
 const styles = StyleSheet.create({
   prompt: {
     ...floating,
+    ...inLine,
     maxWidth: widths.panel,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingRight: space.xs,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.gap, padding: space.sm },
+  body: { ...inLine, flex: 1, gap: space.gap, padding: space.sm },
   tile: {
+    ...centered,
     width: 42,
     height: 42,
     borderRadius: radius.tile,
     backgroundColor: colors.background,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   inviting: { backgroundColor: colors.cream },
-  texts: { flex: 1 },
   bar: { marginVertical: space.xs },
 });

@@ -1,7 +1,10 @@
+import compact from 'lodash/compact.js';
 import { StyleSheet, View } from 'react-native';
+import { MB } from '../../../domain/units.js';
 import {
   Card,
   IconButton,
+  layouts,
   Notice,
   ProgressBar,
   Row,
@@ -12,7 +15,6 @@ import {
 import { useConnection, useDevice } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { SyncTag } from '../shared/SyncTag.js';
-import { describeDownload } from './describeDownload.js';
 import { RegionThumbnail } from './RegionThumbnail.js';
 import { useRegionActions } from './useRegionActions.js';
 
@@ -34,6 +36,27 @@ const BUTTONS = {
   failed: { words: 'retry', action: 'download', icon: 'refresh', variant: 'primary' },
   ready: { words: 'options', action: 'options', icon: 'ellipsis-vertical', variant: 'bare' },
 };
+
+function describeProgress({ bytes, totalBytes, secondsLeft, night }, running, { t, format }) {
+  const inMb = (value) => format.number(value / MB, totalBytes < 10 * MB ? 1 : 0);
+  return [
+    night && t('regions.nightMap'),
+    t('regions.progress', { done: inMb(bytes), total: inMb(totalBytes) }),
+    running && secondsLeft > 0 && t('regions.timeLeft', { time: format.duration(secondsLeft) }),
+  ];
+}
+
+/** The line under a region's name: its progress, or its size and date, or its estimated size. */
+function describeDownload({ status, held, progress, required }, estimatedBytes, text) {
+  const { t, format } = text;
+  if (progress && status !== 'ready') {
+    return compact(describeProgress(progress, status === 'downloading', text)).join(' · ');
+  }
+  if (held) return `${format.bytes(held.bytes)} · ${format.date(held.downloadedAt)}`;
+  return t(required ? 'regions.aboutRequired' : 'regions.about', {
+    size: format.bytes(estimatedBytes),
+  });
+}
 
 /** One region with its state and its next step. A tap on the card offers the other actions. */
 export function RegionCard({ region, download }) {
@@ -76,7 +99,7 @@ export function RegionCard({ region, download }) {
             style={styles.bar}
           />
         ) : (
-          <View style={styles.tags}>
+          <View style={layouts.tags}>
             <Tag label={t(`regions.status.${tag}`)} {...TAGS[tag]} />
             {(region.syncState === 'local' || region.rejected) && <SyncTag record={region} />}
           </View>
@@ -93,6 +116,5 @@ export function RegionCard({ region, download }) {
 const styles = StyleSheet.create({
   button: { marginLeft: space.xs, marginRight: space.sm },
   bar: { marginTop: space.sm },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
   notice: { margin: space.gap, marginTop: 0 },
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { mercatorBox } from '../../../domain/regions/tiles.js';
-import { colors, Icon, radius, space } from '../../components/index.js';
+import { centered, colors, Icon, radius, space } from '../../components/index.js';
 import { useRecords } from '../../context/stores.js';
 
 const SIDE = 84;
@@ -49,15 +49,15 @@ export const RegionThumbnail = memo(function RegionThumbnail({ region }) {
   );
 });
 
-const centered = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile };
+const rounded = { ...centered, borderRadius: radius.tile };
 
 const styles = StyleSheet.create({
   tile: {
-    ...centered,
+    ...rounded,
     width: SIDE,
     height: SIDE,
     marginVertical: space.xs,
     backgroundColor: colors.background,
   },
-  shape: { ...centered, overflow: 'hidden', backgroundColor: colors.cream },
+  shape: { ...rounded, overflow: 'hidden', backgroundColor: colors.cream },
 });

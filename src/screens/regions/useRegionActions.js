@@ -27,7 +27,6 @@ export function useRegionActions({ id, name, bbox }, { status, held }) {
         title: t('regions.removeTitle', { name }),
         message: t('regions.removeMessage'),
         confirmLabel: t('common.delete'),
-        danger: true,
       });
       if (sure) regionDownloadActions.remove(id);
     },

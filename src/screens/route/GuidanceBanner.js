@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { bearingDeg, distanceM } from '../../../domain/geo.js';
 import { closeBehind } from '../../../domain/routing/progress.js';
-import { colors, floating, radius, space, Text } from '../../components/index.js';
+import { colors, floating, layouts, radius, space, Text } from '../../components/index.js';
 import { useGuidance } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { actionOf, roadOf, shownDistance } from '../../services/route/wording.js';
@@ -56,7 +56,7 @@ export function GuidanceBanner({ compact }) {
       <View style={[styles.banner, styles.strip]}>
         {picture}
         {figure ? <Text variant="title">{figure}</Text> : null}
-        <Text variant="strong" numberOfLines={1} style={styles.texts}>
+        <Text variant="strong" numberOfLines={1} style={layouts.fill}>
           {line}
         </Text>
       </View>
@@ -66,7 +66,7 @@ export function GuidanceBanner({ compact }) {
     <View role="group" aria-label={text.t('route.nextManeuver')} style={styles.banner}>
       <View style={styles.main}>
         {picture}
-        <View style={styles.texts}>
+        <View style={layouts.fill}>
           {figure ? <Text variant="display">{figure}</Text> : null}
           <Text variant="title" numberOfLines={2}>
             {line}
@@ -84,7 +84,7 @@ export function GuidanceBanner({ compact }) {
             {text.t('route.then')}
           </Text>
           <ManeuverIcon maneuver={following} size={26} />
-          <Text variant="strong" numberOfLines={1} style={styles.texts}>
+          <Text variant="strong" numberOfLines={1} style={layouts.fill}>
             {actionOf(text, following)}
           </Text>
         </View>
@@ -100,5 +100,4 @@ const styles = StyleSheet.create({
   main: { ...row, gap: space.gap, paddingVertical: space.gap },
   strip: { ...row, gap: space.sm, paddingVertical: space.sm },
   following: { borderTopWidth: 1, borderTopColor: colors.hairline, paddingLeft: space.md },
-  texts: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { MAX_MAP_FILE_BYTES } from '../../../domain/routing/osm/mapFile.js';
 import {
   Button,
+  Caption,
   Card,
   EmptyState,
   Notice,
@@ -29,9 +30,7 @@ function Working({ title, name, fraction, detail }) {
     <Card padded title={title}>
       <Text variant="strong">{name}</Text>
       <ProgressBar label={title} value={fraction} />
-      <Text variant="caption" tone="muted">
-        {detail}
-      </Text>
+      <Caption>{detail}</Caption>
     </Card>
   );
 }
@@ -102,9 +101,7 @@ export function MapDataScreen() {
       {data && (
         <Card padded title={t('mapData.sourceTitle')}>
           <Text>{t('mapData.source', { limit: format.bytes(MAX_MAP_FILE_BYTES) })}</Text>
-          <Text variant="caption" tone="muted">
-            {t('mapData.credit')}
-          </Text>
+          <Caption>{t('mapData.credit')}</Caption>
         </Card>
       )}
     </Screen>

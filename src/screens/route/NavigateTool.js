@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
+import { bboxOf, growBbox } from '../../../domain/geo.js';
 import { isPlaced } from '../../../domain/situation/incident.js';
+import { Button, Sheet } from '../../components/index.js';
 import {
   useCameraActions,
   useGuidance,
@@ -9,24 +11,50 @@ import {
   usePositionStore,
   useToolActions,
 } from '../../context/stores.js';
+import { useText } from '../../context/text.js';
 import { incidentPlace } from '../../services/map/place.js';
-import { ArrivedSheet } from './ArrivedSheet.js';
+import { Scene } from '../shared/places/Scene.js';
+import { HazardWarnings } from './HazardWarnings.js';
+import { LastStretch } from './LastStretch.js';
 import { StartSheet } from './StartSheet.js';
 import { UnderWay } from './UnderWay.js';
+
+const SURROUNDINGS_M = 150;
+const HOUSES_SHOW_FROM = 15;
+
+/** What a crew needs as it gets off: the plans of the place, and water. */
+function ArrivedSheet({ onClose }) {
+  const { t } = useText();
+  const to = useGuidance((guidance) => guidance.to);
+  const { fit } = useCameraActions();
+  useEffect(() => {
+    fit(growBbox(bboxOf([to]), SURROUNDINGS_M), { minZoom: HOUSES_SHOW_FROM });
+  }, [fit, to]);
+
+  return (
+    <Sheet
+      title={t('route.arrived')}
+      subtitle={to.title}
+      footer={<Button icon="checkmark" label={t('common.done')} onPress={onClose} />}
+    >
+      <HazardWarnings />
+      <LastStretch />
+      <Scene lat={to.lat} lon={to.lon} />
+    </Sheet>
+  );
+}
 
 /** Guides to `to`. Without one it shows the drive under way, or leads to the active incident. */
 export function NavigateTool({ to }) {
   const incident = useIncidentStore();
-  const toolActions = useToolActions();
-  const cameraActions = useCameraActions();
+  const { closeTool } = useToolActions();
+  const { setFollowing, moveTo } = useCameraActions();
   const position = usePositionStore();
   const positionActions = usePositionActions();
   const status = useGuidance((state) => state.status);
   const { start, end } = useGuidanceActions();
 
   function leave() {
-    const { closeTool } = toolActions;
-    const { setFollowing, moveTo } = cameraActions;
     end();
     setFollowing(false);
     moveTo({ bearing: 0 });

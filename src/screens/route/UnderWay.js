@@ -1,5 +1,15 @@
 import { useState } from 'react';
-import { Button, ButtonRow, IconButton, Notice, Sheet, useNow } from '../../components/index.js';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  IconButton,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+  useNow,
+} from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
 import {
   useCamera,
@@ -11,12 +21,37 @@ import {
   useToolActions,
 } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
+import { actionOf, roadOf, shownDistance } from '../../services/route/wording.js';
 import { MapTop } from '../shared/map/MapTop.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
 import { HazardWarnings } from './HazardWarnings.js';
 import { LastStretch } from './LastStretch.js';
-import { StepList } from './StepList.js';
+import { ManeuverIcon } from './ManeuverIcon.js';
 import { useRouteCamera } from './useRouteCamera.js';
+
+/** The maneuvers still to come, each with the distance from the one before. */
+function StepList() {
+  const text = useText();
+  const { route, progress, to } = useGuidance();
+  const coming = route.maneuvers.slice(progress.next);
+  return (
+    <Card role="group" aria-label={text.t('route.steps')}>
+      {coming.map((maneuver, i) => (
+        <Row
+          key={progress.next + i}
+          leading={<ManeuverIcon maneuver={maneuver} size={36} />}
+          title={actionOf(text, maneuver)}
+          subtitle={maneuver.type === 'arrive' ? to.title : roadOf(text, maneuver)}
+          trailing={
+            <Text variant="strong">
+              {shownDistance(text, i === 0 ? progress.toNextM : maneuver.atM - coming[i - 1].atM)}
+            </Text>
+          }
+        />
+      ))}
+    </Card>
+  );
+}
 
 function useHeading() {
   const { t, format } = useText();
@@ -75,7 +110,6 @@ export function UnderWay({ onEnd }) {
     <ButtonRow>
       {from.live ? (
         <Button
-          grow
           icon="navigate"
           variant={following ? 'secondary' : 'primary'}
           label={t('route.recenter')}
@@ -83,14 +117,13 @@ export function UnderWay({ onEnd }) {
         />
       ) : (
         <Button
-          grow
           icon="location"
           variant="secondary"
           label={t('route.moveStart')}
           onPress={moveStart}
         />
       )}
-      <Button grow icon="close" variant="dark" label={t('route.end')} onPress={onEnd} />
+      <Button icon="close" variant="dark" label={t('route.end')} onPress={onEnd} />
     </ButtonRow>
   );
 

@@ -1,11 +1,11 @@
 import mapValues from 'lodash/mapValues.js';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { DEFAULT_VEHICLE } from '../../../domain/routing/vehicle.js';
 import {
   Button,
   FormField,
+  layouts,
   Screen,
-  space,
   Text,
   useLeaveGuard,
   useSchemaForm,
@@ -33,7 +33,7 @@ export function VehicleScreen() {
     <Screen title={t('vehicle.title')} footer={<Button label={t('common.save')} onPress={save} />}>
       <Text tone="muted">{t('vehicle.hint')}</Text>
       {rows.map((fields) => (
-        <View key={fields[0][0]} style={styles.row}>
+        <View key={fields[0][0]} style={layouts.row}>
           {fields.map(([name, unit]) => (
             <FormField
               key={name}
@@ -43,7 +43,7 @@ export function VehicleScreen() {
               unit={unit}
               inputMode="decimal"
               selectTextOnFocus
-              style={styles.field}
+              style={layouts.fill}
             />
           ))}
         </View>
@@ -57,8 +57,3 @@ export function VehicleScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
-  field: { flex: 1 },
-});

@@ -5,6 +5,8 @@ import {
   colors,
   floating,
   IconButton,
+  inLine,
+  layouts,
   radius,
   SearchField,
   SheetCover,
@@ -55,7 +57,7 @@ export function SearchPanel({ onChoose, onClose }) {
       style={[StyleSheet.absoluteFill, wide ? styles.beside : styles.over]}
     >
       {!wide && <StatusBar style="light" />}
-      <View style={[styles.panel, place]}>
+      <View style={[layouts.fill, place]}>
         <View style={styles.bar}>
           <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onClose()} />
           <SearchField
@@ -64,7 +66,7 @@ export function SearchPanel({ onChoose, onClose }) {
             value={text}
             onChangeText={setText}
             onSubmitEditing={() => text.trim() && found.results[0] && choose(found.results[0])}
-            style={styles.panel}
+            style={layouts.fill}
           />
         </View>
         <SearchResults
@@ -92,7 +94,6 @@ export function SearchTool() {
 const styles = StyleSheet.create({
   over: { backgroundColor: colors.background },
   beside: { pointerEvents: 'box-none' },
-  panel: { flex: 1 },
   side: {
     ...floating,
     width: widths.panel,
@@ -101,11 +102,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
     overflow: 'hidden',
   },
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.xs,
-    paddingRight: space.md,
-    paddingBottom: space.gap,
-  },
+  bar: { ...inLine, paddingLeft: space.xs, paddingRight: space.md, paddingBottom: space.gap },
 });

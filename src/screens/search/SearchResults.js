@@ -1,12 +1,14 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   CardSlice,
   CardStrip,
   EmptyState,
+  layouts,
   LongList,
   Notice,
+  Scroller,
   space,
 } from '../../components/index.js';
 import { useConnection, useSearchActions, useSearchIndex } from '../../context/stores.js';
@@ -18,7 +20,7 @@ function Nothing({ text, busy }) {
   const online = useConnection((connection) => connection.online);
   const noAddresses = useSearchIndex((search) => search.ready && !search.books.length);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.margins}>
+    <Scroller contentContainerStyle={styles.margins}>
       {!text && (
         <EmptyState icon="search" title={t('search.introTitle')} message={t('search.intro')} />
       )}
@@ -30,7 +32,7 @@ function Nothing({ text, busy }) {
         />
       ) : null}
       {noAddresses && !online && <Notice message={t('search.noAddresses')} />}
-    </ScrollView>
+    </Scroller>
   );
 }
 
@@ -44,7 +46,7 @@ export function SearchResults({ text, results, busy, origin, bottom, onChoose })
   if (!results.length) return <Nothing text={text} busy={busy} />;
   const title = t(text ? 'search.results' : 'search.recent');
   return (
-    <View role="group" aria-label={title} style={[styles.list, styles.margins]}>
+    <View role="group" aria-label={title} style={[layouts.fill, styles.margins]}>
       <CardStrip title={title} />
       <LongList
         ref={list}
@@ -67,4 +69,4 @@ export function SearchResults({ text, results, busy, origin, bottom, onChoose })
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, margins: { paddingHorizontal: space.md } });
+const styles = StyleSheet.create({ margins: { paddingHorizontal: space.md } });

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import licences from '../../../assets/licences.json';
-import { Row, RowList, Screen, space, useDialogs } from '../../components/index.js';
+import { layouts, Row, RowList, Screen, useDialogs } from '../../components/index.js';
 import { useText } from '../../context/text.js';
 
 export function LicencesScreen() {
@@ -14,7 +13,7 @@ export function LicencesScreen() {
       <RowList
         data={packages}
         keyExtractor={({ name }) => name}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={layouts.listEnd}
         renderRow={(item) => (
           <Row
             title={item.name}
@@ -26,5 +25,3 @@ export function LicencesScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingBottom: space.md } });

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   EmptyState,
   IconButton,
+  layouts,
   Row,
   RowList,
   Screen,
-  space,
   Tag,
   useDialogs,
 } from '../../components/index.js';
@@ -26,7 +25,6 @@ export function LogScreen() {
     const question = {
       title: t('settings.log.clearQuestion'),
       confirmLabel: t('common.clear'),
-      danger: true,
     };
     if (!(await dialogs.confirm(question))) return;
     log.clear();
@@ -48,7 +46,7 @@ export function LogScreen() {
       {lines.length ? (
         <RowList
           data={lines}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={layouts.listEnd}
           renderRow={(item) => (
             <Row
               icon={item.level === 'error' ? 'warning-outline' : 'information-circle-outline'}
@@ -69,5 +67,3 @@ export function LogScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingBottom: space.md } });

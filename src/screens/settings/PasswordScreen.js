@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { PASSWORD_MIN, passwordChange } from '../../../domain/schemas/accounts.js';
 import {
   Button,
+  Caption,
   FormField,
   Notice,
   Screen,
-  Text,
   useDialogs,
   useLeaveGuard,
   useSchemaForm,
@@ -73,9 +73,7 @@ export function PasswordScreen() {
         hint={t('form.leastCharacters', { limit: PASSWORD_MIN })}
       />
       <FormField {...field('repeated')} />
-      <Text variant="caption" tone="muted">
-        {t('settings.password.otherDevices')}
-      </Text>
+      <Caption>{t('settings.password.otherDevices')}</Caption>
     </Screen>
   );
 }

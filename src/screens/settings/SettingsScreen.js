@@ -1,21 +1,45 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Row, Screen, space } from '../../components/index.js';
+import { Card, Choice, layouts, Row, Screen } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useDevice } from '../../context/stores.js';
+import { useDevice, useSettings, useSettingsActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { AccountCard } from './AccountCard.js';
-import { DisplayCard } from './DisplayCard.js';
 import { SyncCard } from './SyncCard.js';
 import { VehicleCard } from './VehicleCard.js';
+
+const CHOICES = {
+  language: ['en', 'de'],
+  units: ['metric', 'us'],
+  mapMode: ['day', 'night', 'auto'],
+};
+
+function DisplayCard() {
+  const { t } = useText();
+  const settings = useSettings();
+  const { change } = useSettingsActions();
+  return (
+    <Card padded title={t('settings.display')}>
+      {Object.entries(CHOICES).map(([name, values]) => (
+        <Choice
+          key={name}
+          label={t(`settings.${name}.label`)}
+          options={values.map((value) => ({ value, label: t(`settings.${name}.${value}`) }))}
+          value={settings[name]}
+          onChange={(value) => change({ [name]: value })}
+        />
+      ))}
+    </Card>
+  );
+}
 
 export function SettingsScreen({ navigation }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const { version } = useDevice().config;
-  const column = [styles.cards, wide && styles.half];
+  const column = [layouts.cards, wide && layouts.fill];
   return (
     <Screen full={wide} title={t('settings.title')}>
-      <View style={[styles.cards, wide && styles.beside]}>
+      <View style={[layouts.cards, wide && styles.beside]}>
         <View style={column}>
           <SyncCard />
           <DisplayCard />
@@ -47,8 +71,4 @@ export function SettingsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  cards: { gap: space.md },
-  beside: { flexDirection: 'row' },
-  half: { flex: 1 },
-});
+const styles = StyleSheet.create({ beside: { flexDirection: 'row' } });

@@ -51,7 +51,6 @@ export function SignOutRow() {
           title: t('signOut.question'),
           message: t('signOut.warning'),
           confirmLabel: t('signOut.label'),
-          danger: true,
         });
     if (confirmed) await whileBusy(sessionActions.signOut);
   }

@@ -3,13 +3,13 @@ import sum from 'lodash/sum.js';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  Caption,
   Card,
   EmptyState,
   ProgressBar,
   Row,
   Screen,
   space,
-  Text,
   useLoaded,
 } from '../../components/index.js';
 import { useDevice, useRegions } from '../../context/stores.js';
@@ -84,9 +84,7 @@ export function StorageScreen({ navigation }) {
           </Row>
         ))}
       </Card>
-      <Text variant="caption" tone="muted">
-        {t('settings.storage.hint')}
-      </Text>
+      <Caption>{t('settings.storage.hint')}</Caption>
     </Screen>
   );
 }

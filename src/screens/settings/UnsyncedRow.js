@@ -4,6 +4,7 @@ import {
   Button,
   ButtonRow,
   IconButton,
+  layouts,
   Notice,
   ProgressBar,
   Row,
@@ -30,7 +31,6 @@ export function UnsyncedRow({ edit }) {
       title: t('unsynced.discardTitle', { name }),
       message: t('unsynced.discardMessage'),
       confirmLabel: t('common.discard'),
-      danger: true,
     });
     if (confirmed) await dialogs.attempt(() => syncActions.discard([edit]));
   }
@@ -56,7 +56,7 @@ export function UnsyncedRow({ edit }) {
           )
         }
       >
-        {sent !== undefined && <ProgressBar value={sent} label={name} style={styles.progress} />}
+        {sent !== undefined && <ProgressBar value={sent} label={name} style={layouts.below} />}
       </Row>
       {rejected && (
         <View style={styles.refusal}>
@@ -65,8 +65,8 @@ export function UnsyncedRow({ edit }) {
             message={t('unsynced.refused', { reason: format.error(rejected) })}
           />
           <ButtonRow>
-            <Button grow variant="secondary" label={t('common.discard')} onPress={discard} />
-            <Button grow label={t('common.retry')} onPress={retry} />
+            <Button variant="secondary" label={t('common.discard')} onPress={discard} />
+            <Button label={t('common.retry')} onPress={retry} />
           </ButtonRow>
         </View>
       )}
@@ -74,7 +74,4 @@ export function UnsyncedRow({ edit }) {
   );
 }
 
-const styles = StyleSheet.create({
-  progress: { marginTop: space.xs },
-  refusal: { padding: space.gap, paddingTop: 0, gap: space.sm },
-});
+const styles = StyleSheet.create({ refusal: { padding: space.gap, paddingTop: 0, gap: space.sm } });

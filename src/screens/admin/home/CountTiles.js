@@ -1,6 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { colors, Icon, radius, space, Text, Touchable } from '../../../components/index.js';
+import {
+  colors,
+  Icon,
+  inLine,
+  layouts,
+  radius,
+  space,
+  Text,
+  Touchable,
+} from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useText } from '../../../context/text.js';
 import { AREAS } from './areas.js';
@@ -12,7 +21,7 @@ export function CountTiles({ counts }) {
   const { wide } = useAppearance();
   const navigation = useNavigation();
   return (
-    <View style={styles.grid}>
+    <View style={layouts.wrap}>
       {TILES.map((area) => {
         const name = t(`admin.areas.${area}`);
         const count = counts[area] === null ? '–' : format.number(counts[area]);
@@ -24,7 +33,7 @@ export function CountTiles({ counts }) {
             style={[styles.tile, wide && styles.third]}
           >
             <View style={styles.figure}>
-              <Text variant="title" numberOfLines={1} style={styles.count}>
+              <Text variant="title" numberOfLines={1} style={layouts.fill}>
                 {count}
               </Text>
               <Icon name={AREAS[area].icon} />
@@ -40,7 +49,6 @@ export function CountTiles({ counts }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
@@ -50,6 +58,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   third: { flexBasis: '30%' },
-  figure: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  count: { flex: 1 },
+  figure: { ...inLine, gap: space.xs },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Card, ProgressBar, Row, space, Text } from '../../../components/index.js';
+import { Card, inLine, layouts, ProgressBar, Row, space, Text } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { AREAS } from './areas.js';
 
@@ -25,7 +25,7 @@ export function SetupCard({ counts }) {
   return (
     <Card title={t('admin.setup.title')} icon="flag">
       <View style={styles.progress}>
-        <ProgressBar value={done / STEPS.length} label={progress} style={styles.bar} />
+        <ProgressBar value={done / STEPS.length} label={progress} style={layouts.fill} />
         <Text variant="label" tone="muted">
           {progress}
         </Text>
@@ -43,7 +43,4 @@ export function SetupCard({ counts }) {
   );
 }
 
-const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', alignItems: 'center', gap: space.gap, padding: space.gap },
-  bar: { flex: 1 },
-});
+const styles = StyleSheet.create({ progress: { ...inLine, gap: space.gap, padding: space.gap } });

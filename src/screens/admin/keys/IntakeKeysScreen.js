@@ -33,7 +33,6 @@ export function IntakeKeysScreen() {
       title: t('admin.keys.revokeTitle', { name }),
       message: t(`admin.keys.${kind}.revoked`),
       confirmLabel: t('admin.keys.revoke'),
-      danger: true,
     });
     if (!confirmed) return;
     await dialogs.attempt(() => api.delete(`/admin/keys/${id}`));

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   ButtonRow,
+  Caption,
   Card,
   colors,
+  layouts,
   Notice,
   radius,
   space,
@@ -49,33 +51,27 @@ export function IssuedKeyCard({ issued, onDone }) {
     <Card padded title={issued.name} icon="key">
       <Notice message={t('admin.keys.onlyOnce')} />
       {facts.map(([label, value]) => (
-        <View key={label} style={styles.fact}>
-          <Text variant="caption" tone="muted">
-            {label}
-          </Text>
+        <View key={label} style={layouts.tight}>
+          <Caption>{label}</Caption>
           <Text selectable variant="strong" style={styles.value}>
             {value}
           </Text>
         </View>
       ))}
-      <Text variant="caption" tone="muted">
-        {t('admin.keys.usage')}
-      </Text>
+      <Caption>{t('admin.keys.usage')}</Caption>
       <ButtonRow>
         <Button
-          grow
           variant="secondary"
           icon="share-outline"
           label={t('admin.keys.share')}
           onPress={share}
         />
-        <Button grow icon="checkmark" label={t('common.done')} onPress={onDone} />
+        <Button icon="checkmark" label={t('common.done')} onPress={onDone} />
       </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  fact: { gap: space.xs },
   value: { padding: space.gap, borderRadius: radius.tile, backgroundColor: colors.background },
 });

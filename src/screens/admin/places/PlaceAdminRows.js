@@ -3,8 +3,8 @@ import { Card, Row, useDialogs } from '../../../components/index.js';
 import {
   useDevice,
   useHasRole,
-  useRecordActions,
   useRecord,
+  useRecordActions,
   useToolActions,
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
@@ -38,7 +38,7 @@ function RecordRows({ collection, id }) {
     };
     if (!(await save(fields))) return;
     device.haptics.success();
-    dialogs.toast(t(message), { actionLabel: t('common.undo'), onAction: () => save(before) });
+    dialogs.toast(t(message), () => save(before));
   }
 
   async function move() {

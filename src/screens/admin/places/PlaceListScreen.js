@@ -107,13 +107,12 @@ export function PlaceListScreen({
       footer={
         <ButtonRow>
           <Button
-            grow
             variant="secondary"
             icon="add"
             label={t('placeList.add')}
             onPress={() => showOnMap('editPlace', { collection })}
           />
-          <Button grow icon="download-outline" label={t('placeList.import')} onPress={pickList} />
+          <Button icon="download-outline" label={t('placeList.import')} onPress={pickList} />
         </ButtonRow>
       }
     >

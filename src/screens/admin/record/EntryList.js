@@ -2,15 +2,41 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
+  Caption,
   CardSlice,
   CardStrip,
   LongList,
+  Row,
   space,
+  Text,
   useBusy,
 } from '../../../components/index.js';
 import { useApi } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { EntryRow } from './EntryRow.js';
+import { AREAS } from '../home/areas.js';
+
+const TAKES_AWAY = ['deleted', 'disabled', 'revoked'];
+
+function EntryRow({ entry: { action, details, actorName, at } }) {
+  const { t, format } = useText();
+  const [area, verb] = action.split('.');
+  const { name, role, count = 1 } = details;
+  const title = t([`admin.record.${action}`, 'admin.record.other'], {
+    count,
+    amount: format.number(count),
+    role: role && t(`role.${role}`),
+  });
+  return (
+    <Row
+      icon={AREAS[area]?.icon ?? 'folder'}
+      iconTone={TAKES_AWAY.includes(verb) ? 'danger' : 'plain'}
+      title={title}
+    >
+      {name ? <Text numberOfLines={2}>{name}</Text> : null}
+      <Caption>{`${format.time(at)} · ${actorName ?? t('admin.record.operator')}`}</Caption>
+    </Row>
+  );
+}
 
 /** The record by day, from its `newest` page back as far as the reader asks. */
 export function EntryList({ newest }) {

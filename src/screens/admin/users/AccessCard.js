@@ -41,7 +41,6 @@ export function AccessCard({ user, onChanged }) {
       title: t('admin.users.disableTitle'),
       message: t('admin.users.disableMessage', { name }),
       confirmLabel: t('admin.users.disableConfirm'),
-      danger: true,
     });
     if (confirmed) await switchTo(false);
   }

@@ -1,8 +1,8 @@
 import pick from 'lodash/pick.js';
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { newUser, userProfile } from '../../../../domain/schemas/accounts.js';
-import { Button, space, useDialogs, useSchemaForm } from '../../../components/index.js';
+import { Button, layouts, Scroller, useDialogs, useSchemaForm } from '../../../components/index.js';
 import { useApi, useDevice } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { AccessCard } from './AccessCard.js';
@@ -55,11 +55,11 @@ export function UserEditor({ user, onDirty, onSaved, onAccessChanged }) {
   );
 
   return (
-    <View style={styles.editor}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.cards}>
+    <View style={layouts.pane}>
+      <Scroller contentContainerStyle={layouts.cards}>
         {user && <AccessCard user={user} onChanged={onAccessChanged} />}
         <UserFields control={form.control} withPassword={!user} />
-      </ScrollView>
+      </Scroller>
       <Button
         icon="checkmark"
         label={t(user ? 'common.save' : 'admin.users.create')}
@@ -70,8 +70,3 @@ export function UserEditor({ user, onDirty, onSaved, onAccessChanged }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  editor: { flex: 1, gap: space.gap, paddingBottom: space.md },
-  cards: { gap: space.md },
-});

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { ROLES } from '../../../../domain/roles.js';
-import { Card, FormChoice, FormField, Text } from '../../../components/index.js';
+import { Caption, Card, FormChoice, FormField } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 
 /** For another user's login: the keyboard must neither correct it nor fill in the admin's own. */
@@ -22,9 +22,7 @@ export function UserFields({ control, withPassword }) {
         label={t('admin.users.role')}
         options={ROLES.map((value) => ({ value, label: t(`role.${value}`) }))}
       />
-      <Text variant="caption" tone="muted">
-        {t(`admin.users.rights.${role}`)}
-      </Text>
+      <Caption>{t(`admin.users.rights.${role}`)}</Caption>
     </Card>
   );
 }

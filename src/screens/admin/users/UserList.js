@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { filterByWords } from '../../../../domain/text.js';
 import {
   Button,
   EmptyState,
+  layouts,
   RowList,
   SearchField,
-  space,
   useNow,
 } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
@@ -22,7 +22,7 @@ export function UserList({ users, selectedId, onOpen, onAdd }) {
   );
 
   return (
-    <View style={styles.column}>
+    <View style={layouts.pane}>
       <SearchField label={t('admin.users.search')} value={query} onChangeText={setQuery} />
       {found.length === 0 ? (
         <EmptyState icon="search" title={t('admin.users.noneFound')} />
@@ -43,5 +43,3 @@ export function UserList({ users, selectedId, onOpen, onAdd }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ column: { flex: 1, gap: space.gap, paddingBottom: space.md } });

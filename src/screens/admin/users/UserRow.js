@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { Row, space, Tag } from '../../../components/index.js';
+import { View } from 'react-native';
+import { layouts, Row, Tag } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 
 const ROLE_ICONS = { member: 'person', commander: 'megaphone', admin: 'shield-checkmark' };
@@ -29,11 +29,9 @@ export function UserRow({ user, now, ...props }) {
       subtitle={`${t(`role.${user.role}`)} · ${user.username}`}
       {...props}
     >
-      <View style={styles.state}>
+      <View style={layouts.below}>
         <StateTag user={user} now={now} />
       </View>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ state: { marginTop: space.xs } });

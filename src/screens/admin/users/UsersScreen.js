@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
+  layouts,
   Screen,
   space,
   useBackButton,
@@ -53,7 +54,7 @@ export function UsersScreen() {
       <OutdatedNotice {...server} />
       {users ? (
         <View style={styles.panes}>
-          <View style={[wide ? styles.list : styles.fill, editorAlone && styles.hidden]}>
+          <View style={[wide ? styles.list : layouts.fill, editorAlone && layouts.hidden]}>
             <UserList users={users} selectedId={openId} onOpen={open} onAdd={() => open(NEW)} />
           </View>
           {openId && (
@@ -66,7 +67,7 @@ export function UsersScreen() {
             />
           )}
           {!openId && wide && (
-            <View style={styles.fill}>
+            <View style={layouts.fill}>
               <EmptyState icon="people" title={t('admin.users.choose')} />
             </View>
           )}
@@ -81,6 +82,4 @@ export function UsersScreen() {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: space.md },
   list: { width: widths.panel, maxWidth: '46%' },
-  fill: { flex: 1 },
-  hidden: { display: 'none' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, space, Text, useNow } from '../../../components/index.js';
+import { Card, layouts, space, Text, useNow } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { Credit } from '../Credit.js';
 import { DataAge } from '../DataAge.js';
@@ -38,7 +38,7 @@ export function GaugeDetail({ gauge }) {
       <View>
         <View style={styles.level}>
           <Text variant="display">{format.level(gauge.levelCm)}</Text>
-          <TrendTag trend={gauge.trend} style={styles.trend} />
+          <TrendTag trend={gauge.trend} style={layouts.middle} />
         </View>
         <DataAge layer="gauges" time={gauge.measuredAt} />
       </View>
@@ -51,5 +51,4 @@ export function GaugeDetail({ gauge }) {
 
 const styles = StyleSheet.create({
   level: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gap },
-  trend: { alignSelf: 'center' },
 });

@@ -11,16 +11,13 @@ import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 
 export function ShowGaugeButton({ gauge: { lat, lon } }) {
   const { t } = useText();
-  const toolActions = useToolActions();
-  const layerSwitchActions = useLayerSwitchActions();
-  const cameraActions = useCameraActions();
+  const { closeTool } = useToolActions();
+  const { setLayer } = useLayerSwitchActions();
+  const { moveTo } = useCameraActions();
   const toolStore = useToolStore();
   const showOnMap = useShowOnMap();
 
   function centerOnGauge() {
-    const { closeTool } = toolActions;
-    const { setLayer } = layerSwitchActions;
-    const { moveTo } = cameraActions;
     if (topTool(toolStore.getState())?.name === 'layers') closeTool();
     setLayer('gauges', true);
     moveTo({ center: { lat, lon }, zoom: 14 });

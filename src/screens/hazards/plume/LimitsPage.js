@@ -1,5 +1,5 @@
 import { aeglMgM3, GASES } from '../../../../domain/hazards/gases.js';
-import { Text } from '../../../components/index.js';
+import { Caption } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { LIMIT_FIELDS } from '../../../services/hazards/plumeForm.js';
 import { FieldRow, NumberField } from './NumberFields.js';
@@ -15,7 +15,7 @@ export function LimitsPage({ form }) {
           <NumberField key={name} form={form} name={name} label={t(`plume.limit.${name}`)} />
         ))}
       </FieldRow>
-      <Text variant="caption" tone="muted">
+      <Caption>
         {gas
           ? t('plume.aegl', {
               gas: t(`gas.${gas}`),
@@ -23,7 +23,7 @@ export function LimitsPage({ form }) {
               mg: list(aeglMgM3(gas)),
             })
           : t('plume.noAegl')}
-      </Text>
+      </Caption>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { FormField, space } from '../../../components/index.js';
+import { FormField, layouts, space } from '../../../components/index.js';
 
 export function NumberField({ form, ...props }) {
   return (
@@ -9,7 +9,7 @@ export function NumberField({ form, ...props }) {
       enterKeyHint="done"
       selectTextOnFocus
       maxLength={12}
-      style={styles.field}
+      style={layouts.fill}
       {...props}
     />
   );
@@ -20,6 +20,5 @@ export function FieldRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
 });

@@ -1,9 +1,12 @@
 import sumBy from 'lodash/sumBy.js';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
+  centered,
   colors,
   Icon,
+  layouts,
   radius,
+  Scroller,
   space,
   Text,
   TIGHT_FONT_SCALE,
@@ -60,27 +63,15 @@ export function PageTabs({ form, page, wrong, onChange }) {
   });
   return (
     <View role="tablist" style={styles.bar}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
-      >
+      <Scroller horizontal contentContainerStyle={layouts.grow}>
         {tabs}
-      </ScrollView>
+      </Scroller>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { borderRadius: radius.card, backgroundColor: colors.surface, overflow: 'hidden' },
-  tabs: { flexGrow: 1 },
-  tab: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.xs,
-    borderRadius: radius.card,
-  },
+  tab: { ...centered, flexGrow: 1, paddingHorizontal: space.xs, borderRadius: radius.card },
   chosen: { backgroundColor: colors.cream },
 });

@@ -1,7 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { isHeavierThanAir } from '../../../../domain/hazards/gases.js';
 import { cautionAreaOf, CONTOUR_COLORS } from '../../../../domain/plume.js';
-import { colors, floating, radius, space, Text } from '../../../components/index.js';
+import {
+  Caption,
+  colors,
+  floating,
+  inLine,
+  layouts,
+  radius,
+  space,
+  Text,
+} from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { aeglLevelOf } from '../../../services/hazards/plumeForm.js';
 import { CAUTION_COLOR_ON_DARK } from '../../../services/hazards/plumeLayer.js';
@@ -15,9 +24,9 @@ function Contours({ run }) {
     const aegl = aeglLevelOf(run, properties.thresholdMgM3);
     return (
       <View key={level} accessible style={[styles.entry, { borderColor: CONTOUR_COLORS[level] }]}>
-        <Text variant="caption" tone="muted">
+        <Caption>
           {aegl ? `AEGL-${aegl}` : `${text.format.number(properties.thresholdMgM3, 3)} mg/m³`}
-        </Text>
+        </Caption>
         <Text variant="label">{reachOf(properties, text)}</Text>
       </View>
     );
@@ -40,7 +49,7 @@ export function PlumeLegend({ run, overMap }) {
           <Contours run={run} />
           <View style={styles.caution}>
             <View style={styles.dashes} />
-            <Text variant="caption" style={styles.shrink}>
+            <Text variant="caption" style={layouts.shrink}>
               {t('plume.margin', { reach: reachOf(cautionAreaOf(run).properties, text) })}
             </Text>
           </View>
@@ -67,7 +76,7 @@ const styles = StyleSheet.create({
   },
   entries: { flexDirection: 'row', gap: space.xs },
   entry: { flexGrow: 1, flexShrink: 1, paddingLeft: 6, borderLeftWidth: 6 },
-  caution: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  caution: { ...inLine, gap: 6 },
   dashes: {
     width: 14,
     height: 14,
@@ -75,5 +84,4 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: CAUTION_COLOR_ON_DARK,
   },
-  shrink: { flexShrink: 1 },
 });

@@ -1,7 +1,15 @@
 import findKey from 'lodash/findKey.js';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, IconButton, Sheet, space, target } from '../../../components/index.js';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  IconButton,
+  layouts,
+  Scroller,
+  Sheet,
+  space,
+  target,
+} from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useHazardViewActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
@@ -82,18 +90,14 @@ function PlumeSheet({ start }) {
             onChange={setPage}
           />
         )}
-        <ScrollView
-          key={page}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.pages}
-        >
+        <Scroller key={page} contentContainerStyle={layouts.stack}>
           {wide && <PlumeLegend run={form.run} />}
           {shownPages.map(([name, { Page }]) => (
             <View key={name} style={[styles.page, !wide && styles.even]}>
               <Page form={form} />
             </View>
           ))}
-        </ScrollView>
+        </Scroller>
       </Sheet>
     </>
   );
@@ -113,7 +117,6 @@ export function PlumeTool({ place, id }) {
 
 const styles = StyleSheet.create({
   save: { minHeight: target.least, paddingHorizontal: space.gap },
-  pages: { gap: space.gap },
   page: { gap: space.sm },
   // Every page of the form fits this height, so the map holds still between them.
   even: { minHeight: 140 },

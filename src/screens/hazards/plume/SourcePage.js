@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatPoint } from '../../../../domain/coordinates.js';
 import { aeglMgM3, GASES } from '../../../../domain/hazards/gases.js';
-import { Button, space, target, Text, useDialogs } from '../../../components/index.js';
+import { Button, Caption, space, target, useDialogs } from '../../../components/index.js';
 import { useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { limitValues } from '../../../services/hazards/plumeForm.js';
@@ -34,9 +34,7 @@ export function SourcePage({ form }) {
     <>
       <FieldRow>
         <View style={styles.gas}>
-          <Text variant="caption" tone="muted">
-            {t('plume.gas')}
-          </Text>
+          <Caption>{t('plume.gas')}</Caption>
           <Button
             variant="secondary"
             label={t(`gas.${gas}`)}

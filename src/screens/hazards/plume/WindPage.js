@@ -1,7 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { LEAST_WIND_MS } from '../../../../domain/hazards/dispersion.js';
 import { CALM_BELOW_MS } from '../../../../domain/plume.js';
-import { Button, Notice, space, target, Text } from '../../../components/index.js';
+import {
+  Button,
+  Caption,
+  layouts,
+  Notice,
+  space,
+  target,
+  Text,
+} from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import {
   directionOf,
@@ -57,15 +65,13 @@ export function WindPage({ form }) {
           onChangeText={(windSpeed) => enter({ windSpeed })}
         />
       </FieldRow>
-      <View style={styles.course}>
+      <View style={layouts.line}>
         <View style={styles.words}>
           {fromDeg !== null && <Text variant="label">{windCourse(fromDeg, text)}</Text>}
           {values.windAt ? (
             <DataAge layer="weather" time={values.windAt} lead={t('hazards.layer.weather')} />
           ) : (
-            <Text variant="caption" tone="muted">
-              {t(wind ? 'plume.windEntered' : 'plume.noWind')}
-            </Text>
+            <Caption>{t(wind ? 'plume.windEntered' : 'plume.noWind')}</Caption>
           )}
         </View>
         {wind && wind.windAt !== values.windAt && (
@@ -92,7 +98,6 @@ export function WindPage({ form }) {
 
 const styles = StyleSheet.create({
   speed: { flex: 1.15 },
-  course: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1, gap: 2 },
   low: { minHeight: target.least, paddingHorizontal: space.gap },
 });

@@ -11,7 +11,7 @@ import { useOpenIncidents } from '../../shared/useOpenIncidents.js';
 export function useIncidentFor() {
   const { t } = useText();
   const dialogs = useDialogs();
-  const incidentActions = useIncidentActions();
+  const { activate, create } = useIncidentActions();
   const incident = useIncidentStore();
   const open = useOpenIncidents();
 
@@ -23,12 +23,11 @@ export function useIncidentFor() {
       initial: t('plume.incidentTitle'),
       schema: incidentSchema.shape.title,
     });
-    return title && (await incidentActions.create({ title, lat, lon })).id;
+    return title && (await create({ title, lat, lon })).id;
   }
 
   return async function incidentFor(run) {
     const { active } = incident.getState();
-    const { activate } = incidentActions;
     if (active) return active.id;
     if (!open.length) return createAt(run);
     const options = [

@@ -43,10 +43,7 @@ export function usePlumeActions({ id, incidentId }) {
   async function remove() {
     if (!(await dialogs.attempt(() => recordActions.remove('plumes', id)))) return;
     const restore = () => recordActions.save('plumes', { id, deleted: false });
-    dialogs.toast(t('plume.deleted'), {
-      actionLabel: t('common.undo'),
-      onAction: () => dialogs.attempt(restore),
-    });
+    dialogs.toast(t('plume.deleted'), () => dialogs.attempt(restore));
     closeTool();
   }
 

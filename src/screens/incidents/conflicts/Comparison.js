@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, colors, space, Tag, Text } from '../../../components/index.js';
+import { Caption, Card, colors, layouts, space, Tag, Text } from '../../../components/index.js';
 import { useRecordActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { differencesOf } from '../../../services/incidents/conflicts.js';
 
 function Pair({ children: [one, other] }) {
   return (
-    <View style={styles.pair}>
-      <View style={styles.half}>{one}</View>
-      <View style={styles.half}>{other}</View>
+    <View style={layouts.row}>
+      <View style={layouts.fill}>{one}</View>
+      <View style={layouts.fill}>{other}</View>
     </View>
   );
 }
@@ -33,9 +33,7 @@ export function Comparison({ collection, sides }) {
       </Pair>
       {rows.map(({ field, values }) => (
         <View key={field} style={styles.row}>
-          <Text variant="caption" tone="muted">
-            {t(`conflict.field.${field}`)}
-          </Text>
+          <Caption>{t(`conflict.field.${field}`)}</Caption>
           <Pair>
             <Text variant="label">{values[0]}</Text>
             <Text variant="label">{values[1]}</Text>
@@ -47,7 +45,5 @@ export function Comparison({ collection, sides }) {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
   row: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
 });

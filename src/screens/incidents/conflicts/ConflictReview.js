@@ -1,7 +1,15 @@
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { COLLECTIONS, mayWrite } from '../../../../domain/collections.js';
-import { Button, ButtonRow, Notice, space, Text } from '../../../components/index.js';
+import {
+  Button,
+  ButtonRow,
+  Caption,
+  layouts,
+  Notice,
+  space,
+  Text,
+} from '../../../components/index.js';
 import { useRecord, useRecordActions, useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { conflictMap } from '../../../services/incidents/conflictLayer.js';
@@ -23,7 +31,7 @@ function Decision({ copy, sides }) {
   const { find, saveMany } = useRecordActions();
   const save = useSave();
   const allowed = useSession(({ user }) => mayWrite(user, copy.collection));
-  const keep = (which) => () => save(() => resolveConflict({ find, saveMany }, copy, which));
+  const resolveWith = (which) => () => save(() => resolveConflict({ find, saveMany }, copy, which));
   if (!allowed)
     return (
       <Notice
@@ -33,10 +41,10 @@ function Decision({ copy, sides }) {
     );
   return (
     <ButtonRow>
-      <Button grow label={t('conflict.keepCurrent')} onPress={keep('current')} />
-      <Button grow variant="secondary" label={t('conflict.keepOther')} onPress={keep('copy')} />
+      <Button label={t('conflict.keepCurrent')} onPress={resolveWith('current')} />
+      <Button variant="secondary" label={t('conflict.keepOther')} onPress={resolveWith('copy')} />
       {mayKeepBoth(copy, sides) && (
-        <Button grow variant="secondary" label={t('conflict.keepBoth')} onPress={keep('both')} />
+        <Button variant="secondary" label={t('conflict.keepBoth')} onPress={resolveWith('both')} />
       )}
     </ButtonRow>
   );
@@ -53,15 +61,15 @@ export function ConflictReview({ copy }) {
   const map = useMemo(() => conflictMap(collection, sides, look), [collection, sides, look]);
 
   return (
-    <View style={styles.review}>
-      <ScrollView contentContainerStyle={styles.page}>
+    <View style={layouts.pane}>
+      <ScrollView contentContainerStyle={layouts.stack}>
         <View>
           <Text variant="heading" numberOfLines={2}>
             {titleOf(copy, text)}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Caption>
             {[text.t(`recordKind.${collection}`), incident?.title].filter(Boolean).join(' · ')}
-          </Text>
+          </Caption>
         </View>
         {map && (
           <MapPreview {...map} padding={space.xl} style={{ height: height * SHARE_OF_HEIGHT }} />
@@ -72,8 +80,3 @@ export function ConflictReview({ copy }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  review: { flex: 1, gap: space.gap, paddingBottom: space.md },
-  page: { gap: space.gap },
-});

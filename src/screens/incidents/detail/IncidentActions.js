@@ -22,7 +22,6 @@ export function IncidentActions({ incident: { id, title, status } }) {
       title: t('incident.closeTitle', { title }),
       message: t('incident.closeMessage'),
       confirmLabel: t('incident.close'),
-      danger: true,
     });
     if (sure) await save(() => close(id));
   }
@@ -42,9 +41,9 @@ export function IncidentActions({ incident: { id, title, status } }) {
   return (
     <ButtonRow>
       {canCommand && (
-        <Button grow variant="secondary" label={t('incident.close')} onPress={askToClose} />
+        <Button variant="secondary" label={t('incident.close')} onPress={askToClose} />
       )}
-      <Button grow icon="map" label={t('incident.showOnMap')} onPress={workOn} />
+      <Button icon="map" label={t('incident.showOnMap')} onPress={workOn} />
     </ButtonRow>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { summaryOf } from '../../../../domain/situation/incident.js';
-import { Choice, EmptyState, Screen, space } from '../../../components/index.js';
+import { Choice, EmptyState, layouts, Screen } from '../../../components/index.js';
 import { useRecord } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { IncidentLog } from './IncidentLog.js';
@@ -19,7 +19,7 @@ export function IncidentDetail({ id }) {
     { value: 'log', icon: 'reader-outline', label: t('incident.log') },
   ];
   return (
-    <View style={styles.detail}>
+    <View style={layouts.pane}>
       <Choice hideLabel label={incident.title} options={options} value={part} onChange={setPart} />
       {part === 'log' ? <IncidentLog incidentId={id} /> : <IncidentOverview incident={incident} />}
     </View>
@@ -40,5 +40,3 @@ export function IncidentScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ detail: { flex: 1, gap: space.gap, paddingBottom: space.md } });

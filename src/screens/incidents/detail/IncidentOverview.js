@@ -1,6 +1,15 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isPlaced, runningS } from '../../../../domain/situation/incident.js';
-import { Card, Notice, space, Tag, Text, useNow } from '../../../components/index.js';
+import {
+  Caption,
+  Card,
+  layouts,
+  Notice,
+  space,
+  Tag,
+  Text,
+  useNow,
+} from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
@@ -11,9 +20,7 @@ import { SituationPreview } from './SituationPreview.js';
 function Fact({ label, value }) {
   return (
     <View>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       <Text variant="strong">{value}</Text>
     </View>
   );
@@ -25,7 +32,7 @@ export function IncidentOverview({ incident }) {
   const open = incident.status === 'active';
   return (
     <>
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView contentContainerStyle={layouts.stack}>
         <SituationPreview incident={incident} />
         {open && !isPlaced(incident) && <Notice message={t('incident.unplacedHint')} />}
         <ConflictNotice about={incident.id} />
@@ -54,6 +61,5 @@ export function IncidentOverview({ incident }) {
 }
 
 const styles = StyleSheet.create({
-  page: { gap: space.gap },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
 });

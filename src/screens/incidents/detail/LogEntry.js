@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { describeEvent } from '../../../../domain/situation/describe.js';
-import { colors, space, Text } from '../../../components/index.js';
+import { Caption, colors, layouts, space, Text } from '../../../components/index.js';
 import { useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { SyncTag } from '../../shared/SyncTag.js';
@@ -22,11 +22,9 @@ export function LogEntry({ entry, above }) {
         <Text variant="strong" tone="muted">
           {text.format.time(entry.at)}
         </Text>
-        <View style={styles.texts}>
+        <View style={layouts.fill}>
           <Text variant={minor ? 'body' : 'strong'}>{describeEvent(entry, text)}</Text>
-          <Text variant="caption" tone="muted">
-            {entry.note ? ownName : entry.actorName}
-          </Text>
+          <Caption>{entry.note ? ownName : entry.actorName}</Caption>
         </View>
         {entry.note && <SyncTag record={entry.note} />}
       </View>
@@ -44,5 +42,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  texts: { flex: 1 },
 });

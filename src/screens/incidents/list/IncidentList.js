@@ -1,14 +1,14 @@
 import orderBy from 'lodash/orderBy.js';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { filterByWords } from '../../../../domain/text.js';
 import {
   Choice,
   EmptyState,
+  layouts,
   Notice,
   RowList,
   SearchField,
-  space,
   useNow,
 } from '../../../components/index.js';
 import { useConnection, useHasRole, useRecords } from '../../../context/stores.js';
@@ -56,7 +56,7 @@ export function IncidentList({ shownId, onOpen, children }) {
     return { value, label: `${t(`incident.status.${value}`)} · ${format.number(count)}` };
   });
   return (
-    <View style={styles.list}>
+    <View style={layouts.pane}>
       <Choice
         hideLabel
         label={t('incident.statusLabel')}
@@ -89,5 +89,3 @@ export function IncidentList({ shownId, onOpen, children }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1, gap: space.gap, paddingBottom: space.md } });

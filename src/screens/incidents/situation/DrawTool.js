@@ -66,9 +66,8 @@ function DrawSheet() {
 
   const footer = drafting ? (
     <ButtonRow>
-      <Button grow variant="secondary" label={t('common.discard')} onPress={dropDraft} />
+      <Button variant="secondary" label={t('common.discard')} onPress={dropDraft} />
       <Button
-        grow
         icon="checkmark"
         label={t('draw.finish')}
         disabled={!canFinish(draft)}
@@ -78,7 +77,6 @@ function DrawSheet() {
   ) : (
     <ButtonRow>
       <Button
-        grow
         icon="hand-left"
         variant={mode === 'select' ? 'primary' : 'dark'}
         role="radio"
@@ -86,7 +84,7 @@ function DrawSheet() {
         label={t('draw.mode.select')}
         onPress={() => setMode('select')}
       />
-      <Button grow variant="secondary" label={t('common.done')} onPress={toolActions.closeTool} />
+      <Button variant="secondary" label={t('common.done')} onPress={toolActions.closeTool} />
     </ButtonRow>
   );
   return (

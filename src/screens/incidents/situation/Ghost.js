@@ -3,7 +3,7 @@ import { turnOnScreen } from '../../../../domain/situation/handles.js';
 import { captionOf, captionPointOf } from '../../../../domain/situation/measures.js';
 import { isSymbol, verticesOf } from '../../../../domain/situation/shapes.js';
 import { pointOf } from '../../../../domain/viewport.js';
-import { Tag } from '../../../components/index.js';
+import { centered, layouts, Tag } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { Outline } from './Outline.js';
 import { Sign } from './Sign.js';
@@ -41,7 +41,7 @@ export function Ghost({ item, view }) {
       )}
       {caption ? (
         <AtSpot {...pointOf(view, captionPointOf(item))}>
-          <Tag tone="plain" label={caption} style={styles.caption} />
+          <Tag tone="plain" label={caption} style={layouts.middle} />
         </AtSpot>
       ) : null}
     </>
@@ -50,14 +50,12 @@ export function Ghost({ item, view }) {
 
 const styles = StyleSheet.create({
   spot: {
+    ...centered,
     position: 'absolute',
     left: -ROOM / 2,
     top: -ROOM / 2,
     width: ROOM,
     height: ROOM,
-    alignItems: 'center',
-    justifyContent: 'center',
     pointerEvents: 'none',
   },
-  caption: { alignSelf: 'center' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { inkOf, INKS } from '../../../../domain/situation/inks.js';
-import { colors, Icon, radius, space, Touchable } from '../../../components/index.js';
+import { centered, colors, Icon, radius, space, Touchable } from '../../../components/index.js';
 import { useMapLook } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
@@ -35,9 +35,8 @@ export function InkRow({ value, onChange }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs + 2 },
   ink: {
+    ...centered,
     flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.raised,

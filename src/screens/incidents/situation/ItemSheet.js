@@ -5,7 +5,7 @@ import { centerOf, circleAround, shapeOf } from '../../../../domain/situation/sh
 import {
   Button,
   IconButton,
-  space,
+  layouts,
   target,
   Text,
   useBackButton,
@@ -56,7 +56,7 @@ export function ItemSheet({ item }) {
 
   const square = { variant: 'secondary', size: target.main };
   const footer = (
-    <View style={styles.row}>
+    <View style={layouts.line}>
       <IconButton
         {...square}
         icon="trash"
@@ -77,12 +77,12 @@ export function ItemSheet({ item }) {
         />
       )}
       {shape === 'symbol' ? (
-        <View style={styles.row}>
+        <View style={layouts.line}>
           <IconButton
             {...square}
             icon="refresh"
             label={t('draw.turnLeft')}
-            style={[styles.wide, styles.mirrored]}
+            style={[layouts.grow, styles.mirrored]}
             onPress={() => turn(-TURN_DEG)}
           />
           <Text variant="heading" center style={styles.angle}>
@@ -92,7 +92,7 @@ export function ItemSheet({ item }) {
             {...square}
             icon="refresh"
             label={t('draw.turnRight')}
-            style={styles.wide}
+            style={layouts.grow}
             onPress={() => turn(TURN_DEG)}
           />
         </View>
@@ -104,8 +104,6 @@ export function ItemSheet({ item }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  wide: { flexGrow: 1 },
   angle: { minWidth: target.main },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -26,7 +26,7 @@ function ReadOnly({ onClose }) {
 /** An item that was pressed with no editing tool open. It closes when nothing is selected. */
 export function ItemTool({ id }) {
   const text = useText();
-  const recordActions = useRecordActions();
+  const { find } = useRecordActions();
   const situationActions = useSituationActions();
   const draftingActions = useDraftingActions();
   const draftingStore = useDraftingStore();
@@ -39,13 +39,11 @@ export function ItemTool({ id }) {
   // The undo button leaves with this tool, so a deletion offers its own.
   const leave = useEffectEvent((lastId) => {
     closeTool();
-    const { find } = recordActions;
     const item = lastId && (find('symbols', lastId) ?? find('drawings', lastId));
     if (!item?.deleted || syncStateOf(item) !== 'local') return;
-    dialogs.toast(text.t('event.removed', { item: describeItem(item, text) }), {
-      actionLabel: text.t('common.undo'),
-      onAction: () => save(() => situationActions.change(item, { deleted: false })),
-    });
+    dialogs.toast(text.t('event.removed', { item: describeItem(item, text) }), () =>
+      save(() => situationActions.change(item, { deleted: false })),
+    );
   });
 
   useEffect(() => {

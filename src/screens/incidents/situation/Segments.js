@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, Text, Touchable } from '../../../components/index.js';
+import { centered, colors, radius, space, Text, Touchable } from '../../../components/index.js';
 
 /** A tight bar of choices that are all in view at once, even on a small phone. */
 export function Segments({ label, children }) {
@@ -39,9 +39,8 @@ export function Segment({ label, caption = label, chosen, children, ...props }) 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.surface },
   segment: {
+    ...centered,
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
     paddingHorizontal: 2,
     paddingVertical: space.sm,

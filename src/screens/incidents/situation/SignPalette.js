@@ -3,7 +3,7 @@ import { memo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tacticalSymbol } from '../../../../domain/schemas/incidents.js';
 import { SIGN_GROUPS } from '../../../../domain/situation/signs.js';
-import { Button, Field, Sheet, space } from '../../../components/index.js';
+import { Button, Field, layouts, Sheet, space } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import {
   useCameraActions,
@@ -69,7 +69,7 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
         maxLength={MOST_LETTERS}
         autoCorrect={false}
         onChangeText={(typed) => choose({ label: typed })}
-        style={styles.label}
+        style={layouts.fill}
       />
       {pages.length > 1 && (
         <Button
@@ -125,6 +125,5 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
 const styles = StyleSheet.create({
   grid: { gap: GAP },
   row: { flexDirection: 'row', gap: GAP },
-  label: { flex: 1 },
   pager: { paddingHorizontal: space.gap },
 });

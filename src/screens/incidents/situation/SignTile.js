@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { colors, radius, Text, Touchable } from '../../../components/index.js';
+import { centered, colors, layouts, radius, Text, Touchable } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { Sign } from './Sign.js';
 import { useDrag } from './useDrag.js';
@@ -18,7 +18,7 @@ export function SignTile({ code, chosen, onPress, onCarry, onDrop }) {
   });
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.cell}>
+      <View collapsable={false} style={layouts.fill}>
         <Touchable
           role="radio"
           label={t(`sign.${code}`)}
@@ -47,11 +47,9 @@ export function SignTile({ code, chosen, onPress, onCarry, onDrop }) {
 export const TILE_HEIGHT = 80;
 
 const styles = StyleSheet.create({
-  cell: { flex: 1 },
   tile: {
+    ...centered,
     height: TILE_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.card,
     borderWidth: 2,
     borderColor: colors.cream,

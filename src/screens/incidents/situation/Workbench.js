@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, IconButton, radius, space, Text } from '../../../components/index.js';
+import { colors, IconButton, inLine, radius, space, Text } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import {
   useCameraActions,
@@ -58,9 +58,9 @@ function UndoBar({ hint }) {
 
 /** What the editing tools share: undo and redo, a hint, and the selected item's sheet in place of theirs. */
 export function Workbench({ hint, children }) {
-  const toolActions = useToolActions();
-  const cameraActions = useCameraActions();
-  const layerSwitchActions = useLayerSwitchActions();
+  const { closeTool } = useToolActions();
+  const { setFollowing } = useCameraActions();
+  const { setLayer } = useLayerSwitchActions();
   const draftingActions = useDraftingActions();
   const selected = useSelected();
   const canCommand = useHasRole('commander');
@@ -70,13 +70,10 @@ export function Workbench({ hint, children }) {
 
   useEffect(() => {
     if (!shown) return;
-    const { closeTool } = toolActions;
-    const { setFollowing } = cameraActions;
-    const { setLayer } = layerSwitchActions;
     setLayer('drawings', true);
     setFollowing(false);
     if (!canCommand) closeTool();
-  }, [toolActions, cameraActions, layerSwitchActions, shown, canCommand]);
+  }, [closeTool, setFollowing, setLayer, shown, canCommand]);
   useEffect(
     () => () => draftingActions.choose({ selectedId: null, sign: null }),
     [draftingActions],
@@ -99,7 +96,7 @@ export function Workbench({ hint, children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm, pointerEvents: 'box-none' },
+  bar: { ...inLine, gap: space.sm, pointerEvents: 'box-none' },
   hint: {
     flexShrink: 1,
     marginLeft: 'auto',

@@ -32,8 +32,8 @@ export function EditButtons({ editing }) {
   return (
     <View style={styles.buttons}>
       <ButtonRow>
-        <Button grow variant="secondary" disabled={disabled} {...second} />
-        <Button grow disabled={disabled} {...first} />
+        <Button variant="secondary" disabled={disabled} {...second} />
+        <Button disabled={disabled} {...first} />
       </ButtonRow>
     </View>
   );

@@ -30,9 +30,8 @@ export function MoveScreen({ tree, from, editing }) {
       header={<Breadcrumbs path={path} onFolder={setWanted} />}
       footer={
         <ButtonRow>
-          <Button grow variant="secondary" label={t('info.newFolder')} onPress={addFolder} />
+          <Button variant="secondary" label={t('info.newFolder')} onPress={addFolder} />
           <Button
-            grow
             label={t('info.moveHere')}
             disabled={alreadyHere}
             onPress={() => editing.moveTo(path)}

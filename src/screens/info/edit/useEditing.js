@@ -6,7 +6,6 @@ import { useDevice, useLibraryActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useImport } from './useImport.js';
 import { useNaming } from './useNaming.js';
-import { useSelection } from './useSelection.js';
 
 const selectionOf = (entries) => ({
   ids: entries.flatMap(({ id }) => id ?? []),
@@ -17,6 +16,30 @@ const wordsFor = (entries) => ({
   count: entries.length,
   name: entries[0].name ?? entries[0].title,
 });
+
+const keyOf = (entry) => entry.id ?? `/${entry.path}`;
+
+/** The folders and documents that are ticked. `selection` is null while nobody is selecting. */
+function useSelection(folder) {
+  const [selection, setSelection] = useState(null);
+  const select = (entries) => setSelection(new Map(entries.map((entry) => [keyOf(entry), entry])));
+  const isSelected = (entry) => selection.has(keyOf(entry));
+  return {
+    selection,
+    select,
+    isSelected,
+    endSelection: () => setSelection(null),
+    selectAll() {
+      const all = [...folder.folders, ...folder.documents];
+      select(all.every(isSelected) ? [] : all);
+    },
+    toggle(entry) {
+      const next = new Map(selection);
+      if (!next.delete(keyOf(entry))) next.set(keyOf(entry), entry);
+      setSelection(next);
+    },
+  };
+}
 
 /** All that an admin can do in `folder`. An entry is a document or a folder of the tree. */
 export function useEditing(tree, folder) {
@@ -33,10 +56,7 @@ export function useEditing(tree, folder) {
       selecting.endSelection();
       setMoving(null);
       device.haptics.success();
-      dialogs.toast(message, {
-        actionLabel: t('common.undo'),
-        onAction: () => dialogs.attempt(undo),
-      });
+      dialogs.toast(message, () => dialogs.attempt(undo));
     });
 
   return {
@@ -58,7 +78,6 @@ export function useEditing(tree, folder) {
         title: t('info.deleteTitle', wordsFor(entries)),
         message: t('info.deleteMessage', { count }),
         confirmLabel: t('common.delete'),
-        danger: true,
       };
       if (count > 1 && !(await dialogs.confirm(question))) return;
       undoable(t('info.deleted', wordsFor(entries)), (edits) => edits.remove(selectionOf(entries)));

@@ -1,7 +1,7 @@
 import { Fragment, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { nameOf, parentOf, trailTo } from '../../../../domain/library/paths.js';
-import { Icon, space, Text, Touchable } from '../../../components/index.js';
+import { centered, Icon, Scroller, space, Text, Touchable } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 
 export function Breadcrumbs({ path, onFolder }) {
@@ -9,11 +9,9 @@ export function Breadcrumbs({ path, onFolder }) {
   const trail = useRef(null);
   const labelOf = (step) => nameOf(step) || t('info.topLevel');
   return (
-    <ScrollView
+    <Scroller
       ref={trail}
       horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => trail.current?.scrollToEnd({ animated: false })}
       style={styles.trail}
       contentContainerStyle={styles.crumbs}
@@ -32,12 +30,12 @@ export function Breadcrumbs({ path, onFolder }) {
           </Touchable>
         </Fragment>
       ))}
-    </ScrollView>
+    </Scroller>
   );
 }
 
 const styles = StyleSheet.create({
   trail: { flexGrow: 0, flexShrink: 0, marginVertical: -space.gap },
   crumbs: { alignItems: 'center' },
-  crumb: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  crumb: { ...centered, paddingHorizontal: space.xs },
 });

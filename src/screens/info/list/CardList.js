@@ -1,6 +1,6 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CardSlice, CardStrip, LongList, space } from '../../../components/index.js';
+import { View } from 'react-native';
+import { CardSlice, CardStrip, layouts, LongList } from '../../../components/index.js';
 
 const STAY_AT_TOP = { disabled: true };
 
@@ -30,7 +30,7 @@ export function CardList({ topic, sections, renderRow }) {
     if (!item) return <CardStrip title={section.title} icon={section.icon} />;
     const last = item === section.items.at(-1);
     return (
-      <View style={last && styles.end}>
+      <View style={last && layouts.listEnd}>
         <CardSlice last={last}>{renderRow(item, section)}</CardSlice>
       </View>
     );
@@ -48,5 +48,3 @@ export function CardList({ topic, sections, renderRow }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ end: { paddingBottom: space.md } });

@@ -1,15 +1,50 @@
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Notice, SearchField, space } from '../../../components/index.js';
-import { useConnection, useDocumentSearch, useRecords } from '../../../context/stores.js';
+import {
+  EmptyState,
+  layouts,
+  Notice,
+  ProgressBar,
+  SearchField,
+  space,
+} from '../../../components/index.js';
+import {
+  useConnection,
+  useDocumentFiles,
+  useDocumentSearch,
+  useRecords,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useTree } from '../../shared/documents/useDocuments.js';
 import { useLibrarySearch } from '../../shared/documents/useLibrarySearch.js';
 import { EditButtons } from '../edit/EditButtons.js';
 import { Breadcrumbs } from './Breadcrumbs.js';
 import { CardList } from './CardList.js';
-import { DownloadNotice } from './DownloadNotice.js';
 import { LibraryRow } from './LibraryRow.js';
 import { useSections } from './useSections.js';
+
+// A single new document arrives too quickly for a notice that moves the list.
+const WORTH_A_BAR = 3;
+
+/** Shows how far the library has come to this device, or what keeps it away. */
+function DownloadNotice() {
+  const { t, format } = useText();
+  const online = useConnection((connection) => connection.online);
+  const scanned = useDocumentFiles((files) => files.scanned);
+  const { total, present, missingBytes, problem } = useDocumentFiles((files) => files.readiness);
+  const facts = { count: total - present, size: format.bytes(missingBytes) };
+
+  if (!scanned || facts.count === 0) return null;
+  if (problem === 'storage_full')
+    return <Notice tone="danger" message={t('info.notice.noRoom', facts)} />;
+  if (!online) return <Notice icon="cloud-offline" message={t('info.notice.offline', facts)} />;
+  if (problem) return <Notice message={t('info.notice.failed', facts)} />;
+  if (facts.count < WORTH_A_BAR) return null;
+  return (
+    <Notice tone="water" icon="cloud-download" message={t('info.notice.loading', facts)}>
+      <ProgressBar label={t('info.state.downloading')} value={present / total} />
+    </Notice>
+  );
+}
 
 function NothingHere({ folder, found, admin }) {
   const { t } = useText();
@@ -44,7 +79,7 @@ export function LibraryPane({ folder, query, onQuery, ...rowProps }) {
   const indexing = useDocumentSearch((search) => Boolean(found) && search.indexing);
   const sections = useSections(useTree(), folder, found);
   return (
-    <View style={styles.pane}>
+    <View style={layouts.fill}>
       <View style={styles.top}>
         <SearchField label={t('info.search.label')} value={query} onChangeText={onQuery} />
         {folder.path !== '' && !found && <Breadcrumbs path={folder.path} onFolder={onFolder} />}
@@ -70,7 +105,4 @@ export function LibraryPane({ folder, query, onQuery, ...rowProps }) {
   );
 }
 
-const styles = StyleSheet.create({
-  pane: { flex: 1 },
-  top: { gap: space.gap, paddingBottom: space.gap },
-});
+const styles = StyleSheet.create({ top: { gap: space.gap, paddingBottom: space.gap } });

@@ -1,12 +1,43 @@
+import { useCallback } from 'react';
 import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
-import { IconButton, useNow } from '../../../components/index.js';
-import { useShelfActions, useShelfStore } from '../../../context/stores.js';
+import { nameOf } from '../../../../domain/library/paths.js';
+import { IconButton, Text, useLoaded, useNow } from '../../../components/index.js';
+import {
+  useDocumentSearchActions,
+  useShelfActions,
+  useShelfStore,
+} from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { checkable } from '../../shared/documents/checkable.js';
 import { DocumentRow } from '../../shared/documents/DocumentRow.js';
+import { Snippet } from '../Snippet.js';
 import { FolderRow } from './FolderRow.js';
-import { ResultRow } from './ResultRow.js';
 import { useMenu } from './useMenu.js';
+
+/** A found document with its best passage. `onPress` gets the page of that passage. */
+function ResultRow({ result, finders, onPress, ...props }) {
+  const { t } = useText();
+  const { bestSnippet } = useDocumentSearchActions();
+  const { value: snippet } = useLoaded(
+    useCallback(() => result.page && bestSnippet(result, finders), [bestSnippet, result, finders]),
+  );
+  const { document, pages } = result;
+  const page = snippet?.page ?? result.page;
+  return (
+    <DocumentRow
+      document={document}
+      detail={nameOf(document.folder)}
+      onPress={() => onPress(page)}
+      {...props}
+    >
+      {page && (
+        <Snippet runs={snippet?.runs}>
+          <Text variant="label">{t('info.search.onPage', { page, count: pages.length - 1 })}</Text>
+        </Snippet>
+      )}
+    </DocumentRow>
+  );
+}
 
 function RecentRow({ at, ...props }) {
   const { format } = useText();
@@ -17,7 +48,7 @@ function RecentRow({ at, ...props }) {
 export function LibraryRow({ item, section, found, editing, shownId, onFolder, onDocument }) {
   const { t, format } = useText();
   const shelf = useShelfStore();
-  const shelfActions = useShelfActions();
+  const { toggleFavourite } = useShelfActions();
   const showMenu = useMenu();
   const isFolder = section.kind === 'folder';
   const entry = item.document ?? item;
@@ -25,7 +56,6 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
 
   function offerActions() {
     const { favouriteIds } = shelf.getState();
-    const { toggleFavourite } = shelfActions;
     const favourite = favouriteIds.includes(entry.id) ? 'unfavourite' : 'favourite';
     const elsewhere = found || section.key !== 'documents';
     const actions = {

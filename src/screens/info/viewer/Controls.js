@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../../components/index.js';
+import { inLine, space } from '../../../components/index.js';
 import { PageStrip } from './PageStrip.js';
 import { ZoomButtons } from './ZoomButtons.js';
 
@@ -17,9 +17,8 @@ export function Controls({ viewing, upright, previews, previewPath }) {
 
 const styles = StyleSheet.create({
   controls: {
-    flexDirection: 'row',
+    ...inLine,
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'center',
     columnGap: space.md,
     rowGap: space.sm,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Notice, space, TitleBar } from '../../../components/index.js';
+import { IconButton, layouts, Notice, space, TitleBar } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useDevice } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
@@ -64,13 +64,13 @@ export function FileViewer(props) {
         }
       />
       {outdated && <Notice message={t('viewer.outdated')} style={styles.notice} />}
-      <View style={styles.body}>
+      <View style={layouts.fill}>
         <View
-          style={[styles.body, low && styles.across]}
+          style={[layouts.fill, low && styles.across]}
           aria-hidden={browsing}
           collapsable={false}
         >
-          <View style={styles.body}>
+          <View style={layouts.fill}>
             {finding && (
               <FindBar document={document} initialQuery={props.initialQuery} viewing={viewing} />
             )}
@@ -98,6 +98,5 @@ export function FileViewer(props) {
 const styles = StyleSheet.create({
   title: { marginVertical: space.sm },
   notice: { marginHorizontal: space.md, marginBottom: space.sm },
-  body: { flex: 1 },
   across: { flexDirection: 'row' },
 });

@@ -1,6 +1,13 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { IconButton, SearchField, space, Text, useLoaded } from '../../../components/index.js';
+import {
+  IconButton,
+  layouts,
+  SearchField,
+  space,
+  Text,
+  useLoaded,
+} from '../../../components/index.js';
 import { useDocumentSearchActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useLibrarySearch } from '../../shared/documents/useLibrarySearch.js';
@@ -50,13 +57,13 @@ export function FindBar({ document, initialQuery = '', viewing: { page, goToPage
   );
   return (
     <View style={styles.bar}>
-      <View style={styles.row}>
+      <View style={layouts.line}>
         <SearchField
           label={t('viewer.findField')}
           value={query}
           onChangeText={setQuery}
           autoFocus={!initialQuery}
-          style={styles.field}
+          style={layouts.fill}
         />
         {stepper('chevron-up', t('viewer.previousHit'), previous)}
         {stepper('chevron-down', t('viewer.nextHit'), next)}
@@ -72,6 +79,4 @@ export function FindBar({ document, initialQuery = '', viewing: { page, goToPage
 
 const styles = StyleSheet.create({
   bar: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  field: { flex: 1 },
 });

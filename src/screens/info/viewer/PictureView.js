@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { MAX_PICTURE_PIXELS } from '../../../../domain/library/newDocument.js';
 import { Problem } from '../../../../domain/Problem.js';
+import { centered } from '../../../components/index.js';
 import { usePanAndZoom } from './usePanAndZoom.js';
 
 function Picture({ ref, uri, pixels, frame, fit, maxZoom, onZoom, onLoad, onError }) {
@@ -75,6 +76,6 @@ export function PictureView({ onLoad, onError, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  center: { alignItems: 'center', justifyContent: 'center' },
+  center: { ...centered },
   picture: { pointerEvents: 'none' },
 });

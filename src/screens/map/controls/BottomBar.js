@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { hasRole } from '../../../../domain/roles.js';
 import {
+  centered,
   colors,
   floating,
   Icon,
+  layouts,
   radius,
   space,
   target,
   Text,
   TIGHT_FONT_SCALE,
   Touchable,
-  widths,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useSession, useToolActions } from '../../../context/stores.js';
@@ -39,7 +40,7 @@ export function BottomBar({ onHeight }) {
   const user = useSession((session) => session.user);
   return (
     <View
-      style={[styles.bar, { bottom, left }, wide ? styles.panel : { right }]}
+      style={[styles.bar, { bottom, left }, wide ? layouts.panel : { right }]}
       onLayout={({ nativeEvent: { layout } }) => layout.height && onHeight(layout.height)}
     >
       {Object.entries(TOOLS)
@@ -71,14 +72,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  panel: { width: widths.panel },
   button: {
+    ...centered,
     flexGrow: 1,
     flexShrink: 1,
     minHeight: target.main + space.xs,
     minWidth: target.main,
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
   },
 });

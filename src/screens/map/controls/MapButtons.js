@@ -18,7 +18,7 @@ const STEP = target.main + space.sm;
 function LocateButton() {
   const { t } = useText();
   const cameraStore = useCameraStore();
-  const cameraActions = useCameraActions();
+  const { setFollowing } = useCameraActions();
   const positionActions = usePositionActions();
   const position = usePositionStore();
   const { toast } = useDialogs();
@@ -28,7 +28,6 @@ function LocateButton() {
     if ((await positionActions.request()) !== 'granted') return toast(t('map.locationDenied'));
     if (!position.getState().fix) toast(t('map.waitingForPosition'));
     const { camera } = cameraStore.getState();
-    const { setFollowing } = cameraActions;
     return setFollowing(true, { zoom: Math.max(camera.zoom, STREET_ZOOM) });
   }
 

@@ -1,6 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, floating, radius, target, Touchable } from '../../../components/index.js';
+import {
+  centered,
+  colors,
+  floating,
+  radius,
+  target,
+  Touchable,
+} from '../../../components/index.js';
 import { useCamera, useCameraActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
@@ -25,10 +32,9 @@ export function NorthButton() {
 const styles = StyleSheet.create({
   button: {
     ...floating,
+    ...centered,
     width: target.main,
     height: target.main,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },

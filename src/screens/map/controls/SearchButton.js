@@ -3,6 +3,8 @@ import {
   colors,
   floating,
   Icon,
+  inLine,
+  layouts,
   radius,
   space,
   target,
@@ -20,7 +22,7 @@ export function SearchButton({ onPress }) {
       style={styles.button}
     >
       <Icon name="search" size={22} />
-      <Text tone="muted" numberOfLines={1} style={styles.hint}>
+      <Text tone="muted" numberOfLines={1} style={layouts.shrink}>
         {t('search.hint')}
       </Text>
     </Touchable>
@@ -30,15 +32,13 @@ export function SearchButton({ onPress }) {
 const styles = StyleSheet.create({
   button: {
     ...floating,
+    ...inLine,
     flexGrow: 1,
     flexShrink: 1,
     minHeight: target.main,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.gap,
     paddingHorizontal: space.md,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  hint: { flexShrink: 1 },
 });

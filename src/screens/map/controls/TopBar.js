@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import {
   floating,
   IconButton,
+  inLine,
+  layouts,
   Notice,
   space,
   Touchable,
-  widths,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useToolActions } from '../../../context/stores.js';
@@ -39,7 +40,7 @@ export function TopBar({ baseMap, toolOpen, withSearch, onHeight }) {
   return (
     <View style={[styles.bar, { top, left, right }]}>
       <View
-        style={[styles.column, wide ? styles.panel : styles.whole]}
+        style={[styles.column, wide ? layouts.panel : layouts.fill]}
         onLayout={({ nativeEvent: { layout } }) => layout.height && onHeight(layout.height)}
       >
         {withSearch && (
@@ -71,10 +72,8 @@ const loose = { gap: space.sm, pointerEvents: 'box-none' };
 const styles = StyleSheet.create({
   bar: { ...loose, position: 'absolute', flexDirection: 'row', alignItems: 'flex-start' },
   column: loose,
-  panel: { width: widths.panel },
-  whole: { flex: 1 },
   row: { ...loose, flexDirection: 'row' },
-  chips: { ...loose, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  chips: { ...loose, ...inLine, flexWrap: 'wrap' },
   ownLine: { width: '100%' },
   beside: { flex: 1, paddingTop: space.xs },
 });

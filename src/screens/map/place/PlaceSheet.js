@@ -1,5 +1,15 @@
 import { useMemo } from 'react';
-import { Button, ButtonRow, Card, Notice, Sheet, Text } from '../../../components/index.js';
+import { View } from 'react-native';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  layouts,
+  Notice,
+  Sheet,
+  Tag,
+  Text,
+} from '../../../components/index.js';
 import { useHasRole, useRecord, useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { COLLECTION_OF, recordPlace } from '../../../services/map/place.js';
@@ -10,10 +20,29 @@ import { PlanRows } from '../../shared/documents/PlanRows.js';
 import { useToolShown } from '../../shared/map/toolHooks.js';
 import { useMapLayer } from '../../shared/map/useMapLayer.js';
 import { NearestHydrants } from '../../shared/places/NearestHydrants.js';
-import { HydrantFacts } from './HydrantFacts.js';
 import { PositionCard } from './PositionCard.js';
 import { useFramePlace } from './useFramePlace.js';
 import { useNearestAddress } from './useNearestAddress.js';
+
+const STATUS_LOOKS = {
+  ok: { tone: 'ready', icon: 'checkmark-circle' },
+  defect: { tone: 'danger', icon: 'close-circle' },
+  unknown: { tone: 'muted', icon: 'help-circle' },
+};
+
+function HydrantFacts({ hydrant: { status, flowLpm } }) {
+  const { t, format } = useText();
+  return (
+    <View style={layouts.wrap}>
+      <Tag label={t(`hydrant.status.${status}`)} {...STATUS_LOOKS[status]} />
+      <Tag
+        icon="water"
+        tone={flowLpm ? 'water' : 'muted'}
+        label={flowLpm ? format.flow(flowLpm) : t('place.flowUnknown')}
+      />
+    </View>
+  );
+}
 
 /** Marks a place on the map while its sheet shows. */
 function usePin({ kind, lat, lon }) {
@@ -42,11 +71,7 @@ export function PlaceSheet({ place: opened }) {
   const subtitle = [object && t(`object.type.${object.type}`), where].filter(Boolean).join(' · ');
   const actions = (
     <ButtonRow>
-      <Button
-        grow
-        label={t('place.navigate')}
-        onPress={() => openTool('navigate', { to: place })}
-      />
+      <Button label={t('place.navigate')} onPress={() => openTool('navigate', { to: place })} />
       <SetIncidentLocationButton place={place} />
     </ButtonRow>
   );

@@ -16,7 +16,7 @@ const WATER_WITHIN_M = 400;
 
 /** Centres the map on a point, with its nearest hydrants in view. A null `lat` leaves it alone. */
 export function useFramePlace({ lat, lon }) {
-  const cameraActions = useCameraActions();
+  const { fit } = useCameraActions();
   const cameraStore = useCameraStore();
   const toolStore = useToolStore();
   const records = useRecordStore();
@@ -24,7 +24,6 @@ export function useFramePlace({ lat, lon }) {
 
   useEffect(() => {
     // A crew that is being guided keeps its view of the road.
-    const { fit } = cameraActions;
     const { following } = cameraStore.getState();
     const { tool } = toolStore.getState();
     if (!shown || lat === null || (following && tool?.name === 'navigate')) return;
@@ -39,5 +38,5 @@ export function useFramePlace({ lat, lon }) {
       minZoom: STREETS_READABLE_FROM,
       maxZoom: water.length ? 17 : 16,
     });
-  }, [cameraActions, cameraStore, toolStore, records, shown, lat, lon]);
+  }, [fit, cameraStore, toolStore, records, shown, lat, lon]);
 }

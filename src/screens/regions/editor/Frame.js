@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { colors, floating, Icon, radius, target } from '../../../components/index.js';
+import { centered, colors, floating, Icon, radius, target } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 
 const SMALLEST = 64;
@@ -68,12 +68,11 @@ const styles = StyleSheet.create({
   refused: { borderColor: colors.red },
   corner: {
     ...floating,
+    ...centered,
     position: 'absolute',
     width: target.least,
     height: target.least,
     borderRadius: radius.pill,
     backgroundColor: colors.cream,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 });

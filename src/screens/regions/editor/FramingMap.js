@@ -1,7 +1,7 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampZoom } from '../../../../domain/viewport.js';
-import { IconButton, space, target } from '../../../components/index.js';
+import { IconButton, layouts, space, target } from '../../../components/index.js';
 import { useMapLook } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { regionOutlinesLayer } from '../../../services/regions/coverageLayer.js';
@@ -57,7 +57,7 @@ export function FramingMap({ bbox, others, tooLarge, onChange, style }) {
           padding={FRAME_PADDING}
           descriptions={descriptions}
           onIdle={follow}
-          style={styles.map}
+          style={layouts.fill}
         >
           <Frame
             room={room}
@@ -88,6 +88,5 @@ export function FramingMap({ bbox, others, tooLarge, onChange, style }) {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1 },
   buttons: { position: 'absolute', top: space.sm, right: space.sm, gap: space.sm },
 });

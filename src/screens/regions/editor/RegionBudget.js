@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { bboxCenter, distanceM } from '../../../../domain/geo.js';
 import { countTilePacks, TILE_PACK_LIMIT } from '../../../../domain/regions/tilePacks.js';
-import { Card, ProgressBar, space, Text } from '../../../components/index.js';
+import { Caption, Card, inLine, ProgressBar, space, Text } from '../../../components/index.js';
 import { useDevice } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
@@ -10,9 +10,7 @@ const percentOfLimit = (areas) => Math.ceil((100 * countTilePacks(areas)) / TILE
 function Figure({ label, value, tone }) {
   return (
     <View style={styles.figure}>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       <Text variant="strong" tone={tone}>
         {value}
       </Text>
@@ -57,11 +55,5 @@ export function RegionBudget({ area, companions }) {
 
 const styles = StyleSheet.create({
   figures: { paddingHorizontal: space.md, paddingVertical: space.gap, gap: space.xs },
-  figure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  figure: { ...inLine, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
 });

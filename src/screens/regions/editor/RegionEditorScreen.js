@@ -1,11 +1,37 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, Screen, space, widths } from '../../../components/index.js';
+import { StyleSheet, View } from 'react-native';
+import { fitsOnDevice, zoomThatFits } from '../../../../domain/regions/tilePacks.js';
+import {
+  Button,
+  layouts,
+  Notice,
+  Screen,
+  Scroller,
+  space,
+  widths,
+} from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useText } from '../../../context/text.js';
 import { FramingMap } from './FramingMap.js';
-import { LimitNotice } from './LimitNotice.js';
 import { RegionFields } from './RegionFields.js';
 import { useRegionForm } from './useRegionForm.js';
+
+/** Says why an area cannot be saved, and offers the zoom at which it would fit. */
+function LimitNotice({ area, companions, onZoom }) {
+  const { t } = useText();
+  const zoom = zoomThatFits(area, companions);
+  return (
+    <Notice
+      tone="danger"
+      message={t(
+        fitsOnDevice([area]) ? 'regions.editor.tooLargeTogether' : 'regions.editor.tooLarge',
+      )}
+    >
+      {zoom !== null && (
+        <Button label={t('regions.editor.useZoom', { zoom })} onPress={() => onZoom(zoom)} />
+      )}
+    </Notice>
+  );
+}
 
 export function RegionEditorScreen({ route }) {
   const { t } = useText();
@@ -21,7 +47,7 @@ export function RegionEditorScreen({ route }) {
       title={t(id ? 'regions.menu.edit' : 'regions.editor.new')}
       subtitle={t('regions.editor.hint')}
     >
-      <View style={[styles.body, wide && styles.sideBySide]}>
+      <View style={[layouts.pane, wide && styles.sideBySide]}>
         <FramingMap
           bbox={area.bbox}
           others={others}
@@ -30,7 +56,7 @@ export function RegionEditorScreen({ route }) {
           style={styles.map}
         />
         <View style={wide ? styles.panel : styles.below}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+          <Scroller contentContainerStyle={layouts.stack}>
             <RegionFields control={control} {...budget} />
             {id && (
               <Button
@@ -40,7 +66,7 @@ export function RegionEditorScreen({ route }) {
                 onPress={form.remove}
               />
             )}
-          </ScrollView>
+          </Scroller>
           {fits ? (
             <Button
               icon="checkmark"
@@ -58,10 +84,8 @@ export function RegionEditorScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: space.gap, paddingBottom: space.md },
   sideBySide: { flexDirection: 'row-reverse', gap: space.md },
   map: { flex: 2 },
   below: { flex: 3, gap: space.sm },
   panel: { width: widths.panel, maxWidth: '46%', gap: space.sm },
-  fields: { gap: space.gap },
 });

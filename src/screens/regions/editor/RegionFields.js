@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
 import { useController } from 'react-hook-form';
-import { Card, Choice, FormField, Text, ToggleRow } from '../../../components/index.js';
+import { Caption, Card, Choice, FormField, ToggleRow } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { RegionBudget } from './RegionBudget.js';
 
@@ -32,9 +32,7 @@ export function RegionFields({ control, area, companions, onZoom }) {
         value={area.maxZoom}
         onChange={onZoom}
       />
-      <Text variant="caption" tone="muted">
-        {words('detailHint', area.maxZoom)}
-      </Text>
+      <Caption>{words('detailHint', area.maxZoom)}</Caption>
       <Card>
         <ToggleRow
           title={t('regions.editor.required')}

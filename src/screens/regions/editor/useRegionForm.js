@@ -78,7 +78,6 @@ export function useRegionForm(id) {
         title: t('regions.editor.deleteTitle', { name: initial.name }),
         message: t('regions.editor.deleteMessage'),
         confirmLabel: t('common.delete'),
-        danger: true,
       });
       if (sure) await finish(() => recordActions.remove('regions', id));
     },

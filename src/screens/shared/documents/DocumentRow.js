@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { typeOf } from '../../../../domain/library/fileTypes.js';
-import { colors, Icon, radius, Row } from '../../../components/index.js';
+import { centered, colors, Icon, radius, Row } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { DocumentState } from './DocumentState.js';
 import { PagePreview } from './PagePreview.js';
@@ -49,13 +49,12 @@ export function DocumentRow({ document, detail, children, ...props }) {
 const styles = StyleSheet.create({
   tile: { width: 46, height: 46, borderRadius: radius.tile },
   badge: {
+    ...centered,
     position: 'absolute',
     right: -5,
     bottom: -5,
     width: 20,
     height: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },

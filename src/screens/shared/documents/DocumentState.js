@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { isBeingRead } from '../../../../domain/library/newDocument.js';
-import { ProgressBar, space, Tag } from '../../../components/index.js';
+import { layouts, ProgressBar, Tag } from '../../../components/index.js';
 import { useDocumentFiles, useSync } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { syncStateOf } from '../../../services/sync/syncState.js';
@@ -28,17 +27,15 @@ export function DocumentState({ document, copy }) {
   const state = useDocumentFiles((files) => stateOf(document, copy, files.scanned));
 
   if (sent !== undefined) {
-    return <ProgressBar label={t('info.state.uploading')} value={sent} style={styles.state} />;
+    return <ProgressBar label={t('info.state.uploading')} value={sent} style={layouts.below} />;
   }
   if (document.rejected || syncStateOf(document) === 'local') {
-    return <SyncTag record={document} style={styles.state} />;
+    return <SyncTag record={document} style={layouts.below} />;
   }
   if (received !== undefined && (state === 'missing' || state === 'outdated')) {
     return (
-      <ProgressBar label={t('info.state.downloading')} value={received} style={styles.state} />
+      <ProgressBar label={t('info.state.downloading')} value={received} style={layouts.below} />
     );
   }
-  return state && <Tag label={t(`info.state.${state}`)} {...LOOKS[state]} style={styles.state} />;
+  return state && <Tag label={t(`info.state.${state}`)} {...LOOKS[state]} style={layouts.below} />;
 }
-
-const styles = StyleSheet.create({ state: { marginTop: space.xs } });

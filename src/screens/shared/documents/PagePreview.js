@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { colors, useLoaded } from '../../../components/index.js';
+import { centered, colors, useLoaded } from '../../../components/index.js';
 import { useDevice } from '../../../context/stores.js';
 import { readPagePart } from '../../../services/library/pageParts.js';
 
@@ -22,11 +22,6 @@ export function PagePreview({ path, page = 1, resizeMode = 'cover', style, child
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.background,
-  },
+  frame: { ...centered, overflow: 'hidden', backgroundColor: colors.background },
   image: { width: '100%', height: '100%' },
 });

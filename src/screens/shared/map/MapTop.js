@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, widths } from '../../../components/index.js';
+import { layouts, space } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useToolShown } from './toolHooks.js';
 import { useMapMargins } from './useMapMargins.js';
@@ -25,7 +25,7 @@ export function MapTop({ replace = false, children }) {
 
   return (
     <View
-      style={[styles.top, { top, left }, wide ? styles.panel : { right }]}
+      style={[styles.top, { top, left }, wide ? layouts.panel : { right }]}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       {children}
@@ -35,5 +35,4 @@ export function MapTop({ replace = false, children }) {
 
 const styles = StyleSheet.create({
   top: { position: 'absolute', gap: space.sm, pointerEvents: 'box-none' },
-  panel: { width: widths.panel },
 });

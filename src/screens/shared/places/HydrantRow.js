@@ -1,6 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { leastHoses } from '../../../../domain/hoses.js';
-import { colors, radius, space, Text, Touchable } from '../../../components/index.js';
+import {
+  centered,
+  colors,
+  inLine,
+  layouts,
+  radius,
+  space,
+  Text,
+  Touchable,
+} from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { MAP_COLORS } from '../../../services/map/layerParts.js';
 
@@ -34,7 +43,7 @@ export function HydrantRow({ number, hydrant, distanceM, bearingDeg, onPress }) 
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <HydrantNumber number={number} hydrant={hydrant} />
-      <View style={styles.what}>
+      <View style={layouts.fill}>
         <Text variant="strong" tone={tone}>
           {t(`hydrant.kind.${hydrant.kind}`)}
         </Text>
@@ -58,22 +67,15 @@ export function HydrantRow({ number, hydrant, distanceM, bearingDeg, onPress }) 
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...inLine,
     gap: space.gap,
     paddingHorizontal: space.gap,
     paddingVertical: 3,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: MAP_COLORS.water,
-  },
+  disc: { ...centered, borderRadius: radius.pill, backgroundColor: MAP_COLORS.water },
   defect: { backgroundColor: MAP_COLORS.defect },
   number: { color: MAP_COLORS.rim },
-  what: { flex: 1 },
   where: { alignItems: 'flex-end' },
 });

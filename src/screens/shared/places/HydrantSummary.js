@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, space, Text, Touchable } from '../../../components/index.js';
+import { Card, layouts, space, Text, Touchable } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
 import { HydrantNumber, supplyOf, wayTo } from './HydrantRow.js';
 
@@ -15,9 +15,9 @@ export function HydrantSummary({ nearest, onPress }) {
             const tone = hydrant.status === 'defect' ? 'faint' : 'plain';
             const facts = [text.t(`hydrant.kind.${hydrant.kind}`), supplyOf(hydrant, text)];
             return (
-              <View key={hydrant.id} style={styles.line}>
+              <View key={hydrant.id} style={layouts.line}>
                 <HydrantNumber number={index + 1} hydrant={hydrant} size={24} />
-                <Text tone={tone} style={styles.facts}>
+                <Text tone={tone} style={layouts.fill}>
                   {facts.filter(Boolean).join(' · ')}
                 </Text>
                 <Text variant="strong" tone={tone}>
@@ -34,6 +34,4 @@ export function HydrantSummary({ nearest, onPress }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gap, paddingVertical: space.sm, gap: 6 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  facts: { flex: 1 },
 });

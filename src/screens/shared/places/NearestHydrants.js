@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hoseLengthM } from '../../../../domain/hoses.js';
-import { Card, space, Text } from '../../../components/index.js';
+import { Caption, Card, space } from '../../../components/index.js';
 import { useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
@@ -59,9 +59,7 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
           onPress={() => openHydrant(found.hydrant)}
         />
       ))}
-      <Text variant="caption" tone="muted" style={styles.note}>
-        {loaded ? note : t('common.loading')}
-      </Text>
+      <Caption style={styles.note}>{loaded ? note : t('common.loading')}</Caption>
     </Card>
   );
 }

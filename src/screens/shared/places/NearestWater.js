@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Icon,
+  inLine,
+  layouts,
   radius,
   space,
   Text,
@@ -36,7 +38,7 @@ export function NearestWater({ point }) {
       style={styles.line}
     >
       <Icon name="water" size={20} tone="water" />
-      <Text variant="strong" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.kind}>
+      <Text variant="strong" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={layouts.fill}>
         {kind}
       </Text>
       <Text variant="strong" tone="water" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
@@ -49,12 +51,10 @@ export function NearestWater({ point }) {
 
 const styles = StyleSheet.create({
   line: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...inLine,
     gap: space.sm,
     paddingHorizontal: space.gap,
     borderRadius: radius.card,
     backgroundColor: tones.water.ground,
   },
-  kind: { flex: 1 },
 });

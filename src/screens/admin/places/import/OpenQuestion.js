@@ -23,7 +23,6 @@ export function OpenQuestion({ plan, corrections }) {
         {Object.entries(answersTo(plan, corrections)).map(([name, answer], at) => (
           <Button
             key={name}
-            grow
             variant={at ? 'dark' : 'primary'}
             label={t(`lists.${name}`)}
             onPress={answer}
