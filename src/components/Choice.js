@@ -35,14 +35,13 @@ export function Choice({ label, hideLabel, options, value, onChange, scroll }) {
           {pills}
         </Scroller>
       ) : (
-        <View style={[layouts.row, styles.wrap]}>{pills}</View>
+        <View style={layouts.wrap}>{pills}</View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wrap: { flexWrap: 'wrap' },
   pill: {
     ...inLine,
     flexGrow: 1,

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance.js';
+import { useText } from '../context/text.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { centered, colors, radius, space } from './theme.js';
@@ -28,6 +29,8 @@ export function EmptyState({ icon, busy, tone = 'muted', title, message, childre
     </View>
   );
 }
+
+export const Loading = () => <EmptyState busy title={useText().t('common.loading')} />;
 
 const styles = StyleSheet.create({
   state: { ...centered, flexGrow: 1, padding: space.lg, gap: space.gap },

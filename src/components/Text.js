@@ -1,10 +1,11 @@
 import { Text as NativeText } from 'react-native';
-import { MAX_FONT_SCALE, tones, type } from './theme.js';
+import { MAX_FONT_SCALE, TIGHT_FONT_SCALE, tones, type } from './theme.js';
 
-export function Text({ variant = 'body', tone = 'plain', center, style, ...props }) {
+/** `tight` is for text that cannot take more lines, and so follows large system text less far. */
+export function Text({ variant = 'body', tone = 'plain', center, tight, style, ...props }) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={tight ? TIGHT_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         type[variant],
         { color: tones[tone].color },

@@ -3,7 +3,7 @@ import { useText } from '../context/text.js';
 import { IconButton } from './IconButton.js';
 import { layouts } from './layouts.js';
 import { Caption, Text } from './Text.js';
-import { inLine, space, target, TIGHT_FONT_SCALE } from './theme.js';
+import { inLine, space, target } from './theme.js';
 
 /** `compact` keeps the bar's height steady under a subtitle that changes. */
 export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
@@ -14,12 +14,7 @@ export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onBack()} />
       )}
       <View style={layouts.fill}>
-        <Text
-          variant={compact ? 'heading' : 'title'}
-          role="heading"
-          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-          numberOfLines={2}
-        >
+        <Text variant={compact ? 'heading' : 'title'} role="heading" tight numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? <Caption numberOfLines={compact ? 1 : 2}>{subtitle}</Caption> : null}

@@ -49,7 +49,7 @@ export const [useDocumentSearch, useDocumentSearchActions] = hooksFor(Account, '
 export const [, useLibraryActions] = hooksFor(Account, 'libraryEdits');
 export const [useShelf, useShelfActions, useShelfStore] = hooksFor(Account, 'shelf');
 export const [useIncident, useIncidentActions, useIncidentStore] = hooksFor(Account, 'incident');
-export const [useAlarms, useAlarmActions, useAlarmStore] = hooksFor(Account, 'alarms');
+export const [useAlarms, useAlarmActions] = hooksFor(Account, 'alarms');
 export const [useSituation, useSituationActions, useSituationStore] = hooksFor(
   Account,
   'situation',
@@ -63,6 +63,10 @@ export const [useGaugeFeed] = hooksFor(Account, 'gauges');
 
 /** The store of the 'weather', 'radar' or 'gauges' feed. */
 export const useFeedStore = (layer) => use(Account)[layer];
+
+export const useOnline = () => useConnection((connection) => connection.online);
+export const useNight = () => useMapLook((look) => look.night);
+export const useCollection = (name) => useRecords((records) => records[name]);
 
 /** One record as the user sees it now, also if it is deleted. Undefined without an `id`. */
 export function useRecord(collection, id) {

@@ -1,4 +1,4 @@
-import { Button, EmptyState, Notice } from '../../components/index.js';
+import { Button, EmptyState, Loading, Notice } from '../../components/index.js';
 import { useText } from '../../context/text.js';
 
 const ICONS = {
@@ -11,7 +11,7 @@ const ICONS = {
 /** Stands in place of a layer's data, and says why there is none. */
 export function FeedAbsence({ feed: { absence, problem, refresh, refreshing } }) {
   const { t, format } = useText();
-  if (absence === 'loading') return <EmptyState busy title={t('common.loading')} />;
+  if (absence === 'loading') return <Loading />;
   return (
     <EmptyState
       icon={ICONS[absence]}

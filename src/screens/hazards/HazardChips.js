@@ -11,7 +11,6 @@ import {
   radius,
   space,
   Text,
-  TIGHT_FONT_SCALE,
   Touchable,
 } from '../../components/index.js';
 import {
@@ -41,7 +40,7 @@ function Chip({ layer, icon, text, time }) {
   return (
     <Touchable style={styles.chip} onPress={() => open || peek(layer)}>
       {icon || <Icon name={layers[layer].icon} size={20} />}
-      <Text variant="label" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={layouts.shrink}>
+      <Text variant="label" tight style={layouts.shrink}>
         {text}
       </Text>
       <StaleTag layer={layer} time={time} />

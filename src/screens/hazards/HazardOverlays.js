@@ -3,7 +3,7 @@ import { useNow } from '../../components/index.js';
 import {
   useGaugeFeed,
   useHazardView,
-  useMapLook,
+  useNight,
   useRadarFeed,
   useToolActions,
 } from '../../context/stores.js';
@@ -28,7 +28,7 @@ export function RadarOverlay() {
 }
 
 export function GaugesOverlay() {
-  const night = useMapLook((look) => look.night);
+  const night = useNight();
   const text = useText();
   const now = useNow(STALE_CHECK_MS);
   const gauges = useGaugeFeed((feed) => feed.data);
@@ -46,7 +46,7 @@ export function GaugesOverlay() {
 
 /** The run that is being edited stands in for its saved self, and its legend carries the label. */
 export function PlumeOverlay() {
-  const night = useMapLook((look) => look.night);
+  const night = useNight();
   const { t } = useText();
   const saved = usePlumeRuns();
   const draft = useHazardView((view) => view.plumeDraft);

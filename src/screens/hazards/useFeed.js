@@ -1,6 +1,6 @@
 import max from 'lodash/max.js';
 import { useStore } from 'zustand';
-import { useConnection, useFeedStore } from '../../context/stores.js';
+import { useFeedStore, useOnline } from '../../context/stores.js';
 
 const DATA_TIME = {
   weather: ({ data }) => data?.fetchedAt,
@@ -20,7 +20,7 @@ export function useFeed(name) {
   const store = useFeedStore(name);
   const feed = useStore(store);
   const { refresh } = store.actions;
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const time = DATA_TIME[name](feed);
-  return { ...feed, name, refresh, online, time, absence: time ? null : absenceOf(feed, online) };
+  return { ...feed, refresh, online, time, absence: time ? null : absenceOf(feed, online) };
 }

@@ -1,13 +1,13 @@
 import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
-import { useIncident, useRecords } from '../../context/stores.js';
+import { useCollection, useIncident } from '../../context/stores.js';
 
 /** A run's age counts from when its wind was measured, since that is what goes stale. */
 export const timeOfRun = (run) => run.windAt ?? run.updatedAt;
 
 /** The saved runs of the active incident, oldest first. */
 export function usePlumeRuns() {
-  const plumes = useRecords((records) => records.plumes);
+  const plumes = useCollection('plumes');
   const incidentId = useIncident(({ active }) => active?.id);
   return useMemo(
     () =>

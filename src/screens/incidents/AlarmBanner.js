@@ -17,12 +17,7 @@ import {
   Text,
   widths,
 } from '../../components/index.js';
-import {
-  useAlarmActions,
-  useAlarms,
-  useAlarmStore,
-  useIncidentActions,
-} from '../../context/stores.js';
+import { useAlarmActions, useAlarms, useIncidentActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useShowOnMap } from '../shared/map/useShowOnMap.js';
 
@@ -32,14 +27,14 @@ const NOTICED_AFTER_MS = 600;
 /** Announces a new incident over any screen. Only a tap on it changes the active incident. */
 export function AlarmBanner() {
   const { t, format } = useText();
-  const alarms = useAlarmStore();
   const { acknowledge } = useAlarmActions();
   const incidentActions = useIncidentActions();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
-  const incident = useAlarms(({ waiting }) => waiting[0]);
-  const others = useAlarms(({ waiting }) => waiting.length - 1);
+  const { waiting } = useAlarms();
+  const [incident] = waiting;
+  const others = waiting.length - 1;
   const id = incident?.id;
   const [noticedId, setNoticedId] = useState();
   useEffect(() => {
@@ -55,7 +50,6 @@ export function AlarmBanner() {
 
   // Acknowledges all waiting alarms at once, since a storm brings too many to answer one by one.
   function showAll() {
-    const { waiting } = alarms.getState();
     acknowledge(...waiting.map((one) => one.id));
     navigation.navigate('Incidents');
   }

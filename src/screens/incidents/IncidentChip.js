@@ -8,7 +8,6 @@ import {
   pill,
   space,
   Text,
-  TIGHT_FONT_SCALE,
   Touchable,
   useNow,
 } from '../../components/index.js';
@@ -22,16 +21,11 @@ function Chip({ icon, color, title, time, label = title, onPress }) {
     <View style={styles.room}>
       <Touchable label={label} onPress={onPress} style={styles.chip}>
         <Icon name={icon} size={20} color={color} />
-        <Text
-          variant="strong"
-          numberOfLines={1}
-          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-          style={layouts.shrink}
-        >
+        <Text variant="strong" numberOfLines={1} tight style={layouts.shrink}>
           {title}
         </Text>
         {time && (
-          <Caption maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.time}>
+          <Caption tight style={styles.time}>
             · {time}
           </Caption>
         )}

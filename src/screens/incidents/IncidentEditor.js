@@ -6,11 +6,18 @@ import { z } from 'zod';
 import { formatPoint } from '../../../domain/coordinates.js';
 import { incident as incidentSchema } from '../../../domain/schemas/incidents.js';
 import { isPlaced, locationOf } from '../../../domain/situation/incident.js';
-import { Button, Card, FormField, Row, Sheet, useSchemaForm } from '../../components/index.js';
+import {
+  Button,
+  Card,
+  FormField,
+  Row,
+  Sheet,
+  useSave,
+  useSchemaForm,
+} from '../../components/index.js';
 import { useIncidentActions, useRecordActions, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useCloseGuard } from '../shared/map/toolHooks.js';
-import { useSave } from './useSave.js';
 import { useShowIncident } from './useShowIncident.js';
 
 const FORM = z.object({

@@ -1,13 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { isPlaced, locationOf, summaryOf } from '../../../domain/situation/incident.js';
-import { Button, ButtonRow, Card, IconButton, Notice, Row, Sheet } from '../../components/index.js';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  IconButton,
+  Notice,
+  Row,
+  Sheet,
+  useSave,
+} from '../../components/index.js';
 import { useHasRole, useIncidentActions, useToolActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { Scene } from '../shared/places/Scene.js';
 import { ConflictNotice } from './conflicts/ConflictNotice.js';
-import { useSave } from './useSave.js';
 import { useShowIncident } from './useShowIncident.js';
 
 export function IncidentSheet({ incident, onSwitch }) {

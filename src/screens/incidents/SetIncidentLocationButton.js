@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 import { locationOf } from '../../../domain/situation/incident.js';
-import { Button, useDialogs } from '../../components/index.js';
+import { Button, useDialogs, useSave } from '../../components/index.js';
 import {
   useHasRole,
   useIncidentActions,
@@ -8,7 +8,6 @@ import {
   useToolActions,
 } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { useSave } from './useSave.js';
 
 export function SetIncidentLocationButton({ place }) {
   const { t } = useText();

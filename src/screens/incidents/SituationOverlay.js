@@ -1,9 +1,9 @@
 import mapValues from 'lodash/mapValues.js';
 import { memo, useMemo, useState } from 'react';
 import {
+  useCollection,
   useDrafting,
   useHasRole,
-  useRecords,
   useSituation,
   useToolActions,
   useTools,
@@ -58,7 +58,7 @@ const Batch = memo(function Batch({ name, rank, look }) {
 
 function ConflictMarks() {
   const items = useSituation((situation) => situation.items);
-  const conflicts = useRecords((records) => records.conflicts);
+  const conflicts = useCollection('conflicts');
   useMapLayer(
     'situation-conflicts',
     'selection',

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { useMapLook } from '../../context/stores.js';
+import { useNight } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { createFeatureMaker } from '../../services/incidents/situationFeatures.js';
 
 /** What `situationLayers` needs to draw items in the user's units, by day or night. */
 export function useSituationLook() {
   const { format } = useText();
-  const night = useMapLook((map) => map.night);
+  const night = useNight();
   return useMemo(
     () => ({ night, featuresOf: createFeatureMaker({ format, night }) }),
     [format, night],

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { MIME } from '../../../domain/library/fileTypes.js';
 import { ToggleRow } from '../../components/index.js';
-import { useDocumentLayerActions, useDocumentLayers, useRecords } from '../../context/stores.js';
+import { useCollection, useDocumentLayerActions, useDocumentLayers } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { useCopy } from '../shared/documents/useDocuments.js';
 
@@ -26,7 +26,7 @@ function LayerRow({ document: { id, title, uploadedAt } }) {
 
 /** A switch for each GeoJSON document, as rows of the Layers sheet. */
 export function DocumentLayerRows() {
-  const documents = useRecords((records) => records.documents);
+  const documents = useCollection('documents');
   const layers = documents.filter(({ mime }) => mime === MIME.geojson);
   return sortBy(layers, 'title').map((document) => (
     <LayerRow key={document.id} document={document} />

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useDocumentLayers, useMapLook, useToolActions } from '../../context/stores.js';
+import { useDocumentLayers, useNight, useToolActions } from '../../context/stores.js';
 import { documentLayer } from '../../services/library/documentLayer.js';
 import { useMapLayer } from '../shared/map/useMapLayer.js';
 
 function DocumentLayer({ id, features }) {
-  const night = useMapLook((map) => map.night);
+  const night = useNight();
   const { peek } = useToolActions();
   const description = useMemo(
     () => ({

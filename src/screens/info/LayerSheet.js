@@ -3,7 +3,7 @@ import {
   Button,
   ButtonRow,
   Card,
-  EmptyState,
+  Loading,
   Notice,
   Row,
   Sheet,
@@ -80,7 +80,7 @@ export function LayerSheet({ id, index }) {
     >
       {absent && <NotOnDevice document={document} />}
       {problem && <Notice tone="danger" message={format.error(problem)} />}
-      {!absent && !problem && !features && <EmptyState busy title={t('common.loading')} />}
+      {!absent && !problem && !features && <Loading />}
       {properties && <Facts properties={properties} />}
       {features && !properties && <Text tone="muted">{t('info.layer.hint')}</Text>}
     </Sheet>

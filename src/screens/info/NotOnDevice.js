@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, ProgressBar } from '../../components/index.js';
-import { useConnection, useDocumentFileActions, useDocumentFiles } from '../../context/stores.js';
+import { useDocumentFileActions, useDocumentFiles, useOnline } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 /** Stands in for a document whose file has not arrived, and says why. */
 export function NotOnDevice({ document }) {
   const { t, format } = useText();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const progress = useDocumentFiles((files) => files.progress[document.id]);
   const code = useDocumentFiles((files) => files.failures.get(document.id));
   const { need } = useDocumentFileActions();

@@ -4,7 +4,7 @@ import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Boundary, space, useToastsClearOf } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useCameraActions, useMapLook, useMapLookActions, useTools } from '../../context/stores.js';
+import { useCameraActions, useMapLookActions, useNight, useTools } from '../../context/stores.js';
 import { topTool } from '../../stores/map/tools.js';
 import { BrokenOverlay } from '../shared/fallbacks.js';
 import { TopArea } from '../shared/map/MapTop.js';
@@ -34,7 +34,7 @@ export function MapScreen() {
   const margins = useMapMargins();
   const focused = useIsFocused();
   const baseMap = useBaseMap();
-  const night = useMapLook((map) => map.night);
+  const night = useNight();
   const toolOpen = useTools((map) => Boolean(topTool(map)));
 
   const [topBarHeight, setTopBarHeight] = useState(0);

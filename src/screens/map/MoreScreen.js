@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { hasRole } from '../../../domain/roles.js';
-import { Card, Logo, Row, Screen } from '../../components/index.js';
+import { Card, LinkRow, Logo, Row, Screen } from '../../components/index.js';
 import { useSession } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 function Link({ route, ...look }) {
   const { t } = useText();
-  const { navigate } = useNavigation();
   return (
-    <Row
+    <LinkRow
       {...look}
       title={t(`more.${route}.title`)}
       subtitle={t(`more.${route}.hint`)}
-      onPress={() => navigate(route)}
+      to={route}
     />
   );
 }

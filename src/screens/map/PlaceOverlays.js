@@ -4,7 +4,7 @@ import { fromPosition } from '../../../domain/geojson.js';
 import {
   useCamera,
   useCameraActions,
-  useMapLook,
+  useNight,
   usePosition,
   useRecordActions,
   useRecords,
@@ -25,7 +25,7 @@ function Places({ collection, describe, placeOf }) {
   const { find } = useRecordActions();
   const { t } = useText();
   const list = useRecords((state) => state[collection]);
-  const night = useMapLook((state) => state.night);
+  const night = useNight();
   const window = useCamera(useShallow((state) => windowAround(state.camera)));
 
   const description = useMemo(() => {

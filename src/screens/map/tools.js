@@ -1,5 +1,5 @@
 import { PlaceEditor } from '../admin/places/PlaceEditor.js';
-import { GaugeTool } from '../hazards/gauges/GaugeTool.js';
+import { GaugeTool } from '../hazards/gauges/GaugeScreen.js';
 import { PlumeTool } from '../hazards/plume/PlumeTool.js';
 import { RadarTool } from '../hazards/RadarTool.js';
 import { WeatherTool } from '../hazards/WeatherTool.js';

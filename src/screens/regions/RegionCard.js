@@ -12,7 +12,7 @@ import {
   Tag,
   target,
 } from '../../components/index.js';
-import { useConnection, useDevice } from '../../context/stores.js';
+import { useDevice, useOnline } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { SyncTag } from '../shared/SyncTag.js';
 import { RegionThumbnail } from './RegionThumbnail.js';
@@ -63,7 +63,7 @@ export function RegionCard({ region, download }) {
   const text = useText();
   const { t, format } = text;
   const { mapPacks } = useDevice();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const actions = useRegionActions(region, download);
 
   const { status, held, progress, problem } = download;

@@ -19,7 +19,7 @@ const pathOf = (lines) => lines.map((line) => `M${line.slice(0, 2)}L${line.slice
 
 /** A region's shape, with its main roads and rivers once the server has map data. */
 export const RegionThumbnail = memo(function RegionThumbnail({ region }) {
-  const sketch = useRecords(({ mapData }) => mapData.find(({ id }) => id === region.id)?.sketch);
+  const outline = useRecords(({ mapData }) => mapData.find(({ id }) => id === region.id)?.sketch);
   const [left, top, right, bottom] = mercatorBox(region.bbox);
   const scale = SIDE / Math.max(right - left, bottom - top);
   const [width, height] = [right - left, bottom - top].map((span) =>
@@ -28,12 +28,12 @@ export const RegionThumbnail = memo(function RegionThumbnail({ region }) {
   return (
     <View aria-hidden style={styles.tile}>
       <View style={[styles.shape, { width, height }]}>
-        {sketch ? (
+        {outline ? (
           <Svg width={width} height={height} viewBox="0 0 256 256" preserveAspectRatio="none">
             {Object.entries(STROKES).map(([kind, stroke]) => (
               <Path
                 key={kind}
-                d={pathOf(sketch[kind] ?? [])}
+                d={pathOf(outline[kind] ?? [])}
                 fill="none"
                 strokeLinecap="round"
                 strokeLinejoin="round"

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { bboxOf } from '../../../domain/geo.js';
 import { bboxRing, fromPosition } from '../../../domain/geojson.js';
 import { space } from '../../components/index.js';
-import { useMapLook, useRegions } from '../../context/stores.js';
+import { useNight, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { coverageLayer, regionOutlinesLayer } from '../../services/regions/coverageLayer.js';
 import { MapPreview } from '../shared/map/MapPreview.js';
@@ -11,7 +11,7 @@ import { MapPreview } from '../shared/map/MapPreview.js';
 /** All regions on one map, shaded where nothing is downloaded. */
 export function RegionsOverview({ regions }) {
   const { t } = useText();
-  const night = useMapLook((map) => map.night);
+  const night = useNight();
   const heldBoxes = useRegions((state) => state.heldBoxes);
   const descriptions = useMemo(
     () => [

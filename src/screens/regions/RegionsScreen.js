@@ -12,7 +12,7 @@ import {
   useLoaded,
   useNow,
 } from '../../components/index.js';
-import { useConnection, useDevice, useHasRole, useLog, useRegions } from '../../context/stores.js';
+import { useDevice, useHasRole, useLog, useOnline, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { ReadyCard } from './ReadyCard.js';
 import { RegionCard } from './RegionCard.js';
@@ -40,7 +40,7 @@ function useStorageLine(usedBytes) {
 
 function Heading() {
   const { t } = useText();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   return (
     <View style={styles.heading}>
       {!online && <Notice icon="cloud-offline" message={t('regions.offline')} />}

@@ -1,12 +1,12 @@
 import sumBy from 'lodash/sumBy.js';
 import { useDialogs } from '../../components/index.js';
 import {
-  useConnection,
   useDevice,
   useDocumentFileActions,
   useDocumentFiles,
   useMapData,
   useMapDataActions,
+  useOnline,
   useRecords,
   useRegionDownloadActions,
   useRegions,
@@ -21,7 +21,7 @@ export function useReadiness() {
   const documentFileActions = useDocumentFileActions();
   const syncActions = useSyncActions();
   const dialogs = useDialogs();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const complete = useRecords((records) => records.complete);
   const maps = useRegions((state) => state.readiness);
   const roads = useMapData((state) => state.readiness);

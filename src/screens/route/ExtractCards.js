@@ -1,5 +1,5 @@
 import { Card, Row, Tag } from '../../components/index.js';
-import { useRecords, useRegions } from '../../context/stores.js';
+import { useCollection, useRegions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 const STATES = {
@@ -12,7 +12,7 @@ const STATES = {
 export function ExtractCards({ extract }) {
   const { t, format } = useText();
   const regions = useRegions(({ list }) => list);
-  const cuts = useRecords((records) => records.mapData);
+  const cuts = useCollection('mapData');
   const contentsOf = ({ roadKm, addressCount }) =>
     t('mapData.contents', {
       roads: format.distance(roadKm * 1000),

@@ -10,12 +10,7 @@ import {
   Text,
   useDialogs,
 } from '../../components/index.js';
-import {
-  useConnection,
-  useDevice,
-  useMapUpload,
-  useMapUploadActions,
-} from '../../context/stores.js';
+import { useDevice, useMapUpload, useMapUploadActions, useOnline } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { AwaitingServer, OutdatedNotice } from '../shared/ServerState.js';
 import { useServerData } from '../shared/useServerData.js';
@@ -54,7 +49,7 @@ export function MapDataScreen() {
   const { attempt } = useDialogs();
   const { sending } = useMapUpload();
   const { send, cancel } = useMapUploadActions();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const server = useServerData('/admin/map-data', (state) => isBuilding(state) && ASK_AGAIN_MS);
   const { data, reload } = server;
 

@@ -2,10 +2,11 @@ import { useMemo } from 'react';
 import { useLoaded } from '../../components/index.js';
 import {
   useCamera,
-  useConnection,
   useMapData,
   useMapDataActions,
   useMapLook,
+  useNight,
+  useOnline,
   useRegions,
 } from '../../context/stores.js';
 import { roadsInView, roadsLayer } from '../../services/route/roadsLayer.js';
@@ -16,7 +17,7 @@ const NOWHERE = [];
 function Roads({ mappedBoxes }) {
   const { roadFiles } = useMapData();
   const { graphs: readGraphs } = useMapDataActions();
-  const night = useMapLook((map) => map.night);
+  const night = useNight();
   // As text, so that a camera which has moved within the same view draws nothing anew.
   const view = useCamera(({ camera }) => JSON.stringify(roadsInView(camera, mappedBoxes)));
   const wanted = useMemo(() => JSON.parse(view), [view]);
@@ -33,7 +34,7 @@ function Roads({ mappedBoxes }) {
 /** Draws the downloaded roads wherever there is no base map. */
 export function RoadsOverlay() {
   const missing = useMapLook((map) => map.baseMap === 'missing');
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const heldBoxes = useRegions((regions) => regions.heldBoxes);
   const hasRoads = useMapData(({ roadFiles }) => roadFiles.length > 0);
   if (!hasRoads || (online && !missing)) return null;

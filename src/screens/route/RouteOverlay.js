@@ -6,7 +6,7 @@ import {
   useCamera,
   useGuidance,
   useGuidanceActions,
-  useMapLook,
+  useNight,
   useToolActions,
   useTools,
 } from '../../context/stores.js';
@@ -51,7 +51,7 @@ export function RouteOverlay() {
   const { toast } = useDialogs();
   const { status, route, progress, from, to, toIncident } = useGuidance();
   const { end } = useGuidanceActions();
-  const night = useMapLook((map) => map.night);
+  const night = useNight();
   const toolOpen = useTools(({ tool }) => tool?.name === 'navigate');
   const toolShown = useTools((map) => topTool(map)?.name === 'navigate');
 

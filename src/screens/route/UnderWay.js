@@ -13,9 +13,9 @@ import {
 import { useAppearance } from '../../context/appearance.js';
 import {
   useCamera,
-  useConnection,
   useGuidance,
   useGuidanceActions,
+  useOnline,
   useSettings,
   useSettingsActions,
   useToolActions,
@@ -73,7 +73,7 @@ export function UnderWay({ onEnd }) {
   const { startFrom } = useGuidanceActions();
   const { muted } = useSettings();
   const { change } = useSettingsActions();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const following = useCamera((state) => state.following);
   const { recenter, showAll } = useRouteCamera();
   const [listing, setListing] = useState(wide);

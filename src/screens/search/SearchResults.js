@@ -11,13 +11,13 @@ import {
   Scroller,
   space,
 } from '../../components/index.js';
-import { useConnection, useSearchActions, useSearchIndex } from '../../context/stores.js';
+import { useOnline, useSearchActions, useSearchIndex } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { ResultRow } from './ResultRow.js';
 
 function Nothing({ text, busy }) {
   const { t } = useText();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const noAddresses = useSearchIndex((search) => search.ready && !search.books.length);
   return (
     <Scroller contentContainerStyle={styles.margins}>

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { searchPlaces } from '../../../domain/search/searchPlaces.js';
 import { useLoaded } from '../../components/index.js';
 import {
-  useConnection,
+  useOnline,
   useRecordActions,
   useSearchActions,
   useSearchIndex,
@@ -14,7 +14,7 @@ const LEAST_ONLINE_LENGTH = 3;
 
 function useOnlineResults(text, origin) {
   const { geocode } = useSearchActions();
-  const asks = useConnection(({ online }) => online) && text.length >= LEAST_ONLINE_LENGTH;
+  const asks = useOnline() && text.length >= LEAST_ONLINE_LENGTH;
   const ask = useCallback(
     async (signal) => {
       await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
@@ -33,7 +33,7 @@ function useOnlineResults(text, origin) {
 export function useSearch(typed) {
   const searchActions = useSearchActions();
   const { books, objects, hydrants, ready, recent } = useSearchIndex();
-  const { keepReady } = useSearchActions();
+  const { keepReady } = searchActions;
   const { find } = useRecordActions();
   const [origin] = useState(searchActions.origin);
   const text = typed.trim();

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Logo, Row, Screen, space, Text } from '../../components/index.js';
+import { Card, LinkRow, Logo, Row, Screen, space, Text } from '../../components/index.js';
 import { useDevice } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
@@ -11,7 +11,7 @@ const DESTINATIONS = {
 };
 const CREDITS = { maps: 'earth-outline', feeds: 'rainy-outline', signs: 'shapes-outline' };
 
-export function AboutScreen({ navigation }) {
+export function AboutScreen() {
   const { t } = useText();
   const { version, backendUrl } = useDevice().config;
   const rowsOf = (icons) =>
@@ -33,11 +33,7 @@ export function AboutScreen({ navigation }) {
       <Card title={t('settings.about.leaves')}>{rowsOf(DESTINATIONS)}</Card>
       <Card title={t('settings.about.credits')}>
         {rowsOf(CREDITS)}
-        <Row
-          icon="code-slash-outline"
-          title={t('settings.about.licences')}
-          onPress={() => navigation.navigate('Licences')}
-        />
+        <LinkRow icon="code-slash-outline" title={t('settings.about.licences')} to="Licences" />
       </Card>
     </Screen>
   );

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { Card, Row, ToggleRow, useDialogs } from '../../components/index.js';
+import { Card, LinkRow, Row, ToggleRow, useDialogs } from '../../components/index.js';
 import { useDevice, useSession, useSettings, useSettingsActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { LOCK_AFTER_MINUTES } from '../../services/session/lock.js';
@@ -7,7 +6,6 @@ import { SignOutRow } from './SignOutRow.js';
 
 export function AccountCard() {
   const { t, format } = useText();
-  const navigation = useNavigation();
   const dialogs = useDialogs();
   const device = useDevice();
   const { user, organization, unlockUntil } = useSession();
@@ -38,11 +36,7 @@ export function AccountCard() {
         value={biometricLock}
         onChange={setLock}
       />
-      <Row
-        icon="key-outline"
-        title={t('settings.password.title')}
-        onPress={() => navigation.navigate('Password')}
-      />
+      <LinkRow icon="key-outline" title={t('settings.password.title')} to="Password" />
       <SignOutRow />
     </Card>
   );

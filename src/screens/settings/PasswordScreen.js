@@ -10,7 +10,7 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../components/index.js';
-import { useConnection, useDevice, useSessionActions } from '../../context/stores.js';
+import { useDevice, useOnline, useSessionActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 
 const schema = passwordChange
@@ -25,7 +25,7 @@ export function PasswordScreen() {
   const dialogs = useDialogs();
   const sessionActions = useSessionActions();
   const device = useDevice();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const [failure, setFailure] = useState(null);
   const { control, handleSubmit, setError, setFocus, formState } = useSchemaForm(schema, {
     currentPassword: '',

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Choice, layouts, Row, Screen } from '../../components/index.js';
+import { Card, Choice, layouts, LinkRow, Screen } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
 import { useDevice, useSettings, useSettingsActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
@@ -32,7 +32,7 @@ function DisplayCard() {
   );
 }
 
-export function SettingsScreen({ navigation }) {
+export function SettingsScreen() {
   const { t } = useText();
   const { wide } = useAppearance();
   const { version } = useDevice().config;
@@ -48,21 +48,13 @@ export function SettingsScreen({ navigation }) {
         <View style={column}>
           <AccountCard />
           <Card title={t('settings.device')}>
-            <Row
-              icon="server-outline"
-              title={t('settings.storage.title')}
-              onPress={() => navigation.navigate('Storage')}
-            />
-            <Row
-              icon="reader-outline"
-              title={t('settings.log.title')}
-              onPress={() => navigation.navigate('Log')}
-            />
-            <Row
+            <LinkRow icon="server-outline" title={t('settings.storage.title')} to="Storage" />
+            <LinkRow icon="reader-outline" title={t('settings.log.title')} to="Log" />
+            <LinkRow
               icon="information-circle-outline"
               title={t('settings.about.title')}
               subtitle={t('settings.about.version', { version })}
-              onPress={() => navigation.navigate('About')}
+              to="About"
             />
           </Card>
         </View>

@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Card, Notice, Row, space, Tag, useNow } from '../../components/index.js';
-import { useConnection, useRecords, useSync } from '../../context/stores.js';
+import { Card, LinkRow, Notice, Row, space, Tag, useNow } from '../../components/index.js';
+import { useOnline, useRecords, useSync } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { SyncNowButton } from './SyncNowButton.js';
 
 export function SyncCard() {
   const { t, format } = useText();
-  const navigation = useNavigation();
   const now = useNow();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const conflicts = useRecords((records) => records.conflicts.length);
   const { lastSyncAt, pending, rejected, problem } = useSync();
   const unsynced = [
@@ -34,20 +32,20 @@ export function SyncCard() {
           />
         }
       />
-      <Row
+      <LinkRow
         icon={unsynced.length ? 'cloud-upload-outline' : 'cloud-done-outline'}
         iconTone={unsynced.length ? 'warning' : 'ready'}
         title={t('unsynced.title')}
         subtitle={unsynced.join(' · ') || t('unsynced.none')}
-        onPress={() => navigation.navigate('Unsynced')}
+        to="Unsynced"
       />
       {conflicts > 0 && (
-        <Row
+        <LinkRow
           icon="git-compare-outline"
           iconTone="danger"
           title={t('conflict.title')}
           subtitle={t('conflict.count', { count: conflicts })}
-          onPress={() => navigation.navigate('Conflicts')}
+          to="Conflicts"
         />
       )}
       <View style={styles.foot}>

@@ -1,5 +1,5 @@
 import { EmptyState, Notice, RowList, Screen } from '../../components/index.js';
-import { useConnection, useSync } from '../../context/stores.js';
+import { useOnline, useSync } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { SyncNowButton } from './SyncNowButton.js';
 import { UnsyncedRow } from './UnsyncedRow.js';
@@ -8,7 +8,7 @@ export function UnsyncedScreen() {
   const { t } = useText();
   const waiting = useSync((sync) => sync.waiting);
   const rejected = useSync((sync) => sync.rejected);
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const edits = [...rejected, ...waiting];
 
   if (!edits.length) {

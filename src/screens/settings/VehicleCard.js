@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { Card, Row, ToggleRow } from '../../components/index.js';
+import { Card, LinkRow, ToggleRow } from '../../components/index.js';
 import { useSettings, useSettingsActions } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
 import { VEHICLE_FORMS } from '../../services/route/vehicleForm.js';
 
 export function VehicleCard() {
   const { t, format, units } = useText();
-  const navigation = useNavigation();
   const { vehicle, muted } = useSettings();
   const { change } = useSettingsActions();
   const { length, weight } = VEHICLE_FORMS[units];
@@ -17,11 +15,11 @@ export function VehicleCard() {
   };
   return (
     <Card title={t('route.title')}>
-      <Row
+      <LinkRow
         icon="bus-outline"
         title={t('vehicle.title')}
         subtitle={t('vehicle.summary', sizes)}
-        onPress={() => navigation.navigate('Vehicle')}
+        to="Vehicle"
       />
       <ToggleRow
         icon="volume-high-outline"

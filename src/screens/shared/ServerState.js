@@ -1,10 +1,10 @@
-import { Button, EmptyState, Notice } from '../../components/index.js';
+import { Button, EmptyState, Loading, Notice } from '../../components/index.js';
 import { useText } from '../../context/text.js';
 
 /** Stands in for a screen's content until `useServerData` has an answer. */
 export function AwaitingServer({ error, reload }) {
   const { t, format } = useText();
-  if (!error) return <EmptyState busy title={t('common.loading')} />;
+  if (!error) return <Loading />;
   const offline = error.code === 'offline';
   return (
     <EmptyState

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { openAmong } from '../../../domain/situation/incident.js';
-import { useRecords } from '../../context/stores.js';
+import { useCollection } from '../../context/stores.js';
 
 export function useOpenIncidents() {
-  const incidents = useRecords((records) => records.incidents);
+  const incidents = useCollection('incidents');
   return useMemo(() => openAmong(incidents), [incidents]);
 }

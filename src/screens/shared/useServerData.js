@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useLoaded } from '../../components/index.js';
-import { useApi, useConnection } from '../../context/stores.js';
+import { useApi, useOnline } from '../../context/stores.js';
 
 /**
  * What the server answers at `path`, as `{ data, error, reload }`. It is asked again whenever the
@@ -10,7 +10,7 @@ import { useApi, useConnection } from '../../context/stores.js';
  */
 export function useServerData(path, againInMs) {
   const api = useApi();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const focused = useIsFocused();
   const { value, error, reload } = useLoaded(
     useCallback((signal) => focused && api.get(path, { signal }), [api, path, focused]),

@@ -1,6 +1,6 @@
 import { pointFeature } from '../../../domain/geojson.js';
 import { isStale } from '../../../domain/hazards/freshness.js';
-import { geojsonSource, iconLayout, labelLayer } from '../map/layerParts.js';
+import { geojsonSource, iconLook, labelLayer, layerOf } from '../map/layerParts.js';
 
 export function gaugesLayer(gauges, { now, night, text: { t, format } }) {
   const points = gauges.map((gauge) => {
@@ -14,7 +14,7 @@ export function gaugesLayer(gauges, { now, night, text: { t, format } }) {
   return {
     sources: { gauges: geojsonSource(points), 'gauge-labels': geojsonSource(points) },
     layers: [
-      { id: 'gauges', source: 'gauges', type: 'symbol', layout: iconLayout(['get', 'icon']) },
+      layerOf('gauges', iconLook(['get', 'icon'])),
       labelLayer('gauge-labels', 'label', night, {
         'text-size': 14,
         'text-anchor': 'top',

@@ -1,6 +1,13 @@
 import { pointFeature } from '../../../domain/geojson.js';
 import { cautionAreaOf, CONTOUR_COLORS } from '../../../domain/plume.js';
-import { geojsonSource, iconLayout, labelLayer } from '../map/layerParts.js';
+import {
+  fillLook,
+  geojsonSource,
+  iconLook,
+  labelLayer,
+  layerOf,
+  lineLook,
+} from '../map/layerParts.js';
 
 const cautionColor = (night) => (night ? '#d9b8ff' : '#6a1fb5');
 export const CAUTION_COLOR_ON_DARK = cautionColor(true);
@@ -21,24 +28,13 @@ export function plumeLayer(runs, { night }) {
       'plume-contours': geojsonSource(runs.flatMap((run) => run.contours.features.map(coloured))),
     },
     layers: [
-      {
-        id: 'plume-caution-fill',
-        source: 'plume-caution',
-        type: 'fill',
-        paint: { 'fill-color': caution, 'fill-opacity': 0.08 },
-      },
-      {
-        id: 'plume-caution-line',
-        source: 'plume-caution',
-        type: 'line',
-        paint: { 'line-color': caution, 'line-width': 2.5, 'line-dasharray': [3, 2] },
-      },
-      {
-        id: 'plume-fill',
-        source: 'plume-contours',
-        type: 'fill',
-        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.45 },
-      },
+      layerOf('plume-caution-fill', fillLook(caution, 0.08), 'plume-caution'),
+      layerOf(
+        'plume-caution-line',
+        lineLook(caution, 2.5, { 'line-dasharray': [3, 2] }),
+        'plume-caution',
+      ),
+      layerOf('plume-fill', fillLook(['get', 'color'], 0.45), 'plume-contours'),
       {
         id: 'plume-line',
         source: 'plume-contours',
@@ -59,12 +55,7 @@ export function gasSourcesLayer(runs, { label, night }) {
       'plume-labels': geojsonSource(label ? sites : []),
     },
     layers: [
-      {
-        id: 'plume-sources',
-        source: 'plume-sources',
-        type: 'symbol',
-        layout: iconLayout('gas-source', { 'icon-size': 0.7 }),
-      },
+      layerOf('plume-sources', iconLook('gas-source', { 'icon-size': 0.7 })),
       labelLayer('plume-labels', 'label', night, {
         'text-size': 12,
         'text-max-width': 11,

@@ -3,7 +3,7 @@ import { bboxOf, growBbox } from '../../../domain/geo.js';
 import { feature, pointFeature } from '../../../domain/geojson.js';
 import { isPlaced } from '../../../domain/situation/incident.js';
 import { verticesOf } from '../../../domain/situation/shapes.js';
-import { iconLayout, MAP_COLORS } from '../map/layerParts.js';
+import { discLook, iconLook, lineLook, MAP_COLORS } from '../map/layerParts.js';
 import { describeParts } from './descriptions.js';
 import { situationLayers } from './situationLayer.js';
 
@@ -17,20 +17,16 @@ const SIDES = [
 
 const ofSide = (make) =>
   SIDES.map((side) => ({ filter: ['==', ['get', 'letter'], side.letter], ...make(side) }));
-const disc = (radius) => ({
-  'circle-radius': radius,
-  'circle-color': ['get', 'color'],
-  'circle-stroke-color': MAP_COLORS.object,
-  'circle-stroke-width': 2,
-});
+const disc = (radius) =>
+  discLook(['get', 'color'], { radius, rimWidth: 2, rim: MAP_COLORS.object });
 
 const OUTLINES = [
-  { type: 'line', paint: { 'line-color': ['get', 'color'], 'line-width': 3 } },
-  { type: 'circle', filter: ['==', ['geometry-type'], 'Point'], paint: disc(7) },
+  lineLook(['get', 'color'], 3),
+  { ...disc(7), filter: ['==', ['geometry-type'], 'Point'] },
 ];
 const DISCS = ofSide(({ offset }) => ({
   type: 'circle',
-  paint: { ...disc(13), 'circle-translate': offset },
+  paint: { ...disc(13).paint, 'circle-translate': offset },
 }));
 const LETTERS = ofSide(({ offset }) => ({
   type: 'symbol',
@@ -75,9 +71,7 @@ export function conflictMap(collection, sides, look) {
   };
 }
 
-const WARNINGS = [
-  { type: 'symbol', layout: iconLayout('state-conflict', { 'icon-offset': [-25, -20] }) },
-];
+const WARNINGS = [iconLook('state-conflict', { 'icon-offset': [-25, -20] })];
 
 /** A warning mark on each of `items` that has a conflict copy waiting, or null where none has. */
 export function conflictMarks(items, conflicts) {

@@ -27,5 +27,5 @@ export function handlesLayer(handles, view) {
   const features = handles.map((handle) =>
     pointFeature(coordinateAt(view, handle), { image: `handle-${handle.role}` }),
   );
-  return describeParts('sketch', { handles: [features, HANDLES] });
+  return describeParts('selected', { handles: [features, HANDLES] });
 }

@@ -1,11 +1,9 @@
 import { pointFeature } from '../../../domain/geojson.js';
 import { isPlaced } from '../../../domain/situation/incident.js';
-import { iconLayout } from '../map/layerParts.js';
+import { iconLook } from '../map/layerParts.js';
 import { describeParts } from './descriptions.js';
 
-const FLAMES = [
-  { type: 'symbol', layout: iconLayout('incident', { 'icon-size': ['get', 'size'] }) },
-];
+const FLAMES = [iconLook('incident', { 'icon-size': ['get', 'size'] })];
 
 /** A flame at each incident, the active one's largest. */
 export function incidentLayer(id, incidents, activeId) {

@@ -1,6 +1,13 @@
 import partition from 'lodash/partition.js';
 import { isSymbol } from '../../../domain/situation/shapes.js';
-import { iconLayout, labelPaint, MAP_COLORS, ROUND_LINE } from '../map/layerParts.js';
+import {
+  fillLook,
+  iconLayout,
+  labelPaint,
+  lineLook,
+  MAP_COLORS,
+  ROUND_LINE,
+} from '../map/layerParts.js';
 import { describeParts } from './descriptions.js';
 
 const CAPTIONS_FROM_ZOOM = 14;
@@ -17,19 +24,10 @@ const icon = (more) =>
     ...more,
   });
 
-const AREAS = [
-  {
-    type: 'fill',
-    paint: { 'fill-color': COLOR, 'fill-opacity': ['case', is('circle'), 0.12, 0.3] },
-  },
-];
+const AREAS = [fillLook(COLOR, ['case', is('circle'), 0.12, 0.3])];
 
 const LINES = [
-  {
-    type: 'line',
-    filter: is('circle'),
-    paint: { 'line-color': COLOR, 'line-width': 2.5, 'line-dasharray': [3, 2] },
-  },
+  { ...lineLook(COLOR, 2.5, { 'line-dasharray': [3, 2] }), filter: is('circle') },
   {
     type: 'line',
     filter: isNot('circle'),

@@ -1,6 +1,13 @@
 import { bboxCenter, bboxOf } from '../../../domain/geo.js';
 import { feature, fromPosition, pointFeature } from '../../../domain/geojson.js';
-import { geojsonSource, labelLayer, MAP_COLORS } from '../map/layerParts.js';
+import {
+  discLook,
+  fillLook,
+  geojsonSource,
+  labelLayer,
+  layerOf,
+  lineLook,
+} from '../map/layerParts.js';
 
 const DEFAULT_COLOR = '#a040d0';
 const HEX_COLOR = /^#([\da-f]{3}){1,2}$/i;
@@ -46,7 +53,7 @@ export function documentLayer(id, features, night) {
     return name ? pointFeature(labelPointOf(geometry), { index, name }) : [];
   });
   const color = ['get', 'color'];
-  const stroke = { type: 'line', paint: { 'line-color': color, 'line-width': 3 } };
+  const stroke = lineLook(color, 3);
   return {
     sources: {
       [areas]: sourceOf('Polygon'),
@@ -55,25 +62,10 @@ export function documentLayer(id, features, night) {
       [labels]: geojsonSource(named),
     },
     layers: [
-      {
-        id: areas,
-        source: areas,
-        type: 'fill',
-        paint: { 'fill-color': color, 'fill-opacity': 0.18 },
-      },
-      { id: `${areas}-edge`, source: areas, ...stroke },
-      { id: lines, source: lines, ...stroke },
-      {
-        id: points,
-        source: points,
-        type: 'circle',
-        paint: {
-          'circle-color': color,
-          'circle-radius': 8,
-          'circle-stroke-color': MAP_COLORS.rim,
-          'circle-stroke-width': 2,
-        },
-      },
+      layerOf(areas, fillLook(color, 0.18)),
+      layerOf(`${areas}-edge`, stroke, areas),
+      layerOf(lines, stroke),
+      layerOf(points, discLook(color, { radius: 8, rimWidth: 2 })),
       labelLayer(labels, 'name', night, { 'text-anchor': 'top', 'text-offset': [0, 0.9] }),
     ],
   };

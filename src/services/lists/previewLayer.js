@@ -1,5 +1,5 @@
 import { pointFeature } from '../../../domain/geojson.js';
-import { geojsonSource, MAP_COLORS } from '../map/layerParts.js';
+import { discLook, geojsonSource, layerOf, MAP_COLORS } from '../map/layerParts.js';
 
 const MOST_POINTS = 1500;
 
@@ -10,17 +10,10 @@ export function previewLayer(items) {
   return {
     sources: { list: geojsonSource(dots) },
     layers: [
-      {
-        id: 'list',
-        source: 'list',
-        type: 'circle',
-        paint: {
-          'circle-radius': dots.length > 100 ? 3.5 : 6,
-          'circle-color': MAP_COLORS.water,
-          'circle-stroke-color': MAP_COLORS.rim,
-          'circle-stroke-width': 1.5,
-        },
-      },
+      layerOf(
+        'list',
+        discLook(MAP_COLORS.water, { radius: dots.length > 100 ? 3.5 : 6, rimWidth: 1.5 }),
+      ),
     ],
   };
 }

@@ -22,6 +22,31 @@ export const iconLayout = (image, more) => ({
   ...more,
 });
 
+export const iconLook = (image, more) => ({ type: 'symbol', layout: iconLayout(image, more) });
+
+export const fillLook = (color, opacity, more) => ({
+  type: 'fill',
+  paint: { 'fill-color': color, 'fill-opacity': opacity, ...more },
+});
+
+export const lineLook = (color, width, more) => ({
+  type: 'line',
+  paint: { 'line-color': color, 'line-width': width, ...more },
+});
+
+export const discLook = (color, { radius, rimWidth, rim = MAP_COLORS.rim }) => ({
+  type: 'circle',
+  paint: {
+    'circle-color': color,
+    'circle-radius': radius,
+    'circle-stroke-color': rim,
+    'circle-stroke-width': rimWidth,
+  },
+});
+
+/** A layer draws the source of its own name, unless it is given another. */
+export const layerOf = (id, look, source = id) => ({ id, source, ...look });
+
 export const labelPaint = (night) => ({
   'text-color': night ? MAP_COLORS.cream : MAP_COLORS.object,
   'text-halo-color': night ? MAP_COLORS.object : MAP_COLORS.rim,

@@ -1,7 +1,15 @@
 import truncate from 'lodash/truncate.js';
 import { pointFeature } from '../../../domain/geojson.js';
 import { clusterIn } from './clusters.js';
-import { figuresLayer, geojsonSource, iconLayout, labelLayer, MAP_COLORS } from './layerParts.js';
+import {
+  discLook,
+  figuresLayer,
+  geojsonSource,
+  iconLook,
+  labelLayer,
+  layerOf,
+  MAP_COLORS,
+} from './layerParts.js';
 
 // With the objects' names, these stay under the 2,000 points that iOS parses without a stall.
 const HYDRANTS = { singleFrom: 14, most: 1200, radius: 72 };
@@ -16,19 +24,15 @@ const POOL = {
   day: { ground: '#e3effc', ink: '#14549f' },
   night: { ground: '#1b3350', ink: '#b5d8fb' },
 };
-const hydrantCluster = ({ ground }) => ({
-  type: 'circle',
-  paint: {
-    'circle-color': ground,
-    'circle-radius': ['step', ['get', 'count'], 11, 10, 13, 100, 16],
-    'circle-stroke-color': MAP_COLORS.water,
-    'circle-stroke-width': 2,
-  },
+const hydrantCluster = ({ ground }) =>
+  discLook(ground, {
+    radius: ['step', ['get', 'count'], 11, 10, 13, 100, 16],
+    rimWidth: 2,
+    rim: MAP_COLORS.water,
+  });
+const OBJECT_CLUSTER = iconLook('object-cluster', {
+  'icon-size': ['step', ['get', 'count'], 0.8, 100, 1.05],
 });
-const OBJECT_CLUSTER = {
-  type: 'symbol',
-  layout: iconLayout('object-cluster', { 'icon-size': ['step', ['get', 'count'], 0.8, 100, 1.05] }),
-};
 
 function clusterParts(name, clusters, look, ink) {
   const source = geojsonSource(
@@ -37,7 +41,7 @@ function clusterParts(name, clusters, look, ink) {
   const id = `${name}-clusters`;
   return {
     sources: { [id]: source, [`${name}-counts`]: source },
-    layers: [{ id, source: id, ...look }, figuresLayer(`${name}-counts`, 12, ink)],
+    layers: [layerOf(id, look), figuresLayer(`${name}-counts`, 12, ink)],
   };
 }
 
@@ -50,14 +54,14 @@ export function hydrantsLayer(hydrants, window, night) {
   const pool = night ? POOL.night : POOL.day;
   const { sources, layers } = clusterParts('hydrant', clusters, hydrantCluster(pool), pool.ink);
   const points = singles.map((one) => pointFeature(one, { id: one.id, icon: hydrantIcon(one) }));
-  const layout = iconLayout(['get', 'icon'], {
+  const look = iconLook(['get', 'icon'], {
     'icon-size': ['interpolate', ['linear'], ['zoom'], 14, 0.65, 16, 1],
     // Street names matter more than the gap around a hydrant.
     'icon-ignore-placement': true,
   });
   return {
     sources: { hydrants: geojsonSource(points), ...sources },
-    layers: [{ id: 'hydrants', source: 'hydrants', type: 'symbol', layout }, ...layers],
+    layers: [layerOf('hydrants', look), ...layers],
   };
 }
 
@@ -82,15 +86,13 @@ export function objectsLayer(objects, window, night) {
         }),
         minzoom: 14,
       },
-      {
-        id: 'objects',
-        source: 'objects',
-        type: 'symbol',
-        layout: iconLayout(['get', 'icon'], {
+      layerOf(
+        'objects',
+        iconLook(['get', 'icon'], {
           'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.75, 15, 1],
           'icon-padding': 0,
         }),
-      },
+      ),
       ...layers,
     ],
   };

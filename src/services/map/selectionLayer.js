@@ -1,5 +1,13 @@
 import { lineFeature, pointFeature, toPosition } from '../../../domain/geojson.js';
-import { figuresLayer, geojsonSource, iconLayout, MAP_COLORS } from './layerParts.js';
+import {
+  discLook,
+  figuresLayer,
+  geojsonSource,
+  iconLook,
+  layerOf,
+  lineLook,
+  MAP_COLORS,
+} from './layerParts.js';
 
 // Over an object or a hydrant, the pin stands on its icon.
 const PIN_LIFT = { pin: 3, hydrant: -8, object: -10 };
@@ -7,15 +15,13 @@ const PIN_LIFT = { pin: 3, hydrant: -8, object: -10 };
 export const pinLayer = (id, place) => ({
   sources: { [id]: geojsonSource([pointFeature(place)]) },
   layers: [
-    {
+    layerOf(
       id,
-      source: id,
-      type: 'symbol',
-      layout: iconLayout('pin', {
+      iconLook('pin', {
         'icon-anchor': 'bottom',
         'icon-offset': [0, PIN_LIFT[place.kind]],
       }),
-    },
+    ),
   ],
 });
 
@@ -36,33 +42,14 @@ export function nearestLayer(from, nearest) {
       'nearest-numbers': discs,
     },
     layers: [
-      {
-        id: 'nearest-line',
-        source: 'nearest-line',
-        type: 'line',
-        paint: {
-          'line-color': MAP_COLORS.position,
-          'line-width': 2.5,
-          'line-dasharray': [1.5, 1.5],
-        },
-      },
-      {
-        id: 'nearest-discs',
-        source: 'nearest-discs',
-        type: 'circle',
-        paint: {
-          'circle-color': [
-            'match',
-            ['get', 'status'],
-            'defect',
-            MAP_COLORS.defect,
-            MAP_COLORS.water,
-          ],
-          'circle-radius': 13,
-          'circle-stroke-color': MAP_COLORS.rim,
-          'circle-stroke-width': 2.5,
-        },
-      },
+      layerOf('nearest-line', lineLook(MAP_COLORS.position, 2.5, { 'line-dasharray': [1.5, 1.5] })),
+      layerOf(
+        'nearest-discs',
+        discLook(['match', ['get', 'status'], 'defect', MAP_COLORS.defect, MAP_COLORS.water], {
+          radius: 13,
+          rimWidth: 2.5,
+        }),
+      ),
       figuresLayer('nearest-numbers', 16),
     ],
   };

@@ -1,6 +1,13 @@
 import { bboxRing, lineFeature, pointFeature, polygonFeature } from '../../../domain/geojson.js';
 import { coverageOf } from '../../../domain/regions/coverage.js';
-import { geojsonSource, labelLayer, MAP_COLORS } from '../map/layerParts.js';
+import {
+  fillLook,
+  geojsonSource,
+  labelLayer,
+  layerOf,
+  lineLook,
+  MAP_COLORS,
+} from '../map/layerParts.js';
 
 const EDGE_COLOR = '#f08a00';
 
@@ -15,22 +22,11 @@ export function coverageLayer(boxes, { night, label }) {
       'coverage-label': geojsonSource(lines),
     },
     layers: [
-      {
-        id: 'coverage-outside',
-        source: 'coverage-outside',
-        type: 'fill',
-        paint: {
-          'fill-color': '#000000',
-          'fill-opacity': night ? 0.45 : 0.22,
-          'fill-antialias': false,
-        },
-      },
-      {
-        id: 'coverage-edge',
-        source: 'coverage-edge',
-        type: 'line',
-        paint: { 'line-color': EDGE_COLOR, 'line-width': 3, 'line-dasharray': [3, 1.5] },
-      },
+      layerOf(
+        'coverage-outside',
+        fillLook('#000000', night ? 0.45 : 0.22, { 'fill-antialias': false }),
+      ),
+      layerOf('coverage-edge', lineLook(EDGE_COLOR, 3, { 'line-dasharray': [3, 1.5] })),
       labelLayer('coverage-label', 'label', night, {
         'symbol-placement': 'line',
         'symbol-spacing': 220,
@@ -51,12 +47,7 @@ export function regionOutlinesLayer(regions, { night }) {
       'region-names': geojsonSource(regions.map(corner)),
     },
     layers: [
-      {
-        id: 'region-outlines',
-        source: 'region-outlines',
-        type: 'line',
-        paint: { 'line-color': ink, 'line-opacity': 0.75, 'line-width': 1.5 },
-      },
+      layerOf('region-outlines', lineLook(ink, 1.5, { 'line-opacity': 0.75 })),
       labelLayer('region-names', 'name', night, {
         'text-size': 14,
         'text-anchor': 'top-left',

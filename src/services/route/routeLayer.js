@@ -1,6 +1,13 @@
 import { fromPosition, lineFeature, pointFeature, toPosition } from '../../../domain/geojson.js';
 import { metresAlong, sliceLine } from '../../../domain/routing/lines.js';
-import { geojsonSource, MAP_COLORS, ROUND_LINE } from '../map/layerParts.js';
+import {
+  discLook,
+  geojsonSource,
+  layerOf,
+  lineLook,
+  MAP_COLORS,
+  ROUND_LINE,
+} from '../map/layerParts.js';
 
 // Blue means water on this map, and red danger.
 const ROUTE_COLORS = {
@@ -12,34 +19,14 @@ const AROUND_TURN_M = 22;
 const widthOf = (far, near) => ['interpolate', ['linear'], ['zoom'], 11, far, 17, near];
 const linesSource = (lines) =>
   geojsonSource(lines.map((line) => lineFeature(line.map(toPosition))));
-const lineLayer = (id, source, paint) => ({ id, source, type: 'line', layout: ROUND_LINE, paint });
+const roundLine = (...look) => ({ ...lineLook(...look), layout: ROUND_LINE });
 
 const layersIn = ({ line, casing }) => [
-  lineLayer('route-direct', 'route-direct', {
-    'line-color': line,
-    'line-width': 6,
-    'line-dasharray': [0.01, 1.8],
-  }),
-  lineLayer('route-casing', 'route', { 'line-color': casing, 'line-width': widthOf(7, 14) }),
-  lineLayer('route', 'route', { 'line-color': line, 'line-width': widthOf(4.5, 10) }),
-  {
-    ...lineLayer('route-turn', 'route-turn', {
-      'line-color': MAP_COLORS.rim,
-      'line-width': widthOf(2, 5),
-    }),
-    minzoom: 14,
-  },
-  {
-    id: 'route-start',
-    source: 'route-start',
-    type: 'circle',
-    paint: {
-      'circle-color': MAP_COLORS.rim,
-      'circle-radius': 6,
-      'circle-stroke-color': casing,
-      'circle-stroke-width': 4,
-    },
-  },
+  layerOf('route-direct', roundLine(line, 6, { 'line-dasharray': [0.01, 1.8] })),
+  layerOf('route-casing', roundLine(casing, widthOf(7, 14)), 'route'),
+  layerOf('route', roundLine(line, widthOf(4.5, 10))),
+  layerOf('route-turn', { ...roundLine(MAP_COLORS.rim, widthOf(2, 5)), minzoom: 14 }),
+  layerOf('route-start', discLook(MAP_COLORS.rim, { radius: 6, rimWidth: 4, rim: casing })),
 ];
 
 function linesOf({ route, progress, from, to }) {

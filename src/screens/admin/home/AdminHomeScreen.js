@@ -1,5 +1,5 @@
 import { Card, Notice, Row, Screen } from '../../../components/index.js';
-import { useConnection, useSession } from '../../../context/stores.js';
+import { useOnline, useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { AREAS } from './areas.js';
 import { CountTiles } from './CountTiles.js';
@@ -11,7 +11,7 @@ const ON_THE_SERVER = ['mapData', 'keys', 'feeds', 'record'];
 export function AdminHomeScreen({ navigation }) {
   const { t } = useText();
   const organization = useSession((session) => session.organization);
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const counts = useCounts();
   return (
     <Screen title={t('admin.title')} subtitle={organization?.name}>

@@ -1,8 +1,8 @@
 import pick from 'lodash/pick.js';
 import { useEffect, useState } from 'react';
 import { formatPoint } from '../../../../domain/coordinates.js';
-import { Button, Sheet, useDialogs, useSchemaForm } from '../../../components/index.js';
-import { useDevice, useRecordActions, useToolActions } from '../../../context/stores.js';
+import { Button, Sheet, useSave, useSchemaForm } from '../../../components/index.js';
+import { useRecordActions, useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { KIND_OF, recordPlace } from '../../../services/map/place.js';
 import { useCloseGuard } from '../../shared/map/toolHooks.js';
@@ -11,10 +11,9 @@ import { PLACE_FORMS } from './placeForms.js';
 function PlaceForm({ collection, record, spot }) {
   const text = useText();
   const { t } = text;
-  const device = useDevice();
   const toolActions = useToolActions();
   const recordActions = useRecordActions();
-  const dialogs = useDialogs();
+  const save = useSave();
   const { Fields, schema, values } = PLACE_FORMS[collection](record, text, spot);
   const { control, handleSubmit, formState } = useSchemaForm(schema, {
     ...values,
@@ -24,12 +23,11 @@ function PlaceForm({ collection, record, spot }) {
 
   const { close } = useCloseGuard(isDirty);
 
-  const save = handleSubmit((fields) =>
-    dialogs.attempt(async () => {
+  const submit = handleSubmit((fields) =>
+    save(async () => {
       // Only what was changed here, so that another admin's change of another field stands.
       const edit = record ? { id: record.id, ...pick(fields, Object.keys(dirtyFields)) } : fields;
       const saved = await recordActions.save(collection, edit);
-      device.haptics.success();
       toolActions.openTool('place', { place: recordPlace(KIND_OF[collection], saved, t) });
     }),
   );
@@ -41,7 +39,7 @@ function PlaceForm({ collection, record, spot }) {
       subtitle={formatPoint(spot)}
       onClose={close}
       footer={
-        <Button icon="checkmark" label={t('common.save')} busy={isSubmitting} onPress={save} />
+        <Button icon="checkmark" label={t('common.save')} busy={isSubmitting} onPress={submit} />
       }
     >
       <Fields control={control} />

@@ -8,6 +8,7 @@ import {
   ButtonRow,
   EmptyState,
   IconButton,
+  Loading,
   Row,
   RowList,
   Screen,
@@ -52,11 +53,8 @@ function PlaceRow({ kind, record }) {
   );
 }
 
-export function PlaceListScreen({
-  route: {
-    params: { collection },
-  },
-}) {
+export function PlaceListScreen({ route }) {
+  const { collection } = route.params;
   const { t, format } = useText();
   const device = useDevice();
   const dialogs = useDialogs();
@@ -116,7 +114,7 @@ export function PlaceListScreen({
         </ButtonRow>
       }
     >
-      {!loaded && <EmptyState busy title={t('common.loading')} />}
+      {!loaded && <Loading />}
       {loaded && !count && (
         <EmptyState icon={ICONS[collection]} title={words('empty')} message={words('emptyHint')} />
       )}

@@ -1,20 +1,30 @@
-import { Screen } from '../../../components/index.js';
+import { EmptyState, Screen, Sheet } from '../../../components/index.js';
+import { useToolActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { GaugeDetail } from './GaugeDetail.js';
-import { GaugeGone } from './GaugeGone.js';
 import { ShowGaugeButton } from './ShowGaugeButton.js';
 import { useGauge } from './useGauges.js';
 
-export function GaugeScreen({ route }) {
+function GaugeIn({ Frame, gauge, ...props }) {
   const { t } = useText();
+  return (
+    <Frame title={gauge?.name ?? t('hazards.layer.gauges')} subtitle={gauge?.away} {...props}>
+      {gauge ? (
+        <GaugeDetail gauge={gauge} />
+      ) : (
+        <EmptyState icon="analytics-outline" title={t('gauges.gone')} />
+      )}
+    </Frame>
+  );
+}
+
+export function GaugeScreen({ route }) {
   const gauge = useGauge(route.params.id);
   return (
-    <Screen
-      title={gauge?.name ?? t('hazards.layer.gauges')}
-      subtitle={gauge?.away}
-      footer={gauge && <ShowGaugeButton gauge={gauge} />}
-    >
-      {gauge ? <GaugeDetail gauge={gauge} /> : <GaugeGone />}
-    </Screen>
+    <GaugeIn Frame={Screen} gauge={gauge} footer={gauge && <ShowGaugeButton gauge={gauge} />} />
   );
+}
+
+export function GaugeTool({ id }) {
+  return <GaugeIn Frame={Sheet} gauge={useGauge(id)} onClose={useToolActions().closeTool} />;
 }

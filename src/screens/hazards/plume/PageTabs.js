@@ -9,7 +9,6 @@ import {
   Scroller,
   space,
   Text,
-  TIGHT_FONT_SCALE,
   Touchable,
 } from '../../../components/index.js';
 import { useText } from '../../../context/text.js';
@@ -40,21 +39,13 @@ export function PageTabs({ form, page, wrong, onChange }) {
         style={[styles.tab, chosen && styles.chosen]}
         onPress={() => onChange(name)}
       >
-        <Text
-          variant="caption"
-          tone={chosen ? 'dark' : 'muted'}
-          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-        >
+        <Text variant="caption" tone={chosen ? 'dark' : 'muted'} tight>
           {text.t(`plume.page.${name}`)}
         </Text>
         {wrong.includes(name) ? (
           <Icon name="alert-circle" size={18} tone={chosen ? 'dark' : 'danger'} />
         ) : (
-          <Text
-            variant="label"
-            tone={chosen ? 'dark' : tone}
-            maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-          >
+          <Text variant="label" tone={chosen ? 'dark' : tone} tight>
             {form.run ? summarize(form, text) : '–'}
           </Text>
         )}

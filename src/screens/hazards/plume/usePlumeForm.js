@@ -4,7 +4,7 @@ import { objectsByZone } from '../../../../domain/plumeExposure.js';
 import { isStale } from '../../../../domain/hazards/freshness.js';
 import { suggestStability } from '../../../../domain/hazards/stability.js';
 import { useSchemaForm } from '../../../components/index.js';
-import { useDevice, useRecords, useWeatherFeed } from '../../../context/stores.js';
+import { useCollection, useDevice, useWeatherFeed } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import {
   formValuesOf,
@@ -55,7 +55,7 @@ export function usePlumeForm(start) {
     return { run: result, suggestion: suggest(result.windSpeedMs) };
   }, [schema, values, units, lat, lon, now, cloudPercent]);
 
-  const objects = useRecords((records) => records.objects);
+  const objects = useCollection('objects');
   const zones = useMemo(() => run && objectsByZone(run, objects), [run, objects]);
 
   return {

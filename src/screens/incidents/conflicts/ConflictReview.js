@@ -9,6 +9,7 @@ import {
   Notice,
   space,
   Text,
+  useSave,
 } from '../../../components/index.js';
 import { useRecord, useRecordActions, useSession } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
@@ -20,7 +21,6 @@ import {
   titleOf,
 } from '../../../services/incidents/conflicts.js';
 import { MapPreview } from '../../shared/map/MapPreview.js';
-import { useSave } from '../useSave.js';
 import { useSituationLook } from '../useSituationLook.js';
 import { Comparison } from './Comparison.js';
 

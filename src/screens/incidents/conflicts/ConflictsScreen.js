@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { EmptyState, IconButton, Screen } from '../../../components/index.js';
-import { useRecords } from '../../../context/stores.js';
+import { EmptyState, IconButton, Loading, Screen } from '../../../components/index.js';
+import { useCollection, useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { ConflictReview } from './ConflictReview.js';
 
 /** Shows one conflict at a time. Deciding it brings up the next. */
 export function ConflictsScreen({ route }) {
   const { t } = useText();
-  const conflicts = useRecords((records) => records.conflicts);
+  const conflicts = useCollection('conflicts');
   const loaded = useRecords((records) => Object.values(records.loaded).every(Boolean));
   const [place, setPlace] = useState(() =>
     Math.max(
@@ -29,7 +29,7 @@ export function ConflictsScreen({ route }) {
             message={t('conflict.emptyHint')}
           />
         ) : (
-          <EmptyState busy title={t('common.loading')} />
+          <Loading />
         )}
       </Screen>
     );

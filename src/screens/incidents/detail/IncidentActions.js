@@ -1,8 +1,7 @@
-import { Button, ButtonRow, useDialogs } from '../../../components/index.js';
+import { Button, ButtonRow, useDialogs, useSave } from '../../../components/index.js';
 import { useHasRole, useIncidentActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
-import { useSave } from '../useSave.js';
 
 export function IncidentActions({ incident: { id, title, status } }) {
   const { t } = useText();

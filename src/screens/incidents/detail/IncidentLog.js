@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { logOf } from '../../../../domain/situation/log.js';
 import { EmptyState, Notice, RowList } from '../../../components/index.js';
-import { useHasRole, useRecords, useSync } from '../../../context/stores.js';
+import { useCollection, useHasRole, useRecords, useSync } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { LogEntry } from './LogEntry.js';
 import { NoteField } from './NoteField.js';
@@ -10,8 +10,8 @@ import { NoteField } from './NoteField.js';
 export function IncidentLog({ incidentId }) {
   const { t } = useText();
   const canCommand = useHasRole('commander');
-  const events = useRecords((records) => records.events);
-  const notes = useRecords((records) => records.notes);
+  const events = useCollection('events');
+  const notes = useCollection('notes');
   const loaded = useRecords((records) => records.loaded.events);
   const count = useSync(
     ({ waiting }) =>

@@ -1,8 +1,7 @@
 import { note } from '../../../../domain/schemas/incidents.js';
-import { Field, IconButton } from '../../../components/index.js';
+import { Field, IconButton, useSave } from '../../../components/index.js';
 import { useNotepad, useNotepadActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { useSave } from '../useSave.js';
 
 const MOST = note.shape.text.maxLength;
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { itemsOf, situationBbox } from '../../../../domain/situation/incident.js';
-import { useRecords } from '../../../context/stores.js';
+import { useCollection } from '../../../context/stores.js';
 import { incidentLayer } from '../../../services/incidents/incidentLayer.js';
 import { situationLayers } from '../../../services/incidents/situationLayer.js';
 import { MapPreview } from '../../shared/map/MapPreview.js';
@@ -12,8 +12,8 @@ const SHARE_OF_HEIGHT = 0.3;
 export function SituationPreview({ incident }) {
   const { height } = useWindowDimensions();
   const look = useSituationLook();
-  const drawings = useRecords((records) => records.drawings);
-  const symbols = useRecords((records) => records.symbols);
+  const drawings = useCollection('drawings');
+  const symbols = useCollection('symbols');
   const { bbox, descriptions } = useMemo(() => {
     const items = itemsOf({ drawings, symbols }, incident.id);
     const layers = situationLayers('preview', items, look);

@@ -6,12 +6,13 @@ import {
   Choice,
   EmptyState,
   layouts,
+  Loading,
   Notice,
   RowList,
   SearchField,
   useNow,
 } from '../../../components/index.js';
-import { useConnection, useHasRole, useRecords } from '../../../context/stores.js';
+import { useCollection, useHasRole, useOnline, useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
 import { IncidentRow } from '../IncidentRow.js';
@@ -25,7 +26,7 @@ function Nothing({ status, searching, any }) {
   const { t } = useText();
   const canCommand = useHasRole('commander');
   const loaded = useRecords((records) => records.loaded.incidents);
-  if (!loaded) return <EmptyState busy title={t('common.loading')} />;
+  if (!loaded) return <Loading />;
   if (searching) return <EmptyState icon="search" title={t('incident.noMatch')} />;
   if (any) return <EmptyState icon="flame-outline" title={t(`incident.noneOf.${status}`)} />;
   const hint = canCommand ? 'incident.emptyHint' : 'incident.emptyForMember';
@@ -35,8 +36,8 @@ function Nothing({ status, searching, any }) {
 export function IncidentList({ shownId, onOpen, children }) {
   const { t, format } = useText();
   const now = useNow();
-  const incidents = useRecords((records) => records.incidents);
-  const online = useConnection((connection) => connection.online);
+  const incidents = useCollection('incidents');
+  const online = useOnline();
   const [status, setStatus] = useState('active');
   const [query, setQuery] = useState('');
 

@@ -1,7 +1,7 @@
 import { drawingText } from '../../../../domain/schemas/incidents.js';
 import { describeMeasure } from '../../../../domain/situation/measures.js';
 import { geometryFor } from '../../../../domain/situation/shapes.js';
-import { Button, ButtonRow, Sheet, useDialogs } from '../../../components/index.js';
+import { Button, ButtonRow, Sheet, useDialogs, useSave } from '../../../components/index.js';
 import {
   useDevice,
   useDrafting,
@@ -12,7 +12,6 @@ import { useText } from '../../../context/text.js';
 import { canFinish } from '../../../stores/incidents/drafting.js';
 import { useMapGestures } from '../../shared/map/toolHooks.js';
 import { NeedsIncident } from '../NeedsIncident.js';
-import { useSave } from '../useSave.js';
 import { InkRow } from './InkRow.js';
 import { ModeBar } from './ModeBar.js';
 import { RadiusRow } from './RadiusRow.js';

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { bboxContains } from '../../../../domain/geo.js';
 import { dragHandle, handlesOf, withoutVertex } from '../../../../domain/situation/handles.js';
 import { isSymbol } from '../../../../domain/situation/shapes.js';
-import { target } from '../../../components/index.js';
+import { target, useSave } from '../../../components/index.js';
 import {
   useCamera,
   useDevice,
@@ -14,7 +14,6 @@ import {
 } from '../../../context/stores.js';
 import { handlesLayer } from '../../../services/incidents/handlesLayer.js';
 import { useMapLayer } from '../../shared/map/useMapLayer.js';
-import { useSave } from '../useSave.js';
 import { Ghost } from './Ghost.js';
 import { useDrag } from './useDrag.js';
 import { useSelected } from './useSelection.js';
@@ -76,7 +75,7 @@ export function Grips() {
     ].filter(({ handle: { x, y } }) => x > 0 && y > 0 && x < view.width && y < view.height);
   }, [items, selected, handles, view]);
   useMapLayer(
-    'sketch-handles',
+    'selected-handles',
     'editing',
     useMemo(() => handlesLayer(handles, view), [handles, view]),
   );

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { inkOf, INKS } from '../../../../domain/situation/inks.js';
 import { centered, colors, Icon, radius, space, Touchable } from '../../../components/index.js';
-import { useMapLook } from '../../../context/stores.js';
+import { useNight } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 export function InkRow({ value, onChange }) {
   const { t } = useText();
-  const night = useMapLook((map) => map.night);
+  const night = useNight();
   return (
     <View role="radiogroup" aria-label={t('draw.colour')} style={styles.row}>
       {INKS.map((ink) => {

@@ -10,11 +10,11 @@ import {
   Text,
   useBackButton,
   useDialogs,
+  useSave,
 } from '../../../components/index.js';
 import { useDraftingActions, useSituationActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useMapGestures, useToolShown } from '../../shared/map/toolHooks.js';
-import { useSave } from '../useSave.js';
 import { InkRow } from './InkRow.js';
 import { ItemFacts } from './ItemFacts.js';
 import { RadiusRow } from './RadiusRow.js';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { describeItem } from '../../../../domain/situation/describe.js';
-import { useDialogs } from '../../../components/index.js';
+import { useDialogs, useSave } from '../../../components/index.js';
 import {
   useDraftingActions,
   useDraftingStore,
@@ -12,7 +12,6 @@ import {
 import { useText } from '../../../context/text.js';
 import { syncStateOf } from '../../../services/sync/syncState.js';
 import { useMapGestures, useToolShown } from '../../shared/map/toolHooks.js';
-import { useSave } from '../useSave.js';
 import { ItemFacts } from './ItemFacts.js';
 import { useSelectAt, useSelected, useSignKeptInView } from './useSelection.js';
 import { Workbench } from './Workbench.js';

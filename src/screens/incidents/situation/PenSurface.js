@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSave } from '../../../components/index.js';
 import { useCameraActions, useDrafting, useDraftingActions } from '../../../context/stores.js';
 import { createPen } from '../../../services/incidents/pen.js';
-import { useSave } from '../useSave.js';
 import { Outline } from './Outline.js';
 
 export function PenSurface() {

@@ -3,7 +3,7 @@ import { memo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tacticalSymbol } from '../../../../domain/schemas/incidents.js';
 import { SIGN_GROUPS } from '../../../../domain/situation/signs.js';
-import { Button, Field, layouts, Sheet, space } from '../../../components/index.js';
+import { Button, Field, layouts, Sheet, space, useSave } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import {
   useCameraActions,
@@ -13,7 +13,6 @@ import {
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useMapGestures } from '../../shared/map/toolHooks.js';
-import { useSave } from '../useSave.js';
 import { Segment, Segments } from './Segments.js';
 import { SignTile, TILE_HEIGHT } from './SignTile.js';
 import { useSelectAt } from './useSelection.js';

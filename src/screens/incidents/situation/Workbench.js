@@ -1,6 +1,14 @@
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, IconButton, inLine, radius, space, Text } from '../../../components/index.js';
+import {
+  colors,
+  IconButton,
+  inLine,
+  radius,
+  space,
+  Text,
+  useSave,
+} from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import {
   useCameraActions,
@@ -16,7 +24,6 @@ import { MapTop } from '../../shared/map/MapTop.js';
 import { OfflineBadge } from '../../shared/map/OfflineBadge.js';
 import { useToolShown } from '../../shared/map/toolHooks.js';
 import { IncidentChip } from '../IncidentChip.js';
-import { useSave } from '../useSave.js';
 import { ItemSheet } from './ItemSheet.js';
 import { useSelected } from './useSelection.js';
 

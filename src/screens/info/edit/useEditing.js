@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
 import { nameOf } from '../../../../domain/library/paths.js';
-import { useDialogs } from '../../../components/index.js';
-import { useDevice, useLibraryActions } from '../../../context/stores.js';
+import { useDialogs, useSave } from '../../../components/index.js';
+import { useLibraryActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useImport } from './useImport.js';
 import { useNaming } from './useNaming.js';
@@ -44,18 +44,17 @@ function useSelection(folder) {
 /** All that an admin can do in `folder`. An entry is a document or a folder of the tree. */
 export function useEditing(tree, folder) {
   const { t } = useText();
-  const device = useDevice();
+  const save = useSave();
   const libraryActions = useLibraryActions();
   const dialogs = useDialogs();
   const selecting = useSelection(folder);
   const [moving, setMoving] = useState(null);
 
   const undoable = (message, change) =>
-    dialogs.attempt(async () => {
+    save(async () => {
       const undo = await change(libraryActions);
       selecting.endSelection();
       setMoving(null);
-      device.haptics.success();
       dialogs.toast(message, () => dialogs.attempt(undo));
     });
 

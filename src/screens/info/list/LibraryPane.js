@@ -2,15 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   layouts,
+  Loading,
   Notice,
   ProgressBar,
   SearchField,
   space,
 } from '../../../components/index.js';
 import {
-  useConnection,
   useDocumentFiles,
   useDocumentSearch,
+  useOnline,
   useRecords,
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
@@ -28,7 +29,7 @@ const WORTH_A_BAR = 3;
 /** Shows how far the library has come to this device, or what keeps it away. */
 function DownloadNotice() {
   const { t, format } = useText();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const scanned = useDocumentFiles((files) => files.scanned);
   const { total, present, missingBytes, problem } = useDocumentFiles((files) => files.readiness);
   const facts = { count: total - present, size: format.bytes(missingBytes) };
@@ -48,11 +49,11 @@ function DownloadNotice() {
 
 function NothingHere({ folder, found, admin }) {
   const { t } = useText();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const loaded = useRecords((records) => records.loaded.documents);
   const complete = useRecords((records) => records.complete);
   if (found) return <EmptyState icon="search" title={t('info.search.none')} />;
-  if (!loaded || (!complete && online)) return <EmptyState busy title={t('common.loading')} />;
+  if (!loaded || (!complete && online)) return <Loading />;
   if (!complete && !folder.path) {
     return (
       <EmptyState

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { foldForIndex } from '../../../../domain/library/words.js';
-import { useIncident, useRecords, useShelf } from '../../../context/stores.js';
+import { useCollection, useIncident, useShelf } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { objectAt } from '../../../services/map/nearby.js';
 import { useDocuments } from '../../shared/documents/useDocuments.js';
@@ -9,7 +9,7 @@ const RECENT = 5;
 
 function useIncidentPlans() {
   const incident = useIncident(({ active }) => active);
-  const objects = useRecords((records) => records.objects);
+  const objects = useCollection('objects');
   const object = useMemo(() => incident && objectAt(objects, incident), [incident, objects]);
   return [incident?.title, useDocuments(object?.documentIds)];
 }

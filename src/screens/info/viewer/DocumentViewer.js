@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { EmptyState, TitleBar } from '../../../components/index.js';
+import { EmptyState, Loading, TitleBar } from '../../../components/index.js';
 import { useDocumentFileActions, useRecords, useShelfActions } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { useDocument } from '../../shared/documents/useDocuments.js';
@@ -44,7 +44,7 @@ export function DocumentViewer({ documentId, page, query, ...bar }) {
         <EmptyState icon="trash-outline" title={t('viewer.gone')} message={t('viewer.goneHint')} />
       )}
       {copy.absent && <NotOnDevice document={document} />}
-      {!gone && !copy.absent && <EmptyState busy title={t('common.loading')} />}
+      {!gone && !copy.absent && <Loading />}
     </>
   );
 }

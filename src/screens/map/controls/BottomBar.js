@@ -11,7 +11,6 @@ import {
   space,
   target,
   Text,
-  TIGHT_FONT_SCALE,
   Touchable,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
@@ -24,7 +23,7 @@ function BarButton({ icon, label, onPress }) {
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} />
-      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+      <Text variant="label" numberOfLines={1} tight>
         {label}
       </Text>
     </Touchable>

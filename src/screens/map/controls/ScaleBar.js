@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, tones } from '../../../components/index.js';
-import { useCamera, useMapLook } from '../../../context/stores.js';
+import { useCamera, useNight } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { groundColor } from '../../../services/map/layerParts.js';
 import { scaleFor } from '../../../services/map/scale.js';
@@ -12,7 +12,7 @@ const LEAST_MAP_HEIGHT = 220;
 export function ScaleBar({ left, bottom }) {
   const { format, units } = useText();
   const camera = useCamera((map) => map.camera);
-  const night = useMapLook((map) => map.night);
+  const night = useNight();
   const room = useCamera(({ size, cover }) => size.height - cover.top - cover.bottom);
   if (room < LEAST_MAP_HEIGHT) return null;
   const { metres, width } = scaleFor(camera, units);

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { formatPoint } from '../../../../domain/coordinates.js';
 import { useLoaded } from '../../../components/index.js';
-import { useConnection, useSearchActions, useSearchIndex } from '../../../context/stores.js';
+import { useOnline, useSearchActions, useSearchIndex } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
 /** A spot this close to an address counts as being at that address. */
@@ -14,7 +14,7 @@ export const AT_ADDRESS_M = 40;
 export function useNearestAddress({ lat, lon, address: own }) {
   const { t, format } = useText();
   const { nearestAddress, geocode } = useSearchActions();
-  const online = useConnection((connection) => connection.online);
+  const online = useOnline();
   const books = useSearchIndex((state) => state.books);
 
   const lookUp = useCallback(() => nearestAddress({ lat, lon }), [nearestAddress, lat, lon]);

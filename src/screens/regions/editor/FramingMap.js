@@ -2,7 +2,7 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampZoom } from '../../../../domain/viewport.js';
 import { IconButton, layouts, space, target } from '../../../components/index.js';
-import { useMapLook } from '../../../context/stores.js';
+import { useNight } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { regionOutlinesLayer } from '../../../services/regions/coverageLayer.js';
 import {
@@ -19,7 +19,7 @@ const CLOSEST_ZOOM = 16;
 /** A map that moves under a frame. Only a gesture changes `bbox`; a resize refits the map. */
 export function FramingMap({ bbox, others, tooLarge, onChange, style }) {
   const { t } = useText();
-  const night = useMapLook((map) => map.night);
+  const night = useNight();
   const descriptions = useMemo(() => [regionOutlinesLayer(others, { night })], [others, night]);
   const [room, setRoom] = useState(null);
   const [fitted, setFitted] = useState(bbox);

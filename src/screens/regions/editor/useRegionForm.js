@@ -4,13 +4,12 @@ import { bboxOf, growBbox } from '../../../../domain/geo.js';
 import { fitsOnDevice } from '../../../../domain/regions/tilePacks.js';
 import { MAX_ZOOM } from '../../../../domain/regions/tiles.js';
 import { region as regionSchema } from '../../../../domain/schemas/regions.js';
-import { useDialogs, useLeaveGuard, useSchemaForm } from '../../../components/index.js';
+import { useDialogs, useLeaveGuard, useSave, useSchemaForm } from '../../../components/index.js';
 import {
   useCameraStore,
-  useDevice,
+  useCollection,
   usePositionStore,
   useRecordActions,
-  useRecords,
 } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
@@ -35,11 +34,11 @@ const newRegion = (bbox, required) => ({
 export function useRegionForm(id) {
   const { t } = useText();
   const recordActions = useRecordActions();
-  const device = useDevice();
+  const save = useSave();
   const position = usePositionStore();
   const camera = useCameraStore();
   const dialogs = useDialogs();
-  const all = useRecords((state) => state.regions);
+  const all = useCollection('regions');
   const others = useMemo(() => all.filter((region) => region.id !== id), [all, id]);
 
   const [initial] = useState(
@@ -55,9 +54,7 @@ export function useRegionForm(id) {
   const companions = area.required ? others.filter(({ required }) => required) : [];
 
   async function finish(write) {
-    if (!(await dialogs.attempt(write))) return;
-    device.haptics.success();
-    leave();
+    if (await save(write)) leave();
   }
 
   return {

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { nameOf } from '../../../../domain/library/paths.js';
 import { Card, SearchField, space, Text } from '../../../components/index.js';
-import { useRecords } from '../../../context/stores.js';
+import { useCollection } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { checkable } from './checkable.js';
 import { DocumentRow } from './DocumentRow.js';
@@ -17,7 +17,7 @@ const OFFERED = 5;
 export function DocumentPicker({ selectedIds, onChange }) {
   const { t } = useText();
   const [query, setQuery] = useState('');
-  const documents = useRecords((records) => records.documents);
+  const documents = useCollection('documents');
   const newest = useMemo(() => orderBy(documents, 'uploadedAt', 'desc'), [documents]);
   const chosen = useDocuments(selectedIds);
   const found = useLibrarySearch(query)?.results.map(({ document }) => document);

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import {
+  useCollection,
   useDocumentFiles,
-  useRecords,
   useShelf,
   useShelfActions,
 } from '../../../context/stores.js';
 
 /** The documents with these ids, in their order and without deleted ones. */
 export function useDocuments(ids) {
-  const documents = useRecords((records) => records.documents);
+  const documents = useCollection('documents');
   return useMemo(() => {
     if (!ids?.length) return [];
     const byId = new Map(ids.map((id) => [id, null]));
@@ -23,8 +23,8 @@ export const useDocument = (id) => useDocuments(useMemo(() => [id], [id]))[0];
 export const useCopy = (id) => useDocumentFiles((files) => files.copies.get(id));
 
 export function useTree() {
-  const documents = useRecords((records) => records.documents);
-  const folders = useRecords((records) => records.folders);
+  const documents = useCollection('documents');
+  const folders = useCollection('folders');
   const { treeOf } = useShelfActions();
   return useShelf(({ order }) => treeOf(documents, folders, order));
 }

@@ -1,15 +1,15 @@
 import { useDeferredValue, useMemo } from 'react';
 import {
+  useCollection,
   useDocumentSearch,
   useDocumentSearchActions,
-  useRecords,
 } from '../../../context/stores.js';
 
 /** What `typed` finds in the library or, given one, in a document. Null while nothing is typed. */
 export function useLibrarySearch(typed, document) {
   const deferred = useDeferredValue(typed.trim());
   const query = typed && deferred;
-  const documents = useRecords((records) => records.documents);
+  const documents = useCollection('documents');
   const segments = useDocumentSearch((search) => query && search.segments);
   const { searchOf } = useDocumentSearchActions();
   return useMemo(() => {

@@ -66,11 +66,8 @@ function SizedPreview({
 /** A small, north-up map of `bbox` for a screen other than home. `children` lie over it. */
 export function MapPreview({ style, children, ...props }) {
   const [size, setSize] = useState(null);
-  const measure = ({
-    nativeEvent: {
-      layout: { width, height },
-    },
-  }) => width && height && setSize({ width, height });
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.width && layout.height && setSize({ width: layout.width, height: layout.height });
   return (
     <View style={[styles.frame, style]} onLayout={measure}>
       {size && <SizedPreview {...size} {...props} />}

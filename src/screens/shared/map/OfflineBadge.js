@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, Icon, pill, space, Text, TIGHT_FONT_SCALE } from '../../../components/index.js';
+import { colors, Icon, pill, space, Text } from '../../../components/index.js';
 import { useConnection } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 
@@ -10,7 +10,7 @@ export function OfflineBadge() {
   return (
     <View role="status" aria-live="polite" style={styles.badge}>
       <Icon name="cloud-offline" size={20} tone="dark" />
-      <Text variant="strong" tone="dark" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+      <Text variant="strong" tone="dark" tight>
         {t('map.offline')}
       </Text>
     </View>

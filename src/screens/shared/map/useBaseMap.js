@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useConnection, useDevice, useMapLook, useRegions } from '../../../context/stores.js';
+import { useDevice, useNight, useOnline, useRegions } from '../../../context/stores.js';
 import { groundColor } from '../../../services/map/layerParts.js';
 
 // Android never reports a style that fails to load, and nothing is drawn until one has loaded.
@@ -11,8 +11,8 @@ const PATIENCE_MS = { pack: 20_000, network: 8000, cache: 2500 };
  */
 export function useBaseMap() {
   const { mapStyles } = useDevice().config;
-  const night = useMapLook((map) => map.night);
-  const online = useConnection((connection) => connection.online);
+  const night = useNight();
+  const online = useOnline();
   const packs = useRegions((regions) => regions.heldBoxes.length);
   const url = mapStyles[night ? 'night' : 'day'];
   const chances = `${online} ${packs}`;

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hoseLengthM } from '../../../../domain/hoses.js';
 import { Caption, Card, space } from '../../../components/index.js';
-import { useRecords } from '../../../context/stores.js';
+import { useCollection, useRecords } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
 import { nearestLayer } from '../../../services/map/selectionLayer.js';
@@ -23,7 +23,7 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
   const shown = useToolShown();
   const [opened, setOpened] = useState(false);
   const openHydrant = useOpenHydrant();
-  const hydrants = useRecords((records) => records.hydrants);
+  const hydrants = useCollection('hydrants');
   const loaded = useRecords((records) => records.loaded.hydrants);
 
   // Waits until all hydrants are loaded, since a part of them may lack the nearest.

@@ -7,7 +7,6 @@ import {
   radius,
   space,
   Text,
-  TIGHT_FONT_SCALE,
   tones,
   Touchable,
 } from '../../../components/index.js';
@@ -38,10 +37,10 @@ export function NearestWater({ point }) {
       style={styles.line}
     >
       <Icon name="water" size={20} tone="water" />
-      <Text variant="strong" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={layouts.fill}>
+      <Text variant="strong" tight style={layouts.fill}>
         {kind}
       </Text>
-      <Text variant="strong" tone="water" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+      <Text variant="strong" tone="water" tight>
         {way}
       </Text>
       <Icon name="chevron-forward" size={20} />

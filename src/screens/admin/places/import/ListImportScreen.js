@@ -9,6 +9,7 @@ import {
   ProgressBar,
   Screen,
   useDialogs,
+  useSave,
 } from '../../../../components/index.js';
 import { useAppearance } from '../../../../context/appearance.js';
 import {
@@ -59,6 +60,7 @@ export function ListImportScreen({ navigation, route: { params } }) {
   const records = useRecordStore();
   const connection = useConnectionStore();
   const dialogs = useDialogs();
+  const save = useSave();
   const [store] = useState(() => createListImport({ device, records }, params));
   const list = { ...useStore(store), ...store.actions };
   const loaded = useRecords((records) => records.loaded[collection]);
@@ -66,8 +68,7 @@ export function ListImportScreen({ navigation, route: { params } }) {
   useEffect(start, [start]);
 
   async function commit() {
-    if (!(await dialogs.attempt(list.commit))) return;
-    device.haptics.success();
+    if (!(await save(list.commit))) return;
     navigation.goBack();
     dialogs.inform({
       title: t('lists.result', {

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useDialogs } from '../../components/index.js';
-import { useDevice } from '../../context/stores.js';
+import { useDevice } from '../context/stores.js';
+import { useDialogs } from './dialogs/DialogHost.js';
 
 /** Runs an edit, with haptic feedback once it is stored and a message if not. Gives whether it worked. */
 export function useSave() {
