@@ -1,12 +1,10 @@
 /** The alarm with that fingerprint, if it last came within `withinMinutes`: `{ incidentId, alarm }`. */
-export async function findAlarm(db, orgId, fingerprint, withinMinutes) {
-  const { rows } = await db.query(
+export const findAlarm = (db, orgId, fingerprint, withinMinutes) =>
+  db.row(
     `SELECT incident_id AS "incidentId", alarm FROM alarms
      WHERE org_id = $1 AND fingerprint = $2 AND received_at > now() - make_interval(mins => $3)`,
     [orgId, fingerprint, withinMinutes],
   );
-  return rows[0] ?? null;
-}
 
 export const putAlarm = (db, orgId, fingerprint, { incidentId, alarm }) =>
   db.query(

@@ -11,12 +11,10 @@ export const audit = (db, actor, action, details = {}) =>
   );
 
 /** The newest entries before the one with the id `before`. */
-export async function listAuditEntries(db, orgId, { before, limit }) {
-  const { rows } = await db.query(
+export const listAuditEntries = (db, orgId, { before, limit }) =>
+  db.rows(
     `SELECT id, at, actor_id AS "actorId", actor_name AS "actorName", action, details
      FROM audit_entries WHERE org_id = $1 AND ($2::bigint IS NULL OR id < $2)
      ORDER BY id DESC LIMIT $3`,
     [orgId, before, limit],
   );
-  return rows;
-}

@@ -22,14 +22,12 @@ export const finishBlob = (db, { key, sizeBytes, sha256, chunks }) =>
     chunks,
   ]);
 
-export async function findBlob(db, orgId, key) {
-  const { rows } = await db.query(
+export const findBlob = (db, orgId, key) =>
+  db.row(
     `SELECT key, size_bytes AS "sizeBytes", sha256, chunks FROM blobs
      WHERE org_id = $1 AND key = $2 AND sha256 IS NOT NULL`,
     [orgId, key],
   );
-  return rows[0] ?? null;
-}
 
 /** Resolves to null if the blob has been removed. */
 export async function readChunk(db, orgId, key, { position, offset, length }) {

@@ -22,6 +22,13 @@ const LOST_MESSAGES = /^(Connection terminated|timeout exceeded when|Client .* n
 export const isConnectionLoss = (error) =>
   LOST_CODES.test(error.code) || LOST_MESSAGES.test(error.message);
 
+/** Adds `rows`, which gives a query's rows, and `row`, which gives its first or null. */
+const withReaders = (db) =>
+  Object.assign(db, {
+    rows: async (...query) => (await db.query(...query)).rows,
+    row: async (...query) => (await db.rows(...query))[0] ?? null,
+  });
+
 export function openDatabase(config, log) {
   const pool = new pg.Pool({ ...connectionOptions(config), max: config.poolSize });
   pool.on('error', (error) => log.error(`Lost a database connection: ${error.message}`));
@@ -34,7 +41,7 @@ export function openDatabase(config, log) {
     let broken;
     try {
       await client.query('BEGIN');
-      const result = await work(db);
+      const result = await work(withReaders(db));
       await client.query('COMMIT');
       return result;
     } catch (error) {
@@ -45,7 +52,11 @@ export function openDatabase(config, log) {
     }
   }
 
-  return { query: (...args) => pool.query(...args), transaction, close: () => pool.end() };
+  return withReaders({
+    query: (...args) => pool.query(...args),
+    transaction,
+    close: () => pool.end(),
+  });
 }
 
 export const pingDatabase = (db) => db.query('SELECT 1');

@@ -17,22 +17,18 @@ export const insertPages = (db, key, count) =>
     [key, count],
   );
 
-export async function listPagesAt(db, key, stage) {
-  const { rows } = await db.query(
-    'SELECT page, text FROM document_pages WHERE key = $1 AND stage = $2 ORDER BY page',
-    [key, stage],
-  );
-  return rows;
-}
+export const listPagesAt = (db, key, stage) =>
+  db.rows('SELECT page, text FROM document_pages WHERE key = $1 AND stage = $2 ORDER BY page', [
+    key,
+    stage,
+  ]);
 
-export async function listPages(db, key) {
-  const { rows } = await db.query(
+export const listPages = (db, key) =>
+  db.rows(
     `SELECT stage, text, preview, reduced, width_pt AS "widthPt", height_pt AS "heightPt"
      FROM document_pages WHERE key = $1 ORDER BY page`,
     [key],
   );
-  return rows;
-}
 
 export const updatePage = (
   db,

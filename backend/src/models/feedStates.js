@@ -2,22 +2,16 @@ const STATE = `key, feed, params, value, problem, fetched_at AS "fetchedAt", tri
   due_at <= now() AS due, asked_at < now() - interval '1 minute' AS "askedLongAgo",
   extract(epoch FROM now() - claimed_at)::float AS "refreshingForS"`;
 
-export async function findFeedState(db, key) {
-  const { rows } = await db.query(`SELECT ${STATE} FROM feed_states WHERE key = $1`, [key]);
-  return rows[0] ?? null;
-}
+export const findFeedState = (db, key) =>
+  db.row(`SELECT ${STATE} FROM feed_states WHERE key = $1`, [key]);
 
 export async function listFeedAreas(db, feed) {
   const { rows } = await db.query('SELECT params FROM feed_states WHERE feed = $1', [feed]);
   return rows.map(({ params }) => params);
 }
 
-export async function listWantedStates(db) {
-  const { rows } = await db.query(
-    `SELECT key, feed FROM feed_states WHERE asked_at > now() - interval '1 hour'`,
-  );
-  return rows;
-}
+export const listWantedStates = (db) =>
+  db.rows(`SELECT key, feed FROM feed_states WHERE asked_at > now() - interval '1 hour'`);
 
 /** Holds other transactions back from adding an area until this one ends. */
 export const lockFeedAreas = (db) =>

@@ -23,14 +23,12 @@ export const saveGaugeReadings = (db, orgId, readings) =>
     [orgId, JSON.stringify(readings)],
   );
 
-export async function listGaugesBetween(db, orgId, { south, north, shared }) {
-  const { rows } = await db.query(
+export const listGaugesBetween = (db, orgId, { south, north, shared }) =>
+  db.rows(
     `SELECT serial, id, name, lat, lon, tidal, org_id IS NOT NULL AS own FROM gauges
      WHERE (org_id = $1 OR $2 AND org_id IS NULL) AND lat BETWEEN $3 AND $4`,
     [orgId, shared, south, north],
   );
-  return rows;
-}
 
 /** For each gauge, `[ms, cm]` over the 48 hours up to its newest reading. */
 export async function findLevels(db, serials) {
@@ -46,13 +44,11 @@ export async function findLevels(db, serials) {
   return new Map(rows.map(({ gauge, levels }) => [gauge, levels]));
 }
 
-export async function listOwnGauges(db, orgId) {
-  const { rows } = await db.query(
+export const listOwnGauges = (db, orgId) =>
+  db.rows(
     'SELECT id, name, measured_at AS "measuredAt" FROM gauges WHERE org_id = $1 ORDER BY name',
     [orgId],
   );
-  return rows;
-}
 
 /** A gauge that stops reporting is kept for a week, so that users see it as stale. */
 export async function deleteOldLevels(db) {

@@ -13,13 +13,11 @@ export const putExtract = (db, orgId, extract) =>
     [orgId, JSON.stringify(extract)],
   );
 
-export async function findUpload(db, orgId) {
-  const { rows } = await db.query(
+export const findUpload = (db, orgId) =>
+  db.row(
     'SELECT blob_key AS key, filename, status, progress, problem FROM map_uploads WHERE org_id = $1',
     [orgId],
   );
-  return rows[0] ?? null;
-}
 
 export const insertUpload = (db, orgId, { key, filename }) =>
   db.query('INSERT INTO map_uploads VALUES ($1, $2, $3)', [orgId, key, filename]);

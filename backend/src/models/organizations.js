@@ -1,19 +1,13 @@
 /** Resolves to null if the name is taken. */
-export async function insertOrganization(db, name) {
-  const { rows } = await db.query(
-    'INSERT INTO organizations (name) VALUES ($1) ON CONFLICT DO NOTHING RETURNING id, name',
-    [name],
-  );
-  return rows[0] ?? null;
-}
+export const insertOrganization = (db, name) =>
+  db.row('INSERT INTO organizations (name) VALUES ($1) ON CONFLICT DO NOTHING RETURNING id, name', [
+    name,
+  ]);
 
-export async function findOrganization(db, nameOrId) {
-  const { rows } = await db.query(
-    'SELECT id, name FROM organizations WHERE lower($1) IN (lower(name), id::text)',
-    [nameOrId.trim().normalize()],
-  );
-  return rows[0] ?? null;
-}
+export const findOrganization = (db, nameOrId) =>
+  db.row('SELECT id, name FROM organizations WHERE lower($1) IN (lower(name), id::text)', [
+    nameOrId.trim().normalize(),
+  ]);
 
 /** Makes the organization's other writers wait for this transaction, and returns its last version. */
 export async function lockOrganization(db, orgId) {

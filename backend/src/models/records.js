@@ -23,15 +23,13 @@ export async function listRecords(db, orgId, collection, where = {}) {
 }
 
 /** The live records of a collection as JSON text, and the last version written to any of its own. */
-export async function readCollection(db, orgId, collection) {
-  const { rows } = await db.query(
+export const readCollection = (db, orgId, collection) =>
+  db.row(
     `SELECT '[' || coalesce(string_agg(data::text, ',' ORDER BY version) FILTER (WHERE ${LIVE}), '')
        || ']' AS json, coalesce(max(version), 0) AS version
      FROM records WHERE org_id = $1 AND collection = $2`,
     [orgId, collection],
   );
-  return rows[0];
-}
 
 export async function hasChangedSince(db, orgId, collection, version) {
   const { rowCount } = await db.query(
@@ -82,8 +80,8 @@ export function storeRows(db, orgId, rows) {
  * `newest` is the organization's last version. It comes from the same statement, because a record
  * that is changed between two statements moves past a version that the first one read.
  */
-export async function readPage(db, orgId, { since, mostRecords, mostBytes }) {
-  const { rows } = await db.query({
+export const readPage = (db, orgId, { since, mostRecords, mostBytes }) =>
+  db.rows({
     name: 'read-page',
     // A limit that the planner cannot see keeps it on the index, even before an import is analyzed.
     text: `SELECT collection, max(version) AS last,
@@ -97,5 +95,3 @@ export async function readPage(db, orgId, { since, mostRecords, mostBytes }) {
            WHERE bytes_before < $4 GROUP BY collection`,
     values: [orgId, since, mostRecords, mostBytes],
   });
-  return rows;
-}

@@ -18,17 +18,17 @@ export async function findAccounts(db, userIds) {
 
 export async function findAccountByLogin(db, login) {
   const text = `${ACCOUNTS} JOIN logins l ON l.user_id = u.id WHERE l.login = $1`;
-  return toAccount((await db.query(text, [login])).rows[0]);
+  return toAccount(await db.row(text, [login]));
 }
 
 export async function findUser(db, orgId, id) {
   const text = `SELECT ${USER} FROM users u WHERE org_id = $1 AND id = $2`;
-  return (await db.query(text, [orgId, id])).rows[0] ?? null;
+  return db.row(text, [orgId, id]);
 }
 
 export async function listUsers(db, orgId) {
   const text = `SELECT ${USER} FROM users u WHERE org_id = $1 ORDER BY lower(display_name), id`;
-  return (await db.query(text, [orgId])).rows;
+  return db.rows(text, [orgId]);
 }
 
 export async function hasActiveAdmin(db, orgId) {
@@ -36,14 +36,12 @@ export async function hasActiveAdmin(db, orgId) {
   return (await db.query(text, [orgId])).rowCount > 0;
 }
 
-export async function insertUser(db, orgId, { username, email, displayName, role }, passwordHash) {
-  const { rows } = await db.query(
+export const insertUser = (db, orgId, { username, email, displayName, role }, passwordHash) =>
+  db.row(
     `INSERT INTO users AS u (org_id, username, email, display_name, role, password_hash)
      VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${USER}`,
     [orgId, username, email, displayName, role, passwordHash],
   );
-  return rows[0];
-}
 
 export const writeUser = (db, { orgId, id, username, email, displayName, role, active }) =>
   db.query(

@@ -37,10 +37,10 @@ export function room(doc, height) {
   return doc.y;
 }
 
-/** A cream title strip, kept on one page with the first `keep` points under it. */
-export function heading(doc, title, keep) {
+/** A cream title strip, kept on one page with the first `heightBelow` points under it. */
+export function heading(doc, title, heightBelow) {
   doc.y += 14;
-  const y = room(doc, 30 + keep);
+  const y = room(doc, 30 + heightBelow);
   doc.roundedRect(PAGE.margin, y, COLUMN, 22, 6).fill(COLORS.cream);
   pen(doc, 'bold', 12).text(title, PAGE.margin + 10, y + 3);
   doc.y = y + 30;
