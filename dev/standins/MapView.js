@@ -6,7 +6,7 @@ import { mapLibrary } from './map/library.js';
 
 /** The phone's map view (src/device/MapView.js), on MapLibre. */
 export function MapView({ ref, ...props }) {
-  const { styleUrl, ground, overlays, credits } = props;
+  const { styleUrl, ground, groups, credits } = props;
   const [map, setMap] = useState(null);
   const container = useRef(null);
   const latest = useRef(props);
@@ -36,7 +36,7 @@ export function MapView({ ref, ...props }) {
     return () => loading.abort();
   }, [map, styleUrl, ground]);
 
-  useEffect(() => map?.draw(), [map, overlays]);
+  useEffect(() => map?.draw(), [map, groups]);
 
   useImperativeHandle(
     ref,

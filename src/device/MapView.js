@@ -6,7 +6,7 @@ import { fromPosition } from '../../domain/geojson.js';
 import { plainStyle } from '../services/map/layerParts.js';
 import { ZOOMS } from '../../domain/viewport.js';
 import { startMapbox } from './mapbox.js';
-import { MapOverlays } from './MapOverlays.js';
+import { LayerGroups } from './LayerGroups.js';
 import { stopAt, useMapCamera } from './useMapCamera.js';
 
 const LOGO_WIDTH = 92;
@@ -18,7 +18,7 @@ const touchAt = ({ geometry, properties }) => ({
 });
 
 /**
- * Draws `overlays` on the style at `styleUrl`, or on a plain `ground` when that is null.
+ * Draws `groups` of layers on the style at `styleUrl`, or on a plain `ground` when that is null.
  * A map that fills the window has a `safeArea`.
  * `credits` is the free corner for the logo, and `ref` gets `moveTo(camera, durationMs)`.
  */
@@ -27,7 +27,7 @@ export function MapView({
   label,
   styleUrl,
   ground,
-  overlays,
+  groups,
   initialCamera,
   interactive,
   rotates,
@@ -95,7 +95,7 @@ export function MapView({
             maxZoomLevel={ZOOMS.most}
           />
           <Mapbox.Images images={allMapImages} />
-          <MapOverlays overlays={overlays} />
+          <LayerGroups groups={groups} />
         </Mapbox.MapView>
       )}
     </View>

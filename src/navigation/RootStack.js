@@ -7,7 +7,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
 import { AlarmBanner } from '../screens/incidents/AlarmBanner.js';
 import { LostWorkAlert } from '../screens/settings/LostWorkAlert.js';
-import { BrokenOverlay, BrokenScreen } from '../screens/shared/fallbacks.js';
+import { BrokenBanner, BrokenScreen } from '../screens/shared/fallbacks.js';
 import { accountScreens } from './accountScreens.js';
 
 const Stack = createNativeStackNavigator();
@@ -54,7 +54,7 @@ export function RootStack() {
         >
           <Account value={account}>
             <ScreenStack screens={accountScreens}>
-              <Boundary name="an alarm" Fallback={BrokenOverlay}>
+              <Boundary name="an alarm" Fallback={BrokenBanner}>
                 <AlarmBanner />
               </Boundary>
               <LostWorkAlert />

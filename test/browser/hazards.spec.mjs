@@ -55,7 +55,7 @@ test('acceptance 9: a plume at 5 m/s toward 90°, class D, extends east with the
   const east = [1990, 489, 133].map((reachM) => ({ course: 90, reachM, allEast: true }));
   await expect.poll(() => contoursOn(page)).toEqual(east);
   await expect(shown(page, ESTIMATE)).toBeVisible();
-  for (const layer of ['plume-fill', 'plume-caution-line']) {
+  for (const layer of ['plume-contours', 'plume-caution-1']) {
     await expect.poll(() => renderedFeatures(page, { layer })).not.toEqual([]);
   }
 

@@ -6,7 +6,7 @@ import { createRef } from 'react';
 import { NativeModules, Platform } from 'react-native';
 import { mapImages } from '../../assets/map/index.js';
 import { MapView } from '../../src/device/MapView.js';
-import { overlaysOf } from '../../src/services/map/overlays.js';
+import { groupsOf } from '../../src/services/map/descriptions.js';
 import { hydrantsLayer, objectsLayer } from '../../src/services/map/placesLayer.js';
 import { positionLayer } from '../../src/services/map/positionLayer.js';
 import { nearestLayer, pinLayer } from '../../src/services/map/selectionLayer.js';
@@ -29,7 +29,7 @@ const view = (descriptions, props) => (
     styleUrl={STYLE}
     ground="#232323"
     initialCamera={{ center: HERE, zoom: 15, bearing: 0 }}
-    overlays={overlaysOf(descriptions)}
+    groups={groupsOf(descriptions)}
     credits={{ bottom: 120, left: 12 }}
     interactive
     rotates

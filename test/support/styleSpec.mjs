@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { validate } from '@mapbox/mapbox-gl-style-spec';
-import { overlaysOf } from '../../src/services/map/overlays.js';
+import { groupsOf } from '../../src/services/map/descriptions.js';
 
 const TYPES = ['circle', 'fill', 'line', 'raster', 'symbol'];
 const hasText = (layer) => Boolean(layer.layout?.['text-field']);
@@ -14,13 +14,13 @@ export function assertValidLayer({ sources, layers }) {
     [],
   );
 
-  const overlays = overlaysOf([{ sources, layers }]);
+  const groups = groupsOf([{ sources, layers }]);
   assert.deepEqual(
-    overlays.flatMap((overlay) => overlay.layers.map(({ id }) => id)),
+    groups.flatMap((group) => group.layers.map(({ id }) => id)),
     layers.map(({ id }) => id),
     'The layers of one source must stand together',
   );
-  for (const { id, layers: own } of overlays) {
+  for (const { id, layers: own } of groups) {
     // An icon that is fitted to a text is only that text's ground.
     const hasIcons = own.some(({ layout }) => layout?.['icon-image'] && !layout['icon-text-fit']);
     assert.ok(!(hasIcons && own.some(hasText)), `${id}: a missing font would hide its icons too`);

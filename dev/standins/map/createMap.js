@@ -3,7 +3,7 @@ import { plainStyle } from '../../../src/services/map/layerParts.js';
 import { ZOOMS } from '../../../domain/viewport.js';
 import { probe } from '../../probe.js';
 import { fetchMapResource } from '../mapPacks.js';
-import { drawOverlays } from './drawOverlays.js';
+import { drawGroups } from './drawGroups.js';
 import { throughPacks } from './library.js';
 import { listenForTouches } from './touches.js';
 
@@ -33,12 +33,12 @@ export function createMap([maplibre, images], container, camera, props) {
   });
   probe.maps = [...(probe.maps ?? []), map];
 
-  // Null while a style loads: as on the phone, overlays wait for it.
+  // Null while a style loads: as on the phone, our layers wait for it.
   let drawn = null;
   function draw() {
     if (!drawn) return;
-    drawOverlays(map, props().overlays, drawn);
-    drawn = props().overlays;
+    drawGroups(map, props().groups, drawn);
+    drawn = props().groups;
   }
 
   map.on('style.load', () => {
@@ -52,7 +52,7 @@ export function createMap([maplibre, images], container, camera, props) {
     const moved = { center: { lat, lon: lng }, zoom: map.getZoom(), bearing: map.getBearing() };
     props().onCamera(moved, Boolean(originalEvent));
   });
-  // Base map tiles that cannot be had are everyday life offline. Faults in overlays are not.
+  // Base map tiles that cannot be had are everyday life offline. Faults in our layers are not.
   map.on('error', ({ error, sourceId }) => {
     if (!sourceId || drawn?.some(({ id }) => id === sourceId)) console.error(error);
   });

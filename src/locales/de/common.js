@@ -23,7 +23,7 @@ export default {
     title: 'Anzeige nicht möglich',
     message:
       'Alles Gespeicherte ist sicher. Die Ursache steht im Geräteprotokoll unter Einstellungen.',
-    overlay: 'Einige Angaben lassen sich nicht anzeigen. Tippen Sie für einen neuen Versuch.',
+    banner: 'Einige Angaben lassen sich nicht anzeigen. Tippen Sie für einen neuen Versuch.',
   },
   form: {
     required: 'Bitte ausfüllen',

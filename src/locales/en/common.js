@@ -22,7 +22,7 @@ export default {
   broken: {
     title: 'This could not be shown',
     message: 'All that was saved is safe. The cause is in the log under Settings.',
-    overlay: 'Some information could not be shown. Tap to try again.',
+    banner: 'Some information could not be shown. Tap to try again.',
   },
   form: {
     required: 'Fill this in',

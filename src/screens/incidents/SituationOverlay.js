@@ -9,7 +9,7 @@ import {
   useTools,
 } from '../../context/stores.js';
 import { conflictMarks } from '../../services/incidents/conflictLayer.js';
-import { createSourceKeeper } from '../../services/incidents/descriptions.js';
+import { createSourceKeeper } from '../../services/map/descriptions.js';
 import { incidentLayer } from '../../services/incidents/incidentLayer.js';
 import { situationLayers } from '../../services/incidents/situationLayer.js';
 import { topTool } from '../../stores/map/tools.js';

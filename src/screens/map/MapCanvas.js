@@ -10,7 +10,7 @@ import {
   useToolStore,
 } from '../../context/stores.js';
 import { useText } from '../../context/text.js';
-import { overlaysOf } from '../../services/map/overlays.js';
+import { groupsOf } from '../../services/map/descriptions.js';
 import { pinPlace } from '../../services/map/place.js';
 import { topTool } from '../../stores/map/tools.js';
 import { TOOLS } from './tools.js';
@@ -47,7 +47,7 @@ export function MapCanvas(viewProps) {
       ref={attach}
       label={t('map.title')}
       initialCamera={initialCamera}
-      overlays={overlaysOf(descriptions)}
+      groups={groupsOf(descriptions)}
       safeArea={safeArea}
       interactive
       rotates

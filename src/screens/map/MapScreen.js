@@ -6,7 +6,7 @@ import { Boundary, space, useToastsClearOf } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
 import { useCameraActions, useMapLookActions, useNight, useTools } from '../../context/stores.js';
 import { topTool } from '../../stores/map/tools.js';
-import { BrokenOverlay } from '../shared/fallbacks.js';
+import { BrokenBanner } from '../shared/fallbacks.js';
 import { TopArea } from '../shared/map/MapTop.js';
 import { useBaseMap } from '../shared/map/useBaseMap.js';
 import { useMapMargins } from '../shared/map/useMapMargins.js';
@@ -21,7 +21,7 @@ import { ToolHost } from './ToolHost.js';
 /** All that is drawn on the map whichever tool is open. One that fails takes no other with it. */
 const Overlays = memo(function Overlays() {
   return useLayerParts('Overlay').map(([name, Overlay]) => (
-    <Boundary key={name} name={`the ${name} layer`} Fallback={BrokenOverlay}>
+    <Boundary key={name} name={`the ${name} layer`} Fallback={BrokenBanner}>
       <Overlay />
     </Boundary>
   ));

@@ -63,20 +63,20 @@ export function BrokenTool({ retry }) {
 }
 
 /** Says that a layer failed, so that it is not taken for empty. Retries when the records change. */
-export function BrokenOverlay({ retry }) {
+export function BrokenBanner({ retry }) {
   const { t } = useText();
   const records = useRecordStore();
   const top = useCamera((map) => map.cover.top);
   useEffect(() => records.subscribe(retry), [records, retry]);
   return (
-    <Touchable onPress={retry} style={[styles.overlay, { top }]}>
-      <Notice tone="danger" message={t('broken.overlay')} style={floating} />
+    <Touchable onPress={retry} style={[styles.banner, { top }]}>
+      <Notice tone="danger" message={t('broken.banner')} style={floating} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
+  banner: {
     position: 'absolute',
     alignSelf: 'center',
     width: '100%',

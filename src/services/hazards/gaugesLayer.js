@@ -1,6 +1,6 @@
 import { pointFeature } from '../../../domain/geojson.js';
 import { isStale } from '../../../domain/hazards/freshness.js';
-import { geojsonSource, iconLook, labelLayer, layerOf } from '../map/layerParts.js';
+import { describeParts, iconLook, labelLook } from '../map/layerParts.js';
 
 export function gaugesLayer(gauges, { now, night, text: { t, format } }) {
   const points = gauges.map((gauge) => {
@@ -11,15 +11,9 @@ export function gaugesLayer(gauges, { now, night, text: { t, format } }) {
       label: format.level(gauge.levelCm) + (stale ? ` · ${t('hazards.stale')}` : ''),
     });
   });
-  return {
-    sources: { gauges: geojsonSource(points), 'gauge-labels': geojsonSource(points) },
-    layers: [
-      layerOf('gauges', iconLook(['get', 'icon'])),
-      labelLayer('gauge-labels', 'label', night, {
-        'text-size': 14,
-        'text-anchor': 'top',
-        'text-offset': [0, 1.6],
-      }),
-    ],
-  };
+  const below = { 'text-size': 14, 'text-anchor': 'top', 'text-offset': [0, 1.6] };
+  return describeParts({
+    gauges: [points, iconLook(['get', 'icon'])],
+    'gauge-labels': [points, labelLook('label', night, below)],
+  });
 }

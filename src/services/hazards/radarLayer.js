@@ -1,18 +1,12 @@
+import { bboxRing } from '../../../domain/geojson.js';
+
 export const frameAt = (frames, time) =>
   frames.find((frame) => frame.time === time) ?? frames.at(-1);
 
-export const radarLayer = ({ uri, bbox: [west, south, east, north] }) => ({
+export const radarLayer = ({ uri, bbox }) => ({
   sources: {
-    radar: {
-      type: 'image',
-      url: uri,
-      coordinates: [
-        [west, north],
-        [east, north],
-        [east, south],
-        [west, south],
-      ],
-    },
+    // A picture's corners run clockwise from the north-west.
+    radar: { type: 'image', url: uri, coordinates: bboxRing(bbox).slice(0, 4).reverse() },
   },
   layers: [
     {

@@ -3,8 +3,7 @@ import { bboxOf, growBbox } from '../../../domain/geo.js';
 import { feature, pointFeature } from '../../../domain/geojson.js';
 import { isPlaced } from '../../../domain/situation/incident.js';
 import { verticesOf } from '../../../domain/situation/shapes.js';
-import { discLook, iconLook, lineLook, MAP_COLORS } from '../map/layerParts.js';
-import { describeParts } from './descriptions.js';
+import { describeParts, discLook, iconLook, lineLook, MAP_COLORS } from '../map/layerParts.js';
 import { situationLayers } from './situationLayer.js';
 
 const MARGIN_M = 40;
@@ -62,16 +61,16 @@ export function conflictMap(collection, sides, look) {
     bbox: growBbox(bboxOf(shown.flatMap(({ points }) => points)), MARGIN_M),
     descriptions: [
       ...Object.values(situationLayers('conflict', items, look)),
-      describeParts('conflict', {
-        outlines: [outlines, OUTLINES],
-        discs: [letters, DISCS],
-        letters: [letters, LETTERS],
+      describeParts({
+        'conflict-outlines': [outlines, ...OUTLINES],
+        'conflict-discs': [letters, ...DISCS],
+        'conflict-letters': [letters, ...LETTERS],
       }),
     ],
   };
 }
 
-const WARNINGS = [iconLook('state-conflict', { 'icon-offset': [-25, -20] })];
+const WARNING = iconLook('state-conflict', { 'icon-offset': [-25, -20] });
 
 /** A warning mark on each of `items` that has a conflict copy waiting, or null where none has. */
 export function conflictMarks(items, conflicts) {
@@ -79,5 +78,5 @@ export function conflictMarks(items, conflicts) {
   const marks = items
     .filter(({ id }) => disputed.has(id))
     .map((item) => pointFeature(verticesOf(item)[0]));
-  return marks.length > 0 ? describeParts('situation', { conflicts: [marks, WARNINGS] }) : null;
+  return marks.length > 0 ? describeParts({ 'situation-conflicts': [marks, WARNING] }) : null;
 }

@@ -1,7 +1,6 @@
 import { pointFeature } from '../../../domain/geojson.js';
 import { coordinateAt } from '../../../domain/viewport.js';
-import { iconLayout, MAP_COLORS } from '../map/layerParts.js';
-import { describeParts } from './descriptions.js';
+import { describeParts, iconLook, MAP_COLORS } from '../map/layerParts.js';
 
 const HANDLES = [
   {
@@ -15,11 +14,7 @@ const HANDLES = [
       'circle-stroke-width': 2.5,
     },
   },
-  {
-    type: 'symbol',
-    filter: ['!=', ['get', 'image'], 'handle-body'],
-    layout: iconLayout(['get', 'image']),
-  },
+  { ...iconLook(['get', 'image']), filter: ['!=', ['get', 'image'], 'handle-body'] },
 ];
 
 /** The selected item's handles. The map draws them, so that they move with it. */
@@ -27,5 +22,5 @@ export function handlesLayer(handles, view) {
   const features = handles.map((handle) =>
     pointFeature(coordinateAt(view, handle), { image: `handle-${handle.role}` }),
   );
-  return describeParts('selected', { handles: [features, HANDLES] });
+  return describeParts({ 'selected-handles': [features, ...HANDLES] });
 }

@@ -1,9 +1,8 @@
 import { pointFeature } from '../../../domain/geojson.js';
 import { isPlaced } from '../../../domain/situation/incident.js';
-import { iconLook } from '../map/layerParts.js';
-import { describeParts } from './descriptions.js';
+import { describeParts, iconLook } from '../map/layerParts.js';
 
-const FLAMES = [iconLook('incident', { 'icon-size': ['get', 'size'] })];
+const FLAME = iconLook('incident', { 'icon-size': ['get', 'size'] });
 
 /** A flame at each incident, the active one's largest. */
 export function incidentLayer(id, incidents, activeId) {
@@ -12,5 +11,5 @@ export function incidentLayer(id, incidents, activeId) {
     .map((incident) =>
       pointFeature(incident, { id: incident.id, size: incident.id === activeId ? 1 : 0.7 }),
     );
-  return describeParts(id, { flames: [features, FLAMES] });
+  return describeParts({ [`${id}-flames`]: [features, FLAME] });
 }

@@ -6,7 +6,7 @@ import { oncePerRecord } from '../../../domain/situation/oncePerRecord.js';
 import { isSymbol, verticesOf } from '../../../domain/situation/shapes.js';
 import { metresPerPoint } from '../../../domain/viewport.js';
 import { hitTest } from '../map/hitTest.js';
-import { describeParts } from './descriptions.js';
+import { describeParts } from '../map/layerParts.js';
 
 const boxOf = oncePerRecord((item) => bboxOf(verticesOf(item)));
 
@@ -22,6 +22,6 @@ export function itemAt(items, view, at) {
   const features = orderBy(near, sizeOf, 'desc').map((item) =>
     isSymbol(item) ? pointFeature(item, item) : feature(item.geometry, item),
   );
-  const candidates = describeParts('tap', { items: [features, [{ type: 'fill' }]] });
+  const candidates = describeParts({ items: [features, { type: 'fill' }] });
   return hitTest([candidates], view, at)?.feature.properties ?? null;
 }

@@ -1,14 +1,15 @@
 import partition from 'lodash/partition.js';
 import { isSymbol } from '../../../domain/situation/shapes.js';
 import {
+  describeParts,
   fillLook,
   iconLayout,
+  iconLook,
   labelPaint,
   lineLook,
   MAP_COLORS,
   ROUND_LINE,
 } from '../map/layerParts.js';
-import { describeParts } from './descriptions.js';
 
 const CAPTIONS_FROM_ZOOM = 14;
 const COLOR = ['get', 'color'];
@@ -17,36 +18,28 @@ const byZoom = (far, near) => ['interpolate', ['linear'], ['zoom'], 13, far, 16,
 
 const is = (part) => ['==', ['get', 'part'], part];
 const isNot = (part) => ['!=', ['get', 'part'], part];
-const icon = (more) =>
-  iconLayout(['get', 'image'], {
+const icon = (part, more) => ({
+  ...iconLook(['get', 'image'], {
     'icon-ignore-placement': true,
     'icon-size': byZoom(0.35, 1),
     ...more,
-  });
+  }),
+  filter: is(part),
+});
 
-const AREAS = [fillLook(COLOR, ['case', is('circle'), 0.12, 0.3])];
+const AREA = fillLook(COLOR, ['case', is('circle'), 0.12, 0.3]);
 
 const LINES = [
   { ...lineLook(COLOR, 2.5, { 'line-dasharray': [3, 2] }), filter: is('circle') },
   {
-    type: 'line',
-    filter: isNot('circle'),
+    ...lineLook(COLOR, ['case', is('polygon'), 3, 4.5]),
     layout: ROUND_LINE,
-    paint: { 'line-color': COLOR, 'line-width': ['case', is('polygon'), 3, 4.5] },
+    filter: isNot('circle'),
   },
 ];
 
-const TURNED = {
-  type: 'symbol',
-  filter: is('turned'),
-  layout: icon({ 'icon-rotate': ['get', 'turn'], 'icon-rotation-alignment': 'map' }),
-};
-const UPRIGHT = { type: 'symbol', filter: is('upright'), layout: icon() };
-const badges = (offset) => ({
-  type: 'symbol',
-  filter: is('badge'),
-  layout: icon({ 'icon-offset': offset }),
-});
+const TURNED = icon('turned', { 'icon-rotate': ['get', 'turn'], 'icon-rotation-alignment': 'map' });
+const badges = (offset) => icon('badge', { 'icon-offset': offset });
 
 const measures = (night, filter, offset) => ({
   type: 'symbol',
@@ -72,23 +65,21 @@ const captions = (night) => [
   },
 ];
 
-const NAMES = [
-  {
-    type: 'symbol',
-    minzoom: CAPTIONS_FROM_ZOOM,
-    layout: iconLayout('label-pill', {
-      ...CAPTION,
-      'text-anchor': 'top',
-      'text-offset': byZoom(['literal', [0, 0.9]], ['literal', [0, 2.1]]),
-      'text-allow-overlap': true,
-      'text-ignore-placement': true,
-      'icon-ignore-placement': true,
-      'icon-text-fit': 'both',
-      'icon-text-fit-padding': [2, 7, 2, 7],
-    }),
-    paint: { 'text-color': MAP_COLORS.cream },
-  },
-];
+const NAME = {
+  type: 'symbol',
+  minzoom: CAPTIONS_FROM_ZOOM,
+  layout: iconLayout('label-pill', {
+    ...CAPTION,
+    'text-anchor': 'top',
+    'text-offset': byZoom(['literal', [0, 0.9]], ['literal', [0, 2.1]]),
+    'text-allow-overlap': true,
+    'text-ignore-placement': true,
+    'icon-ignore-placement': true,
+    'icon-text-fit': 'both',
+    'icon-text-fit-padding': [2, 7, 2, 7],
+  }),
+  paint: { 'text-color': MAP_COLORS.cream },
+};
 
 /** Three map descriptions of `items`. Areas stand alone, so that a tap inside one is the map's. */
 export function situationLayers(id, items, { featuresOf, night }) {
@@ -97,17 +88,17 @@ export function situationLayers(id, items, { featuresOf, night }) {
     parts.flatMap((part) => features.map((of) => of[part]).filter(Boolean));
   const shapes = all(drawings, 'shape');
   return {
-    areas: describeParts(id, {
-      areas: [shapes.filter(({ geometry }) => geometry.type === 'Polygon'), AREAS],
+    areas: describeParts({
+      [`${id}-areas`]: [shapes.filter(({ geometry }) => geometry.type === 'Polygon'), AREA],
     }),
-    drawings: describeParts(id, {
-      lines: [shapes, LINES],
-      marks: [all(drawings, 'mark', 'badge'), [TURNED, badges([0, -20])]],
-      captions: [all(drawings, 'caption'), captions(night)],
+    drawings: describeParts({
+      [`${id}-lines`]: [shapes, ...LINES],
+      [`${id}-marks`]: [all(drawings, 'mark', 'badge'), TURNED, badges([0, -20])],
+      [`${id}-captions`]: [all(drawings, 'caption'), ...captions(night)],
     }),
-    symbols: describeParts(id, {
-      signs: [all(symbols, 'mark', 'badge'), [UPRIGHT, TURNED, badges([25, -20])]],
-      names: [all(symbols, 'caption'), NAMES],
+    symbols: describeParts({
+      [`${id}-signs`]: [all(symbols, 'mark', 'badge'), icon('upright'), TURNED, badges([25, -20])],
+      [`${id}-names`]: [all(symbols, 'caption'), NAME],
     }),
   };
 }

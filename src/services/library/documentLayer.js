@@ -1,13 +1,6 @@
 import { bboxCenter, bboxOf } from '../../../domain/geo.js';
 import { feature, fromPosition, pointFeature } from '../../../domain/geojson.js';
-import {
-  discLook,
-  fillLook,
-  geojsonSource,
-  labelLayer,
-  layerOf,
-  lineLook,
-} from '../map/layerParts.js';
+import { describeParts, discLook, fillLook, labelLook, lineLook } from '../map/layerParts.js';
 
 const DEFAULT_COLOR = '#a040d0';
 const HEX_COLOR = /^#([\da-f]{3}){1,2}$/i;
@@ -40,33 +33,21 @@ function labelPointOf({ type, coordinates }) {
 
 /** A GeoJSON document on the map. Each drawn feature has the `index` of the one it stands for. */
 export function documentLayer(id, features, night) {
-  const [areas, lines, points, labels] = ['areas', 'lines', 'points', 'labels'].map(
-    (part) => `document-${id}-${part}`,
-  );
   const drawn = features.map(({ geometry, properties }, index) =>
     feature(geometry, { index, color: colorOf(properties) }),
   );
-  const sourceOf = (type) =>
-    geojsonSource(drawn.filter((each) => each.geometry.type.endsWith(type)));
+  const ofType = (type) => drawn.filter((each) => each.geometry.type.endsWith(type));
   const named = features.flatMap(({ geometry, properties }, index) => {
     const name = nameOfFeature(properties);
     return name ? pointFeature(labelPointOf(geometry), { index, name }) : [];
   });
   const color = ['get', 'color'];
   const stroke = lineLook(color, 3);
-  return {
-    sources: {
-      [areas]: sourceOf('Polygon'),
-      [lines]: sourceOf('LineString'),
-      [points]: sourceOf('Point'),
-      [labels]: geojsonSource(named),
-    },
-    layers: [
-      layerOf(areas, fillLook(color, 0.18)),
-      layerOf(`${areas}-edge`, stroke, areas),
-      layerOf(lines, stroke),
-      layerOf(points, discLook(color, { radius: 8, rimWidth: 2 })),
-      labelLayer(labels, 'name', night, { 'text-anchor': 'top', 'text-offset': [0, 0.9] }),
-    ],
-  };
+  const label = labelLook('name', night, { 'text-anchor': 'top', 'text-offset': [0, 0.9] });
+  return describeParts({
+    [`document-${id}-areas`]: [ofType('Polygon'), fillLook(color, 0.18), stroke],
+    [`document-${id}-lines`]: [ofType('LineString'), stroke],
+    [`document-${id}-points`]: [ofType('Point'), discLook(color, { radius: 8, rimWidth: 2 })],
+    [`document-${id}-labels`]: [named, label],
+  });
 }

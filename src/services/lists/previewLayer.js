@@ -1,5 +1,5 @@
 import { pointFeature } from '../../../domain/geojson.js';
-import { discLook, geojsonSource, layerOf, MAP_COLORS } from '../map/layerParts.js';
+import { describeParts, discLook, MAP_COLORS } from '../map/layerParts.js';
 
 const MOST_POINTS = 1500;
 
@@ -7,13 +7,6 @@ const MOST_POINTS = 1500;
 export function previewLayer(items) {
   const step = Math.ceil(items.length / MOST_POINTS);
   const dots = items.filter((_, at) => at % step === 0).map((item) => pointFeature(item));
-  return {
-    sources: { list: geojsonSource(dots) },
-    layers: [
-      layerOf(
-        'list',
-        discLook(MAP_COLORS.water, { radius: dots.length > 100 ? 3.5 : 6, rimWidth: 1.5 }),
-      ),
-    ],
-  };
+  const radius = dots.length > 100 ? 3.5 : 6;
+  return describeParts({ list: [dots, discLook(MAP_COLORS.water, { radius, rimWidth: 1.5 })] });
 }

@@ -1,6 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { fromPosition, toPosition } from '../../../domain/geojson.js';
-import { overlaysOf } from './overlays.js';
+import { groupsOf } from './descriptions.js';
 import { pointOf } from '../../../domain/viewport.js';
 
 // How far a gloved finger may miss, in points.
@@ -58,7 +58,7 @@ export function hitTest(descriptions, view, at) {
     view.zoom >= minzoom && view.zoom < maxzoom;
   let [hit, best] = [null, IN_AREA];
   for (const description of descriptions) {
-    for (const { source, layers } of overlaysOf([description])) {
+    for (const { source, layers } of groupsOf([description])) {
       if (source.type !== 'geojson' || !layers.some(drawn)) continue;
       const filled = layers.some((layer) => layer.type === 'fill');
       const onlyText = layers.every((layer) => layer.layout?.['text-field']);

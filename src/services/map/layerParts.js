@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import { featureCollection } from '../../../domain/geojson.js';
 
 export const MAP_COLORS = {
@@ -14,6 +15,17 @@ export const MAP_COLORS = {
 export const groundColor = (night) => (night ? '#232323' : '#f5eee3');
 
 export const geojsonSource = (features) => ({ type: 'geojson', data: featureCollection(features) });
+
+/**
+ * A map description from `{ sourceId: [features, ...looks] }`, lowest first. A source's first
+ * layer has the same id, and further ones are numbered.
+ */
+export const describeParts = (parts) => ({
+  sources: mapValues(parts, ([features]) => geojsonSource(features)),
+  layers: Object.entries(parts).flatMap(([source, [, ...looks]]) =>
+    looks.map((look, nth) => ({ ...look, id: nth ? `${source}-${nth}` : source, source })),
+  ),
+});
 
 /** An icon that is always drawn, whatever else is near it. */
 export const iconLayout = (image, more) => ({
@@ -44,19 +56,14 @@ export const discLook = (color, { radius, rimWidth, rim = MAP_COLORS.rim }) => (
   },
 });
 
-/** A layer draws the source of its own name, unless it is given another. */
-export const layerOf = (id, look, source = id) => ({ id, source, ...look });
-
 export const labelPaint = (night) => ({
   'text-color': night ? MAP_COLORS.cream : MAP_COLORS.object,
   'text-halo-color': night ? MAP_COLORS.object : MAP_COLORS.rim,
   'text-halo-width': 1.6,
 });
 
-/** The property `field` of each feature of the source `id`, as text with a halo. */
-export const labelLayer = (id, field, night, layout) => ({
-  id,
-  source: id,
+/** The property `field` of each feature, as text with a halo. */
+export const labelLook = (field, night, layout) => ({
   type: 'symbol',
   layout: { 'text-field': ['get', field], 'text-size': 13, ...layout },
   paint: labelPaint(night),
@@ -65,9 +72,7 @@ export const labelLayer = (id, field, night, layout) => ({
 export const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' };
 
 /** Figures on top of a disc. */
-export const figuresLayer = (id, size, color = MAP_COLORS.rim) => ({
-  id,
-  source: id,
+export const figuresLook = (size, color = MAP_COLORS.rim) => ({
   type: 'symbol',
   layout: { 'text-field': ['get', 'figures'], 'text-size': size, 'text-allow-overlap': true },
   paint: { 'text-color': color },

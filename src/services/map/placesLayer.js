@@ -2,12 +2,11 @@ import truncate from 'lodash/truncate.js';
 import { pointFeature } from '../../../domain/geojson.js';
 import { clusterIn } from './clusters.js';
 import {
+  describeParts,
   discLook,
-  figuresLayer,
-  geojsonSource,
+  figuresLook,
   iconLook,
-  labelLayer,
-  layerOf,
+  labelLook,
   MAP_COLORS,
 } from './layerParts.js';
 
@@ -35,13 +34,12 @@ const OBJECT_CLUSTER = iconLook('object-cluster', {
 });
 
 function clusterParts(name, clusters, look, ink) {
-  const source = geojsonSource(
-    clusters.map((one) => pointFeature(one, { count: one.count, figures: figuresOf(one.count) })),
+  const points = clusters.map((one) =>
+    pointFeature(one, { count: one.count, figures: figuresOf(one.count) }),
   );
-  const id = `${name}-clusters`;
   return {
-    sources: { [id]: source, [`${name}-counts`]: source },
-    layers: [layerOf(id, look), figuresLayer(`${name}-counts`, 12, ink)],
+    [`${name}-clusters`]: [points, look],
+    [`${name}-counts`]: [points, figuresLook(12, ink)],
   };
 }
 
@@ -52,48 +50,39 @@ export function hydrantsLayer(hydrants, window, night) {
   const most = window[4] < SPARSE.below ? SPARSE.most : HYDRANTS.most;
   const { singles, clusters } = clusterIn(hydrants, window, { ...HYDRANTS, most });
   const pool = night ? POOL.night : POOL.day;
-  const { sources, layers } = clusterParts('hydrant', clusters, hydrantCluster(pool), pool.ink);
   const points = singles.map((one) => pointFeature(one, { id: one.id, icon: hydrantIcon(one) }));
   const look = iconLook(['get', 'icon'], {
     'icon-size': ['interpolate', ['linear'], ['zoom'], 14, 0.65, 16, 1],
     // Street names matter more than the gap around a hydrant.
     'icon-ignore-placement': true,
   });
-  return {
-    sources: { hydrants: geojsonSource(points), ...sources },
-    layers: [layerOf('hydrants', look), ...layers],
-  };
+  return describeParts({
+    hydrants: [points, look],
+    ...clusterParts('hydrant', clusters, hydrantCluster(pool), pool.ink),
+  });
 }
 
 export function objectsLayer(objects, window, night) {
   const { singles, clusters } = clusterIn(objects, window, OBJECTS);
-  const { sources, layers } = clusterParts('object', clusters, OBJECT_CLUSTER);
   const points = singles.map((one) =>
     pointFeature(one, { id: one.id, icon: `object-${one.type}` }),
   );
   const names = singles.map((one) =>
     pointFeature(one, { id: one.id, name: truncate(one.name, { length: 40, omission: '…' }) }),
   );
-  return {
-    sources: { objects: geojsonSource(points), 'object-names': geojsonSource(names), ...sources },
-    layers: [
-      {
-        ...labelLayer('object-names', 'name', night, {
-          'text-anchor': 'top',
-          'text-offset': [0, 1.45],
-          'text-max-width': 9,
-          'text-padding': 0,
-        }),
-        minzoom: 14,
-      },
-      layerOf(
-        'objects',
-        iconLook(['get', 'icon'], {
-          'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.75, 15, 1],
-          'icon-padding': 0,
-        }),
-      ),
-      ...layers,
-    ],
-  };
+  const label = labelLook('name', night, {
+    'text-anchor': 'top',
+    'text-offset': [0, 1.45],
+    'text-max-width': 9,
+    'text-padding': 0,
+  });
+  const icon = iconLook(['get', 'icon'], {
+    'icon-size': ['interpolate', ['linear'], ['zoom'], 12, 0.75, 15, 1],
+    'icon-padding': 0,
+  });
+  return describeParts({
+    'object-names': [names, { ...label, minzoom: 14 }],
+    objects: [points, icon],
+    ...clusterParts('object', clusters, OBJECT_CLUSTER),
+  });
 }

@@ -1,5 +1,5 @@
 import { circleRing, pointFeature, polygonFeature } from '../../../domain/geojson.js';
-import { discLook, fillLook, geojsonSource, iconLook, layerOf, MAP_COLORS } from './layerParts.js';
+import { describeParts, discLook, fillLook, iconLook, MAP_COLORS } from './layerParts.js';
 
 // A standing receiver reports any course.
 const MOVING_FROM_MS = 1;
@@ -13,28 +13,18 @@ const COURSE = iconLook('heading', {
   'icon-rotation-alignment': 'map',
   'icon-ignore-placement': true,
 });
-
-const LAYERS = [
-  layerOf('position-accuracy', fillLook(position, 0.12)),
-  {
-    id: 'position-glow',
-    source: 'position',
-    type: 'circle',
-    paint: { 'circle-color': position, 'circle-opacity': 0.22, 'circle-radius': 22 },
-  },
-  layerOf('position-course', { ...COURSE, filter: ['has', 'course'] }, 'position'),
-  layerOf('position', discLook(position, { radius: 7.5, rimWidth: 3 })),
-];
+const GLOW = {
+  type: 'circle',
+  paint: { 'circle-color': position, 'circle-opacity': 0.22, 'circle-radius': 22 },
+};
+const DOT = discLook(position, { radius: 7.5, rimWidth: 3 });
 
 export function positionLayer(fix) {
   const course = courseOf(fix);
-  return {
-    sources: {
-      'position-accuracy': geojsonSource(
-        fix.accuracyM ? [polygonFeature([circleRing(fix, fix.accuracyM)])] : [],
-      ),
-      position: geojsonSource([pointFeature(fix, course === undefined ? {} : { course })]),
-    },
-    layers: LAYERS,
-  };
+  const accuracy = fix.accuracyM ? [polygonFeature([circleRing(fix, fix.accuracyM)])] : [];
+  const here = pointFeature(fix, course === undefined ? {} : { course });
+  return describeParts({
+    'position-accuracy': [accuracy, fillLook(position, 0.12)],
+    position: [[here], GLOW, { ...COURSE, filter: ['has', 'course'] }, DOT],
+  });
 }

@@ -1,13 +1,6 @@
 import { bboxRing, lineFeature, pointFeature, polygonFeature } from '../../../domain/geojson.js';
 import { coverageOf } from '../../../domain/regions/coverage.js';
-import {
-  fillLook,
-  geojsonSource,
-  labelLayer,
-  layerOf,
-  lineLook,
-  MAP_COLORS,
-} from '../map/layerParts.js';
+import { describeParts, fillLook, labelLook, lineLook, MAP_COLORS } from '../map/layerParts.js';
 
 const EDGE_COLOR = '#f08a00';
 
@@ -15,25 +8,13 @@ const EDGE_COLOR = '#f08a00';
 export function coverageLayer(boxes, { night, label }) {
   const { outside, edges } = boxes.length > 0 ? coverageOf(boxes) : { outside: [], edges: [] };
   const lines = edges.map((edge) => lineFeature(edge, { label }));
-  return {
-    sources: {
-      'coverage-outside': geojsonSource(outside.map((box) => polygonFeature([bboxRing(box)]))),
-      'coverage-edge': geojsonSource(lines),
-      'coverage-label': geojsonSource(lines),
-    },
-    layers: [
-      layerOf(
-        'coverage-outside',
-        fillLook('#000000', night ? 0.45 : 0.22, { 'fill-antialias': false }),
-      ),
-      layerOf('coverage-edge', lineLook(EDGE_COLOR, 3, { 'line-dasharray': [3, 1.5] })),
-      labelLayer('coverage-label', 'label', night, {
-        'symbol-placement': 'line',
-        'symbol-spacing': 220,
-        'text-offset': [0, -1],
-      }),
-    ],
-  };
+  const shade = fillLook('#000000', night ? 0.45 : 0.22, { 'fill-antialias': false });
+  const alongEdge = { 'symbol-placement': 'line', 'symbol-spacing': 220, 'text-offset': [0, -1] };
+  return describeParts({
+    'coverage-outside': [outside.map((box) => polygonFeature([bboxRing(box)])), shade],
+    'coverage-edge': [lines, lineLook(EDGE_COLOR, 3, { 'line-dasharray': [3, 1.5] })],
+    'coverage-label': [lines, labelLook('label', night, alongEdge)],
+  });
 }
 
 /** The outlines and names of `regions`, for a small map. */
@@ -41,19 +22,14 @@ export function regionOutlinesLayer(regions, { night }) {
   const ink = night ? MAP_COLORS.cream : MAP_COLORS.object;
   const outline = ({ bbox }) => lineFeature(bboxRing(bbox));
   const corner = ({ name, bbox }) => pointFeature({ lon: bbox[0], lat: bbox[3] }, { name });
-  return {
-    sources: {
-      'region-outlines': geojsonSource(regions.map(outline)),
-      'region-names': geojsonSource(regions.map(corner)),
-    },
-    layers: [
-      layerOf('region-outlines', lineLook(ink, 1.5, { 'line-opacity': 0.75 })),
-      labelLayer('region-names', 'name', night, {
-        'text-size': 14,
-        'text-anchor': 'top-left',
-        'text-justify': 'left',
-        'text-offset': [0.5, 0.4],
-      }),
-    ],
-  };
+  const label = labelLook('name', night, {
+    'text-size': 14,
+    'text-anchor': 'top-left',
+    'text-justify': 'left',
+    'text-offset': [0.5, 0.4],
+  });
+  return describeParts({
+    'region-outlines': [regions.map(outline), lineLook(ink, 1.5, { 'line-opacity': 0.75 })],
+    'region-names': [regions.map(corner), label],
+  });
 }

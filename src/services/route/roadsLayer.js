@@ -2,7 +2,7 @@ import { bboxContains } from '../../../domain/geo.js';
 import { fromPosition, lineFeature, toPosition } from '../../../domain/geojson.js';
 import { RANK } from '../../../domain/routing/ranks.js';
 import { roadLinesIn } from '../../../domain/routing/roadLines.js';
-import { geojsonSource, labelLayer, ROUND_LINE } from '../map/layerParts.js';
+import { describeParts, labelLook, ROUND_LINE } from '../map/layerParts.js';
 
 const ROAD_COLORS = {
   day: { main: '#fbdf9d', minor: '#ffffff', casing: '#cfc3b2' },
@@ -41,9 +41,7 @@ const byRank = (main, street, lane) => [
   lane,
 ];
 
-const roadLine = (id, color, extra) => ({
-  id,
-  source: 'roads',
+const roadLine = (color, extra) => ({
   type: 'line',
   layout: { ...ROUND_LINE, 'line-sort-key': ['-', 0, ['get', 'rank']] },
   paint: {
@@ -63,15 +61,9 @@ export function roadsLayer(graphs, { bbox, leastRank }, mappedBoxes, night) {
     .flatMap((graph) => roadLinesIn(graph, bbox, leastRank))
     .filter(({ line }) => !mappedBoxes.some((box) => holds(box, line)))
     .map(({ line, rank, name }) => lineFeature(line.map(toPosition), { rank, name }));
-  return {
-    sources: {
-      roads: geojsonSource(features),
-      'roads-names': geojsonSource(features.filter(({ properties }) => properties.name)),
-    },
-    layers: [
-      roadLine('roads-casing', casing, 1.5),
-      roadLine('roads', byRank(main, minor, minor), 0),
-      { ...labelLayer('roads-names', 'name', night, { 'symbol-placement': 'line' }), minzoom: 13 },
-    ],
-  };
+  const label = { ...labelLook('name', night, { 'symbol-placement': 'line' }), minzoom: 13 };
+  return describeParts({
+    roads: [features, roadLine(casing, 1.5), roadLine(byRank(main, minor, minor), 0)],
+    'roads-names': [features.filter(({ properties }) => properties.name), label],
+  });
 }

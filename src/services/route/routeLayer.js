@@ -1,13 +1,6 @@
 import { fromPosition, lineFeature, pointFeature, toPosition } from '../../../domain/geojson.js';
 import { metresAlong, sliceLine } from '../../../domain/routing/lines.js';
-import {
-  discLook,
-  geojsonSource,
-  layerOf,
-  lineLook,
-  MAP_COLORS,
-  ROUND_LINE,
-} from '../map/layerParts.js';
+import { describeParts, discLook, lineLook, MAP_COLORS, ROUND_LINE } from '../map/layerParts.js';
 
 // Blue means water on this map, and red danger.
 const ROUTE_COLORS = {
@@ -17,17 +10,8 @@ const ROUTE_COLORS = {
 const AROUND_TURN_M = 22;
 
 const widthOf = (far, near) => ['interpolate', ['linear'], ['zoom'], 11, far, 17, near];
-const linesSource = (lines) =>
-  geojsonSource(lines.map((line) => lineFeature(line.map(toPosition))));
+const featuresOf = (lines) => lines.map((line) => lineFeature(line.map(toPosition)));
 const roundLine = (...look) => ({ ...lineLook(...look), layout: ROUND_LINE });
-
-const layersIn = ({ line, casing }) => [
-  layerOf('route-direct', roundLine(line, 6, { 'line-dasharray': [0.01, 1.8] })),
-  layerOf('route-casing', roundLine(casing, widthOf(7, 14)), 'route'),
-  layerOf('route', roundLine(line, widthOf(4.5, 10))),
-  layerOf('route-turn', { ...roundLine(MAP_COLORS.rim, widthOf(2, 5)), minzoom: 14 }),
-  layerOf('route-start', discLook(MAP_COLORS.rim, { radius: 6, rimWidth: 4, rim: casing })),
-];
 
 function linesOf({ route, progress, from, to }) {
   if (!route) return { ahead: [], turn: [], direct: [[from, to]] };
@@ -52,13 +36,16 @@ function linesOf({ route, progress, from, to }) {
 /** The road that is still ahead with its next turn marked, and dots wherever there is no road. */
 export function routeLayer(guidance, night) {
   const { ahead, turn, direct } = linesOf(guidance);
-  return {
-    sources: {
-      'route-direct': linesSource(direct),
-      route: linesSource(ahead),
-      'route-turn': linesSource(turn),
-      'route-start': geojsonSource(guidance.from.live ? [] : [pointFeature(guidance.from)]),
-    },
-    layers: layersIn(ROUTE_COLORS[night ? 'night' : 'day']),
-  };
+  const { line, casing } = ROUTE_COLORS[night ? 'night' : 'day'];
+  const start = guidance.from.live ? [] : [pointFeature(guidance.from)];
+  return describeParts({
+    'route-direct': [featuresOf(direct), roundLine(line, 6, { 'line-dasharray': [0.01, 1.8] })],
+    route: [
+      featuresOf(ahead),
+      roundLine(casing, widthOf(7, 14)),
+      roundLine(line, widthOf(4.5, 10)),
+    ],
+    'route-turn': [featuresOf(turn), { ...roundLine(MAP_COLORS.rim, widthOf(2, 5)), minzoom: 14 }],
+    'route-start': [start, discLook(MAP_COLORS.rim, { radius: 6, rimWidth: 4, rim: casing })],
+  });
 }

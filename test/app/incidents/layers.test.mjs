@@ -7,7 +7,7 @@ import { SIGN_CODES } from '../../../domain/situation/signs.js';
 import { coordinateAt, pointOf } from '../../../domain/viewport.js';
 import { createText } from '../../../src/locales/index.js';
 import { conflictMarks } from '../../../src/services/incidents/conflictLayer.js';
-import { createSourceKeeper } from '../../../src/services/incidents/descriptions.js';
+import { createSourceKeeper } from '../../../src/services/map/descriptions.js';
 import { handlesLayer } from '../../../src/services/incidents/handlesLayer.js';
 import { incidentLayer } from '../../../src/services/incidents/incidentLayer.js';
 import { itemAt } from '../../../src/services/incidents/itemAt.js';

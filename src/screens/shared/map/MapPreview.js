@@ -5,7 +5,7 @@ import { bboxInView, cameraFitting } from '../../../../domain/viewport.js';
 import { radius, space } from '../../../components/index.js';
 import { useDevice } from '../../../context/stores.js';
 import { useText } from '../../../context/text.js';
-import { overlaysOf } from '../../../services/map/overlays.js';
+import { groupsOf } from '../../../services/map/descriptions.js';
 import { useBaseMap } from './useBaseMap.js';
 
 const WORLD = [-170, -60, 170, 70];
@@ -54,7 +54,7 @@ function SizedPreview({
       ref={mapView}
       label={t('map.preview')}
       initialCamera={fitted}
-      overlays={overlaysOf(descriptions.filter(Boolean))}
+      groups={groupsOf(descriptions.filter(Boolean))}
       interactive={interactive}
       rotates={false}
       credits={CREDITS}

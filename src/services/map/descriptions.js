@@ -1,19 +1,18 @@
+import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
-import { geojsonSource } from '../map/layerParts.js';
+import { oncePerRecord } from '../../../domain/situation/oncePerRecord.js';
 
-/** A map description from `{ name: [features, layers] }`, with ids that begin with `id`. */
-export function describeParts(id, parts) {
-  const named = Object.entries(parts).map(([name, part]) => [`${id}-${name}`, ...part]);
-  return {
-    sources: Object.fromEntries(
-      named.map(([source, features]) => [source, geojsonSource(features)]),
-    ),
-    layers: named.flatMap(([source, , layers]) =>
-      layers.map((layer, nth) => ({ ...layer, id: `${source}-${nth}`, source })),
-    ),
-  };
-}
+const layersBySource = oncePerRecord((layers) => Object.entries(groupBy(layers, 'source')));
+
+/**
+ * Turns descriptions into the groups that a map view draws: `{ id, source, layers }`, lowest first.
+ * `source` and `layers` keep their identity, so that a view can skip what has not changed.
+ */
+export const groupsOf = (descriptions) =>
+  descriptions.flatMap(({ sources, layers }) =>
+    layersBySource(layers).map(([id, own]) => ({ id, source: sources[id], layers: own })),
+  );
 
 /**
  * Gives a function that reuses a description's previous source objects where their content is equal.

@@ -50,7 +50,7 @@ function drawLayer({ id, type, filter, minzoom = 0, maxzoom = 24, layout, paint 
 }
 
 // Each render of a source serialises its data again.
-const Overlay = memo(function Overlay({ id, type, data, url, coordinates, layers }) {
+const Group = memo(function Group({ id, type, data, url, coordinates, layers }) {
   return type === 'image' ? (
     <Mapbox.ImageSource id={id} url={url} coordinates={coordinates}>
       {layers.map(drawLayer)}
@@ -70,12 +70,12 @@ const outline = ({ id, filter, layout, paint }) => [
 
 /**
  * Mapbox puts a new layer on top, wherever it stands in the tree, and cannot unset a filter or a
- * property. So an overlay's key holds the outline of all layers up to its own: when that changes,
+ * property. So a group's key holds the outline of all layers up to its own: when that changes,
  * it and those above it are mounted afresh, in order.
  */
-export function MapOverlays({ overlays }) {
-  const outlines = overlays.map(({ layers }) => layers.map(outline).join());
-  return overlays.map(({ id, source, layers }, index) => (
-    <Overlay key={outlines.slice(0, index + 1).join()} id={id} layers={layers} {...source} />
+export function LayerGroups({ groups }) {
+  const outlines = groups.map(({ layers }) => layers.map(outline).join());
+  return groups.map(({ id, source, layers }, index) => (
+    <Group key={outlines.slice(0, index + 1).join()} id={id} layers={layers} {...source} />
   ));
 }

@@ -13,11 +13,11 @@ function updateSource(target, source, before) {
   } else if (!isEqual(source, before)) target.updateImage(source);
 }
 
-/** Takes a MapLibre map from the overlays `before` to `overlays`, touching only what differs. */
-export function drawOverlays(map, overlays, before) {
+/** Takes a MapLibre map from the groups `before` to `groups`, touching only what differs. */
+export function drawGroups(map, groups, before) {
   const kept = new Map();
   for (const old of before) {
-    const next = overlays.find(({ id }) => id === old.id);
+    const next = groups.find(({ id }) => id === old.id);
     if (next && isEqual(next.layers, old.layers)) kept.set(old.id, old);
     else {
       old.layers.forEach(({ id }) => map.removeLayer(id));
@@ -25,7 +25,7 @@ export function drawOverlays(map, overlays, before) {
     }
   }
   let above;
-  for (const { id, source, layers } of overlays.toReversed()) {
+  for (const { id, source, layers } of groups.toReversed()) {
     if (kept.has(id)) updateSource(map.getSource(id), source, kept.get(id).source);
     else {
       map.addSource(id, source);
