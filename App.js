@@ -11,9 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Boundary } from './src/components/Boundary.js';
 import { DialogHost } from './src/components/dialogs/DialogHost.js';
 import { colors } from './src/components/theme.js';
-import { AppearanceProvider } from './src/context/appearance.js';
 import { Core } from './src/context/stores.js';
-import { TextProvider } from './src/context/text.js';
 import { RootStack } from './src/navigation/RootStack.js';
 import { LAYERS } from './src/screens/map/layers.js';
 import { TOOLS } from './src/screens/map/tools.js';
@@ -32,15 +30,11 @@ export function App({ device }) {
       <StatusBar style="light" />
       <SafeAreaProvider>
         <Core value={core}>
-          <TextProvider>
-            <AppearanceProvider>
-              <DialogHost>
-                <Boundary name="the app" Fallback={Broken}>
-                  {fontsLoaded || fontError ? <RootStack /> : null}
-                </Boundary>
-              </DialogHost>
-            </AppearanceProvider>
-          </TextProvider>
+          <DialogHost>
+            <Boundary name="the app" Fallback={Broken}>
+              {fontsLoaded || fontError ? <RootStack /> : null}
+            </Boundary>
+          </DialogHost>
         </Core>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -10,3 +10,10 @@ export function bisect(sorted, value, from = 0, to = sorted.length) {
   }
   return from;
 }
+
+/** Where each list begins when they are laid in a row, `gap` apart, and where one more would. */
+export function startsOf(lists, first = 0, gap = 0) {
+  const starts = [first];
+  for (let at = 0; at < lists.length; at++) starts.push(starts[at] + lists[at].length + gap);
+  return starts;
+}

@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr.js';
+import { startsOf } from './bisect.js';
 
 const ASCII = /^[ -~]*$/;
 
@@ -24,6 +25,12 @@ export function filterByWords(items, query, textOf) {
     return words.every((word) => text.includes(word));
   });
 }
+
+/** Words as one `text`, which `indexOf` searches far faster than a loop could, and their `starts`. */
+export const toWordList = (words) => ({
+  text: `\n${words.join('\n')}\n`,
+  starts: new Uint32Array(startsOf(words, 1, 1)),
+});
 
 /** Like `Number`, but also takes a decimal comma. */
 export const parseDecimal = (text) => Number(text.replace(',', '.'));

@@ -6,8 +6,11 @@ import pickBy from 'lodash/pickBy.js';
 import { fromGeojsonVt } from 'vt-pbf';
 import { bboxOf } from '../../domain/geo.js';
 import { featureCollection } from '../../domain/geojson.js';
-import { MAX_ZOOM, tileCorner } from '../../domain/regions/tiles.js';
+import { fromMercator, MAX_ZOOM } from '../../domain/regions/tiles.js';
 import { classify } from './classify.mjs';
+
+/** A tile's north-west corner. */
+const tileCorner = (zoom, x, y) => fromMercator({ x: x / 2 ** zoom, y: y / 2 ** zoom });
 
 const EXTENT = 4096;
 const BUFFER = 128;

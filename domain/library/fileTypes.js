@@ -73,5 +73,15 @@ export function judgeFile({ name, sizeBytes, head }) {
   return mime;
 }
 
+/** The type of a picked file. One that is too large is refused before any of it is read. */
+export async function judgePicked({ name, sizeBytes, read }) {
+  judgeSize(sizeBytes);
+  return judgeFile({ name, sizeBytes, head: await read({ offset: 0, length: HEAD_BYTES }) });
+}
+
+export function refuseUnlessList(mime) {
+  if (mime !== MIME.csv && mime !== MIME.geojson) throw unsupported();
+}
+
 /** A file's name without its extension. */
 export const stemOf = (name) => name.trim().replace(EXTENSION, '').trim() || name.trim();

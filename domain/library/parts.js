@@ -3,6 +3,7 @@
  * little-endian 32-bit numbers: a mark, the format's version, the count of parts, where each part
  * starts and where the last one ends. Page texts, page previews and the word index are kept so.
  */
+import { startsOf } from '../bisect.js';
 import { Problem } from '../Problem.js';
 
 const MARK = 0x50445243; // "CRDP"
@@ -19,8 +20,7 @@ const bytesOf = (part) =>
 /** Each part is a string or a typed array. */
 export function packParts(parts) {
   const bodies = parts.map(bytesOf);
-  const offsets = [offsetAt(parts.length + 1)];
-  for (const body of bodies) offsets.push(offsets.at(-1) + body.length);
+  const offsets = startsOf(bodies, offsetAt(parts.length + 1));
   const bytes = new Uint8Array(offsets.at(-1));
   const header = new DataView(bytes.buffer);
   [MARK, VERSION, parts.length, ...offsets].forEach((n, i) => header.setUint32(4 * i, n, true));

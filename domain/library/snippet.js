@@ -1,7 +1,8 @@
 import maxBy from 'lodash/maxBy.js';
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import sum from 'lodash/sum.js';
-import { foldForIndex, indexWordsIn, toWordList, wordsIn } from './words.js';
+import { toWordList } from '../text.js';
+import { foldForIndex, indexWordsIn, wordsIn } from './words.js';
 
 /** How many chunks are shown before and after a passage. */
 const CONTEXT = { alone: [2, 12], each: [1, 1] };
@@ -23,9 +24,7 @@ function locateWords(chunks) {
 
 function findMatches(text, finders) {
   const located = locateWords(foldForIndex(text).split(' '));
-  const starts = [1];
-  for (const { word } of located) starts.push(starts.at(-1) + word.length + 1);
-  const words = toWordList(located.map(({ word }) => word));
+  const { text: words, starts } = toWordList(located.map(({ word }) => word));
   const matches = [];
   finders.forEach((find, term) =>
     find(words, (at, grade) => {

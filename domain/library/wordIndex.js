@@ -3,9 +3,10 @@
  * Pages are numbered through all documents: those of `keys[k]` start at `firstPages[k]`. Word `w`
  * starts at `wordStarts[w]` in `words`, and its pages start at `postingStarts[w]` in `postings`.
  */
-import { bisect } from '../bisect.js';
+import { bisect, startsOf } from '../bisect.js';
+import { toWordList } from '../text.js';
 import { packParts, readerOf, readParts, textOfPart } from './parts.js';
-import { foldForIndex, indexWordsIn, toWordList } from './words.js';
+import { foldForIndex, indexWordsIn } from './words.js';
 
 const pageNumbersFor = (firstPages) => (firstPages.at(-1) > 0xffff ? Uint32Array : Uint16Array);
 
@@ -30,16 +31,12 @@ export function createIndexBuilder() {
     },
     finish() {
       const firstPages = Uint32Array.from([...starts, page]);
-      const wordStarts = new Uint32Array(pagesOfWord.size + 1).fill(1, 0, 1);
-      const postingStarts = new Uint32Array(pagesOfWord.size + 1);
-      const [words, lists] = [[...pagesOfWord.keys()], [...pagesOfWord.values()]];
-      for (let w = 0; w < words.length; w++) {
-        wordStarts[w + 1] = wordStarts[w] + words[w].length + 1;
-        postingStarts[w + 1] = postingStarts[w] + lists[w].length;
-      }
+      const { text: words, starts: wordStarts } = toWordList([...pagesOfWord.keys()]);
+      const lists = [...pagesOfWord.values()];
+      const postingStarts = new Uint32Array(startsOf(lists));
       const postings = new (pageNumbersFor(firstPages))(postingStarts.at(-1));
-      for (let w = 0; w < words.length; w++) postings.set(lists[w], postingStarts[w]);
-      return { keys, words: toWordList(words), firstPages, wordStarts, postingStarts, postings };
+      for (let w = 0; w < lists.length; w++) postings.set(lists[w], postingStarts[w]);
+      return { keys, words, firstPages, wordStarts, postingStarts, postings };
     },
   };
 }

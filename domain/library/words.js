@@ -41,6 +41,3 @@ export const wordsIn = (folded) => folded.match(WORD) ?? [];
 /** What a text is found by: its words, and codes such as "UN 1203" also without their space. */
 export const indexWordsIn = (folded) =>
   wordsIn(folded).concat((folded.match(SPACED_CODE) ?? []).map((code) => code.replace(' ', '')));
-
-/** A list of words as one string, which `indexOf` searches far faster than a loop could. */
-export const toWordList = (words) => `\n${words.join('\n')}\n`;

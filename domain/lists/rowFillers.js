@@ -33,9 +33,7 @@ function fillIdentity(item, cells, { id, ref }) {
     const { data } = idSchema.safeParse(readText(cells[id]));
     if (data) item.id = data;
   }
-  const text = ref === null ? '' : readText(cells[ref]);
-  if (text) item.ref = text;
-  return text.length <= PLACE_LIMITS.ref;
+  return ref === null || fillText(item, 'ref', readText(cells[ref]));
 }
 
 function hydrantFiller({ columns, flowUnit, spareKindColumn }, choices, warn) {

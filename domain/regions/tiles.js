@@ -17,9 +17,6 @@ export const fromMercator = ({ x, y }) => ({
   lon: x * 360 - 180,
 });
 
-/** A tile's north-west corner. */
-export const tileCorner = (zoom, x, y) => fromMercator({ x: x / 2 ** zoom, y: y / 2 ** zoom });
-
 /** A box on the Web Mercator square, as `[left, top, right, bottom]`. */
 export function mercatorBox([west, south, east, north]) {
   const from = toMercator({ lat: north, lon: west });

@@ -1,4 +1,5 @@
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
+import { toWordList } from '../text.js';
 import { RANK } from './ranking.js';
 import { isDigits, wordsOf } from './words.js';
 
@@ -6,17 +7,8 @@ import { isDigits, wordsOf } from './words.js';
 const LEAST_PREFIX = 3;
 
 /** The numbers that records are known by, as one string with a line for each. */
-export function indexRefs(records) {
-  const starts = new Uint32Array(records.length);
-  let length = 1;
-  const lines = records.map(({ ref }, entry) => {
-    const line = ref ? wordsOf(ref).join('') : '';
-    starts[entry] = length;
-    length += line.length + 1;
-    return line;
-  });
-  return { text: `\n${lines.join('\n')}\n`, starts };
-}
+export const indexRefs = (records) =>
+  toWordList(records.map(({ ref }) => (ref ? wordsOf(ref).join('') : '')));
 
 /** Calls `visit(entry, rank)` for each number that the words begin. "42" finds "H-0042" too. */
 export function eachRef({ text, starts }, words, visit) {

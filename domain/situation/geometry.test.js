@@ -4,10 +4,9 @@ import fc from 'fast-check';
 import { distanceM } from '../geo.js';
 import { drawing, MOST_VERTICES } from '../schemas/incidents.js';
 import { coordinateAt, metresPerPoint, pointOf } from '../viewport.js';
-import { dangerAreas } from './dangerAreas.js';
 import { dragHandle, gapBetween, HANDLE_GAP, handlesOf, withoutVertex } from './handles.js';
 import { measureOf } from './measures.js';
-import { centerOf, circleAround, geometryFor, verticesOf } from './shapes.js';
+import { centerOf, circleAround, dangerAreas, geometryFor, verticesOf } from './shapes.js';
 import { strokePoints } from './stroke.js';
 
 const HERE = { lat: 50.1, lon: 8.7 };

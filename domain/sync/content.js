@@ -5,10 +5,8 @@ import { COLLECTIONS } from '../collections.js';
 // These say when an edit was made, not what it is.
 const TIMES = ['createdAt', 'closedAt'];
 
-const shapeOf = (schema) => schema.shape ?? shapeOf(schema.in);
-
 const WRITABLE = mapValues(COLLECTIONS, ({ schema }) =>
-  Object.keys(schema ? shapeOf(schema) : {}).filter((field) => !TIMES.includes(field)),
+  Object.keys(schema ? schema.shape : {}).filter((field) => !TIMES.includes(field)),
 );
 
 /** Whether two states of a record agree in all that a device can change. */
@@ -22,6 +20,6 @@ export function sameContent(collection, one, other) {
 
 /** The records that `fields` name, as `{ field, collection, id }`. */
 export const linksOf = (collection, fields) =>
-  Object.entries(COLLECTIONS[collection].links ?? {}).flatMap(([field, target]) =>
+  Object.entries(COLLECTIONS[collection].links).flatMap(([field, target]) =>
     [fields[field] ?? []].flat().map((id) => ({ field, collection: target, id })),
   );

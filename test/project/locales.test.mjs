@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { inRepo } from '../../dev/machine/paths.mjs';
-import de from '../../src/locales/de/index.js';
-import en from '../../src/locales/en/index.js';
+import { de, en } from '../../src/locales/index.js';
 
 const entriesOf = (words, path = '') =>
   Object.entries(words).flatMap(([key, value]) =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { judgeListFile } from '../../../domain/lists/listFile.js';
+import { judgeFile, refuseUnlessList } from '../../../domain/library/fileTypes.js';
 import { FLOW_UNITS } from '../../../domain/lists/numbers.js';
 import { text } from '../../../domain/schemas/fields.js';
 import { HYDRANT_KINDS } from '../../../domain/schemas/places.js';
@@ -17,7 +17,8 @@ const options = z
 
 export const importFile = (collection) => async (req, res) => {
   const { filename, ...choices } = options.parse(req.query);
-  if (filename) judgeListFile({ name: filename, sizeBytes: req.body.length, head: req.body });
+  if (filename)
+    refuseUnlessList(judgeFile({ name: filename, sizeBytes: req.body.length, head: req.body }));
   const list = { reader: 'readFile', collection, filename, choices, bytes: req.body };
   res.json(await importList(req.app.locals.context, req.user, list));
 };

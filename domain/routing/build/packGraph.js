@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import { startsOf } from '../../bisect.js';
 import { bboxOf } from '../../geo.js';
 import { toUnits } from '../graphUnits.js';
 import { BORDER, GATE_SHIFT, LANDMARKS, RESTRICTED, TURNING, writeGraph } from '../graphFile.js';
@@ -10,13 +11,6 @@ function createNumbering(...first) {
     of: (value) => numbers.get(value) ?? numbers.set(value, numbers.size).get(value),
     all: () => [...numbers.keys()],
   };
-}
-
-/** Where each list begins when they are laid end to end, and where the last one ends. */
-function startsOf(lists) {
-  const starts = [0];
-  for (const { length } of lists) starts.push(starts.at(-1) + length);
-  return starts;
 }
 
 function coordinatesOf(points) {

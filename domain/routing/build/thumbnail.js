@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import orderBy from 'lodash/orderBy.js';
 import takeWhile from 'lodash/takeWhile.js';
 import simplify from 'simplify-js';
@@ -22,29 +23,21 @@ export function thumbnailOf(graph, rivers, bbox) {
     y: Math.round(((north - lat) / (north - south)) * SIDE),
   });
 
-  function draw(lines, mostPoints) {
+  function draw(lines, kind) {
     const drawn = lines.map((line) => simplify(line.map(project), TOLERANCE)).filter(reachOf);
     let points = 0;
     return takeWhile(
       orderBy(drawn, reachOf, 'desc'),
-      (line) => (points += line.length) <= mostPoints,
+      (line) => (points += line.length) <= MOST_POINTS[kind],
     ).map((line) => line.flatMap(({ x, y }) => [x, y]));
   }
 
   const runs = roadLinesIn(graph, bbox, RANK.street);
   const roads = (test) => runs.filter(({ rank }) => test(rank)).map(({ line }) => line);
-  return {
-    water: draw(
-      rivers.filter((line) => bboxesOverlap(bboxOf(line), bbox)),
-      MOST_POINTS.water,
-    ),
-    main: draw(
-      roads((rank) => rank <= RANK.main),
-      MOST_POINTS.main,
-    ),
-    minor: draw(
-      roads((rank) => rank > RANK.main),
-      MOST_POINTS.minor,
-    ),
+  const lines = {
+    water: rivers.filter((line) => bboxesOverlap(bboxOf(line), bbox)),
+    main: roads((rank) => rank <= RANK.main),
+    minor: roads((rank) => rank > RANK.main),
   };
+  return mapValues(lines, draw);
 }

@@ -1,28 +1,11 @@
-import merge from 'lodash/merge.js';
-import account from './account.js';
-import admin from './admin.js';
-import common from './common.js';
-import hazards from './hazards.js';
-import imports from './imports.js';
-import incidents from './incidents.js';
-import info from './info.js';
-import map from './map.js';
-import regions from './regions.js';
-import route from './route.js';
-import search from './search.js';
-
-// Merged deeply, since each area adds its own codes under `errors`.
-export default merge(
-  {},
-  common,
-  account,
-  admin,
-  map,
-  search,
-  regions,
-  info,
-  imports,
-  route,
-  incidents,
-  hazards,
-);
+export { default as account } from './account.js';
+export { default as admin } from './admin.js';
+export { default as common } from './common.js';
+export { default as hazards } from './hazards.js';
+export { default as imports } from './imports.js';
+export { default as incidents } from './incidents.js';
+export { default as info } from './info.js';
+export { default as map } from './map.js';
+export { default as regions } from './regions.js';
+export { default as route } from './route.js';
+export { default as search } from './search.js';

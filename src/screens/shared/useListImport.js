@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { HEAD_BYTES, judgeSize } from '../../../domain/library/fileTypes.js';
-import { judgeListFile } from '../../../domain/lists/listFile.js';
+import { judgePicked, refuseUnlessList } from '../../../domain/library/fileTypes.js';
 import { useDialogs } from '../../components/index.js';
 import { useDevice } from '../../context/stores.js';
 import { SCRATCH } from '../../services/storage/scratch.js';
@@ -14,9 +13,7 @@ export function useListImport() {
     dialogs.attempt(async () => {
       const path = `${SCRATCH}/${device.ids.next()}`;
       try {
-        judgeSize(file.sizeBytes);
-        const head = await file.read({ offset: 0, length: HEAD_BYTES });
-        judgeListFile({ name: file.name, sizeBytes: file.sizeBytes, head });
+        refuseUnlessList(await judgePicked(file));
         await file.moveTo(path);
       } catch (error) {
         await file.discard();

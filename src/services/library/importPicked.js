@@ -1,7 +1,6 @@
-import { MIME } from '../../../domain/library/fileTypes.js';
+import { judgePicked, MIME } from '../../../domain/library/fileTypes.js';
 import { titleOf } from '../../../domain/library/newDocument.js';
 import { Problem } from '../../../domain/Problem.js';
-import { judgePicked } from './judgePicked.js';
 
 /**
  * Takes picked files into a folder of the tree, one by one, so that a bad one stops no other.

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { cautionAreaOf } from '../../../domain/plume.js';
 import { crossingsOf } from '../../../domain/routing/crossings.js';
-import { dangerAreas } from '../../../domain/situation/dangerAreas.js';
+import { dangerAreas } from '../../../domain/situation/shapes.js';
 import { openAmong } from '../../../domain/situation/incident.js';
 
 /** Where a line runs through the danger circles and plumes of any open incident, in order. */

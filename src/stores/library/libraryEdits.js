@@ -1,11 +1,10 @@
 import uniq from 'lodash/uniq.js';
 import { planDelete, planFolderRename, planMove } from '../../../domain/library/changes.js';
-import { MIME, unsupported } from '../../../domain/library/fileTypes.js';
+import { judgePicked, MIME, unsupported } from '../../../domain/library/fileTypes.js';
 import { isDrawable, readLayer } from '../../../domain/library/layer.js';
 import { titleOf, UNREAD } from '../../../domain/library/newDocument.js';
 import { parentOf } from '../../../domain/library/paths.js';
 import { isoNow } from '../../services/isoNow.js';
-import { judgePicked } from '../../services/library/judgePicked.js';
 import { createStore } from '../store.js';
 
 /** An admin's changes to the library. Those of several records resolve to their undo. */

@@ -14,31 +14,17 @@ function isOwner(stored, { id, orgId, username }) {
 }
 
 /** What the user and the server can do to a session. */
-export function createActions({
-  device,
-  log,
-  settings,
-  connection,
-  session,
-  transitions,
-  getSignal,
-}) {
-  const onReach = connection.actions.report;
+export function createActions({ device, log, settings, onReach, session, transitions, getSignal }) {
   const api = createBackendClient({ device, onReach });
   const { stored, credentials, inTurn } = transitions;
+  const asOwner = createBackendClient({ device, getToken: credentials.token, onReach });
   const erase = (notice) => transitions.erase({ queueOf: stored.get().ownerId, notice });
 
   const check = coalesce(() =>
     inTurn(async () => {
       if (!stored.get()) return;
-      const asOwner = createBackendClient({
-        device,
-        signal: getSignal(),
-        getToken: credentials.token,
-        onReach,
-      });
       try {
-        const reply = await asOwner.get('/auth/check', A_SESSION);
+        const reply = await asOwner.get('/auth/check', { ...A_SESSION, signal: getSignal() });
         if (!stored.get().ended) await transitions.renew(reply);
       } catch (error) {
         if (error.status === 403 && error.code === 'account_inactive') await erase(error.code);

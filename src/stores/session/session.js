@@ -13,7 +13,7 @@ export function createSession({ device, log, connection, settings, openAccount }
     device,
     log,
     settings,
-    connection,
+    onReach: connection.actions.report,
     session,
     transitions,
     getSignal,
