@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/appearance.js';
-import { useText } from '../context/text.js';
+import { useText } from '../context/stores.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { centered, colors, radius, space } from './theme.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useText } from '../context/text.js';
+import { useText } from '../context/stores.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { layouts } from './layouts.js';

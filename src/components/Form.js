@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { useText } from '../context/text.js';
+import { useText } from '../context/stores.js';
 import { Choice } from './Choice.js';
 import { Field } from './Field.js';
 

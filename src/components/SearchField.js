@@ -1,4 +1,4 @@
-import { useText } from '../context/text.js';
+import { useText } from '../context/stores.js';
 import { Field } from './Field.js';
 import { IconButton } from './IconButton.js';
 

@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/appearance.js';
-import { useText } from '../context/text.js';
+import { useText } from '../context/stores.js';
 import { IconButton } from './IconButton.js';
 import { layouts } from './layouts.js';
 import { Scroller } from './Scroller.js';

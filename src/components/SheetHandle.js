@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useText } from '../context/text.js';
+import { useText } from '../context/stores.js';
 import { colors, radius, space, target } from './theme.js';
 import { Touchable } from './Touchable.js';
 

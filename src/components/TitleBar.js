@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useText } from '../context/text.js';
+import { useText } from '../context/stores.js';
 import { IconButton } from './IconButton.js';
 import { layouts } from './layouts.js';
 import { Caption, Text } from './Text.js';

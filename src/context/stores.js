@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { hasRole } from '../../domain/roles.js';
+import { createText } from '../locales/index.js';
 
 export const Core = createContext(null);
 export const Account = createContext(null);
@@ -64,6 +65,8 @@ export const [useGaugeFeed] = hooksFor(Account, 'gauges');
 /** The store of the 'weather', 'radar' or 'gauges' feed. */
 export const useFeedStore = (layer) => use(Account)[layer];
 
+/** `{ t, format, language, units }` as the user chose them. */
+export const useText = () => useSettings(createText);
 export const useOnline = () => useConnection((connection) => connection.online);
 export const useNight = () => useMapLook((look) => look.night);
 export const useCollection = (name) => useRecords((records) => records[name]);

@@ -1,7 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 import { EmptyState, Screen } from '../components/index.js';
-import { useHasRole } from '../context/stores.js';
-import { useText } from '../context/text.js';
+import { useHasRole, useText } from '../context/stores.js';
 import { AdminHomeScreen } from '../screens/admin/home/AdminHomeScreen.js';
 import { IntakeKeysScreen } from '../screens/admin/keys/IntakeKeysScreen.js';
 import { PlaceListScreen } from '../screens/admin/places/PlaceListScreen.js';

@@ -1,8 +1,7 @@
 import uniqueId from 'lodash/uniqueId.js';
 import { createContext, use, useCallback, useEffect, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useLog, useSessionStore } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useLog, useSessionStore, useText } from '../../context/stores.js';
 import { layouts } from '../layouts.js';
 import { Choose, Confirm, Inform, Prompt } from './questions.js';
 import { Toast, ToastObstacle } from './Toast.js';

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 import { Button } from '../Button.js';
 import { Text } from '../Text.js';
 import { colors, floating, inLine, radius, space, target } from '../theme.js';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 import { Button, ButtonRow } from '../Button.js';
 import { Card } from '../Card.js';
 import { FormField, useSchemaForm } from '../Form.js';

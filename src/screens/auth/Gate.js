@@ -10,7 +10,7 @@ import {
   space,
   Text,
 } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 import { LanguageButton } from './LanguageButton.js';
 
 const SHORT_BELOW = 720;

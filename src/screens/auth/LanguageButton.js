@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Icon, pill, space, Text, Touchable } from '../../components/index.js';
-import { useSettingsActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useSettingsActions, useText } from '../../context/stores.js';
 
 export function LanguageButton() {
   const { t, language } = useText();

@@ -1,8 +1,13 @@
 import { useState } from 'react';
 import { credentials } from '../../../domain/schemas/accounts.js';
 import { Button, Caption, FormField, Notice, useSchemaForm } from '../../components/index.js';
-import { useDevice, useSession, useSessionActions, useSessionStore } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useDevice,
+  useSession,
+  useSessionActions,
+  useSessionStore,
+  useText,
+} from '../../context/stores.js';
 import { Gate, PasswordEntry } from './Gate.js';
 
 /** With `onCancel`, it offers another account in place of a locked one. */

@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { credentials } from '../../../domain/schemas/accounts.js';
 import { Button, Caption, Notice, useBackButton, useSchemaForm } from '../../components/index.js';
-import { useSession, useSessionActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useSession, useSessionActions, useText } from '../../context/stores.js';
 import { Gate, PasswordEntry } from './Gate.js';
 import { SignInScreen } from './SignInScreen.js';
 

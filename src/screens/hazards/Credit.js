@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Caption, Touchable } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 
 const FOLDED_FROM = 140;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { isStale } from '../../../domain/hazards/freshness.js';
 import { Caption, inLine, layouts, space, Tag, useNow } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 
 const TICK_MS = 2000;
 

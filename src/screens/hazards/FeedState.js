@@ -1,5 +1,5 @@
 import { Button, EmptyState, Loading, Notice } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 
 const ICONS = {
   noSource: 'unlink-outline',

@@ -10,8 +10,7 @@ import {
   useBusy,
   useNow,
 } from '../../components/index.js';
-import { useApi, useHazardViewActions, useMapParts } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useApi, useHazardViewActions, useMapParts, useText } from '../../context/stores.js';
 import { roughly } from '../../stores/hazards/view.js';
 import { AwaitingServer, OutdatedNotice } from '../shared/ServerState.js';
 import { useServerData } from '../shared/useServerData.js';

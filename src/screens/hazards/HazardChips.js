@@ -20,10 +20,10 @@ import {
   useIncident,
   useMapParts,
   usePosition,
+  useText,
   useToolActions,
   useTools,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { WIND_HOLDS_M } from '../../services/hazards/plumeForm.js';
 import { frameAt } from '../../services/hazards/radarLayer.js';
 import { isOpen } from '../../stores/map/tools.js';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../components/index.js';
-import { useToolActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useText, useToolActions } from '../../context/stores.js';
 import { LayerSwitch } from '../shared/map/LayerSwitch.js';
 import { DataAge } from './DataAge.js';
 import { useFeed } from './useFeed.js';

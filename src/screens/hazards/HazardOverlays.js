@@ -5,9 +5,9 @@ import {
   useHazardView,
   useNight,
   useRadarFeed,
+  useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { gaugesLayer } from '../../services/hazards/gaugesLayer.js';
 import { gasSourcesLayer, plumeLayer } from '../../services/hazards/plumeLayer.js';
 import { frameAt, radarLayer } from '../../services/hazards/radarLayer.js';

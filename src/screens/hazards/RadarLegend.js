@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Button, colors, radius, space, target } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 
 /** The source's own colour key, which is drawn for a white page. A tall one would hide the map. */
 export function RadarLegend({ legend: { uri, width, height } }) {

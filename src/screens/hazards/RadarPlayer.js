@@ -10,7 +10,7 @@ import {
   space,
   target,
 } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 
 const LOOP_MS = 6000;
 const LONGEST_FRAME_MS = 800;

@@ -6,9 +6,9 @@ import {
   useHazardView,
   useHazardViewActions,
   useLayerSwitchActions,
+  useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { frameAt } from '../../services/hazards/radarLayer.js';
 import { Credit } from './Credit.js';
 import { StaleTag } from './DataAge.js';

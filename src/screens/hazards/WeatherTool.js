@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { distanceM } from '../../../domain/geo.js';
 import { Card, inLine, Sheet, space, Text } from '../../components/index.js';
-import { useHazardViewActions, useToolActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useHazardViewActions, useText, useToolActions } from '../../context/stores.js';
 import { Credit } from './Credit.js';
 import { DataAge } from './DataAge.js';
 import { FeedAbsence, FeedTrouble } from './FeedState.js';

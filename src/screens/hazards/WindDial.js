@@ -4,7 +4,7 @@ import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { normalizeDeg, RADIANS } from '../../../domain/geo.js';
 import { oppositeDeg } from '../../../domain/plume.js';
 import { colors, fonts } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 import { followFinger } from './followFinger.js';
 import { windCourse } from './weatherWords.js';
 

@@ -17,8 +17,7 @@ import {
   Text,
   widths,
 } from '../../components/index.js';
-import { useAlarmActions, useAlarms, useIncidentActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useAlarmActions, useAlarms, useIncidentActions, useText } from '../../context/stores.js';
 import { useShowOnMap } from '../shared/map/useShowOnMap.js';
 
 // The banner ignores taps at first, since those were aimed at what it has just covered.

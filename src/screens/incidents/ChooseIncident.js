@@ -3,9 +3,9 @@ import {
   useHasRole,
   useIncident,
   useIncidentActions,
+  useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 import { IncidentRow } from './IncidentRow.js';
 import { useShowIncident } from './useShowIncident.js';

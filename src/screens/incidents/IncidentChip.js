@@ -11,8 +11,13 @@ import {
   Touchable,
   useNow,
 } from '../../components/index.js';
-import { useHasRole, useIncident, useToolActions, useTools } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useHasRole,
+  useIncident,
+  useText,
+  useToolActions,
+  useTools,
+} from '../../context/stores.js';
 import { isOpen } from '../../stores/map/tools.js';
 import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 

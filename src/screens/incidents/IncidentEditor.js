@@ -15,8 +15,12 @@ import {
   useSave,
   useSchemaForm,
 } from '../../components/index.js';
-import { useIncidentActions, useRecordActions, useToolActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useIncidentActions,
+  useRecordActions,
+  useText,
+  useToolActions,
+} from '../../context/stores.js';
 import { useCloseGuard } from '../shared/map/toolHooks.js';
 import { useShowIncident } from './useShowIncident.js';
 

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { isPlaced, runningS, summaryOf } from '../../../domain/situation/incident.js';
 import { Caption, layouts, Row, Tag, Text } from '../../components/index.js';
-import { useIncident } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useIncident, useText } from '../../context/stores.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
 import { SyncTag } from '../shared/SyncTag.js';
 

@@ -11,8 +11,7 @@ import {
   Sheet,
   useSave,
 } from '../../components/index.js';
-import { useHasRole, useIncidentActions, useToolActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useHasRole, useIncidentActions, useText, useToolActions } from '../../context/stores.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { Scene } from '../shared/places/Scene.js';
 import { ConflictNotice } from './conflicts/ConflictNotice.js';

@@ -5,9 +5,9 @@ import {
   useHasRole,
   useIncidentActions,
   useIncidentStore,
+  useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 
 export function SetIncidentLocationButton({ place }) {
   const { t } = useText();

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
-import { useNight } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useNight, useText } from '../../context/stores.js';
 import { createFeatureMaker } from '../../services/incidents/situationFeatures.js';
 
 /** What `situationLayers` needs to draw items in the user's units, by day or night. */

@@ -1,8 +1,7 @@
 import orderBy from 'lodash/orderBy.js';
 import { useMemo } from 'react';
 import { EmptyState, IconButton, Row, Screen, useDialogs } from '../../components/index.js';
-import { useLibraryActions, useRecords } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useLibraryActions, useRecords, useText } from '../../context/stores.js';
 import { CardList } from './list/CardList.js';
 
 export function DeletedScreen() {

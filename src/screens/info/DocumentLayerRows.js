@@ -1,8 +1,12 @@
 import sortBy from 'lodash/sortBy.js';
 import { MIME } from '../../../domain/library/fileTypes.js';
 import { ToggleRow } from '../../components/index.js';
-import { useCollection, useDocumentLayerActions, useDocumentLayers } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useCollection,
+  useDocumentLayerActions,
+  useDocumentLayers,
+  useText,
+} from '../../context/stores.js';
 import { useCopy } from '../shared/documents/useDocuments.js';
 
 function LayerRow({ document: { id, title, uploadedAt } }) {

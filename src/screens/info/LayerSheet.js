@@ -13,9 +13,9 @@ import {
   useCameraActions,
   useDocumentLayerActions,
   useDocumentLayers,
+  useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { factsOf, nameOfFeature } from '../../services/library/documentLayer.js';
 import { useDocument } from '../shared/documents/useDocuments.js';
 import { NotOnDevice } from './NotOnDevice.js';

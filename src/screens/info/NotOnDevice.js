@@ -1,7 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, ProgressBar } from '../../components/index.js';
-import { useDocumentFileActions, useDocumentFiles, useOnline } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useDocumentFileActions,
+  useDocumentFiles,
+  useOnline,
+  useText,
+} from '../../context/stores.js';
 
 /** Stands in for a document whose file has not arrived, and says why. */
 export function NotOnDevice({ document }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { colors, EmptyState, IconButton, radius, space } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 import { DocumentViewer } from './viewer/DocumentViewer.js';
 
 /** The viewer beside the list of a wide screen. */

@@ -1,7 +1,6 @@
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton, layouts, useDialogs } from '../../components/index.js';
-import { useDevice } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useDevice, useText } from '../../context/stores.js';
 import { DocumentViewer } from './viewer/DocumentViewer.js';
 import { FileViewer } from './viewer/FileViewer.js';
 

@@ -17,9 +17,9 @@ import {
   useSettings,
   useSettingsActions,
   useSync,
+  useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { LayerSwitch } from '../shared/map/LayerSwitch.js';
 import { PlaceIcon } from '../shared/places/PlaceIcon.js';
 

@@ -6,10 +6,10 @@ import {
   useDevice,
   useDrawn,
   useDrawnActions,
+  useText,
   useToolActions,
   useToolStore,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { groupsOf } from '../../services/map/descriptions.js';
 import { pinPlace } from '../../services/map/place.js';
 import { topTool } from '../../stores/map/tools.js';

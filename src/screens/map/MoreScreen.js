@@ -1,7 +1,6 @@
 import { hasRole } from '../../../domain/roles.js';
 import { Card, LinkRow, Logo, Row, Screen } from '../../components/index.js';
-import { useSession } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useSession, useText } from '../../context/stores.js';
 
 function Link({ route, ...look }) {
   const { t } = useText();

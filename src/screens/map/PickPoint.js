@@ -5,8 +5,13 @@ import { formatPoint } from '../../../domain/coordinates.js';
 import { distanceM } from '../../../domain/geo.js';
 import { coordinateAt, freeMiddle } from '../../../domain/viewport.js';
 import { Button, colors, Notice, Sheet, Text, useBackButton } from '../../components/index.js';
-import { useCamera, useCameraActions, useDevice, useToolActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useCamera,
+  useCameraActions,
+  useDevice,
+  useText,
+  useToolActions,
+} from '../../context/stores.js';
 import { pinPlace } from '../../services/map/place.js';
 import { SearchPanel } from '../search/SearchPanel.js';
 import { MapTop } from '../shared/map/MapTop.js';

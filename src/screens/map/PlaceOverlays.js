@@ -8,9 +8,9 @@ import {
   usePosition,
   useRecordActions,
   useRecords,
+  useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { windowAround } from '../../services/map/clusters.js';
 import { hydrantPlace, objectPlace } from '../../services/map/place.js';
 import { hydrantsLayer, objectsLayer } from '../../services/map/placesLayer.js';

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
-import { useNight, useOnline, useRegions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useNight, useOnline, useRegions, useText } from '../../context/stores.js';
 import { coverageLayer } from '../../services/regions/coverageLayer.js';
 import { useMapLayer } from '../shared/map/useMapLayer.js';
 

@@ -17,8 +17,12 @@ import {
   Touchable,
   widths,
 } from '../../components/index.js';
-import { useReadyPrompt, useReadyPromptActions, useRegions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useReadyPrompt,
+  useReadyPromptActions,
+  useRegions,
+  useText,
+} from '../../context/stores.js';
 import { useReadiness } from './useReadiness.js';
 
 const DONE_SHOWS_MS = 4000;

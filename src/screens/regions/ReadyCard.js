@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button, Card, Icon, Row, space, Tag, useNow } from '../../components/index.js';
-import { useRecords, useSession } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useRecords, useSession, useText } from '../../context/stores.js';
 import { useReadiness } from './useReadiness.js';
 
 const DAY_MS = 86_400_000;

@@ -12,8 +12,7 @@ import {
   Tag,
   target,
 } from '../../components/index.js';
-import { useDevice, useOnline } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useDevice, useOnline, useText } from '../../context/stores.js';
 import { SyncTag } from '../shared/SyncTag.js';
 import { RegionThumbnail } from './RegionThumbnail.js';
 import { useRegionActions } from './useRegionActions.js';

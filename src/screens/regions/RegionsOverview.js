@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { bboxOf } from '../../../domain/geo.js';
 import { bboxRing, fromPosition } from '../../../domain/geojson.js';
 import { space } from '../../components/index.js';
-import { useNight, useRegions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useNight, useRegions, useText } from '../../context/stores.js';
 import { coverageLayer, regionOutlinesLayer } from '../../services/regions/coverageLayer.js';
 import { MapPreview } from '../shared/map/MapPreview.js';
 

@@ -12,8 +12,14 @@ import {
   useLoaded,
   useNow,
 } from '../../components/index.js';
-import { useDevice, useHasRole, useLog, useOnline, useRegions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useDevice,
+  useHasRole,
+  useLog,
+  useOnline,
+  useRegions,
+  useText,
+} from '../../context/stores.js';
 import { ReadyCard } from './ReadyCard.js';
 import { RegionCard } from './RegionCard.js';
 import { RegionsOverview } from './RegionsOverview.js';

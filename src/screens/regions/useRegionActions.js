@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact.js';
 import { useDialogs } from '../../components/index.js';
-import { useCameraActions, useHasRole, useRegionDownloadActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useCameraActions,
+  useHasRole,
+  useRegionDownloadActions,
+  useText,
+} from '../../context/stores.js';
 import { useShowOnMap } from '../shared/map/useShowOnMap.js';
 
 /** What a person can do with one region of the list. */

@@ -1,6 +1,5 @@
 import { Card, Row, Tag } from '../../components/index.js';
-import { useCollection, useRegions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useCollection, useRegions, useText } from '../../context/stores.js';
 
 const STATES = {
   ready: { tone: 'ready', icon: 'checkmark-circle' },

@@ -1,6 +1,5 @@
 import { floating, Notice } from '../../components/index.js';
-import { useGuidance } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useGuidance, useText } from '../../context/stores.js';
 import { shownWarning } from '../../services/route/wording.js';
 
 const ICONS = { danger: 'warning', plume: 'cloud' };

@@ -1,6 +1,5 @@
 import { Notice } from '../../components/index.js';
-import { useGuidance } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useGuidance, useText } from '../../context/stores.js';
 import { lastStretchOf, shownDistance } from '../../services/route/wording.js';
 
 /** Says so when the road that the vehicle can use ends short of the destination. */

@@ -10,8 +10,13 @@ import {
   Text,
   useDialogs,
 } from '../../components/index.js';
-import { useDevice, useMapUpload, useMapUploadActions, useOnline } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useDevice,
+  useMapUpload,
+  useMapUploadActions,
+  useOnline,
+  useText,
+} from '../../context/stores.js';
 import { AwaitingServer, OutdatedNotice } from '../shared/ServerState.js';
 import { useServerData } from '../shared/useServerData.js';
 import { ExtractCards } from './ExtractCards.js';

@@ -9,9 +9,9 @@ import {
   useIncidentStore,
   usePositionActions,
   usePositionStore,
+  useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { Scene } from '../shared/places/Scene.js';
 import { HazardWarnings } from './HazardWarnings.js';

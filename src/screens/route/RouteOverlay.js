@@ -7,10 +7,10 @@ import {
   useGuidance,
   useGuidanceActions,
   useNight,
+  useText,
   useToolActions,
   useTools,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { pinLayer } from '../../services/map/selectionLayer.js';
 import { routeLayer } from '../../services/route/routeLayer.js';
 import { topTool } from '../../stores/map/tools.js';

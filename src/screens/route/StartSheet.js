@@ -5,9 +5,9 @@ import {
   useGuidance,
   useGuidanceActions,
   usePosition,
+  useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 

@@ -18,9 +18,9 @@ import {
   useOnline,
   useSettings,
   useSettingsActions,
+  useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 import { actionOf, roadOf, shownDistance } from '../../services/route/wording.js';
 import { MapTop } from '../shared/map/MapTop.js';
 import { GuidanceBanner } from './GuidanceBanner.js';

@@ -10,8 +10,7 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../components/index.js';
-import { useSettings, useSettingsActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useSettings, useSettingsActions, useText } from '../../context/stores.js';
 import { VEHICLE_FORMS } from '../../services/route/vehicleForm.js';
 
 export function VehicleScreen() {

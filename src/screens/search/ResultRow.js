@@ -1,6 +1,6 @@
 import { distanceM } from '../../../domain/geo.js';
 import { Row, Text } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 import { recordLook } from '../../services/map/place.js';
 import { placeOfResult } from '../../services/search/results.js';
 import { PlaceIcon } from '../shared/places/PlaceIcon.js';

@@ -14,8 +14,12 @@ import {
   widths,
 } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useCameraActions, useSearchActions, useToolActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useCameraActions,
+  useSearchActions,
+  useText,
+  useToolActions,
+} from '../../context/stores.js';
 import { placeOfResult } from '../../services/search/results.js';
 import { useMapMargins } from '../shared/map/useMapMargins.js';
 import { SearchResults } from './SearchResults.js';

@@ -11,8 +11,7 @@ import {
   Scroller,
   space,
 } from '../../components/index.js';
-import { useOnline, useSearchActions, useSearchIndex } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useOnline, useSearchActions, useSearchIndex, useText } from '../../context/stores.js';
 import { ResultRow } from './ResultRow.js';
 
 function Nothing({ text, busy }) {

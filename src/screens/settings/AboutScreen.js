@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, LinkRow, Logo, Row, Screen, space, Text } from '../../components/index.js';
-import { useDevice } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useDevice, useText } from '../../context/stores.js';
 
 const DESTINATIONS = {
   server: 'server-outline',

@@ -1,6 +1,11 @@
 import { Card, LinkRow, Row, ToggleRow, useDialogs } from '../../components/index.js';
-import { useDevice, useSession, useSettings, useSettingsActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useDevice,
+  useSession,
+  useSettings,
+  useSettingsActions,
+  useText,
+} from '../../context/stores.js';
 import { LOCK_AFTER_MINUTES } from '../../services/session/lock.js';
 import { SignOutRow } from './SignOutRow.js';
 

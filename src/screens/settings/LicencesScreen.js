@@ -1,6 +1,6 @@
 import licences from '../../../assets/licences.json';
 import { layouts, Row, RowList, Screen, useDialogs } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 
 export function LicencesScreen() {
   const { t } = useText();

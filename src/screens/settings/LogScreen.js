@@ -9,8 +9,7 @@ import {
   Tag,
   useDialogs,
 } from '../../components/index.js';
-import { useDevice, useLog } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useDevice, useLog, useText } from '../../context/stores.js';
 import { shareLog } from '../../services/log.js';
 
 export function LogScreen() {

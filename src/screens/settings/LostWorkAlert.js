@@ -1,7 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useDialogs } from '../../components/index.js';
-import { useSession, useSessionStore, useSync, useSyncActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import {
+  useSession,
+  useSessionStore,
+  useSync,
+  useSyncActions,
+  useText,
+} from '../../context/stores.js';
 
 export function LostWorkAlert() {
   const { t } = useText();

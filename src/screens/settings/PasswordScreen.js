@@ -10,8 +10,7 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../components/index.js';
-import { useDevice, useOnline, useSessionActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useDevice, useOnline, useSessionActions, useText } from '../../context/stores.js';
 
 const schema = passwordChange
   .extend({ repeated: passwordChange.shape.currentPassword })

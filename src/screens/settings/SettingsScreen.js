@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Choice, layouts, LinkRow, Screen } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
-import { useDevice, useSettings, useSettingsActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useDevice, useSettings, useSettingsActions, useText } from '../../context/stores.js';
 import { AccountCard } from './AccountCard.js';
 import { SyncCard } from './SyncCard.js';
 import { VehicleCard } from './VehicleCard.js';

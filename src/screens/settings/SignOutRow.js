@@ -5,8 +5,8 @@ import {
   useSessionStore,
   useSyncActions,
   useSyncStore,
+  useText,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 
 export function SignOutRow() {
   const { t } = useText();

@@ -12,8 +12,7 @@ import {
   space,
   useLoaded,
 } from '../../components/index.js';
-import { useDevice, useRegions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useDevice, useRegions, useText } from '../../context/stores.js';
 
 const PARTS = {
   maps: { icon: 'map-outline', screen: 'Regions' },

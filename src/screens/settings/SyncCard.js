@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, LinkRow, Notice, Row, space, Tag, useNow } from '../../components/index.js';
-import { useOnline, useRecords, useSync } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useOnline, useRecords, useSync, useText } from '../../context/stores.js';
 import { SyncNowButton } from './SyncNowButton.js';
 
 export function SyncCard() {

@@ -5,8 +5,8 @@ import {
   useSessionActions,
   useSyncActions,
   useSyncStore,
+  useText,
 } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
 
 export function SyncNowButton() {
   const { t, format } = useText();

@@ -11,8 +11,7 @@ import {
   space,
   useDialogs,
 } from '../../components/index.js';
-import { useSync, useSyncActions, useSyncStore } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useSync, useSyncActions, useSyncStore, useText } from '../../context/stores.js';
 
 export function UnsyncedRow({ edit }) {
   const { collection, record, rejected, baseVersion } = edit;

@@ -1,6 +1,5 @@
 import { EmptyState, Notice, RowList, Screen } from '../../components/index.js';
-import { useOnline, useSync } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useOnline, useSync, useText } from '../../context/stores.js';
 import { SyncNowButton } from './SyncNowButton.js';
 import { UnsyncedRow } from './UnsyncedRow.js';
 

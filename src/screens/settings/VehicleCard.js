@@ -1,6 +1,5 @@
 import { Card, LinkRow, ToggleRow } from '../../components/index.js';
-import { useSettings, useSettingsActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useSettings, useSettingsActions, useText } from '../../context/stores.js';
 import { VEHICLE_FORMS } from '../../services/route/vehicleForm.js';
 
 export function VehicleCard() {

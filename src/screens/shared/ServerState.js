@@ -1,5 +1,5 @@
 import { Button, EmptyState, Loading, Notice } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 
 /** Stands in for a screen's content until `useServerData` has an answer. */
 export function AwaitingServer({ error, reload }) {

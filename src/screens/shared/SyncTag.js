@@ -1,5 +1,5 @@
 import { Tag } from '../../components/index.js';
-import { useText } from '../../context/text.js';
+import { useText } from '../../context/stores.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
 
 const LOOKS = {

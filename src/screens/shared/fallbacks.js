@@ -13,8 +13,7 @@ import {
   Touchable,
   widths,
 } from '../../components/index.js';
-import { useCamera, useRecordStore, useToolActions } from '../../context/stores.js';
-import { useText } from '../../context/text.js';
+import { useCamera, useRecordStore, useText, useToolActions } from '../../context/stores.js';
 
 export function Broken({ retry, children }) {
   const { t } = useText();

@@ -1,6 +1,5 @@
 import { Card, Notice, Row, Screen } from '../../../components/index.js';
-import { useOnline, useSession } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useOnline, useSession, useText } from '../../../context/stores.js';
 import { AREAS } from './areas.js';
 import { CountTiles } from './CountTiles.js';
 import { SetupCard } from './SetupCard.js';

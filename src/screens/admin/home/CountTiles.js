@@ -11,7 +11,7 @@ import {
   Touchable,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { AREAS } from './areas.js';
 
 const TILES = ['users', 'regions', 'hydrants', 'objects', 'documents', 'incidents'];

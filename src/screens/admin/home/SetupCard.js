@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Card, inLine, layouts, ProgressBar, Row, space, Text } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { AREAS } from './areas.js';
 
 // A step is open while its count is the one that a new organization starts with.

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { KEY_KINDS, newKey } from '../../../../domain/schemas/accounts.js';
 import { Screen, useDialogs } from '../../../components/index.js';
-import { useApi } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useApi, useText } from '../../../context/stores.js';
 import { AwaitingServer, OutdatedNotice } from '../../shared/ServerState.js';
 import { useServerData } from '../../shared/useServerData.js';
 import { IssuedKeyCard } from './IssuedKeyCard.js';

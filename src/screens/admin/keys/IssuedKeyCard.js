@@ -13,8 +13,7 @@ import {
   Text,
   useDialogs,
 } from '../../../components/index.js';
-import { useDevice } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useDevice, useText } from '../../../context/stores.js';
 import { SCRATCH, shareAsFile } from '../../../services/storage/scratch.js';
 
 const PATHS = { alarm: ['/alarms'], readings: ['/readings/weather', '/readings/gauges'] };

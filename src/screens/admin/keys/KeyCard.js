@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Card, IconButton, Row, space, Text, useNow } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 
 const ICONS = { alarm: 'notifications', readings: 'speedometer' };
 

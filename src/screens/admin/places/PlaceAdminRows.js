@@ -5,9 +5,9 @@ import {
   useHasRole,
   useRecord,
   useRecordActions,
+  useText,
   useToolActions,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { COLLECTION_OF } from '../../../services/map/place.js';
 
 function PinRows({ place }) {

@@ -15,8 +15,7 @@ import {
   SearchField,
   useDialogs,
 } from '../../../components/index.js';
-import { useDevice, useRecords } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useDevice, useRecords, useText } from '../../../context/stores.js';
 import { KIND_OF, recordLook, recordPlace } from '../../../services/map/place.js';
 import { shareAsFile } from '../../../services/storage/scratch.js';
 import { useShowOnMap } from '../../shared/map/useShowOnMap.js';

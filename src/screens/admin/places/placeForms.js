@@ -11,7 +11,7 @@ import {
 } from '../../../../domain/schemas/places.js';
 import { GALLON_L } from '../../../../domain/units.js';
 import { FormChoice, FormField } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { DocumentPicker } from '../../shared/documents/DocumentPicker.js';
 
 const FLOW = { metric: { unit: 'l/min', litres: 1 }, us: { unit: 'gpm', litres: GALLON_L } };

@@ -1,5 +1,5 @@
 import { Screen } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { AwaitingServer, OutdatedNotice } from '../../shared/ServerState.js';
 import { useServerData } from '../../shared/useServerData.js';
 import { EntryList } from './EntryList.js';

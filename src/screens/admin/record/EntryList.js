@@ -11,8 +11,7 @@ import {
   Text,
   useBusy,
 } from '../../../components/index.js';
-import { useApi } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useApi, useText } from '../../../context/stores.js';
 import { AREAS } from '../home/areas.js';
 
 const TAKES_AWAY = ['deleted', 'disabled', 'revoked'];

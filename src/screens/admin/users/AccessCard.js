@@ -1,7 +1,6 @@
 import { password as passwordSchema } from '../../../../domain/schemas/accounts.js';
 import { Card, Row, useDialogs } from '../../../components/index.js';
-import { useApi, useDevice, useSession } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useApi, useDevice, useSession, useText } from '../../../context/stores.js';
 import { suggestPassword } from './suggestPassword.js';
 import { AS_TYPED } from './UserFields.js';
 

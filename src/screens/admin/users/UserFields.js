@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { ROLES } from '../../../../domain/roles.js';
 import { Caption, Card, FormChoice, FormField } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 
 /** For another user's login: the keyboard must neither correct it nor fill in the admin's own. */
 export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };

@@ -9,7 +9,7 @@ import {
   SearchField,
   useNow,
 } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { UserRow } from './UserRow.js';
 
 export function UserList({ users, selectedId, onOpen, onAdd }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { layouts, Row, Tag } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 
 const ROLE_ICONS = { member: 'person', commander: 'megaphone', admin: 'shield-checkmark' };
 const OVERDUE_MS = 14 * 24 * 3600_000;

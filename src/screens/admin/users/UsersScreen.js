@@ -11,7 +11,7 @@ import {
   widths,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { AwaitingServer, OutdatedNotice } from '../../shared/ServerState.js';
 import { useServerData } from '../../shared/useServerData.js';
 import { UserEditor } from './UserEditor.js';

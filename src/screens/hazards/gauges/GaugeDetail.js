@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, layouts, space, Text, useNow } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { Credit } from '../Credit.js';
 import { DataAge } from '../DataAge.js';
 import { Figure, FigureRow } from '../Figure.js';

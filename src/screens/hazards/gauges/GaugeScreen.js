@@ -1,6 +1,5 @@
 import { EmptyState, Screen, Sheet } from '../../../components/index.js';
-import { useToolActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useText, useToolActions } from '../../../context/stores.js';
 import { GaugeDetail } from './GaugeDetail.js';
 import { ShowGaugeButton } from './ShowGaugeButton.js';
 import { useGauge } from './useGauges.js';

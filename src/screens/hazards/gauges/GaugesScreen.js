@@ -11,7 +11,7 @@ import {
   useNow,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { DataAge } from '../DataAge.js';
 import { FeedAbsence, FeedTrouble } from '../FeedState.js';
 import { useFeed } from '../useFeed.js';

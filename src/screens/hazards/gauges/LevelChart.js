@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
 import { Card, space, Text, useNow } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { layOutChart } from '../../../services/hazards/levelChart.js';
 import { Figure, FigureRow } from '../Figure.js';
 import { followFinger } from '../followFinger.js';

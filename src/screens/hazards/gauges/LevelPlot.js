@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 import { colors, fonts } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 
 const LABEL = { fill: colors.muted, fontFamily: fonts.regular, fontSize: 12 };
 

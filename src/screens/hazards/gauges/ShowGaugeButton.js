@@ -2,10 +2,10 @@ import { Button } from '../../../components/index.js';
 import {
   useCameraActions,
   useLayerSwitchActions,
+  useText,
   useToolActions,
   useToolStore,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { topTool } from '../../../stores/map/tools.js';
 import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 

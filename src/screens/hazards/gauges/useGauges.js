@@ -1,8 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { useMemo, useState } from 'react';
 import { bearingDeg, distanceM } from '../../../../domain/geo.js';
-import { useGaugeFeed, useHazardViewActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useGaugeFeed, useHazardViewActions, useText } from '../../../context/stores.js';
 
 /** The gauges, nearest to the `site` first, each with how far `away` it is in words. */
 export function useGauges() {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { STABILITY_CLASSES } from '../../../../domain/hazards/dispersion.js';
 import { Choice, Text } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 
 const OPTIONS = STABILITY_CLASSES.map((value) => ({ value, label: value }));
 

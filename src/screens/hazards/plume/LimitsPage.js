@@ -1,6 +1,6 @@
 import { aeglMgM3, GASES } from '../../../../domain/hazards/gases.js';
 import { Caption } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { LIMIT_FIELDS } from '../../../services/hazards/plumeForm.js';
 import { FieldRow, NumberField } from './NumberFields.js';
 

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { isSensitive } from '../../../../domain/plumeExposure.js';
 import { Card, Notice, Row, Text } from '../../../components/index.js';
-import { useToolActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useText, useToolActions } from '../../../context/stores.js';
 import { objectPlace } from '../../../services/map/place.js';
 
 const AT_A_TIME = 20;

@@ -11,7 +11,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { aeglLevelOf } from '../../../services/hazards/plumeForm.js';
 
 const SUMMARIES = {

@@ -11,7 +11,7 @@ import {
   space,
   Text,
 } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { aeglLevelOf } from '../../../services/hazards/plumeForm.js';
 import { CAUTION_COLOR_ON_DARK } from '../../../services/hazards/plumeLayer.js';
 

@@ -11,8 +11,7 @@ import {
   target,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useHazardViewActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useHazardViewActions, useText } from '../../../context/stores.js';
 import { LIMIT_FIELDS } from '../../../services/hazards/plumeForm.js';
 import { MapTop } from '../../shared/map/MapTop.js';
 import { useCloseGuard } from '../../shared/map/toolHooks.js';

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatPoint } from '../../../../domain/coordinates.js';
 import { aeglMgM3, GASES } from '../../../../domain/hazards/gases.js';
 import { Button, Caption, space, target, useDialogs } from '../../../components/index.js';
-import { useToolActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useText, useToolActions } from '../../../context/stores.js';
 import { limitValues } from '../../../services/hazards/plumeForm.js';
 import { FieldRow, NumberField } from './NumberFields.js';
 

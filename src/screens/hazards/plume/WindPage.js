@@ -10,7 +10,7 @@ import {
   target,
   Text,
 } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import {
   directionOf,
   directionValues,

@@ -1,7 +1,6 @@
 import { incident as incidentSchema } from '../../../../domain/schemas/incidents.js';
 import { useDialogs } from '../../../components/index.js';
-import { useIncidentActions, useIncidentStore } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useIncidentActions, useIncidentStore, useText } from '../../../context/stores.js';
 import { useOpenIncidents } from '../../shared/useOpenIncidents.js';
 
 /**

@@ -6,9 +6,9 @@ import {
   useDevice,
   useHasRole,
   useRecordActions,
+  useText,
   useToolActions,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
 import { useIncidentFor } from './useIncidentFor.js';
 

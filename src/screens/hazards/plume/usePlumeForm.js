@@ -4,8 +4,7 @@ import { objectsByZone } from '../../../../domain/plumeExposure.js';
 import { isStale } from '../../../../domain/hazards/freshness.js';
 import { suggestStability } from '../../../../domain/hazards/stability.js';
 import { useSchemaForm } from '../../../components/index.js';
-import { useCollection, useDevice, useWeatherFeed } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useCollection, useDevice, useText, useWeatherFeed } from '../../../context/stores.js';
 import {
   formValuesOf,
   plumeFormSchema,

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Caption, Card, colors, layouts, space, Tag, Text } from '../../../components/index.js';
-import { useRecordActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useRecordActions, useText } from '../../../context/stores.js';
 import { differencesOf } from '../../../services/incidents/conflicts.js';
 
 function Pair({ children: [one, other] }) {

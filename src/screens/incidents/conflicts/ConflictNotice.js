@@ -1,6 +1,5 @@
 import { Card, LinkRow } from '../../../components/index.js';
-import { useCollection } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useCollection, useText } from '../../../context/stores.js';
 
 /** Leads to the review while a conflict waits: any, or one `about` that incident or record. */
 export function ConflictNotice({ about }) {

@@ -11,8 +11,7 @@ import {
   Text,
   useSave,
 } from '../../../components/index.js';
-import { useRecord, useRecordActions, useSession } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useRecord, useRecordActions, useSession, useText } from '../../../context/stores.js';
 import { conflictMap } from '../../../services/incidents/conflictLayer.js';
 import {
   mayKeepBoth,

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { EmptyState, IconButton, Loading, Screen } from '../../../components/index.js';
-import { useCollection, useRecords } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useCollection, useRecords, useText } from '../../../context/stores.js';
 import { ConflictReview } from './ConflictReview.js';
 
 /** Shows one conflict at a time. Deciding it brings up the next. */

@@ -1,6 +1,5 @@
 import { Button, ButtonRow, useDialogs, useSave } from '../../../components/index.js';
-import { useHasRole, useIncidentActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useHasRole, useIncidentActions, useText } from '../../../context/stores.js';
 import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 
 export function IncidentActions({ incident: { id, title, status } }) {

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { summaryOf } from '../../../../domain/situation/incident.js';
 import { Choice, EmptyState, layouts, Screen } from '../../../components/index.js';
-import { useRecord } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useRecord, useText } from '../../../context/stores.js';
 import { IncidentLog } from './IncidentLog.js';
 import { IncidentOverview } from './IncidentOverview.js';
 

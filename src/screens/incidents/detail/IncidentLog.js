@@ -1,8 +1,13 @@
 import { useMemo } from 'react';
 import { logOf } from '../../../../domain/situation/log.js';
 import { EmptyState, Notice, RowList } from '../../../components/index.js';
-import { useCollection, useHasRole, useRecords, useSync } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import {
+  useCollection,
+  useHasRole,
+  useRecords,
+  useSync,
+  useText,
+} from '../../../context/stores.js';
 import { LogEntry } from './LogEntry.js';
 import { NoteField } from './NoteField.js';
 

@@ -10,7 +10,7 @@ import {
   Text,
   useNow,
 } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
 import { IncidentActions } from './IncidentActions.js';

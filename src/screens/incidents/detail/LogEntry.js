@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { describeEvent } from '../../../../domain/situation/describe.js';
 import { Caption, colors, layouts, space, Text } from '../../../components/index.js';
-import { useSession } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useSession, useText } from '../../../context/stores.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 
 /** One line of the log, under its date where that differs from the entry `above`. */

@@ -1,7 +1,6 @@
 import { note } from '../../../../domain/schemas/incidents.js';
 import { Field, IconButton, useSave } from '../../../components/index.js';
-import { useNotepad, useNotepadActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useNotepad, useNotepadActions, useText } from '../../../context/stores.js';
 
 const MOST = note.shape.text.maxLength;
 

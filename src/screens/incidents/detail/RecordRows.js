@@ -7,8 +7,8 @@ import {
   useHasRole,
   useRecordStore,
   useSyncActions,
+  useText,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { fetchReport, shareSituation } from '../../../services/incidents/incidentFiles.js';
 import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 

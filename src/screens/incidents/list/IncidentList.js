@@ -12,8 +12,13 @@ import {
   SearchField,
   useNow,
 } from '../../../components/index.js';
-import { useCollection, useHasRole, useOnline, useRecords } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import {
+  useCollection,
+  useHasRole,
+  useOnline,
+  useRecords,
+  useText,
+} from '../../../context/stores.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
 import { IncidentRow } from '../IncidentRow.js';
 

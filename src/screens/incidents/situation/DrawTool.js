@@ -6,9 +6,9 @@ import {
   useDevice,
   useDrafting,
   useDraftingActions,
+  useText,
   useToolActions,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { canFinish } from '../../../stores/incidents/drafting.js';
 import { useMapGestures } from '../../shared/map/toolHooks.js';
 import { NeedsIncident } from '../NeedsIncident.js';

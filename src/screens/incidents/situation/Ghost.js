@@ -4,7 +4,7 @@ import { captionOf, captionPointOf } from '../../../../domain/situation/measures
 import { isSymbol, verticesOf } from '../../../../domain/situation/shapes.js';
 import { pointOf } from '../../../../domain/viewport.js';
 import { centered, layouts, Tag } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { Outline } from './Outline.js';
 import { Sign } from './Sign.js';
 

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { inkOf, INKS } from '../../../../domain/situation/inks.js';
 import { centered, colors, Icon, radius, space, Touchable } from '../../../components/index.js';
-import { useNight } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useNight, useText } from '../../../context/stores.js';
 
 export function InkRow({ value, onChange }) {
   const { t } = useText();

@@ -3,8 +3,7 @@ import { describeKind } from '../../../../domain/situation/describe.js';
 import { describeMeasure } from '../../../../domain/situation/measures.js';
 import { shapeOf } from '../../../../domain/situation/shapes.js';
 import { Notice, Sheet, space } from '../../../components/index.js';
-import { useRecords } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useRecords, useText } from '../../../context/stores.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
 

@@ -12,8 +12,7 @@ import {
   useDialogs,
   useSave,
 } from '../../../components/index.js';
-import { useDraftingActions, useSituationActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useDraftingActions, useSituationActions, useText } from '../../../context/stores.js';
 import { useMapGestures, useToolShown } from '../../shared/map/toolHooks.js';
 import { InkRow } from './InkRow.js';
 import { ItemFacts } from './ItemFacts.js';

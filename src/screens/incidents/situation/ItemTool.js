@@ -7,9 +7,9 @@ import {
   useHasRole,
   useRecordActions,
   useSituationActions,
+  useText,
   useToolActions,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { syncStateOf } from '../../../services/sync/syncState.js';
 import { useMapGestures, useToolShown } from '../../shared/map/toolHooks.js';
 import { ItemFacts } from './ItemFacts.js';

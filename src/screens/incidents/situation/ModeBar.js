@@ -1,6 +1,6 @@
 import { Path, Svg } from 'react-native-svg';
 import { colors } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { Segment, Segments } from './Segments.js';
 
 // Each tool shows the mark that it makes.

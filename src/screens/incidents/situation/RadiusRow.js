@@ -3,7 +3,7 @@ import { typedNumber } from '../../../../domain/schemas/fields.js';
 import { RADIUS_LIMITS_M } from '../../../../domain/schemas/incidents.js';
 import { FOOT_M } from '../../../../domain/units.js';
 import { Icon, useDialogs } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { Segment, Segments } from './Segments.js';
 
 const USUAL_M = [50, 100, 300, 1000];

@@ -9,9 +9,9 @@ import {
   useCameraActions,
   useDrafting,
   useDraftingActions,
+  useText,
   useToolActions,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { useMapGestures } from '../../shared/map/toolHooks.js';
 import { Segment, Segments } from './Segments.js';
 import { SignTile, TILE_HEIGHT } from './SignTile.js';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { centered, colors, layouts, radius, Text, Touchable } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { Sign } from './Sign.js';
 import { useDrag } from './useDrag.js';
 

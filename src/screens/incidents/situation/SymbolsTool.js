@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useDrafting } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useDrafting, useText } from '../../../context/stores.js';
 import { NeedsIncident } from '../NeedsIncident.js';
 import { AtSpot } from './Ghost.js';
 import { Sign } from './Sign.js';

@@ -17,9 +17,9 @@ import {
   useHasRole,
   useLayerSwitchActions,
   useSituation,
+  useText,
   useToolActions,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { MapTop } from '../../shared/map/MapTop.js';
 import { OfflineBadge } from '../../shared/map/OfflineBadge.js';
 import { useToolShown } from '../../shared/map/toolHooks.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, space } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 
 export function EditButtons({ editing }) {
   const { t } = useText();

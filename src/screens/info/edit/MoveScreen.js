@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { parentOf } from '../../../../domain/library/paths.js';
 import { Button, ButtonRow, EmptyState, Screen, useBackButton } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { Breadcrumbs } from '../list/Breadcrumbs.js';
 import { CardList } from '../list/CardList.js';
 import { FolderRow } from '../list/FolderRow.js';

@@ -2,8 +2,7 @@ import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
 import { nameOf } from '../../../../domain/library/paths.js';
 import { useDialogs, useSave } from '../../../components/index.js';
-import { useLibraryActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useLibraryActions, useText } from '../../../context/stores.js';
 import { useImport } from './useImport.js';
 import { useNaming } from './useNaming.js';
 

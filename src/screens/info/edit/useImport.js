@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Card, Row, useDialogs } from '../../../components/index.js';
-import { useDevice, useLibraryActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useDevice, useLibraryActions, useText } from '../../../context/stores.js';
 import { importPicked } from '../../../services/library/importPicked.js';
 import { useListImport } from '../../shared/useListImport.js';
 

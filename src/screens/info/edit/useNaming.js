@@ -1,8 +1,7 @@
 import { joinPath, parentOf } from '../../../../domain/library/paths.js';
 import { folderName, libraryDocument } from '../../../../domain/schemas/library.js';
 import { useDialogs } from '../../../components/index.js';
-import { useLibraryActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useLibraryActions, useText } from '../../../context/stores.js';
 
 /** Asks for the name of a new folder, or for the new name of a folder or a document. */
 export function useNaming(tree, folder) {

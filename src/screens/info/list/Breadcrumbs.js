@@ -2,7 +2,7 @@ import { Fragment, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { nameOf, parentOf, trailTo } from '../../../../domain/library/paths.js';
 import { centered, Icon, Scroller, space, Text, Touchable } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 
 export function Breadcrumbs({ path, onFolder }) {
   const { t } = useText();

@@ -1,5 +1,5 @@
 import { Row } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 
 export function FolderRow({ folder: { name, total, folders }, ...props }) {
   const { t, format } = useText();

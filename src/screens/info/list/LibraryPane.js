@@ -13,8 +13,8 @@ import {
   useDocumentSearch,
   useOnline,
   useRecords,
+  useText,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { useTree } from '../../shared/documents/useDocuments.js';
 import { useLibrarySearch } from '../../shared/documents/useLibrarySearch.js';
 import { EditButtons } from '../edit/EditButtons.js';

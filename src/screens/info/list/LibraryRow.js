@@ -6,8 +6,8 @@ import {
   useDocumentSearchActions,
   useShelfActions,
   useShelfStore,
+  useText,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { checkable } from '../../shared/documents/checkable.js';
 import { DocumentRow } from '../../shared/documents/DocumentRow.js';
 import { Snippet } from '../Snippet.js';

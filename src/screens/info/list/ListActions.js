@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { SORT_ORDERS } from '../../../../domain/library/tree.js';
 import { IconButton, useDialogs } from '../../../components/index.js';
-import { useShelfActions, useShelfStore } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useShelfActions, useShelfStore, useText } from '../../../context/stores.js';
 import { useMenu } from './useMenu.js';
 
 const SORT_ICONS = { title: 'text', newest: 'calendar', largest: 'server' };

@@ -1,5 +1,5 @@
 import { useDialogs } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 
 const ICONS = {
   favourite: 'star-outline',

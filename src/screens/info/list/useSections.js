@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { foldForIndex } from '../../../../domain/library/words.js';
-import { useCollection, useIncident, useShelf } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useCollection, useIncident, useShelf, useText } from '../../../context/stores.js';
 import { objectAt } from '../../../services/map/nearby.js';
 import { useDocuments } from '../../shared/documents/useDocuments.js';
 

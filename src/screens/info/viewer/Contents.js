@@ -13,7 +13,7 @@ import {
   useBackButton,
   useDialogs,
 } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { PageGrid } from './PageGrid.js';
 
 const DEEPEST_INDENT = 3;

@@ -1,7 +1,11 @@
 import { useCallback } from 'react';
 import { EmptyState, Loading, TitleBar } from '../../../components/index.js';
-import { useDocumentFileActions, useRecords, useShelfActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import {
+  useDocumentFileActions,
+  useRecords,
+  useShelfActions,
+  useText,
+} from '../../../context/stores.js';
 import { useDocument } from '../../shared/documents/useDocuments.js';
 import { NotOnDevice } from '../NotOnDevice.js';
 import { useNeededCopy } from '../useNeededCopy.js';

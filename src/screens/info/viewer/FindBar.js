@@ -8,8 +8,7 @@ import {
   Text,
   useLoaded,
 } from '../../../components/index.js';
-import { useDocumentSearchActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useDocumentSearchActions, useText } from '../../../context/stores.js';
 import { useLibrarySearch } from '../../shared/documents/useLibrarySearch.js';
 import { Snippet } from '../Snippet.js';
 

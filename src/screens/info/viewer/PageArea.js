@@ -2,8 +2,7 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MIME } from '../../../../domain/library/fileTypes.js';
 import { colors, useLoaded } from '../../../components/index.js';
-import { useDevice } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useDevice, useText } from '../../../context/stores.js';
 import { PictureView } from './PictureView.js';
 import { Unopened } from './Unopened.js';
 

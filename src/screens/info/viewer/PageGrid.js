@@ -10,7 +10,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { PagePreview } from '../../shared/documents/PagePreview.js';
 
 const CELL_WIDTH = 104;

@@ -2,7 +2,7 @@ import range from 'lodash/range.js';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, radius, target, Text, Touchable } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { PagePreview } from '../../shared/documents/PagePreview.js';
 
 const STEP = target.least + 4;

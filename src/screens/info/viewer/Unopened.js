@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { Button, EmptyState, useDialogs } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 
 function Locked({ viewing }) {
   const { t } = useText();

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, space, target } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { zoomAbove, zoomBelow } from './zoom.js';
 
 const OTHER_FIT = { page: 'width', width: 'page' };

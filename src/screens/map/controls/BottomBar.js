@@ -14,8 +14,7 @@ import {
   Touchable,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useSession, useToolActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useSession, useText, useToolActions } from '../../../context/stores.js';
 import { useMapMargins } from '../../shared/map/useMapMargins.js';
 import { TOOLS } from '../tools.js';
 

@@ -7,8 +7,8 @@ import {
   useCameraStore,
   usePositionActions,
   usePositionStore,
+  useText,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 import { useMapMargins } from '../../shared/map/useMapMargins.js';
 import { NorthButton } from './NorthButton.js';
 

@@ -8,8 +8,7 @@ import {
   target,
   Touchable,
 } from '../../../components/index.js';
-import { useCamera, useCameraActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useCamera, useCameraActions, useText } from '../../../context/stores.js';
 
 /** A needle that points north while the map is turned. A tap turns it back. */
 export function NorthButton() {

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, tones } from '../../../components/index.js';
-import { useCamera, useNight } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useCamera, useNight, useText } from '../../../context/stores.js';
 import { groundColor } from '../../../services/map/layerParts.js';
 import { scaleFor } from '../../../services/map/scale.js';
 

@@ -9,8 +9,7 @@ import {
   Touchable,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useToolActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useText, useToolActions } from '../../../context/stores.js';
 import { IncidentChip } from '../../incidents/IncidentChip.js';
 import { GetReadyPrompt } from '../../regions/GetReadyPrompt.js';
 import { OfflineBadge } from '../../shared/map/OfflineBadge.js';

@@ -10,8 +10,7 @@ import {
   Tag,
   Text,
 } from '../../../components/index.js';
-import { useHasRole, useRecord, useToolActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useHasRole, useRecord, useText, useToolActions } from '../../../context/stores.js';
 import { COLLECTION_OF, recordPlace } from '../../../services/map/place.js';
 import { pinLayer } from '../../../services/map/selectionLayer.js';
 import { PlaceAdminRows } from '../../admin/places/PlaceAdminRows.js';

@@ -3,8 +3,7 @@ import { formatPoint } from '../../../../domain/coordinates.js';
 import { bearingDeg, distanceM } from '../../../../domain/geo.js';
 import { formatMgrs } from '../../../../domain/gridReference.js';
 import { Card, space, Text } from '../../../components/index.js';
-import { usePosition } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { usePosition, useText } from '../../../context/stores.js';
 
 function Fact({ label, value }) {
   if (!value) return null;

@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
 import { formatPoint } from '../../../../domain/coordinates.js';
 import { useLoaded } from '../../../components/index.js';
-import { useOnline, useSearchActions, useSearchIndex } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useOnline, useSearchActions, useSearchIndex, useText } from '../../../context/stores.js';
 
 /** A spot this close to an address counts as being at that address. */
 export const AT_ADDRESS_M = 40;

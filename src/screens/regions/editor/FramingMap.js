@@ -2,8 +2,7 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampZoom } from '../../../../domain/viewport.js';
 import { IconButton, layouts, space, target } from '../../../components/index.js';
-import { useNight } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useNight, useText } from '../../../context/stores.js';
 import { regionOutlinesLayer } from '../../../services/regions/coverageLayer.js';
 import {
   boxUnder,

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { bboxCenter, distanceM } from '../../../../domain/geo.js';
 import { countTilePacks, TILE_PACK_LIMIT } from '../../../../domain/regions/tilePacks.js';
 import { Caption, Card, inLine, ProgressBar, space, Text } from '../../../components/index.js';
-import { useDevice } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useDevice, useText } from '../../../context/stores.js';
 
 const percentOfLimit = (areas) => Math.ceil((100 * countTilePacks(areas)) / TILE_PACK_LIMIT);
 

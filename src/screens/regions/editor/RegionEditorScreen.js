@@ -10,7 +10,7 @@ import {
   widths,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { FramingMap } from './FramingMap.js';
 import { RegionFields } from './RegionFields.js';
 import { useRegionForm } from './useRegionForm.js';

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
 import { useController } from 'react-hook-form';
 import { Caption, Card, Choice, FormField, ToggleRow } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { RegionBudget } from './RegionBudget.js';
 
 // Mapbox downloads whole bands of zooms, and these are where its bands end.

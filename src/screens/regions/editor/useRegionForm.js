@@ -10,8 +10,8 @@ import {
   useCollection,
   usePositionStore,
   useRecordActions,
+  useText,
 } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
 
 const FIRST_REACH_M = 3000;
 const TOWN_ZOOM = 8;

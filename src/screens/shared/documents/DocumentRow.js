@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { typeOf } from '../../../../domain/library/fileTypes.js';
 import { centered, colors, Icon, radius, Row } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { DocumentState } from './DocumentState.js';
 import { PagePreview } from './PagePreview.js';
 import { useCopy } from './useDocuments.js';

@@ -1,7 +1,6 @@
 import { isBeingRead } from '../../../../domain/library/newDocument.js';
 import { layouts, ProgressBar, Tag } from '../../../components/index.js';
-import { useDocumentFiles, useSync } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useDocumentFiles, useSync, useText } from '../../../context/stores.js';
 import { syncStateOf } from '../../../services/sync/syncState.js';
 import { SyncTag } from '../SyncTag.js';
 

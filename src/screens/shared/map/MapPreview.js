@@ -3,8 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { bboxInView, cameraFitting } from '../../../../domain/viewport.js';
 import { radius, space } from '../../../components/index.js';
-import { useDevice } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useDevice, useText } from '../../../context/stores.js';
 import { groupsOf } from '../../../services/map/descriptions.js';
 import { useBaseMap } from './useBaseMap.js';
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, Icon, pill, space, Text } from '../../../components/index.js';
-import { useConnection } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useConnection, useText } from '../../../context/stores.js';
 
 export function OfflineBadge() {
   const { t } = useText();

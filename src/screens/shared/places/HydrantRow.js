@@ -10,7 +10,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { MAP_COLORS } from '../../../services/map/layerParts.js';
 
 export const supplyOf = ({ status, flowLpm }, { t, format }) =>

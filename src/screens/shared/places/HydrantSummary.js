@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, layouts, space, Text, Touchable } from '../../../components/index.js';
-import { useText } from '../../../context/text.js';
+import { useText } from '../../../context/stores.js';
 import { HydrantNumber, supplyOf, wayTo } from './HydrantRow.js';
 
 /** A line for each hydrant. The lines are too low for a glove, so the card is one control. */

@@ -10,8 +10,7 @@ import {
   tones,
   Touchable,
 } from '../../../components/index.js';
-import { useRecords } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useRecords, useText } from '../../../context/stores.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
 import { wayTo } from './HydrantRow.js';
 import { useOpenHydrant } from './useOpenHydrant.js';

@@ -1,5 +1,4 @@
-import { useToolActions } from '../../../context/stores.js';
-import { useText } from '../../../context/text.js';
+import { useText, useToolActions } from '../../../context/stores.js';
 import { hydrantPlace } from '../../../services/map/place.js';
 
 /** Gives the function that shows a hydrant's sheet over the open one. */

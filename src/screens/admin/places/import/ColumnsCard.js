@@ -2,7 +2,7 @@ import { ADDRESS_PARTS, LIST_FIELDS } from '../../../../../domain/lists/fields.j
 import { FLOW_UNITS } from '../../../../../domain/lists/numbers.js';
 import { USUAL_PROJECTIONS } from '../../../../../domain/lists/projections.js';
 import { Card, Row } from '../../../../components/index.js';
-import { useText } from '../../../../context/text.js';
+import { useText } from '../../../../context/stores.js';
 import { columnLabel, wordLabel } from './useCorrections.js';
 
 const ICONS = {

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import { useMemo } from 'react';
 import { Card, Row, useDialogs } from '../../../../components/index.js';
-import { useText } from '../../../../context/text.js';
+import { useText } from '../../../../context/stores.js';
 
 const LINES_IN_ROW = 6;
 const LINES_IN_DIALOG = 2000;

@@ -17,8 +17,8 @@ import {
   useDevice,
   useRecords,
   useRecordStore,
+  useText,
 } from '../../../../context/stores.js';
-import { useText } from '../../../../context/text.js';
 import { previewLayer } from '../../../../services/lists/previewLayer.js';
 import { createListImport } from '../../../../stores/lists/listImport.js';
 import { MapPreview } from '../../../shared/map/MapPreview.js';

@@ -1,5 +1,5 @@
 import { Button, ButtonRow, Notice } from '../../../../components/index.js';
-import { useText } from '../../../../context/text.js';
+import { useText } from '../../../../context/stores.js';
 
 function answersTo({ question, missing: [field] }, corrections) {
   if (question.code === 'list_swapped') {

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import { Card, Row } from '../../../../components/index.js';
-import { useText } from '../../../../context/text.js';
+import { useText } from '../../../../context/stores.js';
 import { wordLabel } from './useCorrections.js';
 
 const MOST_WORDS = 20;

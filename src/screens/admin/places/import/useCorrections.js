@@ -7,7 +7,7 @@ import {
   OBJECT_TYPES,
 } from '../../../../../domain/schemas/places.js';
 import { useDialogs } from '../../../../components/index.js';
-import { useText } from '../../../../context/text.js';
+import { useText } from '../../../../context/stores.js';
 
 const VALUES = { kind: HYDRANT_KINDS, status: HYDRANT_STATUSES, type: OBJECT_TYPES };
 const NONE = 'none';
