@@ -28,13 +28,7 @@ export const pinPlace = ({ lat, lon }, address) => ({
   address,
 });
 
-export const incidentPlace = ({ lat, lon, title, address }) => ({
-  kind: 'pin',
-  lat,
-  lon,
-  title,
-  address,
-});
+export const incidentPlace = ({ title, address, ...at }) => ({ ...pinPlace(at, title), address });
 
 export const COLLECTION_OF = { object: 'objects', hydrant: 'hydrants' };
 export const KIND_OF = invert(COLLECTION_OF);

@@ -1,22 +1,13 @@
-import { formatPoint } from '../../../domain/coordinates.js';
 import { MAX_RESULTS, recordResult } from '../../../domain/search/ranking.js';
 import { isSameAddress } from '../../../domain/search/searchPlaces.js';
-import { COLLECTION_OF, recordPlace } from '../map/place.js';
+import { COLLECTION_OF, pinPlace, recordPlace } from '../map/place.js';
 
 export function placeOfResult(
   { kind, record, lat, lon, title, label, locality, unknownNumber },
   t,
 ) {
   if (record) return recordPlace(kind, record, t);
-  return {
-    kind: 'pin',
-    lat,
-    lon,
-    title: title ?? formatPoint({ lat, lon }),
-    address: label,
-    locality,
-    unknownNumber,
-  };
+  return { ...pinPlace({ lat, lon }, title), address: label, locality, unknownNumber };
 }
 
 /** The server's results go below the device's own, so that no row moves under a finger. */
