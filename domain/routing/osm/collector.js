@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
 import { pointAt, toUnits } from '../graphUnits.js';
 import { createAddressCollector } from './addresses.js';
@@ -5,8 +6,18 @@ import { barrierOf } from './barriers.js';
 import { createPairTable } from './pairTable.js';
 import { restrictionOf } from './restrictions.js';
 import { roadOf } from './roads.js';
+import { createWayTable } from './wayTable.js';
 
 const RIVERS = new Set(['river', 'canal']);
+
+/**
+ * What is gathered beside the roads, by its name in the result. Each makes an object with any of
+ * `addNode(id, lat, lon, tags)`, `addWay(way)` and `addRelation(relation)`, and with
+ * `finish(locate, refsOf)`. Only a way can come without tags. `refsOf(wayId)` gives a way's nodes.
+ */
+const COLLECTORS = {
+  addresses: createAddressCollector,
+};
 
 /**
  * Keeps what routing and search need of OpenStreetMap's nodes, ways and relations, which `add`
@@ -14,7 +25,9 @@ const RIVERS = new Set(['river', 'canal']);
  */
 export function createCollector() {
   const nodes = createPairTable(Int32Array);
-  const addresses = createAddressCollector();
+  const ways = createWayTable();
+  const collectors = mapValues(COLLECTORS, (create) => create());
+  const listeners = Object.values(collectors);
   const roads = new Map();
   // Equal kinds of road or gate become one object, which a graph then stores once.
   const shared = memoize((value) => value, JSON.stringify);
@@ -28,11 +41,12 @@ export function createCollector() {
     if (!tags) return;
     const barrier = barrierOf(tags);
     if (barrier) barriers.set(id, shared(barrier));
-    addresses.addNode(id, lat, lon, tags);
+    for (const listener of listeners) listener.addNode?.(id, lat, lon, tags);
   }
 
   function addWay(way) {
-    addresses.addWay(way);
+    ways.add(way);
+    for (const listener of listeners) listener.addWay?.(way);
     if (RIVERS.has(way.tags?.waterway)) rivers.push(way.refs);
     const road = way.tags && roadOf(way.tags);
     if (!road) return;
@@ -43,7 +57,7 @@ export function createCollector() {
   function addRelation(relation) {
     const restriction = restrictionOf(relation);
     if (restriction) restrictions.push(restriction);
-    addresses.addRelation(relation);
+    for (const listener of listeners) listener.addRelation?.(relation);
   }
 
   function locate(nodeId) {
@@ -63,7 +77,7 @@ export function createCollector() {
       restrictions,
       locate,
       rivers: rivers.map((refs) => refs.map(locate).filter(Boolean)),
-      addresses: addresses.finish(locate),
+      ...mapValues(collectors, ({ finish }) => finish(locate, ways.refsOf)),
     }),
   };
 }
