@@ -13,6 +13,11 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const SWITCHES = [
   { name: 'airplane', label: 'Airplane mode', options: { Off: false, On: true } },
+  {
+    name: 'signal',
+    label: 'Weak signal',
+    options: { Off: 'good', '100 kbit/s': 'slow', 'With drops': 'dropping' },
+  },
   { name: 'location', label: 'Location', options: { Granted: 'granted', Denied: 'denied' } },
   {
     name: 'biometrics',

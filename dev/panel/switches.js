@@ -9,6 +9,7 @@ export const switches = createStore(
   persist(
     () => ({
       airplane: false,
+      signal: 'good',
       location: 'granted',
       position: null,
       biometrics: 'ok',

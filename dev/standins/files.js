@@ -2,7 +2,7 @@ import { createStore, delMany, get, getMany, keys, set, update } from 'idb-keyva
 import sumBy from 'lodash/sumBy.js';
 import { Problem } from '../../domain/Problem.js';
 import { switches } from '../panel/switches.js';
-import { untilCut } from './network.js';
+import { awaitUplink, untilCut } from './network.js';
 
 const blobs = createStore('cordon-files', 'blobs');
 const urls = new Map();
@@ -81,6 +81,10 @@ export const files = {
     if (!urls.has(path)) urls.set(path, URL.createObjectURL(blob));
     return urls.get(path);
   },
-  upload: async (path, url, options) =>
-    post(url, await blobAt(path), { ...options, signal: untilCut(options?.signal) }),
+  async upload(path, url, options) {
+    const blob = await blobAt(path);
+    const request = { ...options, signal: untilCut(options?.signal) };
+    await awaitUplink(blob.size, request);
+    return post(url, blob, request);
+  },
 };

@@ -1,4 +1,8 @@
 import { isOffline, switches } from '../panel/switches.js';
+import { createWeakLink } from './weakLink.js';
+
+const WEAK_KBIT = 100;
+const DROP_EVERY_MS = 20_000;
 
 const listeners = new Set();
 let link = new AbortController();
@@ -29,14 +33,36 @@ function unreachableSocket() {
   return socket;
 }
 
-export const network = {
-  fetch: (url, options) => fetch(url, { ...options, signal: untilCut(options?.signal) }),
+const direct = {
+  fetch: (url, options) => fetch(url, options),
   openSocket(url) {
     if (isOffline()) return unreachableSocket();
     const socket = new WebSocket(url);
     link.signal.addEventListener('abort', () => socket.close());
     return socket;
   },
+};
+
+const weak = createWeakLink(direct, { kbit: WEAK_KBIT });
+const current = () => (switches.getState().signal === 'good' ? direct : weak);
+setInterval(() => switches.getState().signal === 'dropping' && cutAll(), DROP_EVERY_MS);
+// Open sockets would keep the speed that they began with.
+switches.subscribe((now, before) => now.signal !== before.signal && cutAll());
+
+function cutAll() {
+  if (isOffline()) return;
+  link.abort(new TypeError('Network request failed'));
+  link = new AbortController();
+  weak.drop();
+}
+
+/** Takes as long as the signal needs for an upload of `size` bytes. */
+export const awaitUplink = (size, { signal, onProgress }) =>
+  current().send?.(size, signal, onProgress);
+
+export const network = {
+  fetch: (url, options) => current().fetch(url, { ...options, signal: untilCut(options?.signal) }),
+  openSocket: (url) => current().openSocket(url),
   subscribe(listener) {
     listeners.add(listener);
     return () => void listeners.delete(listener);

@@ -14,6 +14,7 @@ function createSocket(onSend) {
       socket[`on${type}`]?.(event);
       for (const one of listeners) if (one.type === type) one.listener(event);
     },
+    terminate: () => socket.close(1006),
     close(code = 1000) {
       if (socket.readyState !== CLOSED) socket.emit('close', { code });
       socket.readyState = CLOSED;

@@ -1,8 +1,17 @@
 import WebSocket from 'ws';
 import { createListeners } from './listeners.js';
 
-/** Real requests and sockets behind a switch. Cutting it also ends those that are under way. */
-export function createFakeNetwork() {
+const REAL = {
+  fetch: (url, options) => fetch(url, options),
+  // A phone's socket reports an error without throwing it.
+  openSocket: (url) => new WebSocket(url).on('error', () => {}),
+};
+
+/**
+ * Requests and sockets behind a switch: real ones, or those of the in-memory backend if it is given.
+ * Cutting it also ends those that are under way.
+ */
+export function createFakeNetwork(far = REAL) {
   const listeners = createListeners();
   const sockets = new Set();
   let link = new AbortController();
@@ -13,12 +22,11 @@ export function createFakeNetwork() {
       link.signal.throwIfAborted();
       network.requests.push({ method: options.method ?? 'GET', url: String(url) });
       const signal = AbortSignal.any([link.signal, options.signal].filter(Boolean));
-      return fetch(url, { ...options, signal });
+      return far.fetch(url, { ...options, signal });
     },
     openSocket(url) {
-      const socket = new WebSocket(url);
-      // A phone's socket reports an error without throwing it.
-      socket.on('error', () => {}).on('close', () => sockets.delete(socket));
+      const socket = far.openSocket(url);
+      socket.addEventListener('close', () => sockets.delete(socket));
       sockets.add(socket);
       if (link.signal.aborted) socket.terminate();
       return socket;
