@@ -31,7 +31,7 @@ test('after unsent work was damaged, the crew is told and can go on offline', as
     PdfView,
   });
   const { entries } = device.storage;
-  const queued = () => [...entries.keys()].filter((key) => key.includes('/entry/'));
+  const queued = () => [...entries.keys()].filter((key) => /\/entry\/\d+$/.test(key));
 
   async function findMill() {
     await tap(/^Search/);
@@ -52,12 +52,15 @@ test('after unsent work was damaged, the crew is told and can go on offline', as
   await until(() => expect(queued()).toHaveLength(1));
   screen.unmount();
 
-  entries.set(queued()[0], entries.get(queued()[0]).slice(0, -1));
+  const [key] = queued();
+  const damaged = entries.get(key).slice(0, -1);
+  entries.set(key, damaged);
   render(<App device={device} />);
   await see('Unsent work was lost');
   await tap('OK');
   await miss('Unsent work was lost');
   await until(() => expect(queued()).toHaveLength(0));
+  expect(entries.get(`${key}.unread`)).toBe(damaged);
 
   await findMill();
   await until(() => expect(distanceM(mapViews[0].moves.at(-1).center, at.D)).toBeLessThan(250));
