@@ -1,0 +1,57 @@
+/**
+ * Map detail is a file of parts. The first holds 64-bit floats: the version, the box that the file
+ * covers, and the keys of its tiles in rising order. Each further part is one tile.
+ */
+import { bisect } from '../bisect.js';
+import { bboxesOverlap } from '../geo.js';
+import { packParts, readerOf, readOffsets } from '../library/parts.js';
+import { Problem } from '../Problem.js';
+import { boxOfTile, tilesIn } from './grid.js';
+import { damagedDetail } from './tile.js';
+
+const VERSION = 1;
+const FIRST_KEY = 5;
+
+/** `tiles` are typed arrays, in the order of their rising `keys`. */
+export const packDetail = (bbox, keys, tiles) =>
+  packParts([Float64Array.from([VERSION, ...bbox, ...keys]), ...tiles]);
+
+/** Opens a file through `read({ offset, length })`. Only its table of tiles stays in memory. */
+export async function openDetail(read) {
+  const offsets = await readOffsets(read);
+  const lengthOf = (part) => (part === undefined ? 0 : offsets[part + 1] - offsets[part]);
+  async function bytesOf(part) {
+    const length = lengthOf(part);
+    const bytes = length > 0 ? await read({ offset: offsets[part], length }) : new Uint8Array();
+    if (bytes.length !== length) throw damagedDetail();
+    return bytes;
+  }
+
+  const head = new Float64Array(new Uint8Array(await bytesOf(0)).buffer);
+  if (!Number.isInteger(head[0])) throw damagedDetail();
+  if (head[0] !== VERSION) throw new Problem('roads_version', 'Load the map data again.');
+  const [bbox, keys] = [[...head.subarray(1, FIRST_KEY)], head.subarray(FIRST_KEY)];
+  function partOf(key) {
+    const at = bisect(keys, key);
+    return keys[at] === key ? at + 1 : undefined;
+  }
+
+  return {
+    keys,
+    /** The tiles of a level that lie in both `box` and the file, empty ones included. */
+    tilesIn: (box, level) =>
+      tilesIn(
+        box.map((edge, side) => (side < 2 ? Math.max : Math.min)(edge, bbox[side])),
+        level,
+      ),
+    sizeOf: (key) => lengthOf(partOf(key)),
+    read: (key) => bytesOf(partOf(key)),
+  };
+}
+
+/** The file for one box of a larger one. Tiles are copied whole, so neighbours agree on them. */
+export async function cutDetail(bytes, bbox) {
+  const whole = await openDetail(readerOf(bytes));
+  const keys = [...whole.keys].filter((key) => bboxesOverlap(bbox, boxOfTile(key)));
+  return packDetail(bbox, keys, await Promise.all(keys.map(whole.read)));
+}
