@@ -15,5 +15,5 @@ export const regions = {
   features: ({ bbox }) => [polygonFeature([bboxRing(bbox)])],
 };
 
-/** The roads and addresses that the server has cut for the region of the same id. */
-export const mapData = { files: ['roads', 'addresses'] };
+/** The roads, addresses and map detail that the server has cut for the region of the same id. */
+export const mapData = { files: ['roads', 'addresses', 'detail'] };

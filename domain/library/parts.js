@@ -35,14 +35,20 @@ async function readNumbers(read, offset, count) {
   return Array.from({ length: count }, (_, i) => numbers.getUint32(4 * i, true));
 }
 
-/** The bytes of every part, or of part number `only`, through `read({ offset, length })`. */
-export async function readParts(read, only) {
+/** Where every part starts, or part number `only`, and where the last of them ends. */
+export async function readOffsets(read, only) {
   const [mark, version, total] = await readNumbers(read, 0, 3);
   if (mark !== MARK || version !== VERSION || only >= total) throw damaged();
   const count = only === undefined ? total : 1;
   const offsets = await readNumbers(read, offsetAt(only ?? 0), count + 1);
   if (offsets.some((offset, i) => offset < offsets[i - 1])) throw damaged();
-  const [offset, length] = [offsets[0], offsets[count] - offsets[0]];
+  return offsets;
+}
+
+/** The bytes of every part, or of part number `only`, through `read({ offset, length })`. */
+export async function readParts(read, only) {
+  const offsets = await readOffsets(read, only);
+  const [offset, length] = [offsets[0], offsets.at(-1) - offsets[0]];
   const body = length ? await read({ offset, length }) : new Uint8Array();
   if (body.length < length) throw damaged();
   return offsets.slice(1).map((end, i) => body.subarray(offsets[i] - offset, end - offset));

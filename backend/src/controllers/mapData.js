@@ -4,6 +4,7 @@ import { Problem } from '../../../domain/Problem.js';
 import { id, lat, lon, name } from '../../../domain/schemas/fields.js';
 import { findExtract, findUpload } from '../models/mapData.js';
 import { sendBlob } from '../services/blobs.js';
+import { BUILT_FILES } from '../services/mapData/builtFiles.js';
 import { cutOf } from '../services/mapData/regionCuts.js';
 import { routeOnExtract } from '../services/mapData/routing.js';
 import { acceptUpload } from '../services/mapData/uploads.js';
@@ -30,7 +31,7 @@ const uploadQuery = z.object({ filename: name(255).optional() });
 async function sendRegionFile(req, res, file, mime) {
   const { region } = regionQuery.parse(req.query);
   const cut = await cutOf(req.app.locals.context, req.user.orgId, region);
-  if (!cut) throw new Problem('not_found', 'There is no map data for this region');
+  if (!cut?.[file]) throw new Problem('not_found', 'There is no map data for this region');
   await sendBlob(req, res, cut[file], { mime });
 }
 
@@ -43,13 +44,15 @@ export async function route(req, res) {
 
 export const addresses = (req, res) => sendRegionFile(req, res, 'addresses', 'application/json');
 
+export const detail = (req, res) => sendRegionFile(req, res, 'detail');
+
 export async function status(req, res) {
   const { db } = req.app.locals.context;
   // The upload is read first: if it goes into service between the queries, the second finds it.
   const load = await findUpload(db, req.user.orgId);
   const extract = await findExtract(db, req.user.orgId);
   res.json({
-    extract: extract && omit(extract, 'edition', 'roads', 'addresses', 'features'),
+    extract: extract && { ...omit(extract, 'edition', BUILT_FILES), outdated: !extract.detail },
     load: load && omit(load, 'key'),
   });
 }

@@ -1,6 +1,7 @@
 /**
  * The extract in service: `{ edition, filename, sizeBytes, loadedAt, bbox, roadKm, addressCount }`
  * and the blobs `roads`, `addresses` and `features` (what regions are cut from besides the roads).
+ * Unless 1.0 loaded it, it also has the blobs `detail` and `boundaries`.
  */
 export async function findExtract(db, orgId) {
   const { rows } = await db.query('SELECT data FROM map_extracts WHERE org_id = $1', [orgId]);

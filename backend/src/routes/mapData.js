@@ -6,5 +6,6 @@ export const mapDataRoutes = () =>
   Router()
     .get('/route', allow('member'), mapData.route)
     .get('/addresses', allow('member'), mapData.addresses)
+    .get('/map-detail', allow('member'), mapData.detail)
     .get('/admin/map-data', allow('admin'), mapData.status)
     .post('/admin/map-data', allow('admin'), mapData.upload);

@@ -50,6 +50,7 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
         { owned: true, query: `from=${lat},${lon}&to=${end.lat},${end.lon}` },
       ],
       'GET /addresses': ofRegion,
+      'GET /map-detail': ofRegion,
       'GET /incidents/:id/report': owned(incident),
       'GET /incidents/:id/situation': owned(incident),
       'GET /weather': { query: here },

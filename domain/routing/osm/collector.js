@@ -1,8 +1,10 @@
 import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
+import { createDetailCollector } from '../../detail/build/collector.js';
 import { pointAt, toUnits } from '../graphUnits.js';
 import { createAddressCollector } from './addresses.js';
 import { barrierOf } from './barriers.js';
+import { createBoundaryCollector } from './boundaries.js';
 import { createPairTable } from './pairTable.js';
 import { restrictionOf } from './restrictions.js';
 import { roadOf } from './roads.js';
@@ -17,6 +19,14 @@ const RIVERS = new Set(['river', 'canal']);
  */
 const COLLECTORS = {
   addresses: createAddressCollector,
+  boundaries: createBoundaryCollector,
+  shapes: createDetailCollector,
+};
+
+// Made out here, so that whoever keeps `locate` keeps nothing else of the collector in memory.
+const locatorOf = (nodes) => (nodeId) => {
+  const found = nodes.get(nodeId);
+  return found && pointAt(found[0], found[1]);
 };
 
 /**
@@ -25,6 +35,7 @@ const COLLECTORS = {
  */
 export function createCollector() {
   const nodes = createPairTable(Int32Array);
+  const locate = locatorOf(nodes);
   const ways = createWayTable();
   const collectors = mapValues(COLLECTORS, (create) => create());
   const listeners = Object.values(collectors);
@@ -58,11 +69,6 @@ export function createCollector() {
     const restriction = restrictionOf(relation);
     if (restriction) restrictions.push(restriction);
     for (const listener of listeners) listener.addRelation?.(relation);
-  }
-
-  function locate(nodeId) {
-    const found = nodes.get(nodeId);
-    return found && pointAt(found[0], found[1]);
   }
 
   return {

@@ -44,7 +44,9 @@ async function cutMissing(context, orgId) {
   if (regions.length === 0) return;
   const roads = await readBlob(context, orgId, extract.roads);
   const features = await readBlob(context, orgId, extract.features);
-  const built = await context.workers.run(BUILD_TASKS, 'cutExtract', { roads, features, regions });
+  const detail = extract.detail && (await readBlob(context, orgId, extract.detail));
+  const task = { roads, features, detail, regions };
+  const built = await context.workers.run(BUILD_TASKS, 'cutExtract', task);
   const cuts = await storeEach(context, orgId, built);
   await changeRecords(context, { orgId }, (batch) => publishCuts(batch, cuts));
 }
