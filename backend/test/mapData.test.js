@@ -106,11 +106,11 @@ test('regions are cut as they are added or moved, and leave no files behind', as
   assert.equal((await cutNow()).roadKm, 0);
   await upload(admin, file);
   assert.notEqual((await cutNow()).edition, first.edition);
-  assert.equal(await blobCount(orgId), 5);
+  assert.equal(await blobCount(orgId), 8);
 
   await admin.delete(`/admin/regions/${id}`);
   assert.equal((await admin.get(`/route?region=${id}`)).status, 404);
-  assert.equal(await blobCount(orgId), 3);
+  assert.equal(await blobCount(orgId), 5);
 });
 
 test('a broken file is refused by name and leaves the old data in service', async () => {
@@ -136,7 +136,7 @@ test('a broken file is refused by name and leaves the old data in service', asyn
     );
   }
   assert.equal((await admin.get(trip(A, C))).status, 200);
-  assert.equal(await blobCount(orgId), 5);
+  assert.equal(await blobCount(orgId), 8);
 });
 
 test('of two uploads in a row, the later one goes into service', async () => {
@@ -144,7 +144,7 @@ test('of two uploads in a row, the later one goes into service', async () => {
   await admin.post('/admin/map-data?filename=first.osm.pbf', file);
   await upload(admin, file, 'second.osm.pbf');
   assert.equal((await admin.get('/admin/map-data')).body.extract.filename, 'second.osm.pbf');
-  assert.equal(await blobCount(orgId), 3);
+  assert.equal(await blobCount(orgId), 5);
 });
 
 test('an oversized upload is refused before it is sent', async () => {

@@ -14,6 +14,7 @@ export function createBrowserDevice({ backendUrl, tilesUrl }) {
   const config = {
     backendUrl,
     mapStyles: { day: `${tilesUrl}/styles/day.json`, night: `${tilesUrl}/styles/night.json` },
+    mapTileUrl: `${tilesUrl}/tiles/{z}/{x}/{y}.pbf`,
     version: manifest.version,
     language: navigator.language.startsWith('de') ? 'de' : 'en',
     usUnits: false,

@@ -8,7 +8,7 @@ const ROADS = [
   ['main', /^(primary|secondary)(_link)?$/, 8],
   ['through', /^tertiary(_link)?$/, 10],
   ['street', /^(residential|unclassified|living_street)$/, 11],
-  ['service', /^(service|pedestrian)$/, 13],
+  ['lane', /^(service|pedestrian)$/, 13],
   ['path', /^(track|path|footway|cycleway|steps)$/, 14],
 ];
 const LAND = [

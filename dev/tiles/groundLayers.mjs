@@ -1,39 +1,15 @@
+import { ROUND_LINE } from '../../src/services/map/layerParts.js';
+import { byZoom, roadLook, ROADS } from '../../src/services/ownMap/looks.js';
+
 export const from = (sourceLayer) => ({ source: 'town', 'source-layer': sourceLayer });
 export const ofClass = (...classes) => ['match', ['get', 'class'], classes, true, false];
 
-/** Interpolates between `{ zoom: value }`. */
-export const byZoom = (stops, base = 1) => [
-  'interpolate',
-  ['exponential', base],
-  ['zoom'],
-  ...Object.entries(stops).flatMap(([zoom, value]) => [Number(zoom), value]),
-];
-
-// From the lowest to the topmost: class, colour, edge colour, and widths at zooms 10, 14 and 18.
-const ROADS = [
-  ['service', 'street', 'streetEdge', [0, 0.9, 11]],
-  ['street', 'street', 'streetEdge', [0.2, 2.8, 24]],
-  ['through', 'through', 'streetEdge', [0.6, 4.2, 30]],
-  ['main', 'main', 'mainEdge', [1.2, 5.5, 38]],
-  ['motorway', 'motorway', 'mainEdge', [1.8, 6.5, 42]],
-];
-
-const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
-
 function roadLayers(colors) {
-  const stroke = (id, kind, color, [far, middle, near], edge) => ({
+  const stroke = (id, kind, color, widths, edge) => ({
     id,
-    type: 'line',
     ...from('road'),
     filter: ofClass(kind),
-    layout: ROUND,
-    paint: {
-      'line-color': colors[color],
-      'line-width': byZoom(
-        { 10: far, 14: middle + edge / 2, 18: near + edge, 20: near * 3 + edge },
-        1.6,
-      ),
-    },
+    ...roadLook(colors[color], widths, edge),
   });
   return [
     ...ROADS.map(([kind, , edge, widths]) => stroke(`road-${kind}-edge`, kind, edge, widths, 2)),
@@ -54,7 +30,7 @@ export const groundLayers = (colors) => [
     id: 'waterway',
     type: 'line',
     ...from('waterway'),
-    layout: ROUND,
+    layout: ROUND_LINE,
     paint: {
       'line-color': colors.water,
       'line-width': byZoom({ 10: 1, 18: ['case', ofClass('river'), 14, 5] }, 1.4),

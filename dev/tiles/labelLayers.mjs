@@ -1,4 +1,5 @@
-import { byZoom, from, ofClass } from './groundLayers.mjs';
+import { byZoom } from '../../src/services/ownMap/looks.js';
+import { from, ofClass } from './groundLayers.mjs';
 
 // The style names no glyph server, so the browser draws labels in the fonts that the app loaded.
 const REGULAR = ['Nunito_400Regular'];
@@ -38,7 +39,7 @@ export function labelLayers(colors) {
     }),
     label('street-name', 'road', colors.label, {
       minzoom: 14,
-      filter: ofClass('street', 'service'),
+      filter: ofClass('street', 'lane'),
       layout: { ...ALONG_LINE, 'text-size': byZoom({ 14: 10, 18: 15 }) },
     }),
     label('road-name', 'road', colors.label, {

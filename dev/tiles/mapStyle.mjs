@@ -1,7 +1,7 @@
 import { MAX_ZOOM } from '../../domain/regions/tiles.js';
+import { PALETTES } from '../../src/services/ownMap/palettes.js';
 import { groundLayers } from './groundLayers.mjs';
 import { labelLayers } from './labelLayers.mjs';
-import { PALETTES } from './palettes.mjs';
 
 /** The `day` or `night` style for the tile server at `url`. */
 export const mapStyle = (name, url) => ({

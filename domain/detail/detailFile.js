@@ -6,7 +6,7 @@ import { bisect } from '../bisect.js';
 import { bboxesOverlap } from '../geo.js';
 import { packParts, readerOf, readOffsets } from '../library/parts.js';
 import { Problem } from '../Problem.js';
-import { boxOfTile, tilesIn } from './grid.js';
+import { boxOfTile, overlapOf, tilesIn } from './grid.js';
 import { damagedDetail } from './tile.js';
 
 const VERSION = 1;
@@ -39,11 +39,7 @@ export async function openDetail(read) {
   return {
     keys,
     /** The tiles of a level that lie in both `box` and the file, empty ones included. */
-    tilesIn: (box, level) =>
-      tilesIn(
-        box.map((edge, side) => (side < 2 ? Math.max : Math.min)(edge, bbox[side])),
-        level,
-      ),
+    tilesIn: (box, level) => tilesIn(overlapOf(box, bbox), level),
     sizeOf: (key) => lengthOf(partOf(key)),
     read: (key) => bytesOf(partOf(key)),
   };

@@ -25,6 +25,10 @@ export function boxOfTile(key) {
   return [west, south, west + width, south + height];
 }
 
+/** What two boxes share. It is inside out, and holds no tile, if they do not meet. */
+export const overlapOf = (a, b) =>
+  a.map((edge, side) => (side < 2 ? Math.max : Math.min)(edge, b[side]));
+
 /** The keys of a level's tiles that a box touches. */
 export function tilesIn([west, south, east, north], level) {
   const [width, height] = spanOf(level);

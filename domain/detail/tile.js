@@ -63,7 +63,8 @@ export function openTile(key, bytes) {
   }
 
   function geometryOf(form, start, end) {
-    if (form === 'point') return { type: 'Point', coordinates: positionsOf(start + 2, start + 4)[0] };
+    if (form === 'point')
+      return { type: 'Point', coordinates: positionsOf(start + 2, start + 4)[0] };
     const paths = [];
     for (let at = start + HEAD + words[start + 6], next; at < end; at = next) {
       next = at + 1 + 2 * words[at];
@@ -91,7 +92,9 @@ export function openTile(key, bytes) {
 
   return (bbox, found) => {
     const [left, low, right, high] = bbox.map((edge, side) =>
-      Math.round(side % 2 ? (edge * UNITS_PER_DEGREE - y0) / up : (edge * UNITS_PER_DEGREE - x0) / across),
+      Math.round(
+        side % 2 ? (edge * UNITS_PER_DEGREE - y0) / up : (edge * UNITS_PER_DEGREE - x0) / across,
+      ),
     );
     const [{ length }, { building }] = [words, KIND];
     for (let at = 0, nth = 0, end; at < length; at = end, nth++) {

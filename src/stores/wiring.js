@@ -24,6 +24,8 @@ import { createDrawnStore } from './map/drawn.js';
 import { chooseFirstView } from './map/firstView.js';
 import { createLayerSwitches } from './map/layerSwitches.js';
 import { createMapLook } from './map/look.js';
+import { createMapServiceStore } from './map/mapService.js';
+import { createOwnMapStore } from './map/ownMap.js';
 import { createPositionStore } from './map/position.js';
 import { createToolStore } from './map/tools.js';
 import { createReadyPrompt } from './regions/readyPrompt.js';
@@ -115,6 +117,8 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
   chooseFirstView({ signal, records, sync, position, camera, tools });
   const regions = createRegionsStore({ device, log, signal, prefs, keeper, records });
   const mapData = createMapDataStore({ device, log, signal, keeper, records, regions });
+  const mapLook = createMapLook({ device, signal, settings, camera });
+  const mapService = createMapServiceStore({ device, log, signal, connection, camera, mapLook });
   const documentFiles = createDocumentFiles({ device, log, signal, keeper, records });
   const incident = createIncidentStore({ device, signal, prefs, session, records });
   const situation = createSituationStore({ signal, records, incident });
@@ -122,7 +126,8 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
   return {
     records, sync, position, camera, tools, regions, mapData, documentFiles, incident, situation, hazardView,
     layerSwitches: createLayerSwitches({ definitions: mapParts.layers, prefs }),
-    mapLook: createMapLook({ device, signal, settings, camera }),
+    mapLook, mapService,
+    ownMap: createOwnMapStore({ log, signal, connection, camera, mapLook, mapService, regions, mapData }),
     drawn: createDrawnStore({ camera }),
     readyPrompt: createReadyPrompt(),
     documentLayers: createDocumentLayers({ device, log, signal, prefs, documentFiles }),

@@ -10,6 +10,7 @@ import { createFakeClock, createFakeSystem } from './system.js';
 const CONFIG = {
   backendUrl: 'http://127.0.0.1:9',
   mapStyles: { day: 'mapbox://styles/test/day', night: 'mapbox://styles/test/night' },
+  mapTileUrl: 'http://127.0.0.1:9/tiles/{z}/{x}/{y}.pbf',
   version: '1.0.0',
   language: 'en',
   usUnits: false,

@@ -39,7 +39,11 @@ function createTileWriter() {
     pack() {
       const keys = [...tiles.keys()].sort((a, b) => a - b);
       const filled = ({ words, used }) => words.subarray(0, used);
-      return packDetail(WORLD, keys, keys.map((key) => filled(tiles.get(key))));
+      return packDetail(
+        WORLD,
+        keys,
+        keys.map((key) => filled(tiles.get(key))),
+      );
     },
   };
 }

@@ -1,6 +1,12 @@
 import { pointOnFeature } from '@turf/point-on-feature';
 import { fromPosition, polygonFeature, toPosition } from '../../geojson.js';
-import { assembleArea, isClosed, joinWays, outlineOf, ringThrough } from '../../routing/osm/areas.js';
+import {
+  assembleArea,
+  isClosed,
+  joinWays,
+  outlineOf,
+  ringThrough,
+} from '../../routing/osm/areas.js';
 import { KIND } from '../kinds.js';
 import { areaKind, lineKind, placeKind } from './classify.js';
 

@@ -42,7 +42,7 @@ function bridge(lines) {
     loose.delete(ring);
     const gapTo = (point) => distanceM(ring.at(-1), point);
     const gapOf = (line) => Math.min(gapTo(line[0]), gapTo(line.at(-1)));
-    for (let next; (next = minBy([...loose], gapOf)) && gapOf(next) < gapTo(ring[0]); ) {
+    for (let next; (next = minBy([...loose], gapOf)) && gapOf(next) < gapTo(ring[0]);) {
       loose.delete(next);
       ring = ring.concat(gapTo(next[0]) === gapOf(next) ? next : next.reverse());
     }
@@ -89,7 +89,9 @@ function withHoles(outer, inner) {
 /** The ids of the ways that bound a multipolygon or boundary relation. */
 export function outlineOf({ members }) {
   const idsOf = (...roles) =>
-    members.filter(({ type, role }) => type === 'way' && roles.includes(role)).map(({ ref }) => ref);
+    members
+      .filter(({ type, role }) => type === 'way' && roles.includes(role))
+      .map(({ ref }) => ref);
   return { outer: idsOf('outer', ''), inner: idsOf('inner') };
 }
 

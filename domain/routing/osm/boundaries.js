@@ -19,7 +19,8 @@ export function createBoundaryCollector() {
     },
     addRelation(relation) {
       const { id, tags } = relation;
-      if (isBoundary(tags) && tags.type !== 'multilinestring') add(`r${id}`, tags, outlineOf(relation));
+      if (isBoundary(tags) && tags.type !== 'multilinestring')
+        add(`r${id}`, tags, outlineOf(relation));
     },
     finish: (locate, refsOf) =>
       found.flatMap(({ outline, ...facts }) => {

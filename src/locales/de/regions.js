@@ -1,4 +1,16 @@
 export default {
+  ownMap: {
+    standsIn: {
+      chip: 'Ersatzkarte',
+      hint: 'Der Grundkarte fehlt diese Ansicht. Sie wird aus den Kartendaten Ihrer Wehr gezeichnet.',
+    },
+    failing: {
+      chip: 'Kartendienst gestört',
+      hint: 'Der Kartendienst antwortet nicht. Geladene Regionen bleiben sichtbar. Neuer Versuch …',
+    },
+    outdated:
+      'Laden Sie diesen Auszug erneut, dann erhalten die Geräte auch Gebäude, Hausnummern, Gewässer und Wege.',
+  },
   regions: {
     title: 'Offline-Regionen',
     used: '{{size}} belegt',

@@ -1,4 +1,16 @@
 export default {
+  ownMap: {
+    standsIn: {
+      chip: 'Backup map',
+      hint: 'The base map lacks this view, so it is drawn from your department’s map data.',
+    },
+    failing: {
+      chip: 'Map service down',
+      hint: 'The map service does not answer. Downloaded regions still show. Trying again…',
+    },
+    outdated:
+      'Load this extract again, and devices also get its buildings, house numbers, water and paths.',
+  },
   regions: {
     title: 'Offline regions',
     used: '{{size}} used',

@@ -6,7 +6,7 @@ import { IncidentsOverlay, SituationOverlay } from '../incidents/SituationOverla
 import { DocumentLayerRows } from '../info/DocumentLayerRows.js';
 import { DocumentOverlay } from '../info/DocumentOverlay.js';
 import { CoverageOverlay } from '../regions/CoverageOverlay.js';
-import { RoadsOverlay } from '../route/RoadsOverlay.js';
+import { OwnMapChip, OwnMapOverlay } from '../regions/OwnMap.js';
 import { RouteOverlay } from '../route/RouteOverlay.js';
 import { HydrantsOverlay, ObjectsOverlay, PositionOverlay } from './PlaceOverlays.js';
 
@@ -18,7 +18,7 @@ import { HydrantsOverlay, ObjectsOverlay, PositionOverlay } from './PlaceOverlay
  *   `layers.NAME`, unless `<Row layer>` draws another.
  */
 export const LAYERS = {
-  roads: { Overlay: RoadsOverlay },
+  ownMap: { Overlay: OwnMapOverlay, Chip: OwnMapChip },
   coverage: { Overlay: CoverageOverlay },
   weather: { Chip: WeatherChip, on: false, row: 4, icon: 'partly-sunny', Row: FeedRow },
   radar: { Overlay: RadarOverlay, Chip: RadarChip, on: false, row: 5, icon: 'rainy', Row: FeedRow },

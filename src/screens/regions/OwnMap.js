@@ -1,7 +1,13 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, layouts, pill, space, Text, toast, Touchable } from '../../components/index.js';
-import { useMapService, useMapServiceActions, useNight, useOwnMap, useText } from '../../context/stores.js';
+import { Icon, layouts, pill, space, Text, Touchable, useDialogs } from '../../components/index.js';
+import {
+  useMapService,
+  useMapServiceActions,
+  useNight,
+  useOwnMap,
+  useText,
+} from '../../context/stores.js';
 import { ownMapLayer } from '../../services/ownMap/ownMapLayer.js';
 import { useMapLayer } from '../shared/map/useMapLayer.js';
 
@@ -17,6 +23,7 @@ export function OwnMapOverlay() {
 /** Says that the map is not the usual one. A tap says why, and asks the map service again. */
 export function OwnMapChip() {
   const { t } = useText();
+  const dialogs = useDialogs();
   const inView = useOwnMap((map) => map.inView);
   const failing = useMapService((service) => service.failing);
   const { check } = useMapServiceActions();
@@ -24,7 +31,7 @@ export function OwnMapChip() {
   const reason = failing ? 'failing' : 'standsIn';
 
   function explain() {
-    toast(t(`ownMap.${reason}.hint`));
+    dialogs.toast(t(`ownMap.${reason}.hint`));
     check();
   }
   return (

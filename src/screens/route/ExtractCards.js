@@ -1,4 +1,4 @@
-import { Card, Row, Tag } from '../../components/index.js';
+import { Card, Notice, Row, Tag } from '../../components/index.js';
 import { useCollection, useRegions, useText } from '../../context/stores.js';
 
 const STATES = {
@@ -21,6 +21,7 @@ export function ExtractCards({ extract }) {
 
   return (
     <>
+      {extract.outdated && <Notice message={t('ownMap.outdated')} />}
       <Card title={t('mapData.inService')}>
         <Row
           icon="map"

@@ -1,6 +1,12 @@
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { boxOfTile, FINEST_LEVEL, LEVELS, NUMBER_LEVEL, overlapOf } from '../../../domain/detail/grid.js';
+import {
+  boxOfTile,
+  FINEST_LEVEL,
+  LEVELS,
+  NUMBER_LEVEL,
+  overlapOf,
+} from '../../../domain/detail/grid.js';
 import { openTile } from '../../../domain/detail/tile.js';
 import { bboxRing, polygonFeature } from '../../../domain/geojson.js';
 
@@ -40,7 +46,9 @@ export function createDetailReader(onDamaged) {
   return async ({ bbox: view, zoom }, files, gaps) => {
     function tilesOf(bbox, level) {
       const tiles = gaps.flatMap((gap) =>
-        files.flatMap((file) => file.tilesIn(overlapOf(bbox, gap), level).map((key) => ({ file, key }))),
+        files.flatMap((file) =>
+          file.tilesIn(overlapOf(bbox, gap), level).map((key) => ({ file, key })),
+        ),
       );
       return uniqBy(tiles, 'key');
     }

@@ -21,11 +21,15 @@ export const ROADS = [
 ];
 
 export const roadLook = (color, [far, middle, near], edge) => ({
-  ...lineLook(color, byZoom({ 10: far, 14: middle + edge / 2, 18: near + edge, 20: near * 3 + edge }, 1.6)),
+  ...lineLook(
+    color,
+    byZoom({ 10: far, 14: middle + edge / 2, 18: near + edge, 20: near * 3 + edge }, 1.6),
+  ),
   layout: ROUND_LINE,
 });
 
-const dashed = (color, widths, dashes) => lineLook(color, byZoom(widths), { 'line-dasharray': dashes });
+const dashed = (color, widths, dashes) =>
+  lineLook(color, byZoom(widths), { 'line-dasharray': dashes });
 
 // Smoothed edges would show as seams between tiles.
 export const landLooks = (colors) =>
@@ -34,7 +38,10 @@ export const landLooks = (colors) =>
   );
 
 export const waterwayLooks = ({ water }) => [
-  { ...lineLook(water, byZoom({ 10: 1, 18: ['case', ofKind('river'), 14, 4] }, 1.4)), layout: ROUND_LINE },
+  {
+    ...lineLook(water, byZoom({ 10: 1, 18: ['case', ofKind('river'), 14, 4] }, 1.4)),
+    layout: ROUND_LINE,
+  },
 ];
 
 export const buildingLooks = ({ building, buildingEdge }) => [
@@ -59,11 +66,17 @@ const textLook = (color, halo, layout, zooms) => ({
 });
 
 export const numberLooks = ({ label, building }) => [
-  textLook(label, building, { 'text-size': byZoom({ 16: 10, 19: 16 }), 'text-padding': 1 }, { minzoom: 16 }),
+  textLook(
+    label,
+    building,
+    { 'text-size': byZoom({ 16: 10, 19: 16 }), 'text-padding': 1 },
+    { minzoom: 16 },
+  ),
 ];
 
 export function nameLooks(colors) {
-  const name = (kinds, color, layout, zooms) => only(kinds, textLook(colors[color], colors.halo, layout, zooms));
+  const name = (kinds, color, layout, zooms) =>
+    only(kinds, textLook(colors[color], colors.halo, layout, zooms));
   const along = (size, more) => ({
     'symbol-placement': 'line',
     'symbol-spacing': 320,
@@ -72,15 +85,23 @@ export function nameLooks(colors) {
     ...more,
   });
   const spot = { 'text-size': 12, 'text-max-width': 6, 'text-padding': 16 };
-  const district = { 'text-size': byZoom({ 10: 11, 14: 14 }), 'text-transform': 'uppercase', 'text-letter-spacing': 0.1 };
+  const district = {
+    'text-size': byZoom({ 10: 11, 14: 14 }),
+    'text-transform': 'uppercase',
+    'text-letter-spacing': 0.1,
+  };
   return [
     name(['green'], 'parkLabel', spot),
     name(['lake'], 'waterLabel', spot),
     name(['stream'], 'waterLabel', along(12), { minzoom: 15 }),
     name(['track', 'path'], 'faintLabel', along(12), { minzoom: 15 }),
     name(['river'], 'waterLabel', along(13, { 'text-letter-spacing': 0.12 }), { minzoom: 11 }),
-    name(['street', 'lane', 'tunnel'], 'label', along(byZoom({ 14: 10.5, 18: 15 })), { minzoom: 13.5 }),
-    name(['through', 'main', 'motorway'], 'label', along(byZoom({ 13: 11, 18: 16 })), { minzoom: 12 }),
+    name(['street', 'lane', 'tunnel'], 'label', along(byZoom({ 14: 10.5, 18: 15 })), {
+      minzoom: 13.5,
+    }),
+    name(['through', 'main', 'motorway'], 'label', along(byZoom({ 13: 11, 18: 16 })), {
+      minzoom: 12,
+    }),
     name(['quarter'], 'faintLabel', { ...district, 'text-size': 11 }, { minzoom: 13, maxzoom: 16 }),
     name(['village'], 'label', district, { maxzoom: 15 }),
     name(['town'], 'label', { 'text-size': byZoom({ 6: 13, 12: 21 }) }, { maxzoom: 14 }),

@@ -1,7 +1,14 @@
 import memoize from 'lodash/memoize.js';
 import partition from 'lodash/partition.js';
 import { describeParts } from '../map/layerParts.js';
-import { buildingLooks, landLooks, nameLooks, numberLooks, roadLooks, waterwayLooks } from './looks.js';
+import {
+  buildingLooks,
+  landLooks,
+  nameLooks,
+  numberLooks,
+  roadLooks,
+  waterwayLooks,
+} from './looks.js';
 import { PALETTES } from './palettes.js';
 
 const looksOf = memoize((colors) => memoize((looks) => looks(colors)));

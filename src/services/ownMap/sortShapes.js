@@ -6,7 +6,9 @@ const MOST = { land: 500, buildings: 2000, numbers: 800, names: 300 };
 function largest(shapes, most) {
   let kept = shapes;
   if (shapes.length > most) {
-    const tooSmall = new Uint32Array(shapes.map(({ size }) => size)).sort()[shapes.length - most - 1];
+    const tooSmall = new Uint32Array(shapes.map(({ size }) => size)).sort()[
+      shapes.length - most - 1
+    ];
     kept = shapes.filter(({ size }) => size > tooSmall);
   }
   return kept.map((shape) => shape.feature);

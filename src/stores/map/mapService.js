@@ -15,7 +15,8 @@ const NO_SUCH_TILE = 404;
  * failed tile, so the tile in the middle of the view is asked for as the map moves.
  */
 export function createMapServiceStore({ device, log, signal, connection, camera, mapLook }) {
-  const isInUse = () => !signal.aborted && connection.getState().online && mapLook.getState().baseMap === 'ready';
+  const isInUse = () =>
+    !signal.aborted && connection.getState().online && mapLook.getState().baseMap === 'ready';
 
   async function answers() {
     const view = camera.getState().camera;

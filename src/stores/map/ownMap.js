@@ -12,13 +12,23 @@ import { createStore, onChange } from '../store.js';
 const NO_PACKS = [];
 const NOTHING = sortShapes({ ground: [], shapes: [] });
 
-const holds = (outer, inner) => inner.every((edge, side) => (side < 2 ? edge >= outer[side] : edge <= outer[side]));
+const holds = (outer, inner) =>
+  inner.every((edge, side) => (side < 2 ? edge >= outer[side] : edge <= outer[side]));
 
 /**
  * What the map draws by itself where the base map lacks the zoom or does not come. `features` are
  * null while the map service works, and `inView` says whether any of them stand in for it now.
  */
-export function createOwnMapStore({ log, signal, connection, camera, mapLook, mapService, regions, mapData }) {
+export function createOwnMapStore({
+  log,
+  signal,
+  connection,
+  camera,
+  mapLook,
+  mapService,
+  regions,
+  mapData,
+}) {
   const store = createStore({ features: null, inView: false });
   const gapsAt = memoizeOne(gapsBetween);
   const readDetail = createDetailReader((path, error) => {
@@ -34,6 +44,7 @@ export function createOwnMapStore({ log, signal, connection, camera, mapLook, ma
 
     const view = camera.getState().camera;
     const { roadFiles, detailFiles } = mapData.getState();
+    if (roadFiles.length + detailFiles.length === 0) return null;
     const gaps = gapsAt(missing ? NO_PACKS : regions.getState().heldAreas, Math.floor(view.zoom));
     // Empty sources stay on the map: adding them again would mount every layer above them anew.
     if (!gaps.some((gap) => bboxesOverlap(gap, view.bbox))) return { features: NOTHING, basis: [] };
@@ -43,7 +54,11 @@ export function createOwnMapStore({ log, signal, connection, camera, mapLook, ma
     const { bbox, ground, shapes } = await readDetail(view, await mapData.actions.details(), gaps);
     const graphs = detailFiles.length < roadFiles.length ? await mapData.actions.graphs() : [];
     const all = shapes.concat(roadShapes(graphs, { ...view, bbox }, gaps));
-    return { basis, bbox, features: all.length > 0 ? sortShapes({ ground, shapes: all }) : NOTHING };
+    return {
+      basis,
+      bbox,
+      features: all.length > 0 ? sortShapes({ ground, shapes: all }) : NOTHING,
+    };
   }
 
   const update = coalesce(async () => {

@@ -58,6 +58,7 @@ export function createRegionsStore({ device, log, signal, prefs, keeper, records
         return { status, progress, problem, held: choices.all()[id]?.held };
       }),
       wantedIds: Object.keys(choices.all()),
+      heldAreas: choices.heldAreas(),
       heldBoxes: choices.heldAreas().map(({ bbox }) => bbox),
       usedBytes: sumBy(choices.heldAreas(), 'bytes'),
     };

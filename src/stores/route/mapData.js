@@ -1,3 +1,4 @@
+import { openDetail } from '../../../domain/detail/detailFile.js';
 import { Problem } from '../../../domain/Problem.js';
 import { loadGraph } from '../../../domain/routing/graphFile.js';
 import { untilAborted } from '../../services/lifetime.js';
@@ -5,16 +6,19 @@ import { readOnce } from '../../services/storage/readOnce.js';
 import { createStore, onChange, setChanged } from '../store.js';
 
 const FOLDER = 'mapData';
-const ROUTES = { roads: '/route', addresses: '/addresses' };
+const ROUTES = { roads: '/route', addresses: '/addresses', detail: '/map-detail' };
 
+// A cut of an extract that 1.0 loaded has no detail.
 const filesOf = (cut) =>
-  Object.entries(ROUTES).map(([type, route]) => ({
-    path: `${FOLDER}/${cut.id}.${cut[type].sha256}.${type}`,
-    sizeBytes: cut[type].sizeBytes,
-    blob: cut[type],
-    route,
-    query: { region: cut.id },
-  }));
+  Object.entries(ROUTES)
+    .filter(([type]) => cut[type])
+    .map(([type, route]) => ({
+      path: `${FOLDER}/${cut.id}.${cut[type].sha256}.${type}`,
+      sizeBytes: cut[type].sizeBytes,
+      blob: cut[type],
+      route,
+      query: { region: cut.id },
+    }));
 
 async function readGraph({ files, digest }, path) {
   const bytes = await files.read(path);
@@ -22,7 +26,12 @@ async function readGraph({ files, digest }, path) {
   return loadGraph(bytes);
 }
 
-/** The roads and addresses of this device's regions. */
+const readDetail = async ({ files }, path) => ({
+  ...(await openDetail((range) => files.read(path, range))),
+  path,
+});
+
+/** The roads, addresses and map detail of this device's regions. */
 export function createMapDataStore({ device, log, signal, keeper, records, regions }) {
   const ofOtherVersion = new Map();
   const isChosen = (id) => regions.getState().wantedIds.includes(id);
@@ -34,7 +43,7 @@ export function createMapDataStore({ device, log, signal, keeper, records, regio
       id: cut.id,
       files,
       offered: !isChosen(cut.id),
-      problem: ofOtherVersion.get(files[0].path),
+      problem: files.map(({ path }) => ofOtherVersion.get(path)).find(Boolean),
     };
   }
 
@@ -56,6 +65,7 @@ export function createMapDataStore({ device, log, signal, keeper, records, regio
     return {
       roadFiles: usable.filter((path) => path.endsWith('.roads')),
       addressFiles: usable.filter((path) => path.endsWith('.addresses')),
+      detailFiles: usable.filter((path) => path.endsWith('.detail')),
       readiness: roads.describe().readiness,
     };
   }
@@ -66,11 +76,13 @@ export function createMapDataStore({ device, log, signal, keeper, records, regio
     return roads.update();
   }
   const readGraphs = readOnce({ log, signal }, (path) => readGraph(device, path), onUnusable);
+  const readDetails = readOnce({ log, signal }, (path) => readDetail(device, path), onUnusable);
 
   const store = createStore(describe(), (_set, get) => ({
     fetchMissing: roads.fetchMissing,
     reportDamaged: roads.discard,
     graphs: () => readGraphs(get().roadFiles),
+    details: () => readDetails(get().detailFiles),
   }));
 
   untilAborted(

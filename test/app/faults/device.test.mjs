@@ -8,6 +8,7 @@ import { admin, openEquipped, untilOnlyFailing, whatFails } from './scene.mjs';
 /** What a crew lacks, until there is a connection, when a file of that name is cut short. */
 const COSTS = [
   [/\.roads$/, ['roads']],
+  [/\.detail$/, ['detail']],
   [/\.addresses$/, ['addresses']],
   [/^library\/.*\.text$/, ['documents', 'words']],
   [/^library\/.*\.pdf$/, ['documents', 'words']],

@@ -50,6 +50,7 @@ async function whatWorks(app) {
     records: records.complete && records.hydrants.length > 0,
     maps: Object.values(downloads)[0]?.status === 'ready',
     roads: (await app.mapData.actions.graphs()).length === 1,
+    detail: (await app.mapData.actions.details()).length === 1,
     addresses: Boolean(
       await app.search.actions.nearestAddress(town.at.B).then(() => app.search.getState().books[0]),
     ),

@@ -15,7 +15,7 @@ test('roads and addresses come with a region, outlast a restart and go with it',
   const app = await openDevice(t, member, [townId]);
   assert.deepEqual(
     regionIds.map((id) => filesUnder(app, `mapData/${id}`).length),
-    [2, 0],
+    [3, 0],
   );
 
   app.device.network.setConnected(false);
@@ -45,7 +45,7 @@ test('the old roads serve while newer ones do not fit, and are replaced when the
   assert.deepEqual(editions, [app.records.actions.find('mapData', townId).edition]);
   assert.deepEqual(
     [filesUnder(app, 'mapData/').length, stateOf(app).readiness.problem],
-    [2, undefined],
+    [3, undefined],
   );
 });
 

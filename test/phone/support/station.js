@@ -63,6 +63,7 @@ export async function openStation() {
   };
   globalThis.fetch = async (url, init) => {
     if (!connected) throw new TypeError('Network request failed');
+    if (new URL(url).hostname === 'api.mapbox.com') return new Response('');
     const file = MAP_ROUTES[new URL(url).pathname];
     return file ? new Response(file) : backend.fetch(url, init);
   };
