@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { detailIn } from '../../../backend/src/services/mapData/detail.js';
-import { jobsDone, until } from '../../../backend/test/support/index.js';
+import { jobsDone } from '../../../backend/test/support/index.js';
 import { bboxOf, destination, growBbox } from '../../../domain/geo.js';
 import { ownMapLayer } from '../../../src/services/ownMap/ownMapLayer.js';
 import { assertValidLayer } from '../../support/styleSpec.mjs';
@@ -89,7 +89,7 @@ test('an extract that 1.0 loaded gives named roads, and its admin is told that t
   const [id] = old.regionIds;
   await old.admin.patch(`/admin/regions/${id}`, { bbox: growBbox(bboxOf([at.B]), 900) });
   await jobsDone(backend);
-  await until(async () => (await old.member.get(`/map-detail?region=${id}`)).status === 404);
+  assert.equal((await old.member.get(`/map-detail?region=${id}`)).status, 404);
   assert.equal(await outdated(), true);
 
   const app = await openDevice(t, old.member, [id]);
