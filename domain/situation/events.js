@@ -18,6 +18,8 @@ function entriesOf({ logSubject, logEntries }, before, after) {
 
 /** The log entries `{ incidentId, subjectId, at, action, … }` for one write. `before` is null for a new record. */
 export function eventsOf(collection, before, after) {
+  // A road closure may belong to no incident, and so to no log.
+  if (after.incidentId === null) return [];
   const subjectId = after.conflictOf ?? after.id;
   return entriesOf(COLLECTIONS[collection], before, after)
     .filter((entry) => entry.action)

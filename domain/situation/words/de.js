@@ -71,6 +71,7 @@ export default {
     text: 'Text',
     circle: 'Gefahrenkreis',
     plume: 'Gaswolke',
+    closure: 'Straßensperrung',
     note: 'Notiz',
     incident: 'Einsatz',
   },

@@ -71,6 +71,7 @@ export default {
     text: 'Text',
     circle: 'Danger circle',
     plume: 'Gas plume',
+    closure: 'Road closure',
     note: 'Note',
     incident: 'Incident',
   },

@@ -138,6 +138,7 @@ export default {
     drawings: 'Zeichnung',
     symbols: 'Zeichen',
     plumes: 'Gaswolke',
+    closures: 'Straßensperrung',
     notes: 'Tagebucheintrag',
   },
   role: { member: 'Einsatzkraft', commander: 'Einsatzleitung', admin: 'Administration' },

@@ -148,6 +148,7 @@ export default {
       keyword: 'Stichwort',
       address: 'Adresse',
       position: 'Position',
+      until: 'Bis',
       status: 'Status',
       kind: 'Art',
       size: 'Größe',

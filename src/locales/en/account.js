@@ -137,6 +137,7 @@ export default {
     drawings: 'Drawing',
     symbols: 'Symbol',
     plumes: 'Gas plume',
+    closures: 'Road closure',
     notes: 'Log note',
   },
   role: { member: 'Member', commander: 'Commander', admin: 'Administrator' },

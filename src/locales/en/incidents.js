@@ -145,6 +145,7 @@ export default {
       keyword: 'Keyword',
       address: 'Address',
       position: 'Position',
+      until: 'Until',
       status: 'Status',
       kind: 'Kind',
       size: 'Size',
