@@ -43,6 +43,8 @@ module.exports = () => {
       bundleIdentifier: appId,
       supportsTablet: true,
       infoPlist: {
+        // Directions are spoken while the screen is off.
+        UIBackgroundModes: ['audio'],
         NSLocalNetworkUsageDescription: "Cordon syncs with your organization's server.",
       },
     },
@@ -50,6 +52,8 @@ module.exports = () => {
       package: appId,
       allowBackup: false,
       adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: CHARCOAL },
+      // Positions reach a background task as persisted jobs, which Android refuses without this.
+      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
       blockedPermissions: BLOCKED.map((name) => `android.permission.${name}`),
     },
     plugins: [
@@ -62,6 +66,8 @@ module.exports = () => {
         'expo-location',
         {
           locationWhenInUsePermission: LOCATION_USE,
+          isAndroidForegroundServiceEnabled: true,
+          isIosBackgroundLocationEnabled: true,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
           motionUsagePermission: false,
@@ -83,6 +89,7 @@ module.exports = () => {
         },
       ],
       './plugins/withQueueRoom.js',
+      './plugins/withoutBackgroundFetch.js',
     ],
     extra: { backendUrl: backendUrl.replace(/\/+$/, ''), mapboxToken },
   };

@@ -18,16 +18,15 @@ function watchPosition(report) {
 
 const permission = async () => switches.getState().location;
 
-export const location = {
-  permission,
-  request: permission,
-  watch: (onFix) =>
-    watchPosition(() => {
-      const state = switches.getState();
-      if (state.location !== 'granted' || !state.position) return;
-      onFix({ accuracyM: 8, headingDeg: null, speedMs: null, ...state.position });
-    }),
-};
+const watch = (onFix) =>
+  watchPosition(() => {
+    const state = switches.getState();
+    if (state.location !== 'granted' || !state.position) return;
+    onFix({ accuracyM: 8, headingDeg: null, speedMs: null, ...state.position });
+  });
+
+// A hidden tab goes on reporting, so one watch serves for both.
+export const location = { permission, request: permission, watch, watchInBackground: watch };
 
 export const compass = {
   watch: (onHeading) =>

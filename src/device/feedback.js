@@ -15,9 +15,13 @@ const optional =
   (...args) =>
     void work(...args).catch(noop);
 
-// Alarms and directions are heard past the iPhone's silent switch, and over the radio.
+// Alarms and directions are heard past the iPhone's silent switch, behind other apps and over the radio.
 const audible = once(() =>
-  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(noop),
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'duckOthers',
+  }).catch(noop),
 );
 const alarmPlayer = once(() => createAudioPlayer(require('../../assets/alarm.wav')));
 

@@ -1,4 +1,4 @@
-// expo-location and expo-sensors 57, on a phone whose network location is switched off.
+// expo-location, expo-task-manager and expo-sensors 57, on a phone whose network location is switched off.
 import { Platform } from 'react-native';
 import { createListeners } from '../fakes/listeners.js';
 
@@ -21,7 +21,29 @@ async function watch(sensor, listener) {
   return sensor.addListener(listener);
 }
 
+/** The system's side of background tasks. A registration outlasts the app. */
+export const tasks = {
+  inFront: true,
+  defined: new Map(),
+  registered: new Map(),
+  deliver: (body) =>
+    Promise.all([...tasks.registered.keys()].map((name) => tasks.defined.get(name)(body))),
+};
+
+export const expoTaskManager = { defineTask: (name, run) => void tasks.defined.set(name, run) };
+
 export const expoLocation = {
+  ActivityType: { AutomotiveNavigation: 2 },
+  async startLocationUpdatesAsync(name, options) {
+    if (gps.status !== 'granted') throw new Error('Not authorized to use location services');
+    if (Platform.OS === 'android' && !(options.foregroundService && tasks.inFront)) {
+      throw new Error('Not authorized to use background location services');
+    }
+    tasks.registered.set(name, options);
+  },
+  async stopLocationUpdatesAsync(name) {
+    if (!tasks.registered.delete(name)) throw new Error(`Task '${name}' not found`);
+  },
   Accuracy: { BestForNavigation: 6 },
   getForegroundPermissionsAsync: async () => ({ status: gps.status }),
   requestForegroundPermissionsAsync: async () => ({ status: gps.status }),

@@ -12,6 +12,7 @@ export function createFakeLocation() {
       return location.status;
     },
     watch: listeners.add,
+    watchInBackground: (onFix) => listeners.add(onFix),
     watchers: () => listeners.all().length,
     moveTo(fix) {
       if (location.status !== 'granted') return;

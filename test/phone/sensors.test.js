@@ -14,6 +14,7 @@ const mockAudio = [];
 const mockAwake = new Set();
 
 jest.mock('expo-location', () => require('../doubles/sensors.js').expoLocation);
+jest.mock('expo-task-manager', () => require('../doubles/sensors.js').expoTaskManager);
 jest.mock('expo-sensors', () => require('../doubles/sensors.js').expoSensors);
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0', extra: {} } }));
 jest.mock('expo-localization', () => ({

@@ -50,8 +50,11 @@ test('Android asks only for what Cordon uses, and is not backed up', () => {
     'ACCESS_FINE_LOCATION',
     'ACCESS_NETWORK_STATE',
     'ACCESS_WIFI_STATE',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'RECEIVE_BOOT_COMPLETED',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
     'VIBRATE',
@@ -70,7 +73,8 @@ test('iOS explains each thing that it asks for, and asks for nothing more', () =
     'LocalNetwork: Cordon',
     'LocationWhenInUse: Cordon',
   ]);
-  assert.doesNotMatch(plist, /UIBackgroundModes/);
+  const [, modes] = plist.match(/<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s);
+  assert.deepEqual(modes.match(/\w+(?=<\/string>)/g).sort(), ['audio', 'location']);
   assert.match(plist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
 });
 

@@ -67,6 +67,7 @@ export const STORED = {
     activeUsers: { shape: number() },
     camera: { shape: camera, key: 'map.camera.v1' },
     documentLayers: { shape: strings, initial: [] },
+    drive: { shape: object({ to: object({ lat: number(), lon: number() }), at: number() }) },
     favouriteIds: { shape: strings, initial: [], key: 'shelf.favouriteIds' },
     lastSyncAt: { shape: string() },
     libraryOrder: { shape: string(), initial: 'title', key: 'shelf.order' },

@@ -1,16 +1,40 @@
-import { untilAborted } from '../../services/lifetime.js';
+import { every, untilAborted } from '../../services/lifetime.js';
 import { createStore } from '../store.js';
 
 const FIX_HOLDS_MS = 30_000;
+const LOST_AFTER_MS = 15_000;
+const CHECK_EVERY_MS = 1000;
 
-/** Where the device is. It watches only while the app is in front and has the permission. */
+/**
+ * Where the device is, and whether the signal is `lost`. It watches while the app has the
+ * permission, and is in front or held in the background.
+ */
 export function createPositionStore({ device, log, signal }) {
   let stopWatching = null;
   let fixAt = 0;
+  let background = null;
+
+  const fixAgeMs = () => Math.abs(device.clock.now() - fixAt);
 
   function onFix(fix) {
     fixAt = device.clock.now();
-    store.setState({ fix });
+    store.setState({ fix, lost: false });
+  }
+
+  function checkSignal() {
+    const { fix, lost } = store.getState();
+    if (fix && !lost && fixAgeMs() > LOST_AFTER_MS) store.setState({ lost: true });
+  }
+
+  // This starts afresh on each return to the front, because a start from behind is refused.
+  function watchInBackground() {
+    if (!background) return;
+    background.stop?.();
+    const unlessInFront = (fix) => stopWatching || onFix(fix);
+    const granted = store.getState().permission === 'granted';
+    background.stop = granted
+      ? device.location.watchInBackground(unlessInFront, background.notice)
+      : null;
   }
 
   function pause() {
@@ -23,6 +47,7 @@ export function createPositionStore({ device, log, signal }) {
       const permission = await answer;
       if (signal.aborted) return permission;
       store.setState({ permission });
+      watchInBackground();
       if (permission === 'granted') {
         stopWatching ??= device.location.watch(onFix);
       } else {
@@ -35,18 +60,28 @@ export function createPositionStore({ device, log, signal }) {
     return store.getState().permission;
   }
 
-  const store = createStore({ permission: 'undetermined', fix: null }, () => ({
+  const store = createStore({ permission: 'undetermined', fix: null, lost: false }, () => ({
     request: () => applyPermission(device.location.request()),
+    /** Keeps positions coming behind another app, under the system's `notice`. Returns the release. */
+    holdInBackground(notice) {
+      background = { notice };
+      watchInBackground();
+      return () => {
+        background.stop?.();
+        background = null;
+      };
+    },
   }));
 
   // Meanwhile the device may have moved, or lost the permission in the system's settings.
   function resume() {
-    if (Math.abs(device.clock.now() - fixAt) > FIX_HOLDS_MS) store.setState({ fix: null });
+    checkSignal();
+    if (fixAgeMs() > FIX_HOLDS_MS) store.setState({ fix: null });
     applyPermission(device.location.permission());
   }
 
   const stopListening = device.appState.subscribe((active) => (active ? resume() : pause()));
-  untilAborted(signal, stopListening, pause);
+  untilAborted(signal, stopListening, pause, every(CHECK_EVERY_MS, checkSignal));
   applyPermission(device.location.permission()).then((permission) => {
     if (permission === 'undetermined' && !signal.aborted) store.actions.request();
   });

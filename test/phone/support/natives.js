@@ -6,6 +6,7 @@ import '../../doubles/mapboxOffline.js';
 jest.mock('expo-file-system', () => require('../../doubles/fileSystem.js').loadFileSystem());
 jest.mock('expo-secure-store', () => require('../../doubles/secureStore.js'));
 jest.mock('expo-location', () => require('../../doubles/sensors.js').expoLocation);
+jest.mock('expo-task-manager', () => require('../../doubles/sensors.js').expoTaskManager);
 jest.mock('expo-sensors', () => require('../../doubles/sensors.js').expoSensors);
 jest.mock(
   'react-native-pdf/fabric/RNPDFPdfNativeComponent',
