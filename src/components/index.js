@@ -4,6 +4,7 @@ export { Card, CardSlice, CardStrip } from './Card.js';
 export { Choice } from './Choice.js';
 export { useDialogs } from './dialogs/DialogHost.js';
 export { useToastsClearOf } from './dialogs/Toast.js';
+export { acceptTap } from './doubleTap.js';
 export { EmptyState, Loading } from './EmptyState.js';
 export { Field } from './Field.js';
 export { FormChoice, FormField, useSchemaForm } from './Form.js';

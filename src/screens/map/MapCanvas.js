@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { acceptTap } from '../../components/index.js';
 import {
   useCameraActions,
   useDevice,
@@ -24,11 +25,12 @@ export function MapCanvas(viewProps) {
   const safeArea = useSafeAreaInsets();
   const descriptions = useDrawn((state) => state.descriptions);
   const gesturesTaken = useDrawn((state) => state.gesturesTaken);
-  const { attach, cameraMoved, view } = useCameraActions();
+  const { attach, cameraMoved, pointOf, view } = useCameraActions();
   const { closeTool, peek } = useToolActions();
   const [initialCamera] = useState(view);
 
   function onPress(at) {
+    if (!acceptTap(pointOf(at))) return;
     Keyboard.dismiss();
     if (drawnActions.touch('onPress', at)) return;
     const open = TOOLS[topTool(toolStore.getState())?.name];

@@ -1,4 +1,15 @@
+import { createRequire } from 'node:module';
 import { findChromium } from '../../../dev/machine/chromium.mjs';
+import { skippablePause } from '../../support/tapPause.mjs';
+
+// Playwright compiles the app's files to CommonJS.
+const { DOUBLE_TAP_MS } = createRequire(import.meta.url)('../../../src/components/doubleTap.js');
+
+// Every click is a deliberate tap, but for the second of a `dblclick`.
+const DELIBERATE_TAPS = `{
+  const skipPause = (${skippablePause})(${DOUBLE_TAP_MS});
+  addEventListener('mousedown', ({ detail }) => detail < 2 && skipPause(), true);
+}`;
 
 const SIZES = {
   small: { width: 360, height: 640 },
@@ -47,6 +58,7 @@ export async function openDevice(
       path: '/preview.json',
     },
   ]);
+  await context.addInitScript(DELIBERATE_TAPS);
   const page = await context.newPage();
   const watchAddress = (request) => {
     if (!ON_THIS_MACHINE.test(request.url()))

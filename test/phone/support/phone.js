@@ -2,6 +2,8 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { AppRegistry, AppState, DeviceEventEmitter, Dimensions, StyleSheet } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
+import { DOUBLE_TAP_MS } from '../../../src/components/doubleTap.js';
+import { skippablePause } from '../../support/tapPause.mjs';
 import { faultsIn } from './faults.js';
 
 const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -44,8 +46,14 @@ export const miss = (text) => until(() => expect(screen.queryAllByText(text).len
 export const control = (name, role = 'button') =>
   until(() => screen.getAllByRole(role, { name, disabled: false }).at(-1));
 
+const skipPause = skippablePause(DOUBLE_TAP_MS);
+
 export async function tap(...names) {
-  for (const name of names) fireEvent.press(await control(name, /button|radio|switch|tab/));
+  for (const name of names) {
+    const found = await control(name, /button|radio|switch|tab/);
+    skipPause();
+    fireEvent.press(found);
+  }
 }
 
 export const type = async (label, text) =>
@@ -74,6 +82,7 @@ export function setAppState(state) {
 export function tapMap({ lat, lon }) {
   const properties = { screenPointX: 0, screenPointY: 0 };
   const payload = { geometry: { coordinates: [lon, lat] }, properties };
+  skipPause();
   natives('RNMBXMapView')[0].props.onPress({ nativeEvent: { payload } });
 }
 

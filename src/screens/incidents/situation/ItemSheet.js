@@ -80,6 +80,7 @@ export function ItemSheet({ item }) {
           <IconButton
             {...square}
             icon="refresh"
+            repeats
             label={t('draw.turnLeft')}
             style={[layouts.grow, styles.mirrored]}
             onPress={() => turn(-TURN_DEG)}
@@ -90,6 +91,7 @@ export function ItemSheet({ item }) {
           <IconButton
             {...square}
             icon="refresh"
+            repeats
             label={t('draw.turnRight')}
             style={layouts.grow}
             onPress={() => turn(TURN_DEG)}

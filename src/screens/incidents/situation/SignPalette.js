@@ -72,6 +72,7 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
       />
       {pages.length > 1 && (
         <Button
+          repeats
           variant="secondary"
           label={`${page + 1}/${pages.length} ›`}
           aria-label={t('symbols.more', { page: page + 1, pages: pages.length })}

@@ -40,6 +40,7 @@ function UndoBar({ hint }) {
     <View style={styles.bar}>
       <IconButton
         overMap
+        repeats
         icon="arrow-undo"
         label={t('common.undo')}
         disabled={draft.points.length + history.undo.length === 0}
@@ -47,6 +48,7 @@ function UndoBar({ hint }) {
       />
       <IconButton
         overMap
+        repeats
         icon="arrow-redo"
         label={t('draw.redo')}
         disabled={draft.undone.length + history.redo.length === 0}

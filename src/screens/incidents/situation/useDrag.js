@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { acceptTap } from '../../../components/index.js';
 
 /** A gloved finger slips this many points without meaning to drag. */
 const SLIP = 10;
@@ -22,7 +23,7 @@ function followFinger() {
       handlers.onMove(spotOf(event));
     },
     drop: (event, completed) => (completed ? handlers.onDrop(spotOf(event)) : handlers.onCancel()),
-    tap: () => handlers.onTap(),
+    tap: ({ absoluteX: x, absoluteY: y }) => acceptTap({ x, y }) && handlers.onTap(),
     hold: () => handlers.onHold(),
     held: (_, completed) => completed && !dragged && handlers.onHeld(),
     wasDragged: () => dragged,

@@ -44,6 +44,7 @@ export function FindBar({ document, initialQuery = '', viewing: { page, goToPage
 
   const stepper = (icon, label, to) => (
     <IconButton
+      repeats
       icon={icon}
       label={label}
       variant="secondary"

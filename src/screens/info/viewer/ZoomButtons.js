@@ -15,6 +15,7 @@ export function ZoomButtons({ upright, viewing }) {
     <View style={upright ? styles.column : styles.row}>
       <IconButton
         {...look}
+        repeats
         icon="remove"
         label={t('viewer.zoomOut')}
         disabled={!loaded || percent <= Math.round(minZoom * 100)}
@@ -30,6 +31,7 @@ export function ZoomButtons({ upright, viewing }) {
       />
       <IconButton
         {...look}
+        repeats
         icon="add"
         label={t('viewer.zoomIn')}
         disabled={!loaded || percent >= maxZoom * 100}

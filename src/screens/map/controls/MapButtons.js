@@ -56,8 +56,20 @@ export function MapButtons() {
       {room >= 2 && <NorthButton />}
       {room >= 4 && (
         <>
-          <IconButton overMap icon="add" label={t('map.zoomIn')} onPress={() => zoomBy(1)} />
-          <IconButton overMap icon="remove" label={t('map.zoomOut')} onPress={() => zoomBy(-1)} />
+          <IconButton
+            overMap
+            repeats
+            icon="add"
+            label={t('map.zoomIn')}
+            onPress={() => zoomBy(1)}
+          />
+          <IconButton
+            overMap
+            repeats
+            icon="remove"
+            label={t('map.zoomOut')}
+            onPress={() => zoomBy(-1)}
+          />
         </>
       )}
       {room >= 1 && <LocateButton />}

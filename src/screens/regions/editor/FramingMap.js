@@ -68,6 +68,7 @@ export function FramingMap({ bbox, others, tooLarge, onChange, style }) {
             <IconButton
               overMap
               size={target.least}
+              repeats
               icon="add"
               label={t('regions.editor.smaller')}
               onPress={() => zoomBy(tooLarge ? 1 : 0.5)}
@@ -75,6 +76,7 @@ export function FramingMap({ bbox, others, tooLarge, onChange, style }) {
             <IconButton
               overMap
               size={target.least}
+              repeats
               icon="remove"
               label={t('regions.editor.larger')}
               onPress={() => zoomBy(-0.5)}
