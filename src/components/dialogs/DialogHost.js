@@ -1,12 +1,14 @@
 import uniqueId from 'lodash/uniqueId.js';
 import { createContext, use, useCallback, useEffect, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useLog, useSessionStore, useText } from '../../context/stores.js';
+import { useLog, useSession, useSessionStore, useText } from '../../context/stores.js';
 import { layouts } from '../layouts.js';
-import { Choose, Confirm, Inform, Prompt } from './questions.js';
+import { Choose, Confirm, ConfirmDiscard, Inform, Prompt } from './questions.js';
 import { Toast, ToastObstacle } from './Toast.js';
 
 const Dialogs = createContext(null);
+
+const holdsText = ({ Question }) => Question === Prompt;
 
 /**
  * - `inform({ title, message })`
@@ -23,17 +25,21 @@ export function DialogHost({ children }) {
   const { t, format } = useText();
   const log = useLog();
   const session = useSessionStore();
+  const locked = useSession(({ status }) => status === 'locked');
   const [open, setOpen] = useState([]);
   const [toast, setToast] = useState(null);
   const [cover, setCover] = useState(null);
   const hideToast = useCallback(() => setToast(null), []);
 
-  // Closes an account's dialogs, so that they do not show on the lock or sign-in screen.
+  // An account's dialogs do not show on the lock or sign-in screen. A prompt waits out the lock.
   useEffect(
     () =>
       session.subscribe((now, before) => {
-        if (before.status !== 'open' || now.status === 'open') return;
-        for (const dialog of open) dialog.props.answer(null);
+        if (now.status === before.status || now.status === 'open') return;
+        for (const dialog of open) {
+          const closes = holdsText(dialog) ? now.status !== 'locked' : before.status === 'open';
+          if (closes) dialog.props.answer(null);
+        }
         setToast(null);
       }),
     [session, open],
@@ -47,21 +53,17 @@ export function DialogHost({ children }) {
           setOpen((all) => all.filter((dialog) => dialog.id !== id));
           resolve(value);
         };
+        const onType = (typed) =>
+          setOpen((all) => all.map((dialog) => (dialog.id === id ? { ...dialog, typed } : dialog)));
         Keyboard.dismiss();
-        setOpen((all) => [...all, { id, Question, props: { ...props, answer } }]);
+        setOpen((all) => [...all, { id, Question, props: { ...props, answer, onType } }]);
       });
     return {
       inform: ask(Inform),
       confirm: ask(Confirm),
       prompt: ask(Prompt),
       choose: ask(Choose),
-      confirmDiscard: () =>
-        ask(Confirm)({
-          title: t('common.discardTitle'),
-          message: t('common.discardMessage'),
-          cancelLabel: t('common.keepEditing'),
-          confirmLabel: t('common.discard'),
-        }),
+      confirmDiscard: () => ask(ConfirmDiscard)(),
       toast: (message, onUndo) => setToast({ id: uniqueId(), message, onUndo }),
       async attempt(work) {
         try {
@@ -76,14 +78,14 @@ export function DialogHost({ children }) {
     };
   }, [t, format, log]);
 
-  const [top] = open;
+  const top = open.find((dialog) => !(locked && holdsText(dialog)));
   return (
     <Dialogs value={dialogs}>
       <View style={layouts.fill} aria-hidden={Boolean(top)} collapsable={false}>
         <ToastObstacle value={setCover}>{children}</ToastObstacle>
       </View>
       {toast && <Toast key={toast.id} {...toast} cover={cover} onGone={hideToast} />}
-      {top && <top.Question key={top.id} {...top.props} />}
+      {top && <top.Question key={top.id} {...top.props} typed={top.typed} />}
     </Dialogs>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { useText } from '../../context/stores.js';
 import { Button, ButtonRow } from '../Button.js';
@@ -7,7 +8,15 @@ import { Icon } from '../Icon.js';
 import { Row } from '../Row.js';
 import { Dialog } from './Dialog.js';
 
-function Question({ title, message, cancelLabel, onCancel, accept, children }) {
+function Question({
+  title,
+  message,
+  cancelLabel,
+  onCancel,
+  onDismiss = onCancel,
+  accept,
+  children,
+}) {
   const { t } = useText();
   const footer = (
     <ButtonRow>
@@ -16,7 +25,7 @@ function Question({ title, message, cancelLabel, onCancel, accept, children }) {
     </ButtonRow>
   );
   return (
-    <Dialog title={title} message={message} footer={footer} onDismiss={onCancel}>
+    <Dialog title={title} message={message} footer={footer} onDismiss={onDismiss}>
       {children}
     </Dialog>
   );
@@ -39,13 +48,50 @@ export function Confirm({ answer, confirmLabel, ...props }) {
   return <Question {...props} accept={accept} onCancel={() => answer(false)} />;
 }
 
-export function Prompt({ answer, title, message, confirmLabel, initial = '', schema, ...field }) {
+export function ConfirmDiscard({ answer }) {
   const { t } = useText();
-  const { control, handleSubmit } = useSchemaForm(z.object({ value: schema }), { value: initial });
+  return (
+    <Confirm
+      title={t('common.discardTitle')}
+      message={t('common.discardMessage')}
+      cancelLabel={t('common.keepEditing')}
+      confirmLabel={t('common.discard')}
+      answer={answer}
+    />
+  );
+}
+
+/** The host keeps what is `typed`, because the lock takes the prompt off the screen. */
+export function Prompt({
+  answer,
+  title,
+  message,
+  confirmLabel,
+  initial = '',
+  typed = initial,
+  onType,
+  schema,
+  ...field
+}) {
+  const { t } = useText();
+  const { control, handleSubmit, subscribe } = useSchemaForm(z.object({ value: schema }), {
+    value: typed,
+  });
+  const [leaving, setLeaving] = useState(false);
   const submit = handleSubmit(({ value }) => answer(value));
   const accept = { label: confirmLabel ?? t('common.save'), onPress: submit };
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ values }) => onType(values.value) }),
+    [subscribe, onType],
+  );
+
+  const cancel = () => answer(null);
+  const back = typed === initial ? cancel : () => setLeaving(true);
+  if (leaving)
+    return <ConfirmDiscard answer={(discard) => (discard ? cancel() : setLeaving(false))} />;
   return (
-    <Question title={title} message={message} accept={accept} onCancel={() => answer(null)}>
+    <Question title={title} message={message} accept={accept} onCancel={cancel} onDismiss={back}>
       <FormField
         control={control}
         name="value"

@@ -87,9 +87,9 @@ export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
       : values;
     const fields = { ...texts, ...location };
     if (!(await save(() => (id ? change(id, fields) : create(fields))))) return;
+    closeTool();
     showIncident(values.location);
-    if (id) closeTool();
-    else openTool(next.name, next.params);
+    if (!id) openTool(next.name, next.params);
   });
 
   const { close } = useCloseGuard(isDirty);

@@ -7,13 +7,13 @@ import { IncidentEditor } from './IncidentEditor.js';
 /** Stands in for the map tool named `tool` until an incident has been chosen or created. */
 export function NeedsIncident({ tool, params, children }) {
   const hasActive = useIncident(({ active }) => Boolean(active));
-  return hasActive ? children : <GetIncident next={{ name: tool, params }} />;
-}
-
-function GetIncident({ next }) {
   const canCommand = useHasRole('commander');
   const open = useOpenIncidents();
-  // Decided once, so that an alarm doesn't take the form away mid-word.
-  const [creating] = useState(canCommand && open.length === 0);
-  return creating ? <IncidentEditor next={next} /> : <ChooseIncident next={next} />;
+  // Once the form shows it stays, so that no alarm takes it away mid-word. Saving opens the tool anew.
+  const [creating, setCreating] = useState(false);
+  if (!creating && !hasActive && canCommand && open.length === 0) setCreating(true);
+
+  const next = { name: tool, params };
+  if (creating) return <IncidentEditor next={next} />;
+  return hasActive ? children : <ChooseIncident next={next} />;
 }

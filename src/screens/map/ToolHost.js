@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Boundary, layouts, SheetCover, useBackButton } from '../../components/index.js';
 import { useToolActions, useTools } from '../../context/stores.js';
 import { BrokenTool } from '../shared/fallbacks.js';
-import { ToolShown } from '../shared/map/toolHooks.js';
+import { ToolKey, ToolShown } from '../shared/map/toolHooks.js';
 import { TOOLS } from './tools.js';
 
 const Tool = memo(function Tool({ name, params }) {
@@ -21,7 +21,9 @@ function ToolLayer({ tool, shown, top, onCover }) {
     <View style={[StyleSheet.absoluteFill, shown ? styles.shown : layouts.hidden]}>
       <ToolShown value={shown}>
         <SheetCover value={area}>
-          <Tool name={tool.name} params={tool.params} />
+          <ToolKey value={tool.key}>
+            <Tool name={tool.name} params={tool.params} />
+          </ToolKey>
         </SheetCover>
       </ToolShown>
     </View>

@@ -8,6 +8,7 @@ import { createStore } from '../store.js';
 export function createToolStore({ definitions, camera }) {
   const store = createStore({ tool: null, peeks: [] });
   const { setState: set, getState: get } = store;
+  const guards = new Map();
   let opened = 0;
   const entry = (name, params = {}) => ({ name, params, key: opened++ });
 
@@ -17,16 +18,49 @@ export function createToolStore({ definitions, camera }) {
     dropped.forEach((peek) => peek.onGone?.());
   }
 
+  const sheets = () => compact([get().tool, ...get().peeks]);
+  const show = ([tool, ...peeks]) => setPeeks(peeks, { tool });
+  const unsavedBeside = (kept) =>
+    sheets().filter((sheet) => guards.has(sheet.key) && !kept.includes(sheet));
+
+  /** A form that the user keeps comes to the front. */
+  async function mayDrop(forms) {
+    for (const form of forms.reverse()) {
+      if (await (guards.get(form.key)?.() ?? true)) {
+        guards.delete(form.key);
+        continue;
+      }
+      const at = sheets().indexOf(form);
+      if (at >= 0) show(sheets().slice(0, at + 1));
+      return false;
+    }
+    return true;
+  }
+
+  function replaceWith(next) {
+    const forms = unsavedBeside(next);
+    if (forms.length) mayDrop(forms).then((agreed) => agreed && show(next));
+    else show(next);
+  }
+
   const actions = {
-    openTool: (name, params) => setPeeks([], { tool: entry(name, params) }),
+    openTool: (name, params) => replaceWith([entry(name, params)]),
+
+    /** Until the returned function is called, no sheet replaces the sheet `key` unless `ask()` agrees. */
+    guard(key, ask) {
+      guards.set(key, ask);
+      return () => void guards.delete(key);
+    },
+
+    /** Asks now what `openTool` would ask, for a caller that changes more than the sheet. */
+    mayReplaceAll: () => mayDrop(unsavedBeside([])),
 
     /** A sheet takes the place of one of its own kind. With `over`, the open tool always stays. */
     peek(name, params, { over = false } = {}) {
-      const { tool, peeks } = get();
+      const { tool } = get();
       const stays = (open) =>
         (over && open === tool) || (open.name !== name && !definitions[open.name]?.passing);
-      const [first, ...others] = [...compact([tool, ...peeks]).filter(stays), entry(name, params)];
-      setPeeks(others, { tool: first });
+      replaceWith([...sheets().filter(stays), entry(name, params)]);
     },
 
     closeTool() {

@@ -27,6 +27,7 @@ function PlaceForm({ collection, record, spot }) {
       // Only what was changed here, so that another admin's change of another field stands.
       const edit = record ? { id: record.id, ...pick(fields, Object.keys(dirtyFields)) } : fields;
       const saved = await recordActions.save(collection, edit);
+      toolActions.closeTool();
       toolActions.openTool('place', { place: recordPlace(KIND_OF[collection], saved, t) });
     }),
   );

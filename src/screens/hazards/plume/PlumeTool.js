@@ -45,7 +45,7 @@ function PlumeSheet({ start }) {
   useShownRun(start.id, form);
 
   const isWrong = ({ fields }) => fields.some((name) => form.errors[name]);
-  const { close, mayLeave } = useCloseGuard(Boolean(save) && form.dirty);
+  const { close } = useCloseGuard(Boolean(save) && form.dirty);
 
   const shownPages = Object.entries(PAGES).filter(([name]) => wide || name === page);
   return (
@@ -63,11 +63,7 @@ function PlumeSheet({ start }) {
         actions={
           <>
             {chooseMore && (
-              <IconButton
-                icon="ellipsis-vertical"
-                label={t('plume.runs')}
-                onPress={() => chooseMore(mayLeave)}
-              />
+              <IconButton icon="ellipsis-vertical" label={t('plume.runs')} onPress={chooseMore} />
             )}
             {save && (
               <Button

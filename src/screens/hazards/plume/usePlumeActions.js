@@ -66,11 +66,10 @@ export function usePlumeActions({ id, incidentId }) {
       },
   ]);
 
-  async function chooseMore(mayLeave) {
+  async function chooseMore() {
     const choice = await dialogs.choose({ title: t('plume.runs'), options });
     if (choice === 'delete') return remove();
-    if (choice && (await mayLeave()))
-      openTool('plume', choice === 'new' ? { place: focus() } : { id: choice });
+    if (choice) openTool('plume', choice === 'new' ? { place: focus() } : { id: choice });
   }
 
   return { save: commands ? save : null, chooseMore: options.length ? chooseMore : null };
