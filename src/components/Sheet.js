@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import { createContext, use, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,7 @@ import { IconButton } from './IconButton.js';
 import { layouts } from './layouts.js';
 import { Scroller } from './Scroller.js';
 import { SheetHandle } from './SheetHandle.js';
-import { colors, floating, radius, space, widths } from './theme.js';
+import { colors, floating, radius, space, target, widths } from './theme.js';
 import { TitleBar } from './TitleBar.js';
 
 /** From the map: where its top bar ends, and `report`, to hear how much of it the sheet covers. */
@@ -15,12 +16,20 @@ export const SheetCover = createContext({ top: 0, report: null });
 
 const SIZES = ['folded', 'open', 'tall'];
 const OPEN_SHARE = 0.6;
-const LEAST_MAP = 160;
+// A third of the smallest phone.
+const LEAST_MAP = 214;
+
+/** `[height, onLayout]`. A view under another sheet reports no height, and keeps its last. */
+function useHeight() {
+  const [height, setHeight] = useState(0);
+  return [height, ({ nativeEvent: { layout } }) => layout.height && setHeight(layout.height)];
+}
 
 /**
- * A tool over the map: at the bottom of a phone, at the side of a wide screen. Its handle folds it
- * down to its title and footer, or pulls it up over the map. `tall` starts it pulled up, and
- * `roomy` lets it take all but a strip of the map.
+ * A tool over the map: at the bottom of a phone, where it rests low enough to leave the map in view,
+ * or at the side of a wide screen. Its handle folds it down to its title and footer, or pulls it up
+ * over the map. A `tall` one, for a form, starts pulled up or, on a small phone, takes the top bar's
+ * room. A `broad` one takes up to half of a wide screen.
  */
 export function Sheet({
   title,
@@ -31,37 +40,39 @@ export function Sheet({
   footer,
   scroll = true,
   tall,
-  roomy,
+  broad,
   children,
 }) {
   const { t } = useText();
-  const { wide } = useAppearance();
+  const { wide, small } = useAppearance();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const { top, report } = use(SheetCover);
-  const [height, setHeight] = useState(0);
-  const [size, setSize] = useState(tall ? 'tall' : 'open');
+  const [height, measure] = useHeight();
+  const [headHeight, measureHead] = useHeight();
+  const [footHeight, measureFoot] = useHeight();
+  const [size, setSize] = useState(tall && !small ? 'tall' : 'open');
   const left = insets.left + space.gap;
-  const openHeight = Math.max(
-    OPEN_SHARE * window.height + insets.bottom,
-    roomy ? window.height - top - LEAST_MAP : 0,
-  );
+  const width = broad ? clamp(window.width / 2, widths.panel, widths.broad) : widths.panel;
+  const bottom = insets.bottom + space.gap;
+  // However much stands above the map, the title, the footer and one control stay in reach.
+  const leastHeight = headHeight + target.least + space.md + (footer ? footHeight : 0) + bottom;
+  const share = (tall ? 1 : OPEN_SHARE) * window.height + insets.bottom;
+  const restHeight = Math.max(leastHeight, Math.min(share, window.height - top - LEAST_MAP));
   const folded = size === 'folded' && !wide;
+  const hidesBar = Boolean(tall) && small;
 
   useEffect(() => {
-    report?.(wide ? { bottom: 0, left: left + widths.panel } : { bottom: height, left: 0 });
+    report?.(wide ? { bottom: 0, left: left + width } : { bottom: height, left: 0, hidesBar });
     return () => report?.(null);
-  }, [report, wide, left, height]);
+  }, [report, wide, left, width, height, hidesBar]);
 
   const place = wide
-    ? [
-        styles.side,
-        { marginTop: top + space.sm, marginLeft: left, marginBottom: insets.bottom + space.gap },
-      ]
+    ? [styles.side, { width, marginTop: top + space.sm, marginLeft: left, marginBottom: bottom }]
     : [
         styles.bottom,
-        { marginTop: insets.top + space.sm, paddingBottom: insets.bottom + space.gap },
-        size !== 'tall' && { maxHeight: openHeight },
+        { marginTop: insets.top + space.sm, paddingBottom: bottom },
+        size !== 'tall' && { maxHeight: restHeight },
       ];
   const close = onClose && (
     <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
@@ -82,15 +93,13 @@ export function Sheet({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.area]}>
-      <View
-        style={[styles.sheet, place]}
-        onLayout={({ nativeEvent: { layout } }) => layout.height && setHeight(layout.height)}
-      >
+      <View style={[styles.sheet, place]} onLayout={measure}>
         {wide ? (
           heading
         ) : (
           <SheetHandle
             folded={folded}
+            onLayout={measureHead}
             onToggle={() => setSize(folded ? 'open' : 'folded')}
             onDrag={(step) => setSize(SIZES[SIZES.indexOf(size) + step] ?? size)}
           >
@@ -104,7 +113,11 @@ export function Sheet({
         ) : (
           <View style={[styles.body, layouts.shrink, folded && layouts.hidden]}>{children}</View>
         )}
-        {footer ? <View style={styles.body}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.body} onLayout={measureFoot}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -114,6 +127,6 @@ const styles = StyleSheet.create({
   area: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: { ...floating, flexShrink: 1, backgroundColor: colors.background, gap: space.sm },
   bottom: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  side: { width: widths.panel, paddingVertical: space.gap, borderRadius: radius.sheet },
+  side: { paddingVertical: space.gap, borderRadius: radius.sheet },
   body: { paddingHorizontal: space.md, gap: space.gap },
 });

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable.js';
 const DRAG_FROM = 16;
 
 /** The top of a sheet, around its title. `onDrag` gets 1 for a pull up and -1 for a push down. */
-export function SheetHandle({ folded, onToggle, onDrag, children }) {
+export function SheetHandle({ folded, onToggle, onDrag, onLayout, children }) {
   const { t } = useText();
   // A mouse also clicks at the end of a drag, and that click must be ignored.
   const [dragged, setDragged] = useState(false);
@@ -22,6 +22,7 @@ export function SheetHandle({ folded, onToggle, onDrag, children }) {
     <GestureDetector gesture={drag}>
       <View
         collapsable={false}
+        onLayout={onLayout}
         style={children ? styles.titled : folded ? styles.alone : styles.slim}
       >
         {children}

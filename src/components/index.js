@@ -1,3 +1,4 @@
+export { Banner, BannerStack, useBannerEdge, useBannersBelow } from './Banner.js';
 export { Boundary } from './Boundary.js';
 export { Button, ButtonRow } from './Button.js';
 export { Card, CardSlice, CardStrip } from './Card.js';

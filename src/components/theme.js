@@ -40,8 +40,11 @@ export const radius = { tile: 10, card: 15, sheet: 24, pill: 999 };
 /** Sizes for gloved hands: `main` for main controls, and nothing under `least`. */
 export const target = { main: 56, least: 48 };
 
-/** `panel` is a side panel or a list beside its detail; `page` is the widest column of text. */
-export const widths = { panel: 400, page: 720 };
+/**
+ * `panel` is a side panel or a list beside its detail, and `broad` the side panel of a chart, plan or
+ * table. `page` is the widest column of text.
+ */
+export const widths = { panel: 400, broad: 600, page: 720 };
 
 export const fonts = {
   regular: 'Nunito_400Regular',

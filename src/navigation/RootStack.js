@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
-import { Boundary, colors, layouts } from '../components/index.js';
+import { BannerStack, Boundary, colors, layouts } from '../components/index.js';
 import { Account, useSession } from '../context/stores.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
@@ -53,12 +53,14 @@ export function RootStack() {
           style={[layouts.fill, locked && styles.hidden]}
         >
           <Account value={account}>
-            <ScreenStack screens={accountScreens}>
-              <Boundary name="an alarm" Fallback={BrokenBanner}>
-                <AlarmBanner />
-              </Boundary>
-              <LostWorkAlert />
-            </ScreenStack>
+            <BannerStack>
+              <ScreenStack screens={accountScreens}>
+                <Boundary name="an alarm" Fallback={BrokenBanner}>
+                  <AlarmBanner />
+                </Boundary>
+                <LostWorkAlert />
+              </ScreenStack>
+            </BannerStack>
           </Account>
         </View>
       )}

@@ -5,10 +5,14 @@ import { useText } from '../../context/stores.js';
 
 const TICK_MS = 2000;
 
+export function useStale(layer, time) {
+  const now = useNow(TICK_MS);
+  return Boolean(time) && isStale(layer, time, now);
+}
+
 export function StaleTag({ layer, time }) {
   const { t } = useText();
-  const now = useNow(TICK_MS);
-  if (!time || !isStale(layer, time, now)) return null;
+  if (!useStale(layer, time)) return null;
   return <Tag tone="warning" icon="time" label={t('hazards.stale')} style={layouts.middle} />;
 }
 

@@ -27,7 +27,8 @@ import {
 import { WIND_HOLDS_M } from '../../services/hazards/plumeForm.js';
 import { frameAt } from '../../services/hazards/radarLayer.js';
 import { isOpen } from '../../stores/map/tools.js';
-import { StaleTag } from './DataAge.js';
+import { useChipRoom } from '../shared/map/useChipRoom.js';
+import { StaleTag, useStale } from './DataAge.js';
 import { useFeed } from './useFeed.js';
 import { timeOfRun, usePlumeRuns } from './usePlumeRuns.js';
 import { weatherWords } from './weatherWords.js';
@@ -37,9 +38,30 @@ function Chip({ layer, icon, text, time }) {
   const { peek } = useToolActions();
   // Opening a sheet again would empty its form.
   const open = useTools((map) => isOpen(map, layer));
+  const { t } = useText();
+  const { brief } = useChipRoom();
+  const stale = useStale(layer, time);
+  const picture = icon || <Icon name={layers[layer].icon} size={20} />;
+  const show = () => open || peek(layer);
+  if (brief) {
+    return (
+      <Touchable
+        label={stale ? `${text}, ${t('hazards.stale')}` : text}
+        style={styles.brief}
+        onPress={show}
+      >
+        {picture}
+        {stale && (
+          <View style={styles.staleMark}>
+            <Icon name="time" size={20} tone="warning" />
+          </View>
+        )}
+      </Touchable>
+    );
+  }
   return (
-    <Touchable style={styles.chip} onPress={() => open || peek(layer)}>
-      {icon || <Icon name={layers[layer].icon} size={20} />}
+    <Touchable style={[styles.chip, icon && styles.pictured]} onPress={show}>
+      {picture}
       <Text variant="label" tight style={layouts.shrink}>
         {text}
       </Text>
@@ -124,11 +146,19 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.gap,
   },
+  pictured: { paddingLeft: space.sm },
+  brief: { ...pill, ...centered },
+  staleMark: {
+    position: 'absolute',
+    top: -1,
+    right: -1,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
   arrow: {
     ...centered,
     width: 32,
     height: 32,
-    marginLeft: -space.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.cream,
   },

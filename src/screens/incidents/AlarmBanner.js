@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isPlaced, summaryOf } from '../../../domain/situation/incident.js';
 import {
+  Banner,
   Button,
   ButtonRow,
   colors,
@@ -17,7 +17,13 @@ import {
   Text,
   widths,
 } from '../../components/index.js';
-import { useAlarmActions, useAlarms, useIncidentActions, useText } from '../../context/stores.js';
+import {
+  useAlarmActions,
+  useAlarms,
+  useIncidentActions,
+  useText,
+  useToolActions,
+} from '../../context/stores.js';
 import { useShowOnMap } from '../shared/map/useShowOnMap.js';
 
 // The banner ignores taps at first, since those were aimed at what it has just covered.
@@ -28,7 +34,7 @@ export function AlarmBanner() {
   const { t, format } = useText();
   const { acknowledge } = useAlarmActions();
   const incidentActions = useIncidentActions();
-  const insets = useSafeAreaInsets();
+  const { mayReplaceAll } = useToolActions();
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
   const { waiting } = useAlarms();
@@ -42,7 +48,8 @@ export function AlarmBanner() {
   }, [id]);
   if (!incident) return null;
 
-  function open() {
+  async function open() {
+    if (!(await mayReplaceAll())) return;
     incidentActions.activate(id);
     showOnMap('incident');
   }
@@ -55,7 +62,7 @@ export function AlarmBanner() {
 
   const summary = summaryOf(incident);
   return (
-    <View style={[styles.place, { top: insets.top + space.sm }]}>
+    <Banner name="alarm" style={styles.place}>
       <View role="alert" aria-live="assertive" style={styles.banner}>
         <View style={styles.strip}>
           <Icon name="notifications" size={20} tone="dark" />
@@ -103,18 +110,12 @@ export function AlarmBanner() {
           )}
         </View>
       </View>
-    </View>
+    </Banner>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    left: space.sm,
-    right: space.sm,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  place: { alignItems: 'center' },
   banner: {
     ...floating,
     width: '100%',

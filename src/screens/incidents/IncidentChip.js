@@ -19,17 +19,21 @@ import {
   useTools,
 } from '../../context/stores.js';
 import { isOpen } from '../../stores/map/tools.js';
+import { useChipRoom } from '../shared/map/useChipRoom.js';
 import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 
+const [WIDTH, BRIEF_WIDTH] = [190, 112];
+
 function Chip({ icon, color, title, time, label = title, onPress }) {
+  const { brief } = useChipRoom();
   return (
-    <View style={styles.room}>
+    <View style={[styles.room, { width: brief ? BRIEF_WIDTH : WIDTH }]}>
       <Touchable label={label} onPress={onPress} style={styles.chip}>
         <Icon name={icon} size={20} color={color} />
         <Text variant="strong" numberOfLines={1} tight style={layouts.shrink}>
           {title}
         </Text>
-        {time && (
+        {time && !brief && (
           <Caption tight style={styles.time}>
             · {time}
           </Caption>
@@ -86,7 +90,6 @@ const styles = StyleSheet.create({
   room: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
     alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Boundary, space, useToastsClearOf } from '../../components/index.js';
+import { Boundary, space, useBannerEdge, useToastsClearOf } from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
 import { useCameraActions, useMapLookActions, useNight, useTools } from '../../context/stores.js';
 import { topTool } from '../../stores/map/tools.js';
@@ -44,9 +44,13 @@ export function MapScreen() {
 
   // On a phone held sideways, a side panel also takes the search bar's room.
   const searchYields = wide && low && toolOpen;
-  const barBottom = margins.top + (searchYields ? -space.sm : topBarHeight);
-  const topArea = useMemo(() => ({ barBottom, report: setToolTop }), [barBottom]);
-  const top = toolTop?.bottom ?? barBottom;
+  const barBottom = margins.top + (searchYields || sheet?.hidesBar ? -space.sm : topBarHeight);
+  const controlsBottom = toolTop?.bottom ?? barBottom;
+  const topArea = useMemo(
+    () => ({ barBottom, controlsBottom, report: setToolTop }),
+    [barBottom, controlsBottom],
+  );
+  const top = Math.max(controlsBottom, useBannerEdge('guidance'));
   const left = sheet?.left ?? 0;
   const bottom = toolOpen ? (sheet?.bottom ?? 0) : margins.bottom + bottomBarHeight;
   // On a wide screen the bars keep to the left, and leave the map its whole height.
@@ -72,7 +76,7 @@ export function MapScreen() {
         <Overlays />
         {!toolOpen && <BottomBar onHeight={setBottomBarHeight} />}
         {(wide || !sheet?.whole) && <MapButtons />}
-        {!toolTop?.replace && !sheet?.whole && (
+        {!toolTop?.replace && !sheet?.whole && !sheet?.hidesBar && (
           <TopBar
             withSearch={!searchYields}
             baseMap={baseMap}

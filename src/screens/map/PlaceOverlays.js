@@ -4,6 +4,7 @@ import { fromPosition } from '../../../domain/geojson.js';
 import {
   useCamera,
   useCameraActions,
+  useHazardView,
   useNight,
   usePosition,
   useRecordActions,
@@ -18,6 +19,7 @@ import { positionLayer } from '../../services/map/positionLayer.js';
 import { useMapLayer } from '../shared/map/useMapLayer.js';
 
 const CLUSTER_ZOOM_STEP = 2;
+const CROWDED_BELOW_ZOOM = 15;
 
 function Places({ collection, describe, placeOf }) {
   const { peek } = useToolActions();
@@ -27,6 +29,9 @@ function Places({ collection, describe, placeOf }) {
   const list = useRecords((state) => state[collection]);
   const night = useNight();
   const window = useCamera(useShallow((state) => windowAround(state.camera)));
+  // From afar, places and their clusters would bury the plume that is being worked out.
+  const plumeOpen = useHazardView(({ plumeDraft }) => Boolean(plumeDraft));
+  const yields = useCamera(({ camera }) => plumeOpen && camera.zoom < CROWDED_BELOW_ZOOM);
 
   const description = useMemo(() => {
     function onPress({ geometry, properties: { id } }) {
@@ -35,7 +40,7 @@ function Places({ collection, describe, placeOf }) {
     }
     return { ...describe(list, window, night), onPress };
   }, [list, window, night, collection, describe, placeOf, peek, moveTo, view, find, t]);
-  useMapLayer(collection, collection, description);
+  useMapLayer(collection, collection, yields ? null : description);
   return null;
 }
 

@@ -1,6 +1,15 @@
-import { useEffect, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, target, Touchable, useDialogs, widths } from '../../components/index.js';
+import {
+  Banner,
+  space,
+  target,
+  Touchable,
+  useBannersBelow,
+  useDialogs,
+  widths,
+} from '../../components/index.js';
 import { useAppearance } from '../../context/appearance.js';
 import {
   useCamera,
@@ -14,6 +23,7 @@ import {
 import { pinLayer } from '../../services/map/selectionLayer.js';
 import { routeLayer } from '../../services/route/routeLayer.js';
 import { topTool } from '../../stores/map/tools.js';
+import { TopArea } from '../shared/map/MapTop.js';
 import { useMapLayer } from '../shared/map/useMapLayer.js';
 import { useMapMargins } from '../shared/map/useMapMargins.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
@@ -25,15 +35,14 @@ function GuidanceStrip() {
   const { wide } = useAppearance();
   const { left, right } = useMapMargins();
   const cover = useCamera((map) => map.cover);
+  const { controlsBottom } = use(TopArea);
   const { openTool } = useToolActions();
   // Opening the guidance would close that tool, and with it whatever was typed or drawn there.
   const inOtherTool = useTools(({ tool }) => Boolean(tool) && tool.name !== 'navigate');
-  const place = wide
-    ? [styles.wide, { bottom: cover.bottom }]
-    : { top: cover.top + space.sm, left };
+  const besideButtons = { right: right + target.main + space.sm };
   const banner = <GuidanceBanner compact />;
-  return (
-    <View style={[styles.strip, place, { right: right + target.main + space.sm }]}>
+  const content = (
+    <>
       {inOtherTool ? (
         banner
       ) : (
@@ -42,8 +51,23 @@ function GuidanceStrip() {
         </Touchable>
       )}
       <HazardWarnings />
-    </View>
+    </>
   );
+  return wide ? (
+    <View style={[styles.strip, styles.wide, besideButtons, { bottom: cover.bottom }]}>
+      {content}
+    </View>
+  ) : (
+    <Banner name="guidance" below={controlsBottom} style={[styles.strip, { left, right }]}>
+      {content}
+    </Banner>
+  );
+}
+
+/** The navigation sheet shows the next turn in the top bar's place. Other banners stay below it. */
+function FullGuidanceEdge() {
+  useBannersBelow('guidance', use(TopArea).controlsBottom);
+  return null;
 }
 
 export function RouteOverlay() {
@@ -52,6 +76,7 @@ export function RouteOverlay() {
   const { status, route, progress, from, to, toIncident } = useGuidance();
   const { end } = useGuidanceActions();
   const night = useNight();
+  const focused = useIsFocused();
   const toolOpen = useTools(({ tool }) => tool?.name === 'navigate');
   const toolShown = useTools((map) => topTool(map)?.name === 'navigate');
 
@@ -70,7 +95,8 @@ export function RouteOverlay() {
     end();
   }, [arrivedUnseen, end, t, toast]);
 
-  return from && status !== 'arrived' && !toolShown ? <GuidanceStrip /> : null;
+  if (!from || status === 'arrived' || !focused) return null;
+  return toolShown ? <FullGuidanceEdge /> : <GuidanceStrip />;
 }
 
 const styles = StyleSheet.create({

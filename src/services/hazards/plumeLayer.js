@@ -10,6 +10,8 @@ const coloured = (contour, level) => ({
   properties: { ...contour.properties, color: CONTOUR_COLORS[level] },
 });
 
+const contoursOf = (runs) => runs.flatMap((run) => run.contours.features.map(coloured));
+
 // The label stands on the side that the wind comes from, clear of the plume.
 const anchorFor = ({ windDirDeg }) => (windDirDeg >= 80 && windDirDeg <= 280 ? 'top' : 'bottom');
 
@@ -21,15 +23,11 @@ export function plumeLayer(runs, { night }) {
       fillLook(caution, 0.08),
       lineLook(caution, 2.5, { 'line-dasharray': [3, 2] }),
     ],
-    'plume-contours': [
-      runs.flatMap((run) => run.contours.features.map(coloured)),
-      fillLook(['get', 'color'], 0.45),
-      { ...lineLook(['get', 'color'], 2), layout: { 'line-join': 'round' } },
-    ],
+    'plume-contours': [contoursOf(runs), fillLook(['get', 'color'], 0.45)],
   });
 }
 
-/** Apart from the contours, because it is drawn above the hydrants and they below. */
+/** Sources and the contours' edges are drawn above the hydrants, and the areas below them. */
 export function gasSourcesLayer(runs, { label, night }) {
   const sites = runs.map((run) => pointFeature(run, { label, anchor: anchorFor(run) }));
   const words = labelLook('label', night, {
@@ -40,6 +38,10 @@ export function gasSourcesLayer(runs, { label, night }) {
     'text-allow-overlap': true,
   });
   return describeParts({
+    'plume-edges': [
+      contoursOf(runs),
+      { ...lineLook(['get', 'color'], 2), layout: { 'line-join': 'round' } },
+    ],
     'plume-sources': [sites, iconLook('gas-source', { 'icon-size': 0.7 })],
     'plume-labels': [label ? sites : [], words],
   });

@@ -22,6 +22,8 @@ export function createCameraStore({ signal, prefs, position }) {
   // `goal` is the camera that the map is on its way to, and `aim` the request that gave it.
   // `target` is the point last asked for, until a hand moves the map.
   let [goal, aim, target] = [null, null, null];
+  // `subject` outlasts `aim`, and is asked again only when a sheet or a banner comes to cover it.
+  let subject = null;
 
   let moves = 0;
   // `followZoom` is used once, on the first fix.
@@ -51,7 +53,7 @@ export function createCameraStore({ signal, prefs, position }) {
     live = camera;
     if (byUser) {
       moves += 1;
-      [goal, aim, target] = [null, null, null];
+      [goal, aim, target, subject] = [null, null, null, null];
       if (get().following || !get().placed) set({ following: false, placed: true });
     }
     publish();
@@ -78,13 +80,21 @@ export function createCameraStore({ signal, prefs, position }) {
   function aimAt(wanted, { durationMs, following = false } = {}) {
     if (following !== get().following || !get().placed) set({ following, placed: true });
     moves += 1;
-    [aim, target] = [wanted, wanted().center];
+    [aim, subject, target] = [wanted, wanted, wanted().center];
     go(wanted(), durationMs);
+  }
+
+  function isCovered(coordinate) {
+    const { x, y } = viewport.pointOf(view(), coordinate);
+    const { down } = FIT_MARGIN;
+    return x < cover.left + down || y < cover.top + down || y > size.height - cover.bottom - down;
   }
 
   function reframe() {
     set({ cover, size, camera: snapshot() });
     if (aim) go(aim());
+    else if (get().following) followPosition();
+    else if (subject && freeArea().height > 0 && isCovered(subject().center)) go(subject());
   }
 
   const freeArea = () => ({
@@ -117,7 +127,10 @@ export function createCameraStore({ signal, prefs, position }) {
     },
     moveTo(wanted, { durationMs, following } = {}) {
       if (wanted.center) aimAt(() => wanted, { durationMs, following });
-      else go(wanted, durationMs);
+      else {
+        subject = null;
+        go(wanted, durationMs);
+      }
     },
     /** Sets the camera itself, with `center` in the middle of the window, as a hand would. */
     jumpTo(camera) {
@@ -132,12 +145,12 @@ export function createCameraStore({ signal, prefs, position }) {
     },
     zoomBy(steps) {
       moves += 1;
-      aim = null;
+      [aim, subject] = [null, null];
       go({ zoom: (goal ?? live).zoom + steps }, MOVE_MS / 2);
     },
     /** Stops a later change of cover from moving the map again. */
     holdStill() {
-      aim = null;
+      [aim, subject] = [null, null];
     },
 
     view,

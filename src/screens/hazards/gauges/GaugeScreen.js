@@ -25,5 +25,5 @@ export function GaugeScreen({ route }) {
 }
 
 export function GaugeTool({ id }) {
-  return <GaugeIn Frame={Sheet} gauge={useGauge(id)} onClose={useToolActions().closeTool} />;
+  return <GaugeIn Frame={Sheet} broad gauge={useGauge(id)} onClose={useToolActions().closeTool} />;
 }

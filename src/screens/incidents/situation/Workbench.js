@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   colors,
   IconButton,
@@ -26,9 +26,6 @@ import { useToolShown } from '../../shared/map/toolHooks.js';
 import { IncidentChip } from '../IncidentChip.js';
 import { ItemSheet } from './ItemSheet.js';
 import { useSelected } from './useSelection.js';
-
-// On a lower screen the search bar gives its room to the map.
-const SEARCH_STAYS_FROM = 700;
 
 function UndoBar({ hint }) {
   const { t } = useText();
@@ -74,8 +71,7 @@ export function Workbench({ hint, children }) {
   const selected = useSelected();
   const canCommand = useHasRole('commander');
   const shown = useToolShown();
-  const { wide } = useAppearance();
-  const short = useWindowDimensions().height < SEARCH_STAYS_FROM && !wide;
+  const { small } = useAppearance();
 
   useEffect(() => {
     if (!shown) return;
@@ -90,8 +86,8 @@ export function Workbench({ hint, children }) {
 
   return (
     <>
-      <MapTop replace={short}>
-        {short && (
+      <MapTop replace={small}>
+        {small && (
           <View style={styles.bar}>
             <IncidentChip />
             <OfflineBadge />

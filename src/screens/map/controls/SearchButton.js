@@ -3,6 +3,7 @@ import {
   colors,
   floating,
   Icon,
+  IconButton,
   inLine,
   layouts,
   radius,
@@ -13,14 +14,13 @@ import {
 } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 
-export function SearchButton({ onPress }) {
+export function SearchButton({ brief, onPress }) {
   const { t } = useText();
+  const label = `${t('search.title')}: ${t('search.hint')}`;
+  if (brief)
+    return <IconButton overMap icon="search" size={target.least} label={label} onPress={onPress} />;
   return (
-    <Touchable
-      label={`${t('search.title')}: ${t('search.hint')}`}
-      onPress={onPress}
-      style={styles.button}
-    >
+    <Touchable label={label} onPress={onPress} style={styles.button}>
       <Icon name="search" size={22} />
       <Text tone="muted" numberOfLines={1} style={layouts.shrink}>
         {t('search.hint')}

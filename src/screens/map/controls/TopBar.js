@@ -5,7 +5,9 @@ import {
   inLine,
   layouts,
   Notice,
+  Scroller,
   space,
+  target,
   Touchable,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
@@ -13,29 +15,43 @@ import { useText, useToolActions } from '../../../context/stores.js';
 import { IncidentChip } from '../../incidents/IncidentChip.js';
 import { GetReadyPrompt } from '../../regions/GetReadyPrompt.js';
 import { OfflineBadge } from '../../shared/map/OfflineBadge.js';
+import { useChipRoom } from '../../shared/map/useChipRoom.js';
 import { useMapMargins } from '../../shared/map/useMapMargins.js';
 import { useLayerParts } from '../layers.js';
 import { SearchButton } from './SearchButton.js';
+
+function Chips() {
+  const { wide } = useAppearance();
+  const { folded, brief } = useChipRoom();
+  const layerChips = useLayerParts('Chip').map(([name, Chip]) => <Chip key={name} />);
+  if (folded) {
+    return (
+      <View style={[styles.line, brief && layouts.fill]}>
+        <Scroller horizontal contentContainerStyle={[layouts.line, layouts.grow]}>
+          <IncidentChip />
+          {layerChips}
+        </Scroller>
+        <OfflineBadge />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.chips, wide && styles.beside]}>
+      <IncidentChip />
+      <OfflineBadge />
+      {/* On a phone they leave the first line to the incident's title. */}
+      {wide ? layerChips : <View style={[styles.chips, styles.ownLine]}>{layerChips}</View>}
+    </View>
+  );
+}
 
 /** On a wide screen the chips stand beside the search, so that a side panel has more height. */
 export function TopBar({ baseMap, toolOpen, withSearch, onHeight }) {
   const { t } = useText();
   const { wide } = useAppearance();
+  const { brief } = useChipRoom();
   const { top, left, right } = useMapMargins();
   const { peek } = useToolActions();
-  const layerChips = useLayerParts('Chip').map(([name, Chip]) => <Chip key={name} />);
-  const chips = (
-    <View style={[styles.chips, wide && styles.beside]}>
-      <IncidentChip />
-      <OfflineBadge />
-      {/* Where the map has room, they leave the first line to the incident's title. */}
-      {wide || toolOpen ? (
-        layerChips
-      ) : (
-        <View style={[styles.chips, styles.ownLine]}>{layerChips}</View>
-      )}
-    </View>
-  );
   return (
     <View style={[styles.bar, { top, left, right }]}>
       <View
@@ -44,16 +60,18 @@ export function TopBar({ baseMap, toolOpen, withSearch, onHeight }) {
       >
         {withSearch && (
           <View style={styles.row}>
-            <SearchButton onPress={() => peek('search')} />
+            <SearchButton brief={brief} onPress={() => peek('search')} />
+            {brief && <Chips />}
             <IconButton
               overMap
+              size={brief ? target.least : target.main}
               icon="layers"
               label={t('layers.title')}
               onPress={() => peek('layers')}
             />
           </View>
         )}
-        {!wide && chips}
+        {!wide && !brief && <Chips />}
         {!toolOpen && baseMap.status === 'missing' && (
           <Touchable onPress={baseMap.retry}>
             <Notice icon="map" message={t(`map.noBaseMap.${baseMap.reason}`)} style={floating} />
@@ -61,7 +79,7 @@ export function TopBar({ baseMap, toolOpen, withSearch, onHeight }) {
         )}
         {!toolOpen && <GetReadyPrompt />}
       </View>
-      {wide && chips}
+      {wide && <Chips />}
     </View>
   );
 }
@@ -72,6 +90,7 @@ const styles = StyleSheet.create({
   bar: { ...loose, position: 'absolute', flexDirection: 'row', alignItems: 'flex-start' },
   column: loose,
   row: { ...loose, flexDirection: 'row' },
+  line: { ...loose, ...inLine },
   chips: { ...loose, ...inLine, flexWrap: 'wrap' },
   ownLine: { width: '100%' },
   beside: { flex: 1, paddingTop: space.xs },

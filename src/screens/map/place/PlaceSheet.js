@@ -76,13 +76,7 @@ export function PlaceSheet({ place: opened }) {
   );
 
   return (
-    <Sheet
-      roomy={object?.documentIds.length > 1}
-      title={place.title}
-      subtitle={subtitle}
-      onClose={closeTool}
-      footer={actions}
-    >
+    <Sheet title={place.title} subtitle={subtitle} onClose={closeTool} footer={actions}>
       {gone && <Notice message={t('place.gone')} />}
       {place.unknownNumber ? (
         <Notice message={t('search.unknownNumber', { number: place.unknownNumber })} />

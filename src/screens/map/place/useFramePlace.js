@@ -9,7 +9,7 @@ import {
 import { nearestHydrants } from '../../../services/map/nearby.js';
 import { useToolShown } from '../../shared/map/toolHooks.js';
 
-const STREETS_READABLE_FROM = 14.5;
+const STREETS_READABLE_FROM = 13.5;
 const LEAST_AROUND_M = 10;
 // Hydrants beyond this would zoom the place itself out of sight.
 const WATER_WITHIN_M = 400;
