@@ -33,7 +33,7 @@ export async function publishCuts(batch, cuts) {
     const wanted = waiting.some((region) => isCutOf(cut, region, edition));
     const unused = wanted ? await findRecord(db, orgId, 'mapData', cut.id) : cut;
     if (unused) await removeFiles(db, orgId, unused);
-    if (wanted) await batch.save('mapData', [{ ...cut, deleted: false }]);
+    if (wanted) await batch.save('mapData', [{ detail: null, ...cut, deleted: false }]);
   }
   await queueMissingCuts(batch);
 }
