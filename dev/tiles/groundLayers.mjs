@@ -1,15 +1,18 @@
-import { ROUND_LINE } from '../../src/services/map/layerParts.js';
-import { byZoom, roadLook, ROADS } from '../../src/services/ownMap/looks.js';
+import { byZoom, ROADS, roadWidth } from '../../domain/detail/roadWidths.js';
 
 export const from = (sourceLayer) => ({ source: 'town', 'source-layer': sourceLayer });
 export const ofClass = (...classes) => ['match', ['get', 'class'], classes, true, false];
+
+const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
 
 function roadLayers(colors) {
   const stroke = (id, kind, color, widths, edge) => ({
     id,
     ...from('road'),
     filter: ofClass(kind),
-    ...roadLook(colors[color], widths, edge),
+    type: 'line',
+    layout: ROUND,
+    paint: { 'line-color': colors[color], 'line-width': roadWidth(widths, edge) },
   });
   return [
     ...ROADS.map(([kind, , edge, widths]) => stroke(`road-${kind}-edge`, kind, edge, widths, 2)),
@@ -30,7 +33,7 @@ export const groundLayers = (colors) => [
     id: 'waterway',
     type: 'line',
     ...from('waterway'),
-    layout: ROUND_LINE,
+    layout: ROUND,
     paint: {
       'line-color': colors.water,
       'line-width': byZoom({ 10: 1, 18: ['case', ofClass('river'), 14, 5] }, 1.4),

@@ -1,4 +1,4 @@
-import { byZoom } from '../../src/services/ownMap/looks.js';
+import { byZoom } from '../../domain/detail/roadWidths.js';
 import { from, ofClass } from './groundLayers.mjs';
 
 // The style names no glyph server, so the browser draws labels in the fonts that the app loaded.

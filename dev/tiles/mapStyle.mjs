@@ -1,5 +1,5 @@
+import { PALETTES } from '../../domain/detail/palettes.js';
 import { MAX_ZOOM } from '../../domain/regions/tiles.js';
-import { PALETTES } from '../../src/services/ownMap/palettes.js';
 import { groundLayers } from './groundLayers.mjs';
 import { labelLayers } from './labelLayers.mjs';
 

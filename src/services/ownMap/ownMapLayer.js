@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize.js';
 import partition from 'lodash/partition.js';
+import { PALETTES } from '../../../domain/detail/palettes.js';
 import { describeParts } from '../map/layerParts.js';
 import {
   buildingLooks,
@@ -9,7 +10,6 @@ import {
   roadLooks,
   waterwayLooks,
 } from './looks.js';
-import { PALETTES } from './palettes.js';
 
 const looksOf = memoize((colors) => memoize((looks) => looks(colors)));
 const flows = ({ properties: { kind } }) => kind === 'river' || kind === 'stream';

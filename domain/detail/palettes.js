@@ -1,8 +1,6 @@
-import { groundColor } from '../map/layerParts.js';
-
 export const PALETTES = {
   day: {
-    ground: groundColor(false),
+    ground: '#f5eee3',
     settled: '#f1e9dd',
     works: '#eee7e0',
     grass: '#e2ecd0',
@@ -26,7 +24,7 @@ export const PALETTES = {
     halo: '#fffaf2',
   },
   night: {
-    ground: groundColor(true),
+    ground: '#232323',
     settled: '#272625',
     works: '#282727',
     grass: '#242c23',
