@@ -2,6 +2,8 @@ import which from 'which';
 import { Advice } from './advice.mjs';
 
 const USUAL = [
+  // It has no window of its own to draw, which spares each test some work.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

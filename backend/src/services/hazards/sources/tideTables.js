@@ -1,6 +1,6 @@
 import { nearest, stationsById } from '@neaps/tide-database';
 import { createTidePredictor } from '@neaps/tide-predictor';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 const WITHIN_KM = 25;
 // Long enough for a device that stays offline for days.

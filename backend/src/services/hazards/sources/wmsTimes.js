@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import sortBy from 'lodash/sortBy.js';
 import sortedUniqBy from 'lodash/sortedUniqBy.js';
 import { parse as parseDuration } from 'tinyduration';
