@@ -10,24 +10,30 @@ export function indexPoints(points) {
   return index.finish();
 }
 
+function lookUp(points, index, from, count) {
+  const ids = points.length ? around(index, from.lon, from.lat, count) : [];
+  return ids.map((id) => ({ point: points[id], distanceM: distanceM(from, points[id]) }));
+}
+
 /**
  * The `count` points nearest to `from` by great-circle distance, as `{ point, distanceM }`.
- * Indexing a whole city would stall a phone after every edit, so only a band of latitudes is
- * indexed, and widened until nothing outside it can be nearer.
+ * Without a kept `index`, only a band of latitudes is indexed, and widened until nothing outside it
+ * can be nearer: a whole city would keep the user waiting.
  */
-export function nearest(points, from, count, withinM = Infinity) {
+export function nearest(points, from, count, withinM = Infinity, index) {
+  const isWithin = (one) => one.distanceM <= withinM;
+  if (index) return lookUp(points, index, from, count).filter(isWithin);
   for (let reachM = Math.min(FIRST_REACH_M, withinM); ; reachM *= 4) {
     const [south, north] = [-reachM, reachM].map((m) => from.lat + m / METRES_PER_DEGREE);
     const band = points.filter((point) => point.lat >= south && point.lat <= north);
-    const ids = band.length ? around(indexPoints(band), from.lon, from.lat, count) : [];
-    const found = ids.map((id) => ({ point: band[id], distanceM: distanceM(from, band[id]) }));
+    const found = lookUp(band, indexPoints(band), from, count);
     if (
       found[count - 1]?.distanceM <= reachM ||
       reachM >= withinM ||
       band.length === points.length ||
       !(north - south < 360)
     ) {
-      return found.filter((one) => one.distanceM <= withinM);
+      return found.filter(isWithin);
     }
   }
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { distanceM } from './geo.js';
 import { leastHoses } from './hoses.js';
-import { nearest } from './nearest.js';
+import { indexPoints, nearest } from './nearest.js';
 
 const within = (min, max) =>
   fc.integer({ min: min * 1e6, max: max * 1e6 }).map((value) => value / 1e6);
@@ -24,13 +24,14 @@ for (const [name, point] of Object.entries(AREAS)) {
         fc.array(point, { maxLength: 200, size: 'max' }),
         point,
         reach,
-        (points, from, withinM) => {
+        fc.boolean(),
+        (points, from, withinM, warm) => {
           const wanted = points
             .map((one) => distanceM(from, one))
             .filter((metres) => metres <= withinM)
             .sort((a, b) => a - b)
             .slice(0, 5);
-          const found = nearest(points, from, 5, withinM);
+          const found = nearest(points, from, 5, withinM, warm && indexPoints(points));
           assert.equal(found.length, wanted.length);
           found.forEach((one, at) =>
             assert.ok(Math.abs(distanceM(from, one.point) - wanted[at]) < 0.001),

@@ -27,3 +27,10 @@ export function createPacer() {
     since = performance.now();
   };
 }
+
+/** After `restMs`, runs a generator a step at a time, until the returned function is called. */
+export function runWhenRested(steps, restMs) {
+  const step = () => steps.next().done || (timer = setTimeout(step));
+  let timer = setTimeout(step, restMs);
+  return () => clearTimeout(timer);
+}

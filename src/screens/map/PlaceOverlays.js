@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { fromPosition } from '../../../domain/geojson.js';
 import {
@@ -14,14 +14,21 @@ import {
 } from '../../context/stores.js';
 import { windowAround } from '../../services/map/clusters.js';
 import { hydrantPlace, objectPlace } from '../../services/map/place.js';
-import { hydrantsLayer, objectsLayer } from '../../services/map/placesLayer.js';
+import {
+  hydrantsLayer,
+  objectsLayer,
+  warmUpHydrants,
+  warmUpObjects,
+} from '../../services/map/placesLayer.js';
 import { positionLayer } from '../../services/map/positionLayer.js';
+import { runWhenRested } from '../../services/pacing.js';
 import { useMapLayer } from '../shared/map/useMapLayer.js';
 
 const CLUSTER_ZOOM_STEP = 2;
+const RESTED_MS = 2000;
 const CROWDED_BELOW_ZOOM = 15;
 
-function Places({ collection, describe, placeOf }) {
+function Places({ collection, describe, warmUp, placeOf }) {
   const { peek } = useToolActions();
   const { moveTo, view } = useCameraActions();
   const { find } = useRecordActions();
@@ -32,6 +39,7 @@ function Places({ collection, describe, placeOf }) {
   // From afar, places and their clusters would bury the plume that is being worked out.
   const plumeOpen = useHazardView(({ plumeDraft }) => Boolean(plumeDraft));
   const yields = useCamera(({ camera }) => plumeOpen && camera.zoom < CROWDED_BELOW_ZOOM);
+  useEffect(() => runWhenRested(warmUp(list, window), RESTED_MS), [warmUp, list, window]);
 
   const description = useMemo(() => {
     function onPress({ geometry, properties: { id } }) {
@@ -45,11 +53,21 @@ function Places({ collection, describe, placeOf }) {
 }
 
 export const HydrantsOverlay = () => (
-  <Places collection="hydrants" describe={hydrantsLayer} placeOf={hydrantPlace} />
+  <Places
+    collection="hydrants"
+    describe={hydrantsLayer}
+    warmUp={warmUpHydrants}
+    placeOf={hydrantPlace}
+  />
 );
 
 export const ObjectsOverlay = () => (
-  <Places collection="objects" describe={objectsLayer} placeOf={objectPlace} />
+  <Places
+    collection="objects"
+    describe={objectsLayer}
+    warmUp={warmUpObjects}
+    placeOf={objectPlace}
+  />
 );
 
 export function PositionOverlay() {

@@ -1,15 +1,22 @@
+import groupBy from 'lodash/groupBy.js';
+import once from 'lodash/once.js';
 import Supercluster from 'supercluster';
-import { bboxCenter, RADIANS } from '../../../domain/geo.js';
-import { fromPosition, pointFeature } from '../../../domain/geojson.js';
+import { bboxCenter, bboxesOverlap, bboxOf, RADIANS } from '../../../domain/geo.js';
+import { pointFeature } from '../../../domain/geojson.js';
+import { indexPoints } from '../../../domain/nearest.js';
 import { mercatorBox } from '../../../domain/regions/tiles.js';
 import { worldPoints } from '../../../domain/viewport.js';
+import { keptIndexesOf } from './keptIndexes.js';
 
-// Clustering a whole city at every zoom takes a phone seconds. So only what is around the view is
-// clustered, for one zoom, and points that share a small cell go in as one.
+// Clustering a whole city at every zoom takes a phone seconds. So at first only what is around the
+// view is clustered, for one zoom, and points that share a small cell go in as one. While the map
+// rests, the rest of that zoom follows, in blocks that each take a phone a moment.
 
 const CELL_POINTS = 32;
 const WINDOW_STEP_POINTS = 256;
+const BLOCK_POINTS = 2048;
 const MOST_CLUSTERS = 300;
+const WORLD = [-180, -90, 180, 90];
 
 const degreesPerPoint = (level) => 360 / worldPoints(level);
 
@@ -28,6 +35,8 @@ export function windowAround({ bbox, zoom }) {
 }
 
 function crop(records, [west, south, east, north]) {
+  const { points } = keptIndexesOf(records);
+  if (points) return points.range(west, south, east, north).map((at) => records[at]);
   const inside = [];
   for (let at = 0; at < records.length; at++) {
     const record = records[at];
@@ -59,36 +68,74 @@ function crowdedRadius(window) {
   return worldPoints(window[4]) * Math.sqrt(((right - left) * (bottom - top)) / MOST_CLUSTERS);
 }
 
-/**
- * What to draw in a window: `singles` (records) and `clusters` (`{ lat, lon, count }`). From the
- * level `singleFrom` on, nothing is clustered unless there would be more than `most` points.
- */
-export function clusterIn(records, window, { singleFrom, most, radius }) {
-  const level = window[4];
-  const inside = crop(records, window);
-  if (inside.length <= (level >= singleFrom ? most : 1)) return { singles: inside, clusters: [] };
+const radiusFor = (cells, window, radius) =>
+  cells.length > MOST_CLUSTERS ? Math.max(radius, crowdedRadius(window)) : radius;
 
-  const cells = cellsOf(inside, level, bboxCenter(window).lat);
-  const found = new Supercluster({
+const indexCells = (cells, level, radius) =>
+  new Supercluster({
     minZoom: level,
     maxZoom: level,
-    radius: cells.length > MOST_CLUSTERS ? Math.max(radius, crowdedRadius(window)) : radius,
+    radius,
     map: ({ count }) => ({ count }),
     reduce(sum, { count }) {
       sum.count += count;
     },
-  })
-    .load(cells.map((cell) => pointFeature(cell.record, cell)))
-    .getClusters([-180, -90, 180, 90], level);
-  return {
-    singles: found
-      .filter(({ properties }) => properties.count === 1)
-      .map(({ properties }) => properties.record),
-    clusters: found
-      .filter(({ properties }) => properties.count > 1)
-      .map(({ geometry, properties }) => ({
-        ...fromPosition(geometry.coordinates),
-        count: properties.count,
-      })),
-  };
+  }).load(cells.map((cell) => pointFeature(cell.record, cell)));
+
+function sortOut(found) {
+  const [singles, clusters] = [[], []];
+  for (let at = 0; at < found.length; at++) {
+    const { geometry, properties } = found[at];
+    if (properties.count === 1) singles.push(properties.record);
+    else clusters.push({ geometry, count: properties.count });
+  }
+  return { singles, clusters };
+}
+
+const mostSingles = (level, { singleFrom, most }) => (level >= singleFrom ? most : 1);
+
+function keptClustersIn(records, window) {
+  const blocks = keptIndexesOf(records).clusters[window[4]];
+  if (!blocks) return null;
+  const near = blocks.filter(({ bbox }) => bboxesOverlap(bbox, window));
+  const found = [].concat(...near.map(({ index }) => index.getClusters(window, window[4])));
+  return found.length <= MOST_CLUSTERS ? sortOut(found) : null;
+}
+
+/**
+ * What to draw in a window: `singles` (records) and `clusters` (`{ geometry, count }`). From the
+ * level `singleFrom` on, nothing is clustered unless there would be more than `most` points.
+ */
+export function clusterIn(records, window, rules) {
+  const level = window[4];
+  const most = mostSingles(level, rules);
+  const inside = once(() => crop(records, window));
+  const kept = (most === 1 || inside().length > most) && keptClustersIn(records, window);
+  if (kept) return kept;
+  if (inside().length <= most) return { singles: inside(), clusters: [] };
+  const cells = cellsOf(inside(), level, bboxCenter(window).lat);
+  const index = indexCells(cells, level, radiusFor(cells, window, rules.radius));
+  return sortOut(index.getClusters(WORLD, level));
+}
+
+/** Builds the indexes that make further windows of this level quick. It yields between steps. */
+export function* warmUp(records, window, rules) {
+  const [kept, level] = [keptIndexesOf(records), window[4]];
+  if (!kept.points) yield (kept.points = indexPoints(records));
+  const inside = crop(records, window);
+  if (inside.length <= mostSingles(level, rules) || keptClustersIn(records, window)) return;
+
+  const { lat } = bboxCenter(window);
+  const radius = radiusFor(cellsOf(inside, level, lat), window, rules.radius);
+  const side = BLOCK_POINTS * degreesPerPoint(level);
+  const blockOf = (one) => Math.floor(one.lat / side) * 2 ** level + Math.floor(one.lon / side);
+  const blocks = [];
+  for (const some of Object.values(groupBy(records, blockOf))) {
+    yield;
+    blocks.push({
+      bbox: bboxOf(some),
+      index: indexCells(cellsOf(some, level, lat), level, radius),
+    });
+  }
+  kept.clusters[level] = blocks;
 }

@@ -1,9 +1,13 @@
 import { bearingDeg } from '../../../domain/geo.js';
 import { nearest } from '../../../domain/nearest.js';
 import { isPlaced, OBJECT_WITHIN_M } from '../../../domain/situation/incident.js';
+import { keptIndexesOf } from './keptIndexes.js';
+
+const nearestOf = (records, from, count, withinM) =>
+  nearest(records, from, count, withinM, keptIndexesOf(records).points);
 
 export const nearestHydrants = (hydrants, from, count = 5) =>
-  nearest(hydrants, from, count).map(({ point, distanceM }) => ({
+  nearestOf(hydrants, from, count).map(({ point, distanceM }) => ({
     hydrant: point,
     distanceM,
     bearingDeg: bearingDeg(from, point),
@@ -11,4 +15,4 @@ export const nearestHydrants = (hydrants, from, count = 5) =>
 
 /** The object at an incident, or null. */
 export const objectAt = (objects, incident) =>
-  (isPlaced(incident) && nearest(objects, incident, 1, OBJECT_WITHIN_M)[0]?.point) || null;
+  (isPlaced(incident) && nearestOf(objects, incident, 1, OBJECT_WITHIN_M)[0]?.point) || null;

@@ -1,6 +1,6 @@
 import truncate from 'lodash/truncate.js';
-import { pointFeature } from '../../../domain/geojson.js';
-import { clusterIn } from './clusters.js';
+import { feature, pointFeature } from '../../../domain/geojson.js';
+import { clusterIn, warmUp } from './clusters.js';
 import {
   describeParts,
   discLook,
@@ -14,8 +14,12 @@ import {
 const HYDRANTS = { singleFrom: 14, most: 1200, radius: 72 };
 const OBJECTS = { singleFrom: 15, most: 300, radius: 40 };
 // Below this level, hydrants are drawn singly only while they leave the streets readable.
-const SPARSE = { below: 15, most: 400 };
+const SPARSE = { ...HYDRANTS, below: 15, most: 400 };
 
+const NAME_LENGTH = 40;
+
+const shorten = (name) =>
+  name.length > NAME_LENGTH ? truncate(name, { length: NAME_LENGTH, omission: '…' }) : name;
 const figuresOf = (count) => (count < 1000 ? String(count) : `${Math.round(count / 1000)}k`);
 
 // Hollow, so that a group of five is never taken for the fifth nearest hydrant.
@@ -34,8 +38,8 @@ const OBJECT_CLUSTER = iconLook('object-cluster', {
 });
 
 function clusterParts(name, clusters, look, ink) {
-  const points = clusters.map((one) =>
-    pointFeature(one, { count: one.count, figures: figuresOf(one.count) }),
+  const points = clusters.map(({ geometry, count }) =>
+    feature(geometry, { count, figures: figuresOf(count) }),
   );
   return {
     [`${name}-clusters`]: [points, look],
@@ -46,9 +50,13 @@ function clusterParts(name, clusters, look, ink) {
 export const hydrantIcon = ({ kind, status }) =>
   `hydrant-${kind}${status === 'defect' ? '-defect' : ''}`;
 
+const hydrantRules = (window) => (window[4] < SPARSE.below ? SPARSE : HYDRANTS);
+
+export const warmUpHydrants = (hydrants, window) => warmUp(hydrants, window, hydrantRules(window));
+export const warmUpObjects = (objects, window) => warmUp(objects, window, OBJECTS);
+
 export function hydrantsLayer(hydrants, window, night) {
-  const most = window[4] < SPARSE.below ? SPARSE.most : HYDRANTS.most;
-  const { singles, clusters } = clusterIn(hydrants, window, { ...HYDRANTS, most });
+  const { singles, clusters } = clusterIn(hydrants, window, hydrantRules(window));
   const pool = night ? POOL.night : POOL.day;
   const points = singles.map((one) => pointFeature(one, { id: one.id, icon: hydrantIcon(one) }));
   const look = iconLook(['get', 'icon'], {
@@ -67,9 +75,7 @@ export function objectsLayer(objects, window, night) {
   const points = singles.map((one) =>
     pointFeature(one, { id: one.id, icon: `object-${one.type}` }),
   );
-  const names = singles.map((one) =>
-    pointFeature(one, { id: one.id, name: truncate(one.name, { length: 40, omission: '…' }) }),
-  );
+  const names = singles.map((one) => pointFeature(one, { id: one.id, name: shorten(one.name) }));
   const label = labelLook('name', night, {
     'text-anchor': 'top',
     'text-offset': [0, 1.45],
