@@ -8,7 +8,16 @@ import { plumes } from './kinds/plumes.js';
 import { mapData, regions } from './kinds/regions.js';
 import { hasRole } from './roles.js';
 
-const DEFAULTS = { links: {}, files: [], name: () => '', features: () => [], marks: () => [] };
+const DEFAULTS = {
+  links: {},
+  files: [],
+  together: [],
+  follows: {},
+  derived: {},
+  name: () => '',
+  features: () => [],
+  marks: () => [],
+};
 
 /**
  * The kinds of record that `/sync` carries, with linked kinds before those that link to them.
@@ -37,6 +46,8 @@ export const KINDS = { lists, ...COLLECTIONS };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);
 
+export const isCollection = (name) => COLLECTION_NAMES.includes(name);
+
 export const collectionsWhere = (test) =>
   COLLECTION_NAMES.filter((name) => test(COLLECTIONS[name]));
 
@@ -47,6 +58,10 @@ export function mayWrite(user, collection) {
   const { writer } = COLLECTIONS[collection];
   return Boolean(writer) && hasRole(user, writer);
 }
+
+/** Whether a conflict copy can stay beside its original. Two records cannot share one file. */
+export const mayDouble = (collection) =>
+  !COLLECTIONS[collection].single && !COLLECTIONS[collection].upload;
 
 /** A record's own name, or else that of its kind. */
 export const nameOf = (collection, record, { t }) =>

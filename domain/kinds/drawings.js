@@ -13,6 +13,7 @@ const ITEM = { ...PART_OF_INCIDENT, handDrawn: true, heading: describeItem, logS
 export const drawings = {
   ...ITEM,
   schema: drawingSchema,
+  together: [['geometry', 'kind', 'radiusM']],
   icon: 'pencil-outline',
   name: ({ text }) => text,
   facts: (drawing, { t, format }) => ({

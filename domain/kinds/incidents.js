@@ -31,6 +31,9 @@ function logEntries(before, after) {
 export const incidents = {
   schema,
   writer: 'commander',
+  follows: { closedAt: 'status', address: 'lat' },
+  // A second one would ring on every device, and an incident cannot be removed.
+  single: true,
   icon: 'flame-outline',
   name: ({ title }) => title,
   facts: (incident, { t }) => ({

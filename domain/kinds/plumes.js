@@ -1,6 +1,6 @@
 import { formatPoint } from '../coordinates.js';
 import { feature } from '../geojson.js';
-import { cautionAreaOf, CONTOUR_COLORS } from '../plume.js';
+import { cautionAreaOf, CONTOUR_COLORS, plumeContours, releaseOf } from '../plume.js';
 import { plumeRun } from '../schemas/plumes.js';
 import { exported, PART_OF_INCIDENT } from './incidents.js';
 
@@ -32,6 +32,11 @@ function marks(run, { t, format }) {
 export const plumes = {
   ...PART_OF_INCIDENT,
   schema: plumeRun,
+  together: [
+    ['windSpeedMs', 'windDirDeg', 'windAt'],
+    ['thresholds', 'gas'],
+  ],
+  derived: { contours: (run) => plumeContours(releaseOf(run)) },
   icon: 'cloud-outline',
   facts: (run, { format }) => ({
     release: `${format.number(run.rateGs, 1)} g/s`,

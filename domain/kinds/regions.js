@@ -4,6 +4,7 @@ import { region } from '../schemas/regions.js';
 export const regions = {
   schema: region,
   writer: 'admin',
+  derived: { sizeMb: (area) => region.safeParse(area).data?.sizeMb ?? area.sizeMb },
   icon: 'map-outline',
   name: ({ name }) => name,
   facts: ({ name, bbox, minZoom, maxZoom, required }, { t }) => ({

@@ -10,7 +10,10 @@ function actionOf(before, after) {
 
 function entriesOf({ logSubject, logEntries }, before, after) {
   const about = (action) => [{ action, ...logSubject(after) }];
-  if (after.conflictOf) return about(after.deleted ? 'reviewed' : 'conflicted');
+  if (after.conflictOf) {
+    const isNews = !before?.conflictOf || before.deleted !== after.deleted;
+    return about(isNews && (after.deleted ? 'reviewed' : 'conflicted'));
+  }
   // A conflict copy that is kept becomes a new record.
   const former = before?.conflictOf ? null : before;
   return logEntries?.(former, after) ?? about(actionOf(former, after));

@@ -1,31 +1,23 @@
-import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
-import { COLLECTIONS } from '../collections.js';
-import { sameContent } from './content.js';
+import { SIGNATURE } from './content.js';
+import { lineageAfter } from './lineage.js';
+import { mergeEdit } from './merge.js';
 import { firstVersionAfter } from './wire.js';
 
-const NEW_CONTENT = { sameSince: undefined, recoveredFrom: undefined };
 const MOST_EARLIER = 20;
 
 const keyOf = (collection, id) => `${collection}/${id}`;
 
 /**
  * One commit in the making, for one organization. The caller loads the rows that it may touch, and
- * stores what `takeUnstored` returns.
- *
- * A row is `{ collection, record, lineage }`. The lineage never leaves the server, and holds:
- * - `receipts`: what became of each sender's latest edit
- * - `sameSince`: an older version that the record still equals for a device's purposes
- * - `returned`: versions that a restore from a dump had lost, and that devices have returned
- * - `recoveredFrom`: the one of those that the record still equals
+ * stores what `takeUnstored` returns. `digest` hashes a text.
  */
-export function openCommit({ actor, head, nowMs, newId }) {
+export function openCommit({ actor, head, nowMs, newId, digest }) {
   const rows = new Map();
   const unstored = new Map();
   const changes = [];
-  const now = new Date(nowMs).toISOString();
   const firstVersion = firstVersionAfter(head, nowMs);
-  const by = actor.id ?? null;
 
   const find = (collection, id) => rows.get(keyOf(collection, id));
 
@@ -35,65 +27,57 @@ export function openCommit({ actor, head, nowMs, newId }) {
     unstored.set(key, row);
   }
 
-  /** `earlier` lets a device prove after a restore what its version of a record descends from. */
-  function write(collection, state, madeOn = []) {
+  /** Stores `state` as a new version. Only the merge rule calls this, with the edit that led to it. */
+  function write(
+    collection,
+    state,
+    { madeOn = [], was, sender, returned, signature = state } = {},
+  ) {
     const row = find(collection, state.id);
     const record = { ...state, version: firstVersion + changes.length };
-    const earlier = row ? union(row.record.earlier, madeOn, [row.record.version]) : madeOn;
+    // `earlier` lets a device prove after a restore what its version of a record descends from. An
+    // edit of a few fields does not bring back the rest of the version that it was made on.
+    const brought = was ? [] : madeOn;
+    const earlier = row ? union(row.record.earlier, brought, [row.record.version]) : brought;
     if (earlier.length > 0) record.earlier = earlier.slice(-MOST_EARLIER);
     else delete record.earlier;
+    if (record.conflictOf === null) delete record.conflictOf;
 
-    changes.push({ collection, before: row?.record ?? null, after: record });
-    stage({ collection, record, lineage: { ...row?.lineage, ...NEW_CONTENT } });
+    const signed = row ? pick(signature, SIGNATURE) : null;
+    const written = { ...signed, version: record.version, sender, returned };
+    changes.push({ collection, before: row?.record ?? null, after: record, signed });
+    stage({ collection, record, lineage: lineageAfter(row, record, written, digest) });
     return record;
   }
 
-  /** Changes a row's lineage and leaves its record and version alone. */
-  function annotate(collection, id, notes) {
-    const row = find(collection, id);
-    stage({ ...row, lineage: { ...row.lineage, ...notes } });
-  }
-
-  /** What `before`, if there is one, becomes when the actor sets `fields`. */
-  const draft = ({ returnedBy, ...before } = {}, fields) => ({
-    deleted: false,
-    createdBy: by,
-    createdAt: now,
-    ...before,
-    updatedAt: now,
-    updatedBy: by,
-    updatedByName: actor.displayName,
-    ...fields,
-    orgId: actor.orgId,
-  });
-
-  /** A write by the server itself, which is always made on the current version. */
-  function patch(collection, fields) {
-    const { record: before, lineage } = find(collection, fields.id) ?? {};
-    const after = draft(before, fields);
-    if (!before) return write(collection, { ...after, id: fields.id ?? newId() });
-    if (Object.keys(fields).every((field) => isEqual(fields[field], before[field]))) return before;
-
-    const isEdit = !COLLECTIONS[collection].schema || !sameContent(collection, before, after);
-    if (isEdit) return write(collection, after);
-
-    // Only fields of the server's own changed, which neither conflict with a person's edit nor beat it.
-    const sameSince = lineage.sameSince ?? before.version;
-    const record = write(collection, { ...before, ...fields });
-    annotate(collection, record.id, { sameSince });
-    return record;
-  }
-
-  return {
+  const commit = {
     actor,
+    author: { updatedBy: actor.id ?? null, updatedByName: actor.displayName },
+    now: new Date(nowMs).toISOString(),
     nowMs,
     newId,
+    digest,
+    /** `signed` tells who changed a record and when, even if the record keeps a newer signature. */
     changes,
     find,
-    draft,
     write,
-    patch,
-    annotate,
+
+    /** Merges an edit, and gives its outcome with the `record` as it stands now. */
+    merge(collection, { fields, ...edit }) {
+      const id = fields.id ?? newId();
+      const outcome = mergeEdit(commit, { ...edit, collection, fields: { ...fields, id } });
+      return { ...outcome, record: find(collection, id).record };
+    },
+
+    /** A write by the server itself, which is made on the current version. */
+    patch: (collection, fields) =>
+      commit.merge(collection, { fields, updatedAt: fields.updatedAt }).record,
+
+    /** Changes a row's lineage and leaves its record and version alone. */
+    annotate(collection, id, notes) {
+      const row = find(collection, id);
+      stage({ ...row, lineage: { ...row.lineage, ...notes } });
+    },
 
     load(stored) {
       for (const row of stored) {
@@ -108,4 +92,5 @@ export function openCommit({ actor, head, nowMs, newId }) {
       return taken;
     },
   };
+  return commit;
 }

@@ -1,71 +1,168 @@
+import difference from 'lodash/difference.js';
+import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
+import map from 'lodash/map.js';
+import partition from 'lodash/partition.js';
+import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
-import { sameContent } from './content.js';
+import { COLLECTIONS } from '../collections.js';
+import {
+  carriedBy,
+  derivedOf,
+  differingParts,
+  disputedParts,
+  partOf,
+  SIGNATURE,
+} from './content.js';
+import { continuedCopy, writeCopy } from './copies.js';
+import { confirmed } from './lineage.js';
+import { refuseInvalid } from './readEdit.js';
+import { compareParts, newestOf } from './rivals.js';
 
 const MOST_RECEIPTS = 100;
 
-/** Whether whoever saw `version` of a record saw what it holds now. */
-const isCurrent = ({ record, lineage }, version) =>
-  (version >= (lineage.sameSince ?? record.version) && version <= record.version) ||
-  version === lineage.recoveredFrom;
+const partsOf = (compared) => map(compared, 'part');
 
-const copyOf = (loser, id) => ({
-  ...loser,
-  id,
-  conflictOf: loser.conflictOf ?? loser.id,
-  deleted: false,
-  wasDelete: loser.deleted,
+/** Sorts the parts that an edit changes into those `taken`, `lost`, and the `same` already. */
+function judge(compared, { collection, signature }, current) {
+  const changes = compared.filter(({ changed }) => changed);
+  const [news, same] = partition(changes, 'differs');
+  const existence = news.find(({ part }) => part === partOf(collection, 'deleted'));
+  if (current.conflictOf && existence?.rival) {
+    // A copy that was dismissed in ignorance stays, and needs no copy of its own.
+    return { changes, same, lost: [], taken: current.deleted ? news : [], beaten: [] };
+  }
+  const loses = ({ rival }) => Boolean(rival) && signature.updatedAt <= rival.updatedAt;
+  const [lost, taken] = existence && loses(existence) ? [news, []] : partition(news, loses);
+
+  const deletes = taken.includes(existence) && existence.values.deleted;
+  const buried = compared
+    .filter((each) => deletes && each.unseen && !taken.includes(each))
+    .map((each) => ({ ...each, rival: existence.rival }));
+  const beaten = [...taken.filter(({ rival }) => rival), ...buried];
+  return { changes, same, lost, taken, beaten, revives: taken.includes(existence) && !deletes };
+}
+
+/** Two edits can each be valid, and not fit together. */
+function checkMerged(collection, state) {
+  const { error } = COLLECTIONS[collection].schema.safeParse(state);
+  if (error && !state.deleted) refuseInvalid(error);
+}
+
+/** Writes `state` over `current`. An edit that `isStale` was made without knowing all of that. */
+function writeMerged(commit, edit, { current, state, isStale }) {
+  const { collection, fields, signature } = edit;
+  const { schema, derived } = COLLECTIONS[collection];
+  if (schema && differingParts(collection, current, state).length === 0) {
+    // Fields of the server's own neither conflict with a person's edit nor count as one.
+    const own = difference(Object.keys(fields), isStale ? Object.keys(derived) : []);
+    if (own.every((field) => isEqual(state[field] ?? null, current[field] ?? null))) return current;
+    return commit.write(collection, { ...current, ...pick(state, own) });
+  }
+  if (!schema && isEqual(pick(current, Object.keys(fields)), fields)) return current;
+  if (isStale) checkMerged(collection, state);
+
+  const merged = {
+    ...state,
+    ...derivedOf(collection, state),
+    ...(!isStale && pick(fields, Object.keys(derived))),
+    ...(isStale && current.updatedAt > signature.updatedAt
+      ? {}
+      : { returnedBy: undefined, ...signature }),
+  };
+  return commit.write(collection, merged, edit);
+}
+
+function create(commit, edit) {
+  const { collection, fields, signature, creation } = edit;
+  const made = { createdBy: signature.updatedBy, createdAt: signature.updatedAt, ...creation };
+  const state = { deleted: false, ...made, ...signature, ...fields, orgId: commit.actor.orgId };
+  return { status: 'applied', version: commit.write(collection, state, edit).version };
+}
+
+function settle(commit, edit, receipt) {
+  const { collection, fields, signature, baseVersion } = edit;
+  const row = commit.find(collection, fields.id);
+  if (!row) return create(commit, edit);
+
+  const current = row.record;
+  const compared = compareParts(row, edit, commit.digest);
+  const { changes, same, lost, taken, beaten, revives } = judge(compared, edit, current);
+  const mine = Object.assign({ ...current, ...fields }, ...map(changes, 'values'));
+  const unseen = partsOf(compared.filter((each) => each.unseen || each.rival));
+
+  // A sender's losing edits of one record share a copy. What lost only to a delete comes back.
+  const ownCopy = continuedCopy(commit, edit, receipt, partsOf(changes));
+  const givesUp = changes.some(({ values }) => values.deleted);
+  const disputed = ownCopy ? disputedParts(collection, ownCopy) : [];
+  const earlier = givesUp ? [] : difference(disputed, partsOf(changes));
+  const revived = revives ? difference(earlier, unseen) : [];
+  const stillLost = difference(earlier, revived);
+
+  const untouched = partsOf(compared.filter((each) => each.differs && !taken.includes(each)));
+  const state = { ...mine, ...carriedBy(current, untouched), ...carriedBy(ownCopy, revived) };
+  const keep = (loser) => writeCopy(commit, collection, { state, ...loser });
+
+  let copy = stillLost.length > 0 ? ownCopy : null;
+  if (lost.length > 0 || (copy && stillLost.length < disputed.length)) {
+    const loser = { ...mine, ...carriedBy(ownCopy, stillLost) };
+    copy = keep({ loser, parts: [...partsOf(lost), ...stillLost], signature, id: ownCopy?.id });
+  } else if (ownCopy && !copy) {
+    commit.write(collection, { ...ownCopy, ...signature, deleted: true });
+  }
+  for (const theirs of Object.values(groupBy(beaten, 'rival.updatedBy'))) {
+    const rival = pick(newestOf(map(theirs, 'rival')), SIGNATURE);
+    const existence = state.deleted ? [partOf(collection, 'deleted')] : [];
+    keep({ loser: current, parts: union(partsOf(theirs), existence), signature: rival });
+  }
+
+  if (same.length > 0) {
+    const writes = confirmed(row.lineage, partsOf(same), signature.updatedAt);
+    commit.annotate(collection, fields.id, { writes });
+  }
+  const { version } = writeMerged(commit, edit, { current, state, isStale: unseen.length > 0 });
+  return {
+    ...(lost.length + beaten.length > 0
+      ? { status: 'conflict', won: lost.length === 0 }
+      : { status: 'applied' }),
+    version,
+    ...(copy && { copy: { id: copy.id, version: copy.version, baseVersion } }),
+  };
+}
+
+/** An edit that names no version and no time was made just now, on the current record. */
+const completed = (commit, { updatedAt = commit.now, signature, ...edit }) => ({
+  ...edit,
+  baseVersion: edit.baseVersion ?? Number.MAX_SAFE_INTEGER,
+  madeOn: edit.madeOn ?? [],
+  signature: { ...commit.author, updatedAt, ...signature },
 });
 
-/** The copy that holds the losing edit which this one continues, unless somebody has dealt with it. */
-function untouchedCopy(commit, { collection, baseVersion }, receipt) {
-  if (receipt?.copy?.baseVersion !== baseVersion) return null;
-  const { record } = commit.find(collection, receipt.copy.id);
-  return record.version === receipt.copy.version ? record : null;
-}
-
-function keepNewerAndCopyOther(commit, edit, current, receipt) {
-  const { collection, state, baseVersion, madeOn } = edit;
-  const ownCopy = untouchedCopy(commit, edit, receipt);
-  if (state.updatedAt <= current.updatedAt) {
-    const { id, version } = commit.write(collection, copyOf(state, ownCopy?.id ?? commit.newId()));
-    const copy = { id, version, baseVersion };
-    return { status: 'conflict', won: false, version: current.version, copy };
-  }
-  if (ownCopy) commit.write(collection, { ...ownCopy, deleted: true });
-  commit.write(collection, copyOf(current, commit.newId()));
-  const { version } = commit.write(collection, state, madeOn);
-  return { status: 'conflict', won: true, version };
-}
-
-function decide(commit, edit, receipt) {
-  const { collection, state, madeOn } = edit;
-  const row = commit.find(collection, state.id);
-  if (row && sameContent(collection, row.record, state)) {
-    return { status: 'applied', version: row.record.version };
-  }
-  // A sender knows what it wrote itself, even if the reply with that version never reached it.
-  const known = receipt && !receipt.copy ? [...madeOn, receipt.version] : madeOn;
-  if (!row || known.some((version) => isCurrent(row, version))) {
-    return { status: 'applied', version: commit.write(collection, state, madeOn).version };
-  }
-  return keepNewerAndCopyOther(commit, edit, row.record, receipt);
-}
-
 /**
- * The merge rule. An edit made on the current content is applied. Of two edits of one version the
- * newer `updatedAt` wins, and the other is kept as a copy. A repeat, or a straggler that a later
- * edit of the same sender has overtaken, changes nothing.
+ * The merge rule, for every write of a record. Changes of different parts all stand. Of two changes
+ * of one part, or a delete and an edit, the newer stands and the other is kept as a copy.
  *
- * `state` is the record as the edit leaves it, and `madeOn` its base version with those before it.
+ * An edit is `{ collection, fields }`, where the fields are valid and include the `id`, and any of:
+ * - `baseVersion`: the version that its author saw, and `madeOn`, that with the ones before it
+ * - `was`: the values that its author saw in those fields
+ * - `updatedAt`: when it was made, on the server's clock
+ * - `sender`: a name for its source, whose own edits never conflict with each other
+ * - `editId`: a number that rises with each edit of that sender. A repeat then changes nothing, and
+ *   neither does a straggler that a later edit has overtaken.
+ *
+ * An edit without `deleted: false` leaves a deleted record deleted. Gives `{ status, won, version }`.
  */
-export function mergeEdit(commit, edit) {
-  const { collection, state, sender, editId } = edit;
-  const receipts = commit.find(collection, state.id)?.lineage.receipts ?? [];
+export function mergeEdit(commit, given) {
+  const edit = completed(commit, given);
+  const { collection, fields, sender, editId } = edit;
+  if (editId === undefined) return settle(commit, edit);
+
+  const receipts = commit.find(collection, fields.id)?.lineage.receipts ?? [];
   const receipt = receipts.find((kept) => kept.sender === sender);
   if (receipt && editId <= receipt.editId) return receipt;
 
-  const outcome = { ...decide(commit, edit, receipt), sender, editId };
-  commit.annotate(collection, state.id, {
+  const outcome = { ...settle(commit, edit, receipt), sender, editId };
+  commit.annotate(collection, fields.id, {
     receipts: [...receipts.filter((kept) => kept !== receipt), outcome].slice(-MOST_RECEIPTS),
   });
   return outcome;
@@ -77,15 +174,14 @@ export function mergeEdit(commit, edit) {
  * changes nothing, and any other is merged like an edit.
  */
 export function recoverEdit(commit, edit) {
-  const { collection, state, baseVersion, madeOn } = edit;
-  const { record, lineage } = commit.find(collection, state.id) ?? {};
+  const { collection, fields, baseVersion, madeOn } = edit;
+  const { record, lineage } = commit.find(collection, fields.id) ?? {};
   if (record && union([record.version], record.earlier, lineage.returned).includes(baseVersion)) {
     return { status: 'applied', version: record.version };
   }
-  const outcome = decide(commit, edit);
-  commit.annotate(collection, state.id, {
+  const outcome = settle(commit, completed(commit, { ...edit, returned: baseVersion }));
+  commit.annotate(collection, fields.id, {
     returned: union(lineage?.returned, madeOn).slice(-MOST_RECEIPTS),
-    ...(!outcome.copy && { recoveredFrom: baseVersion }),
   });
   return outcome;
 }

@@ -1,6 +1,5 @@
-import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import { COLLECTIONS } from '../collections.js';
+import { COLLECTIONS, isCollection } from '../collections.js';
 import { Problem } from '../Problem.js';
 import { id as recordId } from '../schemas/fields.js';
 import { serverTimeOf } from './clock.js';
@@ -12,6 +11,7 @@ import { authors } from './wire.js';
 /** The records that the edits of a push change or link to, as `{ collection, id }`. */
 export const recordsNamedBy = ({ edits }) =>
   edits
+    .filter(({ collection }) => isCollection(collection))
     .flatMap(({ collection, sent }) => [
       { collection, id: sent?.id },
       ...linksOf(collection, sent ?? {}),
@@ -19,41 +19,50 @@ export const recordsNamedBy = ({ edits }) =>
     .map(({ collection, id }) => ({ collection, id: recordId.safeParse(id).data }))
     .filter(({ id }) => id);
 
-/** The conflict copies that a further edit of these rows may replace. */
-export const copiesNamedBy = (rows) =>
-  rows.flatMap(({ collection, lineage }) =>
-    (lineage.receipts ?? []).flatMap(({ copy }) => (copy ? { collection, id: copy.id } : [])),
-  );
-
 /** Nothing can prove the authors of a returned record, so it also names who vouches for them. */
 function authorsOfReturned({ actor }, sent, current) {
   const { data } = authors.safeParse({ ...sent, ...pick(current, 'createdBy') });
   return { ...(data && { updatedByName: undefined, ...data }), returnedBy: actor.id };
 }
 
-function stateAfter(commit, { collection, sent }, edit, serverTime) {
-  const { id, deleted, fields, conflictOf, wasDelete, recovered } = edit;
-  const current = commit.find(collection, id)?.record;
-  const timeOf = (deviceTime) => serverTime(deviceTime ?? edit.updatedAt);
-  const state = commit.draft(current, {
-    ...fields,
-    ...(recovered && authorsOfReturned(commit, sent, current)),
-    id,
-    deleted,
-    updatedAt: serverTime(edit.updatedAt),
-    createdAt: current?.createdAt ?? timeOf(edit.createdAt),
-  });
-  Object.assign(state, COLLECTIONS[collection].serverFields?.(state, current, timeOf));
-  if (recovered && conflictOf) return { ...state, conflictOf, wasDelete };
-  return recovered || conflictOf === null ? omit(state, 'conflictOf', 'wasDelete') : state;
+/** A copy can be kept as a record of its own, and can go back to being that copy. */
+function copyMarks(read, current) {
+  const { recovered, conflictOf } = read;
+  if (recovered) {
+    return conflictOf
+      ? pick(read, 'conflictOf', 'conflictFields', 'wasDelete')
+      : { conflictOf: null };
+  }
+  const original = current?.conflictOf ?? current?.keptFrom;
+  if (!original || ![null, original].includes(conflictOf)) return {};
+  return { conflictOf, ...(conflictOf === null && { keptFrom: original }) };
 }
 
-/**
- * Merges a parsed push into a commit that holds the records it names, and returns one result for
- * each edit. `digest` hashes a text.
- */
-export function applyPush(commit, { deviceId, sentAt, edits }, digest) {
-  const { actor, nowMs } = commit;
+/** A pushed edit as the merge rule takes it. */
+function editOf(commit, collection, sent, read, sentAt) {
+  const { id, deleted, baseVersion, earlier, was, recovered } = read;
+  const current = commit.find(collection, id)?.record;
+  const serverTime = serverTimeOf({ nowMs: commit.nowMs, sentAt: recovered ? undefined : sentAt });
+  const timeOf = (deviceTime) => serverTime(deviceTime ?? read.updatedAt);
+  const { createdAt, ...fields } = { ...read.fields, ...copyMarks(read, current), id, deleted };
+  const { createdBy, ...signature } = recovered ? authorsOfReturned(commit, sent, current) : {};
+  const own = COLLECTIONS[collection].serverFields?.({ ...current, ...fields }, current, timeOf);
+  return {
+    collection,
+    fields: { ...fields, ...own },
+    was,
+    baseVersion,
+    madeOn: [...earlier, baseVersion].filter((one) => one > 0 && one <= baseVersion),
+    updatedAt: timeOf(),
+    signature,
+    creation: { createdAt: timeOf(read.createdAt), ...(createdBy !== undefined && { createdBy }) },
+  };
+}
+
+/** Merges a parsed push into a commit that holds the records it names. Gives each edit's result. */
+export function applyPush(commit, { deviceId, sentAt, edits }) {
+  const { actor, digest } = commit;
+  const refusals = new Map();
 
   // A script may not number its edits. A repeat is then recognized by its content.
   function senderOf({ editId, baseVersion, updatedAt, deleted, fields }, sent) {
@@ -62,24 +71,25 @@ export function applyPush(commit, { deviceId, sentAt, edits }, digest) {
     return [actor.id, baseVersion, updatedAt, deleted, given];
   }
 
-  function merge(collection, sent) {
+  function merge(collection, sent, key) {
+    // It builds on the refused edit, and once it was taken, that one would count as a repeat.
+    if (sent?.was && refusals.has(key)) throw refusals.get(key);
     const read = readEdit(commit, collection, sent);
-    const { baseVersion, earlier, editId = 0, recovered } = read;
-    const serverTime = serverTimeOf({ nowMs, sentAt: recovered ? undefined : sentAt });
-    const state = stateAfter(commit, { collection, sent }, read, serverTime);
-    const madeOn = [...earlier, baseVersion].filter((one) => one > 0 && one <= baseVersion);
-    const edit = { collection, state, baseVersion, madeOn, editId };
-    if (recovered) return recoverEdit(commit, edit);
-    return mergeEdit(commit, { ...edit, sender: digest(JSON.stringify(senderOf(read, sent))) });
+    const edit = editOf(commit, collection, sent, read, sentAt);
+    if (read.recovered) return recoverEdit(commit, edit);
+    const sender = digest(JSON.stringify(senderOf(read, sent)));
+    return mergeEdit(commit, { ...edit, sender, editId: read.editId ?? 0 });
   }
 
   return edits.map(({ collection, sent }) => {
     const id = typeof sent?.id === 'string' ? sent.id : null;
+    const key = `${collection}/${id}`;
     try {
-      const { status, version, won } = merge(collection, sent);
+      const { status, version, won } = merge(collection, sent, key);
       return { collection, id, status, version, won };
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
+      refusals.set(key, error);
       const version = commit.find(collection, id)?.record.version ?? 0;
       const { code: reason, message } = error;
       return { collection, id, status: 'rejected', version, reason, message };

@@ -1,15 +1,17 @@
-import { COLLECTIONS, mayWrite } from '../collections.js';
+import pickBy from 'lodash/pickBy.js';
+import { COLLECTIONS, isCollection, mayDouble, mayWrite } from '../collections.js';
 import { Problem } from '../Problem.js';
 import { linksOf } from './content.js';
 import { editEnvelope } from './wire.js';
 
-function refuseInvalid({ issues: [{ path, message }] }) {
+export function refuseInvalid({ issues: [{ path, message }] }) {
   throw new Problem('invalid', [path.join('.'), message].filter(Boolean).join(': '));
 }
 
+/** A new record gets its defaults. Of an existing one, only the fields that were sent count. */
 function readFields(collection, sent, envelope, current) {
   const { data, error } = COLLECTIONS[collection].schema.safeParse({ ...current, ...sent });
-  if (!error) return data;
+  if (!error) return current ? pickBy(data, (_, field) => field in sent) : data;
   return envelope.deleted && current ? {} : refuseInvalid(error);
 }
 
@@ -29,6 +31,7 @@ function withKnownLinks(commit, collection, fields, envelope, current) {
 
 /** Checks one pushed edit, and returns its envelope with its `fields`, or throws why it is refused. */
 export function readEdit(commit, collection, sent) {
+  if (!isCollection(collection)) throw new Problem('unknown_collection', 'No such collection');
   if (!mayWrite(commit.actor, collection)) {
     throw new Problem('forbidden', `Your role may not change ${collection}`);
   }
@@ -38,6 +41,9 @@ export function readEdit(commit, collection, sent) {
   const current = commit.find(collection, envelope.id)?.record;
   if (COLLECTIONS[collection].upload && !current) {
     throw new Problem('not_found', 'Upload the file first');
+  }
+  if (current?.conflictOf && envelope.conflictOf === null && !mayDouble(collection)) {
+    throw new Problem('invalid', `conflictOf: A copy of ${collection} cannot be kept beside it`);
   }
 
   const fields = readFields(collection, sent, envelope, current);

@@ -1,3 +1,4 @@
+import union from 'lodash/union.js';
 import { z } from 'zod';
 import { COLLECTION_NAMES } from '../collections.js';
 import { id, instant, name } from '../schemas/fields.js';
@@ -11,11 +12,13 @@ export const editEnvelope = z.object({
   id,
   baseVersion: count.nullish().transform((version) => version ?? 0),
   earlier: z.array(count).max(100).default([]),
+  was: z.record(z.string(), z.unknown()).optional(),
   editId: count.optional(),
   updatedAt: instant.nullish(),
   createdAt: instant.nullish(),
   deleted: z.boolean().default(false),
   conflictOf: id.nullish(),
+  conflictFields: z.array(name(60)).max(100).optional(),
   wasDelete: z.boolean().optional(),
   recovered: z.boolean().default(false),
 });
@@ -30,9 +33,12 @@ export const authors = z.object({
 // Each edit is checked on its own later, so that a bad one blocks no other.
 const edits = z.array(z.unknown()).optional();
 
-/** The body of a push, read into one list with linked records before those that link to them. */
+/**
+ * The body of a push, read into one list with linked records before those that link to them. The
+ * edits of collections that this version does not know come last, each to be refused.
+ */
 export const pushBody = z
-  .object({
+  .looseObject({
     deviceId: name(64).optional(),
     sentAt: instant.optional(),
     ...Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, edits])),
@@ -40,9 +46,9 @@ export const pushBody = z
   .transform(({ deviceId, sentAt, ...lists }) => ({
     deviceId,
     sentAt,
-    edits: COLLECTION_NAMES.flatMap((collection) =>
-      (lists[collection] ?? []).map((sent) => ({ collection, sent })),
-    ),
+    edits: union(COLLECTION_NAMES, Object.keys(lists))
+      .filter((collection) => Array.isArray(lists[collection]))
+      .flatMap((collection) => lists[collection].map((sent) => ({ collection, sent }))),
   }))
   .refine((push) => push.edits.length <= PUSH_LIMITS.edits, {
     error: `A push holds at most ${PUSH_LIMITS.edits} edits`,

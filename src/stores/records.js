@@ -4,8 +4,9 @@ import { Problem } from '../../domain/Problem.js';
 import { isoNow } from '../services/isoNow.js';
 import { createPacer } from '../services/pacing.js';
 import { sameItems } from '../services/sameItems.js';
-import { isShown, makeEdit } from '../services/sync/edits.js';
+import { isShown, makeEdit, narrowed } from '../services/sync/edits.js';
 import { asConflict, shownRecord, shownRecords } from '../services/sync/shownRecords.js';
+import { undoOf } from '../services/sync/undo.js';
 import { uploadOf } from '../services/sync/uploads.js';
 import { createStore } from './store.js';
 
@@ -18,39 +19,45 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
   const copies = mapValues(COLLECTIONS, () => []);
   let loading;
 
-  function edit({ collection, id = device.ids.next(), ...fields }, upload, sameSave) {
-    const queued = sameSave.get(id) ?? queue.get(collection, id);
-    const known = lists.tableOf(collection).get(id);
-    const earlier = isShown(queued) ? queued : undefined;
-    const made = makeEdit({
-      collection,
-      fields: { ...fields, id },
-      upload,
-      known,
-      earlier,
-      user: getUser(),
-      now: isoNow(device.clock),
-    });
-    return { ...made, editId: queue.nextEditId() };
-  }
+  const knownOf = (collection, id) => lists.tableOf(collection).get(id);
+  const find = (collection, id) =>
+    shownRecord(knownOf(collection, id), queue.editsOf(collection, id));
 
+  /** Queues an edit for each change, and gives their steps. */
   async function write(changes, upload) {
     const { loaded } = records.getState();
     if (changes.some(({ collection }) => !loaded[collection])) await loading;
     const pace = createPacer();
-    const edits = new Map();
-    const made = [];
-    for (const change of changes) {
-      const each = edit(change, upload, edits);
-      edits.set(each.record.id, each);
-      if (made.push(shownRecord(undefined, each)) % EDITS_A_SLICE === 0) await pace();
+    const [user, now] = [getUser(), isoNow(device.clock)];
+    const [made, steps, sameSave] = [[], [], new Map()];
+    for (const { collection, seen, id = device.ids.next(), ...rest } of changes) {
+      const known = knownOf(collection, id);
+      const queued = sameSave.get(id) ?? queue.editsOf(collection, id);
+      const shown = shownRecord(known, queued);
+      const [fields, earlier] = [{ ...rest, id }, queued.filter(isShown)];
+      const edit = makeEdit({ collection, fields, upload, known, earlier, shown, seen, user, now });
+      if (edit) {
+        made.push(edit);
+        sameSave.set(id, [...earlier, edit]);
+      }
+      const after = edit ? shownRecord(known, sameSave.get(id)) : shown;
+      const before = shown ?? { ...after, deleted: true };
+      if (steps.push({ collection, before, after }) % EDITS_A_SLICE === 0) await pace();
     }
-    await queue.add([...edits.values()]);
+    await queue.add(made.map((edit) => ({ ...edit, editId: queue.nextEditId() })));
     onSaved();
-    return made;
+    return steps;
   }
   const save = async (collection, fields, upload) =>
-    (await write([{ ...fields, collection }], upload))[0];
+    (await write([{ ...fields, collection }], upload))[0].after;
+
+  async function undo(steps) {
+    const changes = steps.flatMap(
+      (step) => undoOf(step, find(step.collection, step.after.id)) ?? [],
+    );
+    if (changes.length === 0 && steps.length > 0) throw new Problem('changed_since');
+    await write(changes);
+  }
 
   const records = createStore(
     {
@@ -62,10 +69,17 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
       complete: false,
     },
     () => ({
-      find: (collection, id) =>
-        shownRecord(lists.tableOf(collection).get(id), queue.get(collection, id)),
+      find,
+      /**
+       * Saves what `fields` change, and gives the record. If the user decided on an older state of
+       * it than today's, as in a form or behind a question, `fields.seen` is that record.
+       */
       save: (collection, fields) => save(collection, fields),
-      saveMany: (changes) => write(changes),
+      /** Each change is such fields with their `collection`. All are saved, or none. */
+      saveMany: async (changes) => (await write(changes)).map(({ after }) => after),
+      /** As `saveMany`, but gives the steps that `undo` takes back. */
+      change: (changes) => write(changes),
+      undo,
       /** The file must be where the kind's `upload` says. */
       saveWithFile: async (collection, fields) =>
         save(collection, fields, await uploadOf(device.files, collection, fields)),
@@ -74,7 +88,7 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
         await loading;
         await lists.add(collection, patches, filename);
         // A waiting edit lies over the list, and would hide what the list changes in its record.
-        const covered = patches.filter(({ id }) => isShown(queue.get(collection, id)));
+        const covered = patches.filter(({ id }) => queue.editsOf(collection, id).some(isShown));
         await write(covered.map((patch) => ({ ...patch, collection })));
       },
       remove: (collection, id) => save(collection, { id, deleted: true }),
@@ -94,13 +108,40 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
     }
     next.conflicts = keepIfSame(state.conflicts, Object.values(copies).flat());
     next.complete = Object.values(loaded).every(Boolean) && replica.whole && !replica.damaged;
-    if (Object.keys(next).every((key) => next[key] === state[key])) return;
+    if (Object.keys(next).some((key) => next[key] !== state[key])) publish(next);
+  }
+
+  /** One edit of a record that is and stays in use, such as a stroke, leaves the others unread. */
+  function publishEdits(names, [edit, ...more] = []) {
+    const isPlain = edit && !more.length && !edit.upload && !edit.recovered;
+    const { collection, record, baseVersion, changed } = isPlain ? edit : {};
+    const shown = isPlain && find(collection, record.id);
+    if (!shown || shown.deleted || shown.conflictOf) return publishRecords(names);
+    const live = records.getState()[collection].slice();
+    const isNew = baseVersion === 0 && !changed;
+    const place = isNew ? live.length : live.findLastIndex(({ id }) => id === record.id);
+    if (place < 0) return publishRecords(names);
+    live[place] = shown;
+    publish({ [collection]: live });
+  }
+
+  function publish(next) {
     try {
       records.setState(next);
     } catch (error) {
       // A record that trips one area up must not stop the saving and syncing of all.
       log.error('could not show changed records', error);
     }
+  }
+
+  /** This must happen before a pull replaces the records that they were made on. */
+  function narrowWholeEdits() {
+    function baseOf({ collection, record, baseVersion, changed, recovered, listed }) {
+      if (changed || recovered) return null;
+      const known = replica.tables[collection]?.get(record.id);
+      return listed ?? (known && known.version === baseVersion ? known : null);
+    }
+    return queue.amend(queue.all().filter(baseOf), (edit) => narrowed(edit, baseOf(edit)));
   }
 
   function load(onQueueRead) {
@@ -110,9 +151,10 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
       .load()
       .then(onQueueRead)
       .then(lists.load)
-      .then(() => replica.load(publishLoaded));
+      .then(() => replica.load(publishLoaded))
+      .then(narrowWholeEdits);
     return loading;
   }
 
-  return { records, publishRecords, load };
+  return { records, publishRecords, publishEdits, load };
 }

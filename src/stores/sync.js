@@ -1,7 +1,6 @@
 import omit from 'lodash/omit.js';
 import { isoNow } from '../services/isoNow.js';
 import { untilAborted } from '../services/lifetime.js';
-import { isUnsent } from '../services/sync/edits.js';
 import { createEngine } from '../services/sync/engine.js';
 import { createLists } from '../services/sync/lists.js';
 import { createPuller } from '../services/sync/pull.js';
@@ -34,14 +33,15 @@ export function createSyncStores({
     device,
     log,
     ownerId,
-    onChange(collections) {
+    onChange(collections, added) {
+      if (added) return publishEdits(collections, added);
       publishRecords(collections);
       publishQueue();
     },
     onDrop: (edits) => lists.removeFilesOf(edits),
   });
   const lists = createLists({ device, vault, replica, queue });
-  const { records, publishRecords, load } = createRecords({
+  const { records, publishRecords, publishEdits, load } = createRecords({
     device,
     log,
     replica,
@@ -65,26 +65,20 @@ export function createSyncStores({
     () => ({
       acknowledgeLoss: queue.dropDamaged,
       syncNow: () => engine.syncNow(),
-      async retry(edits) {
-        await queue.amend(edits, () => ({ rejected: undefined }));
+      async retry(items) {
+        await queue.amend(queue.editsIn(items), () => ({ rejected: undefined }));
         return engine.syncNow();
       },
-      async discard(edits) {
-        await queue.drop(edits);
+      async discard(items) {
+        await queue.drop(queue.editsIn(items));
         engine.syncNow();
       },
     }),
   );
 
   function publishQueue() {
-    const edits = queue.all();
-    const waiting = edits.filter(isUnsent);
-    sync.setState({
-      waiting,
-      pending: waiting.length,
-      lostWork: queue.isDamaged(),
-      rejected: edits.filter((edit) => edit.rejected),
-    });
+    const { waiting, rejected } = queue.unsentItems();
+    sync.setState({ waiting, rejected, pending: waiting.length, lostWork: queue.isDamaged() });
   }
 
   const onProgress = (id, fraction) =>

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { COLLECTION_NAMES } from '../../domain/collections.js';
 import { openCommit } from '../../domain/sync/commit.js';
 import { applyPush } from '../../domain/sync/push.js';
@@ -36,6 +36,7 @@ export function createOrganization(name, onCommit = () => {}) {
       head: highest,
       nowMs: Date.now(),
       newId: randomUUID,
+      digest: (text) => hash('md5', text),
     });
     commit.load(rows.values());
     const result = work(commit);
@@ -65,7 +66,8 @@ export function createOrganization(name, onCommit = () => {}) {
 
     save: (actor, collection, list) =>
       change(actor, (commit) => list.map((fields) => commit.patch(collection, fields))),
-    push: (actor, push) => change(actor, (commit) => applyPush(commit, push, String)),
+    merge: (actor, collection, edit) => change(actor, (commit) => commit.merge(collection, edit)),
+    push: (actor, push) => change(actor, (commit) => applyPush(commit, push)),
 
     pull({ since = 0, seen = 0 } = {}) {
       const firstLost = Math.min(...[since, seen].filter(isLost));

@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import chunk from 'lodash/chunk.js';
 import { openCommit } from '../../../domain/sync/commit.js';
+import { copiesNamedBy } from '../../../domain/sync/copies.js';
 import { insertCommit } from '../models/commits.js';
 import { NOTICE_BYTES } from '../models/notices.js';
 import { lockOrganization } from '../models/organizations.js';
 import { loadRows, storeRows } from '../models/records.js';
+import { sha256 } from './digest.js';
 
 const ROWS_PER_STATEMENT = 2000;
 const MOST_RECORDS_IN_NOTICE = 20;
+
+const digest = (text) => sha256(text).slice(0, 24);
 
 const withoutUndefined = (fields) =>
   Object.values(fields).includes(undefined)
@@ -33,7 +37,7 @@ function openBatch(context, actor, db, commit) {
   async function load(named) {
     const rows = await loadRows(db, actor.orgId, named);
     commit.load(rows);
-    return rows;
+    commit.load(await loadRows(db, actor.orgId, copiesNamedBy(rows)));
   }
 
   async function store() {
@@ -41,17 +45,35 @@ function openBatch(context, actor, db, commit) {
     if (rows.length > 0) await storeRows(db, actor.orgId, rows);
   }
 
-  async function save(collection, list) {
-    const saved = [];
+  async function inParts(collection, list, idOf, write) {
+    const results = [];
     for (const part of chunk(list, ROWS_PER_STATEMENT)) {
-      await load(part.filter(({ id }) => id).map(({ id }) => ({ collection, id })));
-      for (const fields of part) saved.push(commit.patch(collection, withoutUndefined(fields)));
+      await load(part.flatMap((each) => (idOf(each) ? { collection, id: idOf(each) } : [])));
+      for (const each of part) results.push(write(each));
       await store();
     }
-    return saved;
+    return results;
   }
 
-  return { context, actor, db, commit, load, store, save };
+  /** Writes each record's fields on its current version, and gives the records. */
+  const save = (collection, list) =>
+    inParts(
+      collection,
+      list,
+      ({ id }) => id,
+      (fields) => commit.patch(collection, withoutUndefined(fields)),
+    );
+
+  /** Merges edits as `mergeEdit` describes them, and gives `{ status, won, record }` for each. */
+  const merge = (collection, edits) =>
+    inParts(
+      collection,
+      edits,
+      ({ fields }) => fields.id,
+      (edit) => commit.merge(collection, edit),
+    );
+
+  return { context, actor, db, commit, load, store, save, merge };
 }
 
 /**
@@ -62,7 +84,7 @@ export const changeRecords = (context, actor, work) =>
   context.oneAtATime(actor.orgId, () =>
     context.db.transaction(async (db) => {
       const head = await lockOrganization(db, actor.orgId);
-      const commit = openCommit({ actor, head, nowMs: Date.now(), newId: randomUUID });
+      const commit = openCommit({ actor, head, nowMs: Date.now(), newId: randomUUID, digest });
       const batch = openBatch(context, actor, db, commit);
       const result = await work(batch);
 

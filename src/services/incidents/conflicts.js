@@ -1,11 +1,24 @@
-import mapValues from 'lodash/mapValues.js';
-import { COLLECTIONS, nameOf } from '../../../domain/collections.js';
+import { COLLECTIONS, mayDouble, nameOf } from '../../../domain/collections.js';
+import { carriedBy, derivedOf, disputedParts, PARTS } from '../../../domain/sync/content.js';
 
-/** The two sides of a conflict: the record in use, and the copy as its author left it. */
-export const sidesOf = (copy, current) => [
-  current ?? { ...copy, id: copy.conflictOf, deleted: true },
-  { ...copy, deleted: Boolean(copy.wasDelete) },
-];
+// A field that a record lacks is cleared, or the other side's value would survive in it.
+const contentOf = (record, parts) =>
+  Object.assign(carriedBy(record, parts), ...parts.map((part) => part.valuesIn(record)));
+
+const claimOf = (copy) => ({
+  ...contentOf(copy, disputedParts(copy.collection, copy)),
+  deleted: Boolean(copy.wasDelete),
+});
+
+/**
+ * The two sides of a conflict: the record in use, and what it would be had the copy's edit won.
+ * They differ only in what was disputed, whatever else has changed since.
+ */
+export function sidesOf(copy, current = { ...copy, id: copy.conflictOf, deleted: true }) {
+  const { collection, conflictOf } = copy;
+  const other = { ...copy, ...carriedBy(current, PARTS[collection]), ...claimOf(copy), conflictOf };
+  return [current, { ...other, ...derivedOf(collection, other) }];
+}
 
 /** What differs between two sides, in words: `[{ field, values: [one, other] }]`. */
 export function differencesOf(collection, sides, text, find) {
@@ -23,24 +36,16 @@ export function differencesOf(collection, sides, text, find) {
 export const titleOf = (copy, text) =>
   COLLECTIONS[copy.collection].heading?.(copy, text) ?? nameOf(copy.collection, copy, text);
 
-/** Both can stay unless one is a deletion, or they would share one file. */
 export const mayKeepBoth = ({ collection }, sides) =>
-  !COLLECTIONS[collection].upload && sides.every(({ deleted }) => !deleted);
+  mayDouble(collection) && sides.every(({ deleted }) => !deleted);
 
-// A field that the copy lacks is cleared, or the other side's value would survive in it.
-function contentOf(copy, current) {
-  const { schema } = COLLECTIONS[copy.collection];
-  return { ...mapValues(schema.safeParse(current).data, () => null), ...schema.parse(copy) };
-}
-
-/** Ends a conflict by keeping 'current', 'copy' or 'both'. */
-export function resolveConflict({ find, saveMany }, copy, choice) {
-  const { collection, id, conflictOf, wasDelete } = copy;
-  if (choice === 'both') return saveMany([{ collection, id, conflictOf: null }]);
+/** Ends a conflict by keeping 'current', 'copy' or 'both'. Gives the steps that undo takes back. */
+export function resolveConflict({ find, change }, copy, choice) {
+  const { collection, id, conflictOf } = copy;
+  const current = find(collection, conflictOf);
+  const whole = { ...sidesOf(copy, current)[1], conflictOf: null };
+  if (choice === 'both') return change([whole]);
   const dismissal = { collection, id, deleted: true };
-  if (choice === 'current') return saveMany([dismissal]);
-  const content = wasDelete
-    ? { deleted: true }
-    : { ...contentOf(copy, find(collection, conflictOf)), deleted: false };
-  return saveMany([{ ...content, collection, id: conflictOf }, dismissal]);
+  if (choice === 'current' || (copy.wasDelete && !current)) return change([dismissal]);
+  return change([{ ...(current ? claimOf(copy) : whole), collection, id: conflictOf }, dismissal]);
 }

@@ -14,8 +14,9 @@ const edit = object({
   upload: object({ filePath: string() }).optional(),
 });
 
-/** In format 1, an edit's steps followed from its `upload`. */
-function withSteps({ upload: former, ...rest }) {
+/** In format 1, an edit's steps followed from its `upload`, and it replaced all earlier ones. */
+function withSteps({ upload: former, ...fields }) {
+  const rest = { ...fields, replacesFrom: 0 };
   if (!former) return { ...rest, steps: ['push'] };
   const { thenPush, ...request } = former;
   const upload = { ...request, expects: rest.collection === 'lists' ? 'imported' : 'version' };

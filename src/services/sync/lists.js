@@ -34,7 +34,7 @@ const withList = (table, lines) => ({
  */
 export function createLists({ device, vault, replica, queue }) {
   const linesOf = new Map();
-  const queued = () => [...queue.of('lists').values()];
+  const queued = () => [...queue.of('lists').values()].flat();
 
   async function loadLines(id, parts, fetchPart) {
     const pace = createPacer();

@@ -1,38 +1,56 @@
-import mapValues from 'lodash/mapValues.js';
 import pLimit from 'p-limit';
-import { KINDS } from '../../../domain/collections.js';
+import { createEditChains } from './editChains.js';
 import { patchedBy } from './edits.js';
 import { createQueueEntries } from './queueEntries.js';
 
-const byCollection = () => mapValues(KINDS, () => new Map());
 const shownIn = (edit) => patchedBy(edit) ?? edit.collection;
-const storable = ({ entry, receipt, ...edit }) => edit;
+const storable = ({ receipt, ...edit }) => edit;
 
 /**
- * The latest edit of each record, until the server's version of it is on the device. An edit is
- * `{ collection, editId, record, steps, baseVersion?, upload?, listed?, recovered?, rejected? }`.
- * In memory it also has its `entry` on the disk and, once the server has taken it, a `receipt`.
- * `onChange` hears the collections that look different now, and `onDrop` the edits that have left.
+ * Every edit, until the server's version of it is on the device. docs/stored-formats.md describes
+ * one. In memory it also has a `receipt`, once the server has taken it.
+ *
+ * `onChange(collections, added)` hears the collections that look different now, with the edits if
+ * they are new ones. `onDrop` hears the edits that have left.
  */
 export function createQueue({ device, log, ownerId, onChange, onDrop }) {
   const disk = createQueueEntries(device, ownerId, log);
   const inOrder = pLimit(1);
-  const stored = byCollection();
-  const storing = byCollection();
   const entries = new Map();
+  const entryOf = new Map();
   const outdated = new Set();
   const damaged = [];
+  const { update, ...chains } = createEditChains(({ editId }) => entryOf.has(editId));
 
-  const announce = (edits) => edits.length && onChange([...new Set(edits.map(shownIn))]);
-  const latest = (edit) => stored[edit.collection].get(edit.record.id);
+  const announce = (edits, added) =>
+    edits.length && onChange([...new Set(edits.map(shownIn))], added);
+  const chainOf = ({ collection, record }) => chains.editsOf(collection, record.id);
   const stillQueued = (edits) =>
-    edits.filter((edit) => latest(edit)?.editId === edit.editId).map(latest);
+    edits.flatMap((edit) => chainOf(edit).find(({ editId }) => editId === edit.editId) ?? []);
+
+  function remove(edit) {
+    if (entryOf.has(edit.editId)) outdated.add(entryOf.get(edit.editId));
+    entryOf.delete(edit.editId);
+    update(edit, (chain) => chain.filter(({ editId }) => editId !== edit.editId));
+  }
+
+  function patch(edits, patchOf) {
+    for (const edit of stillQueued(edits)) {
+      const patched = { ...edit, ...patchOf(edit) };
+      update(edit, (chain) => chain.map((each) => (each === edit ? patched : each)));
+    }
+    announce(edits);
+  }
+
+  const show = (edits) => edits.forEach((edit) => update(edit, (chain) => [...chain, edit]));
 
   function adopt([entry, edits]) {
     entries.set(entry, edits);
     for (const edit of edits) {
-      if (latest(edit)) outdated.add(latest(edit).entry);
-      stored[edit.collection].set(edit.record.id, { ...edit, entry });
+      entryOf.set(edit.editId, entry);
+      const isReplaced = ({ editId }) => editId >= edit.replacesFrom && editId < edit.editId;
+      chainOf(edit).filter(isReplaced).forEach(remove);
+      update(edit, (chain) => chain);
     }
   }
 
@@ -40,7 +58,7 @@ export function createQueue({ device, log, ownerId, onChange, onDrop }) {
   const rewriteOutdated = () =>
     inOrder(async () => {
       for (const entry of [...outdated].sort()) {
-        const kept = stillQueued(entries.get(entry) ?? []).filter((edit) => edit.entry === entry);
+        const kept = stillQueued(entries.get(entry) ?? []);
         outdated.delete(entry);
         await disk.rewrite(entry, kept.map(storable)).catch((error) => {
           outdated.add(entry);
@@ -51,19 +69,33 @@ export function createQueue({ device, log, ownerId, onChange, onDrop }) {
     }).catch((error) => log.error('could not tidy the queue', error));
 
   return {
+    ...chains,
     deviceId: disk.deviceId,
     nextEditId: disk.nextEditId,
     stillQueued,
-    get: (collection, id) => storing[collection].get(id) ?? stored[collection].get(id),
-    of: (collection) => new Map([...stored[collection], ...storing[collection]]),
-    /** Only what is safely stored, with linked collections before those that link to them. */
-    all: () => Object.values(stored).flatMap((edits) => [...edits.values()]),
     idle: () => inOrder(() => {}),
+
+    /** The edits behind `items` of `unsentItems`. */
+    editsIn: (items) => items.flatMap(chainOf).filter(({ receipt }) => !receipt),
+
+    /** Those of `edits` that may go in one request. None overtakes an earlier edit of its record. */
+    inTurn(edits) {
+      const going = new Set();
+      for (const edit of stillQueued(edits)) {
+        const next = chainOf(edit).find((each) => !each.receipt && !going.has(each));
+        if (next === edit && !edit.rejected) going.add(edit);
+      }
+      return [...going];
+    },
 
     async load() {
       for (const [entry, edits] of await disk.read()) {
-        if (edits) adopt([entry, edits]);
-        else damaged.push(entry);
+        if (!edits) {
+          damaged.push(entry);
+          continue;
+        }
+        show(edits);
+        adopt([entry, edits]);
       }
     },
 
@@ -77,44 +109,31 @@ export function createQueue({ device, log, ownerId, onChange, onDrop }) {
 
     /** Shows the edits at once, and takes them back if they cannot be stored. */
     async add(edits) {
-      for (const edit of edits) storing[edit.collection].set(edit.record.id, edit);
-      const written = inOrder(async () => (await disk.append(edits.map(storable))).forEach(adopt));
-      announce(edits);
-      const failure = await written.catch((error) => error);
-      for (const edit of edits) {
-        const shown = storing[edit.collection];
-        if (shown.get(edit.record.id) === edit) shown.delete(edit.record.id);
-      }
-      if (failure) {
+      show(edits);
+      const written = inOrder(async () => (await disk.append(edits)).forEach(adopt));
+      announce(edits, edits);
+      try {
+        await written;
+      } catch (error) {
+        edits.forEach(remove);
         announce(edits);
-        throw failure;
+        throw error;
       }
-      onChange([]);
+      onChange([...new Set(edits.filter((edit) => 'replacesFrom' in edit).map(shownIn))]);
       rewriteOutdated();
     },
 
     /** Notes the server's answers, in memory only: after a restart the edits are sent again. */
-    acknowledge(edits, receiptOf) {
-      for (const edit of stillQueued(edits)) {
-        stored[edit.collection].set(edit.record.id, { ...edit, receipt: receiptOf(edit) });
-      }
-      announce(edits);
-    },
+    acknowledge: (edits, receiptOf) => patch(edits, (edit) => ({ receipt: receiptOf(edit) })),
 
     amend(edits, patchOf) {
-      for (const edit of stillQueued(edits)) {
-        stored[edit.collection].set(edit.record.id, { ...edit, ...patchOf(edit) });
-        outdated.add(edit.entry);
-      }
-      announce(edits);
+      patch(edits, patchOf);
+      for (const { editId } of edits) if (entryOf.has(editId)) outdated.add(entryOf.get(editId));
       return rewriteOutdated();
     },
 
     async drop(edits) {
-      for (const edit of stillQueued(edits)) {
-        stored[edit.collection].delete(edit.record.id);
-        outdated.add(edit.entry);
-      }
+      stillQueued(edits).forEach(remove);
       announce(edits);
       await rewriteOutdated();
       await onDrop(edits);

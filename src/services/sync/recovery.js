@@ -1,5 +1,8 @@
+import omit from 'lodash/omit.js';
 import { COLLECTION_NAMES, COLLECTIONS, mayWrite } from '../../../domain/collections.js';
 import { uploadOf } from './uploads.js';
+
+const OF_LAST_TRY = ['receipt', 'replacesFrom'];
 
 /**
  * Gives the function that queues again what the server lost when it was restored from a backup that
@@ -16,14 +19,18 @@ export function createRecovery({ files, replica, queue, getUser }) {
       return upload.sizeBytes === record.sizeBytes ? upload : null;
     }
 
+    /** The lost version goes first, and then this device's edits that it does not hold yet. */
     function editsFor({ collection, record, upload }) {
-      const waiting = queue.get(collection, record.id);
-      const edit = waiting ?? { collection, record, baseVersion: record.version };
-      const again = (fields) => ({ ...edit, ...fields, editId: queue.nextEditId() });
-      if (upload && !edit.upload) {
-        return again({ steps: ['upload', 'push'], upload, recovered: undefined });
-      }
-      return waiting ? [] : again({ steps: ['push'], recovered: true });
+      const later = queue
+        .editsOf(collection, record.id)
+        .filter(({ receipt }) => receipt?.status !== 'applied' || receipt.version > record.version);
+      const sending = upload
+        ? { steps: ['upload', 'push'], upload }
+        : { steps: ['push'], recovered: true };
+      const returned = { collection, record, baseVersion: record.version, replacesFrom: 0 };
+      return [{ ...returned, ...sending }, ...later.map((edit) => omit(edit, OF_LAST_TRY))].map(
+        (edit) => ({ ...edit, editId: queue.nextEditId() }),
+      );
     }
 
     const lost = [];
@@ -35,7 +42,8 @@ export function createRecovery({ files, replica, queue, getUser }) {
     }
     await queue.idle();
     await queue.drop(queue.all().filter((edit) => edit.receipt?.pulled));
+    const again = lost.flatMap(editsFor);
     queue.acknowledge(queue.all(), () => undefined);
-    await queue.add(lost.flatMap(editsFor));
+    await queue.add(again);
   };
 }

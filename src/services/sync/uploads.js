@@ -14,8 +14,9 @@ export async function uploadOf(files, collection, record) {
  * their records can follow. `onProgress(id, fraction)` gets no fraction once an upload has ended.
  */
 export function createUploader({ api, files, queue, onProgress }) {
-  async function send({ collection, record: { id }, upload }) {
-    const { filePath, route, query, expects, sizeBytes } = upload;
+  async function send(edit) {
+    const { id } = edit.record;
+    const { filePath, route, query, expects, sizeBytes } = edit.upload;
     const sizeNow = await files.size(filePath);
     if (sizeNow === null) throw new Problem('file_missing');
     if (sizeNow !== sizeBytes) throw new Problem('file_damaged');
@@ -26,19 +27,18 @@ export function createUploader({ api, files, queue, onProgress }) {
       onProgress: (sentBytes) => onProgress(id, sentBytes / sizeBytes),
     });
 
-    // The record may have been edited again, or given another file, while this one was sent.
-    await queue.idle();
-    const latest = queue.get(collection, id);
-    if (latest?.upload?.filePath !== filePath) return;
-    const steps = latest.steps.slice(1);
-    if (steps.length === 0) queue.acknowledge([latest], () => ({ status: 'applied', version }));
-    else await queue.amend([latest], () => ({ steps, upload: undefined, baseVersion: version }));
+    const steps = edit.steps.slice(1);
+    if (steps.length === 0)
+      return queue.acknowledge([edit], () => ({ status: 'applied', version }));
+    // A whole record that follows its file was made on the version that the file has brought.
+    const baseVersion = edit.changed ? edit.baseVersion : version;
+    await queue.amend([edit], () => ({ steps, upload: undefined, baseVersion }));
   }
 
   return async function uploadFiles(afterEach) {
     let fault;
     for (const waiting of queue.all().filter((edit) => awaits(edit, 'upload'))) {
-      const [edit] = queue.stillQueued([waiting]);
+      const [edit] = queue.inTurn([waiting]);
       if (!edit) continue;
       try {
         await send(edit);

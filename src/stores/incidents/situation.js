@@ -1,18 +1,17 @@
-import isEqual from 'lodash/isEqual.js';
 import pLimit from 'p-limit';
-import { NO_HISTORY, remember, stepOf, travel } from '../../../domain/situation/history.js';
+import { NO_HISTORY, remember, travel } from '../../../domain/situation/history.js';
 import { itemsOf } from '../../../domain/situation/incident.js';
 import { collectionOf } from '../../../domain/situation/shapes.js';
 import { NO_BATCHES, splitByAge } from '../../services/incidents/splitByAge.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { sameItems } from '../../services/sameItems.js';
+import { reversed } from '../../services/sync/undo.js';
 import { createStore, onChange } from '../store.js';
 
 /** The drawings and symbols of the active incident, and this device's undo history for each incident. */
 export function createSituationStore({ records, incident, signal }) {
   const histories = new Map();
   const historyOf = (incidentId) => histories.get(incidentId) ?? NO_HISTORY;
-  const save = (collection, fields) => records.actions.save(collection, fields);
 
   // Edits take turns, so that two quick taps on Undo take back two steps.
   const inTurn = pLimit(1);
@@ -24,30 +23,36 @@ export function createSituationStore({ records, incident, signal }) {
     });
   }
 
-  const go = (direction) => () =>
-    edit(async (history) => {
-      const step = history[direction].at(-1);
-      if (step) await save(step.collection, { ...step[direction], id: step.id });
-      return travel(history, direction);
+  const save = (collection, fieldsFor) =>
+    edit(async (history, incidentId) => {
+      const [step] = await records.actions.change([{ ...fieldsFor(incidentId), collection }]);
+      return step.before === step.after ? history : remember(history, step);
     });
+
+  // A step that somebody has built on since cannot be taken back, and leaves the history.
+  const go = (direction) => async () => {
+    let refusal;
+    await edit(async (history) => {
+      const step = history[direction].at(-1);
+      try {
+        if (step) await records.actions.undo([direction === 'undo' ? step : reversed(step)]);
+        return travel(history, direction);
+      } catch (error) {
+        if (error.code !== 'changed_since') throw error;
+        refusal = error;
+        return { ...history, [direction]: history[direction].slice(0, -1) };
+      }
+    });
+    if (refusal) throw refusal;
+  };
 
   const store = createStore(
     { incidentId: null, items: [], batches: NO_BATCHES, history: NO_HISTORY },
     () => ({
-      add: (fields) =>
-        edit(async (history, incidentId) => {
-          const collection = collectionOf(fields);
-          const { id } = await save(collection, { ...fields, incidentId });
-          return remember(history, stepOf(collection, { id, deleted: true }, { deleted: false }));
-        }),
+      add: (fields) => save(collectionOf(fields), (incidentId) => ({ ...fields, incidentId })),
+      /** `item` is as the user saw it when they began to change it. */
       change: (item, change) =>
-        edit(async (history) => {
-          const collection = collectionOf(item);
-          const step = stepOf(collection, records.actions.find(collection, item.id), change);
-          if (isEqual(step.undo, step.redo)) return history;
-          await save(collection, { ...change, id: item.id });
-          return remember(history, step);
-        }),
+        save(collectionOf(item), () => ({ ...change, id: item.id, seen: item })),
       remove: (item) => store.actions.change(item, { deleted: true }),
       undo: go('undo'),
       redo: go('redo'),

@@ -142,7 +142,7 @@ test('a large save is all or nothing when the app ends in the middle, and goes i
   assert.equal(pushes.length, 3);
 });
 
-test('of two edits of one version the newer stands, and the older can be kept beside it', async (t) => {
+test('of two edits of one field the newer stands, and the older is kept as a copy', async (t) => {
   const { app, org } = await open(t, 'commander');
   const { id } = await save(app, 'incidents', FIRE);
   await app.syncNow();
@@ -160,8 +160,6 @@ test('of two edits of one version the newer stands, and the older can be kept be
     conflicts.map((copy) => [copy.collection, copy.title, copy.conflictOf, copy.syncState]),
     [['incidents', 'Older', id, 'conflict']],
   );
-  await save(app, 'incidents', { id: conflicts[0].id, conflictOf: null });
-  await when(other.records, (state) => state.incidents.length === 2 && !state.conflicts.length);
 });
 
 test('a save that breaks its schema is refused before it is queued', async (t) => {

@@ -21,20 +21,24 @@ const LINE = {
     { lat: 48.1, lon: 9 },
   ]),
 };
-const [BLUE, NAMED, DELETED] = [{ color: 'blue' }, { text: 'Hose' }, { deleted: true }];
+const [BLUE, NAMED, DELETED] = [
+  { color: 'blue' },
+  { color: 'green', text: 'Hose' },
+  { deleted: true },
+];
 
 const CASES = [
-  [BLUE, NAMED, 'current', ['red Hose']],
-  [BLUE, NAMED, 'copy', ['blue']],
-  [BLUE, NAMED, 'both', ['blue', 'red Hose']],
+  [BLUE, NAMED, 'current', ['green Hose']],
+  [BLUE, NAMED, 'copy', ['blue Hose']],
+  [BLUE, NAMED, 'both', ['blue Hose', 'green Hose']],
   [BLUE, DELETED, 'current', []],
   [BLUE, DELETED, 'copy', ['blue']],
-  [DELETED, NAMED, 'current', ['red Hose']],
+  [DELETED, NAMED, 'current', ['green Hose']],
   [DELETED, NAMED, 'copy', []],
 ];
 
 for (const [older, newer, keep, left] of CASES) {
-  test(`${Object.keys(older)} against a newer ${Object.keys(newer)}: keeping ${keep}`, async (t) => {
+  test(`${Object.keys(older)} against a newer ${Object.keys(newer)}: keeping ${keep}, and undoing that`, async (t) => {
     const app = await openApp(t, { backend, as: commander });
     const { save, find } = app.records.actions;
     const incident = await save('incidents', { title: 'Fire', lat: 48, lon: 9 });
@@ -50,18 +54,25 @@ for (const [older, newer, keep, left] of CASES) {
     });
     await app.syncNow();
 
-    const [copy] = app.records.getState().conflicts;
+    const drawn = async () =>
+      (await commander.pull()).drawings
+        .filter((one) => one.incidentId === incident.id && !one.deleted && !one.conflictOf)
+        .map(({ color, text }) => [color, text].join(' ').trim())
+        .sort();
+    const copies = () => app.records.getState().conflicts.filter((one) => one.conflictOf === id);
+    const [copy] = copies();
     assert.equal(
       mayKeepBoth(copy, sidesOf(copy, find('drawings', id))),
       ![older, newer].includes(DELETED),
     );
-    await resolveConflict(app.records.actions, copy, keep);
+    const before = await drawn();
+    const steps = await resolveConflict(app.records.actions, copy, keep);
     await app.syncNow();
 
-    const stored = (await commander.pull()).drawings.filter(
-      (one) => one.incidentId === incident.id && !one.deleted,
-    );
-    assert.deepEqual(stored.map(({ color, text }) => [color, text].join(' ').trim()).sort(), left);
-    assert.deepEqual(app.records.getState().conflicts, []);
+    assert.deepEqual([await drawn(), copies()], [left, []]);
+
+    await app.records.actions.undo(steps);
+    await app.syncNow();
+    assert.deepEqual([await drawn(), copies().map((one) => one.id)], [before, [copy.id]]);
   });
 }

@@ -58,16 +58,14 @@ export function conflictsContract(backend) {
     assert.deepEqual([current.deleted, current.title, copies[0].wasDelete], [false, 'Newer', true]);
   });
 
-  test('a copy can be dismissed, or become a record of its own', async () => {
-    const { edit, state } = await openScene(backend);
-    for (const fields of [newer, older, { ...older, title: 'Third' }]) await edit(fields);
-    const [dismissed, kept] = (await state()).copies;
-    await edit({ ...dismissed, baseVersion: dismissed.version, deleted: true });
-    await edit({ ...kept, baseVersion: kept.version, conflictOf: null });
-
-    const { incidents, copies } = await state();
-    const live = incidents.filter(({ deleted }) => !deleted).map(({ title }) => title);
-    assert.deepEqual([copies, live.sort()], [[], ['Newer', kept.title]]);
+  test('a copy of an incident can be dismissed, but cannot become a second incident', async () => {
+    const { edit, state, titles } = await openScene(backend);
+    for (const fields of [newer, older]) await edit(fields);
+    const [copy] = (await state()).copies;
+    const doubled = await edit({ ...copy, baseVersion: copy.version, conflictOf: null });
+    assert.deepEqual([doubled.reason, await titles()], ['invalid', ['Newer', 'Older']]);
+    await edit({ ...copy, baseVersion: copy.version, deleted: true });
+    assert.deepEqual(await titles(), ['Newer']);
   });
 
   test('a clock set far ahead does not win for ever', async () => {

@@ -10,8 +10,8 @@ async function asCreatorOf(db, { orgId, createdBy, createdAt }) {
 /** Writes each change to its incident's log, in the transaction that made the change. */
 export async function recordEvents(batch, changes) {
   const events = [];
-  for (const { collection, before, after } of changes) {
-    const [first, ...rest] = eventsOf(collection, before, after);
+  for (const { collection, before, after, signed } of changes) {
+    const [first, ...rest] = eventsOf(collection, before, { ...after, ...signed });
     if (!first) continue;
     const byAnother = !before && !after.conflictOf && after.createdBy !== after.updatedBy;
     events.push({ ...first, ...(byAnother && (await asCreatorOf(batch.db, after))) }, ...rest);

@@ -1,0 +1,65 @@
+import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
+import pick from 'lodash/pick.js';
+import { COLLECTIONS } from '../../../domain/collections.js';
+import { carriedBy, linksOf, PARTS } from '../../../domain/sync/content.js';
+import { authors } from '../../../domain/sync/wire.js';
+import { awaits, patchedBy } from './edits.js';
+
+const ENVELOPE = ['createdAt', 'deleted', 'conflictOf', 'conflictFields', 'wasDelete'];
+// An older server passes over a collection that it does not know.
+const UNANSWERED = { status: 'rejected', reason: 'unknown_collection' };
+
+function changesOf({ collection, record, changed, was }) {
+  const parts = PARTS[collection].filter(({ name }) => changed.includes(name));
+  const values = parts.map((part) => part.valuesIn(record));
+  return Object.assign({ ...was, ...carriedBy(record, parts), was }, ...values);
+}
+
+const wholeOf = ({ collection, record, recovered }) => ({
+  ...COLLECTIONS[collection].schema.safeParse(record).data,
+  ...pick(record, ENVELOPE),
+  ...(recovered && authors.safeParse(record).data),
+});
+
+export function onTheWire(edit) {
+  const { id, updatedAt, earlier = [], version } = edit.record;
+  return {
+    ...(edit.changed ? changesOf(edit) : wholeOf(edit)),
+    ...pick(edit, 'editId', 'baseVersion', 'recovered'),
+    ...(version > 0 && { earlier: [...earlier, version] }),
+    id,
+    updatedAt,
+  };
+}
+
+/** An edit waits while the row it was made on, or a record it links to, is in a waiting file. */
+export function readyEdits(queue) {
+  const edits = queue.all();
+  const patched = new Set(edits.filter((edit) => !edit.rejected).map(patchedBy));
+  const waitsForFile = ({ collection, record, listed }) =>
+    (listed && patched.has(collection)) ||
+    linksOf(collection, record).some((link) =>
+      queue.editsOf(link.collection, link.id).some((edit) => awaits(edit, 'upload')),
+    );
+  return queue.inTurn(edits.filter((edit) => awaits(edit, 'push') && !waitsForFile(edit)));
+}
+
+/** Enters the server's `results` for the pushed `edits`. Those of one record come in its order. */
+export async function takeResults(queue, edits, results) {
+  const byRecord = groupBy(results, ({ collection, id }) => `${collection}/${id}`);
+  const answers = new Map(
+    edits.map(({ collection, record, editId }) => [
+      editId,
+      byRecord[`${collection}/${record.id}`]?.shift() ?? UNANSWERED,
+    ]),
+  );
+  const resultOf = ({ editId }) => answers.get(editId);
+  const [refused, taken] = partition(edits, (edit) => resultOf(edit).status === 'rejected');
+  queue.acknowledge(taken, resultOf);
+  // A recovered record cannot be returned if the restore lost its file and this device lacks it.
+  await queue.drop(
+    refused.filter((edit) => edit.recovered && resultOf(edit).reason === 'not_found'),
+  );
+  await queue.amend(refused, (edit) => ({ rejected: { code: resultOf(edit).reason } }));
+}
