@@ -25,20 +25,28 @@ export function MapCanvas(viewProps) {
   const safeArea = useSafeAreaInsets();
   const descriptions = useDrawn((state) => state.descriptions);
   const gesturesTaken = useDrawn((state) => state.gesturesTaken);
-  const { attach, cameraMoved, pointOf, view } = useCameraActions();
+  const { attach, cameraMoved, keepInView, pointOf, view } = useCameraActions();
   const { closeTool, peek } = useToolActions();
   const [initialCamera] = useState(view);
+
+  /** Whether anything on the map took the touch. A sheet that it opens does not hide it. */
+  function touch(gesture, at) {
+    const before = toolStore.getState();
+    const taken = drawnActions.touch(gesture, at);
+    if (!gesturesTaken && toolStore.getState() !== before) keepInView(at);
+    return taken;
+  }
 
   function onPress(at) {
     if (!acceptTap(pointOf(at))) return;
     Keyboard.dismiss();
-    if (drawnActions.touch('onPress', at)) return;
+    if (touch('onPress', at)) return;
     const open = TOOLS[topTool(toolStore.getState())?.name];
     if (open?.passing || open?.closesOnTap) closeTool();
   }
 
   function onLongPress(at) {
-    if (drawnActions.touch('onLongPress', at)) return;
+    if (touch('onLongPress', at)) return;
     device.haptics.tap();
     peek('place', { place: pinPlace(at) });
   }

@@ -148,6 +148,10 @@ export function createCameraStore({ signal, prefs, position }) {
       [aim, subject] = [null, null];
       go({ zoom: (goal ?? live).zoom + steps }, MOVE_MS / 2);
     },
+    /** Leaves the map where it is, unless a sheet comes to cover that point. */
+    keepInView(center) {
+      [aim, subject] = [null, () => ({ center })];
+    },
     /** Stops a later change of cover from moving the map again. */
     holdStill() {
       [aim, subject] = [null, null];

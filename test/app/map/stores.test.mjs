@@ -64,6 +64,38 @@ test('a move aims at the part of the map that a sheet leaves free', async (t) =>
   assert.equal(map.view().zoom, 17);
 });
 
+test('a tapped point stays put until a sheet covers it, and not after a hand has moved the map', async (t) => {
+  const map = (await open(t)).camera.actions;
+  const heightOfB = () => Math.round(map.pointOf(B).y);
+  map.jumpTo({ center: B, zoom: 16 });
+  map.keepInView(B);
+  map.setCover({ top: 100, bottom: 200, left: 0 });
+  assert.equal(heightOfB(), 422);
+  map.setCover({ top: 100, bottom: 544, left: 0 });
+  assert.equal(heightOfB(), 200);
+  map.jumpTo({ center: B });
+  map.setCover({ top: 100, bottom: 500, left: 0 });
+  assert.equal(heightOfB(), 422);
+});
+
+test('no sheet replaces a form unless the user agrees', async (t) => {
+  const { tools } = await open(t);
+  const { openTool, peek, guard } = tools.actions;
+  const answers = [false, false, true];
+  openTool('editPlace');
+  const { tool: form } = tools.getState();
+  guard(form.key, async () => answers.shift());
+  for (const replace of [openTool, peek]) {
+    peek('place');
+    replace('editPlace');
+    await when(tools, ({ peeks }) => peeks.length === 0);
+    assert.equal(tools.getState().tool, form);
+  }
+  openTool('navigate');
+  await when(tools, ({ tool }) => tool.name === 'navigate');
+  assert.deepEqual(answers, []);
+});
+
 test('the map follows the position until a hand moves it', async (t) => {
   const app = await open(t);
   const map = app.camera.actions;
