@@ -1,13 +1,7 @@
 import { destination } from '../../domain/geo.js';
-import { centerOf, joinIncident, pushRecords } from './incidents/steps.mjs';
+import { joinIncident, pushRecords } from './incidents/steps.mjs';
 import { control, expect, field, shown, tap, test } from './support/index.mjs';
 import { mapIdle } from './support/map.mjs';
-
-/** The finger comes down again at once, on whatever is at `target` by now. */
-async function bounce(page, target) {
-  const { x, y } = await centerOf(target);
-  await page.mouse.dblclick(x, y);
-}
 
 /** Taps `first`, and `second` in the very frame in which a dialog shows it. */
 async function tapThrough(page, first, second) {
@@ -39,20 +33,37 @@ test('a double tap acts once, and typed text is never dropped unasked', async ({
 }) => {
   const request = await station.as('admin');
   const { center } = station.town;
-  await pushRecords(request, 'incidents', [{ title: 'Flood', ...center }]);
+  const [flood] = await pushRecords(request, 'incidents', [{ title: 'Flood', ...center }]);
   await request('POST', '/admin/keys', { name: 'County', kind: 'alarm' });
   const page = await open('admin');
   await joinIncident(page);
 
   await test.step('one vehicle is placed', async () => {
     await tap(page, 'Symbols');
-    await bounce(page, control(page, 'Engine', 'radio'));
+    await control(page, 'Engine', 'radio').dblclick();
     await mapIdle(page);
     await page.mouse.dblclick(100, 300);
     await tap(page, 'Undo');
     await expect(control(page, 'Redo')).toBeEnabled();
     await expect(control(page, 'Undo')).toBeDisabled();
     await tap(page, 'Done');
+  });
+
+  await test.step('one conflict is settled', async () => {
+    const pump = { incidentId: flood.id, symbolCode: 'pump', label: 'Pump', ...center };
+    const pumps = await pushRecords(request, 'symbols', [pump, pump]);
+    for (const role of ['admin', 'commander'])
+      await pushRecords(
+        await station.as(role),
+        'symbols',
+        pumps.map((one) => ({ ...one, label: role })),
+      );
+    await tap(page, /^Incident Flood/);
+    await tap(page, /^2 items/);
+    await control(page, 'Keep A').dblclick();
+    await tap(page, 'Back');
+    await expect(control(page, /^1 item/)).toBeVisible();
+    await tap(page, 'Close');
   });
 
   await test.step('a hydrant stays defect', async () => {

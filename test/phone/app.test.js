@@ -135,6 +135,23 @@ test('the settings open, and a long time in the background locks them', async ()
   }
 });
 
+test('what is typed into a prompt outlasts the lock', async () => {
+  await tap('Info', 'New folder');
+  await type('Folder name', 'Schools');
+  phone.setAppState('background');
+  const now = Date.now.getMockImplementation();
+  Date.now.mockImplementation(() => now() + 10 * 60_000);
+  authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
+  phone.setAppState('active');
+  await miss('Folder name');
+  await tap('Unlock');
+  await until(() => screen.getByDisplayValue('Schools'));
+  await tap('Cancel');
+  await miss('Folder name');
+  await back();
+  await miss('New folder');
+});
+
 test('going back asks before a typed incident is lost, also after another screen', async () => {
   station.setConnected(true);
   await tap('New incident');
