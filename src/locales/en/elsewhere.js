@@ -2,13 +2,14 @@ export default {
   elsewhere: {
     changed:
       'Somebody else has just changed what you are changing. If you save, their change is kept as a conflict to review.',
-    deleted: 'Somebody else has just deleted this. Saving brings it back.',
+    deleted: 'This has just been deleted. A change that is saved now brings it back.',
     closedTitle: '“{{title}}” is closed',
     closedMessage: 'It was closed on another device ({{time}}) and is no longer on your map.',
     lateWork_one: '{{count}} of your changes reaches it only after that, and is kept with it.',
     lateWork_other: '{{count}} of your changes reach it only after that, and are kept with it.',
     saveIntoClosed: 'Save into the closed incident? It stays closed.',
   },
+  conflict: { settled: { current: 'Kept A', copy: 'Kept B', both: 'Kept both' } },
   errors: {
     changed_since: 'This cannot be taken back, because somebody has changed it since.',
     unknown_collection: 'The server does not know this kind of item yet. It needs an update.',

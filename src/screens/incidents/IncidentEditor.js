@@ -1,27 +1,13 @@
-import isEqual from 'lodash/isEqual.js';
-import pickBy from 'lodash/pickBy.js';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { formatPoint } from '../../../domain/coordinates.js';
 import { incident as incidentSchema } from '../../../domain/schemas/incidents.js';
 import { isPlaced, locationOf } from '../../../domain/situation/incident.js';
-import {
-  Button,
-  Card,
-  FormField,
-  Row,
-  Sheet,
-  useSave,
-  useSchemaForm,
-} from '../../components/index.js';
-import {
-  useIncidentActions,
-  useRecordActions,
-  useText,
-  useToolActions,
-} from '../../context/stores.js';
+import { Button, Card, FormField, Row, Sheet } from '../../components/index.js';
+import { useIncidentActions, useText, useToolActions } from '../../context/stores.js';
 import { useCloseGuard } from '../shared/map/toolHooks.js';
+import { RecordNews } from '../shared/RecordNews.js';
+import { useRecordForm } from '../shared/useRecordForm.js';
 import { useShowIncident } from './useShowIncident.js';
 
 const FORM = z.object({
@@ -71,28 +57,27 @@ function valuesOf(incident, place) {
 /** Edits the incident `id`, or creates one, at `place` if given, and goes on to the tool `next`. */
 export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
   const { t } = useText();
-  const { change, create } = useIncidentActions();
-  const recordActions = useRecordActions();
+  const { activate } = useIncidentActions();
   const { closeTool, openTool } = useToolActions();
-  const save = useSave();
   const showIncident = useShowIncident();
-  const [initial] = useState(() => valuesOf(id && recordActions.find('incidents', id), place));
-  const { control, handleSubmit, formState, setFocus } = useSchemaForm(FORM, initial);
-  const { isDirty, isSubmitting } = formState;
+  const form = useRecordForm('incidents', id, {
+    schema: FORM,
+    valuesOf: (incident) => valuesOf(incident, place),
+    fieldsOf: ({ location, ...texts }) => ({ ...texts, ...location }),
+  });
+  const { control, setFocus } = form;
+  const { isSubmitting } = form.formState;
 
-  const submit = handleSubmit(async (values) => {
-    // Only what was changed here is written, so another device's change to the rest stands.
-    const { location, ...texts } = id
-      ? pickBy(values, (value, name) => !isEqual(value, initial[name]))
-      : values;
-    const fields = { ...texts, ...location };
-    if (!(await save(() => (id ? change(id, fields) : create(fields))))) return;
+  const submit = form.handleSubmit(async (values) => {
+    const saved = await form.save(values);
+    if (!saved) return;
+    if (!id) activate(saved.id);
     closeTool();
     showIncident(values.location);
     if (!id) openTool(next.name, next.params);
   });
 
-  const { close } = useCloseGuard(isDirty);
+  const { close } = useCloseGuard(form.dirty);
 
   return (
     <Sheet
@@ -103,6 +88,7 @@ export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
         <Button icon="checkmark" label={t('common.save')} busy={isSubmitting} onPress={submit} />
       }
     >
+      <RecordNews news={form.news} />
       <FormField
         control={control}
         name="title"

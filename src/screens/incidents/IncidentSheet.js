@@ -14,7 +14,7 @@ import {
 import { useHasRole, useIncidentActions, useText, useToolActions } from '../../context/stores.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { Scene } from '../shared/places/Scene.js';
-import { ConflictNotice } from './conflicts/ConflictNotice.js';
+import { ConflictNotice } from '../shared/ConflictNotice.js';
 import { useShowIncident } from './useShowIncident.js';
 
 export function IncidentSheet({ incident, onSwitch }) {
@@ -34,7 +34,7 @@ export function IncidentSheet({ incident, onSwitch }) {
     if (!place) return;
     // What dispatch said of the place stays, since it may name a gate or a floor.
     const location = { ...locationOf(place), ...(address && { address }) };
-    await save(() => incidentActions.change(id, location));
+    await save(() => incidentActions.change(id, { ...location, seen: incident }));
   }
 
   const navigate = () => openTool('navigate', { to: incidentPlace(incident) });

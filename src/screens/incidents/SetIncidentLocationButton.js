@@ -1,28 +1,32 @@
-import pick from 'lodash/pick.js';
 import { locationOf } from '../../../domain/situation/incident.js';
 import { Button, useDialogs, useSave } from '../../components/index.js';
 import {
   useHasRole,
-  useIncidentActions,
   useIncidentStore,
+  useRecordActions,
   useText,
   useToolActions,
 } from '../../context/stores.js';
+import { useMayJoin } from '../shared/useMayJoin.js';
 
 export function SetIncidentLocationButton({ place }) {
   const { t } = useText();
-  const { change } = useIncidentActions();
+  const { change, undo } = useRecordActions();
   const incident = useIncidentStore();
   const toolActions = useToolActions();
   const dialogs = useDialogs();
   const save = useSave();
+  const mayJoin = useMayJoin();
   if (!useHasRole('commander')) return null;
 
-  async function moveHere(active) {
-    const before = pick(active, 'lat', 'lon', 'address');
-    if (!(await save(() => change(active.id, locationOf(place))))) return;
-    toolActions.closeTool();
-    dialogs.toast(t('incident.moved'), () => save(() => change(active.id, before)));
+  async function moveHere(seen) {
+    if (!(await mayJoin(seen.id))) return;
+    await save(async () => {
+      const moved = { collection: 'incidents', id: seen.id, seen, ...locationOf(place) };
+      const steps = await change([moved]);
+      toolActions.closeTool();
+      dialogs.toast(t('incident.moved'), () => save(() => undo(steps)));
+    });
   }
 
   async function setLocation() {

@@ -1,6 +1,7 @@
 import { hasRole } from '../../../domain/roles.js';
 import { Card, LinkRow, Logo, Row, Screen } from '../../components/index.js';
 import { useSession, useText } from '../../context/stores.js';
+import { ConflictNotice } from '../shared/ConflictNotice.js';
 
 function Link({ route, ...look }) {
   const { t } = useText();
@@ -28,6 +29,7 @@ export function MoreScreen() {
           subtitle={`${t(`role.${user.role}`)} · ${organization.name}`}
         />
       </Card>
+      <ConflictNotice />
       <Card title={t('more.operations')}>
         <Link route="Incidents" icon="flame" iconTone="danger" />
         <Link route="Gauges" icon="water" iconTone="water" />

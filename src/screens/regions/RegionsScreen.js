@@ -20,6 +20,7 @@ import {
   useRegions,
   useText,
 } from '../../context/stores.js';
+import { ConflictNotice } from '../shared/ConflictNotice.js';
 import { ReadyCard } from './ReadyCard.js';
 import { RegionCard } from './RegionCard.js';
 import { RegionsOverview } from './RegionsOverview.js';
@@ -50,6 +51,7 @@ function Heading() {
   return (
     <View style={styles.heading}>
       {!online && <Notice icon="cloud-offline" message={t('regions.offline')} />}
+      <ConflictNotice among={['regions']} />
       <ReadyCard />
     </View>
   );

@@ -1,5 +1,5 @@
 import identity from 'lodash/identity.js';
-import isEqual from 'lodash/isEqual.js';
+import isEmpty from 'lodash/isEmpty.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSave, useSchemaForm } from '../../components/index.js';
@@ -60,5 +60,6 @@ export function useRecordForm(collection, id, { schema, valuesOf, fieldsOf = ide
     return saved;
   }
 
-  return { ...form, seen, news, save, dirty: seen ? !isEqual(values, valuesOf(seen)) : isDirty };
+  const dirty = seen ? !isEmpty(changedIn(values, valuesOf(seen))) : isDirty;
+  return { ...form, seen, news, dirty, save };
 }

@@ -8,9 +8,11 @@ export function createIncidentStore({ records, prefs, session, device, signal })
   let releaseLock = null;
   const save = (fields) => records.actions.save('incidents', fields);
 
-  const store = createStore({ active: null }, () => ({
+  const store = createStore({ active: null, closedElsewhere: null }, (set) => ({
+    acknowledgeClosing: () => set({ closedElsewhere: null }),
     activate(id) {
       choose(id);
+      set({ closedElsewhere: null });
       refresh();
     },
     /** Creates an incident and makes it the active one. */
@@ -22,6 +24,7 @@ export function createIncidentStore({ records, prefs, session, device, signal })
     change: (id, fields) => save({ ...fields, id }),
     async close(id) {
       const wasChosen = chosenId === id;
+      if (wasChosen) store.actions.activate(null);
       try {
         await save({ id, status: 'closed', closedAt: isoNow(device.clock) });
       } catch (error) {
@@ -46,7 +49,10 @@ export function createIncidentStore({ records, prefs, session, device, signal })
   function refresh() {
     const chosen = chosenId && records.actions.find('incidents', chosenId);
     const active = chosen && !chosen.deleted && chosen.status === 'active' ? chosen : null;
-    if (chosen && !active) choose(null);
+    if (chosen && !active) {
+      choose(null);
+      store.setState({ active, closedElsewhere: chosen });
+    }
     if (active !== store.getState().active) store.setState({ active });
     holdLock(Boolean(active));
   }

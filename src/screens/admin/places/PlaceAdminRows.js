@@ -29,22 +29,18 @@ function RecordRows({ collection, id }) {
   const recordActions = useRecordActions();
   const dialogs = useDialogs();
   const defect = useRecord(collection, id)?.status === 'defect';
-  const save = (fields) => dialogs.attempt(() => recordActions.save(collection, { ...fields, id }));
 
-  async function change(fields, message) {
-    const before = {
-      deleted: false,
-      ...pick(recordActions.find(collection, id), Object.keys(fields)),
-    };
-    if (!(await save(fields))) return;
-    device.haptics.success();
-    dialogs.toast(t(message), () => save(before));
-  }
+  const change = (fields, message) =>
+    dialogs.attempt(async () => {
+      const steps = await recordActions.change([{ ...fields, collection, id }]);
+      device.haptics.success();
+      dialogs.toast(t(message), () => dialogs.attempt(() => recordActions.undo(steps)));
+    });
 
   async function move() {
     const initial = recordActions.find(collection, id);
     const spot = await toolActions.pickPoint({ title: t('placeEditor.move'), initial });
-    if (spot) await change(pick(spot, 'lat', 'lon'), 'placeEditor.moved');
+    if (spot) await change({ ...pick(spot, 'lat', 'lon'), seen: initial }, 'placeEditor.moved');
   }
 
   function remove() {

@@ -1,48 +1,47 @@
 import pick from 'lodash/pick.js';
 import { useEffect, useState } from 'react';
 import { formatPoint } from '../../../../domain/coordinates.js';
-import { Button, Sheet, useSave, useSchemaForm } from '../../../components/index.js';
+import { Button, Sheet } from '../../../components/index.js';
 import { useRecordActions, useText, useToolActions } from '../../../context/stores.js';
 import { KIND_OF, recordPlace } from '../../../services/map/place.js';
 import { useCloseGuard } from '../../shared/map/toolHooks.js';
+import { RecordNews } from '../../shared/RecordNews.js';
+import { useRecordForm } from '../../shared/useRecordForm.js';
 import { PLACE_FORMS } from './placeForms.js';
 
 function PlaceForm({ collection, record, spot }) {
   const text = useText();
   const { t } = text;
   const toolActions = useToolActions();
-  const recordActions = useRecordActions();
-  const save = useSave();
-  const { Fields, schema, values } = PLACE_FORMS[collection](record, text, spot);
-  const { control, handleSubmit, formState } = useSchemaForm(schema, {
-    ...values,
-    ...pick(spot, 'lat', 'lon'),
+  const formOf = (place) => PLACE_FORMS[collection](place, text, spot);
+  const { Fields, schema } = formOf(record);
+  const form = useRecordForm(collection, record?.id, {
+    schema,
+    valuesOf: (place) =>
+      pick({ lat: spot.lat, lon: spot.lon, ...formOf(place).values }, Object.keys(schema.shape)),
   });
-  const { isDirty, isSubmitting, dirtyFields } = formState;
+  const { isSubmitting } = form.formState;
+  const { close } = useCloseGuard(form.dirty);
 
-  const { close } = useCloseGuard(isDirty);
-
-  const submit = handleSubmit((fields) =>
-    save(async () => {
-      // Only what was changed here, so that another admin's change of another field stands.
-      const edit = record ? { id: record.id, ...pick(fields, Object.keys(dirtyFields)) } : fields;
-      const saved = await recordActions.save(collection, edit);
-      toolActions.closeTool();
-      toolActions.openTool('place', { place: recordPlace(KIND_OF[collection], saved, t) });
-    }),
-  );
+  const submit = form.handleSubmit(async (fields) => {
+    const saved = await form.save(fields);
+    if (!saved) return;
+    toolActions.closeTool();
+    toolActions.openTool('place', { place: recordPlace(KIND_OF[collection], saved, t) });
+  });
 
   return (
     <Sheet
       tall
       title={t(`placeEditor.${collection}.${record ? 'edit' : 'add'}`)}
-      subtitle={formatPoint(spot)}
+      subtitle={formatPoint(form.seen ?? spot)}
       onClose={close}
       footer={
         <Button icon="checkmark" label={t('common.save')} busy={isSubmitting} onPress={submit} />
       }
     >
-      <Fields control={control} />
+      <RecordNews news={form.news} />
+      <Fields control={form.control} />
     </Sheet>
   );
 }

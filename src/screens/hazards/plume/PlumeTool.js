@@ -13,8 +13,10 @@ import {
 import { useAppearance } from '../../../context/appearance.js';
 import { useHazardViewActions, useText } from '../../../context/stores.js';
 import { LIMIT_FIELDS } from '../../../services/hazards/plumeForm.js';
+import { ConflictNotice } from '../../shared/ConflictNotice.js';
 import { MapTop } from '../../shared/map/MapTop.js';
 import { useCloseGuard } from '../../shared/map/toolHooks.js';
+import { RecordNews } from '../../shared/RecordNews.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
 import { ClassPage } from './ClassPage.js';
 import { LimitsPage } from './LimitsPage.js';
@@ -40,7 +42,7 @@ function PlumeSheet({ start }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const form = usePlumeForm(start);
-  const { save, chooseMore } = usePlumeActions(start);
+  const { save, chooseMore } = usePlumeActions(start, form);
   const [page, setPage] = useState(form.run && !form.windIsStale ? 'source' : 'wind');
   useShownRun(start.id, form);
 
@@ -69,9 +71,7 @@ function PlumeSheet({ start }) {
               <Button
                 label={t('common.save')}
                 style={styles.save}
-                onPress={() =>
-                  form.run ? save(form.run) : setPage(findKey(PAGES, isWrong) ?? page)
-                }
+                onPress={() => (form.run ? save() : setPage(findKey(PAGES, isWrong) ?? page))}
               />
             )}
           </>
@@ -86,6 +86,8 @@ function PlumeSheet({ start }) {
           />
         )}
         <Scroller key={page} contentContainerStyle={layouts.stack}>
+          <RecordNews news={form.news} />
+          {start.id && <ConflictNotice about={start.id} />}
           {wide && <PlumeLegend run={form.run} />}
           {shownPages.map(([name, { Page }]) => (
             <View key={name} style={[styles.page, !wide && styles.even]}>

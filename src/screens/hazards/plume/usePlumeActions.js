@@ -1,9 +1,7 @@
 import compact from 'lodash/compact.js';
-import { useState } from 'react';
 import { useDialogs } from '../../../components/index.js';
 import {
   useCameraActions,
-  useDevice,
   useHasRole,
   useRecordActions,
   useText,
@@ -13,39 +11,29 @@ import { usePlumeRuns } from '../usePlumeRuns.js';
 import { useIncidentFor } from './useIncidentFor.js';
 
 /** Anyone may work out a plume. Only a commander's joins the incident. A new run has no ids. */
-export function usePlumeActions({ id, incidentId }) {
+export function usePlumeActions({ id }, form) {
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const device = useDevice();
   const recordActions = useRecordActions();
   const { openTool, closeTool } = useToolActions();
   const { focus } = useCameraActions();
   const commands = useHasRole('commander');
   const incidentFor = useIncidentFor();
   const runs = usePlumeRuns();
-  // Made once, so that a double tap saves one run.
-  const [newId] = useState(() => device.ids.next());
 
-  const save = (run) =>
-    dialogs.attempt(async () => {
-      const fields = {
-        ...run,
-        id: id ?? newId,
-        incidentId: incidentId ?? (await incidentFor(run)),
-      };
-      if (!fields.incidentId) return;
-      await recordActions.save('plumes', { ...fields, deleted: false });
-      device.haptics.success();
-      dialogs.toast(t('plume.saved'));
-      closeTool();
-    });
-
-  async function remove() {
-    if (!(await dialogs.attempt(() => recordActions.remove('plumes', id)))) return;
-    const restore = () => recordActions.save('plumes', { id, deleted: false });
-    dialogs.toast(t('plume.deleted'), () => dialogs.attempt(restore));
+  async function save() {
+    const incidentId = id ? null : await incidentFor(form.run);
+    if (!(id || incidentId) || !(await form.save(incidentId && { incidentId }))) return;
+    dialogs.toast(t('plume.saved'));
     closeTool();
   }
+
+  const remove = () =>
+    dialogs.attempt(async () => {
+      const steps = await recordActions.change([{ collection: 'plumes', id, deleted: true }]);
+      dialogs.toast(t('plume.deleted'), () => dialogs.attempt(() => recordActions.undo(steps)));
+      closeTool();
+    });
 
   const options = compact([
     ...runs

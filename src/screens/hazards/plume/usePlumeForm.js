@@ -1,9 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { objectsByZone } from '../../../../domain/plumeExposure.js';
 import { isStale } from '../../../../domain/hazards/freshness.js';
 import { suggestStability } from '../../../../domain/hazards/stability.js';
-import { useSchemaForm } from '../../../components/index.js';
 import { useCollection, useDevice, useText, useWeatherFeed } from '../../../context/stores.js';
 import {
   formValuesOf,
@@ -12,6 +11,7 @@ import {
   windNear,
   windValues,
 } from '../../../services/hazards/plumeForm.js';
+import { useRecordForm } from '../../shared/useRecordForm.js';
 
 /** The form, and the `run` that its values give, which is null while one of them is wrong. */
 export function usePlumeForm(start) {
@@ -20,12 +20,29 @@ export function usePlumeForm(start) {
   const { clock } = useDevice();
   const weather = useWeatherFeed((feed) => feed.data);
   const [now] = useState(() => clock.now());
-  const [defaults] = useState(() => formValuesOf({ ...windNear(weather, start), ...start }, text));
+
+  const suggest = useCallback(
+    ({ lat, lon }, windSpeedMs) => {
+      const near = windNear(weather, { lat, lon });
+      const isFresh = near && !isStale('weather', near.windAt, now);
+      const cloudPercent = isFresh ? weather.cloudPercent : null;
+      return suggestStability({ lat, lon, now, windSpeedMs, cloudPercent });
+    },
+    [weather, now],
+  );
+  const fieldsOf = useCallback(
+    (data) => runOf(data, units, (speed) => suggest(data, speed).stability),
+    [units, suggest],
+  );
 
   const schema = useMemo(() => plumeFormSchema(units), [units]);
-  const { control, formState, setValue, trigger } = useSchemaForm(schema, defaults, {
+  const form = useRecordForm('plumes', start.id, {
+    schema,
+    valuesOf: (saved) => formValuesOf(saved ?? { ...windNear(weather, start), ...start }, text),
+    fieldsOf,
     mode: 'onChange',
   });
+  const { control, formState, setValue, trigger, dirty, news, save } = form;
   const values = useWatch({ control });
   const fill = useMemo(
     () =>
@@ -38,21 +55,19 @@ export function usePlumeForm(start) {
 
   const { lat, lon } = values;
   const wind = useMemo(() => windNear(weather, { lat, lon }), [weather, lat, lon]);
-  const awaitsWind = defaults.windSpeed === '' && !formState.isDirty && !values.windAt;
+  const awaitsWind = formState.defaultValues.windSpeed === '' && !dirty && !values.windAt;
   // Marks what is missing from the start, and takes the wind of weather that arrives late.
   useEffect(
     () => fill(awaitsWind && wind ? windValues(wind, text) : {}, false),
     [awaitsWind, fill, text, wind],
   );
 
-  const cloudPercent = wind && !isStale('weather', wind.windAt, now) ? weather.cloudPercent : null;
   const { run, suggestion } = useMemo(() => {
-    const suggest = (windSpeedMs) => suggestStability({ lat, lon, now, windSpeedMs, cloudPercent });
     const { data } = schema.safeParse(values);
     if (!data) return { run: null, suggestion: null };
-    const result = runOf(data, units, (speed) => suggest(speed).stability);
-    return { run: result, suggestion: suggest(result.windSpeedMs) };
-  }, [schema, values, units, lat, lon, now, cloudPercent]);
+    const result = fieldsOf(data);
+    return { run: result, suggestion: suggest(result, result.windSpeedMs) };
+  }, [schema, values, fieldsOf, suggest]);
 
   const objects = useCollection('objects');
   const zones = useMemo(() => run && objectsByZone(run, objects), [run, objects]);
@@ -67,6 +82,8 @@ export function usePlumeForm(start) {
     wind,
     windIsStale: Boolean(values.windAt) && isStale('weather', values.windAt, now),
     errors: formState.errors,
-    dirty: formState.isDirty,
+    dirty,
+    news,
+    save: (more) => save(schema.parse(values), more),
   };
 }

@@ -9,6 +9,7 @@ import {
   Notice,
   space,
   Text,
+  useDialogs,
   useSave,
 } from '../../../components/index.js';
 import { useRecord, useRecordActions, useSession, useText } from '../../../context/stores.js';
@@ -27,10 +28,15 @@ const SHARE_OF_HEIGHT = 0.32;
 
 function Decision({ copy, sides }) {
   const { t } = useText();
-  const { find, saveMany } = useRecordActions();
+  const recordActions = useRecordActions();
+  const dialogs = useDialogs();
   const save = useSave();
   const allowed = useSession(({ user }) => mayWrite(user, copy.collection));
-  const resolveWith = (which) => () => save(() => resolveConflict({ find, saveMany }, copy, which));
+  const resolveWith = (which) => () =>
+    save(async () => {
+      const steps = await resolveConflict(recordActions, copy, which);
+      dialogs.toast(t(`conflict.settled.${which}`), () => save(() => recordActions.undo(steps)));
+    });
   if (!allowed)
     return (
       <Notice

@@ -12,7 +12,7 @@ import {
 } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 import { SyncTag } from '../../shared/SyncTag.js';
-import { ConflictNotice } from '../conflicts/ConflictNotice.js';
+import { ConflictNotice } from '../../shared/ConflictNotice.js';
 import { IncidentActions } from './IncidentActions.js';
 import { RecordRows } from './RecordRows.js';
 import { SituationPreview } from './SituationPreview.js';

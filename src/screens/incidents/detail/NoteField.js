@@ -1,18 +1,20 @@
 import { note } from '../../../../domain/schemas/incidents.js';
 import { Field, IconButton, useSave } from '../../../components/index.js';
 import { useNotepad, useNotepadActions, useText } from '../../../context/stores.js';
+import { useMayJoin } from '../../shared/useMayJoin.js';
 
 const MOST = note.shape.text.maxLength;
 
 export function NoteField({ incidentId }) {
   const { t, format } = useText();
   const save = useSave();
+  const mayJoin = useMayJoin();
   const { drafts } = useNotepad();
   const { type, add } = useNotepadActions();
   const draft = drafts[incidentId] ?? '';
   const tooLong = draft.trim().length > MOST;
   const ready = draft.trim() !== '' && !tooLong;
-  const send = () => ready && save(() => add(incidentId));
+  const send = async () => ready && (await mayJoin(incidentId)) && save(() => add(incidentId));
   return (
     <Field
       hideLabel

@@ -5,7 +5,7 @@ import { shapeOf } from '../../../../domain/situation/shapes.js';
 import { Notice, Sheet, space } from '../../../components/index.js';
 import { useRecords, useText } from '../../../context/stores.js';
 import { SyncTag } from '../../shared/SyncTag.js';
-import { ConflictNotice } from '../conflicts/ConflictNotice.js';
+import { ConflictNotice } from '../../shared/ConflictNotice.js';
 
 /** The sheet of a drawing or symbol: what it is, its measure and its sync state. */
 export function ItemFacts({ item, children, ...sheet }) {

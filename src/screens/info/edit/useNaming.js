@@ -43,7 +43,7 @@ export function useNaming(tree, folder) {
         initial: entry.title,
         schema,
       });
-      return typed && dialogs.attempt(() => edits.renameDocument(entry.id, typed));
+      return typed && dialogs.attempt(() => edits.renameDocument(entry.id, typed, entry));
     },
   };
 }

@@ -15,6 +15,7 @@ import {
   useRecords,
   useText,
 } from '../../../context/stores.js';
+import { ConflictNotice } from '../../shared/ConflictNotice.js';
 import { useTree } from '../../shared/documents/useDocuments.js';
 import { useLibrarySearch } from '../../shared/documents/useLibrarySearch.js';
 import { EditButtons } from '../edit/EditButtons.js';
@@ -84,6 +85,7 @@ export function LibraryPane({ folder, query, onQuery, ...rowProps }) {
       <View style={styles.top}>
         <SearchField label={t('info.search.label')} value={query} onChangeText={onQuery} />
         {folder.path !== '' && !found && <Breadcrumbs path={folder.path} onFolder={onFolder} />}
+        {!found && <ConflictNotice among={['documents', 'folders']} />}
         {indexing ? (
           <Notice tone="water" message={t('info.search.indexing')} />
         ) : (

@@ -11,6 +11,7 @@ import {
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useText } from '../../../context/stores.js';
+import { RecordNews } from '../../shared/RecordNews.js';
 import { FramingMap } from './FramingMap.js';
 import { RegionFields } from './RegionFields.js';
 import { useRegionForm } from './useRegionForm.js';
@@ -49,6 +50,7 @@ export function RegionEditorScreen({ route }) {
     >
       <View style={[layouts.pane, wide && styles.sideBySide]}>
         <FramingMap
+          key={String(form.seen?.bbox)}
           bbox={area.bbox}
           others={others}
           tooLarge={!fits}
@@ -57,6 +59,7 @@ export function RegionEditorScreen({ route }) {
         />
         <View style={wide ? styles.panel : styles.below}>
           <Scroller contentContainerStyle={layouts.stack}>
+            <RecordNews news={form.news} />
             <RegionFields control={control} {...budget} />
             {id && (
               <Button

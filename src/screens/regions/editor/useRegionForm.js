@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import pick from 'lodash/pick.js';
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { bboxOf, growBbox } from '../../../../domain/geo.js';
 import { fitsOnDevice } from '../../../../domain/regions/tilePacks.js';
 import { MAX_ZOOM } from '../../../../domain/regions/tiles.js';
 import { region as regionSchema } from '../../../../domain/schemas/regions.js';
-import { useDialogs, useLeaveGuard, useSave, useSchemaForm } from '../../../components/index.js';
+import { useDialogs, useLeaveGuard, useSave } from '../../../components/index.js';
 import {
   useCameraStore,
   useCollection,
@@ -12,7 +13,9 @@ import {
   useRecordActions,
   useText,
 } from '../../../context/stores.js';
+import { useRecordForm } from '../../shared/useRecordForm.js';
 
+const INPUTS = ['name', 'bbox', 'minZoom', 'maxZoom', 'required'];
 const FIRST_REACH_M = 3000;
 const TOWN_ZOOM = 8;
 const CONTINENTS = [-70, -10, 70, 70];
@@ -41,25 +44,25 @@ export function useRegionForm(id) {
   const all = useCollection('regions');
   const others = useMemo(() => all.filter((region) => region.id !== id), [all, id]);
 
-  const [initial] = useState(
-    () =>
-      (id && recordActions.find('regions', id)) ||
-      newRegion(firstBox(camera, position.getState().fix), all.length === 0),
-  );
-  const { control, setValue, handleSubmit, formState } = useSchemaForm(regionSchema, initial);
-  const leave = useLeaveGuard(formState.isDirty);
+  const form = useRecordForm('regions', id, {
+    schema: regionSchema,
+    valuesOf: (region) =>
+      region
+        ? pick(region, INPUTS)
+        : newRegion(firstBox(camera, position.getState().fix), all.length === 0),
+  });
+  const { control, setValue, formState, seen } = form;
+  const leave = useLeaveGuard(form.dirty);
   const area = useWatch({ control });
   const change = (field, value) => setValue(field, value, { shouldDirty: true });
   // Every device downloads all required regions, so together they must fit Mapbox's limit.
   const companions = area.required ? others.filter(({ required }) => required) : [];
 
-  async function finish(write) {
-    if (await save(write)) leave();
-  }
-
   return {
     control,
     area,
+    seen,
+    news: form.news,
     others,
     companions,
     fits: fitsOnDevice([area, ...companions]),
@@ -67,16 +70,17 @@ export function useRegionForm(id) {
     setBbox: (bbox) => change('bbox', bbox),
     setZoom(zoom) {
       change('maxZoom', zoom);
-      change('minZoom', Math.min(initial.minZoom, zoom));
+      change('minZoom', Math.min(seen?.minZoom ?? 0, zoom));
     },
-    save: handleSubmit((fields) => finish(() => recordActions.save('regions', { ...fields, id }))),
+    save: form.handleSubmit(async (fields) => (await form.save(fields)) && leave()),
     async remove() {
       const sure = await dialogs.confirm({
-        title: t('regions.editor.deleteTitle', { name: initial.name }),
+        title: t('regions.editor.deleteTitle', { name: seen.name }),
         message: t('regions.editor.deleteMessage'),
         confirmLabel: t('common.delete'),
       });
-      if (sure) await finish(() => recordActions.remove('regions', id));
+      const remove = () => recordActions.save('regions', { id, seen, deleted: true });
+      if (sure && (await save(remove))) leave();
     },
   };
 }
