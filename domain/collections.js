@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues.js';
+import { closures } from './kinds/closures.js';
 import { drawings, symbols } from './kinds/drawings.js';
 import { events, incidents, notes } from './kinds/incidents.js';
 import { documents, folders } from './kinds/library.js';
@@ -35,6 +36,7 @@ export const COLLECTIONS = mapValues(
     drawings,
     symbols,
     plumes,
+    closures,
     notes,
     events,
   },

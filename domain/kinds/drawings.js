@@ -29,6 +29,10 @@ export const drawings = {
       stroke: inkOf(drawing.color).day,
     }),
   ],
+  obstacles: (drawing) =>
+    shapeOf(drawing) === 'circle'
+      ? [{ kind: 'danger', geometry: drawing.geometry, source: centerOf(drawing) }]
+      : [],
   marks(drawing, text) {
     const [shape, label] = [shapeOf(drawing), captionOf(drawing, text.format)];
     return [
@@ -60,6 +64,10 @@ export const symbols = {
     const fields = ['symbolCode', 'label', 'rotationDeg', 'updatedAt'];
     return [pointFeature(symbol, exported('symbol', symbol, fields))];
   },
+  obstacles: ({ symbolCode, lat, lon }) =>
+    symbolCode === 'road-blocked'
+      ? [{ kind: 'closure', points: [{ lat, lon }], signed: true }]
+      : [],
   marks: (symbol, text) => [
     {
       name: describeKind(symbol, text),

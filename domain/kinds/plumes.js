@@ -50,4 +50,11 @@ export const plumes = {
       feature(geometry, { ...exported('plume', run, EXPORTED), ...properties }),
     ),
   marks,
+  obstacles(run) {
+    const { lat, lon, windDirDeg } = run;
+    const { geometry, properties } = cautionAreaOf(run);
+    return [
+      { kind: 'plume', geometry, source: { lat, lon }, ...(!properties.calm && { windDirDeg }) },
+    ];
+  },
 };

@@ -5,6 +5,12 @@ import { trailsAfter, trailsBefore } from './trails.js';
 import { COST_PER_SECOND, TURN_COSTS, U_TURN_COST } from './turns.js';
 import { fits } from './vehicle.js';
 
+// Labels are taken in batches whose keys lie within about a second and a half. Ordering them one by
+// one would cost more than the few that are expanded too early, and then again.
+const BATCH_KEYS = 32;
+// Keys are 32-bit integers. Only a way through fifty closures costs this much.
+const MOST_COST = 2 ** 29;
+
 /**
  * One half of a search: outward from the start or, with `backward`, against the traffic from the
  * goal. What a turn costs, and whether it is allowed, depends on where one comes from, so labels
@@ -15,9 +21,12 @@ import { fits } from './vehicle.js';
  */
 export function createFrontier(
   graphs,
-  { backward, vehicle, toward, awayFrom, labels, otherLabels, meet },
+  { backward, vehicle, avoidance, toward, awayFrom, labels, otherLabels, meet },
 ) {
   const queue = new FlatQueue();
+  // The newest label of each batch, which links to the `earlier` ones.
+  const batches = new Map();
+  let waiting = 0;
   const flip = backward ? 1 : 0;
   const trailsOnward = backward ? trailsBefore : trailsAfter;
 
@@ -27,19 +36,23 @@ export function createFrontier(
     const open = graph.kinds.map((kind) =>
       fits(vehicle, kind) ? (kind.oneway ? 1 << flip : 3) : 0,
     );
+    const suspects = avoidance.suspectsOf(graph);
 
-    function offer(arc, trail, cost, before) {
+    function offer(arc, trail, cost, before, known) {
       const met = otherLabels.get(trail);
       if (met !== undefined) meet({ part, arc, trail, cost, before }, met);
-      const known = labels.get(trail);
       if (known !== undefined) {
         if (known.cost <= cost) return;
         known.beaten = true;
       }
-      const label = { part, arc, trail, cost, before, beaten: false };
-      labels.set(trail, label);
       const row = tails[arc ^ 1] * LANDMARKS;
-      queue.push(label, 2 * cost + landmarks[row + toward] - landmarks[row + awayFrom]);
+      const key = (2 * cost + landmarks[row + toward] - landmarks[row + awayFrom]) & -BATCH_KEYS;
+      const earlier = batches.get(key);
+      if (earlier === undefined) queue.push(key, key);
+      const label = { part, arc, trail, cost, before, earlier, beaten: false };
+      labels.set(trail, label);
+      batches.set(key, label);
+      waiting++;
     }
 
     function expand(label, arc) {
@@ -63,12 +76,21 @@ export function createFrontier(
         const edge = next >> 1;
         if ((open[kindOf[edge]] & (1 << (next & 1))) === 0) continue;
         const turn = next === back ? U_TURN_COST : TURN_COSTS[(headings[next] - backHeading) & 255];
-        const cost = through + turn + costs[edge];
+        let cost = through + turn + costs[edge];
+        if (suspects !== null && suspects[edge] !== 0) {
+          cost += avoidance.tollOf(graph, next, 0, 1);
+          if (cost > MOST_COST) continue;
+        }
         const arcId = 2 * edgeIds[edge] + ((next & 1) ^ flip);
         if (restricted) {
           for (const trail of trailsOnward(graph, label.trail, arcId))
-            offer(next, trail, cost, label);
-        } else offer(next, arcId, cost, label);
+            offer(next, trail, cost, label, labels.get(trail));
+          continue;
+        }
+        // A dearer way can only matter on the arc where this half began, for a goal behind the start.
+        const known = labels.get(arcId);
+        if (known === undefined || cost < known.cost || known.before.part === undefined)
+          offer(next, arcId, cost, label, known);
       }
     }
 
@@ -85,5 +107,21 @@ export function createFrontier(
     }
   }
 
-  return { queue, offer: (graph, ...label) => parts[graphs.indexOf(graph)].offer(...label) };
+  function advance() {
+    const key = queue.pop();
+    let label = batches.get(key);
+    batches.delete(key);
+    for (; label !== undefined; label = label.earlier) {
+      waiting--;
+      if (!label.beaten) label.part.expand(label, label.arc);
+    }
+  }
+
+  return {
+    offer: (graph, arc, trail, cost, before) =>
+      parts[graphs.indexOf(graph)].offer(arc, trail, cost, before, labels.get(trail)),
+    advance,
+    size: () => waiting,
+    leastKey: () => queue.peek() ?? Infinity,
+  };
 }

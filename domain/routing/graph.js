@@ -1,5 +1,5 @@
 import sortedIndexOf from 'lodash/sortedIndexOf.js';
-import { pointAt, toUnits } from './graphUnits.js';
+import { pointAt, toUnits, UNITS_PER_DEGREE } from './graphUnits.js';
 import { GATE_SHIFT } from './graphFile.js';
 
 export const placeOf = ({ places }, node) => pointAt(places[2 * node], places[2 * node + 1]);
@@ -13,16 +13,21 @@ export const isDriven = (graph, arc) => arc % 2 === 0 || !kindOf(graph, arc >> 1
 
 export const nameOf = (graph, edge) => graph.names[graph.nameOf[edge]];
 
-/** An edge's points, from its first node to its last. */
-export function lineOf(graph, edge) {
-  const { bends, firstBend, tails } = graph;
-  const line = [placeOf(graph, tails[2 * edge])];
-  for (let i = firstBend[edge]; i < firstBend[edge + 1]; i++) {
-    line.push(pointAt(bends[2 * i], bends[2 * i + 1]));
+/** An arc's GeoJSON positions, in the order in which they are driven. */
+export function positionsOf({ bends, firstBend, tails, places }, arc) {
+  const first = 2 * tails[arc & ~1];
+  const last = 2 * tails[arc | 1];
+  const line = [[places[first] / UNITS_PER_DEGREE, places[first + 1] / UNITS_PER_DEGREE]];
+  for (let i = 2 * firstBend[arc >> 1], end = 2 * firstBend[(arc >> 1) + 1]; i < end; i += 2) {
+    line.push([bends[i] / UNITS_PER_DEGREE, bends[i + 1] / UNITS_PER_DEGREE]);
   }
-  line.push(placeOf(graph, tails[2 * edge + 1]));
-  return line;
+  line.push([places[last] / UNITS_PER_DEGREE, places[last + 1] / UNITS_PER_DEGREE]);
+  return arc & 1 ? line.reverse() : line;
 }
+
+/** An edge's points, from its first node to its last. */
+export const lineOf = (graph, edge) =>
+  positionsOf(graph, 2 * edge).map((position) => ({ lat: position[1], lon: position[0] }));
 
 /** The edges whose boxes touch `bbox`. */
 export const edgesIn = (graph, bbox) => graph.index?.search(...bbox.map(toUnits)) ?? [];

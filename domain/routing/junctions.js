@@ -1,4 +1,3 @@
-import minBy from 'lodash/minBy.js';
 import { RANK } from './ranks.js';
 
 const STRAIGHT_DEG = 20;
@@ -19,8 +18,9 @@ function turnOf(degrees) {
 export function maneuverBetween(before, { junction, kind, name }) {
   const { degrees, turnsAround, others } = junction;
   if (turnsAround) return 'uturn';
-  const sameRoad = name === before.name && (name !== '' || kind.rank === before.kind.rank);
   const bend = Math.abs(degrees);
+  if (others.length === 0 && bend < TURN_DEG) return null;
+  const sameRoad = name === before.name && (name !== '' || kind.rank === before.kind.rank);
   // Driveways and tracks do not count as choices for a driver who stays on a street.
   const rivals = others.filter((other) => other.kind.rank < RANK.lane || kind.rank === RANK.lane);
 
@@ -29,8 +29,10 @@ export function maneuverBetween(before, { junction, kind, name }) {
     return followsRoad || (others.length === 0 && name === '') ? null : turnOf(degrees);
   }
 
-  const nearest = minBy(rivals, (other) => Math.abs(other.degrees - degrees));
-  if (!nearest) return null;
+  if (rivals.length === 0) return null;
+  const nearest = rivals.reduce((one, other) =>
+    Math.abs(other.degrees - degrees) < Math.abs(one.degrees - degrees) ? other : one,
+  );
   const side = sideOf(degrees - nearest.degrees);
   if (kind.ramp && before.kind.rank === RANK.motorway) return `exit${side}`;
   if (Math.abs(nearest.degrees - degrees) < FORK_DEG) {

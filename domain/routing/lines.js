@@ -1,4 +1,4 @@
-import { distanceM, METRES_PER_DEGREE, metresPerDegreeLon } from '../geo.js';
+import { distanceM, METRES_PER_DEGREE, metresPerDegreeLon, RADIANS } from '../geo.js';
 
 // A line is a list of `{ lat, lon }`.
 
@@ -18,6 +18,19 @@ export function metresAlong(line) {
 }
 
 export const lengthOf = (line) => metresAlong(line).at(-1);
+
+/** The length of a road's GeoJSON positions, on ground that is flat between its two junctions. */
+export function flatLengthOf(positions) {
+  const last = positions.length - 1;
+  const squeeze = Math.cos(((positions[0][1] + positions[last][1]) / 2) * RADIANS);
+  let degrees = 0;
+  for (let i = 1; i <= last; i++) {
+    const east = (positions[i][0] - positions[i - 1][0]) * squeeze;
+    const north = positions[i][1] - positions[i - 1][1];
+    degrees += Math.sqrt(east * east + north * north);
+  }
+  return degrees * METRES_PER_DEGREE;
+}
 
 export function pointAlong(line, atM, metres = metresAlong(line)) {
   if (atM <= 0) return line[0];

@@ -8,7 +8,7 @@ const ABOUT_FACE_DEG = 150;
 const tenths = (value) => Math.round(value * 10) / 10;
 
 function maneuverAt(leg, type, onto = leg) {
-  const { lat, lon } = leg.line[0];
+  const [lon, lat] = leg.line[0];
   const maneuver = {
     type,
     street: onto.name,
@@ -42,7 +42,8 @@ export function maneuversOf(legs, turnsAround) {
   if (turnsAround) maneuvers.push(maneuverAt(legs[0], 'uturn'));
   let lastTurn = 0;
   for (let i = 1; i < legs.length; i++) {
-    const [before, leg] = [legs[i - 1], legs[i]];
+    const before = legs[i - 1];
+    const leg = legs[i];
     if (before.kind.roundabout || leg.kind.roundabout) {
       lastTurn = 0;
       if (!before.kind.roundabout) maneuvers.push(roundaboutAt(legs, i));

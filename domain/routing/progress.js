@@ -11,10 +11,13 @@ const LOOK_BACK_M = 40;
 const LEAP_HANDICAP_M = 20;
 const WRONG_WAY_HANDICAP_M = 30;
 
-/** A route made ready to be followed by a vehicle that stands at `from`. */
+/** A route made ready to be followed by a vehicle at `from`, which is `approachM` short of it. */
 export function createTrack(route, from) {
   const line = route.geometry.coordinates.map(fromPosition);
-  return { route, line, metres: metresAlong(line), approachM: distanceM(from, line[0]) };
+  // Maneuvers are placed by the router's own measure, which differs by a hair on a long route.
+  const along = metresAlong(line);
+  const metres = along.map((atM) => (atM * route.distanceM) / along.at(-1) || 0);
+  return { route, line, metres, approachM: distanceM(from, line[0]) };
 }
 
 function placeOn({ line, metres }, position, lastM) {
@@ -46,16 +49,16 @@ export function progressOn(track, position, lastM = 0) {
   const next = maneuvers.findIndex((maneuver, i) => i > 0 && maneuver.atM + PASSED_M > atM);
   const [passed, coming] = [maneuvers[next - 1], maneuvers[next]];
   const share = Math.min(1, (atM - passed.atM) / (coming.atM - passed.atM) || 0);
-  const joining = atM < track.approachM + OFF_COURSE_M;
-  const allowedM =
-    Math.max(OFF_COURSE_M, position.accuracyM ?? 0) + (joining ? track.approachM : 0);
+  const onCourseM = Math.max(OFF_COURSE_M, position.accuracyM ?? 0);
   return {
     atM,
     next,
     toNextM: Math.max(0, coming.atM - atM),
     remainingM: Math.max(0, wholeM - atM),
     remainingS: durationS - passed.atS - (coming.atS - passed.atS) * share,
-    astray: offM / allowedM,
+    offM,
+    onCourse: offM <= onCourseM,
+    astray: offM / (onCourseM + track.approachM),
     wrongWay,
   };
 }

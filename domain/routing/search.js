@@ -1,5 +1,3 @@
-import range from 'lodash/range.js';
-import sortBy from 'lodash/sortBy.js';
 import { createFrontier } from './frontier.js';
 import { arcIdOf } from './graph.js';
 import { LANDMARKS } from './graphFile.js';
@@ -9,13 +7,15 @@ import { U_TURN_COST } from './turns.js';
 
 /** The landmarks that lie most squarely behind the start and beyond the goal. */
 function landmarksFor(start, goal) {
-  const costAt = ({ graph, edge }, landmark) =>
-    graph.landmarks[graph.tails[2 * edge] * LANDMARKS + landmark];
-  const ranked = sortBy(
-    range(LANDMARKS),
-    (landmark) => costAt(start, landmark) - costAt(goal, landmark),
-  );
-  return { behind: ranked[0], beyond: ranked.at(-1) };
+  const rowOf = ({ graph, edge }) => graph.landmarks.subarray(graph.tails[2 * edge] * LANDMARKS);
+  const fromStart = rowOf(start);
+  const fromGoal = rowOf(goal);
+  const gains = [];
+  for (let i = 0; i < LANDMARKS; i++) gains.push(fromStart[i] - fromGoal[i]);
+  return {
+    behind: gains.indexOf(Math.min(...gains)),
+    beyond: gains.lastIndexOf(Math.max(...gains)),
+  };
 }
 
 /** The steps from a label back to where its half began, and the `{ share }` there. */
@@ -39,10 +39,12 @@ function pathThrough({ outward, inward, cost }) {
   };
 }
 
-const holding = (labels) => (graph, edge) =>
-  [2 * edge, 2 * edge + 1].some((arc) =>
-    trailsEndingIn(graph, arcIdOf(graph, arc)).some((trail) => labels.has(trail)),
-  );
+function holding(labels) {
+  const reached = ({ watched }, arcId) =>
+    labels.has(arcId) || Boolean(watched[arcId]?.some((trail) => labels.has(trail)));
+  return (graph, edge) =>
+    reached(graph, arcIdOf(graph, 2 * edge)) || reached(graph, arcIdOf(graph, 2 * edge + 1));
+}
 
 /**
  * Searches from both ends at once between snapped spots on graphs of one edition, steered by
@@ -50,20 +52,25 @@ const holding = (labels) => (graph, edge) =>
  * cost }`. Without one, `cutOff` is 'start' or 'goal', and `holds(graph, edge)` tells which roads
  * are cut off with it.
  */
-export function search(graphs, starts, goals, vehicle) {
+export function search(graphs, starts, goals, vehicle, avoidance) {
   const { behind, beyond } = landmarksFor(starts[0], goals[0]);
   const [fromStart, fromGoal] = [new Map(), new Map()];
   let best = { cost: Infinity };
 
+  const costOf = (graph, arc, fromShare, toShare) =>
+    Math.round(graph.costs[arc >> 1] * (toShare - fromShare)) +
+    avoidance.tollOf(graph, arc, fromShare, toShare);
+
   function meet(outward, inward) {
     const goalIsBehind = inward.before.share < outward.before.share;
     // Both labels have paid for the edge on which they meet.
-    const cost = outward.cost + inward.cost - outward.part.graph.costs[outward.arc >> 1];
+    const cost = outward.cost + inward.cost - costOf(outward.part.graph, outward.arc, 0, 1);
     if (cost < best.cost && !goalIsBehind) best = { outward, inward, cost };
   }
 
   const forth = createFrontier(graphs, {
     vehicle,
+    avoidance,
     toward: beyond,
     awayFrom: behind,
     labels: fromStart,
@@ -73,6 +80,7 @@ export function search(graphs, starts, goals, vehicle) {
   const back = createFrontier(graphs, {
     backward: true,
     vehicle,
+    avoidance,
     toward: behind,
     awayFrom: beyond,
     labels: fromGoal,
@@ -80,28 +88,22 @@ export function search(graphs, starts, goals, vehicle) {
     meet: (inward, outward) => meet(outward, inward),
   });
 
-  for (const { graph, arc, share, turnsAround } of starts.flatMap(directionsAt)) {
-    const cost = Math.round(graph.costs[arc >> 1] * (1 - share)) + (turnsAround ? U_TURN_COST : 0);
+  for (const { graph, arc, share, turnsAround, extraCost } of starts.flatMap(directionsAt)) {
+    const cost = costOf(graph, arc, share, 1) + extraCost + (turnsAround ? U_TURN_COST : 0);
     forth.offer(graph, arc, arcIdOf(graph, arc), cost, { share, turnsAround });
   }
-  for (const { graph, arc, share } of goals.flatMap(directionsAt)) {
+  for (const { graph, arc, share, extraCost } of goals.flatMap(directionsAt)) {
     for (const trail of trailsEndingIn(graph, arcIdOf(graph, arc))) {
-      back.offer(graph, arc ^ 1, trail, Math.round(graph.costs[arc >> 1] * share), { share });
+      back.offer(graph, arc ^ 1, trail, costOf(graph, arc, 0, share) + extraCost, { share });
     }
   }
 
   // The halves' landmark terms cancel on any one path, so their keys add up to twice its cost.
-  const [one, other] = [forth.queue, back.queue];
-  while (
-    one.length > 0 &&
-    other.length > 0 &&
-    one.peekValue() + other.peekValue() < 2 * best.cost
-  ) {
-    const label = (one.length <= other.length ? one : other).pop();
-    if (!label.beaten) label.part.expand(label, label.arc);
+  while (forth.leastKey() + back.leastKey() < 2 * best.cost) {
+    (forth.size() <= back.size() ? forth : back).advance();
   }
   if (best.outward) return { path: pathThrough(best) };
-  return one.length === 0
+  return forth.size() === 0
     ? { cutOff: 'start', holds: holding(fromStart) }
     : { cutOff: 'goal', holds: holding(fromGoal) };
 }

@@ -5,6 +5,7 @@ import range from 'lodash/range.js';
 import { randomTown, somewhere } from '../../test/support/randomTown.mjs';
 import { graphOf } from '../../test/support/roads.mjs';
 import { growBbox } from '../geo.js';
+import { createAvoidance } from './avoidance.js';
 import { cutGraph } from './build/cutGraph.js';
 import { describeRoute } from './describeRoute.js';
 import { gateOf, isDriven, kindOf, nameOf } from './graph.js';
@@ -88,7 +89,9 @@ const trips = fc.array(
 );
 
 function pathOn(graphs, { from, to, vehicle }) {
-  return search(graphs, snap(graphs, from, vehicle), snap(graphs, to, vehicle), vehicle).path;
+  const [starts, goals] = [from, to].map((end) => snap(graphs, end, vehicle));
+  const avoidance = createAvoidance(graphs, { from, to, obstacles: [] });
+  return search(graphs, starts, goals, vehicle, avoidance).path;
 }
 
 test('a route costs what a plain Dijkstra finds, and exists when that finds one', () => {

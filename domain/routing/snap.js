@@ -7,7 +7,7 @@ import { fits } from './vehicle.js';
 /** A point with no usable road within this distance has no route. */
 const FARTHEST_ROAD_M = 2000;
 
-const RADII_M = [40, 160, 600, FARTHEST_ROAD_M];
+const RADII_M = [15, 40, 100, 250, 600, FARTHEST_ROAD_M];
 // At a junction, and where regions overlap, several edges are equally near.
 const TIE_M = 0.05;
 // A house beside a motorway or above a tunnel cannot be reached from it.
@@ -16,6 +16,10 @@ const FENCE_M = 150;
 // A moving vehicle is on a road that runs its way, even if a crossing one is a little nearer.
 const SAME_WAY_DEG = 60;
 const WRONG_WAY_M = 25;
+
+// A sign that is dropped with a glove lands beside its road. On a junction it closes every arm.
+export const SIGN_REACH_M = 30;
+const SAME_JUNCTION_M = 1;
 
 function approach(graph, edge, nearness, headingDeg) {
   const kind = kindOf(graph, edge);
@@ -47,7 +51,7 @@ function spotOf({ graph, edge, line, i, share, offM, facing }) {
  * The nearest spots on roads that the vehicle fits and `accepts(graph, edge)` agrees to, each as
  * `{ graph, edge, share, offM, facing }`. `facing` is the arc that `point.headingDeg` runs along.
  */
-export function snap(graphs, point, vehicle, accepts) {
+export function snap(graphs, point, vehicle, accepts, withinM = FARTHEST_ROAD_M) {
   const nearness = approachTo(point);
   for (const radiusM of RADII_M) {
     const box = growBbox([point.lon, point.lat, point.lon, point.lat], radiusM);
@@ -58,17 +62,30 @@ export function snap(graphs, point, vehicle, accepts) {
     );
     const least = near.reduce((score, spot) => Math.min(score, spot.score), Infinity);
     if (least <= radiusM) return near.filter(({ score }) => score <= least + TIE_M).map(spotOf);
+    if (radiusM >= withinM) break;
   }
   return [];
 }
 
+/** The spots on the road that a closure at `point` closes, whatever may drive there. */
+export function roadsAt(graphs, point, reachM = SIGN_REACH_M) {
+  const nearness = approachTo(point);
+  const box = growBbox([point.lon, point.lat, point.lon, point.lat], reachM);
+  const near = graphs.flatMap((graph) =>
+    edgesIn(graph, box).map((edge) => approach(graph, edge, nearness)),
+  );
+  const leastM = near.reduce((metres, { offM }) => Math.min(metres, offM), reachM);
+  return near.filter(({ offM }) => offM <= leastM + SAME_JUNCTION_M).map(spotOf);
+}
+
 /** A spot in each direction that its road may be driven, with its `share` along that `arc`. */
-export const directionsAt = ({ graph, edge, share, facing }) =>
+export const directionsAt = ({ graph, edge, share, facing, extraCost = 0 }) =>
   [2 * edge, 2 * edge + 1]
     .filter((arc) => isDriven(graph, arc))
     .map((arc) => ({
       graph,
       arc,
       share: arc & 1 ? 1 - share : share,
+      extraCost,
       turnsAround: facing === (arc ^ 1),
     }));

@@ -9,6 +9,9 @@ export const signedDeg = (degrees) => ((((degrees + 180) % 360) + 360) % 360) - 
 /** The turn at a junction, from the heading back along the road one came on and the one onward. */
 export const turnDeg = (back, onward) => signedDeg(((onward - back) * 360) / STEPS + 180);
 
+/** The same, indexed by `(onward - back) & 255`. */
+export const TURN_DEGREES = Array.from({ length: STEPS }, (_, onward) => turnDeg(0, onward));
+
 /** Costs are whole tenths of a second. */
 export const COST_PER_SECOND = 10;
 
@@ -18,8 +21,8 @@ export const U_TURN_COST = 90 * COST_PER_SECOND;
 const FREE_DEG = 25;
 const RIGHT_ANGLE_S = 5;
 
-/** What braking for a turn costs, indexed by `(onward - back) & 255`. */
-export const TURN_COSTS = Uint16Array.from({ length: STEPS }, (_, onward) => {
-  const sharpness = Math.max(0, Math.abs(turnDeg(0, onward)) - FREE_DEG) / (90 - FREE_DEG);
+/** What braking for a turn costs, indexed in the same way. */
+export const TURN_COSTS = Uint16Array.from(TURN_DEGREES, (degrees) => {
+  const sharpness = Math.max(0, Math.abs(degrees) - FREE_DEG) / (90 - FREE_DEG);
   return Math.round(RIGHT_ANGLE_S * COST_PER_SECOND * sharpness ** 2);
 });

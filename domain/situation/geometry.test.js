@@ -6,7 +6,8 @@ import { drawing, MOST_VERTICES } from '../schemas/incidents.js';
 import { coordinateAt, metresPerPoint, pointOf } from '../viewport.js';
 import { dragHandle, gapBetween, HANDLE_GAP, handlesOf, withoutVertex } from './handles.js';
 import { measureOf } from './measures.js';
-import { centerOf, circleAround, dangerAreas, geometryFor, verticesOf } from './shapes.js';
+import { drawings } from '../kinds/drawings.js';
+import { centerOf, circleAround, geometryFor, verticesOf } from './shapes.js';
 import { strokePoints } from './stroke.js';
 
 const HERE = { lat: 50.1, lon: 8.7 };
@@ -52,7 +53,7 @@ test('a danger circle keeps its radius when moved, and only circles are danger a
   near(distanceM(centerOf(moved), coordinateAt(view, { x: 500, y: 700 })), 0, 0.05);
   for (const point of verticesOf(moved)) near(distanceM(centerOf(moved), point), 300, 0.05);
   assert.deepEqual(
-    dangerAreas([SQUARE, moved]).map(({ geometry }) => geometry),
+    [SQUARE, moved].flatMap(drawings.obstacles).map(({ geometry }) => geometry),
     [moved.geometry],
   );
 });

@@ -1,5 +1,5 @@
 import { bboxCenter, bboxOf } from '../geo.js';
-import { circleRing, feature, fromPosition } from '../geojson.js';
+import { circleRing, fromPosition } from '../geojson.js';
 import { GEOMETRY_OF_KIND } from '../schemas/incidents.js';
 
 // An "item" is a record of `drawings` or of `symbols`.
@@ -7,10 +7,6 @@ export const isSymbol = (item) => item.symbolCode !== undefined;
 export const collectionOf = (item) => (isSymbol(item) ? 'symbols' : 'drawings');
 
 const isDangerCircle = (drawing) => drawing.kind === 'polygon' && drawing.radiusM > 0;
-
-/** The danger circles among `drawings`, as polygon features. */
-export const dangerAreas = (drawings) =>
-  drawings.filter(isDangerCircle).map(({ geometry }) => feature(geometry));
 
 /** A drawing's kind, or 'circle' or 'symbol'. */
 export function shapeOf(item) {

@@ -44,6 +44,7 @@ export const [useMapService, useMapServiceActions] = hooksFor(Account, 'mapServi
 export const [useOwnMap] = hooksFor(Account, 'ownMap');
 export const [useMapData, useMapDataActions] = hooksFor(Account, 'mapData');
 export const [useMapUpload, useMapUploadActions] = hooksFor(Account, 'mapUpload');
+export const [useObstacles] = hooksFor(Account, 'obstacles');
 export const [useGuidance, useGuidanceActions, useGuidanceStore] = hooksFor(Account, 'guidance');
 export const [useSearchIndex, useSearchActions] = hooksFor(Account, 'search');
 export const [useDocumentFiles, useDocumentFileActions] = hooksFor(Account, 'documentFiles');

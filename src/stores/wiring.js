@@ -33,6 +33,7 @@ import { createRegionsStore } from './regions/regions.js';
 import { createGuidanceStore } from './route/guidance.js';
 import { createMapDataStore } from './route/mapData.js';
 import { createMapUploadStore } from './route/mapUpload.js';
+import { createObstacleStore } from './route/obstacles.js';
 import { createSearchStore } from './search.js';
 import { createSession } from './session/session.js';
 import { createSettings } from './settings.js';
@@ -123,6 +124,8 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
   const incident = createIncidentStore({ device, signal, prefs, session, records });
   const situation = createSituationStore({ signal, records, incident });
   const hazardView = createHazardView({ incident, position, camera });
+  const feeds = createFeedStores({ device, log, api, signal, vault, keeper, connection, incident, position, hazardView });
+  const obstacles = createObstacleStore({ device, signal, records, position });
   return {
     records, sync, position, camera, tools, regions, mapData, documentFiles, incident, situation, hazardView,
     layerSwitches: createLayerSwitches({ definitions: mapParts.layers, prefs }),
@@ -137,8 +140,9 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     alarms: createAlarmStore({ device, signal, prefs, records, incident }),
     drafting: createDraftingStore({ signal, situation }),
     notepad: createNotepadStore({ records }),
-    ...createFeedStores({ device, log, api, signal, vault, keeper, connection, incident, position, hazardView }),
-    guidance: createGuidanceStore({ device, log, api, signal, connection, settings, session, records, position, mapData }),
+    ...feeds,
+    obstacles,
+    guidance: createGuidanceStore({ device, log, api, signal, prefs, connection, settings, session, records, position, tools, mapData, obstacles, weather: feeds.weather }),
     mapUpload: createMapUploadStore({ device, log, api }),
     search: createSearchStore({ device, log, api, signal, prefs, records, position, camera, mapData }),
   };

@@ -1,7 +1,7 @@
 import { writePbf } from '../../dev/town/writePbf.mjs';
 import { bearingDeg, destination, distanceM } from '../../domain/geo.js';
 import { fromPosition } from '../../domain/geojson.js';
-import { pointAlong } from '../../domain/routing/lines.js';
+import { approachTo, pointAlong } from '../../domain/routing/lines.js';
 import { circleAround } from '../../domain/situation/shapes.js';
 import { joinIncident, pushRecords } from './incidents/steps.mjs';
 import {
@@ -15,7 +15,14 @@ import {
   tap,
   test,
 } from './support/index.mjs';
-import { cameraOf, jumpTo, mapIdle, renderedFeatures, sourceFeatures } from './support/map.mjs';
+import {
+  cameraOf,
+  jumpTo,
+  mapIdle,
+  renderedFeatures,
+  sourceFeatures,
+  tapMap,
+} from './support/map.mjs';
 import { getReady } from './support/regions.mjs';
 
 const objectNamed = ({ town }, name) => town.objects.find((object) => object.name === name);
@@ -49,6 +56,9 @@ test('offline, one tap guides a crew to the incident, around a wrong turn, to it
   await tap(page, 'Navigate');
   await expect(shown(page, /^ETA \d\d:\d\d · Ward fire$/)).toBeVisible();
   await expect(shown(page, /^\d+ min · [\d.]+ k?m$/)).toBeVisible();
+  await expect(shown(page, /^The route ends at the edge of the danger area/)).toBeVisible();
+  await settle(page, 'route-to-the-edge');
+  await tap(page, 'Go on anyway');
   await expect(shown(page, /^The route enters a danger area in/)).toBeVisible();
   expect((await spoken(page))[0]).toMatch(/left|right/);
   await settle(page, 'route-overview');
@@ -73,6 +83,7 @@ test('offline, one tap guides a crew to the incident, around a wrong turn, to it
   await tap(page, 'Back to navigation');
 
   await moveTo(page, (await roadAhead(page)).at(-1));
+  await moveTo(page, incident);
   await expect(control(page, 'You have arrived', 'heading')).toBeVisible();
   await expect(control(page, 'Nearest hydrants', 'group')).toBeVisible();
   await settle(page, 'route-arrived');
@@ -83,6 +94,61 @@ test('offline, one tap guides a crew to the incident, around a wrong turn, to it
   await jumpTo(page, destination({ lat: north - 0.01, lon: east }, 900, 90), 15);
   await expect.poll(() => renderedFeatures(page, { source: 'roads' })).not.toEqual([]);
   await settle(page, 'route-roads-without-map');
+});
+
+test('a commander closes a road, and the route goes round it and stops at another incident’s area', async ({
+  open,
+  station,
+}) => {
+  const commander = await station.as('commander');
+  const { lat, lon } = objectNamed(station, 'General hospital');
+  const page = await open('commander', { size: 'small' });
+  await getReady(page);
+  const [leak] = await pushRecords(commander, 'incidents', [
+    { title: 'Leak', ...destination({ lat, lon }, 60, 0) },
+  ]);
+  await joinIncident(page);
+  await pushRecords(commander, 'drawings', [
+    { incidentId: leak.id, kind: 'polygon', color: '#e53935', ...circleAround(leak, 200) },
+  ]);
+  await pushRecords(commander, 'incidents', [{ title: 'Ward fire', lat, lon }]);
+  await joinIncident(page);
+  await moveTo(page, objectNamed(station, 'Fire station 1'));
+  await tap(page, 'Navigate');
+  await expect(
+    shown(page, /^The route ends at the edge of the danger area \(Leak\)/),
+  ).toBeVisible();
+  await settle(page, 'route-other-area');
+  expect((await sourceFeatures(page, 'avoided-sources'))[0].properties.label).toBe(
+    'Danger area (Leak)',
+  );
+
+  const spot = pointAlong(await roadAhead(page), 400);
+  const passesSpot = async () => {
+    const line = await roadAhead(page);
+    return line.slice(1).some((point, i) => approachTo(spot)(line[i], point).offM < 1);
+  };
+  await page.evaluate(() => window.cordonDev.pressBack());
+  for (const button of ['Layers', 'Open road closures', 'Close a road']) await tap(page, button);
+  await jumpTo(page, spot, 16);
+  await tapMap(page, spot);
+  await control(page, 'Until a date', 'radio').click();
+  await tap(page, 'A week later');
+  await settle(page, 'closure-editor');
+  await field(page, 'Reason (optional)').fill('Burst main');
+  await tap(page, 'Save');
+  await expect.poll(passesSpot).toBe(false);
+  await tap(page, /Burst main/);
+  await settle(page, 'closure');
+  await tap(page, 'Open the road');
+  await expect.poll(passesSpot).toBe(true);
+  await settle(page, 'closures-none');
+
+  await tap(page, 'Close');
+  await tap(page, 'Back to navigation');
+  await moveTo(page, (await roadAhead(page)).at(-1));
+  await expect(control(page, 'Plans and water')).toBeVisible();
+  await settle(page, 'route-halted');
 });
 
 test('acceptance 7: with location denied, Navigate asks for a start point', async ({

@@ -17,10 +17,29 @@ const point = z
   .transform((pair) => ({ lat: pair[0], lon: pair[1] }));
 const size = queryNumber(z.number().positive().max(1000)).optional();
 
+const MOST_AVOIDED = 100;
+const WIDEST_AVOIDED_M = 100_000;
+const listOf = (item, separator) =>
+  z
+    .string()
+    .transform((text) => text.split(separator).filter(Boolean))
+    .pipe(z.array(item).max(MOST_AVOIDED))
+    .default([]);
+const radius = queryNumber(z.number().positive().max(WIDEST_AVOIDED_M));
+const circle = z
+  .string()
+  .transform((text) => text.split(','))
+  .pipe(z.tuple([queryNumber(lat), queryNumber(lon), radius], 'Expected LAT,LON,RADIUS_M'))
+  .transform((parts) => ({ lat: parts[0], lon: parts[1], radiusM: parts[2] }));
+const course = queryNumber(z.number().min(0).max(360)).optional();
+
 const tripQuery = z.object({
   from: point,
   to: point,
-  headingDeg: queryNumber(z.number().min(0).max(360)).optional(),
+  headingDeg: course,
+  windDirDeg: course,
+  avoid: listOf(circle, ';'),
+  through: listOf(z.string(), ','),
   heightM: size,
   widthM: size,
   weightT: size,
@@ -37,8 +56,10 @@ async function sendRegionFile(req, res, file, mime) {
 
 export async function route(req, res) {
   if (req.query.region && !req.query.from) return sendRegionFile(req, res, 'roads');
-  const { from, to, headingDeg, ...vehicle } = tripQuery.parse(req.query);
-  const trip = { from: { ...from, headingDeg }, to, vehicle };
+  const { from, to, headingDeg, windDirDeg, avoid, through, ...vehicle } = tripQuery.parse(
+    req.query,
+  );
+  const trip = { from: { ...from, headingDeg }, to, vehicle, windDirDeg, avoid, through };
   res.json(await routeOnExtract(req.app.locals.context, req.user.orgId, trip));
 }
 

@@ -10,17 +10,16 @@ import {
   space,
   Text,
   useDialogs,
-  useNow,
 } from '../../components/index.js';
 import {
   useMapParts,
   useSettings,
   useSettingsActions,
-  useSync,
   useText,
   useToolActions,
 } from '../../context/stores.js';
 import { LayerSwitch } from '../shared/map/LayerSwitch.js';
+import { useSyncAge } from '../shared/map/useSyncAge.js';
 import { PlaceIcon } from '../shared/places/PlaceIcon.js';
 
 const MODES = { day: 'sunny', night: 'moon', auto: 'contrast' };
@@ -50,12 +49,8 @@ function Legend() {
 
 /** The row of a layer of synced records, which are as old as the last sync. */
 function RecordsRow({ layer }) {
-  const { t, format } = useText();
-  const syncedAt = useSync((sync) => sync.lastSyncAt);
-  const now = useNow();
-  const age = syncedAt
-    ? t('layers.synced', { age: format.age(syncedAt, now) })
-    : t('layers.neverSynced');
+  const { t } = useText();
+  const age = useSyncAge();
   return <LayerSwitch layer={layer} title={t(`layers.${layer}`)} subtitle={age} />;
 }
 

@@ -7,6 +7,9 @@ import { DocumentLayerRows } from '../info/DocumentLayerRows.js';
 import { DocumentOverlay } from '../info/DocumentOverlay.js';
 import { CoverageOverlay } from '../regions/CoverageOverlay.js';
 import { OwnMapChip, OwnMapOverlay } from '../regions/OwnMap.js';
+import { AvoidedAreasOverlay } from '../route/AvoidedAreasOverlay.js';
+import { ClosuresOverlay } from '../route/closures/ClosuresOverlay.js';
+import { ClosuresRow } from '../route/closures/ClosuresRow.js';
 import { RouteOverlay } from '../route/RouteOverlay.js';
 import { HydrantsOverlay, ObjectsOverlay, PositionOverlay } from './PlaceOverlays.js';
 
@@ -22,10 +25,12 @@ export const LAYERS = {
   coverage: { Overlay: CoverageOverlay },
   weather: { Chip: WeatherChip, on: false, row: 4, icon: 'partly-sunny', Row: FeedRow },
   radar: { Overlay: RadarOverlay, Chip: RadarChip, on: false, row: 5, icon: 'rainy', Row: FeedRow },
-  documents: { Overlay: DocumentOverlay, row: 8, Row: DocumentLayerRows },
+  documents: { Overlay: DocumentOverlay, row: 9, Row: DocumentLayerRows },
+  avoided: { Overlay: AvoidedAreasOverlay },
   plume: { Overlay: PlumeOverlay, Chip: PlumeChip, on: true, row: 6, icon: 'cloud', Row: PlumeRow },
   drawings: { Overlay: SituationOverlay, on: true, row: 3, icon: 'pencil' },
   route: { Overlay: RouteOverlay },
+  closures: { Overlay: ClosuresOverlay, on: true, row: 8, icon: 'remove-circle', Row: ClosuresRow },
   hydrants: { Overlay: HydrantsOverlay, on: true, row: 1, icon: 'water' },
   objects: { Overlay: ObjectsOverlay, on: true, row: 2, icon: 'business' },
   gauges: { Overlay: GaugesOverlay, on: false, row: 7, icon: 'analytics', Row: GaugesRow },

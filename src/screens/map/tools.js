@@ -9,6 +9,8 @@ import { DrawTool } from '../incidents/situation/DrawTool.js';
 import { ItemTool } from '../incidents/situation/ItemTool.js';
 import { SymbolsTool } from '../incidents/situation/SymbolsTool.js';
 import { LayerSheet } from '../info/LayerSheet.js';
+import { ClosureEditor } from '../route/closures/ClosureEditor.js';
+import { ClosuresTool } from '../route/closures/ClosuresTool.js';
 import { NavigateTool } from '../route/NavigateTool.js';
 import { SearchTool } from '../search/SearchPanel.js';
 import { LayersSheet } from './LayersSheet.js';
@@ -27,6 +29,8 @@ export const TOOLS = {
   pick: { Sheet: PickPoint },
   search: { Sheet: SearchTool, passing: true },
   navigate: { Sheet: NavigateTool, button: { icon: 'navigate', role: 'member' } },
+  closures: { Sheet: ClosuresTool, closesOnTap: true },
+  closureEditor: { Sheet: ClosureEditor },
   incident: { Sheet: IncidentTool },
   incidentEditor: { Sheet: IncidentEditor },
   draw: { Sheet: DrawTool, button: { icon: 'pencil', role: 'commander' } },

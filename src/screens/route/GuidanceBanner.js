@@ -1,16 +1,26 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { bearingDeg, distanceM } from '../../../domain/geo.js';
 import { closeBehind } from '../../../domain/routing/progress.js';
-import { colors, floating, layouts, radius, space, Text } from '../../components/index.js';
+import { colors, floating, Icon, layouts, radius, space, Text } from '../../components/index.js';
 import { useGuidance, useText } from '../../context/stores.js';
-import { actionOf, roadOf, shownDistance } from '../../services/route/wording.js';
+import { actionOf, placeOf, shownDistance } from '../../services/route/wording.js';
 import { BearingDial } from './BearingDial.js';
 import { ManeuverIcon } from './ManeuverIcon.js';
 
 const NOW_WITHIN_M = 15;
+const TO_THE_METRE_M = 100;
+const SIGN_SHARE = 0.75;
 
-function contentOf(text, { status, rerouting, route, progress, from, to }, size) {
+function contentOf(text, { status, gpsLost, rerouting, route, progress, from, to }, size) {
   const { t, format } = text;
+  if (gpsLost) {
+    return {
+      picture: <Icon name="locate" size={size * SIGN_SHARE} tone="warning" />,
+      line: t('route.noGps'),
+      note: t('route.noGpsHint'),
+      noteTone: 'warning',
+    };
+  }
   if (status === 'planning' || rerouting) {
     const line = t(rerouting ? 'route.rerouting' : 'route.planning');
     const frame = { width: size, height: size };
@@ -19,21 +29,31 @@ function contentOf(text, { status, rerouting, route, progress, from, to }, size)
       line,
     };
   }
-  if (status === 'direct') {
-    const degrees = bearingDeg(from, to);
+  if (status === 'halted') {
+    const { kind, title } = route.stop;
+    return {
+      picture: <Icon name="hand-left" size={size * SIGN_SHARE} tone="danger" />,
+      figure: t('route.ending.stop'),
+      line: t(`route.obstacle.${kind}`),
+      note: title,
+    };
+  }
+  if (status !== 'guiding') {
+    const aim = status === 'joining' ? route.maneuvers[0] : to;
+    const [degrees, metres] = [bearingDeg(from, aim), distanceM(from, aim)];
     return {
       picture: <BearingDial degrees={degrees} courseDeg={from.headingDeg} size={size} />,
-      figure: shownDistance(text, distanceM(from, to)),
+      figure: metres < TO_THE_METRE_M ? format.distance(metres) : shownDistance(text, metres),
       line: t('route.bearing', {
         degrees: Math.round(degrees) % 360,
         compass: format.compass(degrees),
       }),
-      note: t('route.direct'),
-      noteTone: 'warning',
+      note: status === 'near' ? to.title : t(`route.${status}`),
+      noteTone: status === 'near' ? 'muted' : 'warning',
     };
   }
   const maneuver = route.maneuvers[progress.next];
-  const road = maneuver.type === 'arrive' ? to.title : roadOf(text, maneuver);
+  const road = placeOf(text, maneuver, to);
   return {
     picture: <ManeuverIcon maneuver={maneuver} size={size} />,
     figure:

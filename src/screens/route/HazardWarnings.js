@@ -2,7 +2,7 @@ import { floating, Notice } from '../../components/index.js';
 import { useGuidance, useText } from '../../context/stores.js';
 import { shownWarning } from '../../services/route/wording.js';
 
-const ICONS = { danger: 'warning', plume: 'cloud' };
+const ICONS = { danger: 'warning', plume: 'cloud', closure: 'remove-circle' };
 
 export function HazardWarnings() {
   const text = useText();

@@ -1,6 +1,8 @@
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { colors, fonts, Icon } from '../../components/index.js';
 
+export const ENDING_ICONS = { stop: 'hand-left', edge: 'compass', road: 'walk' };
+
 // Right turns, mirrored for left: the way to go, its tip (x, y, course), and a road not taken.
 const ARROWS = {
   straight: { way: 'M24 44V16', tip: [24, 15, 0] },
@@ -50,8 +52,8 @@ function Roundabout({ exit }) {
   );
 }
 
-export function ManeuverIcon({ maneuver: { type, exit }, size }) {
-  if (type === 'arrive') return <Icon name="flag" size={size} />;
+export function ManeuverIcon({ maneuver: { type, exit, ending }, size }) {
+  if (type === 'arrive') return <Icon name={ENDING_ICONS[ending] ?? 'flag'} size={size} />;
   const arrow = ARROWS[type.replace(/Left|Right/, '')];
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">

@@ -15,7 +15,6 @@ import {
 import { incidentPlace } from '../../services/map/place.js';
 import { Scene } from '../shared/places/Scene.js';
 import { HazardWarnings } from './HazardWarnings.js';
-import { LastStretch } from './LastStretch.js';
 import { StartSheet } from './StartSheet.js';
 import { UnderWay } from './UnderWay.js';
 
@@ -38,7 +37,6 @@ function ArrivedSheet({ onClose }) {
       footer={<Button icon="checkmark" label={t('common.done')} onPress={onClose} />}
     >
       <HazardWarnings />
-      <LastStretch />
       <Scene lat={to.lat} lon={to.lon} />
     </Sheet>
   );

@@ -21,12 +21,13 @@ import {
   useText,
   useToolActions,
 } from '../../context/stores.js';
-import { actionOf, roadOf, shownDistance } from '../../services/route/wording.js';
+import { actionOf, placeOf, shownDistance } from '../../services/route/wording.js';
 import { MapTop } from '../shared/map/MapTop.js';
+import { Scene } from '../shared/places/Scene.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
 import { HazardWarnings } from './HazardWarnings.js';
-import { LastStretch } from './LastStretch.js';
 import { ManeuverIcon } from './ManeuverIcon.js';
+import { RouteEnding } from './RouteEnding.js';
 import { useRouteCamera } from './useRouteCamera.js';
 
 /** The maneuvers still to come, each with the distance from the one before. */
@@ -41,7 +42,7 @@ function StepList() {
           key={progress.next + i}
           leading={<ManeuverIcon maneuver={maneuver} size={36} />}
           title={actionOf(text, maneuver)}
-          subtitle={maneuver.type === 'arrive' ? to.title : roadOf(text, maneuver)}
+          subtitle={placeOf(text, maneuver, to)}
           trailing={
             <Text variant="strong">
               {shownDistance(text, i === 0 ? progress.toNextM : maneuver.atM - coming[i - 1].atM)}
@@ -55,13 +56,15 @@ function StepList() {
 
 function useHeading() {
   const { t, format } = useText();
-  const { progress, to } = useGuidance();
+  const { route, progress, to, gpsLost } = useGuidance();
   const now = useNow();
   if (!progress) return { title: to.title, subtitle: to.address !== to.title && to.address };
   const { remainingS, remainingM } = progress;
+  const eta = t('route.eta', { time: format.time(now + remainingS * 1000), title: to.title });
   return {
     title: `${format.duration(Math.max(60, remainingS))} · ${format.distance(Math.round(remainingM / 10) * 10)}`,
-    subtitle: t('route.eta', { time: format.time(now + remainingS * 1000), title: to.title }),
+    // The time of arrival is not known without a position, or with roads for only part of the way.
+    subtitle: gpsLost || route.beyond ? t('route.to', { title: to.title }) : eta,
   };
 }
 
@@ -69,7 +72,7 @@ export function UnderWay({ onEnd }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const toolActions = useToolActions();
-  const { status, route, from } = useGuidance();
+  const { status, progress, from, to } = useGuidance();
   const { startFrom } = useGuidanceActions();
   const { muted } = useSettings();
   const { change } = useSettingsActions();
@@ -78,6 +81,7 @@ export function UnderWay({ onEnd }) {
   const { recenter, showAll } = useRouteCamera();
   const [listing, setListing] = useState(wide);
   const heading = useHeading();
+  const atScene = ['near', 'halted'].includes(status);
 
   async function moveStart() {
     const place = await toolActions.pickPoint({ title: t('route.startPoint'), initial: from });
@@ -95,12 +99,12 @@ export function UnderWay({ onEnd }) {
         />
       )}
       <IconButton icon="scan" label={t('route.overview')} onPress={showAll} />
-      {route && (
+      {(progress || atScene) && (
         <IconButton
           icon="list"
           variant={listing ? 'secondary' : 'bare'}
           aria-expanded={listing}
-          label={t('route.steps')}
+          label={t(atScene ? 'route.scene' : 'route.steps')}
           onPress={() => setListing(!listing)}
         />
       )}
@@ -137,8 +141,9 @@ export function UnderWay({ onEnd }) {
         {status === 'direct' && (
           <Notice tone="muted" message={t(online ? 'route.noRoad' : 'route.noRoadHere')} />
         )}
-        <LastStretch />
-        {listing && route && <StepList />}
+        <RouteEnding />
+        {listing && progress && <StepList />}
+        {listing && atScene && <Scene lat={to.lat} lon={to.lon} />}
       </Sheet>
     </>
   );

@@ -1,6 +1,7 @@
+import compact from 'lodash/compact.js';
 import { createCues } from '../../../domain/routing/cues.js';
 import { createText } from '../../locales/index.js';
-import { spokenArrival, spokenCue, spokenWarning } from './wording.js';
+import { describeStop, spokenCue, spokenStatus, spokenWarning } from './wording.js';
 
 const HAZARD_NEAR_M = 250;
 
@@ -9,20 +10,22 @@ const urgencyOf = ({ inM }) => Number(inM <= HAZARD_NEAR_M) + Number(inM === 0);
 
 /** Returns the function that speaks what has changed from one state of guidance to the next. */
 export function createAnnouncer(speech) {
-  let cueAt;
+  let cued = null;
+  let toldStop = null;
   let told = {};
 
   function sentencesFor(text, now, before) {
     const { status, route, progress, warnings } = now;
-    const entered = (wanted) => status === wanted && before.status !== wanted;
-    const sentences = [];
-    if (entered('arrived')) sentences.push(spokenArrival(text, route, now.to));
-    if (entered('direct')) sentences.push(text.t('route.say.direct'));
+    if (now.gpsLost) return before.gpsLost ? [] : [text.t('route.noGps')];
+    const sentences = status === before.status ? [] : compact([spokenStatus(text, now)]);
     if (status === 'guiding' && !now.rerouting) {
-      if (route !== before.route) cueAt = createCues(route);
-      const cue = cueAt(progress, now.from.speedMs);
+      if (route !== cued?.route) cued = { route, cueAt: createCues(route) };
+      const cue = cued.cueAt(progress, now.from.speedMs);
       if (cue) sentences.push(spokenCue(text, cue, route, progress));
     }
+    const stop = route?.stop && describeStop(text, route.stop);
+    if (stop && stop !== toldStop) sentences.push(stop);
+    toldStop = stop;
     const fresh = warnings.filter((one) => !(told[one.kind] >= urgencyOf(one)));
     // Urgency falls again only for a hazard well ahead, or a position that jitters would repeat it.
     const toldOf = (one) =>
@@ -34,7 +37,7 @@ export function createAnnouncer(speech) {
   return (now, before, { language, units, muted }) => {
     if (now.status === 'idle') {
       speech.stop();
-      told = {};
+      [told, toldStop] = [{}, null];
     }
     // A route from a chosen start is read, not driven.
     if (!now.from?.live) return;

@@ -14,10 +14,11 @@ const featuresOf = (lines) => lines.map((line) => lineFeature(line.map(toPositio
 const roundLine = (...look) => ({ ...lineLook(...look), layout: ROUND_LINE });
 
 function linesOf({ route, progress, from, to }) {
-  if (!route) return { ahead: [], turn: [], direct: [[from, to]] };
+  // No line invites a crew past the point where its route stops.
+  const onward = (point) => (route?.stop ? [] : [[point, to]]);
+  if (!progress) return { ahead: [], turn: [], direct: onward(from) };
   const line = route.geometry.coordinates.map(fromPosition);
-  const direct = [[line.at(-1), to]];
-  if (!progress) return { ahead: [], turn: [], direct };
+  const direct = onward(line.at(-1));
   const metres = metresAlong(line);
   const { type, atM } = route.maneuvers[progress.next];
   const turn = sliceLine(

@@ -1,4 +1,4 @@
-import { bearingDeg, distanceM } from '../../../domain/geo.js';
+import { distanceM } from '../../../domain/geo.js';
 import { closeBehind } from '../../../domain/routing/progress.js';
 import { FOOT_M, MILE_M } from '../../../domain/units.js';
 
@@ -32,12 +32,19 @@ function spokenDistance({ t, format, units }, metres) {
 }
 
 /** "Turn left" */
-export const actionOf = ({ t }, { type, exit }) =>
-  t(`route.maneuver.${type}`, { exit: t([`route.exit.${exit}`, 'route.exit.later'], { exit }) });
+export const actionOf = ({ t }, { type, exit, ending }) =>
+  ending
+    ? t(`route.ending.${ending}`)
+    : t(`route.maneuver.${type}`, {
+        exit: t([`route.exit.${exit}`, 'route.exit.later'], { exit }),
+      });
 
 /** "Mill Street", or "toward Harbour" */
-export const roadOf = ({ t }, { street, toward }) =>
-  toward ? t('route.toward', { toward }) : street;
+const roadOf = ({ t }, { street, toward }) => (toward ? t('route.toward', { toward }) : street);
+
+/** Where a maneuver leads: onto a road, or to the destination. */
+export const placeOf = (text, maneuver, to) =>
+  maneuver.type === 'arrive' && !maneuver.ending ? to.title : roadOf(text, maneuver);
 
 function sentenceOf(text, maneuver) {
   const action = actionOf(text, maneuver);
@@ -65,27 +72,40 @@ export function spokenCue(text, cue, { maneuvers }, { next, toNextM }) {
   });
 }
 
+/** Words about an obstacle, with the name of its incident or its road. */
+export const titled = ({ t }, words, title) =>
+  title ? t('route.titled', { words, title }) : words;
+
 const warningOf =
   (say) =>
-  (text, { kind, inM }) =>
-    text.t(`route.hazard.${kind}.${inM > 0 ? 'ahead' : 'inside'}`, {
-      distance: say(text, Math.max(inM, 10)),
-    });
+  (text, { kind, title, inM }) => {
+    const distance = say(text, Math.max(inM, 10));
+    return titled(
+      text,
+      text.t(`route.hazard.${kind}.${inM > 0 ? 'ahead' : 'inside'}`, { distance }),
+      title,
+    );
+  };
 
 export const shownWarning = warningOf(shownDistance);
 export const spokenWarning = warningOf(spokenDistance);
 
-const AT_THE_DOOR_M = 50;
-
-/** From a route's end to a destination that lies well off the road: `{ metres, degrees }`, or null. */
-export function lastStretchOf(route, to) {
-  const end = route.maneuvers.at(-1);
-  const metres = distanceM(end, to);
-  return metres > AT_THE_DOOR_M ? { metres, degrees: bearingDeg(end, to) } : null;
+/** "The route ends at the edge of the danger area (Leak). That is upwind." */
+export function describeStop(text, { kind, title, holdsGoal, side }) {
+  const { t } = text;
+  const where = `${titled(text, t(`route.hazard.${kind}.stop`), title)}.`;
+  const more = holdsGoal ? side && t(`route.stop.${side}`) : t('route.stop.noWayRound');
+  return more ? `${where} ${more}` : where;
 }
 
-export function spokenArrival(text, route, to) {
-  const stretch = route && lastStretchOf(route, to);
-  if (!stretch) return text.t('route.arrived');
-  return text.t('route.say.roadEnds', { distance: spokenDistance(text, stretch.metres) });
+/** What is said on entering a status, if anything. */
+export function spokenStatus(text, { status, from, to, route }) {
+  const away = (key, point) =>
+    text.t(key, { distance: spokenDistance(text, distanceM(from, point)) });
+  if (status === 'arrived') return text.t('route.arrived');
+  if (status === 'direct') return text.t(route ? 'route.say.edge' : 'route.say.direct');
+  if (status === 'joining') return away('route.say.joining', route.maneuvers[0]);
+  if (status === 'near') return away('route.say.near', to);
+  if (status !== 'halted') return null;
+  return text.t('route.say.halted', { obstacle: text.t(`route.obstacle.${route.stop.kind}`) });
 }

@@ -1,9 +1,10 @@
+import { HOUR_MS, isStale } from '../../../domain/hazards/freshness.js';
 import { isPlaced, openAmong } from '../../../domain/situation/incident.js';
+import { createText } from '../../locales/index.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { courseOf } from '../../services/map/positionLayer.js';
 import { createAnnouncer } from '../../services/route/announcer.js';
-import { hazardsAlong } from '../../services/route/hazardsOnRoute.js';
 import { createJourney } from '../../services/route/journey.js';
 import { planRoute } from '../../services/route/planRoute.js';
 import { createStore, onChange, onReconnect } from '../store.js';
@@ -14,99 +15,153 @@ const IDLE = {
   toIncident: false,
   from: null,
   route: null,
+  through: null,
   progress: null,
   rerouting: false,
+  gpsLost: false,
   warnings: [],
 };
+const RESUMES_WITHIN_MS = 3 * HOUR_MS;
+// Below this, in m/s, a wind has no direction to rely on.
+const LEAST_WIND_MS = 0.5;
 
 const samePoint = (a, b) => a.lat === b.lat && a.lon === b.lon;
 
 /**
  * Navigation, which goes on whatever is on the screen. `status` is 'idle', 'locating' (no start
- * yet), 'planning', 'guiding', 'direct' (no route) or 'arrived'.
+ * yet), 'planning', 'joining' (the route begins some way off), 'guiding', 'halted' (at the route's
+ * `stop`), 'direct' (no route), 'near' (the last stretch) or 'arrived'.
  */
 export function createGuidanceStore({
   device,
   log,
   api,
   signal,
+  prefs,
   connection,
   settings,
   session,
   records,
   position,
+  tools,
   mapData,
+  obstacles,
+  weather,
 }) {
   const announce = createAnnouncer(device.speech);
   let underWay = null;
+  let holding = null;
+
+  function measuredWind() {
+    const { data } = weather.getState();
+    const known =
+      data?.windSpeedMs >= LEAST_WIND_MS && !isStale('weather', data.fetchedAt, device.clock.now());
+    return known ? (data.windDirDeg ?? undefined) : undefined;
+  }
 
   const roads = {
-    async findRoute(from, to, requestSignal) {
-      const trip = { from, to, vehicle: settings.getState().vehicle };
+    clock: device.clock,
+    obstacles: () => obstacles.getState().all,
+    async findRoute(ends, requestSignal) {
       try {
         const graphs = await mapData.actions.graphs();
         const { online } = connection.getState();
+        const { vehicle } = settings.getState();
+        const trip = { ...ends, vehicle, obstacles: roads.obstacles(), windDirDeg: measuredWind() };
         return await planRoute({ api, log, graphs, online }, trip, requestSignal);
       } catch (error) {
         log.error('routing failed', error);
         return null;
       }
     },
-    hazardsAlong: (line) => hazardsAlong(line, records.getState()),
   };
 
-  function start(to) {
-    end();
+  // The holds outlast a change of destination, since Android grants none behind another app.
+  function holdDevice() {
+    const { t } = createText(settings.getState());
+    const notice = { title: t('route.background.title'), body: t('route.background.body') };
+    const holds = new AbortController();
+    untilAborted(
+      holds.signal,
+      device.keepAwake.hold(),
+      session.actions.holdLock(),
+      position.actions.holdInBackground(notice),
+    );
+    return holds;
+  }
+
+  function stop() {
+    underWay?.ending.abort();
+    holding?.abort();
+    [underWay, holding] = [null, null];
+    if (!signal.aborted && prefs.get('drive')) prefs.set('drive', undefined);
+  }
+
+  function begin(drive) {
+    const { to, incidentId } = drive;
+    underWay?.ending.abort();
+    holding ??= holdDevice();
+    store.setState(IDLE);
     const ending = new AbortController();
-    const journey = createJourney(roads, to, ending.signal, (state) => {
-      if (state.status === 'arrived') {
-        ending.abort();
-        device.haptics.success();
-      }
-      store.setState(state);
-    });
+    const journey = createJourney(roads, drive, ending.signal, report);
     underWay = { journey, ending };
 
-    function followDevice() {
-      const { fix, permission } = position.getState();
-      if (fix) journey.moveTo({ ...fix, headingDeg: courseOf(fix), live: true });
-      // While the next fix is only awaited, the route stays: the server may be out of reach by now.
-      else if (permission !== 'granted' && store.getState().from?.live) start(to);
+    function report(state) {
+      const { status, from, route, through } = state;
+      const before = store.getState();
+      if (status === 'arrived') {
+        stop();
+        device.haptics.success();
+      } else if (from.live && (route !== before.route || through !== before.through)) {
+        drive = { ...drive, through, ...(route && !route.beyond && { route }) };
+        prefs.set('drive', { ...drive, at: device.clock.now() });
+      }
+      store.setState({ ...state, gpsLost: from.live && position.getState().lost });
     }
 
-    const goal = openAmong(records.getState().incidents).find((one) => samePoint(one, to));
+    function followDevice() {
+      const { fix, lost, permission } = position.getState();
+      if (fix) return journey.moveTo({ ...fix, headingDeg: courseOf(fix), live: true });
+      if (!store.getState().from?.live) return;
+      // While the next fix is only awaited, the route stays: the server may be out of reach by now.
+      if (permission === 'granted') store.setState({ gpsLost: lost });
+      else begin(drive);
+    }
+
     function followIncident() {
-      const now = goal && records.actions.find('incidents', goal.id);
-      if (now && isPlaced(now) && !samePoint(now, to)) start(incidentPlace(now));
+      const now = incidentId && records.actions.find('incidents', incidentId);
+      if (now && isPlaced(now) && !samePoint(now, to))
+        begin({ to: incidentPlace(now), incidentId });
     }
 
     untilAborted(
       ending.signal,
-      device.keepAwake.hold(),
-      session.actions.holdLock(),
       onChange(records, ['incidents'], followIncident),
-      onChange(position, ['fix', 'permission'], followDevice),
+      onChange(position, ['fix', 'lost', 'permission'], followDevice),
       onChange(settings, ['vehicle'], journey.replan),
-      onChange(records, ['incidents', 'drawings', 'plumes'], journey.checkHazards),
+      onChange(obstacles, ['all'], journey.obstaclesChanged),
+      onChange(weather, ['data'], () => store.getState().route?.stop && journey.obstaclesChanged()),
       onChange(mapData, ['roadFiles'], journey.retry),
       onReconnect(connection, journey.retry),
     );
-    store.setState({ status: 'locating', to, toIncident: Boolean(goal) });
+    store.setState({ status: 'locating', to, toIncident: Boolean(incidentId) });
     followDevice();
   }
 
   function end() {
-    if (!underWay) return;
-    underWay.ending.abort();
-    underWay = null;
-    store.setState(IDLE);
+    stop();
+    if (store.getState().status !== 'idle') store.setState(IDLE);
   }
 
   const store = createStore({ ...IDLE }, () => ({
-    start,
+    start(to) {
+      const incident = openAmong(records.getState().incidents).find((one) => samePoint(one, to));
+      begin({ to, incidentId: incident?.id });
+    },
     end,
     /** Plans from a chosen point, until the device knows its own. */
     startFrom: ({ lat, lon }) => underWay?.journey.moveTo({ lat, lon, live: false }),
+    goOn: () => underWay?.journey.goOn(),
   }));
 
   untilAborted(
@@ -115,5 +170,11 @@ export function createGuidanceStore({
     store.subscribe((now, before) => announce(now, before, settings.getState())),
     onChange(settings, ['muted'], () => device.speech.stop()),
   );
+
+  const interrupted = prefs.get('drive');
+  if (Math.abs(device.clock.now() - interrupted?.at) < RESUMES_WITHIN_MS) {
+    begin(interrupted);
+    tools.actions.openTool('navigate');
+  }
   return store;
 }

@@ -59,6 +59,7 @@ const SAMPLES = {
   drawings: { kind: 'polygon', color: 'red', ...circleAround(HERE, 50) },
   symbols: { ...HERE, symbolCode: 'engine', label: 'Engine 2' },
   plumes: { ...RUN, contours: plumeContours(releaseOf(RUN)) },
+  closures: { geometry: { type: 'MultiPoint', coordinates: [[7.8, 48.1]] }, road: 'Mill Lane' },
   notes: { text: 'Gas is off' },
 };
 

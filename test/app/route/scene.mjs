@@ -1,8 +1,14 @@
 import { after } from 'node:test';
 import { setImmediate as turn } from 'node:timers/promises';
-import { jobsDone, makeOrganization, startBackend } from '../../../backend/test/support/index.js';
+import {
+  jobsDone,
+  makeOrganization,
+  startBackend,
+  until,
+} from '../../../backend/test/support/index.js';
 import { writePbf } from '../../../dev/town/writePbf.mjs';
 import { bboxOf, bearingDeg, growBbox } from '../../../domain/geo.js';
+import { plumeContours, releaseOf } from '../../../domain/plume.js';
 import { lengthOf, pointAlong } from '../../../domain/routing/lines.js';
 import { drawRoads } from '../../support/roads.mjs';
 import { openApp, when } from '../support/index.mjs';
@@ -76,4 +82,26 @@ export async function drive({ device }, letters) {
     device.location.moveTo({ ...point, headingDeg: bearingDeg(behind, point), speedMs: 10 });
     await turn();
   }
+}
+
+export async function restart(app) {
+  await turn();
+  await app.restart();
+  await until(app.device.location.watchers);
+}
+
+export const stateOf = (app) => app.guidance.getState();
+export const heard = (app) => app.device.speech.spoken.splice(0).map(({ text }) => text);
+export const reaches = (app, wanted) => when(app.guidance, ({ status }) => status === wanted);
+
+export function plumeAt(source, fields) {
+  const release = { rateGs: 20, windSpeedMs: 5, stability: 'D', thresholds: [10, 20, 50] };
+  const run = { ...source, ...release, ...fields };
+  return { ...run, contours: plumeContours(releaseOf(run)) };
+}
+
+export function setOut(app, to, status = 'guiding') {
+  app.device.location.moveTo(at.A);
+  app.guidance.actions.start({ kind: 'pin', title: 'Fire', ...to });
+  return reaches(app, status);
 }

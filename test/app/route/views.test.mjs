@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { circleRing, polygonFeature } from '../../../domain/geojson.js';
-import { crossingsOf } from '../../../domain/routing/crossings.js';
+import { crossingsOf } from '../../../domain/routing/areas.js';
 import { approachTo } from '../../../domain/routing/lines.js';
 import { limitsOf } from '../../../domain/routing/osm/access.js';
 import { DEFAULT_VEHICLE, fits } from '../../../domain/routing/vehicle.js';
