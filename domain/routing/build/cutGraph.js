@@ -2,8 +2,8 @@ import memoize from 'lodash/memoize.js';
 import pickBy from 'lodash/pickBy.js';
 import { bboxContains } from '../../geo.js';
 import { edgesIn, gateOf, kindOf, lineOf, nameOf, placeOf } from '../graph.js';
-import { LANDMARKS, RESTRICTED, TURNING } from '../graphFile.js';
-import { packGraph } from './packGraph.js';
+import { RESTRICTED, TURNING } from '../graphFile.js';
+import { bendsOf, packGraph } from './packGraph.js';
 
 /**
  * The road graph file for one box of a whole extract's graph. Edges that cross the box's side are
@@ -16,7 +16,8 @@ export function cutGraph(graph, bbox) {
     turning: graph.marks[node] & TURNING,
     restricted: graph.marks[node] & RESTRICTED,
     border: !bboxContains(bbox, placeOf(graph, node)),
-    landmarks: graph.landmarks.subarray(node * LANDMARKS, (node + 1) * LANDMARKS),
+    landmarks: graph.landmarks,
+    row: node,
   }));
   const edges = Array.from(Uint32Array.from(edgesIn(graph, bbox)).sort(), (edge) => ({
     id: graph.edgeIds[edge],
@@ -24,7 +25,7 @@ export function cutGraph(graph, bbox) {
     name: nameOf(graph, edge),
     from: nodeOf(graph.tails[2 * edge]),
     to: nodeOf(graph.tails[2 * edge + 1]),
-    bends: lineOf(graph, edge).slice(1, -1),
+    bends: bendsOf(lineOf(graph, edge)),
     cost: graph.costs[edge],
     headings: [graph.headings[2 * edge], graph.headings[2 * edge + 1]],
   }));

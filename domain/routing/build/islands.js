@@ -12,8 +12,8 @@ export const otherEnd = (edge, node) => (edge.from === node ? edge.to : edge.fro
  */
 export function findIslands(edges) {
   for (const edge of edges) {
-    (edge.from.edges ??= []).push(edge);
-    (edge.to.edges ??= []).push(edge);
+    // `push` would reserve room for 17 edges at every node.
+    for (const node of [edge.from, edge.to]) node.edges = (node.edges ?? []).concat(edge);
   }
   const islands = [];
   for (const { from } of edges) {

@@ -38,7 +38,7 @@ function costsFrom(landmark, links) {
 export function measureLandmarks({ nodes }, regionBoxes) {
   nodes.forEach((node, row) => (node.row = row));
   const links = nodes.map((node) =>
-    node.edges.flatMap((edge) => [otherEnd(edge, node).row, edge.cost]),
+    [].concat(...node.edges.map((edge) => [otherEnd(edge, node).row, edge.cost])),
   );
   const candidates = range(nodes.length).filter((row) =>
     nodes[row].edges.some(({ kind }) => kind.rank < RANK.lane),
@@ -56,7 +56,5 @@ export function measureLandmarks({ nodes }, regionBoxes) {
       if (landmark === 0 || costs[row] < toNearest[row]) toNearest[row] = costs[row];
     }
   }
-  for (const node of nodes) {
-    node.landmarks = table.subarray(node.row * LANDMARKS, (node.row + 1) * LANDMARKS);
-  }
+  for (const node of nodes) node.landmarks = table;
 }

@@ -1,7 +1,8 @@
 import Flatbush from 'flatbush';
+import chunk from 'lodash/chunk.js';
 import { startsOf } from '../../bisect.js';
 import { bboxOf } from '../../geo.js';
-import { toUnits } from '../graphUnits.js';
+import { pointAt, toUnits } from '../graphUnits.js';
 import { BORDER, GATE_SHIFT, LANDMARKS, RESTRICTED, TURNING, writeGraph } from '../graphFile.js';
 
 /** Numbers things in the order they are first asked for. */
@@ -14,7 +15,7 @@ function createNumbering(...first) {
 }
 
 function coordinatesOf(points) {
-  const units = new Int32Array(2 * points.length);
+  const units = new Array(2 * points.length);
   points.forEach(({ lat, lon }, i) => {
     units[2 * i] = toUnits(lon);
     units[2 * i + 1] = toUnits(lat);
@@ -22,10 +23,16 @@ function coordinatesOf(points) {
   return units;
 }
 
+/** The points between a line's ends, as x and y in turn, which take a fifth of the memory. */
+export const bendsOf = (line) => coordinatesOf(line.slice(1, -1));
+
 function indexOf(edges) {
   if (edges.length === 0) return [];
   const index = new Flatbush(edges.length, 16, Int32Array);
-  for (const { from, to, bends } of edges) index.add(...bboxOf([from, to, ...bends]).map(toUnits));
+  for (const { from, to, bends } of edges) {
+    const between = chunk(bends, 2).map(([x, y]) => pointAt(x, y));
+    index.add(...bboxOf([from, to, ...between]).map(toUnits));
+  }
   index.finish();
   return new Uint8Array(index.data);
 }
@@ -38,10 +45,14 @@ export function packGraph(edges, facts) {
   const nodes = nodeNumbers.all();
 
   const arcs = nodes.map(() => []);
-  tails.forEach((node, arc) => arcs[node].push(arc));
+  tails.forEach((node, arc) => (arcs[node] = arcs[node].concat(arc)));
   const landmarks = new Uint16Array(nodes.length * LANDMARKS);
-  nodes.forEach((node, i) => landmarks.set(node.landmarks, i * LANDMARKS));
-  const bends = edges.map((edge) => edge.bends);
+  nodes.forEach(({ landmarks: table, row }, i) =>
+    landmarks.set(table.subarray(row * LANDMARKS, (row + 1) * LANDMARKS), i * LANDMARKS),
+  );
+  const bendStarts = startsOf(edges.map((edge) => edge.bends));
+  const bends = new Int32Array(bendStarts.at(-1));
+  edges.forEach((edge, i) => bends.set(edge.bends, bendStarts[i]));
 
   const sections = {
     places: coordinatesOf(nodes),
@@ -61,8 +72,8 @@ export function packGraph(edges, facts) {
     costs: edges.map((edge) => edge.cost),
     kindOf: edges.map((edge) => kinds.of(edge.kind)),
     nameOf: edges.map((edge) => names.of(edge.name)),
-    firstBend: startsOf(bends),
-    bends: coordinatesOf(bends.flat()),
+    firstBend: bendStarts.map((start) => start / 2),
+    bends,
     boxes: indexOf(edges),
   };
   return writeGraph(

@@ -1,7 +1,9 @@
+import { startsOf } from '../../bisect.js';
 import { bearingDeg } from '../../geo.js';
 import { metresAlong, pointAlong } from '../lines.js';
 import { BLOCKED } from '../osm/barriers.js';
 import { COST_PER_SECOND, toHeading } from '../turns.js';
+import { bendsOf } from './packGraph.js';
 
 // A driver judges a road's direction from its first stretch, not from its first surveyed point.
 const HEADING_OVER_M = 15;
@@ -21,7 +23,7 @@ function edgeOf({ wayId, kind, name }, from, to, line) {
     from,
     to,
     lengthM,
-    bends: line.slice(1, -1),
+    bends: bendsOf(line),
     cost: Math.max(1, Math.round(seconds * kind.reluctance * COST_PER_SECOND)),
     headings: [heading(line[0], HEADING_OVER_M), heading(line.at(-1), lengthM - HEADING_OVER_M)],
   };
@@ -29,7 +31,10 @@ function edgeOf({ wayId, kind, name }, from, to, line) {
 
 /** The OSM nodes that more than one stretch of road touches. */
 function sharedNodes(roads) {
-  const refs = Float64Array.from(roads.flatMap((road) => road.refs)).sort();
+  const starts = startsOf(roads.map((road) => road.refs));
+  const refs = new Float64Array(starts.at(-1));
+  roads.forEach((road, nth) => refs.set(road.refs, starts[nth]));
+  refs.sort();
   return new Set(refs.filter((ref, i) => ref === refs[i - 1]));
 }
 

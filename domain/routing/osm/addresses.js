@@ -1,6 +1,5 @@
 import { bboxCenter, bboxOf } from '../../geo.js';
 import { interpolate } from './interpolation.js';
-import { createPairTable } from './pairTable.js';
 import { fillTowns } from './towns.js';
 
 const TOWNS = new Set(['city', 'town', 'village']);
@@ -51,64 +50,71 @@ const isPlaced = (entry) => entry.street !== '' && !Number.isNaN(entry.lat);
 
 /** Gathers `{ street, number, postcode, town, lat, lon }`. Streets and localities have no number. */
 export function createAddressCollector() {
-  const entries = { node: new Map(), way: new Map(), relation: new Map() };
-  // Two opposite nodes of every way place a building that is mapped as a relation of ways.
-  const corners = createPairTable(Float64Array);
-  const outlines = [];
+  // Lists, since a Map by id would take as much memory again as the entries themselves.
+  const entries = { node: [], way: [], relation: [] };
+  const ids = { node: [], way: [], relation: [] };
+  const relationWays = [];
   const streets = [];
   const ranges = [];
-  const streetRelations = [];
+  const streetOfMember = { node: new Map(), way: new Map(), relation: new Map() };
+
+  function keep(type, id, entry) {
+    entries[type].push(entry);
+    ids[type].push(id);
+  }
 
   function nameHousesByRelation() {
-    for (const { tags, members } of streetRelations) {
-      for (const { type, ref } of members) {
-        const house = entries[type]?.get(ref);
-        if (house) house.street ||= tags.name;
-      }
+    for (const [type, names] of Object.entries(streetOfMember)) {
+      entries[type].forEach((entry, nth) => (entry.street ||= names.get(ids[type][nth]) ?? ''));
     }
+  }
+
+  function interpolated(pointsOf) {
+    const houses = new Map(ranges.flatMap(({ refs }) => refs.map((ref) => [ref])));
+    ids.node.forEach((id, nth) => houses.has(id) && houses.set(id, entries.node[nth]));
+    return ranges.flatMap((range) => interpolate(range, houses, pointsOf));
   }
 
   return {
     addNode(id, lat, lon, tags) {
       const entry = entryOf(tags);
-      if (entry) entries.node.set(id, Object.assign(entry, { lat, lon }));
+      if (entry) keep('node', id, Object.assign(entry, { lat, lon }));
     },
 
     addWay({ id, refs, tags }) {
-      corners.add(id, refs[0], refs[refs.length >> 1]);
       if (!tags) return;
       if (tags.highway && tags.name && !NOT_STREETS.has(tags.highway)) {
         streets.push({ entry: named(tags.name), refs });
       }
       if (tags['addr:interpolation']) ranges.push({ rule: tags['addr:interpolation'], refs });
       const entry = entryOf(tags);
-      if (!entry) return;
-      entries.way.set(id, entry);
-      outlines.push({ entry, refs });
+      if (entry) keep('way', id, entry);
     },
 
     addRelation({ id, tags, members }) {
-      if (tags.type === 'associatedStreet' && tags.name) streetRelations.push({ tags, members });
-      const entry = tags['addr:housenumber'] && houseOf(tags);
-      if (!entry) return;
-      entries.relation.set(id, entry);
-      outlines.push({ entry, ways: members.filter(({ type }) => type === 'way') });
+      if (tags.type === 'associatedStreet' && tags.name) {
+        for (const { type, ref } of members) {
+          const names = streetOfMember[type];
+          if (names && !names.has(ref)) names.set(ref, tags.name);
+        }
+      }
+      if (!tags['addr:housenumber']) return;
+      keep('relation', id, houseOf(tags));
+      relationWays.push(members.filter(({ type }) => type === 'way').map(({ ref }) => ref));
     },
 
-    finish(locate) {
+    finish(locate, refsOf) {
       const pointsOf = (refs) => refs.map(locate).filter(Boolean);
-      for (const { entry, ways, refs } of outlines) {
-        const points = pointsOf(refs ?? ways.flatMap(({ ref }) => corners.get(ref) ?? []));
-        Object.assign(entry, bboxCenter(bboxOf(points)));
-      }
+      const center = (entry, refs) => Object.assign(entry, bboxCenter(bboxOf(pointsOf(refs))));
+      entries.way.forEach((entry, nth) => center(entry, refsOf(ids.way[nth])));
+      entries.relation.forEach((entry, nth) => center(entry, relationWays[nth].flatMap(refsOf)));
       for (const { entry, refs } of streets) {
         const points = pointsOf(refs);
         Object.assign(entry, points[points.length >> 1]);
       }
       nameHousesByRelation();
-      const places = Object.values(entries)
-        .flatMap((byId) => [...byId.values()])
-        .concat(ranges.flatMap((range) => interpolate(range, entries.node, pointsOf)))
+      const places = entries.node
+        .concat(entries.way, entries.relation, interpolated(pointsOf))
         .filter(isPlaced);
       const placedStreets = streets.filter(({ entry }) => isPlaced(entry));
       fillTowns(places.concat(placedStreets.map(({ entry }) => entry)));

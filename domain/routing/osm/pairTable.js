@@ -3,6 +3,15 @@ import { bisect } from '../../bisect.js';
 const PAGE_BITS = 16;
 const PAGE_ROWS = 1 << PAGE_BITS;
 
+/** Holds a full page's ids as differences from its first, which halves them if they lie close. */
+function shrink(page) {
+  const [first] = page.ids;
+  if (page.ids.at(-1) - first >= 2 ** 32) return;
+  page.ids = new Uint32Array(page.ids.map((id) => id - first));
+  page.base = first;
+}
+
+const idAt = ({ base, ids }, slot) => base + ids[slot];
 const pairAt = ({ pairs }, slot) => [pairs[2 * slot], pairs[2 * slot + 1]];
 
 /**
@@ -18,7 +27,9 @@ export function createPairTable(ValueArray) {
   function add(id, first, second) {
     const slot = count % PAGE_ROWS;
     if (slot === 0) {
+      if (sorted && count > 0) shrink(pages.at(-1));
       pages.push({
+        base: 0,
         ids: new Float64Array(PAGE_ROWS).fill(Infinity),
         pairs: new ValueArray(2 * PAGE_ROWS),
       });
@@ -34,20 +45,20 @@ export function createPairTable(ValueArray) {
 
   function sortRows() {
     const unsorted = pages.splice(0);
-    const idAt = (row) => unsorted[row >> PAGE_BITS].ids[row % PAGE_ROWS];
-    const rows = new Uint32Array(count).map((_, row) => row).sort((a, b) => idAt(a) - idAt(b));
+    const idOf = (row) => idAt(unsorted[row >> PAGE_BITS], row % PAGE_ROWS);
+    const rows = new Uint32Array(count).map((_, row) => row).sort((a, b) => idOf(a) - idOf(b));
     lastIds.length = 0;
     count = 0;
     sorted = true;
-    for (const row of rows) add(idAt(row), ...pairAt(unsorted[row >> PAGE_BITS], row % PAGE_ROWS));
+    for (const row of rows) add(idOf(row), ...pairAt(unsorted[row >> PAGE_BITS], row % PAGE_ROWS));
   }
 
   function get(id) {
     if (!sorted) sortRows();
     const page = pages[bisect(lastIds, id)];
     if (!page) return undefined;
-    const slot = bisect(page.ids, id);
-    return page.ids[slot] === id ? pairAt(page, slot) : undefined;
+    const slot = bisect(page.ids, id - page.base);
+    return idAt(page, slot) === id ? pairAt(page, slot) : undefined;
   }
 
   return { add, get };

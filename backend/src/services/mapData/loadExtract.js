@@ -7,6 +7,7 @@ import { listRecords } from '../../models/records.js';
 import { changeRecords } from '../records.js';
 import { removeFiles, storeEach } from './builtFiles.js';
 import { BUILD_TASKS, publishCuts } from './regionCuts.js';
+import { withSmallHeap } from './smallHeap.js';
 
 const REPORT_EVERY_MS = 500;
 
@@ -19,7 +20,9 @@ async function build({ db, workers }, orgId, { path, sizeBytes, onProgress }) {
   const reporter = setInterval(() => onProgress?.(progress[0]), REPORT_EVERY_MS);
   const signal = AbortSignal.timeout(buildLimitS(sizeBytes) * 1000);
   try {
-    return await workers.run(BUILD_TASKS, 'buildExtract', { path, regions, progress }, { signal });
+    return await withSmallHeap(() =>
+      workers.run(BUILD_TASKS, 'buildExtract', { path, regions, progress }, { signal }),
+    );
   } catch (error) {
     throw signal.aborted ? new Problem('map_file_damaged', 'The file cannot be read.') : error;
   } finally {
