@@ -1,14 +1,15 @@
 import { around } from 'geokdbush';
 import compact from 'lodash/compact.js';
 import minBy from 'lodash/minBy.js';
+import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 import { bboxCenter } from '../geo.js';
 import { indexPoints } from '../nearest.js';
+import { ADDRESS_INDEX_VERSION } from './addressBook.js';
+import { writesNumberFirst } from './addressOrder.js';
 import { groupStreets } from './groupStreets.js';
 import { packHouses, toSteps } from './houses.js';
 import { indexTerms } from './terms.js';
-
-export const ADDRESS_INDEX_VERSION = 1;
 
 const TOWN_REACH_KM = 2;
 
@@ -23,8 +24,7 @@ function pointOn({ box, addresses }) {
 }
 
 /** Each street's place in `towns`; negative where the town is only that of a neighbour. */
-function townNumbers(streets, towns) {
-  const numbers = new Map(towns.map((town, number) => [town, number]));
+function townNumbers(streets, numbers) {
   const known = streets.filter((street) => street.town);
   if (!known.length) return streets.map(() => 0);
   const index = indexPoints(known);
@@ -35,17 +35,42 @@ function townNumbers(streets, towns) {
   });
 }
 
+/** Junctions and numbered roads as points of their streets, which the streets then keep. */
+function streetPoints(junctions, roads) {
+  const point = (street, { town, lat, lon }, junction) => ({
+    street,
+    number: '',
+    town,
+    lat,
+    lon,
+    junction,
+  });
+  return [
+    ...roads.map((road) => point(road.name, road)),
+    ...junctions.flatMap((one, number) => one.streets.map((name) => point(name, one, number))),
+  ];
+}
+
+const positionsOf = (points) => ({
+  north: points.map(({ lat }) => toSteps(lat)),
+  east: points.map(({ lon }) => toSteps(lon)),
+});
+
 /**
  * Turns `[{ street, number, postcode, town, lat, lon }]` into a JSON value that is searched just as
  * it is parsed. `streets` holds one column for each field. A number of '' names only the street.
+ * `landmarks` are what `createLandmarkCollector` gathers.
  */
-export function buildAddressIndex(addresses) {
-  const streets = groupStreets(addresses).map((street) => ({
+export function buildAddressIndex(addresses, landmarks = []) {
+  const [junctions, named] = partition(landmarks, { type: 'junction' });
+  const [roads, places] = partition(named, { type: 'road' });
+  const streets = groupStreets(addresses.concat(streetPoints(junctions, roads))).map((street) => ({
     ...street,
     ...pointOn(street),
     postcodes: uniq(compact(street.addresses.map((address) => address.postcode))),
   }));
-  const towns = uniq(['', ...streets.map((street) => street.town)]);
+  const towns = uniq(['', ...[...streets, ...places].map(({ town }) => town)]);
+  const townNumber = new Map(towns.map((town, number) => [town, number]));
   const names = streets.map((street) => street.name);
   return {
     version: ADDRESS_INDEX_VERSION,
@@ -54,9 +79,8 @@ export function buildAddressIndex(addresses) {
     streetTerms: indexTerms(names),
     streets: {
       name: names,
-      town: townNumbers(streets, towns),
-      north: streets.map(({ lat }) => toSteps(lat)),
-      east: streets.map(({ lon }) => toSteps(lon)),
+      town: townNumbers(streets, townNumber),
+      ...positionsOf(streets),
       reach: streets.map(
         ({ lat, lon, box }) =>
           toSteps(Math.max(lon - box[0], lat - box[1], box[2] - lon, box[3] - lat)) + 1,
@@ -65,6 +89,20 @@ export function buildAddressIndex(addresses) {
         postcodes.map((code) => `;${code.replaceAll(';', ',')}`).join(''),
       ),
       houses: streets.map((street) => packHouses(street.addresses, street, street.postcodes)),
+      numberFirst: streets.map((street) => Number(writesNumberFirst(street))),
+      junctions: streets.map((street) =>
+        uniq(street.addresses.flatMap((one) => one.junction ?? [])).join(),
+      ),
+    },
+    junctions: positionsOf(junctions),
+    placeTerms: indexTerms(places.map(({ name, aliases = [] }) => [name, ...aliases])),
+    places: {
+      name: places.map(({ name }) => name),
+      type: places.map(({ type }) => type),
+      town: places.map(({ town }) => townNumber.get(town)),
+      ...positionsOf(places),
+      reachM: places.map(({ reachM = 0 }) => reachM),
+      heading: places.map(({ heading = -1 }) => heading),
     },
   };
 }

@@ -1,7 +1,9 @@
 import { matchNames, NO_MATCH } from './matchNames.js';
-import { RANK, recordResult } from './ranking.js';
+import { noteUnused } from './query.js';
+import { RANK, recordResult, unusedRank } from './ranking.js';
 import { indexTerms } from './terms.js';
 import { eachRef, indexRefs } from './refs.js';
+import { isDigits, wordsOf } from './words.js';
 
 export const indexObjects = (records) => ({
   records,
@@ -10,13 +12,24 @@ export const indexObjects = (records) => ({
   refs: indexRefs(records),
 });
 
-const expand = (record) => [recordResult('object', record)];
+const expand = ({ record, query, unused }) => [
+  noteUnused(recordResult('object', record), query, unused),
+];
 
-function rankOf(name, address, all) {
+/** Whether a typed number only begins the object's, as 3 begins 37. */
+function lacksNumber({ name, address }, { words, numbers }) {
+  if (!numbers.length) return false;
+  const own = wordsOf(`${name} ${address}`);
+  return words.some((word) => isDigits(word) && !own.includes(word));
+}
+
+function rankOf(record, name, address, query) {
+  const { all } = query;
   const sure = name.sure | address.sure;
   // Among exact names, an object comes before the street that it is named after.
   if (name.whole === all) return RANK.exact - RANK.tieBreak;
-  if (sure === all) return address.whole === all ? RANK.exact + RANK.tieBreak : RANK.prefix;
+  if (address.whole === all) return RANK.exact + RANK.tieBreak;
+  if (sure === all) return all > 1 && lacksNumber(record, query) ? RANK.longerNumber : RANK.prefix;
   if (name.typoWhole === all) return RANK.typo + RANK.exact;
   return (sure | name.typo) === all || (sure | address.typo) === all
     ? RANK.typo + RANK.prefix
@@ -27,15 +40,21 @@ function rankOf(name, address, all) {
 export function findObjects(index, query, ranking) {
   const names = matchNames(index.names, query);
   const addresses = matchNames(index.addresses, query);
-  function add(entry, rank) {
+  function add(entry, rank, unused = 0) {
     const record = index.records[entry];
-    if (rank !== null) ranking.add(rank, record.lat, record.lon, expand, record);
+    ranking.add(rank + unusedRank(unused), record.lat, record.lon, expand, {
+      record,
+      query,
+      unused,
+    });
   }
-  names.forEach((name, entry) =>
-    add(entry, rankOf(name, addresses.get(entry) ?? NO_MATCH, query.all)),
-  );
-  addresses.forEach(
-    (address, entry) => names.has(entry) || add(entry, rankOf(NO_MATCH, address, query.all)),
-  );
+  function read(entry, name, address) {
+    const rank = rankOf(index.records[entry], name, address, query);
+    if (rank !== null) add(entry, rank);
+    else if (query.lenient && name.whole)
+      add(entry, RANK.exact, query.all & ~name.sure & ~address.sure);
+  }
+  names.forEach((name, entry) => read(entry, name, addresses.get(entry) ?? NO_MATCH));
+  addresses.forEach((address, entry) => names.has(entry) || read(entry, NO_MATCH, address));
   eachRef(index.refs, query.words, add);
 }

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import { bboxOf, flatRulerAt } from '../geo.js';
-import { spellingsOf } from './words.js';
+import { nameKey } from './words.js';
 
 // The widest gap within one street: where both sides name the same town, and where one names none.
 const SAME_TOWN_M = 3000;
@@ -57,7 +57,7 @@ export function groupStreets(addresses) {
     if (byName.has(address.street)) byName.get(address.street).push(address);
     else if (address.street) byName.set(address.street, [address]);
   }
-  const alike = groupBy([...byName.keys()], (name) => spellingsOf(name).at(-1).join(''));
+  const alike = groupBy([...byName.keys()], nameKey);
   return Object.values(alike).flatMap((names) =>
     splitByPlace([].concat(...names.map((name) => byName.get(name))), maxBy(names, 'length')),
   );

@@ -1,3 +1,4 @@
+import { distanceM } from '../geo.js';
 import { numberKey, wordsOf } from './words.js';
 
 // A city has few streets and many numbers, so a street's houses stay one string until they are
@@ -9,12 +10,15 @@ import { numberKey, wordsOf } from './words.js';
 export const STEPS_PER_DEGREE = 100_000;
 export const toSteps = (degrees) => Math.round(degrees * STEPS_PER_DEGREE);
 
+/** Two points this close are one address, mapped as a building and as its entrance. */
+export const SAME_HOUSE_M = 150;
+
 const PLAIN = /^\d+[a-z]?$/;
 const RANGE = /^(\d+) ?[-–] ?(\d+)$/;
 const LONGEST_RANGE = 20;
 
 /** "12;14" names two houses, and "12-16" also answers to 12, 14 and 16. */
-function labelsOf(number) {
+export function labelsOf(number) {
   return number.split(/[;,|]/).flatMap((part) => {
     const label = part.trim();
     const [, low, high] = RANGE.exec(label)?.map(Number) ?? [];
@@ -27,20 +31,27 @@ function labelsOf(number) {
 export function packHouses(addresses, origin, postcodes) {
   const [north, east] = [toSteps(origin.lat), toSteps(origin.lon)];
   const houses = new Map();
-  function add(key, label, { lat, lon, postcode }) {
+  function add(key, label, address, replaces) {
+    const { lat, lon, postcode } = address;
+    // A number that a street has in two places is kept twice, so that neither is taken for sure.
+    let slot = key;
+    while (houses.has(slot) && distanceM(houses.get(slot).address, address) > SAME_HOUSE_M)
+      slot += '+';
+    if (!replaces && houses.has(slot)) return;
     const text = `;${key}|${toSteps(lat) - north}|${toSteps(lon) - east}|${postcode ? postcodes.indexOf(postcode) : ''}`;
-    houses.set(key, {
+    houses.set(slot, {
       key,
+      address,
       order: parseInt(key, 10) || 0,
       text: label === key ? text : `${text}|${label}`,
     });
   }
   for (const address of addresses) {
-    if (PLAIN.test(address.number)) add(address.number, address.number, address);
+    if (PLAIN.test(address.number)) add(address.number, address.number, address, true);
     else {
       for (const label of labelsOf(address.number)) {
         const key = numberKey(wordsOf(label));
-        if (key && !houses.has(key)) add(key, label, address);
+        if (key) add(key, label, address, false);
       }
     }
   }

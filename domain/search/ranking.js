@@ -1,19 +1,25 @@
-import sortBy from 'lodash/sortBy.js';
 import { flatRulerAt } from '../geo.js';
 
 export const MAX_RESULTS = 50;
 
-/** Exact name, then prefix, then fuzzy. A typo or ignored words add to the rank they would have. */
+/** Exact name, then prefix, then fuzzy. A typo, and each unused word, adds to the rank. */
 export const RANK = {
   exact: 0,
-  streetLacksNumber: 1,
-  prefix: 2,
+  prefix: 1,
+  streetLacksNumber: 2,
   longerNumber: 3,
   prefixLacksNumber: 4,
   typo: 5,
-  wordsIgnored: 10,
+  unusedWord: 20,
   tieBreak: 0.5,
 };
+
+/** What the words of a mask add to the rank of a hit that leaves them unused. */
+export function unusedRank(mask) {
+  let rank = 0;
+  for (; mask; mask &= mask - 1) rank += RANK.unusedWord;
+  return rank;
+}
 
 // More than any distance in metres, so that distance only orders hits of one rank.
 const RANK_STEP = 2e8;
@@ -44,12 +50,12 @@ export function createRanking(origin, copies) {
 
     best(isRepeat) {
       const results = [];
-      const ranked = sortBy(hits, 'score');
+      const ranked = hits.sort((a, b) => a.score - b.score);
       for (const { rank, expand, subject } of ranked) {
-        // Words are ignored only when nothing accounts for all of them.
+        // Words stay unused only when nothing accounts for all of them.
         if (
           results.length >= MAX_RESULTS ||
-          (rank >= RANK.wordsIgnored && ranked[0].rank < RANK.typo)
+          (rank >= RANK.unusedWord && ranked[0].rank < RANK.typo)
         )
           break;
         for (const result of expand(subject, MAX_RESULTS - results.length)) {

@@ -1,55 +1,69 @@
 import clamp from 'lodash/clamp.js';
-import { parseCoordinates } from '../coordinates.js';
-import { distanceM } from '../geo.js';
+import sortBy from 'lodash/sortBy.js';
+import { isLink } from '../mapLink.js';
+import { readDispatch } from './dispatch/readDispatch.js';
 import { findAddresses } from './findAddresses.js';
 import { findHydrants } from './findHydrants.js';
+import { findJunctions } from './findJunctions.js';
+import { findNamedPlaces } from './findNamedPlaces.js';
 import { findObjects } from './findObjects.js';
-import { parseQuery } from './query.js';
-import { createRanking } from './ranking.js';
+import { findPosition } from './findPosition.js';
+import { matchTowns } from './matchNames.js';
+import { leniently, parseQuery } from './query.js';
+import { createRanking, MAX_RESULTS } from './ranking.js';
+import { createRepeatCheck } from './repeats.js';
+import { wordsOf } from './words.js';
 
 const MOST_OVERLAPS = 4;
+// With this many results for the words as typed, those with a typo would stand below the screen.
+const SCREENFUL = 8;
 
-// A street that a region cuts has another middle in each book that holds a piece of it.
-const SAME_WITHIN_M = { street: 1500, address: 100 };
-
-export const isSameAddress = (a, b) =>
-  a.label === b.label && distanceM(a, b) < SAME_WITHIN_M[a.kind];
-
-/** Regions overlap, so an address can come twice, or be unknown in one book and known in the next. */
-function createRepeatCheck() {
-  const seen = new Map();
-  return (result) => {
-    const key = result.record ?? result.title;
-    const earlier = seen.get(key) ?? [];
-    if (earlier.some((other) => other.record || isSameAddress(other, result))) return true;
-    const found = result.unknownNumber && seen.get(`${result.title} ${result.unknownNumber}`);
-    if (
-      found?.some(
-        (house) =>
-          house.locality.endsWith(result.locality) &&
-          distanceM(house, result) < 2 * SAME_WITHIN_M.street,
-      )
-    )
-      return true;
-    seen.set(key, earlier.concat(result));
-    return false;
-  };
+function findInBook(book, query, ranking) {
+  const towns = matchTowns(book, query);
+  findAddresses(book, query, ranking, towns);
+  findNamedPlaces(book, query, ranking, towns);
+  findJunctions(book, query, ranking);
 }
 
-/**
- * Searches address `books` and the indexes of `objects` and `hydrants`. Each result has a `kind`,
- * `lat` and `lon`. An object or hydrant has its `record`; an address or street has `title`,
- * `locality`, `label`, `exact`, and the `unknownNumber` that was asked for in vain.
- */
-export function searchPlaces({ books = [], objects = [], hydrants = [] }, text, origin) {
-  const point = parseCoordinates(text);
-  if (point) return [{ kind: 'coordinates', ...point }];
-  const query = parseQuery(text);
-  if (!query.words.length) return [];
+/** Each list of indexes that search reads, and the `find(index, query, ranking)` that adds its hits. */
+const SOURCES = [
+  { name: 'objects', find: findObjects },
+  { name: 'books', find: findInBook },
+  { name: 'hydrants', find: findHydrants },
+];
 
-  const ranking = createRanking(origin, clamp(books.length, 1, MOST_OVERLAPS));
-  for (const index of objects) findObjects(index, query, ranking);
-  for (const book of books) findAddresses(book, query, ranking);
-  for (const index of hydrants) findHydrants(index, query, ranking);
+function rank(indexes, query, origin) {
+  const ranking = createRanking(origin, clamp(indexes.books?.length ?? 1, 1, MOST_OVERLAPS));
+  SOURCES.forEach(({ name, find }) =>
+    indexes[name]?.forEach((index) => find(index, query, ranking)),
+  );
   return ranking.best(createRepeatCheck());
+}
+
+const countUnused = ({ unused }) => (unused ? wordsOf(unused.join(' ')).length : 0);
+
+/**
+ * Searches address `books` and the indexes of `objects` and `hydrants`, and reads positions, also
+ * in the national `grid`. Each result has a `kind`, `lat` and `lon`, and lists the typed words that
+ * it leaves `unused`. An object or hydrant has its `record`; docs/api/geocode.md has the others.
+ */
+export function searchPlaces(indexes, text, origin) {
+  const position = findPosition(text, indexes.grid, origin);
+  if (position) return [position];
+  const query = parseQuery(text);
+  if (!query.words.length || isLink(text)) return [];
+
+  const asTyped = rank(indexes, query, origin);
+  const answers = asTyped.filter((result) => !result.unknownNumber);
+  if (answers.length >= SCREENFUL || answers.some((result) => result.exact)) return asTyped;
+
+  const { sure, doubtful } = readDispatch(indexes, query.words.length > 1 ? query.text : '');
+  const others = sure.length ? asTyped : rank(indexes, leniently(query), origin);
+  const beside = answers.length || sure.length ? [] : doubtful.filter(({ unused }) => unused);
+  if (!sure.length && !beside.length) return others;
+  const isRepeat = createRepeatCheck();
+  const all = sure.length
+    ? [...sortBy([...sure, ...answers], countUnused), ...others]
+    : sortBy([...others, ...beside], countUnused);
+  return all.filter((result) => !isRepeat(result)).slice(0, MAX_RESULTS);
 }

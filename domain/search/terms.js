@@ -10,12 +10,13 @@ const MAX_WORDS = 12;
 
 /**
  * Indexes names as plain JSON. The postings of `terms[i]` run from `starts[i]` to `starts[i + 1]`;
- * each is twice a name's number, plus one if the term is the whole name.
+ * each is twice a name's number, plus one if the term is the whole name. An entry with several
+ * names gives them as a list.
  */
 export function indexTerms(names) {
   const byTerm = new Map();
   names.forEach((name, entry) => {
-    for (const words of spellingsOf(name)) {
+    for (const words of Array.isArray(name) ? name.flatMap(spellingsOf) : spellingsOf(name)) {
       let term = words.slice(MAX_WORDS).join('');
       for (let first = Math.min(words.length, MAX_WORDS) - 1; first >= 0; first--) {
         term = words[first] + term;
@@ -32,6 +33,20 @@ export function indexTerms(names) {
     index.starts.push(index.postings.length);
   }
   return index;
+}
+
+/** The entries whose whole name is `text`. */
+export function entriesNamed({ terms, starts, postings }, text) {
+  const term = bisect(terms, text);
+  if (terms[term] !== text) return [];
+  const named = postings.slice(starts[term], starts[term + 1]).filter((posting) => posting & 1);
+  return [...new Set(named)].map((posting) => posting >> 1);
+}
+
+/** The entries with a term that begins with `text`. */
+export function entriesPrefixed({ terms, starts, postings }, text) {
+  const [from, to] = [bisect(terms, text), bisect(terms, text + PAST_ALL)];
+  return [...new Set(postings.slice(starts[from], starts[to]).map((posting) => posting >> 1))];
 }
 
 /** Calls `visit(termNumber, whole)` for each term that begins with `text`. */

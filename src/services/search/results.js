@@ -1,5 +1,5 @@
 import { MAX_RESULTS, recordResult } from '../../../domain/search/ranking.js';
-import { isSameAddress } from '../../../domain/search/searchPlaces.js';
+import { isSameAddress } from '../../../domain/search/repeats.js';
 import { COLLECTION_OF, pinPlace, recordPlace } from '../map/place.js';
 
 export function placeOfResult(
