@@ -42,6 +42,13 @@ function rank(indexes, query, origin) {
 
 const countUnused = ({ unused }) => (unused ? wordsOf(unused.join(' ')).length : 0);
 
+function merge(...lists) {
+  const isRepeat = createRepeatCheck();
+  return sortBy(lists.flat(), countUnused)
+    .filter((result) => !isRepeat(result))
+    .slice(0, MAX_RESULTS);
+}
+
 /**
  * Searches address `books` and the indexes of `objects` and `hydrants`, and reads positions, also
  * in the national `grid`. Each result has a `kind`, `lat` and `lon`, and lists the typed words that
@@ -58,12 +65,8 @@ export function searchPlaces(indexes, text, origin) {
   if (answers.length >= SCREENFUL || answers.some((result) => result.exact)) return asTyped;
 
   const { sure, doubtful } = readDispatch(indexes, query.words.length > 1 ? query.text : '');
-  const others = sure.length ? asTyped : rank(indexes, leniently(query), origin);
-  const beside = answers.length || sure.length ? [] : doubtful.filter(({ unused }) => unused);
-  if (!sure.length && !beside.length) return others;
-  const isRepeat = createRepeatCheck();
-  const all = sure.length
-    ? [...sortBy([...sure, ...answers], countUnused), ...others]
-    : sortBy([...others, ...beside], countUnused);
-  return all.filter((result) => !isRepeat(result)).slice(0, MAX_RESULTS);
+  if (sure.length) return merge(sure, answers);
+  const forgiven = rank(indexes, leniently(query), origin);
+  const partial = answers.length ? [] : doubtful.filter(({ unused }) => unused);
+  return partial.length ? merge(forgiven, partial) : forgiven;
 }

@@ -1,11 +1,15 @@
 import once from 'lodash/once.js';
 import { formatPoint } from '../../../domain/coordinates.js';
 import { bboxCenter } from '../../../domain/geo.js';
+import { settingsIn } from '../../../domain/kinds/orgSettings.js';
 import { openAddressBook } from '../../../domain/search/addressBook.js';
+import { indexObjects } from '../../../domain/search/findObjects.js';
 import { nearestAddress } from '../../../domain/search/nearestAddress.js';
+import { placeText } from '../../../domain/search/placeText.js';
 import { searchPlaces } from '../../../domain/search/searchPlaces.js';
 import { MB } from '../../../domain/units.js';
 import { findExtract } from '../models/mapData.js';
+import { listRecords } from '../models/records.js';
 import { createBlobCache } from './blobCache.js';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
@@ -33,23 +37,38 @@ function withoutCountry(address) {
 
 const readBook = createBlobCache((bytes) => openAddressBook(bytes.toString()), 256 * MB);
 
-/**
- * Searches the organization's map data as a device does. `exact` marks a house whose street and
- * number were given in full and without a typo.
- */
+/** The organization's `books` and `grid`, and the `middle` of its map data or first region. */
+async function openMapData(context, orgId) {
+  const { db } = context;
+  const extract = await findExtract(db, orgId);
+  const { grid } = settingsIn(await listRecords(db, orgId, 'orgSettings'));
+  const area = extract ?? (await listRecords(db, orgId, 'regions'))[0];
+  return {
+    books: extract ? [await readBook(context, orgId, extract.addresses)] : [],
+    grid,
+    middle: area ? bboxCenter(area.bbox) : { lat: 0, lon: 0 },
+  };
+}
+
+/** Searches the organization's map data as a device does. */
 export async function geocode(context, orgId, text, origin) {
-  const extract = await findExtract(context.db, orgId);
-  if (!extract) return [];
-  const book = await readBook(context, orgId, extract.addresses);
-  const near = origin ?? bboxCenter(extract.bbox);
-  return searchPlaces({ books: [book] }, withoutCountry(text), near).map((result) =>
+  const { middle, ...indexes } = await openMapData(context, orgId);
+  if (!indexes.books.length) return [];
+  return searchPlaces(indexes, withoutCountry(text), origin ?? middle).map((result) =>
     result.kind === 'coordinates'
       ? {
           ...result,
           label: formatPoint(result),
           exact: true,
-          nearest: nearestAddress([book], result),
+          nearest: nearestAddress(indexes.books, result),
         }
       : result,
   );
+}
+
+/** `placeText` on the organization's map data and objects: `{ place, object, candidates }`. */
+export async function placeDispatchText(context, orgId, text) {
+  const { middle, ...indexes } = await openMapData(context, orgId);
+  const objects = [indexObjects(await listRecords(context.db, orgId, 'objects'))];
+  return placeText({ ...indexes, objects }, text, middle);
 }

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
 import { createDetailCollector } from '../../detail/build/collector.js';
+import { createLandmarkCollector } from '../../search/osm/landmarks.js';
 import { pointAt, toUnits } from '../graphUnits.js';
 import { createAddressCollector } from './addresses.js';
 import { barrierOf } from './barriers.js';
@@ -15,10 +16,12 @@ const RIVERS = new Set(['river', 'canal']);
 /**
  * What is gathered beside the roads, by its name in the result. Each makes an object with any of
  * `addNode(id, lat, lon, tags)`, `addWay(way)` and `addRelation(relation)`, and with
- * `finish(locate, refsOf)`. Only a way can come without tags. `refsOf(wayId)` gives a way's nodes.
+ * `finish(locate, refsOf, before)`. Only a way can come without tags. `refsOf(wayId)` gives a way's
+ * nodes, and `before` has the results of those listed above.
  */
 const COLLECTORS = {
   addresses: createAddressCollector,
+  landmarks: createLandmarkCollector,
   boundaries: createBoundaryCollector,
   shapes: createDetailCollector,
 };
@@ -83,7 +86,13 @@ export function createCollector() {
       restrictions,
       locate,
       rivers: rivers.map((refs) => refs.map(locate).filter(Boolean)),
-      ...mapValues(collectors, ({ finish }) => finish(locate, ways.refsOf)),
+      ...Object.entries(collectors).reduce(
+        (before, [name, { finish }]) => ({
+          ...before,
+          [name]: finish(locate, ways.refsOf, before),
+        }),
+        {},
+      ),
     }),
   };
 }

@@ -2,7 +2,7 @@ import { distanceM } from '../../geo.js';
 import { addressResult, townOfStreet } from '../addressBook.js';
 import { hasHouse, SAME_HOUSE_M, unpackHouses } from '../houses.js';
 import { numbersBeside } from './houseNumbers.js';
-import { overlap } from './wording.js';
+import { isInside, overlap } from './wording.js';
 
 /** "2000 block" is the houses from 2000 to 2099, and stands at the middle one. */
 function blockOf(book, street, { plain }) {
@@ -33,7 +33,16 @@ export function readAddresses({ words }, names) {
     if (name.kind !== 'street') return [];
     const { source: book, entry: street, first, last } = name;
     const towns = [townOfStreet(book, street)];
-    const numbers = numbersBeside(words, name);
+    const numbers = numbersBeside(words, name).filter(
+      (number) =>
+        !names.some(
+          (other) =>
+            other.kind === 'street' &&
+            !overlap(other, name) &&
+            overlap(other, number) &&
+            !isInside(other, number),
+        ),
+    );
     const houses = numbers.flatMap((number) =>
       (number.block ? blockOf : housesOf)(book, street, number).map((house) => ({
         ...house,

@@ -7,18 +7,11 @@ import { isInside } from './wording.js';
 
 // The middle of a forest or a large lake is not where the crew is needed.
 const WIDEST_REACH_M = 750;
-const BOUND = new Map(
-  ['north', 'east', 'south', 'west'].flatMap((side, at) => [
-    [`${side}bound`, 90 * at],
-    [`${side[0]}b`, 90 * at],
-  ]),
-);
 
-function readPlace(words, names, name) {
+function readPlace({ words, boundDeg }, names, name) {
   const { source: book, entry: place } = name;
   const result = placeResult(book, place);
-  const describes = (word) =>
-    TYPE_WORDS[result.type]?.has(word?.text) || (result.type === 'exit' && BOUND.has(word?.text));
+  const describes = (word) => TYPE_WORDS[result.type]?.has(word?.text);
   let { first, last } = name;
   while (describes(words[first - 1])) first--;
   while (describes(words[last + 1])) last++;
@@ -27,9 +20,8 @@ function readPlace(words, names, name) {
     (other) =>
       !['place', 'object'].includes(other.kind) && other.first === first && other.last === last,
   );
-  const bound = BOUND.get(words.find(({ text }) => BOUND.has(text))?.text);
-  const isOpposite = Math.cos((result.headingDeg - bound) * RADIANS) < 0;
-  const complete = !isAlsoArea && !isOpposite && book.places.reachM[place] <= WIDEST_REACH_M;
+  const leadsElsewhere = Math.cos((result.headingDeg - boundDeg) * RADIANS) < 0.5;
+  const complete = !isAlsoArea && !leadsElsewhere && book.places.reachM[place] <= WIDEST_REACH_M;
   return { result, complete, first, last, towns: [book.towns[book.places.town[place]]] };
 }
 
@@ -51,6 +43,6 @@ export function readPlaces(wording, names) {
     if (names.some((other) => isInside(name, other))) return [];
     if (name.kind === 'street')
       return nearestMarks(wording, name, Math.min(name.last + 1, wording.words.length - 1));
-    return name.kind === 'place' ? readPlace(wording.words, names, name) : [];
+    return name.kind === 'place' ? readPlace(wording, names, name) : [];
   });
 }

@@ -5,6 +5,8 @@ const MAX_LENGTH = 500;
 const BREAK = /([,;:|()[\]\n]|\s[-–—]+\s)/;
 const DISTANCE = /\b(km|mm|mile)(?: ?(?:marker|post))?\.? ?(\d+(?:[.,]\d+)?)/gi;
 
+const BOUND = / ?\b([nesw]b|(?:north|east|south|west)bound)\b/i;
+
 const FLOORS = wordSet(
   'og ug stock stockwerk etage obergeschoss untergeschoss floor fl flr verdieping krs',
 );
@@ -54,15 +56,23 @@ function wordsOfPart(text, part, aside, hasCapitals) {
   return words;
 }
 
+/** Writes "km 12,50" as the index does, and takes the direction of travel out of a road's name. */
+function tidyRoadMarks(typed) {
+  const text = typed.replace(DISTANCE, (_, unit, value) => `${unit} ${parseDecimal(value)}`);
+  const bound = /\bexit\b/i.test(text) && BOUND.exec(text)?.[1];
+  return bound
+    ? { text: text.replace(BOUND, ''), boundDeg: 90 * 'NESW'.indexOf(bound[0].toUpperCase()) }
+    : { text };
+}
+
 /**
  * Takes dispatch's text apart. Each of its `words` has the `gap` before it and the number of its
  * `part` between commas. A word may be an `aside` in brackets, plainly a `remark`, a `detail` such
- * as a floor, or the `label` "No.". `runs` are the rows of words that may be a name.
+ * as a floor, or the `label` "No.". `runs` are the rows of words that may be a name, and `boundDeg` is the
+ * direction of travel that goes with an exit.
  */
 export function readWording(typed) {
-  const text = typed
-    .slice(0, MAX_LENGTH)
-    .replace(DISTANCE, (_, unit, value) => `${unit} ${parseDecimal(value)}`);
+  const { text, boundDeg } = tidyRoadMarks(typed.slice(0, MAX_LENGTH));
   const hasCapitals = text !== text.toLowerCase();
   let depth = 0;
   const words = text.split(BREAK).flatMap((piece, at) => {
@@ -70,7 +80,12 @@ export function readWording(typed) {
     depth = Math.max(0, depth + '(['.includes(piece) - ')]'.includes(piece));
     return [];
   });
-  return { text, words, runs: runsOf(spellingsOf(text)).filter(({ last }) => last < words.length) };
+  return {
+    text,
+    boundDeg,
+    words,
+    runs: runsOf(spellingsOf(text)).filter(({ last }) => last < words.length),
+  };
 }
 
 export const overlap = (a, b) => a.first <= b.last && b.first <= a.last;

@@ -20,8 +20,8 @@ import { readExtract } from './readExtract.js';
 const ROAD_MARGIN_M = 2000;
 const ADDRESS_MARGIN_M = 200;
 
-const filesOf = (roads, graph, addresses, bbox) => ({
-  files: { roads, addresses: Buffer.from(JSON.stringify(buildAddressIndex(addresses))) },
+const filesOf = (roads, graph, { addresses, landmarks }, bbox) => ({
+  files: { roads, addresses: Buffer.from(JSON.stringify(buildAddressIndex(addresses, landmarks))) },
   edition: graph.edition,
   bbox,
   roadKm:
@@ -29,9 +29,10 @@ const filesOf = (roads, graph, addresses, bbox) => ({
   addressCount: addresses.filter(({ number }) => number).length,
 });
 
-async function cutRegion({ graph, detail, read: { addresses, rivers } }, { id, bbox }) {
+async function cutRegion({ graph, detail, read: { addresses, landmarks, rivers } }, { id, bbox }) {
   const addressBox = growBbox(bbox, ADDRESS_MARGIN_M);
-  const inside = addresses.filter((address) => bboxContains(addressBox, address));
+  const isInside = (point) => bboxContains(addressBox, point);
+  const inside = { addresses: addresses.filter(isInside), landmarks: landmarks.filter(isInside) };
   const roadBox = growBbox(bbox, ROAD_MARGIN_M);
   const cut = filesOf(cutGraph(graph, roadBox), graph, inside, bbox);
   // An extract that 1.0 loaded has no detail.
@@ -59,7 +60,7 @@ export async function buildExtract({ path, regions, progress }) {
   const { roads, detail, read } = await buildFromNodes({ path, regions, progress });
   const graph = loadGraph(roads);
   progress[0] = 0.8;
-  const whole = filesOf(roads, graph, read.addresses, graph.bbox);
+  const whole = filesOf(roads, graph, read, graph.bbox);
   whole.files.features = packFeatures(read);
   whole.files.boundaries = packBoundaries(read.boundaries);
   whole.files.detail = detail;

@@ -4,8 +4,8 @@ import { pointAt, toUnits } from '../../../../domain/routing/graphUnits.js';
 
 const VERSION = 1;
 
-/** An extract's addresses and rivers, kept so that a later region can be cut without the file. */
-export function packFeatures({ addresses, rivers }) {
+/** What search and the sketches need of an extract, so that a later region is cut without the file. */
+export function packFeatures({ addresses, landmarks, rivers }) {
   const rows = addresses.map(({ street, number, postcode, town, lat, lon }) => [
     street,
     number,
@@ -14,15 +14,16 @@ export function packFeatures({ addresses, rivers }) {
     toUnits(lon),
     toUnits(lat),
   ]);
-  return gzipSync(JSON.stringify({ version: VERSION, rows, rivers }), { level: 1 });
+  return gzipSync(JSON.stringify({ version: VERSION, rows, landmarks, rivers }), { level: 1 });
 }
 
 export function unpackFeatures(bytes) {
-  const { version, rows, rivers } = JSON.parse(gunzipSync(bytes));
+  // 1.0 kept no landmarks.
+  const { version, rows, landmarks = [], rivers } = JSON.parse(gunzipSync(bytes));
   if (version !== VERSION) throw new Problem('roads_version', 'Load the map data again.');
   const addresses = rows.map(([street, number, postcode, town, x, y]) => {
     const { lat, lon } = pointAt(x, y);
     return { street, number, postcode, town, lat, lon };
   });
-  return { addresses, rivers };
+  return { addresses, landmarks, rivers };
 }

@@ -1,0 +1,12 @@
+import { orgSettings as schema } from '../schemas/orgSettings.js';
+
+/** What an admin decides for the whole organization. There is one record, with the organization's id. */
+export const orgSettings = {
+  schema,
+  writer: 'admin',
+  icon: 'options-outline',
+  facts: ({ grid }, { t }) => ({ grid: grid?.name ?? t('orgSettings.noGrid') }),
+};
+
+/** The settings in the collection's `records`, with a default for each that was never chosen. */
+export const settingsIn = ([record]) => ({ ...schema.parse({}), ...record });
