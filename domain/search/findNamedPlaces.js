@@ -19,8 +19,11 @@ function expand({ book, place, exact, query, unused }) {
 /** Adds the schools, inns, peaks, exits and other named places of a book that answer the query. */
 export function findNamedPlaces(book, query, ranking, towns) {
   const { places } = book;
+  if (query.runs[0].text.length < 2) return;
   const typeWords = maskOf(query, ANY_TYPE);
-  const matches = matchNames(book.placeTerms, query, towns.words | typeWords);
+  // Beside a house number, a misspelled name is a street's.
+  const asked = query.lenient && query.numbers.length ? { ...query, typoRuns: [] } : query;
+  const matches = matchNames(book.placeTerms, asked, towns.words | typeWords);
   matches.forEach(({ sure, whole, typo, typoWhole }, place) => {
     // Districts are listed with the streets.
     if (places.type[place] === 'district') return;

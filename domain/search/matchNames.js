@@ -18,9 +18,11 @@ function longestWord({ words }, among) {
 export function matchNames({ terms, starts, postings }, query, elsewhere = query.all) {
   const matches = new Map();
   let mask = 0;
+  let known = 0;
   let closed = false;
 
   function noteSure(term, wholeTerm) {
+    known |= mask;
     for (let at = starts[term], end = starts[term + 1]; at < end; at++) {
       const entry = postings[at] >> 1;
       const whole = wholeTerm && postings[at] & 1 ? mask : 0;
@@ -63,10 +65,13 @@ export function matchNames({ terms, starts, postings }, query, elsewhere = query
       if (!(mask & needed) && mask & lacking) eachPrefixed(terms, runs[at].text, noteSure);
     }
   }
-  for (let at = 0; at < query.typoRuns.length; at++) {
-    mask = query.typoRuns[at].mask;
-    eachPrefixedWithTypo(terms, query.typoRuns[at].text, noteTypo);
-  }
+  // A word that begins no name holds the typo. If each begins one, only all of them together tell.
+  const own = query.longWords & ~elsewhere;
+  const unknown = own & ~known;
+  query.typoRuns.forEach((run) => {
+    mask = run.mask;
+    if (unknown ? mask & unknown : !(own & ~mask)) eachPrefixedWithTypo(terms, run.text, noteTypo);
+  });
   return matches;
 }
 

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import sortBy from 'lodash/sortBy.js';
+import { distanceM } from '../geo.js';
 import { isLink } from '../mapLink.js';
 import { readDispatch } from './dispatch/readDispatch.js';
 import { findAddresses } from './findAddresses.js';
@@ -61,12 +62,13 @@ export function searchPlaces(indexes, text, origin) {
   if (!query.words.length || isLink(text)) return [];
 
   const asTyped = rank(indexes, query, origin);
-  const answers = asTyped.filter((result) => !result.unknownNumber);
+  const answers = asTyped[0]?.unknownNumber ? [] : asTyped;
   if (answers.length >= SCREENFUL || answers.some((result) => result.exact)) return asTyped;
+  if (answers.length) return rank(indexes, leniently(query), origin);
 
-  const { sure, doubtful } = readDispatch(indexes, query.words.length > 1 ? query.text : '');
-  if (sure.length) return merge(sure, answers);
+  const { sure, doubtful } = readDispatch(indexes, query.text);
+  if (sure.length) return merge(sortBy(sure, (result) => distanceM(origin, result)));
   const forgiven = rank(indexes, leniently(query), origin);
-  const partial = answers.length ? [] : doubtful.filter(({ unused }) => unused);
+  const partial = doubtful.filter(({ unused }) => unused);
   return partial.length ? merge(forgiven, partial) : forgiven;
 }

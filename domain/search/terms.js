@@ -65,7 +65,8 @@ export function eachPrefixedWithTypo(terms, text, visit) {
     const typed = text[at];
     const tail = text.slice(at + 1);
     eachPrefixed(terms, head + tail, visit, from, to);
-    if (tail) eachPrefixed(terms, head + tail[0] + typed + tail.slice(1), visit, from, to);
+    if (!tail) return;
+    eachPrefixed(terms, head + tail[0] + typed + tail.slice(1), visit, from, to);
 
     // Only the letters that really follow `head` in some term are tried.
     let branch = terms[from].length === at ? from + 1 : from;

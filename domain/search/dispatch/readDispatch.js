@@ -37,7 +37,6 @@ function preferObject(readings) {
  * search results that it `sure`ly fits, and those that are `doubtful`, likeliest first.
  */
 export function readDispatch(indexes, text) {
-  if (!text) return { sure: [], doubtful: [] };
   const wording = readWording(text);
   const names = findNames(indexes, wording);
   const readings = [
