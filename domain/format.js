@@ -2,10 +2,12 @@ import { format as formatDate } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
 import memoize from 'lodash/memoize.js';
-import { ACRE_M2, FOOT_M, GALLON_L, INCH_CM, MB, MILE_M } from './units.js';
+import { ACRE_M2, FOOT_M, GALLON_L, INCH_CM, MB, MILE_M, PSI_BAR } from './units.js';
 
 const DATE_LOCALES = { en: enGB, de };
+const DAY_PATTERNS = ['y', 'LLL y', 'PP'];
 const MINUTE_MS = 60_000;
 
 function createMeasures(units, amount) {
@@ -16,6 +18,8 @@ function createMeasures(units, amount) {
       area: (m2) =>
         m2 < ACRE_M2 ? amount(m2 / FOOT_M ** 2, 'sq ft') : amount(m2 / ACRE_M2, 'ac', 1),
       flow: (lpm) => amount(lpm / GALLON_L, 'gpm'),
+      diameter: (mm) => amount(mm / 10 / INCH_CM, 'in', 1),
+      pressure: (bar) => amount(bar / PSI_BAR, 'psi'),
       windSpeed: (ms) => amount((ms * 3600) / MILE_M, 'mph'),
       temperature: (celsius) => amount(celsius * 1.8 + 32, '°F'),
       level: (cm) => amount(cm / 100 / FOOT_M, 'ft', 2),
@@ -26,6 +30,8 @@ function createMeasures(units, amount) {
     distance: (m) => (m < 999.5 ? amount(m, 'm') : amount(m / 1000, 'km', 1)),
     area: (m2) => (m2 < 10_000 ? amount(m2, 'm²') : amount(m2 / 10_000, 'ha', 1)),
     flow: (lpm) => amount(lpm, 'l/min'),
+    diameter: (mm) => amount(mm, 'mm'),
+    pressure: (bar) => amount(bar, 'bar', 1),
     windSpeed: (ms) => amount(ms, 'm/s', 1),
     temperature: (celsius) => amount(celsius, '°C'),
     level: (cm) => amount(cm, 'cm'),
@@ -49,6 +55,8 @@ export function createFormat({ t, language, units }) {
     number,
     date,
     time,
+    /** A calendar day, or only its month or year, as `readDay` gives it. */
+    day: (day) => formatDate(parseISO(day), DAY_PATTERNS[day.split('-').length - 1], { locale }),
     dateTime: (when) => `${date(when)}, ${time(when)}`,
     /** A number to pre-fill a field with: the user's decimal mark, and no grouping. */
     typed: (value, digits = 2) =>

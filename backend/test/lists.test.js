@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import once from 'lodash/once.js';
+import { oneHydrantAs } from '../../test/fakes/listFiles.js';
 import { makeOrganization, startBackend } from './support/index.js';
 import { aHydrant } from './support/samples.js';
 
@@ -28,12 +29,25 @@ test('imports a list, names skipped lines, and doubles nothing when it comes twi
   ]);
 });
 
+test('one hydrant in five formats is stored once', async () => {
+  const { admin } = await makeOrganization(backend);
+  for (const [extension, write] of Object.entries(oneHydrantAs))
+    assert.equal((await send(admin, `?filename=a.${extension}`, write())).body.imported, 1);
+  const { hydrants } = await admin.pull();
+  assert.deepEqual(
+    hydrants.map(({ ref, kind, notes }) => [ref, kind, notes]),
+    [['H-7', 'pillar', 'Straße']],
+  );
+});
+
 test('refuses what it would have to guess or cannot read, and stores nothing', async () => {
   const { admin } = await makeOrganization(backend);
   const refusals = [
     ['?filename=a.csv', 'lat,lon\n47.9,7.9', 400, 'list_missing_column'],
     ['?filename=a.csv', 'x,y,kind\n419758,5314139,UH', 400, 'list_needs_projection'],
     ['?epsg=999999', 'x,y,kind\n419758,5314139,UH', 400, 'list_unknown_projection'],
+    ['', 'lat,lon,kind,flow\n38.4,-98.2,pillar,950', 400, 'list_needs_flow_unit'],
+    ['?filename=a.kmz', oneHydrantAs.kmz().subarray(0, 300), 400, 'archive_damaged'],
     ['?filename=a.xlsx', 'PK', 415, 'unsupported_type'],
     [
       '/rows',

@@ -21,7 +21,15 @@ function describe({ onMain, atWater }, n) {
   if (atWater) return { kind: 'open_water', flowLpm: null, status: 'ok' };
   if (n % 31 === 3) return { kind: 'cistern', flowLpm: null, status };
   const flowLpm = (onMain ? 1200 : 600) + 200 * (n % 4);
-  return { kind: n % 3 === 0 ? 'pillar' : 'underground', flowLpm, status };
+  return {
+    kind: n % 3 === 0 ? 'pillar' : 'underground',
+    flowLpm,
+    status,
+    diameterMm: onMain ? 150 : 100,
+    pressureBar: 3.5 + (n % 5) / 2,
+    inspectedOn: `2026-0${4 + (n % 6)}-${10 + (n % 19)}`,
+    notes: status === 'defect' ? 'Spindle is stuck. The waterworks has been told.' : null,
+  };
 }
 
 /** Invented hydrants beside the streets within `boxes`, numbered from the center outward. */

@@ -13,8 +13,20 @@ export const MIME = {
   png: 'image/png',
   jpg: 'image/jpeg',
   geojson: 'application/geo+json',
+  kml: 'application/vnd.google-earth.kml+xml',
+  kmz: 'application/vnd.google-earth.kmz',
+  gpx: 'application/gpx+xml',
+  zip: 'application/zip',
   csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
+
+/** Files that can be a map layer or a list. A ZIP is one if it holds a shapefile. */
+export const LAYER_TYPES = [MIME.geojson, MIME.kml, MIME.kmz, MIME.gpx, MIME.zip];
+export const isLayer = (mime) => LAYER_TYPES.includes(mime);
+
+/** A file that can only be a list. */
+export const isTable = (mime) => mime === MIME.csv || mime === MIME.xlsx;
 
 /** The short name of a type, which is also its file extension. */
 export const typeOf = (mime) => Object.keys(MIME).find((type) => MIME[type] === mime);
@@ -36,6 +48,15 @@ const SIGNATURES = [
 const JSON_OBJECT = /^(\xef\xbb\xbf)?\s*\{/;
 const GEOJSON_WORD = /"(FeatureCollection|Feature|features|geometries|coordinates)"/;
 const UTF_16 = /^(\xff\xfe|\xfe\xff)/;
+const ZIP = 'PK\x03\x04';
+const XML = /^(\xef\xbb\xbf)?\s*<(\?xml|!--|(\w+:)?(kml|gpx))/;
+
+const startOf = (bytes) => String.fromCharCode(...bytes.subarray(0, HEAD_BYTES));
+
+export const isZip = (bytes) => startOf(bytes).startsWith(ZIP);
+
+/** Tells CSV and GeoJSON from the formats whose readers are loaded on demand. */
+export const isText = (bytes) => !isZip(bytes) && !XML.test(startOf(bytes));
 
 function mimeOf(extension, start) {
   const named = BY_EXTENSION.get(extension);
@@ -46,6 +67,8 @@ function mimeOf(extension, start) {
   if (named === MIME.pdf) return start.includes('%PDF-') && named;
   if (named === MIME.geojson)
     return JSON_OBJECT.test(start) && (extension !== 'json' || GEOJSON_WORD.test(start)) && named;
+  if (named === MIME.kml || named === MIME.gpx) return XML.test(start) && named;
+  if ([MIME.xlsx, MIME.kmz, MIME.zip].includes(named)) return start.startsWith(ZIP) && named;
   // UTF-16 passes, so that the list importer can say how to save the file.
   return named === MIME.csv && (UTF_16.test(start) || !start.includes('\0')) && named;
 }
@@ -68,7 +91,7 @@ export function judgeSize(sizeBytes) {
 export function judgeFile({ name, sizeBytes, head }) {
   judgeSize(sizeBytes);
   const extension = EXTENSION.exec(name.trim())?.[1].toLowerCase();
-  const mime = mimeOf(extension, String.fromCharCode(...head.subarray(0, HEAD_BYTES)));
+  const mime = mimeOf(extension, startOf(head));
   if (!mime) throw unsupported();
   return mime;
 }
@@ -80,7 +103,7 @@ export async function judgePicked({ name, sizeBytes, read }) {
 }
 
 export function refuseUnlessList(mime) {
-  if (mime !== MIME.csv && mime !== MIME.geojson) throw unsupported();
+  if (!isTable(mime) && !isLayer(mime)) throw unsupported();
 }
 
 /** A file's name without its extension. */

@@ -21,9 +21,9 @@ test('parts come back whole or one by one, and never from a cut file', async () 
   await fc.assert(property, { seed: 305 });
 });
 
-test('a layer is flattened, and features without a place are left out', () => {
+test('a layer is flattened, and features without a place are left out', async () => {
   const both = { type: 'GeometryCollection', geometries: [point(8, 47, 410), point(9, 48)] };
-  const { features, bbox } = layerOf(
+  const { features, bbox } = await layerOf(
     featureCollection([feature(null), feature(both, { name: 'Gates' })]),
   );
   assert.deepEqual(features, [
@@ -33,16 +33,16 @@ test('a layer is flattened, and features without a place are left out', () => {
   assert.deepEqual(bbox, [8, 47, 9, 48]);
 });
 
-test('a declared projection is converted, and an undeclared one is named', () => {
+test('a declared projection is converted, and an undeclared one is named', async () => {
   const inMetres = point(500_000, 0);
   const crs = { properties: { name: 'urn:ogc:def:crs:EPSG::25832' } };
-  assert.deepEqual(layerOf({ ...inMetres, crs }).bbox.map(Math.round), [9, 0, 9, 0]);
-  assert.throws(() => layerOf(inMetres), { code: 'layer_not_in_degrees' });
-  assert.throws(() => layerOf(featureCollection([])), { code: 'layer_empty' });
-  assert.throws(() => readLayer(Buffer.from('{"type": "Feat')), { code: 'layer_damaged' });
+  assert.deepEqual((await layerOf({ ...inMetres, crs })).bbox.map(Math.round), [9, 0, 9, 0]);
+  await assert.rejects(layerOf(inMetres), { code: 'layer_not_in_degrees' });
+  await assert.rejects(layerOf(featureCollection([])), { code: 'layer_empty' });
+  await assert.rejects(readLayer(Buffer.from('{"type": "Feat')), { code: 'layer_damaged' });
 });
 
-test('any coordinates give a layer with a real box, or a problem', () => {
+test('any coordinates give a layer with a real box, or a problem', async () => {
   const { nested } = fc.letrec((tie) => ({
     nested: fc.array(
       fc.oneof(
@@ -55,12 +55,12 @@ test('any coordinates give a layer with a real box, or a problem', () => {
     ),
   }));
   const types = fc.constantFrom('Point', 'LineString', 'Polygon', 'MultiPolygon', 'constructor');
-  const property = fc.property(types, nested, (type, coordinates) => {
+  const property = fc.asyncProperty(types, nested, async (type, coordinates) => {
     try {
-      return layerOf({ type, coordinates }).bbox.every(Number.isFinite);
+      return (await layerOf({ type, coordinates })).bbox.every(Number.isFinite);
     } catch (error) {
       return error instanceof Problem;
     }
   });
-  fc.assert(property, { seed: 305, numRuns: 500 });
+  await fc.assert(property, { seed: 305, numRuns: 500 });
 });

@@ -4,6 +4,7 @@ import { declaredEpsg } from '../lists/geojsonTable.js';
 import { projectorFor } from '../lists/projections.js';
 import { Problem } from '../Problem.js';
 import { MB } from '../units.js';
+import { isText, unsupported } from './fileTypes.js';
 
 /** A phone holds a layer in memory several times over while it draws it. */
 const MAX_LAYER_MB = 30;
@@ -32,11 +33,19 @@ function geometriesOf(node, properties) {
   return DEPTHS.has(node?.type) && node.coordinates.length ? [{ ...node, properties }] : [];
 }
 
-function parse(bytes) {
-  const root = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  const epsg = declaredEpsg(root);
+async function sheetsIn(bytes) {
+  if (isText(bytes)) {
+    const root = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    return [{ features: [root], epsg: declaredEpsg(root) }];
+  }
+  const { readSheets } = await import('../lists/formats/index.js');
+  return readSheets(bytes, { limitMb: MAX_LAYER_MB });
+}
+
+/** A sheet's plain geometries in degrees. Their points are added to `points`. */
+function flatten({ features, epsg }, points) {
+  if (!features) throw unsupported();
   const project = epsg ? projectorFor(epsg) : (position) => position;
-  const points = [];
   const inDegrees = (coordinates, depth) => {
     if (coordinates.length === 0) throw new Problem('layer_damaged');
     if (depth > 0) return coordinates.map((inner) => inDegrees(inner, depth - 1));
@@ -50,18 +59,19 @@ function parse(bytes) {
     points.push(point);
     return position;
   };
-  const features = geometriesOf(root).map(({ type, coordinates, properties }) =>
+  return geometriesOf({ features }).map(({ type, coordinates, properties }) =>
     feature({ type, coordinates: inDegrees(coordinates, DEPTHS.get(type)) }, { ...properties }),
   );
-  if (points.length === 0) throw new Problem('layer_empty');
-  return { features, bbox: bboxOf(points) };
 }
 
-/** A GeoJSON file as `{ features, bbox }`: a flat list of plain geometries, in degrees. */
-export function readLayer(bytes) {
+/** A layer's file as `{ features, bbox }`: a flat list of plain geometries, in degrees. */
+export async function readLayer(bytes) {
   checkLayerSize(bytes.length);
   try {
-    return parse(bytes);
+    const points = [];
+    const features = (await sheetsIn(bytes)).flatMap((sheet) => flatten(sheet, points));
+    if (points.length === 0) throw new Problem('layer_empty');
+    return { features, bbox: bboxOf(points) };
   } catch (error) {
     throw error instanceof Problem ? error : new Problem('layer_damaged', error.message);
   }

@@ -1,10 +1,10 @@
 import mapValues from 'lodash/mapValues.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { bboxContains, growBbox } from '../geo.js';
-import { isBlankRow } from './csvTable.js';
 import { planList } from './listPlan.js';
 import { createPositionReader } from './positionReader.js';
 import { ROW_FILLERS } from './rowFillers.js';
+import { isBlankRow } from './sheetTable.js';
 
 const SLICE_ROWS = 2000;
 const LOW_FLOW_LPM = 200;
@@ -16,7 +16,24 @@ function createHomeTest(regions) {
   const boxes = regions.length
     ? regions.map(({ bbox }) => growBbox(bbox, NEAR_REGION_M))
     : [SETTLED_WORLD];
-  return (lat, lon) => boxes.some((box) => bboxContains(box, { lat, lon }));
+  return (point) => boxes.some((box) => bboxContains(box, point));
+}
+
+/** A test of whether an item came before. Only those that share a latitude are compared in full. */
+function createRepeatTest() {
+  const firstByLat = new Map();
+  const others = new Set();
+  return (item) => {
+    const first = firstByLat.get(item.lat);
+    if (!first) {
+      firstByLat.set(item.lat, item);
+      return false;
+    }
+    const key = JSON.stringify(item);
+    const repeats = others.has(key) || key === JSON.stringify(first);
+    others.add(key);
+    return repeats;
+  };
 }
 
 const wordsSeen = ({ cache }) =>
@@ -47,20 +64,17 @@ export function* checkList(table, { collection, regions = [], choices = {} }) {
   const warn = (code) => (warnings[code] ??= []).push(lines[at]);
   const readPosition = createPositionReader(plan);
   const { fill, words } = ROW_FILLERS[collection](plan, choices, warn);
-  const seen = new Set();
+  const isRepeat = createRepeatTest();
 
   function addRow(cells) {
     if (cells.length > width && !isBlankRow(cells.slice(width))) return 'extra_cells';
     const item = readPosition(cells);
     if (typeof item === 'string') return isBlankRow(cells) ? null : item;
-    const { lat, lon } = item;
-    const home = isHome(lat, lon);
-    if (!home && isHome(lon, lat)) return 'position_swapped';
+    const home = isHome(item);
+    if (!home && isHome({ lat: item.lon, lon: item.lat })) return 'position_swapped';
     const reason = fill(item, cells);
     if (reason) return reason;
-    const key = JSON.stringify(item);
-    if (seen.has(key)) return 'repeated';
-    seen.add(key);
+    if (isRepeat(item)) return 'repeated';
     if (!home && regions.length) warn('far_away');
     items.push(item);
     return null;

@@ -11,14 +11,14 @@ import { checkList } from './checkList.js';
 import { LIST_FORMATS } from './exportList.js';
 import { runToEnd } from './runToEnd.js';
 import { mergeList } from './mergeList.js';
-import { readTable } from './readTable.js';
+import { textTable } from './readTable.js';
 
 const regions = [{ bbox: [7.8, 47.9, 8, 48] }];
 const PILLAR = { lat: 47.97553, lon: 7.92482, kind: 'pillar', flowLpm: 1200 };
 
 const check = (file, options) =>
   runToEnd(
-    checkList(runToEnd(readTable(Buffer.from(file))), { collection: 'hydrants', ...options }),
+    checkList(runToEnd(textTable(Buffer.from(file))), { collection: 'hydrants', ...options }),
   );
 const assertNear = (place, point) => assert.ok(distanceM(place, point) < 2, JSON.stringify(place));
 
@@ -210,6 +210,9 @@ test('any export imports again unchanged, and holds no formula', () => {
     kind: fc.constantFrom(...HYDRANT_KINDS),
     status: fc.constantFrom(...HYDRANT_STATUSES),
     flowLpm: fc.option(fc.integer({ min: 1, max: 100_000 })),
+    diameterMm: fc.option(fc.integer({ min: 25, max: 3000 })),
+    pressureBar: fc.option(fc.integer({ min: 1, max: 2500 }).map((hundredths) => hundredths / 100)),
+    inspectedOn: fc.constantFrom(null, '2024', '2024-05', '2024-05-03'),
     id: fc.uuid(),
   });
   const places = fc.uniqueArray(place, { minLength: 1, selector: ({ id }) => id });

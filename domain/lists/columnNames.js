@@ -9,6 +9,10 @@ const BEFORE_HUMP = /[a-z](?=[A-Z])|[A-Z](?=[A-Z][a-z])/g;
 const axis = (letter) =>
   `(point|pos|geo|gps|utm|rd|[ck]oord\\w*)? ?${letter}( ?([ck]oord\\w*|wert|wgs ?84|utm|rd|l93|lv ?95))?|[ck]oord.* ${letter}`;
 
+// Registers keep a code under the plain name, and the words in a column such as "ort_bezeichnung".
+const inWords = (names) =>
+  `((nom|libelle|name) )?(${names})( ?(name?|naam|nom|bez|bezeichnung|te?xt|klartext|label|libelle))?`;
+
 // Each field's usual column names, the surest first, spelled as `plainWords` leaves them.
 const NAMES = mapValues(
   {
@@ -43,6 +47,19 @@ const NAMES = mapValues(
       'flow( ?(lpm|rate))?',
       '(?!.*\\b(date|datum|year|jahr|pressure|psi|druck|class|klasse|id)\\b)(.* )?(flow|durchfluss\\w*|leistung|\\w*menge|debit|debiet|capacity|capaciteit)( .*)?|gpm|lpm|l min|m3 h|q',
     ],
+    diameterMm: [
+      '(fire hydrant )?diameter( mm)?',
+      '(?!.*\\b(outlet|nozzle|coupling|valve)s?\\b)(.* )?(diam(eter|etre)?|\\w*durchmesser|nennweite\\d*)( .*)?|dn|nw|(main|pipe) ?size|dimension',
+    ],
+    pressureBar: [
+      '(fire hydrant )?pressure( bar)?',
+      '(static|stati[ck] (pressure|psi)|(ruhe|netz|betriebs|wasser|statischer )?druck|pression( statiqu)?|druk|pressure|psi)( (in )?(bar|psi|kpa|mpa))?',
+    ],
+    inspectedOn: [
+      'inspected( on)?',
+      '(date (of |de )?)?(last|letzte[rs]?|derniere?|laatste) ?(insp\\w*|test\\w*|check\\w*|service\\w*|\\w*prufung|wartung|[ck]ontroll?e|keuring)( (date|datum|am))?',
+      '(inspection|insp|test) ?(date|year)?|(pruf|wartungs|kontroll|inspectie)(ungs)?(datum|jahr)|(gepruft|gewartet) am|date (de )?(controle|ct|inspection)',
+    ],
     ref: [
       'ref',
       '(?!objectid)(hydrant(en)?|obje[ck]t|asset|facility) ?(id|nr|no|num|number|nummer)|nr|no|number|nummer|numero',
@@ -53,7 +70,7 @@ const NAMES = mapValues(
     name: [
       'name',
       'nom|naam|bezeichnung|title|titel|obje[ck]t ?(name)?',
-      '(?!addr|street|file).* name',
+      '(?!addr|street|file|str(asse)? |town|city|ort|stadt|gemeinde).* name',
     ],
     type: [
       'type?',
@@ -62,14 +79,14 @@ const NAMES = mapValues(
       'building',
     ],
     address: ['add?ress?e?|anschrift|addr full|(street|full) address'],
-    street: ['(addr )?street( name)?|strasse(nname)?|str|ru|straat(naam)?'],
+    street: [inWords('(addr )?street|strassen?|str|ru|straat')],
     place: ['addr place'],
     houseNumber: ['(addr )?house ?(number|no)|(haus|hs|h) ?(nummer|nr)|huisnummer'],
     postcode: ['(addr )?post ?code|zip( code)?|plz|code postal'],
-    town: ['(addr )?city|town|ort|stadt|ville|commune|(woon)?plaats'],
+    town: [inWords('(addr )?city|town|orts?|stadt|gemeinde|ville|commune|(woon)?plaats')],
     notes: [
       'notes?',
-      '(bemerkung|notiz|opmerking)(en)?|hinweise?|(remark|remarqu|comment)s?|description|beschreibung',
+      '(bemerkung|notiz|opmerking)(en)?|hinweise?|(remark|remarqu|comment)s?|description|beschreibung|desc|cmt',
     ],
   },
   (patterns) => patterns.map((pattern) => new RegExp(`^(${pattern})$`)),

@@ -1,30 +1,21 @@
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
-import { countFieldNames } from './columnNames.js';
 import { NEEDS_APOSTROPHE } from './fields.js';
 import { checkTableSize } from './limits.js';
 import { refusal } from './messages.js';
-import { flowUnitIn } from './numbers.js';
+import { headedTable, HEADER_WITHIN_LINES, scoreAsHeader } from './sheetTable.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const EMPTY_ROW_CHARS = `${DELIMITERS.join('')} \n`;
-const HEADER_WITHIN_LINES = 25;
 const SLICE_CHARS = 200_000;
-const UNIT = /^\s*([([].*[)\]]|°.?|deg(rees)?|grad|[kcm]?m|%|-|bar|wgs ?84)\s*$/i;
 
-export const isBlankRow = (cells) => cells.join('').trim() === '';
-
-/** The header is the early line that, with one of the delimiters, names the most fields. */
 function findHeader(text) {
   const lines = text.slice(0, SLICE_CHARS).split('\n', HEADER_WITHIN_LINES);
   const readings = lines.flatMap((line, above) =>
     DELIMITERS.filter((delimiter) => line.includes(delimiter) && !/^sep=/i.test(line)).map(
       (delimiter) => {
         const [cells] = Papa.parse(line, { delimiter }).data;
-        checkTableSize(0, cells.length);
-        const words = cells.filter((cell) => Number.isNaN(Number(cell)));
-        const named = countFieldNames(words);
-        return { above, delimiter, score: (named > 1 ? named * 1000 : 0) + words.length };
+        return { above, delimiter, score: scoreAsHeader(cells) };
       },
     ),
   );
@@ -56,10 +47,6 @@ function withoutEmptyEnd(text) {
   return lineEnd < 0 ? text : text.slice(0, lineEnd);
 }
 
-const isUnitRow = (cells) =>
-  !cells.some((cell) => /\d[.,]\d|\d{3}/.test(cell)) &&
-  cells.some((cell) => UNIT.test(cell) || flowUnitIn(cell));
-
 /** Yields its progress, and returns `{ headers, rows, lines }` with each row's line in the file. */
 export function* csvTable(original) {
   const text = withoutEmptyEnd(original.replaceAll('\r\n', '\n').replaceAll('\r', '\n'));
@@ -87,11 +74,5 @@ export function* csvTable(original) {
     offset += slice.length + 1;
     yield Math.min(1, offset / text.length);
   }
-  const [names = [], second = []] = rows;
-  const units = isUnitRow(second) ? second : [];
-  const headers = names.map((name, at) =>
-    units[at]?.trim() ? `${name.trim()} (${units[at].trim()})` : name.trim(),
-  );
-  const body = units.length ? 2 : 1;
-  return { headers, rows: rows.slice(body), lines: lines.slice(body) };
+  return headedTable(rows, lines);
 }

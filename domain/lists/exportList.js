@@ -8,11 +8,10 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 function toCsv(collection, places) {
   const fields = ['lat', 'lon', ...LIST_FIELDS[collection]];
-  const data = places.map((place) => [...fields.map((field) => place[field]), place.id]);
-  return (
-    BYTE_ORDER_MARK +
-    Papa.unparse({ fields: [...fields, 'cordon_id'], data }, { escapeFormulae: NEEDS_APOSTROPHE })
-  );
+  // Programs that read an export by position find the id after the number.
+  fields.splice(fields.indexOf('ref') + 1, 0, 'cordon_id');
+  const data = places.map((place) => ({ ...place, cordon_id: place.id }));
+  return BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: NEEDS_APOSTROPHE });
 }
 
 function toGeojson(collection, places) {

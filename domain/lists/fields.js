@@ -1,6 +1,15 @@
 /** The fields that a list can fill besides the position, in the order that an export has them. */
 export const LIST_FIELDS = {
-  hydrants: ['kind', 'flowLpm', 'status', 'ref'],
+  hydrants: [
+    'kind',
+    'flowLpm',
+    'status',
+    'ref',
+    'diameterMm',
+    'pressureBar',
+    'inspectedOn',
+    'notes',
+  ],
   objects: ['name', 'type', 'address', 'notes', 'ref'],
 };
 

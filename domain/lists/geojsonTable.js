@@ -11,15 +11,15 @@ function parse(text) {
   }
 }
 
-/** Where each feature says what it is; in a file without a line for each, its number. */
-function linesOf(text, count) {
+/** Where each feature says what it is. */
+function linesOf(text) {
   const lines = new Set();
   let line = 1;
   for (const part of text.split(/"type"[ \t]*:[ \t]*"Feature"/).slice(0, -1)) {
     line += part.split('\n').length - 1;
     lines.add(line);
   }
-  return lines.size === count ? [...lines] : Array.from({ length: count }, (_, at) => at + 1);
+  return [...lines];
 }
 
 export function declaredEpsg({ crs }) {
@@ -30,10 +30,7 @@ export function declaredEpsg({ crs }) {
 const asCell = (value) => (value == null || typeof value === 'object' ? '' : String(value));
 
 /** The features as a table: the geometry in the first column, and one column for each property. */
-export function* geojsonTable(text) {
-  const root = parse(text);
-  const features = root.type === 'Feature' ? [root] : root.features;
-  if (!Array.isArray(features)) throw refusal('list_not_geojson');
+export function* featureTable(features) {
   const columns = new Map();
   const rows = [];
   for (const feature of features) {
@@ -49,8 +46,17 @@ export function* geojsonTable(text) {
   return {
     headers: ['geometry', ...columns.keys()],
     rows,
-    lines: linesOf(text, rows.length),
-    epsg: declaredEpsg(root),
+    lines: rows.map((_, at) => at + 1),
     geometryColumn: 0,
   };
+}
+
+export function* geojsonTable(text) {
+  const root = parse(text);
+  const features = root.type === 'Feature' ? [root] : root.features;
+  if (!Array.isArray(features)) throw refusal('list_not_geojson');
+  const table = yield* featureTable(features);
+  const lines = linesOf(text);
+  // In a file without a line for each feature, its number has to do.
+  return { ...table, ...(lines.length === features.length && { lines }), epsg: declaredEpsg(root) };
 }

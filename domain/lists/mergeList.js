@@ -7,7 +7,15 @@ const SAME_SPOT_M = 3;
 const MOVED_M = 50;
 
 const DEFAULTS = {
-  hydrants: () => ({ flowLpm: null, status: 'unknown', ref: '' }),
+  hydrants: () => ({
+    flowLpm: null,
+    status: 'unknown',
+    ref: '',
+    diameterMm: null,
+    pressureBar: null,
+    inspectedOn: null,
+    notes: null,
+  }),
   objects: ({ address, lat, lon }) => ({
     name: address?.slice(0, 200) ?? `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
     type: 'other',

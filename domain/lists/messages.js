@@ -6,6 +6,19 @@ export const REFUSALS = {
   list_empty: 'This file has no rows to import.',
   list_open_quote: 'A quotation mark in line {{line}} is never closed.',
   list_not_geojson: 'This file is not valid GeoJSON. Export it again.',
+  list_damaged: 'This file is damaged or cut off. Export it again.',
+  archive_damaged: 'The archive is damaged or cut off. Make it again.',
+  archive_locked: 'The archive has a password or an unusual compression. Make a plain ZIP file.',
+  archive_too_large: 'The archive is larger than {{limitMb}} MB when unpacked. Split it.',
+  xml_too_large:
+    'KML and GPX can have up to {{limitMb}} MB. Split the file, or export it as GeoJSON.',
+  shapefile_incomplete: 'The archive lacks {{name}}. Zip all files of the shapefile together.',
+  shapefile_encoding:
+    'The shapefile does not name a known encoding for its text. Export it as UTF-8, with its .cpg file.',
+  list_needs_sheet:
+    'This file holds several lists: {{sheets}}. Say which sheet or layer to import.',
+  list_needs_flow_unit:
+    'The flow has no unit (line {{line}}: {{example}}), and gpm is usual where this list lies. Say which unit it is in.',
   list_too_large: 'A list can have up to {{rows}} rows and {{columns}} columns. Split the file.',
   list_missing_column: 'No column found for: {{columns}}.',
   list_needs_projection:
@@ -38,6 +51,11 @@ export const WARNINGS = {
   columns_disagree: 'Unused position columns are swapped or differ',
   flow_unreadable: 'Flow cannot be read',
   flow_low: 'Flows are too low for l/min',
+  diameter_unreadable: 'Diameter cannot be read',
+  pressure_unreadable: 'Pressure cannot be read',
+  date_unreadable: 'Inspection date cannot be read',
+  date_ambiguous: 'Inspection date left out: day or month may come first',
+  notes_too_long: 'Remark is too long and is left out',
   status_unknown: 'Status is not a known word',
   name_missing: 'No name: address or position stands in',
 };

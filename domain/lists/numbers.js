@@ -33,12 +33,12 @@ export function readNumber(cell) {
   return grouping ? parseDecimal(digits.split(grouping).join('')) : NaN;
 }
 
-const NO_FLOW = /^(|[-–?]|n\/?a|null|unknown|unbekannt|inconnu|onbekend)$/i;
+export const NOT_KNOWN = /^(|[-–?]|n\/?a|null|unknown|unbekannt|inconnu|onbekend)$/i;
 
 /** Litres a minute; null for a flow that is not known, and NaN for one that cannot be read. */
 export function readFlow(cell, columnUnit) {
   const text = cell.normalize('NFKC').trim();
-  if (NO_FLOW.test(text)) return null;
+  if (NOT_KNOWN.test(text)) return null;
   const [digits] = text.match(/^[\d.,'’\s]*(e[-+]?\d+)?/i);
   // Of a range, a crew can count on the lower end.
   const rest = foldUnit(text.slice(digits.length)).replace(/^[-–] ?\d[\d.,]*\s*/, '');

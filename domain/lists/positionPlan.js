@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
-import { distanceM } from '../geo.js';
+import { bboxContains, distanceM } from '../geo.js';
 import { columnsNamed } from './columnNames.js';
 import { refusal } from './messages.js';
 import { epsgInCell } from './positionCell.js';
@@ -8,6 +8,8 @@ import { USUAL_PROJECTIONS } from './projections.js';
 
 const SAMPLE_ROWS = 60;
 const SAME_PLACE_M = 200;
+/** Where waterworks count in gallons, inches and psi. */
+const NORTH_AMERICA = [-180, 17, -52, 72];
 const NO_COLUMNS = { position: null, lat: null, lon: null };
 
 const isPoint = (reading) => typeof reading !== 'string';
@@ -54,7 +56,7 @@ export function planPosition(table, choices, isHome) {
   function tryOut(plan) {
     const readings = sample.map(createPositionReader(plan));
     const points = readings.filter(isPoint);
-    const home = points.filter(({ lat, lon }) => isHome(lat, lon)).length;
+    const home = points.filter(isHome).length;
     const large = readings.filter((reading) => reading === 'position_mangled').length;
     return { ...plan, readings, points, home, large };
   }
@@ -90,6 +92,7 @@ export function planPosition(table, choices, isHome) {
     columns,
     swap,
     epsg,
+    american: chosen.points.some((point) => bboxContains(NORTH_AMERICA, point)),
     choosesProjection: projected && !declared,
     missing: [],
     warnings: [],

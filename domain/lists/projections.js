@@ -24,12 +24,45 @@ export const USUAL_PROJECTIONS = {
   3857: 'Web Mercator',
 };
 
-/** A function from `[x, y]` in that system to `[lon, lat]`. */
-export function projectorFor(epsg) {
-  const name = `EPSG:${epsg}`;
-  const definition = definitions.find(([code]) => code === name)?.[1];
+const WGS_84_RADIUS_M = 6378137;
+
+const definitionOf = (epsg) => definitions.find(([code]) => code === `EPSG:${epsg}`)?.[1];
+const isWkt = (system) => String(system).includes('[');
+
+function isSameGrid(one, other) {
+  const [here, there] = [one, other].map((grid) =>
+    grid.inverse({ x: one.x0 + 20_000, y: one.y0 + 20_000 }),
+  );
+  return Math.abs(one.a - other.a) < 1 && Math.hypot(here.x - there?.x, here.y - there?.y) < 1e-6;
+}
+
+/**
+ * The system that a shapefile's .prj describes: an EPSG code, or the text itself. Esri's files leave
+ * out the datum shift, without which an older national system is some 100 m off, so such a one
+ * counts only if it is among the usual ones.
+ */
+export function systemOfPrj(wkt) {
   try {
-    const { forward } = proj4(definition ?? name, 'EPSG:4326');
+    const grid = new proj4.Proj(wkt);
+    const isUsual = (code) =>
+      isSameGrid(grid, new proj4.Proj(definitionOf(code) ?? `EPSG:${code}`));
+    const usual = (grid.to_meter ?? 1) === 1 && Object.keys(USUAL_PROJECTIONS).find(isUsual);
+    return usual || (grid.a === WGS_84_RADIUS_M || grid.datum.datum_params ? wkt : undefined);
+  } catch {
+    return undefined;
+  }
+}
+
+export const nameOfSystem = (system) =>
+  isWkt(system)
+    ? system.split('"')[1].replaceAll('_', ' ')
+    : (USUAL_PROJECTIONS[system] ?? `EPSG:${system}`);
+
+/** A function from `[x, y]` to `[lon, lat]`, for an EPSG code or the text of a .prj file. */
+export function projectorFor(epsg) {
+  try {
+    const definition = isWkt(epsg) ? epsg : (definitionOf(epsg) ?? `EPSG:${epsg}`);
+    const { forward } = proj4(definition, 'EPSG:4326');
     return (position) => forward(position) ?? [NaN, NaN];
   } catch {
     throw refusal('list_unknown_projection', { epsg });

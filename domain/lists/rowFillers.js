@@ -1,19 +1,24 @@
-import memoize from 'lodash/memoize.js';
+import { readDay } from '../days.js';
 import { id as idSchema, storable } from '../schemas/fields.js';
 import { PLACE_LIMITS } from '../schemas/places.js';
 import { isAscii } from '../text.js';
 import { ADDRESS_PARTS } from './fields.js';
-import { readFlow } from './numbers.js';
+import { readDiameter, readPressure } from './hydrantCells.js';
+import { NOT_KNOWN, readFlow } from './numbers.js';
 import { meaningOf } from './words.js';
 
 const readText = (cell = '') => (isAscii(cell) ? cell : storable(cell)).trim();
 
 /** Lists repeat a few values many times, so each different cell is read once. */
-const readOnce = (read) =>
-  Object.assign(
-    memoize((cell = '') => read(cell)),
-    { cache: new Map() },
-  );
+function readOnce(read) {
+  const cache = new Map();
+  function lookUp(cell = '') {
+    let value = cache.get(cell);
+    if (value === undefined) cache.set(cell, (value = read(cell)));
+    return value;
+  }
+  return Object.assign(lookUp, { cache });
+}
 
 /** Gives a word's meaning, '' for an empty cell, and null for a word that has none. */
 function wordReader(field, choices) {
@@ -36,12 +41,38 @@ function fillIdentity(item, cells, { id, ref }) {
   return ref === null || fillText(item, 'ref', readText(cells[ref]));
 }
 
-function hydrantFiller({ columns, flowUnit, spareKindColumn }, choices, warn) {
+const amountOr = (warning, amount) => (Number.isNaN(amount) ? { warning } : { value: amount });
+
+/** A hydrant's details. Each gives `{ value }`, or a `{ warning }`: none is worth losing the row. */
+const DETAILS = {
+  flowLpm: (cell, { flowUnit }) => amountOr('flow_unreadable', readFlow(cell, flowUnit)),
+  diameterMm: (cell, { american }, header) =>
+    amountOr('diameter_unreadable', readDiameter(cell, header, american)),
+  pressureBar: (cell, { american }, header) =>
+    amountOr('pressure_unreadable', readPressure(cell, header, american)),
+  inspectedOn(cell, { dateOrder }) {
+    if (NOT_KNOWN.test(cell.trim())) return {};
+    const { day, problem } = readDay(cell, dateOrder);
+    return { value: day, warning: problem && `date_${problem}` };
+  },
+  notes(cell) {
+    const value = readText(cell);
+    return value.length > PLACE_LIMITS.notes ? { warning: 'notes_too_long' } : { value };
+  },
+};
+
+function hydrantFiller(plan, choices, warn) {
+  const { columns, headers, spareKindColumn } = plan;
   const words = { kind: wordReader('kind', choices), status: wordReader('status', choices) };
   const { kind: kindOf, status: statusOf } = words;
   const spareKindOf = readOnce((cell) => meaningOf('kind', cell) ?? null);
-  const flowOf = readOnce((cell) => readFlow(cell, flowUnit));
-  const { kind: kindAt, status: statusAt, flowLpm: flowAt } = columns;
+  const details = Object.entries(DETAILS)
+    .filter(([field]) => columns[field] !== null)
+    .map(([field, read]) => {
+      const column = columns[field];
+      return { field, column, read: readOnce((cell) => read(cell, plan, headers[column])) };
+    });
+  const { kind: kindAt, status: statusAt } = columns;
   function fill(item, cells) {
     const kind = kindAt === null ? '' : kindOf(cells[kindAt]);
     item.kind = kind || spareKindOf(cells[spareKindColumn]);
@@ -51,9 +82,11 @@ function hydrantFiller({ columns, flowUnit, spareKindColumn }, choices, warn) {
     const status = statusAt === null ? '' : statusOf(cells[statusAt]);
     if (status) item.status = status;
     else if (status === null) warn('status_unknown');
-    const flow = flowAt === null ? null : flowOf(cells[flowAt]);
-    if (flow) item.flowLpm = flow;
-    else if (flow !== null) warn('flow_unreadable');
+    for (const { field, column, read } of details) {
+      const { value, warning } = read(cells[column]);
+      if (value) item[field] = value;
+      else if (warning) warn(warning);
+    }
     return null;
   }
   return { fill, words };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DATE_ORDERS } from '../../../domain/days.js';
 import { judgeFile, refuseUnlessList } from '../../../domain/library/fileTypes.js';
 import { FLOW_UNITS } from '../../../domain/lists/numbers.js';
 import { text } from '../../../domain/schemas/fields.js';
@@ -12,6 +13,8 @@ const options = z
     epsg: z.string().regex(/^\d{4,6}$/),
     swap: z.stringbool(),
     flowUnit: z.enum(Object.keys(FLOW_UNITS)),
+    dateOrder: z.enum(DATE_ORDERS),
+    sheet: text(300),
   })
   .partial();
 

@@ -5,6 +5,21 @@ export default {
     list_empty: 'Diese Datei enthält keine Zeilen zum Importieren.',
     list_open_quote: 'Ein Anführungszeichen in Zeile {{line}} wird nicht geschlossen.',
     list_not_geojson: 'Diese Datei ist kein gültiges GeoJSON. Exportieren Sie sie erneut.',
+    list_damaged: 'Diese Datei ist beschädigt oder unvollständig. Exportieren Sie sie erneut.',
+    archive_damaged: 'Das Archiv ist beschädigt oder unvollständig. Erstellen Sie es erneut.',
+    archive_locked:
+      'Das Archiv hat ein Passwort oder eine unübliche Kompression. Erstellen Sie eine einfache ZIP-Datei.',
+    archive_too_large: 'Das Archiv ist entpackt größer als {{limitMb}} MB. Teilen Sie es auf.',
+    xml_too_large:
+      'KML und GPX dürfen bis zu {{limitMb}} MB groß sein. Teilen Sie die Datei auf oder exportieren Sie sie als GeoJSON.',
+    shapefile_incomplete:
+      'Im Archiv fehlt {{name}}. Packen Sie alle Dateien des Shapefiles zusammen.',
+    shapefile_encoding:
+      'Das Shapefile nennt keine bekannte Zeichenkodierung. Exportieren Sie es als UTF-8, mit seiner .cpg-Datei.',
+    list_needs_sheet:
+      'Diese Datei enthält mehrere Listen: {{sheets}}. Welches Blatt oder welche Ebene soll importiert werden?',
+    list_needs_flow_unit:
+      'Der Durchfluss hat keine Einheit (Zeile {{line}}: {{example}}), und im Gebiet dieser Liste ist gpm üblich. Welche Einheit gilt?',
     list_too_large:
       'Eine Liste darf bis zu {{rows}} Zeilen und {{columns}} Spalten haben. Teilen Sie die Datei auf.',
     list_missing_column: 'Keine Spalte gefunden für: {{columns}}.',
@@ -15,7 +30,11 @@ export default {
       'Breite und Länge scheinen vertauscht (Zeile {{line}}: {{example}}). Sollen sie getauscht werden?',
   },
   lists: {
-    title: { hydrants: 'Hydranten importieren', objects: 'Objekte importieren' },
+    title: {
+      hydrants: 'Hydranten importieren',
+      objects: 'Objekte importieren',
+      any: 'Liste importieren',
+    },
     import: {
       hydrants_one: '1 Hydrant importieren',
       hydrants_other: '{{number}} Hydranten importieren',
@@ -36,6 +55,9 @@ export default {
       lon: 'Längengrad',
       kind: 'Art',
       flowLpm: 'Durchfluss',
+      diameterMm: 'Nennweite',
+      pressureBar: 'Druck',
+      inspectedOn: 'Letzte Prüfung',
       status: 'Status',
       ref: 'Nummer',
       name: 'Name',
@@ -64,6 +86,12 @@ export default {
     otherwise: 'sonst {{kind}}',
     allRows: 'Alle Zeilen: {{kind}}',
     flowUnit: 'Einheit des Durchflusses',
+    chooseFlowUnit: 'Einheit wählen',
+    holds: 'Diese Liste enthält',
+    sheet: 'Blatt oder Ebene',
+    chooseSheet: 'Blatt oder Ebene wählen',
+    dateOrder: 'Reihenfolge von Tag und Monat',
+    order: { dmy: 'Tag zuerst: 31/05/2026', mdy: 'Monat zuerst: 05/31/2026' },
     readAs: 'gelesen als {{unit}}',
     convertedFrom: 'umgerechnet aus {{unit}}',
     words: {
@@ -99,6 +127,11 @@ export default {
       columns_disagree: 'Ungenutzte Positionsspalten weichen ab',
       flow_unreadable: 'Durchfluss ist nicht lesbar',
       flow_low: 'Durchfluss zu niedrig für l/min',
+      diameter_unreadable: 'Nennweite ist nicht lesbar',
+      pressure_unreadable: 'Druck ist nicht lesbar',
+      date_unreadable: 'Prüfdatum ist nicht lesbar',
+      date_ambiguous: 'Prüfdatum ausgelassen: Tag oder Monat kann vorn stehen',
+      notes_too_long: 'Bemerkung ist zu lang und wird ausgelassen',
       status_unknown: 'Status ist kein bekanntes Wort',
       name_missing: 'Ohne Namen: Adresse oder Position gilt',
     },
@@ -111,7 +144,7 @@ export default {
       search: 'Nach Nummer suchen',
       empty: 'Noch keine Hydranten',
       emptyHint:
-        'Importieren Sie die Liste Ihres Wasserwerks als CSV oder GeoJSON oder setzen Sie Hydranten auf der Karte.',
+        'Importieren Sie die Liste Ihres Wasserwerks als Tabelle oder Kartendatei oder setzen Sie Hydranten auf der Karte.',
     },
     objects: {
       title: 'Objekte',
@@ -120,7 +153,7 @@ export default {
       search: 'Name oder Adresse suchen',
       empty: 'Noch keine Objekte',
       emptyHint:
-        'Importieren Sie eine Liste von Gebäuden und Anlagen als CSV oder GeoJSON oder setzen Sie sie auf der Karte.',
+        'Importieren Sie eine Liste von Gebäuden und Anlagen als Tabelle oder Kartendatei oder setzen Sie sie auf der Karte.',
     },
     add: 'Hinzufügen',
     import: 'Importieren',
@@ -140,6 +173,9 @@ export default {
     moved: 'Verschoben',
     saved: 'Gespeichert',
     deleted: 'Gelöscht',
+    inspected: 'Geprüft {{day}}',
+    dayHint: 'Zum Beispiel 31.05.2026 oder nur das Jahr.',
+    dayInvalid: 'Geben Sie ein Datum wie 31.05.2026 ein',
     flowHint: 'Leer lassen, wenn der Durchfluss unbekannt ist.',
   },
 };

@@ -12,7 +12,7 @@ export default {
     allOnDevice: 'alle auf dem Gerät',
     someMissing: '{{count}} noch zu laden',
     fileOf: 'Datei vom {{date}}',
-    type: { pdf: 'PDF', png: 'PNG', jpg: 'JPG', geojson: 'Kartenebene' },
+    type: { pdf: 'PDF', png: 'PNG', jpg: 'JPG', layer: 'Kartenebene' },
     section: {
       folders: 'Ordner',
       documents: 'Dokumente',
@@ -44,7 +44,7 @@ export default {
       folder: 'Dieser Ordner ist leer',
       subfolders: 'Keine Unterordner',
       admin:
-        'Importieren Sie PDF-, PNG-, JPG- oder GeoJSON-Dateien bis 100 MB. Sie kommen von selbst auf jedes Gerät.',
+        'Importieren Sie PDFs, Bilder oder Kartenebenen bis 100 MB. Sie kommen von selbst auf jedes Gerät.',
       member:
         'Was Ihre Administration ablegt, erscheint hier und öffnet sich auch ohne Verbindung.',
       offline: 'Die Dokumente Ihrer Organisation kommen mit der nächsten Verbindung.',

@@ -3,7 +3,7 @@ import { REASONS, REFUSALS, WARNINGS } from '../../../domain/lists/messages.js';
 export default {
   errors: REFUSALS,
   lists: {
-    title: { hydrants: 'Import hydrants', objects: 'Import objects' },
+    title: { hydrants: 'Import hydrants', objects: 'Import objects', any: 'Import a list' },
     import: {
       hydrants_one: 'Import 1 hydrant',
       hydrants_other: 'Import {{number}} hydrants',
@@ -23,6 +23,9 @@ export default {
       lon: 'Longitude',
       kind: 'Kind',
       flowLpm: 'Flow',
+      diameterMm: 'Diameter',
+      pressureBar: 'Pressure',
+      inspectedOn: 'Last inspection',
       status: 'Status',
       ref: 'Number',
       name: 'Name',
@@ -51,6 +54,12 @@ export default {
     otherwise: 'otherwise {{kind}}',
     allRows: 'All rows: {{kind}}',
     flowUnit: 'Unit of flow',
+    chooseFlowUnit: 'Choose the unit',
+    holds: 'This list holds',
+    sheet: 'Sheet or layer',
+    chooseSheet: 'Choose the sheet or layer',
+    dateOrder: 'Order of day and month',
+    order: { dmy: 'Day first: 31/05/2026', mdy: 'Month first: 05/31/2026' },
     readAs: 'read as {{unit}}',
     convertedFrom: 'converted from {{unit}}',
     words: { kind: 'Kinds in the file', status: 'Statuses in the file', type: 'Types in the file' },
@@ -72,7 +81,8 @@ export default {
       count_other: '{{number}} hydrants',
       search: 'Search by number',
       empty: 'No hydrants yet',
-      emptyHint: "Import your waterworks' list as CSV or GeoJSON, or add hydrants on the map.",
+      emptyHint:
+        "Import your waterworks' list from a spreadsheet or a map file, or add hydrants on the map.",
     },
     objects: {
       title: 'Objects',
@@ -80,7 +90,8 @@ export default {
       count_other: '{{number}} objects',
       search: 'Search by name or address',
       empty: 'No objects yet',
-      emptyHint: 'Import a list of buildings and sites as CSV or GeoJSON, or add them on the map.',
+      emptyHint:
+        'Import a list of buildings and sites from a spreadsheet or a map file, or add them on the map.',
     },
     add: 'Add on map',
     import: 'Import list',
@@ -100,6 +111,9 @@ export default {
     moved: 'Moved',
     saved: 'Saved',
     deleted: 'Deleted',
+    inspected: 'Inspected {{day}}',
+    dayHint: 'Such as 2026-05-31, or only the year.',
+    dayInvalid: 'Enter a date such as 2026-05-31',
     flowHint: 'Leave it empty if the flow is not known.',
   },
 };

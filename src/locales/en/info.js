@@ -12,7 +12,7 @@ export default {
     allOnDevice: 'all on this device',
     someMissing: '{{count}} to download',
     fileOf: 'File of {{date}}',
-    type: { pdf: 'PDF', png: 'PNG', jpg: 'JPG', geojson: 'Map layer' },
+    type: { pdf: 'PDF', png: 'PNG', jpg: 'JPG', layer: 'Map layer' },
     section: {
       folders: 'Folders',
       documents: 'Documents',
@@ -43,7 +43,7 @@ export default {
       folder: 'This folder is empty',
       subfolders: 'No folders in here',
       admin:
-        'Import PDF, PNG, JPG or GeoJSON files of up to 100 MB. They reach every device by themselves.',
+        'Import PDFs, pictures or map layers of up to 100 MB. They reach every device by themselves.',
       member: 'What your administrator adds appears here, and opens without a connection.',
       offline: 'Your organization’s documents arrive with the next connection.',
     },

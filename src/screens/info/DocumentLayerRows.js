@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
-import { MIME } from '../../../domain/library/fileTypes.js';
+import { isLayer } from '../../../domain/library/fileTypes.js';
 import { ToggleRow } from '../../components/index.js';
 import {
   useCollection,
@@ -31,7 +31,7 @@ function LayerRow({ document: { id, title, uploadedAt } }) {
 /** A switch for each GeoJSON document, as rows of the Layers sheet. */
 export function DocumentLayerRows() {
   const documents = useCollection('documents');
-  const layers = documents.filter(({ mime }) => mime === MIME.geojson);
+  const layers = documents.filter(({ mime }) => isLayer(mime));
   return sortBy(layers, 'title').map((document) => (
     <LayerRow key={document.id} document={document} />
   ));

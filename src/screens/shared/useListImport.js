@@ -9,7 +9,7 @@ export function useListImport() {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const device = useDevice();
-  return (file, collection = 'hydrants') =>
+  return (file, collection) =>
     dialogs.attempt(async () => {
       const path = `${SCRATCH}/${device.ids.next()}`;
       try {

@@ -1,12 +1,13 @@
-import { judgePicked, MIME } from '../../../domain/library/fileTypes.js';
+import { isLayer, isTable, judgePicked } from '../../../domain/library/fileTypes.js';
 import { titleOf } from '../../../domain/library/newDocument.js';
 import { Problem } from '../../../domain/Problem.js';
 
 /**
  * Takes picked files into a folder of the tree, one by one, so that a bad one stops no other.
- * `ask.purposeOf(picked)` resolves to "layer", "hydrants" or "objects" for a GeoJSON file, and
+ * `ask.purposeOf(picked)` resolves to "layer", "hydrants" or "objects" for a map file, and
  * `ask.aboutNamesakes(documents)` to "replace" or "keepBoth"; null leaves those files out.
- * Resolves to `{ imported, refused: [{ name, error }], list: { picked, collection } }`.
+ * Resolves to `{ imported, refused: [{ name, error }], list: { picked, collection } }`. A
+ * spreadsheet has no `collection` yet: its columns will tell.
  */
 export async function importPicked(picks, folder, edits, ask) {
   const outcome = { imported: 0, refused: [], list: null };
@@ -24,10 +25,9 @@ export async function importPicked(picks, folder, edits, ask) {
   for (const picked of picks) {
     await takeOrDiscard(picked, async () => {
       const mime = await judgePicked(picked);
-      const purpose =
-        mime === MIME.geojson ? await ask.purposeOf(picked) : mime === MIME.csv && 'hydrants';
+      const purpose = isLayer(mime) ? await ask.purposeOf(picked) : undefined;
       if (purpose === null) return false;
-      if (purpose && purpose !== 'layer') {
+      if (isTable(mime) || (purpose && purpose !== 'layer')) {
         if (outcome.list) throw new Problem('one_list_at_a_time');
         return (outcome.list = { picked, collection: purpose });
       }

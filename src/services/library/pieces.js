@@ -1,5 +1,5 @@
 import { localPathOf, localStemOf } from '../../../domain/kinds/library.js';
-import { MIME } from '../../../domain/library/fileTypes.js';
+import { isLayer, MIME } from '../../../domain/library/fileTypes.js';
 import { DERIVED } from '../../../domain/library/newDocument.js';
 import { oncePerRecord } from '../../../domain/situation/oncePerRecord.js';
 import { extensionOf } from '../offline/fileIndex.js';
@@ -30,7 +30,7 @@ export const itemOf = oncePerRecord((document) => ({
   document,
 }));
 
-const opensAlike = (mime, other) => mime && (mime === MIME.geojson) === (other === MIME.geojson);
+const opensAlike = (mime, other) => mime && isLayer(mime) === isLayer(other);
 
 /** What can be opened of a document. Until a new file is whole, this is the `outdated` one. */
 export const copyOf = oncePerRecord(({ item: { document }, missing, whole, older }) => {

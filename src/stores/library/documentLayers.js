@@ -1,18 +1,18 @@
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
-import { MIME } from '../../../domain/library/fileTypes.js';
+import { isLayer } from '../../../domain/library/fileTypes.js';
 import { checkLayerSize, readLayer } from '../../../domain/library/layer.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { coalesce } from '../../services/pacing.js';
 import { createStore } from '../store.js';
 
-/** The GeoJSON documents that are on the map. */
+/** The documents that are on the map. */
 export function createDocumentLayers({ device, prefs, documentFiles, signal, log }) {
   async function read({ document, path }) {
     try {
       checkLayerSize(await device.files.size(path));
-      return { path, ...readLayer(await device.files.read(path)) };
+      return { path, ...(await readLayer(await device.files.read(path))) };
     } catch (problem) {
       await documentFiles.actions.repair(document);
       return { path, problem };
@@ -24,7 +24,7 @@ export function createDocumentLayers({ device, prefs, documentFiles, signal, log
     const layers = {};
     for (const id of shownIds) {
       const copy = documentFiles.getState().copies.get(id);
-      if (copy?.mime !== MIME.geojson) continue;
+      if (!isLayer(copy?.mime)) continue;
       layers[id] = before[id]?.path === copy.path ? before[id] : await read(copy);
     }
     if (shownIds.some((id) => layers[id] !== before[id])) {

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq.js';
 import { planDelete, planFolderRename, planMove } from '../../../domain/library/changes.js';
-import { judgePicked, MIME, unsupported } from '../../../domain/library/fileTypes.js';
+import { isLayer, isTable, judgePicked, unsupported } from '../../../domain/library/fileTypes.js';
 import { isDrawable, readLayer } from '../../../domain/library/layer.js';
 import { titleOf, UNREAD } from '../../../domain/library/newDocument.js';
 import { parentOf } from '../../../domain/library/paths.js';
@@ -27,8 +27,8 @@ export function createLibraryEdits({ device, records, documentFiles }) {
   async function takeFile(picked, { id, title, folder }) {
     const { sizeBytes } = picked;
     const mime = await judgePicked(picked);
-    if (mime === MIME.csv) throw unsupported();
-    if (mime === MIME.geojson && isDrawable(sizeBytes)) readLayer(await picked.read());
+    if (isTable(mime)) throw unsupported();
+    if (isLayer(mime) && isDrawable(sizeBytes)) await readLayer(await picked.read());
 
     const uploadedAt = isoNow(device.clock);
     const unsent = {

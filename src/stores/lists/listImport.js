@@ -1,18 +1,22 @@
 import merge from 'lodash/merge.js';
 import once from 'lodash/once.js';
 import { checkList } from '../../../domain/lists/checkList.js';
+import { collectionOf } from '../../../domain/lists/listPlan.js';
 import { readTable } from '../../../domain/lists/readTable.js';
 import { paced } from '../../services/lists/paced.js';
 import { queueList } from '../../services/lists/queueList.js';
 import { createStore } from '../store.js';
 
-/** One import, from the picked file to the queue. `progress` is null while nothing runs. */
+/**
+ * One import, from the picked file to the queue. Without a `collection`, the file's columns
+ * decide. `progress` is null while nothing runs.
+ */
 export function createListImport({ device, records }, { collection, path, filename }) {
   let running = new AbortController();
   const takeFile = once(() => device.files.read(path).finally(() => device.files.remove(path)));
 
   return createStore(
-    { table: null, choices: {}, result: null, error: null, progress: 0 },
+    { collection, table: null, choices: {}, result: null, error: null, progress: 0 },
     (set, get) => {
       function nextPace() {
         running.abort();
@@ -24,15 +28,23 @@ export function createListImport({ device, records }, { collection, path, filena
       async function check() {
         const pace = nextPace();
         try {
-          const table = get().table ?? (await paced(readTable(await takeFile()), pace));
+          const { choices } = get();
+          const run = (steps) => paced(steps, pace);
+          const isRead =
+            get().table &&
+            (!choices.sheet || (choices.sheet === get().table.sheet && !get().table.needsSheet));
+          const table = isRead
+            ? get().table
+            : await readTable(await takeFile(), { sheet: choices.sheet, run });
           const options = {
-            collection,
-            choices: get().choices,
+            collection: choices.collection ?? collection ?? collectionOf(table),
+            choices,
             regions: records.getState().regions,
           };
           set({
             table,
-            result: await paced(checkList(table, options), pace),
+            collection: options.collection,
+            result: await run(checkList(table, options)),
             error: null,
             progress: null,
           });
@@ -47,7 +59,9 @@ export function createListImport({ device, records }, { collection, path, filena
           return () => running.abort();
         },
         choose(choice) {
-          set({ choices: merge({}, get().choices, choice) });
+          // Another sheet has other columns, so what was said of this one's no longer holds.
+          const kept = choice.sheet ? {} : get().choices;
+          set({ choices: merge({}, kept, choice) });
           return check();
         },
         async commit() {
@@ -55,10 +69,10 @@ export function createListImport({ device, records }, { collection, path, filena
             await queueList(
               { device, saveList: records.actions.saveList },
               {
-                collection,
+                collection: get().collection,
                 filename,
                 items: get().result.items,
-                known: records.getState()[collection],
+                known: records.getState()[get().collection],
               },
               nextPace(),
             );

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { HEAD_BYTES, judgeFile, judgeSize, MIME } from '../../../../domain/library/fileTypes.js';
+import {
+  HEAD_BYTES,
+  isTable,
+  judgeFile,
+  judgeSize,
+  MIME,
+  unsupported,
+} from '../../../../domain/library/fileTypes.js';
 import { titleOf, UNREAD } from '../../../../domain/library/newDocument.js';
 import { Problem } from '../../../../domain/Problem.js';
 import { audit } from '../../models/audit.js';
@@ -10,10 +17,11 @@ import { PASSES } from './passes.js';
 import { releaseBlobs } from './releaseBlobs.js';
 
 const FORMER_FILES = 10;
+const ZIP_DIRECTORY_BYTES = 65_536;
 
 function judgeDocument(name, head) {
   const mime = judgeFile({ name, sizeBytes: head.length, head });
-  if (mime !== MIME.csv) return mime;
+  if (!isTable(mime)) return mime;
   throw new Problem('unsupported_type', 'File type not supported: a list goes to /admin/import');
 }
 
@@ -22,14 +30,19 @@ async function receive(context, orgId, name, body) {
   let mime;
   async function* judged() {
     let head = Buffer.alloc(0);
+    let tail = Buffer.alloc(0);
     let sizeBytes = 0;
     for await (const piece of body.iterator({ destroyOnReturn: false })) {
       judgeSize((sizeBytes += piece.length));
       if (!mime) head = Buffer.concat([head, piece]);
       if (sizeBytes >= HEAD_BYTES) mime ??= judgeDocument(name, head);
+      if (!mime || mime === MIME.zip)
+        tail = Buffer.concat([tail, piece]).subarray(-ZIP_DIRECTORY_BYTES);
       yield piece;
     }
     mime ??= judgeDocument(name, head);
+    // An archive names its files at its end.
+    if (mime === MIME.zip && !/\.(shp|kml)/i.test(tail.toString('latin1'))) throw unsupported();
   }
   const file = await storeBlob(context, orgId, judged());
   return { mime, file, remoteKey: file.key, sizeBytes: file.sizeBytes };

@@ -11,10 +11,9 @@ import { readTable } from '../../../../domain/lists/readTable.js';
 import { Problem } from '../../../../domain/Problem.js';
 import { id } from '../../../../domain/schemas/fields.js';
 
-export function readFile({ bytes, ...options }) {
-  const { plan, items, problems, warnings } = runToEnd(
-    checkList(runToEnd(readTable(bytes)), options),
-  );
+export async function readFile({ bytes, ...options }) {
+  const table = await readTable(bytes, { sheet: options.choices.sheet });
+  const { plan, items, problems, warnings } = runToEnd(checkList(table, options));
   if (plan.question) throw plan.question;
   return { items, problems, warnings };
 }

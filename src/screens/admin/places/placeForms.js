@@ -1,5 +1,7 @@
+import mapValues from 'lodash/mapValues.js';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
+import { readDay } from '../../../../domain/days.js';
 import { typedNumber } from '../../../../domain/schemas/fields.js';
 import {
   hydrant,
@@ -9,12 +11,40 @@ import {
   OBJECT_TYPES,
   PLACE_LIMITS,
 } from '../../../../domain/schemas/places.js';
-import { GALLON_L } from '../../../../domain/units.js';
+import { GALLON_L, INCH_CM, PSI_BAR } from '../../../../domain/units.js';
 import { FormChoice, FormField } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 import { DocumentPicker } from '../../shared/documents/DocumentPicker.js';
 
-const FLOW = { metric: { unit: 'l/min', litres: 1 }, us: { unit: 'gpm', litres: GALLON_L } };
+/** A hydrant's amounts: the unit that each is typed in, and its `size` in the stored unit. */
+const AMOUNTS = {
+  flowLpm: { metric: { unit: 'l/min', size: 1 }, us: { unit: 'gpm', size: GALLON_L }, digits: 0 },
+  diameterMm: {
+    metric: { unit: 'mm', size: 1 },
+    us: { unit: 'in', size: 10 * INCH_CM },
+    digits: 0,
+  },
+  pressureBar: { metric: { unit: 'bar', size: 1 }, us: { unit: 'psi', size: PSI_BAR }, digits: 2 },
+};
+
+function typedAmount(field, units) {
+  const {
+    digits,
+    [units]: { size },
+  } = AMOUNTS[field];
+  const least = digits && size === 1 ? 0.1 : 1;
+  const typed = z
+    .number()
+    .min(least)
+    .max(Math.floor(PLACE_LIMITS[field] / size));
+  return typedNumber(typed.transform((value) => Number((value * size).toFixed(digits))).nullable());
+}
+
+const typedDay = z
+  .string()
+  .trim()
+  .refine((typed) => !typed || readDay(typed).day, { params: { key: 'placeEditor.dayInvalid' } })
+  .transform((typed) => readDay(typed).day ?? null);
 
 function useFieldProps(control) {
   const { t } = useText();
@@ -36,10 +66,20 @@ function HydrantFields({ control }) {
       <FormField
         {...field('flowLpm')}
         inputMode="decimal"
-        unit={FLOW[units].unit}
+        unit={AMOUNTS.flowLpm[units].unit}
         hint={t('placeEditor.flowHint')}
       />
+      {['diameterMm', 'pressureBar'].map((name) => (
+        <FormField
+          key={name}
+          {...field(name)}
+          inputMode="decimal"
+          unit={AMOUNTS[name][units].unit}
+        />
+      ))}
+      <FormField {...field('inspectedOn')} autoCorrect={false} hint={t('placeEditor.dayHint')} />
       <FormField {...field('ref')} autoCorrect={false} />
+      <FormField {...field('notes')} multiline />
     </>
   );
 }
@@ -67,18 +107,17 @@ export const PLACE_FORMS = {
     values: { name: '', type: 'building', address, notes: '', ref: '', documentIds: [], ...record },
   }),
   hydrants(record, { units, format }) {
-    const { litres } = FLOW[units];
-    const flow = z
-      .number()
-      .min(1)
-      .max(Math.floor(PLACE_LIMITS.flowLpm / litres));
-    const flowLpm = record?.flowLpm ? format.typed(record.flowLpm / litres, 1) : '';
+    const amounts = mapValues(AMOUNTS, (amount, field) =>
+      record?.[field] ? format.typed(record[field] / amount[units].size, 1) : '',
+    );
+    const texts = { inspectedOn: record?.inspectedOn ?? '', notes: record?.notes ?? '' };
     return {
       Fields: HydrantFields,
       schema: hydrant.extend({
-        flowLpm: typedNumber(flow.transform((value) => Math.round(value * litres)).nullable()),
+        ...mapValues(AMOUNTS, (_, field) => typedAmount(field, units)),
+        inspectedOn: typedDay,
       }),
-      values: { kind: 'underground', status: 'ok', ref: '', ...record, flowLpm },
+      values: { kind: 'underground', status: 'ok', ref: '', ...record, ...amounts, ...texts },
     };
   },
 };

@@ -1,15 +1,5 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
-import {
-  Button,
-  ButtonRow,
-  Card,
-  layouts,
-  Notice,
-  Sheet,
-  Tag,
-  Text,
-} from '../../../components/index.js';
+import { Button, ButtonRow, Card, Notice, Sheet, Text } from '../../../components/index.js';
 import { useHasRole, useRecord, useText, useToolActions } from '../../../context/stores.js';
 import { COLLECTION_OF, recordPlace } from '../../../services/map/place.js';
 import { pinLayer } from '../../../services/map/selectionLayer.js';
@@ -19,29 +9,10 @@ import { PlanRows } from '../../shared/documents/PlanRows.js';
 import { useToolShown } from '../../shared/map/toolHooks.js';
 import { useMapLayer } from '../../shared/map/useMapLayer.js';
 import { NearestHydrants } from '../../shared/places/NearestHydrants.js';
+import { HydrantFacts } from './HydrantFacts.js';
 import { PositionCard } from './PositionCard.js';
 import { useFramePlace } from './useFramePlace.js';
 import { useNearestAddress } from './useNearestAddress.js';
-
-const STATUS_LOOKS = {
-  ok: { tone: 'ready', icon: 'checkmark-circle' },
-  defect: { tone: 'danger', icon: 'close-circle' },
-  unknown: { tone: 'muted', icon: 'help-circle' },
-};
-
-function HydrantFacts({ hydrant: { status, flowLpm } }) {
-  const { t, format } = useText();
-  return (
-    <View style={layouts.wrap}>
-      <Tag label={t(`hydrant.status.${status}`)} {...STATUS_LOOKS[status]} />
-      <Tag
-        icon="water"
-        tone={flowLpm ? 'water' : 'muted'}
-        label={flowLpm ? format.flow(flowLpm) : t('place.flowUnknown')}
-      />
-    </View>
-  );
-}
 
 /** Marks a place on the map while its sheet shows. */
 function usePin({ kind, lat, lon }) {

@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { typeOf } from '../../../../domain/library/fileTypes.js';
+import { isLayer, typeOf } from '../../../../domain/library/fileTypes.js';
 import { centered, colors, Icon, radius, Row } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 import { DocumentState } from './DocumentState.js';
 import { PagePreview } from './PagePreview.js';
 import { useCopy } from './useDocuments.js';
 
-const ICONS = { pdf: 'document-text', png: 'image', jpg: 'image', geojson: 'map' };
+const ICONS = { pdf: 'document-text', png: 'image', jpg: 'image', layer: 'map' };
 
 /** A document as a row of a card. `detail` takes the place of its size. */
 export function DocumentRow({ document, detail, children, ...props }) {
   const { t, format } = useText();
   const copy = useCopy(document.id);
-  const type = typeOf(document.mime);
+  const type = isLayer(document.mime) ? 'layer' : typeOf(document.mime);
   const pages = type === 'pdf' && document.pageCount;
   const facts = [
     t(`info.type.${type}`),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
-import { MIME } from '../../../../domain/library/fileTypes.js';
+import { isLayer } from '../../../../domain/library/fileTypes.js';
 import { useShelfActions, useToolActions } from '../../../context/stores.js';
 import { useShowOnMap } from '../map/useShowOnMap.js';
 
@@ -18,7 +18,7 @@ export function useOpenDocument(showBeside) {
     ({ id, mime }, where) => {
       Keyboard.dismiss();
       const params = { documentId: id, ...where };
-      if (mime === MIME.geojson) {
+      if (isLayer(mime)) {
         shelfActions.noteOpened({ id });
         // Over the open tool, so that a running navigation goes on.
         toolActions.peek('documentLayer', { id });

@@ -3,7 +3,7 @@ import { readLayer } from '../../../../../domain/library/layer.js';
 
 /** A map layer is one page, whose text is what its features are called and say. */
 export async function open(file) {
-  const { features } = readLayer(await readFile(file));
+  const { features } = await readLayer(await readFile(file));
   const values = features.flatMap(({ properties }) => Object.values(properties));
   const text = [...new Set(values.filter((value) => typeof value === 'string'))].join(' · ');
   return { countPages: () => 1, read: async () => ({ text, preview: '', scanned: false }) };

@@ -1,12 +1,12 @@
 /** The reader's process. It answers one request at a time and keeps the last file open. */
 import { constants, setPriority } from 'node:os';
-import { MIME } from '../../../../../domain/library/fileTypes.js';
+import { LAYER_TYPES, MIME } from '../../../../../domain/library/fileTypes.js';
 
 const FORMATS = {
   [MIME.pdf]: () => import('./pdf.js'),
   [MIME.png]: () => import('./picture.js'),
   [MIME.jpg]: () => import('./picture.js'),
-  [MIME.geojson]: () => import('./layer.js'),
+  ...Object.fromEntries(LAYER_TYPES.map((mime) => [mime, () => import('./layer.js')])),
 };
 
 let last;

@@ -1,6 +1,6 @@
 import { ADDRESS_PARTS, LIST_FIELDS } from '../../../../../domain/lists/fields.js';
 import { FLOW_UNITS } from '../../../../../domain/lists/numbers.js';
-import { USUAL_PROJECTIONS } from '../../../../../domain/lists/projections.js';
+import { nameOfSystem } from '../../../../../domain/lists/projections.js';
 import { Card, Row } from '../../../../components/index.js';
 import { useText } from '../../../../context/stores.js';
 import { columnLabel, wordLabel } from './useCorrections.js';
@@ -9,6 +9,9 @@ const ICONS = {
   position: 'location',
   kind: 'water',
   flowLpm: 'speedometer',
+  diameterMm: 'resize',
+  pressureBar: 'pulse',
+  inspectedOn: 'calendar',
   status: 'construct',
   ref: 'pricetag',
   name: 'business',
@@ -28,7 +31,7 @@ function describe(field, { table, choices, result: { plan } }, t) {
     position: [
       named('position') || named('lat', 'lon'),
       plan.swap && t('lists.swapped'),
-      epsg && (USUAL_PROJECTIONS[epsg] ?? `EPSG:${epsg}`),
+      epsg && nameOfSystem(epsg),
     ],
     kind: [
       named('kind'),

@@ -23,6 +23,7 @@ import { previewLayer } from '../../../../services/lists/previewLayer.js';
 import { createListImport } from '../../../../stores/lists/listImport.js';
 import { MapPreview } from '../../../shared/map/MapPreview.js';
 import { ColumnsCard } from './ColumnsCard.js';
+import { FileCard } from './FileCard.js';
 import { Findings } from './Findings.js';
 import { OpenQuestion } from './OpenQuestion.js';
 import { useCorrections } from './useCorrections.js';
@@ -47,6 +48,7 @@ function Preview({ collection, list }) {
       {result.plan.question && <OpenQuestion plan={result.plan} corrections={corrections} />}
       {result.items.length > 0 && <Dots items={result.items} />}
       <Findings result={result} />
+      <FileCard list={list} corrections={corrections} />
       <ColumnsCard collection={collection} list={list} corrections={corrections} />
       <WordCards list={list} corrections={corrections} />
     </>
@@ -54,7 +56,6 @@ function Preview({ collection, list }) {
 }
 
 export function ListImportScreen({ navigation, route: { params } }) {
-  const { collection, filename } = params;
   const { t, format } = useText();
   const device = useDevice();
   const records = useRecordStore();
@@ -64,7 +65,7 @@ export function ListImportScreen({ navigation, route: { params } }) {
   const [store] = useState(() => createListImport({ device, records }, params));
   const list = { ...useStore(store), ...store.actions };
   const loaded = useRecords((records) => records.loaded[collection]);
-  const { result, error, progress, start } = list;
+  const { collection, result, error, progress, start } = list;
   useEffect(start, [start]);
 
   async function commit() {
@@ -96,7 +97,11 @@ export function ListImportScreen({ navigation, route: { params } }) {
     </>
   );
   return (
-    <Screen title={t(`lists.title.${collection}`)} subtitle={filename} footer={footer}>
+    <Screen
+      title={t(`lists.title.${collection ?? 'any'}`)}
+      subtitle={params.filename}
+      footer={footer}
+    >
       {result && <Preview collection={collection} list={list} />}
       {!result && error && (
         <EmptyState

@@ -7,6 +7,8 @@ function answersTo({ question, missing: [field] }, corrections) {
   }
   if (question.code === 'list_needs_projection')
     return { chooseProjection: corrections.projection };
+  if (question.code === 'list_needs_sheet') return { chooseSheet: corrections.sheet };
+  if (question.code === 'list_needs_flow_unit') return { chooseFlowUnit: corrections.flowUnit };
   if (field === 'kind')
     return { oneKind: corrections.oneKind, chooseColumn: () => corrections.column(field) };
   return { chooseColumn: () => corrections.field(field === 'name' ? field : 'position') };

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { DATE_ORDERS } from '../../../../../domain/days.js';
+import { LIST_FIELDS } from '../../../../../domain/lists/fields.js';
 import { FLOW_UNITS } from '../../../../../domain/lists/numbers.js';
 import { USUAL_PROJECTIONS } from '../../../../../domain/lists/projections.js';
 import {
@@ -25,7 +27,7 @@ export const columnLabel = (t, { headers }, column) =>
   headers[column] || t('lists.unnamedColumn', { number: column + 1 });
 
 /** The dialogs in which an admin corrects how a list is read. */
-export function useCorrections({ table, choices, result: { plan }, choose }) {
+export function useCorrections({ collection, table, choices, result: { plan }, choose }) {
   const { t } = useText();
   const dialogs = useDialogs();
   const optionsOf = (field) =>
@@ -112,15 +114,31 @@ export function useCorrections({ table, choices, result: { plan }, choose }) {
       (kind) => choose({ kind: kind === NONE ? null : kind }),
     );
 
-  const flowUnit = () =>
+  const askChoice = (name, title, value, values, labelOf) => () =>
     ask(
       {
-        title: t('lists.flowUnit'),
-        value: plan.flowUnit,
-        options: Object.entries(FLOW_UNITS).map(([value, { label }]) => ({ value, label })),
+        title: t(title),
+        value,
+        options: values.map((each) => ({ value: each, label: labelOf(each) })),
       },
-      (unit) => choose({ flowUnit: unit }),
+      (answer) => choose({ [name]: answer }),
     );
+  // While a question is open, no answer is shown as given.
+  const settled = (value) => (plan.question ? undefined : value);
+  const flowUnit = askChoice(
+    'flowUnit',
+    'lists.flowUnit',
+    settled(plan.flowUnit),
+    Object.keys(FLOW_UNITS),
+    (unit) => FLOW_UNITS[unit].label,
+  );
+  const dateOrder = askChoice(
+    'dateOrder',
+    'lists.dateOrder',
+    plan.dateOrder,
+    DATE_ORDERS,
+    (order) => t(`lists.order.${order}`),
+  );
 
   const MENUS = {
     position: [
@@ -137,6 +155,10 @@ export function useCorrections({ table, choices, result: { plan }, choose }) {
       ['lists.chooseColumn', () => column('flowLpm')],
       ['lists.flowUnit', flowUnit],
     ],
+    inspectedOn: [
+      ['lists.chooseColumn', () => column('inspectedOn')],
+      ['lists.dateOrder', dateOrder],
+    ],
   };
 
   return {
@@ -145,7 +167,16 @@ export function useCorrections({ table, choices, result: { plan }, choose }) {
       ask({ title: t('lists.meaningOf', { word }), value, options: optionsOf(field) }, (meant) =>
         choose({ words: { [field]: { [word]: meant } } }),
       ),
+    collection: askChoice(
+      'collection',
+      'lists.holds',
+      collection,
+      Object.keys(LIST_FIELDS),
+      (name) => t(`placeList.${name}.title`),
+    ),
+    sheet: askChoice('sheet', 'lists.sheet', settled(table.sheet), table.sheets, String),
     column,
+    flowUnit,
     oneKind,
     projection,
     swap,
