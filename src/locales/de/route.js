@@ -34,7 +34,7 @@ export default {
     direct: 'Offline: nur Luftlinie',
     bearing: 'Peilung {{degrees}}° {{compass}}',
     noRoad: 'Keine bekannte Straße führt mit diesem Fahrzeug dorthin.',
-    noRoadHere: 'Keine Straße auf diesem Gerät führt mit diesem Fahrzeug dorthin.',
+    noRoadHere: 'Die Straßen auf diesem Gerät führen nicht dorthin.',
     lastStretch: {
       road: 'Letzte {{distance}} nach {{compass}}: keine befahrbare Straße',
       edge: 'Letzte {{distance}} nach {{compass}}: außerhalb der geladenen Straßen',

@@ -34,7 +34,7 @@ export default {
     direct: 'Offline: direct line only',
     bearing: 'Bearing {{degrees}}° {{compass}}',
     noRoad: 'No known road leads there for this vehicle.',
-    noRoadHere: 'No road on this device leads there for this vehicle.',
+    noRoadHere: 'The roads on this device do not lead there.',
     lastStretch: {
       road: 'Last {{distance}} {{compass}}: no road for this vehicle',
       edge: 'Last {{distance}} {{compass}}: beyond the downloaded roads',

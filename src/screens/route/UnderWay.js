@@ -72,16 +72,19 @@ export function UnderWay({ onEnd }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const toolActions = useToolActions();
-  const { status, progress, from, to } = useGuidance();
+  const { status, route, progress, from, to } = useGuidance();
   const { startFrom } = useGuidanceActions();
   const { muted } = useSettings();
   const { change } = useSettingsActions();
   const online = useOnline();
   const following = useCamera((state) => state.following);
   const { recenter, showAll } = useRouteCamera();
-  const [listing, setListing] = useState(wide);
   const heading = useHeading();
   const atScene = ['near', 'halted'].includes(status);
+  const [chosen, setChosen] = useState({});
+  const list = atScene ? 'scene' : 'steps';
+  // Where the road ends short of a large site, the crew gets off, and needs its plans at once.
+  const listing = chosen[list] ?? (wide || (atScene && route?.maneuvers.at(-1).ending === 'road'));
 
   async function moveStart() {
     const place = await toolActions.pickPoint({ title: t('route.startPoint'), initial: from });
@@ -104,8 +107,8 @@ export function UnderWay({ onEnd }) {
           icon="list"
           variant={listing ? 'secondary' : 'bare'}
           aria-expanded={listing}
-          label={t(atScene ? 'route.scene' : 'route.steps')}
-          onPress={() => setListing(!listing)}
+          label={t(`route.${list}`)}
+          onPress={() => setChosen({ ...chosen, [list]: !listing })}
         />
       )}
     </>
@@ -139,7 +142,10 @@ export function UnderWay({ onEnd }) {
       </MapTop>
       <Sheet {...heading} actions={actions} footer={footer}>
         {status === 'direct' && (
-          <Notice tone="muted" message={t(online ? 'route.noRoad' : 'route.noRoadHere')} />
+          <Notice
+            tone="muted"
+            message={t(online && !route ? 'route.noRoad' : 'route.noRoadHere')}
+          />
         )}
         <RouteEnding />
         {listing && progress && <StepList />}
