@@ -46,6 +46,9 @@ export const fileNameOf = ({ createdAt, title }, extension) =>
 export const summaryOf = ({ title, keyword, address }) =>
   [keyword !== title && keyword, address].filter(Boolean).join(' · ');
 
+/** The text that a search for an incident looks in. */
+export const wordsOf = ({ title, keyword, address }) => [title, keyword, address].join(' ');
+
 /** The fields that put an incident at a place from the map or the search. */
 export const locationOf = ({ lat, lon, address, title }) => ({
   lat,

@@ -8,9 +8,8 @@ import { createDeadline, refuseIfAborted } from './lifetime.js';
 
 const TIMEOUT_MS = 8000;
 const UPLOAD_STALL_MS = 60_000;
-// A weak mobile link, so that a large body which is still moving does not count as a timeout.
-const SLOW_BYTES_PER_MS = 10;
-const SLOW_BODY_FACTOR = 8;
+// `fetch` does not report how much of a body has gone, so it gets the time of a 16 kbit/s link.
+const SLOW_BYTES_PER_MS = 2;
 
 const TOO_LARGE = { code: 'too_large' };
 
@@ -33,8 +32,6 @@ const abortOf = (signal) =>
     signal.addEventListener('abort', () => reject(new Error('Aborted'))),
   );
 
-const readJson = (response) => ([202, 204].includes(response.status) ? null : response.json());
-
 async function readBytes(response, onBytes) {
   const reader = response.body.getReader();
   const pieces = [];
@@ -50,10 +47,16 @@ async function readBytes(response, onBytes) {
   return bytes;
 }
 
+async function readJson(response, onBytes) {
+  if ([202, 204].includes(response.status)) return null;
+  return JSON.parse(new TextDecoder().decode(await readBytes(response, onBytes)));
+}
+
 /**
  * Calls the backend. A failure is a Problem with the backend's code, `cancelled` or `offline`.
  * `onReach(online)` hears whether the backend answered, and `onRefusal(problem)` its errors.
- * A call's `expects` names a field without which a reply is not the backend's.
+ * A call's `expects` names a field without which a reply is not the backend's. A call fails after
+ * `timeoutMs` of silence, however long its reply takes, and has `sendMs` more to send its body.
  */
 export function createBackendClient({ device, signal, getToken, onReach, onRefusal }) {
   async function exchange(path, { query = {}, signal: ownSignal, expects }, perform) {
@@ -92,7 +95,7 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
     method,
     path,
     content,
-    { timeoutMs = TIMEOUT_MS, ...options } = {},
+    { timeoutMs = TIMEOUT_MS, sendMs, ...options } = {},
     read = readJson,
   ) =>
     exchange(path, options, async (url, authorization, deadline) => {
@@ -102,7 +105,7 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
         ...(type && { 'Content-Type': type }),
         ...options.headers,
       };
-      deadline.allow(timeoutMs + (body?.length ?? 0) / SLOW_BYTES_PER_MS);
+      deadline.allow(timeoutMs + (sendMs ?? (body?.length ?? 0) / SLOW_BYTES_PER_MS));
       const response = await device.network.fetch(url, {
         method,
         headers,
@@ -110,7 +113,6 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
         signal: deadline.signal,
       });
       if (!response.ok) throw refusal(response.status, await response.text());
-      deadline.allow(timeoutMs * SLOW_BODY_FACTOR);
       return read(response, (count) => {
         deadline.allow(timeoutMs);
         options.onProgress?.(count);

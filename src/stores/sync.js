@@ -1,8 +1,10 @@
 import omit from 'lodash/omit.js';
+import { Problem } from '../../domain/Problem.js';
 import { isoNow } from '../services/isoNow.js';
 import { untilAborted } from '../services/lifetime.js';
 import { createEngine } from '../services/sync/engine.js';
 import { createLists } from '../services/sync/lists.js';
+import { createLoans } from '../services/sync/loans.js';
 import { createPuller } from '../services/sync/pull.js';
 import { createPusher } from '../services/sync/push.js';
 import { createQueue } from '../services/sync/queue.js';
@@ -41,6 +43,7 @@ export function createSyncStores({
     onDrop: (edits) => lists.removeFilesOf(edits),
   });
   const lists = createLists({ device, vault, replica, queue });
+  const loans = createLoans({ replica, queue });
   const { records, publishRecords, publishEdits, load } = createRecords({
     device,
     log,
@@ -64,7 +67,16 @@ export function createSyncStores({
     },
     () => ({
       acknowledgeLoss: queue.dropDamaged,
-      syncNow: () => engine.syncNow(),
+      syncNow: () => engine.catchUp(),
+      holdsIncident: loans.holdsAll,
+      /** Holds an incident on the device until `until` aborts, and resolves once all of it is there. */
+      async borrowIncident(id, until) {
+        await loading;
+        const arrived = loans.borrow(id, until);
+        if (loans.holdsAll(id)) return true;
+        if (await Promise.race([arrived, engine.catchUp()])) return true;
+        throw new Problem(sync.getState().problem ?? 'offline');
+      },
       async retry(items) {
         await queue.amend(queue.editsIn(items), () => ({ rejected: undefined }));
         return engine.syncNow();
@@ -95,8 +107,17 @@ export function createSyncStores({
     signal,
     loading,
     queue,
-    puller: createPuller({ api, log, replica, queue, onChange: publishRecords, onRestore }),
-    pushEdits: createPusher({ api, clock, queue }),
+    puller: createPuller({
+      api,
+      clock,
+      log,
+      replica,
+      queue,
+      loans,
+      onChange: publishRecords,
+      onRestore,
+    }),
+    pusher: createPusher({ api, clock, queue, find: records.actions.find }),
     uploadFiles: createUploader({ api, files, queue, onProgress }),
     getToken,
     checkAccount: () => session.actions.check(),

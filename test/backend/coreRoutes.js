@@ -1,7 +1,8 @@
 import { Problem } from '../../domain/Problem.js';
 import * as schemas from '../../domain/schemas/accounts.js';
 import { region } from '../../domain/schemas/regions.js';
-import { fromCursor, pushBody } from '../../domain/sync/wire.js';
+import { pullQuery } from '../../domain/sync/streams.js';
+import { pushBody } from '../../domain/sync/wire.js';
 
 const RIVAL = { displayName: 'Another commander' };
 const RIVAL_LEAD_MS = 60_000;
@@ -51,7 +52,7 @@ export const coreRoutes = [
     'member',
     ({ organization, user, query }) => {
       user.lastSyncAt = new Date().toISOString();
-      return organization.pull({ since: fromCursor(query.since), seen: fromCursor(query.seen) });
+      return organization.pull(pullQuery.parse(query));
     },
   ],
   [
@@ -63,6 +64,7 @@ export const coreRoutes = [
       return { results: organization.push(user, push) };
     },
   ],
+  ['GET /incidents/closed', 'member', ({ organization, query }) => organization.listClosed(query)],
   ['GET /admin/users', 'admin', ({ accounts, user }) => ({ users: accounts.usersOf(user.orgId) })],
   [
     'POST /admin/users',

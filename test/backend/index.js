@@ -38,7 +38,7 @@ export function createMemoryBackend() {
   const live = createLive({ switches, authenticate: accounts.authenticate, cursorOf });
   const state = { switches, organizations, accounts, files: new Map() };
 
-  function answer(url, { method = 'GET', headers: given, body }) {
+  async function answer(url, { method = 'GET', headers: given, body }) {
     const line = `${method} ${url.pathname}`;
     const route = ROUTES.find(({ pattern }) => pattern.test(line));
     if (!route) throw new Problem('not_found', 'No such route');
@@ -48,7 +48,7 @@ export function createMemoryBackend() {
     const account = route.role && accounts.authenticate(token);
     if (account && !hasRole(account.user, route.role)) throw new Problem('forbidden');
 
-    const result = route.handle({
+    const result = await route.handle({
       ...state,
       account,
       user: account?.user,
@@ -70,7 +70,7 @@ export function createMemoryBackend() {
     async fetch(url, init = {}) {
       if (switches.timeout || init.signal?.aborted) return silence(init.signal);
       try {
-        return answer(new URL(url), init);
+        return await answer(new URL(url), init);
       } catch (error) {
         const problem = problemOf(error);
         if (!problem) throw error;

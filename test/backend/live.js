@@ -1,3 +1,5 @@
+import { createLeanLine } from '../../backend/src/services/live/leanLine.js';
+
 const CLOSE_CODES = { unauthorized: 4401, account_inactive: 4403 };
 const [CONNECTING, OPEN, CLOSED] = [0, 1, 3];
 
@@ -26,7 +28,6 @@ function createSocket(onSend) {
 export function createLive({ switches, authenticate, cursorOf }) {
   const joined = [];
   const present = () => joined.filter(({ socket }) => socket.readyState === OPEN);
-  const say = (socket, message) => socket.emit('message', { data: JSON.stringify(message) });
 
   function userOrClose(socket, token) {
     try {
@@ -39,11 +40,13 @@ export function createLive({ switches, authenticate, cursorOf }) {
   return {
     openSocket() {
       const socket = createSocket((greeting) => {
-        const { token } = JSON.parse(greeting);
+        const { token, lean } = JSON.parse(greeting);
         const user = userOrClose(socket, token);
         if (!user) return;
-        joined.push({ socket, token, user });
-        say(socket, { type: 'ready', cursor: cursorOf(user.orgId) });
+        const send = (data) => socket.readyState === OPEN && socket.emit('message', { data });
+        const tell = lean ? createLeanLine(send) : (_change, text) => send(text);
+        joined.push({ socket, token, user, tell });
+        send(JSON.stringify({ type: 'ready', cursor: cursorOf(user.orgId) }));
       });
       if (!switches.timeout) socket.emit('open');
       return socket;
@@ -51,7 +54,9 @@ export function createLive({ switches, authenticate, cursorOf }) {
 
     tell(orgId, message) {
       if (switches.timeout) return;
-      for (const { socket, user } of present()) if (user.orgId === orgId) say(socket, message);
+      for (const { tell, user } of present()) {
+        if (user.orgId === orgId) tell(message, JSON.stringify(message));
+      }
     },
 
     recheck() {

@@ -1,8 +1,12 @@
 import { hash, randomUUID } from 'node:crypto';
+import { memoizeOne } from 'memoize-one';
+import { listClosed } from '../../backend/src/services/incidents/listClosed.js';
+import { overviewOf, pageOf } from '../../backend/src/services/sync/streams.js';
 import { COLLECTION_NAMES } from '../../domain/collections.js';
 import { openCommit } from '../../domain/sync/commit.js';
 import { applyPush } from '../../domain/sync/push.js';
 import { toCursor } from '../../domain/sync/wire.js';
+import { streamsOf } from './streams.js';
 
 const PAGE_RECORDS = 5000;
 
@@ -15,6 +19,7 @@ export function createOrganization(name, onCommit = () => {}) {
   let history = [0];
   const head = () => history.at(-1);
   const isLost = (version) => !history.includes(version);
+  const streamsAt = memoizeOne((_head) => streamsOf([...rows.values()]));
 
   function page(since) {
     const next = [...rows.values()]
@@ -69,12 +74,23 @@ export function createOrganization(name, onCommit = () => {}) {
     merge: (actor, collection, edit) => change(actor, (commit) => commit.merge(collection, edit)),
     push: (actor, push) => change(actor, (commit) => applyPush(commit, push)),
 
-    pull({ since = 0, seen = 0 } = {}) {
-      const firstLost = Math.min(...[since, seen].filter(isLost));
+    listClosed: (query) => listClosed(streamsAt(head()).listClosedIncidents, query),
+
+    async pull(query) {
+      const { since, seen, overview, streams } = query;
+      const firstLost = Math.min(...[since, ...seen].filter(isLost));
       const reset = firstLost < Infinity && {
         reset: true,
         keptVersion: history.findLast((version) => version < firstLost) ?? 0,
       };
+      if (overview || streams) {
+        if (reset) return { cursor: toCursor(head()), ...reset };
+        const { listKeptStreams, readStreams } = streamsAt(head());
+        const asked = { ...query, head: head() };
+        return JSON.parse(
+          await (streams ? pageOf(readStreams, asked) : overviewOf(listKeptStreams, asked)),
+        );
+      }
       const { lists, reached } = page(reset ? 0 : since);
       const empty = Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, []]));
       return { cursor: toCursor(reached), more: reached < head(), ...reset, ...empty, ...lists };

@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { alarm } from '../../../domain/schemas/incidents.js';
 import { exportSituation } from '../../../domain/situation/exportSituation.js';
 import { fileNameOf } from '../../../domain/situation/incident.js';
+import { listClosedIncidents } from '../models/streams.js';
+import { listClosed } from '../services/incidents/listClosed.js';
 import { raiseAlarm } from '../services/incidents/raiseAlarm.js';
 import { readSituation } from '../services/incidents/readSituation.js';
 import { makeReport } from '../services/incidents/report/makeReport.js';
@@ -21,6 +23,20 @@ const readerQuery = z.object({
     .default('UTC'),
 });
 
+const closedQuery = z.object({
+  q: z.string().optional(),
+  before: z
+    .string()
+    .regex(/^[\w:.+-]+$/)
+    .optional(),
+});
+
+export async function sendClosed(req, res) {
+  const readClosed = (range) =>
+    listClosedIncidents(req.app.locals.context.db, req.user.orgId, range);
+  res.json(await listClosed(readClosed, closedQuery.parse(req.query)));
+}
+
 export async function receiveAlarm(req, res) {
   const outcome = await raiseAlarm(req.app.locals.context, req.user, alarm.parse(req.body));
   res.status(outcome.repeated ? 200 : 201).json(outcome);
@@ -29,9 +45,14 @@ export async function receiveAlarm(req, res) {
 export async function sendReport(req, res) {
   const { context } = req.app.locals;
   const reader = readerQuery.parse(req.query);
-  const situation = await readSituation(context, req.user.orgId, pathId(req));
-  const pdf = await makeReport(context, situation, reader);
-  res.attachment(fileNameOf(situation.incident, 'pdf')).send(pdf);
+  const { orgId } = req.user;
+  // An organization's reports take one thread between them, which leaves the others to everyone else.
+  await context.oneAtATime(`reports ${orgId}`, async () => {
+    if (res.closed) return;
+    const situation = await readSituation(context, orgId, pathId(req));
+    const pdf = await makeReport(context, situation, reader);
+    res.attachment(fileNameOf(situation.incident, 'pdf')).send(pdf);
+  });
 }
 
 export async function sendSituation(req, res) {

@@ -1,11 +1,10 @@
-import { fromCursor, pushBody } from '../../../domain/sync/wire.js';
-import { pullPage } from '../services/sync/pull.js';
+import { pullQuery } from '../../../domain/sync/streams.js';
+import { pushBody } from '../../../domain/sync/wire.js';
+import { answerPull } from '../services/sync/pull.js';
 import { pushEdits } from '../services/sync/push.js';
 
 export async function pull(req, res) {
-  const { since, seen } = req.query;
-  const position = { since: fromCursor(since), seen: fromCursor(seen) };
-  const page = await pullPage(req.app.locals.context, req.account, position);
+  const page = await answerPull(req.app.locals.context, req.account, pullQuery.parse(req.query));
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
   res.setHeader('Content-Length', Buffer.byteLength(page)).end(page);
 }

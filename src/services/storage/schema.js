@@ -23,6 +23,19 @@ function withSteps({ upload: former, ...fields }) {
   return { ...rest, upload, steps: thenPush ? ['upload', 'push'] : ['upload'] };
 }
 
+const manifest = object({
+  seals: record(string(), strings),
+  position: object({ cursor: number(), newest: number(), latest: object({}), held: object({}) }),
+});
+
+/** In format 1, one cursor stood for all records. */
+function withStreams({ cursor, whole, seals }) {
+  const version = Number(cursor);
+  const held = { standing: { version, whole } };
+  const position = { cursor: version, newest: version, roster: null, latest: {}, held };
+  return { seals, position, undivided: true };
+}
+
 const session = object({
   // The user id in this account's keys. It stays when a restored server gives the user a new id.
   ownerId: string(),
@@ -89,6 +102,6 @@ export const STORED = {
   vault: {
     hazards: { shape: object({}) },
     lists: { shape: array(object({ id: string() })), initial: [] },
-    records: { shape: object({ seals: record(string(), strings) }) },
+    records: { shape: manifest, migrations: [withStreams] },
   },
 };

@@ -1,7 +1,6 @@
 import debounce from 'lodash/debounce.js';
 import { untilAborted } from '../lifetime.js';
 import { coalesce } from '../pacing.js';
-import { isUnsent } from './edits.js';
 import { createLive } from './live.js';
 import { createRetryTimer } from './retryTimer.js';
 
@@ -9,19 +8,19 @@ const ACCOUNT_CHANGED = [4401, 4403];
 const PROBE_AFTER_MS = 3000;
 
 /**
- * The state that each event leads to. After any break the device is `behind`: the server may have
- * been restored from a backup, so it must pull before it pushes or applies a live change.
+ * The state that each event leads to. After any break the device is `unsure`: the server may have
+ * been restored from a backup, so it must look before it pushes or applies a live change.
  */
 const TRANSITIONS = {
-  behind: { pullStarted: 'catchingUp', stop: 'stopped' },
-  catchingUp: { pullEnded: 'current', break: 'behind', stop: 'stopped' },
-  current: { break: 'behind', stop: 'stopped' },
+  unsure: { lookStarted: 'looking', stop: 'stopped' },
+  looking: { lookEnded: 'inTouch', break: 'unsure', stop: 'stopped' },
+  inTouch: { break: 'unsure', stop: 'stopped' },
   stopped: {},
 };
 
 /**
- * Decides when to push, pull and upload. Records and files go in lanes of their own, so that a
- * large upload holds no drawing back.
+ * Decides when to look for news, pull, push and upload. Each has a lane of its own, as has the push
+ * of an alarm, so that no backlog holds back what is more urgent.
  */
 export function createEngine({
   device,
@@ -30,35 +29,31 @@ export function createEngine({
   loading,
   queue,
   puller,
-  pushEdits,
+  pusher,
   uploadFiles,
   getToken,
   checkAccount,
   onSynced,
   onProblem,
 }) {
-  let state = 'behind';
+  let state = 'unsure';
   const dispatch = (event) => (state = TRANSITIONS[state][event] ?? state);
   // Aborts when the network goes, so that a dead request does not hold its lane until it times out.
   let link = new AbortController();
-
-  async function catchUp() {
-    dispatch('pullStarted');
-    await puller.pull(link.signal);
-    dispatch('pullEnded');
-  }
+  let lastFault = null;
 
   /** Gives a function that runs `work`, one run at a time, and resolves to whether it succeeded. */
   function createLane(work) {
-    const retry = createRetryTimer(syncNow);
+    const retry = createRetryTimer(catchUp);
     untilAborted(signal, retry.clear);
     return coalesce(async () => {
       try {
         await loading;
-        await work();
+        const done = (await work()) ?? true;
         retry.clear();
-        return true;
+        return done;
       } catch (error) {
+        lastFault = error;
         dispatch('break');
         if (state !== 'stopped') retry.failed();
         log.error('sync failed', error);
@@ -68,46 +63,72 @@ export function createEngine({
     });
   }
 
-  const exchangeRecords = createLane(async () => {
-    if (state !== 'current' && queue.all().some(isUnsent)) await catchUp();
+  const look = createLane(async () => {
+    dispatch('lookStarted');
+    await puller.look(link.signal);
+    dispatch('lookEnded');
+  });
+  const pull = createLane(() => puller.pull(link.signal).then(puller.tidy));
+  const receive = async () => (await look()) && pull();
+
+  /** Each run of a lane asks for itself, since the link may have broken while it waited. */
+  const createPushLane = (send) =>
+    createLane(async () => {
+      if (!queue.hasUnsent()) return;
+      if (state !== 'inTouch') {
+        if (!(await look())) return false;
+        pull();
+      }
+      if (puller.isRestoring() && !(await pull())) return false;
+      await send(link.signal);
+    });
+  const pushAlarms = createPushLane(pusher.pushAlarms);
+  const pushAll = createPushLane(pusher.pushAll);
+
+  let exchanges = 0;
+  const isPushing = () => exchanges > 0 && queue.hasUnsent();
+
+  async function exchangeRecords() {
+    if (isPushing() && state === 'inTouch') pushAlarms();
+    exchanges++;
+    const pushed = await pushAll();
     // An edit that trips the server up must not keep the device from pulling.
-    const fault = await pushEdits(link.signal).catch((error) => error);
-    if (fault && fault.status !== 500) throw fault;
-    await catchUp();
-    await puller.retireEdits();
-    if (fault) throw fault;
+    const received = (pushed || lastFault?.status === 500) && (await receive());
+    exchanges--;
+    if (!pushed || !received) return false;
     onProblem(null);
     onSynced();
-  });
+    return true;
+  }
   const sendFiles = createLane(() => uploadFiles(exchangeRecords));
 
   async function syncNow() {
-    const hasFiles = () => queue.all().some((edit) => edit.upload && !edit.rejected);
-    const hadFiles = hasFiles();
+    const hadFiles = queue.hasFiles();
     if (!(await exchangeRecords())) return false;
-    if (!hadFiles && !hasFiles()) return true;
+    if (!hadFiles && !queue.hasFiles()) return true;
     if (!(await sendFiles()) || !(await exchangeRecords())) return false;
     // Edits of the rows that a file patches can go only after that file's result has been pulled.
     return !queue.all().some(isUnsent) || exchangeRecords();
   }
 
+  /** There may be news, which must not wait for the end of a long push. */
+  function catchUp() {
+    if (isPushing()) receive();
+    return syncNow();
+  }
+
   function onMessage({ type, ...change }) {
-    if (type === 'ready') {
-      checkAccount();
-      syncNow();
-    } else if (type === 'beat' && state === 'current') {
-      onSynced();
-    } else if (type === 'changed' && state === 'current' && puller.applyLive(change)) {
-      onSynced();
-    } else if (type === 'changed' && !puller.isAt(change.cursor)) {
-      syncNow();
-    }
+    if (type === 'ready') checkAccount();
+    const current =
+      state === 'inTouch' && (type === 'beat' || (type === 'changed' && puller.applyLive(change)));
+    if (current && exchanges === 0) onSynced();
+    if (!current && type !== 'beat') catchUp();
   }
 
   function onBreak(code) {
     dispatch('break');
     if (ACCOUNT_CHANGED.includes(code)) checkAccount();
-    syncNow();
+    catchUp();
   }
 
   const live = createLive({ device, signal, getToken, onMessage, onBreak });
@@ -125,7 +146,7 @@ export function createEngine({
     reconnect();
   }
 
-  const probe = debounce(syncNow, PROBE_AFTER_MS);
+  const probe = debounce(catchUp, PROBE_AFTER_MS);
   untilAborted(
     signal,
     () => dispatch('stop'),
@@ -135,6 +156,7 @@ export function createEngine({
   );
   return {
     syncNow,
+    catchUp,
     reconnect,
     /** Any request that fails shows the device as offline. A sync then finds out whether it is. */
     noteReach: (online) => (online ? probe.cancel() : probe()),

@@ -38,8 +38,9 @@ export function createLive({ device, signal, getToken, onMessage, onBreak }) {
     socket = opened;
     expectWithin(CONNECT_MS);
     opened.onopen = async () => {
+      expectWithin(CONNECT_MS);
       const token = await getToken().catch(() => null);
-      if (token && socket === opened) opened.send(JSON.stringify({ token }));
+      if (token && socket === opened) opened.send(JSON.stringify({ token, lean: true }));
     };
     opened.onclose = broke;
     opened.onmessage = ({ data }) => {

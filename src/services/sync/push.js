@@ -2,24 +2,35 @@ import { PUSH_LIMITS } from '../../../domain/sync/wire.js';
 import { isoNow } from '../isoNow.js';
 import { batches } from './batches.js';
 import { onTheWire, readyEdits, takeResults } from './outbox.js';
+import { createPortions } from './portions.js';
+import { isAlarm, mostUrgentFirst } from './urgency.js';
 
-const BATCH_SIZE = { count: PUSH_LIMITS.edits, characters: 400_000 };
+const BATCH_BYTES = { least: 2000, first: 12_000, most: 250_000 };
 const MOST_SERVER_FAULTS = 3;
 
 /** The request itself is at fault, so sending it again would change nothing. */
 export const isRefusal = ({ status, code }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status) && code !== 'account_inactive';
 
-/** Gives the function that sends the waiting edits, until its `signal` aborts. */
-export function createPusher({ api, clock, queue }) {
+/** Sends the waiting edits. `find(collection, id)` gives a record as the user sees it. */
+export function createPusher({ api, clock, queue, find }) {
+  const portions = createPortions(BATCH_BYTES);
+  const underWay = new Set();
+
   async function send(edits, signal) {
     const body = { deviceId: queue.deviceId(), sentAt: isoNow(clock) };
     for (const edit of edits) (body[edit.collection] ??= []).push(onTheWire(edit));
-    const reply = await api.post('/sync', body, { expects: 'results', signal });
+    const bytes = JSON.stringify(edits).length;
+    const reply = await portions.measure((onMoved) => {
+      onMoved(bytes);
+      const sendMs = portions.patienceFor(bytes);
+      return api.post('/sync', body, { expects: 'results', signal, sendMs });
+    });
     await takeResults(queue, edits, reply.results);
   }
 
-  return async function pushEdits(signal) {
+  /** Each batch is chosen afresh, so an urgent edit overtakes those that were waiting before it. */
+  async function push(signal, isDue) {
     const faults = [];
 
     // A batch that fails as a whole is halved until the edit at fault stands alone.
@@ -40,7 +51,26 @@ export function createPusher({ api, clock, queue }) {
       }
     }
 
-    for (const batch of batches(readyEdits(queue), BATCH_SIZE)) await sendOrSplit(batch);
+    const tried = new Set();
+    for (;;) {
+      const due = readyEdits(queue).filter((edit) => !tried.has(edit.editId) && isDue(edit));
+      const size = { count: PUSH_LIMITS.edits, characters: portions.next() };
+      const [batch] = batches(mostUrgentFirst(due, find), size);
+      if (!batch) break;
+      for (const { editId, record } of batch) {
+        tried.add(editId);
+        underWay.add(record.id);
+      }
+      await sendOrSplit(batch).finally(() =>
+        batch.forEach(({ record }) => underWay.delete(record.id)),
+      );
+    }
     if (faults.length) throw faults[0];
+  }
+
+  return {
+    pushAll: (signal) => push(signal, () => true),
+    pushAlarms: (signal) =>
+      push(signal, (edit) => isAlarm(edit, find) && !underWay.has(edit.record.id)),
   };
 }

@@ -1,81 +1,64 @@
 import difference from 'lodash/difference.js';
 import mapValues from 'lodash/mapValues.js';
-import { COLLECTIONS } from '../../../domain/collections.js';
+import { COLLECTION_NAMES } from '../../../domain/collections.js';
+import { STANDING, streamOf } from '../../../domain/sync/streams.js';
 import { coalesce } from '../pacing.js';
+import { createCopy } from './copy.js';
 import { createShardFiles } from './shardFiles.js';
-import { createTable } from './table.js';
 
-export const createTables = () => mapValues(COLLECTIONS, createTable);
-
-/** Puts a page's records into `tables`, and returns the names of the collections that changed. */
-export function putPage(tables, page) {
-  return Object.keys(COLLECTIONS).filter((name) => {
-    const newer = (page[name] ?? []).filter(
-      (row) => !(tables[name].get(row.id)?.version > row.version),
-    );
-    newer.forEach(tables[name].put);
-    return newer.length > 0;
-  });
+/** Release 1.0 pulled everything under one cursor, so each stream in its tables has got equally far. */
+function heldAlike(tables, reached) {
+  const held = { [STANDING]: reached };
+  for (const [name, table] of Object.entries(tables)) {
+    for (const row of table.rows()) held[streamOf(name, row)] = reached;
+  }
+  return held;
 }
 
-/** The server's records as of `cursor`. One manifest names their files, so the disk holds one moment. */
+/** The copy that the device stores. One manifest names its files, so the disk holds one moment. */
 export function createReplica({ device, vault, signal }) {
   const shardFiles = createShardFiles(device, signal);
-  let changed = false;
+  const first = createCopy();
+  let storedPosition = first.position;
 
   const replica = {
-    tables: createTables(),
-    cursor: null,
-    /** A pull has reached the end at least once. */
-    whole: false,
-    /** A file was lost. What is left serves until everything has been fetched again. */
-    damaged: false,
-    /** An older version stored the records, and passed over the kinds that it did not know. */
-    lacksKinds: false,
+    copy: first,
+    get tables() {
+      return replica.copy.tables;
+    },
+    /** All that belongs to no incident has arrived at least once. */
+    get whole() {
+      return replica.copy.heldOf(STANDING).whole;
+    },
 
-    /** Each collection is shown as soon as it is read, so the map never waits for old incidents. */
+    /** Each collection is shown as soon as it is read, so the map never waits for the incidents. */
     async load(onLoaded) {
-      const manifest = await vault.read('records');
-      const names = Object.keys(replica.tables);
-      const seals = manifest?.seals ?? {};
-      if (manifest) {
-        const lacksKinds = difference(names, Object.keys(seals)).length > 0;
-        Object.assign(replica, { cursor: manifest.cursor, whole: manifest.whole, lacksKinds });
+      const { position, seals = {}, undivided } = (await vault.read('records')) ?? first;
+      let intact = true;
+      for (const name of COLLECTION_NAMES) {
+        if (!(await shardFiles.readInto(first.tables[name], seals[name] ?? []))) intact = false;
+        if (name !== COLLECTION_NAMES.at(-1)) onLoaded(name);
       }
-      for (const name of names) {
-        if (!(await shardFiles.readInto(replica.tables[name], seals[name] ?? [])))
-          replica.damaged = true;
-        onLoaded(name);
+
+      let held = undivided ? heldAlike(first.tables, position.held[STANDING]) : position.held;
+      // A file was lost, or an older version passed over the kinds that it did not know. What is
+      // here serves while everything is fetched again.
+      if (!intact || difference(COLLECTION_NAMES, Object.keys(seals)).length > 0) {
+        held = mapValues(held, ({ whole }) => ({ version: 0, whole: whole && intact }));
       }
-    },
-
-    apply(page) {
-      const whole = replica.whole || !page.more;
-      changed ||= page.cursor !== replica.cursor || whole !== replica.whole;
-      Object.assign(replica, { cursor: page.cursor, whole });
-      return putPage(replica.tables, page);
-    },
-
-    replace(tables, cursor) {
-      changed = true;
-      Object.assign(replica.tables, tables);
-      Object.assign(replica, { cursor, whole: true, damaged: false, lacksKinds: false });
+      storedPosition = first.position = { ...position, held };
+      onLoaded(COLLECTION_NAMES.at(-1));
     },
 
     store: coalesce(async () => {
-      if (!changed || replica.damaged) return;
-      changed = false;
-      const { cursor, whole } = replica;
-      const shards = mapValues(replica.tables, (table) => table.snapshot());
-      try {
-        await shardFiles.write(Object.values(shards).flat());
-        const seals = mapValues(shards, (each) => each.map((shard) => shard.seal));
-        await vault.write('records', { cursor, whole, seals });
-        await shardFiles.keepOnly(Object.values(seals).flat());
-      } catch (error) {
-        changed = true;
-        throw error;
-      }
+      const { position, tables } = replica.copy;
+      if (position === storedPosition) return;
+      const shards = mapValues(tables, (table) => table.snapshot());
+      await shardFiles.write(Object.values(shards).flat());
+      const seals = mapValues(shards, (each) => each.map((shard) => shard.seal));
+      await vault.write('records', { position, seals });
+      await shardFiles.keepOnly(Object.values(seals).flat());
+      storedPosition = position;
     }),
   };
   return replica;

@@ -11,6 +11,14 @@ const hasRoom = (shard) => shard && shard.rows.length < SHARD_ROWS && !(shard.si
 export function createTable() {
   const shards = [];
   const slots = new Map();
+
+  function append(shard) {
+    const { rows } = shard;
+    const first = shards.length * SHARD_ROWS;
+    for (let index = 0; index < rows.length; index++) slots.set(rows[index].id, first + index);
+    shards.push(shard);
+  }
+
   return {
     shards,
     get(id) {
@@ -30,10 +38,16 @@ export function createTable() {
       if (shards[index].frozen) shards[index] = { rows: [...shards[index].rows] };
       shards[index].rows[slot % SHARD_ROWS] = row;
     },
-    addStored(rows, file) {
-      const first = shards.length * SHARD_ROWS;
-      for (let index = 0; index < rows.length; index++) slots.set(rows[index].id, first + index);
-      shards.push({ ...file, rows, frozen: true });
+    addStored: (rows, file) => append({ ...file, rows, frozen: true }),
+    /** Removes the rows that fail `test`, and says whether there were any. */
+    keepOnly(test) {
+      if (shards.every(({ rows }) => rows.every(test))) return false;
+      slots.clear();
+      for (const shard of shards.splice(0)) {
+        const rows = shard.rows.filter(test);
+        if (rows.length > 0) append(rows.length === shard.rows.length ? shard : { rows });
+      }
+      return true;
     },
     snapshot: () => shards.map((shard) => Object.assign(shard, { frozen: true })),
     rows: () => [].concat(...shards.map((shard) => shard.rows)),

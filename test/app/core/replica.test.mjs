@@ -80,8 +80,10 @@ test('a first sync that is cut goes on from its last page after a restart', asyn
   await addHydrants(org, 5100);
   const app = await openApp(t, { backend });
   let pages = 0;
-  const mend = intercept(app, ({ route }, send) =>
-    route === 'GET /sync' && pages++ ? Promise.reject(new Error('cut')) : send(),
+  const mend = intercept(app, ({ route, query }, send) =>
+    route === 'GET /sync' && query.has('streams') && pages++
+      ? Promise.reject(new Error('cut'))
+      : send(),
   );
   await assert.rejects(app.signIn(org.member));
   await until(() => paths(app).some((path) => path.startsWith('vault/records')));
@@ -113,10 +115,8 @@ test('a small change arrives over the socket, and a silent socket is replaced on
 test('a reply that never ends holds sync back no longer than its link lasts', async (t) => {
   const { app, org } = await open(t, 'member');
   const mend = await new Promise((resolve) => {
-    const json = () => new Promise(() => resolve(undo));
-    const undo = intercept(app, ({ route }, send) =>
-      route === 'GET /sync' ? { ok: true, json } : send(),
-    );
+    const endless = () => new Response(new ReadableStream({ pull: () => resolve(undo) }));
+    const undo = intercept(app, ({ route }, send) => (route === 'GET /sync' ? endless() : send()));
     app.sync.actions.syncNow();
   });
   mend();

@@ -24,8 +24,13 @@ export function when(store, test) {
 export function intercept({ device: { network } }, answer) {
   const real = network.fetch;
   network.fetch = async (url, options) =>
-    answer({ ...options, route: `${options.method} ${new URL(url).pathname}` }, () =>
-      real(url, options),
+    answer(
+      {
+        ...options,
+        route: `${options.method} ${new URL(url).pathname}`,
+        query: new URL(url).searchParams,
+      },
+      () => real(url, options),
     );
   return () => Object.assign(network, { fetch: real });
 }

@@ -1,6 +1,7 @@
 import { toCursor } from '../../../../domain/sync/wire.js';
 import { readPage } from '../../models/records.js';
 import { authenticate } from '../accounts/sessions.js';
+import { createLeanLine } from './leanLine.js';
 
 const CLOSE_CODES = { unauthorized: 4401, account_inactive: 4403 };
 const TRY_AGAIN_LATER = 1013;
@@ -8,8 +9,12 @@ const INLINE = { mostRecords: 1000, mostBytes: 256_000 };
 const MOST_UNSENT_BYTES = 4_000_000;
 const AS_TEXT = { binary: false };
 
-const changed = ({ since, head, records }) =>
-  JSON.stringify({ type: 'changed', since: toCursor(since), cursor: toCursor(head), records });
+const changed = ({ since, head, records }) => ({
+  type: 'changed',
+  since: toCursor(since),
+  cursor: toCursor(head),
+  records,
+});
 
 /**
  * Reads a commit that did not fit into its notice. Devices pull it themselves if it is very large,
@@ -33,19 +38,22 @@ export function createAudience(context) {
       const { user, head } = await authenticate(context, listener.token);
       if (user.role !== listener.user.role) listener.socket.close(CLOSE_CODES.unauthorized);
       if (head <= listener.head) return;
-      listener.socket.send(changed({ since: listener.head, head }));
+      const missed = changed({ since: listener.head, head });
+      listener.tell(missed, JSON.stringify(missed));
       listener.head = head;
     } catch (error) {
       dismiss(listener.socket, error);
     }
   }
 
-  async function admit(socket, token) {
+  async function admit(socket, { token, lean }) {
     const account = await authenticate(context, token).catch((error) => dismiss(socket, error));
     if (socket.readyState !== socket.OPEN) return;
 
     const { user, head } = account;
-    const listener = { socket, token, user, head };
+    const send = (text) => socket.send(text, AS_TEXT);
+    const tell = lean ? createLeanLine(send) : (_change, text) => send(text);
+    const listener = { socket, token, user, head, tell };
     if (!rooms.has(user.orgId)) rooms.set(user.orgId, new Set());
     rooms.get(user.orgId).add(listener);
     socket.once('close', () => rooms.get(user.orgId).delete(listener));
@@ -59,12 +67,13 @@ export function createAudience(context) {
     if (!room?.size) return;
     // Without the records, devices pull them.
     const records = commit.records ?? (await readCommit(context.db, commit).catch(() => undefined));
-    const message = Buffer.from(changed({ ...commit, records }));
+    const change = changed({ ...commit, records });
+    const message = Buffer.from(JSON.stringify(change));
     for (const listener of room) {
       if (commit.head <= listener.head) continue;
       listener.head = commit.head;
       if (listener.socket.bufferedAmount > MOST_UNSENT_BYTES) listener.socket.terminate();
-      else listener.socket.send(message, AS_TEXT);
+      else listener.tell(change, message);
     }
   }
 

@@ -7,11 +7,12 @@ const GREETING_MS = 10_000;
 const BEAT = JSON.stringify({ type: 'beat' });
 const GOING_AWAY = 1001;
 
-function tokenIn(message) {
+function readGreeting(message) {
   try {
-    return String(JSON.parse(message).token);
+    const { token, lean } = JSON.parse(message);
+    return { token: String(token), lean };
   } catch {
-    return '';
+    return { token: '' };
   }
 }
 
@@ -33,7 +34,7 @@ export function serveLive(context, server, notices) {
     socket.once('close', () => clearTimeout(impatience));
     socket.once('message', (message) => {
       clearTimeout(impatience);
-      audience.admit(socket, tokenIn(message));
+      audience.admit(socket, readGreeting(message));
     });
   });
 

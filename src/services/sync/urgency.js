@@ -1,0 +1,37 @@
+import memoize from 'lodash/memoize.js';
+import orderBy from 'lodash/orderBy.js';
+import { linksOf } from '../../../domain/sync/content.js';
+import { isOpen, streamOf } from '../../../domain/sync/streams.js';
+
+/** An edit that opens an incident or changes an open one, which other devices must hear of at once. */
+export const isAlarm = ({ collection, record }, find) =>
+  collection === 'incidents' && isOpen(find('incidents', record.id));
+
+/**
+ * Orders edits for sending: open incidents, then their parts with the newest incident first, then
+ * the rest. The edits of one record keep their order, and follow those of the records they link to.
+ */
+export function* mostUrgentFirst(edits, find) {
+  const openSince = memoize((stream) => {
+    const incident = find('incidents', stream);
+    return isOpen(incident) ? incident.createdAt : '';
+  });
+  const urgency = [
+    (edit) => isAlarm(edit, find),
+    ({ collection, record }) => openSince(streamOf(collection, record)),
+  ];
+
+  const waiting = new Map();
+  for (const edit of edits) {
+    waiting.set(edit.record.id, [...(waiting.get(edit.record.id) ?? []), edit]);
+  }
+  function* editsOf(id) {
+    const own = waiting.get(id) ?? [];
+    waiting.delete(id);
+    for (const edit of own) {
+      for (const link of linksOf(edit.collection, edit.record)) yield* editsOf(link.id);
+      yield edit;
+    }
+  }
+  for (const { record } of orderBy(edits, urgency, ['desc', 'desc'])) yield* editsOf(record.id);
+}
