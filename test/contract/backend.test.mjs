@@ -7,6 +7,7 @@ import { dataContract } from './backend/data.mjs';
 import { liveContract } from './backend/live.mjs';
 import { restoreContract } from './backend/restore.mjs';
 import { retriesContract } from './backend/retries.mjs';
+import { streamsContract } from './backend/streams.mjs';
 import { switchesContract } from './backend/switches.mjs';
 import { syncContract } from './backend/sync.mjs';
 
@@ -16,6 +17,7 @@ const CONTRACTS = [
   conflictsContract,
   retriesContract,
   restoreContract,
+  streamsContract,
   liveContract,
   dataContract,
 ];

@@ -91,11 +91,14 @@ export function createEngine({
   async function exchangeRecords() {
     if (isPushing() && state === 'inTouch') pushAlarms();
     exchanges++;
+    const restores = puller.restores();
     const pushed = await pushAll();
     // An edit that trips the server up must not keep the device from pulling.
     const received = (pushed || lastFault?.status === 500) && (await receive());
     exchanges--;
     if (!pushed || !received) return false;
+    // A pull that finds the server restored queues what it has lost.
+    if (puller.restores() !== restores) return exchangeRecords();
     onProblem(null);
     onSynced();
     return true;

@@ -29,6 +29,7 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
   const portions = createPortions(PAGE_BYTES);
   // After a restore, a new `copy` is filled beside the one in use, which serves until it is whole.
   let restore = null;
+  let restores = 0;
   // Edits that the server had taken before the last overview, whose streams are still to come.
   let taken = [];
 
@@ -99,6 +100,7 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
     log.info('the server was restored from a backup');
     await onRestore(copy.tables, keptVersion);
     replica.copy = copy;
+    restores++;
     if (restore.copy === copy) restore = null;
     onChange(COLLECTION_NAMES);
   }
@@ -156,6 +158,7 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
     look,
     pull,
     isRestoring: () => Boolean(restore),
+    restores: () => restores,
 
     /** Takes in a live message, and says whether that left nothing to ask the server for. */
     applyLive(change) {

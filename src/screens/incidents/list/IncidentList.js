@@ -1,6 +1,8 @@
 import orderBy from 'lodash/orderBy.js';
+import unionBy from 'lodash/unionBy.js';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { wordsOf } from '../../../../domain/situation/incident.js';
 import { filterByWords } from '../../../../domain/text.js';
 import {
   Choice,
@@ -21,17 +23,38 @@ import {
 } from '../../../context/stores.js';
 import { ConflictNotice } from '../conflicts/ConflictNotice.js';
 import { IncidentRow } from '../IncidentRow.js';
+import { OlderIncidents } from './OlderIncidents.js';
+import { useClosedOnServer } from './useClosedOnServer.js';
 
 const STATUSES = ['active', 'closed'];
 const SEARCH_FROM = 8;
 
-const textOf = ({ title, keyword, address }) => `${title} ${keyword} ${address}`;
+/** Where the device holds an incident itself, that version counts. */
+function useOfStatus(status, fromServer) {
+  const onDevice = useCollection('incidents');
+  return useMemo(() => {
+    const all = unionBy(onDevice, fromServer, 'id');
+    return orderBy(
+      all.filter((incident) => incident.status === status),
+      'createdAt',
+      'desc',
+    );
+  }, [onDevice, fromServer, status]);
+}
 
-function Nothing({ status, searching, any }) {
+function Nothing({ status, searching, any, server }) {
   const { t } = useText();
   const canCommand = useHasRole('commander');
   const loaded = useRecords((records) => records.loaded.incidents);
-  if (!loaded) return <Loading />;
+  if (!loaded || server?.loading) return <Loading />;
+  if (server?.error) {
+    const title = t(searching ? 'incident.older.noMatchHere' : 'incident.older.noneHere');
+    return (
+      <EmptyState icon={searching ? 'search' : 'flame-outline'} title={title}>
+        <OlderIncidents {...server} />
+      </EmptyState>
+    );
+  }
   if (searching) return <EmptyState icon="search" title={t('incident.noMatch')} />;
   if (any) return <EmptyState icon="flame-outline" title={t(`incident.noneOf.${status}`)} />;
   const hint = canCommand ? 'incident.emptyHint' : 'incident.emptyForMember';
@@ -41,25 +64,23 @@ function Nothing({ status, searching, any }) {
 export function IncidentList({ shownId, onOpen, children }) {
   const { t, format } = useText();
   const now = useNow();
-  const incidents = useCollection('incidents');
   const online = useOnline();
   const [status, setStatus] = useState('active');
   const [query, setQuery] = useState('');
 
-  const ofStatus = useMemo(
-    () =>
-      orderBy(
-        incidents.filter((incident) => incident.status === status),
-        'createdAt',
-        'desc',
-      ),
-    [incidents, status],
-  );
-  const shown = useMemo(() => filterByWords(ofStatus, query, textOf), [ofStatus, query]);
+  const searching = query.trim() !== '';
+  const listed = useClosedOnServer('');
+  const found = useClosedOnServer(status === 'closed' && searching ? query.trim() : null);
+  const server = status === 'closed' ? (searching ? found : listed) : null;
+
+  const known = { active: useOfStatus('active'), closed: useOfStatus('closed', listed.incidents) };
+  const candidates = useOfStatus(status, server?.incidents);
+  const shown = useMemo(() => filterByWords(candidates, query, wordsOf), [candidates, query]);
 
   const options = STATUSES.map((value) => {
-    const count = value === status ? ofStatus.length : incidents.length - ofStatus.length;
-    return { value, label: `${t(`incident.status.${value}`)} · ${format.number(count)}` };
+    const count = format.number(known[value].length);
+    const more = value === 'closed' && listed.loadMore ? '+' : '';
+    return { value, label: `${t(`incident.status.${value}`)} · ${count}${more}` };
   });
   return (
     <View style={layouts.pane}>
@@ -70,17 +91,28 @@ export function IncidentList({ shownId, onOpen, children }) {
         value={status}
         onChange={setStatus}
       />
-      {(ofStatus.length >= SEARCH_FROM || query !== '') && (
+      {(known[status].length >= SEARCH_FROM || query !== '') && (
         <SearchField label={t('incident.search')} value={query} onChangeText={setQuery} />
       )}
-      {!online && <Notice icon="cloud-offline" message={t('incident.offline')} />}
+      {!online && (
+        <Notice
+          icon="cloud-offline"
+          message={t(server ? 'incident.older.offline' : 'incident.offline')}
+        />
+      )}
       <ConflictNotice />
       {shown.length === 0 ? (
-        <Nothing status={status} searching={query !== ''} any={incidents.length > 0} />
+        <Nothing
+          status={status}
+          searching={searching}
+          any={known.active.length + known.closed.length > 0}
+          server={server}
+        />
       ) : (
         <RowList
           key={status}
           data={shown}
+          ListFooterComponent={server && <OlderIncidents {...server} />}
           renderRow={(item) => (
             <IncidentRow
               incident={item}
