@@ -107,7 +107,7 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
       copies[name] = view.copies.map((record) => asConflict(record, name));
     }
     next.conflicts = keepIfSame(state.conflicts, Object.values(copies).flat());
-    next.complete = Object.values(loaded).every(Boolean) && replica.whole && !replica.damaged;
+    next.complete = Object.values(loaded).every(Boolean) && replica.whole;
     if (Object.keys(next).some((key) => next[key] !== state[key])) publish(next);
   }
 

@@ -40,6 +40,7 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
       'GET /auth/check': {},
       'POST /auth/password': { body: {}, status: 400 },
       'GET /sync': {},
+      'GET /incidents/closed': {},
       'POST /sync': { body: { incidents: [{ id: incident.id, keyword: 'F1' }] } },
       'GET /documents/:key': file,
       'GET /documents/:key/text': file,

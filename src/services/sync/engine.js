@@ -111,7 +111,7 @@ export function createEngine({
     if (!hadFiles && !queue.hasFiles()) return true;
     if (!(await sendFiles()) || !(await exchangeRecords())) return false;
     // Edits of the rows that a file patches can go only after that file's result has been pulled.
-    return !queue.all().some(isUnsent) || exchangeRecords();
+    return !queue.hasUnsent() || exchangeRecords();
   }
 
   /** There may be news, which must not wait for the end of a long push. */
