@@ -98,7 +98,10 @@ function addShape(writer, { kind, name = '', paths }, bbox, level) {
   });
 }
 
-/** The detail file of a whole extract, from the collector's `shapes` and the `addresses`. */
+/**
+ * Cuts the collector's `shapes` and the `addresses` into tiles. Returns the function that packs them
+ * into one file, a copy which can wait until the extract's nodes have left the memory.
+ */
 export function buildDetail(shapes, addresses) {
   const writer = createTileWriter();
   for (const shape of shapes) {
@@ -110,5 +113,5 @@ export function buildDetail(shapes, addresses) {
     const shape = { kind: KIND.number, name: number, paths: [[{ lat, lon }]] };
     addShape(writer, shape, [lon, lat, lon, lat], NUMBER_LEVEL);
   }
-  return writer.pack();
+  return writer.pack;
 }

@@ -1,7 +1,7 @@
-import { startsOf } from '../../bisect.js';
 import { bearingDeg } from '../../geo.js';
 import { metresAlong, pointAlong } from '../lines.js';
 import { BLOCKED } from '../osm/barriers.js';
+import { sortedRefs } from '../osm/nodeTable.js';
 import { COST_PER_SECOND, toHeading } from '../turns.js';
 import { bendsOf } from './packGraph.js';
 
@@ -31,10 +31,7 @@ function edgeOf({ wayId, kind, name }, from, to, line) {
 
 /** The OSM nodes that more than one stretch of road touches. */
 function sharedNodes(roads) {
-  const starts = startsOf(roads.map((road) => road.refs));
-  const refs = new Float64Array(starts.at(-1));
-  roads.forEach((road, nth) => refs.set(road.refs, starts[nth]));
-  refs.sort();
+  const refs = sortedRefs(roads);
   return new Set(refs.filter((ref, i) => ref === refs[i - 1]));
 }
 

@@ -2,11 +2,10 @@ import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
 import { createDetailCollector } from '../../detail/build/collector.js';
 import { createLandmarkCollector } from '../../search/osm/landmarks.js';
-import { pointAt, toUnits } from '../graphUnits.js';
 import { createAddressCollector } from './addresses.js';
 import { barrierOf } from './barriers.js';
 import { createBoundaryCollector } from './boundaries.js';
-import { createPairTable } from './pairTable.js';
+import { createNodeTable } from './nodeTable.js';
 import { restrictionOf } from './restrictions.js';
 import { roadOf } from './roads.js';
 import { createWayTable } from './wayTable.js';
@@ -26,19 +25,13 @@ const COLLECTORS = {
   shapes: createDetailCollector,
 };
 
-// Made out here, so that whoever keeps `locate` keeps nothing else of the collector in memory.
-const locatorOf = (nodes) => (nodeId) => {
-  const found = nodes.get(nodeId);
-  return found && pointAt(found[0], found[1]);
-};
-
 /**
  * Keeps what routing and search need of OpenStreetMap's nodes, ways and relations, which `add`
  * takes in any order. In the result, `locate(nodeId)` is undefined for a node that was clipped off.
  */
 export function createCollector() {
-  const nodes = createPairTable(Int32Array);
-  const locate = locatorOf(nodes);
+  const nodes = createNodeTable();
+  const { locate } = nodes;
   const ways = createWayTable();
   const collectors = mapValues(COLLECTORS, (create) => create());
   const listeners = Object.values(collectors);
@@ -51,7 +44,7 @@ export function createCollector() {
 
   function addNode({ id, lat, lon, tags }) {
     if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) return;
-    nodes.add(id, toUnits(lon), toUnits(lat));
+    nodes.add(id, lat, lon);
     if (!tags) return;
     const barrier = barrierOf(tags);
     if (barrier) barriers.set(id, shared(barrier));

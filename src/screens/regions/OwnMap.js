@@ -9,6 +9,7 @@ import {
   useText,
 } from '../../context/stores.js';
 import { ownMapLayer } from '../../services/ownMap/ownMapLayer.js';
+import { useChipRoom } from '../shared/map/useChipRoom.js';
 import { useMapLayer } from '../shared/map/useMapLayer.js';
 
 /** Draws our own map wherever the base map lacks the zoom or does not come. */
@@ -24,22 +25,26 @@ export function OwnMapOverlay() {
 export function OwnMapChip() {
   const { t } = useText();
   const dialogs = useDialogs();
+  const { brief } = useChipRoom();
   const inView = useOwnMap((map) => map.inView);
   const failing = useMapService((service) => service.failing);
   const { check } = useMapServiceActions();
   if (!inView && !failing) return null;
   const reason = failing ? 'failing' : 'standsIn';
+  const text = t(`ownMap.${reason}.chip`);
 
   function explain() {
     dialogs.toast(t(`ownMap.${reason}.hint`));
     check();
   }
   return (
-    <Touchable style={styles.chip} onPress={explain}>
+    <Touchable label={text} style={styles.chip} onPress={explain}>
       <Icon name={failing ? 'warning' : 'map'} size={20} />
-      <Text variant="label" tight style={layouts.shrink}>
-        {t(`ownMap.${reason}.chip`)}
-      </Text>
+      {!brief && (
+        <Text variant="label" tight style={layouts.shrink}>
+          {text}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -35,7 +35,12 @@ export const roadLooks = (colors) => [
   only(['tunnel'], dashed(colors.buildingEdge, { 10: 0.8, 18: 8 }, [1.5, 1])),
   ...ROADS.map(([kind, , edge, widths]) => only([kind], roadLook(colors[edge], widths, 2))),
   ...ROADS.map(([kind, color, , widths]) => only([kind], roadLook(colors[color], widths, 0))),
-  only(['rail', 'tram'], lineLook(colors.rail, byZoom({ 10: 0.6, 18: 2 }))),
+  only(
+    ['rail', 'tram'],
+    lineLook(colors.rail, byZoom({ 11: 0.4, 18: 2 }), {
+      'line-opacity': byZoom({ 11: 0.5, 15: 1 }),
+    }),
+  ),
   only(['rail'], { ...dashed(colors.rail, { 14: 4, 18: 8 }, [0.15, 2.5]), minzoom: 14 }),
 ];
 

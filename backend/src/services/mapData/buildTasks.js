@@ -9,6 +9,7 @@ import { thumbnailOf } from '../../../../domain/routing/build/thumbnail.js';
 import { edgesIn, lineOf } from '../../../../domain/routing/graph.js';
 import { loadGraph } from '../../../../domain/routing/graphFile.js';
 import { lengthOf } from '../../../../domain/routing/lines.js';
+import { locatorOfWays } from '../../../../domain/routing/osm/nodeTable.js';
 import { buildAddressIndex } from '../../../../domain/search/buildAddressIndex.js';
 import { packBoundaries } from './boundaryFile.js';
 import { packFeatures, unpackFeatures } from './featureFile.js';
@@ -42,30 +43,43 @@ async function cutRegion({ graph, detail, read: { addresses, landmarks, rivers }
 
 const cutRegions = (built, regions) => Promise.all(regions.map((one) => cutRegion(built, one)));
 
-/** Builds all that needs the extract's nodes, whose memory is then free for the rest. */
-async function buildFromNodes({ path, regions, progress }) {
-  const { roads, barriers, restrictions, locate, shapes, ...read } = await readExtract(
-    path,
-    (fraction) => (progress[0] = 0.45 * fraction),
-  );
-  progress[0] = 0.5;
-  const boxes = regions.map(({ bbox }) => bbox);
-  const graphFile = buildGraph({ roads, barriers, restrictions, locate }, randomUUID(), boxes);
-  progress[0] = 0.6;
-  return { roads: graphFile, detail: buildDetail(shapes, read.addresses), read };
+// Each step is a function of its own, so that what only it needs leaves the memory as it returns.
+
+async function readAndTile(path, progress) {
+  const { locate, shapes, ...read } = await readExtract(path, (done) => (progress[0] = 0.4 * done));
+  progress[0] = 0.45;
+  const packDetail = buildDetail(shapes, read.addresses);
+  return { ...read, packDetail, locate: locatorOfWays(read.roads, locate) };
 }
 
-/** `progress` is a shared array whose one number rises from 0 to 1. */
-export async function buildExtract({ path, regions, progress }) {
-  const { roads, detail, read } = await buildFromNodes({ path, regions, progress });
+async function buildRoads({ path, regions, progress }) {
+  const { roads, barriers, restrictions, locate, ...read } = await readAndTile(path, progress);
+  progress[0] = 0.7;
+  const boxes = regions.map(({ bbox }) => bbox);
+  return {
+    ...read,
+    roads: buildGraph({ roads, barriers, restrictions, locate }, randomUUID(), boxes),
+  };
+}
+
+async function buildWhole(task) {
+  const { roads, packDetail, boundaries, ...read } = await buildRoads(task);
   const graph = loadGraph(roads);
-  progress[0] = 0.8;
+  task.progress[0] = 0.8;
   const whole = filesOf(roads, graph, read, graph.bbox);
   whole.files.features = packFeatures(read);
-  whole.files.boundaries = packBoundaries(read.boundaries);
-  whole.files.detail = detail;
-  progress[0] = 0.9;
-  return { whole, cuts: await cutRegions({ graph, detail, read }, regions) };
+  whole.files.boundaries = packBoundaries(boundaries);
+  whole.files.detail = packDetail();
+  return { whole, graph, read, detail: whole.files.detail };
+}
+
+/** `task.progress` is a shared array whose one number rises from 0 to 1. */
+export async function buildExtract(task, move) {
+  const built = await buildWhole(task);
+  task.progress[0] = 0.9;
+  const cuts = await cutRegions(built, task.regions);
+  for (const { files } of [built.whole, ...cuts]) move?.(files.detail.buffer);
+  return { whole: built.whole, cuts };
 }
 
 export const cutExtract = ({ roads, features, detail, regions }) =>
