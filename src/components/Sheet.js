@@ -29,7 +29,8 @@ function useHeight() {
  * A tool over the map: at the bottom of a phone, where it rests low enough to leave the map in view,
  * or at the side of a wide screen. Its handle folds it down to its title and footer, or pulls it up
  * over the map. A `tall` one, for a form, starts pulled up or, on a small phone, takes the top bar's
- * room. A `broad` one takes up to half of a wide screen.
+ * room. A `roomy` one shrinks the top bar to one row on any phone. A `broad` one takes up to half of
+ * a wide screen.
  */
 export function Sheet({
   title,
@@ -40,6 +41,7 @@ export function Sheet({
   footer,
   scroll = true,
   tall,
+  roomy,
   broad,
   children,
 }) {
@@ -57,15 +59,17 @@ export function Sheet({
   const bottom = insets.bottom + space.gap;
   // However much stands above the map, the title, the footer and one control stay in reach.
   const leastHeight = headHeight + target.least + space.md + (footer ? footHeight : 0) + bottom;
-  const share = (tall ? 1 : OPEN_SHARE) * window.height + insets.bottom;
+  const share = (tall || roomy ? 1 : OPEN_SHARE) * window.height + insets.bottom;
   const restHeight = Math.max(leastHeight, Math.min(share, window.height - top - LEAST_MAP));
   const folded = size === 'folded' && !wide;
   const hidesBar = Boolean(tall) && small;
 
   useEffect(() => {
-    report?.(wide ? { bottom: 0, left: left + width } : { bottom: height, left: 0, hidesBar });
+    report?.(
+      wide ? { bottom: 0, left: left + width } : { bottom: height, left: 0, hidesBar, roomy },
+    );
     return () => report?.(null);
-  }, [report, wide, left, width, height, hidesBar]);
+  }, [report, wide, left, width, height, hidesBar, roomy]);
 
   const place = wide
     ? [styles.side, { width, marginTop: top + space.sm, marginLeft: left, marginBottom: bottom }]

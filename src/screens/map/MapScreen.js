@@ -46,9 +46,10 @@ export function MapScreen() {
   const searchYields = wide && low && toolOpen;
   const barBottom = margins.top + (searchYields || sheet?.hidesBar ? -space.sm : topBarHeight);
   const controlsBottom = toolTop?.bottom ?? barBottom;
+  const roomy = Boolean(sheet?.roomy);
   const topArea = useMemo(
-    () => ({ barBottom, controlsBottom, report: setToolTop }),
-    [barBottom, controlsBottom],
+    () => ({ barBottom, controlsBottom, roomy, report: setToolTop }),
+    [barBottom, controlsBottom, roomy],
   );
   const top = Math.max(controlsBottom, useBannerEdge('guidance'));
   const left = sheet?.left ?? 0;

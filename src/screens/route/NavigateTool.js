@@ -36,7 +36,7 @@ function ArrivedSheet({ onClose }) {
       subtitle={to.title}
       footer={<Button icon="checkmark" label={t('common.done')} onPress={onClose} />}
     >
-      <HazardWarnings />
+      <HazardWarnings inSheet />
       <Scene lat={to.lat} lon={to.lon} />
     </Sheet>
   );

@@ -47,7 +47,13 @@ export function PlaceSheet({ place: opened }) {
   );
 
   return (
-    <Sheet title={place.title} subtitle={subtitle} onClose={closeTool} footer={actions}>
+    <Sheet
+      roomy={object?.documentIds.length > 1}
+      title={place.title}
+      subtitle={subtitle}
+      onClose={closeTool}
+      footer={actions}
+    >
       {gone && <Notice message={t('place.gone')} />}
       {place.unknownNumber ? (
         <Notice message={t('search.unknownNumber', { number: place.unknownNumber })} />

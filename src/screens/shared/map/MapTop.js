@@ -5,7 +5,7 @@ import { useAppearance } from '../../../context/appearance.js';
 import { useToolShown } from './toolHooks.js';
 import { useMapMargins } from './useMapMargins.js';
 
-/** `{ barBottom, controlsBottom, report({ replace, bottom } | null) }`, from the map screen. */
+/** `{ barBottom, controlsBottom, roomy, report({ replace, bottom } | null) }`, from the map screen. */
 export const TopArea = createContext(null);
 
 /** Puts a tool's controls under the top bar or, with `replace`, in its place. */
