@@ -42,10 +42,10 @@ test('across tiles, a building comes once and whole, a wood keeps its clearing a
           paths: [[center, destination(center, 950, course)]],
         },
       ];
-      const whole = buildDetail(shapes, [
+      const whole = buildDetail(shapes)([
         { ...center, number: '12½' },
         { ...center, number: '' },
-      ])();
+      ]);
       const bbox = around(center, 1000);
       const bytes = await cutDetail(whole, bbox);
       const features = await featuresIn(bytes, bbox);

@@ -99,19 +99,21 @@ function addShape(writer, { kind, name = '', paths }, bbox, level) {
 }
 
 /**
- * Cuts the collector's `shapes` and the `addresses` into tiles. Returns the function that packs them
- * into one file, a copy which can wait until the extract's nodes have left the memory.
+ * Cuts the collector's `shapes` into tiles. Returns `pack(addresses)`, which adds the house numbers
+ * and gives the file. That copy can wait until the extract's nodes have left the memory.
  */
-export function buildDetail(shapes, addresses) {
+export function buildDetail(shapes) {
   const writer = createTileWriter();
   for (const shape of shapes) {
     const [bbox, from = 0] = [bboxOf(shape.paths[0]), FROM_LEVEL[KINDS[shape.kind].name]];
     for (const level of LEVELS) if (level >= from) addShape(writer, shape, bbox, level);
   }
-  for (const { number, lat, lon } of addresses) {
-    if (!number) continue;
-    const shape = { kind: KIND.number, name: number, paths: [[{ lat, lon }]] };
-    addShape(writer, shape, [lon, lat, lon, lat], NUMBER_LEVEL);
-  }
-  return writer.pack;
+  return (addresses) => {
+    for (const { number, lat, lon } of addresses) {
+      if (!number) continue;
+      const shape = { kind: KIND.number, name: number, paths: [[{ lat, lon }]] };
+      addShape(writer, shape, [lon, lat, lon, lat], NUMBER_LEVEL);
+    }
+    return writer.pack();
+  };
 }

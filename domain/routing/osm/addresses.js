@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { bboxCenter, bboxOf } from '../../geo.js';
 import { interpolate } from './interpolation.js';
 import { fillTowns } from './towns.js';
@@ -57,8 +58,14 @@ export function createAddressCollector() {
   const streets = [];
   const ranges = [];
   const streetOfMember = { node: new Map(), way: new Map(), relation: new Map() };
+  // Each block of the file has its own copy of a text.
+  const shared = memoize((text) => text);
+  shared.cache = new Map();
 
   function keep(type, id, entry) {
+    entry.street = shared(entry.street);
+    entry.number = shared(entry.number);
+    entry.postcode = shared(entry.postcode);
     entries[type].push(entry);
     ids[type].push(id);
   }

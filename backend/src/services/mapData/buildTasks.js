@@ -48,7 +48,7 @@ const cutRegions = (built, regions) => Promise.all(regions.map((one) => cutRegio
 async function readAndTile(path, progress) {
   const { locate, shapes, ...read } = await readExtract(path, (done) => (progress[0] = 0.4 * done));
   progress[0] = 0.45;
-  const packDetail = buildDetail(shapes, read.addresses);
+  const packDetail = buildDetail(shapes);
   return { ...read, packDetail, locate: locatorOfWays(read.roads, locate) };
 }
 
@@ -69,7 +69,7 @@ async function buildWhole(task) {
   const whole = filesOf(roads, graph, read, graph.bbox);
   whole.files.features = packFeatures(read);
   whole.files.boundaries = packBoundaries(boundaries);
-  whole.files.detail = packDetail();
+  whole.files.detail = packDetail(read.addresses);
   return { whole, graph, read, detail: whole.files.detail };
 }
 

@@ -13,6 +13,7 @@ const REPORT_EVERY_MS = 500;
 
 /** Ten times what a slow server needs. A malformed block can hold the parser in a loop. */
 const buildLimitS = (sizeBytes) => 60 + Math.ceil((10 * sizeBytes) / MB);
+const memoryBudget = (sizeBytes) => Math.max(500 * MB, 9 * sizeBytes);
 
 async function build({ db, workers }, orgId, { path, sizeBytes, onProgress }) {
   const regions = await listRecords(db, orgId, 'regions');
@@ -20,7 +21,7 @@ async function build({ db, workers }, orgId, { path, sizeBytes, onProgress }) {
   const reporter = setInterval(() => onProgress?.(progress[0]), REPORT_EVERY_MS);
   const signal = AbortSignal.timeout(buildLimitS(sizeBytes) * 1000);
   try {
-    return await withSmallHeap(() =>
+    return await withSmallHeap(memoryBudget(sizeBytes), () =>
       workers.run(BUILD_TASKS, 'buildExtract', { path, regions, progress }, { signal }),
     );
   } catch (error) {
