@@ -6,7 +6,7 @@
  * - `returned`: versions that a restore from a dump had lost, and that devices have returned
  *
  * A write is `{ version, sender, returned }` and its signature, where `returned` is the lost
- * version that it brought back.
+ * version that it brought back. `againBy` is a sender who later set the same values.
  */
 import isEqual from 'lodash/isEqual.js';
 import isPlainObject from 'lodash/isPlainObject.js';
@@ -70,10 +70,10 @@ export function lineageAfter(row, after, write, digest) {
   return { ...lineage, origin: originOf(row), writes };
 }
 
-/** The `writes` of a lineage once somebody has set `parts` to the same values again at `updatedAt`. */
-export const confirmed = ({ writes }, parts, updatedAt) =>
+/** The `writes` of a lineage once an edit has set `parts` to the values that they had already. */
+export const confirmed = ({ writes }, parts, { sender, signature: { updatedAt } }) =>
   mapValues(writes, (list, name) =>
     parts.some((part) => part.name === name) && list.at(-1).updatedAt < updatedAt
-      ? [...list.slice(0, -1), { ...list.at(-1), updatedAt }]
+      ? [...list.slice(0, -1), { ...list.at(-1), updatedAt, againBy: sender }]
       : list,
   );

@@ -117,7 +117,7 @@ function settle(commit, edit, receipt) {
   }
 
   if (same.length > 0) {
-    const writes = confirmed(row.lineage, partsOf(same), signature.updatedAt);
+    const writes = confirmed(row.lineage, partsOf(same), edit);
     commit.annotate(collection, fields.id, { writes });
   }
   const { version } = writeMerged(commit, edit, { current, state, isStale: unseen.length > 0 });

@@ -23,12 +23,12 @@ function compare(row, edit, part, digest) {
   if (names(was, part)) {
     const seen = { ...current, ...was };
     const values = part.valuesIn({ ...seen, ...fields });
-    if (isOwn(last)) {
-      return { part, values, changed: !part.isSame(values, seen) || !part.isSame(values, current) };
-    }
-    const setAgainSince = unseen?.was && unseen.updatedAt > signature.updatedAt;
-    const rival = setAgainSince || !part.isSame(seen, current) ? last : null;
-    return { part, unseen, values, rival, changed: !part.isSame(values, seen) };
+    const changed = !part.isSame(values, seen) || (isOwn(last) && !part.isSame(values, current));
+    const isOther = !isOwn(last) && !part.isSame(seen, current);
+    // The values that the sender saw may have been set anew since. The newer choice counts then too.
+    const isSetAgain = unseen?.was || (last.againBy && last.againBy !== sender);
+    const isRival = isOther || (isSetAgain && last.updatedAt > signature.updatedAt);
+    return { part, unseen, values, changed, rival: isRival ? last : null };
   }
 
   // Without `was`, the first write that the sender missed tells what it saw.

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from './theme.js';
 
 /** Every banner, from the top of the window down. */
-const ORDER = ['guidance', 'alarm'];
+const ORDER = ['guidance', 'alarm', 'closed'];
 
 const Edges = createContext({});
 const SetEdges = createContext(null);

@@ -6,6 +6,7 @@ import { Account, useSession } from '../context/stores.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
 import { AlarmBanner } from '../screens/incidents/AlarmBanner.js';
+import { ClosedBanner } from '../screens/incidents/ClosedBanner.js';
 import { LostWorkAlert } from '../screens/settings/LostWorkAlert.js';
 import { BrokenBanner, BrokenScreen } from '../screens/shared/fallbacks.js';
 import { accountScreens } from './accountScreens.js';
@@ -58,6 +59,7 @@ export function RootStack() {
                 <Boundary name="an alarm" Fallback={BrokenBanner}>
                   <AlarmBanner />
                 </Boundary>
+                <ClosedBanner />
                 <LostWorkAlert />
               </ScreenStack>
             </BannerStack>

@@ -5,6 +5,7 @@ import { judgeFile } from '../../domain/library/fileTypes.js';
 import { titleOf, UNREAD } from '../../domain/library/newDocument.js';
 import { Problem } from '../../domain/Problem.js';
 import { documentUpload } from '../../domain/schemas/library.js';
+import { intakeRoutes } from './intakeRoutes.js';
 
 const MEASURED_AT = '2025-01-01T10:00:00Z';
 const WEATHER = {
@@ -64,6 +65,7 @@ function download({ organization, files, param: key, headers }) {
 
 /** Documents are kept but never read, the feeds give fixed records, and no map data is loaded. */
 export const dataRoutes = [
+  ...intakeRoutes,
   ['POST /admin/documents', 'admin', upload, 201],
   ['GET /documents/:key', 'member', download],
   ['GET /geocode', 'member', () => ({ results: [] })],

@@ -1,7 +1,6 @@
 export default {
   elsewhere: {
-    changed:
-      'Jemand hat gerade dasselbe geändert. Wenn Sie speichern, bleibt die andere Änderung als Konflikt zur Prüfung erhalten.',
+    changed: 'Jemand hat dasselbe geändert. Beim Speichern bleibt das zur Prüfung erhalten.',
     deleted: 'Dieser Eintrag wurde gerade gelöscht. Eine gespeicherte Änderung holt ihn zurück.',
     closedTitle: '„{{title}}“ ist beendet',
     closedMessage:

@@ -1,7 +1,6 @@
 export default {
   elsewhere: {
-    changed:
-      'Somebody else has just changed what you are changing. If you save, their change is kept as a conflict to review.',
+    changed: 'Somebody else has changed this too. Saving keeps theirs for review.',
     deleted: 'This has just been deleted. A change that is saved now brings it back.',
     closedTitle: '“{{title}}” is closed',
     closedMessage: 'It was closed on another device ({{time}}) and is no longer on your map.',

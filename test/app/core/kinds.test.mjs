@@ -15,10 +15,7 @@ import {
   INCIDENT_PARTS,
   nameOf,
 } from '../../../domain/collections.js';
-import { MIME } from '../../../domain/library/fileTypes.js';
-import { plumeContours, releaseOf } from '../../../domain/plume.js';
 import { describeEvent } from '../../../domain/situation/describe.js';
-import { circleAround } from '../../../domain/situation/shapes.js';
 import { sameContent } from '../../../domain/sync/content.js';
 import { createText } from '../../../src/locales/index.js';
 import { differencesOf, sidesOf, titleOf } from '../../../src/services/incidents/conflicts.js';
@@ -26,42 +23,12 @@ import { conflictMap } from '../../../src/services/incidents/conflictLayer.js';
 import { createFeatureMaker } from '../../../src/services/incidents/situationFeatures.js';
 import { createMemoryBackend } from '../../backend/index.js';
 import { assertValidLayer } from '../../support/styleSpec.mjs';
+import { FILE, SAMPLES } from './samples.mjs';
 import { FIRE, startStation } from './support.mjs';
 
 const ICONS = createRequire(import.meta.url)(
   '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json',
 );
-const FILE = Buffer.from('{"type":"Point","coordinates":[7.8,48.1]}');
-const HERE = { lat: 48.1, lon: 7.8 };
-const RUN = {
-  ...HERE,
-  rateGs: 10,
-  windSpeedMs: 3,
-  windDirDeg: 270,
-  stability: 'D',
-  thresholds: [1, 10, 100],
-};
-
-// A kind that devices write needs a sample here.
-const SAMPLES = {
-  regions: { name: 'Town', bbox: [9, 48, 9.1, 48.1], minZoom: 0, maxZoom: 14 },
-  folders: { path: 'Plans' },
-  documents: {
-    title: 'Plan',
-    folder: '',
-    fileId: randomUUID(),
-    mime: MIME.geojson,
-    sizeBytes: FILE.length,
-  },
-  objects: { ...HERE, name: 'Depot', type: 'site' },
-  hydrants: { ...HERE, kind: 'open_water', status: 'ok', flowLpm: 800 },
-  incidents: { ...FIRE, status: 'closed' },
-  drawings: { kind: 'polygon', color: 'red', ...circleAround(HERE, 50) },
-  symbols: { ...HERE, symbolCode: 'engine', label: 'Engine 2' },
-  plumes: { ...RUN, contours: plumeContours(releaseOf(RUN)) },
-  closures: { geometry: { type: 'MultiPoint', coordinates: [[7.8, 48.1]] }, road: 'Mill Lane' },
-  notes: { text: 'Gas is off' },
-};
 
 const { backend, open } = await startStation();
 const texts = ['en', 'de'].map((language) => createText({ language, units: 'metric' }));

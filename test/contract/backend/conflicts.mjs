@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aDrawing, minutesAgo } from '../../../backend/test/support/samples.js';
+import { fieldsContract } from './fields.mjs';
 import { openScene } from './scene.mjs';
 
 const YEAR_MINUTES = 365 * 24 * 60;
 
 export function conflictsContract(backend) {
+  fieldsContract(backend);
+
   const older = { title: 'Older', updatedAt: minutesAgo(9) };
   const newer = { title: 'Newer', updatedAt: minutesAgo(5) };
 

@@ -1,10 +1,7 @@
-import fc from 'fast-check';
-
-const THROWS = 3000;
+import { hash } from 'node:crypto';
 
 export function createDice(seed) {
-  const throws = fc.sample(fc.noBias(fc.nat(999_999)), { seed, numRuns: THROWS });
-  let next = 0;
-  const below = (limit) => throws[next++ % THROWS] % limit;
+  let thrown = 0;
+  const below = (limit) => hash('md5', `${seed} ${thrown++}`, 'buffer').readUInt32LE() % limit;
   return { below, pick: (options) => options[below(options.length)] };
 }

@@ -1,83 +1,174 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { changeRecords } from '../../../../backend/src/services/records.js';
-import { intercept } from '../../support/index.mjs';
-import {} from '../support.mjs';
+import { randomUUID } from 'node:crypto';
+import times from 'lodash/times.js';
+import { COLLECTIONS } from '../../../../domain/collections.js';
+import { planFolderRename } from '../../../../domain/library/changes.js';
+import { differingParts, disputedParts, partOf, PARTS } from '../../../../domain/sync/content.js';
+import {
+  mayKeepBoth,
+  resolveConflict,
+  sidesOf,
+} from '../../../../src/services/incidents/conflicts.js';
+import { follow } from '../../../../src/services/sync/recordForms.js';
+import { SAMPLES } from '../samples.mjs';
+import { vary } from './vary.mjs';
 
 const HOUR = 3_600_000;
 
-export const marksOf = (note) => note.text.split(' ');
+export const DISPATCH = 'dispatch';
+export const ALARM = { externalId: '1', keyword: 'F1', lat: 48.1, lon: 7.8 };
 
-/**
- * What can happen next in a schedule, each as often as it is listed. Every edit adds a new mark to
- * the text that its author saw, so the final texts show whether any edit was lost or doubled.
- */
-export function createSteps({ dice, backends, org, incidentId, stragglers, history }) {
-  const newMark = () => `m${history.marks.push(`m${history.marks.length}`) - 1}`;
-  const touch = (id, author) =>
-    history.authors.set(id, new Set(history.authors.get(id)).add(author));
+/** What can happen next in a schedule about the collections `kinds`, and how to `create` a record. */
+export function createSteps({ dice, world, org, kinds, incidentId, stragglers, ledger, listed }) {
+  let marks = 0;
+  const mark = () => ++marks;
 
-  async function create(app) {
-    const { id } = await app.records.actions.save('notes', { incidentId, text: newMark() });
-    touch(id, app);
+  async function change(app, changes) {
+    app.lastSteps = await app.records.actions.change(changes);
+    for (const { collection, before, after } of app.lastSteps) {
+      ledger.note(app, collection, before, after);
+    }
   }
 
-  const onANote = (act) => (app) => {
-    const note = dice.pick(app.records.getState().notes.slice(0, 3));
-    if (!note) return create(app);
-    touch(note.id, app);
-    return act(app.records.actions, note);
+  async function saveFile(app, collection, record) {
+    const content = JSON.stringify({ type: 'Point', coordinates: [7.8, mark() / 100] });
+    const fields = { ...record, fileId: randomUUID(), sizeBytes: content.length };
+    await app.device.files.write(COLLECTIONS[collection].upload(fields).filePath, content);
+    return app.records.actions.saveWithFile(collection, fields);
+  }
+
+  async function create(app, collection = dice.pick(kinds)) {
+    const { links, upload } = COLLECTIONS[collection];
+    const fields = { ...SAMPLES[collection], id: randomUUID() };
+    for (const [field, target] of Object.entries(links)) {
+      const linked = field === 'incidentId' ? incidentId : app.records.getState()[target][0]?.id;
+      if (linked && !field.endsWith('Ids')) fields[field] = linked;
+    }
+    const saving = upload
+      ? saveFile(app, collection, fields)
+      : app.records.actions.save(collection, fields);
+    ledger.note(app, collection, null, await saving);
+  }
+
+  const onARecord = (act) => (app) => {
+    const collection = dice.pick(kinds);
+    const state = app.records.getState();
+    const record = dice.pick([...state[collection], ...state.deleted[collection]]);
+    if (!record?.deleted) return record && act(app, collection, record);
+    return change(app, [{ collection, id: record.id, deleted: false }]);
   };
-  const addMark = ({ save }, { id, text }) => save('notes', { id, text: `${text} ${newMark()}` });
-  const edit = onANote(addMark);
-  const remove = onANote((records, note) => {
-    history.deletedMarks.push(...marksOf(note));
-    return records.remove('notes', note.id);
+
+  function varied(collection, record) {
+    const { links, schema } = COLLECTIONS[collection];
+    const parts = PARTS[collection].filter(({ name }) => schema.shape[name] && !links[name]);
+    const some = times(1 + dice.below(2), () => vary(collection, record, dice.pick(parts), mark()));
+    const fields = Object.assign({}, ...some);
+    return schema.safeParse({ ...record, ...fields }).success ? fields : some[0];
+  }
+
+  const edit = onARecord((app, collection, record) =>
+    change(app, [{ ...varied(collection, record), collection, id: record.id }]),
+  );
+  const remove = onARecord((app, collection, { id }) =>
+    id === incidentId ? null : change(app, [{ collection, id, deleted: true }]),
+  );
+  const replaceFile = onARecord(async (app, collection, record) => {
+    if (!COLLECTIONS[collection].upload) return;
+    ledger.note(app, collection, record, await saveFile(app, collection, record));
   });
 
-  // Begins before the next steps' transactions and, if the server let it, would commit after them.
-  function commitSlowly() {
-    const text = newMark();
-    history.serverMarks.push(text);
-    const holdMs = dice.below(40);
-    const write = (batch) => batch.save('notes', [{ incidentId, text }]).then(() => sleep(holdMs));
-    history.commits.push(changeRecords(dice.pick(backends).context, org.admin.user, write));
+  const openForm = onARecord((app, collection, seen) => {
+    app.form = { collection, seen, fields: varied(collection, seen) };
+  });
+  async function useForm(app) {
+    if (!app.form) return openForm(app);
+    const { collection, seen: opened, fields } = app.form;
+    const { find, save } = app.records.actions;
+    const record = find(collection, opened.id);
+    app.form = null;
+    const typed = { ...opened, ...fields };
+    const { seen } = follow({ collection, seen: opened, record, typed, valuesOf: (all) => all });
+    await save(collection, { ...fields, id: seen.id, seen });
+    ledger.note(app, collection, seen, { ...seen, ...fields });
   }
 
-  const sync = (app) => app.sync.actions.syncNow();
-  // The device hears of the others' versions underneath an edit that it could not send, and goes on.
-  async function editUnheard(app) {
-    const mend = intercept(app, ({ route }, send) =>
-      route === 'POST /sync' ? Promise.reject(new Error('cut')) : send(),
+  async function undo(app) {
+    const { actions } = app.records;
+    const steps = app.lastSteps?.splice(0) ?? [];
+    const findAll = () => steps.map(({ collection, after }) => actions.find(collection, after.id));
+    const before = findAll();
+    await actions
+      .undo(steps)
+      .catch((error) => error.code === 'changed_since' || Promise.reject(error));
+    findAll().forEach((after, at) => ledger.note(app, steps[at].collection, before[at], after));
+  }
+
+  async function review(app) {
+    const copy = dice.pick(app.records.getState().conflicts);
+    if (!copy) return;
+    const { collection, conflictOf } = copy;
+    const sides = sidesOf(copy, app.records.actions.find(collection, conflictOf));
+    const choice = dice.pick(['current', 'copy', mayKeepBoth(copy, sides) ? 'both' : 'copy']);
+    const [{ before, after }] = await resolveConflict(app.records.actions, copy, choice);
+    ledger.giveUp(null, conflictOf, sides[1], disputedParts(collection, copy));
+    if (choice === 'copy') ledger.note(app, collection, before, after);
+  }
+
+  function renameFolder(app) {
+    const library = app.records.getState();
+    const paths = [...library.folders, ...library.documents].map((one) => one.path ?? one.folder);
+    const from = dice.pick(paths.filter(Boolean));
+    return (
+      from &&
+      change(
+        app,
+        planFolderRename(library, from, `m${mark()}`).map((step) => step.edit),
+      )
     );
-    await edit(app);
-    await sync(app);
-    const note = app.records.getState().notes.find(({ syncState }) => syncState === 'local');
-    if (note) await addMark(app.records.actions, note);
-    mend();
   }
 
-  const toggleLink = (app) => app.device.network.setConnected(dice.below(3) > 0);
-  const skewClock = (app) => app.device.clock.advance((dice.below(25) - 12) * HOUR);
-  const restart = (app) => app.restart();
-  const deliverStraggler = () => stragglers.splice(dice.below(stragglers.length), 1)[0]?.();
+  function importList(app) {
+    const row = {
+      id: randomUUID(),
+      ref: `m${mark()}`,
+      lat: 47 + marks / 100,
+      lon: 7,
+      kind: 'pillar',
+    };
+    listed.push(row);
+    return app.records.actions.saveList('hydrants', [row], 'hydrants.csv');
+  }
 
-  return [
-    create,
-    edit,
-    edit,
-    edit,
-    edit,
-    editUnheard,
-    editUnheard,
-    remove,
-    sync,
-    sync,
-    sync,
-    toggleLink,
-    toggleLink,
-    skewClock,
-    restart,
-    deliverStraggler,
-    commitSlowly,
+  async function dispatch() {
+    const keyword = `m${mark()}`;
+    await world.dispatch(org, { ...ALARM, title: 'Fire', keyword });
+    const parts = [partOf('incidents', 'keyword')];
+    ledger.note(DISPATCH, 'incidents', ALARM, { id: incidentId, keyword }, parts);
+  }
+
+  async function writeOnServer() {
+    const note = { id: randomUUID(), incidentId, text: `m${mark()}` };
+    world.write(org, 'notes', note, dice.below(4000));
+    ledger.note(DISPATCH, 'notes', null, note);
+  }
+
+  const has = (...names) => Number(names.some((name) => kinds.includes(name)));
+  const weights = [
+    [edit, 10],
+    [useForm, 5],
+    [remove, 2],
+    [undo, 2],
+    [review, 2],
+    [create, 1],
+    [writeOnServer, 1],
+    [dispatch, 3 * has('incidents')],
+    [replaceFile, 3 * has('documents')],
+    [renameFolder, 2 * has('documents', 'folders')],
+    [importList, 2 * has('hydrants')],
+    [() => world.wait(dice.below(6000)), 6],
+    [(app) => app.device.network.setConnected(dice.below(3) > 0), 3],
+    [(app) => app.device.clock.advance((dice.below(25) - 12) * HOUR), 1],
+    [(app) => app.restart(), 1],
+    [() => stragglers.splice(dice.below(stragglers.length), 1)[0]?.(), 2],
   ];
+  return { create, steps: weights.flatMap(([step, count]) => Array(count).fill(step)) };
 }

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { MIME } from '../../../domain/library/fileTypes.js';
+import { plumeContours, releaseOf } from '../../../domain/plume.js';
+import { circleAround } from '../../../domain/situation/shapes.js';
+import { FIRE } from './support.mjs';
+
+export const FILE = Buffer.from('{"type":"Point","coordinates":[7.8,48.1]}');
+const HERE = { lat: 48.1, lon: 7.8 };
+const RUN = {
+  ...HERE,
+  rateGs: 10,
+  windSpeedMs: 3,
+  windDirDeg: 270,
+  stability: 'D',
+  thresholds: [1, 10, 100],
+};
+
+/** A kind that devices write needs a sample here, for the walk of kinds and the simulation. */
+export const SAMPLES = {
+  regions: { name: 'Town', bbox: [9, 48, 9.1, 48.1], minZoom: 0, maxZoom: 14 },
+  folders: { path: 'Plans' },
+  documents: {
+    title: 'Plan',
+    folder: '',
+    fileId: randomUUID(),
+    mime: MIME.geojson,
+    sizeBytes: FILE.length,
+  },
+  objects: { ...HERE, name: 'Depot', type: 'site' },
+  hydrants: { ...HERE, kind: 'open_water', status: 'ok', flowLpm: 800 },
+  incidents: { ...FIRE, status: 'closed' },
+  drawings: { kind: 'polygon', color: 'red', ...circleAround(HERE, 50) },
+  symbols: { ...HERE, symbolCode: 'engine', label: 'Engine 2' },
+  plumes: { ...RUN, contours: plumeContours(releaseOf(RUN)) },
+  closures: { geometry: { type: 'MultiPoint', coordinates: [[7.8, 48.1]] }, road: 'Mill Lane' },
+  notes: { text: 'Gas is off' },
+};

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import {
+  derivedOf,
+  differingParts,
+  disputedParts,
+  PARTS,
+} from '../../../../domain/sync/content.js';
+
+const describe = ({ collection, id, part, record }) => [collection, id, part.valuesIn(record)];
+
+/** Notes what everybody sets and what they see before they do, and judges the outcome by that alone. */
+export function createLedger() {
+  const [claims, overwritten] = [[], []];
+  const about = (id, part) => (each) => each.id === id && each.part === part;
+
+  /** `author` has seen these `parts` of `record`, which stands for the record `id`, and given them up. */
+  function giveUp(author, id, record, parts) {
+    for (const part of parts) {
+      overwritten.push({ id, part, record, author, order: claims.length });
+      for (const claim of claims.filter(about(id, part)))
+        claim.replaced ||= claim.author === author;
+    }
+  }
+
+  // A value that is not unique may be set again by somebody who has not heard that it was given up.
+  const wasGivenUp = (claim, order) =>
+    claim.replaced ||
+    overwritten
+      .filter(about(claim.id, claim.part))
+      .filter((each) => each.order > order || each.author !== claim.author)
+      .some(({ record }) => claim.part.isSame(record, claim.record));
+
+  function isKept({ collection, id, part, record }, pulled) {
+    const isIn = (stored) => {
+      if (stored.conflictOf !== id) return stored.id === id && part.isSame(stored, record);
+      const side = { ...stored, deleted: stored.wasDelete };
+      return disputedParts(collection, stored).includes(part) && part.isSame(side, record);
+    };
+    const counts = (stored) => !stored.deleted || (stored.id === id && part.name === 'deleted');
+    return pulled[collection].filter(counts).some(isIn);
+  }
+
+  return {
+    giveUp,
+
+    /** `author` has turned the record that they saw, if any, into `after`. */
+    note(author, collection, seen, after, parts = differingParts(collection, seen ?? {}, after)) {
+      const { id } = after;
+      if (seen)
+        giveUp(author, id, seen, after.deleted && !seen.deleted ? PARTS[collection] : parts);
+      claims.push(...parts.map((part) => ({ author, collection, id, part, record: after, seen })));
+    },
+
+    /** Every field that anyone set stands, was knowingly overwritten, or is in a conflict copy. */
+    assertNothingLost(pulled, isExcused) {
+      const lost = claims.filter(
+        (claim, order) => !isKept(claim, pulled) && !wasGivenUp(claim, order) && !isExcused(claim),
+      );
+      assert.deepEqual(lost.map(describe), []);
+    },
+
+    /** Only two authors of one field, or a delete, make a conflict. */
+    assertNoNeedlessCopy(collection, copy) {
+      const edits = claims.filter(({ id, seen }) => id === copy.conflictOf && seen);
+      const parts = disputedParts(collection, copy);
+      const deletes = parts.some(({ name }) => name === 'deleted');
+      const rivals = edits.filter(({ part }) => deletes || parts.includes(part));
+      assert.ok(new Set(rivals.map(({ author }) => author)).size > 1, `${copy.conflictFields}`);
+    },
+  };
+}
+
+export const assertDerived = (collection, record) =>
+  assert.deepEqual({ ...record, ...derivedOf(collection, record) }, record);
