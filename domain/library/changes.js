@@ -1,15 +1,11 @@
 /**
- * Plans an admin's changes as edits of records. A library is `{ documents, folders }`, a selection
- * is `{ ids, paths }`, and each step holds its `edit` and the edit that will `undo` it.
+ * Plans an admin's changes as edits of records. A library is `{ documents, folders }`, and a
+ * selection is `{ ids, paths }`.
  */
-import mapValues from 'lodash/mapValues.js';
 import { Problem } from '../Problem.js';
 import { isWithin, joinPath, nameOf } from './paths.js';
 
-const step = (collection, record, change) => ({
-  edit: { collection, id: record.id, ...change },
-  undo: { collection, id: record.id, ...mapValues(change, (_, field) => record[field] ?? false) },
-});
+const step = (collection, { id }, change) => ({ collection, id, ...change });
 
 function planPaths({ documents, folders }, pathOfFolder, pathOfDocument) {
   const stepsOf = (collection, records, field, pathOf) =>

@@ -9,7 +9,7 @@ import { createStore } from '../store.js';
 
 /** An admin's changes to the library. Those of several records resolve to their undo. */
 export function createLibraryEdits({ device, records, documentFiles }) {
-  const { save, saveMany, saveWithFile, find } = records.actions;
+  const { save, change, undo, saveWithFile, find } = records.actions;
 
   /** A folder that only its contents imply would vanish with the last of them. */
   function keepParentsOf({ ids, paths }) {
@@ -19,9 +19,9 @@ export function createLibraryEdits({ device, records, documentFiles }) {
       .map((path) => ({ collection: 'folders', path }));
   }
 
-  async function apply(steps, more = []) {
-    await saveMany([...more, ...steps.map(({ edit }) => edit)]);
-    return () => saveMany(steps.map(({ undo }) => undo));
+  async function apply(changes, more = []) {
+    const steps = await change([...more, ...changes]);
+    return () => undo(steps.slice(more.length));
   }
 
   async function takeFile(picked, { id, title, folder }) {
@@ -49,7 +49,7 @@ export function createLibraryEdits({ device, records, documentFiles }) {
       takeFile(picked, { id: device.ids.next(), title: titleOf(picked.name), folder }),
     replaceFile: (id, picked) => takeFile(picked, find('documents', id)),
     addFolder: (path) => save('folders', { path }),
-    renameDocument: (id, title) => save('documents', { id, title }),
+    renameDocument: (id, title, seen) => save('documents', { id, title, seen }),
     restore: (id) => save('documents', { id, deleted: false }),
     renameFolder: (from, to) => apply(planFolderRename(records.getState(), from, to)),
     move: async (selection, target) =>

@@ -21,7 +21,7 @@ import {
   useRecords,
   useText,
 } from '../../../context/stores.js';
-import { ConflictNotice } from '../conflicts/ConflictNotice.js';
+import { ConflictNotice } from '../../shared/ConflictNotice.js';
 import { IncidentRow } from '../IncidentRow.js';
 import { OlderIncidents } from './OlderIncidents.js';
 import { useClosedOnServer } from './useClosedOnServer.js';

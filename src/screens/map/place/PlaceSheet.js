@@ -5,6 +5,7 @@ import { COLLECTION_OF, recordPlace } from '../../../services/map/place.js';
 import { pinLayer } from '../../../services/map/selectionLayer.js';
 import { PlaceAdminRows } from '../../admin/places/PlaceAdminRows.js';
 import { SetIncidentLocationButton } from '../../incidents/SetIncidentLocationButton.js';
+import { ConflictNotice } from '../../shared/ConflictNotice.js';
 import { PlanRows } from '../../shared/documents/PlanRows.js';
 import { useToolShown } from '../../shared/map/toolHooks.js';
 import { useMapLayer } from '../../shared/map/useMapLayer.js';
@@ -54,6 +55,7 @@ export function PlaceSheet({ place: opened }) {
       onClose={closeTool}
       footer={actions}
     >
+      {kind !== 'pin' && <ConflictNotice about={id} />}
       {gone && <Notice message={t('place.gone')} />}
       {place.unknownNumber ? (
         <Notice message={t('search.unknownNumber', { number: place.unknownNumber })} />

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import times from 'lodash/times.js';
 import { COLLECTIONS } from '../../../../domain/collections.js';
 import { planFolderRename } from '../../../../domain/library/changes.js';
-import { differingParts, disputedParts, partOf, PARTS } from '../../../../domain/sync/content.js';
+import { disputedParts, partOf, PARTS } from '../../../../domain/sync/content.js';
 import {
   mayKeepBoth,
   resolveConflict,
@@ -85,9 +85,11 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     const { find, save } = app.records.actions;
     const record = find(collection, opened.id);
     app.form = null;
+    if (!record) return;
     const typed = { ...opened, ...fields };
     const { seen } = follow({ collection, seen: opened, record, typed, valuesOf: (all) => all });
     await save(collection, { ...fields, id: seen.id, seen });
+    if (record.deleted) ledger.giveUp(app, seen.id, record, [partOf(collection, 'deleted')]);
     ledger.note(app, collection, seen, { ...seen, ...fields });
   }
 
@@ -99,7 +101,9 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     await actions
       .undo(steps)
       .catch((error) => error.code === 'changed_since' || Promise.reject(error));
-    findAll().forEach((after, at) => ledger.note(app, steps[at].collection, before[at], after));
+    findAll().forEach(
+      (after, at) => after && ledger.note(app, steps[at].collection, before[at], after),
+    );
   }
 
   async function review(app) {
@@ -117,13 +121,7 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     const library = app.records.getState();
     const paths = [...library.folders, ...library.documents].map((one) => one.path ?? one.folder);
     const from = dice.pick(paths.filter(Boolean));
-    return (
-      from &&
-      change(
-        app,
-        planFolderRename(library, from, `m${mark()}`).map((step) => step.edit),
-      )
-    );
+    return from && change(app, planFolderRename(library, from, `m${mark()}`));
   }
 
   function importList(app) {
