@@ -1,9 +1,11 @@
 import once from 'lodash/once.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { settingsIn } from '../../domain/kinds/orgSettings.js';
 import { openAddressBook } from '../../domain/search/addressBook.js';
 import { indexHydrants } from '../../domain/search/findHydrants.js';
 import { indexObjects } from '../../domain/search/findObjects.js';
 import { nearestAddress } from '../../domain/search/nearestAddress.js';
+import { placeText } from '../../domain/search/placeText.js';
 import { untilAborted } from '../services/lifetime.js';
 import { breathe, coalesce } from '../services/pacing.js';
 import { sameItems } from '../services/sameItems.js';
@@ -61,11 +63,12 @@ export function createSearchStore({
 
   const prepare = coalesce(async () => {
     await loadBooks();
-    const { objects, hydrants, loaded } = records.getState();
+    const { objects, hydrants, orgSettings, loaded } = records.getState();
     const before = search.getState();
     search.setState({ objects: await indexInSlices(objects, indexObjects, 1000, before.objects) });
     search.setState({
       hydrants: await indexInSlices(hydrants, indexHydrants, 10_000, before.hydrants),
+      grid: settingsIn(orgSettings).grid,
       ready: Boolean(loaded.objects && loaded.hydrants),
     });
   });
@@ -76,7 +79,14 @@ export function createSearchStore({
   }
 
   const search = createStore(
-    { books: [], objects: [], hydrants: [], ready: false, recent: prefs.get('recentSearches') },
+    {
+      books: [],
+      objects: [],
+      hydrants: [],
+      grid: null,
+      ready: false,
+      recent: prefs.get('recentSearches'),
+    },
     (_set, get) => ({
       /** Builds the indexes, and keeps them up to date until the returned function is called. */
       keepReady() {
@@ -105,6 +115,12 @@ export function createSearchStore({
         return nearestAddress(get().books, point);
       },
 
+      /** Places dispatch's words as the server does: `{ place, object, candidates }`. */
+      async placeText(text) {
+        await prepare();
+        return placeText(get(), text, search.actions.origin());
+      },
+
       remember(result) {
         const all = uniqBy(
           [toRecent(result), ...get().recent],
@@ -118,7 +134,11 @@ export function createSearchStore({
 
   untilAborted(
     signal,
-    onChange(records, ['objects', 'hydrants', 'loaded'], () => searchers && prepare()),
+    onChange(
+      records,
+      ['objects', 'hydrants', 'orgSettings', 'loaded'],
+      () => searchers && prepare(),
+    ),
   );
   return search;
 }

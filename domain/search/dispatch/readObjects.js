@@ -13,21 +13,33 @@ function hasAddress({ address }, street, { keys }) {
   const standsAlone = ({ first, last }, run) =>
     words[first - 1]?.part !== words[first].part &&
     (last > run.last || words[last + 1]?.part !== words[last].part);
+  // "6460 Altdorf" is written like "2001 Broadway", but stands beside a street with its own number.
+  const isPostcode = ({ first, last, plain }) =>
+    plain.length >= 4 &&
+    (first > 0 ||
+      words.slice(last + 1).some(({ text, detail }) => !detail && /^\d{1,3}$/.test(text)));
   return runs.some(
     (run) =>
       run.text === street &&
       numbersBeside(words, run).some(
-        (own) => standsAlone(own, run) && labelsOf(own.keys[1]).some((key) => keys.includes(key)),
+        (own) =>
+          standsAlone(own, run) &&
+          !isPostcode(own) &&
+          labelsOf(own.keys[1]).some((key) => keys.includes(key)),
       ),
   );
 }
+
+const hides = (name, run) =>
+  name.kind === 'town'
+    ? name.first === run.first && name.last === run.last
+    : name.kind === 'street' && isInside(run, name);
 
 /** Objects are found by their own address, so this works where the map data lacks the house. */
 function byAddress(index, { words, runs }, names) {
   return runs.flatMap((run) =>
     numbersBeside(words, run).flatMap((number) => {
-      if (number.block || names.some((name) => name.kind === 'street' && isInside(run, name)))
-        return [];
+      if (number.block || names.some((name) => hides(name, run))) return [];
       return (
         run.text.length > 2 && !/^\d+$/.test(run.text)
           ? entriesPrefixed(index.addresses, run.text)

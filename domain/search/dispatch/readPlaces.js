@@ -20,6 +20,7 @@ function readPlace({ words, boundDeg }, names, name) {
     (other) =>
       !['place', 'object'].includes(other.kind) && other.first === first && other.last === last,
   );
+  if (isAlsoArea && result.type === 'stop') return [];
   const leadsElsewhere = Math.cos((result.headingDeg - boundDeg) * RADIANS) < 0.5;
   const complete = !isAlsoArea && !leadsElsewhere && book.places.reachM[place] <= WIDEST_REACH_M;
   return { result, complete, first, last, towns: [book.towns[book.places.town[place]]] };

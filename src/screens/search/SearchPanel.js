@@ -25,6 +25,9 @@ import { useMapMargins } from '../shared/map/useMapMargins.js';
 import { SearchResults } from './SearchResults.js';
 import { useSearch } from './useSearch.js';
 
+// A map link names its marker at the very end.
+const LONGEST_LINK = 2000;
+
 /** Tells the map that a tool takes its whole height, so that the controls behind it go away. */
 function useWholePanel() {
   const { report } = use(SheetCover);
@@ -66,6 +69,7 @@ export function SearchPanel({ onChoose, onClose }) {
           <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onClose()} />
           <SearchField
             autoFocus
+            maxLength={LONGEST_LINK}
             label={t('search.hint')}
             value={text}
             onChangeText={setText}

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isLink } from '../../../domain/mapLink.js';
 import {
   Button,
   CardSlice,
@@ -12,7 +13,7 @@ import {
   space,
 } from '../../components/index.js';
 import { useOnline, useSearchActions, useSearchIndex, useText } from '../../context/stores.js';
-import { ResultRow } from './ResultRow.js';
+import { ResultRow } from '../shared/places/ResultRow.js';
 
 function Nothing({ text, busy }) {
   const { t } = useText();
@@ -30,6 +31,7 @@ function Nothing({ text, busy }) {
           title={t(busy ? 'search.searching' : 'search.noResults')}
         />
       ) : null}
+      {isLink(text) && <Notice message={t('search.linkWithoutPosition')} />}
       {noAddresses && !online && <Notice message={t('search.noAddresses')} />}
     </Scroller>
   );

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { isLink } from '../../../domain/mapLink.js';
 import { searchPlaces } from '../../../domain/search/searchPlaces.js';
 import { useLoaded } from '../../components/index.js';
 import {
@@ -32,7 +33,7 @@ function useOnlineResults(text, origin) {
 /** The results for what is typed: the device's own at once, the server's below them when they come. */
 export function useSearch(typed) {
   const searchActions = useSearchActions();
-  const { books, objects, hydrants, ready, recent } = useSearchIndex();
+  const indexes = useSearchIndex();
   const { keepReady } = searchActions;
   const { find } = useRecordActions();
   const [origin] = useState(searchActions.origin);
@@ -40,14 +41,16 @@ export function useSearch(typed) {
   useEffect(() => keepReady(), [keepReady]);
 
   const local = useMemo(
-    () =>
-      text ? searchPlaces({ books, objects, hydrants }, text, origin) : recentResults(recent, find),
-    [books, objects, hydrants, text, origin, recent, find],
+    () => (text ? searchPlaces(indexes, text, origin) : recentResults(indexes.recent, find)),
+    [indexes, text, origin, find],
   );
-  const online = useOnlineResults(local[0]?.kind === 'coordinates' ? '' : text, origin);
+  const online = useOnlineResults(
+    local[0]?.kind === 'coordinates' || isLink(text) ? '' : text,
+    origin,
+  );
   return {
     results: withOnlineResults(local, online.results),
-    busy: !ready || online.waiting,
+    busy: !indexes.ready || online.waiting,
     origin,
   };
 }

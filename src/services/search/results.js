@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { MAX_RESULTS, recordResult } from '../../../domain/search/ranking.js';
 import { isSameAddress } from '../../../domain/search/repeats.js';
 import { COLLECTION_OF, pinPlace, recordPlace } from '../map/place.js';
@@ -10,10 +11,18 @@ export function placeOfResult(
   return { ...pinPlace({ lat, lon }, title), address: label, locality, unknownNumber };
 }
 
-/** The server's results go below the device's own, so that no row moves under a finger. */
+/**
+ * The server's results go below the device's own, so that no row moves under a finger. Only those
+ * that leave words unused make way.
+ */
 export function withOnlineResults(local, online) {
   const isNew = (result) => !local.some((known) => isSameAddress(known, result));
-  return online.length ? [...local, ...online.filter(isNew)].slice(0, MAX_RESULTS) : local;
+  if (!online.length) return local;
+  const [complete, partial] = partition(
+    [...local, ...online.filter(isNew)],
+    ({ unused }) => !unused,
+  );
+  return [...complete, ...partial].slice(0, MAX_RESULTS);
 }
 
 /** A record is remembered by its id alone, so that it comes back as it is now, or not at all. */

@@ -1,0 +1,34 @@
+import { settingsIn } from '../../../../domain/kinds/orgSettings.js';
+import { Loading, Notice, Screen, useSave } from '../../../components/index.js';
+import {
+  useCollection,
+  useOnline,
+  useRecordActions,
+  useRecords,
+  useSession,
+  useText,
+} from '../../../context/stores.js';
+import { GridCards } from './GridCards.js';
+
+/** What an admin decides for every device. Each choice is saved at once. */
+export function OrgSettingsScreen() {
+  const { t } = useText();
+  const online = useOnline();
+  const organization = useSession((session) => session.organization);
+  const loaded = useRecords((records) => records.loaded.orgSettings);
+  const settings = settingsIn(useCollection('orgSettings'));
+  const records = useRecordActions();
+  const save = useSave();
+  const change = (fields) =>
+    save(() => records.save('orgSettings', { id: organization.id, ...fields }));
+  return (
+    <Screen title={t('admin.areas.settings')} subtitle={organization?.name}>
+      {!online && <Notice icon="cloud-offline" message={t('orgSettings.offline')} />}
+      {loaded ? (
+        <GridCards grid={settings.grid} onChange={(grid) => change({ grid })} />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
