@@ -4,6 +4,7 @@ import { drawings, symbols } from './kinds/drawings.js';
 import { events, incidents, notes } from './kinds/incidents.js';
 import { documents, folders } from './kinds/library.js';
 import { lists } from './kinds/lists.js';
+import { orgSettings } from './kinds/orgSettings.js';
 import { hydrants, objects } from './kinds/places.js';
 import { plumes } from './kinds/plumes.js';
 import { mapData, regions } from './kinds/regions.js';
@@ -26,6 +27,7 @@ const DEFAULTS = {
  */
 export const COLLECTIONS = mapValues(
   {
+    orgSettings,
     regions,
     mapData,
     folders,

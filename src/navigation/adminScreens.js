@@ -11,10 +11,15 @@ import { DeletedScreen } from '../screens/info/DeletedScreen.js';
 import { RegionEditorScreen } from '../screens/regions/editor/RegionEditorScreen.js';
 import { MapDataScreen } from '../screens/route/MapDataScreen.js';
 
-// The importer brings thousands of map projections with it, so it loads on first use.
+// These two bring thousands of map projections with them, so they load on first use.
 function ListImport(props) {
   const { ListImportScreen } = require('../screens/admin/places/import/ListImportScreen.js');
   return <ListImportScreen {...props} />;
+}
+
+function OrgSettings() {
+  const { OrgSettingsScreen } = require('../screens/admin/settings/OrgSettingsScreen.js');
+  return <OrgSettingsScreen />;
 }
 
 const forAdmins = (AdminScreen) =>
@@ -41,6 +46,7 @@ export const adminScreens = mapValues(
     RegionEditor: RegionEditorScreen,
     Users: UsersScreen,
     ListImport,
+    OrgSettings,
   },
   forAdmins,
 );

@@ -128,6 +128,7 @@ export default {
     discardMessage: 'Es gibt sie nur auf diesem Gerät, und sie lässt sich nicht zurückholen.',
   },
   recordKind: {
+    orgSettings: 'Vorgaben der Organisation',
     lists: 'Importierte Liste',
     regions: 'Region',
     folders: 'Ordner',

@@ -9,6 +9,7 @@ export default {
     offlineMessage: 'Die Seite lädt von selbst, sobald der Server antwortet.',
     outdated: 'Offline. Die Angaben können veraltet sein, und Änderungen brauchen eine Verbindung.',
     areas: {
+      settings: 'Organisation',
       users: 'Benutzer',
       regions: 'Regionen',
       hydrants: 'Hydranten',
@@ -21,6 +22,7 @@ export default {
       record: 'Protokoll',
     },
     hints: {
+      settings: 'Vorgaben für alle Geräte',
       mapData: 'Straßen und Adressen',
       keys: 'Daten anderer Systeme annehmen',
       feeds: 'Wetter, Radar und Pegel',
@@ -131,6 +133,11 @@ export default {
       record: {
         returned_one: 'Eintrag nach Wiederherstellung nachgereicht',
         returned_other: '{{amount}} Einträge nach Wiederherstellung nachgereicht',
+      },
+      orgSettings: {
+        added: 'Vorgaben der Organisation geändert',
+        changed: 'Vorgaben der Organisation geändert',
+        deleted: 'Vorgaben der Organisation zurückgesetzt',
       },
       mapData: { loaded: 'Kartendaten geladen' },
       regions: {

@@ -142,6 +142,7 @@ export default {
     deleted: 'Gelöscht',
     kept: 'Nicht gelöscht',
     field: {
+      grid: 'Landeskoordinaten',
       edited: 'Geändert',
       state: 'Zustand',
       name: 'Name',

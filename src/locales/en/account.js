@@ -127,6 +127,7 @@ export default {
     discardMessage: 'It exists only on this device, and cannot be brought back.',
   },
   recordKind: {
+    orgSettings: 'Organization’s settings',
     lists: 'Imported list',
     regions: 'Region',
     folders: 'Folder',

@@ -9,6 +9,7 @@ export default {
     offlineMessage: 'The page loads by itself as soon as the server answers.',
     outdated: 'Offline. This may be out of date, and changes need a connection.',
     areas: {
+      settings: 'Organization',
       users: 'Users',
       regions: 'Regions',
       hydrants: 'Hydrants',
@@ -21,6 +22,7 @@ export default {
       record: 'Admin record',
     },
     hints: {
+      settings: 'Settings for every device',
       mapData: 'Roads and addresses',
       keys: 'Let other systems send data',
       feeds: 'Weather, radar and water gauges',
@@ -125,6 +127,11 @@ export default {
       record: {
         returned_one: 'Item returned after a server restore',
         returned_other: '{{amount}} items returned after a server restore',
+      },
+      orgSettings: {
+        added: 'Organization’s settings changed',
+        changed: 'Organization’s settings changed',
+        deleted: 'Organization’s settings reset',
       },
       mapData: { loaded: 'Map data loaded' },
       regions: {

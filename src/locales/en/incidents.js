@@ -139,6 +139,7 @@ export default {
     deleted: 'Deleted',
     kept: 'Not deleted',
     field: {
+      grid: 'National grid',
       edited: 'Edited',
       state: 'State',
       name: 'Name',

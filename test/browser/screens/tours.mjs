@@ -110,6 +110,7 @@ export const TOURS = {
     ['map-data', 'admin.areas.mapData'],
     ['keys', BACK, 'admin.areas.keys'],
     ['feeds', BACK, 'admin.areas.feeds'],
+    ['org-settings', BACK, 'admin.areas.settings'],
     ['record', BACK, 'admin.areas.record'],
     ['hydrants', BACK, 'admin.areas.hydrants'],
     ['list-import', importList, see('lists.columns')],

@@ -5,7 +5,7 @@ import { CountTiles } from './CountTiles.js';
 import { SetupCard } from './SetupCard.js';
 import { useCounts } from './useCounts.js';
 
-const ON_THE_SERVER = ['mapData', 'keys', 'feeds', 'record'];
+const ON_THE_SERVER = ['mapData', 'keys', 'feeds', 'settings', 'record'];
 
 export function AdminHomeScreen({ navigation }) {
   const { t } = useText();

@@ -9,5 +9,6 @@ export const AREAS = {
   incidents: { icon: 'flame', route: ['Incidents'] },
   keys: { icon: 'key', route: ['IntakeKeys'] },
   feeds: { icon: 'rainy', route: ['Feeds'] },
+  settings: { icon: 'options', route: ['OrgSettings'] },
   record: { icon: 'time', route: ['AdminRecord'] },
 };
