@@ -64,6 +64,8 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
       ...mapValues(COLLECTIONS, () => []),
       deleted: mapValues(COLLECTIONS, () => []),
       conflicts: [],
+      /** Changes together with a collection whose only change is this new `{ collection, record }`. */
+      added: null,
       loaded: mapValues(COLLECTIONS, () => false),
       /** Only while this is true does a record's absence mean that the organization has none such. */
       complete: false,
@@ -122,7 +124,7 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
     const place = isNew ? live.length : live.findLastIndex(({ id }) => id === record.id);
     if (place < 0) return publishRecords(names);
     live[place] = shown;
-    publish({ [collection]: live });
+    publish({ [collection]: live, ...(isNew && { added: { collection, record: shown } }) });
   }
 
   function publish(next) {

@@ -9,6 +9,7 @@ import { useCloseGuard } from '../shared/map/toolHooks.js';
 import { RecordNews } from '../shared/RecordNews.js';
 import { useRecordForm } from '../shared/useRecordForm.js';
 import { useShowIncident } from './useShowIncident.js';
+import { useWholeIncident } from './useWholeIncident.js';
 
 const FORM = z.object({
   title: incidentSchema.shape.title,
@@ -58,6 +59,7 @@ function valuesOf(incident, place) {
 export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
   const { t } = useText();
   const { activate } = useIncidentActions();
+  useWholeIncident(id);
   const { closeTool, openTool } = useToolActions();
   const showIncident = useShowIncident();
   const form = useRecordForm('incidents', id, {

@@ -14,3 +14,7 @@ export function splitByAge(before, items) {
   if (fresh.length > MOST_FRESH) return { settled: items, fresh: [] };
   return { settled: settled.length === known.size ? before.settled : settled, fresh };
 }
+
+/** The same for `items` that differ only by the one that was `added`. */
+export const withFresh = ({ settled, fresh }, items, added) =>
+  fresh.length < MOST_FRESH ? { settled, fresh: [...fresh, added] } : { settled: items, fresh: [] };

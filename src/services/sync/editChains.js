@@ -18,6 +18,7 @@ const itemOf = (edits) => ({
 export function createEditChains(isStored) {
   const chains = mapValues(KINDS, () => new Map());
   const [waiting, rejected, withFiles] = [new Map(), new Map(), new Map()];
+  const withReceipts = new Map();
   const editsOf = (collection, id) => chains[collection].get(id) ?? NONE;
 
   return {
@@ -29,6 +30,7 @@ export function createEditChains(isStored) {
         .flatMap((byId) => [...byId.values()].flat())
         .filter(isStored),
     unsentItems: () => ({ waiting: [...waiting.values()], rejected: [...rejected.values()] }),
+    acknowledged: () => [...withReceipts.values()].flat(),
     hasUnsent: () => waiting.size > 0,
     hasFiles: () => withFiles.size > 0,
 
@@ -45,6 +47,10 @@ export function createEditChains(isStored) {
       list(rejected, item?.rejected);
       list(waiting, item && !item.rejected);
       list(withFiles, item?.upload && !item.rejected);
+
+      const taken = edits.filter(({ receipt }) => receipt);
+      if (taken.length > 0) withReceipts.set(key, taken);
+      else withReceipts.delete(key);
     },
   };
 }

@@ -89,10 +89,11 @@ export function createEngine({
   const isPushing = () => exchanges > 0 && queue.hasUnsent();
 
   async function exchangeRecords() {
+    const pushing = pushAll();
     if (isPushing() && state === 'inTouch') pushAlarms();
     exchanges++;
     const restores = puller.restores();
-    const pushed = await pushAll();
+    const pushed = await pushing;
     // An edit that trips the server up must not keep the device from pulling.
     const received = (pushed || lastFault?.status === 500) && (await receive());
     exchanges--;

@@ -52,8 +52,8 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
   /** Resolves to null if the answer is of no use, because the server was restored from a backup. */
   async function ask(query, options) {
     const copy = target();
-    const given = restore ? [] : queue.all();
-    const highest = given.reduce((most, { receipt }) => Math.max(most, receipt?.version ?? 0), 0);
+    const given = restore ? [] : queue.acknowledged();
+    const highest = given.reduce((most, { receipt }) => Math.max(most, receipt.version ?? 0), 0);
     const { cursor, newest } = copy.position;
     const seen = union([newest, highest]).filter((version) => version > cursor);
     const answer = await api.get('/sync', {
@@ -84,7 +84,7 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
 
   /** One small request, which brings new alarms and tells what else there is to pull. */
   async function look(signal) {
-    const acknowledged = queue.all().filter(({ receipt }) => receipt && !receipt.pulled);
+    const acknowledged = queue.acknowledged().filter(({ receipt }) => !receipt.pulled);
     const asked = target().position;
     const overview = await ask({ overview: true, roster: asked.roster }, { signal });
     if (!overview) return look(signal);
@@ -176,7 +176,7 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
      * leave only after that, and only while the server is known to have all that we hold.
      */
     async tidy() {
-      const pulled = queue.all().filter((edit) => edit.receipt?.pulled);
+      const pulled = queue.acknowledged().filter(({ receipt }) => receipt.pulled);
       replica.copy.noteEdits(pulled.map(streamOfEdit), clock.now());
       await replica.store();
       await rebaseListed();

@@ -2,11 +2,11 @@ import pLimit from 'p-limit';
 import { NO_HISTORY, remember, travel } from '../../../domain/situation/history.js';
 import { itemsOf } from '../../../domain/situation/incident.js';
 import { collectionOf } from '../../../domain/situation/shapes.js';
-import { NO_BATCHES, splitByAge } from '../../services/incidents/splitByAge.js';
+import { NO_BATCHES, splitByAge, withFresh } from '../../services/incidents/splitByAge.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { sameItems } from '../../services/sameItems.js';
 import { reversed } from '../../services/sync/undo.js';
-import { createStore, onChange } from '../store.js';
+import { createStore } from '../store.js';
 
 /** The drawings and symbols of the active incident, and this device's undo history for each incident. */
 export function createSituationStore({ records, incident, signal }) {
@@ -73,11 +73,18 @@ export function createSituationStore({ records, incident, signal }) {
     });
   }
 
+  /** A new stroke leaves the other items unread, however many there are. */
+  function followRecords({ drawings, symbols, added }, before) {
+    if (drawings === before.drawings && symbols === before.symbols) return;
+    const state = store.getState();
+    const stroke = added !== before.added && added.collection === 'drawings' && added.record;
+    if (!stroke || stroke.incidentId !== state.incidentId) return refresh();
+    const items = state.items.slice();
+    items.splice(items.findLastIndex((item) => collectionOf(item) === 'drawings') + 1, 0, stroke);
+    store.setState({ items, batches: withFresh(state.batches, items, stroke) });
+  }
+
   refresh();
-  untilAborted(
-    signal,
-    incident.subscribe(refresh),
-    onChange(records, ['drawings', 'symbols'], refresh),
-  );
+  untilAborted(signal, incident.subscribe(refresh), records.subscribe(followRecords));
   return store;
 }

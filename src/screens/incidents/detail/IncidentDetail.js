@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { summaryOf } from '../../../../domain/situation/incident.js';
 import { Button, Choice, EmptyState, layouts, Loading, Screen } from '../../../components/index.js';
 import { useRecord, useText } from '../../../context/stores.js';
+import { useWholeIncident } from '../useWholeIncident.js';
 import { IncidentLog } from './IncidentLog.js';
 import { IncidentOverview } from './IncidentOverview.js';
-import { useWholeIncident } from './useWholeIncident.js';
 
 function NotHereYet({ error, reload }) {
   const { t, format } = useText();
