@@ -15,6 +15,16 @@ export default {
     noMatch: 'Kein Einsatz passt',
     pickOne: 'Wählen Sie einen Einsatz, um sein Tagebuch zu sehen',
     offline: 'Offline: Neue Alarme kommen an, sobald die Verbindung steht',
+    older: {
+      show: 'Ältere Einsätze anzeigen',
+      offline: 'Offline: Ältere Einsätze brauchen eine Verbindung',
+      failed: 'Ältere Einsätze konnten nicht geladen werden',
+      noneHere: 'Keine beendeten Einsätze auf diesem Gerät',
+      noMatchHere: 'Kein Einsatz auf diesem Gerät passt',
+      notHere: 'Dieser Einsatz ist nicht auf dem Gerät',
+      connect:
+        'Ältere Einsätze liegen auf dem Server. Er öffnet sich, sobald die Verbindung steht.',
+    },
     gone: 'Diesen Einsatz gibt es nicht mehr',
     none: 'Kein Einsatz',
     choose: 'Einsatz wählen',
