@@ -9,6 +9,7 @@ import { openContext } from './openContext.js';
 import { createAccountReader } from './services/accounts/accountReader.js';
 import { createThrottle } from './services/accounts/throttle.js';
 import { createTokens } from './services/accounts/tokens.js';
+import { readOutdatedAgain } from './services/documents/readAgain.js';
 import { serveLive } from './services/live/serveLive.js';
 
 const GRACE_MS = 5000;
@@ -39,6 +40,7 @@ export async function startServer(config) {
   };
 
   try {
+    await readOutdatedAgain(context);
     const notices = await listenForNotices(context);
     const server = createServer(TIMEOUTS, createApp(context)).setTimeout(IDLE_SOCKET_MS);
     await once(server.listen(config.port, config.host), 'listening');

@@ -17,6 +17,7 @@ export const DERIVED = ['text', 'preview', 'reduced'];
 export const UNREAD = {
   reading: 'text',
   pageCount: null,
+  unreadPages: [],
   paper: null,
   text: null,
   preview: null,

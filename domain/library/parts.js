@@ -54,6 +54,17 @@ export async function readParts(read, only) {
   return offsets.slice(1).map((end, i) => body.subarray(offsets[i] - offset, end - offset));
 }
 
+/** A reader of the bytes that follow the last part, or null if there are none. */
+export async function readerAfterParts(read) {
+  const end = (await readOffsets(read)).at(-1);
+  // Starts inside the file, where every reader can.
+  const { length: bytes } = await read({ offset: end - 1, length: 2 });
+  return bytes < 2 ? null : ({ offset, length }) => read({ offset: end + offset, length });
+}
+
+/** A copy, which is aligned as typed arrays need and lets go of the file's bytes. */
+export const bufferOfPart = (bytes) => new Uint8Array(bytes).buffer;
+
 export const textOfPart = (bytes) => new TextDecoder().decode(bytes);
 
 export const readerOf =

@@ -1,5 +1,5 @@
 import { GRADE, GRADE_BITS, termsOf } from './terms.js';
-import { createIndexBuilder, markPages } from './wordIndex.js';
+import { indexOf, markPages, vocabularyOf } from './wordIndex.js';
 import { cleanText } from './words.js';
 
 const WEIGHT = { wholeTitle: 1000, title: 3, page: 2, folder: 1 };
@@ -12,13 +12,8 @@ function countBits(bits) {
 
 /** Indexes titles and folders, as the two pages of each document. */
 export function indexNames(documents) {
-  const builder = createIndexBuilder();
-  for (const { id, title, folder } of documents) {
-    builder.startDocument(id);
-    builder.addPage(cleanText(title));
-    builder.addPage(cleanText(folder.replaceAll('/', ' ')));
-  }
-  return builder.finish();
+  const names = documents.flatMap(({ title, folder }) => [title, folder.replaceAll('/', ' ')]);
+  return indexOf('names', vocabularyOf(names.map(cleanText)));
 }
 
 function grade(terms, indexes) {

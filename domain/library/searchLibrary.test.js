@@ -3,15 +3,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { createLibrarySearch, indexNames } from './searchLibrary.js';
 import { snippetOf } from './snippet.js';
-import { createIndexBuilder, packIndex, readIndex } from './wordIndex.js';
+import { createIndexBuilder, packIndex, readIndex, vocabularyOf } from './wordIndex.js';
 import { cleanText } from './words.js';
 
 async function searchOver(given) {
   const documents = given.map((one, id) => ({ id, title: '-', folder: '', pages: [], ...one }));
   const builders = [createIndexBuilder(), createIndexBuilder()];
   for (const { id, pages } of documents) {
-    builders[id % 2].startDocument(id);
-    pages.map(cleanText).forEach(builders[id % 2].addPage);
+    builders[id % 2].add(id, vocabularyOf(pages.map(cleanText)));
   }
   const texts = await Promise.all(builders.map((each) => readIndex(packIndex(each.finish()))));
   return createLibrarySearch(documents, indexNames(documents), texts, ({ id }) => id);
@@ -29,6 +28,18 @@ test('words and codes are found as people type them', async () => {
     ['See plan 3/05, sheet 2', '3/05', '3/05,'],
     ['Plan 3 / 05', '3/05', '3/05'],
     ['Plans 13/05 and 3/06', '3/05', null],
+    ['Melder 14/07', '14/7', '14/07'],
+    ['Melder 14/7', '014/07', '14/7'],
+    ['Melder M014/07', '14/7', 'M014/07'],
+    ['Melder 14/07', '4/07', null],
+    ['Melder 14/70 und 14/17', '14/7', null],
+    ['Stand 14/07/2025', '14/7', null],
+    ['Raum 1.04', '1.4', null],
+    ['Büroeingang', 'eingang', 'Büroeingang'],
+    ['Feuerwehrbüroeingangstuer', 'eingangstür', 'Feuerwehrbüroeingangstuer'],
+    ['Eine Stunde', 'ende', null],
+    ['Die Gas-Absperrung', 'Gasabsperrung', 'Gas-Absperrung'],
+    ['Die Gasabsperrung', 'Gas-Absperrung', 'Gasabsperrung'],
     ['Rooms 120 and 12a', '12', '12a'],
     ['Tank with UN 1203', 'un1203', 'UN 1203'],
     ['Tank with UN1203', 'UN 1203', 'UN1203'],

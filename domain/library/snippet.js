@@ -2,28 +2,16 @@ import maxBy from 'lodash/maxBy.js';
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import sum from 'lodash/sum.js';
 import { toWordList } from '../text.js';
-import { foldForIndex, indexWordsIn, wordsIn } from './words.js';
+import { locateWords } from './words.js';
 
 /** How many chunks are shown before and after a passage. */
 const CONTEXT = { alone: [2, 12], each: [1, 1] };
 const NEAR = 6;
 const MAX_CHUNK_LENGTH = 60;
 
-/** Each word of a page with the chunks, as its spaces part them, that it came from. */
-function locateWords(chunks) {
-  const located = [];
-  chunks.forEach((chunk, last) => {
-    for (const word of wordsIn(chunk)) located.push({ word, first: last, last });
-    if (last === 0 || chunk[0] > '9') return;
-    const pair = `${chunks[last - 1]} ${chunk}`;
-    const code = indexWordsIn(pair)[wordsIn(pair).length];
-    if (code) located.push({ word: code, first: last - 1, last });
-  });
-  return located;
-}
-
-function findMatches(text, finders) {
-  const located = locateWords(foldForIndex(text).split(' '));
+/** Where the terms of a search stand in a text, counted in the chunks that its spaces part. */
+export function findMatches(text, finders) {
+  const located = locateWords(text);
   const { text: words, starts } = toWordList(located.map(({ word }) => word));
   const matches = [];
   finders.forEach((find, term) =>

@@ -3,42 +3,83 @@
  * Pages are numbered through all documents: those of `keys[k]` start at `firstPages[k]`. Word `w`
  * starts at `wordStarts[w]` in `words`, and its pages start at `postingStarts[w]` in `postings`.
  */
-import { bisect, startsOf } from '../bisect.js';
+import { bisect } from '../bisect.js';
 import { toWordList } from '../text.js';
-import { packParts, readerOf, readParts, textOfPart } from './parts.js';
-import { foldForIndex, indexWordsIn } from './words.js';
+import { bufferOfPart, packParts, readerOf, readParts, textOfPart } from './parts.js';
+import { indexWordsIn } from './words.js';
 
-const pageNumbersFor = (firstPages) => (firstPages.at(-1) > 0xffff ? Uint32Array : Uint16Array);
+export const numbersUpTo = (most) => (most > 0xffff ? Uint32Array : Uint16Array);
 
-/** Takes one page at a time, so that a caller can pause between them. */
+/** Folds texts into a vocabulary: its `words`, and for each of its `pages` their numbers. */
+export function createVocabulary() {
+  const numbers = new Map();
+  const words = [];
+  const pages = [];
+  function numberOf(word) {
+    if (!numbers.has(word)) numbers.set(word, words.push(word) - 1);
+    return numbers.get(word);
+  }
+  const addPage = (text) => void pages.push([...new Set(indexWordsIn(text))].map(numberOf));
+  return { words, pages, addPage };
+}
+
+export function vocabularyOf(texts) {
+  const vocabulary = createVocabulary();
+  texts.forEach(vocabulary.addPage);
+  return vocabulary;
+}
+
+/** Merges vocabularies. Phones run this without a JIT, hence the plain loops. */
 export function createIndexBuilder() {
   const keys = [];
-  const starts = [];
-  const pagesOfWord = new Map();
-  let page = 0;
-  return {
-    startDocument(key) {
-      keys.push(key);
-      starts.push(page);
-    },
-    addPage(text) {
-      for (const word of new Set(indexWordsIn(foldForIndex(text)))) {
-        const pages = pagesOfWord.get(word);
-        if (pages) pages.push(page);
-        else pagesOfWord.set(word, [page]);
-      }
-      page += 1;
-    },
-    finish() {
-      const firstPages = Uint32Array.from([...starts, page]);
-      const { text: words, starts: wordStarts } = toWordList([...pagesOfWord.keys()]);
-      const lists = [...pagesOfWord.values()];
-      const postingStarts = new Uint32Array(startsOf(lists));
-      const postings = new (pageNumbersFor(firstPages))(postingStarts.at(-1));
-      for (let w = 0; w < lists.length; w++) postings.set(lists[w], postingStarts[w]);
-      return { keys, words, firstPages, wordStarts, postingStarts, postings };
-    },
-  };
+  const starts = [0];
+  const numbers = new Map();
+  const counts = [];
+  const added = [];
+
+  function add(key, { words, pages }) {
+    const merged = new Uint32Array(words.length);
+    for (let w = 0, end = words.length; w < end; w++) {
+      let number = numbers.get(words[w]);
+      if (number === undefined) numbers.set(words[w], (number = counts.push(0) - 1));
+      merged[w] = number;
+    }
+    for (const page of pages) {
+      for (let i = 0, end = page.length; i < end; i++) counts[merged[page[i]]]++;
+      added.push({ page, merged });
+    }
+    keys.push(key);
+    starts.push(added.length);
+  }
+
+  function finish() {
+    const { text: words, starts: wordStarts } = toWordList([...numbers.keys()]);
+    const postingStarts = new Uint32Array(counts.length + 1);
+    for (let w = 0, sum = 0; w < counts.length; w++) postingStarts[w + 1] = sum += counts[w];
+    const postings = new (numbersUpTo(added.length))(postingStarts.at(-1));
+    const next = postingStarts.slice();
+    for (let number = 0; number < added.length; number++) {
+      const { page, merged } = added[number];
+      for (let i = 0, end = page.length; i < end; i++) postings[next[merged[page[i]]]++] = number;
+    }
+    return {
+      keys,
+      words,
+      firstPages: Uint32Array.from(starts),
+      wordStarts,
+      postingStarts,
+      postings,
+    };
+  }
+
+  return { add, finish };
+}
+
+/** The index of a single vocabulary. */
+export function indexOf(key, vocabulary) {
+  const builder = createIndexBuilder();
+  builder.add(key, vocabulary);
+  return builder.finish();
 }
 
 export const packIndex = ({ keys, words, firstPages, wordStarts, postingStarts, postings }) =>
@@ -46,8 +87,7 @@ export const packIndex = ({ keys, words, firstPages, wordStarts, postingStarts, 
 
 export async function readIndex(bytes) {
   const [keys, words, ...arrays] = await readParts(readerOf(bytes));
-  // Copies are aligned as typed arrays need, and let go of the file's bytes.
-  const buffers = arrays.map((part) => new Uint8Array(part).buffer);
+  const buffers = arrays.map(bufferOfPart);
   const firstPages = new Uint32Array(buffers[0]);
   return {
     keys: JSON.parse(textOfPart(keys)),
@@ -55,7 +95,7 @@ export async function readIndex(bytes) {
     firstPages,
     wordStarts: new Uint32Array(buffers[1]),
     postingStarts: new Uint32Array(buffers[2]),
-    postings: new (pageNumbersFor(firstPages))(buffers[3]),
+    postings: new (numbersUpTo(firstPages.at(-1)))(buffers[3]),
   };
 }
 

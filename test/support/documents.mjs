@@ -10,3 +10,6 @@ export const brokenPdf = (sizeBytes = 2000) =>
   Buffer.concat([Buffer.from('%PDF-1.7\n'), randomBytes(sizeBytes)], sizeBytes);
 
 export const uploadPath = (query) => `/admin/documents?${new URLSearchParams(query)}`;
+
+export const hitsPath = ({ remoteKey }, q) =>
+  `/documents/${remoteKey}/hits?${new URLSearchParams({ q })}`;

@@ -1,11 +1,16 @@
+import { z } from 'zod';
 import { judgeSize, typeOf } from '../../../domain/library/fileTypes.js';
+import { findHits } from '../../../domain/library/hits.js';
 import { DERIVED, isBeingRead } from '../../../domain/library/newDocument.js';
 import { Problem } from '../../../domain/Problem.js';
 import { id } from '../../../domain/schemas/fields.js';
 import { documentUpload } from '../../../domain/schemas/library.js';
-import { listDocumentsOfFile, listPages } from '../models/documents.js';
+import { listDocumentsOfFile, stageOf } from '../models/documents.js';
 import { sendBlob } from '../services/blobs.js';
+import { openPublishedText, publishedTexts } from '../services/documents/publish.js';
 import { uploadDocument } from '../services/documents/upload.js';
+
+const hitsQuery = z.object({ q: z.string().max(200) });
 
 const notFound = () => new Problem('not_found', 'No such document');
 
@@ -32,8 +37,18 @@ export async function sendFile(req, res) {
 export async function sendText(req, res) {
   const document = await requested(req);
   if (isBeingRead(document)) return void res.status(202).json({ reading: document.reading });
-  const pages = await listPages(req.app.locals.context.db, document.remoteKey);
-  res.json({ reading: document.reading, pages: pages.map(({ text }) => text) });
+  const pages = await publishedTexts(req.app.locals.context, document);
+  res.json({ reading: document.reading, pages });
+}
+
+export async function sendHits(req, res) {
+  const { context } = req.app.locals;
+  const document = await requested(req);
+  const { q } = hitsQuery.parse(req.query);
+  if (isBeingRead(document) || (await stageOf(context.db, document.remoteKey))) {
+    return void res.status(202).json({ reading: document.reading });
+  }
+  res.json(await findHits(await openPublishedText(context, document), document, q));
 }
 
 export async function sendParts(req, res) {

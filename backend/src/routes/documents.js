@@ -7,4 +7,5 @@ export const documentsRoutes = () =>
     .post('/admin/documents', allow('admin'), documents.upload)
     .get('/documents/:key', allow('member'), documents.sendFile)
     .get('/documents/:key/text', allow('member'), documents.sendText)
+    .get('/documents/:key/hits', allow('member'), documents.sendHits)
     .get('/documents/:key/parts/:id', allow('member'), documents.sendParts);

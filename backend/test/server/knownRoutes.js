@@ -44,6 +44,7 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
       'POST /sync': { body: { incidents: [{ id: incident.id, keyword: 'F1' }] } },
       'GET /documents/:key': file,
       'GET /documents/:key/text': file,
+      'GET /documents/:key/hits': { ...file, query: `q=${MARK}` },
       'GET /documents/:key/parts/:id': file,
       'GET /geocode': { query: `q=${MARK}+Street` },
       'GET /route': [

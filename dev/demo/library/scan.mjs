@@ -5,11 +5,11 @@ import { makePdf, write } from './paper.mjs';
 const SCAN_DPI = 150;
 
 /** The first page of a PDF as a sharp image. */
-export async function photograph(bytes) {
+export async function photograph(bytes, dpi = SCAN_DPI) {
   const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: VerbosityLevel.ERRORS })
     .promise;
   const page = await pdf.getPage(1);
-  const viewport = page.getViewport({ scale: SCAN_DPI / 72 });
+  const viewport = page.getViewport({ scale: dpi / 72 });
   const { canvas } = pdf.canvasFactory.create(viewport.width, viewport.height);
   await page.render({ canvas, viewport }).promise;
   const image = sharp(canvas.toBuffer('image/png'));

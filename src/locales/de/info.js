@@ -26,6 +26,8 @@ export default {
       downloading: 'Wird geladen',
       uploading: 'Wird hochgeladen',
       reading: 'Text wird gelesen',
+      unreadPages_one: 'Seite {{pages}} nicht erkannt',
+      unreadPages_other: 'Seiten {{pages}} nicht erkannt',
       unsearchable: 'Nicht durchsuchbar',
     },
     notice: {
@@ -57,6 +59,9 @@ export default {
       similar: 'Kein genauer Treffer · {{count}} ähnlich',
       onPage_zero: 'Seite {{page}}:',
       onPage: 'Seite {{page}} (+{{count}}):',
+      unread_zero: '{{title}}: {{pages}}.',
+      unread_one: '{{title}}: {{pages}}. 1 weiteres Dokument hat solche Seiten.',
+      unread_other: '{{title}}: {{pages}}. {{count}} weitere Dokumente haben solche Seiten.',
       indexing: 'Neue Dokumente werden noch in die Suche aufgenommen.',
     },
     options: 'Listenoptionen',

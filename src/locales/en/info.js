@@ -26,6 +26,8 @@ export default {
       downloading: 'Downloading',
       uploading: 'Uploading',
       reading: 'Reading the text',
+      unreadPages_one: 'Page {{pages}} not read',
+      unreadPages_other: 'Pages {{pages}} not read',
       unsearchable: 'Text not searchable',
     },
     notice: {
@@ -55,6 +57,9 @@ export default {
       similar: 'No exact match · {{count}} similar',
       onPage_zero: 'Page {{page}}:',
       onPage: 'Page {{page}} (+{{count}}):',
+      unread_zero: '{{title}}: {{pages}}.',
+      unread_one: '{{title}}: {{pages}}. 1 more document has unread pages.',
+      unread_other: '{{title}}: {{pages}}. {{count}} more documents have unread pages.',
       indexing: 'New documents are still being added to the search.',
     },
     options: 'List options',

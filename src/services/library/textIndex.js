@@ -1,24 +1,25 @@
 import sumBy from 'lodash/sumBy.js';
-import { readerOf, readParts, textOfPart } from '../../../domain/library/parts.js';
+import { readerOf } from '../../../domain/library/parts.js';
+import { readVocabulary } from '../../../domain/library/textFile.js';
 import { createIndexBuilder, packIndex, readIndex } from '../../../domain/library/wordIndex.js';
+import { SPELLING } from '../../../domain/library/words.js';
 import { refuseIfAborted } from '../lifetime.js';
+import { extensionOf } from '../offline/fileIndex.js';
 import { createPacer } from '../pacing.js';
 
 const FOLDER = 'library-index';
-
-/** Raise this when words are cut or folded differently: every device then indexes anew. */
-const FORMAT = 1;
-
-const SEGMENT_TEXT_BYTES = 6_000_000;
+const SEGMENT_TEXT_BYTES = 20_000_000;
 const MOST_SMALL_SEGMENTS = 6;
 
 /**
  * The word index over the documents' text files, whose paths are its keys. It is kept in segments,
- * so that a new document costs the time of its own pages and not of the whole library.
+ * so that a new document costs the time of its own pages and not of the whole library. A
+ * segment of an older spelling serves until it has been built again.
  */
 export function createTextIndex({ device, signal, log }, { sizeOf, onDamaged, onChange }) {
   const { files } = device;
-  const pathOf = async (bytes) => `${FOLDER}/${await device.digest(bytes)}.${FORMAT}`;
+  const pathOf = async (bytes, spelling = SPELLING) =>
+    `${FOLDER}/${await device.digest(bytes)}.${spelling}`;
   let segments;
 
   async function load() {
@@ -26,35 +27,30 @@ export function createTextIndex({ device, signal, log }, { sizeOf, onDamaged, on
     for (const name of await files.list(FOLDER)) {
       const path = `${FOLDER}/${name}`;
       const bytes = await files.read(path);
-      if (path === (await pathOf(bytes))) found.push({ path, ...(await readIndex(bytes)) });
+      const spelling = Math.min(SPELLING, extensionOf(path));
+      if (path === (await pathOf(bytes, spelling)))
+        found.push({ path, outdated: spelling < SPELLING, ...(await readIndex(bytes)) });
       else await files.remove(path);
     }
     return found;
-  }
-
-  async function pagesOf(path) {
-    try {
-      return await readParts(readerOf(await files.read(path)));
-    } catch {
-      await onDamaged(path);
-      return [];
-    }
   }
 
   /** Takes paths off `waiting` until the segment is full. */
   async function buildSegment(waiting) {
     const builder = createIndexBuilder();
     const pace = createPacer();
+    const pause = () => pace().then(() => refuseIfAborted(signal));
     for (let bytes = 0; waiting.length > 0 && bytes < SEGMENT_TEXT_BYTES;) {
       const key = waiting.pop();
-      const pages = await pagesOf(key);
-      if (pages.length > 0) builder.startDocument(key);
-      for (const page of pages) {
-        builder.addPage(textOfPart(page));
-        bytes += page.length;
-        await pace();
+      try {
+        const file = await files.read(key);
+        builder.add(key, await readVocabulary(readerOf(file), pause));
+        bytes += file.length;
+      } catch {
         refuseIfAborted(signal);
+        await onDamaged(key);
       }
+      await pause();
     }
     const index = builder.finish();
     const bytes = packIndex(index);
@@ -69,6 +65,7 @@ export function createTextIndex({ device, signal, log }, { sizeOf, onDamaged, on
     const small = segments.filter((each) => sumBy(liveKeys(each), sizeOf) < SEGMENT_TEXT_BYTES / 3);
     return segments.filter(
       (each) =>
+        each.outdated ||
         liveKeys(each).length <= each.keys.length / 2 ||
         (small.length > MOST_SMALL_SEGMENTS && small.includes(each)),
     );

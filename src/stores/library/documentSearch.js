@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
 import uniq from 'lodash/uniq.js';
 import { memoizeOne } from 'memoize-one';
+import { findHits } from '../../../domain/library/hits.js';
 import { createLibrarySearch, indexNames } from '../../../domain/library/searchLibrary.js';
 import { snippetOf } from '../../../domain/library/snippet.js';
 import { readPagePart } from '../../services/library/pageParts.js';
@@ -31,6 +32,16 @@ export function createDocumentSearch({ device, log, signal, records, documentFil
     searchOf: (documents = records.getState().documents, segments = store.getState().segments) =>
       searchOf(documents, segments),
     snippetOn,
+
+    /** See `findHits`. It needs the document's text on this device, but not the index. */
+    hitsOf(document, query, options) {
+      const path = textPathOf(document);
+      const { segments } = store.getState();
+      const indexed = segments.some(({ keys }) => keys.includes(path));
+      const search = indexed ? searchOf(records.getState().documents, segments) : undefined;
+      const read = path && ((range) => device.files.read(path, range));
+      return findHits(read, document, query, { ...options, search });
+    },
 
     /** The index knows no positions, so the page where several terms stand closest is read here. */
     async bestSnippet({ document, page, pages }, finders) {

@@ -139,5 +139,15 @@ for (const { name, folderOf, skip } of RELEASES) {
       assertWork(records(), ['Refused note', 'Roof is open']);
       assert.deepEqual([records().conflicts, refused()], [[], [['Refused note', 'unknown_link']]]);
     });
+
+    await t.test(
+      'its plan is read again, and the device learns where the words stand',
+      async () => {
+        const depot = () => app.records.actions.find('documents', idOf('Depot'));
+        const { hitsOf } = app.documentSearch.actions;
+        const { page, box } = await until(async () => (await hitsOf(depot(), 'valve')).hits[0]);
+        assert.deepEqual([page, box.every((n) => n > 0 && n < 0.3)], [2, true]);
+      },
+    );
   });
 }

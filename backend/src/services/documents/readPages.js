@@ -1,17 +1,17 @@
-import { cleanText } from '../../../../domain/library/words.js';
-import { storable } from '../../../../domain/schemas/fields.js';
 import {
+  closePages,
   insertPages,
   listDocumentsOfFile,
   listPagesAt,
+  stageOf,
   updatePage,
 } from '../../models/documents.js';
 import { withBlobFile } from '../blobs.js';
+import { queuePass } from './passes.js';
 import { publishFailure, publishPages } from './publish.js';
 import { createReader } from './readerProcess.js';
 
 const MAX_PAGES = 5000;
-const MAX_PAGE_CHARACTERS = 200_000;
 
 /** After this long a document goes to the back of its queue, so that it holds up no other. */
 const TIME_SLICE_MS = 20_000;
@@ -23,54 +23,70 @@ function readerFor(context, { job, pageTimeoutMs }) {
   return (readers.get(context)[job] ??= createReader(context, pageTimeoutMs));
 }
 
-async function readPage(context, ask, { task }, { page, text }) {
-  const found = await ask({ task, page }).catch((error) => {
+const addRecognized = (printed, found) => ({
+  text: `${printed.text} ${found.text}`.trim(),
+  boxes: Buffer.concat([printed.boxes, found.boxes]),
+  incomplete: printed.incomplete || found.incomplete,
+});
+
+async function readPage(context, ask, { task }, before) {
+  const { page } = before;
+  try {
+    const found = await ask({ task, page });
+    const read = task === 'recognize' ? addRecognized(before, found) : found;
+    return { ...read, page, stage: found.scanned ? 'scanned' : 'done' };
+  } catch (error) {
     context.signal.throwIfAborted();
     context.log.info(`Page ${page} of a document was left unread: ${error.message}`);
-    return { text: '' };
-  });
-  return {
-    ...found,
-    page,
-    stage: found.scanned ? 'scanned' : 'done',
-    text: cleanText(storable(`${text}\n${found.text}`.slice(0, MAX_PAGE_CHARACTERS))),
-  };
+    return { ...before, stage: 'done', incomplete: true };
+  }
 }
 
-/** Resolves to whether the pass has seen every page. */
+/** Resolves to the file's count of pages once the pass has seen them all, and until then to null. */
 async function takeTurn(context, pass, { orgId, file, mime }) {
   const { db } = context;
   return withBlobFile(context, orgId, file, async (path) => {
     const ask = (request) => readerFor(context, pass)({ ...request, file: path, mime });
-    await insertPages(db, file.key, Math.min(MAX_PAGES, await ask({ task: 'countPages' })));
+    const total = await ask({ task: 'countPages' });
+    await insertPages(db, file.key, Math.min(MAX_PAGES, total));
     const end = performance.now() + TIME_SLICE_MS;
     for (const page of await listPagesAt(db, file.key, pass.stage)) {
-      if (performance.now() > end) return false;
+      if (performance.now() > end) return null;
       await updatePage(db, file.key, await readPage(context, ask, pass, page));
     }
-    return true;
+    return total;
   });
 }
 
-const findDocument = async ({ db }, { orgId, key }) =>
-  (await listDocumentsOfFile(db, orgId, key))[0];
+/** The document whose file `key` waits for `pass`, if any. */
+async function findWaiting({ db }, pass, { orgId, key }) {
+  const [document] = await listDocumentsOfFile(db, orgId, key);
+  // With no page left, the server may have stopped before it could publish them.
+  const stage = await stageOf(db, key);
+  return stage !== 'unread' || pass.stage === stage ? document : null;
+}
+
+async function giveUp(context, document, reading) {
+  await publishFailure(context, document, reading);
+  await closePages(context.db, document.remoteKey);
+}
 
 /** Takes one of the `PASSES` a step further through the file `key`. */
 export async function readPages(context, pass, file) {
-  const document = await findDocument(context, file);
-  if (document?.reading !== pass.reading) return;
+  const document = await findWaiting(context, pass, file);
+  if (!document) return;
   try {
-    if (await takeTurn(context, pass, document)) await publishPages(context, document);
-    else await context.jobs.send(pass.job, file);
+    const total = await takeTurn(context, pass, document);
+    if (total === null) await queuePass(context, pass, document);
+    else await publishPages(context, document, total);
   } catch (error) {
-    if (!(await findDocument(context, file))) return;
+    if (!(await findWaiting(context, pass, file))) return;
     if (context.signal.aborted || !error.byFile) throw error;
-    const reading = error.name === 'PasswordException' ? 'locked' : 'unreadable';
-    await publishFailure(context, document, reading);
+    await giveUp(context, document, error.locked ? 'locked' : 'unreadable');
   }
 }
 
 export async function giveUpReading(context, pass, file) {
-  const document = await findDocument(context, file);
-  if (document?.reading === pass.reading) await publishFailure(context, document, 'unreadable');
+  const document = await findWaiting(context, pass, file);
+  if (document) await giveUp(context, document, 'unreadable');
 }

@@ -7,7 +7,7 @@ const IDLE_MS = 5000;
 
 /**
  * Returns `ask(request)`, which a process of its own answers. Unlike a thread, that may crash on a
- * file or need a gigabyte for a scan without harm to the server, and it knows none of its secrets.
+ * file or run out of memory without harm to the server, and it knows none of its secrets.
  * An error has `byFile` set if the reader reported it, and not if the reader crashed.
  */
 export function createReader({ signal }, timeoutMs) {
@@ -26,7 +26,8 @@ export function createReader({ signal }, timeoutMs) {
   return async function ask(request) {
     signal.throwIfAborted();
     if (!child?.connected) {
-      const env = pick(process.env, INHERITED);
+      // Left to itself, glibc keeps the memory of the large pictures that it has freed.
+      const env = { ...pick(process.env, INHERITED), MALLOC_MMAP_THRESHOLD_: '1048576' };
       child = fork(MAIN, { env, execArgv: [], stdio: 'ignore', serialization: 'advanced' });
     }
     const asked = child;

@@ -22,6 +22,7 @@ import { EditButtons } from '../edit/EditButtons.js';
 import { Breadcrumbs } from './Breadcrumbs.js';
 import { CardList } from './CardList.js';
 import { LibraryRow } from './LibraryRow.js';
+import { UnreadNotice } from './UnreadNotice.js';
 import { useSections } from './useSections.js';
 
 // A single new document arrives too quickly for a notice that moves the list.
@@ -91,6 +92,7 @@ export function LibraryPane({ folder, query, onQuery, ...rowProps }) {
         ) : (
           <DownloadNotice />
         )}
+        {found && <UnreadNotice />}
       </View>
       {sections.some(({ items }) => items.length > 0) ? (
         <CardList

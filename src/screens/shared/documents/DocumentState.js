@@ -3,11 +3,13 @@ import { layouts, ProgressBar, Tag } from '../../../components/index.js';
 import { useDocumentFiles, useSync, useText } from '../../../context/stores.js';
 import { syncStateOf } from '../../../services/sync/syncState.js';
 import { SyncTag } from '../SyncTag.js';
+import { describeUnreadPages } from './unreadPages.js';
 
 const LOOKS = {
   missing: { icon: 'cloud-offline-outline', tone: 'warning' },
   outdated: { icon: 'time-outline', tone: 'warning' },
   reading: { icon: 'scan-outline' },
+  unreadPages: { icon: 'eye-off-outline', tone: 'warning' },
   unsearchable: { icon: 'eye-off-outline' },
 };
 
@@ -36,5 +38,6 @@ export function DocumentState({ document, copy }) {
       <ProgressBar label={t('info.state.downloading')} value={received} style={layouts.below} />
     );
   }
-  return state && <Tag label={t(`info.state.${state}`)} {...LOOKS[state]} style={layouts.below} />;
+  const label = state ? t(`info.state.${state}`) : describeUnreadPages(document, t);
+  return label && <Tag label={label} {...LOOKS[state ?? 'unreadPages']} style={layouts.below} />;
 }

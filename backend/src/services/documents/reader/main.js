@@ -23,7 +23,7 @@ async function answer({ file, mime, task, page }) {
 process.on('message', (request) =>
   answer(request).then(
     (result) => process.send({ result }),
-    (error) => process.send({ failure: { name: error?.name, message: String(error) } }),
+    (error) => process.send({ failure: { locked: error?.locked, message: String(error) } }),
   ),
 );
 process.on('disconnect', () => process.exit());

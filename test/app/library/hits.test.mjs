@@ -1,0 +1,25 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { hitsPath, pdfOf } from '../../support/documents.mjs';
+import { when } from '../support/index.mjs';
+import { allArrived, found, makeLibrary } from './support.mjs';
+
+test("a device that never opened a plan finds the server's hits offline", async (t) => {
+  const library = await makeLibrary(t);
+  const app = await library.open('member');
+  const bytes = await pdfOf(['Melder 4/07', 'Melder 14/07 und 14/08', 'Siehe 14/7']);
+  const document = await library.upload({ filename: 'Depot.pdf' }, bytes);
+  await allArrived(app, 1);
+  const { body } = await library.member.get(hitsPath(document, '14/7'));
+  assert.deepEqual(
+    body.hits.map(({ page }) => page),
+    [2, 3],
+  );
+
+  app.device.network.setConnected(false);
+  await app.restart();
+  await when(app.documentFiles, ({ copies }) => copies.get(document.id)?.textPath);
+  assert.deepEqual(await app.documentSearch.actions.hitsOf(document, '14/7'), body);
+  await found(app, '14/7');
+  assert.deepEqual(await app.documentSearch.actions.hitsOf(document, '14/7'), body);
+});
