@@ -34,8 +34,16 @@ export function orderShownBy(text) {
   return parts[1] > 12 ? 'mdy' : undefined;
 }
 
+/** Spreadsheets count days from 1900, ArcGIS counts milliseconds, and dBASE omits the hyphens. */
+function spellOut(text) {
+  if (/^[2-5]\d{4}$/.test(text))
+    return new Date(Date.UTC(1899, 11, 30 + Number(text))).toISOString();
+  if (/^\d{13}$/.test(text)) return new Date(Number(text)).toISOString();
+  return text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+}
+
 function yearFirst(text, order) {
-  const parts = partsOf(text.trim().replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3'));
+  const parts = partsOf(spellOut(text.trim()));
   const [first, second, third] = parts;
   if (/^\d{4}$/.test(first)) return parts;
   if (parts.length !== 3) return /^\d{4}$/.test(second) ? parts.reverse() : [];

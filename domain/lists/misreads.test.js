@@ -44,6 +44,7 @@ test('an inspection date is never guessed', () => {
   const days = (...list) => valuesOf('inspectedOn', 'Last inspection', ...list);
   const spellings = ['4.3.24', '2024-03-04T10:00:00Z', '20240304', '4. März 2024', 'Mar 4, 2024'];
   assert.deepEqual(days(spellings), Array(5).fill('2024-03-04'));
+  assert.deepEqual(days(['45355', '1709510400000']), ['2024-03-04', '2024-03-04']);
   assert.deepEqual(days(['2019', '05/2021', '31.02.2024', 'ja']), ['2019', '2021-05', null, null]);
   assert.deepEqual(days(['03/04/2024', '05/31/2024']), ['2024-03-04', '2024-05-31']);
   assert.deepEqual(column('Prüfdatum', ['03/04/2024']).warnings, { date_ambiguous: [2] });
