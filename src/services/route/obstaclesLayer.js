@@ -67,6 +67,10 @@ export const areasLayer = (areas, labelOf, night) =>
     ],
     'avoided-sources': [
       areas.map((area) => pointFeature(area.source, { label: labelOf(area) })),
-      labelLook('label', night, { 'text-allow-overlap': true }),
+      labelLook('label', night, {
+        'text-anchor': 'top',
+        'text-offset': [0, 2],
+        'text-allow-overlap': true,
+      }),
     ],
   });

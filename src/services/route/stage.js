@@ -34,15 +34,16 @@ export function stageOf({ from, to, track, progress, ended, travelled }) {
   const ending = track?.route.maneuvers.at(-1).ending;
   const gapM = track?.approachM > 0 ? progress.offM : 0;
   const underWay = gapM > IN_SIGHT_M ? 'joining' : 'guiding';
+  const awayM = distanceM(from, to);
+  if (isTrusted(from) && awayM < AT_THE_SPOT_M) return 'arrived';
   if (ending === 'stop') return ended ? 'halted' : underWay;
 
   if (isTrusted(from)) {
-    const awayM = distanceM(from, to);
     const standing = from.headingDeg === undefined;
     const pulledUp =
       (standing && awayM < PARKED_M) || (track ? ended && !ending : awayM < AT_THE_END_M);
     // A building is plain to see from the kerb. A hydrant still has to be found.
-    if (awayM < AT_THE_SPOT_M || (pulledUp && travelled && to.kind !== 'hydrant')) return 'arrived';
+    if (pulledUp && travelled && to.kind !== 'hydrant') return 'arrived';
     if (pulledUp || !travelled || awayM < gapM) return 'near';
   }
   if (ended) return ending === 'edge' ? 'direct' : 'near';

@@ -103,6 +103,21 @@ test('a route into an area ends upwind at its edge, and goes on only when told t
   assert.deepEqual(stateOf(app).through, []);
 });
 
+test('a crew that drives past the stop to the destination has arrived, and is warned', async (t) => {
+  const { commander, regionIds } = await equipOrganization();
+  const app = await openDevice(t, commander, regionIds);
+  const { id: incidentId } = await app.incident.actions.create({ title: 'Leak', ...at.B });
+  const circle = { incidentId, kind: 'polygon', color: 'red', ...circleAround(at.B, 30) };
+  await app.records.actions.save('drawings', circle);
+  await setOut(app, at.B);
+  await drive(app, 'AB');
+  assert.deepEqual(heard(app).slice(-3), [
+    'Stop here. Danger area.',
+    'You are inside a danger area (Leak)',
+    'You have arrived',
+  ]);
+});
+
 test('GET /route keeps out of the circles in avoid=, and refuses malformed ones', async () => {
   const { member } = await equipOrganization();
   const circle = ({ lat, lon }, radiusM) => `${lat},${lon},${radiusM}`;

@@ -46,7 +46,7 @@ export function ClosureEditor({ id }) {
   const { clock, haptics } = useDevice();
   const dialogs = useDialogs();
   const night = useNight();
-  const { view } = useCameraActions();
+  const { view, moveTo } = useCameraActions();
   const { closeTool } = useToolActions();
   const { setLayer } = useLayerSwitchActions();
   const graphs = useGraphs(true);
@@ -73,6 +73,8 @@ export function ClosureEditor({ id }) {
     dialogs.attempt(() => {
       change('points', withTap(graphs, points, at, FINGER_REACH * metresPerPoint(view())));
       haptics.tap();
+      // The sheet grows with the first mark, and would cover it.
+      if (points.length === 0) moveTo({ center: at });
     });
   useMapGestures({ onPress, onLongPress: onPress });
   const draft = useMemo(
