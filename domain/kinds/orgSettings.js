@@ -4,6 +4,7 @@ import { orgSettings as schema } from '../schemas/orgSettings.js';
 export const orgSettings = {
   schema,
   writer: 'admin',
+  single: true,
   icon: 'options-outline',
   facts: ({ grid }, { t }) => ({ grid: grid?.name ?? t('orgSettings.noGrid') }),
 };

@@ -20,7 +20,9 @@ export function writeCopy(commit, collection, { state, loser, parts, signature, 
 /** The conflict copies that a further edit of these rows may replace. */
 export const copiesNamedBy = (rows) =>
   rows.flatMap(({ collection, lineage }) =>
-    (lineage.receipts ?? []).flatMap(({ copy }) => (copy ? { collection, id: copy.id } : [])),
+    (lineage.receipts ?? [])
+      .flatMap(({ copy, buried = [] }) => (copy ? [copy.id, ...buried] : buried))
+      .map((id) => ({ collection, id })),
   );
 
 /**
@@ -34,4 +36,17 @@ export function continuedCopy(commit, { collection, baseVersion, was = {} }, rec
   const isBuiltOn = (part) =>
     !parts.includes(part) || part.name === 'deleted' || part.isSame(copy, { ...copy, ...was });
   return disputedParts(collection, copy).every(isBuiltOn) ? copy : null;
+}
+
+/** A sender who takes a delete back leaves nothing to review of the edits that it had `buried`. */
+export function dismissBuried(commit, { collection, signature }, receipt, state) {
+  for (const id of receipt?.buried ?? []) {
+    const copy = commit.find(collection, id).record;
+    if (
+      copy.conflictOf &&
+      disputedParts(collection, copy).every((part) => part.isSame(copy, state))
+    ) {
+      commit.write(collection, { ...copy, ...signature, deleted: true });
+    }
+  }
 }

@@ -14,7 +14,7 @@ import {
   partOf,
   SIGNATURE,
 } from './content.js';
-import { continuedCopy, writeCopy } from './copies.js';
+import { continuedCopy, dismissBuried, writeCopy } from './copies.js';
 import { confirmed } from './lineage.js';
 import { refuseInvalid } from './readEdit.js';
 import { compareParts, newestOf } from './rivals.js';
@@ -110,11 +110,12 @@ function settle(commit, edit, receipt) {
   } else if (ownCopy && !copy) {
     commit.write(collection, { ...ownCopy, ...signature, deleted: true });
   }
-  for (const theirs of Object.values(groupBy(beaten, 'rival.updatedBy'))) {
-    const rival = pick(newestOf(map(theirs, 'rival')), SIGNATURE);
+  const theirs = Object.values(groupBy(beaten, 'rival.updatedBy')).map((ofOne) => {
+    const rival = pick(newestOf(map(ofOne, 'rival')), SIGNATURE);
     const existence = state.deleted ? [partOf(collection, 'deleted')] : [];
-    keep({ loser: current, parts: union(partsOf(theirs), existence), signature: rival });
-  }
+    return keep({ loser: current, parts: union(partsOf(ofOne), existence), signature: rival });
+  });
+  if (revives) dismissBuried(commit, edit, receipt, state);
 
   if (same.length > 0) {
     const writes = confirmed(row.lineage, partsOf(same), edit);
@@ -127,6 +128,7 @@ function settle(commit, edit, receipt) {
       : { status: 'applied' }),
     version,
     ...(copy && { copy: { id: copy.id, version: copy.version, baseVersion } }),
+    ...(state.deleted && { buried: map(theirs, 'id') }),
   };
 }
 

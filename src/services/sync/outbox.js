@@ -5,6 +5,7 @@ import { COLLECTIONS } from '../../../domain/collections.js';
 import { carriedBy, linksOf, PARTS } from '../../../domain/sync/content.js';
 import { authors } from '../../../domain/sync/wire.js';
 import { awaits, patchedBy } from './edits.js';
+import { returning } from './returning.js';
 
 const ENVELOPE = ['createdAt', 'deleted', 'conflictOf', 'conflictFields', 'wasDelete'];
 // An older server passes over a collection that it does not know.
@@ -62,4 +63,13 @@ export async function takeResults(queue, edits, results) {
     refused.filter((edit) => edit.recovered && resultOf(edit).reason === 'not_found'),
   );
   await queue.amend(refused, (edit) => ({ rejected: { code: resultOf(edit).reason } }));
+
+  // A few fields make no record. If the server lacks the rest, as after a restore, that goes first.
+  const lacksRecord = (edit) =>
+    edit.changed && resultOf(edit).reason === 'invalid' && resultOf(edit).version === 0;
+  for (const edit of refused.filter(lacksRecord)) {
+    const unsent = queue.editsIn([edit]);
+    const lost = { collection: edit.collection, record: { ...edit.record, ...edit.was } };
+    if (unsent[0]?.editId === edit.editId) await queue.add(returning(queue, lost, unsent));
+  }
 }

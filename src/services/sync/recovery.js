@@ -1,8 +1,6 @@
-import omit from 'lodash/omit.js';
 import { COLLECTION_NAMES, COLLECTIONS, mayWrite } from '../../../domain/collections.js';
+import { returning } from './returning.js';
 import { uploadOf } from './uploads.js';
-
-const OF_LAST_TRY = ['receipt', 'replacesFrom'];
 
 /**
  * Gives the function that queues again what the server lost when it was restored from a backup that
@@ -19,18 +17,12 @@ export function createRecovery({ files, replica, queue, getUser }) {
       return upload.sizeBytes === record.sizeBytes ? upload : null;
     }
 
-    /** The lost version goes first, and then this device's edits that it does not hold yet. */
-    function editsFor({ collection, record, upload }) {
-      const later = queue
-        .editsOf(collection, record.id)
-        .filter(({ receipt }) => receipt?.status !== 'applied' || receipt.version > record.version);
-      const sending = upload
-        ? { steps: ['upload', 'push'], upload }
-        : { steps: ['push'], recovered: true };
-      const returned = { collection, record, baseVersion: record.version, replacesFrom: 0 };
-      return [{ ...returned, ...sending }, ...later.map((edit) => omit(edit, OF_LAST_TRY))].map(
-        (edit) => ({ ...edit, editId: queue.nextEditId() }),
-      );
+    function editsFor(version) {
+      const { collection, record } = version;
+      const isHeld = ({ receipt }) =>
+        receipt?.status === 'applied' && receipt.version <= record.version;
+      const later = queue.editsOf(collection, record.id).filter((edit) => !isHeld(edit));
+      return returning(queue, version, later);
     }
 
     const lost = [];

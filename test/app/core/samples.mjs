@@ -34,4 +34,5 @@ export const SAMPLES = {
   plumes: { ...RUN, contours: plumeContours(releaseOf(RUN)) },
   closures: { geometry: { type: 'MultiPoint', coordinates: [[7.8, 48.1]] }, road: 'Mill Lane' },
   notes: { text: 'Gas is off' },
+  orgSettings: { grid: { epsg: 25832, name: 'UTM 32', definition: '+proj=utm +zone=32' } },
 };

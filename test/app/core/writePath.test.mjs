@@ -204,3 +204,28 @@ test('a whole record in a 1.0 queue merges with what a 1.0 server stored meanwhi
   assert.deepEqual(at(state(one).incidents[0], 'status', 'keyword'), ['closed', 'F3']);
   assert.deepEqual(state(one).conflicts, []);
 });
+
+test('a delete that is undone offline makes no conflict with an edit in between', async (t) => {
+  const { one, other } = await openTwo(t);
+  await one.situation.actions.add(SAMPLES.symbols);
+  await meet(one, other);
+  cut(one);
+  await other.situation.actions.change(state(other).symbols[0], { label: 'Engine 7' });
+  one.device.clock.advance(1000);
+  await one.situation.actions.remove(state(one).symbols[0]);
+  await one.situation.actions.undo();
+  await meet(other, one);
+  assert.deepEqual(
+    [valuesOf(state(one).symbols, 'label'), state(one).conflicts],
+    [['Engine 7'], []],
+  );
+});
+
+test('an edit of a record that the server lacks brings the whole record', async (t) => {
+  const { one, org, id } = await openTwo(t);
+  await backend.context.db.query('DELETE FROM records WHERE id = $1', [id]);
+  await save(one, 'incidents', { id, keyword: 'F3' });
+  await meet(one);
+  const [incident] = (await org.member.pull()).incidents;
+  assert.deepEqual(at(incident, 'title', 'keyword'), [FIRE.title, 'F3']);
+});

@@ -64,7 +64,8 @@ export function createLedger() {
       const edits = claims.filter(({ id, seen }) => id === copy.conflictOf && seen);
       const parts = disputedParts(collection, copy);
       const deletes = parts.some(({ name }) => name === 'deleted');
-      const rivals = edits.filter(({ part }) => deletes || parts.includes(part));
+      const leads = (part) => parts.some(({ name }) => part.followers.includes(name));
+      const rivals = edits.filter(({ part }) => deletes || parts.includes(part) || leads(part));
       assert.ok(new Set(rivals.map(({ author }) => author)).size > 1, `${copy.conflictFields}`);
     },
   };

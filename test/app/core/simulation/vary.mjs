@@ -6,7 +6,7 @@ function candidatesFor(value, type, mark) {
   while (bare.def.innerType) bare = bare.def.innerType;
   if (bare.def.type === 'enum') return [bare.options[mark % bare.options.length]];
   const shifted = (each) => (typeof each === 'number' ? each + mark / 1e5 : undefined);
-  return [!value, `m${mark}`, cloneDeepWith(value ?? 1, shifted), value + 1, value - 1];
+  return [!value, `m${mark}`, cloneDeepWith(value ?? 1, shifted), value + 1, value - 1, null];
 }
 
 /** Other values for one part of a record, found by asking its schema. Most are unique by `mark`. */
