@@ -10,6 +10,7 @@ import { writePbf } from '../../dev/town/writePbf.mjs';
 import { findRoute } from '../../domain/routing/findRoute.js';
 import { loadGraph } from '../../domain/routing/graphFile.js';
 import { drawRoads, metresFromOrigin } from '../../test/support/roads.mjs';
+import { unpackBoundaries } from '../src/services/mapData/boundaryFile.js';
 import { buildExtract } from '../src/services/mapData/buildTasks.js';
 
 const folder = await mkdtemp(join(tmpdir(), 'cordon-test-'));
@@ -122,4 +123,13 @@ test('any tangle of nodes, ways and relations builds and routes, or holds no roa
     }),
     { seed: 5, numRuns: 150 },
   );
+});
+
+test('named boundaries are kept with the extract', async () => {
+  const { nodes, ways } = drawRoads('A-B-C\n  D', { ABC: {}, BD: {} });
+  const refs = [...nodes, nodes[0]].map(({ id }) => id);
+  const border = { id: 900, refs, tags: { boundary: 'administrative', name: 'Oberau' } };
+  const { whole } = await build(writePbf({ nodes, ways: [...ways, border] }));
+  const [{ name, complete, polygons }] = unpackBoundaries(whole.files.boundaries);
+  assert.deepEqual([name, complete, polygons[0][0].length], ['Oberau', true, refs.length]);
 });

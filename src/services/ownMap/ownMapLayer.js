@@ -19,7 +19,8 @@ export function ownMapLayer({ land, buildings, lines, numbers, names }, night) {
   const painted = looksOf(PALETTES[night ? 'night' : 'day']);
   const [waterways, roads] = partition(lines, flows);
   return describeParts({
-    land: [land, ...painted(landLooks)],
+    // Mapbox's styles have a layer named `land`.
+    'own-land': [land, ...painted(landLooks)],
     waterways: [waterways, ...painted(waterwayLooks)],
     roads: [roads, ...painted(roadLooks)],
     buildings: [buildings, ...painted(buildingLooks)],
