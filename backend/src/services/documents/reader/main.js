@@ -20,15 +20,16 @@ async function answer({ file, mime, task, page }) {
   return last.source[task](page);
 }
 
+function report(error) {
+  // PDFium that has trapped would fail the next file too.
+  if (error instanceof WebAssembly.RuntimeError) process.exit(1);
+  process.send({ failure: { locked: error?.locked, message: String(error) } });
+}
+
 process.on('message', (request) =>
-  answer(request).then(
-    (result) => process.send({ result }),
-    (error) => process.send({ failure: { locked: error?.locked, message: String(error) } }),
-  ),
+  answer(request).then((result) => process.send({ result }), report),
 );
 process.on('disconnect', () => process.exit());
-// pdf.js leaves promises of a damaged file unawaited.
-process.on('unhandledRejection', () => {});
 // A signal to the whole process group would make the page in hand look unreadable.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 

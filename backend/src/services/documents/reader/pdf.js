@@ -12,6 +12,10 @@ import { PREVIEW_PIXELS, previewOf } from './preview.js';
 
 const LARGEST_PAGE_PT = 14_400;
 const OCR_SCALE = 250 / 72;
+
+/** A coarse scan is enlarged this much, or to an A4 page's pixels. More would show nothing new. */
+const ENLARGED = { times: 1.3, pixels: 9_000_000 };
+
 const END_BYTES = 2048;
 const GARBLED_SHARE = 0.2;
 
@@ -48,7 +52,9 @@ async function recognizePage(page) {
   const { lines, garbled } = printedOn(page);
   const pictures = surveyPictures(page);
   if (!garbled) hideText(page);
-  const scale = Math.min(OCR_SCALE, Math.sqrt(OCR_PIXELS / (page.width * page.height)));
+  const scaleFor = (pixels) => Math.sqrt(pixels / (page.width * page.height));
+  const useful = Math.max((ENLARGED.times * pictures.dpi) / 72, scaleFor(ENLARGED.pixels));
+  const scale = Math.min(OCR_SCALE, scaleFor(OCR_PIXELS), garbled ? Infinity : useful);
   const found = await recognize(sizeAt(page, scale), (part) => draw(page, scale, part, 1), {
     drawn: !pictures.any,
     known: lines.flat().map(({ text, box }) => ({ text, box: box.map((n) => n * scale) })),

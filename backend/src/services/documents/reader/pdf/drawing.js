@@ -36,7 +36,7 @@ function* objectsIn(parent, count = pdfium.FPDFPage_CountObjects, get = pdfium.F
   for (let i = 0, end = count(parent); i < end; i++) {
     const object = get(parent, i);
     const type = pdfium.FPDFPageObj_GetType(object);
-    if (type !== OBJECT.form) yield { object, type };
+    if (type !== OBJECT.form) yield { object, type, parent };
     else yield* objectsIn(object, pdfium.FPDFFormObj_CountObjects, pdfium.FPDFFormObj_GetObject);
   }
 }
@@ -60,16 +60,24 @@ export function mayHideWords({ handle }) {
   return false;
 }
 
-/** Whether the page has pictures, and a damaged one, which PDFium would leave out without a word. */
+/**
+ * Whether the page has `any` pictures, and a `damaged` one, which PDFium would leave out without a
+ * word. `dpi` is the finest detail on it, which has no limit among shapes or in a scaled form.
+ */
 export function surveyPictures({ handle }) {
-  const survey = { any: false, damaged: false };
+  const survey = { any: false, damaged: false, dpi: 0 };
   for (const each of objectsIn(handle)) {
+    if (each.type === OBJECT.path || each.parent !== handle) survey.dpi = Infinity;
     if (!isLargePicture(each)) continue;
-    const bitsPerPixel = numbersFrom('HEAPU32', 5, (at) =>
-      pdfium.FPDFImageObj_GetImageMetadata(each.object, handle, at),
-    )[4];
+    const facts = Buffer.from(
+      numbersFrom('HEAPU8', 20, (at) =>
+        pdfium.FPDFImageObj_GetImageMetadata(each.object, handle, at),
+      ),
+    );
+    const [across, down, bitsPerPixel] = [facts.readFloatLE(8), facts.readFloatLE(12), facts[16]];
     survey.any = true;
     survey.damaged ||= bitsPerPixel === 0;
+    survey.dpi = Math.max(survey.dpi, Math.sqrt(across * down));
   }
   return survey;
 }

@@ -54,7 +54,7 @@ export function glyphsOf(page, most) {
     if (pdfium.FPDFText_IsGenerated(text, i)) continue;
     const glyph = placeOf(text, i, show);
     const code = pdfium.FPDFText_GetUnicode(text, i);
-    glyph.text = pdfium.FPDFText_IsHyphen(text, i) ? '-' : String.fromCharCode(code);
+    glyph.text = pdfium.FPDFText_IsHyphen(text, i) ? '-' : String.fromCodePoint(code);
     glyph.unmapped = pdfium.FPDFText_HasUnicodeMapError(text, i) === 1;
     if (glyph.size > 0) glyphs.push(glyph);
   }

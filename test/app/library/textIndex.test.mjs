@@ -1,0 +1,30 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { packParts } from '../../../domain/library/parts.js';
+import { createLibrarySearch } from '../../../domain/library/searchLibrary.js';
+import { indexOf, packIndex } from '../../../domain/library/wordIndex.js';
+import { createTextIndex } from '../../../src/services/library/textIndex.js';
+import { createFakeDevice } from '../../fakes/index.js';
+
+const PATH = 'library/depot.text';
+
+test('an index of 1.0 serves until it has been built again from the texts', async () => {
+  const device = createFakeDevice();
+  const old = packIndex(indexOf(PATH, { words: ['buroingang', '14/07'], pages: [[0, 1]] }));
+  const oldName = `${await device.digest(old)}.1`;
+  await device.files.write(`library-index/${oldName}`, old);
+  await device.files.write(PATH, packParts(['Büroeingang 14/07']));
+
+  const found = [];
+  function onChange(segments) {
+    const { within } = createLibrarySearch([], null, segments, () => PATH);
+    const finds = (query) => within({ title: '', folder: '' }, query).pages.length > 0;
+    found.push(['Büroeingang', '14/07', 'eingang', '14/7'].filter(finds));
+  }
+  const { signal } = new AbortController();
+  await createTextIndex({ device, signal }, { sizeOf: () => 1, onChange })([PATH]);
+
+  assert.deepEqual(found[0], ['Büroeingang', '14/07']);
+  assert.deepEqual(found.at(-1), ['Büroeingang', '14/07', 'eingang', '14/7']);
+  assert.ok(!(await device.files.list('library-index')).includes(oldName));
+});
