@@ -11,7 +11,7 @@ import { lengthOf } from '../routing/lines.js';
 import { createCollector } from '../routing/osm/collector.js';
 import { buildDetail } from './build/buildDetail.js';
 import { cutDetail, openDetail } from './detailFile.js';
-import { FINEST_LEVEL, NUMBER_LEVEL } from './grid.js';
+import { FINEST_LEVEL, LEVELS, NUMBER_LEVEL } from './grid.js';
 import { KIND } from './kinds.js';
 import { openTile } from './tile.js';
 
@@ -109,4 +109,13 @@ test('a courtyard stays open, a clipped path takes no short cut, and a culvert i
       [KIND.path, 2],
     ],
   );
+});
+
+test('a town is named on every level', async () => {
+  const center = { lat: 47.1, lon: 9.5 };
+  const bytes = buildDetail([{ kind: KIND.town, name: 'Oberau', paths: [[center]] }])([]);
+  for (const level of LEVELS) {
+    const [town] = await featuresIn(bytes, around(center, 500), level);
+    assert.equal(town?.properties.name, 'Oberau', `level ${level}`);
+  }
 });

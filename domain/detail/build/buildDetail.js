@@ -19,7 +19,7 @@ const FROM_LEVEL = {
 // In steps, of which a point on the screen takes 4 to 16 until the next level takes over.
 const TOLERANCE = 4;
 const FINEST_TOLERANCE = 1.5;
-const SMALLEST_AREA = 64;
+const SMALLEST_OF_FORM = { area: 64, line: 1, point: 0 };
 const SMALLEST = { building: 96, grass: 128, lane: 256, path: 512, stream: 512 };
 
 function createTileWriter() {
@@ -77,7 +77,7 @@ function addShape(writer, { kind, name = '', paths }, bbox, level) {
   const box = [xOf(bbox[0]), yOf(bbox[1]), xOf(bbox[2]), yOf(bbox[3])];
   const across = Math.max(box[2] - box[0], box[3] - box[1]);
   const coarse = level < FINEST_LEVEL;
-  if (coarse && across < (SMALLEST[kindName] ?? (form === 'area' ? SMALLEST_AREA : 1))) return;
+  if (coarse && across < (SMALLEST[kindName] ?? SMALLEST_OF_FORM[form])) return;
 
   let steps = paths.map((path) => {
     const exact = path.map(({ lat, lon }) => ({ x: xOf(lon), y: yOf(lat) }));
