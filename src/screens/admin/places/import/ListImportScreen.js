@@ -64,8 +64,8 @@ export function ListImportScreen({ navigation, route: { params } }) {
   const save = useSave();
   const [store] = useState(() => createListImport({ device, records }, params));
   const list = { ...useStore(store), ...store.actions };
-  const loaded = useRecords((records) => records.loaded[collection]);
   const { collection, result, error, progress, start } = list;
+  const loaded = useRecords((records) => records.loaded[collection]);
   useEffect(start, [start]);
 
   async function commit() {
