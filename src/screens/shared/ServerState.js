@@ -1,8 +1,8 @@
 import { Button, EmptyState, Loading, Notice } from '../../components/index.js';
 import { useText } from '../../context/stores.js';
 
-/** Stands in for a screen's content until `useServerData` has an answer. */
-export function AwaitingServer({ error, reload }) {
+/** Stands in for a screen's content until the server answers. */
+export function AwaitingServer({ error, reload, offlineTitle, offlineMessage }) {
   const { t, format } = useText();
   if (!error) return <Loading />;
   const offline = error.code === 'offline';
@@ -10,8 +10,8 @@ export function AwaitingServer({ error, reload }) {
     <EmptyState
       icon={offline ? 'cloud-offline' : 'alert-circle'}
       tone={offline ? 'warning' : 'danger'}
-      title={t(offline ? 'admin.offlineTitle' : 'common.failed')}
-      message={offline ? t('admin.offlineMessage') : format.error(error)}
+      title={offline ? (offlineTitle ?? t('admin.offlineTitle')) : t('common.failed')}
+      message={offline ? (offlineMessage ?? t('admin.offlineMessage')) : format.error(error)}
     >
       <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={reload} />
     </EmptyState>

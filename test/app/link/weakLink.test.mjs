@@ -5,18 +5,16 @@ import { FIRE, openScene } from './scene.mjs';
 import { alarmTimes, BACKLOGS, bytesMoved, FAST, ROUND_TRIP_MS, TRANSFERS } from './trials.mjs';
 
 for (const [name, backlog, speed] of TRANSFERS) {
-  test(`${name} finishes within 1.5 times the bytes of a fast link`, async (t) => {
+  test(`${name} finishes within 1.5 times the bytes of a fast link`, async () => {
     const ratio = (await bytesMoved(backlog, speed)) / (await bytesMoved(backlog, FAST));
-    t.diagnostic(ratio);
     assert.ok(ratio <= 1.5, `${ratio} times`);
   });
 }
 
 for (const [name, backlog] of BACKLOGS) {
-  test(`an alarm overtakes ${name}, in either direction`, async (t) => {
+  test(`an alarm overtakes ${name}, in either direction`, async () => {
     const idle = await alarmTimes();
     const { times, outlasted } = await alarmTimes(backlog);
-    t.diagnostic(JSON.stringify([idle, times]));
     assert.ok(outlasted);
     for (const [way, ms] of Object.entries(times)) {
       assert.ok(ms <= 2 * idle.times[way] + ROUND_TRIP_MS, `${way}: ${ms} ms`);

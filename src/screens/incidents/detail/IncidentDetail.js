@@ -1,27 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { summaryOf } from '../../../../domain/situation/incident.js';
-import { Button, Choice, EmptyState, layouts, Loading, Screen } from '../../../components/index.js';
+import { Choice, EmptyState, layouts, Screen } from '../../../components/index.js';
 import { useRecord, useText } from '../../../context/stores.js';
+import { AwaitingServer } from '../../shared/ServerState.js';
 import { useWholeIncident } from '../useWholeIncident.js';
 import { IncidentLog } from './IncidentLog.js';
 import { IncidentOverview } from './IncidentOverview.js';
-
-function NotHereYet({ error, reload }) {
-  const { t, format } = useText();
-  if (!error) return <Loading />;
-  const offline = error.code === 'offline';
-  return (
-    <EmptyState
-      icon={offline ? 'cloud-offline' : 'alert-circle'}
-      tone={offline ? 'warning' : 'danger'}
-      title={t('incident.older.notHere')}
-      message={offline ? t('incident.older.connect') : format.error(error)}
-    >
-      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={reload} />
-    </EmptyState>
-  );
-}
 
 export function IncidentDetail({ id }) {
   const { t } = useText();
@@ -29,7 +14,15 @@ export function IncidentDetail({ id }) {
   const [part, setPart] = useState('overview');
   const { whole, ...fetching } = useWholeIncident(id);
   // An open incident shows what there is. The record of a closed one must not look complete too soon.
-  if (!whole && incident?.status !== 'active') return <NotHereYet {...fetching} />;
+  if (!whole && incident?.status !== 'active') {
+    return (
+      <AwaitingServer
+        {...fetching}
+        offlineTitle={t('incident.older.notHere')}
+        offlineMessage={t('incident.older.connect')}
+      />
+    );
+  }
   if (!incident || incident.deleted)
     return <EmptyState icon="flame-outline" title={t('incident.gone')} />;
 
