@@ -1,4 +1,4 @@
-import { isDigits, quoteWords, runsOf, spellingsOf, wordsOf } from './words.js';
+import { isDigits, numberKey, quoteWords, runsOf, spellingsOf, wordsOf } from './words.js';
 
 export const MAX_QUERY_LENGTH = 200;
 
@@ -14,12 +14,10 @@ function numbersOf(words, text) {
   const numbers = [];
   for (let first = 0; first < words.length; first++) {
     if (!isDigits(words[first])) continue;
-    let key = '';
     let mask = 0;
     for (let last = first; last < words.length && last < first + 4; last++) {
       if (last > first && (afterCommas >> last) & 1) break;
-      key +=
-        key && isDigits(words[last]) && isDigits(words[last - 1]) ? `-${words[last]}` : words[last];
+      const key = numberKey(words.slice(first, last + 1));
       mask |= 1 << last;
       if (!HOUSE_NUMBER.test(key)) break;
       const usual = last === first || USUAL_HOUSE_NUMBER.test(key);

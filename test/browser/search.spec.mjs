@@ -1,11 +1,8 @@
 import { gridWithCode } from '../../domain/gridChoices.js';
 import { formatNationalGrid } from '../../domain/nationalGrid.js';
-import { createText } from '../../src/locales/index.js';
 import { walkerOf } from './screens/walk.mjs';
 import { audit, expect, field, setAirplane, test } from './support/index.mjs';
 import { getReady } from './support/regions.mjs';
-
-const { t } = createText({ language: 'en', units: 'metric' });
 
 test('offline, search takes junctions, dispatch’s wording and the grid that the admin names', async ({
   open,
@@ -18,11 +15,11 @@ test('offline, search takes junctions, dispatch’s wording and the grid that th
 
   const { center } = station.town;
   const grid = gridWithCode(32631 + Math.floor(center.lon / 6));
-  for (const step of ['map.bar.more', 'admin.title', 'admin.areas.settings']) await take(step);
-  await field(page, t('orgSettings.code')).fill('4326');
+  for (const step of ['map.bar.more', 'more.Admin.title', 'admin.areas.settings']) await take(step);
+  await field(page, 'EPSG code').fill('4326');
   await take('orgSettings.useCode');
-  await expect(page.getByText(t('orgSettings.unknownCode'))).toBeVisible();
-  await field(page, t('orgSettings.code')).fill(String(grid.epsg));
+  await expect(page.getByText(/^No grid has this code/)).toBeVisible();
+  await field(page, 'EPSG code').fill(String(grid.epsg));
   await take('orgSettings.useCode');
   await expect(page.getByRole('radio', { name: grid.name })).toBeChecked();
   await audit(page, 'national-grid');
@@ -39,7 +36,7 @@ test('offline, search takes junctions, dispatch’s wording and the grid that th
       /General hospital.*Not matched: 2nd floor/,
     ],
   ]) {
-    await field(page, t('search.hint')).fill(typed);
+    await field(page, 'Address, object, hydrant').fill(typed);
     await expect(first).toContainText(wanted);
     await audit(page, `search-${name}`);
   }
