@@ -15,3 +15,6 @@ CREATE INDEX incidents_by_start ON records (
   org_id, (data ->> 'status'), (((data ->> 'createdAt') || id::text) COLLATE "C")
 ) WHERE collection = 'incidents' AND NOT deleted AND conflict_of IS NULL;
 CREATE INDEX open_conflicts ON records (org_id) WHERE conflict_of IS NOT NULL AND NOT deleted;
+
+-- The planner passes over an index on an expression until it has its statistics.
+ANALYZE records;
