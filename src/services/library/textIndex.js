@@ -10,6 +10,16 @@ import { createPacer } from '../pacing.js';
 const FOLDER = 'library-index';
 const SEGMENT_TEXT_BYTES = 20_000_000;
 const MOST_SMALL_SEGMENTS = 6;
+const BATCH = { files: 16, bytes: 1_000_000 };
+
+/** Small files are read side by side, so that the disk is waited for once and not for each. */
+function takeBatch(waiting, sizeOf) {
+  const batch = [];
+  while (waiting.length > 0 && batch.length < BATCH.files && sumBy(batch, sizeOf) < BATCH.bytes) {
+    batch.push(waiting.pop());
+  }
+  return batch;
+}
 
 /**
  * The word index over the documents' text files, whose paths are its keys. It is kept in segments,
@@ -41,16 +51,19 @@ export function createTextIndex({ device, signal, log }, { sizeOf, onDamaged, on
     const pace = createPacer();
     const pause = () => pace().then(() => refuseIfAborted(signal));
     for (let bytes = 0; waiting.length > 0 && bytes < SEGMENT_TEXT_BYTES;) {
-      const key = waiting.pop();
-      try {
-        const file = await files.read(key);
-        builder.add(key, await readVocabulary(readerOf(file), pause));
-        bytes += file.length;
-      } catch {
-        refuseIfAborted(signal);
-        await onDamaged(key);
+      const batch = takeBatch(waiting, sizeOf);
+      const reads = await Promise.allSettled(batch.map((key) => files.read(key)));
+      for (const [i, { value: file, reason }] of reads.entries()) {
+        try {
+          if (!file) throw reason;
+          builder.add(batch[i], await readVocabulary(readerOf(file), pause));
+          bytes += file.length;
+        } catch {
+          refuseIfAborted(signal);
+          await onDamaged(batch[i]);
+        }
+        await pause();
       }
-      await pause();
     }
     const index = builder.finish();
     const bytes = packIndex(index);
