@@ -22,8 +22,18 @@ export function createDocumentSearch({ device, log, signal, records, documentFil
     createLibrarySearch(documents, namesOf(documents), segments, textPathOf),
   );
 
+  /** A newer text may take the file's place at any moment, and a damaged one is fetched again. */
+  async function withText(document, work) {
+    try {
+      return await work(textPathOf(document));
+    } catch {
+      await documentFiles.actions.repair(document);
+      return work(textPathOf(document));
+    }
+  }
+
   async function snippetOn(document, page, finders) {
-    const text = await readPagePart(device.files, textPathOf(document), page);
+    const text = await withText(document, (path) => readPagePart(device.files, path, page));
     return { page, ...snippetOf(text, finders) };
   }
 
@@ -34,14 +44,14 @@ export function createDocumentSearch({ device, log, signal, records, documentFil
     snippetOn,
 
     /** See `findHits`. It needs the document's text on this device, but not the index. */
-    hitsOf(document, query, options) {
-      const path = textPathOf(document);
-      const { segments } = store.getState();
-      const indexed = segments.some(({ keys }) => keys.includes(path));
-      const search = indexed ? searchOf(records.getState().documents, segments) : undefined;
-      const read = path && ((range) => device.files.read(path, range));
-      return findHits(read, document, query, { ...options, search });
-    },
+    hitsOf: (document, query, options) =>
+      withText(document, (path) => {
+        const { segments } = store.getState();
+        const indexed = segments.some(({ keys }) => keys.includes(path));
+        const search = indexed ? searchOf(records.getState().documents, segments) : undefined;
+        const read = path && ((range) => device.files.read(path, range));
+        return findHits(read, document, query, { ...options, search });
+      }),
 
     /** The index knows no positions, so the page where several terms stand closest is read here. */
     async bestSnippet({ document, page, pages }, finders) {

@@ -22,4 +22,9 @@ test("a device that never opened a plan finds the server's hits offline", async 
   assert.deepEqual(await app.documentSearch.actions.hitsOf(document, '14/7'), body);
   await found(app, '14/7');
   assert.deepEqual(await app.documentSearch.actions.hitsOf(document, '14/7'), body);
+
+  // As when the keeper sweeps a text file that a newer one has replaced.
+  const { mock } = t.mock.method(app.device.files, 'read');
+  mock.mockImplementationOnce(() => Promise.reject(new Error('No such file')));
+  assert.deepEqual(await app.documentSearch.actions.hitsOf(document, '14/7'), body);
 });
