@@ -9,6 +9,7 @@ module.exports = {
         'bench/**/*.mjs',
         'test/**/*.{test,spec}.{js,mjs}',
         'test/fixtures/*.mjs',
+        'test/app/core/simulation/inMemory.mjs',
       ],
       project: ['*.{js,mjs}', '{src,assets,plugins,test,bench}/**/*.{js,mjs}'],
       // The app's configuration refuses to load without a build's settings; it uses these.

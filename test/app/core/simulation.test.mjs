@@ -1,30 +1,26 @@
 // Real sync clients and the real merge rule under seeded faults, in memory and on virtual time.
 // SYNC_SCHEDULES sets how many schedules run, and SYNC_FIRST_SEED the seed of the first.
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { test } from 'node:test';
-import noop from 'lodash/noop.js';
-import { signIn } from '../../../backend/test/support/index.js';
-import { createMemoryBackend } from '../../backend/index.js';
-import { virtualTime } from '../../support/weakLink.mjs';
-import { playSchedule, seedsFrom } from './simulation/schedule.mjs';
+import { Worker } from 'node:worker_threads';
+import chunk from 'lodash/chunk.js';
+import { seedsFrom } from './simulation/dice.mjs';
 
-const ADMIN = { username: 'admin', password: 'simulated' };
+const LEAST_FOR_A_THREAD = 50;
 
-const worldOf = (backend) => ({
-  far: backend,
-  urls: [backend.url],
-  speedUp: 1,
-  wait: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
-  async makeOrganization() {
-    const { organization } = backend.addOrganization({ name: 'Brigade', admin: ADMIN });
-    return { orgId: organization.id, admin: await signIn(backend, ADMIN.username, ADMIN.password) };
-  },
-  dispatch: async ({ admin }, alarm) => (await admin.post('/alarms', alarm)).body,
-  write: ({ orgId }, collection, record) => backend.save(orgId, collection, [record]),
-  written: noop,
-  dump: backend.dump,
-});
-
-for (const seed of seedsFrom(process.env.SYNC_SCHEDULES ?? 48)) {
-  test(`schedule ${seed} ends with all devices equal and no field lost`, (t) =>
-    virtualTime(t).run(playSchedule(worldOf(createMemoryBackend()), seed)));
+async function failuresOf(workerData) {
+  const worker = new Worker(new URL('./simulation/inMemory.mjs', import.meta.url), { workerData });
+  const [failures] = await once(worker, 'message');
+  await worker.terminate();
+  return failures;
 }
+
+const seeds = seedsFrom(process.env.SYNC_SCHEDULES ?? 48);
+const share = Math.max(LEAST_FOR_A_THREAD, Math.ceil(seeds.length / availableParallelism()));
+
+test(`${seeds.length} schedules end with all devices equal and no field lost`, async () => {
+  const failures = (await Promise.all(chunk(seeds, share).map(failuresOf))).flat();
+  assert.equal(failures.length, 0, failures.join('\n\n'));
+});

@@ -6,7 +6,8 @@ import { raiseAlarm } from '../../../backend/src/services/incidents/raiseAlarm.j
 import { changeRecords } from '../../../backend/src/services/records.js';
 import { makeOrganization, randomText, startBackend } from '../../../backend/test/support/index.js';
 import { createFakeNetwork } from '../../fakes/network.js';
-import { playSchedule, seedsFrom } from './simulation/schedule.mjs';
+import { seedsFrom } from './simulation/dice.mjs';
+import { playSchedule } from './simulation/schedule.mjs';
 
 const SPEED_UP = 100;
 

@@ -13,11 +13,6 @@ const WRITTEN = collectionsWhere(({ schema }) => schema);
 const STEPS = 10;
 const RESTORE_EVERY = 4;
 
-export function seedsFrom(count) {
-  const first = Number(process.env.SYNC_FIRST_SEED ?? 1);
-  return range(first, first + Number(count));
-}
-
 const comparable = (records) =>
   sortBy(records, 'id').map(({ collection, syncState, ...rest }) => rest);
 

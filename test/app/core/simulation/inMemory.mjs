@@ -1,0 +1,34 @@
+// A worker thread that plays the schedules of its seeds, and answers with their failures.
+import { parentPort, workerData as seeds } from 'node:worker_threads';
+import noop from 'lodash/noop.js';
+import { signIn } from '../../../../backend/test/support/index.js';
+import { createMemoryBackend } from '../../../backend/index.js';
+import { virtualTime } from '../../../support/weakLink.mjs';
+import { playSchedule } from './schedule.mjs';
+
+const ADMIN = { username: 'admin', password: 'simulated' };
+
+const worldOf = (backend) => ({
+  far: backend,
+  urls: [backend.url],
+  speedUp: 1,
+  wait: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+  async makeOrganization() {
+    const { organization } = backend.addOrganization({ name: 'Brigade', admin: ADMIN });
+    return { orgId: organization.id, admin: await signIn(backend, ADMIN.username, ADMIN.password) };
+  },
+  dispatch: async ({ admin }, alarm) => (await admin.post('/alarms', alarm)).body,
+  write: ({ orgId }, collection, record) => backend.save(orgId, collection, [record]),
+  written: noop,
+  dump: backend.dump,
+});
+
+const failures = [];
+for (const seed of seeds) {
+  let restoreClock;
+  await virtualTime({ after: (restore) => (restoreClock = restore) })
+    .run(playSchedule(worldOf(createMemoryBackend()), seed))
+    .catch((error) => failures.push(`Schedule ${seed}: ${error.stack}`));
+  restoreClock();
+}
+parentPort.postMessage(failures);
