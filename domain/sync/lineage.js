@@ -4,6 +4,7 @@
  * - `origin`: the write that all parts go back to before those
  * - `receipts`: what became of each sender's latest edit
  * - `returned`: versions that a restore from a dump had lost, and that devices have returned
+ * - `lastReturned`: the last of those with its signature, since it may have changed no part
  *
  * A write is `{ version, sender, returned }` and its signature, where `returned` is the lost
  * version that it brought back. `againBy` is a sender who later set the same values.

@@ -181,8 +181,10 @@ export function recoverEdit(commit, edit) {
   if (record && union([record.version], record.earlier, lineage.returned).includes(baseVersion)) {
     return { status: 'applied', version: record.version };
   }
-  const outcome = settle(commit, completed(commit, { ...edit, returned: baseVersion }));
+  const returning = completed(commit, { ...edit, returned: baseVersion });
+  const outcome = settle(commit, returning);
   commit.annotate(collection, fields.id, {
+    lastReturned: { ...pick(returning.signature, SIGNATURE), version: baseVersion },
     returned: union(lineage?.returned, madeOn).slice(-MOST_RECEIPTS),
   });
   return outcome;

@@ -62,7 +62,8 @@ export function compareParts(row, edit, digest) {
   if (differs(existence) && current.deleted) {
     existence.changed ||= all.some(({ changed }) => changed);
   } else if (differs(existence)) {
-    existence.rival = newestOf(all.flatMap(({ unseen }) => unseen ?? []));
+    const missed = [row.lineage.lastReturned].filter((last) => last?.version > edit.baseVersion);
+    existence.rival = newestOf([...missed, ...all.flatMap(({ unseen }) => unseen ?? [])]);
   }
   return all.map((each) => ({ ...each, differs: differs(each) }));
 }
