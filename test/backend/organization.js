@@ -76,8 +76,9 @@ export function createOrganization(name, onCommit = () => {}) {
 
     listClosed: (query) => listClosed(streamsAt(head()).listClosedIncidents, query),
 
-    async pull(query) {
-      const { since, seen, overview, streams } = query;
+    /** Answers at once, except that streams and their overview come as a promise. */
+    pull(query = {}) {
+      const { since = 0, seen = [], overview, streams } = query;
       const firstLost = Math.min(...[since, ...seen].filter(isLost));
       const reset = firstLost < Infinity && {
         reset: true,
@@ -87,9 +88,8 @@ export function createOrganization(name, onCommit = () => {}) {
         if (reset) return { cursor: toCursor(head()), ...reset };
         const { listKeptStreams, readStreams } = streamsAt(head());
         const asked = { ...query, head: head() };
-        return JSON.parse(
-          await (streams ? pageOf(readStreams, asked) : overviewOf(listKeptStreams, asked)),
-        );
+        const text = streams ? pageOf(readStreams, asked) : overviewOf(listKeptStreams, asked);
+        return text.then(JSON.parse);
       }
       const { lists, reached } = page(reset ? 0 : since);
       const empty = Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, []]));

@@ -25,6 +25,7 @@ import { useSituationLook } from '../useSituationLook.js';
 import { Comparison } from './Comparison.js';
 
 const SHARE_OF_HEIGHT = 0.32;
+const LETTER_ROOM = space.xl + space.lg;
 
 function Decision({ copy, sides }) {
   const { t } = useText();
@@ -77,7 +78,7 @@ export function ConflictReview({ copy }) {
           </Caption>
         </View>
         {map && (
-          <MapPreview {...map} padding={space.xl} style={{ height: height * SHARE_OF_HEIGHT }} />
+          <MapPreview {...map} padding={LETTER_ROOM} style={{ height: height * SHARE_OF_HEIGHT }} />
         )}
         <Comparison collection={collection} sides={sides} />
       </ScrollView>
