@@ -1,4 +1,5 @@
 import min from 'lodash/min.js';
+import { COLLECTIONS } from '../../../domain/collections.js';
 import { OBSTACLE_COLLECTIONS, obstaclesAmong } from '../../../domain/obstacles.js';
 import { every, untilAborted } from '../../services/lifetime.js';
 import { createStore, onChange, setChanged } from '../store.js';
@@ -17,9 +18,16 @@ export function createObstacleStore({ device, signal, records, position }) {
   }
   const dropEnded = () => firstEnd <= device.clock.now() && update();
 
+  /** A new stroke that is no obstacle leaves the other drawings unread. */
+  function followRecords(now, before) {
+    if (['incidents', ...OBSTACLE_COLLECTIONS].every((name) => now[name] === before[name])) return;
+    const added = now.added !== before.added && now.added;
+    if (!added || COLLECTIONS[added.collection].obstacles?.(added.record).length !== 0) update();
+  }
+
   untilAborted(
     signal,
-    onChange(records, ['incidents', ...OBSTACLE_COLLECTIONS], update),
+    records.subscribe(followRecords),
     every(CHECK_EVERY_MS, dropEnded),
     onChange(position, ['fix'], dropEnded),
   );
