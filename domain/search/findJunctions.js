@@ -38,6 +38,7 @@ export function findJunctions(book, { text, words, lenient }, ranking) {
   )) {
     const rank = Math.max(ones.get(one), others.get(other));
     result.exact = rank === RANK.exact;
-    ranking.add(rank, result.lat, result.lon, () => [result]);
+    // Whoever types the sign means a junction, not a name that happens to have these words.
+    ranking.add(rank - RANK.tieBreak, result.lat, result.lon, () => [result]);
   }
 }
