@@ -7,13 +7,11 @@ import { listRecords } from '../../models/records.js';
 import { changeRecords } from '../records.js';
 import { removeFiles, storeEach } from './builtFiles.js';
 import { BUILD_TASKS, publishCuts } from './regionCuts.js';
-import { withSmallHeap } from './smallHeap.js';
 
 const REPORT_EVERY_MS = 500;
 
 /** Ten times what a slow server needs. A malformed block can hold the parser in a loop. */
 const buildLimitS = (sizeBytes) => 60 + Math.ceil((10 * sizeBytes) / MB);
-const memoryBudget = (sizeBytes) => Math.max(500 * MB, 9 * sizeBytes);
 
 async function build({ db, workers }, orgId, { path, sizeBytes, onProgress }) {
   const regions = await listRecords(db, orgId, 'regions');
@@ -21,9 +19,7 @@ async function build({ db, workers }, orgId, { path, sizeBytes, onProgress }) {
   const reporter = setInterval(() => onProgress?.(progress[0]), REPORT_EVERY_MS);
   const signal = AbortSignal.timeout(buildLimitS(sizeBytes) * 1000);
   try {
-    return await withSmallHeap(memoryBudget(sizeBytes), () =>
-      workers.run(BUILD_TASKS, 'buildExtract', { path, regions, progress }, { signal }),
-    );
+    return await workers.run(BUILD_TASKS, 'buildExtract', { path, regions, progress }, { signal });
   } catch (error) {
     throw signal.aborted ? new Problem('map_file_damaged', 'The file cannot be read.') : error;
   } finally {
