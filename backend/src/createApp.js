@@ -9,7 +9,15 @@ import { refuseForms } from './middleware/bodies.js';
 import { answerError, unknownRoute } from './middleware/errors.js';
 import { ROUTES } from './routes/index.js';
 
-const EXPOSED = ['Content-Range', 'Content-Disposition', 'ETag', 'Retry-After'];
+const EXPOSED = [
+  'Content-Range',
+  'Content-Disposition',
+  'ETag',
+  'Retry-After',
+  'Location',
+  'Upload-Offset',
+  'Upload-Length',
+];
 
 // No reply is a web page, so none may load anything or be framed.
 const contentSecurityPolicy = {

@@ -32,16 +32,21 @@ const abortOf = (signal) =>
     signal.addEventListener('abort', () => reject(new Error('Aborted'))),
   );
 
-async function readBytes(response, onBytes) {
+/** Hands `onPiece` each piece of a body as it arrives, with its offset. */
+async function readPieces(response, onBytes, onPiece) {
   const reader = response.body.getReader();
-  const pieces = [];
   for (let count = 0; ;) {
     onBytes(count);
     const { done, value } = await reader.read();
-    if (done) break;
-    pieces.push({ value, offset: count });
+    if (done) return;
+    onPiece(value, count);
     count += value.length;
   }
+}
+
+async function readBytes(response, onBytes) {
+  const pieces = [];
+  await readPieces(response, onBytes, (value, offset) => pieces.push({ value, offset }));
   const bytes = new Uint8Array(sumBy(pieces, 'value.length'));
   for (const { value, offset } of pieces) bytes.set(value, offset);
   return bytes;
@@ -140,6 +145,11 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
     patch: (path, body, options) => call('PATCH', path, body, options),
     delete: (path, options) => call('DELETE', path, undefined, options),
     bytes: (path, options) => call('GET', path, undefined, options, readBytes),
+    /** Calls `onPiece(bytes, status)` as the reply arrives. */
+    stream: (path, onPiece, options) =>
+      call('GET', path, undefined, options, (response, onBytes) =>
+        readPieces(response, onBytes, (bytes) => onPiece(bytes, response.status)),
+      ),
     upload,
   };
 }

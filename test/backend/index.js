@@ -7,6 +7,7 @@ import { coreRoutes } from './coreRoutes.js';
 import { dataRoutes } from './dataRoutes.js';
 import { createLive } from './live.js';
 import { createOrganization } from './organization.js';
+import { uploadedIn } from './uploadRoutes.js';
 
 const ROUTES = [...coreRoutes, ...dataRoutes].map(([line, role, handle, status = 200]) => ({
   pattern: new RegExp(`^${line.replace(/:\w+/g, '([^/]+)')}$`),
@@ -48,6 +49,7 @@ export function createMemoryBackend() {
     const account = route.role && accounts.authenticate(token);
     if (account && !hasRole(account.user, route.role)) throw new Problem('forbidden');
 
+    const upload = url.searchParams.get('upload');
     const result = await route.handle({
       ...state,
       account,
@@ -56,7 +58,7 @@ export function createMemoryBackend() {
       param: route.pattern.exec(line)[1],
       query: Object.fromEntries(url.searchParams),
       headers,
-      body,
+      body: upload ? uploadedIn(state.files, upload) : body,
       json: () => JSON.parse(body ?? '{}'),
     });
     return result instanceof Response ? result : jsonReply(route.status, result);

@@ -1,4 +1,5 @@
 import { removeAbandonedBlobs } from '../models/blobs.js';
+import { removeAbandonedUploads } from '../models/uploads.js';
 import { PASSES } from '../services/documents/passes.js';
 import { giveUpReading, readPages } from '../services/documents/readPages.js';
 import { refreshWith } from '../services/hazards/feedCache.js';
@@ -25,7 +26,10 @@ const refresh = (load) => ({ run: refreshWith(load), retryLimit: 0 });
 
 /** Each job by name: `{ run(context, data), giveUp(context, data), cron, retryLimit }`. */
 export const JOBS = {
-  'sweep-uploads': { cron: '17 3 * * *', run: ({ db }) => removeAbandonedBlobs(db) },
+  'sweep-uploads': {
+    cron: '17 3 * * *',
+    run: ({ db }) => Promise.all([removeAbandonedBlobs(db), removeAbandonedUploads(db)]),
+  },
   ...documentsJobs,
   'keep-feeds': { run: refreshFeedsInUse, cron: '*/5 * * * *', retryLimit: 0 },
   'refresh-weather': refresh(loadWeather),

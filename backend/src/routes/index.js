@@ -7,11 +7,13 @@ import { listsRoutes } from './lists.js';
 import { mapDataRoutes } from './mapData.js';
 import { sessionsRoutes } from './sessions.js';
 import { syncRoutes } from './sync.js';
+import { uploadsRoutes } from './uploads.js';
 
 export const ROUTES = [
   syncRoutes,
   sessionsRoutes,
   adminRoutes,
+  uploadsRoutes,
   documentsRoutes,
   listsRoutes,
   geocodeRoutes,

@@ -2,9 +2,10 @@ import memoize from 'lodash/memoize.js';
 import pLimit from 'p-limit';
 import { CHUNK_BYTES } from '../../../domain/blobs.js';
 import { Problem } from '../../../domain/Problem.js';
+import { fetchRange } from './fetchRange.js';
 import { writeWhole } from './sealedFiles.js';
 
-/** Downloads in checked ranges, which resume after a break and never sit whole in memory. */
+/** Downloads in checked ranges, which resume where they broke off and never sit whole in memory. */
 export function createTransfers({ device, api }) {
   const { files } = device;
   const laneOf = memoize(() => pLimit(1));
@@ -13,15 +14,12 @@ export function createTransfers({ device, api }) {
   const chunkOf = (path, index) =>
     files.read(path, { offset: index * CHUNK_BYTES, length: CHUNK_BYTES });
 
-  async function fetchChunk({ route, query, blob, signal, onProgress }, part, offset) {
+  async function fetchChunk(request, part, offset) {
+    const { blob } = request;
     const index = Math.floor(offset / CHUNK_BYTES);
     const end = Math.min((index + 1) * CHUNK_BYTES, blob.sizeBytes);
-    const bytes = await api.bytes(route, {
-      query,
-      signal,
-      headers: { Range: `bytes=${offset}-${end - 1}` },
-      onProgress: (count) => onProgress?.(offset + count),
-    });
+    const range = { start: offset, end, aside: `${part}.${offset}` };
+    const bytes = await fetchRange({ files, api }, request, range);
     // An append that was cut short left the start of this chunk, so it is checked once it is whole.
     const begun = offset % CHUNK_BYTES > 0;
     if (!begun && !(await matches(bytes, blob, index))) throw new Problem('file_damaged');
