@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues.js';
 import { closures } from './kinds/closures.js';
 import { drawings, symbols } from './kinds/drawings.js';
 import { events, incidents, notes } from './kinds/incidents.js';
-import { documents, folders } from './kinds/library.js';
+import { documents, folderMoves, folders } from './kinds/library.js';
 import { lists } from './kinds/lists.js';
 import { orgSettings } from './kinds/orgSettings.js';
 import { hydrants, objects } from './kinds/places.js';
@@ -30,6 +30,7 @@ export const COLLECTIONS = mapValues(
     orgSettings,
     regions,
     mapData,
+    folderMoves,
     folders,
     documents,
     objects,

@@ -6,6 +6,7 @@ import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { readerOf, readParts, textOfPart } from '../../domain/library/parts.js';
 import { brokenPdf, pdfOf, uploadPath } from '../../test/support/documents.mjs';
+import { removeAbandonedBlobs } from '../src/models/blobs.js';
 import { jobsDone, makeOrganization, startBackend, until } from './support/index.js';
 
 const backend = await startBackend();
@@ -70,7 +71,7 @@ test('a PDF comes back in ranges, with its text and previews', async () => {
   assert.equal((await member.get(path)).status, 404);
 });
 
-test('a retry doubles nothing, and a new file replaces all of the old one', async () => {
+test('a retry doubles nothing, and a replaced file stays only as a version', async () => {
   const { orgId, admin } = await makeOrganization(backend);
   const id = randomUUID();
   const upload = async (filename, bytes) =>
@@ -94,7 +95,52 @@ test('a retry doubles nothing, and a new file replaces all of the old one', asyn
   );
   assert.deepEqual((await admin.get(`/documents/${last.remoteKey}/text`)).body.pages, ['New']);
   assert.equal((await admin.get(`/documents/${first.remoteKey}`)).status, 404);
-  assert.equal(await blobsOf(orgId), 3);
+  assert.deepEqual((await admin.get(`/admin/documents/${id}/versions/${first.fileId}`)).body, old);
+  assert.equal(await blobsOf(orgId), 5);
+
+  const remove = () => admin.request('DELETE', `/admin/documents/${id}`);
+  assert.equal((await remove()).status, 409);
+  await admin.push({ documents: [{ id, baseVersion: last.version, deleted: true }] });
+  assert.deepEqual(
+    [(await remove()).status, (await remove()).status, await blobsOf(orgId)],
+    [200, 200, 0],
+  );
+  assert.equal((await upload('Depot.pdf', old)).error.code, 'document_removed');
+});
+
+test('a replacement follows the merge rule, and a damaged one changes nothing', async () => {
+  const { orgId, admin } = await makeOrganization(backend);
+  const [old, early, late] = await Promise.all(
+    ['Old', 'Early', 'Late'].map((word) => pdfOf([word])),
+  );
+  const { id, version: baseVersion } = (
+    await admin.post(uploadPath({ filename: 'Depot.pdf' }), old)
+  ).body;
+  const now = Date.now();
+  function replace(bytes, afterMs) {
+    const updatedAt = new Date(now + afterMs).toISOString();
+    return admin.post(uploadPath({ filename: 'a.pdf', id, baseVersion, updatedAt }), bytes);
+  }
+  await replace(late, 2);
+  await replace(early, 1);
+  const { remoteKey } = (await replace(early, 1)).body;
+  assert.equal(
+    (await replace(late.subarray(0, late.length / 2), 3)).body.error.code,
+    'file_damaged',
+  );
+
+  await jobsDone(backend);
+  const { db } = backend.context;
+  await db.query(`UPDATE blobs SET created_at = '2020-01-01' WHERE org_id = $1`, [orgId]);
+  await removeAbandonedBlobs(db);
+  assert.deepEqual((await admin.get(`/documents/${remoteKey}/text`)).body.pages, ['Late']);
+  const { documents } = await admin.pull();
+  const bytesOf = async ({ fileId }) =>
+    (await admin.get(`/admin/documents/${id}/versions/${fileId}`)).body;
+  const copies = documents.filter(({ conflictOf }) => conflictOf);
+  assert.deepEqual(await Promise.all(copies.map(bytesOf)), [early]);
+  const { versions } = documents.find((document) => document.id === id);
+  assert.deepEqual(await Promise.all(versions.map(bytesOf)), [late, early, old]);
 });
 
 test('refused and abandoned uploads leave nothing', async () => {
@@ -106,6 +152,7 @@ test('refused and abandoned uploads leave nothing', async () => {
     [admin, { filename: 'a.pdf' }, Buffer.alloc(0), 400],
     [admin, { filename: 'a.pdf', sizeBytes: 2001 }, brokenPdf(2000), 400],
     [admin, {}, brokenPdf(), 400],
+    [admin, { filename: 'a.pdf' }, brokenPdf(), 400],
   ]) {
     assert.equal((await sender.post(uploadPath(query), bytes)).status, status);
   }

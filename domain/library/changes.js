@@ -1,48 +1,65 @@
 /**
- * Plans an admin's changes as edits of records. A library is `{ documents, folders }`, and a
- * selection is `{ ids, paths }`.
+ * Plans an admin's changes as edits of records. A library is
+ * `{ documents, folders, folderMoves }`, and a selection is `{ ids, paths }`.
  */
 import { Problem } from '../Problem.js';
-import { isWithin, joinPath, nameOf } from './paths.js';
+import { movedBy, presentPathIn } from './moves.js';
+import { isWithin, joinPath, nameOf, trailTo } from './paths.js';
 
-const step = (collection, { id }, change) => ({ collection, id, ...change });
+/** The field that says where a record of each collection lies. */
+export const PATH_FIELDS = { folders: 'path', documents: 'folder' };
 
-function planPaths({ documents, folders }, pathOfFolder, pathOfDocument) {
-  const stepsOf = (collection, records, field, pathOf) =>
-    records.flatMap((record) => {
-      const path = pathOf(record);
-      return path === record[field] ? [] : [step(collection, record, { [field]: path })];
-    });
-  return [
-    ...stepsOf('folders', folders, 'path', ({ path }) => pathOfFolder(path)),
-    ...stepsOf('documents', documents, 'folder', pathOfDocument),
-  ];
+/** `changeOf(record, field)` gives the fields to set in a record, if any. */
+const planEach = (library, changeOf) =>
+  Object.entries(PATH_FIELDS).flatMap(([collection, field]) =>
+    (library[collection] ?? []).flatMap((record) => {
+      const change = changeOf(record, field);
+      return change ? { collection, id: record.id, ...change } : [];
+    }),
+  );
+
+/** The moves alone would tell the server. The other edits show the result until it has answered. */
+function planMoves(library, moves, chosenPathOf = () => undefined) {
+  const edits = planEach(library, (record, field) => {
+    const move = moves.find(({ from }) => isWithin(record[field], from));
+    const path = chosenPathOf(record) ?? (move ? movedBy(record[field], move) : record[field]);
+    return path !== record[field] && { [field]: path };
+  });
+  const real = moves.filter(({ from, to }) => from !== to);
+  return [...real.map((move) => ({ collection: 'folderMoves', ...move })), ...edits];
 }
 
-export function planFolderRename(library, from, to) {
-  const renamed = (path) => (isWithin(path, from) ? to + path.slice(from.length) : path);
-  return planPaths(library, renamed, ({ folder }) => renamed(folder));
-}
+export const planFolderRename = (library, from, to) => planMoves(library, [{ from, to }]);
 
 /** A folder that meets one of its own name merges with it. */
 export function planMove(library, { ids, paths }, target) {
   if (paths.some((path) => isWithin(target, path))) throw new Problem('folder_into_itself');
   const chosen = new Set(ids);
-  const moved = (path) => {
-    const from = paths.find((outer) => isWithin(path, outer));
-    return from ? joinPath(target, nameOf(from)) + path.slice(from.length) : path;
-  };
-  return planPaths(library, moved, ({ id, folder }) => (chosen.has(id) ? target : moved(folder)));
+  const moves = paths.map((from) => ({ from, to: joinPath(target, nameOf(from)) }));
+  return planMoves(library, moves, ({ id }) => (chosen.has(id) ? target : undefined));
 }
 
-export function planDelete({ documents, folders }, { ids, paths }) {
+/** A new folder may take a name that still leads to a renamed one. */
+export function planNewFolder({ folderMoves }, path) {
+  const isFree = presentPathIn(folderMoves)(path) === path;
+  const claim = isFree ? [] : [{ collection: 'folderMoves', from: path, to: path }];
+  return [...claim, { collection: 'folders', path }];
+}
+
+export function planDelete(library, { ids, paths }) {
   const chosen = new Set(ids);
-  const inside = (path) => paths.some((outer) => isWithin(path, outer));
-  const remove = (collection) => (record) => step(collection, record, { deleted: true });
-  return [
-    ...folders.filter(({ path }) => inside(path)).map(remove('folders')),
-    ...documents
-      .filter(({ id, folder }) => chosen.has(id) || inside(folder))
-      .map(remove('documents')),
-  ];
+  return planEach(library, (record, field) => {
+    const root = paths.find((outer) => isWithin(record[field], outer));
+    const deletedDepth = root && trailTo(record[field]).length - trailTo(root).length + 1;
+    return (root || chosen.has(record.id)) && { deleted: true, deletedDepth };
+  });
+}
+
+/** `deleted` is `{ documents, folders }`. Each returns under the name that its folder has now. */
+export function planRestore({ folderMoves }, deleted) {
+  const presentPath = presentPathIn(folderMoves);
+  return planEach(deleted, (record, field) => ({
+    deleted: false,
+    [field]: presentPath(record[field]),
+  }));
 }

@@ -15,7 +15,9 @@ const libraryOf = (documentFolders, paths) => ({
 
 function after(library, edits) {
   const next = structuredClone(library);
-  for (const { collection, ...fields } of edits) Object.assign(next[collection][fields.id], fields);
+  for (const { collection, ...fields } of edits.filter((edit) => 'id' in edit)) {
+    Object.assign(next[collection][fields.id], fields);
+  }
   return next;
 }
 

@@ -19,10 +19,8 @@ const DEPTHS = new Map([
   ['MultiPolygon', 3],
 ]);
 
-export const isDrawable = (sizeBytes) => sizeBytes <= MAX_LAYER_MB * MB;
-
 export function checkLayerSize(sizeBytes) {
-  if (isDrawable(sizeBytes)) return;
+  if (sizeBytes <= MAX_LAYER_MB * MB) return;
   throw new Problem('layer_too_large', 'The layer is too large', { limitMb: MAX_LAYER_MB });
 }
 

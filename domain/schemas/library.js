@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cleanPath } from '../library/paths.js';
-import { id, name, text } from './fields.js';
+import { id, instant, name, text } from './fields.js';
 
 export const MAX_TITLE_LENGTH = 200;
 
@@ -13,9 +13,12 @@ export const folderName = name(80).refine((typed) => !typed.includes('/'), {
 
 export const folder = z.object({ path: path.min(1) });
 
+export const folderMove = z.object({ from: path.min(1), to: path.min(1) });
+
 export const libraryDocument = z.object({
   title: name(MAX_TITLE_LENGTH),
   folder: path.default(''),
+  fileId: id.nullish(),
 });
 
 /** `fileId` names one version of a document's file, so that the sender's own copy counts as it. */
@@ -26,4 +29,9 @@ export const documentUpload = z.object({
   id: id.optional(),
   fileId: id.optional(),
   sizeBytes: z.coerce.number().optional(),
+  baseVersion: z.coerce.number().int().min(0).optional(),
+  updatedAt: instant.optional(),
+  replaces: id.optional(),
+  deviceId: name(64).optional(),
+  sentAt: instant.optional(),
 });

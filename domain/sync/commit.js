@@ -62,6 +62,16 @@ export function openCommit({ actor, head, nowMs, newId, digest }) {
     find,
     write,
 
+    /** The records of a collection whose rows are loaded. */
+    list: (collection) =>
+      [...rows.values()].flatMap((row) => (row.collection === collection ? row.record : [])),
+
+    /** Stores a change that is nobody's edit, and so can be the rival of none. */
+    restate(collection, record) {
+      stage({ ...find(collection, record.id), record });
+      write(collection, record);
+    },
+
     /** Merges an edit, and gives its outcome with the `record` as it stands now. */
     merge(collection, { fields, ...edit }) {
       const id = fields.id ?? newId();

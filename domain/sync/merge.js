@@ -151,19 +151,20 @@ const completed = (commit, { updatedAt = commit.now, signature, ...edit }) => ({
  * - `sender`: a name for its source, whose own edits never conflict with each other
  * - `editId`: a number that rises with each edit of that sender. A repeat then changes nothing, and
  *   neither does a straggler that a later edit has overtaken.
+ * - `isNoRepeat`: in place of an `editId`, if the caller has ruled both out
  *
  * An edit without `deleted: false` leaves a deleted record deleted. Gives `{ status, won, version }`.
  */
 export function mergeEdit(commit, given) {
   const edit = completed(commit, given);
   const { collection, fields, sender, editId } = edit;
-  if (editId === undefined) return settle(commit, edit);
+  if (editId === undefined && !edit.isNoRepeat) return settle(commit, edit);
 
   const receipts = commit.find(collection, fields.id)?.lineage.receipts ?? [];
   const receipt = receipts.find((kept) => kept.sender === sender);
   if (receipt && editId <= receipt.editId) return receipt;
 
-  const outcome = { ...settle(commit, edit, receipt), sender, editId };
+  const outcome = { ...settle(commit, edit, receipt), sender, editId: editId ?? receipt?.editId };
   commit.annotate(collection, fields.id, {
     receipts: [...receipts.filter((kept) => kept !== receipt), outcome].slice(-MOST_RECEIPTS),
   });

@@ -1,9 +1,11 @@
 import pick from 'lodash/pick.js';
+import uniq from 'lodash/uniq.js';
 import { COLLECTIONS, isCollection } from '../collections.js';
 import { Problem } from '../Problem.js';
 import { id as recordId } from '../schemas/fields.js';
 import { serverTimeOf } from './clock.js';
 import { linksOf } from './content.js';
+import { LIBRARY_RULES } from './libraryRules.js';
 import { mergeEdit, recoverEdit } from './merge.js';
 import { readEdit } from './readEdit.js';
 import { authors } from './wire.js';
@@ -18,6 +20,13 @@ export const recordsNamedBy = ({ edits }) =>
     ])
     .map(({ collection, id }) => ({ collection, id: recordId.safeParse(id).data }))
     .filter(({ id }) => id);
+
+/** The collections of which a push needs every row. */
+export const collectionsNeededBy = ({ edits }) =>
+  uniq(edits.flatMap(({ collection }) => LIBRARY_RULES[collection]?.needs ?? []));
+
+/** The name under which the merge rule knows a source of the actor's edits. */
+export const senderOf = ({ actor, digest }, marks) => digest(JSON.stringify([actor.id, ...marks]));
 
 /** Nothing can prove the authors of a returned record, so it also names who vouches for them. */
 function authorsOfReturned({ actor }, sent, current) {
@@ -61,24 +70,33 @@ function editOf(commit, collection, sent, read, sentAt) {
 
 /** Merges a parsed push into a commit that holds the records it names. Gives each edit's result. */
 export function applyPush(commit, { deviceId, sentAt, edits }) {
-  const { actor, digest } = commit;
   const refusals = new Map();
 
   // A script may not number its edits. A repeat is then recognized by its content.
-  function senderOf({ editId, baseVersion, updatedAt, deleted, fields }, sent) {
-    if (deviceId !== undefined && editId !== undefined) return [actor.id, deviceId];
+  function marksOf({ editId, baseVersion, updatedAt, deleted, fields }, sent) {
+    if (deviceId !== undefined && editId !== undefined) return [deviceId];
     const given = Object.entries(fields).filter(([field]) => field in sent);
-    return [actor.id, baseVersion, updatedAt, deleted, given];
+    return [baseVersion, updatedAt, deleted, given];
   }
 
   function merge(collection, sent, key) {
     // It builds on the refused edit, and once it was taken, that one would count as a repeat.
     if (sent?.was && refusals.has(key)) throw refusals.get(key);
     const read = readEdit(commit, collection, sent);
-    const edit = editOf(commit, collection, sent, read, sentAt);
-    if (read.recovered) return recoverEdit(commit, edit);
-    const sender = digest(JSON.stringify(senderOf(read, sent)));
-    return mergeEdit(commit, { ...edit, sender, editId: read.editId ?? 0 });
+    const { amend, after } = LIBRARY_RULES[collection] ?? {};
+    const given = editOf(commit, collection, sent, read, sentAt);
+    const edit = amend?.(commit, given, sent) ?? given;
+    const before = commit.find(collection, read.id)?.record;
+    const outcome = read.recovered
+      ? recoverEdit(commit, edit)
+      : mergeEdit(commit, {
+          ...edit,
+          sender: senderOf(commit, marksOf(read, sent)),
+          editId: read.editId ?? 0,
+        });
+    const { record } = commit.find(collection, read.id);
+    if (record !== before) after?.(commit, before, record);
+    return outcome;
   }
 
   return edits.map(({ collection, sent }) => {

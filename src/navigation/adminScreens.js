@@ -8,6 +8,7 @@ import { AdminRecordScreen } from '../screens/admin/record/AdminRecordScreen.js'
 import { UsersScreen } from '../screens/admin/users/UsersScreen.js';
 import { FeedsScreen } from '../screens/hazards/FeedsScreen.js';
 import { DeletedScreen } from '../screens/info/DeletedScreen.js';
+import { VersionsScreen } from '../screens/info/VersionsScreen.js';
 import { RegionEditorScreen } from '../screens/regions/editor/RegionEditorScreen.js';
 import { MapDataScreen } from '../screens/route/MapDataScreen.js';
 
@@ -40,6 +41,7 @@ export const adminScreens = mapValues(
     AdminPlaces: PlaceListScreen,
     AdminRecord: AdminRecordScreen,
     DeletedDocuments: DeletedScreen,
+    DocumentVersions: VersionsScreen,
     Feeds: FeedsScreen,
     IntakeKeys: IntakeKeysScreen,
     MapData: MapDataScreen,

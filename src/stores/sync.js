@@ -68,6 +68,8 @@ export function createSyncStores({
     () => ({
       acknowledgeLoss: queue.dropDamaged,
       syncNow: () => engine.catchUp(),
+      /** As `syncNow`, but waits for no file. */
+      syncRecords: () => engine.exchangeRecords(),
       holdsIncident: loans.holdsAll,
       /** Holds an incident on the device until `until` aborts, and resolves once all of it is there. */
       async borrowIncident(id, until) {
@@ -118,7 +120,7 @@ export function createSyncStores({
       onRestore,
     }),
     pusher: createPusher({ api, clock, queue, find: records.actions.find }),
-    uploadFiles: createUploader({ api, files, queue, onProgress }),
+    uploadFiles: createUploader({ api, clock, files, queue, onProgress }),
     getToken,
     checkAccount: () => session.actions.check(),
     onProblem: (problem) => sync.setState({ problem }),

@@ -135,7 +135,7 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     readyPrompt: createReadyPrompt(),
     documentLayers: createDocumentLayers({ device, log, signal, prefs, documentFiles }),
     documentSearch: createDocumentSearch({ device, log, signal, records, documentFiles }),
-    libraryEdits: createLibraryEdits({ device, records, documentFiles }),
+    libraryEdits: createLibraryEdits({ device, api, records, sync, documentFiles }),
     shelf: createShelf({ device, signal, prefs }),
     alarms: createAlarmStore({ device, signal, prefs, records, incident }),
     drafting: createDraftingStore({ signal, situation }),

@@ -2,10 +2,11 @@ import { createHash, randomUUID } from 'node:crypto';
 import range from 'lodash/range.js';
 import { CHUNK_BYTES } from '../../domain/blobs.js';
 import { judgeFile } from '../../domain/library/fileTypes.js';
-import { titleOf, UNREAD } from '../../domain/library/newDocument.js';
 import { Problem } from '../../domain/Problem.js';
 import { documentUpload } from '../../domain/schemas/library.js';
+import { mergeFile } from '../../domain/sync/mergeFile.js';
 import { intakeRoutes } from './intakeRoutes.js';
+import { uploadRoutes } from './uploadRoutes.js';
 
 const MEASURED_AT = '2025-01-01T10:00:00Z';
 const WEATHER = {
@@ -37,20 +38,15 @@ const pointOf = (query) => ({ lat: Number(query.lat), lon: Number(query.lon) });
 
 function upload({ organization, user, files, query, body: bytes }) {
   const key = randomUUID();
-  const { id, fileId = key, filename, folder, title } = documentUpload.parse(query);
+  const described = documentUpload.parse(query);
   const sizeBytes = bytes.length;
-  const mime = judgeFile({ name: filename, sizeBytes, head: bytes });
+  const mime = judgeFile({ name: described.filename, sizeBytes, head: bytes });
   const chunkAt = (start) => sha256(bytes.subarray(start, start + CHUNK_BYTES));
   const chunks = range(0, sizeBytes, CHUNK_BYTES).map(chunkAt);
   const file = { key, sizeBytes, sha256: sha256(bytes), chunks };
 
-  const before = organization.find('documents', id);
-  if (before?.file.sha256 === file.sha256) return before;
   files.set(key, bytes);
-  const naming = !before && { title: title ?? titleOf(filename), folder };
-  const uploadedAt = new Date().toISOString();
-  const stored = { id, fileId, file, mime, sizeBytes, remoteKey: key, uploadedAt };
-  return organization.save(user, 'documents', [{ ...naming, ...UNREAD, ...stored }])[0];
+  return organization.change(user, (commit) => mergeFile(commit, described, { mime, file }));
 }
 
 function download({ organization, files, param: key, headers }) {
@@ -66,6 +62,7 @@ function download({ organization, files, param: key, headers }) {
 /** Documents are kept but never read, the feeds give fixed records, and no map data is loaded. */
 export const dataRoutes = [
   ...intakeRoutes,
+  ...uploadRoutes,
   ['POST /admin/documents', 'admin', upload, 201],
   ['GET /documents/:key', 'member', download],
   ['GET /geocode', 'member', () => ({ results: [] })],

@@ -72,6 +72,7 @@ export function createOrganization(name, onCommit = () => {}) {
     save: (actor, collection, list) =>
       change(actor, (commit) => list.map((fields) => commit.patch(collection, fields))),
     merge: (actor, collection, edit) => change(actor, (commit) => commit.merge(collection, edit)),
+    change,
     push: (actor, push) => change(actor, (commit) => applyPush(commit, push)),
 
     listClosed: (query) => listClosed(streamsAt(head()).listClosedIncidents, query),

@@ -108,3 +108,51 @@ test('an admin orders the library offline, and the server gets all of it', async
       'Tunnels/South tunnel',
     ]);
 });
+
+test('no plan is lost: a cut-off file is reported, and versions and folders return', async ({
+  open,
+}) => {
+  const page = await open('admin');
+  await openLibrary(page);
+  await tap(page, 'New folder');
+  await field(page, 'Folder name').fill('Bridges');
+  await tap(page, 'Create');
+  await tap(page, 'Bridges Empty');
+  const [old, newer] = [await pdfOf(['Pier']), await pdfOf(['Pier', 'Deck'])];
+  await pickFiles(page, 'Import', { 'Viaduct.pdf': old });
+  await expect(shown(page, /1 page/)).toBeVisible();
+
+  await tap(page, 'Actions for Viaduct');
+  await pickFiles(page, 'Replace file', { 'cut.pdf': newer.subarray(0, 500) });
+  await expect(shown(page, 'Viaduct: The file is damaged.')).toBeVisible();
+  await expect(shown(page, /1 page/)).toBeVisible();
+  await audit(page, 'info-not-imported');
+  await tap(page, 'Actions for Viaduct');
+  await pickFiles(page, 'Replace file', { 'whole.pdf': newer });
+  await expect(shown(page, /2 pages/)).toBeVisible();
+
+  await tap(page, 'Actions for Viaduct');
+  await tap(page, 'Versions');
+  await audit(page, 'info-versions');
+  await control(page, /PDF/).last().click();
+  await pageIsDrawn(page, 1);
+  await tap(page, 'Back');
+  await tap(page, /^Restore the version/);
+  await tap(page, 'Back');
+  await expect(shown(page, /1 page/)).toBeVisible();
+
+  await tap(page, 'Back');
+  await tap(page, 'Actions for Bridges');
+  await tap(page, 'Delete');
+  await tap(page, 'List options');
+  await tap(page, 'Deleted documents');
+  await tap(page, 'Restore Bridges');
+  await expect(shown(page, '“Bridges” restored')).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(control(page, 'Restore Bridges')).toBeVisible();
+  await audit(page, 'info-deleted-folder');
+  await tap(page, 'Remove Viaduct for good');
+  await audit(page, 'info-remove-for-good');
+  await tap(page, 'Remove for good');
+  await expect(shown(page, 'Nothing has been deleted')).toBeVisible();
+});

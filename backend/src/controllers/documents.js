@@ -2,13 +2,18 @@ import { z } from 'zod';
 import { judgeSize, typeOf } from '../../../domain/library/fileTypes.js';
 import { findHits } from '../../../domain/library/hits.js';
 import { DERIVED, isBeingRead } from '../../../domain/library/newDocument.js';
+import { versionsOf } from '../../../domain/library/versions.js';
 import { Problem } from '../../../domain/Problem.js';
 import { id } from '../../../domain/schemas/fields.js';
 import { documentUpload } from '../../../domain/schemas/library.js';
 import { listDocumentsOfFile, stageOf } from '../models/documents.js';
+import { findRecord } from '../models/records.js';
 import { sendBlob } from '../services/blobs.js';
 import { openPublishedText, publishedTexts } from '../services/documents/publish.js';
+import { removeForGood } from '../services/documents/removeForGood.js';
 import { uploadDocument } from '../services/documents/upload.js';
+import { piecesOfFile } from '../services/uploads.js';
+import { pathId } from './pathId.js';
 
 const hitsQuery = z.object({ q: z.string().max(200) });
 
@@ -23,15 +28,31 @@ async function requested({ app, user, params }) {
 }
 
 export async function upload(req, res) {
-  judgeSize(Number(req.get('Content-Length')));
+  if (!req.query.upload) judgeSize(Number(req.get('Content-Length')));
   const described = documentUpload.parse(req.query);
-  res.status(201).json(await uploadDocument(req.app.locals.context, req.user, described, req));
+  const { context } = req.app.locals;
+  res.status(201).json(await uploadDocument(context, req.user, described, piecesOfFile(req)));
+}
+
+export async function remove(req, res) {
+  res.json(await removeForGood(req.app.locals.context, req.user, pathId(req)));
+}
+
+function sendNamed(req, res, { file, mime, title }) {
+  const filename = `${title.replace(/[/\\]/g, '-')}.${typeOf(mime)}`;
+  return sendBlob(req, res, file, { mime, filename });
 }
 
 export async function sendFile(req, res) {
-  const { file, mime, title } = await requested(req);
-  const filename = `${title.replace(/[/\\]/g, '-')}.${typeOf(mime)}`;
-  await sendBlob(req, res, file, { mime, filename });
+  await sendNamed(req, res, await requested(req));
+}
+
+export async function sendVersion(req, res) {
+  const { db } = req.app.locals.context;
+  const document = await findRecord(db, req.user.orgId, 'documents', pathId(req));
+  const file = document && versionsOf(document).find(({ fileId }) => fileId === req.params.fileId);
+  if (!file) throw notFound();
+  await sendNamed(req, res, { file, mime: file.mime, title: document.title });
 }
 
 export async function sendText(req, res) {

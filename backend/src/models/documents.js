@@ -9,6 +9,17 @@ export async function listDocumentsOfFile(db, orgId, key) {
   return rows.map((row) => row.data);
 }
 
+export async function listCopiesOf(db, { orgId, id }) {
+  const rows = await db.rows(
+    `SELECT data FROM records WHERE org_id = $1 AND collection = 'documents' AND conflict_of = $2`,
+    [orgId, id],
+  );
+  return rows.map((row) => row.data);
+}
+
+export const removePages = (db, keys) =>
+  db.query('DELETE FROM document_pages WHERE key = ANY ($1)', [keys]);
+
 /** Adds nothing if the file has been removed meanwhile. */
 export const insertPages = (db, key, count) =>
   db.query(

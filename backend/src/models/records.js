@@ -53,6 +53,13 @@ export async function loadRows(db, orgId, named) {
   return rows;
 }
 
+export const loadAllRows = (db, orgId, collections) =>
+  db.rows(
+    `SELECT collection, data AS record, lineage FROM records
+     WHERE org_id = $1 AND collection = ANY ($2)`,
+    [orgId, collections],
+  );
+
 export function storeRows(db, orgId, rows) {
   const entries = rows.map(({ collection, record, lineage }) => {
     const data = JSON.stringify(record);

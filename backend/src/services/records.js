@@ -5,7 +5,7 @@ import { copiesNamedBy } from '../../../domain/sync/copies.js';
 import { insertCommit } from '../models/commits.js';
 import { NOTICE_BYTES } from '../models/notices.js';
 import { lockOrganization } from '../models/organizations.js';
-import { loadRows, storeRows } from '../models/records.js';
+import { loadAllRows, loadRows, storeRows } from '../models/records.js';
 import { sha256 } from './digest.js';
 
 const ROWS_PER_STATEMENT = 2000;
@@ -38,6 +38,10 @@ function openBatch(context, actor, db, commit) {
     const rows = await loadRows(db, actor.orgId, named);
     commit.load(rows);
     commit.load(await loadRows(db, actor.orgId, copiesNamedBy(rows)));
+  }
+
+  async function loadAll(collections) {
+    if (collections.length > 0) commit.load(await loadAllRows(db, actor.orgId, collections));
   }
 
   async function store() {
@@ -73,7 +77,7 @@ function openBatch(context, actor, db, commit) {
       (edit) => commit.merge(collection, edit),
     );
 
-  return { context, actor, db, commit, load, store, save, merge };
+  return { context, actor, db, commit, load, loadAll, store, save, merge };
 }
 
 /**

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { writePbf } from '../../../dev/town/writePbf.mjs';
 import { bboxOf, growBbox } from '../../../domain/geo.js';
 import { drawRoads } from '../../../test/support/roads.mjs';
+import { insertUpload } from '../../src/models/uploads.js';
 import { clientOf, issueKey, jobsDone, makeAccount, makeOrganization } from '../support/index.js';
 import { anIncident, REGION } from '../support/samples.js';
 
@@ -39,6 +40,7 @@ export async function furnish(backend) {
     incident,
     document: (await admin.pull()).documents[0],
     spare: {
+      upload: await insertUpload(backend.context.db, organization.orgId, 10),
       user: (await makeAccount(backend, admin, 'member', { displayName: MARK })).user,
       region: await add('/admin/regions', area),
       key: await add('/admin/keys', { name: MARK, kind: 'alarm' }),

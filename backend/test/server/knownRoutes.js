@@ -27,6 +27,7 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
   return {
     anyone: {
       'GET /health': {},
+      'OPTIONS /admin/uploads': {},
       'POST /auth/login': { body: {}, status: 400 },
     },
     'alarm key': {
@@ -73,6 +74,12 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
       'DELETE /admin/keys/:id': owned(spare.key),
       'GET /admin/record': {},
       'POST /admin/documents': { query: 'filename=a.geojson', body: aLayerFile() },
+      'DELETE /admin/documents/:id': { ...owned(document), status: 409 },
+      'GET /admin/documents/:id/versions/:fileId': { ...owned(document), fileId: document.fileId },
+      'POST /admin/uploads': { status: 400 },
+      'GET /admin/uploads/:id': owned(spare.upload),
+      'PATCH /admin/uploads/:id': { ...owned(spare.upload), status: 415 },
+      'DELETE /admin/uploads/:id': owned(spare.upload),
       'POST /admin/import/hydrants': csv('kind', 'pillar'),
       'POST /admin/import/objects': csv('name', 'Depot'),
       'POST /admin/import/hydrants/rows': { body: {}, status: 400 },

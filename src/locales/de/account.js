@@ -131,6 +131,7 @@ export default {
     orgSettings: 'Vorgaben der Organisation',
     lists: 'Importierte Liste',
     regions: 'Region',
+    folderMoves: 'Ordnerverschiebung',
     folders: 'Ordner',
     documents: 'Dokument',
     objects: 'Objekt',

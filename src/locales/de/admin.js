@@ -148,6 +148,14 @@ export default {
         deleted_one: 'Region gelöscht',
         deleted_other: '{{amount}} Regionen gelöscht',
       },
+      folderMoves: {
+        added_one: 'Ordner umbenannt oder verschoben',
+        added_other: '{{amount}} Ordner umbenannt oder verschoben',
+        changed_one: 'Ordnerverschiebung geändert',
+        changed_other: '{{amount}} Ordnerverschiebungen geändert',
+        deleted_one: 'Ordnerverschiebung zurückgenommen',
+        deleted_other: '{{amount}} Ordnerverschiebungen zurückgenommen',
+      },
       folders: {
         added_one: 'Ordner angelegt',
         added_other: '{{amount}} Ordner angelegt',
@@ -164,6 +172,7 @@ export default {
         deleted_one: 'Dokument gelöscht',
         deleted_other: '{{amount}} Dokumente gelöscht',
         uploaded: 'Dokument hochgeladen',
+        removed: 'Dokument endgültig entfernt',
       },
       hydrants: {
         added_one: 'Hydrant angelegt',

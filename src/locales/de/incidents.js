@@ -173,6 +173,7 @@ export default {
       diameter: 'Nennweite',
       pressure: 'Druck',
       inspected: 'Letzte Prüfung',
+      file: 'Datei',
       folder: 'Ordner',
       area: 'Gebiet',
       zoom: 'Zoomstufen',

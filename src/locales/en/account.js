@@ -130,6 +130,7 @@ export default {
     orgSettings: 'Organization’s settings',
     lists: 'Imported list',
     regions: 'Region',
+    folderMoves: 'Folder move',
     folders: 'Folder',
     documents: 'Document',
     objects: 'Object',

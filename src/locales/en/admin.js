@@ -142,6 +142,14 @@ export default {
         deleted_one: 'Region deleted',
         deleted_other: '{{amount}} regions deleted',
       },
+      folderMoves: {
+        added_one: 'Folder renamed or moved',
+        added_other: '{{amount}} folders renamed or moved',
+        changed_one: 'Folder move changed',
+        changed_other: '{{amount}} folder moves changed',
+        deleted_one: 'Folder move undone',
+        deleted_other: '{{amount}} folder moves undone',
+      },
       folders: {
         added_one: 'Folder added',
         added_other: '{{amount}} folders added',
@@ -158,6 +166,7 @@ export default {
         deleted_one: 'Document deleted',
         deleted_other: '{{amount}} documents deleted',
         uploaded: 'Document uploaded',
+        removed: 'Document removed for good',
       },
       hydrants: {
         added_one: 'Hydrant added',

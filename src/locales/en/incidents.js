@@ -169,6 +169,7 @@ export default {
       diameter: 'Diameter',
       pressure: 'Pressure',
       inspected: 'Last inspection',
+      file: 'File',
       folder: 'Folder',
       area: 'Area',
       zoom: 'Zoom levels',

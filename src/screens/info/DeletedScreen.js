@@ -1,40 +1,87 @@
-import orderBy from 'lodash/orderBy.js';
 import { useMemo } from 'react';
-import { EmptyState, IconButton, Row, Screen, useDialogs } from '../../components/index.js';
-import { useLibraryActions, useRecords, useText } from '../../context/stores.js';
+import { binOf } from '../../../domain/library/bin.js';
+import { nameOf, parentOf } from '../../../domain/library/paths.js';
+import {
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  useDialogs,
+  useSave,
+} from '../../components/index.js';
+import { useCollection, useLibraryActions, useRecords, useText } from '../../context/stores.js';
 import { CardList } from './list/CardList.js';
 
-export function DeletedScreen() {
+/** A deleted document, or a folder that was deleted as a whole. */
+function DeletedRow({ item }) {
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const deleted = useRecords((records) => records.deleted.documents);
-  const { restore } = useLibraryActions();
-  const sections = useMemo(() => {
-    const items = orderBy(deleted, 'updatedAt', 'desc');
-    return [{ key: 'deleted', kind: 'document', title: t('info.bin.latestFirst'), items }];
-  }, [t, deleted]);
+  const save = useSave();
+  const edits = useLibraryActions();
+  const deleted = item.path ? item : { documents: [item] };
+  const { documents } = deleted;
+  const words = { name: item.path ? nameOf(item.path) : item.title, count: documents.length };
+  const facts = [
+    (item.path ? parentOf(item.path) : item.folder) || t('info.topLevel'),
+    item.path && t('info.documents', { ...words, number: words.count }),
+    format.dateTime(documents[0].updatedAt),
+  ];
 
-  const renderRow = ({ id, title: name, folder, updatedAt }) => (
+  const restore = () =>
+    save(async () => {
+      const undo = await edits.restore(deleted);
+      dialogs.toast(t('info.bin.restored', words), () => dialogs.attempt(undo));
+    });
+
+  async function removeForGood() {
+    const confirmed = await dialogs.confirm({
+      title: t('info.bin.removeTitle', words),
+      message: t('info.bin.removeMessage', words),
+      confirmLabel: t('info.bin.removeConfirm'),
+    });
+    if (confirmed && (await save(() => edits.removeForGood(documents.map(({ id }) => id))))) {
+      dialogs.toast(t('info.bin.removed', words));
+    }
+  }
+
+  return (
     <Row
-      icon="document-outline"
-      title={name}
-      subtitle={`${folder || t('info.topLevel')} · ${format.dateTime(updatedAt)}`}
+      title={words.name}
+      subtitle={facts.filter(Boolean).join(' · ')}
       action={
-        <IconButton
-          icon="arrow-undo"
-          label={t('info.bin.restore', { name })}
-          onPress={async () => {
-            if (await dialogs.attempt(() => restore(id)))
-              dialogs.toast(t('info.bin.restored', { name }));
-          }}
-        />
+        <>
+          <IconButton
+            icon="trash-outline"
+            tone="danger"
+            label={t('info.bin.remove', words)}
+            onPress={removeForGood}
+          />
+          <IconButton icon="arrow-undo" label={t('info.bin.restore', words)} onPress={restore} />
+        </>
       }
     />
   );
+}
+
+export function DeletedScreen() {
+  const { t } = useText();
+  const deleted = useRecords((records) => records.deleted);
+  const folderMoves = useCollection('folderMoves');
+  const sections = useMemo(
+    () =>
+      Object.entries(binOf({ deleted, folderMoves })).map(([key, items]) => ({
+        key,
+        kind: 'deleted',
+        title: t(`info.section.${key}`),
+        items,
+      })),
+    [t, deleted, folderMoves],
+  );
+
   return (
     <Screen scroll={false} title={t('info.action.deleted')} subtitle={t('info.bin.hint')}>
-      {deleted.length > 0 ? (
-        <CardList sections={sections} renderRow={renderRow} />
+      {sections.some(({ items }) => items.length > 0) ? (
+        <CardList sections={sections} renderRow={(item) => <DeletedRow item={item} />} />
       ) : (
         <EmptyState icon="trash-outline" title={t('info.bin.none')} />
       )}

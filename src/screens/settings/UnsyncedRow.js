@@ -12,6 +12,7 @@ import {
   useDialogs,
 } from '../../components/index.js';
 import { useSync, useSyncActions, useSyncStore, useText } from '../../context/stores.js';
+import { isSetAside } from '../../services/sync/edits.js';
 
 export function UnsyncedRow({ edit }) {
   const { collection, record, rejected, baseVersion } = edit;
@@ -65,7 +66,7 @@ export function UnsyncedRow({ edit }) {
           />
           <ButtonRow>
             <Button variant="secondary" label={t('common.discard')} onPress={discard} />
-            <Button label={t('common.retry')} onPress={retry} />
+            {!isSetAside(edit) && <Button label={t('common.retry')} onPress={retry} />}
           </ButtonRow>
         </View>
       )}

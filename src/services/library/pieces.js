@@ -32,10 +32,16 @@ export const itemOf = oncePerRecord((document) => ({
 
 const opensAlike = (mime, other) => mime && isLayer(mime) === isLayer(other);
 
-/** What can be opened of a document. Until a new file is whole, this is the `outdated` one. */
+/**
+ * What can be opened of a document. Until a new file is whole, and the server has seen it open, this
+ * is the `outdated` one.
+ */
 export const copyOf = oncePerRecord(({ item: { document }, missing, whole, older }) => {
   const usable = [...whole, ...older];
-  const path = usable.find((each) => opensAlike(MIME[extensionOf(each)], document.mime));
+  const proven = localStemOf({ ...document, fileId: document.provenFileId });
+  const path = [...older.filter((each) => each.startsWith(proven)), ...usable].find((each) =>
+    opensAlike(MIME[extensionOf(each)], document.mime),
+  );
   if (!path) return { document, missing };
   const stem = path.slice(0, path.lastIndexOf('.'));
   const beside = (kind) => usable.find((each) => each.startsWith(stem) && each.endsWith(kind));

@@ -1,5 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
+import partition from 'lodash/partition.js';
 import { KINDS } from '../../../domain/collections.js';
+import { isSetAside } from './edits.js';
 
 const NONE = [];
 
@@ -40,13 +42,14 @@ export function createEditChains(isStored) {
       if (edits.length > 0) chains[collection].set(id, edits);
       else chains[collection].delete(id);
 
-      const unsent = edits.filter((edit) => isStored(edit) && !edit.receipt);
+      const open = edits.filter((edit) => isStored(edit) && !edit.receipt);
+      const [setAside, unsent] = partition(open, isSetAside);
       const item = unsent.length > 0 ? itemOf(unsent) : null;
       const key = `${collection}/${id}`;
-      const list = (items, belongs) => (belongs ? items.set(key, item) : items.delete(key));
-      list(rejected, item?.rejected);
-      list(waiting, item && !item.rejected);
-      list(withFiles, item?.upload && !item.rejected);
+      const list = (items, entry) => (entry ? items.set(key, entry) : items.delete(key));
+      list(rejected, item?.rejected ? item : setAside.at(-1));
+      list(waiting, !item?.rejected && item);
+      list(withFiles, item?.upload && !item.rejected && item);
 
       const taken = edits.filter(({ receipt }) => receipt);
       if (taken.length > 0) withReceipts.set(key, taken);

@@ -10,8 +10,17 @@ import { derivedOf, differingParts, partOf, PARTS } from '../../../domain/sync/c
 const MARKS = ['syncState', 'rejected', 'uploadPath'];
 const SET_BY_SYNC = [...MARKS, 'createdBy', 'version', 'earlier', 'conflictFields', 'wasDelete'];
 
+const FILE_FAULTS = /^(file_.*|layer_too_large|unsupported_type|upload_incomplete)$/;
+
+/** The file itself is at fault, so only another file can help. */
+export const isFileFault = ({ code }) => FILE_FAULTS.test(code);
+
+/** A replacement by such a file only waits to be reported. It changes and holds up nothing. */
+export const isSetAside = ({ rejected, changed, steps }) =>
+  Boolean(rejected && changed) && !steps.includes('push') && isFileFault(rejected);
+
 /** An edit is shown over the server's record until a pull has brought its result. */
-export const isShown = (edit) => !edit.receipt?.pulled;
+export const isShown = (edit) => !edit.receipt?.pulled && !isSetAside(edit);
 
 export const isUnsent = (edit) => !edit.receipt && !edit.rejected;
 

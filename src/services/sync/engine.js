@@ -104,7 +104,7 @@ export function createEngine({
     onSynced();
     return true;
   }
-  const sendFiles = createLane(() => uploadFiles(exchangeRecords));
+  const sendFiles = createLane(() => uploadFiles(exchangeRecords, link.signal));
 
   async function syncNow() {
     const hadFiles = queue.hasFiles();
@@ -160,6 +160,7 @@ export function createEngine({
   );
   return {
     syncNow,
+    exchangeRecords,
     catchUp,
     reconnect,
     /** Any request that fails shows the device as offline. A sync then finds out whether it is. */

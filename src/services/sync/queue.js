@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { createEditChains } from './editChains.js';
-import { patchedBy } from './edits.js';
+import { isSetAside, patchedBy } from './edits.js';
 import { createQueueEntries } from './queueEntries.js';
 
 const shownIn = (edit) => patchedBy(edit) ?? edit.collection;
@@ -76,13 +76,18 @@ export function createQueue({ device, log, ownerId, onChange, onDrop }) {
     idle: () => inOrder(() => {}),
 
     /** The edits behind `items` of `unsentItems`. */
-    editsIn: (items) => items.flatMap(chainOf).filter(({ receipt }) => !receipt),
+    editsIn: (items) =>
+      items.flatMap((item) =>
+        chainOf(item).filter((edit) => !edit.receipt && isSetAside(edit) === isSetAside(item)),
+      ),
 
     /** Those of `edits` that may go in one request. None overtakes an earlier edit of its record. */
     inTurn(edits) {
       const going = new Set();
       for (const edit of stillQueued(edits)) {
-        const next = chainOf(edit).find((each) => !each.receipt && !going.has(each));
+        const next = chainOf(edit).find(
+          (each) => !each.receipt && !going.has(each) && !isSetAside(each),
+        );
         if (next === edit && !edit.rejected) going.add(edit);
       }
       return [...going];

@@ -1,14 +1,30 @@
 import uniq from 'lodash/uniq.js';
-import { planDelete, planFolderRename, planMove } from '../../../domain/library/changes.js';
-import { isLayer, isTable, judgePicked, unsupported } from '../../../domain/library/fileTypes.js';
-import { isDrawable, readLayer } from '../../../domain/library/layer.js';
-import { titleOf, UNREAD } from '../../../domain/library/newDocument.js';
+import {
+  planDelete,
+  planFolderRename,
+  planMove,
+  planNewFolder,
+  planRestore,
+} from '../../../domain/library/changes.js';
+import {
+  isLayer,
+  isTable,
+  judgePicked,
+  typeOf,
+  unsupported,
+} from '../../../domain/library/fileTypes.js';
+import { checkLayerSize, readLayer } from '../../../domain/library/layer.js';
+import { titleOf } from '../../../domain/library/newDocument.js';
 import { parentOf } from '../../../domain/library/paths.js';
+import { awaiting } from '../../../domain/library/versions.js';
 import { isoNow } from '../../services/isoNow.js';
+import { SCRATCH } from '../../services/storage/scratch.js';
+import { createTransfers } from '../../services/storage/transfers.js';
 import { createStore } from '../store.js';
 
 /** An admin's changes to the library. Those of several records resolve to their undo. */
-export function createLibraryEdits({ device, records, documentFiles }) {
+export function createLibraryEdits({ device, api, records, sync, documentFiles }) {
+  const transfers = createTransfers({ device, api });
   const { save, change, undo, saveWithFile, find } = records.actions;
 
   /** A folder that only its contents imply would vanish with the last of them. */
@@ -24,22 +40,22 @@ export function createLibraryEdits({ device, records, documentFiles }) {
     return () => undo(steps.slice(more.length));
   }
 
-  async function takeFile(picked, { id, title, folder }) {
+  async function takeFile(picked, fields) {
     const { sizeBytes } = picked;
     const mime = await judgePicked(picked);
     if (isTable(mime)) throw unsupported();
-    if (isLayer(mime) && isDrawable(sizeBytes)) await readLayer(await picked.read());
+    if (isLayer(mime)) {
+      checkLayerSize(sizeBytes);
+      await readLayer(await picked.read());
+    }
 
-    const uploadedAt = isoNow(device.clock);
-    const unsent = {
+    const version = {
       mime,
       sizeBytes,
-      uploadedAt,
+      uploadedAt: isoNow(device.clock),
       fileId: device.ids.next(),
-      file: null,
-      remoteKey: null,
     };
-    const document = { id, title, folder, ...unsent, ...UNREAD };
+    const document = { ...fields, ...awaiting(version) };
     const queue = () => saveWithFile('documents', document);
     return documentFiles.actions.adopt(document, picked, queue);
   }
@@ -47,14 +63,36 @@ export function createLibraryEdits({ device, records, documentFiles }) {
   return createStore({}, () => ({
     importFile: (picked, folder) =>
       takeFile(picked, { id: device.ids.next(), title: titleOf(picked.name), folder }),
-    replaceFile: (id, picked) => takeFile(picked, find('documents', id)),
-    addFolder: (path) => save('folders', { path }),
+    replaceFile(id, picked) {
+      const { title, folder, file, fileId, provenFileId } = find('documents', id);
+      return takeFile(picked, { id, title, folder, provenFileId: file ? fileId : provenFileId });
+    },
+    addFolder: (path) => change(planNewFolder(records.getState(), path)),
     renameDocument: (id, title, seen) => save('documents', { id, title, seen }),
-    restore: (id) => save('documents', { id, deleted: false }),
+    restore: (deleted) => apply(planRestore(records.getState(), deleted)),
+    restoreVersion: (id, version) => save('documents', { id, ...awaiting(version) }),
     renameFolder: (from, to) => apply(planFolderRename(records.getState(), from, to)),
     move: async (selection, target) =>
       apply(planMove(records.getState(), selection, target), keepParentsOf(selection)),
     remove: (selection) =>
       apply(planDelete(records.getState(), selection), keepParentsOf(selection)),
+
+    /** Resolves to the path of a copy that lasts until the next start. */
+    async fetchVersion(id, version, { signal, onProgress } = {}) {
+      const path = `${SCRATCH}/${version.fileId}.${typeOf(version.mime)}`;
+      const route = `/admin/documents/${id}/versions/${version.fileId}`;
+      await transfers.download({ path, route, blob: version, signal, onProgress });
+      return path;
+    },
+
+    /** The server must have heard of the deletions first. */
+    async removeForGood(ids) {
+      await sync.actions.syncRecords();
+      try {
+        for (const id of ids) await api.delete(`/admin/documents/${id}`, { expects: 'removed' });
+      } finally {
+        await sync.actions.syncRecords();
+      }
+    },
   }));
 }

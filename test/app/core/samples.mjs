@@ -18,6 +18,7 @@ const RUN = {
 /** A kind that devices write needs a sample here, for the walk of kinds and the simulation. */
 export const SAMPLES = {
   regions: { name: 'Town', bbox: [9, 48, 9.1, 48.1], minZoom: 0, maxZoom: 14 },
+  folderMoves: { from: 'Drafts', to: 'Archive' },
   folders: { path: 'Plans' },
   documents: {
     title: 'Plan',

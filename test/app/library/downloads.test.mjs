@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { until } from '../../../backend/test/support/index.js';
 import { CHUNK_BYTES } from '../../../domain/blobs.js';
 import { UNDO_MS } from '../../../src/stores/library/documentFiles.js';
-import { brokenPdf, pdfOf } from '../../support/documents.mjs';
+import { lockedPdf, pdfOf } from '../../support/documents.mjs';
 import { filesUnder, intercept, when } from '../support/index.mjs';
 import { allArrived, copyOf, found, makeLibrary, search } from './support.mjs';
 
@@ -42,7 +42,7 @@ test('documents arrive by themselves, and are searched after a restart offline',
 
 test('the old copy serves until the new one is whole, which resumes after a kill', async (t) => {
   const library = await makeLibrary(t);
-  const [old, newer] = [await pdfOf(['Solvent store']), brokenPdf(CHUNK_BYTES + 500)];
+  const [old, newer] = [await pdfOf(['Solvent store']), await lockedPdf(CHUNK_BYTES + 500)];
   const document = await library.upload({ filename: 'Depot.pdf' }, old);
   const app = await library.open('member');
   await allArrived(app, 1);
@@ -53,7 +53,9 @@ test('the old copy serves until the new one is whole, which resumes after a kill
   );
   await library.upload({ filename: 'Depot.pdf', id: document.id }, newer);
   await until(() =>
-    filesUnder(app, 'parts/').some((path) => app.device.files.entries.get(path).length),
+    filesUnder(app, 'parts/').some(
+      (path) => app.device.files.entries.get(path).length === CHUNK_BYTES,
+    ),
   );
   await app.documentFiles.actions.need(app.records.getState().documents[0]);
   assert.equal(copyOf(app, document).outdated, true);
@@ -78,7 +80,7 @@ test('low storage is reported, and the download follows when there is room', asy
   const library = await makeLibrary(t);
   const app = await library.open('member');
   app.device.disk.freeBytes = 1_000_000;
-  await library.upload({ filename: 'Depot.pdf' }, brokenPdf(5000));
+  await library.upload({ filename: 'Depot.pdf' }, await lockedPdf(5000));
   const readiness = await when(
     app.documentFiles,
     (files) => files.readiness.problem && files.readiness,

@@ -5,7 +5,7 @@ import { festivalLayer } from '../../../dev/demo/library/festivalLayer.mjs';
 import { buildTree } from '../../../domain/library/tree.js';
 import { documentLayer } from '../../../src/services/library/documentLayer.js';
 import { importPicked } from '../../../src/services/library/importPicked.js';
-import { brokenPdf, pdfOf } from '../../support/documents.mjs';
+import { brokenPdf, lockedPdf, pdfOf } from '../../support/documents.mjs';
 import { assertValidLayer } from '../../support/styleSpec.mjs';
 import { filesUnder, when } from '../support/index.mjs';
 import { allArrived, found, makeLibrary } from './support.mjs';
@@ -56,7 +56,7 @@ test('bad files are named and dropped, and stop no others', async (t) => {
     { name: 'north.csv', content: 'lat,lon,kind' },
     { name: 'south.csv', content: 'lat,lon,kind' },
     { name: 'cut.geojson', content: '{"type":"FeatureCollection","fea' },
-    { name: 'good.pdf', content: brokenPdf() },
+    { name: 'good.pdf', content: await lockedPdf(5000) },
   ]);
   assert.deepEqual([imported, list.picked.name, list.collection], [1, 'north.csv', undefined]);
   assert.deepEqual(
@@ -77,7 +77,7 @@ test('an emptied folder stays, and a deleted one comes back with undo', async (t
   const library = await makeLibrary(t);
   const { id } = await library.upload(
     { filename: 'Depot.pdf', folder: 'Plans/North' },
-    brokenPdf(),
+    await lockedPdf(5000),
   );
   const [app, other] = [await library.open('admin'), await library.open('commander')];
   const edits = app.libraryEdits.actions;

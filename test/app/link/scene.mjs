@@ -7,7 +7,7 @@ import { virtualTime, weakenLink } from '../../support/weakLink.mjs';
 import { createDice } from '../core/simulation/dice.mjs';
 import { openApp } from '../support/index.mjs';
 
-const ACCOUNT = { login: 'chief', password: 'a long password' };
+export const ACCOUNT = { login: 'chief', password: 'a long password' };
 
 export const FIRE = { title: 'Barn fire', status: 'active', lat: 48.1, lon: 7.8 };
 

@@ -96,6 +96,7 @@ export const TOURS = {
     ['library-search', BACK, type('info.search.label', 'solvent')],
     ['viewer-find', /^Mill Street depot, fire plan$/, firstPage],
     ['viewer-contents', 'viewer.contents'],
+    ['library-versions', BACK, 'info.actionsFor', 'info.action.versions'],
   ],
   more: [
     ['more', MORE],

@@ -8,7 +8,7 @@ const IDLE_MS = 5000;
 /**
  * Returns `ask(request)`, which a process of its own answers. Unlike a thread, that may crash on a
  * file or run out of memory without harm to the server, and it knows none of its secrets.
- * An error has `byFile` set if the reader reported it, and not if the reader crashed.
+ * An error has `byFile` set if the reader reported it, and `readerEnded` if it crashed or overran.
  */
 export function createReader({ signal }, timeoutMs) {
   let child;
@@ -36,7 +36,8 @@ export function createReader({ signal }, timeoutMs) {
       const { result, failure } = await new Promise((resolve, reject) => {
         asked.removeAllListeners('error').on('error', reject).once('message', resolve);
         asked.removeAllListeners('exit').once('exit', (code, cause) => {
-          reject(new Error(`The document reader ended with ${cause ?? code}`));
+          const error = new Error(`The document reader ended with ${cause ?? code}`);
+          reject(Object.assign(error, { readerEnded: true }));
         });
         asked.send(request);
       });

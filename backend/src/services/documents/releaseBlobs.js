@@ -1,11 +1,10 @@
-import { COLLECTIONS } from '../../../../domain/collections.js';
+import { DERIVED } from '../../../../domain/library/newDocument.js';
 import { removeBlob } from '../../models/blobs.js';
 import { listDocumentsOfFile } from '../../models/documents.js';
 
-const keysOf = (document) =>
-  COLLECTIONS.documents.files.flatMap((field) => document[field]?.key ?? []);
+const keysOf = (document) => DERIVED.flatMap((field) => document[field]?.key ?? []);
 
-/** Removes the blobs of a former or intended state of a document, unless a record names them. */
+/** Removes what was made of a file in a former or intended `state`, unless a record names it. */
 export async function releaseBlobs(db, state) {
   const used = (await listDocumentsOfFile(db, state.orgId, state.remoteKey)).flatMap(keysOf);
   for (const key of keysOf(state)) {

@@ -1,22 +1,23 @@
-import { randomUUID } from 'node:crypto';
 import {
   HEAD_BYTES,
+  isLayer,
   isTable,
   judgeFile,
   judgeSize,
   MIME,
   unsupported,
 } from '../../../../domain/library/fileTypes.js';
-import { titleOf, UNREAD } from '../../../../domain/library/newDocument.js';
+import { checkLayerSize } from '../../../../domain/library/layer.js';
+import { versionsOf } from '../../../../domain/library/versions.js';
 import { Problem } from '../../../../domain/Problem.js';
+import { mergeFile } from '../../../../domain/sync/mergeFile.js';
 import { audit } from '../../models/audit.js';
-import { findRecord } from '../../models/records.js';
+import { removeBlob } from '../../models/blobs.js';
 import { storeBlob } from '../blobs.js';
 import { changeRecords } from '../records.js';
-import { PASSES } from './passes.js';
-import { releaseBlobs } from './releaseBlobs.js';
+import { checkFile } from './checkFile.js';
+import { PASSES, queuePass } from './passes.js';
 
-const FORMER_FILES = 10;
 const ZIP_DIRECTORY_BYTES = 65_536;
 
 function judgeDocument(name, head) {
@@ -25,14 +26,14 @@ function judgeDocument(name, head) {
   throw new Problem('unsupported_type', 'File type not supported: a list goes to /admin/import');
 }
 
-/** Streams a body into a blob, and stops as soon as its start or its size rules it out. */
-async function receive(context, orgId, name, body) {
+/** Streams a file into a blob, and stops as soon as its start or its size rules it out. */
+async function receive(context, orgId, name, pieces) {
   let mime;
   async function* judged() {
     let head = Buffer.alloc(0);
     let tail = Buffer.alloc(0);
     let sizeBytes = 0;
-    for await (const piece of body.iterator({ destroyOnReturn: false })) {
+    for await (const piece of pieces) {
       judgeSize((sizeBytes += piece.length));
       if (!mime) head = Buffer.concat([head, piece]);
       if (sizeBytes >= HEAD_BYTES) mime ??= judgeDocument(name, head);
@@ -45,48 +46,54 @@ async function receive(context, orgId, name, body) {
     if (mime === MIME.zip && !/\.(shp|kml)/i.test(tail.toString('latin1'))) throw unsupported();
   }
   const file = await storeBlob(context, orgId, judged());
-  return { mime, file, remoteKey: file.key, sizeBytes: file.sizeBytes };
+  return { orgId, mime, file };
 }
 
-async function saveDocument(batch, upload, received) {
-  const { context, db, actor } = batch;
-  const { id = randomUUID(), fileId = received.remoteKey, filename, folder, title } = upload;
-  if (upload.sizeBytes && upload.sizeBytes !== received.sizeBytes) {
+async function refuseUnlessItOpens(context, { sizeBytes }, received) {
+  if (sizeBytes && sizeBytes !== received.file.sizeBytes) {
     throw new Problem('upload_incomplete', 'The file does not have the announced size');
   }
-  const before = await findRecord(db, actor.orgId, 'documents', id);
-  if (before?.file.sha256 === received.file.sha256) return before;
-  // A retry that arrives after somebody else's newer file must not bring the old one back.
-  if (before?.formerFileIds?.includes(fileId)) return before;
-  if (before?.fileId === fileId) throw new Problem('file_id_taken', 'fileId names another file');
+  if (isLayer(received.mime)) checkLayerSize(received.file.sizeBytes);
+  const verdict = await checkFile(context, received).catch((error) => {
+    if (context.signal.aborted || !error.readerEnded) throw error;
+    throw new Problem('file_unchecked', 'The file could not be opened in time');
+  });
+  if (verdict === 'damaged') throw new Problem('file_damaged', 'The file is damaged or cut off');
+}
 
-  const [document] = await batch.save('documents', [
-    {
-      ...(before
-        ? { formerFileIds: [before.fileId, ...(before.formerFileIds ?? [])].slice(0, FORMER_FILES) }
-        : { title: title ?? titleOf(filename), folder }),
-      ...received,
-      ...UNREAD,
-      id,
-      fileId,
-      uploadedAt: new Date().toISOString(),
-    },
-  ]);
-  if (before) await releaseBlobs(db, before);
-  await audit(db, actor, 'documents.uploaded', { name: document.title });
-  await context.jobs.send(PASSES.text.job, { orgId: actor.orgId, key: received.remoteKey }, { db });
+const holds = (document, file) => versionsOf(document).some(({ key }) => key === file.key);
+
+async function saveDocument(batch, upload, received) {
+  const { context, db, actor, commit } = batch;
+  await batch.load(upload.id ? [{ collection: 'documents', id: upload.id }] : []);
+  await batch.loadAll(['folderMoves']);
+  const isNew = !commit.find('documents', upload.id);
+  const document = mergeFile(commit, upload, received);
+  await batch.store();
+  if (isNew) await queuePass({ ...context, db }, PASSES.text, document);
+  if (commit.changes.length > 0) {
+    await audit(db, actor, 'documents.uploaded', { name: document.title });
+  }
   return document;
 }
 
 /**
- * Makes a document of a request's body. If `upload.id` exists, that document gets the file and
- * keeps its title, folder and links; if it has these very bytes already, nothing changes.
+ * Makes a document of the `pieces` of a file, once that is known to open. If `upload.id` exists, the
+ * file becomes a version of that document, which keeps its title, folder and links.
  */
-export async function uploadDocument(context, actor, upload, body) {
-  const received = await receive(context, actor.orgId, upload.filename, body);
+export async function uploadDocument(context, actor, upload, pieces) {
+  const received = await receive(context, actor.orgId, upload.filename, pieces);
+  const discard = () => removeBlob(context.db, actor.orgId, received.file.key);
   try {
-    return await changeRecords(context, actor, (batch) => saveDocument(batch, upload, received));
-  } finally {
-    await releaseBlobs(context.db, { orgId: actor.orgId, ...received });
+    await refuseUnlessItOpens(context, upload, received);
+    const document = await changeRecords(context, actor, (batch) =>
+      saveDocument(batch, upload, received),
+    );
+    if (!holds(document, received.file)) await discard();
+    return document;
+  } catch (error) {
+    // After any other failure the commit may have gone through, so the daily sweep decides.
+    if (error instanceof Problem) await discard();
+    throw error;
   }
 }

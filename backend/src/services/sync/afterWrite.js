@@ -1,8 +1,10 @@
 import { collectionsWhere } from '../../../../domain/collections.js';
+import { onDocumentsWritten } from '../documents/onDocumentsWritten.js';
 import { recordEvents } from '../incidents/recordEvents.js';
 import { onRegionsWritten } from '../mapData/onRegionsWritten.js';
 
 const HOOKS = [
+  [onDocumentsWritten, ['documents']],
   [onRegionsWritten, ['regions']],
   [recordEvents, collectionsWhere(({ logSubject }) => logSubject)],
 ];

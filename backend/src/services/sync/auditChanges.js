@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import { COLLECTIONS } from '../../../../domain/collections.js';
+import { sameContent } from '../../../../domain/sync/content.js';
 import { audit } from '../../models/audit.js';
 
 const MOST_NAMED = 5;
@@ -12,6 +13,7 @@ function actionOf({ collection, before, after }) {
 
 const isAudited = ({ collection, before, after }) =>
   !after.conflictOf &&
+  !(before && sameContent(collection, before, after)) &&
   (after.returnedBy || (COLLECTIONS[collection].writer === 'admin' && (before || !after.deleted)));
 
 /**

@@ -1,6 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Caption, Card, colors, layouts, space, Tag, Text } from '../../../components/index.js';
-import { useRecordActions, useText } from '../../../context/stores.js';
+import {
+  Button,
+  Caption,
+  Card,
+  colors,
+  layouts,
+  space,
+  Tag,
+  Text,
+} from '../../../components/index.js';
+import { useHasRole, useRecordActions, useText } from '../../../context/stores.js';
 import { differencesOf } from '../../../services/incidents/conflicts.js';
 
 function Pair({ children: [one, other] }) {
@@ -17,6 +27,9 @@ export function Comparison({ collection, sides }) {
   const text = useText();
   const { t, format } = text;
   const { find } = useRecordActions();
+  const { navigate } = useNavigation();
+  const [current, other] = sides;
+  const mayOpenFiles = useHasRole('admin') && !current.deleted && current.fileId !== other.fileId;
   const edited = sides.map(({ updatedByName, updatedAt }) =>
     [updatedByName, format.dateTime(updatedAt)].filter(Boolean).join('\n'),
   );
@@ -39,6 +52,14 @@ export function Comparison({ collection, sides }) {
           </Pair>
         </View>
       ))}
+      {mayOpenFiles && (
+        <Button
+          variant="secondary"
+          icon="time-outline"
+          label={t('info.versions.compare')}
+          onPress={() => navigate('DocumentVersions', { documentId: current.id })}
+        />
+      )}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
 import { nameOf } from '../../../../domain/library/paths.js';
@@ -50,6 +51,7 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
   const shelf = useShelfStore();
   const { toggleFavourite } = useShelfActions();
   const showMenu = useMenu();
+  const { navigate } = useNavigation();
   const isFolder = section.kind === 'folder';
   const entry = item.document ?? item;
   const name = entry.name ?? entry.title;
@@ -67,6 +69,7 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
         rename: () => editing.rename(entry),
         move: () => editing.startMove([entry]),
         replace: !isFolder && (() => editing.replace(entry)),
+        versions: !isFolder && (() => navigate('DocumentVersions', { documentId: entry.id })),
         remove: () => editing.remove([entry]),
       }),
     };

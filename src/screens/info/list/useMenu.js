@@ -8,6 +8,7 @@ const ICONS = {
   rename: 'create-outline',
   move: 'arrow-redo-outline',
   replace: 'sync-outline',
+  versions: 'time-outline',
   select: 'checkbox-outline',
   remove: 'trash-outline',
   sort: 'swap-vertical',

@@ -62,7 +62,12 @@ export function FileViewer(props) {
           </>
         }
       />
-      {outdated && <Notice message={t('viewer.outdated')} style={styles.notice} />}
+      {outdated && (
+        <Notice
+          message={t(document.provenFileId ? 'viewer.unproven' : 'viewer.outdated')}
+          style={styles.notice}
+        />
+      )}
       <View style={layouts.fill}>
         <View
           style={[layouts.fill, low && styles.across]}

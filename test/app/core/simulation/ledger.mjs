@@ -5,12 +5,15 @@ import {
   disputedParts,
   PARTS,
 } from '../../../../domain/sync/content.js';
+import { createLibraryLedger } from './libraryLedger.mjs';
 
 const describe = ({ collection, id, part, record }) => [collection, id, part.valuesIn(record)];
 
 /** Notes what everybody sets and what they see before they do, and judges the outcome by that alone. */
 export function createLedger() {
   const [claims, overwritten] = [[], []];
+  const library = createLibraryLedger();
+  const isSame = (part, ...both) => part.isSame(...both.map(library.underOneName));
   const about = (id, part) => (each) => each.id === id && each.part === part;
 
   /** `author` has seen these `parts` of `record`, which stands for the record `id`, and given them up. */
@@ -28,13 +31,13 @@ export function createLedger() {
     overwritten
       .filter(about(claim.id, claim.part))
       .filter((each) => each.order > order || each.author !== claim.author)
-      .some(({ record }) => claim.part.isSame(record, claim.record));
+      .some(({ record }) => isSame(claim.part, record, claim.record));
 
   function isKept({ collection, id, part, record }, pulled) {
     const isIn = (stored) => {
-      if (stored.conflictOf !== id) return stored.id === id && part.isSame(stored, record);
+      if (stored.conflictOf !== id) return stored.id === id && isSame(part, stored, record);
       const side = { ...stored, deleted: stored.wasDelete };
-      return disputedParts(collection, stored).includes(part) && part.isSame(side, record);
+      return disputedParts(collection, stored).includes(part) && isSame(part, side, record);
     };
     const counts = (stored) => !stored.deleted || (stored.id === id && part.name === 'deleted');
     return pulled[collection].filter(counts).some(isIn);
@@ -42,10 +45,12 @@ export function createLedger() {
 
   return {
     giveUp,
+    library,
 
     /** `author` has turned the record that they saw, if any, into `after`. */
     note(author, collection, seen, after, parts = differingParts(collection, seen ?? {}, after)) {
       const { id } = after;
+      if (collection === 'folderMoves') library.noteMove(after, seen);
       if (seen)
         giveUp(author, id, seen, after.deleted && !seen.deleted ? PARTS[collection] : parts);
       claims.push(...parts.map((part) => ({ author, collection, id, part, record: after, seen })));

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import times from 'lodash/times.js';
 import { COLLECTIONS } from '../../../../domain/collections.js';
-import { planFolderRename } from '../../../../domain/library/changes.js';
+import { binOf } from '../../../../domain/library/bin.js';
+import {
+  PATH_FIELDS,
+  planDelete,
+  planFolderRename,
+  planRestore,
+} from '../../../../domain/library/changes.js';
+import { awaiting, versionsOf } from '../../../../domain/library/versions.js';
 import { disputedParts, partOf, PARTS } from '../../../../domain/sync/content.js';
 import {
   mayKeepBoth,
@@ -31,9 +38,16 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
 
   async function saveFile(app, collection, record) {
     const content = JSON.stringify({ type: 'Point', coordinates: [7.8, mark() / 100] });
-    const fields = { ...record, fileId: randomUUID(), sizeBytes: content.length };
+    const version = { ...record, fileId: randomUUID(), sizeBytes: content.length };
+    const fields = { ...record, ...awaiting(version) };
+    ledger.library.noteFile(fields, content);
     await app.device.files.write(COLLECTIONS[collection].upload(fields).filePath, content);
     return app.records.actions.saveWithFile(collection, fields);
+  }
+
+  function aFolderOf(app) {
+    const { folders, documents } = app.records.getState();
+    return dice.pick([...folders, ...documents].map((one) => one.path ?? one.folder));
   }
 
   async function create(app, collection = dice.pick(kinds)) {
@@ -43,6 +57,7 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
       const linked = field === 'incidentId' ? incidentId : app.records.getState()[target][0]?.id;
       if (linked && !field.endsWith('Ids')) fields[field] = linked;
     }
+    if (PATH_FIELDS[collection]) fields[PATH_FIELDS[collection]] = aFolderOf(app) ?? `m${mark()}`;
     const saving = upload
       ? saveFile(app, collection, fields)
       : app.records.actions.save(collection, fields);
@@ -59,7 +74,8 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
 
   function varied(collection, record) {
     const { links, schema } = COLLECTIONS[collection];
-    const parts = PARTS[collection].filter(({ name }) => schema.shape[name] && !links[name]);
+    const isTyped = ({ name }) => schema.shape[name] && !links[name] && name !== 'fileId';
+    const parts = PARTS[collection].filter(isTyped);
     const some = times(1 + dice.below(2), () => vary(collection, record, dice.pick(parts), mark()));
     const fields = Object.assign({}, ...some);
     return schema.safeParse({ ...record, ...fields }).success ? fields : some[0];
@@ -74,6 +90,11 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
   const replaceFile = onARecord(async (app, collection, record) => {
     if (!COLLECTIONS[collection].upload) return;
     ledger.note(app, collection, record, await saveFile(app, collection, record));
+  });
+
+  const restoreVersion = onARecord((app, collection, record) => {
+    const version = COLLECTIONS[collection].upload && dice.pick(versionsOf(record));
+    return version && change(app, [{ ...awaiting(version), collection, id: record.id }]);
   });
 
   const openForm = onARecord((app, collection, seen) => {
@@ -117,11 +138,19 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     if (choice === 'copy') ledger.note(app, collection, before, after);
   }
 
-  function renameFolder(app) {
+  const onAFolder = (plan) => (app) => {
+    const path = aFolderOf(app);
+    return path && change(app, plan(app.records.getState(), path));
+  };
+  const renameFolder = onAFolder((library, path) => planFolderRename(library, path, `m${mark()}`));
+  const deleteFolder = onAFolder((library, path) =>
+    planDelete(library, { ids: [], paths: [path] }),
+  );
+
+  function restoreFolder(app) {
     const library = app.records.getState();
-    const paths = [...library.folders, ...library.documents].map((one) => one.path ?? one.folder);
-    const from = dice.pick(paths.filter(Boolean));
-    return from && change(app, planFolderRename(library, from, `m${mark()}`));
+    const deleted = dice.pick(binOf(library).folders);
+    return deleted && change(app, planRestore(library, deleted));
   }
 
   function importList(app) {
@@ -160,7 +189,10 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     [writeOnServer, 1],
     [dispatch, 3 * has('incidents')],
     [replaceFile, 3 * has('documents')],
-    [renameFolder, 2 * has('documents', 'folders')],
+    [restoreVersion, 2 * has('documents')],
+    [renameFolder, 3 * has('documents', 'folders')],
+    [deleteFolder, has('documents', 'folders')],
+    [restoreFolder, has('documents')],
     [importList, 2 * has('hydrants')],
     [() => world.wait(dice.below(6000)), 6],
     [(app) => app.device.network.setConnected(dice.below(3) > 0), 3],
