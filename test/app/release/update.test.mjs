@@ -112,7 +112,9 @@ for (const { name, folderOf, skip } of RELEASES) {
       assert.deepEqual([pending, lostWork], [12, false]);
       assert.deepEqual(refused(), [['Refused note', 'unknown_link']]);
       for (const title of ['Silo', 'Primary school'])
-        unsentFiles[title] = Buffer.from(await files.read((await copyOf(title)).path));
+        unsentFiles[title] = Buffer.from(
+          await files.read((await copyOf(title)).document.uploadPath),
+        );
       assert.deepEqual(
         app.log.lines().filter(({ level }) => level === 'error'),
         [],

@@ -33,7 +33,9 @@ export function createLedger() {
       .filter((each) => each.order > order || each.author !== claim.author)
       .some(({ record }) => isSame(claim.part, record, claim.record));
 
-  function isKept({ collection, id, part, record }, pulled) {
+  function isKept({ collection, id, part, record, seen }, pulled) {
+    // To go along with a renamed folder is no edit. The move is, and has a claim of its own.
+    if (seen && !part.isSame(seen, record) && isSame(part, seen, record)) return true;
     const isIn = (stored) => {
       if (stored.conflictOf !== id) return stored.id === id && isSame(part, stored, record);
       const side = { ...stored, deleted: stored.wasDelete };
