@@ -1,4 +1,4 @@
-import { COLLECTIONS } from '../collections.js';
+import { COLLECTIONS, collectionsWhere } from '../collections.js';
 import { feature, featureCollection } from '../geojson.js';
 
 const isClockwise = (ring) =>
@@ -12,10 +12,23 @@ function wound(geometry) {
   return { type: 'Polygon', coordinates: geometry.coordinates.map(turn) };
 }
 
+/** By collection, the rows of each table that an incident's `parts` add up to. */
+export const tablesOf = (parts) =>
+  Object.fromEntries(
+    collectionsWhere(({ rows }) => rows).map((name) => {
+      const own = parts.filter(({ collection }) => collection === name);
+      return [name, COLLECTIONS[name].rows(own.map(({ record }) => record))];
+    }),
+  );
+
+const rowFeatures = (parts) =>
+  Object.values(tablesOf(parts)).flatMap((rows) => rows.map((row) => feature(null, row)));
+
 /** An incident and its `parts`, a list of `{ collection, record }`, as GeoJSON. */
 export const exportSituation = ({ incident, parts }) =>
   featureCollection(
     [{ collection: 'incidents', record: incident }, ...parts]
       .flatMap(({ collection, record }) => COLLECTIONS[collection].features(record))
-      .map(({ geometry, properties }) => feature(wound(geometry), properties)),
+      .map(({ geometry, properties }) => feature(wound(geometry), properties))
+      .concat(rowFeatures(parts)),
   );

@@ -20,7 +20,7 @@ export const VEHICLE_FORMS = {
   metric: {
     rows: [[['heightM', 'm']], [['widthM', 'm']], [['weightT', 't']]],
     schema: z.object(mapValues(VEHICLE_RANGES, (range) => within(...range))),
-    valuesOf: (vehicle) => vehicle,
+    valuesOf: ({ heightM, widthM, weightT }) => ({ heightM, widthM, weightT }),
     length: (metres, format) => `${format.number(metres, 2)} m`,
     weight: (tonnes, format) => `${format.number(tonnes, 2)} t`,
   },
@@ -57,3 +57,15 @@ export const VEHICLE_FORMS = {
     weight: (tonnes, format) => `${format.number(tonnes / POUND_T)} lb`,
   },
 };
+
+export const typedSizes = (vehicle, { units, format }) =>
+  mapValues(VEHICLE_FORMS[units].valuesOf(vehicle), (value) => format.typed(value));
+
+export function describeSizes({ heightM, widthM, weightT }, { t, units, format }) {
+  const { length, weight } = VEHICLE_FORMS[units];
+  return t('vehicle.summary', {
+    height: length(heightM, format),
+    width: length(widthM, format),
+    weight: weight(weightT, format),
+  });
+}

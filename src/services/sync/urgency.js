@@ -3,9 +3,14 @@ import orderBy from 'lodash/orderBy.js';
 import { linksOf } from '../../../domain/sync/content.js';
 import { isOpen, streamOf } from '../../../domain/sync/streams.js';
 
-/** An edit that opens an incident or changes an open one, which other devices must hear of at once. */
+/**
+ * An edit that other devices must hear of at once: it opens an incident, changes an open one, or is
+ * an urgent note. The note must not overtake its own incident, or the server would refuse it.
+ */
 export const isAlarm = ({ collection, record }, find) =>
-  collection === 'incidents' && isOpen(find('incidents', record.id));
+  collection === 'incidents'
+    ? isOpen(find('incidents', record.id))
+    : Boolean(record.urgent) && find('incidents', record.incidentId)?.version > 0;
 
 /**
  * Orders edits for sending: open incidents, then their parts with the newest incident first, then

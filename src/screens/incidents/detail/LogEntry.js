@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { describeEvent } from '../../../../domain/situation/describe.js';
+import { isMajor } from '../../../../domain/situation/log.js';
 import { Caption, colors, layouts, space, Text } from '../../../components/index.js';
-import { useSession, useText } from '../../../context/stores.js';
+import { useText } from '../../../context/stores.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 
 /** One line of the log, under its date where that differs from the entry `above`. */
 export function LogEntry({ entry, above }) {
   const text = useText();
-  const ownName = useSession(({ user }) => user?.displayName);
   const day = text.format.date(entry.at);
-  const minor = entry.shape && entry.shape !== 'note';
   return (
     <>
       {(!above || text.format.date(above.at) !== day) && (
@@ -22,10 +21,15 @@ export function LogEntry({ entry, above }) {
           {text.format.time(entry.at)}
         </Text>
         <View style={layouts.fill}>
-          <Text variant={minor ? 'body' : 'strong'}>{describeEvent(entry, text)}</Text>
-          <Caption>{entry.note ? ownName : entry.actorName}</Caption>
+          <Text
+            variant={isMajor(entry) ? 'strong' : 'body'}
+            tone={entry.urgent ? 'danger' : 'plain'}
+          >
+            {describeEvent(entry, text)}
+          </Text>
+          <Caption>{entry.actorName}</Caption>
         </View>
-        {entry.note && <SyncTag record={entry.note} />}
+        {entry.unlogged && <SyncTag record={entry.unlogged} />}
       </View>
     </>
   );

@@ -6,7 +6,7 @@ import { pointOf } from '../../../../domain/viewport.js';
 import { centered, layouts, Tag } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 import { Outline } from './Outline.js';
-import { Sign } from './Sign.js';
+import { Sign } from '../../shared/Sign.js';
 
 const ROOM = 240;
 

@@ -13,8 +13,9 @@ import {
   useToolActions,
 } from '../../../context/stores.js';
 import { useMapGestures } from '../../shared/map/toolHooks.js';
+import { TILE_HEIGHT } from '../../shared/Sign.js';
 import { Segment, Segments } from './Segments.js';
-import { SignTile, TILE_HEIGHT } from './SignTile.js';
+import { SignTile } from './SignTile.js';
 import { useSelectAt } from './useSelection.js';
 
 const COLUMNS = 4;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useDrafting, useText } from '../../../context/stores.js';
+import { Sign } from '../../shared/Sign.js';
 import { NeedsIncident } from '../NeedsIncident.js';
 import { AtSpot } from './Ghost.js';
-import { Sign } from './Sign.js';
 import { SignPalette } from './SignPalette.js';
 import { Workbench } from './Workbench.js';
 
