@@ -57,7 +57,7 @@ export function createUploader({ api, clock, files, queue, onProgress }) {
   }
 
   /** Resolves to the server's reply, or to null if the file has made way for a smaller one. */
-  async function send(edit, signal) {
+  async function send(edit, { signal, isOver }) {
     const { editId, record, upload, baseVersion, was } = edit;
     const sizeNow = await files.size(upload.filePath);
     if (sizeNow === null) throw new Problem('file_missing');
@@ -74,14 +74,14 @@ export function createUploader({ api, clock, files, queue, onProgress }) {
       queryNow: () => ({ ...made, deviceId: queue.deviceId(), sentAt: isoNow(clock) }),
       onCreated: (id) => queue.amend([edit], () => ({ upload: { ...upload, id } })),
       onProgress: noteSent,
-      mustPause: () => due()[0]?.editId !== editId,
+      mustPause: () => isOver() && due()[0]?.editId !== editId,
     });
   }
 
   /** Resolves to whether the file is settled. */
-  async function attempt(edit, signal) {
+  async function attempt(edit, round) {
     try {
-      const reply = await send(edit, signal);
+      const reply = await send(edit, round);
       if (!reply) return false;
       await takeReply(edit, reply);
     } catch (error) {
@@ -102,12 +102,16 @@ export function createUploader({ api, clock, files, queue, onProgress }) {
     faulty.clear();
     for (let edits = due(); edits.length > 0; edits = due()) {
       const end = performance.now() + REORDER_AFTER_MS;
+      const isOver = () => performance.now() > end;
+      let following;
       for (const waiting of edits) {
         const [edit] = queue.inTurn([waiting]);
-        if (!edit || !(await attempt(edit, signal))) break;
-        afterEach();
-        if (performance.now() > end) break;
+        if (!edit || !(await attempt(edit, { signal, isOver }))) break;
+        following = afterEach();
+        if (isOver()) break;
       }
+      // A further file of a record has its turn only after the edits before it have been pushed.
+      if (due().length === 0) await following;
     }
     if (faulty.size > 0) throw [...faulty.values()][0];
   };
