@@ -7,6 +7,9 @@ import { HOUR_MS, MINUTE_MS } from './freshness.js';
 
 export const CM_PER_UNIT = { mm: 0.1, cm: 1, m: 100, in: INCH_CM, ft: FOOT_M * 100 };
 
+// Loggers write a row of nines where they have no value. 999 cm and 9.99 m are real floods.
+export const isNoValue = (level) => /^((-9{3,}|9{4,})([.,][09]+)?|(-99|999)[.,]9+0*)$/.test(level);
+
 // Gauges read to the centimetre, so one step in an hour may be no change at all.
 const STEADY_CM_PER_HOUR = 1.5;
 const TREND_SPAN_MS = { least: 10 * MINUTE_MS, most: 3 * HOUR_MS };

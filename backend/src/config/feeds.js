@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { CM_PER_UNIT } from '../../../domain/hazards/levels.js';
 import { Problem } from '../../../domain/Problem.js';
 
-const FIELDS = { id: 'id', name: 'name', level: 'levelCm', time: 'measuredAt', unit: null };
+const FIELDS = {
+  id: 'id',
+  name: 'name',
+  level: 'levelCm',
+  time: 'measuredAt',
+  unit: null,
+  lat: null,
+  lon: null,
+};
 
 const address = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 

@@ -1,5 +1,6 @@
 import castArray from 'lodash/castArray.js';
 import { z } from 'zod';
+import { isNoValue } from '../../../domain/hazards/levels.js';
 import { Problem } from '../../../domain/Problem.js';
 import { lat, lon } from '../../../domain/schemas/fields.js';
 import { gaugeReading, weatherReading } from '../../../domain/schemas/readings.js';
@@ -44,14 +45,25 @@ export async function listGauges(req, res) {
   res.json(await gaugesNear(contextOf(req), req.user.orgId, pointQuery.parse(req.query)));
 }
 
-const receive = (reading, save) => async (req, res) => {
-  const readings = z.array(reading).min(1).max(MOST_READINGS).parse(castArray(req.body));
-  await save(contextOf(req).db, req.user.orgId, readings);
-  res.json({ accepted: readings.length });
-};
+const receive =
+  (reading, save, counts = () => true) =>
+  async (req, res) => {
+    const readings = z
+      .array(reading)
+      .min(1)
+      .max(MOST_READINGS)
+      .parse(castArray(req.body))
+      .filter(counts);
+    await save(contextOf(req).db, req.user.orgId, readings);
+    res.json({ accepted: readings.length });
+  };
 
 export const receiveWeather = receive(weatherReading, saveWeatherReadings);
-export const receiveLevels = receive(gaugeReading, saveGaugeReadings);
+export const receiveLevels = receive(
+  gaugeReading,
+  saveGaugeReadings,
+  ({ levelCm }) => !isNoValue(levelCm),
+);
 
 const report = (options) => async (req, res) => {
   res.json(

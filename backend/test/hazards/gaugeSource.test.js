@@ -22,7 +22,7 @@ const reading = (properties) =>
     { lat: 40, lon: -92 },
     { site: 'A', value: '2.5', unit: 'ft', at: '2026-07-01T12:00:00+02:00', ...properties },
   );
-const read = (features) => readGauges({ features, stations: [], source: SOURCE });
+const read = (features) => readGauges({ features, stations: [], source: SOURCE }).readings;
 const levelsOf = (...list) => read(list.map(reading)).map(({ id, levelCm }) => [id, levelCm]);
 
 test('no source is built in, and a wrong setting is named', () => {
@@ -69,7 +69,7 @@ test('discharges, missing values, forecasts and mixed series never pass as level
     { unit: 'ft^3/s' },
     { value: null },
     { value: '' },
-    { value: -999 },
+    ...[-999, 9999, '99999', -99.99, '-99,90'].map((value) => ({ site: value, value })),
     { at: '2999-01-01T00:00:00Z' },
     { site: 'C', value: 3 },
     { site: 'C', value: 803 },
@@ -111,7 +111,7 @@ test('pages are followed, and names come from a list of stations', async (t) => 
     namesUrl: `${server.url}sites`,
   };
   assert.deepEqual(
-    readGauges({ ...(await fetchGaugeFeatures(source, new Date(FROM))), source }).map(
+    readGauges({ ...(await fetchGaugeFeatures(source, new Date(FROM))), source }).readings.map(
       ({ name }) => name,
     ),
     ['A', 'Pier'],

@@ -31,6 +31,7 @@ const grey = (rows) =>
 test('a nested layer inherits from its parents', () => {
   const { times: _times, ...layer } = readCapabilities({ xml: XML, layer: 'a:rain' });
   assert.deepEqual(layer, {
+    name: 'a:rain',
     version: '1.3.0',
     crs: 'EPSG:3857',
     referenceTime: '2026-07-01T12:10:00Z',

@@ -13,14 +13,19 @@ const MOST_GAUGES = 20;
 const OVERLAP_MS = 6 * HOUR_MS;
 const READER = new URL('./sources/gaugeFeatures.js', import.meta.url);
 
-export async function loadGauges(context, { fetchedAt }, source) {
+export async function loadGauges(context, { fetchedAt, value }, source) {
   const since = Math.max(Date.now() - LEVELS_SPAN_MS, new Date(fetchedAt) - OVERLAP_MS);
-  const readings = await context.workers.run(READER, 'readGauges', {
+  const { readings, otherUnits } = await context.workers.run(READER, 'readGauges', {
     ...(await fetchGaugeFeatures(source, new Date(since))),
     source: context.config.feeds.gauges,
   });
   await saveGaugeReadings(context.db, null, readings);
-  return { readings: readings.length };
+  const leftOut = JSON.stringify(otherUnits).slice(0, 300);
+  if (otherUnits.length && leftOut !== value?.leftOut)
+    context.log.info(
+      `Gauge readings in these units are no water levels, and are left out: ${leftOut}`,
+    );
+  return { readings: readings.length, leftOut };
 }
 
 export const readGaugesFeed = (context, _point, options) =>

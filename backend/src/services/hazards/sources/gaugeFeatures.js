@@ -1,21 +1,41 @@
 import get from 'lodash/get.js';
-import { CM_PER_UNIT } from '../../../../../domain/hazards/levels.js';
+import { CM_PER_UNIT, isNoValue } from '../../../../../domain/hazards/levels.js';
 import { Problem } from '../../../../../domain/Problem.js';
 import { gaugeReading } from '../../../../../domain/schemas/readings.js';
 import { parseDecimal } from '../../../../../domain/text.js';
 
-// Loggers write a row of nines where they have no value.
-const NO_VALUE = /^-9{3,}([.,][09]+)?$/;
+// A length, perhaps above a datum: m+NN, "m ü. NHN", mAOD. PNP and ASD are a gauge's own zero.
+const UNIT = /^(mm|cm|m|in|ft)(?:[\s.+ü]*(?:(nh?n|aod|nap)|pnp|asd|ald))?$/i;
 
 const textOf = (value) => (['string', 'number'].includes(typeof value) ? `${value}`.trim() : '');
 const propertyOf = (feature, field) => get(feature?.properties, field);
 const idOf = (feature, fields) => textOf(propertyOf(feature, fields.id) ?? feature?.id);
 
-function levelOf(feature, { fields, unit }) {
-  const level = textOf(propertyOf(feature, fields.level));
-  const unitName = fields.unit ? textOf(propertyOf(feature, fields.unit)).toLowerCase() : unit;
-  if (!level || NO_VALUE.test(level) || !Object.hasOwn(CM_PER_UNIT, unitName)) return null;
-  return Math.round(parseDecimal(level) * CM_PER_UNIT[unitName] * 10) / 10;
+const unitOf = (feature, { fields, unit }) =>
+  fields.unit ? textOf(propertyOf(feature, fields.unit)) : unit;
+// England lists a station that was renamed or moved with both values.
+const firstOf = (feature, field) => (field ? [propertyOf(feature, field)].flat()[0] : undefined);
+
+/** A station that holds its level in a list of series counts once for each. */
+function seriesOf(feature, { level }) {
+  const [key] = level.split('.');
+  const list = propertyOf(feature, key);
+  if (!Array.isArray(list) || propertyOf(feature, level) !== undefined) return [feature];
+  return list.map((series) => ({
+    ...feature,
+    properties: { ...feature.properties, [key]: series },
+  }));
+}
+
+function levelOf(feature, { level: field }, length) {
+  const level = textOf(propertyOf(feature, field));
+  if (!level || isNoValue(level) || !length) return null;
+  return Math.round(parseDecimal(level) * CM_PER_UNIT[length.toLowerCase()] * 10) / 10;
+}
+
+function degreesOf(feature, field, axis) {
+  const mapped = textOf(firstOf(feature, field));
+  return mapped ? parseDecimal(mapped) : feature?.geometry?.coordinates?.[axis];
 }
 
 function timeOf(value) {
@@ -24,14 +44,19 @@ function timeOf(value) {
   return new Date(value < 1e11 ? value * 1000 : value).toJSON();
 }
 
-function readingOf(feature, source, names) {
-  const id = idOf(feature, source.fields);
+function readingOf(feature, source, stations) {
+  const { fields } = source;
+  const id = idOf(feature, fields);
+  const station = stations.get(id);
+  const [, length, datum] = UNIT.exec(unitOf(feature, source)) ?? [];
+  const name = textOf(firstOf(station, fields.name)) || textOf(firstOf(feature, fields.name)) || id;
   return gaugeReading.safeParse({
     id,
-    name: textOf(propertyOf(feature, source.fields.name)) || names.get(id) || id,
-    lon: feature?.geometry?.coordinates?.[0],
-    lat: feature?.geometry?.coordinates?.[1],
-    levelCm: levelOf(feature, source),
+    // A height above the sea must not be taken for a depth of water.
+    name: datum ? `${name} (${datum.toUpperCase()})` : name,
+    lon: degreesOf(feature, fields.lon, 0) ?? degreesOf(station, fields.lon, 0),
+    lat: degreesOf(feature, fields.lat, 1) ?? degreesOf(station, fields.lat, 1),
+    levelCm: levelOf(feature, fields, length),
     measuredAt: timeOf(propertyOf(feature, source.fields.time)),
     tidal: Object.hasOwn(source.tidal, id),
   });
@@ -47,18 +72,19 @@ function mixedGauges(readings) {
   return mixed;
 }
 
-/** The water levels among `features`. Others, such as discharges and forecasts, are left out. */
+/** The `readings` of water levels among `features`, and the `otherUnits` of those left out. */
 export function readGauges({ features, stations, source }) {
   const { fields } = source;
-  const names = new Map(
-    stations.map((station) => [idOf(station, fields), textOf(propertyOf(station, fields.name))]),
-  );
-  const results = features.map((feature) => readingOf(feature, source, names));
+  const byId = new Map(stations.map((station) => [idOf(station, fields), station]));
+  const series = features.flatMap((feature) => seriesOf(feature, fields));
+  const results = series.map((feature) => readingOf(feature, source, byId));
   if (!results.length) throw new Problem('source_empty', 'The source lists no gauges');
   const readings = results.flatMap(({ data }) => data ?? []);
   const mixed = mixedGauges(readings);
   const clear = readings.filter(({ id }) => !mixed.has(id));
-  if (clear.length) return clear;
+  const units = [...new Set(series.map((feature) => unitOf(feature, source)))];
+  const otherUnits = units.filter((unit) => unit && !UNIT.test(unit)).sort();
+  if (clear.length) return { readings: clear, otherUnits };
 
   const lacks = {
     id: `id in "${fields.id}"`,

@@ -1,8 +1,13 @@
+import once from 'lodash/once.js';
+import { EnvHttpProxyAgent, fetch } from 'undici';
 import { Problem } from '../../../../../domain/Problem.js';
 import { MB } from '../../../../../domain/units.js';
 
 const TIMEOUT_MS = 20_000;
 const MOST_BYTES = 30 * MB;
+
+// Obeys HTTPS_PROXY and NO_PROXY. A source on plain HTTP is in the house, so it is asked directly.
+const dispatcher = once(() => new EnvHttpProxyAgent({ httpProxy: '' }));
 
 /** Sets `query` on the operator's address, in place of any of its own in another letter case. */
 export function withQuery(address, query) {
@@ -33,7 +38,7 @@ function splitLogin(address) {
 
 async function receive(address, signal) {
   const { url, headers } = splitLogin(address);
-  const response = await fetch(url, { headers, signal });
+  const response = await fetch(url, { headers, signal, dispatcher: dispatcher() });
   const chunks = [];
   let size = 0;
   for await (const chunk of response.body ?? []) {

@@ -47,21 +47,27 @@ function toMercatorRows({ data, info }, [, south, , north]) {
   return { data: Buffer.concat(rows), info };
 }
 
+// Without LAYER, Environment Canada lists all of its thousands of layers. Other servers ignore it.
 export const fetchCapabilities = (source) =>
   fetchText(
-    withQuery(source.url, { SERVICE: 'WMS', VERSION: '1.3.0', REQUEST: 'GetCapabilities' }),
+    withQuery(source.url, {
+      SERVICE: 'WMS',
+      VERSION: '1.3.0',
+      REQUEST: 'GetCapabilities',
+      LAYER: source.layer,
+    }),
     source,
   );
 
 /** One frame as a PNG in Web Mercator. */
 export async function fetchFrame(source, capabilities, bbox, time) {
-  const { version, crs } = capabilities;
+  const { version, crs, name = source.layer } = capabilities;
   const pixels = await fetchPixels(
     withQuery(source.url, {
       SERVICE: 'WMS',
       VERSION: version,
       REQUEST: 'GetMap',
-      LAYERS: source.layer,
+      LAYERS: name,
       STYLES: '',
       [version === '1.3.0' ? 'CRS' : 'SRS']: crs,
       BBOX: boxIn(capabilities, bbox),
@@ -77,13 +83,13 @@ export async function fetchFrame(source, capabilities, bbox, time) {
 }
 
 /** The source's own colour key. */
-export async function fetchLegend(source, { version, legendUrl }) {
+export async function fetchLegend(source, { version, legendUrl, name = source.layer }) {
   const standard = withQuery(source.url, {
     SERVICE: 'WMS',
     VERSION: version,
     REQUEST: 'GetLegendGraphic',
     SLD_VERSION: '1.1.0',
-    LAYER: source.layer,
+    LAYER: name,
     FORMAT: 'image/png',
   });
   const pixels = await fetchPixels(linkWithin(source.url, legendUrl) ?? standard, source);

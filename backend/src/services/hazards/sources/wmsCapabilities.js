@@ -43,14 +43,17 @@ export function parseReply(xml) {
   return document;
 }
 
-/** The layer of that name, followed by the layers that it inherits from. */
-function lineageOf(parent, name) {
+/** The layer whose name `fits`, followed by the layers that it inherits from. */
+function lineageOf(parent, fits) {
   for (const layer of parent?.Layer ?? []) {
-    const lineage = layer.Name?.text === name ? [] : lineageOf(layer, name);
+    const lineage = fits(layer.Name?.text ?? '') ? [] : lineageOf(layer, fits);
     if (lineage) return [...lineage, layer];
   }
   return null;
 }
+
+// GeoServer leaves the workspace, such as "dwd:", out of the names at that workspace's own address.
+const bare = (name) => name.replace(/^[^:]+:/, '');
 
 function coverageOf({
   EX_GeographicBoundingBox: named,
@@ -75,7 +78,9 @@ export function readCapabilities({ xml, layer: name }) {
   const document = parseReply(xml);
   const root = document.WMS_Capabilities ?? document.WMT_MS_Capabilities;
   if (!root) throw new Problem('source_unreadable', 'The reply is not a WMS capabilities document');
-  const lineage = lineageOf(root.Capability, name);
+  const lineage =
+    lineageOf(root.Capability, (listed) => listed === name) ??
+    lineageOf(root.Capability, (listed) => listed === bare(name) || bare(listed) === name);
   if (!lineage) throw new Problem('source_mismatch', `The WMS has no layer named ${name}`);
 
   const inherited = (pick) => lineage.map(pick).find(Boolean);
@@ -94,6 +99,7 @@ export function readCapabilities({ xml, layer: name }) {
 
   const runs = dimension(/reference_time$/i);
   return {
+    name: lineage[0].Name.text,
     version: document.WMS_Capabilities ? '1.3.0' : '1.1.1',
     crs,
     times,
