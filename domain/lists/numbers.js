@@ -1,5 +1,6 @@
+import { readNumber } from '../readNumber.js';
 import { PLACE_LIMITS } from '../schemas/places.js';
-import { foldText, parseDecimal } from '../text.js';
+import { foldText } from '../text.js';
 import { GALLON_L } from '../units.js';
 
 export const FLOW_UNITS = {
@@ -18,20 +19,7 @@ export const flowUnitIn = (text) => unitThat((pattern) => pattern.test(foldUnit(
 export const namesVolume = (header) =>
   /\b(m3|cbm|l|lit(er|re)s?|gal(lons)?)\b/.test(foldUnit(header)) && !flowUnitIn(header);
 
-const DECIMAL = /^[-+]?(\d+[.,]?\d*|[.,]\d+)(e[-+]?\d+)?$/i;
-const GROUPED = /^[-+]?\d{1,3}([.,])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
-
-/** A number with either decimal mark and any grouping, or NaN. A lone mark is the decimal one. */
-export function readNumber(cell) {
-  const digits = cell
-    .normalize('NFKC')
-    .replace(/[\s'’]/g, '')
-    .replace('−', '-');
-  if (digits.length > 40) return NaN;
-  if (DECIMAL.test(digits)) return parseDecimal(digits);
-  const grouping = digits.match(GROUPED)?.[1];
-  return grouping ? parseDecimal(digits.split(grouping).join('')) : NaN;
-}
+export { readNumber };
 
 export const NOT_KNOWN = /^(|[-–?]|n\/?a|null|unknown|unbekannt|inconnu|onbekend)$/i;
 

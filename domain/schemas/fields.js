@@ -1,5 +1,7 @@
+import cloneDeep from 'lodash/cloneDeep.js';
+import set from 'lodash/set.js';
 import { z } from 'zod';
-import { parseDecimal } from '../text.js';
+import { readNumber } from '../readNumber.js';
 
 /** Any UUID, in lower case so that one record has one spelling. */
 export const id = z.guid().toLowerCase();
@@ -27,8 +29,31 @@ export const typedNumber = (schema) =>
     const digits = typed.replace(/\s/g, '');
     if (AMBIGUOUS.test(digits)) {
       const fraction = digits.endsWith('0') ? digits.replace(/[.,]?0+$/, '') : `${digits}0`;
-      const params = { key: 'form.ambiguousNumber', whole: digits.replace(/[.,]/, ''), fraction };
+      const params = {
+        key: 'form.ambiguousNumber',
+        digits,
+        whole: digits.replace(/[.,]/, ''),
+        fraction,
+      };
       context.addIssue({ code: 'custom', input: typed, params });
     }
-    return digits === '' ? null : parseDecimal(digits);
+    return digits === '' ? null : readNumber(digits);
   }, schema);
+
+/**
+ * A form's `values` with each ambiguous number read as the app prints it in the user's language.
+ * The app prints no trailing zero, so "1.600" in English stays ambiguous.
+ */
+export function inLanguage(schema, values, { t }) {
+  const unclear = schema.safeParse(values).error?.issues.filter(({ params }) => params?.digits);
+  if (!unclear?.length) return values;
+  const read = cloneDeep(values);
+  for (const {
+    path,
+    params: { digits, whole, fraction },
+  } of unclear) {
+    if (!digits.includes(t('format.decimalMark'))) set(read, path, whole);
+    else if (!digits.endsWith('0')) set(read, path, fraction);
+  }
+  return read;
+}

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
+import { inLanguage } from '../../domain/schemas/fields.js';
 import { useText } from '../context/stores.js';
 import { Choice } from './Choice.js';
 import { Field } from './Field.js';
@@ -24,7 +25,8 @@ function describeIssue(issue, { t, format }) {
  */
 export function useSchemaForm(schema, defaultValues, options) {
   const text = useText();
-  const resolver = zodResolver(schema, { error: (issue) => describeIssue(issue, text) });
+  const check = zodResolver(schema, { error: (issue) => describeIssue(issue, text) });
+  const resolver = (values, ...rest) => check(inLanguage(schema, values, text), ...rest);
   return useForm({ resolver, defaultValues, ...options });
 }
 
