@@ -1,7 +1,9 @@
+import difference from 'lodash/difference.js';
 import sortBy from 'lodash/sortBy.js';
 import { bearingDeg, distanceM, RADIANS } from './geo.js';
 import { CAUTION_SWEEP_DEG, cautionAreaOf, releaseOf } from './plume.js';
 import { concentrationMgM3 } from './hazards/dispersion.js';
+import { pointsInside } from './hazards/doors.js';
 
 // An object is stored as a point but has a size, so one this close to the source is at it.
 const AT_SOURCE_M = 10;
@@ -36,4 +38,17 @@ export function objectsByZone(run, objects) {
     if (zone !== null) zones[zone].push({ object, distanceM: metres });
   }
   return zones.map(sensitiveFirst);
+}
+
+/** The same entries for each of `areas`. An object is listed in the first that holds it. */
+export function objectsByArea(areas, source, objects) {
+  const inside = areas.map((area) => pointsInside(objects, [area]));
+  return inside.map((all, at) =>
+    sensitiveFirst(
+      difference(all, ...inside.slice(0, at)).map((object) => ({
+        object,
+        distanceM: distanceM(source, object),
+      })),
+    ),
+  );
 }

@@ -12,9 +12,8 @@ export const subjectOf = (item) => ({
 /** "Engine", "Polygon" or "Danger circle 100 m". `text` is the reader's `{ t, format }`. */
 function describeShape({ shape, symbolCode, radiusM }, { t, format }) {
   if (shape === 'symbol') return t(`sign.${signOf(symbolCode)}`);
-  return shape === 'circle'
-    ? `${t('shape.circle')} ${format.distance(radiusM)}`
-    : t(`shape.${shape}`);
+  const name = t(`shape.${shape}`);
+  return radiusM ? `${name} ${format.distance(radiusM)}` : name;
 }
 
 function describeSubject(subject, text) {

@@ -56,6 +56,7 @@ const ROWS = [
   ['layers', null, CLOSE, LAYERS],
   ['weather', null, 'hazards.open.weather'],
   ['radar', null, LAYERS, 'hazards.open.radar'],
+  ['cordon', pointsOf('cordon-downwind'), CLOSE, LAYERS, 'cordon.title', type('cordon.field', 'Benzin'), /^UN 1203/],
   ['plume', pointsOf('plume-caution'), CLOSE, LAYERS, 'hazards.open.plume'],
   ['draw', null, 'common.save', 'map.bar.draw'],
   ['symbols', null, DONE, 'map.bar.symbols'],

@@ -1,7 +1,9 @@
 export { default as account } from './account.js';
 export { default as admin } from './admin.js';
 export { default as common } from './common.js';
+export { default as cordon } from './cordon.js';
 export { default as elsewhere } from './elsewhere.js';
+export { default as hazardKinds } from './hazardKinds.js';
 export { default as hazards } from './hazards.js';
 export { default as imports } from './imports.js';
 export { default as incidents } from './incidents.js';

@@ -1,13 +1,13 @@
-import { incident as incidentSchema } from '../../../../domain/schemas/incidents.js';
-import { useDialogs } from '../../../components/index.js';
-import { useIncidentActions, useIncidentStore, useText } from '../../../context/stores.js';
-import { useOpenIncidents } from '../../shared/useOpenIncidents.js';
+import { incident as incidentSchema } from '../../../domain/schemas/incidents.js';
+import { useDialogs } from '../../components/index.js';
+import { useIncidentActions, useIncidentStore, useText } from '../../context/stores.js';
+import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 
 /**
  * Gives the id of the incident that a new run joins, or null if the user backs out. Without an
  * active one it asks in dialogs, so that the run stays on the map and in its form meanwhile.
  */
-export function useIncidentFor() {
+export function useIncidentFor(words) {
   const { t } = useText();
   const dialogs = useDialogs();
   const { activate, create } = useIncidentActions();
@@ -17,9 +17,9 @@ export function useIncidentFor() {
   async function createAt({ lat, lon }) {
     const title = await dialogs.prompt({
       title: t('incident.new'),
-      message: t('plume.needsIncident'),
+      message: t(`${words}.needsIncident`),
       label: t('incident.title'),
-      initial: t('plume.incidentTitle'),
+      initial: t(`${words}.incidentTitle`),
       schema: incidentSchema.shape.title,
     });
     return title && (await create({ title, lat, lon })).id;

@@ -1,4 +1,6 @@
 import { useLayerSwitches } from '../../context/stores.js';
+import { CordonOverlay } from '../hazards/cordon/CordonOverlay.js';
+import { LookUpRow } from '../hazards/cordon/CordonRows.js';
 import { PlumeChip, RadarChip, WeatherChip } from '../hazards/HazardChips.js';
 import { FeedRow, GaugesRow, PlumeRow } from '../hazards/HazardLayerRows.js';
 import { GaugesOverlay, PlumeOverlay, RadarOverlay } from '../hazards/HazardOverlays.js';
@@ -25,15 +27,16 @@ export const LAYERS = {
   coverage: { Overlay: CoverageOverlay },
   weather: { Chip: WeatherChip, on: false, row: 4, icon: 'partly-sunny', Row: FeedRow },
   radar: { Overlay: RadarOverlay, Chip: RadarChip, on: false, row: 5, icon: 'rainy', Row: FeedRow },
-  documents: { Overlay: DocumentOverlay, row: 9, Row: DocumentLayerRows },
+  documents: { Overlay: DocumentOverlay, row: 10, Row: DocumentLayerRows },
   avoided: { Overlay: AvoidedAreasOverlay },
+  cordons: { Overlay: CordonOverlay, row: 7, Row: LookUpRow },
   plume: { Overlay: PlumeOverlay, Chip: PlumeChip, on: true, row: 6, icon: 'cloud', Row: PlumeRow },
   drawings: { Overlay: SituationOverlay, on: true, row: 3, icon: 'pencil' },
   route: { Overlay: RouteOverlay },
-  closures: { Overlay: ClosuresOverlay, on: true, row: 8, icon: 'remove-circle', Row: ClosuresRow },
+  closures: { Overlay: ClosuresOverlay, on: true, row: 9, icon: 'remove-circle', Row: ClosuresRow },
   hydrants: { Overlay: HydrantsOverlay, on: true, row: 1, icon: 'water' },
   objects: { Overlay: ObjectsOverlay, on: true, row: 2, icon: 'business' },
-  gauges: { Overlay: GaugesOverlay, on: false, row: 7, icon: 'analytics', Row: GaugesRow },
+  gauges: { Overlay: GaugesOverlay, on: false, row: 8, icon: 'analytics', Row: GaugesRow },
   symbols: { Overlay: IncidentsOverlay },
   position: { Overlay: PositionOverlay },
   selection: {},

@@ -1,4 +1,5 @@
 import { PlaceEditor } from '../admin/places/PlaceEditor.js';
+import { CordonTool } from '../hazards/cordon/CordonTool.js';
 import { GaugeTool } from '../hazards/gauges/GaugeScreen.js';
 import { PlumeTool } from '../hazards/plume/PlumeTool.js';
 import { RadarTool } from '../hazards/RadarTool.js';
@@ -38,6 +39,7 @@ export const TOOLS = {
   situationItem: { Sheet: ItemTool },
   gauge: { Sheet: GaugeTool, passing: true },
   plume: { Sheet: PlumeTool },
+  cordon: { Sheet: CordonTool },
   radar: { Sheet: RadarTool },
   weather: { Sheet: WeatherTool, passing: true },
   documentLayer: { Sheet: LayerSheet },

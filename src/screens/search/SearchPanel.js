@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import { use, useEffect, useState } from 'react';
+import { use, useEffect, useMemo, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { findMaterials } from '../../../domain/hazmat/findMaterials.js';
 import {
   colors,
   floating,
@@ -8,6 +9,7 @@ import {
   inLine,
   layouts,
   radius,
+  Scroller,
   SearchField,
   SheetCover,
   space,
@@ -22,11 +24,13 @@ import {
 } from '../../context/stores.js';
 import { placeOfResult } from '../../services/search/results.js';
 import { useMapMargins } from '../shared/map/useMapMargins.js';
+import { MaterialResults } from './MaterialResults.js';
 import { SearchResults } from './SearchResults.js';
 import { useSearch } from './useSearch.js';
 
 // A map link names its marker at the very end.
 const LONGEST_LINK = 2000;
+const MATERIALS_ABOVE_PLACES = 2;
 
 /** Tells the map that a tool takes its whole height, so that the controls behind it go away. */
 function useWholePanel() {
@@ -39,15 +43,31 @@ function useWholePanel() {
   }, [report, wide, left]);
 }
 
-/** Fills a phone's screen, and stands beside the map on a wide one. `onChoose` gets a place. */
-export function SearchPanel({ onChoose, onClose }) {
+/**
+ * Fills a phone's screen, and stands beside the map on a wide one. `onChoose` gets a place. With
+ * `onMaterial`, it finds hazardous materials too.
+ */
+export function SearchPanel({ onChoose, onMaterial, onClose }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const { top, bottom, left } = useMapMargins();
   const { remember } = useSearchActions();
   const [text, setText] = useState('');
   const found = useSearch(text);
+  const findsMaterials = Boolean(onMaterial);
+  const materials = useMemo(
+    () => (findsMaterials ? findMaterials(text) : []),
+    [findsMaterials, text],
+  );
+  const sure = materials.filter((material) => material.sure).slice(0, MATERIALS_ABOVE_PLACES);
   useWholePanel();
+
+  function submit() {
+    const [first] = found.results;
+    // Bare digits are as likely a hydrant's number as a material's.
+    if (sure.length && !(first && Number(text))) onMaterial(sure[0]);
+    else if (text.trim() && first) choose(first);
+  }
 
   function choose(result) {
     Keyboard.dismiss();
@@ -73,30 +93,43 @@ export function SearchPanel({ onChoose, onClose }) {
             label={t('search.hint')}
             value={text}
             onChangeText={setText}
-            onSubmitEditing={() => text.trim() && found.results[0] && choose(found.results[0])}
+            onSubmitEditing={submit}
             style={layouts.fill}
           />
         </View>
-        <SearchResults
-          text={text.trim()}
-          {...found}
-          bottom={wide ? space.md : bottom}
-          onChoose={choose}
-        />
+        {found.results.length > 0 && sure.length > 0 && (
+          <MaterialResults materials={sure} onChoose={onMaterial} />
+        )}
+        {!found.results.length && materials.length > 0 ? (
+          <Scroller>
+            <MaterialResults materials={materials} onChoose={onMaterial} />
+          </Scroller>
+        ) : (
+          <SearchResults
+            text={text.trim()}
+            {...found}
+            bottom={wide ? space.md : bottom}
+            onChoose={choose}
+          />
+        )}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
 export function SearchTool() {
-  const { closeTool, peek } = useToolActions();
+  const { closeTool, openTool, peek } = useToolActions();
   const { setFollowing } = useCameraActions();
   function openPlace(place) {
     closeTool();
     setFollowing(false);
     peek('place', { place });
   }
-  return <SearchPanel onChoose={openPlace} onClose={closeTool} />;
+  function openMaterial(found) {
+    Keyboard.dismiss();
+    openTool('cordon', { found });
+  }
+  return <SearchPanel onChoose={openPlace} onMaterial={openMaterial} onClose={closeTool} />;
 }
 
 const styles = StyleSheet.create({

@@ -50,7 +50,28 @@ export const windValues = ({ windSpeedMs, windDirDeg, windAt }, text) => ({
   windSpeed: text.format.typed(windSpeedMs / WIND_UNITS[text.units].ms),
   ...directionValues(windDirDeg, text),
   windAt,
+  windTyped: null,
 });
+
+export const NO_WIND_VALUES = {
+  windSpeed: '',
+  windFrom: '',
+  windToward: '',
+  windAt: null,
+  windTyped: null,
+};
+
+/** After its `part`, speed or direction, is typed, a wind keeps its age until the other is too. */
+export const windAgeAfter = ({ windAt, windTyped }, part) =>
+  windAt && (windTyped ?? part) === part
+    ? { windAt, windTyped: part }
+    : { windAt: null, windTyped: null };
+
+/** Whether a form's wind still holds once its source moves to `place`. A typed one does. */
+export function keepsWind(values, place, weather) {
+  const measuredAt = weather && weather.fetchedAt === values.windAt ? weather : values;
+  return !values.windAt || distanceM(measuredAt, place) <= WIND_HOLDS_M;
+}
 
 /** The weather's wind as a run holds it, if there is one for that place. */
 export function windNear(weather, point) {
@@ -73,9 +94,7 @@ export function formValuesOf(start, text) {
     stability,
     rateGs: typed(rateGs, text.format),
     ...limitValues(thresholds, text),
-    ...('windSpeedMs' in wind
-      ? windValues(wind, text)
-      : { windSpeed: '', windFrom: '', windToward: '', windAt: null }),
+    ...('windSpeedMs' in wind ? windValues(wind, text) : NO_WIND_VALUES),
   };
 }
 

@@ -28,8 +28,9 @@ export function createFeedStores({
   const feeds = {
     weather: feed('weather', {
       focus() {
-        const { plumeDraft } = hazardView.getState();
-        return plumeDraft ? roughly(plumeDraft) : feedPoint();
+        const { plumeDraft, cordonDraft } = hazardView.getState();
+        const draft = plumeDraft ?? cordonDraft;
+        return draft ? roughly(draft) : feedPoint();
       },
       async load(query) {
         const { status, ...snapshot } = await api.get('/weather', { query });

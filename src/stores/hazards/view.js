@@ -9,7 +9,7 @@ export const roughly = ({ lat, lon }) => ({ lat: round(lat, 2), lon: round(lon, 
 
 /**
  * Which place the hazard tools are about, and what they show on the map: the radar's frame (null
- * for the newest) and an unsaved plume run.
+ * for the newest) and an unsaved plume run or cordon.
  */
 export function createHazardView({ incident, position, camera }) {
   /** Where the crew's work is: at the active incident, else at the device, else on the map. */
@@ -21,9 +21,10 @@ export function createHazardView({ incident, position, camera }) {
     return { kind: 'map', ...camera.getState().camera.center };
   }
 
-  return createStore({ radarTime: null, plumeDraft: null }, (set) => ({
+  return createStore({ radarTime: null, plumeDraft: null, cordonDraft: null }, (set) => ({
     setRadarTime: (radarTime) => set({ radarTime }),
     setPlumeDraft: (plumeDraft) => set({ plumeDraft }),
+    setCordonDraft: (cordonDraft) => set({ cordonDraft }),
     currentSite,
 
     /** Where data is wanted for. Null on a first start, while the map still shows the whole world. */

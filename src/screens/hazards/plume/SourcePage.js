@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { formatPoint } from '../../../../domain/coordinates.js';
 import { aeglMgM3, GASES } from '../../../../domain/hazards/gases.js';
-import { Button, Caption, space, target, useDialogs } from '../../../components/index.js';
+import { Button, Caption, Card, space, target, useDialogs } from '../../../components/index.js';
 import { useText, useToolActions } from '../../../context/stores.js';
 import { limitValues } from '../../../services/hazards/plumeForm.js';
+import { LookUpRow } from '../cordon/CordonRows.js';
 import { FieldRow, NumberField } from './NumberFields.js';
 
 export function SourcePage({ form }) {
@@ -26,11 +27,14 @@ export function SourcePage({ form }) {
 
   async function moveSource() {
     const place = await pickPoint({ title: t('plume.sourcePoint'), initial: { lat, lon } });
-    if (place) form.fill({ lat: place.lat, lon: place.lon });
+    if (place) form.moveTo(place);
   }
 
   return (
     <>
+      <Card>
+        <LookUpRow place={{ lat, lon }} />
+      </Card>
       <FieldRow>
         <View style={styles.gas}>
           <Caption>{t('plume.gas')}</Caption>

@@ -15,6 +15,7 @@ import {
   directionOf,
   directionValues,
   WIND_UNITS,
+  windAgeAfter,
   windValues,
 } from '../../../services/hazards/plumeForm.js';
 import { DataAge } from '../DataAge.js';
@@ -28,10 +29,10 @@ export function WindPage({ form }) {
   const { values, wind, run } = form;
   const fromDeg = directionOf(values.windFrom);
 
-  const enter = (fields) => form.fill({ ...fields, windAt: null });
+  const enter = (part, fields) => form.fill({ ...fields, ...windAgeAfter(values, part) });
   const enterDirection = (name, opposite) => (typed) => {
     const degrees = directionOf(typed);
-    enter({
+    enter('direction', {
       [name]: typed,
       [opposite]: degrees === null ? '' : directionValues(degrees, text).windToward,
     });
@@ -43,7 +44,7 @@ export function WindPage({ form }) {
         <WindDial
           fromDeg={fromDeg}
           size={80}
-          onChange={(degrees) => enter(directionValues(degrees, text))}
+          onChange={(degrees) => enter('direction', directionValues(degrees, text))}
         />
         <NumberField
           form={form}
@@ -62,7 +63,7 @@ export function WindPage({ form }) {
           name="windSpeed"
           label={t('plume.speed', { unit: WIND_UNITS[text.units].label })}
           style={styles.speed}
-          onChangeText={(windSpeed) => enter({ windSpeed })}
+          onChangeText={(windSpeed) => enter('speed', { windSpeed })}
         />
       </FieldRow>
       <View style={layouts.line}>
@@ -74,7 +75,7 @@ export function WindPage({ form }) {
             <Caption>{t(wind ? 'plume.windEntered' : 'plume.noWind')}</Caption>
           )}
         </View>
-        {wind && wind.windAt !== values.windAt && (
+        {wind && (wind.windAt !== values.windAt || values.windTyped) && (
           <Button
             variant="secondary"
             icon="refresh"

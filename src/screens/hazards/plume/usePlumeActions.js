@@ -1,39 +1,18 @@
 import compact from 'lodash/compact.js';
 import { useDialogs } from '../../../components/index.js';
-import {
-  useCameraActions,
-  useHasRole,
-  useRecordActions,
-  useText,
-  useToolActions,
-} from '../../../context/stores.js';
+import { useCameraActions, useHasRole, useText, useToolActions } from '../../../context/stores.js';
+import { useHazardRecord } from '../useHazardRecord.js';
 import { usePlumeRuns } from '../usePlumeRuns.js';
-import { useIncidentFor } from './useIncidentFor.js';
 
 /** Anyone may work out a plume. Only a commander's joins the incident. A new run has no ids. */
 export function usePlumeActions({ id }, form) {
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const recordActions = useRecordActions();
-  const { openTool, closeTool } = useToolActions();
+  const { openTool } = useToolActions();
   const { focus } = useCameraActions();
   const commands = useHasRole('commander');
-  const incidentFor = useIncidentFor();
+  const { save, remove } = useHazardRecord('plumes', id, 'plume');
   const runs = usePlumeRuns();
-
-  async function save() {
-    const incidentId = id ? null : await incidentFor(form.run);
-    if (!(id || incidentId) || !(await form.save(incidentId && { incidentId }))) return;
-    dialogs.toast(t('plume.saved'));
-    closeTool();
-  }
-
-  const remove = () =>
-    dialogs.attempt(async () => {
-      const steps = await recordActions.change([{ collection: 'plumes', id, deleted: true }]);
-      dialogs.toast(t('plume.deleted'), () => dialogs.attempt(() => recordActions.undo(steps)));
-      closeTool();
-    });
 
   const options = compact([
     ...runs
@@ -60,5 +39,8 @@ export function usePlumeActions({ id }, form) {
     if (choice) openTool('plume', choice === 'new' ? { place: focus() } : { id: choice });
   }
 
-  return { save: commands ? save : null, chooseMore: options.length ? chooseMore : null };
+  return {
+    save: commands ? () => save(form, form.run) : null,
+    chooseMore: options.length ? chooseMore : null,
+  };
 }

@@ -3,9 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { objectsByZone } from '../../../../domain/plumeExposure.js';
 import { isStale } from '../../../../domain/hazards/freshness.js';
 import { suggestStability } from '../../../../domain/hazards/stability.js';
+import { inLanguage } from '../../../../domain/schemas/fields.js';
 import { useCollection, useDevice, useText, useWeatherFeed } from '../../../context/stores.js';
 import {
   formValuesOf,
+  keepsWind,
+  NO_WIND_VALUES,
   plumeFormSchema,
   runOf,
   windNear,
@@ -55,7 +58,8 @@ export function usePlumeForm(start) {
 
   const { lat, lon } = values;
   const wind = useMemo(() => windNear(weather, { lat, lon }), [weather, lat, lon]);
-  const awaitsWind = formState.defaultValues.windSpeed === '' && !dirty && !values.windAt;
+  const hasNoWind = !values.windSpeed && !values.windFrom && !values.windAt;
+  const awaitsWind = hasNoWind && (!dirty || lat !== start.lat || lon !== start.lon);
   // Marks what is missing from the start, and takes the wind of weather that arrives late.
   useEffect(
     () => fill(awaitsWind && wind ? windValues(wind, text) : {}, false),
@@ -63,11 +67,11 @@ export function usePlumeForm(start) {
   );
 
   const { run, suggestion } = useMemo(() => {
-    const { data } = schema.safeParse(values);
+    const { data } = schema.safeParse(inLanguage(schema, values, text));
     if (!data) return { run: null, suggestion: null };
     const result = fieldsOf(data);
     return { run: result, suggestion: suggest(result, result.windSpeedMs) };
-  }, [schema, values, fieldsOf, suggest]);
+  }, [schema, values, text, fieldsOf, suggest]);
 
   const objects = useCollection('objects');
   const zones = useMemo(() => run && objectsByZone(run, objects), [run, objects]);
@@ -77,6 +81,12 @@ export function usePlumeForm(start) {
     control,
     values,
     fill,
+    moveTo: (place) =>
+      fill({
+        lat: place.lat,
+        lon: place.lon,
+        ...(!keepsWind(values, place, weather) && NO_WIND_VALUES),
+      }),
     run,
     suggestion,
     wind,
@@ -84,6 +94,6 @@ export function usePlumeForm(start) {
     errors: formState.errors,
     dirty,
     news,
-    save: (more) => save(schema.parse(values), more),
+    save: (more) => save(schema.parse(inLanguage(schema, values, text)), more),
   };
 }

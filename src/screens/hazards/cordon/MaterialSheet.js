@@ -1,0 +1,45 @@
+import { useMemo, useState } from 'react';
+import { findMaterials } from '../../../../domain/hazmat/findMaterials.js';
+import { Card, Notice, SearchField, Sheet, Text } from '../../../components/index.js';
+import { useText, useToolActions } from '../../../context/stores.js';
+import { MaterialRow } from '../../shared/MaterialRow.js';
+import { SavedCordonRows } from './CordonRows.js';
+import { useCordons } from './useCordons.js';
+
+export function MaterialSheet({ onChoose }) {
+  const { t } = useText();
+  const { closeTool } = useToolActions();
+  const saved = useCordons();
+  const [typed, setTyped] = useState('');
+  const materials = useMemo(() => findMaterials(typed), [typed]);
+  const missed = !materials.length && typed.trim().length >= 4;
+  return (
+    <Sheet tall title={t('cordon.title')} onClose={closeTool}>
+      <SearchField
+        autoFocus={!saved.length}
+        label={t('cordon.field')}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => materials[0]?.sure && onChoose(materials[0])}
+      />
+      {!typed && saved.length > 0 && (
+        <Card title={t('cordon.ofIncident')}>
+          <SavedCordonRows />
+        </Card>
+      )}
+      {materials.length > 0 && (
+        <Card>
+          {materials.map((found) => (
+            <MaterialRow
+              key={found.un || found.material}
+              found={found}
+              onPress={() => onChoose(found)}
+            />
+          ))}
+        </Card>
+      )}
+      {missed && <Notice tone="muted" message={t('cordon.notListed')} />}
+      {!missed && !materials.length && <Text tone="muted">{t('cordon.hint')}</Text>}
+    </Sheet>
+  );
+}
