@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 import { closures } from './kinds/closures.js';
+import { cordons } from './kinds/cordons.js';
 import { drawings, symbols } from './kinds/drawings.js';
 import { events, incidents, notes } from './kinds/incidents.js';
 import { documents, folderMoves, folders } from './kinds/library.js';
@@ -39,6 +40,7 @@ export const COLLECTIONS = mapValues(
     drawings,
     symbols,
     plumes,
+    cordons,
     closures,
     notes,
     events,

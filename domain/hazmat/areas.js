@@ -2,7 +2,8 @@ import { destination, RADIANS } from '../geo.js';
 import { circleRing, polygonFeature, toPosition } from '../geojson.js';
 import { oppositeDeg } from '../plume.js';
 
-export const ZONE_COLORS = { isolate: '#f0283c', downwind: '#ff7a00' };
+// Orange would be taken for the edge of the downloaded map.
+export const ZONE_COLORS = { isolate: '#f0283c', downwind: '#cf30c4' };
 
 const FAR_CORNER = { share: Math.hypot(1, 0.5), offDeg: Math.atan(0.5) / RADIANS };
 const CORNERS = [

@@ -11,7 +11,7 @@ export function cordonAreasLayer(cordons) {
     'cordon-downwind': [
       zones.flatMap(([, downwind]) => downwind ?? []),
       fillLook(COLOR, 0.16),
-      lineLook(COLOR, 3, { 'line-dasharray': [3, 2] }),
+      lineLook(COLOR, 3),
     ],
     'cordon-isolate': [zones.map(([circle]) => circle), fillLook(COLOR, 0.22), lineLook(COLOR, 3)],
   });

@@ -33,6 +33,7 @@ export const SAMPLES = {
   drawings: { kind: 'polygon', color: 'red', ...circleAround(HERE, 50) },
   symbols: { ...HERE, symbolCode: 'engine', label: 'Engine 2' },
   plumes: { ...RUN, contours: plumeContours(releaseOf(RUN)) },
+  cordons: { lat: RUN.lat, lon: RUN.lon, un: '1203', isolateM: 50, downwindM: 300 },
   closures: { geometry: { type: 'MultiPoint', coordinates: [[7.8, 48.1]] }, road: 'Mill Lane' },
   notes: { text: 'Gas is off' },
   orgSettings: { grid: { epsg: 25832, name: 'UTM 32', definition: '+proj=utm +zone=32' } },

@@ -9,12 +9,7 @@ import {
   useBackButton,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
-import {
-  useHasRole,
-  useHazardViewActions,
-  useRecordActions,
-  useText,
-} from '../../../context/stores.js';
+import { useHasRole, useHazardViewActions, useText } from '../../../context/stores.js';
 import { ConflictNotice } from '../../shared/ConflictNotice.js';
 import { MapTop } from '../../shared/map/MapTop.js';
 import { useCloseGuard, useToolShown } from '../../shared/map/toolHooks.js';
@@ -26,6 +21,7 @@ import { InsidePage } from './InsidePage.js';
 import { MaterialSheet } from './MaterialSheet.js';
 import { SpillPage } from './SpillPage.js';
 import { useCordonForm } from './useCordonForm.js';
+import { useCordons } from './useCordons.js';
 
 const PAGES = { wind: CordonWindPage, inside: InsidePage };
 
@@ -87,10 +83,11 @@ function CordonSheet({ start }) {
 /** Opens the saved cordon `id`, or a new one at `place` for a material that was `found` or is asked for. */
 export function CordonTool({ id, found, place }) {
   const { likelySource } = useHazardViewActions();
-  const { find } = useRecordActions();
+  // Whoever searches for the incident's own material gets its commander's figures.
+  const saved = useCordons().find((one) => one.id === id || (one.un && one.un === found?.un));
   const [{ lat, lon }] = useState(() => place ?? likelySource());
   const spillOf = ({ un, material }) => ({ lat, lon, un, material });
-  const [start, setStart] = useState(() => (id ? find('cordons', id) : found && spillOf(found)));
+  const [start, setStart] = useState(() => saved ?? (found && spillOf(found)));
   if (start) return <CordonSheet start={start} />;
   return <MaterialSheet onChoose={(chosen) => setStart(spillOf(chosen))} />;
 }
