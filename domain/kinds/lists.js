@@ -8,7 +8,7 @@ export const lists = {
   upload: ({ id, target, title }) => ({
     filePath: `${LISTS_FOLDER}/${id}.json`,
     route: `/admin/import/${target}/rows`,
-    query: { filename: title },
+    query: { filename: title, importId: id },
     expects: 'imported',
   }),
 };

@@ -10,7 +10,8 @@ import { HYDRANT_KINDS, HYDRANT_STATUSES, OBJECT_TYPES } from '../schemas/places
 import { checkList } from './checkList.js';
 import { LIST_FORMATS } from './exportList.js';
 import { runToEnd } from './runToEnd.js';
-import { mergeList } from './mergeList.js';
+import { compareList } from './compareList.js';
+import { listEdit } from './listEdit.js';
 import { textTable } from './readTable.js';
 
 const regions = [{ bbox: [7.8, 47.9, 8, 48] }];
@@ -228,11 +229,13 @@ test('any export imports again unchanged, and holds no formula', () => {
         }));
         const file = LIST_FORMATS[format].write(collection, stored);
         const { items } = check(file, { collection });
-        assert.deepEqual(runToEnd(mergeList(collection, items, [], ({ id }) => id)).added, stored);
-        assert.deepEqual(runToEnd(mergeList(collection, items, stored)), {
-          added: [],
-          changed: [],
+        const added = items.map((item) => {
+          const { deleted, fromList, ...place } = listEdit(collection, undefined, item, {}).fields;
+          return { ...place, id: item.id };
         });
+        assert.deepEqual(added, stored);
+        const again = runToEnd(compareList(collection, items, stored));
+        assert.deepEqual([again.added, again.changes], [[], []]);
         if (format === 'csv')
           assert.ok(
             !Papa.parse(file).data.some((cells) =>

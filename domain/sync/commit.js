@@ -13,11 +13,17 @@ const keyOf = (collection, id) => `${collection}/${id}`;
  * One commit in the making, for one organization. The caller loads the rows that it may touch, and
  * stores what `takeUnstored` returns. `digest` hashes a text.
  */
-export function openCommit({ actor, head, nowMs, newId, digest }) {
+export function openCommit({
+  actor,
+  head,
+  nowMs,
+  newId,
+  digest,
+  firstVersion = firstVersionAfter(head, nowMs),
+}) {
   const rows = new Map();
   const unstored = new Map();
   const changes = [];
-  const firstVersion = firstVersionAfter(head, nowMs);
 
   const find = (collection, id) => rows.get(keyOf(collection, id));
 

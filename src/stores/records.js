@@ -85,13 +85,13 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
       /** The file must be where the kind's `upload` says. */
       saveWithFile: async (collection, fields) =>
         save(collection, fields, await uploadOf(device.files, collection, fields)),
-      async saveList(collection, patches, filename) {
+      async saveList(collection, rows, filename) {
         if (!mayWrite(getUser(), collection)) throw new Problem('forbidden');
         await loading;
-        await lists.add(collection, patches, filename);
+        const patches = await lists.add(collection, rows, filename, find);
         // A waiting edit lies over the list, and would hide what the list changes in its record.
         const covered = patches.filter(({ id }) => queue.editsOf(collection, id).some(isShown));
-        await write(covered.map((patch) => ({ ...patch, collection })));
+        await write(covered.map(({ fromList, isPartial, ...patch }) => ({ ...patch, collection })));
       },
       remove: (collection, id) => save(collection, { id, deleted: true }),
     }),

@@ -1,5 +1,7 @@
 import pickBy from 'lodash/pickBy.js';
-import { merge, readRows } from '../../backend/src/services/lists/listTasks.js';
+import { listSource } from '../../backend/src/services/lists/listSource.js';
+import { placeRows, readRows } from '../../backend/src/services/lists/listTasks.js';
+import { mergeRows } from '../../domain/lists/mergeRows.js';
 import { firstAlarmEdit, repeatedAlarmEdit } from '../../domain/situation/alarmEdit.js';
 
 const DISPATCH = { displayName: 'Dispatch' };
@@ -21,11 +23,11 @@ function raiseAlarm({ organization, json }) {
   return { incidentId: id };
 }
 
-function importRows({ organization, user, param: collection, body: bytes }) {
+function importRows({ organization, user, param: collection, query, body: bytes }) {
   const { items } = readRows({ bytes, collection });
-  const json = JSON.stringify(organization.list(collection));
-  const { added, changed } = merge({ collection, items, json });
-  organization.save(user, collection, [...added, ...changed]);
+  const rows = placeRows(items, organization.list(collection)).flatMap((part) => JSON.parse(part));
+  const source = listSource(query, Date.now());
+  organization.change(user, (commit) => mergeRows(commit, collection, rows, source));
   return { imported: items.length };
 }
 

@@ -81,6 +81,41 @@ test('an admin answers what a list leaves open, marks a hydrant defect and expor
   expect(await readFile(await download.path(), 'utf8')).toContain(`pillar,,defect,"'=U1"`);
 });
 
+test('a second list asks about a namesake, shows what changes, and is undone', async ({
+  open,
+  station,
+}) => {
+  const { lat, lon } = station.town.center;
+  const row = (ref, north, address) =>
+    `K-${ref},Farm ${ref},${lat + north},${lon + north},${address}`;
+  const csv = (...rows) => ({ 'farms.csv': ['ref,name,lat,lon,address', ...rows].join('\n') });
+  const addresses = async () =>
+    (await onServer(station, 'objects', 'K-')).map(({ address }) => address).sort();
+  const page = await open('admin', { size: 'small' });
+  await openList(page, /Objects/);
+  const first = [row(1, 0.05111, 'Ash Lane'), row(2, 0.05222, 'Bay Road'), row(3, 0.05333, 'Cove')];
+  await pickFiles(page, 'Import list', csv(...first));
+  await tap(page, 'Import 3 objects');
+  await tap(page, 'OK');
+
+  await pickFiles(page, 'Import list', csv(row(1, 0.05111, 'Dale'), row(2, 0.05444, 'Elm Row')));
+  await expect(control(page, 'Import 2 objects')).toBeDisabled();
+  await audit(page, 'list-namesake');
+  await tap(page, 'Add as new');
+  await expect(shown(page, 'Farm 1: Ash Lane → Dale')).toBeVisible();
+  await tap(page, /not in this file/);
+  await tap(page, "Remove 2 within the file's area");
+  await expect(shown(page, '2 objects will be removed')).toBeVisible();
+  await audit(page, 'list-effect');
+  await tap(page, 'Import 2 objects');
+  await tap(page, 'OK');
+  await expect.poll(addresses).toEqual(['Dale', 'Elm Row']);
+
+  await tap(page, 'Undo last import');
+  await tap(page, 'Undo import');
+  await expect.poll(addresses).toEqual(['Ash Lane', 'Bay Road', 'Cove']);
+});
+
 test('an admin adds an object on the map, links a plan, and undoes a delete', async ({
   open,
   station,

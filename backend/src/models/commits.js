@@ -1,5 +1,32 @@
 import { CHANNEL } from './notices.js';
 
+const HELD_BACK = `hashtextextended('versions ' || id, 0)`;
+
+/**
+ * Makes the organization's other writers wait for this transaction. Gives its last version, `head`,
+ * and whether a long change is under way, so that the next one `isHeldBack`.
+ */
+export const lockHistory = (db, orgId) =>
+  db.row({
+    name: 'lock-history',
+    text: `SELECT head, NOT pg_try_advisory_xact_lock_shared(${HELD_BACK}) AS "isHeldBack"
+           FROM organizations WHERE id = $1 FOR NO KEY UPDATE`,
+    values: [orgId],
+  });
+
+/** Holds other writers' versions back until this transaction ends, and gives the last so far. */
+export async function holdVersionsBack(db, orgId) {
+  const ofOrganization = (column) =>
+    db.row(`SELECT ${column} FROM organizations WHERE id = $1`, [orgId]);
+  await ofOrganization(`pg_advisory_xact_lock(${HELD_BACK})`);
+  return (await ofOrganization('head')).head;
+}
+
+/** Makes the transaction fail instead of waiting for a row, with an error that `isBlocked`. */
+export const refuseToWait = (db) => db.query(`SET LOCAL lock_timeout = '25ms'`);
+
+export const isBlocked = (error) => error.code === '55P03';
+
 /** Enters a range of versions into the organization's history, and announces `notice` on commit. */
 export const insertCommit = (db, orgId, { first, last, notice }) =>
   db.query({

@@ -22,32 +22,19 @@ export async function listRecords(db, orgId, collection, where = {}) {
   return rows.map((row) => row.data);
 }
 
-/** The live records of a collection as JSON text, and the last version written to any of its own. */
-export const readCollection = (db, orgId, collection) =>
-  db.row(
-    `SELECT '[' || coalesce(string_agg(data::text, ',' ORDER BY version) FILTER (WHERE ${LIVE}), '')
-       || ']' AS json, coalesce(max(version), 0) AS version
-     FROM records WHERE org_id = $1 AND collection = $2`,
-    [orgId, collection],
-  );
-
-export async function hasChangedSince(db, orgId, collection, version) {
-  const { rowCount } = await db.query(
-    'SELECT FROM records WHERE org_id = $1 AND collection = $2 AND version > $3 LIMIT 1',
-    [orgId, collection, version],
-  );
-  return rowCount > 0;
-}
-
-/** A commit's rows for those of `named`, a list of `{ collection, id }`, that exist. */
-export async function loadRows(db, orgId, named) {
+/**
+ * A commit's rows for those of `named`, a list of `{ collection, id }`, that exist. With `lock`,
+ * nobody else can write them until the transaction ends.
+ */
+export async function loadRows(db, orgId, named, { lock } = {}) {
   if (named.length === 0) return [];
   const { rows } = await db.query({
-    name: 'load-rows',
+    name: lock ? 'lock-rows' : 'load-rows',
     // LIMIT keeps this one index look-up for each id, whatever the planner believes of the table.
     text: `SELECT found.* FROM unnest($2::text[], $3::uuid[]) AS named (collection, id),
            LATERAL (SELECT collection, data AS record, lineage FROM records
-             WHERE org_id = $1 AND collection = named.collection AND id = named.id LIMIT 1) found`,
+             WHERE org_id = $1 AND collection = named.collection AND id = named.id
+             LIMIT 1 ${lock ? 'FOR UPDATE' : ''}) found`,
     values: [orgId, named.map((one) => one.collection), named.map((one) => one.id)],
   });
   return rows;

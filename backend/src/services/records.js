@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import { openCommit } from '../../../domain/sync/commit.js';
 import { copiesNamedBy } from '../../../domain/sync/copies.js';
-import { insertCommit } from '../models/commits.js';
+import { firstVersionAfter } from '../../../domain/sync/wire.js';
+import { insertCommit, isBlocked, lockHistory, refuseToWait } from '../models/commits.js';
 import { NOTICE_BYTES } from '../models/notices.js';
-import { lockOrganization } from '../models/organizations.js';
 import { loadAllRows, loadRows, storeRows } from '../models/records.js';
 import { sha256 } from './digest.js';
 
 const ROWS_PER_STATEMENT = 2000;
 const MOST_RECORDS_IN_NOTICE = 20;
+const RETRY_MS = 250;
 
 const digest = (text) => sha256(text).slice(0, 24);
 
@@ -19,9 +21,9 @@ const withoutUndefined = (fields) =>
     : fields;
 
 /** A small commit travels inside its notice, so that no server has to read it back. */
-function noticeOf(orgId, since, changes) {
-  const notice = { topic: 'commit', orgId, since, head: changes.at(-1).after.version };
-  if (changes.length <= MOST_RECORDS_IN_NOTICE) {
+export function noticeOf(orgId, since, head, changes) {
+  const notice = { topic: 'commit', orgId, since, head };
+  if (changes?.length <= MOST_RECORDS_IN_NOTICE) {
     const records = {};
     for (const { collection, after } of changes) {
       const others = (records[collection] ?? []).filter(({ id }) => id !== after.id);
@@ -80,29 +82,49 @@ function openBatch(context, actor, db, commit) {
   return { context, actor, db, commit, load, loadAll, store, save, merge };
 }
 
+export const openCommitFor = (actor, firstVersion) =>
+  openCommit({ actor, firstVersion, nowMs: Date.now(), newId: randomUUID, digest });
+
+/**
+ * Runs `work(db, { head, firstVersion })` in a transaction that holds the organization's write lock.
+ * Work that needs a record which a long change has written lets go of the lock and begins again, so
+ * that nobody waits behind it.
+ */
+export async function asOnlyWriter(context, orgId, work) {
+  async function attempt(db) {
+    const { head, isHeldBack } = await lockHistory(db, orgId);
+    if (isHeldBack) await refuseToWait(db);
+    const firstVersion = isHeldBack ? head + 1 : firstVersionAfter(head, Date.now());
+    return work(db, { head, firstVersion });
+  }
+  for (;;) {
+    try {
+      return await context.oneAtATime(orgId, () => context.db.transaction(attempt));
+    } catch (error) {
+      if (!isBlocked(error)) throw error;
+      await sleep(RETRY_MS, null, { signal: context.signal });
+    }
+  }
+}
+
 /**
  * Runs `work(batch)` in one transaction, as the organization's only writer, and tells connected
  * devices of what it saved. Inside, use `batch.db` and no other connection.
  */
 export const changeRecords = (context, actor, work) =>
-  context.oneAtATime(actor.orgId, () =>
-    context.db.transaction(async (db) => {
-      const head = await lockOrganization(db, actor.orgId);
-      const commit = openCommit({ actor, head, nowMs: Date.now(), newId: randomUUID, digest });
-      const batch = openBatch(context, actor, db, commit);
-      const result = await work(batch);
+  asOnlyWriter(context, actor.orgId, async (db, { head, firstVersion }) => {
+    const commit = openCommitFor(actor, firstVersion);
+    const batch = openBatch(context, actor, db, commit);
+    const result = await work(batch);
 
-      const { changes } = commit;
-      if (changes.length === 0) return result;
-      await context.afterWrite(batch, [...changes]);
-      await insertCommit(db, actor.orgId, {
-        first: changes[0].after.version,
-        last: changes.at(-1).after.version,
-        notice: noticeOf(actor.orgId, head, changes),
-      });
-      return result;
-    }),
-  );
+    const { changes } = commit;
+    if (changes.length === 0) return result;
+    await context.afterWrite(batch, [...changes]);
+    const [first, last] = [changes[0], changes.at(-1)].map(({ after }) => after.version);
+    const notice = noticeOf(actor.orgId, head, last, changes);
+    await insertCommit(db, actor.orgId, { first, last, notice });
+    return result;
+  });
 
 /** Creates each record of `list`, or patches it if its `id` exists. The fields are not checked. */
 export const saveRecords = (context, actor, collection, list) =>

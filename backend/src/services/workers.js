@@ -5,7 +5,7 @@ import { Problem } from '../../../domain/Problem.js';
 const IDLE_MS = 60_000;
 
 /** Threads for work that would stall requests. They start when needed and end when idle. */
-export function createWorkers() {
+export function createWorkers(options) {
   const pool = new Piscina({
     filename: new URL('./workerEntry.js', import.meta.url).href,
     minThreads: 0,
@@ -13,6 +13,7 @@ export function createWorkers() {
     idleTimeout: IDLE_MS,
     // Otherwise a thread is frozen between tasks, along with whatever a library still has to close.
     atomics: 'disabled',
+    ...options,
   });
   // A thread that fails during a task rejects that task; one that fails while idle is replaced.
   pool.on('error', () => {});

@@ -1,14 +1,11 @@
-import { mergeList } from '../../../domain/lists/mergeList.js';
-import { paced } from './paced.js';
-
-/** Stores previewed rows on the device as one change, which the server takes whole or not at all. */
+/**
+ * Stores a previewed list on the device as one change, which the server takes whole or not at all:
+ * the `items` that are new places, and the `changes` of known ones.
+ */
 export async function queueList(
   { device, saveList },
-  { collection, filename, items, known },
-  pace,
+  { collection, filename, items, changes = [] },
 ) {
-  const merging = mergeList(collection, items, known, () => device.ids.next());
-  const { added, changed } = await paced(merging, pace);
-  const rows = [...added, ...changed];
+  const rows = items.map((item) => ({ ...item, id: device.ids.next() })).concat(changes);
   if (rows.length > 0) await saveList(collection, rows, filename);
 }

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import difference from 'lodash/difference.js';
 import { lists, LISTS_FOLDER } from '../../../domain/kinds/lists.js';
+import { isPlainRow, keyOfImport, listEdit } from '../../../domain/lists/listEdit.js';
 import { isoNow } from '../isoNow.js';
 import { createPacer } from '../pacing.js';
 import { isShown } from './edits.js';
@@ -11,10 +12,11 @@ const PART_ROWS = 1000;
 
 /** The result is cached on the line, so that it stays the same object until `known` changes. */
 function layOver(known, line) {
-  if (!line) return known;
+  if (!line || (line.patch.isPartial && !known)) return known;
   if (!line.record || line.known !== known) {
     line.known = known;
-    line.record = { version: 0, ...known, deleted: false, ...line.patch, syncState: 'local' };
+    const { isPartial, ...patch } = line.patch;
+    line.record = { version: 0, deleted: false, ...known, ...patch, syncState: 'local' };
   }
   return line.record;
 }
@@ -23,7 +25,9 @@ const withList = (table, lines) => ({
   get: (id) => layOver(table.get(id), lines.get(id)),
   rows() {
     const rows = table.rows().map((row) => layOver(row, lines.get(row.id)));
-    lines.forEach((line, id) => table.get(id) ?? rows.push(layOver(undefined, line)));
+    for (const [id, line] of lines) {
+      if (!line.patch.isPartial && !table.get(id)) rows.push(layOver(undefined, line));
+    }
     return rows;
   },
 });
@@ -74,24 +78,34 @@ export function createLists({ device, vault, replica, queue }) {
       }
     },
 
-    async add(target, patches, title) {
+    /** Queues `rows` for the places that `find` gives, and resolves to what they change in them. */
+    async add(target, rows, title, find) {
       const id = device.ids.next();
-      const parts = chunk(patches, PART_ROWS);
+      const parts = chunk(rows, PART_ROWS);
       const updatedAt = isoNow(device.clock);
       const record = { id, target, title, parts: parts.length, updatedAt };
+      const source = { key: keyOfImport(id), at: updatedAt };
+      function patchOf(row) {
+        const edit = listEdit(target, find(target, row.id), row, source);
+        return edit ? { ...edit.fields, id: row.id, isPartial: !isPlainRow(row) } : [];
+      }
       const { filePath } = lists.upload(record);
+      const patches = [];
       try {
-        await device.files.write(filePath, JSON.stringify(patches));
+        await device.files.write(filePath, JSON.stringify(rows));
         const upload = await uploadOf(device.files, 'lists', record);
-        await loadLines(id, parts.length, (name, part) =>
-          vault.write(name, parts[part]).then(() => parts[part]),
-        );
+        await loadLines(id, parts.length, async (name, part) => {
+          patches[part] = parts[part].flatMap(patchOf);
+          await vault.write(name, patches[part]);
+          return patches[part];
+        });
         const editId = queue.nextEditId();
         await queue.add([{ collection: 'lists', editId, record, steps: ['upload'], upload }]);
       } catch (error) {
         await removeFiles(id, filePath);
         throw error;
       }
+      return patches.flat();
     },
 
     /** The collection's table as it will be once its lists have been imported. */

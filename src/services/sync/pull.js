@@ -2,7 +2,6 @@ import clamp from 'lodash/clamp.js';
 import partition from 'lodash/partition.js';
 import union from 'lodash/union.js';
 import { COLLECTION_NAMES } from '../../../domain/collections.js';
-import { sameContent } from '../../../domain/sync/content.js';
 import {
   isOpen,
   PAGE_LIMITS,
@@ -143,17 +142,6 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
     }
   }
 
-  /** Moves the edits that were made on a file's rows onto the versions that those rows were given. */
-  function rebaseListed() {
-    const imported = ({ collection, record }) => replica.tables[collection].get(record.id);
-    const isAsListed = (edit) =>
-      edit.listed && imported(edit) && sameContent(edit.collection, imported(edit), edit.listed);
-    return queue.amend(queue.all().filter(isAsListed), (edit) => ({
-      baseVersion: imported(edit).version,
-      listed: undefined,
-    }));
-  }
-
   return {
     look,
     pull,
@@ -179,7 +167,6 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
       const pulled = queue.acknowledged().filter(({ receipt }) => receipt.pulled);
       replica.copy.noteEdits(pulled.map(streamOfEdit), clock.now());
       await replica.store();
-      await rebaseListed();
       await queue.drop(pulled);
       if (restore || !replica.copy.position.roster) return;
       onChange(replica.copy.keepOnly(wantedStreams(replica.copy)));

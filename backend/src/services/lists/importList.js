@@ -1,51 +1,86 @@
+import { listChange } from '../../../../domain/lists/listChange.js';
+import { isPlainRow } from '../../../../domain/lists/listEdit.js';
+import { mergeRows } from '../../../../domain/lists/mergeRows.js';
 import { REASONS, WARNINGS } from '../../../../domain/lists/messages.js';
 import { audit } from '../../models/audit.js';
-import { hasChangedSince, listRecords, readCollection } from '../../models/records.js';
-import { changeRecords } from '../records.js';
+import { lockImports, readIdentities, whileIdle } from '../../models/lists.js';
+import { listRecords, loadRows } from '../../models/records.js';
+import { openLongChange } from '../longChange.js';
+import { createWorkers } from '../workers.js';
 
 const TASKS = new URL('./listTasks.js', import.meta.url);
+const LARGE_BYTES = 1_000_000;
+// V8 collects garbage sooner in a thread whose heap has limits.
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 1024 };
 
-/** The rows are matched before the write lock is taken, because alarms wait for that lock. */
-async function mergeItems(context, actor, { collection, items, filename }) {
-  for (;;) {
-    const { json, version } = await readCollection(context.db, actor.orgId, collection);
-    const merged = await context.workers.run(TASKS, 'merge', { collection, items, json });
-    const saved = await changeRecords(context, actor, async (batch) => {
-      if (await hasChangedSince(batch.db, actor.orgId, collection, version)) return false;
-      // A row of an earlier export can carry the id of a place that was deleted since.
-      const added = merged.added.map((place) => ({ ...place, deleted: false }));
-      await batch.save(collection, [...added, ...merged.changed]);
-      await audit(batch.db, actor, `${collection}.imported`, {
-        name: filename,
-        count: items.length,
-      });
-      return true;
-    });
-    if (saved) return merged;
-  }
+const isLarge = ({ bytes }) => bytes.length > LARGE_BYTES;
+
+/** A large list gets a thread of its own, whose end gives its memory back before the writing begins. */
+async function readInThread(context, list) {
+  if (!isLarge(list)) return context.workers.run(TASKS, 'readList', list);
+  const workers = createWorkers({ resourceLimits: HEAP_LIMITS });
+  return workers.run(TASKS, 'readList', list, { signal: context.signal }).finally(workers.close);
 }
 
-/** Imports a list in one transaction, so that it arrives whole or not at all. */
-export async function importList(context, actor, { reader, filename = '', ...list }) {
+async function writeParts(context, actor, db, { collection, source, parts, count }) {
+  const writing = openLongChange(context, actor, db, count);
+  const counts = { added: 0, changed: 0, kept: 0 };
+  const named = (rows) => rows.map(([id]) => ({ collection, id }));
+
+  /** Rows that change nothing are left out first, so that their places stay free for others. */
+  async function withoutUnchanged(rows) {
+    const matched = rows.filter(([, , isMatched]) => isMatched);
+    const stored = await loadRows(db, actor.orgId, named(matched));
+    const places = new Map(stored.map(({ record }) => [record.id, record]));
+    return rows.filter(([id, row]) => {
+      if (!places.has(id) || !isPlainRow(row)) return true;
+      const { change, kept } = listChange(collection, places.get(id), row, source);
+      if (kept && !source.overwrite) counts.kept++;
+      return change && !places.get(id).deleted;
+    });
+  }
+
+  while (parts.length > 0) {
+    const rows = await withoutUnchanged(JSON.parse(parts.shift()));
+    if (rows.length === 0) continue;
+    const merge = (commit) => mergeRows(commit, collection, rows, source);
+    const { added, changed } = await writing.write(named(rows), merge);
+    counts.added += added;
+    counts.changed += changed;
+  }
+  await audit(db, actor, `${collection}.imported`, { name: source.filename, count });
+  await writing.finish();
+  return counts;
+}
+
+async function importInto(db, context, actor, { source, ...list }) {
   const { collection } = list;
-  const regions = await listRecords(context.db, actor.orgId, 'regions');
-  const { items, problems, warnings } = await context.workers.run(TASKS, reader, {
-    ...list,
-    regions,
-  });
-
-  const { added, changed } = await mergeItems(context, actor, { collection, items, filename });
-
+  await lockImports(db, actor.orgId);
+  const { problems, warnings, ...read } = await whileIdle(db, async () =>
+    readInThread(context, {
+      ...list,
+      regions: await listRecords(db, actor.orgId, 'regions'),
+      identities: await readIdentities(db, actor.orgId, collection),
+    }),
+  );
   return {
-    imported: items.length,
+    imported: read.count,
     skipped: problems.length,
-    added: added.length,
-    changed: changed.length,
     problems: problems.map(({ line, code }) => ({ line, code, reason: REASONS[code] })),
     warnings: Object.entries(warnings).map(([code, lines]) => ({
       code,
       message: WARNINGS[code],
       lines,
     })),
+    ...(await writeParts(context, actor, db, { collection, source, ...read })),
   };
 }
+
+/**
+ * Imports a list in one transaction, so that it arrives whole or not at all. A server works on one
+ * large and one small list at a time, which bounds its memory and leaves connections for the rest.
+ */
+export const importList = (context, actor, list) =>
+  context.oneAtATime(isLarge(list) ? 'large lists' : 'small lists', () =>
+    context.db.transaction((db) => importInto(db, context, actor, list)),
+  );

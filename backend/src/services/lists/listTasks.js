@@ -1,53 +1,95 @@
 // The importer's slow parts, which run in a worker thread.
 import { randomUUID } from 'node:crypto';
 import pick from 'lodash/pick.js';
+import range from 'lodash/range.js';
 import { z } from 'zod';
 import { COLLECTIONS } from '../../../../domain/collections.js';
 import { checkList } from '../../../../domain/lists/checkList.js';
-import { runToEnd } from '../../../../domain/lists/runToEnd.js';
+import { LIST_FIELDS } from '../../../../domain/lists/fields.js';
 import { MAX_ROWS } from '../../../../domain/lists/limits.js';
-import { mergeList } from '../../../../domain/lists/mergeList.js';
+import { isPlainRow } from '../../../../domain/lists/listEdit.js';
+import { matchList } from '../../../../domain/lists/matchList.js';
 import { readTable } from '../../../../domain/lists/readTable.js';
+import { runToEnd } from '../../../../domain/lists/runToEnd.js';
 import { Problem } from '../../../../domain/Problem.js';
-import { id } from '../../../../domain/schemas/fields.js';
+import { id, name } from '../../../../domain/schemas/fields.js';
 
-export async function readFile({ bytes, ...options }) {
+// The server answers nobody while it merges one part.
+const PART_ROWS = 500;
+
+async function readFile({ bytes, ...options }) {
   const table = await readTable(bytes, { sheet: options.choices.sheet });
   const { plan, items, problems, warnings } = runToEnd(checkList(table, options));
   if (plan.question) throw plan.question;
   return { items, problems, warnings };
 }
 
+function createRowReader(collection) {
+  const { shape } = COLLECTIONS[collection].schema;
+  const plain = z.object({
+    ...shape,
+    ...(shape.name && { name: shape.name.optional() }),
+    id,
+    kindIsGiven: z.boolean().optional(),
+  });
+  const listed = z.object(pick(shape, 'lat', 'lon', LIST_FIELDS[collection])).partial();
+  const values = listed.extend({ deleted: z.boolean().optional() });
+  const change = z.object({ id, baseVersion: z.int().min(0) });
+  const undo = z.object({ id, undo: name(36) });
+  // The schema's defaults must not overwrite the fields that a row lacks.
+  const given = (schema, sent) => pick(schema.parse(sent), Object.keys(sent));
+
+  return (sent) => {
+    if (isPlainRow(sent)) return given(plain, sent);
+    if (sent.undo) return undo.parse(sent);
+    return {
+      ...change.parse(sent),
+      set: given(values, sent.set),
+      was: given(values, sent.was),
+      listed: given(listed, sent.listed),
+    };
+  };
+}
+
 /** The rows that an admin has previewed in the app. One that is not valid refuses them all. */
 export function readRows({ bytes, collection }) {
-  const { schema } = COLLECTIONS[collection];
-  const row = schema.extend({
-    id,
-    ...(schema.shape.name && { name: schema.shape.name.optional() }),
-  });
   try {
-    const rows = z
-      .array(z.unknown())
-      .max(MAX_ROWS)
-      .parse(JSON.parse(new TextDecoder().decode(bytes)));
-    // The schema's defaults must not overwrite the fields that a row lacks.
-    return {
-      items: rows.map((sent) => pick(row.parse(sent), Object.keys(sent))),
-      problems: [],
-      warnings: {},
-    };
+    const sent = JSON.parse(new TextDecoder().decode(bytes));
+    // Beside the rows of a list there may be as many removals.
+    const rows = z.array(z.unknown()).max(2 * MAX_ROWS);
+    return { items: rows.parse(sent).map(createRowReader(collection)), problems: [], warnings: {} };
   } catch {
     throw new Problem('invalid', `The body must be a JSON array of valid ${collection}`);
   }
 }
 
-export function merge({ collection, items, json }) {
-  const stored = JSON.parse(json);
-  const used = new Set(stored.map((place) => place.id));
-  function nextId(item) {
-    const fresh = item.id && !used.has(item.id) ? item.id : randomUUID();
-    used.add(fresh);
-    return fresh;
+/** Gives the rows as `[id of its place, row, whether it was matched]`, in parts of JSON text. */
+export function placeRows(items, stored) {
+  const spokenFor = new Set(items.flatMap((item) => (isPlainRow(item) ? [] : item.id)));
+  const free = stored.filter((place) => !spokenFor.has(place.id));
+  const matched = runToEnd(matchList(items.filter(isPlainRow), free)).ids;
+  if (items.some((item) => item.id)) matched.forEach((each) => spokenFor.add(each));
+
+  const matches = matched.values();
+  function placed(item) {
+    if (!isPlainRow(item)) return [item.id, item];
+    const match = matches.next().value;
+    if (match) return [match, item, true];
+    if (!item.id || spokenFor.has(item.id)) return [randomUUID(), item];
+    // A row of an earlier export can carry the id of a place that was deleted since.
+    spokenFor.add(item.id);
+    return [item.id, item];
   }
-  return runToEnd(mergeList(collection, items, stored, nextId));
+  return range(0, items.length, PART_ROWS).map((at) =>
+    JSON.stringify(items.slice(at, at + PART_ROWS).map(placed)),
+  );
+}
+
+export async function readList({ identities, ...list }) {
+  const { items, ...findings } = await (list.choices ? readFile(list) : readRows(list));
+  const stored = JSON.parse(identities);
+  stored.forEach(([placeId, lat, lon, ref, placeName, values], at) => {
+    stored[at] = { id: placeId, lat, lon, ref, name: placeName, fromList: values && { values } };
+  });
+  return { ...findings, count: items.length, parts: placeRows(items, stored) };
 }

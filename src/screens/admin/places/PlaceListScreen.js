@@ -22,6 +22,7 @@ import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 import { PlaceIcon } from '../../shared/places/PlaceIcon.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 import { useListImport } from '../../shared/useListImport.js';
+import { UndoImport } from './UndoImport.js';
 
 const ICONS = { objects: 'business', hydrants: 'water' };
 
@@ -94,9 +95,12 @@ export function PlaceListScreen({ route }) {
       title={words('title')}
       subtitle={count > 0 && words('count', { count, number: format.number(count) })}
       actions={
-        count > 0 && (
-          <IconButton icon="share-outline" label={t('placeList.export')} onPress={exportList} />
-        )
+        <>
+          <UndoImport collection={collection} />
+          {count > 0 && (
+            <IconButton icon="share-outline" label={t('placeList.export')} onPress={exportList} />
+          )}
+        </>
       }
       header={
         count > 0 && <SearchField label={words('search')} value={typed} onChangeText={setTyped} />

@@ -17,6 +17,7 @@ import {
 } from '../../../../src/services/incidents/conflicts.js';
 import { follow } from '../../../../src/services/sync/recordForms.js';
 import { SAMPLES } from '../samples.mjs';
+import { createListSteps } from './listSteps.mjs';
 import { vary } from './vary.mjs';
 
 const HOUR = 3_600_000;
@@ -25,7 +26,7 @@ export const DISPATCH = 'dispatch';
 export const ALARM = { externalId: '1', keyword: 'F1', lat: 48.1, lon: 7.8 };
 
 /** What can happen next in a schedule about the collections `kinds`, and how to `create` a record. */
-export function createSteps({ dice, world, org, kinds, incidentId, stragglers, ledger, listed }) {
+export function createSteps({ dice, world, org, kinds, incidentId, stragglers, ledger }) {
   let marks = 0;
   const mark = () => ++marks;
 
@@ -153,17 +154,7 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     return deleted && change(app, planRestore(library, deleted));
   }
 
-  function importList(app) {
-    const row = {
-      id: randomUUID(),
-      ref: `m${mark()}`,
-      lat: 47 + marks / 100,
-      lon: 7,
-      kind: 'pillar',
-    };
-    listed.push(row);
-    return app.records.actions.saveList('hydrants', [row], 'hydrants.csv');
-  }
+  const { importList, undoImport } = createListSteps({ dice, ledger, mark });
 
   async function dispatch() {
     const keyword = `m${mark()}`;
@@ -193,7 +184,8 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     [renameFolder, 3 * has('documents', 'folders')],
     [deleteFolder, has('documents', 'folders')],
     [restoreFolder, has('documents')],
-    [importList, 2 * has('hydrants')],
+    [importList, 8 * has('hydrants')],
+    [undoImport, 2 * has('hydrants')],
     [() => world.wait(dice.below(6000)), 6],
     [(app) => app.device.network.setConnected(dice.below(3) > 0), 3],
     [(app) => app.device.clock.advance((dice.below(25) - 12) * HOUR), 1],

@@ -52,8 +52,14 @@ function describe(field, { table, choices, result: { plan } }, t) {
   return (details[field] ?? [named(field)]).filter(Boolean).join(' · ');
 }
 
+function leftOut({ table, result: { plan } }, t) {
+  const read = [...Object.values(plan.columns), plan.spareKindColumn];
+  return table.headers.flatMap((_, at) => (read.includes(at) ? [] : columnLabel(t, table, at)));
+}
+
 export function ColumnsCard({ collection, list, corrections }) {
   const { t } = useText();
+  const unread = leftOut(list, t);
   return (
     <Card title={t('lists.columns')}>
       {['position', ...LIST_FIELDS[collection]].map((field) => (
@@ -65,6 +71,9 @@ export function ColumnsCard({ collection, list, corrections }) {
           onPress={() => corrections.field(field)}
         />
       ))}
+      {unread.length > 0 && (
+        <Row icon="eye-off" title={t('lists.leftOut')} subtitle={unread.join(', ')} />
+      )}
     </Card>
   );
 }

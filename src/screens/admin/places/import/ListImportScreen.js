@@ -23,8 +23,10 @@ import { previewLayer } from '../../../../services/lists/previewLayer.js';
 import { createListImport } from '../../../../stores/lists/listImport.js';
 import { MapPreview } from '../../../shared/map/MapPreview.js';
 import { ColumnsCard } from './ColumnsCard.js';
+import { EffectCard } from './EffectCard.js';
 import { FileCard } from './FileCard.js';
 import { Findings } from './Findings.js';
+import { isUndecided, Namesakes } from './Namesakes.js';
 import { OpenQuestion } from './OpenQuestion.js';
 import { useCorrections } from './useCorrections.js';
 import { WordCards } from './WordCards.js';
@@ -46,8 +48,10 @@ function Preview({ collection, list }) {
     <>
       {error && <Notice tone="danger" message={format.error(error)} />}
       {result.plan.question && <OpenQuestion plan={result.plan} corrections={corrections} />}
+      {list.effect.distant.length > 0 && <Namesakes list={list} />}
       {result.items.length > 0 && <Dots items={result.items} />}
       <Findings result={result} />
+      {result.items.length > 0 && <EffectCard list={list} />}
       <FileCard list={list} corrections={corrections} />
       <ColumnsCard collection={collection} list={list} corrections={corrections} />
       <WordCards list={list} corrections={corrections} />
@@ -64,9 +68,9 @@ export function ListImportScreen({ navigation, route: { params } }) {
   const save = useSave();
   const [store] = useState(() => createListImport({ device, records }, params));
   const list = { ...useStore(store), ...store.actions };
-  const { collection, result, error, progress, start } = list;
-  const loaded = useRecords((records) => records.loaded[collection]);
-  useEffect(start, [start]);
+  const { collection, result, effect, error, progress, start } = list;
+  const loaded = useRecords((state) => state.loaded.hydrants && state.loaded.objects);
+  useEffect(() => (loaded ? start() : undefined), [loaded, start]);
 
   async function commit() {
     if (!(await save(list.commit))) return;
@@ -81,9 +85,19 @@ export function ListImportScreen({ navigation, route: { params } }) {
   }
 
   const count = result?.items.length;
+  const removed = effect?.removed.length;
   const footer = result && (
     <>
       {progress !== null && <ProgressBar value={progress} label={t('lists.reading')} />}
+      {removed > 0 && (
+        <Notice
+          tone="danger"
+          message={t(`lists.removing.${collection}`, {
+            count: removed,
+            number: format.number(removed),
+          })}
+        />
+      )}
       <Button
         icon="checkmark"
         label={
@@ -91,7 +105,7 @@ export function ListImportScreen({ navigation, route: { params } }) {
             ? t(`lists.import.${collection}`, { count, number: format.number(count) })
             : t('lists.nothing')
         }
-        disabled={!count || !loaded || progress !== null || Boolean(error)}
+        disabled={!count || effect.distant.some(isUndecided) || progress !== null || Boolean(error)}
         onPress={commit}
       />
     </>
