@@ -11,6 +11,7 @@ const BLOCKED = [
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'WRITE_EXTERNAL_STORAGE',
+  'WRITE_SETTINGS',
 ];
 
 function setting(name, pattern, advice) {

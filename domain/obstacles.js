@@ -7,11 +7,15 @@ export const OBSTACLE_COLLECTIONS = collectionsWhere(({ obstacles }) => obstacle
 const isInForce = ({ incidentId, until }, incident, now) =>
   (!incidentId || incident?.status === 'active') && !(Date.parse(until) <= now);
 
+/** Those that count on a drive to `incidentId`. A drill's divert only the drive to that drill. */
+export const bindingOn = (obstacles, incidentId) =>
+  obstacles.filter((one) => !one.drill || one.incidentId === incidentId);
+
 const shapesOf = oncePerRecord((record, collection) => COLLECTIONS[collection].obstacles(record));
 
 /**
  * What routes keep clear of now, from lists of records by collection, with `incidents` among them.
- * Each is `{ id, kind, title, collection, recordId, incidentId, until }`, and either the `points`
+ * Each is `{ id, kind, title, collection, recordId, incidentId, until, drill }`, and either the `points`
  * at which roads are closed, or an area: a Polygon `geometry`, its `source` and perhaps `windDirDeg`.
  */
 export function obstaclesAmong(records, now) {
@@ -25,6 +29,7 @@ export function obstaclesAmong(records, now) {
       return shapesOf(record, collection).map((shape, i) => ({
         id: i === 0 ? recordId : `${recordId}.${i}`,
         ...origin,
+        ...(incident?.drill && { drill: true }),
         ...shape,
       }));
     }),

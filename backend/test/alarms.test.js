@@ -27,14 +27,19 @@ after(() => backend.close());
 const { admin, commander, member } = await makeOrganization(backend);
 await admin.post('/admin/map-data', writePbf(osm));
 await jobsDone(backend);
-const dispatch = clientOf(backend.url, await issueKey(admin, 'alarm'));
+const key = await issueKey(admin, 'alarm');
+const dispatch = clientOf(backend.url, key);
 
-async function raise(alarm) {
-  const { status, body } = await dispatch.post('/alarms', alarm);
+async function send(bytes, type = 'application/json') {
+  const headers = { Authorization: `Bearer ${key}`, ...(type && { 'Content-Type': type }) };
+  const reply = await fetch(`${backend.url}/alarms`, { method: 'POST', headers, body: bytes });
+  const [status, body] = [reply.status, await reply.json()];
   const { incidents, events } = await member.pull();
   const log = events.filter(({ incidentId }) => incidentId === body.incidentId);
   return { status, ...body, log, incident: incidents.find(({ id }) => id === body.incidentId) };
 }
+
+const raise = (alarm) => send(JSON.stringify(alarm));
 
 const edit = ({ id, version }, fields) =>
   commander.push({ incidents: [{ id, baseVersion: version, ...fields }] });
@@ -128,15 +133,80 @@ test('a numbered repeat brings what dispatch changed and keeps what the commande
   assert.ok(distanceM(moved.incident, osm.at.D) < 2);
 });
 
-test('an alarm without a keyword or with half a position is refused by name', async () => {
-  for (const [alarm, field] of [
-    [{ address: 'Mill Street 12' }, /keyword/],
-    [{ keyword: 'F1', lat: 48 }, /lon/],
-  ]) {
-    const { status, error } = await raise(alarm);
-    assert.equal(status, 400);
-    assert.match(error.message, field);
-  }
+test('no content is refused, and what is passed over stays in the log', async (t) => {
+  const FORM = 'application/x-www-form-urlencoded';
+  const json = JSON.stringify;
+  const latin = (text) => Buffer.from(text, 'latin1');
+  const multipart = new FormData();
+  multipart.set('keyword', 'Öl 2');
+  // prettier-ignore
+  const cases = {
+    'a long message': [[json({ keyword: 'L1', message: `${'a'.repeat(1999)}🔥Z` })], { message: 'a'.repeat(1999) }, '🔥Z'],
+    'a numeric keyword': [[json({ keyword: 112 })], { keyword: '112', title: '112' }],
+    'an empty keyword': [[json({ keyword: '', message: 'Smoke\nin the hall' })], { title: 'Smoke' }],
+    'half a position': [[json({ keyword: 'P1', lat: 48 })], { lat: null }, 'lat: 48'],
+    'a position off the earth': [[json({ keyword: 'P2', lat: 480, lon: 9 })], { lat: null }, 'lat: 480'],
+    'other fields': [[json({ Keyword: 'U1', units: ['E1'] })], { keyword: 'U1' }, 'units: ["E1"]'],
+    'a form': [['keyword=%C3%96l+1&lat=48,5&lon=9&drill=1', FORM], { keyword: 'Öl 1', lat: 48.5, drill: true }],
+    'a multipart form': [[multipart, null], { keyword: 'Öl 2' }],
+    'JSON declared as a form': [[json({ keyword: 'a=b', priority: 1 }), FORM], { keyword: 'a=b', priority: 'high' }],
+    'Windows-1252': [[latin('{"keyword":"\xd6l \x96 3"}'), 'application/json; charset=windows-1252'], { keyword: 'Öl – 3' }],
+    'a form in Windows-1252': [['keyword=%D6l+4', `${FORM}; charset=windows-1252`], { keyword: 'Öl 4' }],
+    'an unknown charset': [[json({ keyword: 'C1' }), 'text/plain; charset=x'], { keyword: 'C1' }],
+    'broken JSON': [['{"keyword": "F2 "big""}'], { message: '{"keyword": "F2 "big""}' }],
+    'plain text': [['Barn fire, 50% down\0', FORM], { title: 'Barn fire, 50% down' }],
+    'deep JSON': [[`{"keyword":"D1","x":${'['.repeat(9000)}${']'.repeat(9000)}}`], { status: 'active' }, 'D1'],
+    nothing: [[''], { title: 'Alarm', drill: false }],
+  };
+  for (const [name, [request, fields, logged = '']] of Object.entries(cases))
+    await t.test(name, async () => {
+      const { status, incident, log } = await send(...request);
+      assert.equal(status, 201);
+      assert.deepEqual(incident, { ...incident, ...fields });
+      assert.ok(log.some(({ text }) => text.includes(logged)));
+    });
+});
+
+test('a repeat says what it changed, and one that changes nothing is no update', async () => {
+  const alarm = { externalId: 'B-1', keyword: 'F1', address: 'Mill Street 12', message: 'Smoke' };
+  const first = (await raise(alarm)).incident;
+  assert.deepEqual((await raise({ ...alarm, drill: false })).incident, first);
+  const { incident } = await raise({ ...alarm, keyword: 'F3', message: '2 persons missing' });
+  assert.equal(incident.message, '2 persons missing\nSmoke');
+  assert.deepEqual(incident.update.changed, ['keyword', 'message']);
+  assert.equal(incident.update.formerKeyword, 'F1');
+});
+
+test('a repeat reopens a closed incident, without a conflict', async () => {
+  const alarm = { externalId: 'B-2', keyword: 'F1' };
+  await edit((await raise(alarm)).incident, { status: 'closed' });
+  const { incident, log } = await raise(alarm);
+  assert.deepEqual([incident.status, incident.closedAt], ['active', null]);
+  assert.deepEqual(incident.update.changed, ['status']);
+  assert.deepEqual(
+    log.map(({ action }) => action),
+    ['alarmed', 'closed', 'reopened'],
+  );
+});
+
+test('an address that cannot be placed keeps the position, and a position keeps the address', async () => {
+  const alarm = { externalId: 'B-3', keyword: 'F1' };
+  await raise({ ...alarm, address: 'Mill Street 12' });
+  const reworded = (await raise({ ...alarm, address: 'Behind the mill' })).incident;
+  assert.ok(distanceM(reworded, osm.at.A) < 2);
+  assert.deepEqual([reworded.inDoubt, reworded.update.changed], [true, ['address']]);
+  const { incident } = await raise({ ...alarm, lat: 48, lon: 9 });
+  assert.deepEqual(
+    [incident.address, incident.lat, incident.inDoubt],
+    ['Behind the mill', 48, false],
+  );
+});
+
+test('a real alarm is no repeat of a drill at the same address', async () => {
+  const alarm = { keyword: 'F7', address: 'Mill Street 12' };
+  const drill = await raise({ ...alarm, drill: 'yes' });
+  const real = await raise(alarm);
+  assert.deepEqual([drill.incident.drill, real.incident.drill, real.status], [true, false, 201]);
 });
 
 test('another organization’s number is no repeat', async () => {

@@ -5,11 +5,13 @@ import { destination } from '../../domain/geo.js';
 export function TestAlarm({ preview: { backendUrl, alarmKey, center } }) {
   const [outcome, setOutcome] = useState('');
 
-  async function send() {
+  async function send(more) {
     const alarm = {
       externalId: crypto.randomUUID(),
       title: 'Smoke from a roof',
       keyword: 'Fire 2',
+      message: '2 persons missing. The caller waits at the gate.',
+      ...more,
       ...destination(center, 400 + Math.random() * 800, Math.random() * 360),
     };
     try {
@@ -27,7 +29,8 @@ export function TestAlarm({ preview: { backendUrl, alarmKey, center } }) {
   return (
     <fieldset>
       <legend>Dispatch</legend>
-      <button onClick={send}>Send a test alarm</button>
+      <button onClick={() => send()}>Send a test alarm</button>
+      <button onClick={() => send({ drill: true })}>Send a drill</button>
       <output>{outcome}</output>
     </fieldset>
   );

@@ -1,20 +1,22 @@
-// Writes assets/alarm.wav: a pager's rising three-tone call, sounded three times.
+// Writes assets/alarm.wav, a pager's rising three-tone call, and drill.wav, a lower, falling one.
 import { writeFileSync } from 'node:fs';
 
 const RATE = 16_000;
 const STEP_S = 0.2;
 const FADE_S = 0.01;
-const CALL_HZ = [880, 1175, 1568, 1568, 0];
-const STEPS = [...CALL_HZ, ...CALL_HZ, ...CALL_HZ];
+const CALLS_HZ = { alarm: [880, 1175, 1568, 1568, 0], drill: [784, 587, 587, 0, 0] };
+// A sound plays in a loop. This pause in it leaves room for the radio and for spoken directions.
+const PAUSE = Array(15).fill(0);
 
-const samples = Int16Array.from({ length: STEPS.length * STEP_S * RATE }, (_, at) => {
-  const hz = STEPS[Math.floor(at / (STEP_S * RATE))];
-  const seconds = (at % (STEP_S * RATE)) / RATE;
-  const phase = 2 * Math.PI * hz * seconds;
-  // The third harmonic carries over engine noise; the fades keep the steps from clicking.
-  const wave = Math.sin(phase) + Math.sin(3 * phase) / 3;
-  return 32_000 * wave * Math.min(1, seconds / FADE_S, (STEP_S - seconds) / FADE_S);
-});
+const samplesOf = (steps) =>
+  Int16Array.from({ length: steps.length * STEP_S * RATE }, (_, at) => {
+    const hz = steps[Math.floor(at / (STEP_S * RATE))];
+    const seconds = (at % (STEP_S * RATE)) / RATE;
+    const phase = 2 * Math.PI * hz * seconds;
+    // The third harmonic carries over engine noise; the fades keep the steps from clicking.
+    const wave = Math.sin(phase) + Math.sin(3 * phase) / 3;
+    return 32_000 * wave * Math.min(1, seconds / FADE_S, (STEP_S - seconds) / FADE_S);
+  });
 
 const u32 = (...values) => Buffer.from(Uint32Array.from(values).buffer);
 const u16 = (...values) => Buffer.from(Uint16Array.from(values).buffer);
@@ -24,7 +26,10 @@ const chunk = (name, ...parts) => {
 };
 
 const monoPcm16 = chunk('fmt ', u16(1, 1), u32(RATE, RATE * 2), u16(2, 16));
-writeFileSync(
-  new URL('../../assets/alarm.wav', import.meta.url),
-  chunk('RIFF', Buffer.from('WAVE'), monoPcm16, chunk('data', Buffer.from(samples.buffer))),
-);
+for (const [kind, call] of Object.entries(CALLS_HZ)) {
+  const samples = samplesOf([...call, ...call, ...call, ...PAUSE]);
+  writeFileSync(
+    new URL(`../../assets/${kind}.wav`, import.meta.url),
+    chunk('RIFF', Buffer.from('WAVE'), monoPcm16, chunk('data', Buffer.from(samples.buffer))),
+  );
+}

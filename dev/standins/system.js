@@ -1,10 +1,14 @@
 import { Asset } from 'expo-asset';
+import mapValues from 'lodash/mapValues.js';
 import once from 'lodash/once.js';
 import { switches } from '../panel/switches.js';
 import { probe } from '../probe.js';
 import { blobAt, files } from './files.js';
 
-const ALARM = Asset.fromModule(require('../../assets/alarm.wav'));
+const SOUNDS = {
+  alarm: Asset.fromModule(require('../../assets/alarm.wav')),
+  drill: Asset.fromModule(require('../../assets/drill.wav')),
+};
 
 export const clock = { now: () => Date.now() + switches.getState().clockOffsetMs };
 
@@ -33,13 +37,28 @@ export const speech = {
   stop: () => speechSynthesis.cancel(),
 };
 
-const alarm = new Audio(ALARM.uri);
+const players = mapValues(SOUNDS, ({ uri }) => Object.assign(new Audio(uri), { loop: true }));
 
 export const sound = {
-  alarm() {
+  ring(kind) {
+    sound.stop();
     probe.alarms += 1;
+    probe.ringing = kind;
+    players[kind].currentTime = 0;
     // A browser refuses to play before the first click.
-    alarm.play().catch(() => {});
+    players[kind].play().catch(() => {});
+  },
+  stop() {
+    players[probe.ringing]?.pause();
+    probe.ringing = null;
+  },
+};
+
+export const brightness = {
+  dim() {
+    const { style } = document.documentElement;
+    style.filter = 'brightness(0.6)';
+    return () => void (style.filter = '');
   },
 };
 

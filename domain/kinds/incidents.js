@@ -4,6 +4,7 @@ import { feature, pointFeature } from '../geojson.js';
 import { incident as schema, note } from '../schemas/incidents.js';
 import { isPlaced } from '../situation/incident.js';
 import { differs } from '../situation/log.js';
+import { priorityOf } from '../situation/triage.js';
 
 /** What every kind that belongs to an incident has in common. */
 export const PART_OF_INCIDENT = { writer: 'commander', links: { incidentId: 'incidents' } };
@@ -21,9 +22,13 @@ function logEntries(before, after) {
       closed && closing,
     ];
   }
+  const flips = (field) => Boolean(before[field]) !== Boolean(after[field]);
   return [
     differs(before, after, 'title', 'keyword') && { action: 'renamed', text: named },
     differs(before, after, 'lat', 'lon', 'address') && { action: 'located', text: after.address },
+    priorityOf(before) !== priorityOf(after) && { action: `${priorityOf(after)}Priority` },
+    flips('assigned') && { action: after.assigned ? 'markedAssigned' : 'markedWaiting' },
+    flips('drill') && { action: after.drill ? 'markedDrill' : 'markedReal' },
     differs(before, after, 'status') && (closed ? closing : { action: 'reopened' }),
   ];
 }
@@ -34,14 +39,21 @@ export const incidents = {
   follows: { closedAt: 'status', address: 'lat' },
   // A second one would ring on every device, and an incident cannot be removed.
   single: true,
+  numbered: true,
   icon: 'flame-outline',
   name: ({ title }) => title,
-  facts: (incident, { t }) => ({
+  facts: (incident, { t }, find) => ({
     name: incident.title,
     keyword: incident.keyword,
     status: t(`incident.status.${incident.status}`),
     address: incident.address,
     position: isPlaced(incident) && formatPoint(incident),
+    scene: incident.objectId && find('objects', incident.objectId)?.name,
+    text: incident.message,
+    priority: t(`priority.${priorityOf(incident)}`),
+    marks: [incident.drill && t('drill'), incident.assigned && t('assignment.assigned')]
+      .filter(Boolean)
+      .join(' · '),
   }),
   serverFields: ({ status, closedAt }, current, timeOf) => ({
     closedAt: status === 'closed' ? (current?.closedAt ?? timeOf(closedAt)) : null,
@@ -49,8 +61,21 @@ export const incidents = {
   logSubject: ({ title }) => ({ shape: 'incident', text: title }),
   logEntries,
   features(incident) {
-    const fields = ['title', 'keyword', 'address', 'status', 'createdAt', 'closedAt'];
-    const properties = exported('incident', incident, fields);
+    const fields = [
+      'number',
+      'title',
+      'keyword',
+      'address',
+      'message',
+      'drill',
+      'status',
+      'createdAt',
+      'closedAt',
+    ];
+    const properties = {
+      ...exported('incident', incident, fields),
+      priority: priorityOf(incident),
+    };
     return [isPlaced(incident) ? pointFeature(incident, properties) : feature(null, properties)];
   },
 };

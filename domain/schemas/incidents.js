@@ -1,9 +1,18 @@
 import { z } from 'zod';
-import { parseDecimal } from '../text.js';
 import { id, instant, lat, lon, name, position, text } from './fields.js';
 
 export const MOST_VERTICES = 5000;
 export const RADIUS_LIMITS_M = { least: 5, most: 20_000 };
+export const PRIORITIES = ['high', 'normal', 'low'];
+export const MOST_CHARACTERS = {
+  title: 200,
+  keyword: 100,
+  address: 300,
+  message: 2000,
+  note: 2000,
+};
+/** The `objectId` of an incident at which a commander has ruled that no object is the scene. */
+export const NO_OBJECT = 'none';
 
 const bothOrNeither = [
   (point) => (point.lat == null) === (point.lon == null),
@@ -12,12 +21,23 @@ const bothOrNeither = [
 
 export const incident = z
   .object({
-    title: name(),
-    keyword: text(100).default(''),
-    address: text(300).default(''),
+    title: name(MOST_CHARACTERS.title),
+    keyword: text(MOST_CHARACTERS.keyword).default(''),
+    address: text(MOST_CHARACTERS.address).default(''),
+    message: text(MOST_CHARACTERS.message).default(''),
     // Null while an alarm's address could not be placed.
     lat: lat.nullable(),
     lon: lon.nullable(),
+    // Dispatch has changed the address to one that could not be placed.
+    inDoubt: z.boolean().default(false),
+    objectId: z
+      .union([id, z.literal(NO_OBJECT)])
+      .nullable()
+      .default(null),
+    // While this is null, the incident's words decide.
+    priority: z.enum(PRIORITIES).nullable().default(null),
+    assigned: z.boolean().default(false),
+    drill: z.boolean().default(false),
     status: z.enum(['active', 'closed']).default('active'),
     createdAt: instant.optional(),
     closedAt: instant.nullable().default(null),
@@ -70,25 +90,4 @@ export const tacticalSymbol = z.object({
   rotationDeg: z.number().min(-360).max(360).default(0),
 });
 
-export const note = z.object({ incidentId: id, text: name(2000) });
-
-// Dispatch systems fill templates: numbers come as text, and a missing value as "" or null.
-const filled = (schema) =>
-  z.preprocess((value) => (value === '' || value === null ? undefined : value), schema.optional());
-const degrees = (schema) =>
-  z.preprocess(
-    (value) => (typeof value === 'string' && value.trim() ? parseDecimal(value) : value),
-    schema,
-  );
-
-export const alarm = z
-  .object({
-    externalId: filled(z.union([text(100), z.number().transform(String)])),
-    keyword: name(100),
-    title: filled(text(200)),
-    address: filled(text(300)),
-    lat: filled(degrees(lat)),
-    lon: filled(degrees(lon)),
-    message: filled(text(2000)),
-  })
-  .refine(...bothOrNeither);
+export const note = z.object({ incidentId: id, text: name(MOST_CHARACTERS.note) });

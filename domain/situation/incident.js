@@ -1,15 +1,20 @@
 import kebabCase from 'lodash/kebabCase.js';
 import orderBy from 'lodash/orderBy.js';
+import uniq from 'lodash/uniq.js';
 import { bboxOf, growBbox } from '../geo.js';
 import { verticesOf } from './shapes.js';
-
-/** An object this near counts as the one at an incident. */
-export const OBJECT_WITHIN_M = 100;
 
 const MARGIN_M = 60;
 
 /** False for an alarm whose address could not be placed. */
 export const isPlaced = (incident) => typeof incident.lat === 'number';
+
+/** Whether a commander still has to say where an incident is. */
+export const needsPlace = (incident) => !isPlaced(incident) || Boolean(incident.inDoubt);
+
+/** The keywords of `incidents`, the last used first. */
+export const recentKeywords = (incidents) =>
+  uniq(orderBy(incidents, 'createdAt', 'desc').map(({ keyword }) => keyword)).filter(Boolean);
 
 /** The incidents that are not closed, newest first. */
 export const openAmong = (incidents) =>
@@ -47,11 +52,21 @@ export const summaryOf = ({ title, keyword, address }) =>
   [keyword !== title && keyword, address].filter(Boolean).join(' · ');
 
 /** The text that a search for an incident looks in. */
-export const wordsOf = ({ title, keyword, address }) => [title, keyword, address].join(' ');
+export const wordsOf = ({ number, title, keyword, address, message }) =>
+  [number, title, keyword, address, message].join(' ');
 
-/** The fields that put an incident at a place from the map or the search. */
-export const locationOf = ({ lat, lon, address, title }) => ({
+/**
+ * The fields that put an `incident`, or a new one, at a place from the map or the search. What
+ * dispatch said of the place stays, since it may name a gate or a floor.
+ */
+export const locationOf = ({ kind, id, lat, lon, address, title }, incident) => ({
   lat,
   lon,
-  address: address || title || '',
+  address:
+    (incident && (incident.alarmed || !isPlaced(incident)) && incident.address) ||
+    address ||
+    title ||
+    '',
+  objectId: kind === 'object' ? id : null,
+  inDoubt: false,
 });

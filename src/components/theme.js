@@ -19,6 +19,7 @@ export const colors = {
   green: '#6fd276',
   blue: '#6cb4f7',
   water: '#2f7bd9',
+  violet: '#c9a7ff',
 };
 
 /** Text colour and tinted ground for each meaning. */
@@ -31,6 +32,7 @@ export const tones = {
   warning: { color: colors.amber, ground: '#42331c' },
   ready: { color: colors.green, ground: '#263a28' },
   water: { color: colors.blue, ground: '#213446' },
+  drill: { color: colors.violet, ground: '#372b4d' },
 };
 
 export const space = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 };

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { biometrics } from './biometrics.js';
 import { compass } from './compass.js';
 import { readConfig } from './config.js';
-import { haptics, keepAwake, sound, speech } from './feedback.js';
+import { brightness, haptics, keepAwake, sound, speech } from './feedback.js';
 import { files } from './files.js';
 import { location } from './location.js';
 import { createMapPacks } from './mapPacks.js';
@@ -33,6 +33,7 @@ export function createPhoneDevice() {
     speech,
     sound,
     keepAwake,
+    brightness,
     appState,
     backButton,
     MapView,

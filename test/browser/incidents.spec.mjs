@@ -36,8 +36,8 @@ test('an alarm rings, is placed, logged, closed and reported', async ({ open, st
   await tap(page, 'Set as incident location');
   await tap(page, 'Move “Barn fire” here');
   await expect(shown(page, 'Incident location set')).toBeVisible();
-  const [flame] = await sourceFeatures(page, 'incidents-flames');
-  expect(distanceM(fromPosition(flame.geometry.coordinates), pin)).toBeLessThan(3);
+  const [moved] = await sourceFeatures(page, 'incidents-pins');
+  expect(distanceM(fromPosition(moved.geometry.coordinates), pin)).toBeLessThan(3);
 
   await tap(page, /^Incident Barn fire/);
   await tap(page, 'Details');

@@ -15,9 +15,22 @@ export function createFakeSystem() {
   const [activity, back] = [createListeners(), createListeners()];
   const [felt, spoken, shared] = [[], [], []];
   const holds = new Set();
-  const sound = { alarms: 0, alarm: () => void (sound.alarms += 1) };
+  const sound = {
+    alarms: 0,
+    ringing: null,
+    ring: (ringing) => void Object.assign(sound, { ringing, alarms: sound.alarms + 1 }),
+    stop: () => void (sound.ringing = null),
+  };
+  const brightness = {
+    dimmed: false,
+    dim() {
+      brightness.dimmed = true;
+      return () => void (brightness.dimmed = false);
+    },
+  };
   return {
     sound,
+    brightness,
     haptics: {
       felt,
       tap: () => void felt.push('tap'),

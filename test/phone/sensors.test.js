@@ -4,13 +4,12 @@ import { AppState, Platform } from 'react-native';
 import { biometrics } from '../../src/device/biometrics.js';
 import { compass } from '../../src/device/compass.js';
 import { readConfig } from '../../src/device/config.js';
-import { haptics, keepAwake, sound } from '../../src/device/feedback.js';
+import { keepAwake } from '../../src/device/feedback.js';
 import { location } from '../../src/device/location.js';
 import { createNetwork } from '../../src/device/network.js';
 import { appState } from '../../src/device/system.js';
 import { expoSensors, gps } from '../doubles/sensors.js';
 
-const mockAudio = [];
 const mockAwake = new Set();
 
 jest.mock('expo-location', () => require('../doubles/sensors.js').expoLocation);
@@ -29,21 +28,11 @@ jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
 }));
-jest.mock('expo-haptics', () => ({
-  ImpactFeedbackStyle: {},
-  impactAsync: () => Promise.reject(new Error('No motor')),
-}));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async (tag) => mockAwake.add(tag),
   deactivateKeepAwake: async (tag) => mockAwake.delete(tag),
 }));
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: async ({ playsInSilentMode }) => mockAudio.push({ playsInSilentMode }),
-  createAudioPlayer: () => ({
-    seekTo: async (to) => mockAudio.push(to),
-    play: () => mockAudio.push('play'),
-  }),
-}));
+jest.mock('expo-audio', () => require('../doubles/sound.js').expoAudio);
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -129,13 +118,6 @@ test('the screen stays on until its last hold is released', async () => {
     await settle();
     expect(mockAwake.size).toBe(left);
   }
-});
-
-test('an alarm sounds from its start past the silent switch, also without a motor', async () => {
-  haptics.tap();
-  sound.alarm();
-  await settle();
-  expect(mockAudio).toEqual([{ playsInSilentMode: true }, 0, 'play']);
 });
 
 test('the config has hosted map styles, and the phone’s language and units', () => {

@@ -1,12 +1,12 @@
 import attempt from 'lodash/attempt.js';
 import isError from 'lodash/isError.js';
 import { z } from 'zod';
-import { alarm } from '../../../domain/schemas/incidents.js';
 import { exportSituation } from '../../../domain/situation/exportSituation.js';
 import { fileNameOf } from '../../../domain/situation/incident.js';
 import { listClosedIncidents } from '../models/streams.js';
 import { listClosed } from '../services/incidents/listClosed.js';
 import { raiseAlarm } from '../services/incidents/raiseAlarm.js';
+import { readAlarm } from '../services/incidents/readAlarm.js';
 import { readSituation } from '../services/incidents/readSituation.js';
 import { makeReport } from '../services/incidents/report/makeReport.js';
 import { pathId } from './pathId.js';
@@ -38,7 +38,8 @@ export async function sendClosed(req, res) {
 }
 
 export async function receiveAlarm(req, res) {
-  const outcome = await raiseAlarm(req.app.locals.context, req.user, alarm.parse(req.body));
+  const alarm = await readAlarm(req.body, req.get('Content-Type'));
+  const outcome = await raiseAlarm(req.app.locals.context, req.user, alarm);
   res.status(outcome.repeated ? 200 : 201).json(outcome);
 }
 

@@ -42,6 +42,7 @@ export const rawBody = (limitBytes) => [
 
 /** Refuses multipart forms, whose boundaries and headers would be stored as part of the file. */
 export function refuseForms(req, _res, next) {
-  if (!req.is('multipart')) return next();
+  // An alarm is no file, and is taken in any form.
+  if (!req.is('multipart') || req.path.startsWith('/alarms')) return next();
   throw new Problem('unsupported_form', 'Send the file itself as the body, not a multipart form');
 }

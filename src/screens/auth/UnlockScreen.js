@@ -5,6 +5,7 @@ import { Button, Caption, Notice, useBackButton, useSchemaForm } from '../../com
 import { useSession, useSessionActions, useText } from '../../context/stores.js';
 import { Gate, PasswordEntry } from './Gate.js';
 import { SignInScreen } from './SignInScreen.js';
+import { WaitingAlarms } from './WaitingAlarms.js';
 
 const schema = credentials.pick({ password: true });
 
@@ -46,6 +47,7 @@ export function UnlockScreen() {
   if (!user) return null;
   return (
     <Gate subtitle={`${user.displayName} · ${organization.name}`}>
+      <WaitingAlarms />
       {['failed', 'unavailable'].includes(outcome) && <Notice message={t(`auth.${outcome}`)} />}
       {typing && <PasswordUnlock />}
       <Button

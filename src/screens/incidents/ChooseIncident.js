@@ -1,22 +1,38 @@
-import { Button, ButtonRow, Card, Sheet, Text, useNow } from '../../components/index.js';
+import { bboxOf, growBbox } from '../../../domain/geo.js';
+import { isPlaced } from '../../../domain/situation/incident.js';
 import {
+  Button,
+  ButtonRow,
+  Card,
+  IconButton,
+  Sheet,
+  Text,
+  useNow,
+} from '../../components/index.js';
+import {
+  useCameraActions,
   useHasRole,
   useIncident,
   useIncidentActions,
   useText,
   useToolActions,
 } from '../../context/stores.js';
-import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 import { IncidentRow } from './IncidentRow.js';
 import { useShowIncident } from './useShowIncident.js';
+import { useByUrgency, useIsAssigned } from './triageHooks.js';
 
-/** Chooses this device's active incident. The tool `next` opens after creating one. */
-export function ChooseIncident({ next, onChosen }) {
+const MARGIN_M = 150;
+
+/** The open incidents, most urgent first, to choose from. The tool `next` opens after creating one. */
+export function ChooseIncident({ next, onChosen, onBack }) {
   const { t } = useText();
   const { openTool, closeTool } = useToolActions();
   const { active } = useIncident();
   const { activate } = useIncidentActions();
-  const open = useOpenIncidents();
+  const { fit } = useCameraActions();
+  const open = useByUrgency();
+  const placed = open.filter(isPlaced);
+  const assigned = open.filter(useIsAssigned()).length;
   const now = useNow();
   const canCommand = useHasRole('commander');
   const showIncident = useShowIncident();
@@ -47,8 +63,21 @@ export function ChooseIncident({ next, onChosen }) {
   return (
     <Sheet
       title={t('incident.chooseTitle')}
-      subtitle={t('incident.chooseHint')}
-      onBack={onChosen}
+      subtitle={
+        open.length > 1
+          ? t('incident.tally', { waiting: open.length - assigned, assigned })
+          : t('incident.chooseHint')
+      }
+      actions={
+        placed.length > 1 && (
+          <IconButton
+            icon="scan"
+            label={t('incident.frameAll')}
+            onPress={() => fit(growBbox(bboxOf(placed), MARGIN_M))}
+          />
+        )
+      }
+      onBack={onBack}
       onClose={closeTool}
       footer={footer}
     >

@@ -19,8 +19,10 @@ import {
   useSession,
   useText,
 } from '../../context/stores.js';
+import { DrillTag } from '../shared/DrillTag.js';
 
-function Closing({ incident: { id, title, closedAt, updatedAt } }) {
+function Closing({ incident }) {
+  const { id, title, closedAt, updatedAt } = incident;
   const { t, format } = useText();
   const { acknowledgeClosing } = useIncidentActions();
   const userId = useSession(({ user }) => user?.id);
@@ -40,6 +42,7 @@ function Closing({ incident: { id, title, closedAt, updatedAt } }) {
               {t('elsewhere.closedTitle', { title })}
             </Text>
           </View>
+          <DrillTag incident={incident} />
           <Text tone="muted">{t('elsewhere.closedMessage', { time: format.dateTime(at) })}</Text>
           {count > 0 && <Notice message={t('elsewhere.lateWork', { count })} />}
           <Button label={t('common.ok')} onPress={acknowledgeClosing} />

@@ -45,12 +45,13 @@ function Chip({ icon, color, title, time, label = title, onPress }) {
 
 function ActiveChip({ incident, onPress }) {
   const { t, format } = useText();
-  const { title } = incident;
+  const { drill } = incident;
+  const title = drill ? `${t('drill')} · ${incident.title}` : incident.title;
   const time = format.duration(runningS(incident, useNow()));
   return (
     <Chip
-      icon="flame"
-      color={colors.red}
+      icon={drill ? 'school' : 'flame'}
+      color={drill ? colors.violet : colors.red}
       title={title}
       time={time}
       label={t('incident.chip', { title, time })}

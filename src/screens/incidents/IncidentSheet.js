@@ -1,40 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { isPlaced, locationOf, summaryOf } from '../../../domain/situation/incident.js';
+import { isPlaced, locationOf, needsPlace } from '../../../domain/situation/incident.js';
+import { Button, ButtonRow, Card, IconButton, Row, Sheet } from '../../components/index.js';
 import {
-  Button,
-  ButtonRow,
-  Card,
-  IconButton,
-  Notice,
-  Row,
-  Sheet,
-  useSave,
-} from '../../components/index.js';
-import { useHasRole, useIncidentActions, useText, useToolActions } from '../../context/stores.js';
+  useHasRole,
+  useIncident,
+  useIncidentActions,
+  useText,
+  useToolActions,
+} from '../../context/stores.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { Scene } from '../shared/places/Scene.js';
 import { ConflictNotice } from '../shared/ConflictNotice.js';
+import { DispatchText } from '../shared/DispatchText.js';
+import { Candidates } from './Candidates.js';
+import { IncidentTags } from './IncidentTags.js';
+import { Triage } from './Triage.js';
+import { useChangeIncident } from './useChangeIncident.js';
 import { useShowIncident } from './useShowIncident.js';
+import { useMark } from './triageHooks.js';
 
 export function IncidentSheet({ incident, onSwitch }) {
   const { t } = useText();
-  const incidentActions = useIncidentActions();
+  const { activate } = useIncidentActions();
+  const chosen = useIncident(({ active }) => active?.id === incident.id);
   const { closeTool, openTool, peek, pickPoint } = useToolActions();
   const navigation = useNavigation();
   const canCommand = useHasRole('commander');
-  const save = useSave();
-  const { id, title, address, lat, lon } = incident;
+  const change = useChangeIncident(incident);
+  const mark = useMark(incident);
+  const { id, title, keyword, address, lat, lon } = incident;
   const placed = isPlaced(incident);
   const showIncident = useShowIncident();
   useEffect(() => showIncident({ lat, lon }), [showIncident, lat, lon]);
 
   async function setLocation() {
-    const place = await pickPoint({ title: address || title });
-    if (!place) return;
-    // What dispatch said of the place stays, since it may name a gate or a floor.
-    const location = { ...locationOf(place), ...(address && { address }) };
-    await save(() => incidentActions.change(id, { ...location, seen: incident }));
+    const place = await pickPoint({
+      title: address || title,
+      ...(placed && { initial: { lat, lon } }),
+    });
+    if (place) await change(locationOf(place, incident));
   }
 
   const navigate = () => openTool('navigate', { to: incidentPlace(incident) });
@@ -52,19 +57,42 @@ export function IncidentSheet({ incident, onSwitch }) {
       />
     </ButtonRow>
   );
+  const subtitle = [mark && t('incident.number', { mark }), keyword !== title && keyword];
+  const triage = canCommand && <Triage incident={incident} />;
   return (
     <Sheet
       title={title}
-      subtitle={summaryOf(incident)}
-      actions={
-        <IconButton icon="swap-horizontal" label={t('incident.switch')} onPress={onSwitch} />
-      }
+      subtitle={subtitle.filter(Boolean).join(' · ')}
+      actions={<IconButton icon="list" label={t('incident.switch')} onPress={onSwitch} />}
       onClose={closeTool}
       footer={footer}
     >
+      <DispatchText incident={incident} />
+      <IncidentTags incident={incident} />
       <ConflictNotice about={id} />
-      {placed ? <Scene lat={lat} lon={lon} /> : <Notice message={t('incident.unplacedHint')} />}
-      {placed && (
+      {needsPlace(incident) && <Candidates incident={incident} />}
+      {placed && incident.inDoubt && canCommand && (
+        <Button
+          variant="dark"
+          icon="locate"
+          label={t('incident.setLocation')}
+          onPress={setLocation}
+        />
+      )}
+      {!chosen && (
+        <>
+          {triage}
+          <Button
+            variant="dark"
+            icon="map"
+            label={t('incident.workOn')}
+            onPress={() => activate(id)}
+          />
+        </>
+      )}
+      {placed && <Scene incident={incident} />}
+      {chosen && triage}
+      {placed && chosen && (
         <Card>
           <Row
             icon="partly-sunny"

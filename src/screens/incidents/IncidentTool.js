@@ -5,19 +5,25 @@ import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 import { ChooseIncident } from './ChooseIncident.js';
 import { IncidentSheet } from './IncidentSheet.js';
 
-/** The active incident's sheet, or the choice of one. */
-export function IncidentTool({ choosing = false }) {
+/** The sheet of the incident `id` or else of the active one, or the list of all that are open. */
+export function IncidentTool({ id, choosing = false }) {
   const { closeTool } = useToolActions();
   const active = useIncident((incident) => incident.active);
   const shown = useToolShown();
-  const allClosed = useOpenIncidents().length === 0;
-  const [switching, setSwitching] = useState(choosing && Boolean(active));
+  const open = useOpenIncidents();
+  const allClosed = open.length === 0;
+  const [view, setView] = useState({ id, choosing });
+  const incident = view.id ? open.find((one) => one.id === view.id) : active;
 
   useEffect(() => {
     if (allClosed && shown) closeTool();
   }, [allClosed, shown, closeTool]);
 
-  if (!active) return <ChooseIncident />;
-  if (switching) return <ChooseIncident onChosen={() => setSwitching(false)} />;
-  return <IncidentSheet incident={active} onSwitch={() => setSwitching(true)} />;
+  if (!incident || view.choosing) {
+    const back = () => setView({ id: view.id });
+    return <ChooseIncident onChosen={() => setView({})} onBack={incident && back} />;
+  }
+  return (
+    <IncidentSheet incident={incident} onSwitch={() => setView({ ...view, choosing: true })} />
+  );
 }

@@ -22,7 +22,7 @@ export function SetIncidentLocationButton({ place }) {
   async function moveHere(seen) {
     if (!(await mayJoin(seen.id))) return;
     await save(async () => {
-      const moved = { collection: 'incidents', id: seen.id, seen, ...locationOf(place) };
+      const moved = { collection: 'incidents', id: seen.id, seen, ...locationOf(place, seen) };
       const steps = await change([moved]);
       toolActions.closeTool();
       dialogs.toast(t('incident.moved'), () => save(() => undo(steps)));

@@ -1,10 +1,13 @@
 import mapValues from 'lodash/mapValues.js';
 import { memo, useMemo, useState } from 'react';
+import { markOf } from '../../../domain/situation/triage.js';
 import {
   useCollection,
   useDrafting,
   useHasRole,
+  useNight,
   useSituation,
+  useText,
   useToolActions,
   useTools,
 } from '../../context/stores.js';
@@ -14,23 +17,27 @@ import { incidentLayer } from '../../services/incidents/incidentLayer.js';
 import { situationLayers } from '../../services/incidents/situationLayer.js';
 import { topTool } from '../../stores/map/tools.js';
 import { useMapLayer } from '../shared/map/useMapLayer.js';
-import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 import { Draft } from './situation/Draft.js';
 import { Grips } from './situation/Grips.js';
 import { PenSurface } from './situation/PenSurface.js';
 import { useSituationLook } from './useSituationLook.js';
+import { useByUrgency, useIsAssigned } from './triageHooks.js';
 
-/** A flame for each open incident. */
+/** A pin for each open incident. */
 export function IncidentsOverlay() {
   const activeId = useSituation((situation) => situation.incidentId);
   const { peek } = useToolActions();
-  const open = useOpenIncidents();
+  const { t } = useText();
+  const night = useNight();
+  const all = useCollection('incidents');
+  const open = useByUrgency();
+  const isAssigned = useIsAssigned();
   const description = useMemo(
     () => ({
-      ...incidentLayer('incidents', open, activeId),
-      onPress: ({ properties }) => peek('incident', { choosing: properties.id !== activeId }),
+      ...incidentLayer(open, { activeId, isAssigned, markOf: (one) => markOf(one, all), t, night }),
+      onPress: ({ properties: { id } }) => peek('incident', { id }),
     }),
-    [open, activeId, peek],
+    [open, all, activeId, isAssigned, t, night, peek],
   );
   useMapLayer('incidents', 'symbols', open.length > 0 ? description : null);
   return null;

@@ -51,7 +51,7 @@ export function MapScreen() {
     () => ({ barBottom, controlsBottom, roomy, report: setToolTop }),
     [barBottom, controlsBottom, roomy],
   );
-  const top = Math.max(controlsBottom, useBannerEdge('guidance'));
+  const top = Math.max(controlsBottom, useBannerEdge('guidance'), useBannerEdge('briefAlarm'));
   const left = sheet?.left ?? 0;
   const bottom = toolOpen ? (sheet?.bottom ?? 0) : margins.bottom + bottomBarHeight;
   // On a wide screen the bars keep to the left, and leave the map its whole height.

@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
-import { useGuidance, useIncident, useNight, useObstacles, useText } from '../../context/stores.js';
+import { useGuidance, useIncident, useNight, useText } from '../../context/stores.js';
 import { areasLayer } from '../../services/route/obstaclesLayer.js';
 import { titled } from '../../services/route/wording.js';
 import { useMapLayer } from '../shared/map/useMapLayer.js';
+import { useShownObstacles } from './useShownObstacles.js';
 
 /** During a drive, draws the areas of every open incident, and names those of other incidents. */
 export function AvoidedAreasOverlay() {
   const text = useText();
   const night = useNight();
-  const all = useObstacles((obstacles) => obstacles.all);
+  const all = useShownObstacles();
   const guided = useGuidance(({ status }) => status !== 'idle');
   const activeId = useIncident(({ active }) => active?.id);
   const description = useMemo(() => {

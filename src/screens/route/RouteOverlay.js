@@ -73,7 +73,7 @@ function FullGuidanceEdge() {
 export function RouteOverlay() {
   const { t } = useText();
   const { toast } = useDialogs();
-  const { status, route, progress, from, to, toIncident } = useGuidance();
+  const { status, route, progress, from, to, incidentId } = useGuidance();
   const { end } = useGuidanceActions();
   const night = useNight();
   const focused = useIsFocused();
@@ -86,7 +86,7 @@ export function RouteOverlay() {
   );
   const pin = useMemo(() => to && pinLayer('route-goal', to), [to]);
   useMapLayer('route', 'route', line);
-  useMapLayer('route-goal', 'selection', toIncident ? null : pin);
+  useMapLayer('route-goal', 'selection', incidentId && !to.candidate ? null : pin);
 
   const arrivedUnseen = status === 'arrived' && !toolOpen;
   useEffect(() => {

@@ -23,7 +23,7 @@ import {
 } from '../../context/stores.js';
 import { actionOf, placeOf, shownDistance } from '../../services/route/wording.js';
 import { MapTop } from '../shared/map/MapTop.js';
-import { Scene } from '../shared/places/Scene.js';
+import { DestinationScene, DestinationText } from './Destination.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
 import { HazardWarnings } from './HazardWarnings.js';
 import { ManeuverIcon } from './ManeuverIcon.js';
@@ -72,7 +72,7 @@ export function UnderWay({ onEnd }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const toolActions = useToolActions();
-  const { status, route, progress, from, to } = useGuidance();
+  const { status, route, progress, from } = useGuidance();
   const { startFrom } = useGuidanceActions();
   const { muted } = useSettings();
   const { change } = useSettingsActions();
@@ -148,8 +148,9 @@ export function UnderWay({ onEnd }) {
           />
         )}
         <RouteEnding />
+        <DestinationText />
         {listing && progress && <StepList />}
-        {listing && atScene && <Scene lat={to.lat} lon={to.lon} />}
+        {listing && atScene && <DestinationScene />}
       </Sheet>
     </>
   );

@@ -1,15 +1,69 @@
 import { pointFeature } from '../../../domain/geojson.js';
 import { isPlaced } from '../../../domain/situation/incident.js';
-import { describeParts, iconLook } from '../map/layerParts.js';
+import { priorityOf } from '../../../domain/situation/triage.js';
+import {
+  describeParts,
+  discLook,
+  figuresLook,
+  iconLook,
+  labelLook,
+  MAP_COLORS,
+} from '../map/layerParts.js';
 
-const FLAME = iconLook('incident', { 'icon-size': ['get', 'size'] });
+// Each has a contrast of 4.5 against white.
+const COLORS = { high: '#d32222', normal: '#b85400', low: '#5f6670', drill: '#7440c9' };
+const RADIUS = { active: 21, high: 18, normal: 15, low: 15 };
 
-/** A flame at each incident, the active one's largest. */
-export function incidentLayer(id, incidents, activeId) {
-  const features = incidents
-    .filter(isPlaced)
-    .map((incident) =>
-      pointFeature(incident, { id: incident.id, size: incident.id === activeId ? 1 : 0.7 }),
-    );
-  return describeParts({ [`${id}-flames`]: [features, FLAME] });
+const FLAME = iconLook('incident');
+const DISC = discLook(['get', 'ground'], {
+  radius: ['get', 'radius'],
+  rimWidth: 3,
+  rim: ['get', 'ink'],
+});
+const FIGURES = figuresLook(['get', 'textSize'], ['get', 'ink']);
+
+/** A pin is filled while its incident waits, and hollow once it is assigned. */
+export function pinColors(incident, assigned) {
+  const color = COLORS[incident.drill ? 'drill' : priorityOf(incident)];
+  return assigned ? { ground: MAP_COLORS.rim, ink: color } : { ground: color, ink: MAP_COLORS.rim };
+}
+
+/** The size at which a `mark` fits a pin. */
+export const markSize = (mark, radius) => Math.min(radius * 1.1, (radius * 2.8) / mark.length);
+
+/** A flame at one incident. */
+export const flameLayer = (id, incident) =>
+  describeParts({
+    [`${id}-flame`]: [[incident].filter(isPlaced).map((at) => pointFeature(at, {})), FLAME],
+  });
+
+/** A numbered pin for each of `incidents`, the first on top. Words under it repeat what its colour says. */
+export function incidentLayer(incidents, { activeId, isAssigned, markOf, t, night }) {
+  const features = incidents.filter(isPlaced).map((incident, rank) => {
+    const { id, drill } = incident;
+    const [priority, assigned] = [priorityOf(incident), isAssigned(incident)];
+    const figures = markOf(incident) || '!';
+    const radius = RADIUS[id === activeId ? 'active' : priority];
+    const words = [
+      drill && t('drill'),
+      priority !== 'normal' && t(`priority.${priority}`),
+      incidents.length > 1 && t(assigned ? 'assignment.assigned' : 'assignment.waiting'),
+    ];
+    return pointFeature(incident, {
+      id,
+      rank,
+      figures,
+      radius,
+      textSize: markSize(figures, radius),
+      words: words.filter(Boolean).join(' · '),
+      ...pinColors(incident, assigned),
+    });
+  });
+  const label = labelLook('words', night, {
+    'text-anchor': 'top',
+    'text-offset': [0, 1.8],
+    'text-max-width': 20,
+    'symbol-sort-key': ['get', 'rank'],
+  });
+  return describeParts({ 'incidents-pins': [features.reverse(), label, DISC, FIGURES] });
 }

@@ -28,7 +28,11 @@ export const pinPlace = ({ lat, lon }, address) => ({
   address,
 });
 
-export const incidentPlace = ({ title, address, ...at }) => ({ ...pinPlace(at, title), address });
+export const incidentPlace = ({ id, title, address, ...at }) => ({
+  ...pinPlace(at, title),
+  address,
+  incidentId: id,
+});
 
 export const COLLECTION_OF = { object: 'objects', hydrant: 'hydrants' };
 export const KIND_OF = invert(COLLECTION_OF);

@@ -1,45 +1,73 @@
-import differenceBy from 'lodash/differenceBy.js';
 import isEqual from 'lodash/isEqual.js';
-import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 import { openAmong } from '../../../domain/situation/incident.js';
+import { priorityOf } from '../../../domain/situation/triage.js';
+import { createRinger } from '../../services/incidents/ringer.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
 import { createStore, onChange } from '../store.js';
 
-/**
- * The open incidents that this device's user has not yet acknowledged, newest first. They are told
- * apart by id and not by time, so a wrong clock or a late sync swallows no alarm.
- */
-export function createAlarmStore({ records, prefs, incident, device, signal }) {
-  let seen = new Set(prefs.get('seenIncidentIds'));
+const SOUND_TEST_MS = 3000;
 
-  const store = createStore({ waiting: [] }, () => ({ acknowledge: (...ids) => refresh(ids) }));
+/** What there is to answer of an incident: that it is open, and dispatch's latest update of it. */
+const callsOf = ({ id, update }) => (update ? [id, `${id} ${update.since}`] : [id]);
+
+/**
+ * The open incidents that this device's user has not answered: real and urgent ones first, then the
+ * newest. Dispatch has changed those among `updatedIds`. They are told apart by id and not by time,
+ * so a wrong clock or a late sync swallows no alarm.
+ */
+export function createAlarmStore({
+  records,
+  prefs,
+  incident,
+  device,
+  signal,
+  ring = createRinger({ device, signal }),
+}) {
+  let seen = new Set(prefs.get('seenIncidentIds'));
+  let testEnd;
+
+  const store = createStore({ waiting: [], updatedIds: [] }, () => ({
+    acknowledge: (...ids) => refresh(ids),
+    testSound(kind) {
+      clearTimeout(testEnd);
+      ring('test', [kind], kind);
+      testEnd = setTimeout(() => ring('test', []), SOUND_TEST_MS);
+    },
+  }));
+
+  /** A closed incident is forgotten, so that reopening it raises it again. Its update stays answered. */
+  function isWorthKeeping(call) {
+    const held = records.actions.find('incidents', call.split(' ')[0]);
+    return !held || callsOf(held).includes(call, held.status === 'active' ? 0 : 1);
+  }
 
   function refresh(acknowledged = []) {
-    const { incidents } = records.getState();
-    const { find } = records.actions;
-    const [known, waiting] = partition(
-      openAmong(incidents),
-      (one) => seen.has(one.id) || acknowledged.includes(one.id) || syncStateOf(one) === 'local',
-    );
-    // A closed incident is forgotten, so that reopening it raises it again.
-    const notLoaded = [...seen].filter((id) => !find('incidents', id));
-    const nowSeen = new Set([...notLoaded, ...known.map(({ id }) => id)]);
+    const open = openAmong(records.getState().incidents);
+    const isOwn = (one) => !seen.has(one.id) && syncStateOf(one) === 'local';
+    const answered = open.filter((one) => acknowledged.includes(one.id) || isOwn(one));
+    const nowSeen = new Set([...[...seen].filter(isWorthKeeping), ...answered.flatMap(callsOf)]);
     if (!isEqual(nowSeen, seen)) prefs.set('seenIncidentIds', [...nowSeen]);
     seen = nowSeen;
 
-    if (differenceBy(waiting, store.getState().waiting, 'id').length > 0) {
-      device.sound.alarm();
-      device.haptics.warning();
-    }
-    store.setState({ waiting });
+    const unanswered = (one) => callsOf(one).filter((call) => !seen.has(call));
+    const waiting = sortBy(
+      open.filter((one) => unanswered(one).length > 0),
+      [({ drill }) => Boolean(drill), (one) => priorityOf(one) !== 'high'],
+    );
+    const updated = waiting.filter((one) => unanswered(one).at(-1) !== one.id);
+    ring('alarms', waiting.flatMap(unanswered), waiting[0]?.drill ? 'drill' : 'alarm');
+    store.setState({ waiting, updatedIds: updated.map(({ id }) => id) });
   }
 
   refresh();
   untilAborted(
     signal,
     onChange(records, ['incidents'], () => refresh()),
-    incident.subscribe(({ active }) => active && refresh([active.id])),
+    // Choosing an incident answers its alarm. One that was chosen before still rings for an update.
+    incident.subscribe(({ active }) => active && !seen.has(active.id) && refresh([active.id])),
+    () => clearTimeout(testEnd),
   );
   return store;
 }

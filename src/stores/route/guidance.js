@@ -1,5 +1,7 @@
+import memoizeOne from 'memoize-one';
 import { HOUR_MS, isStale } from '../../../domain/hazards/freshness.js';
-import { isPlaced, openAmong } from '../../../domain/situation/incident.js';
+import { bindingOn } from '../../../domain/obstacles.js';
+import { needsPlace, openAmong } from '../../../domain/situation/incident.js';
 import { createText } from '../../locales/index.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { incidentPlace } from '../../services/map/place.js';
@@ -12,7 +14,7 @@ import { createStore, onChange, onReconnect } from '../store.js';
 const IDLE = {
   status: 'idle',
   to: null,
-  toIncident: false,
+  incidentId: null,
   from: null,
   route: null,
   through: null,
@@ -59,9 +61,11 @@ export function createGuidanceStore({
     return known ? (data.windDirDeg ?? undefined) : undefined;
   }
 
+  // A router measures each list of obstacles once.
+  const binding = memoizeOne(bindingOn);
   const roads = {
     clock: device.clock,
-    obstacles: () => obstacles.getState().all,
+    obstacles: () => binding(obstacles.getState().all, store.getState().incidentId),
     async findRoute(ends, requestSignal) {
       try {
         const graphs = await mapData.actions.graphs();
@@ -98,10 +102,10 @@ export function createGuidanceStore({
   }
 
   function begin(drive) {
-    const { to, incidentId } = drive;
+    const { to, incidentId = null } = drive;
     underWay?.ending.abort();
     holding ??= holdDevice();
-    store.setState(IDLE);
+    store.setState({ ...IDLE, incidentId });
     const ending = new AbortController();
     const journey = createJourney(roads, drive, ending.signal, report);
     underWay = { journey, ending };
@@ -130,7 +134,7 @@ export function createGuidanceStore({
 
     function followIncident() {
       const now = incidentId && records.actions.find('incidents', incidentId);
-      if (now && isPlaced(now) && !samePoint(now, to))
+      if (now && !needsPlace(now) && !samePoint(now, to))
         begin({ to: incidentPlace(now), incidentId });
     }
 
@@ -144,7 +148,7 @@ export function createGuidanceStore({
       onChange(mapData, ['roadFiles'], journey.retry),
       onReconnect(connection, journey.retry),
     );
-    store.setState({ status: 'locating', to, toIncident: Boolean(incidentId) });
+    store.setState({ status: 'locating', to });
     followDevice();
   }
 
@@ -154,9 +158,11 @@ export function createGuidanceStore({
   }
 
   const store = createStore({ ...IDLE }, () => ({
+    /** A drive is for the incident that `to` names by `incidentId`, or else for one at that point. */
     start(to) {
-      const incident = openAmong(records.getState().incidents).find((one) => samePoint(one, to));
-      begin({ to, incidentId: incident?.id });
+      const isThere = (one) => !one.drill && samePoint(one, to);
+      const incident = openAmong(records.getState().incidents).find(isThere);
+      begin({ to, incidentId: to.incidentId ?? incident?.id });
     },
     end,
     /** Plans from a chosen point, until the device knows its own. */

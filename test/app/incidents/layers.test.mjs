@@ -9,7 +9,7 @@ import { createText } from '../../../src/locales/index.js';
 import { conflictMarks } from '../../../src/services/incidents/conflictLayer.js';
 import { createSourceKeeper } from '../../../src/services/map/descriptions.js';
 import { handlesLayer } from '../../../src/services/incidents/handlesLayer.js';
-import { incidentLayer } from '../../../src/services/incidents/incidentLayer.js';
+import { flameLayer, incidentLayer } from '../../../src/services/incidents/incidentLayer.js';
 import { itemAt } from '../../../src/services/incidents/itemAt.js';
 import { createPen } from '../../../src/services/incidents/pen.js';
 import { createFeatureMaker } from '../../../src/services/incidents/situationFeatures.js';
@@ -55,13 +55,13 @@ test('every layer is valid and names only pictures that are bundled', () => {
       Object.values(situationLayers('test', ITEMS, lookOf(night))),
     ),
     ...ITEMS.map((item) => handlesLayer(handlesOf(item, view), view)),
+    flameLayer('test', HERE),
     incidentLayer(
-      'test',
       [
         { id: 'a', ...HERE },
         { id: 'b', lat: null, lon: null },
       ],
-      'a',
+      { activeId: 'a', isAssigned: () => false, markOf: () => '1', t: String },
     ),
     conflictMarks(ITEMS, [{ conflictOf: 'arrow' }]),
   ];

@@ -28,10 +28,8 @@ jest.mock('expo-constants', () => ({
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => {} }));
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: async () => {},
-  createAudioPlayer: () => ({ seekTo: async () => {}, play() {} }),
-}));
+jest.mock('expo-audio', () => require('../../doubles/sound.js').expoAudio);
+jest.mock('expo-brightness', () => require('../../doubles/sound.js').expoBrightness);
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   getEnrolledLevelAsync: async () => 1,

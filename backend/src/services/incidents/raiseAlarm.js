@@ -1,6 +1,10 @@
-import pickBy from 'lodash/pickBy.js';
+import uniq from 'lodash/uniq.js';
+import { MOST_CHARACTERS } from '../../../../domain/schemas/incidents.js';
 import {
+  announcementOf,
+  clip,
   firstAlarmEdit,
+  newsIn,
   plain,
   repeatedAlarmEdit,
 } from '../../../../domain/situation/alarmEdit.js';
@@ -14,8 +18,9 @@ import { placeAlarm } from './placeAlarm.js';
 // How long an alarm counts as a repeat. Dispatch reuses numbers, and one address can burn twice.
 const NUMBERED_MINUTES = 24 * 60;
 const UNNUMBERED_MINUTES = 60;
+const MOST_NOTES = 32;
 
-const fingerprintOf = ({ externalId, keyword, title, address, lat, lon, message }) =>
+const fingerprintOf = ({ externalId, keyword, title, address, lat, lon, message, drill }) =>
   JSON.stringify(
     externalId
       ? [externalId]
@@ -25,6 +30,7 @@ const fingerprintOf = ({ externalId, keyword, title, address, lat, lon, message 
           lat,
           lon,
           address || lat ? '' : sha256(`${title} ${message}`),
+          ...(drill ? ['drill'] : []),
         ],
   );
 
@@ -41,6 +47,13 @@ async function earlierOf(db, orgId, fingerprint, { externalId }) {
   return externalId || incident.status === 'active' ? { ...earlier, incident } : null;
 }
 
+/** A text in pieces that each fit a note. */
+function piecesOf(text, most = MOST_NOTES) {
+  if (!text || most === 0) return [];
+  const piece = clip(text, MOST_CHARACTERS.note);
+  return [piece.trim(), ...piecesOf(text.slice(piece.length).trim(), most - 1)];
+}
+
 /** Makes an incident of a dispatch system's alarm, or brings the one that it repeats up to date. */
 export async function raiseAlarm(context, sender, alarm) {
   const { orgId } = sender;
@@ -49,16 +62,29 @@ export async function raiseAlarm(context, sender, alarm) {
 
   return changeRecords(context, sender, async (batch) => {
     const earlier = await earlierOf(batch.db, orgId, fingerprint, alarm);
-    const news = pickBy(alarm, (value, field) => value && value !== earlier?.alarm[field]);
+    const news = newsIn(alarm, earlier?.alarm);
+    // Without a number, a repeat can differ in keyword and address only by their spelling.
+    const changes = alarm.externalId ? news : { message: news.message, priority: news.priority };
     const edit = earlier
-      ? repeatedAlarmEdit(earlier, alarm.externalId ? news : {}, position)
+      ? repeatedAlarmEdit(earlier, changes, position)
       : firstAlarmEdit(alarm, position);
     const [{ record: incident }] = await batch.merge('incidents', [edit]);
     const incidentId = incident.id;
-    if (news.message) await batch.save('notes', [{ incidentId, text: news.message }]);
+    const announcement = earlier && announcementOf(earlier, incident, changes, position);
+    if (announcement) await batch.save('incidents', [{ ...announcement, id: incidentId }]);
+    const texts = uniq([news.message, news.rest]).flatMap((text) => piecesOf(text));
+    await batch.save(
+      'notes',
+      texts.map((text) => ({ incidentId, text })),
+    );
     await putAlarm(batch.db, orgId, fingerprint, {
       incidentId,
-      alarm: { ...earlier?.alarm, ...news, firstVersion: edit.baseVersion ?? incident.version },
+      alarm: {
+        ...earlier?.alarm,
+        ...news,
+        ...(isPlaced(position) && { position }),
+        firstVersion: edit.baseVersion ?? incident.version,
+      },
     });
     return { incidentId, placed: isPlaced(incident), repeated: Boolean(earlier) };
   });

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import { circleRing, polygonFeature } from '../../../../domain/geojson.js';
-import { OBSTACLE_COLLECTIONS, obstaclesAmong } from '../../../../domain/obstacles.js';
+import { bindingOn, OBSTACLE_COLLECTIONS, obstaclesAmong } from '../../../../domain/obstacles.js';
 import { listRecordsInForce } from '../../models/obstacles.js';
 
 // A ring's sides cut inside the circle through its corners by a thousandth of the radius.
@@ -10,10 +10,8 @@ const lastOn = new WeakMap();
 /** The organization's obstacles. While they are unchanged, so is the list, and `graph` is measured once. */
 export async function obstaclesOf(db, orgId, graph) {
   const now = new Date();
-  const obstacles = obstaclesAmong(
-    await listRecordsInForce(db, orgId, OBSTACLE_COLLECTIONS, now),
-    now,
-  );
+  const records = await listRecordsInForce(db, orgId, OBSTACLE_COLLECTIONS, now);
+  const obstacles = bindingOn(obstaclesAmong(records, now), null);
   if (!isEqual(obstacles, lastOn.get(graph))) lastOn.set(graph, obstacles);
   return lastOn.get(graph);
 }

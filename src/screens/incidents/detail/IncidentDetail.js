@@ -1,14 +1,15 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { summaryOf } from '../../../../domain/situation/incident.js';
-import { Choice, EmptyState, layouts, Screen } from '../../../components/index.js';
+import { Choice, EmptyState, layouts, Screen, TitleBar } from '../../../components/index.js';
 import { useRecord, useText } from '../../../context/stores.js';
 import { AwaitingServer } from '../../shared/ServerState.js';
+import { useMark } from '../triageHooks.js';
 import { useWholeIncident } from '../useWholeIncident.js';
 import { IncidentLog } from './IncidentLog.js';
 import { IncidentOverview } from './IncidentOverview.js';
 
-export function IncidentDetail({ id }) {
+function IncidentDetail({ id }) {
   const { t } = useText();
   const incident = useRecord('incidents', id);
   const [part, setPart] = useState('overview');
@@ -38,17 +39,34 @@ export function IncidentDetail({ id }) {
   );
 }
 
-export function IncidentScreen({ route }) {
+function useHeading(id) {
   const { t } = useText();
-  const { id } = route.params;
   const incident = useRecord('incidents', id);
+  const mark = useMark(incident ?? {});
+  const facts = [mark && t('incident.number', { mark }), incident && summaryOf(incident)];
+  return {
+    title: incident?.title ?? t('shape.incident'),
+    subtitle: facts.filter(Boolean).join(' · '),
+  };
+}
+
+/** An incident beside the list, under a title of its own. */
+export function IncidentPane({ id }) {
   return (
-    <Screen
-      title={incident?.title ?? t('shape.incident')}
-      subtitle={incident && summaryOf(incident)}
-      scroll={false}
-    >
+    <View style={layouts.pane}>
+      <TitleBar {...useHeading(id)} style={styles.flush} />
+      <IncidentDetail key={id} id={id} />
+    </View>
+  );
+}
+
+export function IncidentScreen({ route }) {
+  const { id } = route.params;
+  return (
+    <Screen {...useHeading(id)} scroll={false}>
       <IncidentDetail key={id} id={id} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ flush: { paddingLeft: 0 } });

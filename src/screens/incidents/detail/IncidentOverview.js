@@ -13,6 +13,8 @@ import {
 import { useText } from '../../../context/stores.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 import { ConflictNotice } from '../../shared/ConflictNotice.js';
+import { DispatchText } from '../../shared/DispatchText.js';
+import { IncidentTags } from '../IncidentTags.js';
 import { IncidentActions } from './IncidentActions.js';
 import { RecordRows } from './RecordRows.js';
 import { SituationPreview } from './SituationPreview.js';
@@ -33,18 +35,19 @@ export function IncidentOverview({ incident }) {
   return (
     <>
       <ScrollView contentContainerStyle={layouts.stack}>
+        <DispatchText incident={incident} />
         <SituationPreview incident={incident} />
         {open && !isPlaced(incident) && <Notice message={t('incident.unplacedHint')} />}
         <ConflictNotice about={incident.id} />
         <Card padded>
-          <View style={styles.line}>
+          <IncidentTags incident={incident}>
             <Tag
               tone={open ? 'danger' : 'muted'}
               icon={open ? 'flame' : 'checkmark-done'}
               label={t(`incident.status.${incident.status}`)}
             />
             <SyncTag record={incident} />
-          </View>
+          </IncidentTags>
           <View style={styles.line}>
             <Fact label={t('incident.started')} value={format.dateTime(incident.createdAt)} />
             <Fact

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { itemsOf, situationBbox } from '../../../../domain/situation/incident.js';
 import { useCollection } from '../../../context/stores.js';
-import { incidentLayer } from '../../../services/incidents/incidentLayer.js';
+import { flameLayer } from '../../../services/incidents/incidentLayer.js';
 import { situationLayers } from '../../../services/incidents/situationLayer.js';
 import { MapPreview } from '../../shared/map/MapPreview.js';
 import { useSituationLook } from '../useSituationLook.js';
@@ -22,7 +22,7 @@ export function SituationPreview({ incident }) {
       descriptions: [
         layers.areas,
         layers.drawings,
-        incidentLayer('preview', [incident], incident.id),
+        flameLayer('preview', incident),
         layers.symbols,
       ],
     };

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { wordsOf } from '../../../../domain/situation/incident.js';
+import { byUrgency } from '../../../../domain/situation/triage.js';
 import { filterByWords } from '../../../../domain/text.js';
 import {
   Choice,
@@ -12,17 +14,22 @@ import {
   Notice,
   RowList,
   SearchField,
+  SplitView,
   useNow,
 } from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
 import {
   useCollection,
   useHasRole,
+  useIncident,
   useOnline,
   useRecords,
   useText,
 } from '../../../context/stores.js';
 import { ConflictNotice } from '../../shared/ConflictNotice.js';
+import { IncidentPane } from '../detail/IncidentDetail.js';
 import { IncidentRow } from '../IncidentRow.js';
+import { useIsAssigned } from '../triageHooks.js';
 import { OlderIncidents } from './OlderIncidents.js';
 import { useClosedOnServer } from './useClosedOnServer.js';
 
@@ -32,14 +39,11 @@ const SEARCH_FROM = 8;
 /** Where the device holds an incident itself, that version counts. */
 function useOfStatus(status, fromServer) {
   const onDevice = useCollection('incidents');
+  const isAssigned = useIsAssigned();
   return useMemo(() => {
-    const all = unionBy(onDevice, fromServer, 'id');
-    return orderBy(
-      all.filter((incident) => incident.status === status),
-      'createdAt',
-      'desc',
-    );
-  }, [onDevice, fromServer, status]);
+    const all = unionBy(onDevice, fromServer, 'id').filter((one) => one.status === status);
+    return status === 'active' ? byUrgency(all, isAssigned) : orderBy(all, 'createdAt', 'desc');
+  }, [onDevice, fromServer, status, isAssigned]);
 }
 
 function Nothing({ status, searching, any, server }) {
@@ -61,8 +65,12 @@ function Nothing({ status, searching, any, server }) {
   return <EmptyState icon="flame-outline" title={t('incident.empty')} message={t(hint)} />;
 }
 
-export function IncidentList({ shownId, onOpen, children }) {
+/** On a wide screen, the chosen incident stands beside the list for as long as the list shows it. */
+export function IncidentList({ children }) {
   const { t, format } = useText();
+  const { wide } = useAppearance();
+  const navigation = useNavigation();
+  const [chosenId, setChosenId] = useState(useIncident(({ active }) => active?.id));
   const now = useNow();
   const online = useOnline();
   const [status, setStatus] = useState('active');
@@ -82,48 +90,57 @@ export function IncidentList({ shownId, onOpen, children }) {
     const more = value === 'closed' && listed.loadMore ? '+' : '';
     return { value, label: `${t(`incident.status.${value}`)} · ${count}${more}` };
   });
+  const shownId = wide && shown.some(({ id }) => id === chosenId) ? chosenId : null;
+  const onOpen = wide ? setChosenId : (id) => navigation.navigate('Incident', { id });
+  const detail = shownId ? (
+    <IncidentPane id={shownId} />
+  ) : (
+    <EmptyState icon="reader-outline" title={t('incident.pickOne')} />
+  );
   return (
-    <View style={layouts.pane}>
-      <Choice
-        hideLabel
-        label={t('incident.statusLabel')}
-        options={options}
-        value={status}
-        onChange={setStatus}
-      />
-      {(known[status].length >= SEARCH_FROM || query !== '') && (
-        <SearchField label={t('incident.search')} value={query} onChangeText={setQuery} />
-      )}
-      {!online && (
-        <Notice
-          icon="cloud-offline"
-          message={t(server ? 'incident.older.offline' : 'incident.offline')}
+    <SplitView detail={detail}>
+      <View style={layouts.pane}>
+        <Choice
+          hideLabel
+          label={t('incident.statusLabel')}
+          options={options}
+          value={status}
+          onChange={setStatus}
         />
-      )}
-      <ConflictNotice />
-      {shown.length === 0 ? (
-        <Nothing
-          status={status}
-          searching={searching}
-          any={known.active.length + known.closed.length > 0}
-          server={server}
-        />
-      ) : (
-        <RowList
-          key={status}
-          data={shown}
-          ListFooterComponent={server && <OlderIncidents {...server} />}
-          renderRow={(item) => (
-            <IncidentRow
-              incident={item}
-              now={now}
-              selected={item.id === shownId}
-              onPress={() => onOpen(item.id)}
-            />
-          )}
-        />
-      )}
-      {children}
-    </View>
+        {(known[status].length >= SEARCH_FROM || query !== '') && (
+          <SearchField label={t('incident.search')} value={query} onChangeText={setQuery} />
+        )}
+        {!online && (
+          <Notice
+            icon="cloud-offline"
+            message={t(server ? 'incident.older.offline' : 'incident.offline')}
+          />
+        )}
+        <ConflictNotice />
+        {shown.length === 0 ? (
+          <Nothing
+            status={status}
+            searching={searching}
+            any={known.active.length + known.closed.length > 0}
+            server={server}
+          />
+        ) : (
+          <RowList
+            key={status}
+            data={shown}
+            ListFooterComponent={server && <OlderIncidents {...server} />}
+            renderRow={(item) => (
+              <IncidentRow
+                incident={item}
+                now={now}
+                selected={item.id === shownId}
+                onPress={() => onOpen(item.id)}
+              />
+            )}
+          />
+        )}
+        {children}
+      </View>
+    </SplitView>
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { foldForIndex } from '../../../../domain/library/words.js';
 import { useCollection, useIncident, useShelf, useText } from '../../../context/stores.js';
-import { objectAt } from '../../../services/map/nearby.js';
+import { sceneOf } from '../../../services/map/nearby.js';
 import { useDocuments } from '../../shared/documents/useDocuments.js';
 
 const RECENT = 5;
@@ -9,7 +9,7 @@ const RECENT = 5;
 function useIncidentPlans() {
   const incident = useIncident(({ active }) => active);
   const objects = useCollection('objects');
-  const object = useMemo(() => incident && objectAt(objects, incident), [incident, objects]);
+  const object = useMemo(() => incident && sceneOf(objects, incident).object, [incident, objects]);
   return [incident?.title, useDocuments(object?.documentIds)];
 }
 

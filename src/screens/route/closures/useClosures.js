@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useObstacles } from '../../../context/stores.js';
+import { useShownObstacles } from '../useShownObstacles.js';
 
 /** What closes a road now: closures, and "Blocked" signs. */
 export function useClosures() {
-  const all = useObstacles((obstacles) => obstacles.all);
+  const all = useShownObstacles();
   return useMemo(() => all.filter(({ points }) => points), [all]);
 }

@@ -1,0 +1,8 @@
+import { Tag } from '../../components/index.js';
+import { useText } from '../../context/stores.js';
+
+/** Says that an incident is a drill, if it is one. */
+export function DrillTag({ incident }) {
+  const { t } = useText();
+  return incident?.drill ? <Tag tone="drill" icon="school" label={t('drill')} /> : null;
+}

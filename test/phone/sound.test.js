@@ -1,0 +1,58 @@
+import { Platform, Vibration } from 'react-native';
+import { brightness, haptics, sound, speech } from '../../src/device/feedback.js';
+import { loudspeaker, screen } from '../doubles/sound.js';
+
+jest.mock('expo-audio', () => require('../doubles/sound.js').expoAudio);
+jest.mock('expo-speech', () => require('../doubles/sound.js').expoSpeech);
+jest.mock('expo-brightness', () => require('../doubles/sound.js').expoBrightness);
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: {},
+  impactAsync: () => Promise.reject(new Error('No motor')),
+}));
+
+const settle = () => new Promise((resolve) => setTimeout(resolve));
+const playing = () => loudspeaker.players.filter((player) => player.playing);
+let vibrating = false;
+
+beforeEach(() => {
+  jest.spyOn(Vibration, 'vibrate').mockImplementation((_, repeat) => void (vibrating = repeat));
+  jest.spyOn(Vibration, 'cancel').mockImplementation(() => void (vibrating = false));
+});
+
+test('after a spoken direction, other apps are as loud as before', async () => {
+  speech.say('Turn right', 'en');
+  await settle();
+  expect(loudspeaker.othersQuiet).toBe(false);
+});
+
+test('an alarm replaces a drill and repeats past the silent switch, also without a motor', async () => {
+  haptics.tap();
+  sound.ring('drill');
+  await settle();
+  sound.ring('alarm');
+  await settle();
+  expect(playing()).toMatchObject([{ loop: true, currentTime: 0 }]);
+  expect([loudspeaker.mode.playsInSilentMode, vibrating]).toEqual([true, true]);
+  sound.stop();
+  expect([playing(), vibrating, loudspeaker.othersQuiet]).toEqual([[], false, false]);
+});
+
+test('an alarm that is answered before its sound has begun stays silent', async () => {
+  sound.ring('alarm');
+  sound.stop();
+  await settle();
+  expect([playing(), vibrating]).toEqual([[], false]);
+});
+
+test('the brightness comes back, also if the screen is woken while it dims', async () => {
+  const restored = Platform.select({ ios: 0.8, android: null });
+  const undim = brightness.dim();
+  await settle();
+  expect(screen.own).toBeLessThan(0.1);
+  undim();
+  await settle();
+  expect(screen.own).toBe(restored);
+  brightness.dim()();
+  await settle();
+  expect(screen.own).toBe(restored);
+});
