@@ -12,6 +12,7 @@ const TRANSFORMED = [
   '@rnmapbox',
   '@shopify',
   'but-unzip',
+  'clipper2-ts',
   'flatbush',
   'flatqueue',
   'geokdbush',

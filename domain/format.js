@@ -48,6 +48,11 @@ export function createFormat({ t, language, units }) {
   // Adding zero keeps a value that rounds to nothing from reading "-0".
   const number = (value, digits = 0) => formatter(digits).format(Number(value.toFixed(digits)) + 0);
   const amount = (value, unit, digits) => `${number(value, digits)} ${unit}`;
+  function size(bytes) {
+    if (bytes < MB) return amount(Math.ceil(bytes / 1000), 'kB');
+    if (bytes < 1000 * MB) return amount(bytes / MB, 'MB', bytes < 10 * MB ? 1 : 0);
+    return amount(bytes / MB / 1000, 'GB', 1);
+  }
   const date = (when) => formatDate(when, 'PP', { locale });
   const time = (when) => formatDate(when, 'HH:mm');
   return {
@@ -61,11 +66,7 @@ export function createFormat({ t, language, units }) {
     /** A number to pre-fill a field with: the user's decimal mark, and no grouping. */
     typed: (value, digits = 2) =>
       String(Number(value.toFixed(digits))).replace('.', t('format.decimalMark')),
-    bytes(bytes) {
-      if (bytes < MB) return amount(Math.ceil(bytes / 1000), 'kB');
-      if (bytes < 1000 * MB) return amount(bytes / MB, 'MB', bytes < 10 * MB ? 1 : 0);
-      return amount(bytes / MB / 1000, 'GB', 1);
-    },
+    bytes: size,
     duration(seconds) {
       if (seconds < 59.5) return amount(Math.max(0, seconds), 's');
       const minutes = Math.round(seconds / 60);
@@ -78,6 +79,11 @@ export function createFormat({ t, language, units }) {
         ? t('format.justNow')
         : formatDistanceStrict(when, now, { locale, addSuffix: true, roundingMethod: 'floor' }),
     compass: (degrees) => t('format.compass').split(' ')[((Math.round(degrees / 45) % 8) + 8) % 8],
-    error: (error) => t([`errors.${error?.code}`, 'errors.unknown'], { replace: error?.details }),
+    /** A problem's `context` picks a variant of its words, and its `sizeBytes` become `size`. */
+    error(error) {
+      const { context, sizeBytes } = error?.details ?? {};
+      const replace = { ...(sizeBytes >= 0 && { size: size(sizeBytes) }), ...error?.details };
+      return t([`errors.${error?.code}`, 'errors.unknown'], { context, replace });
+    },
   };
 }

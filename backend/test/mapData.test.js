@@ -5,6 +5,7 @@ import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import uniqueId from 'lodash/uniqueId.js';
 import { promisify } from 'node:util';
 import { writePbf } from '../../dev/town/writePbf.mjs';
 import { bboxOf, growBbox } from '../../domain/geo.js';
@@ -38,7 +39,8 @@ const { A, C, F, H } = town.at;
 
 const boxAround = (...points) => growBbox(bboxOf(points), 100);
 const addRegion = async (admin, bbox = boxAround(A, F)) =>
-  (await admin.post('/admin/regions', { name: 'Town', bbox, minZoom: 0, maxZoom: 14 })).body;
+  (await admin.post('/admin/regions', { name: uniqueId('Town '), bbox, minZoom: 0, maxZoom: 14 }))
+    .body;
 const trip = (from, to) => `/route?from=${from.lat},${from.lon}&to=${to.lat},${to.lon}`;
 const blobCount = async (orgId) =>
   (await backend.context.db.query('SELECT FROM blobs WHERE org_id = $1', [orgId])).rowCount;

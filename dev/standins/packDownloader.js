@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
+import { boxesOf } from '../../domain/regions/tilePacks.js';
 import { tileRange } from '../../domain/regions/tiles.js';
 
 const TILES_AT_ONCE = 24;
@@ -20,7 +21,7 @@ const tileUrls = (area, template) =>
 
 function estimate(area) {
   const tiles = sumBy(
-    rangesOf(area),
+    boxesOf(area).flatMap((bbox) => rangesOf({ ...area, bbox })),
     ([, left, top, right, bottom]) => (right - left) * (bottom - top),
   );
   return {

@@ -2,16 +2,18 @@ import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import round from 'lodash/round.js';
 import { bboxOf, destination, growBbox } from '../../domain/geo.js';
+import { toPosition } from '../../domain/geojson.js';
 import { Advice } from '../machine/advice.mjs';
+import { borderAround } from './borders.mjs';
 import { placeHydrants } from './placeHydrants.mjs';
 import { placeObjects } from './placeObjects.mjs';
 import { middleOf, nearestAmong, rounded } from './shapes.mjs';
 
-// The second and third overlap the first.
+// The second and third overlap the first, and the third has an outline.
 const REGIONS = [
   { awayM: 0, courseDeg: 0, reachM: 2200, required: true },
   { awayM: 3300, courseDeg: 172, reachM: 1700, required: true },
-  { awayM: 3900, courseDeg: 32, reachM: 1600, required: false },
+  { awayM: 3900, courseDeg: 32, reachM: 1600, required: false, marginM: 500 },
 ];
 
 /** Takes the square kilometre with the most buildings for a real extract's center. */
@@ -31,11 +33,14 @@ function survey(shapes) {
 
 /** Invents a fire department's regions, objects and hydrants for the shapes of an extract. */
 export function furnishTown(shapes, { name, center, regionNames } = survey(shapes)) {
-  const regions = REGIONS.map(({ awayM, courseDeg, reachM, required }, i) => {
-    const bbox = growBbox(bboxOf([destination(center, awayM, courseDeg)]), reachM);
+  const regions = REGIONS.map(({ awayM, courseDeg, reachM, required, marginM }, i) => {
+    const middle = destination(center, awayM, courseDeg);
+    const bbox = growBbox(bboxOf([middle]), reachM);
+    const ring = marginM && borderAround(middle, reachM - marginM).map(toPosition);
     return {
       name: regionNames[i],
       bbox: bbox.map((edge) => round(edge, 4)),
+      ...(ring && { outline: { type: 'Polygon', coordinates: [ring] }, marginM }),
       minZoom: 0,
       maxZoom: 16,
       required,

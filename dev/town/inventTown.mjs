@@ -3,6 +3,7 @@ import min from 'lodash/min.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { distanceM } from '../../domain/geo.js';
+import { drawBoundaries } from './borders.mjs';
 import { fixtureGeometry } from './fixtureGeometry.mjs';
 import { DISTRICTS, nameAt, RIVER, TOWN } from './names.mjs';
 import { numberHouses } from './numberHouses.mjs';
@@ -75,6 +76,7 @@ export function inventTown() {
   namePlaces(nodes);
   numberHouses(ways, INVENTED.center);
   restrictWays(ways);
+  drawBoundaries(nodes, ways);
   return writePbf({
     nodes,
     ways: ways.map(({ points, tags }, i) => ({

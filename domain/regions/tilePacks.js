@@ -4,7 +4,10 @@ import { MB } from '../units.js';
 import { boxGrid, runsOf } from './boxGrid.js';
 import { tileRange } from './tiles.js';
 
-// An area is `{ bbox, minZoom, maxZoom }`, so every region is one.
+// An area is `{ bbox, boxes, minZoom, maxZoom }`, so every region is one.
+
+/** The rectangles of an area's packs. Only an outlined area has `boxes`. */
+export const boxesOf = ({ bbox, boxes }) => boxes ?? [bbox];
 
 /** Mapbox keeps at most this many distinct tile packs on a device, over all its regions. */
 export const TILE_PACK_LIMIT = 750;
@@ -19,9 +22,12 @@ const BANDS = [
 ];
 const STYLES_MB = [2, 8];
 
+/** The zoom whose tiles are the smallest packs of an area that reaches `maxZoom`. */
+export const packZoomOf = (maxZoom) => BANDS.find(({ last }) => maxZoom <= last).first;
+
 function packsInBand(areas, { first, last }) {
   const reaching = areas.filter(({ minZoom, maxZoom }) => minZoom <= last && maxZoom >= first);
-  const { xs, ys, covers } = boxGrid(reaching.map(({ bbox }) => tileRange(bbox, first)));
+  const { xs, ys, covers } = boxGrid(reaching.flatMap(boxesOf).map((box) => tileRange(box, first)));
   const widthOf = (row) =>
     sumBy(
       runsOf(xs, (column) => covers(column, row)),

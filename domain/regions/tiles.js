@@ -6,6 +6,8 @@ export const MAX_ZOOM = 16;
 /** Web Mercator maps end at this latitude. */
 export const MAX_LATITUDE = 85.0511;
 
+export const WORLD = [-180, -MAX_LATITUDE, 180, MAX_LATITUDE];
+
 /** Where a point lies on the Web Mercator square: 0 to 1, from west and from north. */
 export const toMercator = ({ lat, lon }) => ({
   x: (lon + 180) / 360,
@@ -31,4 +33,11 @@ export function tileRange(bbox, zoom) {
     clamp(Math.floor(at * across), 0, across - 1),
   );
   return [left, top, right + 1, bottom + 1];
+}
+
+/** The box that a range of tiles covers. */
+export function boxOfTiles(range, zoom) {
+  const [left, top, right, bottom] = range.map((edge) => edge / 2 ** zoom);
+  const [from, to] = [fromMercator({ x: left, y: bottom }), fromMercator({ x: right, y: top })];
+  return [from.lon, from.lat, to.lon, to.lat];
 }

@@ -9,7 +9,9 @@ import { fits } from './vehicle.js';
 const UNKNOWN_COST_PER_M = [5, 2, 3, 8, 20];
 const MOST_SPOTS = 8;
 
-export const isHeld = (graphs, point) => graphs.some(({ bbox }) => bboxContains(bbox, point));
+/** A graph that was cut to an outline holds only the boxes of its `cover`. */
+export const isHeld = (graphs, point) =>
+  graphs.some(({ bbox, cover = [bbox] }) => cover.some((box) => bboxContains(box, point)));
 
 /**
  * The best spots at which to leave the graphs for a point beyond them or, with `inward`, to come in

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { packBoxesOf } from '../regions/cover.js';
+import { bboxAround, MOST_MARGIN_M, MOST_POLYGONS, tidyOutline } from '../regions/outline.js';
 import {
   countTilePacks,
   estimateBytes,
@@ -11,9 +13,31 @@ import { lon, name } from './fields.js';
 
 const zoom = z.int().min(0).max(MAX_ZOOM);
 const lat = z.number().min(-MAX_LATITUDE).max(MAX_LATITUDE);
+const box = z.tuple([lon, lat, lon, lat]);
+const polygon = z.array(z.array(z.tuple([lon, lat], z.number())).min(3)).min(1);
+const outline = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: polygon }),
+  z.object({
+    type: z.literal('MultiPolygon'),
+    coordinates: z.array(polygon).min(1).max(MOST_POLYGONS),
+  }),
+]);
+
+/** An area with all that follows from its outline: the `bbox`, and the `boxes` of its packs. */
+export function laidOut(area) {
+  if (!area.outline) return { ...area, marginM: 0, boxes: null };
+  const tidy = { ...area, outline: tidyOutline(area.outline) };
+  const boxed = { ...tidy, bbox: bboxAround(tidy) };
+  return { ...boxed, boxes: packBoxesOf(boxed) };
+}
 
 function faultOf(area) {
+  if (!area.bbox) return ['bbox', 'Give a bbox or an outline'];
   const [west, south, east, north] = area.bbox;
+  if (area.outline && (east - west > 180 || !box.safeParse(area.bbox).success)) {
+    return ['outline', 'With its margin, it must not cross the 180th meridian or leave the map'];
+  }
+  if (area.boxes?.length === 0) return ['outline', 'It encloses no area'];
   if (west >= east || south >= north) {
     return ['bbox', 'Give west, south, east, north, with west below east and south below north'];
   }
@@ -24,18 +48,25 @@ function faultOf(area) {
   return ['maxZoom', `${needs}. A maxZoom of ${zoomThatFits(area)} would fit`];
 }
 
-/** `sizeMb` is an estimate that follows from the other fields, whatever value is given. */
+/**
+ * `sizeMb` and `boxes` follow from the other fields, whatever value is given. So does the `bbox`
+ * of a region with an `outline`.
+ */
 export const region = z
   .object({
     name: name(80),
-    bbox: z.tuple([lon, lat, lon, lat]),
+    bbox: box.optional(),
+    outline: outline.nullable().default(null),
+    marginM: z.number().min(0).max(MOST_MARGIN_M).default(0),
     minZoom: zoom,
     maxZoom: zoom,
     required: z.boolean().default(false),
+    boxes: z.array(box).nullable().default(null),
     sizeMb: z.number().default(0),
   })
   .check(({ value, issues }) => {
     if (issues.length > 0) return;
+    Object.assign(value, laidOut(value));
     const [field, message] = faultOf(value) ?? [];
     if (field) issues.push({ code: 'custom', input: value[field], path: [field], message });
     else value.sizeMb = estimateBytes(value).likely / MB;

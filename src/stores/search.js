@@ -47,8 +47,7 @@ export function createSearchStore({
   const readBooks = readOnce(
     { log, signal },
     async (path) => openAddressBook(await device.files.readText(path)),
-    // Fetching a file of another version again would only bring the same file.
-    (path, { code }) => code !== 'address_index_version' && mapData.actions.reportDamaged(path),
+    mapData.actions.reportDamaged,
   );
   let searchers = 0;
 

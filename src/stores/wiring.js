@@ -28,7 +28,7 @@ import { createMapServiceStore } from './map/mapService.js';
 import { createOwnMapStore } from './map/ownMap.js';
 import { createPositionStore } from './map/position.js';
 import { createToolStore } from './map/tools.js';
-import { createReadyPrompt } from './regions/readyPrompt.js';
+import { createReadinessStore } from './regions/readiness.js';
 import { createRegionsStore } from './regions/regions.js';
 import { createGuidanceStore } from './route/guidance.js';
 import { createMapDataStore } from './route/mapData.js';
@@ -132,7 +132,7 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     mapLook, mapService,
     ownMap: createOwnMapStore({ log, signal, connection, camera, mapLook, mapService, regions, mapData }),
     drawn: createDrawnStore({ camera }),
-    readyPrompt: createReadyPrompt(),
+    readiness: createReadinessStore({ device, signal, records, regions, mapData, documentFiles }),
     documentLayers: createDocumentLayers({ device, log, signal, prefs, documentFiles }),
     documentSearch: createDocumentSearch({ device, log, signal, records, documentFiles }),
     libraryEdits: createLibraryEdits({ device, api, records, sync, documentFiles }),

@@ -80,7 +80,7 @@ test('a region is blocked by low storage, paused, resumed after a cut, and delet
 
   await setSwitches(page, { freeBytes: 500_000 });
   await tap(page, 'Download North industrial');
-  await expect(shown(page, /needs [\d.]+ MB, and 0\.5 MB are free/)).toBeVisible();
+  await expect(shown(page, /needs [\d.]+ MB, and 0\.5 MB is free/)).toBeVisible();
   await tap(page, 'OK');
   await setSwitches(page, { freeBytes: 64e9 });
 

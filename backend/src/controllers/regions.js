@@ -1,6 +1,10 @@
+import { z } from 'zod';
 import { listRecords } from '../models/records.js';
+import { boundaryNames, findBoundary } from '../services/mapData/boundaries.js';
 import { addRegion, changeRegion, removeRegion } from '../services/regions.js';
 import { pathId } from './pathId.js';
+
+const boundaryQuery = z.object({ id: z.string().optional() });
 
 export async function list(req, res) {
   res.json({ regions: await listRecords(req.app.locals.context.db, req.user.orgId, 'regions') });
@@ -16,4 +20,10 @@ export async function change(req, res) {
 
 export async function remove(req, res) {
   res.json(await removeRegion(req.app.locals.context, req.user, pathId(req)));
+}
+
+export async function boundaries(req, res) {
+  const { id } = boundaryQuery.parse(req.query);
+  const [{ context }, { orgId }] = [req.app.locals, req.user];
+  res.json(await (id ? findBoundary(context, orgId, id) : boundaryNames(context, orgId)));
 }

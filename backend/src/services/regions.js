@@ -1,10 +1,19 @@
+import isEqual from 'lodash/isEqual.js';
 import { Problem } from '../../../domain/Problem.js';
+import { isNameTaken } from '../../../domain/regions/names.js';
 import { region } from '../../../domain/schemas/regions.js';
-import { findRecord } from '../models/records.js';
+import { findRecord, listRecords } from '../models/records.js';
 import { changeRecords } from './records.js';
 import { auditChanges } from './sync/auditChanges.js';
 
-async function save(batch, fields) {
+async function refuseTakenName({ db, actor }, { id, name }) {
+  const all = await listRecords(db, actor.orgId, 'regions');
+  const others = all.filter((one) => one.id !== id && !one.conflictOf);
+  if (isNameTaken(name, others)) throw new Problem('region_name_taken', 'A region has this name');
+}
+
+async function save(batch, fields, current) {
+  if (fields.name && fields.name !== current?.name) await refuseTakenName(batch, fields);
   const [saved] = await batch.save('regions', [fields]);
   await auditChanges(batch);
   return saved;
@@ -14,14 +23,20 @@ const revise = (context, actor, id, fieldsFor) =>
   changeRecords(context, actor, async (batch) => {
     const current = await findRecord(batch.db, actor.orgId, 'regions', id);
     if (!current || current.deleted) throw new Problem('not_found', 'No such region');
-    return save(batch, { ...fieldsFor(current), id });
+    return save(batch, { ...fieldsFor(current), id }, current);
   });
 
 export const addRegion = (context, actor, given) =>
   changeRecords(context, actor, (batch) => save(batch, region.parse(given)));
 
+/** Another `bbox` with no outline beside it makes a region a rectangle again. */
+function changed(current, given) {
+  const reframed = given?.bbox && !isEqual(given.bbox, current.bbox);
+  return region.parse({ ...current, ...(reframed && { outline: null }), ...given });
+}
+
 export const changeRegion = (context, actor, id, given) =>
-  revise(context, actor, id, (current) => region.parse({ ...current, ...given }));
+  revise(context, actor, id, (current) => changed(current, given));
 
 export const removeRegion = (context, actor, id) =>
   revise(context, actor, id, () => ({ deleted: true }));

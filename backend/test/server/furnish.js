@@ -42,7 +42,7 @@ export async function furnish(backend) {
     spare: {
       upload: await insertUpload(backend.context.db, organization.orgId, 10),
       user: (await makeAccount(backend, admin, 'member', { displayName: MARK })).user,
-      region: await add('/admin/regions', area),
+      region: await add('/admin/regions', { ...area, name: `${MARK} 2` }),
       key: await add('/admin/keys', { name: MARK, kind: 'alarm' }),
     },
   };

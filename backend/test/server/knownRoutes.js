@@ -65,6 +65,7 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
       'GET /admin/users': {},
       'POST /admin/users': { body: newUser },
       'PATCH /admin/users/:id': { ...owned(spare.user), body: { active: false } },
+      'GET /admin/boundaries': {},
       'GET /admin/regions': {},
       'POST /admin/regions': { body: REGION },
       'PATCH /admin/regions/:id': { ...owned(spare.region), body: { required: true } },

@@ -78,7 +78,7 @@ test('its extract finds an address, routes, and serves old and new regions', asy
   assert.deepEqual([house.exact, Math.round(route.distanceM)], [true, 300]);
 
   const [old] = pulled.regions;
-  for (const region of [old, (await admin.post('/admin/regions', old)).body]) {
+  for (const region of [old, (await admin.post('/admin/regions', { ...old, name: 'New' })).body]) {
     assert.ok(loadGraph(await read(`/route?region=${region.id}`)).names.includes('Quay'));
     const book = openAddressBook(JSON.stringify(await read(`/addresses?region=${region.id}`)));
     assert.ok(book.streets.name.includes('Mill Street'));

@@ -40,7 +40,7 @@ function createTileWriter() {
       const keys = [...tiles.keys()].sort((a, b) => a - b);
       const filled = ({ words, used }) => words.subarray(0, used);
       return packDetail(
-        WORLD,
+        [WORLD],
         keys,
         keys.map((key) => filled(tiles.get(key))),
       );

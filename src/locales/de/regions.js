@@ -29,6 +29,7 @@ export default {
     nightMap: 'Nachtkarte',
     changed:
       'Diese Region wurde geändert. Die bisherige Karte bleibt, bis die neue vollständig ist.',
+    outside: 'Sie liegt außerhalb der Kartendaten Ihrer Wehr und hat keine Straßen und Adressen.',
     removeTitle: '„{{name}}“ von diesem Gerät löschen?',
     removeMessage:
       'Karte, Straßen und Adressen brauchen dann wieder eine Verbindung. Andere Regionen bleiben vollständig.',
@@ -58,7 +59,9 @@ export default {
       offer: 'Für offline vorbereiten',
       size: 'Etwa {{size}} laden',
       loading: 'Wird vorbereitet…',
-      done: 'Offline einsatzbereit',
+      ready: 'Offline einsatzbereit',
+      partial: 'Nur teilweise bereit',
+      partialHint: 'Straßen und Adressen fehlen',
       hide: 'Hinweis ausblenden',
     },
     ready: {
@@ -76,7 +79,11 @@ export default {
       documentsAll_other: 'Alle {{total}} auf diesem Gerät',
       documentsSome: '{{present}} von {{total}} auf diesem Gerät',
       noRegions: 'Noch keine Region angelegt',
-      noRoads: 'Vom Administrator noch nicht geladen',
+      without: {
+        noExtract: 'Vom Administrator noch nicht geladen',
+        uncut: 'Der Server bereitet noch vor: {{names}}',
+        outside: 'Außerhalb der Kartendaten: {{names}}',
+      },
       withRegions: 'Kommen mit jeder Region',
       noDocuments: 'Noch keine',
       placesShort: 'Noch nicht alle angekommen',
@@ -84,23 +91,69 @@ export default {
       daysLeft_other: 'Noch {{count}} Tage',
       lastDay: 'Weniger als ein Tag',
       fetch: 'Fehlendes laden · {{size}}',
-      state: { loading: 'Lädt', missing: 'Fehlt', failed: 'Fehler', ending: 'Online gehen' },
+      state: {
+        loading: 'Lädt',
+        missing: 'Fehlt',
+        unavailable: 'Fehlt',
+        failed: 'Fehler',
+        ending: 'Online gehen',
+      },
     },
     detail: { zoom10: 'Übersicht', zoom14: 'Straßen', zoom16: 'Gebäude', other: 'Zoom {{zoom}}' },
     detailHint: {
       zoom10: 'Bis Zoom 10: Orte und Hauptstraßen. Für ein ganzes Bundesland.',
-      zoom14: 'Bis Zoom 14: jede Straße. Für den Landkreis und überörtliche Hilfe.',
+      zoom14: 'Bis Zoom 14: jede Straße, dazu Häuser aus der Ersatzkarte. Für den Landkreis.',
       zoom16: 'Bis Zoom 16: jedes Gebäude mit Hausnummer. Für den eigenen Ausrückebereich.',
       other: 'Bis Zoom {{zoom}}.',
     },
+    shape: { title: 'Form', name: 'Ort', draw: 'Zeichnen', layer: 'Ebene', frame: 'Rahmen' },
+    draw: {
+      title: 'Umriss zeichnen',
+      hint: 'Jede Ecke auf der Karte antippen',
+      corners_one: '1 Ecke',
+      corners_other: '{{count}} Ecken',
+      closer: 'Vergrößern',
+      wider: 'Verkleinern',
+    },
+    pick: {
+      byName: 'Ort wählen',
+      boundary: 'Gemeinde oder Kreis',
+      cutOff: 'Nur teilweise in den Kartendaten',
+      offline: 'Die Namen kommen vom Server. Ohne Verbindung können Sie den Umriss zeichnen.',
+      noBoundaries: 'Keine Orte zur Auswahl',
+      extract: {
+        none: 'Gemeinden und Kreise stammen aus den Kartendaten. Laden Sie diese zuerst.',
+        outdated: 'Laden Sie die Kartendaten erneut, um Gemeinden und Kreise zu erhalten.',
+        ready:
+          'Die Kartendaten enthalten keine Grenzen. Laden Sie einen anderen Auszug oder zeichnen Sie den Umriss.',
+      },
+      loadExtract: 'Kartendaten öffnen',
+      noMatch: 'Nichts mit diesem Namen',
+      noMatchHint: 'Prüfen Sie die Schreibweise oder gehen Sie zurück und zeichnen Sie den Umriss.',
+      fromLayer: 'Ebene wählen',
+      noLayers: 'Keine Ebenen auf diesem Gerät',
+      noLayersHint:
+        'Importieren Sie zuerst GeoJSON, KML oder ein gezipptes Shapefile als Dokument.',
+      noAreas: 'Diese Ebene hat keine Flächen',
+      noAreasHint: 'Sie enthält nur Punkte oder offene Linien. Wählen Sie eine andere Ebene.',
+      area: 'Fläche',
+      allAreas: 'Alle Flächen zusammen',
+      unnamed: 'Fläche {{number}}',
+    },
     editor: {
+      outlineHint: 'Geladen wird bis zur gestrichelten Linie',
+      margin: 'Rand für die Nachbarschaft',
+      noMargin: 'Ohne',
+      budget: '{{size}} · {{value}} % vom Limit',
+      moreBelow: 'Mehr unten',
+      toTop: 'Nach oben',
       new: 'Neue Region',
       hint: 'Karte unter dem Rahmen verschieben',
       corner: 'Ecke des Rahmens. Ziehen ändert die Form.',
       smaller: 'Kleinere Fläche wählen',
       larger: 'Größere Fläche wählen',
       name: 'Name',
-      extent: 'Fläche',
+      extent: 'Ausdehnung',
       size: 'Geschätzte Größe',
       share: 'Anteil am Mapbox-Limit',
       shareTogether: 'Mit den anderen Pflichtregionen',
@@ -119,10 +172,13 @@ export default {
     },
   },
   errors: {
-    region_no_room:
-      'Zu wenig Speicher: Der Download braucht {{neededMb, number}} MB, frei sind {{freeMb, number}} MB.',
+    storage_full_download:
+      'Zu wenig Speicher. Mit 10 % Reserve braucht dieser Download ({{size}}) {{neededMb, number}} MB. Frei: {{freeMb, number}} MB.',
+    region_name_taken: 'Eine andere Region heißt schon so',
+    outline_unusable:
+      'Ein Umriss muss eine Fläche umschließen, darf höchstens {{most}} Teile haben und den 180. Längengrad nicht kreuzen.',
     pack_limit:
-      'Dieses Gerät würde das Mapbox-Limit für Offline-Karten überschreiten. Löschen Sie zuerst ein Region vom Gerät.',
+      'Dieses Gerät würde das Mapbox-Limit für Offline-Karten überschreiten. Löschen Sie zuerst eine Region vom Gerät.',
     pack_failed:
       'Die Karte konnte nicht geladen werden. Bereits Geladenes bleibt für den nächsten Versuch erhalten.',
     pack_stalled:

@@ -12,7 +12,7 @@ export function NotOnDevice({ document }) {
   const { t, format } = useText();
   const online = useOnline();
   const progress = useDocumentFiles((files) => files.progress[document.id]);
-  const code = useDocumentFiles((files) => files.failures.get(document.id));
+  const problem = useDocumentFiles((files) => files.failures.get(document.id));
   const { need } = useDocumentFileActions();
 
   if (!online) {
@@ -25,13 +25,13 @@ export function NotOnDevice({ document }) {
       />
     );
   }
-  if (code && progress === undefined) {
+  if (problem && progress === undefined) {
     return (
       <EmptyState
         icon="warning"
         tone="warning"
         title={t('info.state.missing')}
-        message={format.error({ code })}
+        message={format.error(problem)}
       >
         <Button label={t('common.retry')} onPress={() => need(document)} />
       </EmptyState>

@@ -8,10 +8,10 @@ export function CoverageOverlay() {
   const { t } = useText();
   const online = useOnline();
   const night = useNight();
-  const boxes = useRegions((regions) => regions.heldBoxes);
+  const areas = useRegions((regions) => regions.heldAreas);
   const description = useMemo(
-    () => coverageLayer(online ? [] : boxes, { night, label: t('regions.edge') }),
-    [online, boxes, night, t],
+    () => coverageLayer(online ? [] : areas, { night, label: t('regions.edge') }),
+    [online, areas, night, t],
   );
   useMapLayer('coverage', 'coverage', description);
   return null;

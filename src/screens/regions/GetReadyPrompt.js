@@ -18,27 +18,36 @@ import {
   widths,
 } from '../../components/index.js';
 import {
-  useReadyPrompt,
-  useReadyPromptActions,
+  useOnline,
+  useReadiness,
+  useReadinessActions,
   useRegions,
   useText,
 } from '../../context/stores.js';
-import { useReadiness } from './useReadiness.js';
+import { useGetReady } from './useGetReady.js';
 
 const DONE_SHOWS_MS = 4000;
+
+const ICONS = {
+  offer: { name: 'download', tone: 'dark' },
+  loading: { name: 'download', tone: 'plain' },
+  ready: { name: 'checkmark-circle', tone: 'ready' },
+  partial: { name: 'warning', tone: 'warning' },
+};
 
 /** Offers a device that lacks its maps everything in one tap, and follows that download. */
 export function GetReadyPrompt() {
   const { t, format } = useText();
   const navigation = useNavigation();
   const loaded = useRegions((regions) => regions.loaded);
-  const { maps, online, loading, lacking, missingBytes, getReady } = useReadiness();
-  const { answer } = useReadyPrompt();
-  const { setAnswer } = useReadyPromptActions();
+  const online = useOnline();
+  const { maps, state, missingBytes, answer } = useReadiness();
+  const { setAnswer } = useReadinessActions();
+  const getReady = useGetReady();
 
   const accepted = answer === 'accepted';
-  const offer = accepted ? lacking : ['missing', 'failed'].includes(maps.state);
-  const done = accepted && !offer && !loading;
+  const offer = accepted ? state === 'lacking' : ['missing', 'failed'].includes(maps.state);
+  const done = accepted && state === 'ready';
 
   useEffect(() => {
     if (!done) return undefined;
@@ -53,7 +62,8 @@ export function GetReadyPrompt() {
     getReady();
   }
 
-  const title = t(`regions.prompt.${offer ? 'offer' : done ? 'done' : 'loading'}`);
+  const stage = offer ? 'offer' : state;
+  const title = t(`regions.prompt.${stage}`);
   return (
     <View style={styles.prompt}>
       <Touchable
@@ -62,17 +72,15 @@ export function GetReadyPrompt() {
         style={styles.body}
       >
         <View style={[styles.tile, offer && styles.inviting]}>
-          <Icon
-            name={done ? 'checkmark-circle' : 'download'}
-            tone={offer ? 'dark' : done ? 'ready' : 'plain'}
-          />
+          <Icon {...ICONS[stage]} />
         </View>
         <View style={layouts.fill}>
           <Text variant="strong">{title}</Text>
           {offer && (
             <Caption>{t('regions.prompt.size', { size: format.bytes(missingBytes) })}</Caption>
           )}
-          {!offer && !done && (
+          {stage === 'partial' && <Caption>{t('regions.prompt.partialHint')}</Caption>}
+          {stage === 'loading' && (
             <ProgressBar label={title} value={maps.fraction} style={styles.bar} />
           )}
         </View>

@@ -1,7 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { Button, Card, Icon, Row, space, Tag, useNow } from '../../components/index.js';
-import { useRecords, useSession, useText } from '../../context/stores.js';
-import { useReadiness } from './useReadiness.js';
+import { Button, Card, Icon, Notice, Row, space, Tag, useNow } from '../../components/index.js';
+import {
+  useMapData,
+  useOnline,
+  useReadiness,
+  useRecords,
+  useRegions,
+  useSession,
+  useText,
+} from '../../context/stores.js';
+import { useGetReady } from './useGetReady.js';
 
 const DAY_MS = 86_400_000;
 const FEW_DAYS = 7;
@@ -9,6 +17,7 @@ const FEW_DAYS = 7;
 const TAGS = {
   loading: { icon: 'time', tone: 'warning' },
   missing: { icon: 'alert-circle', tone: 'warning' },
+  unavailable: { icon: 'warning', tone: 'warning' },
   failed: { icon: 'alert-circle', tone: 'danger' },
   ending: { icon: 'time', tone: 'warning' },
 };
@@ -50,11 +59,26 @@ function UnlockPart() {
   );
 }
 
+/** Names the regions for which the server has no roads, and says why. */
+function useWithoutRoads() {
+  const { t } = useText();
+  const unavailable = useMapData((mapData) => mapData.unavailable);
+  const list = useRegions((regions) => regions.list);
+  const [reason] = Object.values(unavailable);
+  const names = list.filter(({ id }) => unavailable[id] === reason).map(({ name }) => name);
+  return reason && t(`regions.ready.without.${reason}`, { names: names.join(', ') });
+}
+
 /** Tells a crew what is on the device, and fetches what is missing in one tap. */
 export function ReadyCard() {
   const { t, format } = useText();
-  const { maps, roads, documents, online, lacking, missingBytes, getReady } = useReadiness();
-  const roadsExist = useRecords((records) => records.mapData.length > 0);
+  const { maps, roads, documents, missingBytes } = useReadiness();
+  const lacking = useReadiness(({ state }) => state === 'lacking');
+  const online = useOnline();
+  const getReady = useGetReady();
+  const withoutRoads = useWithoutRoads();
+  // A region's own card tells of its map.
+  const noRoom = [roads, documents].find(({ problem }) => problem === 'storage_full')?.error;
 
   function describe({ state, present, total }, unit, whenNone) {
     const figures = { count: total, present: format.number(present), total: format.number(total) };
@@ -68,7 +92,8 @@ export function ReadyCard() {
       <Part
         name="roads"
         icon="navigate"
-        {...describe(roads, 'regions', roadsExist ? 'withRegions' : 'noRoads')}
+        {...describe(roads, 'regions', 'withRegions')}
+        {...(withoutRoads && { subtitle: withoutRoads })}
       />
       <Part
         name="documents"
@@ -77,6 +102,7 @@ export function ReadyCard() {
       />
       <PlacesPart online={online} />
       <UnlockPart />
+      {noRoom && <Notice tone="danger" message={format.error(noRoom)} style={styles.fetch} />}
       {lacking && online && (
         <Button
           icon="download"

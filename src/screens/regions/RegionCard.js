@@ -12,7 +12,7 @@ import {
   Tag,
   target,
 } from '../../components/index.js';
-import { useDevice, useOnline, useText } from '../../context/stores.js';
+import { useDevice, useMapData, useOnline, useText } from '../../context/stores.js';
 import { SyncTag } from '../shared/SyncTag.js';
 import { RegionThumbnail } from './RegionThumbnail.js';
 import { useRegionActions } from './useRegionActions.js';
@@ -63,6 +63,7 @@ export function RegionCard({ region, download }) {
   const { t, format } = text;
   const { mapPacks } = useDevice();
   const online = useOnline();
+  const outside = useMapData(({ unavailable }) => unavailable[region.id] === 'outside');
   const actions = useRegionActions(region, download);
 
   const { status, held, progress, problem } = download;
@@ -105,6 +106,7 @@ export function RegionCard({ region, download }) {
         )}
       </Row>
       {problem && <Notice tone="danger" message={format.error(problem)} style={styles.notice} />}
+      {outside && <Notice message={t('regions.outside')} style={styles.notice} />}
       {held && !problem && status !== 'ready' && (
         <Notice tone="muted" message={t('regions.changed')} style={styles.notice} />
       )}

@@ -11,13 +11,13 @@ import { MapPreview } from '../shared/map/MapPreview.js';
 export function RegionsOverview({ regions }) {
   const { t } = useText();
   const night = useNight();
-  const heldBoxes = useRegions((state) => state.heldBoxes);
+  const heldAreas = useRegions((state) => state.heldAreas);
   const descriptions = useMemo(
     () => [
-      coverageLayer(heldBoxes, { night, label: t('regions.edge') }),
+      coverageLayer(heldAreas, { night, label: t('regions.edge') }),
       regionOutlinesLayer(regions, { night }),
     ],
-    [heldBoxes, regions, night, t],
+    [heldAreas, regions, night, t],
   );
   const bbox = bboxOf(regions.flatMap((region) => bboxRing(region.bbox).map(fromPosition)));
   return <MapPreview interactive bbox={bbox} descriptions={descriptions} style={styles.map} />;

@@ -17,10 +17,11 @@ const NO_FAILURE = { error: undefined, tries: 0 };
  * - `folder`, or a `source` of its own like `folderSource`
  * - `wanted()`: the items `{ id, files }`, the most urgent first, or null while they are unknown.
  *   A file is `{ path, route, blob, sizeBytes }`, or has `likelyBytes` if its size is a guess.
- *   A `paused` item is kept but not fetched. An `offered` one only counts as missing.
+ *   A `paused` item is kept but not fetched. An `offered` one only counts as missing, and an
+ *   `optional` one does not count. `unavailable` says why the server has nothing of use for it.
  *   `problem` says why whole files are of no use, and `fallback` which older ones are worth keeping.
  * - `spares(id)`: whether to leave that id's files alone, wanted or not
- * - `name` for the log, and `reserveBytes` and `noRoomCode` for the storage rule
+ * - `name` for the log
  * - `onChange()`: called when `describe()` may say something new
  */
 export const createKeeper = (needs) => ({ add: (kind) => keepKind(needs, kind) });
@@ -48,7 +49,7 @@ function keepKind(needs, kind) {
 
   async function checkRoom(item) {
     source.checkLimit?.(item);
-    refuseWithoutRoom(index.bytesOf(item), await files.freeBytes(), kind);
+    refuseWithoutRoom(index.bytesOf(item), await files.freeBytes());
   }
 
   function noteFailure(path, error, tries = (index.get(path).tries ?? 0) + 1) {
@@ -64,6 +65,7 @@ function keepKind(needs, kind) {
     const sizeBytes = await source.fetch(file, {
       signal: control.signal,
       tries: index.get(path).tries ?? 0,
+      sizeOf,
       onProgress(progress) {
         if (progress.fraction > (index.get(path).furthest ?? 0)) {
           index.note(path, { furthest: progress.fraction, ...NO_FAILURE });
@@ -80,6 +82,10 @@ function keepKind(needs, kind) {
       },
     });
     index.note(path, { sizeBytes, progress: undefined, ...NO_FAILURE });
+    switchIfWhole(id);
+  }
+
+  function switchIfWhole(id) {
     const item = items.get(id);
     if (item && index.stockOf(item).missing.length === 0) source.switchTo?.(item, sizeOf);
   }
@@ -88,6 +94,8 @@ function keepKind(needs, kind) {
     const [item, { control }] = [items.get(id), run];
     try {
       await checkRoom(item);
+      refuseIfAborted(control.signal);
+      await Promise.all(source.makeWay?.(item).map(sweep) ?? []);
       for (; run.file; run.file = nextFileOf(id)) {
         refuseIfAborted(control.signal);
         await fetchFile(id, run);
@@ -134,7 +142,11 @@ function keepKind(needs, kind) {
   function sweep(id) {
     const unused = index.unusedOf(id, items.get(id));
     if (unused.length === 0 || signal.aborted || spares?.(id)) return undefined;
-    return Promise.all(unused.map(discard));
+    const replaced = unused.some(index.isFinished);
+    const removals = unused.map(discard);
+    // An item that only lost files becomes whole without a download.
+    if (replaced && !running.has(id)) switchIfWhole(id);
+    return Promise.all(removals);
   }
 
   /** Stops the downloads that are no longer wanted, and returns whether the kind knows its items. */

@@ -10,8 +10,9 @@ export function describeItem(item, index, run, scanError) {
     : (scanError ?? item.problem ?? (next && problemOf(next)));
 
   function status() {
-    if (item.offered) return 'none';
     if (problem) return 'failed';
+    if (item.unavailable && !next) return 'unavailable';
+    if (item.offered) return 'none';
     if (!next) return 'ready';
     if (item.paused) return 'paused';
     return run ? 'downloading' : 'queued';
@@ -23,26 +24,31 @@ export function describeItem(item, index, run, scanError) {
 
 const isUnderWay = ({ status }) => status === 'queued' || status === 'downloading';
 
-/** Sums up one kind's described items. */
-export function readinessOf(items, { scanned, online }) {
-  const lacking = items.filter(({ status }) => status !== 'ready');
-  const codes = lacking.flatMap(({ problem }) => (problem ? (problem.code ?? 'unknown') : []));
+/** Sums up one kind's described items. `problem` is the code of the `error` that matters most. */
+export function readinessOf(described, { scanned, online }) {
+  const items = described.filter(({ stock }) => !stock.item.optional);
+  const unready = items.filter(({ status }) => status !== 'ready');
+  const lacking = unready.filter(({ status }) => status !== 'unavailable');
+  const errors = lacking.flatMap(({ problem }) => problem ?? []);
+  const error = errors.find(({ code }) => code === 'storage_full') ?? errors[0];
   const missingBytes = sumBy(lacking, 'missingBytes');
   const busy = !scanned || (online && lacking.length > 0 && lacking.every(isUnderWay));
 
   function state() {
-    if (lacking.length === 0) return items.length > 0 ? 'ready' : 'none';
+    if (unready.length === 0) return items.length > 0 ? 'ready' : 'none';
+    if (lacking.length === 0) return 'unavailable';
     if (busy) return 'loading';
-    return online && codes.length > 0 ? 'failed' : 'missing';
+    return online && error ? 'failed' : 'missing';
   }
 
   return {
     state: state(),
     total: items.length,
-    present: items.length - lacking.length,
+    present: items.length - unready.length,
     missingBytes,
     fraction: 1 - missingBytes / sumBy(items, 'totalBytes'),
     busy,
-    problem: codes.includes('storage_full') ? 'storage_full' : codes[0],
+    error,
+    problem: error && (error.code ?? 'unknown'),
   };
 }

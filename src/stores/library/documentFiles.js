@@ -2,7 +2,6 @@ import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
 import throttle from 'lodash/throttle.js';
 import { LIBRARY_FOLDER, localPathOf } from '../../../domain/kinds/library.js';
-import { MB } from '../../../domain/units.js';
 import { copyOf, itemOf } from '../../services/library/pieces.js';
 import { every, untilAborted } from '../../services/lifetime.js';
 import { itemIdOf } from '../../services/offline/fileIndex.js';
@@ -25,8 +24,6 @@ export function createDocumentFiles({ device, log, signal, keeper, records }) {
   const library = keeper.add({
     name: 'documents',
     folder: LIBRARY_FOLDER,
-    // Documents never take the last of the storage, which the situation's drawings may need.
-    reserveBytes: 20 * MB,
     wanted() {
       const { documents, objects, loaded } = records.getState();
       if (!loaded.documents) return null;
@@ -64,7 +61,7 @@ export function createDocumentFiles({ device, log, signal, keeper, records }) {
       progress: Object.fromEntries(
         having('downloading').map(({ id, progress }) => [id, progress?.fraction ?? 0]),
       ),
-      failures: new Map(having('failed').map(({ id, problem }) => [id, problem.code ?? 'unknown'])),
+      failures: new Map(having('failed').map(({ id, problem }) => [id, problem])),
       readiness: isEqual(readiness, before?.readiness) ? before.readiness : readiness,
     };
   }

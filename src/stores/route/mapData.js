@@ -1,5 +1,6 @@
 import { openDetail } from '../../../domain/detail/detailFile.js';
 import { Problem } from '../../../domain/Problem.js';
+import { isSameExtent } from '../../../domain/regions/outline.js';
 import { loadGraph } from '../../../domain/routing/graphFile.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { readOnce } from '../../services/storage/readOnce.js';
@@ -7,6 +8,8 @@ import { createStore, onChange, setChanged } from '../store.js';
 
 const FOLDER = 'mapData';
 const ROUTES = { roads: '/route', addresses: '/addresses', detail: '/map-detail' };
+// Fetching such a file again would only bring the same one.
+const OTHER_VERSION = ['roads_version', 'address_index_version'];
 
 // A cut of an extract that 1.0 loaded has no detail.
 const filesOf = (cut) =>
@@ -31,18 +34,29 @@ const readDetail = async ({ files }, path) => ({
   path,
 });
 
+function whyUnavailable(region, cut, cuts) {
+  if (cuts.length === 0) return 'noExtract';
+  if (!cut || !isSameExtent(cut, region)) return 'uncut';
+  return cut.roadKm > 0 ? undefined : 'outside';
+}
+
 /** The roads, addresses and map detail of this device's regions. */
 export function createMapDataStore({ device, log, signal, keeper, records, regions }) {
   const ofOtherVersion = new Map();
   const isChosen = (id) => regions.getState().wantedIds.includes(id);
-  const isNeeded = ({ id }) => isChosen(id) || records.actions.find('regions', id)?.required;
 
-  function itemOf(cut) {
-    const files = filesOf(cut);
+  function itemOf(want) {
+    const cuts = records.getState().mapData;
+    const region = records.actions.find('regions', want.id);
+    if (!region) return [];
+    const cut = cuts.find(({ id }) => id === want.id);
+    const files = cut ? filesOf(cut) : [];
     return {
-      id: cut.id,
+      ...want,
       files,
-      offered: !isChosen(cut.id),
+      // Until the map packs have been looked at, the list may name a region that was deleted.
+      paused: want.paused || !regions.getState().loaded,
+      unavailable: whyUnavailable(region, cut, cuts),
       problem: files.map(({ path }) => ofOtherVersion.get(path)).find(Boolean),
     };
   }
@@ -50,28 +64,36 @@ export function createMapDataStore({ device, log, signal, keeper, records, regio
   const roads = keeper.add({
     name: 'roads and addresses',
     folder: FOLDER,
-    wanted: () => records.getState().mapData.filter(isNeeded).map(itemOf),
+    wanted: () => regions.getState().wants.flatMap(itemOf),
     spares(id) {
       const { mapData, complete } = records.getState();
       // A damaged list of downloads names no region until the map packs have been looked at.
       if (!complete || !regions.getState().loaded) return true;
-      return isChosen(id) && !mapData.some((cut) => cut.id === id);
+      const isKnown = (some) => some.some((one) => one.id === id);
+      return isChosen(id) && !(isKnown(mapData) && isKnown(regions.getState().wants));
     },
     onChange: () => setChanged(store, describe()),
   });
 
   function describe() {
+    const { items, readiness } = roads.describe();
     const usable = roads.servingPaths().filter((path) => !ofOtherVersion.has(path));
     return {
       roadFiles: usable.filter((path) => path.endsWith('.roads')),
       addressFiles: usable.filter((path) => path.endsWith('.addresses')),
       detailFiles: usable.filter((path) => path.endsWith('.detail')),
-      readiness: roads.describe().readiness,
+      readiness,
+      /** By region id, why the server has no roads for it. */
+      unavailable: Object.fromEntries(
+        items.flatMap(({ id, stock: { item } }) =>
+          item.unavailable ? [[id, item.unavailable]] : [],
+        ),
+      ),
     };
   }
 
   function onUnusable(path, error) {
-    if (error.code !== 'roads_version') return roads.discard(path);
+    if (!OTHER_VERSION.includes(error?.code)) return roads.discard(path);
     ofOtherVersion.set(path, error);
     return roads.update();
   }
@@ -80,7 +102,7 @@ export function createMapDataStore({ device, log, signal, keeper, records, regio
 
   const store = createStore(describe(), (_set, get) => ({
     fetchMissing: roads.fetchMissing,
-    reportDamaged: roads.discard,
+    reportDamaged: onUnusable,
     graphs: () => readGraphs(get().roadFiles),
     details: () => readDetails(get().detailFiles),
   }));
@@ -88,7 +110,7 @@ export function createMapDataStore({ device, log, signal, keeper, records, regio
   untilAborted(
     signal,
     onChange(records, ['mapData', 'regions', 'complete'], roads.update),
-    onChange(regions, ['wantedIds', 'loaded'], roads.update),
+    onChange(regions, ['wants', 'wantedIds', 'loaded'], roads.update),
   );
   roads.update();
   return store;

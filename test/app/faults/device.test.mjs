@@ -13,7 +13,7 @@ const COSTS = [
   [/^library\/.*\.text$/, ['documents', 'words']],
   [/^library\/.*\.pdf$/, ['documents', 'words']],
   [/^library\/.*\.preview$/, ['documents']],
-  [/^library-index\//, []],
+  [/^(library-index|regions)\//, []],
   [/^radar\/|hazards\/radar/, ['radar']],
   [/hazards\/weather/, ['weather']],
   [/hazards\/gauges/, ['gauges']],

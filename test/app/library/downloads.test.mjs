@@ -64,8 +64,8 @@ test('the old copy serves until the new one is whole, which resumes after a kill
   await found(app, 'solvent');
 
   release();
-  // Room for the rest and the reserve, but not for the whole file again.
-  app.device.disk.freeBytes = 21_000_000;
+  // Room for the rest and a tenth, but not for the whole file again.
+  app.device.disk.freeBytes = 1_000_000;
   const ranges = [];
   holdDocuments(app, (range) => ranges.push(range));
   await app.restart();
@@ -79,7 +79,7 @@ test('the old copy serves until the new one is whole, which resumes after a kill
 test('low storage is reported, and the download follows when there is room', async (t) => {
   const library = await makeLibrary(t);
   const app = await library.open('member');
-  app.device.disk.freeBytes = 1_000_000;
+  app.device.disk.freeBytes = 5400;
   await library.upload({ filename: 'Depot.pdf' }, await lockedPdf(5000));
   const readiness = await when(
     app.documentFiles,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { when } from '../support/index.mjs';
-import { CENTER, NORTH, openScene, RIVER } from './scene.mjs';
+import { CENTER, heldBoxes, NORTH, openScene, RIVER } from './scene.mjs';
 
 test('one action downloads the required regions, one at a time, by day and by night', async (t) => {
   const { app, state, packs, device, downloadOf, running, becomes } = await openScene(t);
@@ -21,7 +21,7 @@ test('one action downloads the required regions, one at a time, by day and by ni
   packs.report({ completed: 10 });
   await becomes(RIVER, 'ready');
   assert.deepEqual(state().wantedIds, [CENTER.id, RIVER.id]);
-  assert.deepEqual(state().heldBoxes, [CENTER.bbox, RIVER.bbox]);
+  assert.deepEqual(heldBoxes(state()), [CENTER.bbox, RIVER.bbox]);
   assert.equal(state().usedBytes, 20e6);
   assert.ok(!device.keepAwake.held());
 });
@@ -69,8 +69,13 @@ test('storage below the size plus 10% blocks a download and names both figures',
   const neededBytes = CENTER.sizeMb * 1_100_000;
   device.disk.freeBytes = neededBytes - 1;
   await assert.rejects(app.regions.actions.download(CENTER.id), {
-    code: 'region_no_room',
-    details: { neededMb: neededBytes / 1e6, freeMb: (neededBytes - 100_000) / 1e6 },
+    code: 'storage_full',
+    details: {
+      context: 'download',
+      sizeBytes: CENTER.sizeMb * 1e6,
+      neededMb: neededBytes / 1e6,
+      freeMb: (neededBytes - 100_000) / 1e6,
+    },
   });
   assert.equal(downloadOf(CENTER).status, 'none');
   device.disk.freeBytes = neededBytes;
@@ -102,14 +107,14 @@ test('a changed region keeps its old packs until the new ones are whole', async 
   await until(() => packs.stored.size === 3);
   await restart();
   await running(CENTER);
-  assert.deepEqual(state().heldBoxes, [CENTER.bbox]);
+  assert.deepEqual(heldBoxes(state()), [CENTER.bbox]);
   assert.ok(old.every((name) => packs.stored.has(name)));
 
   packs.manual = false;
   packs.report({ completed: 10 });
   await until(() => old.every((name) => !packs.stored.has(name)));
   assert.equal(downloadOf(CENTER).status, 'ready');
-  assert.deepEqual(state().heldBoxes, [bbox]);
+  assert.deepEqual(heldBoxes(state()), [bbox]);
 });
 
 test('a region that the organization deletes leaves the device', async (t) => {
@@ -118,7 +123,7 @@ test('a region that the organization deletes leaves the device', async (t) => {
   await becomes(CENTER, 'ready');
   await change(CENTER, { deleted: true });
   await until(() => packs.stored.size === 0);
-  assert.deepEqual([state().wantedIds, state().heldBoxes], [[], []]);
+  assert.deepEqual([state().wantedIds, heldBoxes(state())], [[], []]);
 });
 
 test('the required regions are listed first, and the rest by name', async (t) => {

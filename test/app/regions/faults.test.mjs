@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CENTER, openScene, RIVER } from './scene.mjs';
+import { CENTER, heldBoxes, openScene, RIVER } from './scene.mjs';
 
 async function openMidDownload(t) {
   const scene = await openScene(t);
@@ -38,7 +38,7 @@ const FAULTS = {
   pack_empty: ({ packs }) => packs.report({ required: 0 }),
   pack_incomplete: ({ packs }) => packs.report({ completed: 9, errored: 1 }),
   pack_stalled: ({ packs }) => packs.report({ completed: 3 }),
-  region_no_room({ packs, device }) {
+  storage_full({ packs, device }) {
     device.disk.freeBytes = 0;
     packs.fail('I/O error');
   },
@@ -48,7 +48,7 @@ for (const [code, fault] of Object.entries(FAULTS)) {
   test(`a download that ends in ${code} shows as failed, and recovers by itself`, async (t) => {
     const { state, packs, device, downloadOf, becomes } = await failWith(t, fault);
     assert.equal(downloadOf(CENTER).problem.code, code);
-    assert.deepEqual(state().heldBoxes, []);
+    assert.deepEqual(heldBoxes(state()), []);
     packs.manual = false;
     device.disk.freeBytes = 1e9;
     device.appState.setActive(false);
@@ -90,7 +90,7 @@ test('a start finds lost and damaged packs, and fetches them again', async (t) =
   packs.stored.get(riverNight).completed = 7;
   await restart();
   assert.deepEqual([downloadOf(CENTER).status, downloadOf(RIVER).status], ['queued', 'queued']);
-  assert.deepEqual(state().heldBoxes, []);
+  assert.deepEqual(heldBoxes(state()), []);
   await connect(true);
   await becomes(RIVER, 'ready');
 });
@@ -100,7 +100,7 @@ test('a damaged list of downloads costs no map', async (t) => {
   const key = [...device.storage.entries.keys()].find((name) => name.endsWith('regionDownloads'));
   device.storage.entries.set(key, device.storage.entries.get(key).slice(0, 20));
   await restart();
-  assert.deepEqual(state().heldBoxes.toSorted(), [CENTER.bbox, RIVER.bbox]);
+  assert.deepEqual(heldBoxes(state()).toSorted(), [CENTER.bbox, RIVER.bbox]);
 });
 
 test('damaged records cost no map', async (t) => {
@@ -108,7 +108,7 @@ test('damaged records cost no map', async (t) => {
   for (const [path, bytes] of device.files.entries)
     device.files.entries.set(path, bytes.subarray(0, 9));
   await restart();
-  assert.deepEqual([state().list.length, state().heldBoxes.length, packs.stored.size], [0, 2, 4]);
+  assert.deepEqual([state().list.length, heldBoxes(state()).length, packs.stored.size], [0, 2, 4]);
 });
 
 test('packs that cannot be read are not called ready, nor thrown away', async (t) => {

@@ -18,7 +18,7 @@ test('the fake keeps the contract of map packs', async () => {
 });
 
 test('the layers are valid for Mapbox, and nothing is shaded without a download', () => {
-  assertValidLayer(coverageLayer([BOX], { night: true, label: 'Edge' }));
+  assertValidLayer(coverageLayer([{ bbox: BOX }], { night: true, label: 'Edge' }));
   assertValidLayer(regionOutlinesLayer([{ name: 'Town', bbox: BOX }], { night: false }));
   assert.deepEqual(
     Object.values(coverageLayer([], {}).sources).flatMap(({ data }) => data.features),

@@ -22,6 +22,8 @@ export const [CENTER, RIVER, NORTH] = [
   regionAt('North', 8.2, false),
 ];
 
+export const heldBoxes = ({ heldAreas }) => heldAreas.map(({ bbox }) => bbox);
+
 const ACCOUNT = { username: 'chief', password: 'a long password' };
 const PATIENCE_MS = 20_000;
 
@@ -69,6 +71,11 @@ export async function openScene(t) {
       until(() => device.mapPacks.current()?.match(`^${id}.*${style}$`)),
     async change({ id }, fields) {
       backend.save(organization.id, 'regions', [{ id, ...fields }]);
+      await app.syncNow();
+    },
+    async changeBoth(...changes) {
+      const regions = changes.map(([{ id }, fields]) => ({ id, ...fields }));
+      backend.save(organization.id, 'regions', regions);
       await app.syncNow();
     },
     async connect(on) {

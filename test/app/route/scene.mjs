@@ -49,7 +49,7 @@ export async function equipOrganization() {
   const regionIds = [];
   for (const corners of [[at.A, at.G], [at.V]]) {
     const region = {
-      name: 'Region',
+      name: `Region ${regionIds.length + 1}`,
       bbox: growBbox(bboxOf(corners), 800),
       minZoom: 0,
       maxZoom: 10,

@@ -3,10 +3,12 @@ import sumBy from 'lodash/sumBy.js';
 import { buildDetail } from '../../../../domain/detail/build/buildDetail.js';
 import { cutDetail } from '../../../../domain/detail/detailFile.js';
 import { bboxContains, growBbox } from '../../../../domain/geo.js';
+import { coverOf } from '../../../../domain/regions/cover.js';
+import { extentOf } from '../../../../domain/regions/outline.js';
 import { buildGraph } from '../../../../domain/routing/build/buildGraph.js';
-import { cutGraph } from '../../../../domain/routing/build/cutGraph.js';
+import { cutGraph, edgesInAny } from '../../../../domain/routing/build/cutGraph.js';
 import { thumbnailOf } from '../../../../domain/routing/build/thumbnail.js';
-import { edgesIn, lineOf } from '../../../../domain/routing/graph.js';
+import { lineOf } from '../../../../domain/routing/graph.js';
 import { loadGraph } from '../../../../domain/routing/graphFile.js';
 import { lengthOf } from '../../../../domain/routing/lines.js';
 import { locatorOfWays } from '../../../../domain/routing/osm/nodeTable.js';
@@ -20,25 +22,35 @@ import { readExtract } from './readExtract.js';
 // The best way between two places in a region can lead outside it.
 const ROAD_MARGIN_M = 2000;
 const ADDRESS_MARGIN_M = 200;
+const COVER_ZOOM = 16;
 
-const filesOf = (roads, graph, { addresses, landmarks }, bbox) => ({
+/** A region and `beyondM` around it: the `bbox` of all that, and the few `boxes` that cover it. */
+function reachOf(region, beyondM) {
+  const { outline, marginM } = extentOf(region);
+  const bbox = growBbox(region.bbox, beyondM);
+  const wider = { bbox, outline, marginM: marginM + beyondM };
+  return { bbox, boxes: outline ? coverOf(wider, COVER_ZOOM) : [bbox] };
+}
+
+const filesOf = (roads, graph, { addresses, landmarks }, { bbox, boxes = [bbox] }) => ({
   files: { roads, addresses: Buffer.from(JSON.stringify(buildAddressIndex(addresses, landmarks))) },
   edition: graph.edition,
   bbox,
   roadKm:
-    Math.round(sumBy(edgesIn(graph, bbox), (edge) => lengthOf(lineOf(graph, edge))) / 100) / 10,
+    Math.round(sumBy(edgesInAny(graph, boxes), (edge) => lengthOf(lineOf(graph, edge))) / 100) / 10,
   addressCount: addresses.filter(({ number }) => number).length,
 });
 
-async function cutRegion({ graph, detail, read: { addresses, landmarks, rivers } }, { id, bbox }) {
-  const addressBox = growBbox(bbox, ADDRESS_MARGIN_M);
-  const isInside = (point) => bboxContains(addressBox, point);
+async function cutRegion({ graph, detail, read: { addresses, landmarks, rivers } }, region) {
+  const { id, bbox } = region;
+  const { boxes } = reachOf(region, ADDRESS_MARGIN_M);
+  const isInside = (point) => boxes.some((box) => bboxContains(box, point));
   const inside = { addresses: addresses.filter(isInside), landmarks: landmarks.filter(isInside) };
-  const roadBox = growBbox(bbox, ROAD_MARGIN_M);
-  const cut = filesOf(cutGraph(graph, roadBox), graph, inside, bbox);
+  const reach = reachOf(region, ROAD_MARGIN_M);
+  const cut = filesOf(cutGraph(graph, reach.bbox, reach.boxes), graph, inside, reachOf(region, 0));
   // An extract that 1.0 loaded has no detail.
-  if (detail) cut.files.detail = await cutDetail(detail, roadBox);
-  return { id, ...cut, sketch: thumbnailOf(graph, rivers, bbox) };
+  if (detail) cut.files.detail = await cutDetail(detail, ...reach.boxes);
+  return { id, ...cut, ...extentOf(region), sketch: thumbnailOf(graph, rivers, bbox) };
 }
 
 const cutRegions = (built, regions) => Promise.all(regions.map((one) => cutRegion(built, one)));
@@ -66,7 +78,7 @@ async function buildWhole(task) {
   const { roads, packDetail, boundaries, ...read } = await buildRoads(task);
   const graph = loadGraph(roads);
   task.progress[0] = 0.8;
-  const whole = filesOf(roads, graph, read, graph.bbox);
+  const whole = filesOf(roads, graph, read, { bbox: graph.bbox });
   whole.files.features = packFeatures(read);
   whole.files.boundaries = packBoundaries(boundaries);
   whole.files.detail = packDetail(read.addresses);

@@ -1,4 +1,4 @@
-import isEqual from 'lodash/isEqual.js';
+import { isSameExtent } from '../../../../domain/regions/outline.js';
 import { findExtract } from '../../models/mapData.js';
 import { findRecord, listRecords } from '../../models/records.js';
 import { readBlob } from '../blobs.js';
@@ -8,9 +8,9 @@ import { removeFiles, storeEach } from './builtFiles.js';
 export const BUILD_TASKS = new URL('./buildTasks.js', import.meta.url);
 
 const isCutOf = (cut, region, edition) =>
-  cut.id === region.id && cut.edition === edition && isEqual(cut.bbox, region.bbox);
+  cut.id === region.id && cut.edition === edition && isSameExtent(cut, region);
 
-/** The regions whose `mapData` record is missing, or is of another box or extract. */
+/** The regions whose `mapData` record is missing, or is of another area or extract. */
 async function uncutRegions(db, orgId, edition) {
   const cuts = await listRecords(db, orgId, 'mapData');
   const regions = await listRecords(db, orgId, 'regions');

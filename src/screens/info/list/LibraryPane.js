@@ -33,12 +33,13 @@ function DownloadNotice() {
   const { t, format } = useText();
   const online = useOnline();
   const scanned = useDocumentFiles((files) => files.scanned);
-  const { total, present, missingBytes, problem } = useDocumentFiles((files) => files.readiness);
+  const { total, present, missingBytes, problem, error } = useDocumentFiles(
+    (files) => files.readiness,
+  );
   const facts = { count: total - present, size: format.bytes(missingBytes) };
 
   if (!scanned || facts.count === 0) return null;
-  if (problem === 'storage_full')
-    return <Notice tone="danger" message={t('info.notice.noRoom', facts)} />;
+  if (problem === 'storage_full') return <Notice tone="danger" message={format.error(error)} />;
   if (!online) return <Notice icon="cloud-offline" message={t('info.notice.offline', facts)} />;
   if (problem) return <Notice message={t('info.notice.failed', facts)} />;
   if (facts.count < WORTH_A_BAR) return null;

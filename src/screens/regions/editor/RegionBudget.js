@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { bboxCenter, distanceM } from '../../../../domain/geo.js';
 import { countTilePacks, TILE_PACK_LIMIT } from '../../../../domain/regions/tilePacks.js';
-import { Caption, Card, inLine, ProgressBar, space, Text } from '../../../components/index.js';
+import { Caption, Card, inLine, ProgressBar, space, Tag, Text } from '../../../components/index.js';
 import { useDevice, useText } from '../../../context/stores.js';
+import { extentText } from './extentText.js';
 
 const percentOfLimit = (areas) => Math.ceil((100 * countTilePacks(areas)) / TILE_PACK_LIMIT);
 
@@ -17,15 +17,20 @@ function Figure({ label, value, tone }) {
   );
 }
 
+/** Keeps the size and the share of the limit in view while the area is shaped. */
+export function BudgetTag({ area, fits }) {
+  const { t, format } = useText();
+  const size = format.bytes(useDevice().mapPacks.estimate(area).likely);
+  const value = format.number(percentOfLimit([area]));
+  return (
+    <Tag tone={fits ? 'plain' : 'danger'} label={t('regions.editor.budget', { size, value })} />
+  );
+}
+
 /** An area's extent, estimated size and share of Mapbox's limit, alone and with `companions`. */
 export function RegionBudget({ area, companions }) {
   const { t, format } = useText();
   const { least, most } = useDevice().mapPacks.estimate(area);
-  const [west, south] = area.bbox;
-  const middle = bboxCenter(area.bbox);
-  const sides = [{ lon: west }, { lat: south }].map((edge) =>
-    format.distance(2 * distanceM(middle, { ...middle, ...edge })),
-  );
   const share = (percent) => ({
     value: t('regions.editor.percent', { value: format.number(percent) }),
     tone: percent > 100 ? 'danger' : 'plain',
@@ -34,7 +39,7 @@ export function RegionBudget({ area, companions }) {
   return (
     <Card>
       <View style={styles.figures}>
-        <Figure label={t('regions.editor.extent')} value={sides.join(' × ')} />
+        <Figure label={t('regions.editor.extent')} value={extentText(area.bbox, format)} />
         <Figure
           label={t('regions.editor.size')}
           value={`${format.bytes(least)} – ${format.bytes(most)}`}

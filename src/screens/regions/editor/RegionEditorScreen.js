@@ -1,20 +1,32 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitsOnDevice, zoomThatFits } from '../../../../domain/regions/tilePacks.js';
 import {
   Button,
+  ButtonRow,
   layouts,
   Notice,
   Screen,
   Scroller,
   space,
+  useBackButton,
   widths,
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useText } from '../../../context/stores.js';
 import { RecordNews } from '../../shared/RecordNews.js';
+import { DrawOutline } from './DrawOutline.js';
 import { FramingMap } from './FramingMap.js';
+import { OutlineMap } from './OutlineMap.js';
+import { PickBoundary } from './PickBoundary.js';
+import { PickFromLayer } from './PickFromLayer.js';
+import { BudgetTag } from './RegionBudget.js';
 import { RegionFields } from './RegionFields.js';
+import { ShapeTiles } from './ShapeTiles.js';
+import { useMoreBelow } from './useMoreBelow.js';
 import { useRegionForm } from './useRegionForm.js';
+
+const PICKERS = { name: PickBoundary, draw: DrawOutline, layer: PickFromLayer };
 
 /** Says why an area cannot be saved, and offers the zoom at which it would fit. */
 function LimitNotice({ area, companions, onZoom }) {
@@ -34,53 +46,87 @@ function LimitNotice({ area, companions, onZoom }) {
   );
 }
 
+function Panel({ form, onShape, style }) {
+  const { t } = useText();
+  const { scroller, button } = useMoreBelow();
+  const budget = { area: form.area, companions: form.companions, onZoom: form.setZoom };
+  return (
+    <View style={style}>
+      <Scroller {...scroller} contentContainerStyle={layouts.stack}>
+        <RecordNews news={form.news} />
+        <ShapeTiles chosen={form.way} onChoose={onShape} />
+        <RegionFields control={form.control} {...budget} />
+        {form.seen && (
+          <Button
+            variant="secondary"
+            icon="trash"
+            label={t('regions.editor.delete')}
+            onPress={form.remove}
+          />
+        )}
+      </Scroller>
+      {form.fits ? (
+        <ButtonRow>
+          {button && <Button repeats variant="secondary" {...button} />}
+          <Button
+            icon="checkmark"
+            label={t('common.save')}
+            busy={form.saving}
+            onPress={form.save}
+          />
+        </ButtonRow>
+      ) : (
+        <LimitNotice {...budget} />
+      )}
+    </View>
+  );
+}
+
 export function RegionEditorScreen({ route }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const id = route.params?.id;
-  const { control, area, others, companions, fits, ...form } = useRegionForm(id);
-  const budget = { area, companions, onZoom: form.setZoom };
+  const form = useRegionForm(id);
+  const { area, others, fits } = form;
+  const [picking, setPicking] = useState(null);
+  const toForm = () => setPicking(null);
+  useBackButton(Boolean(picking), toForm);
 
+  if (picking) {
+    const Picker = PICKERS[picking];
+    const take = async (picked) => (await form.setOutline(picking, picked)) && toForm();
+    return <Picker area={area} others={others} onPick={take} onBack={toForm} />;
+  }
   return (
     <Screen
       full
       scroll={false}
       title={t(id ? 'regions.menu.edit' : 'regions.editor.new')}
-      subtitle={t('regions.editor.hint')}
+      subtitle={t(area.outline ? 'regions.editor.outlineHint' : 'regions.editor.hint')}
     >
       <View style={[layouts.pane, wide && styles.sideBySide]}>
-        <FramingMap
-          key={String(form.seen?.bbox)}
-          bbox={area.bbox}
-          others={others}
-          tooLarge={!fits}
-          onChange={form.setBbox}
-          style={styles.map}
-        />
-        <View style={wide ? styles.panel : styles.below}>
-          <Scroller contentContainerStyle={layouts.stack}>
-            <RecordNews news={form.news} />
-            <RegionFields control={control} {...budget} />
-            {id && (
-              <Button
-                variant="secondary"
-                icon="trash"
-                label={t('regions.editor.delete')}
-                onPress={form.remove}
-              />
-            )}
-          </Scroller>
-          {fits ? (
-            <Button
-              icon="checkmark"
-              label={t('common.save')}
-              busy={form.saving}
-              onPress={form.save}
-            />
+        <View style={styles.map}>
+          {area.outline ? (
+            <OutlineMap area={area} others={others} />
           ) : (
-            <LimitNotice {...budget} />
+            <FramingMap
+              key={String(form.seen?.bbox)}
+              bbox={area.bbox}
+              others={others}
+              tooLarge={!fits}
+              onChange={form.setBbox}
+              style={layouts.fill}
+            />
           )}
+          <View style={styles.budget}>
+            <BudgetTag area={area} fits={fits} />
+          </View>
         </View>
+        <Panel
+          form={form}
+          onShape={(way) => (way === 'frame' ? form.dropOutline() : setPicking(way))}
+          style={wide ? styles.panel : styles.below}
+        />
       </View>
     </Screen>
   );
@@ -89,6 +135,7 @@ export function RegionEditorScreen({ route }) {
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row-reverse', gap: space.md },
   map: { flex: 2 },
+  budget: { position: 'absolute', right: space.sm, bottom: space.xs, pointerEvents: 'none' },
   below: { flex: 3, gap: space.sm },
   panel: { width: widths.panel, maxWidth: '46%', gap: space.sm },
 });

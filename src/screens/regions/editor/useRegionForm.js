@@ -1,10 +1,14 @@
 import pick from 'lodash/pick.js';
-import { useMemo } from 'react';
+import zipObject from 'lodash/zipObject.js';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { bboxOf, growBbox } from '../../../../domain/geo.js';
+import { Problem } from '../../../../domain/Problem.js';
+import { isNameTaken } from '../../../../domain/regions/names.js';
+import { extentOf, MOST_POLYGONS } from '../../../../domain/regions/outline.js';
 import { fitsOnDevice } from '../../../../domain/regions/tilePacks.js';
 import { MAX_ZOOM } from '../../../../domain/regions/tiles.js';
-import { region as regionSchema } from '../../../../domain/schemas/regions.js';
+import { laidOut, region as regionSchema } from '../../../../domain/schemas/regions.js';
 import { useDialogs, useLeaveGuard, useSave } from '../../../components/index.js';
 import {
   useCameraStore,
@@ -15,7 +19,8 @@ import {
 } from '../../../context/stores.js';
 import { useRecordForm } from '../../shared/useRecordForm.js';
 
-const INPUTS = ['name', 'bbox', 'minZoom', 'maxZoom', 'required'];
+const INPUTS = ['name', 'minZoom', 'maxZoom', 'required'];
+const SHAPING = ['bbox', 'outline', 'marginM', 'minZoom', 'maxZoom'];
 const FIRST_REACH_M = 3000;
 const TOWN_ZOOM = 8;
 const CONTINENTS = [-70, -10, 70, 70];
@@ -28,11 +33,17 @@ function firstBox(camera, fix) {
 
 const newRegion = (bbox, required) => ({
   name: '',
-  bbox,
+  ...extentOf({ bbox }),
   minZoom: 0,
   maxZoom: MAX_ZOOM,
   required,
 });
+
+function checkedOutline(outline) {
+  const { data } = regionSchema.safeParse({ name: 'Outline', outline, minZoom: 0, maxZoom: 0 });
+  if (!data) throw new Problem('outline_unusable', undefined, { most: MOST_POLYGONS });
+  return data.outline;
+}
 
 export function useRegionForm(id) {
   const { t } = useText();
@@ -48,15 +59,19 @@ export function useRegionForm(id) {
     schema: regionSchema,
     valuesOf: (region) =>
       region
-        ? pick(region, INPUTS)
+        ? { ...pick(region, INPUTS), ...extentOf(region) }
         : newRegion(firstBox(camera, position.getState().fix), all.length === 0),
   });
   const { control, setValue, formState, seen } = form;
   const leave = useLeaveGuard(form.dirty);
-  const area = useWatch({ control });
+  const [picked, setPicked] = useState({});
+  // Watched apart from the name, so that typing does not lay the outline out again.
+  const shape = useWatch({ control, name: SHAPING });
+  const area = useMemo(() => laidOut(zipObject(SHAPING, shape)), [shape]);
+  const isRequired = useWatch({ control, name: 'required' });
   const change = (field, value) => setValue(field, value, { shouldDirty: true });
   // Every device downloads all required regions, so together they must fit Mapbox's limit.
-  const companions = area.required ? others.filter(({ required }) => required) : [];
+  const companions = isRequired ? others.filter(({ required }) => required) : [];
 
   return {
     control,
@@ -68,11 +83,28 @@ export function useRegionForm(id) {
     fits: fitsOnDevice([area, ...companions]),
     saving: formState.isSubmitting,
     setBbox: (bbox) => change('bbox', bbox),
+    way: area.outline ? picked.way : 'frame',
+    /** Resolves to whether it was taken. Its name comes too, unless the admin has typed one. */
+    setOutline: (way, { outline, name }) =>
+      dialogs.attempt(() => {
+        change('outline', checkedOutline(outline));
+        const isUntyped = ['', picked.name].includes(form.getValues('name'));
+        if (name && isUntyped) setValue('name', name, { shouldDirty: true, shouldValidate: true });
+        setPicked({ way, name: name ?? picked.name });
+      }),
+    dropOutline() {
+      change('bbox', area.bbox);
+      change('outline', null);
+    },
     setZoom(zoom) {
       change('maxZoom', zoom);
       change('minZoom', Math.min(seen?.minZoom ?? 0, zoom));
     },
-    save: form.handleSubmit(async (fields) => (await form.save(fields)) && leave()),
+    save: form.handleSubmit(async (fields) => {
+      if (fields.name !== seen?.name && isNameTaken(fields.name, others)) {
+        form.setError('name', { message: t('errors.region_name_taken') }, { shouldFocus: true });
+      } else if (await form.save(fields)) leave();
+    }),
     async remove() {
       const sure = await dialogs.confirm({
         title: t('regions.editor.deleteTitle', { name: seen.name }),

@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce.js';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { bboxInView, cameraFitting } from '../../../../domain/viewport.js';
+import { bboxInView, cameraFitting, clampZoom } from '../../../../domain/viewport.js';
 import { radius, space } from '../../../components/index.js';
 import { useDevice, useText } from '../../../context/stores.js';
 import { groupsOf } from '../../../services/map/descriptions.js';
@@ -13,6 +13,7 @@ const REST_MS = 120;
 const CREDITS = { bottom: space.xs, left: space.sm };
 
 function SizedPreview({
+  ref,
   width,
   height,
   descriptions = [],
@@ -20,6 +21,7 @@ function SizedPreview({
   padding = space.lg,
   interactive = false,
   onIdle,
+  onPress,
 }) {
   const { MapView } = useDevice();
   const { t } = useText();
@@ -35,6 +37,13 @@ function SizedPreview({
   const mapView = useRef(null);
   const listener = useRef(onIdle);
 
+  useImperativeHandle(ref, () => ({
+    zoomBy(step) {
+      const zoomed = { ...camera, zoom: clampZoom(camera.zoom + step) };
+      mapView.current.moveTo(zoomed, 0);
+      setCamera(zoomed);
+    },
+  }));
   useEffect(() => {
     listener.current = onIdle;
   });
@@ -57,12 +66,17 @@ function SizedPreview({
       interactive={interactive}
       rotates={false}
       credits={CREDITS}
+      doubleTapZooms={interactive && !onPress}
       onCamera={rest}
+      onPress={onPress}
     />
   );
 }
 
-/** A small, north-up map of `bbox` for a screen other than home. `children` lie over it. */
+/**
+ * A small, north-up map of `bbox` for a screen other than home. `children` lie over it, and `ref`
+ * gets `zoomBy(step)`.
+ */
 export function MapPreview({ style, children, ...props }) {
   const [size, setSize] = useState(null);
   const measure = ({ nativeEvent: { layout } }) =>

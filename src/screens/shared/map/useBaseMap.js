@@ -13,7 +13,7 @@ export function useBaseMap() {
   const { mapStyles } = useDevice().config;
   const night = useNight();
   const online = useOnline();
-  const packs = useRegions((regions) => regions.heldBoxes.length);
+  const packs = useRegions((regions) => regions.heldAreas.length);
   const url = mapStyles[night ? 'night' : 'day'];
   const chances = `${online} ${packs}`;
 

@@ -1,0 +1,82 @@
+import {
+  area,
+  difference,
+  EndType,
+  FillRule,
+  inflatePaths,
+  isPositive,
+  JoinType,
+  pointInPolygon,
+  PointInPolygonResult,
+  ramerDouglasPeuckerPaths,
+  union,
+} from 'clipper2-ts';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
+import { bboxCenter, metresPerDegreeLon } from '../geo.js';
+import { fromPosition, toPosition } from '../geojson.js';
+import { shapeOf } from './outline.js';
+import { fromMercator, toMercator, WORLD } from './tiles.js';
+
+/** Ground is worked out in whole steps on the Web Mercator square, each the tile of this zoom. */
+export const STEP_ZOOM = 26;
+const STEPS = 2 ** STEP_ZOOM;
+const MARGIN_TOLERANCE = 0.01;
+const MITER_LIMIT = 2;
+
+const toPath = (ring) =>
+  ring.map((position) => {
+    const { x, y } = toMercator(fromPosition(position));
+    return { x: Math.round(x * STEPS), y: Math.round(y * STEPS) };
+  });
+
+const toRing = (path) =>
+  [...path, path[0]].map(({ x, y }) => toPosition(fromMercator({ x: x / STEPS, y: y / STEPS })));
+
+/**
+ * What a region covers, margin included, as closed paths that never cross. Its outline may cross
+ * itself, and its parts may overlap.
+ */
+export function groundOf(region) {
+  const parts = shapeOf(region).flatMap(([shell, ...holes]) =>
+    difference([toPath(shell)], holes.map(toPath), FillRule.NonZero),
+  );
+  const own = union(parts, FillRule.NonZero);
+  if (!region.marginM) return own;
+  const margin = (region.marginM * STEPS) / (360 * metresPerDegreeLon(bboxCenter(region.bbox).lat));
+  const tolerance = margin * MARGIN_TOLERANCE;
+  // Bends far smaller than the margin leave no trace in it, and would take most of the time.
+  const plain = ramerDouglasPeuckerPaths(own, tolerance).map((path, at) =>
+    area(path) * area(own[at]) > 0 ? path : own[at],
+  );
+  return inflatePaths(plain, margin, JoinType.Round, EndType.Polygon, MITER_LIMIT, tolerance);
+}
+
+/** Paths as GeoJSON polygons. A hole belongs to the smallest shell around it. */
+function toPolygons(paths) {
+  const [shells, holes] = partition(paths, (path) => isPositive(path));
+  const polygons = sortBy(shells, (path) => area(path)).map((shell) => [shell]);
+  const { IsInside, IsOn } = PointInPolygonResult;
+  for (const hole of holes) {
+    const surrounds = ([shell]) => {
+      const corner = hole.find((point) => pointInPolygon(point, shell) !== IsOn);
+      return !corner || pointInPolygon(corner, shell) === IsInside;
+    };
+    polygons.find(surrounds)?.push(hole);
+  }
+  return polygons.map((rings) => rings.map(toRing));
+}
+
+const joined = (regions) => union(regions.flatMap(groundOf), FillRule.NonZero);
+
+/** What `regions` cover together, as GeoJSON polygons. */
+export const insideOf = (regions) => toPolygons(joined(regions));
+
+/** The polygons that `regions` leave of the world, and the rings between inside and outside. */
+export function outsideOf(regions) {
+  const inside = joined(regions);
+  return {
+    outside: toPolygons(difference(groundOf({ bbox: WORLD }), inside, FillRule.NonZero)),
+    edges: inside.map(toRing),
+  };
+}
