@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr.js';
+import sortBy from 'lodash/sortBy.js';
 import { startsOf } from './bisect.js';
 
 const ASCII = /^[ -~]*$/;
@@ -15,6 +16,13 @@ export const foldText = (text) =>
 
 /** In folded text, makes "loeschen" equal to "löschen", which has become "loschen". */
 export const mergeUmlautSpellings = (folded) => folded.replace(/([aou])e/g, '$1');
+
+// Intl.Collator would sort like this too, but a phone calls native code for each pair.
+const sortKey = (name) => foldText(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+
+/** In the order that people expect: "Engine 2" before "Engine 10", Ä with A, whatever the case. */
+export const sortByName = (items, nameOf = ({ name }) => name) =>
+  sortBy(items, (item) => sortKey(nameOf(item)));
 
 /** The `items` whose `textOf(item)` holds every word of `query`, whatever its case and accents. */
 export function filterByWords(items, query, textOf) {

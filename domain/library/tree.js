@@ -1,15 +1,11 @@
 import orderBy from 'lodash/orderBy.js';
+import { sortByName } from '../text.js';
 import { nameOf, parentOf } from './paths.js';
-import { foldForIndex } from './words.js';
-
-// Puts "Hall 2" before "Hall 10". Intl.Collator would too, but calls native code for each pair.
-const alphabetical = (name) =>
-  foldForIndex(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 
 const ORDERS = {
-  title: [(document) => alphabetical(document.title), 'asc'],
-  newest: ['uploadedAt', 'desc'],
-  largest: ['sizeBytes', 'desc'],
+  title: (documents) => sortByName(documents, ({ title }) => title),
+  newest: (documents) => orderBy(documents, 'uploadedAt', 'desc'),
+  largest: (documents) => orderBy(documents, 'sizeBytes', 'desc'),
 };
 
 export const SORT_ORDERS = Object.keys(ORDERS);
@@ -30,13 +26,13 @@ export function buildTree(documents, folders, order = 'title') {
   };
   folderAt('');
   for (const { path } of folders) folderAt(path);
-  for (const document of orderBy(documents, ...ORDERS[order])) {
+  for (const document of ORDERS[order](documents)) {
     folderAt(document.folder).documents.push(document);
   }
   // Parents were added first, so going backwards sums each folder before its parent.
   for (const folder of [...tree.values()].reverse()) {
     folder.total += folder.documents.length;
-    folder.folders = orderBy(folder.folders, ({ name }) => alphabetical(name));
+    folder.folders = sortByName(folder.folders);
     if (folder.path) tree.get(parentOf(folder.path)).total += folder.total;
   }
   return tree;

@@ -9,13 +9,14 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const EMPTY_ROW_CHARS = `${DELIMITERS.join('')} \n`;
 const SLICE_CHARS = 200_000;
 
-function findHeader(text) {
+function findHeader(text, countNamed) {
+  const splits = (line, delimiter) => line.includes(delimiter) || countNamed?.([line]) > 0;
   const lines = text.slice(0, SLICE_CHARS).split('\n', HEADER_WITHIN_LINES);
   const readings = lines.flatMap((line, above) =>
-    DELIMITERS.filter((delimiter) => line.includes(delimiter) && !/^sep=/i.test(line)).map(
+    DELIMITERS.filter((delimiter) => splits(line, delimiter) && !/^sep=/i.test(line)).map(
       (delimiter) => {
         const [cells] = Papa.parse(line, { delimiter }).data;
-        return { above, delimiter, score: scoreAsHeader(cells) };
+        return { above, delimiter, score: scoreAsHeader(cells, countNamed) };
       },
     ),
   );
@@ -48,9 +49,9 @@ function withoutEmptyEnd(text) {
 }
 
 /** Yields its progress, and returns `{ headers, rows, lines }` with each row's line in the file. */
-export function* csvTable(original) {
+export function* csvTable(original, countNamed) {
   const text = withoutEmptyEnd(original.replaceAll('\r\n', '\n').replaceAll('\r', '\n'));
-  const header = findHeader(text);
+  const header = findHeader(text, countNamed);
   let rows = [];
   let lines = [];
   let { line, offset } = header;

@@ -8,12 +8,15 @@ const UNIT = /^\s*([([].*[)\]]|°.?|deg(rees)?|grad|[kcm]?m|%|-|bar|psi|wgs ?84)
 
 export const isBlankRow = (cells) => cells.join('').trim() === '';
 
-/** The header is the early row that names the most fields or, failing that, has the most words. */
-export function scoreAsHeader(cells) {
+/**
+ * The header is the early row that names the most fields or, failing that, has the most words.
+ * `countNamed(cells)` knows the fields of a table that is no list of places, and may have only one.
+ */
+export function scoreAsHeader(cells, countNamed) {
   checkTableSize(0, cells.length);
   const words = cells.filter((cell) => Number.isNaN(Number(cell)));
-  const named = countFieldNames(words);
-  return (named > 1 ? named * 1000 : 0) + words.length;
+  const named = (countNamed ?? countFieldNames)(words);
+  return (countNamed || named > 1 ? named * 1000 : 0) + words.length;
 }
 
 const isUnitRow = (cells) =>
@@ -32,8 +35,9 @@ export function headedTable(rows, lines) {
 }
 
 /** A spreadsheet's cells as a table, whose lines are the sheet's row numbers. */
-export function sheetTable(cells) {
-  const above = cells.indexOf(maxBy(cells.slice(0, HEADER_WITHIN_LINES), scoreAsHeader));
+export function sheetTable(cells, countNamed) {
+  const score = (row) => scoreAsHeader(row, countNamed);
+  const above = cells.indexOf(maxBy(cells.slice(0, HEADER_WITHIN_LINES), score));
   const rows = cells.slice(above);
   checkTableSize(rows.length - 2, 0);
   return headedTable(

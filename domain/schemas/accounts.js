@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../roles.js';
-import { name, text } from './fields.js';
+import { id, instant, name, text } from './fields.js';
 
 export const PASSWORD_MIN = 8;
 const PASSWORD_MAX = 200;
@@ -24,6 +24,11 @@ const email = text(LOGIN_MAX)
 
 export const credentials = z.object({ login: name(LOGIN_MAX), password: typedPassword });
 
+export const signInRequest = credentials.extend({ formerUserId: id.optional() });
+
+/** The query of a request that sets a password. With the same random `changeId` it is safe to repeat. */
+export const repeatable = z.object({ changeId: id.optional() });
+
 export const passwordChange = z.object({ currentPassword: typedPassword, newPassword: password });
 
 export const userProfile = z.object({
@@ -39,5 +44,16 @@ export const userChange = newUser.extend({ active: z.boolean() }).partial();
 
 export const newKey = z.object({ name: name(100), kind: z.enum(KEY_KINDS) });
 
+export const deviceReport = z.object({
+  appVersion: name(40),
+  ready: z.boolean(),
+  unsent: z.int32().min(0),
+});
+
+const ended = z.array(z.object({ id, at: instant }));
+export const revocations = z.object({ users: ended, keys: ended });
+
 /** A username or e-mail address signs in however it is capitalized. */
 export const foldLogin = (login) => login.toLowerCase();
+
+export const loginsOf = ({ username, email }) => [username, email].filter(Boolean).map(foldLogin);

@@ -4,18 +4,26 @@ import { defaultSettings } from '../services/storage/schema.js';
 import { createValues } from '../services/storage/values.js';
 import { createStore } from './store.js';
 
-/** The device's own settings. They say nothing of an account, and outlast a sign-out. */
+/**
+ * The device's own settings. They say nothing of an account, and outlast a sign-out. `unstored` says
+ * that the last change holds only until the app ends, and that the user has yet to `acknowledge` it.
+ */
 export function createSettings({ device, log }) {
   const values = createValues({ storage: device.storage, log });
   const defaults = defaultSettings(device.config);
   let chosen = {};
-  const store = coalesce(() =>
-    values
-      .set('settings', chosen)
-      .catch((error) => log.error('could not store the settings', error)),
-  );
+  const store = coalesce(async () => {
+    try {
+      await values.set('settings', chosen);
+      settings.actions.acknowledge();
+    } catch (error) {
+      log.error('could not store the settings', error);
+      settings.setState({ unstored: true });
+    }
+  });
 
-  return createStore(defaults, (set) => ({
+  const settings = createStore({ ...defaults, unstored: false }, (set) => ({
+    acknowledge: () => set({ unstored: false }),
     change(patch) {
       chosen = { ...chosen, ...patch };
       set(patch);
@@ -26,4 +34,5 @@ export function createSettings({ device, log }) {
       set(pick(chosen, Object.keys(defaults)));
     },
   }));
+  return settings;
 }

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Problem } from '../../domain/Problem.js';
-import { foldLogin } from '../../domain/schemas/accounts.js';
-
-const loginsOf = ({ username, email }) => [username, email].filter(Boolean).map(foldLogin);
+import { foldLogin, loginsOf } from '../../domain/schemas/accounts.js';
 
 export function createAccounts(switches, onChange) {
   const accounts = [];
   const byLogin = (login) => accounts.find(({ user }) => loginsOf(user).includes(foldLogin(login)));
+  const byToken = (token) => accounts.find(({ tokens }) => tokens.has(token));
   const usersOf = (orgId) => accounts.map(({ user }) => user).filter((u) => u.orgId === orgId);
 
   function admit(account, refusal) {
@@ -26,6 +25,17 @@ export function createAccounts(switches, onChange) {
   return {
     usersOf,
 
+    exists: (id) => accounts.some(({ user }) => user.id === id),
+    disabledIn: (orgId) =>
+      accounts.flatMap(({ user, switchedAt: at }) =>
+        user.orgId === orgId && !user.active ? { id: user.id, at } : [],
+      ),
+    isActiveSinceBefore: (orgId, { id, at }) =>
+      accounts.some(
+        ({ user, switchedAt = '' }) =>
+          user.id === id && user.orgId === orgId && user.active && switchedAt < at,
+      ),
+
     add(orgId, { password, ...profile }) {
       const user = { id: randomUUID(), orgId, email: null, active: true, lastSyncAt: null };
       claimLogins(Object.assign(user, profile));
@@ -33,15 +43,16 @@ export function createAccounts(switches, onChange) {
       return user;
     },
 
-    change(orgId, id, { password, ...fields }) {
+    change(orgId, id, { password, changeId, ...fields }) {
       const account = accounts.find(({ user }) => user.id === id && user.orgId === orgId);
       if (!account) throw new Problem('not_found');
       const user = { ...account.user, ...fields };
       const staff = [user, ...usersOf(orgId).filter((other) => other.id !== id)];
       if (!staff.some((one) => one.active && one.role === 'admin')) throw new Problem('last_admin');
       claimLogins(user);
-      Object.assign(account, { user }, password && { password });
-      if (password) for (const token of account.tokens.keys()) account.tokens.set(token, false);
+      if (user.active !== account.user.active) account.switchedAt = new Date().toISOString();
+      Object.assign(account, { user }, password && { password, changeId });
+      if (password) for (const issued of account.tokens.values()) issued.outdated = true;
       onChange();
       return user;
     },
@@ -52,16 +63,25 @@ export function createAccounts(switches, onChange) {
       return admit(account?.password === password && account, refusal);
     },
 
-    issueToken(account) {
+    /** A token that `renews` another belongs to the same sign-in. */
+    issueToken(account, renews) {
       const token = randomUUID();
-      account.tokens.set(token, true);
+      account.tokens.set(token, { signIn: account.tokens.get(renews)?.signIn ?? {} });
       return token;
     },
 
-    authenticate(token) {
+    signOut(token) {
+      const account = byToken(token);
+      if (account) account.tokens.get(token).signIn.ended = true;
+      onChange();
+      admit(account, new Problem('unauthorized'));
+    },
+
+    authenticate(token, changeId) {
       const refusal = new Problem('unauthorized');
-      const account = accounts.find(({ tokens }) => tokens.has(token));
-      if (!admit(account, refusal).tokens.get(token)) throw refusal;
+      const account = admit(byToken(token), refusal);
+      const { signIn, outdated } = account.tokens.get(token);
+      if (signIn.ended || (outdated && !(changeId && changeId === account.changeId))) throw refusal;
       return account;
     },
   };

@@ -7,12 +7,17 @@ import { pushBody } from '../../domain/sync/wire.js';
 const RIVAL = { displayName: 'Another commander' };
 const RIVAL_LEAD_MS = 60_000;
 
-function sessionOf({ accounts, organizations }, account) {
+function sessionOf({ accounts, organizations, token: renews }, account) {
   const { id, name, list } = organizations.get(account.user.orgId);
   const defaultRegionIds = list('regions').flatMap((one) => (one.required ? one.id : []));
-  const token = accounts.issueToken(account);
+  const token = accounts.issueToken(account, renews);
   return { token, user: account.user, organization: { id, name, defaultRegionIds } };
 }
+
+const revocationsOf = ({ accounts, user }) => ({
+  users: accounts.disabledIn(user.orgId),
+  keys: [],
+});
 
 /** Gives each record that the push changes a newer edit first, so that the pushed one loses. */
 function forestall(organization, { edits }) {
@@ -34,17 +39,59 @@ export const coreRoutes = [
   [
     'POST /auth/login',
     null,
-    (call) => sessionOf(call, call.accounts.signIn(schemas.credentials.parse(call.json()))),
+    (call) => {
+      const { formerUserId, ...typed } = schemas.signInRequest.parse(call.json());
+      const formerUserLost = formerUserId && !call.accounts.exists(formerUserId);
+      return { ...sessionOf(call, call.accounts.signIn(typed)), formerUserLost };
+    },
   ],
-  ['GET /auth/check', 'member', (call) => sessionOf(call, call.account)],
+  [
+    'POST /auth/logout',
+    null,
+    ({ accounts, token }) => {
+      accounts.signOut(token);
+      return { ended: true };
+    },
+  ],
+  [
+    'GET /auth/check',
+    'member',
+    (call) => {
+      const { changeId } = call.query;
+      const passwordChanged = changeId && changeId === call.account.changeId;
+      return { ...sessionOf(call, call.account), passwordChanged };
+    },
+  ],
   [
     'POST /auth/password',
     'member',
     (call) => {
-      const { currentPassword, newPassword } = schemas.passwordChange.parse(call.json());
-      if (currentPassword !== call.account.password) throw new Problem('wrong_password');
-      call.accounts.change(call.user.orgId, call.user.id, { password: newPassword });
-      return sessionOf(call, call.account);
+      const {
+        account,
+        accounts,
+        user,
+        query: { changeId },
+      } = call;
+      const { currentPassword, newPassword: password } = schemas.passwordChange.parse(call.json());
+      const isRepeat = changeId && changeId === account.changeId && password === account.password;
+      if (isRepeat) return sessionOf(call, account);
+      if (currentPassword !== account.password) throw new Problem('wrong_password');
+      accounts.change(user.orgId, user.id, { password, changeId });
+      return sessionOf(call, account);
+    },
+  ],
+  ['POST /auth/device', 'member', ({ json }) => schemas.deviceReport.parse(json())],
+  ['GET /admin/revocations', 'admin', revocationsOf],
+  [
+    'POST /admin/revocations',
+    'admin',
+    (call) => {
+      const { accounts, user } = call;
+      for (const ended of schemas.revocations.parse(call.json()).users) {
+        if (accounts.isActiveSinceBefore(user.orgId, ended))
+          accounts.change(user.orgId, ended.id, { active: false });
+      }
+      return revocationsOf(call);
     },
   ],
   [

@@ -46,13 +46,15 @@ export function createMemoryBackend() {
 
     const headers = new Headers(given);
     const token = headers.get('Authorization')?.replace('Bearer ', '');
-    const account = route.role && accounts.authenticate(token);
+    const changeId = url.pathname.startsWith('/auth/') && url.searchParams.get('changeId');
+    const account = route.role && accounts.authenticate(token, changeId);
     if (account && !hasRole(account.user, route.role)) throw new Problem('forbidden');
 
     const upload = url.searchParams.get('upload');
     const result = await route.handle({
       ...state,
       account,
+      token,
       user: account?.user,
       organization: organizations.get(account?.user.orgId),
       param: route.pattern.exec(line)[1],

@@ -3,6 +3,7 @@ import { Problem } from '../../../domain/Problem.js';
 import { readFeedsConfig } from './feeds.js';
 
 const PASSWORD_COST = 11;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i;
 
 const listOf = (entry) =>
   z
@@ -16,8 +17,14 @@ const origin = z
   .transform((address) => new URL(address).origin);
 
 const proxy = z.union(
-  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-  'must list the addresses or subnets of your proxies, or be "loopback".',
+  [
+    z.enum(['none', 'loopback', 'linklocal', 'uniquelocal']),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+  ],
+  'must list the addresses or subnets of your proxies, or be "loopback" or "none".',
 );
 
 const settings = z.object({
@@ -32,6 +39,12 @@ const settings = z.object({
   TRUST_PROXY: listOf(proxy),
   LOG_LEVEL: z.enum(['info', 'error', 'silent'], 'must be info, error or silent.').default('info'),
 });
+
+/** Other machines can reach a server on loopback only through a proxy beside it. */
+function proxiesOf({ TRUST_PROXY, HOST }) {
+  if (TRUST_PROXY.length === 0) return LOOPBACK.test(HOST) ? ['loopback'] : [];
+  return TRUST_PROXY.filter((entry) => entry !== 'none');
+}
 
 /** The server's settings from environment variables. An empty variable counts as unset. */
 export function readConfig(variables) {
@@ -49,7 +62,7 @@ export function readConfig(variables) {
     host: data.HOST,
     port: data.PORT,
     corsOrigins: data.CORS_ORIGINS,
-    trustedProxies: data.TRUST_PROXY,
+    trustedProxies: proxiesOf(data),
     logLevel: data.LOG_LEVEL,
     passwordCost: PASSWORD_COST,
     feeds: readFeedsConfig(env),

@@ -1,10 +1,11 @@
 import { newKey } from '../../../domain/schemas/accounts.js';
+import { sortByName } from '../../../domain/text.js';
 import { listKeys } from '../models/keys.js';
 import { issueKey, revokeKey } from '../services/keys.js';
 import { pathId } from './pathId.js';
 
 export async function list(req, res) {
-  res.json({ keys: await listKeys(req.app.locals.context.db, req.user.orgId) });
+  res.json({ keys: sortByName(await listKeys(req.app.locals.context.db, req.user.orgId)) });
 }
 
 export async function issue(req, res) {

@@ -1,15 +1,27 @@
-import { credentials, passwordChange } from '../../../domain/schemas/accounts.js';
-import { openSession, replacePassword, sessionOf } from '../services/accounts/sessions.js';
+import { passwordChange, signInRequest } from '../../../domain/schemas/accounts.js';
+import { wasSetBy } from '../services/accounts/passwords.js';
+import {
+  closeSession,
+  openSession,
+  replacePassword,
+  sessionOf,
+} from '../services/accounts/sessions.js';
 
 export async function signIn(req, res) {
-  res.json(await openSession(req.app.locals.context, credentials.parse(req.body), req.ip));
+  res.json(await openSession(req.app.locals.context, signInRequest.parse(req.body), req.ip));
 }
 
-export async function renewSession(req, res) {
-  res.json(await sessionOf(req.app.locals.context, req.account));
+export async function signOut(req, res) {
+  await closeSession(req.app.locals.context, req.token);
+  res.json({ ended: true });
+}
+
+export async function renewSession({ app, account, changeId }, res) {
+  const session = await sessionOf(app.locals.context, account);
+  res.json({ ...session, ...(changeId && { passwordChanged: wasSetBy(account, changeId) }) });
 }
 
 export async function setOwnPassword(req, res) {
-  const change = passwordChange.parse(req.body);
+  const change = { ...passwordChange.parse(req.body), changeId: req.changeId };
   res.json(await replacePassword(req.app.locals.context, req.account, change, req.ip));
 }

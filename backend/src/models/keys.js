@@ -13,6 +13,13 @@ export const listKeys = (db, orgId) =>
     [orgId],
   );
 
+export const listRevokedKeys = (db, orgId) =>
+  db.rows(
+    `SELECT id, revoked_at AS at FROM intake_keys
+     WHERE org_id = $1 AND revoked_at IS NOT NULL ORDER BY id`,
+    [orgId],
+  );
+
 export const markKeyRevoked = (db, orgId, id) =>
   db.row(
     `UPDATE intake_keys SET revoked_at = now()

@@ -2,13 +2,15 @@ const USER = `u.id, u.org_id AS "orgId", u.username, u.email, u.display_name AS 
   u.role, u.active, u.last_sync_at AS "lastSyncAt"`;
 
 const ACCOUNTS = `SELECT ${USER}, u.password_hash AS "passwordHash", u.token_stamp AS "tokenStamp",
-  o.name AS "orgName", o.head FROM users u JOIN organizations o ON o.id = u.org_id`;
+  u.change_hash AS "changeHash", o.name AS "orgName", o.head,
+  ARRAY(SELECT session_id FROM ended_sessions WHERE user_id = u.id) AS "endedSessions"
+  FROM users u JOIN organizations o ON o.id = u.org_id`;
 
 /** An account is a user with what only the server may see, and the organization's last version. */
 function toAccount(row) {
   if (!row) return null;
-  const { passwordHash, tokenStamp, orgName, head, ...user } = row;
-  return { user, passwordHash, tokenStamp, orgName, head };
+  const { passwordHash, tokenStamp, changeHash, endedSessions, orgName, head, ...user } = row;
+  return { user, passwordHash, tokenStamp, changeHash, endedSessions, orgName, head };
 }
 
 export async function findAccounts(db, userIds) {
@@ -27,8 +29,28 @@ export async function findUser(db, orgId, id) {
 }
 
 export async function listUsers(db, orgId) {
-  const text = `SELECT ${USER} FROM users u WHERE org_id = $1 ORDER BY lower(display_name), id`;
+  const text = `SELECT ${USER} FROM users u WHERE org_id = $1 ORDER BY created_at, username`;
   return db.rows(text, [orgId]);
+}
+
+/** The users whose present password was set by that change. */
+export async function listUsersOfChange(db, orgId, changeHash) {
+  const text = `SELECT ${USER} FROM users u WHERE org_id = $1 AND change_hash = $2`;
+  return db.rows(text, [orgId, changeHash]);
+}
+
+export const listDisabledUsers = (db, orgId) =>
+  db.rows(
+    `SELECT id, coalesce(active_changed_at, created_at) AS at FROM users
+     WHERE org_id = $1 AND NOT active ORDER BY id`,
+    [orgId],
+  );
+
+/** Whether the user is active, and was not enabled after `at`. */
+export async function isActiveSinceBefore(db, orgId, { id, at }) {
+  const text = `SELECT FROM users WHERE org_id = $1 AND id = $2 AND active
+    AND coalesce(active_changed_at < $3, true)`;
+  return (await db.query(text, [orgId, id, at])).rowCount > 0;
 }
 
 export async function hasActiveAdmin(db, orgId) {
@@ -36,25 +58,41 @@ export async function hasActiveAdmin(db, orgId) {
   return (await db.query(text, [orgId])).rowCount > 0;
 }
 
-export const insertUser = (db, orgId, { username, email, displayName, role }, passwordHash) =>
+export const insertUser = (
+  db,
+  orgId,
+  { id, username, email, displayName, role },
+  { passwordHash, changeHash },
+) =>
   db.row(
-    `INSERT INTO users AS u (org_id, username, email, display_name, role, password_hash)
-     VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${USER}`,
-    [orgId, username, email, displayName, role, passwordHash],
+    `INSERT INTO users AS u
+       (org_id, username, email, display_name, role, password_hash, change_hash, id, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, coalesce($8, gen_random_uuid()), clock_timestamp())
+     RETURNING ${USER}`,
+    [orgId, username, email, displayName, role, passwordHash, changeHash, id],
   );
 
 export const writeUser = (db, { orgId, id, username, email, displayName, role, active }) =>
   db.query(
-    `UPDATE users SET username = $3, email = $4, display_name = $5, role = $6, active = $7
+    `UPDATE users SET username = $3, email = $4, display_name = $5, role = $6, active = $7,
+       active_changed_at = CASE WHEN active = $7 THEN active_changed_at ELSE clock_timestamp() END
      WHERE org_id = $1 AND id = $2`,
     [orgId, id, username, email, displayName, role, active],
   );
 
-export const writePassword = (db, { orgId, id }, passwordHash) =>
+export const writePassword = (db, { orgId, id }, { passwordHash, changeHash }) =>
   db.query(
-    'UPDATE users SET password_hash = $3, token_stamp = DEFAULT WHERE org_id = $1 AND id = $2',
-    [orgId, id, passwordHash],
+    `UPDATE users SET password_hash = $3, change_hash = $4, token_stamp = DEFAULT
+     WHERE org_id = $1 AND id = $2`,
+    [orgId, id, passwordHash, changeHash],
   );
+
+/** The logins in use that are one of `stems`, with or without a number after it. */
+export async function listLoginsLike(db, stems) {
+  const text = `SELECT login FROM logins WHERE rtrim(login, '.0123456789') IN
+    (SELECT rtrim(stem, '.0123456789') FROM unnest($1::text[]) stem)`;
+  return (await db.rows(text, [stems])).map(({ login }) => login);
+}
 
 /** Makes `logins` the user's only ones, and returns those that somebody else holds. */
 export async function claimLogins(db, userId, logins) {

@@ -1,26 +1,46 @@
 import { Problem } from '../../../domain/Problem.js';
-import { foldLogin } from '../../../domain/schemas/accounts.js';
+import { foldLogin, loginsOf } from '../../../domain/schemas/accounts.js';
 import { audit } from '../models/audit.js';
 import { announce } from '../models/notices.js';
 import { lockOrganization } from '../models/organizations.js';
 import * as users from '../models/users.js';
-import { hashPassword } from './accounts/passwords.js';
+import { hashOfChange, hashPassword, isPasswordOf, wasSetBy } from './accounts/passwords.js';
 
 async function claimLoginsOf(db, { id, username, email }) {
-  const [taken] = await users.claimLogins(db, id, [username, email].filter(Boolean).map(foldLogin));
+  const [taken] = await users.claimLogins(db, id, loginsOf({ username, email }));
   if (!taken) return;
   const field = taken === foldLogin(username) ? 'username' : 'email';
   throw new Problem('login_taken', `"${taken}" is already in use`, { field });
 }
 
-export async function addUser(context, actor, { password, ...profile }) {
-  const passwordHash = await hashPassword(context, password);
+/** Adds a user inside the transaction `db`. `hashes` is `{ passwordHash, changeHash }`. */
+export async function storeNewUser(db, actor, profile, hashes) {
+  const user = await users.insertUser(db, actor.orgId, profile, hashes);
+  await claimLoginsOf(db, user);
+  await audit(db, actor, 'users.added', { name: user.displayName, role: user.role });
+  return user;
+}
+
+/** A repeat with the same `changeId` makes no second user, and brings the first one up to date. */
+export async function addUser(context, actor, fields) {
+  const { password, changeId, ...profile } = fields;
+  const hashes = {
+    passwordHash: await hashPassword(context, password),
+    changeHash: hashOfChange(changeId),
+  };
   return context.db.transaction(async (db) => {
-    const user = await users.insertUser(db, actor.orgId, profile, passwordHash);
-    await claimLoginsOf(db, user);
-    await audit(db, actor, 'users.added', { name: user.displayName, role: user.role });
-    return user;
+    // The repeat can arrive while the first request is still at work.
+    await lockOrganization(db, actor.orgId);
+    const [earlier] = await users.listUsersOfChange(db, actor.orgId, hashes.changeHash);
+    if (earlier) return changeUser({ ...context, db }, actor, earlier.id, fields);
+    return storeNewUser(db, actor, profile, hashes);
   });
+}
+
+/** A repeated reset must not sign out those who have signed in with its password since. */
+async function isRepeatedReset(context, id, { password, changeId }) {
+  const [account] = await users.findAccounts(context.db, [id]);
+  return wasSetBy(account, changeId) && isPasswordOf(context, account, password);
 }
 
 function actionsBetween(before, after, passwordHash) {
@@ -33,8 +53,9 @@ function actionsBetween(before, after, passwordHash) {
   ].filter(Boolean);
 }
 
-export async function changeUser(context, actor, id, { password, ...fields }) {
-  const passwordHash = password && (await hashPassword(context, password));
+export async function changeUser(context, actor, id, { password, changeId, ...fields }) {
+  const resets = password && !(await isRepeatedReset(context, id, { password, changeId }));
+  const passwordHash = resets && (await hashPassword(context, password));
   return context.db.transaction(async (db) => {
     // Two admins who disable each other at the same moment must not both succeed.
     await lockOrganization(db, actor.orgId);
@@ -47,7 +68,9 @@ export async function changeUser(context, actor, id, { password, ...fields }) {
       throw new Problem('last_admin', 'The last active admin cannot be disabled or demoted');
     }
     await claimLoginsOf(db, after);
-    if (passwordHash) await users.writePassword(db, after, passwordHash);
+    if (resets) {
+      await users.writePassword(db, after, { passwordHash, changeHash: hashOfChange(changeId) });
+    }
 
     for (const action of actionsBetween(before, after, passwordHash)) {
       await audit(db, actor, action, { name: after.displayName, role: after.role });

@@ -40,6 +40,7 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
     member: {
       'GET /auth/check': {},
       'POST /auth/password': { body: {}, status: 400 },
+      'POST /auth/device': { body: { appVersion: '1.1.0', ready: true, unsent: 0 } },
       'GET /sync': {},
       'GET /incidents/closed': {},
       'POST /sync': { body: { incidents: [{ id: incident.id, keyword: 'F1' }] } },
@@ -66,6 +67,10 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
       'POST /admin/users': { body: newUser },
       'PATCH /admin/users/:id': { ...owned(spare.user), body: { active: false } },
       'GET /admin/boundaries': {},
+      'POST /admin/import/users': { body: Buffer.from('Name\nAda Stone') },
+      'GET /admin/devices': {},
+      'GET /admin/revocations': {},
+      'POST /admin/revocations': { body: { users: [], keys: [] } },
       'GET /admin/regions': {},
       'POST /admin/regions': { body: REGION },
       'PATCH /admin/regions/:id': { ...owned(spare.region), body: { required: true } },
@@ -90,5 +95,7 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
       'GET /admin/map-data': {},
       'POST /admin/map-data': { body: extract },
     },
+    // Last, because it ends the callers' tokens.
+    'every account': { 'POST /auth/logout': {} },
   };
 }

@@ -1,17 +1,27 @@
 import once from 'lodash/once.js';
 
 export const LOCK_AFTER_MINUTES = 5;
+export const HOLD_HOURS = 4;
+const HOLD_MS = HOLD_HOURS * 3_600_000;
 
-/** Decides when the app locks. A hold is stored, so that a crash mid-incident locks nobody out. */
-export function createLock({ clock, stored, isOn, isLocked }) {
+/**
+ * Decides when the app locks. A hold, for an incident or a drive, keeps the lock off for some hours
+ * after the app was last used. That time is stored, so that a crash mid-incident locks nobody out.
+ */
+export function createLock({ clock, stored, isOn, isOpen }) {
   let holds = new Set();
   let leftAt = null;
-  const storeHolding = () => stored.change({ holding: holds.size > 0 && !isLocked() });
+  const since = (time) => Math.abs(clock.now() - time);
+  const storeHolding = () =>
+    stored.change({ heldAt: holds.size > 0 && isOpen() ? (leftAt ?? clock.now()) : null });
 
   return {
     storeHolding,
     isHeld: () => holds.size > 0,
-    locksAtStart: () => isOn() && !stored.get().holding,
+    locksAtStart() {
+      const { heldAt } = stored.get();
+      return isOn() && (!heldAt || since(heldAt) >= HOLD_MS);
+    },
     hold() {
       const release = once(() => holds.delete(release) && storeHolding());
       holds.add(release);
@@ -26,9 +36,9 @@ export function createLock({ clock, stored, isOn, isLocked }) {
       leftAt ??= clock.now();
     },
     locksOnReturn() {
-      const awayMs = leftAt === null ? 0 : Math.abs(clock.now() - leftAt);
+      const awayMs = leftAt === null ? 0 : since(leftAt);
       leftAt = null;
-      return isOn() && holds.size === 0 && awayMs >= LOCK_AFTER_MINUTES * 60_000;
+      return isOn() && awayMs >= (holds.size > 0 ? HOLD_MS : LOCK_AFTER_MINUTES * 60_000);
     },
   };
 }

@@ -2,7 +2,7 @@ import { coalesce } from '../pacing.js';
 import { createValues } from '../storage/values.js';
 
 /**
- * Whose data is on the device: `{ ownerId, user, organization, login, allowance, holding, ended }`.
+ * Whose data is on the device: `{ ownerId, user, organization, login, allowance, heldAt, ended }`.
  * `ownerId` is the user id in that account's keys, and `ended` says why it has to sign in again.
  */
 export function createStoredSession({ device, log }) {

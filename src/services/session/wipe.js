@@ -50,6 +50,13 @@ export async function wipe({ device, log }, order) {
   }
 }
 
+/** Removes the unsent work of an account that is not signed in. The queue goes last, as it marks the work. */
+export async function removeParked({ files, storage }, userId) {
+  await files.remove(`${PARKED}/${userId}`);
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(keys.filter((key) => key.startsWith(`${QUEUE_KEYS}${userId}/`)));
+}
+
 /** Clears the device for another account, and gives that one back the files it left waiting. */
 export async function handOver({ device, log }, userId) {
   const { files, storage } = device;

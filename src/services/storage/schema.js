@@ -43,6 +43,15 @@ const session = object({
   allowance: object({ leftMs: number(), seenAt: number() }),
 });
 
+/** In format 1, a hold on the lock had no time. The clock's last reading is when the app last ran. */
+const withHeldAt = ({ holding, ...rest }) => ({
+  ...rest,
+  heldAt: holding ? rest.allowance.seenAt : null,
+});
+
+const verifier = object({ salt: string(), rounds: number(), hash: string() });
+const ended = array(object({ id: string(), at: string() }));
+
 const settings = object({
   language: z.enum(['en', 'de']),
   units: z.enum(['metric', 'us']),
@@ -72,7 +81,7 @@ const camera = object({ center: object({ lat: number(), lon: number() }), zoom: 
 export const STORED = {
   device: {
     settings: { shape: settings, initial: {} },
-    session: { shape: session },
+    session: { shape: session, migrations: [withHeldAt] },
     log: { shape: array(object({ at: number(), message: string() })), initial: [] },
     wipe: { shape: object({ queueOf: string().nullable() }), initial: { queueOf: null } },
   },
@@ -89,6 +98,8 @@ export const STORED = {
     openedDocuments: { shape: array(object({ id: string() })), initial: [], key: 'shelf.opened' },
     recentSearches: { shape: array(object({})), initial: [], key: 'search.recent.v1' },
     regionDownloads: { shape: record(string(), object({})), initial: {} },
+    revocations: { shape: object({ users: ended, keys: ended }), initial: { users: [], keys: [] } },
+    rosterChangeId: { shape: string() },
     seenIncidentIds: { shape: strings, initial: [] },
   },
   queue: {
@@ -97,7 +108,9 @@ export const STORED = {
     unfinished: { shape: strings },
   },
   keychain: {
-    verifier: { shape: object({ salt: string(), rounds: number(), hash: string() }) },
+    verifier: { shape: verifier },
+    nextVerifier: { shape: verifier },
+    signedOut: { shape: strings, initial: [] },
   },
   vault: {
     hazards: { shape: object({}) },

@@ -1,4 +1,5 @@
 import max from 'lodash/max.js';
+import uniq from 'lodash/uniq.js';
 import { createPacer } from '../pacing.js';
 import { createValues } from '../storage/values.js';
 import { batches } from './batches.js';
@@ -91,4 +92,10 @@ export async function queuedFiles(storage) {
   return (keys.length ? await storage.multiGet(keys) : []).flatMap(([key, text]) =>
     [...text.matchAll(FILE_PATH)].map(([, filePath]) => ({ userId: key.split('/')[1], filePath })),
   );
+}
+
+/** The accounts that have unsent work on the device. */
+export async function queueOwners(storage) {
+  const isEntry = (key) => key.startsWith(QUEUE_KEYS) && key.includes(ENTRIES);
+  return uniq((await storage.getAllKeys()).filter(isEntry).map((key) => key.split('/')[1]));
 }

@@ -3,14 +3,19 @@ import { Problem } from '../../../domain/Problem.js';
 import { createBackendClient } from '../../services/backendClient.js';
 import { coalesce } from '../../services/pacing.js';
 import { freshAllowance } from '../../services/session/allowance.js';
+import { createFormerSessions } from '../../services/session/formerSessions.js';
 import { handOver } from '../../services/session/wipe.js';
+import { asUnconfirmed } from '../../services/unconfirmed.js';
 
 const A_SESSION = { expects: 'user.orgId' };
 
-/** An account that a restored dump lacked is issued again under its name, but with a new id. */
-function isOwner(stored, { id, orgId, username }) {
+/**
+ * An account that a restored dump lacked is issued again under its name, but with a new id. While
+ * the server still has the former account, one with its username is somebody else's.
+ */
+function isOwner(stored, { user: { id, orgId, username }, formerUserLost }) {
   if (stored?.user.id === id) return true;
-  return stored?.ended === 'session_ended' && isMatch(stored.user, { orgId, username });
+  return Boolean(formerUserLost) && isMatch(stored?.user, { orgId, username });
 }
 
 /** What the user and the server can do to a session. */
@@ -20,12 +25,22 @@ export function createActions({ device, log, settings, onReach, session, transit
   const asOwner = createBackendClient({ device, getToken: credentials.token, onReach });
   const erase = (notice) => transitions.erase({ queueOf: stored.get().ownerId, notice });
 
-  const check = coalesce(() =>
+  const former = createFormerSessions({ device, log, onReach, inTurn, getSignal });
+
+  /** Renews the session, and learns what became of a change of password that got no answer. */
+  async function renew() {
+    const query = { changeId: await credentials.unconfirmedChange() };
+    const reply = await asOwner.get('/auth/check', { ...A_SESSION, query, signal: getSignal() });
+    if (stored.get().ended) return;
+    await transitions.renew(reply);
+    if (reply.passwordChanged) await credentials.confirmChange();
+  }
+
+  const checkOwner = coalesce(() =>
     inTurn(async () => {
       if (!stored.get()) return;
       try {
-        const reply = await asOwner.get('/auth/check', { ...A_SESSION, signal: getSignal() });
-        if (!stored.get().ended) await transitions.renew(reply);
+        await renew();
       } catch (error) {
         if (error.status === 403 && error.code === 'account_inactive') await erase(error.code);
         else if (error.status === 401) await transitions.end(stored.get().ended ?? 'session_ended');
@@ -33,23 +48,36 @@ export function createActions({ device, log, settings, onReach, session, transit
       }
     }).catch((error) => error.code === 'offline' || log.error('the account check failed', error)),
   );
+  const check = () => checkOwner().then(former.settle);
+
+  /** Each account starts with the lock on, if the device has a screen lock. */
+  async function resetLock() {
+    const biometricLock = await device.biometrics.available();
+    if (biometricLock !== settings.getState().biometricLock) {
+      await settings.actions.change({ biometricLock });
+    }
+  }
 
   async function switchOwner(owner) {
     try {
       await Promise.all([transitions.leave(), stored.forget()]);
       await handOver({ device, log }, owner.user.id);
+      await former.unpark(owner.user.id);
+      await resetLock();
       await stored.begin({ ...owner, ownerId: owner.user.id });
     } catch (error) {
       session.setState({ status: 'signedOut' });
       throw error;
     }
-    if (!(await device.biometrics.available())) settings.actions.change({ biometricLock: false });
   }
 
-  async function enter({ token, user, organization }, { login, password }) {
+  async function enter(reply, { login, password }) {
+    const { token, user, organization } = reply;
     const allowance = freshAllowance(device.clock.now());
     const owner = { user, organization, login, allowance, ended: null };
-    await (isOwner(stored.get(), user) ? stored.change(owner) : switchOwner(owner));
+    const returns = isOwner(stored.get(), reply);
+    await former.retire(credentials.token, returns ? null : stored.get()?.ownerId);
+    await (returns ? stored.change(owner) : switchOwner(owner));
     await credentials.storeToken(token);
     log.info('signed in');
     if (session.getState().account) session.setState({ status: 'open' });
@@ -58,11 +86,34 @@ export function createActions({ device, log, settings, onReach, session, transit
   }
 
   async function signIn(typed) {
-    const reply = await api.post('/auth/login', typed, A_SESSION).catch((error) => {
+    const request = { ...typed, formerUserId: stored.get()?.user.id };
+    const reply = await api.post('/auth/login', request, A_SESSION).catch((error) => {
       if (error.code === 'account_inactive') check();
       throw error;
     });
     await inTurn(() => enter(reply, typed));
+    former.settle();
+  }
+
+  async function signOut() {
+    if (!stored.get()) return;
+    await former.retire(credentials.token);
+    await erase(null);
+  }
+
+  async function changePassword(passwords) {
+    if (await credentials.unconfirmedChange()) await renew();
+    const query = { changeId: await credentials.beginChange(passwords.newPassword) };
+    const { account } = session.getState();
+    try {
+      await transitions.renew(
+        await account.api.post('/auth/password', passwords, { ...A_SESSION, query }),
+      );
+    } catch (error) {
+      if (error.status < 500) await credentials.dropChange();
+      throw error;
+    }
+    await credentials.confirmChange();
   }
 
   const liftLock = () =>
@@ -71,7 +122,7 @@ export function createActions({ device, log, settings, onReach, session, transit
   return {
     check,
     signIn,
-    signOut: () => inTurn(() => stored.get() && erase(null)),
+    signOut: () => inTurn(signOut).then(former.settle),
     holdLock: transitions.lock.hold,
 
     /** Resolves to the outcome of the device's prompt. */
@@ -83,19 +134,14 @@ export function createActions({ device, log, settings, onReach, session, transit
 
     async unlockWithPassword(password) {
       const right = await credentials.isPassword(password);
-      if (right === null) await signIn({ login: stored.get().login, password });
-      else if (right) liftLock();
-      else throw new Problem('wrong_password');
+      if (right) return void liftLock();
+      if (right === false) throw new Problem('wrong_password');
+      // The account may have been renamed since the last check.
+      await checkOwner();
+      if (stored.get()) await signIn({ login: stored.get().login, password });
     },
 
     // In turn, because the change makes the old token worthless before the new one arrives.
-    changePassword: (passwords) =>
-      inTurn(async () => {
-        const reply = await session
-          .getState()
-          .account.api.post('/auth/password', passwords, A_SESSION);
-        await transitions.renew(reply);
-        await credentials.storePasswordHash(passwords.newPassword);
-      }),
+    changePassword: (passwords) => inTurn(() => changePassword(passwords)).catch(asUnconfirmed),
   };
 }

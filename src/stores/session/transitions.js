@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { foldLogin, loginsOf } from '../../../domain/schemas/accounts.js';
 import { endOf, freshAllowance } from '../../services/session/allowance.js';
 import { createCredentials } from '../../services/session/credentials.js';
 import { createLock } from '../../services/session/lock.js';
@@ -15,7 +16,7 @@ export function createTransitions({ device, log, settings, session, openAccount 
     clock: device.clock,
     stored,
     isOn: () => settings.getState().biometricLock,
-    isLocked: () => session.getState().status === 'locked',
+    isOpen: () => session.getState().status === 'open',
   });
   let opened = null;
 
@@ -59,7 +60,10 @@ export function createTransitions({ device, log, settings, session, openAccount 
     /** Takes in the server's answer to a sign-in, a check or a change of password. */
     async renew({ token, user, organization }) {
       await credentials.storeToken(token);
-      await stored.change({ user, organization, allowance: freshAllowance(device.clock.now()) });
+      const typed = stored.get()?.login ?? '';
+      const login = loginsOf(user).includes(foldLogin(typed)) ? typed : user.username;
+      const allowance = freshAllowance(device.clock.now());
+      await stored.change({ user, organization, login, allowance });
       publishAccount();
     },
 

@@ -1,6 +1,7 @@
 import { every, untilAborted } from '../../services/lifetime.js';
 import { endOf, OFFLINE_MS, spend } from '../../services/session/allowance.js';
 import { removeSecrets, unfinishedWipe } from '../../services/session/wipe.js';
+import { onChange } from '../store.js';
 
 const TICK_MS = 60_000;
 const CHECK_AFTER_MS = 15 * TICK_MS;
@@ -36,7 +37,8 @@ export function watchSession({ device, log, settings, session, transitions, sign
     if (!(await stored.load())) {
       // On iOS the keychain outlives an uninstall.
       await removeSecrets(device);
-      return session.setState({ status: 'signedOut' });
+      session.setState({ status: 'signedOut' });
+      return void check();
     }
     const ended = await reasonToEnd();
     if (signal.aborted) return;
@@ -71,6 +73,7 @@ export function watchSession({ device, log, settings, session, transitions, sign
   untilAborted(
     signal,
     every(TICK_MS, tick),
+    onChange(session, ['status'], () => lock.isHeld() && lock.storeHolding()),
     device.appState.subscribe(onAppState),
     device.network.subscribe((connected) => connected && check()),
     transitions.close,

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import {
   clientOf,
+  listen,
   makeAccount,
   makeOrganization,
   randomText,
   signIn,
 } from '../../../backend/test/support/index.js';
-import { REGION } from '../../../backend/test/support/samples.js';
+import { minutesAgo, REGION } from '../../../backend/test/support/samples.js';
 
 export const refusalOf = ({ status, body }) => [status, body.error?.code];
 
@@ -45,7 +47,7 @@ export function accountsContract(backend) {
   test('the check gives a working token and the regions that every member needs', async () => {
     const { admin, member, orgId, name } = await makeOrganization(backend);
     await admin.post('/admin/regions', REGION);
-    const needed = await admin.post('/admin/regions', { ...REGION, required: true });
+    const needed = await admin.post('/admin/regions', { ...REGION, name: 'Core', required: true });
 
     const { body } = await member.get('/auth/check');
     assert.deepEqual(body.organization, { id: orgId, name, defaultRegionIds: [needed.body.id] });
@@ -89,6 +91,73 @@ export function accountsContract(backend) {
     const { token } = (await change(member.password)).body;
     assert.equal((await member.get('/auth/check')).status, 401);
     assert.equal((await clientOf(backend.url, token, backend.fetch).get('/sync')).status, 200);
+  });
+
+  test('signing out ends every token and socket of that sign-in, and no other', async (t) => {
+    const { member } = await makeOrganization(backend);
+    const other = await signIn(backend, member.login, member.password);
+    const renewed = clientOf(
+      backend.url,
+      (await member.get('/auth/check')).body.token,
+      backend.fetch,
+    );
+    const line = listen(backend, member.token);
+    t.after(line.close);
+    await line.next();
+
+    for (const client of [renewed, member]) {
+      assert.deepEqual((await client.post('/auth/logout')).body, { ended: true });
+      assert.equal((await member.get('/auth/check')).status, 401);
+      assert.equal((await renewed.get('/sync')).status, 401);
+    }
+    assert.deepEqual(await line.next(), { closed: 4401 });
+    assert.equal((await other.get('/auth/check')).status, 200);
+  });
+
+  test('a disabled account that signs out stays so when it is enabled again', async () => {
+    const { admin, member } = await makeOrganization(backend);
+    await admin.patch(`/admin/users/${member.user.id}`, { active: false });
+    assert.deepEqual(refusalOf(await member.post('/auth/logout')), [403, 'account_inactive']);
+    await admin.patch(`/admin/users/${member.user.id}`, { active: true });
+    assert.equal((await member.get('/auth/check')).status, 401);
+  });
+
+  test('only its changeId lets an old token repeat or confirm a change of password', async () => {
+    const { member } = await makeOrganization(backend);
+    const query = `?changeId=${randomUUID()}`;
+    const passwords = { currentPassword: member.password, newPassword: 'a new password' };
+    assert.equal((await member.get(`/auth/check${query}`)).body.passwordChanged, false);
+    await member.post(`/auth/password${query}`, passwords);
+    assert.equal((await member.post(`/auth/password${query}`, passwords)).status, 200);
+    assert.equal((await member.get(`/auth/check${query}`)).body.passwordChanged, true);
+    assert.equal((await member.get(`/auth/check?changeId=${randomUUID()}`)).status, 401);
+    assert.equal((await member.get(`/sync${query}`)).status, 401);
+  });
+
+  test('a sign-in says whether the device’s former account is lost', async () => {
+    const {
+      admin,
+      member: { login, password },
+    } = await makeOrganization(backend);
+    const isLost = async (formerUserId) =>
+      (await nobody.post('/auth/login', { login, password, formerUserId })).body.formerUserLost;
+    assert.deepEqual([await isLost(admin.user.id), await isLost(randomUUID())], [false, true]);
+  });
+
+  test('takes a device’s report, and disabled accounts unless they were enabled later', async () => {
+    const { admin, member, commander } = await makeOrganization(backend);
+    const report = { appVersion: '1.1.0', ready: true, unsent: 2 };
+    assert.deepEqual((await member.post('/auth/device', report)).body, report);
+
+    for (const active of [false, true])
+      await admin.patch(`/admin/users/${commander.user.id}`, { active });
+    const users = [member, commander].map(({ user }) => ({ id: user.id, at: minutesAgo(5) }));
+    const { body } = await admin.post('/admin/revocations', { users, keys: [] });
+    assert.deepEqual(
+      body.users.map(({ id }) => id),
+      [member.user.id],
+    );
+    assert.deepEqual((await admin.get('/admin/revocations')).body, body);
   });
 
   test('the last active admin stays', async () => {

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { compareSync, hashSync } from 'bcryptjs';
+import { compareSync, getRounds, hashSync } from 'bcryptjs';
 
 // bcrypt reads only 72 bytes, and keyboards differ in how they compose an umlaut.
 const condense = (password) =>
@@ -7,5 +7,11 @@ const condense = (password) =>
 
 export const hash = ({ password, cost }) => hashSync(condense(password), cost);
 
-export const compare = ({ password, passwordHash }) =>
-  compareSync(condense(password), passwordHash);
+export const hashAll = ({ passwords, cost }) =>
+  passwords.map((password) => hash({ password, cost }));
+
+export function compare({ password, passwordHash, cost }) {
+  // A quick hash would give away that the account exists.
+  if (getRounds(passwordHash) < cost) hash({ password, cost });
+  return compareSync(condense(password), passwordHash);
+}

@@ -1,6 +1,7 @@
-import { createSecretKey } from 'node:crypto';
+import { createHmac, createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { Problem } from '../../../../domain/Problem.js';
+import { sha256 } from '../digest.js';
 
 const SECRET_MIN = 16;
 
@@ -12,13 +13,18 @@ export function createTokens({ jwtSecret = '' }) {
   const key = createSecretKey(jwtSecret, 'utf8');
 
   return {
-    issue: ({ user, tokenStamp }) =>
-      jwt.sign({ stamp: tokenStamp }, key, { subject: user.id, expiresIn: '30d' }),
+    issue: ({ user, tokenStamp, sessionId }) =>
+      jwt.sign({ stamp: tokenStamp, sid: sessionId }, key, { subject: user.id, expiresIn: '30d' }),
+
+    /** Bytes that only this server can work out from `text`. */
+    derive: (text) => createHmac('sha256', key).update(`derived ${text}`).digest(),
 
     /** The claims of a token that this server signed, expired or not, or null. */
     read(token) {
       try {
-        return jwt.verify(token, key, { algorithms: ['HS256'], ignoreExpiration: true });
+        const claims = jwt.verify(token, key, { algorithms: ['HS256'], ignoreExpiration: true });
+        // A token of release 1.0 names no sign-in, so it begins one.
+        return { ...claims, sid: claims.sid ?? sha256(token) };
       } catch {
         return null;
       }
