@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { writePbf } from '../../dev/town/writePbf.mjs';
 import { distanceM } from '../../domain/geo.js';
@@ -207,6 +208,24 @@ test('a real alarm is no repeat of a drill at the same address', async () => {
   const drill = await raise({ ...alarm, drill: 'yes' });
   const real = await raise(alarm);
   assert.deepEqual([drill.incident.drill, real.incident.drill, real.status], [true, false, 201]);
+});
+
+test('incidents from dispatch and from devices share one count, and keep their numbers', async () => {
+  const made = () => ({
+    incidents: [{ id: randomUUID(), title: 'Tree', lat: 48, lon: 9, number: 1 }],
+  });
+  const [{ incident }] = await Promise.all([
+    raise({ keyword: 'N1' }),
+    commander.push(made()),
+    admin.push(made()),
+  ]);
+  await edit(incident, { title: 'Renamed', number: 1 });
+  const { incidents } = await member.pull();
+  const numbers = incidents.filter(({ conflictOf }) => !conflictOf).map(({ number }) => number);
+  assert.deepEqual(
+    numbers.sort((a, b) => a - b),
+    numbers.map((_, nth) => nth + 1),
+  );
 });
 
 test('another organization’s number is no repeat', async () => {

@@ -1,5 +1,6 @@
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
+import { COLLECTIONS } from '../collections.js';
 import { SIGNATURE } from './content.js';
 import { lineageAfter } from './lineage.js';
 import { mergeEdit } from './merge.js';
@@ -11,7 +12,8 @@ const keyOf = (collection, id) => `${collection}/${id}`;
 
 /**
  * One commit in the making, for one organization. The caller loads the rows that it may touch, and
- * stores what `takeUnstored` returns. `digest` hashes a text.
+ * stores what `takeUnstored` returns. `digest` hashes a text. `lastNumbers` holds the last number
+ * of each `numbered` collection, and the commit counts on in it.
  */
 export function openCommit({
   actor,
@@ -19,6 +21,7 @@ export function openCommit({
   nowMs,
   newId,
   digest,
+  lastNumbers = {},
   firstVersion = firstVersionAfter(head, nowMs),
 }) {
   const rows = new Map();
@@ -41,6 +44,10 @@ export function openCommit({
   ) {
     const row = find(collection, state.id);
     const record = { ...state, version: firstVersion + changes.length };
+    if (COLLECTIONS[collection].numbered && !record.number && !record.conflictOf) {
+      record.number = (lastNumbers[collection] ?? 0) + 1;
+      lastNumbers[collection] = record.number;
+    }
     // `earlier` lets a device prove after a restore what its version of a record descends from. An
     // edit of a few fields does not bring back the rest of the version that it was made on.
     const brought = was ? [] : madeOn;

@@ -33,12 +33,14 @@ export function createOrganization(name, onCommit = () => {}) {
 
   // Within one millisecond, a restore could otherwise make a commit repeat a version.
   let highest = 0;
+  const lastNumbers = {};
 
   function change(actor, work) {
     const since = head();
     const commit = openCommit({
       actor: { ...actor, orgId: id },
       head: highest,
+      lastNumbers,
       nowMs: Date.now(),
       newId: randomUUID,
       digest: (text) => hash('md5', text),

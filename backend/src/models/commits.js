@@ -4,15 +4,19 @@ const HELD_BACK = `hashtextextended('versions ' || id, 0)`;
 
 /**
  * Makes the organization's other writers wait for this transaction. Gives its last version, `head`,
- * and whether a long change is under way, so that the next one `isHeldBack`.
+ * its `lastNumbers`, and whether a long change is under way, so that the next one `isHeldBack`.
  */
 export const lockHistory = (db, orgId) =>
   db.row({
     name: 'lock-history',
-    text: `SELECT head, NOT pg_try_advisory_xact_lock_shared(${HELD_BACK}) AS "isHeldBack"
+    text: `SELECT head, last_numbers AS "lastNumbers",
+             NOT pg_try_advisory_xact_lock_shared(${HELD_BACK}) AS "isHeldBack"
            FROM organizations WHERE id = $1 FOR NO KEY UPDATE`,
     values: [orgId],
   });
+
+export const putLastNumbers = (db, orgId, lastNumbers) =>
+  db.query('UPDATE organizations SET last_numbers = $2 WHERE id = $1', [orgId, lastNumbers]);
 
 /** Holds other writers' versions back until this transaction ends, and gives the last so far. */
 export async function holdVersionsBack(db, orgId) {

@@ -1,10 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
+import isEqual from 'lodash/isEqual.js';
 import { openCommit } from '../../../domain/sync/commit.js';
 import { copiesNamedBy } from '../../../domain/sync/copies.js';
 import { firstVersionAfter } from '../../../domain/sync/wire.js';
-import { insertCommit, isBlocked, lockHistory, refuseToWait } from '../models/commits.js';
+import {
+  insertCommit,
+  isBlocked,
+  lockHistory,
+  putLastNumbers,
+  refuseToWait,
+} from '../models/commits.js';
 import { NOTICE_BYTES } from '../models/notices.js';
 import { loadAllRows, loadRows, storeRows } from '../models/records.js';
 import { sha256 } from './digest.js';
@@ -82,20 +89,20 @@ function openBatch(context, actor, db, commit) {
   return { context, actor, db, commit, load, loadAll, store, save, merge };
 }
 
-export const openCommitFor = (actor, firstVersion) =>
-  openCommit({ actor, firstVersion, nowMs: Date.now(), newId: randomUUID, digest });
+export const openCommitFor = (actor, firstVersion, lastNumbers) =>
+  openCommit({ actor, firstVersion, lastNumbers, nowMs: Date.now(), newId: randomUUID, digest });
 
 /**
- * Runs `work(db, { head, firstVersion })` in a transaction that holds the organization's write lock.
+ * Runs `work(db, { head, firstVersion, lastNumbers })` under the organization's write lock.
  * Work that needs a record which a long change has written lets go of the lock and begins again, so
  * that nobody waits behind it.
  */
 export async function asOnlyWriter(context, orgId, work) {
   async function attempt(db) {
-    const { head, isHeldBack } = await lockHistory(db, orgId);
+    const { head, isHeldBack, lastNumbers } = await lockHistory(db, orgId);
     if (isHeldBack) await refuseToWait(db);
     const firstVersion = isHeldBack ? head + 1 : firstVersionAfter(head, Date.now());
-    return work(db, { head, firstVersion });
+    return work(db, { head, firstVersion, lastNumbers });
   }
   for (;;) {
     try {
@@ -112,14 +119,16 @@ export async function asOnlyWriter(context, orgId, work) {
  * devices of what it saved. Inside, use `batch.db` and no other connection.
  */
 export const changeRecords = (context, actor, work) =>
-  asOnlyWriter(context, actor.orgId, async (db, { head, firstVersion }) => {
-    const commit = openCommitFor(actor, firstVersion);
+  asOnlyWriter(context, actor.orgId, async (db, { head, firstVersion, lastNumbers }) => {
+    const numbers = { ...lastNumbers };
+    const commit = openCommitFor(actor, firstVersion, numbers);
     const batch = openBatch(context, actor, db, commit);
     const result = await work(batch);
 
     const { changes } = commit;
     if (changes.length === 0) return result;
     await context.afterWrite(batch, [...changes]);
+    if (!isEqual(numbers, lastNumbers)) await putLastNumbers(db, actor.orgId, numbers);
     const [first, last] = [changes[0], changes.at(-1)].map(({ after }) => after.version);
     const notice = noticeOf(actor.orgId, head, last, changes);
     await insertCommit(db, actor.orgId, { first, last, notice });
