@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues.js';
+import { handovers, unitEntries, vehicles } from './kinds/board.js';
 import { closures } from './kinds/closures.js';
 import { cordons } from './kinds/cordons.js';
 import { drawings, symbols } from './kinds/drawings.js';
@@ -36,6 +37,7 @@ export const COLLECTIONS = mapValues(
     documents,
     objects,
     hydrants,
+    vehicles,
     incidents,
     drawings,
     symbols,
@@ -43,6 +45,8 @@ export const COLLECTIONS = mapValues(
     cordons,
     closures,
     notes,
+    unitEntries,
+    handovers,
     events,
   },
   (kind) => ({ ...DEFAULTS, ...kind }),

@@ -2,6 +2,13 @@ import { requestsAs } from '../machine/backend.mjs';
 import { INSPECTION_TITLE, planTitleOf } from './library/planTitles.mjs';
 import { push } from './push.mjs';
 
+const FLEET = [
+  { name: 'Command 10', symbolCode: 'command-car', crew: 2, heightM: 2.2, widthM: 2, weightT: 3.5 },
+  { name: 'Engine 11', symbolCode: 'engine', crew: 9, heightM: 3.3, widthM: 2.5, weightT: 16 },
+  { name: 'Ladder 12', symbolCode: 'ladder', crew: 3, heightM: 3.5, widthM: 2.55, weightT: 18 },
+  { name: 'Tanker 13', symbolCode: 'tanker', crew: 3, heightM: 3.4, widthM: 2.55, weightT: 26 },
+];
+
 const withPlans = (objects, documents) =>
   objects.map((object, index) => {
     const titles = [planTitleOf(object), ...(index === 0 ? [INSPECTION_TITLE] : [])];
@@ -15,6 +22,7 @@ export async function seedRecords({ url, town, logins: [admin, ...crew] }) {
   const { documents } = await request('GET', '/sync');
   for (const { login, ...account } of crew)
     await request('POST', '/admin/users', { ...account, username: login });
+  await push(request, 'vehicles', FLEET);
   await push(request, 'hydrants', town.hydrants);
   await push(request, 'objects', withPlans(town.objects, documents));
 }

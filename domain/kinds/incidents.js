@@ -3,7 +3,7 @@ import { formatPoint } from '../coordinates.js';
 import { feature, pointFeature } from '../geojson.js';
 import { incident as schema, note } from '../schemas/incidents.js';
 import { isPlaced } from '../situation/incident.js';
-import { differs } from '../situation/log.js';
+import { differs, STATEMENTS } from '../situation/log.js';
 import { priorityOf } from '../situation/triage.js';
 
 /** What every kind that belongs to an incident has in common. */
@@ -85,8 +85,8 @@ export const notes = {
   schema: note,
   icon: 'chatbox-outline',
   name: ({ text }) => text,
-  facts: ({ text }) => ({ text }),
-  logSubject: ({ text }) => ({ shape: 'note', text }),
+  facts: ({ text, urgent }, { t }) => ({ text: urgent ? t('event.urgent', { text }) : text }),
+  logSubject: STATEMENTS.notes,
 };
 
 /** The entries of an incident's log. */

@@ -90,4 +90,8 @@ export const tacticalSymbol = z.object({
   rotationDeg: z.number().min(-360).max(360).default(0),
 });
 
-export const note = z.object({ incidentId: id, text: name(MOST_CHARACTERS.note) });
+export const note = z.object({
+  incidentId: id,
+  text: name(MOST_CHARACTERS.note),
+  urgent: z.boolean().default(false),
+});

@@ -24,9 +24,31 @@ function describeSubject(subject, text) {
 export const describeKind = (item, text) => describeShape(subjectOf(item), text);
 export const describeItem = (item, text) => describeSubject(subjectOf(item), text);
 
+function describeUnit({ text: name, status, strength, sector, task }, { t }) {
+  const facts = [
+    status && t(`unit.status.${status}`),
+    strength != null && t('unit.people', { count: strength }),
+    sector != null && t(sector ? 'unit.inSector' : 'unit.noSector', { sector }),
+    task != null && t(task ? 'unit.hasTask' : 'unit.noTask', { task }),
+  ];
+  return [name, facts.filter(Boolean).join(', ')].filter(Boolean).join(': ');
+}
+
+const SENTENCES = {
+  note: ({ text, urgent }, { t }) => (urgent ? t('event.urgent', { text }) : text),
+  unit: describeUnit,
+  command: ({ text: name }, { t }) => t('event.command', { name }),
+};
+
+export const describeStatement = (subject, text) => SENTENCES[subject.shape](subject, text);
+
 /** One line of the log. */
 export function describeEvent(event, text) {
-  if (event.shape === 'note' && event.action === 'added') return event.text;
+  if (event.shape in SENTENCES) {
+    const said = describeStatement(event, text);
+    const item = describeSubject({ ...event, text: said }, text);
+    return event.action === 'added' ? said : text.t(`event.${event.action}`, { item });
+  }
   if (event.shape) return text.t(`event.${event.action}`, { item: describeSubject(event, text) });
   return [text.t(`event.${event.action}`), event.text].filter(Boolean).join(': ');
 }

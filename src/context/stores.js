@@ -60,6 +60,8 @@ export const [useSituation, useSituationActions, useSituationStore] = hooksFor(
 );
 export const [useDrafting, useDraftingActions, useDraftingStore] = hooksFor(Account, 'drafting');
 export const [useNotepad, useNotepadActions] = hooksFor(Account, 'notepad');
+export const [useBoard, useBoardActions] = hooksFor(Account, 'board');
+export const [useOwnVehicle, useOwnVehicleActions] = hooksFor(Account, 'ownVehicle');
 export const [useHazardView, useHazardViewActions] = hooksFor(Account, 'hazardView');
 export const [useWeatherFeed] = hooksFor(Account, 'weather');
 export const [useRadarFeed] = hooksFor(Account, 'radar');

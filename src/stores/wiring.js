@@ -1,4 +1,5 @@
 import { createBackendClient } from '../services/backendClient.js';
+import { createRinger } from '../services/incidents/ringer.js';
 import { createLog } from '../services/log.js';
 import { createKeeper } from '../services/offline/keeper.js';
 import { closableDevice } from '../services/storage/closableDevice.js';
@@ -10,6 +11,7 @@ import { createConnection } from './connection.js';
 import { createFeedStores } from './hazards/feeds.js';
 import { createHazardView } from './hazards/view.js';
 import { createAlarmStore } from './incidents/alarms.js';
+import { createBoardStore } from './incidents/board.js';
 import { createDraftingStore } from './incidents/drafting.js';
 import { createIncidentStore } from './incidents/incident.js';
 import { createNotepadStore } from './incidents/notepad.js';
@@ -122,6 +124,7 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
   const mapService = createMapServiceStore({ device, log, signal, connection, camera, mapLook });
   const documentFiles = createDocumentFiles({ device, log, signal, keeper, records });
   const incident = createIncidentStore({ device, signal, prefs, session, records });
+  const ring = createRinger({ device, signal });
   const situation = createSituationStore({ signal, records, incident });
   const hazardView = createHazardView({ incident, position, camera });
   const feeds = createFeedStores({ device, log, api, signal, vault, keeper, connection, incident, position, hazardView });
@@ -137,9 +140,10 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     documentSearch: createDocumentSearch({ device, log, signal, records, documentFiles }),
     libraryEdits: createLibraryEdits({ device, api, records, sync, documentFiles }),
     shelf: createShelf({ device, signal, prefs }),
-    alarms: createAlarmStore({ device, signal, prefs, records, incident }),
+    alarms: createAlarmStore({ device, signal, prefs, records, incident, ring }),
     drafting: createDraftingStore({ signal, situation }),
-    notepad: createNotepadStore({ records }),
+    notepad: createNotepadStore({ device, signal, prefs, records, incident, ring }),
+    board: createBoardStore({ signal, session, records }),
     ...feeds,
     obstacles,
     guidance: createGuidanceStore({ device, log, api, signal, prefs, connection, settings, session, records, position, tools, mapData, obstacles, weather: feeds.weather }),

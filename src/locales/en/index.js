@@ -1,6 +1,7 @@
 export { default as account } from './account.js';
 export { default as admin } from './admin.js';
 export { default as alarms } from './alarms.js';
+export { default as board } from './board.js';
 export { default as common } from './common.js';
 export { default as cordon } from './cordon.js';
 export { default as elsewhere } from './elsewhere.js';

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { summaryOf } from '../../../domain/situation/incident.js';
 import {
@@ -30,9 +30,8 @@ import {
 import { describeAlarm } from '../../services/incidents/alarmWords.js';
 import { useShowOnMap } from '../shared/map/useShowOnMap.js';
 import { PlaceTag } from './IncidentTags.js';
+import { useNoticed } from './useNoticed.js';
 
-// The banner ignores taps at first, since those were aimed at what it has just covered.
-const NOTICED_AFTER_MS = 600;
 const TEXT_SHARE = 0.4;
 
 function Whole({ incident, words, color, others, disabled, onDismiss, onOpen, onShowAll }) {
@@ -138,13 +137,9 @@ function Alarm({ waiting, updated }) {
   const { mayReplaceAll } = useToolActions();
   const showOnMap = useShowOnMap();
   const driving = useGuidance(({ status }) => !['idle', 'arrived'].includes(status));
-  const [noticed, setNoticed] = useState(false);
   const [unfolded, setUnfolded] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setNoticed(true), NOTICED_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
   const [incident] = waiting;
+  const noticed = useNoticed(incident.id);
 
   async function open() {
     if (!(await mayReplaceAll())) return;

@@ -14,6 +14,7 @@ import {
 import {
   useHasRole,
   useIncident,
+  useNotepad,
   useText,
   useToolActions,
   useTools,
@@ -21,10 +22,11 @@ import {
 import { isOpen } from '../../stores/map/tools.js';
 import { useChipRoom } from '../shared/map/useChipRoom.js';
 import { useOpenIncidents } from '../shared/useOpenIncidents.js';
+import { UnreadBadge, withUnread } from './UnreadBadge.js';
 
 const [WIDTH, BRIEF_WIDTH] = [190, 112];
 
-function Chip({ icon, color, title, time, label = title, onPress }) {
+function Chip({ icon, color, title, time, unread, label = title, onPress }) {
   const { brief } = useChipRoom();
   return (
     <View style={[styles.room, { width: brief ? BRIEF_WIDTH : WIDTH }]}>
@@ -38,6 +40,7 @@ function Chip({ icon, color, title, time, label = title, onPress }) {
             · {time}
           </Caption>
         )}
+        <UnreadBadge count={unread} />
       </Touchable>
     </View>
   );
@@ -47,6 +50,7 @@ function ActiveChip({ incident, onPress }) {
   const { t, format } = useText();
   const { drill } = incident;
   const title = drill ? `${t('drill')} · ${incident.title}` : incident.title;
+  const unread = useNotepad((notepad) => notepad.unread);
   const time = format.duration(runningS(incident, useNow()));
   return (
     <Chip
@@ -54,7 +58,8 @@ function ActiveChip({ incident, onPress }) {
       color={drill ? colors.violet : colors.red}
       title={title}
       time={time}
-      label={t('incident.chip', { title, time })}
+      unread={unread}
+      label={withUnread(t('incident.chip', { title, time }), unread, t)}
       onPress={onPress}
     />
   );

@@ -1,12 +1,13 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { byUrgency, markOf } from '../../../domain/situation/triage.js';
-import { useRecords } from '../../context/stores.js';
+import { useBoard, useRecords } from '../../context/stores.js';
 import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 
-const isMarkedAssigned = ({ assigned }) => Boolean(assigned);
-
 /** Gives the function that tells whether somebody has been sent to an incident. */
-export const useIsAssigned = () => isMarkedAssigned;
+export function useIsAssigned() {
+  const engaged = useBoard((board) => board.engaged);
+  return useCallback(({ id, assigned }) => Boolean(assigned || engaged[id]), [engaged]);
+}
 
 /** The open incidents, most urgent first. */
 export function useByUrgency() {

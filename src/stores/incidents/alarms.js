@@ -2,7 +2,6 @@ import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
 import { openAmong } from '../../../domain/situation/incident.js';
 import { priorityOf } from '../../../domain/situation/triage.js';
-import { createRinger } from '../../services/incidents/ringer.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { syncStateOf } from '../../services/sync/syncState.js';
 import { createStore, onChange } from '../store.js';
@@ -17,14 +16,7 @@ const callsOf = ({ id, update }) => (update ? [id, `${id} ${update.since}`] : [i
  * newest. Dispatch has changed those among `updatedIds`. They are told apart by id and not by time,
  * so a wrong clock or a late sync swallows no alarm.
  */
-export function createAlarmStore({
-  records,
-  prefs,
-  incident,
-  device,
-  signal,
-  ring = createRinger({ device, signal }),
-}) {
+export function createAlarmStore({ records, prefs, incident, signal, ring }) {
   let seen = new Set(prefs.get('seenIncidentIds'));
   let testEnd;
 

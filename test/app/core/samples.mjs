@@ -36,5 +36,8 @@ export const SAMPLES = {
   cordons: { lat: RUN.lat, lon: RUN.lon, un: '1203', isolateM: 50, downwindM: 300 },
   closures: { geometry: { type: 'MultiPoint', coordinates: [[7.8, 48.1]] }, road: 'Mill Lane' },
   notes: { text: 'Gas is off' },
+  vehicles: { name: 'Engine 2', symbolCode: 'engine', crew: 9 },
+  unitEntries: { name: 'Engine 2', status: 'onScene', strength: 6, sector: 'A', task: 'Rescue' },
+  handovers: { name: 'Duty commander' },
   orgSettings: { grid: { epsg: 25832, name: 'UTM 32', definition: '+proj=utm +zone=32' } },
 };

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { summaryOf } from '../../../../domain/situation/incident.js';
-import { Choice, EmptyState, layouts, Screen, TitleBar } from '../../../components/index.js';
+import { EmptyState, layouts, Screen, TitleBar } from '../../../components/index.js';
 import { useRecord, useText } from '../../../context/stores.js';
 import { AwaitingServer } from '../../shared/ServerState.js';
 import { useMark } from '../triageHooks.js';
+import { BoardPage } from '../board/Board.js';
+import { Segment, Segments } from '../situation/Segments.js';
 import { useWholeIncident } from '../useWholeIncident.js';
 import { IncidentLog } from './IncidentLog.js';
 import { IncidentOverview } from './IncidentOverview.js';
@@ -27,14 +29,21 @@ function IncidentDetail({ id }) {
   if (!incident || incident.deleted)
     return <EmptyState icon="flame-outline" title={t('incident.gone')} />;
 
-  const options = [
-    { value: 'overview', icon: 'map-outline', label: t('incident.overview') },
-    { value: 'log', icon: 'reader-outline', label: t('incident.log') },
-  ];
+  const parts = {
+    overview: t('incident.overview'),
+    units: t('board.title'),
+    log: t('incident.log'),
+  };
   return (
     <View style={layouts.pane}>
-      <Choice hideLabel label={incident.title} options={options} value={part} onChange={setPart} />
-      {part === 'log' ? <IncidentLog incidentId={id} /> : <IncidentOverview incident={incident} />}
+      <Segments label={incident.title}>
+        {Object.entries(parts).map(([name, label]) => (
+          <Segment key={name} label={label} chosen={name === part} onPress={() => setPart(name)} />
+        ))}
+      </Segments>
+      {part === 'overview' && <IncidentOverview incident={incident} />}
+      {part === 'units' && <BoardPage incidentId={id} />}
+      {part === 'log' && <IncidentLog incidentId={id} />}
     </View>
   );
 }

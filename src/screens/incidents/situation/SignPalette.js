@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk.js';
+import times from 'lodash/times.js';
 import { memo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tacticalSymbol } from '../../../../domain/schemas/incidents.js';
@@ -9,11 +10,13 @@ import {
   useCameraActions,
   useDrafting,
   useDraftingActions,
+  useSituationActions,
   useText,
   useToolActions,
 } from '../../../context/stores.js';
 import { useMapGestures } from '../../shared/map/toolHooks.js';
 import { TILE_HEIGHT } from '../../shared/Sign.js';
+import { useFleet } from '../../shared/useFleet.js';
 import { Segment, Segments } from './Segments.js';
 import { SignTile } from './SignTile.js';
 import { useSelectAt } from './useSelection.js';
@@ -23,6 +26,16 @@ const GAP = 6;
 const SWIPE = 48;
 const TALL_FROM = 760;
 const MOST_LETTERS = tacticalSymbol.shape.label.unwrap().maxLength;
+
+/** The brigade's own vehicles come first, and bring their names as labels. */
+const tilesOf = (group, fleet) => [
+  ...(group === 'vehicles' ? fleet : []).map(({ id, symbolCode, name }) => ({
+    id,
+    code: symbolCode,
+    name,
+  })),
+  ...SIGN_GROUPS[group].map((code) => ({ id: code, code })),
+];
 
 /** The signs come in pages and never scroll, so a drag in any direction picks one up. */
 export const SignPalette = memo(function SignPalette({ onCarry }) {
@@ -36,22 +49,28 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
   const selectAt = useSelectAt();
   const { sign, label } = useDrafting();
   const { choose, place } = useDraftingActions();
+  const { add } = useSituationActions();
+  const fleet = useFleet();
   const [{ group, page }, setShown] = useState({ group: 'vehicles', page: 0 });
 
   const rowCount = tall ? (wide ? 4 : 2) : 1;
-  const pages = chunk(chunk(SIGN_GROUPS[group], COLUMNS), rowCount);
+  const pages = chunk(chunk(tilesOf(group, fleet), COLUMNS), rowCount);
   const turnPage = (step) => setShown({ group, page: (page + step + pages.length) % pages.length });
 
-  function put(code, at) {
+  function put(id, at) {
     Keyboard.dismiss();
-    return save(() => place(code, at));
+    const vehicle = fleet.find((one) => one.id === id);
+    if (!vehicle) return save(() => place(id, at));
+    choose({ sign: null });
+    const { symbolCode, name } = vehicle;
+    return save(() => add({ symbolCode, label: name, lat: at.lat, lon: at.lon }));
   }
 
   // A drag that ends on the palette itself is a swipe to another page.
-  const drop = (code, spot) =>
+  const drop = (id, spot) =>
     palette.current.measureInWindow((left, top, width) => {
       const onMap = spot.y < top - space.md || spot.x > left + width + space.md;
-      if (onMap) put(code, cameraActions.coordinateAt(spot));
+      if (onMap) put(id, cameraActions.coordinateAt(spot));
       else if (Math.abs(spot.dx) > SWIPE) turnPage(-Math.sign(spot.dx));
     });
 
@@ -104,17 +123,21 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
         aria-label={t(`symbols.group.${group}`)}
         style={[styles.grid, { height: rowCount * (TILE_HEIGHT + GAP) - GAP }]}
       >
-        {pages[page % pages.length].map((codes) => (
-          <View key={codes[0]} style={styles.row}>
-            {codes.map((code) => (
+        {pages[page % pages.length].map((tiles) => (
+          <View key={tiles[0].id} style={styles.row}>
+            {tiles.map(({ id, code, name }) => (
               <SignTile
-                key={code}
+                key={id}
                 code={code}
-                chosen={code === sign}
-                onPress={() => choose({ sign: code === sign ? null : code })}
+                name={name}
+                chosen={id === sign}
+                onPress={() => choose({ sign: id === sign ? null : id })}
                 onCarry={onCarry}
-                onDrop={(spot) => drop(code, spot)}
+                onDrop={(spot) => drop(id, spot)}
               />
+            ))}
+            {times(COLUMNS - tiles.length, (nth) => (
+              <View key={nth} style={layouts.fill} />
             ))}
           </View>
         ))}

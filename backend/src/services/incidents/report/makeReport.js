@@ -3,6 +3,7 @@ import { COLLECTIONS } from '../../../../../domain/collections.js';
 import { bboxOf } from '../../../../../domain/geo.js';
 import { roadLinesIn } from '../../../../../domain/routing/roadLines.js';
 import { RANK } from '../../../../../domain/routing/ranks.js';
+import { tablesOf } from '../../../../../domain/situation/exportSituation.js';
 import { situationBbox } from '../../../../../domain/situation/incident.js';
 import { logOf } from '../../../../../domain/situation/log.js';
 import { verticesOf } from '../../../../../domain/situation/shapes.js';
@@ -44,6 +45,7 @@ export async function makeReport(context, { incident, parts }, reader) {
     near,
     far,
     organization: organization.name,
+    tables: tablesOf(parts),
     log: logOf({ events }, incidentId),
     scene: bbox && frameOf(bbox, graph),
     surroundings: far.length > 0 && frameOf(bboxOf(far.flatMap(verticesOf)), graph),

@@ -4,10 +4,12 @@ import PDFDocument from 'pdfkit';
 import { formatPoint } from '../../../../../domain/coordinates.js';
 import { describeEvent } from '../../../../../domain/situation/describe.js';
 import { isPlaced, runningS } from '../../../../../domain/situation/incident.js';
+import { isMajor } from '../../../../../domain/situation/log.js';
 import { drawLegend } from './legend.js';
 import { COLORS, COLUMN, FONTS, heading, PAGE, pen, picture, room } from './page.js';
 import { createReportText } from './reportText.js';
 import { drawScene, drawSurroundings } from './sketch.js';
+import { drawCommand, drawUnits } from './tables.js';
 
 const BAND = 64;
 const LOG_COLUMNS = { time: 44, who: 120 };
@@ -54,7 +56,7 @@ function drawLog(doc, { log }, text) {
       pen(doc, 'bold', 10, COLORS.muted).text(day, PAGE.margin, room(doc, 40)).moveDown(0.2);
     }
     const line = describeEvent(entry, text).replace(/[^\S\n]/g, ' ');
-    const font = entry.shape && entry.shape !== 'note' ? 'regular' : 'bold';
+    const font = isMajor(entry) ? 'bold' : 'regular';
     const top = room(doc, 34) + 3;
     doc
       .moveTo(PAGE.margin, top - 3)
@@ -106,6 +108,8 @@ export function writeReport(report) {
     drawScene,
     drawLegend,
     drawSurroundings,
+    drawCommand,
+    drawUnits,
     drawLog,
     drawFeet,
   ])

@@ -1,0 +1,74 @@
+import { STATUSES } from '../../../../../domain/schemas/board.js';
+import { COLORS, COLUMN, heading, PAGE, pen, room } from './page.js';
+
+const [GAP, PAD] = [6, 3];
+const TIME = 52;
+const UNIT_WIDTHS = [100, ...STATUSES.map(() => TIME), 44, 54];
+
+/** A row stays on one page, and each page repeats the head. The last column takes what is left. */
+function drawTable(doc, { widths: given, head, rows }) {
+  const widths = [...given, given.reduce((left, width) => left - width, COLUMN)];
+  const penFor = (cells, nth) =>
+    cells === head ? pen(doc, 'regular', 8, COLORS.muted) : pen(doc, nth ? 'regular' : 'bold', 9.5);
+
+  function drawRow(cells) {
+    const box = (nth) => ({ width: widths[nth] - GAP });
+    const heights = cells.map((cell, nth) => penFor(cells, nth).heightOfString(cell, box(nth)));
+    const [height, page] = [Math.max(...heights) + 2 * PAD, doc.page];
+    room(doc, height);
+    if (doc.page !== page && cells !== head) drawRow(head);
+    const top = doc.y;
+    let left = PAGE.margin;
+    for (const [nth, cell] of cells.entries()) {
+      penFor(cells, nth).text(cell, left, top + PAD, box(nth));
+      left += widths[nth];
+    }
+    doc.y = top + height;
+    doc.moveTo(PAGE.margin, doc.y).lineTo(left, doc.y).lineWidth(0.5).stroke(COLORS.rule);
+  }
+
+  for (const cells of [head, ...rows]) drawRow(cells);
+}
+
+/** A time names its day unless that is the one on which the incident began. */
+const clockOf =
+  ({ createdAt }, { date, dateTime, time }) =>
+  (at) => {
+    if (!at) return '–';
+    return date(at) === date(createdAt) ? time(at) : dateTime(at);
+  };
+
+export function drawCommand(doc, { incident, tables: { handovers } }, { t, format }) {
+  if (handovers.length === 0) return;
+  const clock = clockOf(incident, format);
+  heading(doc, t('report.command'), 40);
+  drawTable(doc, {
+    widths: [256, 104],
+    head: [t('report.name'), t('report.from'), t('report.until')],
+    rows: handovers.map(({ name, from, until }) => {
+      const closedAt = incident.closedAt >= from ? incident.closedAt : null;
+      return [name, clock(from), clock(until ?? closedAt)];
+    }),
+  });
+}
+
+export function drawUnits(doc, { incident, tables: { unitEntries } }, { t, format }) {
+  if (unitEntries.length === 0) return;
+  const clock = clockOf(incident, format);
+  heading(doc, t('report.units'), 60);
+  drawTable(doc, {
+    widths: UNIT_WIDTHS,
+    head: [
+      t('report.name'),
+      ...STATUSES.map((status) => t(`unit.status.${status}`)),
+      ...['strength', 'sector', 'task'].map((field) => t(`unit.${field}`)),
+    ],
+    rows: unitEntries.map((row) => [
+      row.name,
+      ...STATUSES.map((status) => clock(row[`${status}At`])),
+      String(row.strength ?? '–'),
+      row.sector || '–',
+      row.task || '–',
+    ]),
+  });
+}

@@ -1,0 +1,6 @@
+export const STATUS_LOOKS = {
+  alerted: { icon: 'notifications', tone: 'warning' },
+  onTheWay: { icon: 'navigate', tone: 'water' },
+  onScene: { icon: 'flag', tone: 'ready' },
+  released: { icon: 'home', tone: 'muted' },
+};

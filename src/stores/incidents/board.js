@@ -1,0 +1,117 @@
+import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import pick from 'lodash/pick.js';
+import pickBy from 'lodash/pickBy.js';
+import {
+  boardOf,
+  inOrder,
+  isEngaged,
+  keyOf,
+  nameKey,
+  unitOf,
+} from '../../../domain/board/board.js';
+import { untilAborted } from '../../services/lifetime.js';
+import { sameItems } from '../../services/sameItems.js';
+import { createStore, onChange } from '../store.js';
+
+const NO_UNITS = [];
+
+export const unitsAt = ({ boards }, incidentId) => boards[incidentId] ?? NO_UNITS;
+
+/** A unit whose entries are unchanged stays the same object, so that its row is not drawn again. */
+function rebuilt(before, entries) {
+  const known = new Map(before.map((unit) => [unit.key, unit]));
+  const units = boardOf(entries, (own) => {
+    const unit = known.get(keyOf(own[0]));
+    return unit && sameItems(unit.entries, own) ? unit : unitOf(own);
+  });
+  return sameItems(before, units) ? before : units;
+}
+
+const countEngaged = (units) => units.filter(isEngaged).length;
+
+/**
+ * By incident id: its units in `boards`, how many of them are not released in `engaged`, and the
+ * handover in force in `commands`. Each action gives the steps that undo takes back.
+ */
+export function createBoardStore({ records, session, signal }) {
+  const { change } = records.actions;
+  const enter = (fields) => change([{ ...fields, collection: 'unitEntries' }]);
+
+  const store = createStore({ boards: {}, engaged: {}, commands: {} }, (set, get) => {
+    const find = (incidentId, key) => unitsAt(get(), incidentId).find((unit) => unit.key === key);
+
+    /** Sets any of a unit's `status`, `strength`, `sector` and `task`. */
+    async function report({ incidentId, key }, fields) {
+      const unit = find(incidentId, key);
+      const news = pickBy(fields, (value, field) => unit && value !== unit[field]);
+      if (Object.keys(news).length === 0) return [];
+      const about = pick(unit, 'incidentId', 'vehicleId', 'name', 'symbolCode');
+      return enter({ ...about, ...news, from: unit.status, after: unit.lastId });
+    }
+
+    function alert(incidentId, { id: vehicleId = null, name, symbolCode, crew }) {
+      const unit = find(incidentId, keyOf({ vehicleId, name }));
+      if (unit) return report(unit, isEngaged(unit) ? {} : { status: 'alerted' });
+      return enter({ incidentId, vehicleId, name, symbolCode, status: 'alerted', strength: crew });
+    }
+
+    return {
+      report,
+      alert,
+      /** A name that one of the brigade's vehicles has means that vehicle. */
+      alertByName(incidentId, name) {
+        const own = records.getState().vehicles.find((one) => nameKey(one.name) === nameKey(name));
+        return alert(incidentId, own ?? { name });
+      },
+      remove: ({ entries }) =>
+        change(entries.map(({ id }) => ({ collection: 'unitEntries', id, deleted: true }))),
+      takeCommand(incidentId) {
+        const name = session.getState().user.displayName;
+        const after = get().commands[incidentId]?.id;
+        return change([{ collection: 'handovers', incidentId, name, after }]);
+      },
+    };
+  });
+
+  function publish(boards, engaged) {
+    const before = store.getState().engaged;
+    store.setState({ boards, engaged: isEqual(engaged, before) ? before : engaged });
+  }
+
+  function readEntries({ unitEntries }) {
+    const boards = mapValues(groupBy(unitEntries, 'incidentId'), (entries, incidentId) =>
+      rebuilt(unitsAt(store.getState(), incidentId), entries),
+    );
+    publish(boards, mapValues(boards, countEngaged));
+  }
+
+  /** An entry made on this device leaves the other incidents unread. */
+  function followEntries(now, before) {
+    if (now.unitEntries === before.unitEntries) return;
+    if (now.added === before.added) return readEntries(now);
+    const { record } = now.added;
+    const state = store.getState();
+    const former = unitsAt(state, record.incidentId);
+    const units = rebuilt(former, [...former.flatMap(({ entries }) => entries), record]);
+    publish(
+      { ...state.boards, [record.incidentId]: units },
+      { ...state.engaged, [record.incidentId]: countEngaged(units) },
+    );
+  }
+
+  const readHandovers = ({ handovers }) =>
+    store.setState({
+      commands: mapValues(groupBy(handovers, 'incidentId'), (own) => inOrder(own).at(-1)),
+    });
+
+  readEntries(records.getState());
+  readHandovers(records.getState());
+  untilAborted(
+    signal,
+    records.subscribe(followEntries),
+    onChange(records, ['handovers'], readHandovers),
+  );
+  return store;
+}
