@@ -59,6 +59,7 @@ const settings = object({
   biometricLock: boolean(),
   vehicle: object({}),
   muted: boolean(),
+  onDuty: boolean(),
 }).partial();
 
 /** Only choices are stored, so that the other settings keep following the phone. */
@@ -69,6 +70,7 @@ export const defaultSettings = ({ language, usUnits }) => ({
   biometricLock: true,
   vehicle: DEFAULT_VEHICLE,
   muted: false,
+  onDuty: false,
 });
 
 const camera = object({ center: object({ lat: number(), lon: number() }), zoom: number() });
