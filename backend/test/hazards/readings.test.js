@@ -104,3 +104,12 @@ test('48 hours are kept, and a silent gauge stays for a week', async () => {
     { G1: [2, 3], silent: [9] },
   );
 });
+
+test('a station’s code for no value is not its level', async () => {
+  const { station, read } = await brigade();
+  await station.post('/readings/gauges', [level(20, 999), level(10, 9999)]);
+  assert.deepEqual((await station.post('/readings/gauges', level(5, -99.99))).body, {
+    accepted: 0,
+  });
+  assert.equal((await read(`/gauges?${HERE}`)).gauges[0].levelCm, 999);
+});

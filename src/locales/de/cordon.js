@@ -1,8 +1,11 @@
+import shared from '../../../domain/hazmat/phrases/de.js';
+
 export default {
+  ...shared,
   recordKind: { cordons: 'Gefahrstoff' },
-  shape: { cordon: 'Sperrbereich' },
   conflict: { field: { material: 'Stoff' } },
   cordon: {
+    ...shared.cordon,
     title: 'Gefahrstoff',
     lookUp: 'Abstände nach UN-Nummer oder Name',
     field: 'UN-Nummer oder Name',
@@ -10,20 +13,11 @@ export default {
     notListed:
       'Nichts gefunden. Versuchen Sie die vierstellige UN-Nummer oder den englischen Namen.',
     ofIncident: 'In diesem Einsatz',
-    orOthers: '{{name}} u. a.',
     polymerizes: 'Kann polymerisieren',
-    source: 'Für die erste halbe Stunde. Quelle: Emergency Response Guidebook 2024 (US DOT)',
     isolate: 'Absperren',
     protect: 'Schützen in Zugrichtung',
     protectAround: 'Schützen im Umkreis',
-    zone: { isolate: 'Sperrbereich', downwind: 'Schutzbereich' },
     either: { large: 'Größe des Austritts', night: 'Tageszeit' },
-    small: 'Klein',
-    large: 'Groß',
-    day: 'Tag',
-    night: 'Nacht',
-    fire: 'Tank oder Ladung im Feuer',
-    solid: 'Es ist ein Feststoff',
     rules: {
       metric:
         'Groß ist ein Austritt über 208 Liter. Nacht ist von Sonnenuntergang bis Sonnenaufgang.',
@@ -31,16 +25,6 @@ export default {
     },
     ask: { container: 'Behälter', material: 'Genaue Benennung', inWater: 'Ausgetreten' },
     worstCase: 'Unbekannt: schlimmster Fall',
-    onLand: 'An Land',
-    inWater: 'Ins Wasser',
-    containers: {
-      rail: 'Kesselwagen',
-      truck: 'Tankwagen oder Anhänger',
-      nurseTank: 'Landwirtschaftlicher Tank',
-      tonCylinders: 'Mehrere Druckfässer',
-      cylindersOrTon: 'Gasflaschen oder ein Druckfass',
-      cylinders: 'Mehrere Gasflaschen',
-    },
     page: { wind: 'Wind', inside: 'Wer betroffen ist' },
     insideHint: 'Objekte und Adressen',
     place: 'Austrittsstelle',

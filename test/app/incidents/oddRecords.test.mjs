@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { OBSTACLE_COLLECTIONS, obstaclesAmong } from '../../../domain/obstacles.js';
 import { drawing, GEOMETRY_OF_KIND, tacticalSymbol } from '../../../domain/schemas/incidents.js';
 import { describeItem } from '../../../domain/situation/describe.js';
 import { exportSituation } from '../../../domain/situation/exportSituation.js';
@@ -66,12 +67,17 @@ test('whatever item the server accepts from a script can be drawn, worded, dragg
           dragHandle(one, handle, { x: 9, y: 9 }, view),
         ]),
         exportSituation({ incident, parts: [{ collection, record: one }] }),
-        hazardsAlong([{ lat: 47.99, lon: 9 }, HERE], {
-          incidents: [incident],
-          drawings: [],
-          plumes: [],
-          [collection]: [one],
-        }),
+        hazardsAlong(
+          [{ lat: 47.99, lon: 9 }, HERE],
+          obstaclesAmong(
+            {
+              ...Object.fromEntries(OBSTACLE_COLLECTIONS.map((name) => [name, []])),
+              incidents: [incident],
+              [collection]: [one],
+            },
+            0,
+          ),
+        ),
       ];
       const written = JSON.stringify(results, (_, value) =>
         typeof value === 'number' ? String(value) : value,

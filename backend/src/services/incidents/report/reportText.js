@@ -1,11 +1,17 @@
 import { createInstance } from 'i18next';
+import merge from 'lodash/merge.js';
 import { createFormat } from '../../../../../domain/format.js';
+import cordonDe from '../../../../../domain/hazmat/phrases/de.js';
+import cordonEn from '../../../../../domain/hazmat/phrases/en.js';
 import de from '../../../../../domain/situation/words/de.js';
 import en from '../../../../../domain/situation/words/en.js';
 
 const i18n = createInstance();
 i18n.init({
-  resources: { en: { translation: en }, de: { translation: de } },
+  resources: {
+    en: { translation: merge({}, en, cordonEn) },
+    de: { translation: merge({}, de, cordonDe) },
+  },
   initAsync: false,
   interpolation: { escapeValue: false },
 });
@@ -23,5 +29,5 @@ export function createReportText({ language, units, timeZone }) {
   };
   const [date, time] = [clock({ dateStyle: 'medium' }), clock({ timeStyle: 'short' })];
   const dateTime = (when) => `${date(when)}, ${time(when)}`;
-  return { t, format: { ...createFormat({ t, language, units }), date, time, dateTime } };
+  return { t, language, format: { ...createFormat({ t, language, units }), date, time, dateTime } };
 }
