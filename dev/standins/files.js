@@ -1,14 +1,18 @@
 import { createStore, delMany, get, getMany, keys, set, update } from 'idb-keyval';
 import sumBy from 'lodash/sumBy.js';
 import { Problem } from '../../domain/Problem.js';
+import { SCRATCH } from '../../src/services/storage/scratch.js';
 import { switches } from '../panel/switches.js';
 import { awaitUplink, untilCut } from './network.js';
 
 const blobs = createStore('cordon-files', 'blobs');
 const urls = new Map();
+// A copy in the scratch folder need not outlast the page, so it shares its original's bytes.
+const passing = new Map();
+const find = async (path) => passing.get(path) ?? get(path, blobs);
 
 const under = async (dir) =>
-  (await keys(blobs)).filter((path) => !dir || path.startsWith(`${dir}/`));
+  [...(await keys(blobs)), ...passing.keys()].filter((path) => !dir || path.startsWith(`${dir}/`));
 
 function fitting(content) {
   const blob = new Blob([content]);
@@ -22,8 +26,14 @@ function forgetUrl(path) {
 }
 
 export async function blobAt(path) {
-  const blob = await get(path, blobs);
+  const blob = await find(path);
   if (!blob) throw new Problem('file_missing', `${path} is missing`);
+  return blob;
+}
+
+async function blobFor(from, to) {
+  const blob = await blobAt(from);
+  if (await find(to)) throw new Problem('file_exists', `${to} exists`);
   return blob;
 }
 
@@ -46,7 +56,7 @@ const post = (url, blob, { headers = {}, onProgress, signal }) =>
   });
 
 export const files = {
-  size: async (path) => (await get(path, blobs))?.size ?? null,
+  size: async (path) => (await find(path))?.size ?? null,
   list: async (dir) => [
     ...new Set(
       (await under(dir)).map((path) => path.slice(dir ? dir.length + 1 : 0).split('/')[0]),
@@ -56,22 +66,29 @@ export const files = {
   readText: async (path) => (await blobAt(path)).text(),
   async write(path, content) {
     await set(path, fitting(content), blobs);
+    passing.delete(path);
     forgetUrl(path);
   },
   async append(path, bytes) {
     const added = fitting(bytes);
-    await update(path, (before = '') => new Blob([before, added]), blobs);
+    const grown = (before = '') => new Blob([before, added]);
+    if (passing.has(path)) passing.set(path, grown(passing.get(path)));
+    else await update(path, grown, blobs);
     forgetUrl(path);
   },
+  async copy(from, to) {
+    const blob = fitting(await blobFor(from, to));
+    if (to.startsWith(`${SCRATCH}/`)) passing.set(to, blob);
+    else await set(to, blob, blobs);
+  },
   async move(from, to) {
-    const blob = await blobAt(from);
-    if (await get(to, blobs)) throw new Problem('file_exists', `${to} exists`);
-    await set(to, blob, blobs);
+    await set(to, await blobFor(from, to), blobs);
     await files.remove(from);
   },
   async remove(path) {
     const paths = [path, ...(await under(path))];
     await delMany(paths, blobs);
+    paths.forEach((each) => passing.delete(each));
     paths.forEach(forgetUrl);
   },
   usedBytes: async (dir) => sumBy(await getMany(await under(dir), blobs), 'size'),

@@ -6,7 +6,10 @@ export const orgSettings = {
   writer: 'admin',
   single: true,
   icon: 'options-outline',
-  facts: ({ grid }, { t }) => ({ grid: grid?.name ?? t('orgSettings.noGrid') }),
+  facts: ({ grid, shareDocuments = true }, { t }) => ({
+    grid: grid?.name ?? t('orgSettings.noGrid'),
+    shareDocuments: t(shareDocuments ? 'orgSettings.allowed' : 'orgSettings.notAllowed'),
+  }),
 };
 
 /** The settings in the collection's `records`, with a default for each that was never chosen. */

@@ -1,7 +1,7 @@
 /**
- * A document's text file: three files of parts in a row, which hold the pages' texts, the box of
- * each chunk between their spaces, and the vocabulary. In one file they cannot get out of step.
- * Version 1.0 wrote, and reads, only the first.
+ * A document's text file: files of parts in a row, which hold the pages' texts, the box of each
+ * chunk between their spaces, the vocabulary, and a PDF's anchors for rings. In one file they cannot
+ * get out of step. Version 1.0 wrote, and reads, only the first.
  */
 import { startsOf } from '../bisect.js';
 import { bufferOfPart, packParts, readerAfterParts, readParts, textOfPart } from './parts.js';
@@ -41,6 +41,20 @@ export async function packTextFile(pages, pause) {
   ];
 }
 
+/** The piece that follows those three. */
+export const packAnchors = (anchors) => packParts([JSON.stringify(anchors)]);
+
+/** A reader of the piece that follows `count` others, or null if the file ends before it. */
+async function pieceAfter(count, read) {
+  return count && read ? pieceAfter(count - 1, await readerAfterParts(read)) : read;
+}
+
+/** What `ringUpdate` needs of the document's PDF, or null. */
+export async function readAnchors(read) {
+  const readPiece = await pieceAfter(3, read);
+  return readPiece ? JSON.parse(textOfPart((await readParts(readPiece))[0])) : null;
+}
+
 export const readTexts = async (read) => (await readParts(read)).map(textOfPart);
 
 /** Resolves to `readPage(page)`, which gives its `text` and `boxOf(chunk)`, null where unknown. */
@@ -60,8 +74,7 @@ export async function openPages(read) {
 
 /** The file's own vocabulary if it is in today's spelling, or else one folded from its texts. */
 export async function readVocabulary(read, pause) {
-  const readBoxes = await readerAfterParts(read);
-  const readWords = readBoxes && (await readerAfterParts(readBoxes));
+  const readWords = await pieceAfter(2, read);
   const [spelling, list, ...arrays] = readWords ? await readParts(readWords) : [];
   if (!spelling || textOfPart(spelling) !== String(SPELLING)) {
     return fold(await readTexts(read), pause);

@@ -7,4 +7,7 @@ const grid = z.object({
   definition: z.string().startsWith('+proj=').max(500),
 });
 
-export const orgSettings = z.object({ grid: grid.nullable().default(null) });
+export const orgSettings = z.object({
+  grid: grid.nullable().default(null),
+  shareDocuments: z.boolean().default(true),
+});

@@ -7,12 +7,14 @@ import { Touchable } from './Touchable.js';
 /**
  * One line of a card. `leading` replaces the icon tile, `trailing` replaces the chevron,
  * `children` go under the subtitle, and `action` is a control of its own beside the row.
+ * A `wholeTitle` is never cut short.
  */
 export function Row({
   icon,
   iconTone,
   leading,
   title,
+  wholeTitle,
   tone,
   subtitle,
   trailing,
@@ -38,7 +40,7 @@ export function Row({
           </View>
         )}
         <View style={styles.texts}>
-          <Text variant="strong" tone={tone} numberOfLines={2}>
+          <Text variant="strong" tone={tone} numberOfLines={wholeTitle ? undefined : 2}>
             {title}
           </Text>
           {subtitle ? <Caption>{subtitle}</Caption> : null}

@@ -5,7 +5,24 @@ import { layouts } from './layouts.js';
 import { Caption, Text } from './Text.js';
 import { inLine, space, target } from './theme.js';
 
-/** `compact` keeps the bar's height steady under a subtitle that changes. */
+const LAST_WORDS = /^(.{8,}?[\s_-])(.{4,14})$/u;
+const LAST_LETTERS = /^(.{16,})(.{10})$/u;
+
+/** Gives way in its middle, since plans of one building differ only at the end: "… 1.OG". */
+function CompactTitle({ title }) {
+  const [, ...parts] = title.match(LAST_WORDS) ?? title.match(LAST_LETTERS) ?? [title, title];
+  return (
+    <View accessible role="heading" aria-label={title} style={styles.parts}>
+      {parts.map((part, at) => (
+        <Text key={at} variant="heading" tight numberOfLines={1} style={layouts.shrink}>
+          {part.replace(/ $/, '\u00a0')}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** `compact`, for a document, keeps the bar's height steady under a subtitle that changes. */
 export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
   const { t } = useText();
   return (
@@ -14,9 +31,13 @@ export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onBack()} />
       )}
       <View style={layouts.fill}>
-        <Text variant={compact ? 'heading' : 'title'} role="heading" tight numberOfLines={2}>
-          {title}
-        </Text>
+        {compact ? (
+          <CompactTitle title={title} />
+        ) : (
+          <Text variant="title" role="heading" tight numberOfLines={2}>
+            {title}
+          </Text>
+        )}
         {subtitle ? <Caption numberOfLines={compact ? 1 : 2}>{subtitle}</Caption> : null}
       </View>
       {actions}
@@ -26,5 +47,6 @@ export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
 
 const styles = StyleSheet.create({
   bar: { ...inLine, minHeight: target.main, paddingLeft: space.xs, paddingRight: space.sm },
+  parts: { flexDirection: 'row', flexWrap: 'wrap' },
   flush: { paddingLeft: space.md },
 });

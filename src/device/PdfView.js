@@ -1,9 +1,14 @@
+import clamp from 'lodash/clamp.js';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { Problem } from '../../domain/Problem.js';
+import { createAndroidZoom } from './androidZoom.js';
 
 const FIT_POLICIES = { width: 0, page: 2 };
+const ANDROID = Platform.OS === 'android';
+// Android can crash if it reloads while it draws, so a new zoom waits until the view has rested.
+const REST_MS = 400;
 const LOAD_TIMEOUT_MS = 20_000;
 // A pinch leaves the `scale` prop as it was, and setting a prop to its old value does nothing.
 const NUDGE = 0.001;
@@ -24,7 +29,30 @@ const problemOf = ({ message }) =>
 function NativePdf({ ref, size, uri, password, initialPage, fit, minZoom, maxZoom, ...events }) {
   const pdf = useRef(null);
   const now = useRef({ page: initialPage, zoom: 1, loaded: false });
+  const pending = useRef({ zoom: null, timer: null, reloading: false });
   const [given, setGiven] = useState({ page: initialPage, scale: 1, size });
+  const [androidZoom] = useState(() => (ANDROID ? createAndroidZoom() : null));
+  // Android's zoom 1 already fits the widest page.
+  const leastZoom = ANDROID ? 1 : minZoom;
+
+  function reloadAt(zoom) {
+    const { page } = now.current;
+    now.current.zoom = zoom;
+    pending.current = { zoom: null, timer: null, reloading: ANDROID };
+    setGiven((last) => ({ ...last, page, scale: zoom === last.scale ? zoom + NUDGE : zoom }));
+  }
+
+  function awaitRest() {
+    const { zoom, timer, reloading } = pending.current;
+    clearTimeout(timer);
+    if (zoom && !reloading) pending.current.timer = setTimeout(() => reloadAt(zoom), REST_MS);
+  }
+
+  function noteZoom(zoom) {
+    now.current.zoom = clamp(zoom, leastZoom, maxZoom);
+    if (!pending.current.zoom && !pending.current.reloading) events.onZoom(now.current.zoom);
+    awaitRest();
+  }
 
   useImperativeHandle(ref, () => ({
     goToPage(page) {
@@ -32,24 +60,25 @@ function NativePdf({ ref, size, uri, password, initialPage, fit, minZoom, maxZoo
       pdf.current.setPage(page);
     },
     zoomTo(zoom) {
-      const { page } = now.current;
-      now.current.zoom = zoom;
-      setGiven((last) => ({ ...last, page, scale: zoom === last.scale ? zoom + NUDGE : zoom }));
+      pending.current.zoom = zoom;
+      if (ANDROID) awaitRest();
+      else reloadAt(zoom);
     },
   }));
 
-  // Both systems go back to the page and the scale in the props when the view changes its size.
+  // On a resize, iOS goes back to the page and the scale in the props. Android keeps its spot.
   useEffect(() => {
     const { page, zoom } = now.current;
-    setGiven((last) => (last.size === size ? last : { page, scale: zoom, size }));
-  }, [size]);
+    if (!ANDROID) setGiven((last) => (last.size === size ? last : { page, scale: zoom, size }));
+    else if (now.current.loaded) androidZoom.redrawn();
+  }, [size, androidZoom]);
 
   const giveUp = useEffectEvent(() => {
     if (!now.current.loaded) events.onError(new Problem('document_stalled'));
   });
   useEffect(() => {
     const timer = setTimeout(giveUp, LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+    return () => [timer, pending.current.timer].forEach(clearTimeout);
   }, []);
 
   return (
@@ -59,28 +88,28 @@ function NativePdf({ ref, size, uri, password, initialPage, fit, minZoom, maxZoo
       password={password}
       page={given.page}
       scale={given.scale}
-      minScale={minZoom}
+      minScale={leastZoom}
       maxScale={maxZoom}
       fitPolicy={FIT_POLICIES[fit]}
       enableDoubleTapZoom
       trustAllCerts={false}
       renderActivityIndicator={() => null}
-      style={[styles.pdf, given.size]}
+      style={[styles.pdf, ANDROID ? styles.filling : given.size]}
       onLoadComplete={(pageCount, _path, _size, contents) => {
+        if (pending.current.reloading) androidZoom.redrawn(given.scale);
+        pending.current.reloading = false;
+        awaitRest();
         if (now.current.loaded) return;
         now.current.loaded = true;
         const outline = flatten(contents).filter(({ page }) => page >= 1 && page <= pageCount);
-        events.onLoad({ pageCount, outline });
+        events.onLoad({ pageCount, outline, minZoom: leastZoom });
       }}
       onPageChanged={(page) => {
         now.current.page = page;
         events.onPage(page);
+        if (ANDROID) noteZoom(androidZoom.turned());
       }}
-      onScaleChanged={(scale) => {
-        // Android measures against the first page it drew, which may have had another width.
-        now.current.zoom = Math.min(maxZoom, Math.max(minZoom, scale));
-        events.onZoom(now.current.zoom);
-      }}
+      onScaleChanged={(scale) => noteZoom(ANDROID ? androidZoom.reported(scale) : scale)}
       onError={(error) => {
         now.current.loaded = true;
         events.onError(problemOf(error));
@@ -92,8 +121,8 @@ function NativePdf({ ref, size, uri, password, initialPage, fit, minZoom, maxZoo
 /**
  * Shows the PDF at `uri` as continuous pages. `uri`, `password`, `initialPage`, `fit` ("width" or
  * "page"), `minZoom` and `maxZoom` hold for the view's life. Zoom 1 is the fit. It reports through
- * `onLoad({ pageCount, outline })`, `onPage`, `onZoom` and `onError(problem)`, and once loaded its
- * `ref` takes `goToPage(page)` and `zoomTo(zoom)`.
+ * `onLoad({ pageCount, outline, minZoom })`, `onPage`, `onZoom` and `onError(problem)`, and once
+ * loaded its `ref` takes `goToPage(page)` and `zoomTo(zoom)`.
  */
 export function PdfView(props) {
   const [size, setSize] = useState(null);
@@ -110,4 +139,4 @@ export function PdfView(props) {
   );
 }
 
-const styles = StyleSheet.create({ pdf: { backgroundColor: 'transparent' } });
+const styles = StyleSheet.create({ pdf: { backgroundColor: 'transparent' }, filling: { flex: 1 } });

@@ -54,10 +54,12 @@ export async function readBytes(file, range) {
   });
 }
 
-export async function moveInto(file, path) {
+async function storeNew(path, length, work) {
   if (fileAt(path).exists) throw new Problem('file_exists', `${path} exists`);
-  await store(path, 0, (target) => file.move(target));
+  await store(path, length, work);
 }
+
+export const moveInto = (file, path) => storeNew(path, 0, (target) => file.move(target));
 
 export const files = {
   async size(path) {
@@ -78,6 +80,10 @@ export const files = {
     ),
   append: (path, bytes) => putBytes(path, bytes, FileMode.Append),
   move: async (from, to) => moveInto(existing(from), to),
+  async copy(from, to) {
+    const file = existing(from);
+    await storeNew(to, file.size, (target) => file.copy(target));
+  },
   async remove(path) {
     const folder = folderAt(path);
     if (folder.exists) folder.delete();

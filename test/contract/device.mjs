@@ -44,6 +44,17 @@ export const DEVICE_CONTRACT = {
     same([await files.readText('d/new/one'), await files.readText('d/two')], ['1', '2']);
   },
 
+  async 'a copy grows without its original, and replaces nothing'({ files }) {
+    await files.write('h/one', bytes(1));
+    await files.copy('h/one', 'scratch/h/two');
+    await files.append('scratch/h/two', bytes(2));
+    same(await files.read('h/one'), [1]);
+    same(await files.read('scratch/h/two'), [1, 2]);
+    await assert.rejects(files.copy('h/one', 'scratch/h/two'), { code: 'file_exists' });
+    await files.remove('scratch/h');
+    assert.equal(await files.size('scratch/h/two'), null);
+  },
+
   async 'removing a folder spares its namesakes, and the empty path removes all'({ files }) {
     for (const path of ['e/one', 'e/f/two', 'e2/three']) await files.write(path, 'abc');
     assert.equal(await files.usedBytes('e'), 6);

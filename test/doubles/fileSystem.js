@@ -80,6 +80,10 @@ class FileSystemFile extends Entry {
       close: () => (disk.openHandles -= 1),
     };
   }
+  async copy(target) {
+    if (target.exists) throw new Error('Destination already exists');
+    fs.copyFileSync(this.path, target.path);
+  }
   async move(target) {
     if (target.exists) throw new Error('Destination already exists');
     fs.renameSync(this.path, target.path);

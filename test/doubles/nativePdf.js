@@ -14,9 +14,18 @@ const contentsOf = (entries = []) =>
   }));
 
 /** Behaves as PdfView.java and RNPDFPdfView.mm do. */
-function createView({ pageCount, password = '', damaged, silent, outline }) {
+function createView({ pageCount, password = '', damaged, silent, outline, widths = [] }) {
   const view = { props: {}, page: 1, zoom: 1, loads: 0 };
   const emit = (...parts) => view.props.onChange({ nativeEvent: { message: parts.join('|') } });
+
+  // `onLayerDrawn` compares the current page's drawn width with the first that it saw.
+  const drawn = { share: 1 };
+  function draw() {
+    const width = (widths[view.page - 1] ?? 595) * view.zoom * drawn.share;
+    drawn.first ??= width;
+    if (drawn.last && width !== drawn.last) emit('scaleChanged', width / drawn.first);
+    drawn.last = width;
+  }
 
   function load() {
     view.loads += 1;
@@ -30,11 +39,18 @@ function createView({ pageCount, password = '', damaged, silent, outline }) {
   return Object.assign(view, {
     scrollTo(page) {
       view.page = page;
+      if (Platform.OS === 'android') draw();
       emit('pageChanged', page, pageCount);
     },
     pinchTo(zoom) {
       view.zoom = zoom;
-      emit('scaleChanged', zoom);
+      if (Platform.OS === 'android') draw();
+      else emit('scaleChanged', zoom);
+    },
+    /** Android fits its pages to a new size by itself. */
+    shrinkTo(share) {
+      drawn.share = share;
+      draw();
     },
     update(props) {
       const changed = NATIVE_PROPS.filter(
@@ -46,6 +62,7 @@ function createView({ pageCount, password = '', damaged, silent, outline }) {
       // iOS compares the path by its address, so it takes every update for a new file.
       load();
       if (Platform.OS === 'ios' || changed.includes('page')) view.scrollTo(props.page);
+      else draw();
     },
   });
 }

@@ -31,6 +31,11 @@ export function createFakeFiles(disk, network) {
     async append(path, bytes) {
       entries.set(path, Buffer.concat([entries.get(path) ?? Buffer.alloc(0), fitting(bytes)]));
     },
+    async copy(from, to) {
+      const bytes = stored(from);
+      if (entries.has(to)) throw new Problem('file_exists', `${to} exists`);
+      entries.set(to, fitting(bytes));
+    },
     async move(from, to) {
       const bytes = stored(from);
       if (entries.has(to)) throw new Problem('file_exists', `${to} exists`);

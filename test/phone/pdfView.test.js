@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { PdfView } from '../../src/device/PdfView.js';
 import { nativePdf } from '../doubles/nativePdf.js';
 
@@ -40,6 +40,9 @@ function open(file, settings) {
   return { ...props, view: nativePdf.view, renderAgain: () => screen.rerender(element()) };
 }
 
+const rest = () => act(() => jest.advanceTimersByTime(1000));
+const onAndroid = Platform.OS === 'android' ? test : test.skip;
+
 beforeAll(() => {
   jest.useFakeTimers();
   jest.spyOn(Image, 'resolveAssetSource').mockImplementation((source) => source);
@@ -56,6 +59,7 @@ test('opens the local file at its page, with a flat outline of real pages', () =
   expect(view.page).toBe(2);
   expect(onLoad).toHaveBeenCalledWith({
     pageCount: 9,
+    minZoom: 1,
     outline: [
       { title: 'Halls | north', page: 1, depth: 0 },
       { title: 'Hall B', page: 4, depth: 1 },
@@ -78,10 +82,13 @@ test('a zoom button and a turned screen keep the page', () => {
   act(() => ref.current.goToPage(4));
   act(() => view.scrollTo(5));
   act(() => ref.current.zoomTo(3));
+  rest();
   expect(view).toMatchObject({ page: 5, zoom: 3 });
 
+  rest();
   act(() => view.pinchTo(8));
   act(() => ref.current.zoomTo(3));
+  rest();
   expect(view.zoom).toBeCloseTo(3);
 
   act(() => view.pinchTo(8));
@@ -89,6 +96,39 @@ test('a zoom button and a turned screen keep the page', () => {
   layOut(844, 300);
   expect(view).toMatchObject({ page: 6, zoom: 8 });
   expect(onLoad).toHaveBeenCalledTimes(1);
+});
+
+onAndroid('a resize neither loads the file again nor reads as a zoom', () => {
+  const { view, onZoom } = open();
+  rest();
+  act(() => view.pinchTo(6));
+  layOut(390, 480);
+  act(() => view.shrinkTo(0.8));
+  expect([view.loads, onZoom.mock.lastCall]).toEqual([1, [6]]);
+});
+
+onAndroid('quick zoom presses load the file once, when the view has come to rest', () => {
+  const { view, ref } = open();
+  for (const zoom of [1.5, 2, 3]) {
+    act(() => ref.current.zoomTo(zoom));
+    act(() => jest.advanceTimersByTime(250));
+  }
+  act(() => view.scrollTo(3));
+  act(() => jest.advanceTimersByTime(250));
+  expect(view.loads).toBe(1);
+  rest();
+  expect(view).toMatchObject({ loads: 2, page: 3, zoom: 3 });
+});
+
+onAndroid('an A0 plan after an A4 cover does not read as zoomed in', () => {
+  const { view, onZoom, onLoad } = open({ widths: [595, 2380] }, { initialPage: 1, minZoom: 0.25 });
+  rest();
+  act(() => view.scrollTo(2));
+  expect(onZoom).toHaveBeenLastCalledWith(1);
+  rest();
+  act(() => view.pinchTo(2));
+  expect(onZoom).toHaveBeenLastCalledWith(2);
+  expect([view.props.minScale, onLoad.mock.lastCall[0].minZoom]).toEqual([1, 1]);
 });
 
 test.each([

@@ -51,7 +51,7 @@ export async function showPdf(container, options, signal) {
   signal.throwIfAborted();
   const viewer = createViewer(pdfjs, { container, abortSignal: signal });
   const loading = pdfjs.load({ data, password });
-  const resizes = new ResizeObserver(refit);
+  const resizes = new ResizeObserver(() => refit(zoom));
   signal.addEventListener('abort', () => {
     resizes.disconnect();
     viewer.setDocument(null);
@@ -75,11 +75,11 @@ export async function showPdf(container, options, signal) {
     onZoom(zoom);
   }
 
-  function refit() {
+  function refit(wanted) {
     const shown = viewer.currentPageNumber;
     if (!scale()) return;
-    zoomTo(zoom);
-    if (zoom === 1) viewer.currentPageNumber = shown;
+    zoomTo(wanted);
+    if (zoom <= 1) viewer.currentPageNumber = shown;
   }
 
   await new Promise((resolve) => {
@@ -94,6 +94,6 @@ export async function showPdf(container, options, signal) {
   return {
     facts: { pageCount: pdf.numPages, outline: await outlineOf(pdf) },
     goToPage: (number) => (viewer.currentPageNumber = number),
-    zoomTo,
+    zoomTo: refit,
   };
 }

@@ -152,6 +152,7 @@ export default {
     deleted: 'Gelöscht',
     kept: 'Nicht gelöscht',
     field: {
+      shareDocuments: 'Teilen und Drucken',
       grid: 'Landeskoordinaten',
       edited: 'Geändert',
       state: 'Zustand',

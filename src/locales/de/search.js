@@ -42,6 +42,10 @@ export default {
   orgSettings: {
     offline: 'Offline. Andere Geräte erhalten Ihre Änderungen, sobald dieses verbunden ist.',
     grid: 'Landeskoordinaten',
+    share: 'Teilen und Drucken',
+    shareHint: 'Alle dürfen Dokumente an andere Apps und an Drucker geben',
+    allowed: 'Erlaubt',
+    notAllowed: 'Abgeschaltet',
     gridHint: 'Suche und Alarme verstehen Positionen in diesem System, auf jedem Gerät.',
     noGrid: 'Keine',
     noGridHint: 'Grad, UTM und UTMREF gehen immer',

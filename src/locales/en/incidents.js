@@ -148,6 +148,7 @@ export default {
     deleted: 'Deleted',
     kept: 'Not deleted',
     field: {
+      shareDocuments: 'Sharing and printing',
       grid: 'National grid',
       edited: 'Edited',
       state: 'State',

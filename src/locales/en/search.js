@@ -42,6 +42,10 @@ export default {
   orgSettings: {
     offline: 'Offline. Other devices get your changes once this one is connected.',
     grid: 'National grid',
+    share: 'Sharing and printing',
+    shareHint: 'Lets everyone hand documents to other apps and to printers',
+    allowed: 'Allowed',
+    notAllowed: 'Switched off',
     gridHint: 'Search and alarms take positions in this grid, on every device.',
     noGrid: 'None',
     noGridHint: 'Degrees, UTM and MGRS always work',

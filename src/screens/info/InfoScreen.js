@@ -28,9 +28,10 @@ export function InfoScreen({ navigation, route }) {
   const tree = useTree();
   const admin = useHasRole('admin');
   const [path, setPath] = useState(route.params?.folder ?? '');
-  const [query, setQuery] = useState('');
-  const [beside, setBeside] = useState(null);
-  const open = useOpenDocument(split ? setBeside : null);
+  const [query, setQuery] = useState(route.params?.query ?? '');
+  const [{ beside, openings }, setPane] = useState({ beside: null, openings: 0 });
+  const showBeside = (shown) => setPane((last) => ({ beside: shown, openings: last.openings + 1 }));
+  const open = useOpenDocument(split ? showBeside : null);
 
   // Somebody else may rename or delete the folder while it is open.
   const folder = tree.get(trailTo(path).findLast((each) => tree.has(each)));
@@ -71,7 +72,11 @@ export function InfoScreen({ navigation, route }) {
       onBack={stepBack || navigation.goBack}
       actions={<ListActions admin={admin} editing={editing} searching={Boolean(query)} />}
     >
-      {split ? <SplitView detail={<ViewerPane shown={beside} />}>{list}</SplitView> : list}
+      {split ? (
+        <SplitView detail={<ViewerPane key={openings} shown={beside} />}>{list}</SplitView>
+      ) : (
+        list
+      )}
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ function ShareButton({ file: { path, mime, title } }) {
 
 /**
  * Shows `{ documentId, page, query }` of the library, or any `{ file: { path, title, mime } }`.
- * The keyboard may cover the page: its field is at the top, and Android would reload a resized PDF.
+ * The keyboard may cover the page: its field is at the top, and iOS would reload a resized PDF.
  */
 export function ViewerScreen({ navigation, route: { params } }) {
   const { file } = params;
@@ -29,7 +29,7 @@ export function ViewerScreen({ navigation, route: { params } }) {
           actions={<ShareButton file={file} />}
         />
       ) : (
-        <DocumentViewer {...params} onBack={onBack} />
+        <DocumentViewer key={[params.page, params.query]} {...params} onBack={onBack} />
       )}
     </SafeAreaView>
   );

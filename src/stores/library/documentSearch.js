@@ -5,7 +5,9 @@ import { memoizeOne } from 'memoize-one';
 import { findHits } from '../../../domain/library/hits.js';
 import { createLibrarySearch, indexNames } from '../../../domain/library/searchLibrary.js';
 import { snippetOf } from '../../../domain/library/snippet.js';
-import { readPagePart } from '../../services/library/pageParts.js';
+import { readAnchors } from '../../../domain/library/textFile.js';
+import { readerOfFile, readPagePart } from '../../services/library/pageParts.js';
+import { ringedCopy, stopsOf } from '../../services/library/ringedCopy.js';
 import { createTextIndex } from '../../services/library/textIndex.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { itemIdOf } from '../../services/offline/fileIndex.js';
@@ -37,6 +39,32 @@ export function createDocumentSearch({ device, log, signal, records, documentFil
     return { page, ...snippetOf(text, finders) };
   }
 
+  function openText(path) {
+    const { segments } = store.getState();
+    const indexed = segments.some(({ keys }) => keys.includes(path));
+    const search = indexed ? searchOf(records.getState().documents, segments) : undefined;
+    const read = path && readerOfFile(device.files, path);
+    return {
+      read,
+      hitsOf: (document, query, options) => findHits(read, document, query, { ...options, search }),
+    };
+  }
+
+  async function markNow(document, query) {
+    const copy = documentFiles.getState().copies.get(document.id);
+    const { read, hitsOf } = openText(copy.textPath);
+    const [found, anchors] = await Promise.all([hitsOf(document, query), readAnchors(read)]);
+    const stops = stopsOf(found, anchors);
+    // On a full disk the plan still opens, at the right page.
+    const path = await ringedCopy(device, copy.path, anchors, stops).catch((error) => {
+      log.error('not ringed', error);
+      return null;
+    });
+    return { stops, similar: found.similar, path };
+  }
+
+  const unmark = async (marked) => marked?.path && device.files.remove(marked.path);
+
   const store = createStore({ segments: [], indexing: true }, () => ({
     /** `{ everywhere(query), within(document, query) }`, the same until its arguments change. */
     searchOf: (documents = records.getState().documents, segments = store.getState().segments) =>
@@ -45,13 +73,19 @@ export function createDocumentSearch({ device, log, signal, records, documentFil
 
     /** See `findHits`. It needs the document's text on this device, but not the index. */
     hitsOf: (document, query, options) =>
-      withText(document, (path) => {
-        const { segments } = store.getState();
-        const indexed = segments.some(({ keys }) => keys.includes(path));
-        const search = indexed ? searchOf(records.getState().documents, segments) : undefined;
-        const read = path && ((range) => device.files.read(path, range));
-        return findHits(read, document, query, { ...options, search });
-      }),
+      withText(document, (path) => openText(path).hitsOf(document, query, options)),
+
+    /**
+     * Resolves to `{ stops, similar, path }` for the viewer. `path` is a copy of the PDF with a ring
+     * at each stop, if one can be made, and lasts until `unmark`.
+     */
+    async mark(id, query, wanted) {
+      const document = records.actions.find('documents', id);
+      const marked = await withText(document, () => markNow(document, query));
+      if (wanted?.aborted) await unmark(marked);
+      return marked;
+    },
+    unmark,
 
     /** The index knows no positions, so the page where several terms stand closest is read here. */
     async bestSnippet({ document, page, pages }, finders) {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { DERIVED, isBeingRead } from '../../../../domain/library/newDocument.js';
 import { packParts, readerOf } from '../../../../domain/library/parts.js';
-import { packTextFile, readTexts } from '../../../../domain/library/textFile.js';
+import { packAnchors, packTextFile, readTexts } from '../../../../domain/library/textFile.js';
 import { clearPictures, listDocumentsOfFile, listPages } from '../../models/documents.js';
 import { readBlob, storeBlob } from '../blobs.js';
 import { changeRecords } from '../records.js';
@@ -53,18 +53,19 @@ function unreadRanges(pages, total) {
   return ranges;
 }
 
-async function textFileOf(context, document, pages) {
+async function textFileOf(context, document, pages, anchors) {
   const former = await publishedTexts(context, document);
   const fullest = pages.map((page, i) =>
     page.incomplete && former[i]?.length > page.text.length ? { text: former[i], boxes: '' } : page,
   );
-  return fullest.some(({ text }) => text) && Buffer.concat(await packTextFile(fullest, breathe));
+  if (!fullest.some(({ text }) => text)) return false;
+  return Buffer.concat([...(await packTextFile(fullest, breathe)), packAnchors(anchors)]);
 }
 
 const isSame = (bytes, blob) => createHash('sha256').update(bytes).digest('hex') === blob?.sha256;
 
 /** Hands devices what a pass has read of a file of `total` pages, and queues OCR if they need it. */
-export async function publishPages(context, document, total) {
+export async function publishPages(context, document, { total, anchors }) {
   const { orgId, remoteKey: key } = document;
   const pages = await listPages(context.db, key);
   const needsOcr = pages.some(({ stage }) => stage === PASSES.ocr.stage);
@@ -78,7 +79,7 @@ export async function publishPages(context, document, total) {
   };
   const previews = pages.map(({ preview }) => preview);
   const files = {
-    text: !keepsText && (await textFileOf(context, document, pages)),
+    text: !keepsText && (await textFileOf(context, document, pages, anchors)),
     preview: previews.some(Boolean) && packParts(previews),
     reduced: pages[0]?.reduced,
   };

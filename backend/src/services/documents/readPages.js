@@ -1,3 +1,4 @@
+import { MIME } from '../../../../domain/library/fileTypes.js';
 import {
   closePages,
   insertPages,
@@ -42,7 +43,18 @@ async function readPage(context, ask, { task }, before) {
   }
 }
 
-/** Resolves to the file's count of pages once the pass has seen them all, and until then to null. */
+/** A PDF without anchors is still searched. Its hits are shown on the page's preview alone. */
+async function readAnchors(context, ask) {
+  try {
+    return await ask({ task: 'anchors' });
+  } catch (error) {
+    context.signal.throwIfAborted();
+    context.log.info(`A document's hits cannot be ringed: ${error.message}`);
+    return null;
+  }
+}
+
+/** Resolves to the file's `total` of pages and its `anchors` once the pass is through, else to null. */
 async function takeTurn(context, pass, { orgId, file, mime }) {
   const { db } = context;
   return withBlobFile(context, orgId, file, async (path) => {
@@ -54,7 +66,7 @@ async function takeTurn(context, pass, { orgId, file, mime }) {
       if (performance.now() > end) return null;
       await updatePage(db, file.key, await readPage(context, ask, pass, page));
     }
-    return total;
+    return { total, anchors: mime === MIME.pdf ? await readAnchors(context, ask) : null };
   });
 }
 
@@ -76,9 +88,9 @@ export async function readPages(context, pass, file) {
   const document = await findWaiting(context, pass, file);
   if (!document) return;
   try {
-    const total = await takeTurn(context, pass, document);
-    if (total === null) await queuePass(context, pass, document);
-    else await publishPages(context, document, total);
+    const read = await takeTurn(context, pass, document);
+    if (read === null) await queuePass(context, pass, document);
+    else await publishPages(context, document, read);
   } catch (error) {
     if (!(await findWaiting(context, pass, file))) return;
     if (context.signal.aborted || !error.byFile) throw error;

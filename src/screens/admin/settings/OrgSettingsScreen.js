@@ -1,5 +1,5 @@
 import { settingsIn } from '../../../../domain/kinds/orgSettings.js';
-import { Loading, Notice, Screen, useSave } from '../../../components/index.js';
+import { Card, Loading, Notice, Screen, ToggleRow, useSave } from '../../../components/index.js';
 import {
   useCollection,
   useOnline,
@@ -24,6 +24,17 @@ export function OrgSettingsScreen() {
   return (
     <Screen title={t('admin.areas.settings')} subtitle={organization?.name}>
       {!online && <Notice icon="cloud-offline" message={t('orgSettings.offline')} />}
+      {loaded && (
+        <Card title={t('info.section.documents')}>
+          <ToggleRow
+            icon="share-outline"
+            title={t('orgSettings.share')}
+            subtitle={t('orgSettings.shareHint')}
+            value={settings.shareDocuments}
+            onChange={(shareDocuments) => change({ shareDocuments })}
+          />
+        </Card>
+      )}
       {loaded ? (
         <GridCards grid={settings.grid} onChange={(grid) => change({ grid })} />
       ) : (

@@ -21,6 +21,11 @@ const keyOf = (entry) => entry.id ?? `/${entry.path}`;
 /** The folders and documents that are ticked. `selection` is null while nobody is selecting. */
 function useSelection(folder) {
   const [selection, setSelection] = useState(null);
+  const [madeIn, setMadeIn] = useState(folder.path);
+  if (madeIn !== folder.path) {
+    setMadeIn(folder.path);
+    setSelection(null);
+  }
   const select = (entries) => setSelection(new Map(entries.map((entry) => [keyOf(entry), entry])));
   const isSelected = (entry) => selection.has(keyOf(entry));
   return {

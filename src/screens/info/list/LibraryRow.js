@@ -1,44 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
-import { nameOf } from '../../../../domain/library/paths.js';
-import { IconButton, Text, useLoaded, useNow } from '../../../components/index.js';
-import {
-  useDocumentSearchActions,
-  useShelfActions,
-  useShelfStore,
-  useText,
-} from '../../../context/stores.js';
+import { IconButton, useNow } from '../../../components/index.js';
+import { useShelfActions, useShelfStore, useText } from '../../../context/stores.js';
 import { checkable } from '../../shared/documents/checkable.js';
 import { DocumentRow } from '../../shared/documents/DocumentRow.js';
-import { Snippet } from '../Snippet.js';
+import { FoundRow } from '../../shared/documents/FoundRow.js';
+import { useCopy } from '../../shared/documents/useDocuments.js';
+import { useShareDocument } from '../useShareDocument.js';
 import { FolderRow } from './FolderRow.js';
 import { useMenu } from './useMenu.js';
-
-/** A found document with its best passage. `onPress` gets the page of that passage. */
-function ResultRow({ result, finders, onPress, ...props }) {
-  const { t } = useText();
-  const { bestSnippet } = useDocumentSearchActions();
-  const { value: snippet } = useLoaded(
-    useCallback(() => result.page && bestSnippet(result, finders), [bestSnippet, result, finders]),
-  );
-  const { document, pages } = result;
-  const page = snippet?.page ?? result.page;
-  return (
-    <DocumentRow
-      document={document}
-      detail={nameOf(document.folder)}
-      onPress={() => onPress(page)}
-      {...props}
-    >
-      {page && (
-        <Snippet runs={snippet?.runs}>
-          <Text variant="label">{t('info.search.onPage', { page, count: pages.length - 1 })}</Text>
-        </Snippet>
-      )}
-    </DocumentRow>
-  );
-}
 
 function RecentRow({ at, ...props }) {
   const { format } = useText();
@@ -55,6 +25,8 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
   const isFolder = section.kind === 'folder';
   const entry = item.document ?? item;
   const name = entry.name ?? entry.title;
+  const copy = useCopy(entry.id);
+  const share = useShareDocument();
 
   function offerActions() {
     const { favouriteIds } = shelf.getState();
@@ -64,6 +36,7 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
       ...(!isFolder && {
         [favourite]: () => toggleFavourite(entry.id),
         showFolder: elsewhere && (() => onFolder(entry.folder)),
+        share: share && copy?.path && !copy.outdated && (() => share(name, copy)),
       }),
       ...(editing && {
         rename: () => editing.rename(entry),
@@ -98,8 +71,7 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
       };
 
   if (isFolder) return <FolderRow folder={entry} {...props} />;
-  if (section.kind === 'result')
-    return <ResultRow result={item} finders={found.finders} {...props} />;
+  if (section.kind === 'result') return <FoundRow result={item} found={found} {...props} />;
   if (section.kind === 'recent') return <RecentRow {...item} {...props} />;
   return <DocumentRow document={entry} {...props} />;
 }

@@ -5,6 +5,7 @@ const ICONS = {
   favourite: 'star-outline',
   unfavourite: 'star',
   showFolder: 'folder-open-outline',
+  share: 'share-outline',
   rename: 'create-outline',
   move: 'arrow-redo-outline',
   replace: 'sync-outline',

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { EmptyState, Loading, TitleBar } from '../../../components/index.js';
+import { EmptyState, IconButton, Loading, TitleBar } from '../../../components/index.js';
 import {
   useDocumentFileActions,
   useRecords,
@@ -9,9 +9,13 @@ import {
 import { useDocument } from '../../shared/documents/useDocuments.js';
 import { NotOnDevice } from '../NotOnDevice.js';
 import { useNeededCopy } from '../useNeededCopy.js';
+import { useShareDocument } from '../useShareDocument.js';
 import { FileViewer } from './FileViewer.js';
 
-/** A document of the library, at `page` or where it was left. `bar` is `{ onBack, actions }`. */
+/**
+ * A document of the library, at `page` or where it was left. It takes `page` and `query` once, so
+ * each opening needs a key of its own. `bar` is `{ onBack, actions }`.
+ */
 export function DocumentViewer({ documentId, page, query, ...bar }) {
   const { t } = useText();
   const shelfActions = useShelfActions();
@@ -19,6 +23,7 @@ export function DocumentViewer({ documentId, page, query, ...bar }) {
   const loaded = useRecords((records) => records.loaded.documents);
   const document = useDocument(documentId);
   const copy = useNeededCopy(document);
+  const share = useShareDocument();
   const { fileId } = copy;
   const remember = useCallback(
     (shown) => shelfActions.noteOpened({ id: documentId, fileId, page: shown }),
@@ -28,9 +33,21 @@ export function DocumentViewer({ documentId, page, query, ...bar }) {
   if (document && copy.path) {
     return (
       <FileViewer
-        key={[copy.path, page, query]}
+        key={copy.path}
         {...copy}
         {...bar}
+        actions={
+          <>
+            {share && (
+              <IconButton
+                icon="share-outline"
+                label={t('info.action.share')}
+                onPress={() => share(document.title, copy)}
+              />
+            )}
+            {bar.actions}
+          </>
+        }
         document={document}
         title={document.title}
         initialPage={page ?? shelfActions.lastPageOf(fileId)}

@@ -7,6 +7,7 @@ import { Contents } from './Contents.js';
 import { Controls } from './Controls.js';
 import { FindBar } from './FindBar.js';
 import { PageArea } from './PageArea.js';
+import { useFinding } from './useFinding.js';
 import { useViewing } from './useViewing.js';
 
 function whereIn({ outline, page, pageCount }, t) {
@@ -26,9 +27,10 @@ export function FileViewer(props) {
   const { t } = useText();
   const { keepAwake } = useDevice();
   const { low } = useAppearance();
-  const viewing = useViewing(props, low ? 'width' : 'page');
+  const viewing = useViewing(props, low && !props.initialQuery ? 'width' : 'page');
+  const finding = useFinding(props, viewing);
   const { loaded, page, pageCount, outline } = viewing;
-  const [finding, setFinding] = useState(Boolean(props.initialQuery));
+  const [searching, setSearching] = useState(Boolean(props.initialQuery));
   const [browsing, setBrowsing] = useState(false);
 
   // The screen stays on, since a crew reads a plan for minutes without touching it.
@@ -55,7 +57,7 @@ export function FileViewer(props) {
         style={!low && styles.title}
         actions={
           <>
-            {textPath && !browsing && toggle('search', t('viewer.find'), finding, setFinding)}
+            {textPath && !browsing && toggle('search', t('viewer.find'), searching, setSearching)}
             {(pageCount > 1 || outline.length > 0) &&
               toggle('list', t('viewer.contents'), browsing, setBrowsing)}
             {props.actions}
@@ -75,15 +77,13 @@ export function FileViewer(props) {
           collapsable={false}
         >
           <View style={layouts.fill}>
-            {finding && (
-              <FindBar document={document} initialQuery={props.initialQuery} viewing={viewing} />
-            )}
-            <PageArea {...props} viewing={viewing} />
+            {searching && <FindBar {...props} finding={finding} />}
+            <PageArea {...props} viewing={viewing} finding={finding} />
           </View>
           <Controls
             viewing={viewing}
             upright={low}
-            previews={!finding && (pageCount || document?.pageCount) > 1}
+            previews={!searching && (pageCount || document?.pageCount) > 1}
             previewPath={previewPath}
           />
         </View>

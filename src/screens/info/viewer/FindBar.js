@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { MIME } from '../../../../domain/library/fileTypes.js';
 import {
   IconButton,
   layouts,
@@ -9,38 +10,40 @@ import {
   useLoaded,
 } from '../../../components/index.js';
 import { useDocumentSearchActions, useText } from '../../../context/stores.js';
+import { Snippet } from '../../shared/documents/Snippet.js';
+import { SpotPreview } from '../../shared/documents/SpotPreview.js';
 import { useLibrarySearch } from '../../shared/documents/useLibrarySearch.js';
-import { Snippet } from '../Snippet.js';
 
-function describe(found, page, t) {
-  if (!found) return t('viewer.findHint');
-  const { pages, similar } = found;
-  if (pages.length === 0) return t('viewer.noHits');
-  const counts = { number: pages.indexOf(page) + 1, count: pages.length };
-  const where = t(counts.number ? 'viewer.hitOf' : 'viewer.hitPages', counts);
+const PREVIEW = 44;
+
+function describe({ typed, busy, error, stops, current, similar }, ringed, { t, format }) {
+  if (!typed.trim()) return t('viewer.findHint');
+  if (busy) return t('search.searching');
+  if (error) return format.error(error);
+  if (stops.length === 0) return t('viewer.noHits');
+  const counts = { number: current?.number, count: stops.length };
+  const hit = ringed && current?.box ? 'viewer.hitOf' : 'viewer.unringedHitOf';
+  const where = t(current ? hit : 'viewer.hitsElsewhere', counts);
   return similar ? t('viewer.similar', { where }) : where;
 }
 
-/** Searches the open document, and steps through the pages with hits. */
-export function FindBar({ document, initialQuery = '', viewing: { page, goToPage } }) {
-  const { t } = useText();
-  const [query, setQuery] = useState(initialQuery);
+function useSnippet(document, query, page) {
   const found = useLibrarySearch(query, document);
-  const pages = found?.pages ?? [];
   const { snippetOn } = useDocumentSearchActions();
-  const { value: snippet } = useLoaded(
-    useCallback(
-      () => (found?.pages.includes(page) ? snippetOn(document, page, found.finders) : null),
-      [snippetOn, document, page, found],
-    ),
+  const load = useCallback(
+    () => (found?.pages.includes(page) ? snippetOn(document, page, found.finders) : null),
+    [snippetOn, document, page, found],
   );
+  return useLoaded(load).value;
+}
 
-  const next = pages.find((hit) => hit > page) ?? pages[0];
-  const previous = pages.findLast((hit) => hit < page) ?? pages.at(-1);
-  const showFirstHit = useEffectEvent(() => next && !pages.includes(page) && goToPage(next));
-  useEffect(() => {
-    showFirstHit();
-  }, [found?.query]);
+/** Searches the open document, and steps from hit to hit. */
+export function FindBar({ document, mime, previewPath, finding }) {
+  const text = useText();
+  const { t } = text;
+  const { typed, current } = finding;
+  const snippet = useSnippet(document, finding.query, current?.page);
+  const ringed = mime !== MIME.pdf || Boolean(finding.ringedPath);
 
   const stepper = (icon, label, to) => (
     <IconButton
@@ -48,10 +51,10 @@ export function FindBar({ document, initialQuery = '', viewing: { page, goToPage
       icon={icon}
       label={label}
       variant="secondary"
-      disabled={!to || to === page}
+      disabled={!to || to === current}
       onPress={() => {
         Keyboard.dismiss();
-        goToPage(to);
+        finding.show(to);
       }}
     />
   );
@@ -60,23 +63,28 @@ export function FindBar({ document, initialQuery = '', viewing: { page, goToPage
       <View style={layouts.line}>
         <SearchField
           label={t('viewer.findField')}
-          value={query}
-          onChangeText={setQuery}
-          autoFocus={!initialQuery}
+          value={typed}
+          onChangeText={finding.setTyped}
+          onSubmitEditing={finding.submit}
+          autoFocus={!typed}
           style={layouts.fill}
         />
-        {stepper('chevron-up', t('viewer.previousHit'), previous)}
-        {stepper('chevron-down', t('viewer.nextHit'), next)}
+        {stepper('chevron-up', t('viewer.previousHit'), finding.previous)}
+        {stepper('chevron-down', t('viewer.nextHit'), finding.next)}
       </View>
-      <Snippet runs={snippet?.runs} numberOfLines={1} aria-live="polite">
-        <Text variant="label" tone={found ? 'plain' : 'muted'}>
-          {describe(found, page, t)}
-        </Text>
-      </Snippet>
+      <View style={[layouts.line, styles.hit]}>
+        {current?.box && <SpotPreview path={previewPath} spot={current} size={PREVIEW} />}
+        <Snippet runs={snippet?.runs} aria-live="polite" style={layouts.fill}>
+          <Text variant="label" tone={typed ? 'plain' : 'muted'}>
+            {describe(finding, ringed, text)}
+          </Text>
+        </Snippet>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
+  hit: { minHeight: PREVIEW },
 });

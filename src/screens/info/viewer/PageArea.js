@@ -6,14 +6,18 @@ import { useDevice, useText } from '../../../context/stores.js';
 import { PictureView } from './PictureView.js';
 import { Unopened } from './Unopened.js';
 
-export function PageArea({ path, reducedPath = path, mime, viewing, onDamaged }) {
+export function PageArea({ path, reducedPath = path, mime, viewing, finding, onDamaged }) {
   const { t } = useText();
   const { files, PdfView } = useDevice();
+  const { preparing, ringedPath, stops, current, dropRings } = finding;
+  const shownPath = !preparing && (ringedPath ?? reducedPath);
   const { value: uri, error } = useLoaded(
-    useCallback(() => files.uri(reducedPath), [files, reducedPath]),
+    useCallback(() => shownPath && files.uri(shownPath), [files, shownPath]),
   );
   const problem = error ?? viewing.problem;
   const FileView = mime === MIME.pdf ? PdfView : PictureView;
+  // A view that refuses the ringed copy gets the plan itself.
+  const marks = mime === MIME.pdf ? ringedPath && { onError: dropRings } : { stops, current };
 
   const checkFile = useEffectEvent(() => onDamaged?.());
   useEffect(() => {
@@ -23,7 +27,7 @@ export function PageArea({ path, reducedPath = path, mime, viewing, onDamaged })
   if (problem) return <Unopened problem={problem} viewing={viewing} />;
   return (
     <View style={styles.area}>
-      {uri && <FileView key={[uri, viewing.attempt]} uri={uri} {...viewing.viewProps} />}
+      {uri && <FileView key={[uri, viewing.attempt]} uri={uri} {...viewing.viewProps} {...marks} />}
       {!viewing.loaded && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.cream} />
       )}

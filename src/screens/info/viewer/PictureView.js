@@ -4,10 +4,23 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { MAX_PICTURE_PIXELS } from '../../../../domain/library/newDocument.js';
 import { Problem } from '../../../../domain/Problem.js';
-import { centered } from '../../../components/index.js';
+import { centered, colors } from '../../../components/index.js';
+import { PictureRings } from './PictureRings.js';
 import { usePanAndZoom } from './usePanAndZoom.js';
 
-function Picture({ ref, uri, pixels, frame, fit, maxZoom, onZoom, onLoad, onError }) {
+function Picture({
+  ref,
+  uri,
+  pixels,
+  frame,
+  fit,
+  maxZoom,
+  onZoom,
+  onLoad,
+  onError,
+  stops,
+  current,
+}) {
   const widthScale = frame.width / pixels.width;
   const scale = fit === 'width' ? widthScale : Math.min(widthScale, frame.height / pixels.height);
   const fitted = { width: pixels.width * scale, height: pixels.height * scale };
@@ -40,6 +53,7 @@ function Picture({ ref, uri, pixels, frame, fit, maxZoom, onZoom, onLoad, onErro
             onLoad={onLoad}
             onError={onError}
           />
+          <PictureRings stops={stops} current={current} size={size} />
         </Animated.View>
       </View>
     </GestureDetector>
@@ -77,5 +91,5 @@ export function PictureView({ onLoad, onError, ...props }) {
 
 const styles = StyleSheet.create({
   center: { ...centered },
-  picture: { pointerEvents: 'none' },
+  picture: { pointerEvents: 'none', backgroundColor: colors.paper },
 });

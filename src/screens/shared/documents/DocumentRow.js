@@ -4,12 +4,13 @@ import { centered, colors, Icon, radius, Row } from '../../../components/index.j
 import { useText } from '../../../context/stores.js';
 import { DocumentState } from './DocumentState.js';
 import { PagePreview } from './PagePreview.js';
+import { SpotPreview } from './SpotPreview.js';
 import { useCopy } from './useDocuments.js';
 
 const ICONS = { pdf: 'document-text', png: 'image', jpg: 'image', layer: 'map' };
 
-/** A document as a row of a card. `detail` takes the place of its size. */
-export function DocumentRow({ document, detail, children, ...props }) {
+/** A document as a row of a card. `detail` replaces its size, and a hit's `spot` its preview. */
+export function DocumentRow({ document, detail, spot, children, ...props }) {
   const { t, format } = useText();
   const copy = useCopy(document.id);
   const type = isLayer(document.mime) ? 'layer' : typeOf(document.mime);
@@ -22,9 +23,13 @@ export function DocumentRow({ document, detail, children, ...props }) {
   const onDevice = Boolean(copy?.path) && !copy.outdated;
   const tile = (
     <View>
-      <PagePreview path={copy?.previewPath} style={styles.tile}>
-        <Icon name={document.reading === 'locked' ? 'lock-closed' : ICONS[type]} />
-      </PagePreview>
+      {spot && copy?.previewPath ? (
+        <SpotPreview path={copy.previewPath} spot={spot} size={60} />
+      ) : (
+        <PagePreview path={copy?.previewPath} style={styles.tile}>
+          <Icon name={document.reading === 'locked' ? 'lock-closed' : ICONS[type]} />
+        </PagePreview>
+      )}
       {onDevice && (
         <View style={styles.badge}>
           <Icon name="checkmark-circle" size={18} tone="ready" />
@@ -36,6 +41,7 @@ export function DocumentRow({ document, detail, children, ...props }) {
     <Row
       leading={tile}
       title={document.title}
+      wholeTitle
       subtitle={facts.filter(Boolean).join(' · ')}
       {...props}
     >

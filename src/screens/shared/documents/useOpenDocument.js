@@ -1,19 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 import { isLayer } from '../../../../domain/library/fileTypes.js';
+import { useAppearance } from '../../../context/appearance.js';
 import { useShelfActions, useToolActions } from '../../../context/stores.js';
 import { useShowOnMap } from '../map/useShowOnMap.js';
 
 /**
- * Returns `open(document, { page, query })`. A layer opens on the map, and anything else in the
- * Viewer or, where there is one, through `showBeside`.
+ * Returns `open(document, { page, query })`. A layer opens on the map, and anything else through
+ * `showBeside` where there is one, beside the map of a tablet, or in the Viewer.
  */
 export function useOpenDocument(showBeside) {
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
   const toolActions = useToolActions();
   const shelfActions = useShelfActions();
+  const { wide, low } = useAppearance();
+  const besideMap = useRoute().name === 'Map' && wide && !low;
   return useCallback(
     ({ id, mime }, where) => {
       Keyboard.dismiss();
@@ -24,8 +27,9 @@ export function useOpenDocument(showBeside) {
         toolActions.peek('documentLayer', { id });
         showOnMap();
       } else if (showBeside) showBeside(params);
+      else if (besideMap) toolActions.peek('plan', params);
       else navigation.navigate('Viewer', params);
     },
-    [toolActions, navigation, shelfActions, showBeside, showOnMap],
+    [toolActions, navigation, shelfActions, showBeside, besideMap, showOnMap],
   );
 }

@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { OCR_PIXELS, recognize } from './ocr/recognize.js';
 import { MAX_PAGE_CHARACTERS, pageOf } from './page.js';
+import { anchorsOf } from './pdf/anchors.js';
 import { draw, hideText, mayHideWords, surveyPictures } from './pdf/drawing.js';
 import { glyphsOf, notesOf } from './pdf/glyphs.js';
 import { linesOf } from './pdf/lines.js';
@@ -80,6 +81,7 @@ export async function open(file) {
     },
     read: (number) => withPage(number, readPage),
     recognize: (number) => withPage(number, recognizePage),
+    anchors: () => anchorsOf(file, countPages()),
     close,
   };
 }

@@ -1,4 +1,4 @@
-import { Caption, Text } from '../../components/index.js';
+import { Caption, Text } from '../../../components/index.js';
 
 /** A passage with its hits marked. `children` go before it. */
 export function Snippet({ runs = [], children, ...props }) {

@@ -1,0 +1,51 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, space, target } from '../../components/index.js';
+import { useRecords, useText } from '../../context/stores.js';
+import { objectAt } from '../../services/map/nearby.js';
+import { useDetectors } from '../shared/documents/useDetectors.js';
+import { useDocuments } from '../shared/documents/useDocuments.js';
+import { useOpenDocument } from '../shared/documents/useOpenDocument.js';
+import { useIncidentAt } from '../shared/places/useIncidentAt.js';
+
+/** The plans of the destination in one low row, after the detectors that its alarm names. */
+export function PlanButtons({ to }) {
+  const { t } = useText();
+  const open = useOpenDocument();
+  const plans = useDocuments(useRecords(({ objects }) => objectAt(objects, to))?.documentIds);
+  const detectors = useDetectors(useIncidentAt(to), plans);
+  if (plans.length === 0) return null;
+  const look = { variant: 'secondary', style: styles.button };
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.row}
+    >
+      {detectors.map(({ query, document, spot }) => (
+        <Button
+          key={[query, document.id]}
+          {...look}
+          icon="radio-button-on"
+          label={t('viewer.detector', { name: query })}
+          onPress={() => open(document, { page: spot.page, query })}
+        />
+      ))}
+      {plans.map((plan) => (
+        <Button
+          key={plan.id}
+          {...look}
+          icon="document-text"
+          label={plan.title}
+          onPress={() => open(plan)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
+  row: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md },
+  button: { flexGrow: 1, minHeight: target.least },
+});
