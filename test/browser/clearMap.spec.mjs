@@ -70,8 +70,9 @@ const ROWS = [
   ['place', vehicle, ({ page }) => longPress(page, { x: 60, y: 380 })],
   ['navigate', vehicle, CLOSE],
 ];
-// Its keyboard and results need the whole screen. The row of `place` checks what it finds.
-const FULL_SCREEN = ['search'];
+// On a phone a plan opens in the Viewer.
+// Search's keyboard and results need the whole screen. The row of `place` checks what it finds.
+const FULL_SCREEN = ['plan', 'search'];
 
 /** Runs in the page. The tallest band in which nothing lies over the map but the buttons at its edge. */
 function clearBand() {

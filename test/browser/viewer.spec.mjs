@@ -1,5 +1,15 @@
 import { fromPosition } from '../../domain/geojson.js';
-import { openLibrary, pageIsDrawn, pdfView, pinch, sharpnessOf } from './library/steps.mjs';
+import { detectorPlan } from '../support/detectorPlan.mjs';
+import { uploadPath } from '../support/documents.mjs';
+import { pushRecords } from './incidents/steps.mjs';
+import {
+  middleOfRings,
+  openLibrary,
+  pageIsDrawn,
+  pdfView,
+  pinch,
+  sharpnessOf,
+} from './library/steps.mjs';
 import { audit, control, expect, field, setAirplane, shown, tap, test } from './support/index.mjs';
 import { jumpTo, mapIdle, renderedFeatures, tapMap } from './support/map.mjs';
 
@@ -91,5 +101,70 @@ test('a crew finds and reads documents offline that its device has never opened'
     await audit(page, 'info-layer');
     await tap(page, 'Hide layer');
     await expect.poll(drawn).toHaveLength(0);
+  });
+});
+
+test('on a tablet, an alarm’s detector opens ringed beside the map', async ({ open, station }) => {
+  const request = await station.as('admin');
+  const plan = await request(
+    'POST',
+    uploadPath({ folder: 'Mill', filename: 'Detectors.pdf' }),
+    await detectorPlan(),
+  );
+  const [{ lat, lon }] = station.town.objects;
+  const place = { lat: lat + 0.004, lon };
+  await pushRecords(request, 'objects', [{ name: 'Paper mill', ...place, documentIds: [plan.id] }]);
+  await pushRecords(request, 'incidents', [
+    { title: 'Fire alarm, detector 14/7', address: 'Paper mill', ...place },
+  ]);
+  const page = await open('admin', { size: 'tablet' });
+  await tap(page, 'Open incident');
+
+  await test.step('from the incident', async () => {
+    await tap(page, /^Detector 14\/7/);
+    await expect.poll(() => middleOfRings(page, 2)).toEqual([70, 40]);
+    await expect(pdfView(page).locator('[data-page-number="2"]')).toBeInViewport({ ratio: 0.95 });
+    await audit(page, 'plan-beside-map');
+    await tap(page, 'Close');
+  });
+
+  await test.step('from the map’s search, hit by hit', async () => {
+    await tap(page, /^Search/);
+    await page.keyboard.type('detectors riser');
+    await tap(page, /^Detectors.*Riser/);
+    await pageIsDrawn(page, 2);
+    for (const [hit, number] of [
+      [2, 2],
+      [3, 3],
+    ]) {
+      await tap(page, 'Next hit');
+      await expect(shown(page, `${hit} of 4:`)).toBeVisible();
+      await pageIsDrawn(page, number);
+    }
+    await audit(page, 'plan-hits');
+  });
+
+  await test.step('the pane follows the full screen, and a result leads back to its page', async () => {
+    await tap(page, 'Info');
+    await search(page, '14/7');
+    await tap(page, /^Detectors.*14\/07/);
+    await pageIsDrawn(page, 2);
+    await tap(page, 'Full screen');
+    await tap(page, 'Contents');
+    await tap(page, 'Page 1');
+    await tap(page, 'Back');
+    await expect(shown(page, 'Page 1 of 3')).toBeVisible();
+    await tap(page, /^Detectors.*14\/07/);
+    await expect(shown(page, 'Page 2 of 3')).toBeVisible();
+    await audit(page, 'plan-beside-list');
+  });
+
+  await test.step('it is shared under its title, until that is switched off', async () => {
+    const download = page.waitForEvent('download');
+    await tap(page, 'Share or print');
+    expect((await download).suggestedFilename()).toBe('Detectors.pdf');
+    const { organization } = await request('GET', '/auth/check');
+    await pushRecords(request, 'orgSettings', [{ id: organization.id, shareDocuments: false }]);
+    await expect(control(page, 'Share or print')).toHaveCount(0);
   });
 });

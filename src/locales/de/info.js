@@ -189,6 +189,7 @@ export default {
     nextHit: 'Nächster Treffer',
     previousHit: 'Voriger Treffer',
     detector: 'Melder {{name}}',
+    sharingOff: 'Teilen ist unter Verwaltung, Organisation abgeschaltet.',
     allFound: 'Alle gefundenen Dokumente zeigen',
     locked: 'Passwort nötig',
     wrongPassword: 'Falsches Passwort',

@@ -186,6 +186,7 @@ export default {
     nextHit: 'Next hit',
     previousHit: 'Previous hit',
     detector: 'Detector {{name}}',
+    sharingOff: 'Sharing is switched off under Administration, Organization.',
     allFound: 'Show all documents found',
     locked: 'Password needed',
     wrongPassword: 'Wrong password',

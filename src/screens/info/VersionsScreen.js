@@ -14,8 +14,9 @@ import {
   useDialogs,
   useSave,
 } from '../../components/index.js';
-import { useDevice, useLibraryActions, useOnline, useText } from '../../context/stores.js';
+import { useLibraryActions, useOnline, useText } from '../../context/stores.js';
 import { useCopy, useDocument } from '../shared/documents/useDocuments.js';
+import { useShareDocument } from './useShareDocument.js';
 
 function VersionRow({ document, version, progress, onOpen }) {
   const { t, format } = useText();
@@ -67,7 +68,7 @@ function VersionRow({ document, version, progress, onOpen }) {
 
 function Versions({ document, versions, navigation }) {
   const { t } = useText();
-  const { sharing } = useDevice();
+  const share = useShareDocument();
   const dialogs = useDialogs();
   const online = useOnline();
   const copy = useCopy(document.id);
@@ -96,10 +97,11 @@ function Versions({ document, versions, navigation }) {
 
   async function open(version) {
     const about = { mime: version.mime, title: document.title };
+    if (isLayer(version.mime) && !share) return dialogs.toast(t('viewer.sharingOff'));
     const path = await pathOf(version);
     // The map draws only what is in use, so an earlier layer goes to another app.
-    if (path && isLayer(version.mime)) await sharing.share(path, about);
-    else if (path) navigation.navigate('Viewer', { file: { path, ...about } });
+    if (path && isLayer(version.mime)) await share(document.title, { path, ...about });
+    else if (path) navigation.navigate('Viewer', { file: { path, ...about }, ofLibrary: true });
   }
 
   return (

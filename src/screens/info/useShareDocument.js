@@ -3,12 +3,12 @@ import { useDialogs } from '../../components/index.js';
 import { useCollection, useDevice, useRecords } from '../../context/stores.js';
 import { shareDocument } from '../../services/library/shareDocument.js';
 
-/** Returns `share(title, copy)`, or null where the organization does not allow it. */
+/** Returns `share(title, { path, mime })`, or null where the organization does not allow it. */
 export function useShareDocument() {
   const device = useDevice();
   const { attempt } = useDialogs();
-  const known = useRecords(({ loaded, complete }) => loaded.orgSettings && complete);
+  const known = useRecords(({ loaded }) => loaded.orgSettings);
   const { shareDocuments } = settingsIn(useCollection('orgSettings'));
   if (!known || !shareDocuments) return null;
-  return (title, copy) => attempt(() => shareDocument(device, title, copy));
+  return (title, file) => attempt(() => shareDocument(device, title, file));
 }

@@ -10,6 +10,7 @@ import { DrawTool } from '../incidents/situation/DrawTool.js';
 import { ItemTool } from '../incidents/situation/ItemTool.js';
 import { SymbolsTool } from '../incidents/situation/SymbolsTool.js';
 import { LayerSheet } from '../info/LayerSheet.js';
+import { PlanSheet } from '../info/PlanSheet.js';
 import { ClosureEditor } from '../route/closures/ClosureEditor.js';
 import { ClosuresTool } from '../route/closures/ClosuresTool.js';
 import { NavigateTool } from '../route/NavigateTool.js';
@@ -43,5 +44,6 @@ export const TOOLS = {
   radar: { Sheet: RadarTool },
   weather: { Sheet: WeatherTool, passing: true },
   documentLayer: { Sheet: LayerSheet },
+  plan: { Sheet: PlanSheet },
   editPlace: { Sheet: PlaceEditor },
 };

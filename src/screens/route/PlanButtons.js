@@ -1,18 +1,16 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, space, target } from '../../components/index.js';
-import { useRecords, useText } from '../../context/stores.js';
-import { objectAt } from '../../services/map/nearby.js';
+import { useText } from '../../context/stores.js';
 import { useDetectors } from '../shared/documents/useDetectors.js';
 import { useDocuments } from '../shared/documents/useDocuments.js';
 import { useOpenDocument } from '../shared/documents/useOpenDocument.js';
-import { useIncidentAt } from '../shared/places/useIncidentAt.js';
 
 /** The plans of the destination in one low row, after the detectors that its alarm names. */
-export function PlanButtons({ to }) {
+export function PlanButtons({ incident, documentIds }) {
   const { t } = useText();
   const open = useOpenDocument();
-  const plans = useDocuments(useRecords(({ objects }) => objectAt(objects, to))?.documentIds);
-  const detectors = useDetectors(useIncidentAt(to), plans);
+  const plans = useDocuments(documentIds);
+  const detectors = useDetectors(incident, plans);
   if (plans.length === 0) return null;
   const look = { variant: 'secondary', style: styles.button };
   return (

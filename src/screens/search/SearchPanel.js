@@ -47,7 +47,7 @@ function useWholePanel() {
  * Fills a phone's screen, and stands beside the map on a wide one. `onChoose` gets a place. With
  * `onMaterial`, it finds hazardous materials too.
  */
-export function SearchPanel({ onChoose, onMaterial, onClose }) {
+export function SearchPanel({ onChoose, onMaterial, withDocuments, onClose }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const { top, bottom, left } = useMapMargins();
@@ -106,6 +106,7 @@ export function SearchPanel({ onChoose, onMaterial, onClose }) {
           </Scroller>
         ) : (
           <SearchResults
+            withDocuments={withDocuments}
             text={text.trim()}
             {...found}
             bottom={wide ? space.md : bottom}
@@ -129,7 +130,9 @@ export function SearchTool() {
     Keyboard.dismiss();
     openTool('cordon', { found });
   }
-  return <SearchPanel onChoose={openPlace} onMaterial={openMaterial} onClose={closeTool} />;
+  return (
+    <SearchPanel withDocuments onChoose={openPlace} onMaterial={openMaterial} onClose={closeTool} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,9 @@ import {
   space,
 } from '../../components/index.js';
 import { useOnline, useSearchActions, useSearchIndex, useText } from '../../context/stores.js';
+import { useLibrarySearch } from '../shared/documents/useLibrarySearch.js';
 import { ResultRow } from '../shared/places/ResultRow.js';
+import { FoundDocuments } from './FoundDocuments.js';
 
 function Nothing({ text, busy }) {
   const { t } = useText();
@@ -37,13 +39,22 @@ function Nothing({ text, busy }) {
   );
 }
 
-export function SearchResults({ text, results, busy, origin, bottom, onChoose }) {
+export function SearchResults({ text, results, busy, origin, bottom, withDocuments, onChoose }) {
   const { t } = useText();
   const { forget } = useSearchActions();
   const list = useRef(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [text]);
+  const found = useLibrarySearch(withDocuments && !isLink(text) ? text : '');
+  const documents = found?.results.length > 0 && <FoundDocuments found={found} />;
+  if (!results.length && documents) {
+    return (
+      <Scroller contentContainerStyle={[styles.margins, { paddingBottom: bottom }]}>
+        {documents}
+      </Scroller>
+    );
+  }
   if (!results.length) return <Nothing text={text} busy={busy} />;
   const title = t(text ? 'search.results' : 'search.recent');
   return (
@@ -61,7 +72,9 @@ export function SearchResults({ text, results, busy, origin, bottom, onChoose })
           </CardSlice>
         )}
         ListFooterComponent={
-          text ? null : (
+          text ? (
+            <View style={styles.below}>{documents}</View>
+          ) : (
             <Button variant="bare" label={t('search.clearRecent')} onPress={() => forget()} />
           )
         }
@@ -70,4 +83,7 @@ export function SearchResults({ text, results, busy, origin, bottom, onChoose })
   );
 }
 
-const styles = StyleSheet.create({ margins: { paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+  margins: { paddingHorizontal: space.md },
+  below: { paddingTop: space.gap },
+});

@@ -26,6 +26,24 @@ export const sharpnessOf = (page) =>
     return Math.max(0, ...sharpness);
   });
 
+/** The middle of all that is drawn in the rings' colour on a page, in per cent from its top left. */
+export const middleOfRings = (page, number) =>
+  pdfView(page)
+    .locator(`[data-page-number="${number}"] canvas`)
+    .first()
+    .evaluate((canvas) => {
+      const { data, width, height } = canvas
+        .getContext('2d')
+        .getImageData(0, 0, canvas.width, canvas.height);
+      const [xs, ys] = [[], []];
+      for (let at = 0; at < width * height; at++) {
+        if (Math.min(data[4 * at], data[4 * at + 2]) - data[4 * at + 1] < 60) continue;
+        xs.push((at % width) / width);
+        ys.push(Math.floor(at / width) / height);
+      }
+      return [xs, ys].map((all) => Math.round(50 * (Math.min(...all) + Math.max(...all))));
+    });
+
 /** Spreads two fingers around a point, to `factor` times their distance. */
 export async function pinch(page, { x, y }, factor) {
   const session = await page.context().newCDPSession(page);

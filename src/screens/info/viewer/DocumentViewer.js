@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { EmptyState, IconButton, Loading, TitleBar } from '../../../components/index.js';
+import { EmptyState, Loading, TitleBar } from '../../../components/index.js';
 import {
   useDocumentFileActions,
   useRecords,
@@ -9,8 +9,8 @@ import {
 import { useDocument } from '../../shared/documents/useDocuments.js';
 import { NotOnDevice } from '../NotOnDevice.js';
 import { useNeededCopy } from '../useNeededCopy.js';
-import { useShareDocument } from '../useShareDocument.js';
 import { FileViewer } from './FileViewer.js';
+import { ShareDocumentButton } from './ShareDocumentButton.js';
 
 /**
  * A document of the library, at `page` or where it was left. It takes `page` and `query` once, so
@@ -23,7 +23,6 @@ export function DocumentViewer({ documentId, page, query, ...bar }) {
   const loaded = useRecords((records) => records.loaded.documents);
   const document = useDocument(documentId);
   const copy = useNeededCopy(document);
-  const share = useShareDocument();
   const { fileId } = copy;
   const remember = useCallback(
     (shown) => shelfActions.noteOpened({ id: documentId, fileId, page: shown }),
@@ -38,13 +37,7 @@ export function DocumentViewer({ documentId, page, query, ...bar }) {
         {...bar}
         actions={
           <>
-            {share && (
-              <IconButton
-                icon="share-outline"
-                label={t('info.action.share')}
-                onPress={() => share(document.title, copy)}
-              />
-            )}
+            <ShareDocumentButton title={document.title} file={copy} />
             {bar.actions}
           </>
         }

@@ -54,7 +54,7 @@ export function FindBar({ document, mime, previewPath, finding }) {
       disabled={!to || to === current}
       onPress={() => {
         Keyboard.dismiss();
-        finding.show(to);
+        finding.stepTo(to);
       }}
     />
   );

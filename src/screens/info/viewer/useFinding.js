@@ -45,7 +45,6 @@ export function useFinding({ document, textPath, initialQuery = '' }, viewing) {
 
   // No view can be sent to a spot, so the whole page is shown.
   function show(stop) {
-    setChosen(stop);
     if (stop.page !== page) viewing.goToPage(stop.page);
     const whole = Math.max(stop.zoom, viewing.minZoom);
     if (loaded && Math.abs(viewing.zoom / whole - 1) > CLOSE_ENOUGH) viewing.zoomTo(whole);
@@ -81,7 +80,10 @@ export function useFinding({ document, textPath, initialQuery = '' }, viewing) {
     current,
     next: after ?? stops[0],
     previous: before ?? stops.at(-1),
-    show,
+    stepTo(stop) {
+      setChosen(stop);
+      show(stop);
+    },
     preparing,
     ringedPath,
     dropRings: () => setRefusedPath(ringedPath),
