@@ -104,7 +104,7 @@ test('a crew finds and reads documents offline that its device has never opened'
   });
 });
 
-test('on a tablet, an alarm’s detector opens ringed beside the map', async ({ open, station }) => {
+test('on a tablet, a crew sees the alarm’s detector beside the map', async ({ open, station }) => {
   const request = await station.as('admin');
   const plan = await request(
     'POST',
@@ -126,6 +126,17 @@ test('on a tablet, an alarm’s detector opens ringed beside the map', async ({ 
     await expect(pdfView(page).locator('[data-page-number="2"]')).toBeInViewport({ ratio: 0.95 });
     await audit(page, 'plan-beside-map');
     await tap(page, 'Close');
+  });
+
+  await test.step('on the way', async () => {
+    await tap(page, 'Navigate');
+    await expect(control(page, 'End')).toBeVisible();
+    await audit(page, 'plans-under-way');
+    await tap(page, 'Detectors');
+    await expect(shown(page, 'Page 2 of 3')).toBeVisible();
+    await audit(page, 'plan-under-way');
+    await tap(page, 'Close');
+    await tap(page, 'End');
   });
 
   await test.step('from the map’s search, hit by hit', async () => {
@@ -157,6 +168,16 @@ test('on a tablet, an alarm’s detector opens ringed beside the map', async ({ 
     await tap(page, /^Detectors.*14\/07/);
     await expect(shown(page, 'Page 2 of 3')).toBeVisible();
     await audit(page, 'plan-beside-list');
+  });
+
+  await test.step('a selection ends with its folder', async () => {
+    await search(page, '');
+    await tap(page, /^Hydrant maps/);
+    await tap(page, 'List options');
+    await tap(page, 'Select');
+    await tap(page, /^Water supply/, 'checkbox');
+    await tap(page, 'All documents');
+    await expect(control(page, 'Delete')).toHaveCount(0);
   });
 
   await test.step('it is shared under its title, until that is switched off', async () => {

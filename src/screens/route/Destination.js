@@ -3,6 +3,8 @@ import { Notice } from '../../components/index.js';
 import { useGuidance, useRecord, useText } from '../../context/stores.js';
 import { DispatchText } from '../shared/DispatchText.js';
 import { Scene } from '../shared/places/Scene.js';
+import { useScene } from '../shared/places/useScene.js';
+import { PlanButtons } from './PlanButtons.js';
 
 const useDrivenIncident = () =>
   useRecord(
@@ -21,6 +23,14 @@ export function DestinationText() {
       {needsPlace(incident) && <Notice icon="help-circle" message={t('candidates.unconfirmed')} />}
     </>
   );
+}
+
+/** The plans where the drive ends, to be studied on the way. */
+export function DestinationPlans() {
+  const to = useGuidance((guidance) => guidance.to);
+  const incident = useDrivenIncident();
+  const { object } = useScene(incident && !needsPlace(incident) ? incident : to);
+  return <PlanButtons incident={incident} documentIds={object?.documentIds} />;
 }
 
 /** The plans and the water where the drive ends. */

@@ -23,7 +23,7 @@ import {
 } from '../../context/stores.js';
 import { actionOf, placeOf, shownDistance } from '../../services/route/wording.js';
 import { MapTop } from '../shared/map/MapTop.js';
-import { DestinationScene, DestinationText } from './Destination.js';
+import { DestinationPlans, DestinationScene, DestinationText } from './Destination.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
 import { HazardWarnings } from './HazardWarnings.js';
 import { ManeuverIcon } from './ManeuverIcon.js';
@@ -148,6 +148,7 @@ export function UnderWay({ onEnd }) {
           />
         )}
         <RouteEnding />
+        {!(listing && atScene) && <DestinationPlans />}
         <DestinationText />
         {listing && progress && <StepList />}
         {listing && atScene && <DestinationScene />}

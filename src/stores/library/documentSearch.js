@@ -57,7 +57,7 @@ export function createDocumentSearch({ device, log, signal, records, documentFil
     const stops = stopsOf(found, anchors);
     // On a full disk the plan still opens, at the right page.
     const path = await ringedCopy(device, copy.path, anchors, stops).catch((error) => {
-      log.error('not ringed', error);
+      if (error.code !== 'storage_full') log.error('not ringed', error);
       return null;
     });
     return { stops, similar: found.similar, path };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { Problem } from '../../../domain/Problem.js';
 import { hitsPath, pdfOf } from '../../support/documents.mjs';
 import { when } from '../support/index.mjs';
 import { allArrived, found, makeLibrary } from './support.mjs';
@@ -27,4 +28,37 @@ test("a device that never opened a plan finds the server's hits offline", async 
   const { mock } = t.mock.method(app.device.files, 'read');
   mock.mockImplementationOnce(() => Promise.reject(new Error('No such file')));
   assert.deepEqual(await app.documentSearch.actions.hitsOf(document, '14/7'), body);
+});
+
+test('a plan is ringed offline without being read, and still opens on a full disk', async (t) => {
+  const library = await makeLibrary(t);
+  const app = await library.open('member');
+  const bytes = await pdfOf(['Melder 4/07', 'Melder 14/07', 'Siehe 14/7']);
+  const { id } = await library.upload({ filename: 'Depot.pdf' }, bytes);
+  await when(app.documentFiles, ({ copies }) => copies.get(id)?.textPath);
+  app.device.network.setConnected(false);
+  const { files } = app.device;
+  const { mark, unmark } = app.documentSearch.actions;
+
+  const { mock } = t.mock.method(files, 'read');
+  const marked = await mark(id, '14/7');
+  assert.ok(mock.calls.every(({ arguments: [path] }) => !path.endsWith('.pdf')));
+  assert.deepEqual(
+    marked.stops.map(({ number, page }) => [number, page]),
+    [
+      [1, 2],
+      [2, 3],
+    ],
+  );
+  const copy = Buffer.from(await files.read(marked.path));
+  assert.deepEqual(copy.subarray(0, bytes.length), bytes);
+  assert.equal(copy.toString('latin1', bytes.length).match(/\/Circle/g).length, 2);
+
+  await unmark(marked);
+  await mark(id, '14/7', AbortSignal.abort());
+  assert.deepEqual(await files.list('scratch'), []);
+
+  t.mock.method(files, 'append', () => Promise.reject(new Problem('storage_full')));
+  assert.deepEqual(await mark(id, '14/7'), { ...marked, path: null });
+  assert.deepEqual(await files.list('scratch'), []);
 });
