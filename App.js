@@ -15,6 +15,7 @@ import { Core } from './src/context/stores.js';
 import { RootStack } from './src/navigation/RootStack.js';
 import { LAYERS } from './src/screens/map/layers.js';
 import { TOOLS } from './src/screens/map/tools.js';
+import { UnstoredSettingAlert } from './src/screens/settings/UnstoredSettingAlert.js';
 import { Broken } from './src/screens/shared/fallbacks.js';
 import { createCore } from './src/stores/wiring.js';
 
@@ -34,6 +35,7 @@ export function App({ device }) {
             <Boundary name="the app" Fallback={Broken}>
               {fontsLoaded || fontError ? <RootStack /> : null}
             </Boundary>
+            <UnstoredSettingAlert />
           </DialogHost>
         </Core>
       </SafeAreaProvider>

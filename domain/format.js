@@ -81,8 +81,12 @@ export function createFormat({ t, language, units }) {
     compass: (degrees) => t('format.compass').split(' ')[((Math.round(degrees / 45) % 8) + 8) % 8],
     /** A problem's `context` picks a variant of its words, and its `sizeBytes` become `size`. */
     error(error) {
-      const { context, sizeBytes } = error?.details ?? {};
-      const replace = { ...(sizeBytes >= 0 && { size: size(sizeBytes) }), ...error?.details };
+      const { context, sizeBytes, retryAfterS } = error?.details ?? {};
+      const replace = {
+        ...(sizeBytes >= 0 && { size: size(sizeBytes) }),
+        waitMinutes: Math.ceil((retryAfterS || 1) / 60),
+        ...error?.details,
+      };
       return t([`errors.${error?.code}`, 'errors.unknown'], { context, replace });
     },
   };

@@ -77,6 +77,8 @@ export const sharing = {
   },
 };
 
+export const clipboard = { copy: (text) => navigator.clipboard.writeText(text) };
+
 export const appState = {
   subscribe(onChange) {
     const report = () => onChange(!document.hidden);

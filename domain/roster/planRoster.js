@@ -29,7 +29,7 @@ function markRepeats(people) {
 }
 
 /** Gives each person the `account` that they already have: by a login, or else by their name. */
-function findAccounts(people, users) {
+function findAccounts(people, users, taken) {
   const unclaimed = new Set(users);
   const byLogin = new Map(users.flatMap((user) => loginsOf(user).map((login) => [login, user])));
   const byName = new Map(Object.entries(groupBy(users, nameKey)));
@@ -47,7 +47,10 @@ function findAccounts(people, users) {
   ];
   for (const candidatesFor of ways) {
     for (const person of people.filter(({ fault, account }) => !fault && !account)) {
-      person.account = candidatesFor(person).find((user) => unclaimed.has(user));
+      const inUse = loginsOf(person).filter((login) => taken.has(login));
+      const fits = (user) =>
+        unclaimed.has(user) && inUse.every((login) => loginsOf(user).includes(login));
+      person.account = candidatesFor(person).find(fits);
       unclaimed.delete(person.account);
     }
   }
@@ -74,8 +77,8 @@ export const loginsWanted = (people) =>
  */
 export function planRoster(read, users, loginsInUse) {
   const people = markRepeats(read);
-  findAccounts(people, users);
   const taken = new Set(loginsInUse);
+  findAccounts(people, users, taken);
   for (const person of people.filter(({ fault }) => !fault)) {
     const logins = loginsOf(person);
     if (person.account) person.fault = hasOtherLogins(person) && 'namesake';

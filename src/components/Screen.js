@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { use } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { layouts } from './layouts.js';
+import { Pane } from './Pane.js';
 import { Scroller } from './Scroller.js';
 import { space, widths } from './theme.js';
 import { TitleBar } from './TitleBar.js';
@@ -23,16 +25,20 @@ export function Screen({
   children,
 }) {
   const navigation = useNavigation();
+  const inPane = use(Pane);
   const body = [layouts.cards, styles.margins];
   return (
     <SafeAreaView style={layouts.screen}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.column, !full && styles.page]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.column, !full && !inPane && styles.page]}
+      >
         {title ? (
           <TitleBar
             title={title}
             subtitle={subtitle}
             actions={actions}
-            onBack={onBack ?? navigation.goBack}
+            onBack={onBack ?? (inPane ? undefined : navigation.goBack)}
             style={styles.title}
           />
         ) : null}

@@ -16,6 +16,7 @@ export { LinkRow } from './LinkRow.js';
 export { Logo } from './Logo.js';
 export { LongList } from './LongList.js';
 export { Notice } from './Notice.js';
+export { Pane } from './Pane.js';
 export { ProgressBar } from './ProgressBar.js';
 export { Row } from './Row.js';
 export { RowList } from './RowList.js';

@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import * as Crypto from 'expo-crypto';
 import { shareAsync } from 'expo-sharing';
 import { AppState, BackHandler } from 'react-native';
@@ -18,6 +19,8 @@ export const sharing = {
   share: async (path, { mime, title }) =>
     shareAsync(await files.uri(path), { mimeType: mime, dialogTitle: title }),
 };
+
+export const clipboard = { copy: (text) => setStringAsync(text) };
 
 export const appState = {
   // iOS is "inactive" under the Face ID prompt, which must not count as leaving the app.

@@ -1,10 +1,12 @@
 import mapValues from 'lodash/mapValues.js';
 import { EmptyState, Screen } from '../components/index.js';
 import { useHasRole, useText } from '../context/stores.js';
+import { DevicesScreen } from '../screens/admin/devices/DevicesScreen.js';
 import { AdminHomeScreen } from '../screens/admin/home/AdminHomeScreen.js';
 import { IntakeKeysScreen } from '../screens/admin/keys/IntakeKeysScreen.js';
 import { PlaceListScreen } from '../screens/admin/places/PlaceListScreen.js';
 import { AdminRecordScreen } from '../screens/admin/record/AdminRecordScreen.js';
+import { RosterScreen } from '../screens/admin/roster/RosterScreen.js';
 import { UsersScreen } from '../screens/admin/users/UsersScreen.js';
 import { FeedsScreen } from '../screens/hazards/FeedsScreen.js';
 import { DeletedScreen } from '../screens/info/DeletedScreen.js';
@@ -23,6 +25,8 @@ function OrgSettings() {
   return <OrgSettingsScreen />;
 }
 
+const Admin = (props) => <AdminHomeScreen {...props} screens={adminScreens} />;
+
 const forAdmins = (AdminScreen) =>
   function AdminsOnly(props) {
     const { t } = useText();
@@ -37,15 +41,17 @@ const forAdmins = (AdminScreen) =>
 
 export const adminScreens = mapValues(
   {
-    Admin: AdminHomeScreen,
+    Admin,
     AdminPlaces: PlaceListScreen,
     AdminRecord: AdminRecordScreen,
     DeletedDocuments: DeletedScreen,
     DocumentVersions: VersionsScreen,
+    Devices: DevicesScreen,
     Feeds: FeedsScreen,
     IntakeKeys: IntakeKeysScreen,
     MapData: MapDataScreen,
     RegionEditor: RegionEditorScreen,
+    Roster: RosterScreen,
     Users: UsersScreen,
     ListImport,
     OrgSettings,

@@ -3,14 +3,12 @@ import { untilAborted } from '../services/lifetime.js';
 import { keepInContact } from './contact.js';
 import { onChange } from './store.js';
 
-/** Tells the server what administrators see of this device. `holders` have a `readiness` each. */
-export function reportDevice({ device, api, records, sync, holders, ...account }) {
+/** Tells the server what administrators see of this device. */
+export function reportDevice({ device, api, sync, readiness, ...account }) {
   let reported;
   const describe = () => ({
     appVersion: device.config.version,
-    ready:
-      Boolean(records.getState().complete) &&
-      holders.every((holder) => ['ready', 'none'].includes(holder.getState().readiness.state)),
+    ready: readiness.getState().state === 'ready',
     unsent: sync.getState().pending + sync.getState().rejected.length,
   });
   const { soon } = keepInContact(account, 'report this device', async () => {
@@ -19,9 +17,8 @@ export function reportDevice({ device, api, records, sync, holders, ...account }
   const ifChanged = () => isEqual(describe(), reported) || soon();
   untilAborted(
     account.signal,
-    onChange(records, ['complete'], ifChanged),
+    onChange(readiness, ['state'], ifChanged),
     // At the end of a sync, so that an edit which is sent at once costs no report.
     onChange(sync, ['lastSyncAt'], ifChanged),
-    ...holders.map((holder) => onChange(holder, ['readiness'], ifChanged)),
   );
 }

@@ -8,6 +8,7 @@ import { SCRATCH } from '../services/storage/scratch.js';
 import { createTransfers } from '../services/storage/transfers.js';
 import { createVault } from '../services/storage/vault.js';
 import { createConnection } from './connection.js';
+import { reportDevice } from './deviceReport.js';
 import { createFeedStores } from './hazards/feeds.js';
 import { createHazardView } from './hazards/view.js';
 import { createAlarmStore } from './incidents/alarms.js';
@@ -32,6 +33,7 @@ import { createPositionStore } from './map/position.js';
 import { createToolStore } from './map/tools.js';
 import { createReadinessStore } from './regions/readiness.js';
 import { createRegionsStore } from './regions/regions.js';
+import { createRevocations } from './revocations.js';
 import { createGuidanceStore } from './route/guidance.js';
 import { createMapDataStore } from './route/mapData.js';
 import { createMapUploadStore } from './route/mapUpload.js';
@@ -129,13 +131,15 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
   const hazardView = createHazardView({ incident, position, camera });
   const feeds = createFeedStores({ device, log, api, signal, vault, keeper, connection, incident, position, hazardView });
   const obstacles = createObstacleStore({ device, signal, records, position });
+  const readiness = createReadinessStore({ device, signal, records, regions, mapData, documentFiles });
+  reportDevice({ device, log, api, signal, connection, session, sync, readiness });
   return {
     records, sync, position, camera, tools, regions, mapData, documentFiles, incident, situation, hazardView,
     layerSwitches: createLayerSwitches({ definitions: mapParts.layers, prefs }),
     mapLook, mapService,
     ownMap: createOwnMapStore({ log, signal, connection, camera, mapLook, mapService, regions, mapData }),
     drawn: createDrawnStore({ camera }),
-    readiness: createReadinessStore({ device, signal, records, regions, mapData, documentFiles }),
+    readiness,
     documentLayers: createDocumentLayers({ device, log, signal, prefs, documentFiles }),
     documentSearch: createDocumentSearch({ device, log, signal, records, documentFiles }),
     libraryEdits: createLibraryEdits({ device, api, records, sync, documentFiles }),
@@ -147,6 +151,7 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     ...feeds,
     obstacles,
     guidance: createGuidanceStore({ device, log, api, signal, prefs, connection, settings, session, records, position, tools, mapData, obstacles, weather: feeds.weather }),
+    revocations: createRevocations({ log, api, signal, prefs, connection, session }),
     mapUpload: createMapUploadStore({ device, log, api }),
     search: createSearchStore({ device, log, api, signal, prefs, records, position, camera, mapData }),
   };

@@ -25,8 +25,8 @@ test('an admin creates an account, resets its password, promotes and disables it
   await field(page, 'Username').fill('engine7');
   const suggested = await field(page, 'First password').inputValue();
   await tap(page, 'Create user');
-  await expect(page.getByRole('dialog')).toContainText(suggested);
-  await tap(page, 'OK');
+  await expect(shown(page, suggested)).toBeVisible();
+  await tap(page, 'Done');
   expect((await signInAsCrew(suggested)).user.role).toBe('member');
 
   await field(page, 'Search users').fill('engine');
@@ -35,7 +35,7 @@ test('an admin creates an account, resets its password, promotes and disables it
   await tap(page, 'Reset password');
   await field(page, 'New password').fill('ladder and hose');
   await tap(page, 'Reset');
-  await tap(page, 'OK');
+  await tap(page, 'Done');
   await tap(page, 'Commander', 'radio');
   await audit(page, 'admin-user');
   await tap(page, 'Save');
@@ -52,6 +52,9 @@ test('an admin creates an account, resets its password, promotes and disables it
   await audit(page, 'admin-users');
 
   await tap(page, /Administrator ·/);
+  await tap(page, 'Disable account');
+  await expect(page.getByRole('dialog')).toContainText('Disable your own account?');
+  await tap(page, 'Cancel');
   await tap(page, 'Member', 'radio');
   await tap(page, 'Save');
   await expect(page.getByRole('dialog')).toContainText('The last active administrator');
@@ -91,11 +94,11 @@ test('on a tablet, an admin issues and revokes a key, and finds it in the record
 
   const sendEmptyAlarm = () => requestsWith(station.url, secret)('POST', '/alarms', {});
   await expect(sendEmptyAlarm()).rejects.toThrow('answered 400');
+  await expect(shown(page, /used just now/)).toBeVisible({ timeout: 60_000 });
   await tap(page, 'Revoke County dispatch');
   await tap(page, 'Revoke');
   await expect(shown(page, 'County dispatch')).toBeHidden();
   await expect(sendEmptyAlarm()).rejects.toThrow('answered 401');
-  await tap(page, 'Back');
 
   await setAirplane(page, true);
   await tap(page, /^Admin record/);

@@ -13,7 +13,7 @@ export function createFakeClock() {
 /** The members that only tell or ask the system something. Each records its calls. */
 export function createFakeSystem() {
   const [activity, back] = [createListeners(), createListeners()];
-  const [felt, spoken, shared] = [[], [], []];
+  const [felt, spoken, shared, copied] = [[], [], [], []];
   const holds = new Set();
   const sound = {
     alarms: 0,
@@ -39,6 +39,7 @@ export function createFakeSystem() {
     },
     speech: { spoken, say: (text, language) => void spoken.push({ text, language }), stop() {} },
     sharing: { shared, share: async (path, options) => void shared.push({ path, ...options }) },
+    clipboard: { copied, copy: async (text) => void copied.push(text) },
     keepAwake: {
       held: () => holds.size > 0,
       hold() {

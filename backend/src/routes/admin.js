@@ -1,10 +1,13 @@
 import { Router } from 'express';
 import { MB } from '../../../domain/units.js';
+import { ROSTER_BYTES } from '../../../domain/roster/fields.js';
 import * as audit from '../controllers/audit.js';
+import * as devices from '../controllers/devices.js';
 import * as keys from '../controllers/keys.js';
 import * as regions from '../controllers/regions.js';
+import * as revocations from '../controllers/revocations.js';
 import * as users from '../controllers/users.js';
-import { jsonBody } from '../middleware/bodies.js';
+import { jsonBody, rawBody } from '../middleware/bodies.js';
 import { allow } from '../middleware/guards.js';
 
 // A surveyed county border has tens of thousands of points.
@@ -15,6 +18,10 @@ export const adminRoutes = () =>
     .get('/admin/users', allow('admin'), users.list)
     .post('/admin/users', allow('admin'), jsonBody(), users.add)
     .patch('/admin/users/:id', allow('admin'), jsonBody(), users.change)
+    .post('/admin/import/users', allow('admin'), rawBody(ROSTER_BYTES), users.addRoster)
+    .get('/admin/devices', allow('admin'), devices.list)
+    .get('/admin/revocations', allow('admin'), revocations.list)
+    .post('/admin/revocations', allow('admin'), jsonBody(), revocations.repeat)
     .get('/admin/regions', allow('admin'), regions.list)
     .post('/admin/regions', allow('admin'), jsonBody(OUTLINE_BYTES), regions.add)
     .patch('/admin/regions/:id', allow('admin'), jsonBody(OUTLINE_BYTES), regions.change)

@@ -71,7 +71,8 @@ export function DialogHost({ children }) {
           return true;
         } catch (error) {
           log.error('action failed', error);
-          ask(Inform)({ title: t('common.failed'), message: format.error(error) });
+          const title = t(error?.code === 'unconfirmed' ? 'common.noAnswer' : 'common.failed');
+          ask(Inform)({ title, message: format.error(error) });
           return false;
         }
       },

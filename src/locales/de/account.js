@@ -31,7 +31,11 @@ export default {
     offlineUnlock: 'Offline entsperren',
     offlineUnlockHint: 'Bis {{date}}. Jede Verbindung verlängert die Frist.',
     lock: 'Biometrische Sperre',
-    lockHint: 'Beim Start und nach {{minutes}} Min. Pause. Nie im Einsatz oder bei der Navigation.',
+    lockHint:
+      'Beim Start und nach {{minutes}} Min. Pause. Im Einsatz und bei der Navigation nach {{hours}} Stunden Pause.',
+    unstoredTitle: 'Einstellung nicht gespeichert',
+    unstoredMessage:
+      'Sie gilt nur, bis die App beendet wird. Schaffen Sie Platz auf dem Gerät und wählen Sie sie dann erneut.',
     noScreenLock:
       'Richten Sie zuerst in den Geräteeinstellungen eine Displaysperre ein. Ein Code genügt.',
     display: 'Anzeige',
@@ -75,12 +79,15 @@ export default {
       server: 'An den Server Ihrer Organisation',
       serverHint:
         'Ihre Anmeldung, Ihre Änderungen und Importe, online gesuchte Adressen und der Ort, für den Sie Wetter und Pegel sehen. Empfänger ist {{host}}.',
+      admins: 'An Ihre Administration',
+      adminsHint:
+        'Der Server erfährt Konto, App-Version und letzten Kontakt dieses Geräts, ob es offline bereit ist und wie viele Änderungen nicht gesendet sind. Die Administration sieht das in einer Liste.',
       mapbox: 'An Mapbox',
       mapboxHint:
         'Abrufe der Kartenausschnitte, die Sie ansehen oder laden, und ein Abrechnungsereignis, das diese Installation zählt. Die Telemetrie von Mapbox ist abgeschaltet.',
-      backup: 'In das Backup von iPhone oder iPad',
+      backup: 'Nichts in das Backup des Geräts',
       backupHint:
-        'Ein iOS-Backup enthält die Dokumente und Daten von Cordon, aber nicht Ihre Anmeldung. Unter Android ist das Backup abgeschaltet.',
+        'Backups unter iOS und Android enthalten weder die Dokumente und Daten von Cordon noch Ihre Anmeldung.',
       nobody: 'Keine Werbung, keine Analyse, kein Tracking',
       nobodyHint:
         'Routen und Gaswolken berechnet das Gerät selbst. Das Protokoll verlässt es nur, wenn Sie es teilen.',
@@ -159,7 +166,9 @@ export default {
     session_ended:
       'Ihre Sitzung ist beendet. Melden Sie sich neu an. Karten und nicht gesendete Änderungen bleiben erhalten.',
     unauthorized: 'Ihre Sitzung ist beendet. Melden Sie sich neu an.',
-    too_many_attempts: 'Zu viele Versuche. Warten Sie einige Minuten.',
+    too_many_attempts: 'Zu viele Versuche. Versuchen Sie es in {{waitMinutes}} Min. erneut.',
+    unconfirmed:
+      'Der Server hat nicht geantwortet. Ob es ausgeführt wurde, ist offen. Sie können es gefahrlos wiederholen.',
     wrong_password: 'Das ist nicht Ihr Passwort',
     forbidden: 'Ihre Rolle erlaubt das nicht.',
     invalid: 'Eine Angabe in diesem Eintrag ist ungültig.',

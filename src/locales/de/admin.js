@@ -9,6 +9,7 @@ export default {
     offlineMessage: 'Die Seite lädt von selbst, sobald der Server antwortet.',
     outdated: 'Offline. Die Angaben können veraltet sein, und Änderungen brauchen eine Verbindung.',
     areas: {
+      devices: 'Geräte',
       settings: 'Organisation',
       users: 'Benutzer',
       regions: 'Regionen',
@@ -22,6 +23,7 @@ export default {
       record: 'Protokoll',
     },
     hints: {
+      devices: 'Welche bereit sind und welche nicht',
       settings: 'Vorgaben für alle Geräte',
       mapData: 'Straßen und Adressen',
       keys: 'Daten anderer Systeme annehmen',
@@ -65,7 +67,7 @@ export default {
       created: 'Benutzer angelegt',
       saved: 'Änderungen gespeichert',
       handOver:
-        'Geben Sie diese Angaben jetzt weiter. Das Passwort wird nicht noch einmal angezeigt.\n\nBenutzername: {{username}}\nPasswort: {{password}}',
+        'Geben Sie diese Angaben jetzt weiter. Das Passwort wird nicht noch einmal angezeigt.',
       access: 'Zugang',
       reset: 'Passwort zurücksetzen',
       resetMessage:
@@ -77,10 +79,21 @@ export default {
       disableTitle: 'Dieses Konto deaktivieren?',
       disableMessage:
         'Jedes Gerät mit dem Konto „{{name}}“ wird bei der nächsten Verbindung abgemeldet, und seine Daten werden gelöscht. Noch nicht gesendete Arbeit geht verloren.',
+      disableOwnTitle: 'Ihr eigenes Konto deaktivieren?',
+      disableOwnMessage:
+        'Sie werden sofort abgemeldet, und die Daten auf diesem Gerät werden gelöscht, auch nicht gesendete. Nur eine andere Person der Administration kann Ihr Konto wieder aktivieren.',
       disableConfirm: 'Deaktivieren',
       nowDisabled: '{{name}} ist deaktiviert',
       enable: 'Konto aktivieren',
       nowEnabled: '{{name}} kann sich wieder anmelden',
+    },
+    secret: {
+      copy: 'Kopieren',
+      copied: 'Kopiert',
+      share: 'Teilen',
+      leaveTitle: 'Schon weitergegeben?',
+      leaveMessage: 'Nach dem Verlassen lässt sich das nicht noch einmal anzeigen.',
+      leave: 'Verlassen',
     },
     keys: {
       alarm: {
@@ -106,7 +119,6 @@ export default {
       issued: 'Neuer Schlüssel',
       secret: 'Schlüssel',
       address: 'Adresse',
-      share: 'Teilen',
       onlyOnce:
         'Dieser Schlüssel wird nur einmal angezeigt. Geben Sie ihn jetzt an den Betreiber des anderen Systems weiter.',
       usage:
@@ -198,6 +210,8 @@ export default {
   },
   errors: {
     login_taken: 'Ein anderes Konto verwendet das bereits',
+    roster_too_large:
+      'Eine Liste darf bis zu {{rows}} Zeilen und 5 MB haben. Teilen Sie die Datei.',
     last_admin:
       'Das letzte aktive Konto der Administration lässt sich weder deaktivieren noch herabstufen. Geben Sie diese Rolle zuerst einem anderen Konto.',
   },

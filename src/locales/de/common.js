@@ -13,6 +13,7 @@ export default {
     hideTyping: 'Eingabe verbergen',
     keepEditing: 'Weiter bearbeiten',
     loading: 'Wird geladen …',
+    noAnswer: 'Keine Antwort',
     ok: 'OK',
     retry: 'Erneut versuchen',
     save: 'Speichern',

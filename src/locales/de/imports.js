@@ -173,6 +173,8 @@ export default {
     },
   },
   placeList: {
+    editChosen: 'Bearbeiten',
+    openChosen: 'Auf der Karte öffnen',
     hydrants: {
       title: 'Hydranten',
       count_one: '1 Hydrant',

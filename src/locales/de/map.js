@@ -81,6 +81,7 @@ export default {
     confirm: 'Diesen Punkt verwenden',
   },
   more: {
+    toMap: 'Zurück zur Karte',
     title: 'Mehr',
     operations: 'Einsatz',
     device: 'Dieses Gerät',

@@ -31,7 +31,11 @@ export default {
     offlineUnlock: 'Offline unlock',
     offlineUnlockHint: 'Until {{date}} · renews online',
     lock: 'Biometric lock',
-    lockHint: 'At start and after {{minutes}} min away. Never during an incident or navigation.',
+    lockHint:
+      'At start and after {{minutes}} min away. In an incident or on a route, after {{hours}} hours away.',
+    unstoredTitle: 'The setting was not stored',
+    unstoredMessage:
+      'It holds only until the app is closed. Free some space on this device, then choose it again.',
     noScreenLock: 'Set up a screen lock in this device’s settings first. A passcode is enough.',
     display: 'Display',
     language: { label: 'Language', en: 'English', de: 'Deutsch' },
@@ -74,12 +78,14 @@ export default {
       server: 'To your organization’s server',
       serverHint:
         'Your sign-in, your edits and imports, addresses that you search for while online, and the place for which you see weather and water levels. They go to {{host}}.',
+      admins: 'To your administrators',
+      adminsHint:
+        'The server learns this device’s account, app version and last contact, whether it is ready offline, and how many of its changes are unsent. Administrators see this in a list.',
       mapbox: 'To Mapbox',
       mapboxHint:
         'Requests for the map areas that you view or download, and a billing event that counts this installation. Mapbox’s telemetry is switched off.',
-      backup: 'To your iPhone or iPad backup',
-      backupHint:
-        'An iOS backup includes Cordon’s documents and records, but not your sign-in. On Android, backup is switched off.',
+      backup: 'Nothing to your device’s backup',
+      backupHint: 'Backups on iOS and Android leave out Cordon’s documents, records and sign-in.',
       nobody: 'No ads, analytics or tracking',
       nobodyHint:
         'Routes and gas plumes are computed on the device. The log leaves it only if you share it.',
@@ -152,7 +158,9 @@ export default {
       'This device has been offline for 30 days. Connect and sign in again. Your maps and unsent work are kept.',
     session_ended: 'Your session has ended. Sign in again. Your maps and unsent work are kept.',
     unauthorized: 'Your session has ended. Sign in again.',
-    too_many_attempts: 'Too many attempts. Wait a few minutes, then try again.',
+    too_many_attempts: 'Too many attempts. Try again in {{waitMinutes}} min.',
+    unconfirmed:
+      'The server did not answer, so this may or may not have been done. It is safe to try again.',
     wrong_password: 'That is not your password',
     forbidden: 'Your role does not allow this.',
     invalid: 'Something in this entry is not valid.',

@@ -9,6 +9,7 @@ export default {
     offlineMessage: 'The page loads by itself as soon as the server answers.',
     outdated: 'Offline. This may be out of date, and changes need a connection.',
     areas: {
+      devices: 'Devices',
       settings: 'Organization',
       users: 'Users',
       regions: 'Regions',
@@ -22,6 +23,7 @@ export default {
       record: 'Admin record',
     },
     hints: {
+      devices: 'Which are ready, and which need help',
       settings: 'Settings for every device',
       mapData: 'Roads and addresses',
       keys: 'Let other systems send data',
@@ -64,8 +66,7 @@ export default {
       create: 'Create user',
       created: 'User created',
       saved: 'Changes saved',
-      handOver:
-        'Pass these on now. The password is not shown again.\n\nUsername: {{username}}\nPassword: {{password}}',
+      handOver: 'Pass these on now. The password is not shown again.',
       access: 'Access',
       reset: 'Reset password',
       resetMessage: '{{name}} must then sign in again on every device. Unsynced work is kept.',
@@ -76,10 +77,21 @@ export default {
       disableTitle: 'Disable this account?',
       disableMessage:
         'Each device with the account “{{name}}” is signed out and wiped when it next connects. Work that it has not synced is lost.',
+      disableOwnTitle: 'Disable your own account?',
+      disableOwnMessage:
+        'You are signed out at once, and this device is wiped with any unsent work. Only another administrator can let you back in.',
       disableConfirm: 'Disable',
       nowDisabled: '{{name}} is disabled',
       enable: 'Enable account',
       nowEnabled: '{{name}} can sign in again',
+    },
+    secret: {
+      copy: 'Copy',
+      copied: 'Copied',
+      share: 'Share',
+      leaveTitle: 'Have you passed it on?',
+      leaveMessage: 'Once you leave, it cannot be shown again.',
+      leave: 'Leave',
     },
     keys: {
       alarm: {
@@ -101,7 +113,6 @@ export default {
       issued: 'New key',
       secret: 'Key',
       address: 'Address',
-      share: 'Share',
       onlyOnce: 'This key is shown only once. Pass it on now to whoever runs the other system.',
       usage:
         'The system posts to the address with the header "Authorization: Bearer", followed by the key.',
@@ -192,6 +203,7 @@ export default {
   },
   errors: {
     login_taken: 'Another account already uses this',
+    roster_too_large: 'A roster can have up to {{rows}} rows and 5 MB. Split the file.',
     last_admin:
       'The last active administrator cannot be disabled or given another role. Make somebody else an administrator first.',
   },

@@ -13,6 +13,7 @@ export default {
     hideTyping: 'Hide what is typed',
     keepEditing: 'Keep editing',
     loading: 'Loading…',
+    noAnswer: 'No answer',
     ok: 'OK',
     retry: 'Try again',
     save: 'Save',

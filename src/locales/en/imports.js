@@ -109,6 +109,8 @@ export default {
     warning: WARNINGS,
   },
   placeList: {
+    editChosen: 'Edit',
+    openChosen: 'Open on the map',
     hydrants: {
       title: 'Hydrants',
       count_one: '1 hydrant',

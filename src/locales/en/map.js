@@ -81,6 +81,7 @@ export default {
     confirm: 'Use this point',
   },
   more: {
+    toMap: 'Back to the map',
     title: 'More',
     operations: 'Operations',
     device: 'This device',

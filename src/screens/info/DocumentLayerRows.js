@@ -1,5 +1,5 @@
-import sortBy from 'lodash/sortBy.js';
 import { isLayer } from '../../../domain/library/fileTypes.js';
+import { sortByName } from '../../../domain/text.js';
 import { ToggleRow } from '../../components/index.js';
 import {
   useCollection,
@@ -32,7 +32,7 @@ function LayerRow({ document: { id, title, uploadedAt } }) {
 export function DocumentLayerRows() {
   const documents = useCollection('documents');
   const layers = documents.filter(({ mime }) => isLayer(mime));
-  return sortBy(layers, 'title').map((document) => (
+  return sortByName(layers, ({ title }) => title).map((document) => (
     <LayerRow key={document.id} document={document} />
   ));
 }

@@ -1,7 +1,18 @@
 import { hasRole } from '../../../domain/roles.js';
-import { Card, LinkRow, Logo, Row, Screen } from '../../components/index.js';
+import {
+  Card,
+  layouts,
+  LinkRow,
+  Logo,
+  Row,
+  Screen,
+  Scroller,
+  SplitView,
+} from '../../components/index.js';
+import { useAppearance } from '../../context/appearance.js';
 import { useSession, useText } from '../../context/stores.js';
 import { ConflictNotice } from '../shared/ConflictNotice.js';
+import { MapBesideMore } from './MapBesideMore.js';
 
 function Link({ route, ...look }) {
   const { t } = useText();
@@ -15,13 +26,13 @@ function Link({ route, ...look }) {
   );
 }
 
-export function MoreScreen() {
+function Menu() {
   const { t } = useText();
   const user = useSession((session) => session.user);
   const organization = useSession((session) => session.organization);
   if (!user) return null;
   return (
-    <Screen title={t('more.title')}>
+    <>
       <Card>
         <Row
           leading={<Logo size={46} />}
@@ -44,6 +55,22 @@ export function MoreScreen() {
           <Link route="Admin" icon="shield-checkmark" />
         </Card>
       )}
+    </>
+  );
+}
+
+export function MoreScreen() {
+  const { t } = useText();
+  const { wide, low } = useAppearance();
+  const menu = (
+    <Scroller contentContainerStyle={[layouts.cards, layouts.listEnd]}>
+      <Menu />
+    </Scroller>
+  );
+  const withMap = wide && !low;
+  return (
+    <Screen scroll={false} full={withMap} title={t('more.title')}>
+      {withMap ? <SplitView detail={<MapBesideMore />}>{menu}</SplitView> : menu}
     </Screen>
   );
 }

@@ -4,8 +4,9 @@ import { useDevice, useText } from '../../context/stores.js';
 
 const DESTINATIONS = {
   server: 'server-outline',
+  admins: 'phone-portrait-outline',
   mapbox: 'map-outline',
-  backup: 'cloud-outline',
+  backup: 'cloud-offline-outline',
   nobody: 'eye-off-outline',
 };
 const CREDITS = { maps: 'earth-outline', feeds: 'rainy-outline', signs: 'shapes-outline' };

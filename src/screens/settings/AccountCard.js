@@ -6,7 +6,7 @@ import {
   useSettingsActions,
   useText,
 } from '../../context/stores.js';
-import { LOCK_AFTER_MINUTES } from '../../services/session/lock.js';
+import { HOLD_HOURS, LOCK_AFTER_MINUTES } from '../../services/session/lock.js';
 import { SignOutRow } from './SignOutRow.js';
 
 export function AccountCard() {
@@ -37,7 +37,7 @@ export function AccountCard() {
       <ToggleRow
         icon="finger-print"
         title={t('settings.lock')}
-        subtitle={t('settings.lockHint', { minutes: LOCK_AFTER_MINUTES })}
+        subtitle={t('settings.lockHint', { minutes: LOCK_AFTER_MINUTES, hours: HOLD_HOURS })}
         value={biometricLock}
         onChange={setLock}
       />

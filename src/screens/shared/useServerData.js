@@ -18,3 +18,8 @@ export function useServerData(path, againInMs) {
   );
   return { data: value, error, reload };
 }
+
+const REFRESH_MS = 10_000;
+
+/** For a list that others change while it is open. */
+export const useServerList = (path) => useServerData(path, () => REFRESH_MS);

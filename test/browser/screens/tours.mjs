@@ -1,7 +1,7 @@
 import { fromPosition } from '../../../domain/geojson.js';
 import { pageIsDrawn } from '../library/steps.mjs';
 import { pickFiles } from '../support/files.mjs';
-import { field, setAirplane, setSwitches, shown, signIn } from '../support/index.mjs';
+import { field, setAirplane, setSwitches, shown, signIn, tap } from '../support/index.mjs';
 import { jumpTo, longPress, sourceFeatures } from '../support/map.mjs';
 import { getReady } from '../support/regions.mjs';
 import { stageFire } from './scene.mjs';
@@ -47,6 +47,16 @@ function importList({ page, t, station }) {
   const { lat, lon } = station.town.center;
   const content = `lat,lon,kind\n${lat},${lon},pillar\n${lat + 0.00123},${lon},cistern\n,${lon},pillar`;
   return pickFiles(page, t('placeList.import'), { 'waterworks.csv': content });
+}
+
+const importRoster = ({ page, t }) =>
+  pickFiles(page, t('roster.import'), {
+    'roster.csv': 'Name,Role\nAda Stone,Commander\nBo Lind,\nCy Holt,Chief',
+  });
+
+/** On a tablet, Administration stays beside the page that it opened. */
+async function toAdmin({ page, t }) {
+  if (!(await shown(page, t('admin.server')).isVisible())) await tap(page, t(BACK));
 }
 
 /** A row names a screen, then the steps to it from the row above. Later tours start on the map. */
@@ -112,15 +122,17 @@ export const TOURS = {
   ],
   admin: [
     ['admin', MORE, 'more.Admin.title'],
-    ['map-data', 'admin.areas.mapData'],
-    ['keys', BACK, 'admin.areas.keys'],
-    ['feeds', BACK, 'admin.areas.feeds'],
-    ['org-settings', BACK, 'admin.areas.settings'],
-    ['record', BACK, 'admin.areas.record'],
-    ['hydrants', BACK, 'admin.areas.hydrants'],
+    ['devices', 'admin.areas.devices'],
+    ['map-data', toAdmin, 'admin.areas.mapData'],
+    ['keys', toAdmin, 'admin.areas.keys'],
+    ['feeds', toAdmin, 'admin.areas.feeds'],
+    ['org-settings', toAdmin, 'admin.areas.settings'],
+    ['record', toAdmin, 'admin.areas.record'],
+    ['hydrants', toAdmin, 'admin.areas.hydrants'],
     ['list-import', importList, see('lists.columns')],
     ['users', BACK, BACK, 'admin.areas.users'],
-    ['user', 'admin.users.add'],
+    ['roster', importRoster, see('lists.columns')],
+    ['user', BACK, 'admin.users.add'],
   ],
   settings: [
     ['settings', MORE, 'more.Settings.title'],

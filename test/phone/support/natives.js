@@ -12,7 +12,6 @@ jest.mock(
   'react-native-pdf/fabric/RNPDFPdfNativeComponent',
   () => require('../../doubles/nativePdf.js').componentModule,
 );
-jest.mock('react-native-blob-util', () => ({ fs: { dirs: {}, unlink: async () => {} } }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  third: { flexBasis: '30%' },
+  third: { flexBasis: '30%', paddingHorizontal: space.gap },
   figure: { ...inLine, gap: space.xs },
 });

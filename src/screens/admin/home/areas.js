@@ -7,6 +7,7 @@ export const AREAS = {
   documents: { icon: 'documents', route: ['Info'] },
   users: { icon: 'people', route: ['Users'] },
   incidents: { icon: 'flame', route: ['Incidents'] },
+  devices: { icon: 'phone-portrait', route: ['Devices'] },
   keys: { icon: 'key', route: ['IntakeKeys'] },
   feeds: { icon: 'rainy', route: ['Feeds'] },
   settings: { icon: 'options', route: ['OrgSettings'] },

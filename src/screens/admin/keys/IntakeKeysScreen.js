@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { KEY_KINDS, newKey } from '../../../../domain/schemas/accounts.js';
 import { Screen, useDialogs } from '../../../components/index.js';
-import { useApi, useText } from '../../../context/stores.js';
+import { useApi, useRevocationActions, useText } from '../../../context/stores.js';
+import { asUnconfirmed } from '../../../services/unconfirmed.js';
 import { AwaitingServer, OutdatedNotice } from '../../shared/ServerState.js';
-import { useServerData } from '../../shared/useServerData.js';
+import { useServerList } from '../../shared/useServerData.js';
 import { IssuedKeyCard } from './IssuedKeyCard.js';
 import { KeyCard } from './KeyCard.js';
 
@@ -11,7 +12,8 @@ export function IntakeKeysScreen() {
   const { t } = useText();
   const api = useApi();
   const dialogs = useDialogs();
-  const server = useServerData('/admin/keys');
+  const revocations = useRevocationActions();
+  const server = useServerList('/admin/keys');
   const [issued, setIssued] = useState(null);
 
   async function issue(kind) {
@@ -23,7 +25,9 @@ export function IntakeKeysScreen() {
       schema: newKey.shape.name,
     });
     if (!name) return;
-    await dialogs.attempt(async () => setIssued(await api.post('/admin/keys', { name, kind })));
+    await dialogs.attempt(async () =>
+      setIssued(await api.post('/admin/keys', { name, kind }).catch(asUnconfirmed)),
+    );
     server.reload();
   }
 
@@ -34,13 +38,14 @@ export function IntakeKeysScreen() {
       confirmLabel: t('admin.keys.revoke'),
     });
     if (!confirmed) return;
-    await dialogs.attempt(() => api.delete(`/admin/keys/${id}`));
+    await dialogs.attempt(() => api.delete(`/admin/keys/${id}`).catch(asUnconfirmed));
+    revocations.compare();
     server.reload();
   }
 
   if (issued) {
     return (
-      <Screen title={t('admin.keys.issued')} onBack={() => setIssued(null)}>
+      <Screen title={t('admin.keys.issued')}>
         <IssuedKeyCard issued={issued} onDone={() => setIssued(null)} />
       </Screen>
     );

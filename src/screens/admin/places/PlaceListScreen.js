@@ -1,20 +1,23 @@
 import partition from 'lodash/partition.js';
-import sortBy from 'lodash/sortBy.js';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { LIST_FORMATS } from '../../../../domain/lists/exportList.js';
-import { filterByWords } from '../../../../domain/text.js';
+import { filterByWords, sortByName } from '../../../../domain/text.js';
 import {
   Button,
   ButtonRow,
   EmptyState,
   IconButton,
+  layouts,
   Loading,
   Row,
   RowList,
   Screen,
   SearchField,
+  SplitView,
   useDialogs,
 } from '../../../components/index.js';
+import { useAppearance } from '../../../context/appearance.js';
 import { useDevice, useRecords, useText } from '../../../context/stores.js';
 import { KIND_OF, recordLook, recordPlace } from '../../../services/map/place.js';
 import { shareAsFile } from '../../../services/storage/scratch.js';
@@ -23,20 +26,23 @@ import { PlaceIcon } from '../../shared/places/PlaceIcon.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 import { useListImport } from '../../shared/useListImport.js';
 import { UndoImport } from './UndoImport.js';
+import { PlaceListMap } from './PlaceListMap.js';
 
+// Nobody scrolls through more, and sorting them would stall a phone. A search narrows them down.
+const MOST_SORTED = 20_000;
 const ICONS = { objects: 'business', hydrants: 'water' };
 
 const labelOf = ({ name = '', ref = '', address = '' }) =>
   `${name} ${ref} ${address}`.toLowerCase();
 
-/** Objects by name; hydrants with the defect ones first, since those are what an admin looks for. */
+/** By name, with defect hydrants first, since those are what an admin looks for. */
 function listed(collection, places, query) {
   const found = filterByWords(places, query, labelOf);
-  if (collection === 'hydrants') return partition(found, { status: 'defect' }).flat();
-  return sortBy(found, labelOf);
+  const sorted = found.length > MOST_SORTED ? found : sortByName(found, labelOf);
+  return collection === 'hydrants' ? partition(sorted, { status: 'defect' }).flat() : sorted;
 }
 
-function PlaceRow({ kind, record }) {
+function PlaceRow({ kind, record, selected, onChoose }) {
   const text = useText();
   const showOnMap = useShowOnMap();
   const place = recordPlace(kind, record, text.t);
@@ -46,7 +52,8 @@ function PlaceRow({ kind, record }) {
       leading={<PlaceIcon name={picture} />}
       title={place.title}
       subtitle={facts.filter(Boolean).join(' · ')}
-      onPress={() => showOnMap('place', { place })}
+      selected={selected}
+      onPress={() => (onChoose ? onChoose(record.id) : showOnMap('place', { place }))}
     >
       {record.syncState === 'local' && <SyncTag record={record} />}
     </Row>
@@ -63,6 +70,8 @@ export function PlaceListScreen({ route }) {
   const places = useRecords((records) => records[collection]);
   const loaded = useRecords((records) => records.loaded[collection]);
   const [typed, setTyped] = useState('');
+  const [chosenId, setChosenId] = useState(null);
+  const { wide, low } = useAppearance();
   const query = useDeferredValue(typed);
   const rows = useMemo(() => listed(collection, places, query), [collection, places, query]);
   const words = (key, values) => t(`placeList.${collection}.${key}`, values);
@@ -89,9 +98,56 @@ export function PlaceListScreen({ route }) {
   }
 
   const count = places.length;
+  const withMap = wide && !low && count > 0;
+  const list = (
+    <View style={layouts.pane}>
+      {count > 0 && <SearchField label={words('search')} value={typed} onChangeText={setTyped} />}
+      <View style={layouts.fill}>
+        {!loaded && <Loading />}
+        {loaded && !count && (
+          <EmptyState
+            icon={ICONS[collection]}
+            title={words('empty')}
+            message={words('emptyHint')}
+          />
+        )}
+        {count > 0 && !rows.length && <EmptyState icon="search" title={t('placeList.noMatch')} />}
+        {rows.length > 0 && (
+          <RowList
+            data={rows}
+            renderRow={(item) => (
+              <PlaceRow
+                kind={KIND_OF[collection]}
+                record={item}
+                selected={withMap && item.id === chosenId}
+                onChoose={withMap && setChosenId}
+              />
+            )}
+          />
+        )}
+      </View>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('placeList.add')}
+          onPress={() => showOnMap('editPlace', { collection })}
+        />
+        <Button icon="download-outline" label={t('placeList.import')} onPress={pickList} />
+      </ButtonRow>
+    </View>
+  );
+  const map = withMap && (
+    <PlaceListMap
+      collection={collection}
+      places={query && rows.length ? rows : places}
+      chosen={rows.find(({ id }) => id === chosenId)}
+    />
+  );
   return (
     <Screen
       scroll={false}
+      full={withMap}
       title={words('title')}
       subtitle={count > 0 && words('count', { count, number: format.number(count) })}
       actions={
@@ -102,32 +158,8 @@ export function PlaceListScreen({ route }) {
           )}
         </>
       }
-      header={
-        count > 0 && <SearchField label={words('search')} value={typed} onChangeText={setTyped} />
-      }
-      footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            icon="add"
-            label={t('placeList.add')}
-            onPress={() => showOnMap('editPlace', { collection })}
-          />
-          <Button icon="download-outline" label={t('placeList.import')} onPress={pickList} />
-        </ButtonRow>
-      }
     >
-      {!loaded && <Loading />}
-      {loaded && !count && (
-        <EmptyState icon={ICONS[collection]} title={words('empty')} message={words('emptyHint')} />
-      )}
-      {count > 0 && !rows.length && <EmptyState icon="search" title={t('placeList.noMatch')} />}
-      {rows.length > 0 && (
-        <RowList
-          data={rows}
-          renderRow={(item) => <PlaceRow kind={KIND_OF[collection]} record={item} />}
-        />
-      )}
+      {map ? <SplitView detail={map}>{list}</SplitView> : list}
     </Screen>
   );
 }

@@ -1,18 +1,32 @@
+import { useRef } from 'react';
 import { password as passwordSchema } from '../../../../domain/schemas/accounts.js';
 import { Card, Row, useDialogs } from '../../../components/index.js';
-import { useApi, useDevice, useSession, useText } from '../../../context/stores.js';
+import {
+  useApi,
+  useDevice,
+  useRevocationActions,
+  useSession,
+  useText,
+} from '../../../context/stores.js';
+import { asUnconfirmed } from '../../../services/unconfirmed.js';
 import { suggestPassword } from './suggestPassword.js';
 import { AS_TYPED } from './UserFields.js';
 
 /** What an admin does to an account at once, without saving the form. */
-export function AccessCard({ user, onChanged }) {
+export function AccessCard({ user, onChanged, onIssued }) {
   const { t, format } = useText();
   const api = useApi();
   const device = useDevice();
   const me = useSession(({ user }) => user);
   const dialogs = useDialogs();
-  const { id, username, displayName: name, active, lastSyncAt } = user;
-  const send = (fields) => dialogs.attempt(() => api.patch(`/admin/users/${id}`, fields));
+  const { id, displayName: name, active, lastSyncAt } = user;
+  const revocations = useRevocationActions();
+  // A reset that got no answer may have worked, so the next try repeats it.
+  const tried = useRef(null);
+  const send = (fields, changeId) =>
+    dialogs.attempt(() =>
+      api.patch(`/admin/users/${id}`, fields, { query: { changeId } }).catch(asUnconfirmed),
+    );
 
   async function resetPassword() {
     const password = await dialogs.prompt({
@@ -20,25 +34,29 @@ export function AccessCard({ user, onChanged }) {
       message: t('admin.users.resetMessage', { name }),
       label: t('admin.users.newPassword'),
       confirmLabel: t('admin.users.resetConfirm'),
-      initial: suggestPassword(device.ids.next()),
+      initial: tried.current?.password ?? suggestPassword(device.ids.next()),
       schema: passwordSchema,
       ...AS_TYPED,
     });
-    if (!password || !(await send({ password }))) return;
-    const message = t('admin.users.handOver', { username, password });
-    dialogs.inform({ title: t('admin.users.resetDone'), message });
+    if (!password) return;
+    tried.current = { password, changeId: tried.current?.changeId ?? device.ids.next() };
+    if (!(await send({ password }, tried.current.changeId))) return;
+    tried.current = null;
+    onIssued({ ...user, password, title: t('admin.users.resetDone') });
   }
 
   async function switchTo(wanted) {
     if (!(await send({ active: wanted }))) return;
     dialogs.toast(t(wanted ? 'admin.users.nowEnabled' : 'admin.users.nowDisabled', { name }));
+    revocations.compare();
     onChanged();
   }
 
   async function disable() {
+    const isOwn = id === me.id;
     const confirmed = await dialogs.confirm({
-      title: t('admin.users.disableTitle'),
-      message: t('admin.users.disableMessage', { name }),
+      title: t(isOwn ? 'admin.users.disableOwnTitle' : 'admin.users.disableTitle'),
+      message: t(isOwn ? 'admin.users.disableOwnMessage' : 'admin.users.disableMessage', { name }),
       confirmLabel: t('admin.users.disableConfirm'),
     });
     if (confirmed) await switchTo(false);

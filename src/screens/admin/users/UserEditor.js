@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { newUser, userProfile } from '../../../../domain/schemas/accounts.js';
 import { Button, layouts, Scroller, useDialogs, useSchemaForm } from '../../../components/index.js';
 import { useApi, useDevice, useText } from '../../../context/stores.js';
+import { asUnconfirmed } from '../../../services/unconfirmed.js';
 import { AccessCard } from './AccessCard.js';
 import { suggestPassword } from './suggestPassword.js';
 import { UserFields } from './UserFields.js';
@@ -11,7 +12,7 @@ import { UserFields } from './UserFields.js';
 const BLANK = { displayName: '', username: '', email: '', role: 'member' };
 
 /** Creates an account or, given a `user`, changes that one. */
-export function UserEditor({ user, onDirty, onSaved, onAccessChanged }) {
+export function UserEditor({ user, onDirty, onSaved, onAccessChanged, onIssued }) {
   const { t, format } = useText();
   const api = useApi();
   const device = useDevice();
@@ -21,6 +22,7 @@ export function UserEditor({ user, onDirty, onSaved, onAccessChanged }) {
       ? { ...pick(user, Object.keys(BLANK)), email: user.email ?? '' }
       : { ...BLANK, password: suggestPassword(device.ids.next()) },
   );
+  const [changeId] = useState(() => device.ids.next());
   const form = useSchemaForm(user ? userProfile : newUser, initial);
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
 
@@ -30,8 +32,8 @@ export function UserEditor({ user, onDirty, onSaved, onAccessChanged }) {
   }, [onDirty, isDirty]);
 
   async function create(fields) {
-    await api.post('/admin/users', fields);
-    dialogs.inform({ title: t('admin.users.created'), message: t('admin.users.handOver', fields) });
+    await api.post('/admin/users', fields, { query: { changeId } });
+    onIssued({ ...fields, title: t('admin.users.created') });
   }
 
   async function change(fields) {
@@ -42,7 +44,7 @@ export function UserEditor({ user, onDirty, onSaved, onAccessChanged }) {
   const submit = form.handleSubmit((fields) =>
     dialogs.attempt(async () => {
       try {
-        await (user ? change(fields) : create(fields));
+        await (user ? change(fields) : create(fields)).catch(asUnconfirmed);
       } catch (error) {
         if (error.code !== 'login_taken') throw error;
         form.setError(error.details.field, { message: format.error(error) }, { shouldFocus: true });
@@ -56,7 +58,7 @@ export function UserEditor({ user, onDirty, onSaved, onAccessChanged }) {
   return (
     <View style={layouts.pane}>
       <Scroller contentContainerStyle={layouts.cards}>
-        {user && <AccessCard user={user} onChanged={onAccessChanged} />}
+        {user && <AccessCard user={user} onChanged={onAccessChanged} onIssued={onIssued} />}
         <UserFields control={form.control} withPassword={!user} />
       </Scroller>
       <Button

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { filterByWords } from '../../../../domain/text.js';
 import {
   Button,
+  ButtonRow,
   EmptyState,
   layouts,
   RowList,
@@ -10,11 +11,13 @@ import {
   useNow,
 } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
+import { usePickRoster } from '../roster/usePickRoster.js';
 import { UserRow } from './UserRow.js';
 
 export function UserList({ users, selectedId, onOpen, onAdd }) {
   const { t } = useText();
   const now = useNow(30_000);
+  const pickRoster = usePickRoster();
   const [query, setQuery] = useState('');
 
   const found = filterByWords(users, query, ({ displayName, username, email, role }) =>
@@ -39,7 +42,15 @@ export function UserList({ users, selectedId, onOpen, onAdd }) {
           )}
         />
       )}
-      <Button icon="person-add" label={t('admin.users.add')} onPress={onAdd} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label={t('roster.import')}
+          onPress={pickRoster}
+        />
+        <Button icon="person-add" label={t('admin.users.add')} onPress={onAdd} />
+      </ButtonRow>
     </View>
   );
 }

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { layouts, Row, Tag } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 
-const ROLE_ICONS = { member: 'person', commander: 'megaphone', admin: 'shield-checkmark' };
-const OVERDUE_MS = 14 * 24 * 3600_000;
+export const ROLE_ICONS = { member: 'person', commander: 'megaphone', admin: 'shield-checkmark' };
+export const OVERDUE_MS = 14 * 24 * 3600_000;
 
 function StateTag({ user: { active, lastSyncAt }, now }) {
   const { t, format } = useText();

@@ -13,7 +13,9 @@ import {
 import { useAppearance } from '../../../context/appearance.js';
 import { useText } from '../../../context/stores.js';
 import { AwaitingServer, OutdatedNotice } from '../../shared/ServerState.js';
-import { useServerData } from '../../shared/useServerData.js';
+import { useServerList } from '../../shared/useServerData.js';
+import { leaveSecretQuestion } from '../SecretCard.js';
+import { IssuedPasswordCard } from './IssuedPasswordCard.js';
 import { UserEditor } from './UserEditor.js';
 import { UserList } from './UserList.js';
 
@@ -24,15 +26,18 @@ export function UsersScreen() {
   const { t } = useText();
   const { wide } = useAppearance();
   const dialogs = useDialogs();
-  const server = useServerData('/admin/users');
+  const server = useServerList('/admin/users');
   const [openId, setOpenId] = useState(null);
   const [dirty, setDirty] = useState(false);
+  const [issued, setIssued] = useState(null);
 
   const users = server.data?.users;
   const user = users?.find(({ id }) => id === openId);
-  const editorAlone = Boolean(openId) && !wide;
+  const editorAlone = Boolean(openId || issued) && !wide;
 
   async function open(id) {
+    if (issued && !(await dialogs.confirm(leaveSecretQuestion(t)))) return;
+    setIssued(null);
     if (id !== openId && (!dirty || (await dialogs.confirmDiscard()))) setOpenId(id);
   }
 
@@ -41,7 +46,7 @@ export function UsersScreen() {
     server.reload();
   }
 
-  useLeaveGuard(dirty);
+  useLeaveGuard(dirty || Boolean(issued), issued && leaveSecretQuestion(t));
   useBackButton(editorAlone, () => open(null));
 
   const tally = users && { active: users.filter((one) => one.active).length, total: users.length };
@@ -58,15 +63,19 @@ export function UsersScreen() {
             <UserList users={users} selectedId={openId} onOpen={open} onAdd={() => open(NEW)} />
           </View>
           {openId && (
-            <UserEditor
-              key={openId}
-              user={user}
-              onDirty={setDirty}
-              onSaved={finish}
-              onAccessChanged={dirty ? server.reload : finish}
-            />
+            <View style={issued ? layouts.hidden : layouts.fill}>
+              <UserEditor
+                key={openId}
+                user={user}
+                onDirty={setDirty}
+                onSaved={finish}
+                onIssued={setIssued}
+                onAccessChanged={dirty ? server.reload : finish}
+              />
+            </View>
           )}
-          {!openId && wide && (
+          {issued && <IssuedPasswordCard issued={issued} onDone={() => setIssued(null)} />}
+          {!openId && !issued && wide && (
             <View style={layouts.fill}>
               <EmptyState icon="people" title={t('admin.users.choose')} />
             </View>
