@@ -150,6 +150,48 @@ test('an admin frames a region, is offered a zoom that fits, renames it and dele
   await expect.poll(() => onServer('County')).toBeUndefined();
 });
 
+test('an admin picks a district by name, gives it a margin, and redraws it', async ({
+  open,
+  station,
+}) => {
+  const request = await station.as('admin');
+  const onServer = async () =>
+    (await request('GET', '/admin/regions')).regions.find(({ name }) => name === 'Kingsmead');
+  const page = await open('admin');
+  await openRegions(page);
+  await tap(page, 'New region');
+  await tap(page, 'By name', 'radio');
+  await field(page, 'Municipality or district').fill('kings');
+  await audit(page, 'region-by-name');
+  await tap(page, /^Kingsmead/);
+  await expect(field(page, 'Name')).toHaveValue('Kingsmead');
+  await tap(page, '1 km', 'radio');
+  await field(page, 'Name').fill('riverside');
+  await tap(page, 'Save');
+  await expect(shown(page, 'Another region has this name')).toBeVisible();
+  await field(page, 'Name').fill('Kingsmead');
+  await audit(page, 'region-outline');
+  await tap(page, 'Save');
+  await expect.poll(onServer).toMatchObject({ marginM: 1000, outline: { type: 'MultiPolygon' } });
+  await tap(page, 'Download Kingsmead');
+  await expect(card(page, 'Kingsmead')).toContainText('Ready', DOWNLOAD);
+
+  await tap(page, /^Kingsmead/);
+  await tap(page, 'Edit region');
+  await tap(page, 'Draw', 'radio');
+  await audit(page, 'region-draw');
+  await page.waitForFunction(() => globalThis.cordonDev.maps.at(-1).loaded());
+  for (const [x, y] of [
+    [80, 200],
+    [250, 240],
+    [150, 420],
+  ])
+    await page.mouse.click(x, y);
+  await tap(page, 'Done');
+  await tap(page, 'Save');
+  await expect.poll(async () => (await onServer()).outline.coordinates[0].length).toBe(4);
+});
+
 test('the browser’s map packs keep the contract', async ({ open, station }) => {
   const page = await open(null);
   await control(page, 'Sign in').waitFor();

@@ -36,8 +36,6 @@ export default {
         '1 Dokument ist nicht vollständig auf dem Gerät. Es kommt mit der nächsten Verbindung.',
       offline_other:
         '{{count}} Dokumente sind nicht vollständig auf dem Gerät. Sie kommen mit der nächsten Verbindung.',
-      noRoom_one: 'Zu wenig Speicher für 1 Dokument ({{size}}). Geben Sie Platz frei.',
-      noRoom_other: 'Zu wenig Speicher für {{count}} Dokumente ({{size}}). Geben Sie Platz frei.',
       failed_one: '1 Dokument konnte nicht geladen werden. Cordon versucht es weiter.',
       failed_other: '{{count}} Dokumente konnten nicht geladen werden. Cordon versucht es weiter.',
     },

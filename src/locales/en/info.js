@@ -35,8 +35,6 @@ export default {
       offline_one: '1 document is not fully on this device. It arrives with the next connection.',
       offline_other:
         '{{count}} documents are not fully on this device. They arrive with the next connection.',
-      noRoom_one: 'Storage is low: 1 document ({{size}}) does not fit. Free some space.',
-      noRoom_other: 'Storage is low: {{count}} documents ({{size}}) do not fit. Free some space.',
       failed_one: '1 document could not be downloaded. Cordon keeps trying.',
       failed_other: '{{count}} documents could not be downloaded. Cordon keeps trying.',
     },
