@@ -141,7 +141,6 @@ export default {
       unnamed: 'Fläche {{number}}',
     },
     editor: {
-      outlineHint: 'Geladen wird bis zur gestrichelten Linie',
       margin: 'Rand für die Nachbarschaft',
       noMargin: 'Ohne',
       budget: '{{size}} · {{value}} % vom Limit',

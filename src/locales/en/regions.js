@@ -137,7 +137,6 @@ export default {
       unnamed: 'Area {{number}}',
     },
     editor: {
-      outlineHint: 'The download ends at the dashed line',
       margin: 'Margin for the neighbours',
       noMargin: 'None',
       budget: '{{size}} · {{value}}% of the limit',

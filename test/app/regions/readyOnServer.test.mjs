@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { jobsDone } from '../../../backend/test/support/index.js';
-import { brokenPdf } from '../../support/documents.mjs';
+import { brokenPdf, uploadPath } from '../../support/documents.mjs';
 import { backend, equipOrganization, openDevice } from '../route/scene.mjs';
 import { when } from '../support/index.mjs';
 
@@ -27,10 +27,15 @@ test('documents follow the one storage rule, and a refusal names the size that w
   const { admin, member } = await equipOrganization();
   const app = await openDevice(t, member);
   app.device.disk.freeBytes = 5_000_000;
-  await admin.post('/admin/documents?filename=Small.pdf', brokenPdf(5000));
+  async function upload(filename, sizeBytes) {
+    const { body } = await admin.post(uploadPath({ filename }), brokenPdf(sizeBytes));
+    assert.equal(body.sizeBytes, sizeBytes, body.message);
+    await app.syncNow();
+  }
+  await upload('Small.pdf', 5000);
   assert.equal((await atRest(app.documentFiles, 1)).state, 'ready');
 
-  await admin.post('/admin/documents?filename=Large.pdf', brokenPdf(6_000_000));
+  await upload('Large.pdf', 6_000_000);
   const { error } = await atRest(app.documentFiles, 2);
   assert.deepEqual([error.details.neededMb, error.details.freeMb], [6.6, 5]);
 

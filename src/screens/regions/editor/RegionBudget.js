@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { countTilePacks, TILE_PACK_LIMIT } from '../../../../domain/regions/tilePacks.js';
-import { Caption, Card, inLine, ProgressBar, space, Tag, Text } from '../../../components/index.js';
+import { Caption, Card, inLine, ProgressBar, space, Text } from '../../../components/index.js';
 import { useDevice, useText } from '../../../context/stores.js';
 import { extentText } from './extentText.js';
 
@@ -17,14 +17,11 @@ function Figure({ label, value, tone }) {
   );
 }
 
-/** Keeps the size and the share of the limit in view while the area is shaped. */
-export function BudgetTag({ area, fits }) {
+/** The size and the share of the limit in one line, which stays in view while the area is shaped. */
+export function useBudgetLine(area) {
   const { t, format } = useText();
   const size = format.bytes(useDevice().mapPacks.estimate(area).likely);
-  const value = format.number(percentOfLimit([area]));
-  return (
-    <Tag tone={fits ? 'plain' : 'danger'} label={t('regions.editor.budget', { size, value })} />
-  );
+  return t('regions.editor.budget', { size, value: format.number(percentOfLimit([area])) });
 }
 
 /** An area's extent, estimated size and share of Mapbox's limit, alone and with `companions`. */

@@ -20,7 +20,7 @@ import { FramingMap } from './FramingMap.js';
 import { OutlineMap } from './OutlineMap.js';
 import { PickBoundary } from './PickBoundary.js';
 import { PickFromLayer } from './PickFromLayer.js';
-import { BudgetTag } from './RegionBudget.js';
+import { useBudgetLine } from './RegionBudget.js';
 import { RegionFields } from './RegionFields.js';
 import { ShapeTiles } from './ShapeTiles.js';
 import { useMoreBelow } from './useMoreBelow.js';
@@ -88,6 +88,7 @@ export function RegionEditorScreen({ route }) {
   const id = route.params?.id;
   const form = useRegionForm(id);
   const { area, others, fits } = form;
+  const budget = useBudgetLine(area);
   const [picking, setPicking] = useState(null);
   const toForm = () => setPicking(null);
   useBackButton(Boolean(picking), toForm);
@@ -102,7 +103,7 @@ export function RegionEditorScreen({ route }) {
       full
       scroll={false}
       title={t(id ? 'regions.menu.edit' : 'regions.editor.new')}
-      subtitle={t(area.outline ? 'regions.editor.outlineHint' : 'regions.editor.hint')}
+      subtitle={area.outline ? budget : `${t('regions.editor.hint')}\n${budget}`}
     >
       <View style={[layouts.pane, wide && styles.sideBySide]}>
         <View style={styles.map}>
@@ -118,9 +119,6 @@ export function RegionEditorScreen({ route }) {
               style={layouts.fill}
             />
           )}
-          <View style={styles.budget}>
-            <BudgetTag area={area} fits={fits} />
-          </View>
         </View>
         <Panel
           form={form}
@@ -135,7 +133,6 @@ export function RegionEditorScreen({ route }) {
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row-reverse', gap: space.md },
   map: { flex: 2 },
-  budget: { position: 'absolute', right: space.sm, bottom: space.xs, pointerEvents: 'none' },
   below: { flex: 3, gap: space.sm },
   panel: { width: widths.panel, maxWidth: '46%', gap: space.sm },
 });
