@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import memoizeOne from 'memoize-one';
 import { withDistinctNames } from '../../../domain/regions/names.js';
 import { extentOf } from '../../../domain/regions/outline.js';
+import { sortByName } from '../../../domain/text.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { createChoices } from '../../services/regions/choices.js';
 import { isSameArea } from '../../services/regions/packLayout.js';
@@ -12,11 +13,7 @@ import { createPackSource } from '../../services/regions/packs.js';
 import { createStore, onChange, setChanged } from '../store.js';
 
 const inListOrder = (regions) =>
-  sortBy(
-    withDistinctNames(regions),
-    ({ required }) => !required,
-    ({ name }) => name.toLowerCase(),
-  );
+  sortBy(sortByName(withDistinctNames(regions)), ({ required }) => !required);
 
 /** The organization's regions, and their maps on this device. */
 export function createRegionsStore({ device, log, signal, prefs, keeper, records }) {
