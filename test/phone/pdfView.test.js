@@ -70,6 +70,7 @@ test('opens the local file at its page, with a flat outline of real pages', () =
 test('scrolling, pinching and jumping never load the file again', () => {
   const { view, ref, onPage, onZoom, renderAgain } = open();
   act(() => view.scrollTo(5));
+  rest();
   act(() => view.pinchTo(6));
   act(() => ref.current.goToPage(7));
   renderAgain();

@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { Button, space, target } from '../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { Button, Scroller, space, target } from '../../components/index.js';
 import { useText } from '../../context/stores.js';
 import { useDetectors } from '../shared/documents/useDetectors.js';
 import { useDocuments } from '../shared/documents/useDocuments.js';
@@ -14,12 +14,7 @@ export function PlanButtons({ incident, documentIds }) {
   if (plans.length === 0) return null;
   const look = { variant: 'secondary', style: styles.button };
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.row}
-    >
+    <Scroller horizontal style={styles.strip} contentContainerStyle={styles.row}>
       {detectors.map(({ query, document, spot }) => (
         <Button
           key={[query, document.id]}
@@ -38,7 +33,7 @@ export function PlanButtons({ incident, documentIds }) {
           onPress={() => open(plan)}
         />
       ))}
-    </ScrollView>
+    </Scroller>
   );
 }
 

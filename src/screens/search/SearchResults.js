@@ -46,7 +46,9 @@ export function SearchResults({ text, results, busy, origin, bottom, withDocumen
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [text]);
-  const found = useLibrarySearch(withDocuments && !isLink(text) ? text : '');
+  // Documents wait for the places, which would otherwise push them from under a finger.
+  const ready = useSearchIndex((search) => search.ready);
+  const found = useLibrarySearch(withDocuments && ready && !isLink(text) ? text : '');
   const documents = found?.results.length > 0 && <FoundDocuments found={found} />;
   if (!results.length && documents) {
     return (

@@ -3,22 +3,17 @@ import { shownSizeOf } from '../../../domain/library/ringAnnotations.js';
 import { ringUpdate } from '../../../domain/library/ringUpdate.js';
 import { SCRATCH } from '../storage/scratch.js';
 
-/** Zoom 1 fits the first page, so a larger page is seen whole at less. */
-function wholeZoomOf(anchors, page) {
-  if (!anchors) return 1;
-  const [first, own] = [1, page].map((number) => shownSizeOf(anchors.pages[number - 1]));
-  return Math.min(1, first.width / own.width, first.height / own.height);
-}
-
 /**
- * What the arrows step through, as `{ number, page, box, zoom }`: each hit, and each page that
- * matches without a known place. `zoom` shows that page whole.
+ * What the arrows step through, as `{ number, page, box, sizes }`: each hit, and each page that
+ * matches without a known place. `sizes` are those of the first page and of its own, if known.
  */
 export function stopsOf({ hits, pages }, anchors) {
   const onPage = groupBy(hits, 'page');
+  const sizesAt = (page) =>
+    anchors && [1, page].map((each) => shownSizeOf(anchors.pages[each - 1]));
   return pages
     .flatMap((page) => onPage[page] ?? { page })
-    .map((stop, at) => ({ ...stop, number: at + 1, zoom: wholeZoomOf(anchors, stop.page) }));
+    .map((stop, at) => ({ ...stop, number: at + 1, sizes: sizesAt(stop.page) }));
 }
 
 /** Resolves to the path of a copy of the PDF at `path` with rings, or to null if there are none. */

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useLoaded } from '../../../components/index.js';
 import { useDocumentSearchActions } from '../../../context/stores.js';
+import { wholePageZoom } from './zoom.js';
 
 // New rings mean a new file for the view, so they wait for a pause in the typing.
 const TYPING_PAUSE_MS = 600;
@@ -26,6 +27,7 @@ export function useFinding({ document, textPath, initialQuery = '' }, viewing) {
   const [typed, setTyped] = useState(initialQuery);
   const [query, setQuery] = useState(initialQuery);
   const [chosen, setChosen] = useState(null);
+  const [frame, setFrame] = useState(null);
   const [refusedPath, setRefusedPath] = useState(null);
   const { value: marked, error, done } = useMarked(document?.id, query, textPath);
   const { page, loaded } = viewing;
@@ -46,7 +48,7 @@ export function useFinding({ document, textPath, initialQuery = '' }, viewing) {
   // No view can be sent to a spot, so the whole page is shown.
   function show(stop) {
     if (stop.page !== page) viewing.goToPage(stop.page);
-    const whole = Math.max(stop.zoom, viewing.minZoom);
+    const whole = Math.max(wholePageZoom(stop.sizes, frame), viewing.minZoom);
     if (loaded && Math.abs(viewing.zoom / whole - 1) > CLOSE_ENOUGH) viewing.zoomTo(whole);
   }
 
@@ -85,6 +87,7 @@ export function useFinding({ document, textPath, initialQuery = '' }, viewing) {
       show(stop);
     },
     preparing,
+    measure: ({ nativeEvent }) => setFrame(nativeEvent.layout),
     ringedPath,
     dropRings: () => setRefusedPath(ringedPath),
   };

@@ -17,6 +17,15 @@ export function zoomLimitsFor(paper) {
   };
 }
 
+/** The zoom at which a page fills `frame`, from the `sizes` of the first page and of that one. */
+export function wholePageZoom(sizes, frame) {
+  if (!sizes || !frame?.width || !frame.height) return 1;
+  const [first, own] = sizes.map(({ width, height }) =>
+    Math.min(frame.width / width, frame.height / height),
+  );
+  return Math.min(1, own / first);
+}
+
 export const zoomAbove = (zoom, most) =>
   Math.min(most, STOPS.find((stop) => stop > zoom * 1.05) ?? most);
 
