@@ -1,9 +1,17 @@
 import { createPacer } from '../pacing.js';
 
+const OVERTAKING = { behindBytes: 250_000, share: 1 / 4 };
+
 /** The source of files that our server sends and that lie in one folder. */
 export const folderSource = ({ files, transfers }, folder) => ({
   atOnce: 3,
   remove: transfers.discard,
+
+  /** While only large files are under way, a much smaller one starts beside them. */
+  overtakingBytes(underWay) {
+    const least = Math.min(...underWay.map(({ sizeBytes = 0 }) => sizeBytes));
+    return least > OVERTAKING.behindBytes ? least * OVERTAKING.share : 0;
+  },
 
   async scan() {
     const pace = createPacer();

@@ -117,12 +117,21 @@ function keepKind(needs, kind) {
     run.ended = fetchItem(id, run);
   }
 
+  /** The size up to which a file may start now. */
+  function admittedBytes() {
+    if (running.size < source.atOnce) return Infinity;
+    return source.overtakingBytes?.([...running.values()].flatMap(({ file }) => file ?? [])) ?? 0;
+  }
+
   function startDue() {
+    let mostBytes = scanned ? admittedBytes() : 0;
     for (const id of pendingIds) {
-      if (!scanned || running.size >= source.atOnce) break;
+      if (mostBytes === 0) break;
       const file = nextFileOf(id);
       if (!file) pendingIds.delete(id);
-      else if (!awaitingRetry.has(file.path)) start(id);
+      if (!file || file.sizeBytes > mostBytes || awaitingRetry.has(file.path)) continue;
+      start(id);
+      mostBytes = admittedBytes();
     }
     report();
   }

@@ -35,6 +35,7 @@ export function createDocumentFiles({ device, log, signal, keeper, records }) {
       const document = records.actions.find('documents', id);
       if (!document) return !records.getState().complete;
       if (document.uploadPath || syncStateOf(document) === 'local') return true;
+      if (document.removed) return false;
       return document.deleted && device.clock.now() - Date.parse(document.updatedAt) < UNDO_MS;
     },
     onChange: publishSoon,
@@ -104,6 +105,9 @@ export function createDocumentFiles({ device, log, signal, keeper, records }) {
     every(UNDO_MS, library.update),
     publishSoon.cancel,
     onChange(records, ['documents', 'loaded', 'complete'], followDocuments),
+    records.subscribe(
+      ({ deleted }, before) => deleted.documents === before.deleted.documents || library.update(),
+    ),
   );
   followDocuments();
   return store;

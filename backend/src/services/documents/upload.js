@@ -58,7 +58,9 @@ async function refuseUnlessItOpens(context, { sizeBytes }, received) {
     if (context.signal.aborted || !error.readerEnded) throw error;
     throw new Problem('file_unchecked', 'The file could not be opened in time');
   });
-  if (verdict === 'damaged') throw new Problem('file_damaged', 'The file is damaged or cut off');
+  if (verdict !== 'damaged') return;
+  const orElse = isLayer(received.mime) ? 'has no valid geometry in degrees' : 'cut off';
+  throw new Problem('file_damaged', `The file is damaged or ${orElse}`);
 }
 
 const holds = (document, file) => versionsOf(document).some(({ key }) => key === file.key);

@@ -22,6 +22,7 @@ import { EditButtons } from '../edit/EditButtons.js';
 import { Breadcrumbs } from './Breadcrumbs.js';
 import { CardList } from './CardList.js';
 import { LibraryRow } from './LibraryRow.js';
+import { RefusedNotice } from './RefusedNotice.js';
 import { UnreadNotice } from './UnreadNotice.js';
 import { useSections } from './useSections.js';
 
@@ -87,6 +88,7 @@ export function LibraryPane({ folder, query, onQuery, ...rowProps }) {
       <View style={styles.top}>
         <SearchField label={t('info.search.label')} value={query} onChangeText={onQuery} />
         {folder.path !== '' && !found && <Breadcrumbs path={folder.path} onFolder={onFolder} />}
+        {editing && !found && <RefusedNotice />}
         {!found && <ConflictNotice among={['documents', 'folders']} />}
         {indexing ? (
           <Notice tone="water" message={t('info.search.indexing')} />
