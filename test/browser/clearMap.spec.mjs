@@ -49,7 +49,9 @@ const type =
 // prettier-ignore
 const ROWS = [
   ['incident', depot, 'incident.chip'],
-  ['incidentEditor', null, 'incident.details', 'incident.edit'],
+  ['board', depot, 'board.title'],
+  ['board', depot, 'incident.log'],
+  ['incidentEditor', null, CLOSE, 'incident.details', 'incident.edit'],
   ['pick', depot, 'incident.location'],
   ['place', depotAndWater, CLOSE, CLOSE, /^Suche/, type('search.hint', 'mill'), /^Mill Street depot/],
   ['editPlace', depot, 'placeEditor.objects.edit'],

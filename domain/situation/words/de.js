@@ -95,7 +95,7 @@ export default {
     noSector: 'Ohne Abschnitt',
     noTask: 'Ohne Auftrag',
     inSector: 'Abschnitt {{sector}}',
-    hasTask: 'Auftrag: {{task}}',
+    hasTask: 'Auftrag „{{task}}“',
   },
   event: {
     named: '{{name}} „{{label}}“',

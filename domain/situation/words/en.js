@@ -95,7 +95,7 @@ export default {
     noSector: 'No sector',
     noTask: 'No task',
     inSector: 'Sector {{sector}}',
-    hasTask: 'Task: {{task}}',
+    hasTask: 'Task “{{task}}”',
   },
   event: {
     named: '{{name}} “{{label}}”',

@@ -45,7 +45,7 @@ export default {
     understood: 'Verstanden',
     waiting: 'Sie hat dieses Gerät noch nicht verlassen. Über Funk durchgeben.',
     refused: 'Der Server hat sie abgelehnt. Über Funk durchgeben.',
-    sent: 'Gesendet. Sie ertönt auf den verbundenen Geräten in diesem Einsatz.',
+    sent: 'Gesendet. Geräte ohne Empfang hören sie noch nicht.',
   },
   fleet: {
     add: 'Fahrzeug anlegen',

@@ -44,7 +44,7 @@ export default {
     understood: 'Understood',
     waiting: 'It has not left this device yet. Use the radio.',
     refused: 'The server refused it. Use the radio.',
-    sent: 'Sent. It sounds on the connected devices at this incident.',
+    sent: 'Sent. A device with no signal will not hear it yet.',
   },
   fleet: {
     add: 'Add vehicle',

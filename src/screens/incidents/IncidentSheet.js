@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { isPlaced, locationOf, needsPlace } from '../../../domain/situation/incident.js';
-import { Button, ButtonRow, Card, IconButton, Row, Sheet } from '../../components/index.js';
+import { Button, Card, IconButton, Row, Sheet } from '../../components/index.js';
 import {
   useHasRole,
   useIncident,
@@ -17,6 +16,7 @@ import { Candidates } from './Candidates.js';
 import { IncidentTags } from './IncidentTags.js';
 import { Triage } from './Triage.js';
 import { useChangeIncident } from './useChangeIncident.js';
+import { IncidentBar } from './IncidentBar.js';
 import { useShowIncident } from './useShowIncident.js';
 import { useMark } from './triageHooks.js';
 
@@ -25,7 +25,6 @@ export function IncidentSheet({ incident, onSwitch }) {
   const { activate } = useIncidentActions();
   const chosen = useIncident(({ active }) => active?.id === incident.id);
   const { closeTool, openTool, peek, pickPoint } = useToolActions();
-  const navigation = useNavigation();
   const canCommand = useHasRole('commander');
   const change = useChangeIncident(incident);
   const mark = useMark(incident);
@@ -43,20 +42,9 @@ export function IncidentSheet({ incident, onSwitch }) {
   }
 
   const navigate = () => openTool('navigate', { to: incidentPlace(incident) });
-  const footer = (
-    <ButtonRow>
-      {placed && <Button icon="navigate" label={t('incident.navigate')} onPress={navigate} />}
-      {!placed && canCommand && (
-        <Button icon="locate" label={t('incident.setLocation')} onPress={setLocation} />
-      )}
-      <Button
-        variant="secondary"
-        icon="reader-outline"
-        label={t('incident.details')}
-        onPress={() => navigation.navigate('Incident', { id })}
-      />
-    </ButtonRow>
-  );
+  const main = placed
+    ? { icon: 'navigate', caption: t('incident.navigate'), onPress: navigate }
+    : canCommand && { icon: 'locate', caption: t('incident.setLocation'), onPress: setLocation };
   const subtitle = [mark && t('incident.number', { mark }), keyword !== title && keyword];
   const triage = canCommand && <Triage incident={incident} />;
   return (
@@ -65,7 +53,7 @@ export function IncidentSheet({ incident, onSwitch }) {
       subtitle={subtitle.filter(Boolean).join(' · ')}
       actions={<IconButton icon="list" label={t('incident.switch')} onPress={onSwitch} />}
       onClose={closeTool}
-      footer={footer}
+      footer={<IncidentBar incidentId={id} main={main} />}
     >
       <DispatchText incident={incident} />
       <IncidentTags incident={incident} />

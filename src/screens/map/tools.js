@@ -4,6 +4,7 @@ import { GaugeTool } from '../hazards/gauges/GaugeScreen.js';
 import { PlumeTool } from '../hazards/plume/PlumeTool.js';
 import { RadarTool } from '../hazards/RadarTool.js';
 import { WeatherTool } from '../hazards/WeatherTool.js';
+import { BoardTool } from '../incidents/board/BoardTool.js';
 import { IncidentEditor } from '../incidents/IncidentEditor.js';
 import { IncidentTool } from '../incidents/IncidentTool.js';
 import { DrawTool } from '../incidents/situation/DrawTool.js';
@@ -35,6 +36,7 @@ export const TOOLS = {
   closureEditor: { Sheet: ClosureEditor },
   incident: { Sheet: IncidentTool },
   incidentEditor: { Sheet: IncidentEditor },
+  board: { Sheet: BoardTool },
   draw: { Sheet: DrawTool, button: { icon: 'pencil', role: 'commander' } },
   symbols: { Sheet: SymbolsTool, button: { icon: 'shapes', role: 'commander' } },
   situationItem: { Sheet: ItemTool },

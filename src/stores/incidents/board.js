@@ -29,10 +29,10 @@ function rebuilt(before, entries) {
   return sameItems(before, units) ? before : units;
 }
 
-const countEngaged = (units) => units.filter(isEngaged).length;
+const hasEngaged = (units) => units.some(isEngaged);
 
 /**
- * By incident id: its units in `boards`, how many of them are not released in `engaged`, and the
+ * By incident id: its units in `boards`, whether any of them is not released in `engaged`, and the
  * handover in force in `commands`. Each action gives the steps that undo takes back.
  */
 export function createBoardStore({ records, session, signal }) {
@@ -84,7 +84,7 @@ export function createBoardStore({ records, session, signal }) {
     const boards = mapValues(groupBy(unitEntries, 'incidentId'), (entries, incidentId) =>
       rebuilt(unitsAt(store.getState(), incidentId), entries),
     );
-    publish(boards, mapValues(boards, countEngaged));
+    publish(boards, mapValues(boards, hasEngaged));
   }
 
   /** An entry made on this device leaves the other incidents unread. */
@@ -97,7 +97,7 @@ export function createBoardStore({ records, session, signal }) {
     const units = rebuilt(former, [...former.flatMap(({ entries }) => entries), record]);
     publish(
       { ...state.boards, [record.incidentId]: units },
-      { ...state.engaged, [record.incidentId]: countEngaged(units) },
+      { ...state.engaged, [record.incidentId]: hasEngaged(units) },
     );
   }
 

@@ -1,51 +1,88 @@
-import { useMemo } from 'react';
-import { logOf } from '../../../../domain/situation/log.js';
-import { EmptyState, Notice, RowList } from '../../../components/index.js';
+import { useIsFocused } from '@react-navigation/native';
+import pick from 'lodash/pick.js';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { isAboutDrawing, logOf, STATEMENTS } from '../../../../domain/situation/log.js';
+import { Card, EmptyState, Notice, RowList, space, ToggleRow } from '../../../components/index.js';
 import {
-  useCollection,
   useHasRole,
+  useNotepad,
+  useNotepadActions,
   useRecords,
   useSync,
   useText,
 } from '../../../context/stores.js';
+import { useToolShown } from '../../shared/map/toolHooks.js';
 import { LogEntry } from './LogEntry.js';
 import { NoteField } from './NoteField.js';
 
-/** Who did what and when, newest first. */
-export function IncidentLog({ incidentId }) {
+const SOURCES = ['events', ...Object.keys(STATEMENTS)];
+
+/** Who did what and when, newest first. Its notes count as read while it is on screen. */
+export function LogList({ incidentId }) {
   const { t } = useText();
-  const canCommand = useHasRole('commander');
-  const events = useCollection('events');
-  const notes = useCollection('notes');
+  const sources = useRecords(useShallow((records) => pick(records, SOURCES)));
   const loaded = useRecords((records) => records.loaded.events);
+  const showsDrawing = useNotepad((notepad) => notepad.showsDrawing);
+  const { markRead, showDrawing } = useNotepadActions();
   const count = useSync(
     ({ waiting }) =>
       waiting.filter(
         ({ collection, id, record }) =>
-          collection !== 'notes' && [id, record.incidentId].includes(incidentId),
+          !STATEMENTS[collection] && [id, record.incidentId].includes(incidentId),
       ).length,
   );
-  const entries = useMemo(
-    () => logOf({ events, notes }, incidentId).reverse(),
-    [events, notes, incidentId],
-  );
+  const all = useMemo(() => logOf(sources, incidentId).reverse(), [sources, incidentId]);
+  const rest = useMemo(() => all.filter((entry) => !isAboutDrawing(entry)), [all]);
+  const entries = showsDrawing ? all : rest;
 
-  return (
-    <>
-      {canCommand && <NoteField incidentId={incidentId} />}
+  const [focused, shown] = [useIsFocused(), useToolShown()];
+  useEffect(() => {
+    if (focused && shown) markRead(incidentId);
+  }, [focused, shown, markRead, incidentId, sources.notes]);
+
+  const header = (count > 0 || rest.length < all.length) && (
+    <View style={styles.header}>
+      {rest.length < all.length && (
+        <Card>
+          <ToggleRow title={t('notes.showDrawing')} value={showsDrawing} onChange={showDrawing} />
+        </Card>
+      )}
       {count > 0 && <Notice icon="cloud-upload" message={t('incident.logPending', { count })} />}
-      {entries.length === 0 ? (
+    </View>
+  );
+  if (entries.length === 0) {
+    return (
+      <>
+        {header}
         <EmptyState
           icon="reader-outline"
           busy={!loaded}
           title={t(loaded ? 'incident.logEmpty' : 'common.loading')}
         />
-      ) : (
-        <RowList
-          data={entries}
-          renderRow={(item, index) => <LogEntry entry={item} above={entries[index - 1]} />}
-        />
-      )}
+      </>
+    );
+  }
+  return (
+    <RowList
+      data={entries}
+      ListHeaderComponent={header || null}
+      renderRow={(item, index) => <LogEntry entry={item} above={entries[index - 1]} />}
+    />
+  );
+}
+
+export function IncidentLog({ incidentId }) {
+  const canCommand = useHasRole('commander');
+  return (
+    <>
+      {canCommand && <NoteField incidentId={incidentId} />}
+      <LogList incidentId={incidentId} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingBottom: space.sm },
+});
