@@ -7,6 +7,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
 import { AlarmBanner } from '../screens/incidents/AlarmBanner.js';
 import { ClosedBanner } from '../screens/incidents/ClosedBanner.js';
+import { UrgentBanner } from '../screens/incidents/UrgentBanner.js';
 import { LostWorkAlert } from '../screens/settings/LostWorkAlert.js';
 import { BrokenBanner, BrokenScreen } from '../screens/shared/fallbacks.js';
 import { accountScreens } from './accountScreens.js';
@@ -60,6 +61,9 @@ export function RootStack() {
                   <AlarmBanner />
                 </Boundary>
                 <ClosedBanner />
+                <Boundary name="an urgent note" Fallback={BrokenBanner}>
+                  <UrgentBanner />
+                </Boundary>
                 <LostWorkAlert />
               </ScreenStack>
             </BannerStack>
