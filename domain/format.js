@@ -74,10 +74,12 @@ export function createFormat({ t, language, units }) {
       const hours = amount(Math.floor(minutes / 60), 'h');
       return minutes % 60 ? `${hours} ${amount(minutes % 60, 'min')}` : hours;
     },
-    age: (when, now) =>
-      now - new Date(when) < MINUTE_MS
-        ? t('format.justNow')
-        : formatDistanceStrict(when, now, { locale, addSuffix: true, roundingMethod: 'floor' }),
+    age(when, now) {
+      const minutes = (now - new Date(when)) / MINUTE_MS;
+      if (minutes < 1) return t('format.justNow');
+      const exact = minutes < 120 && { unit: 'minute', roundingMethod: 'floor' };
+      return formatDistanceStrict(when, now, { locale, addSuffix: true, ...exact });
+    },
     compass: (degrees) => t('format.compass').split(' ')[((Math.round(degrees / 45) % 8) + 8) % 8],
     /** A problem's `context` picks a variant of its words, and its `sizeBytes` become `size`. */
     error(error) {

@@ -63,3 +63,10 @@ test('a stale wind or a calm gives a cordon no direction', () => {
     [270, null],
   );
 });
+
+test('an age is never told as half of what it is', () => {
+  assert.deepEqual(
+    [59, 118, 175, 47 * 60].map((minutes) => english.format.age(NOW - minutes * 60_000, NOW)),
+    ['59 minutes ago', '118 minutes ago', '3 hours ago', '2 days ago'],
+  );
+});
