@@ -8,6 +8,7 @@ export default {
     ...shared.cordon,
     title: 'Gefahrstoff',
     lookUp: 'Abstände nach UN-Nummer oder Name',
+    number: 'UN-Nummer',
     field: 'UN-Nummer oder Name',
     hint: 'Die UN-Nummer hat vier Ziffern. Sie steht unten auf der orangefarbenen Warntafel.',
     notListed:

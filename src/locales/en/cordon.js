@@ -8,6 +8,7 @@ export default {
     ...shared.cordon,
     title: 'Hazardous material',
     lookUp: 'Distances by UN number or name',
+    number: 'UN number',
     field: 'UN number or name',
     hint: 'The UN number has four digits. It is the lower number on the orange plate.',
     notListed: 'The guidebook lists nothing like that. Try the four-digit UN number.',

@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy.js';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { shareOutside, streetsInside } from '../../../domain/hazards/doors.js';
 import { isSensitive } from '../../../domain/plumeExposure.js';
-import { Caption, Card, Loading, Notice, Row, Text } from '../../components/index.js';
+import { Caption, Card, Loading, Notice, Row, Text, useLoaded } from '../../components/index.js';
 import {
   useCollection,
   useMapData,
@@ -15,6 +15,7 @@ import { objectPlace } from '../../services/map/place.js';
 import { placeOfResult } from '../../services/search/results.js';
 
 const AT_A_TIME = 20;
+const SETTLE_MS = 300;
 
 function GrowingCard({ title, entries, renderRow }) {
   const { t } = useText();
@@ -61,12 +62,21 @@ export function AddressesInside({ areas, source }) {
   const cuts = useCollection('mapData');
   useEffect(() => keepReady(), [keepReady]);
 
-  const streets = useMemo(() => streetsInside(books, areas, source), [books, areas, source]);
+  // An area can hold a whole city, so its houses are not gone through for every key typed.
+  const list = useCallback(
+    async (signal) => {
+      await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+      return signal.aborted ? null : streetsInside(books, areas, source);
+    },
+    [books, areas, source],
+  );
+  const { value: streets, error } = useLoaded(list);
   const outside = useMemo(() => {
     const held = cuts.filter(({ id }) => files.some((path) => path.includes(id)));
     return shareOutside(areas, books.length ? held : []);
   }, [areas, books, cuts, files]);
-  if (!ready) return <Loading />;
+  if (error) return <Notice tone="danger" message={format.error(error)} />;
+  if (!ready || !streets) return <Loading />;
 
   const percent = Math.min(95, Math.ceil(outside * 20) * 5);
   return (

@@ -3,8 +3,7 @@ import { useText, useToolActions } from '../../../context/stores.js';
 import { MaterialRow } from '../../shared/MaterialRow.js';
 import { useCordons } from './useCordons.js';
 
-/** The way to the guidebook, for a spill at `place` or else at the incident. */
-export function LookUpRow({ place }) {
+export function LookUpRow() {
   const { t } = useText();
   const { openTool } = useToolActions();
   return (
@@ -12,7 +11,7 @@ export function LookUpRow({ place }) {
       icon="flask"
       title={t('cordon.title')}
       subtitle={t('cordon.lookUp')}
-      onPress={() => openTool('cordon', { place })}
+      onPress={() => openTool('cordon')}
     />
   );
 }

@@ -1,13 +1,12 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { cautionAreaOf } from '../../../../domain/plume.js';
 import { Notice, Text } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 import { AddressesInside, ObjectsInside } from '../Inside.js';
 
 function Addresses({ run }) {
-  const settled = useDeferredValue(run);
-  const areas = useMemo(() => [cautionAreaOf(settled), ...settled.contours.features], [settled]);
-  return <AddressesInside areas={areas} source={settled} />;
+  const areas = useMemo(() => [cautionAreaOf(run), ...run.contours.features], [run]);
+  return <AddressesInside areas={areas} source={run} />;
 }
 
 export function ObjectsPage({ form: { run, zones } }) {

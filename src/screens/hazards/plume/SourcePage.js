@@ -1,17 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { formatPoint } from '../../../../domain/coordinates.js';
 import { aeglMgM3, GASES } from '../../../../domain/hazards/gases.js';
-import { Button, Caption, Card, space, target, useDialogs } from '../../../components/index.js';
+import { Button, Caption, space, target, useDialogs } from '../../../components/index.js';
 import { useText, useToolActions } from '../../../context/stores.js';
 import { limitValues } from '../../../services/hazards/plumeForm.js';
-import { LookUpRow } from '../cordon/CordonRows.js';
 import { FieldRow, NumberField } from './NumberFields.js';
 
 export function SourcePage({ form }) {
   const text = useText();
   const { t } = text;
   const dialogs = useDialogs();
-  const { pickPoint } = useToolActions();
+  const { openTool, pickPoint } = useToolActions();
   const { lat, lon } = form.values;
   const gas = form.values.gas ?? 'other';
 
@@ -32,9 +31,6 @@ export function SourcePage({ form }) {
 
   return (
     <>
-      <Card>
-        <LookUpRow place={{ lat, lon }} />
-      </Card>
       <FieldRow>
         <View style={styles.gas}>
           <Caption>{t('plume.gas')}</Caption>
@@ -47,14 +43,22 @@ export function SourcePage({ form }) {
         </View>
         <NumberField form={form} name="rateGs" label={t('plume.rate')} unit="g/s" />
       </FieldRow>
-      <Button
-        variant="secondary"
-        icon="locate"
-        label={t('plume.moveSource')}
-        aria-label={`${t('plume.moveSource')}, ${formatPoint({ lat, lon })}`}
-        style={styles.low}
-        onPress={moveSource}
-      />
+      <FieldRow>
+        <Button
+          variant="secondary"
+          label={t('cordon.number')}
+          style={[styles.tight, styles.low]}
+          onPress={() => openTool('cordon', { place: { lat, lon } })}
+        />
+        <Button
+          variant="secondary"
+          icon="locate"
+          label={t('plume.moveSource')}
+          aria-label={`${t('plume.moveSource')}, ${formatPoint({ lat, lon })}`}
+          style={[styles.tight, styles.low]}
+          onPress={moveSource}
+        />
+      </FieldRow>
     </>
   );
 }
@@ -62,5 +66,5 @@ export function SourcePage({ form }) {
 const styles = StyleSheet.create({
   gas: { flex: 1.3, gap: space.xs },
   tight: { paddingHorizontal: space.sm, paddingVertical: 0 },
-  low: { minHeight: target.least },
+  low: { flexGrow: 1, flexShrink: 1, minHeight: target.least },
 });
