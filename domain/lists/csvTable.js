@@ -59,7 +59,8 @@ export function* csvTable(original, countNamed) {
     const { slice, data, errors } = parseSlice(text, offset, header.delimiter);
     const spansLines = slice.includes('"') && slice.split('\n').length > data.length;
     const first = rows.length;
-    rows = rows.concat(data);
+    // A row that grew cell by cell holds spare room, which a copy of it does not.
+    rows = rows.concat(data.map((cells) => cells.slice()));
     const starts = new Array(data.length);
     for (let at = 0, count = data.length; at < count; at++) {
       starts[at] = line;

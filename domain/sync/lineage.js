@@ -25,7 +25,7 @@ const LONGEST_KEPT = 120;
  * Until a record's first change, the record itself tells its origin. One that version 1.0 stored
  * may have been `edited` in any part, and has `sameSince` and `recoveredFrom` in its lineage.
  */
-function originOf({ record, lineage }) {
+export function originOf({ record, lineage }) {
   if (lineage.origin) return lineage.origin;
   const version = lineage.sameSince ?? record.version;
   const receipt = lineage.receipts?.find((kept) => !kept.copy && kept.version >= version);
@@ -37,9 +37,6 @@ function originOf({ record, lineage }) {
     edited: record.earlier?.some((former) => former < version),
   };
 }
-
-/** The writes of one part, oldest first. Only the first, the origin, has no `was`. */
-export const writesOf = (row, part) => [originOf(row), ...(row.lineage.writes?.[part.name] ?? [])];
 
 // PostgreSQL does not keep the order of an object's keys.
 const inKeyOrder = (_, value) => (isPlainObject(value) ? sortBy(Object.entries(value), 0) : value);

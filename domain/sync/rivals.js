@@ -1,12 +1,12 @@
 import maxBy from 'lodash/maxBy.js';
 import { partOf, PARTS } from './content.js';
-import { replaced, valuesBefore, writesOf } from './lineage.js';
+import { originOf, replaced, valuesBefore } from './lineage.js';
 
 export const newestOf = (writes) => maxBy(writes, 'updatedAt');
 
 const names = (values, part) => part.fields.some((field) => field in values);
 
-function compare(row, edit, part, digest) {
+function compare(row, edit, part, { origin, digest }) {
   const { fields, was = {}, baseVersion, madeOn, sender, signature } = edit;
   const current = row.record;
   // A sender knows what it wrote itself, even if the reply with that version never reached it.
@@ -14,7 +14,8 @@ function compare(row, edit, part, digest) {
   const isKnown = (write) =>
     write.version <= baseVersion || isOwn(write) || madeOn.includes(write.returned);
 
-  const writes = writesOf(row, part);
+  // Oldest first. Only the origin has no `was`.
+  const writes = [origin, ...(row.lineage.writes?.[part.name] ?? [])];
   const last = writes.at(-1);
   // Whoever tells what a record was has seen it, if only before it had a version.
   const unseen = !isKnown(last) && (last.was || last.edited || !edit.was) ? last : null;
@@ -47,7 +48,8 @@ function compare(row, edit, part, digest) {
  */
 export function compareParts(row, edit, digest) {
   const { collection, record: current } = row;
-  const all = PARTS[collection].map((part) => compare(row, edit, part, digest));
+  const origin = originOf(row);
+  const all = PARTS[collection].map((part) => compare(row, edit, part, { origin, digest }));
   const about = (field) => all.find(({ part }) => part === partOf(collection, field));
   const differs = ({ part, values }) => Boolean(values) && !part.isSame(values, current);
 

@@ -1,6 +1,7 @@
 import pickBy from 'lodash/pickBy.js';
 import { listSource } from '../../backend/src/services/lists/listSource.js';
 import { placeRows, readRows } from '../../backend/src/services/lists/listTasks.js';
+import { unpack } from '../../backend/src/services/lists/packing.js';
 import { mergeRows } from '../../domain/lists/mergeRows.js';
 import { firstAlarmEdit, repeatedAlarmEdit } from '../../domain/situation/alarmEdit.js';
 
@@ -25,7 +26,7 @@ function raiseAlarm({ organization, json }) {
 
 function importRows({ organization, user, param: collection, query, body: bytes }) {
   const { items } = readRows({ bytes, collection });
-  const rows = placeRows(items, organization.list(collection)).flatMap((part) => JSON.parse(part));
+  const rows = placeRows(items, organization.list(collection)).flatMap(unpack);
   const source = listSource(query, Date.now());
   organization.change(user, (commit) => mergeRows(commit, collection, rows, source));
   return { imported: items.length };

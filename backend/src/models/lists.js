@@ -11,17 +11,22 @@ export async function whileIdle(db, work) {
 }
 
 /**
- * What rows are matched by, as JSON text: `[id, lat, lon, ref, name, listed]` for each live place.
- * `listed` is what a list last said of it, if that differs from the place.
+ * What rows are matched by, in pages of JSON text: `[id, lat, lon, ref, name, listed]` for each live
+ * place. `listed` is what a list last said of it, if that differs from the place.
  */
-export async function readIdentities(db, orgId, collection) {
-  const { json } = await db.row(
-    `SELECT coalesce(json_agg(json_build_array(
+export async function* readIdentities(db, orgId, collection) {
+  await db.query(
+    `DECLARE identities CURSOR FOR SELECT json_build_array(
        id, data -> 'lat', data -> 'lon', data -> 'ref', data -> 'name',
        CASE WHEN NOT data @> (data #> '{fromList,values}') THEN data #> '{fromList,values}' END
-     ) ORDER BY version), '[]')::text AS json
-     FROM records WHERE org_id = $1 AND collection = $2 AND NOT deleted AND conflict_of IS NULL`,
+     )::text AS json
+     FROM records WHERE org_id = $1 AND collection = $2 AND NOT deleted AND conflict_of IS NULL
+     ORDER BY version`,
     [orgId, collection],
   );
-  return json;
+  for (;;) {
+    const rows = await db.rows('FETCH 2000 FROM identities');
+    if (rows.length === 0) return;
+    yield `[${rows.map(({ json }) => json)}]`;
+  }
 }

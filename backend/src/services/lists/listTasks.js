@@ -1,5 +1,6 @@
 // The importer's slow parts, which run in a worker thread.
 import { randomUUID } from 'node:crypto';
+import identity from 'lodash/identity.js';
 import pick from 'lodash/pick.js';
 import range from 'lodash/range.js';
 import { z } from 'zod';
@@ -13,9 +14,15 @@ import { readTable } from '../../../../domain/lists/readTable.js';
 import { runToEnd } from '../../../../domain/lists/runToEnd.js';
 import { Problem } from '../../../../domain/Problem.js';
 import { id, name } from '../../../../domain/schemas/fields.js';
+import { pack, unpack } from './packing.js';
 
 // The server answers nobody while it merges one part.
 const PART_ROWS = 500;
+
+const packParts = (items, rowOf) =>
+  range(0, items.length, PART_ROWS).map((at) =>
+    pack(JSON.stringify(items.slice(at, at + PART_ROWS).map(rowOf))),
+  );
 
 async function readFile({ bytes, ...options }) {
   const table = await readTable(bytes, { sheet: options.choices.sheet });
@@ -63,7 +70,7 @@ export function readRows({ bytes, collection }) {
   }
 }
 
-/** Gives the rows as `[id of its place, row, whether it was matched]`, in parts of JSON text. */
+/** Gives the rows as `[id of its place, row, whether it was matched]`, in packed parts. */
 export function placeRows(items, stored) {
   const spokenFor = new Set(items.flatMap((item) => (isPlainRow(item) ? [] : item.id)));
   const free = stored.filter((place) => !spokenFor.has(place.id));
@@ -80,16 +87,20 @@ export function placeRows(items, stored) {
     spokenFor.add(item.id);
     return [item.id, item];
   }
-  return range(0, items.length, PART_ROWS).map((at) =>
-    JSON.stringify(items.slice(at, at + PART_ROWS).map(placed)),
-  );
+  return packParts(items, placed);
 }
 
-export async function readList({ identities, ...list }) {
-  const { items, ...findings } = await (list.choices ? readFile(list) : readRows(list));
-  const stored = JSON.parse(identities);
-  stored.forEach(([placeId, lat, lon, ref, placeName, values], at) => {
-    stored[at] = { id: placeId, lat, lon, ref, name: placeName, fromList: values && { values } };
-  });
-  return { ...findings, count: items.length, parts: placeRows(items, stored) };
+function placeOf([placeId, lat, lon, ref, placeName, values]) {
+  return { id: placeId, lat, lon, ref, name: placeName, fromList: values && { values } };
 }
+
+export async function readList(list) {
+  const { items, ...findings } = await (list.choices ? readFile(list) : readRows(list));
+  return { ...findings, count: items.length, parts: packParts(items, identity) };
+}
+
+export const matchParts = ({ parts, identities }) =>
+  placeRows(
+    parts.flatMap(unpack),
+    identities.flatMap((page) => unpack(page).map(placeOf)),
+  );

@@ -11,7 +11,7 @@ const describe = ({ collection, id, part, record }) => [collection, id, part.val
 
 /** Notes what everybody sets and what they see before they do, and judges the outcome by that alone. */
 export function createLedger() {
-  const [claims, overwritten] = [[], []];
+  const [claims, overwritten, contested] = [[], [], []];
   const library = createLibraryLedger();
   const isSame = (part, ...both) => part.isSame(...both.map(library.underOneName));
   const about = (id, part) => (each) => each.id === id && each.part === part;
@@ -58,6 +58,9 @@ export function createLedger() {
       claims.push(...parts.map((part) => ({ author, collection, id, part, record: after, seen })));
     },
 
+    /** A list has changed these `parts` of a place, which held other values than it last gave. */
+    contest: (id, parts) => contested.push(...parts.map((part) => ({ id, part }))),
+
     /** Every field that anyone set stands, was knowingly overwritten, or is in a conflict copy. */
     assertNothingLost(pulled, isExcused) {
       const lost = claims.filter(
@@ -66,10 +69,11 @@ export function createLedger() {
       assert.deepEqual(lost.map(describe), []);
     },
 
-    /** Only two authors of one field, or a delete, make a conflict. */
+    /** Only two authors of one field, a list and a person, or a delete make a conflict. */
     assertNoNeedlessCopy(collection, copy) {
       const edits = claims.filter(({ id, seen }) => id === copy.conflictOf && seen);
       const parts = disputedParts(collection, copy);
+      if (parts.every((part) => contested.some(about(copy.conflictOf, part)))) return;
       const deletes = parts.some(({ name }) => name === 'deleted');
       const leads = (part) => parts.some(({ name }) => part.followers.includes(name));
       const rivals = edits.filter(({ part }) => deletes || parts.includes(part) || leads(part));

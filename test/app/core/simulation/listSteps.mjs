@@ -9,12 +9,19 @@ import { queueList } from '../../../../src/services/lists/queueList.js';
 const collection = 'hydrants';
 
 export function createListSteps({ dice, ledger, mark }) {
-  /** Saves rows, and calls `note(before, after)` with what the device shows of each place. */
+  /** Saves rows, and calls `note(before, after, row)` with what the device shows of each place. */
   async function saveRows({ records: { actions } }, rows, note) {
     const findAll = () => rows.map(({ id }) => actions.find(collection, id));
     const before = findAll();
     await actions.saveList(collection, rows, 'hydrants.csv');
-    findAll().forEach((after, at) => note(before[at], after));
+    findAll().forEach((after, at) => note(before[at], after, rows[at]));
+  }
+
+  /** A list has seen only what it said last, so any other value that it replaces must be kept. */
+  function noteListed(app, before, after, { was }) {
+    const seen = before && { ...before, ...was };
+    if (seen) ledger.contest(after.id, differingParts(collection, before, seen));
+    ledger.note(app, collection, seen, after);
   }
 
   /** The list as it came last, with some values changed, and perhaps a row more and a place less. */
@@ -31,8 +38,7 @@ export function createListSteps({ dice, ledger, mark }) {
 
     const { added, changes } = runToEnd(compareList(collection, items, known));
     for (const { id, set } of changes) if (repeated.has(id)) assert.deepEqual(set, {});
-    const saveList = (_, rows) =>
-      saveRows(app, rows, (before, after) => ledger.note(app, collection, before, after));
+    const saveList = (_, rows) => saveRows(app, rows, (...step) => noteListed(app, ...step));
     return queueList(
       { device: app.device, saveList },
       { collection, items: added, changes: [...changes, ...removed.map(removalOf)] },
