@@ -8,6 +8,8 @@ import { PlaceListScreen } from '../screens/admin/places/PlaceListScreen.js';
 import { AdminRecordScreen } from '../screens/admin/record/AdminRecordScreen.js';
 import { RosterScreen } from '../screens/admin/roster/RosterScreen.js';
 import { UsersScreen } from '../screens/admin/users/UsersScreen.js';
+import { VehicleEditor } from '../screens/admin/vehicles/VehicleEditor.js';
+import { VehiclesScreen } from '../screens/admin/vehicles/VehiclesScreen.js';
 import { FeedsScreen } from '../screens/hazards/FeedsScreen.js';
 import { DeletedScreen } from '../screens/info/DeletedScreen.js';
 import { VersionsScreen } from '../screens/info/VersionsScreen.js';
@@ -53,6 +55,8 @@ export const adminScreens = mapValues(
     RegionEditor: RegionEditorScreen,
     Roster: RosterScreen,
     Users: UsersScreen,
+    VehicleEditor,
+    Vehicles: VehiclesScreen,
     ListImport,
     OrgSettings,
   },

@@ -38,6 +38,7 @@ import { createGuidanceStore } from './route/guidance.js';
 import { createMapDataStore } from './route/mapData.js';
 import { createMapUploadStore } from './route/mapUpload.js';
 import { createObstacleStore } from './route/obstacles.js';
+import { createOwnVehicleStore } from './route/ownVehicle.js';
 import { createSearchStore } from './search.js';
 import { createSession } from './session/session.js';
 import { createSettings } from './settings.js';
@@ -152,6 +153,7 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     obstacles,
     guidance: createGuidanceStore({ device, log, api, signal, prefs, connection, settings, session, records, position, tools, mapData, obstacles, weather: feeds.weather }),
     revocations: createRevocations({ log, api, signal, prefs, connection, session }),
+    ownVehicle: createOwnVehicleStore({ signal, prefs, settings, records }),
     mapUpload: createMapUploadStore({ device, log, api }),
     search: createSearchStore({ device, log, api, signal, prefs, records, position, camera, mapData }),
   };

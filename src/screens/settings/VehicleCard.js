@@ -1,23 +1,21 @@
 import { Card, LinkRow, ToggleRow } from '../../components/index.js';
-import { useSettings, useSettingsActions, useText } from '../../context/stores.js';
-import { VEHICLE_FORMS } from '../../services/route/vehicleForm.js';
+import { useOwnVehicle, useSettings, useSettingsActions, useText } from '../../context/stores.js';
+import { describeSizes } from '../../services/route/vehicleForm.js';
+import { useFleet } from '../shared/useFleet.js';
 
 export function VehicleCard() {
-  const { t, format, units } = useText();
+  const text = useText();
+  const { t } = text;
   const { vehicle, muted } = useSettings();
   const { change } = useSettingsActions();
-  const { length, weight } = VEHICLE_FORMS[units];
-  const sizes = {
-    height: length(vehicle.heightM, format),
-    width: length(vehicle.widthM, format),
-    weight: weight(vehicle.weightT, format),
-  };
+  const ownId = useOwnVehicle(({ id }) => id);
+  const own = useFleet().find(({ id }) => id === ownId);
   return (
     <Card title={t('route.title')}>
       <LinkRow
         icon="bus-outline"
         title={t('vehicle.title')}
-        subtitle={t('vehicle.summary', sizes)}
+        subtitle={[own?.name, describeSizes(vehicle, text)].filter(Boolean).join(' · ')}
         to="Vehicle"
       />
       <ToggleRow

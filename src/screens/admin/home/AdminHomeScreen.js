@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Card,
   layouts,
+  LinkRow,
   Notice,
   Pane,
   Row,
@@ -49,6 +50,14 @@ export function AdminHomeScreen({ navigation, screens }) {
           {!online && <Notice icon="cloud-offline" message={t('admin.homeOffline')} />}
           <SetupCard counts={counts} />
           <CountTiles counts={counts} />
+          <Card>
+            <LinkRow
+              icon="bus"
+              title={t('admin.areas.vehicles')}
+              subtitle={t('admin.hints.vehicles')}
+              to="Vehicles"
+            />
+          </Card>
           <Card title={t('admin.server')}>
             {ON_THE_SERVER.map((area) => (
               <Row
