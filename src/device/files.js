@@ -1,4 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import blobUtil from 'react-native-blob-util';
 import { Problem } from '../../domain/Problem.js';
 import { MB } from '../../domain/units.js';
 
@@ -18,10 +20,25 @@ function existing(path) {
   return file;
 }
 
+let outOfBackups = false;
+
+/** A wipe cannot reach an iOS backup. Android's backup is switched off in the app's configuration. */
+export async function keepOutOfBackups() {
+  if (outOfBackups || Platform.OS !== 'ios' || !folderAt('').exists) return;
+  // The library puts the scheme back, and needs the rest encoded as it is.
+  const marking = blobUtil.ios.excludeFromBackupKey(folderAt('').uri.replace('file://', ''));
+  // A failure must not cost a crew its plans, so the next write tries again.
+  outOfBackups = await marking.then(
+    () => true,
+    () => false,
+  );
+}
+
 async function store(path, length, work) {
   const file = fileAt(path);
   try {
     file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await keepOutOfBackups();
     await work(file);
   } catch (error) {
     // The error has no code for this, and iOS translates its text.
@@ -86,6 +103,7 @@ export const files = {
   },
   async remove(path) {
     const folder = folderAt(path);
+    if (!path) outOfBackups = false;
     if (folder.exists) folder.delete();
     else if (path && fileAt(path).exists) fileAt(path).delete();
   },

@@ -3,7 +3,7 @@ import { biometrics } from './biometrics.js';
 import { compass } from './compass.js';
 import { readConfig } from './config.js';
 import { brightness, haptics, keepAwake, sound, speech } from './feedback.js';
-import { files } from './files.js';
+import { files, keepOutOfBackups } from './files.js';
 import { location } from './location.js';
 import { createMapPacks } from './mapPacks.js';
 import { MapView } from './MapView.js';
@@ -15,6 +15,7 @@ import { appState, backButton, clipboard, clock, digest, ids, sharing } from './
 
 /** All that the app needs of a phone. */
 export function createPhoneDevice() {
+  keepOutOfBackups();
   return {
     config: readConfig(),
     storage: AsyncStorage,

@@ -4,7 +4,6 @@ import { Image, Platform } from 'react-native';
 import { PdfView } from '../../src/device/PdfView.js';
 import { nativePdf } from '../doubles/nativePdf.js';
 
-jest.mock('react-native-blob-util', () => ({ fs: { dirs: {}, unlink: async () => {} } }));
 jest.mock(
   'react-native-pdf/fabric/RNPDFPdfNativeComponent',
   () => require('../doubles/nativePdf.js').componentModule,
