@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import { foldLogin, loginsOf } from '../schemas/accounts.js';
-import { usernameFor } from './words.js';
+import { spellName, usernameFor } from './words.js';
 
 /** Why a row gets no account. */
 const REASONS = {
@@ -15,7 +15,7 @@ const REASONS = {
   namesake: 'An account with this name has another username',
 };
 
-const nameKey = ({ displayName }) => usernameFor(displayName);
+const nameKey = ({ displayName }) => spellName(displayName);
 const emailsDiffer = (one, other) =>
   one.email && other.email && foldLogin(one.email) !== foldLogin(other.email);
 
@@ -69,7 +69,7 @@ function freeUsername(stem, taken) {
 
 /** The logins that `people` bring or would be given. */
 export const loginsWanted = (people) =>
-  people.flatMap((person) => (person.fault ? [] : [nameKey(person), ...loginsOf(person)]));
+  people.flatMap((person) => (person.fault ? [] : [usernameFor(person), ...loginsOf(person)]));
 
 /**
  * Decides who gets an account, given the organization's `users` and the logins in use on the server.
@@ -88,7 +88,7 @@ export function planRoster(read, users, loginsInUse) {
   const good = people.filter(({ fault }) => !fault);
   for (const person of good) {
     person.username =
-      person.account?.username ?? person.username ?? freeUsername(nameKey(person), taken);
+      person.account?.username ?? person.username ?? freeUsername(usernameFor(person), taken);
   }
   const problems = people.flatMap(({ line, fault: code, displayName }) =>
     code ? { line, code, reason: REASONS[code], displayName } : [],

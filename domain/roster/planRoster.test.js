@@ -28,3 +28,14 @@ test('no roster gives two people one login, and none makes an account when it is
   };
   fc.assert(fc.property(fc.array(person), check), { seed: 60, numRuns: 2000 });
 });
+
+test('long names that differ only at their end are different people', () => {
+  const crew = (line) => ({
+    line,
+    row: line,
+    displayName: `Freiwillige Feuerwehr Musterhausen Tanklöschfahrzeug ${line}`,
+  });
+  const users = planRoster([crew(1)], [], []).people;
+  const [second] = planRoster([crew(2)], users, users.flatMap(loginsOf)).people;
+  assert.deepEqual([second.account, second.username], [undefined, `${users[0].username}2`]);
+});

@@ -6,18 +6,16 @@ import { isBlankRow } from '../lists/sheetTable.js';
 import { Problem } from '../Problem.js';
 import { userProfile } from '../schemas/accounts.js';
 import { NO_COLUMN, ROSTER_FIELDS, ROSTER_ROWS } from './fields.js';
-import { columnsOf, countNamedColumns, roleOf, usernameFor } from './words.js';
+import { columnsOf, countNamedColumns, roleOf, spellName } from './words.js';
 
+// Apart from the two joiners, which some scripts need.
+const INVISIBLE = /(?!\u200c|\u200d)\p{Cf}/gu;
 const NOTHING = /^([-–—?/.]+|#?n\/?a|null|none|keine?)$/i;
 const TOTAL = /^((grand )?total|sum|summe|gesamt|anzahl)[\s\d:]*$/i;
 
 const profile = userProfile.partial({ username: true });
 
-const tidy = (cell = '') =>
-  String(cell)
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+const tidy = (cell = '') => String(cell).replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 const optional = (cell) => (NOTHING.test(cell) ? '' : cell);
 
 // Beside a column of surnames, "Name" holds either the first name or the whole one.
@@ -27,7 +25,7 @@ const wholeName = ({ firstName, name }) =>
 function personIn(cells, columns) {
   const typed = mapValues(columns, (at) => tidy(cells[at]));
   const displayName = wholeName(typed);
-  if (!usernameFor(displayName) || TOTAL.test(displayName)) return { fault: 'name_missing' };
+  if (!spellName(displayName) || TOTAL.test(displayName)) return { fault: 'name_missing' };
   const person = {
     displayName,
     username: optional(typed.username) || undefined,

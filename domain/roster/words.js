@@ -52,7 +52,7 @@ export const roleOf = (word) =>
   word ? findKey(ROLE_WORDS, (words) => words.test(bare(word))) : 'member';
 
 /** "Jörg Müller", "Joerg Mueller" and "MÜLLER, Jörg" all give joerg.mueller. */
-export function usernameFor(displayName) {
+export function spellName(displayName) {
   const spelled = displayName
     .toLowerCase()
     .replace(SURNAME_FIRST, '$2 $1')
@@ -62,5 +62,7 @@ export function usernameFor(displayName) {
     foldText(spelled)
       .normalize()
       .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return [...words.join('.')].slice(0, 45).join('');
+  return words.join('.');
 }
+
+export const usernameFor = ({ displayName }) => [...spellName(displayName)].slice(0, 45).join('');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { clientOf, makeAccount } from '../../../backend/test/support/index.js';
+import { createText } from '../../../src/locales/index.js';
 import { intercept, openApp, when } from '../support/index.mjs';
 import { FIRE, importPlan, startStation } from './support.mjs';
 
@@ -189,4 +190,14 @@ test('an admin’s device ends again the accounts and keys that a restore revive
   assert.equal((await org.member.get('/auth/check')).status, 403);
   assert.equal((await clientOf(backend.url, key.secret).post('/alarms', {})).status, 401);
   assert.equal((await org.commander.get('/auth/check')).status, 200);
+});
+
+test('a blocked sign-in says how long to wait', async (t) => {
+  const app = await openApp(t, { backend });
+  let refusal;
+  for (let tries = 0; tries <= 10; tries++) {
+    refusal = await app.signIn({ login: 'nobody', password: 'a guess' }).catch((error) => error);
+  }
+  const { format } = createText({ language: 'en', units: 'metric' });
+  assert.match(format.error(refusal), /Try again in 1[45] min\.$/);
 });
