@@ -93,7 +93,7 @@ export function ReadyCard() {
         name="roads"
         icon="navigate"
         {...describe(roads, 'regions', 'withRegions')}
-        {...(withoutRoads && { subtitle: withoutRoads })}
+        {...(withoutRoads && roads.state !== 'ready' && { subtitle: withoutRoads })}
       />
       <Part
         name="documents"

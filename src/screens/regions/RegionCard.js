@@ -46,14 +46,14 @@ function describeProgress({ bytes, totalBytes, secondsLeft, night }, running, { 
 }
 
 /** The line under a region's name: its progress, or its size and date, or its estimated size. */
-function describeDownload({ status, held, progress, required }, estimatedBytes, text) {
+function describeDownload({ status, held, progress, required, dataBytes }, estimatedBytes, text) {
   const { t, format } = text;
   if (progress && status !== 'ready') {
     return compact(describeProgress(progress, status === 'downloading', text)).join(' · ');
   }
-  if (held) return `${format.bytes(held.bytes)} · ${format.date(held.downloadedAt)}`;
+  if (held) return `${format.bytes(held.bytes + dataBytes)} · ${format.date(held.downloadedAt)}`;
   return t(required ? 'regions.aboutRequired' : 'regions.about', {
-    size: format.bytes(estimatedBytes),
+    size: format.bytes(estimatedBytes + dataBytes),
   });
 }
 

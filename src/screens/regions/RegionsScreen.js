@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy.js';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -67,7 +68,8 @@ export function RegionsScreen({ navigation }) {
   const { t } = useText();
   const { loaded, list, downloads, usedBytes } = useRegions();
   const admin = useHasRole('admin');
-  const bar = { title: t('regions.title'), subtitle: useStorageLine(usedBytes) };
+  const dataBytes = sumBy(Object.values(downloads), (one) => (one.held ? one.dataBytes : 0));
+  const bar = { title: t('regions.title'), subtitle: useStorageLine(usedBytes + dataBytes) };
   const add = {
     icon: 'add',
     label: t('regions.editor.new'),

@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import memoizeOne from 'memoize-one';
+import { mapData } from '../../../domain/kinds/regions.js';
 import { withDistinctNames } from '../../../domain/regions/names.js';
 import { extentOf } from '../../../domain/regions/outline.js';
 import { sortByName } from '../../../domain/text.js';
@@ -69,6 +70,10 @@ export function createRegionsStore({ device, log, signal, prefs, keeper, records
     onChange: () => setChanged(store, describe()),
   });
 
+  /** The size of the roads, addresses and detail that come with a region's map. */
+  const dataBytesOf = (id) =>
+    sumBy(mapData.files, (file) => find('mapData', id)?.[file]?.sizeBytes ?? 0);
+
   /** An outline can change within the same packs, and the map's edge then follows at once. */
   const heldAreas = () =>
     Object.entries(choices.all()).flatMap(([id, { held }]) => {
@@ -86,7 +91,13 @@ export function createRegionsStore({ device, log, signal, prefs, keeper, records
       /** One that is not ready can still have `held`: its area before a change, which serves on. */
       downloads: mapValues(keyBy(list, 'id'), ({ id }) => {
         const { status = 'none', progress, problem } = items.find((item) => item.id === id) ?? {};
-        return { status, progress, problem, held: choices.all()[id]?.held };
+        return {
+          status,
+          progress,
+          problem,
+          held: choices.all()[id]?.held,
+          dataBytes: dataBytesOf(id),
+        };
       }),
       wants: wants(),
       wantedIds: Object.keys(choices.all()),
@@ -104,7 +115,9 @@ export function createRegionsStore({ device, log, signal, prefs, keeper, records
     /** Starts, resumes or retries. Rejects when there is no room, and then changes nothing. */
     async download(id) {
       const item = itemOf({ id });
-      if (!isSameArea(choiceOf(item)?.held, item.region)) await maps.checkRoom(item);
+      const data = { path: `${id}.data`, likelyBytes: choiceOf(item) ? 0 : dataBytesOf(id) };
+      const whole = { ...item, files: [...item.files, data] };
+      if (!isSameArea(choiceOf(item)?.held, item.region)) await maps.checkRoom(whole);
       choose(id);
     },
     /** Chooses every needed region. One that has no room shows as failed until it has. */
@@ -120,7 +133,10 @@ export function createRegionsStore({ device, log, signal, prefs, keeper, records
     maps.update();
   }
 
-  untilAborted(signal, onChange(records, ['regions', 'loaded', 'complete'], followRegions));
+  untilAborted(
+    signal,
+    onChange(records, ['regions', 'mapData', 'loaded', 'complete'], followRegions),
+  );
   followRegions();
   return store;
 }

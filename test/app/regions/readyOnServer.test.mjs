@@ -47,6 +47,16 @@ test('documents follow the one storage rule, and a refusal names the size that w
   });
 });
 
+test('the room that a region needs includes its roads, addresses and detail', async (t) => {
+  const {
+    member,
+    regionIds: [id],
+  } = await equipOrganization();
+  const app = await openDevice(t, member);
+  app.device.disk.freeBytes = app.records.actions.find('regions', id).sizeMb * 1_100_000;
+  await assert.rejects(app.regions.actions.download(id), { code: 'storage_full' });
+});
+
 test('the server refuses a second region of one name', async () => {
   const { admin, regionIds } = await equipOrganization();
   const { id } = (await admin.post('/admin/regions', ABROAD)).body;
