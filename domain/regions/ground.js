@@ -8,11 +8,11 @@ import {
   JoinType,
   pointInPolygon,
   PointInPolygonResult,
-  ramerDouglasPeuckerPaths,
   union,
 } from 'clipper2-ts';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
+import simplify from 'simplify-js';
 import { bboxCenter, metresPerDegreeLon } from '../geo.js';
 import { fromPosition, toPosition } from '../geojson.js';
 import { shapeOf } from './outline.js';
@@ -21,7 +21,7 @@ import { fromMercator, toMercator, WORLD } from './tiles.js';
 /** Ground is worked out in whole steps on the Web Mercator square, each the tile of this zoom. */
 export const STEP_ZOOM = 26;
 const STEPS = 2 ** STEP_ZOOM;
-const MARGIN_TOLERANCE = 0.01;
+const MARGIN_TOLERANCE = 0.015;
 const MITER_LIMIT = 2;
 
 const toPath = (ring) =>
@@ -38,18 +38,22 @@ const toRing = (path) =>
  * itself, and its parts may overlap.
  */
 export function groundOf(region) {
-  const parts = shapeOf(region).flatMap(([shell, ...holes]) =>
-    difference([toPath(shell)], holes.map(toPath), FillRule.NonZero),
-  );
-  const own = union(parts, FillRule.NonZero);
-  if (!region.marginM) return own;
-  const margin = (region.marginM * STEPS) / (360 * metresPerDegreeLon(bboxCenter(region.bbox).lat));
+  const { marginM, bbox } = region;
+  const margin = marginM && (marginM * STEPS) / (360 * metresPerDegreeLon(bboxCenter(bbox).lat));
   const tolerance = margin * MARGIN_TOLERANCE;
-  // Bends far smaller than the margin leave no trace in it, and would take most of the time.
-  const plain = ramerDouglasPeuckerPaths(own, tolerance).map((path, at) =>
-    area(path) * area(own[at]) > 0 ? path : own[at],
+
+  /** Bends far smaller than the margin leave no trace in it, and would take most of the time. */
+  function plainPath(ring) {
+    const path = toPath(ring);
+    const plain = margin && simplify(path, tolerance);
+    return plain && area(plain) !== 0 ? plain : path;
+  }
+  const parts = shapeOf(region).map(([shell, ...holes]) =>
+    difference([plainPath(shell)], holes.map(plainPath), FillRule.NonZero),
   );
-  return inflatePaths(plain, margin, JoinType.Round, EndType.Polygon, MITER_LIMIT, tolerance);
+  const own = parts.length === 1 ? parts[0] : union(parts.flat(), FillRule.NonZero);
+  if (!margin) return own;
+  return inflatePaths(own, margin, JoinType.Round, EndType.Polygon, MITER_LIMIT, tolerance);
 }
 
 /** Paths as GeoJSON polygons. A hole belongs to the smallest shell around it. */

@@ -29,7 +29,7 @@ test('documents follow the one storage rule, and a refusal names the size that w
   app.device.disk.freeBytes = 5_000_000;
   async function upload(filename, sizeBytes) {
     const { body } = await admin.post(uploadPath({ filename }), brokenPdf(sizeBytes));
-    assert.equal(body.sizeBytes, sizeBytes, body.message);
+    assert.equal(body.sizeBytes, sizeBytes, JSON.stringify(body));
     await app.syncNow();
   }
   await upload('Small.pdf', 5000);
