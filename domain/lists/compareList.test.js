@@ -23,7 +23,7 @@ test('a second import changes what the file holds and keeps the rest', () => {
 
 test('rows are new, changed, moved or unchanged, and absent places go only if the admin says so', () => {
   const stored = store([0, 100, 200, 300, 9000].map((metres) => at(metres, { ref: `${metres}` })));
-  const rows = [at(0, { ref: '0' }), at(100, { flowLpm: 900 }), at(240, { ref: '200' }), at(400)];
+  const rows = [at(0.1, { ref: '0' }), at(100, { flowLpm: 900 }), at(240, { ref: '200' }), at(400)];
   const { added, unchanged, changed, moved, absent, removed } = compare(rows, stored);
   const ids = idsOf(stored);
   assert.deepEqual([added, unchanged, removed], [[rows[3]], 1, []]);

@@ -1,7 +1,13 @@
 import isEmpty from 'lodash/isEmpty.js';
+import { distanceM } from '../geo.js';
 import { PARTS } from '../sync/content.js';
 
 const BLANK = {};
+// One position comes out slightly different in each file format.
+const ROUNDING_M = 0.2;
+
+const isAlike = (part, one, other) =>
+  part.name === 'lat' ? distanceM(one, other) < ROUNDING_M : part.isSame(one, other);
 
 export const isBlank = (part, record) => part.isSame(record, BLANK);
 
@@ -35,8 +41,8 @@ export function listChange(collection, place, row, { overwrite, at } = {}) {
     const isRemembered = part.name in remembered;
     if ((isOvertaken && isRemembered) || (isPadded && isBlank(part, row))) continue;
 
-    const isNews = !part.isSame(row, remembered);
-    const agrees = part.isSame(row, place);
+    const isNews = !isAlike(part, row, remembered);
+    const agrees = isAlike(part, row, place);
     // An export repeats people's edits. Remembered, they would be the next list's to undo.
     if (isNews && !(agrees && isExported)) Object.assign(listed, part.valuesIn(row));
     if (agrees) continue;
@@ -44,7 +50,7 @@ export function listChange(collection, place, row, { overwrite, at } = {}) {
     const isLists = isRemembered ? isNews : isUnclaimed(part, place);
     if (!isLists) Object.assign(kept, part.valuesIn(row));
     if (!isLists && !overwrite) continue;
-    Object.assign(set, part.valuesIn(row));
+    for (const values of [set, listed]) Object.assign(values, part.valuesIn(row));
     Object.assign(was, part.valuesIn(isRemembered && !overwrite ? remembered : place));
   }
 

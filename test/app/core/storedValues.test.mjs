@@ -96,8 +96,7 @@ test('a later version’s queue and its files outlast a rollback and another acc
   await importPlan(app, 'Depot');
   await queueList(
     { device: app.device, saveList: app.records.actions.saveList },
-    { collection: 'hydrants', filename: 'north.csv', items: [HYDRANT], known: [] },
-    { signal: app.signal, onProgress() {} },
+    { collection: 'hydrants', filename: 'north.csv', items: [HYDRANT] },
   );
 
   rollBack();

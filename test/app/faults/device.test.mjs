@@ -105,8 +105,7 @@ test('when the documents folder moves, all still works and waiting files are sti
   const items = [{ name: 'Silo', lat: 50, lon: 8 }];
   await queueList(
     { device: app.device, saveList: app.records.actions.saveList },
-    { collection: 'objects', filename: 'farms.csv', items, known: [] },
-    { signal: app.signal, onProgress() {} },
+    { collection: 'objects', filename: 'farms.csv', items },
   );
 
   const oldFolder = app.radar.getState().legend.uri.split('radar/')[0];

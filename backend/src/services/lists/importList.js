@@ -14,19 +14,14 @@ const TASKS = new URL('./listTasks.js', import.meta.url);
 const LARGE_BYTES = 1_000_000;
 const HEAP_LIMITS = { maxYoungGenerationSizeMb: 8 };
 
-const isLarge = ({ bytes }) => bytes.length > LARGE_BYTES;
-
 /** Each step of a large list gets a thread of its own, whose end gives all its memory back. */
-async function readAndMatch(context, list, identities) {
-  const isAlone = isLarge(list);
-  function run(task, argument, transferList) {
-    if (!isAlone) return context.workers.run(TASKS, task, argument);
-    const workers = createWorkers({ resourceLimits: HEAP_LIMITS });
-    const options = { signal: context.signal, transferList };
-    return workers.run(TASKS, task, argument, options).finally(workers.close);
-  }
-  const { parts, ...read } = await run('readList', list, [list.bytes.buffer]);
-  return { ...read, parts: await run('matchParts', { parts, identities }) };
+function runAlone(context, task, argument) {
+  const workers = createWorkers({ resourceLimits: HEAP_LIMITS });
+  const options = {
+    signal: context.signal,
+    transferList: argument.bytes && [argument.bytes.buffer],
+  };
+  return workers.run(TASKS, task, argument, options).finally(workers.close);
 }
 
 async function writeParts(context, actor, db, { collection, source, parts, count }) {
@@ -60,25 +55,28 @@ async function writeParts(context, actor, db, { collection, source, parts, count
   return counts;
 }
 
-async function importInto(db, context, actor, { source, ...list }) {
+async function readAndWrite(context, actor, { source, ...list }, run) {
   const { collection } = list;
-  await lockImports(db, actor.orgId);
-  const identities = [];
-  for await (const page of readIdentities(db, actor.orgId, collection)) identities.push(pack(page));
-  const regions = await listRecords(db, actor.orgId, 'regions');
-  const { problems, warnings, ...read } = await whileIdle(db, () =>
-    readAndMatch(context, { ...list, regions }, identities),
-  );
+  const regions = await listRecords(context.db, actor.orgId, 'regions');
+  const { problems, warnings, count, parts: read } = await run('readList', { ...list, regions });
+  const counts = await context.db.transaction(async (db) => {
+    await lockImports(db, actor.orgId);
+    const identities = [];
+    for await (const page of readIdentities(db, actor.orgId, collection))
+      identities.push(pack(page));
+    const parts = await whileIdle(db, () => run('matchParts', { parts: read, identities }));
+    return writeParts(context, actor, db, { collection, source, parts, count });
+  });
   return {
-    imported: read.count,
+    imported: count,
     skipped: problems.length,
+    ...counts,
     problems: problems.map(({ line, code }) => ({ line, code, reason: REASONS[code] })),
     warnings: Object.entries(warnings).map(([code, lines]) => ({
       code,
       message: WARNINGS[code],
       lines,
     })),
-    ...(await writeParts(context, actor, db, { collection, source, ...read })),
   };
 }
 
@@ -93,8 +91,10 @@ async function withTightHeap(work) {
  * large and one small list at a time, which bounds its memory and leaves connections for the rest.
  */
 export function importList(context, actor, list) {
-  const work = () => context.db.transaction((db) => importInto(db, context, actor, list));
-  return isLarge(list)
-    ? context.oneAtATime('large lists', () => withTightHeap(work))
-    : context.oneAtATime('small lists', work);
+  const withThreads = (run) => () => readAndWrite(context, actor, list, run);
+  const shared = withThreads((...step) => context.workers.run(TASKS, ...step));
+  const alone = withThreads((...step) => runAlone(context, ...step));
+  return list.bytes.length > LARGE_BYTES
+    ? context.oneAtATime('large lists', () => withTightHeap(alone))
+    : context.oneAtATime('small lists', shared);
 }
