@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { STATUSES } from '../schemas/board.js';
+import { oncePerRecord } from '../situation/oncePerRecord.js';
 import { foldText } from '../text.js';
 
 /** "LF 10" and "lf10" are one unit, but "Florian 1 11" and "Florian 11 1" are two. */
@@ -10,7 +11,7 @@ export const nameKey = (name) =>
     .replace(/(\d)[\s./-]+(?=\d)/g, '$1:')
     .replace(/[\s./-]/g, '');
 
-export const keyOf = ({ vehicleId, name }) => vehicleId ?? `name ${nameKey(name)}`;
+export const keyOf = oncePerRecord(({ vehicleId, name }) => vehicleId ?? `name ${nameKey(name)}`);
 
 /** Oldest first. An entry follows the one that its author had seen, whatever the clocks say. */
 export function inOrder(entries) {

@@ -2,8 +2,9 @@ import { STATUSES } from '../../../../../domain/schemas/board.js';
 import { COLORS, COLUMN, heading, PAGE, pen, room } from './page.js';
 
 const [GAP, PAD] = [6, 3];
-const TIME = 52;
-const UNIT_WIDTHS = [100, ...STATUSES.map(() => TIME), 44, 54];
+const DAY_MS = 24 * 3600_000;
+const TIME = 50;
+const UNIT_WIDTHS = [92, ...STATUSES.map(() => TIME), 39, 82];
 
 /** A row stays on one page, and each page repeats the head. The last column takes what is left. */
 function drawTable(doc, { widths: given, head, rows }) {
@@ -30,31 +31,36 @@ function drawTable(doc, { widths: given, head, rows }) {
   for (const cells of [head, ...rows]) drawRow(cells);
 }
 
-/** A time names its day unless that is the one on which the incident began. */
-const clockOf =
-  ({ createdAt }, { date, dateTime, time }) =>
-  (at) => {
+/** A time on a later day than the incident's first says so as a timetable does: "01:30 +1". */
+function clockOf({ incident, reader: { timeZone } }, { time }) {
+  const calendar = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium', timeZone });
+  const dayOf = (at) => Date.parse(`${calendar.format(new Date(at))} UTC`) / DAY_MS;
+  return (at) => {
     if (!at) return '–';
-    return date(at) === date(createdAt) ? time(at) : dateTime(at);
+    const later = dayOf(at) - dayOf(incident.createdAt);
+    return later > 0 ? `${time(at)} +${later}` : time(at);
   };
+}
 
-export function drawCommand(doc, { incident, tables: { handovers } }, { t, format }) {
+export function drawCommand(doc, report, { t, format }) {
+  const { handovers } = report.tables;
   if (handovers.length === 0) return;
-  const clock = clockOf(incident, format);
+  const clock = clockOf(report, format);
   heading(doc, t('report.command'), 40);
   drawTable(doc, {
     widths: [256, 104],
     head: [t('report.name'), t('report.from'), t('report.until')],
     rows: handovers.map(({ name, from, until }) => {
-      const closedAt = incident.closedAt >= from ? incident.closedAt : null;
-      return [name, clock(from), clock(until ?? closedAt)];
+      const { closedAt } = report.incident;
+      return [name, clock(from), clock(until ?? (closedAt >= from && closedAt))];
     }),
   });
 }
 
-export function drawUnits(doc, { incident, tables: { unitEntries } }, { t, format }) {
+export function drawUnits(doc, report, { t, format }) {
+  const { unitEntries } = report.tables;
   if (unitEntries.length === 0) return;
-  const clock = clockOf(incident, format);
+  const clock = clockOf(report, format);
   heading(doc, t('report.units'), 60);
   drawTable(doc, {
     widths: UNIT_WIDTHS,
