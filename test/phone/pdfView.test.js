@@ -71,6 +71,7 @@ test('scrolling, pinching and jumping never load the file again', () => {
   act(() => view.scrollTo(5));
   rest();
   act(() => view.pinchTo(6));
+  rest();
   act(() => ref.current.goToPage(7));
   renderAgain();
   expect(view).toMatchObject({ loads: 1, page: 7, zoom: 6 });
