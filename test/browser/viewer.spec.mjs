@@ -36,7 +36,7 @@ test('a crew finds and reads documents offline that its device has never opened'
     await audit(page, 'info-search');
     await tap(page, /^Mill Street depot, fire plan/);
     await pageIsDrawn(page, 1);
-    await tap(page, 'Next hit');
+    await tap(page, 'Previous hit');
     await expect(shown(page, 'Page 3 of 3 · Site plan')).toBeVisible();
     await pageIsDrawn(page, 3);
     await audit(page, 'viewer-find');

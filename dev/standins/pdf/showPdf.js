@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp.js';
+import times from 'lodash/times.js';
 import { listenForGestures } from './gestures.js';
 import { outlineOf } from './outline.js';
 import { pdfjsStarted } from './pdfjs.js';
@@ -43,6 +44,15 @@ function middleOfPage(viewer) {
   return { clientY: (Math.max(frame.top, page.top) + Math.min(frame.bottom, page.bottom)) / 2 };
 }
 
+/** pdf.js gives every page the first one's size until it is drawn, which would move the open one. */
+const sizePages = (viewer, pdf) =>
+  Promise.all(
+    times(pdf.numPages, async (at) => {
+      const [view, page] = [viewer.getPageView(at), await pdf.getPage(at + 1)];
+      if (!view.pdfPage) view.setPdfPage(page);
+    }),
+  );
+
 /** Shows a PDF in `container` until `signal` aborts. Resolves to its facts and its commands. */
 export async function showPdf(container, options, signal) {
   const { uri, password, initialPage, fit, minZoom, maxZoom, onPage, onZoom } = options;
@@ -86,6 +96,7 @@ export async function showPdf(container, options, signal) {
     viewer.eventBus.on('pagesinit', resolve);
     viewer.setDocument(pdf);
   });
+  if (minZoom < 1) await sizePages(viewer, pdf);
   if (scale()) viewer.currentScale = scale();
   viewer.currentPageNumber = page;
   viewer.eventBus.on('pagechanging', ({ pageNumber }) => onPage(pageNumber));

@@ -41,7 +41,8 @@ export function FileViewer(props) {
 
   const toggle = (icon, label, on, setOn) => (
     <IconButton
-      icon={on ? 'close' : icon}
+      icon={icon}
+      variant={on ? 'secondary' : 'bare'}
       label={label}
       aria-expanded={on}
       onPress={() => setOn(!on)}
