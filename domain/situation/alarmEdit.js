@@ -31,7 +31,11 @@ export const firstAlarmEdit = (
 ) => ({
   sender: DISPATCH,
   fields: {
-    title: title || keyword || clip(message.split('\n')[0], HEADLINE_CHARACTERS).trim() || 'Alarm',
+    title:
+      title ||
+      keyword ||
+      clip(message.replace(/^[\s[{]+/, '').split('\n')[0], HEADLINE_CHARACTERS).trim() ||
+      'Alarm',
     keyword,
     address,
     message,

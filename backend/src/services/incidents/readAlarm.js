@@ -17,10 +17,24 @@ const CHOICES = {
 };
 const FIELDS = ['externalId', 'lat', 'lon', ...TEXTS, ...Object.keys(CHOICES)];
 const LONGEST_ID = 100;
+// A value counts only if the next name or the closing brace follows it, so none is taken cut short.
+const JSON_PAIR = /"(\w+)"\s*:\s*(?:"([^]*?)"|([^\s"}]+?))(?=\s*(?:,\s*"\w+"\s*:|(?:,\s*)?}))/g;
+const MOST_SALVAGED_CHARACTERS = 8000;
 
 const tidy = (text) => storable(text).replace(/\r\n?/g, '\n').trim();
 const fieldOf = (name) =>
   FIELDS.find((field) => field.toLowerCase() === name.toLowerCase().replace(/[\s_-]/g, ''));
+
+/**
+ * A template's JSON breaks on a quote or a line break in a text. Its whole fields still count, and
+ * all of it goes to the log. In a nested one, an `address` could be the caller's.
+ */
+function salvagedFrom(text) {
+  if (text.length > MOST_SALVAGED_CHARACTERS || text.split('{').length !== 2) return [];
+  return [...text.matchAll(JSON_PAIR)]
+    .filter(([, , , bare]) => bare !== 'null')
+    .map(([, name, quoted, bare]) => [name, quoted ?? bare]);
+}
 
 /** A body's `[name, text]` pairs. JSON comes first, since scripts often send it under a form's type. */
 async function pairsIn(bytes, contentType, decode) {
@@ -34,6 +48,8 @@ async function pairsIn(bytes, contentType, decode) {
     const form = await new Response(bytes, { headers: { 'Content-Type': contentType } }).formData();
     return [...form].map(([name, value]) => [name, value.name ?? value]);
   }
+  const salvaged = salvagedFrom(decode(bytes));
+  if (salvaged.some(([name]) => fieldOf(name))) return [...salvaged, ['sent', decode(bytes)]];
   const decodeURIComponent = (part) => decode(unescapeBuffer(part));
   const form = parse(bytes.toString('latin1'), '&', '=', { decodeURIComponent });
   return Object.entries(form).map(([name, values]) => [name, [values].flat().join('\n')]);
