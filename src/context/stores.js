@@ -55,6 +55,7 @@ export const [, useLibraryActions] = hooksFor(Account, 'libraryEdits');
 export const [useShelf, useShelfActions, useShelfStore] = hooksFor(Account, 'shelf');
 export const [useIncident, useIncidentActions, useIncidentStore] = hooksFor(Account, 'incident');
 export const [useAlarms, useAlarmActions] = hooksFor(Account, 'alarms');
+export const [useDuty, useDutyActions] = hooksFor(Account, 'duty');
 export const [useSituation, useSituationActions, useSituationStore] = hooksFor(
   Account,
   'situation',

@@ -8,6 +8,7 @@ import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
 import { AlarmBanner } from '../screens/incidents/AlarmBanner.js';
 import { ClosedBanner } from '../screens/incidents/ClosedBanner.js';
 import { UrgentBanner } from '../screens/incidents/UrgentBanner.js';
+import { DutyWatch } from '../screens/settings/DutyWatch.js';
 import { LostWorkAlert } from '../screens/settings/LostWorkAlert.js';
 import { BrokenBanner, BrokenScreen } from '../screens/shared/fallbacks.js';
 import { accountScreens } from './accountScreens.js';
@@ -46,7 +47,7 @@ export function RootStack() {
   if (status === 'starting') return null;
   if (status === 'signedOut') return <ScreenStack screens={{ SignIn: SignInScreen }} />;
   return (
-    <>
+    <DutyWatch account={account}>
       {account && (
         <View
           key={account.user.id}
@@ -75,7 +76,7 @@ export function RootStack() {
           <ScreenStack screens={{ Unlock: UnlockScreen }} />
         </View>
       )}
-    </>
+    </DutyWatch>
   );
 }
 

@@ -14,6 +14,7 @@ import { createHazardView } from './hazards/view.js';
 import { createAlarmStore } from './incidents/alarms.js';
 import { createBoardStore } from './incidents/board.js';
 import { createDraftingStore } from './incidents/drafting.js';
+import { createDutyStore } from './incidents/duty.js';
 import { createIncidentStore } from './incidents/incident.js';
 import { createNotepadStore } from './incidents/notepad.js';
 import { createSituationStore } from './incidents/situation.js';
@@ -128,10 +129,12 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
   const documentFiles = createDocumentFiles({ device, log, signal, keeper, records });
   const incident = createIncidentStore({ device, signal, prefs, session, records });
   const ring = createRinger({ device, signal });
+  const alarms = createAlarmStore({ signal, prefs, records, incident, ring });
   const situation = createSituationStore({ signal, records, incident });
   const hazardView = createHazardView({ incident, position, camera });
   const feeds = createFeedStores({ device, log, api, signal, vault, keeper, connection, incident, position, hazardView });
   const obstacles = createObstacleStore({ device, signal, records, position });
+  const guidance = createGuidanceStore({ device, log, api, signal, prefs, connection, settings, session, records, position, tools, mapData, obstacles, weather: feeds.weather });
   const readiness = createReadinessStore({ device, signal, records, regions, mapData, documentFiles });
   reportDevice({ device, log, api, signal, connection, session, sync, readiness });
   return {
@@ -145,13 +148,14 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     documentSearch: createDocumentSearch({ device, log, signal, records, documentFiles }),
     libraryEdits: createLibraryEdits({ device, api, records, sync, documentFiles }),
     shelf: createShelf({ device, signal, prefs }),
-    alarms: createAlarmStore({ device, signal, prefs, records, incident, ring }),
+    alarms,
     drafting: createDraftingStore({ signal, situation }),
     notepad: createNotepadStore({ device, signal, prefs, records, incident, ring }),
     board: createBoardStore({ signal, session, records }),
     ...feeds,
     obstacles,
-    guidance: createGuidanceStore({ device, log, api, signal, prefs, connection, settings, session, records, position, tools, mapData, obstacles, weather: feeds.weather }),
+    guidance,
+    duty: createDutyStore({ device, signal, settings, alarms, incident, guidance }),
     revocations: createRevocations({ log, api, signal, prefs, connection, session }),
     ownVehicle: createOwnVehicleStore({ signal, prefs, settings, records }),
     mapUpload: createMapUploadStore({ device, log, api }),

@@ -3,6 +3,7 @@ import { Card, Choice, layouts, LinkRow, Screen } from '../../components/index.j
 import { useAppearance } from '../../context/appearance.js';
 import { useDevice, useSettings, useSettingsActions, useText } from '../../context/stores.js';
 import { AccountCard } from './AccountCard.js';
+import { AlarmCard } from './AlarmCard.js';
 import { SyncCard } from './SyncCard.js';
 import { VehicleCard } from './VehicleCard.js';
 
@@ -45,6 +46,7 @@ export function SettingsScreen() {
           <VehicleCard />
         </View>
         <View style={column}>
+          <AlarmCard />
           <AccountCard />
           <Card title={t('settings.device')}>
             <LinkRow icon="server-outline" title={t('settings.storage.title')} to="Storage" />

@@ -16,7 +16,7 @@ const callsOf = ({ id, update }) => (update ? [id, `${id} ${update.since}`] : [i
  * newest. Dispatch has changed those among `updatedIds`. They are told apart by id and not by time,
  * so a wrong clock or a late sync swallows no alarm.
  */
-export function createAlarmStore({ records, prefs, incident, signal, ring }) {
+export function createAlarmStore({ records, prefs, incident, ring, signal }) {
   let seen = new Set(prefs.get('seenIncidentIds'));
   let testEnd;
 
