@@ -12,7 +12,7 @@ import {
 
 // Each has a contrast of 4.5 against white.
 const COLORS = { high: '#d32222', normal: '#b85400', low: '#5f6670', drill: '#7440c9' };
-const RADIUS = { active: 21, high: 18, normal: 15, low: 15 };
+const RADIUS = { active: 21, high: 18, normal: 15, low: 12 };
 
 const FLAME = iconLook('incident');
 const DISC = discLook(['get', 'ground'], {
@@ -37,7 +37,7 @@ export const flameLayer = (id, incident) =>
     [`${id}-flame`]: [[incident].filter(isPlaced).map((at) => pointFeature(at, {})), FLAME],
   });
 
-/** A numbered pin for each of `incidents`, the first on top. Words under it repeat what its colour says. */
+/** A numbered pin for each of `incidents`, the first on top. Only one that stands out has words. */
 export function incidentLayer(incidents, { activeId, isAssigned, markOf, t, night }) {
   const features = incidents.filter(isPlaced).map((incident, rank) => {
     const { id, drill } = incident;
@@ -46,8 +46,8 @@ export function incidentLayer(incidents, { activeId, isAssigned, markOf, t, nigh
     const radius = RADIUS[id === activeId ? 'active' : priority];
     const words = [
       drill && t('drill'),
-      priority !== 'normal' && t(`priority.${priority}`),
-      incidents.length > 1 && t(assigned ? 'assignment.assigned' : 'assignment.waiting'),
+      priority === 'high' && t('priority.high'),
+      assigned && incidents.length > 1 && t('assignment.assigned'),
     ];
     return pointFeature(incident, {
       id,
