@@ -85,7 +85,8 @@ test('a region is blocked by low storage, paused, resumed after a cut, and delet
   await setSwitches(page, { freeBytes: 64e9 });
 
   let stalled = true;
-  await page.route('**/tiles/16/**', (route) => stalled || route.continue());
+  let asked = 0;
+  await page.route('**/tiles/16/**', (route) => (stalled && ++asked > 24) || route.continue());
   await tap(page, 'Download North industrial');
   await expect(north).toContainText(/[\d.]+ of [\d.]+ MB/, DOWNLOAD);
   await audit(page, 'regions');

@@ -69,7 +69,7 @@ test('a region gets a pack for each style, north-east corner first, and iOS draw
   const options = { signal: new AbortController().signal, tries: 0, onProgress() {} };
   const [files, sizes] = [source.packsOf('town', AREA), {}];
   for (const pack of files) sizes[pack.path] = await outcomeOf(source.fetch(pack, options));
-  source.switchTo({ id: 'town', files }, (path) => sizes[path]);
+  source.switchTo({ id: 'town', region: AREA, files }, (path) => sizes[path]);
   expect(choices.amend.mock.calls).toMatchObject([['town', { held: { bytes: 4000 } }]]);
   const created = [...tileStore.regions.values()].map((region) => region.options);
   expect(created).toMatchObject(
