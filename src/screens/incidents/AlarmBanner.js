@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { summaryOf } from '../../../domain/situation/incident.js';
@@ -26,8 +27,10 @@ import {
   useIncidentActions,
   useText,
   useToolActions,
+  useTools,
 } from '../../context/stores.js';
 import { describeAlarm } from '../../services/incidents/alarmWords.js';
+import { topTool } from '../../stores/map/tools.js';
 import { useShowOnMap } from '../shared/map/useShowOnMap.js';
 import { PlaceTag } from './IncidentTags.js';
 import { useNoticed } from './useNoticed.js';
@@ -136,6 +139,8 @@ function Alarm({ waiting, updated }) {
   const { activate } = useIncidentActions();
   const { mayReplaceAll } = useToolActions();
   const showOnMap = useShowOnMap();
+  const navigation = useNavigation();
+  const toolOpen = useTools((map) => Boolean(topTool(map)));
   const driving = useGuidance(({ status }) => !['idle', 'arrived'].includes(status));
   const [unfolded, setUnfolded] = useState(false);
   const [incident] = waiting;
@@ -149,10 +154,11 @@ function Alarm({ waiting, updated }) {
   }
 
   // Acknowledges all waiting alarms at once, since a storm brings too many to answer one by one.
-  async function showAll() {
-    if (!(await mayReplaceAll())) return;
+  function showAll() {
     acknowledge(...waiting.map(({ id }) => id));
-    showOnMap('incident', { choosing: true });
+    // A form or a drive keeps its place on the map.
+    if (toolOpen) navigation.navigate('Incidents');
+    else showOnMap('incident', { choosing: true });
   }
 
   const brief = driving && !unfolded;
