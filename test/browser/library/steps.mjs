@@ -34,7 +34,7 @@ export const middleOfRings = (page, number) =>
     .evaluate((canvas) => {
       const { data, width, height } = canvas
         .getContext('2d')
-        .getImageData(0, 0, canvas.width, canvas.height);
+        .getImageData(0, 0, canvas.width || 1, canvas.height || 1);
       const [xs, ys] = [[], []];
       for (let at = 0; at < width * height; at++) {
         if (Math.min(data[4 * at], data[4 * at + 2]) - data[4 * at + 1] < 60) continue;
