@@ -1,13 +1,13 @@
 import Mapbox from '@rnmapbox/maps';
 import { useEffect, useImperativeHandle, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Image, Platform, StyleSheet, View } from 'react-native';
 import { allMapImages } from '../../assets/mapImages.js';
 import { fromPosition } from '../../domain/geojson.js';
 import { plainStyle } from '../services/map/layerParts.js';
 import { ZOOMS } from '../../domain/viewport.js';
 import { startMapbox } from './mapbox.js';
 import { LayerGroups } from './LayerGroups.js';
-import { stopAt, useMapCamera } from './useMapCamera.js';
+import { useMapCamera } from './useMapCamera.js';
 
 const LOGO_WIDTH = 92;
 
@@ -40,8 +40,10 @@ export function MapView({
   onLongPress,
 }) {
   const [started, setStarted] = useState(false);
-  const [firstStop] = useState(() => stopAt(initialCamera, 0));
-  const { attach, moveTo, letGo } = useMapCamera();
+  // Mapbox loads all pictures at once, and on iOS React Native's loader can crash if that is its
+  // first use. So one picture goes ahead.
+  const [loaderUsed, setLoaderUsed] = useState(Platform.OS !== 'ios');
+  const { firstStop, attach, moveTo, moved, rested } = useMapCamera(initialCamera);
 
   useEffect(() => {
     startMapbox().then(() => setStarted(true));
@@ -55,13 +57,15 @@ export function MapView({
       ? { bottom: credits.bottom - safeArea.bottom, left: credits.left - safeArea.left }
       : credits;
 
-  function reportCamera({ properties: { center, zoom, heading }, gestures }) {
-    if (gestures.isGestureActive) letGo();
-    onCamera({ center: fromPosition(center), zoom, bearing: heading }, gestures.isGestureActive);
-  }
-
   return (
     <View aria-label={label} style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}>
+      {!loaderUsed && (
+        <Image
+          source={allMapImages.pin}
+          onLoadEnd={() => setLoaderUsed(true)}
+          style={styles.unseen}
+        />
+      )}
       {started && (
         <Mapbox.MapView
           style={styles.map}
@@ -84,7 +88,8 @@ export function MapView({
           logoPosition={logo}
           attributionPosition={{ ...logo, left: logo.left + LOGO_WIDTH }}
           onDidFinishLoadingStyle={onStyleLoaded}
-          onCameraChanged={reportCamera}
+          onCameraChanged={(event) => moved(event, onCamera)}
+          onMapIdle={(event) => rested(event, onCamera)}
           onPress={(event) => onPress?.(touchAt(event))}
           onLongPress={(event) => onLongPress?.(touchAt(event))}
         >
@@ -94,7 +99,7 @@ export function MapView({
             minZoomLevel={ZOOMS.least}
             maxZoomLevel={ZOOMS.most}
           />
-          <Mapbox.Images images={allMapImages} />
+          {loaderUsed && <Mapbox.Images images={allMapImages} />}
           <LayerGroups groups={groups} />
         </Mapbox.MapView>
       )}
@@ -102,4 +107,7 @@ export function MapView({
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1 } });
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});

@@ -3,13 +3,14 @@ import '@rnmapbox/maps/setup-jest';
 import Mapbox from '@rnmapbox/maps';
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { NativeModules, Platform } from 'react-native';
+import { Image, NativeModules, Platform } from 'react-native';
 import { mapImages } from '../../assets/map/index.js';
 import { MapView } from '../../src/device/MapView.js';
 import { groupsOf } from '../../src/services/map/descriptions.js';
 import { hydrantsLayer, objectsLayer } from '../../src/services/map/placesLayer.js';
 import { positionLayer } from '../../src/services/map/positionLayer.js';
 import { nearestLayer, pinLayer } from '../../src/services/map/selectionLayer.js';
+import { createAndroidCamera } from '../doubles/androidCamera.js';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { mapboxToken: 'pk.test' } } }));
 
@@ -45,9 +46,12 @@ async function layOut() {
   );
 }
 
+const loadFirstPicture = () => act(() => screen.UNSAFE_queryByType(Image)?.props.onLoadEnd());
+
 async function show(descriptions = [], props = {}) {
   render(view(descriptions, props));
   await layOut();
+  loadFirstPicture();
 }
 
 beforeAll(() => {
@@ -204,9 +208,9 @@ test('of the moves asked for before the map exists, the last is made', async () 
   render(view([], { ref }));
   for (const zoom of [9, 11]) ref.current.moveTo({ center: HERE, zoom, bearing: 0 }, 400);
   await layOut();
-  expect(RNMBXCameraModule.updateCameraStop.mock.calls).toMatchObject([
-    [1, { zoom: 11, duration: 0 }],
-  ]);
+  expect(RNMBXCameraModule.updateCameraStop.mock.calls).toMatchObject(
+    Array(Platform.OS === 'android' ? 2 : 1).fill([1, { zoom: 11, duration: 0 }]),
+  );
 });
 
 test('iOS is sent to its goal once more after a move, unless a hand has taken over', async () => {
@@ -230,3 +234,55 @@ test('iOS is sent to its goal once more after a move, unless a hand has taken ov
   expect(laterStops()).toEqual([]);
   jest.useRealTimers();
 });
+
+test('iOS loads one picture before Mapbox loads them all at once', async () => {
+  render(view([pin('a')]));
+  await layOut();
+  expect(natives(/^RNMBXImages$/)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  loadFirstPicture();
+  expect(natives(/^(RNMBXImages|Image)$/).map(({ type }) => type)).toEqual(['RNMBXImages']);
+});
+
+if (Platform.OS === 'android') {
+  describe('the camera', () => {
+    const BERLIN = { center: { lat: 52.52, lon: 13.4 }, zoom: 16, bearing: 0 };
+    const ref = createRef();
+    let [camera, heard] = [];
+
+    beforeEach(async () => {
+      heard = [];
+      await show([], { ref, onCamera: (seen) => heard.push(seen) });
+      camera = createAndroidCamera((type, payload) => {
+        const { onCameraChanged, onMapChange } = nativeMap().props;
+        (type === 'MapIdle' ? onMapChange : onCameraChanged)({ nativeEvent: { type, payload } });
+      });
+      RNMBXCameraModule.updateCameraStop.mockImplementation((_tag, stop) => camera.jump(stop));
+    });
+    afterEach(() => RNMBXCameraModule.updateCameraStop.mockReset());
+
+    test('lands on its goal after a jump from the whole world', () => {
+      ref.current.moveTo(BERLIN, 0);
+      expect(camera.state).toMatchObject({ center: [13.4, 52.52], zoom: 16 });
+    });
+
+    test('is never reported with the zoom from before a jump', () => {
+      ref.current.moveTo(BERLIN, 0);
+      expect(heard).toEqual([BERLIN]);
+    });
+
+    test('is not reported where it stands before its first setting', () => {
+      camera.change({});
+      expect(heard).toEqual([{ center: HERE, zoom: 15, bearing: 0 }]);
+    });
+
+    test('is reported once where it comes to rest, though its last frame was dropped', () => {
+      RNMBXCameraModule.updateCameraStop.mockReset();
+      ref.current.moveTo(BERLIN, 400);
+      camera.change({ zoom: 15.9 });
+      camera.change({ zoom: 16 });
+      camera.rest();
+      camera.rest();
+      expect(heard.map(({ zoom }) => zoom)).toEqual([15.9, 16]);
+    });
+  });
+}
