@@ -3,13 +3,7 @@ const { TextDecoder: PhoneTextDecoder } = require('expo/src/winter/TextDecoder')
 
 const ABSENT = ['DOMParser', 'Worker', 'WebAssembly', 'DecompressionStream', 'ReadableStream'];
 
-// Jest would take Node's builds. These are the ones that Metro bundles.
-jest.mock('shpjs', () => jest.requireActual('../../node_modules/shpjs/lib/index.js'));
-jest.mock(
-  'but-unzip',
-  () => jest.requireActual('../../node_modules/but-unzip/index.browser.min.mjs'),
-  { virtual: true },
-);
+// Jest would take Node's build. This is the one that Metro bundles.
 jest.mock('fflate', () => jest.requireActual('fflate/browser'));
 
 const { oneHydrantAs, xlsxOf } = require('../fakes/listFiles.js');

@@ -1,8 +1,8 @@
-import { parseShp } from 'shpjs';
 import { feature } from '../../geojson.js';
 import { refusal } from '../messages.js';
 import { systemOfPrj } from '../projections.js';
 import { readDbase } from './dbase.js';
+import { readShapes } from './shapes.js';
 
 /** The `{ features, epsg }` of a .shp file, with its companions among the archive's `files`. */
 export async function readShapefile({ path, read }, files) {
@@ -14,7 +14,7 @@ export async function readShapefile({ path, read }, files) {
   const table = await companion('dbf');
   if (!table) throw refusal('shapefile_incomplete', { name: `${stem}dbf` });
   const rows = readDbase(table, await textOf('cpg'));
-  const shapes = parseShp(await read());
+  const shapes = readShapes(await read());
   if (shapes.length !== rows.length) throw refusal('list_damaged');
   return {
     features: shapes.map((shape, at) => feature(shape, rows[at])).filter((_, at) => rows[at]),
