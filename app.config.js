@@ -71,7 +71,8 @@ module.exports = () => {
           isIosBackgroundLocationEnabled: true,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // The library links the motion API, and Apple refuses such a build without a text.
+          motionUsagePermission: 'Cordon uses the motion sensors to keep its compass level.',
         },
       ],
       ['expo-sensors', { motionPermission: false }],
@@ -90,6 +91,7 @@ module.exports = () => {
         },
       ],
       './plugins/withQueueRoom.js',
+      ['./plugins/withServerAuthority.js', { host: new URL(backendUrl).hostname }],
       './plugins/withoutBackgroundFetch.js',
     ],
     extra: { backendUrl: backendUrl.replace(/\/+$/, ''), mapboxToken },

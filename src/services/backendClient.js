@@ -34,10 +34,14 @@ const abortOf = (signal) =>
 
 /** Hands `onPiece` each piece of a body as it arrives, with its offset. */
 async function readPieces(response, onBytes, onPiece) {
-  const reader = response.body.getReader();
+  const { headers, body } = response;
+  const announced = headers.get('Content-Encoding') ? 0 : Number(headers.get('Content-Length'));
+  const reader = body.getReader();
   for (let count = 0; ;) {
     onBytes(count);
     const { done, value } = await reader.read();
+    // On Android, a body that breaks off before its first read ends as if it were whole.
+    if (done && count < announced) throw new Error('The answer broke off');
     if (done) return;
     onPiece(value, count);
     count += value.length;
@@ -59,7 +63,8 @@ async function readJson(response, onBytes) {
 
 /**
  * Calls the backend. A failure is a Problem with the backend's code, `cancelled` or `offline`.
- * `onReach(online)` hears whether the backend answered, and `onRefusal(problem)` its errors.
+ * `onReach(online, untrusted)` hears whether the backend answered, or the device refused its
+ * certificate. `onRefusal(problem)` hears its errors.
  * A call's `expects` names a field without which a reply is not the backend's. A call fails after
  * `timeoutMs` of silence, however long its reply takes, and has `sendMs` more to send its body.
  */
@@ -83,8 +88,10 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
     } catch (error) {
       signals.forEach(refuseIfAborted);
       if (!(error instanceof Problem)) {
-        onReach(false);
-        throw new Problem('offline', deadline.signal.aborted ? 'No answer in time' : 'No answer');
+        const untrusted = Boolean(error.untrusted);
+        onReach(false, untrusted);
+        const message = deadline.signal.aborted ? 'No answer in time' : 'No answer';
+        throw new Problem('offline', message, { untrusted });
       }
       if (error.status) {
         onReach(true);

@@ -65,6 +65,19 @@ test('Android asks only for what Cordon uses, and is not backed up', () => {
   assert.match(generated('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=256$/m);
 });
 
+test("Android trusts an installed certificate authority, for the server's host alone", () => {
+  assert.match(
+    generated('android/app/src/main/AndroidManifest.xml'),
+    /android:networkSecurityConfig="@xml\/network_security"/,
+  );
+  const rulesOf = (variant) => generated(`android/app/src/${variant}/res/xml/network_security.xml`);
+  const [elsewhere, ofServer] = rulesOf('main').split('<domain-config');
+  assert.doesNotMatch(elsewhere, /"user"|"true"/);
+  assert.ok(ofServer.includes(`"false">${new URL(SAMPLE_BUILD.BACKEND_URL).hostname}</domain>`));
+  assert.deepEqual(ofServer.match(/(?<=src=")\w+/g), ['system', 'user']);
+  assert.match(rulesOf('debug'), /<base-config cleartextTrafficPermitted="true"/);
+});
+
 test('iOS explains each thing that it asks for, and asks for nothing more', () => {
   const plist = generated('ios/Cordon/Info.plist');
   const uses = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(\w+)/g)];
@@ -72,6 +85,7 @@ test('iOS explains each thing that it asks for, and asks for nothing more', () =
     'FaceID: Cordon',
     'LocalNetwork: Cordon',
     'LocationWhenInUse: Cordon',
+    'Motion: Cordon',
   ]);
   const [, modes] = plist.match(/<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s);
   assert.deepEqual(modes.match(/\w+(?=<\/string>)/g).sort(), ['audio', 'location']);

@@ -161,6 +161,8 @@ export default {
     sign_in_failed: 'Anmeldung fehlgeschlagen',
     account_inactive: 'Konto inaktiv – wenden Sie sich an Ihre Administration',
     sign_in_offline: 'Der Server ist nicht erreichbar. Zum Anmelden ist eine Verbindung nötig.',
+    untrusted_server:
+      'Dieses Gerät vertraut dem Zertifikat des Servers nicht. Prüfen Sie das Datum und ob das WLAN eine Anmeldeseite hat, oder lassen Sie Ihre Administration das Zertifikat Ihrer Organisation installieren.',
     offline_too_long:
       'Dieses Gerät war 30 Tage offline. Melden Sie sich mit Verbindung neu an. Karten und nicht gesendete Änderungen bleiben erhalten.',
     session_ended:

@@ -154,6 +154,8 @@ export default {
     sign_in_failed: 'Sign-in failed',
     account_inactive: 'Account inactive – contact your administrator',
     sign_in_offline: 'The server cannot be reached. Signing in needs a connection.',
+    untrusted_server:
+      'This device does not trust the server’s certificate. Check its date and whether the Wi-Fi has a sign-in page, or ask your admin to install your organization’s certificate.',
     offline_too_long:
       'This device has been offline for 30 days. Connect and sign in again. Your maps and unsent work are kept.',
     session_ended: 'Your session has ended. Sign in again. Your maps and unsent work are kept.',

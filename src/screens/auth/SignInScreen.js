@@ -30,7 +30,8 @@ export function SignInScreen({ onCancel }) {
       await sessionActions.signIn(typed);
     } catch (error) {
       device.haptics.warning();
-      setFailure(error.code === 'offline' ? { code: 'sign_in_offline' } : error);
+      const code = error.details?.untrusted ? 'untrusted_server' : 'sign_in_offline';
+      setFailure(error.code === 'offline' ? { code } : error);
     }
   });
 

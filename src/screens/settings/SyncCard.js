@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, LinkRow, Notice, Row, space, Tag, useNow } from '../../components/index.js';
-import { useOnline, useRecords, useSync, useText } from '../../context/stores.js';
+import { useConnection, useOnline, useRecords, useSync, useText } from '../../context/stores.js';
 import { SyncNowButton } from './SyncNowButton.js';
 
 export function SyncCard() {
   const { t, format } = useText();
   const now = useNow();
   const online = useOnline();
+  const untrusted = useConnection((connection) => connection.untrusted);
   const conflicts = useRecords((records) => records.conflicts.length);
   const { lastSyncAt, pending, rejected, problem } = useSync();
   const unsynced = [
@@ -49,6 +50,7 @@ export function SyncCard() {
       )}
       <View style={styles.foot}>
         {problem && problem !== 'offline' && <Notice message={format.error({ code: problem })} />}
+        {untrusted && <Notice message={format.error({ code: 'untrusted_server' })} />}
         <SyncNowButton />
       </View>
     </Card>

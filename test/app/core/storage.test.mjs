@@ -80,7 +80,7 @@ test('a server that says nothing for 8 s counts as offline', async (t) => {
   assert.equal(signal.aborted, false);
   t.mock.timers.tick(1);
   await assert.rejects(reply, { code: 'offline' });
-  assert.deepEqual(onReach.mock.calls[0].arguments, [false]);
+  assert.deepEqual(onReach.mock.calls[0].arguments, [false, false]);
 });
 
 test('the vault keeps its old value when a write stops anywhere, and knows its format', async () => {
