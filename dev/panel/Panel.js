@@ -18,7 +18,11 @@ const SWITCHES = [
     label: 'Weak signal',
     options: { Off: 'good', '100 kbit/s': 'slow', 'With drops': 'dropping' },
   },
-  { name: 'location', label: 'Location', options: { Granted: 'granted', Denied: 'denied' } },
+  {
+    name: 'location',
+    label: 'Location',
+    options: { Granted: 'granted', Approximate: 'approximate', Denied: 'denied' },
+  },
   {
     name: 'biometrics',
     label: 'Biometrics',

@@ -26,7 +26,14 @@ const watch = (onFix) =>
   });
 
 // A hidden tab goes on reporting, so one watch serves for both.
-export const location = { permission, request: permission, watch, watchInBackground: watch };
+export const location = {
+  permission,
+  request: permission,
+  watch,
+  watchInBackground: watch,
+  // A browser has no such page, so this does what the user would do there.
+  openSettings: async () => switches.setState({ location: 'granted' }),
+};
 
 export const compass = {
   watch: (onHeading) =>

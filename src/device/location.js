@@ -2,8 +2,10 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import noop from 'lodash/noop.js';
 import pLimit from 'p-limit';
+import { Linking, Platform } from 'react-native';
 
 const TASK = 'cordon-guidance';
+const AGAIN_AFTER_MS = 3000;
 
 const WATCH = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -60,10 +62,65 @@ function watchInBackground(onFix, { title, body }) {
   };
 }
 
+// Without Play services a watch stays silent. Only the call for one position hears the refusal.
+const lacksPlayServices = async () =>
+  Platform.OS === 'android' &&
+  Location.getCurrentPositionAsync(WATCH).then(
+    () => false,
+    ({ code }) => code === 'ERR_LOCATION_REQUEST_REJECTED',
+  );
+
+/** `onTrouble` hears why no position can come, 'off' or 'noPlayServices', or null. */
+function watch(onFix, onTrouble) {
+  let [ended, stop, timer] = [false, noop, undefined];
+
+  function beginAgain() {
+    clearTimeout(timer);
+    if (!ended) timer = setTimeout(begin, AGAIN_AFTER_MS);
+  }
+
+  async function begin() {
+    stop();
+    stop = noop;
+    const on = await Location.hasServicesEnabledAsync();
+    if (ended) return;
+    onTrouble(on ? null : 'off');
+    // Android's quick settings switch location on without the app leaving the front.
+    if (!on) return beginAgain();
+    // On iOS, an error ends the stream.
+    stop = stopperOf(
+      Location.watchPositionAsync(WATCH, ({ coords }) => onFix(toFix(coords)), beginAgain),
+    );
+    if ((await lacksPlayServices()) && !ended) onTrouble('noPlayServices');
+  }
+
+  begin();
+  return () => {
+    ended = true;
+    clearTimeout(timer);
+    stop();
+  };
+}
+
+// Both systems call it granted when they blur each position by kilometres.
+function permissionOf({ status, android, ios }) {
+  const blurred = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+  return status === 'granted' && blurred ? 'approximate' : status;
+}
+
+const permission = async () => permissionOf(await Location.getForegroundPermissionsAsync());
+
 export const location = {
+  watch,
   watchInBackground,
-  permission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  request: async () => (await Location.requestForegroundPermissionsAsync()).status,
-  watch: (onFix) =>
-    stopperOf(Location.watchPositionAsync(WATCH, ({ coords }) => onFix(toFix(coords)))),
+  permission,
+  // Asking can send an Android app to the background for a moment, which restarts its sync.
+  request: async () =>
+    (await permission()) === 'granted'
+      ? 'granted'
+      : permissionOf(await Location.requestForegroundPermissionsAsync()),
+  openSettings: (trouble) =>
+    Platform.OS === 'android' && trouble === 'off'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 };

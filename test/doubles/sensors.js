@@ -12,7 +12,29 @@ function createSensor() {
   };
 }
 
-export const gps = { status: 'granted', positions: createSensor(), headings: createSensor() };
+export const WORKING_GPS = {
+  status: 'granted',
+  precise: true,
+  on: true,
+  playServices: true,
+  prompts: 0,
+};
+
+export const gps = {
+  ...WORKING_GPS,
+  positions: createSensor(),
+  headings: createSensor(),
+  /** As on iOS, an error ends each stream of positions. */
+  errors: createSensor(),
+};
+
+const permission = async () => ({
+  status: gps.status,
+  ...Platform.select({
+    android: { android: { accuracy: gps.precise ? 'fine' : 'coarse' } },
+    ios: { ios: { accuracy: gps.precise ? 'full' : 'reduced' } },
+  }),
+});
 
 export const expoSensors = { Accelerometer: createSensor(), Magnetometer: createSensor() };
 
@@ -45,13 +67,30 @@ export const expoLocation = {
     if (!tasks.registered.delete(name)) throw new Error(`Task '${name}' not found`);
   },
   Accuracy: { BestForNavigation: 6 },
-  getForegroundPermissionsAsync: async () => ({ status: gps.status }),
-  requestForegroundPermissionsAsync: async () => ({ status: gps.status }),
+  getForegroundPermissionsAsync: permission,
+  requestForegroundPermissionsAsync() {
+    gps.prompts += 1;
+    return permission();
+  },
+  hasServicesEnabledAsync: async () => gps.on,
+  /** Indoors. Unlike a watch, this call hears when Play services refuse it. */
+  async getCurrentPositionAsync() {
+    const code = gps.playServices
+      ? 'ERR_CURRENT_LOCATION_IS_UNAVAILABLE'
+      : 'ERR_LOCATION_REQUEST_REJECTED';
+    throw Object.assign(new Error(code), { code });
+  },
   watchHeadingAsync: (listener) => watch(gps.headings, listener),
-  async watchPositionAsync({ accuracy, mayShowUserSettingsDialog = true }, listener) {
+  async watchPositionAsync({ accuracy, mayShowUserSettingsDialog = true }, listener, onError) {
     if (Platform.OS === 'android' && (mayShowUserSettingsDialog || !(accuracy >= 4))) {
       throw new Error('Location request failed due to unsatisfied device settings');
     }
-    return watch(gps.positions, listener);
+    const stream = await watch(gps.positions, listener);
+    const remove = () => [stream, failure].forEach((one) => one.remove());
+    const failure = gps.errors.addListener((reason) => {
+      remove();
+      onError?.(reason);
+    });
+    return { remove };
   },
 };

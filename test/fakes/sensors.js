@@ -11,7 +11,13 @@ export function createFakeLocation() {
       if (location.status === 'undetermined') location.status = location.answer;
       return location.status;
     },
-    watch: listeners.add,
+    /** What a watch hears as it starts. */
+    trouble: null,
+    watch(onFix, onTrouble) {
+      onTrouble(location.trouble);
+      return listeners.add(onFix);
+    },
+    openSettings: async () => void Object.assign(location, { status: 'granted', trouble: null }),
     watchInBackground: (onFix) => listeners.add(onFix),
     watchers: () => listeners.all().length,
     moveTo(fix) {

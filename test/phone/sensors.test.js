@@ -8,7 +8,7 @@ import { keepAwake } from '../../src/device/feedback.js';
 import { location } from '../../src/device/location.js';
 import { createNetwork } from '../../src/device/network.js';
 import { appState } from '../../src/device/system.js';
-import { expoSensors, gps } from '../doubles/sensors.js';
+import { expoSensors, gps, WORKING_GPS } from '../doubles/sensors.js';
 
 const mockAwake = new Set();
 
@@ -36,11 +36,15 @@ jest.mock('expo-audio', () => require('../doubles/sound.js').expoAudio);
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 
-beforeEach(() => void (gps.status = 'granted'));
+beforeEach(() => void Object.assign(gps, WORKING_GPS));
+afterEach(() => jest.useRealTimers());
 
 test('positions come without network location, and an unknown course is null', async () => {
   const fixes = [];
-  const stop = location.watch((fix) => fixes.push(fix));
+  const stop = location.watch(
+    (fix) => fixes.push(fix),
+    () => {},
+  );
   await settle();
   const unknown = Platform.select({ ios: -1, android: 0 });
   const coords = { latitude: 50, longitude: 8, accuracy: 6 };
@@ -52,8 +56,64 @@ test('positions come without network location, and an unknown course is null', a
 });
 
 test('a watch that is ended while it starts leaves the receiver off', async () => {
-  location.watch(() => {})();
+  location.watch(
+    () => {},
+    () => {},
+  )();
   await settle();
+  expect(gps.positions.all()).toEqual([]);
+});
+
+test('an approximate grant is not a grant, and a full one is not asked for again', async () => {
+  expect([await location.request(), gps.prompts]).toEqual(['granted', 0]);
+  gps.precise = false;
+  expect([await location.permission(), await location.request(), gps.prompts]).toEqual([
+    'approximate',
+    'approximate',
+    1,
+  ]);
+});
+
+test('a watch says when location is switched off, and starts once it is on', async () => {
+  jest.useFakeTimers();
+  gps.on = false;
+  const onTrouble = jest.fn();
+  const stop = location.watch(() => {}, onTrouble);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onTrouble).toHaveBeenLastCalledWith('off');
+  gps.on = true;
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(onTrouble).toHaveBeenLastCalledWith(null);
+  expect(gps.positions.all()).toHaveLength(1);
+  stop();
+});
+
+test.each([true, false])(
+  'only Android without Play services has no positions (%s)',
+  async (playServices) => {
+    gps.playServices = playServices;
+    const onTrouble = jest.fn();
+    const stop = location.watch(() => {}, onTrouble);
+    await settle();
+    stop();
+    const lacking = Platform.OS === 'android' && !playServices;
+    expect(onTrouble).toHaveBeenLastCalledWith(lacking ? 'noPlayServices' : null);
+  },
+);
+
+test('a stream that an error ended starts again, unless the watch is over', async () => {
+  jest.useFakeTimers();
+  const stop = location.watch(
+    () => {},
+    () => {},
+  );
+  await jest.advanceTimersByTimeAsync(0);
+  gps.errors.emit('Cannot obtain current location');
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(gps.positions.all()).toHaveLength(1);
+  gps.errors.emit('Cannot obtain current location');
+  stop();
+  await jest.advanceTimersByTimeAsync(5000);
   expect(gps.positions.all()).toEqual([]);
 });
 

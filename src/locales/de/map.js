@@ -9,7 +9,16 @@ export default {
     north: 'Nach Norden ausrichten',
     fold: 'Bereich einklappen',
     unfold: 'Bereich ausklappen',
-    locationDenied: 'Der Standort ist für Cordon aus. Erlauben Sie ihn in den Geräteeinstellungen.',
+    noPosition: {
+      title: 'Kein Standort',
+      denied: 'Der Standort ist für Cordon aus. Erlauben Sie ihn in den Geräteeinstellungen.',
+      approximate:
+        'Cordon erhält nur den ungefähren Standort, der weit abweichen kann. Erlauben Sie den genauen Standort in den Geräteeinstellungen.',
+      off: 'Der Standort ist auf diesem Gerät ausgeschaltet. Schalten Sie ihn in den Geräteeinstellungen ein.',
+      noPlayServices:
+        'Für den Standort braucht Cordon die Google Play-Dienste. Bitten Sie Ihre Administration, sie zu aktivieren oder zu aktualisieren. Routen ab einem gesetzten Startpunkt sind weiter möglich.',
+      settings: 'Einstellungen öffnen',
+    },
     waitingForPosition: 'Standort wird gesucht…',
     bar: { navigate: 'Route', draw: 'Zeichnen', symbols: 'Symbole', info: 'Info', more: 'Mehr' },
     noBaseMap: {

@@ -9,8 +9,6 @@ export default {
     chooseDestination: 'Ziel wählen',
     destination: 'Ziel',
     needsStart: 'Startpunkt wählen',
-    locationDenied:
-      'Der Standort ist für Cordon gesperrt. Erlauben Sie ihn in den Geräteeinstellungen, um geführt zu werden.',
     locating: 'Standort wird gesucht…',
     noFixYet: 'Die Zielführung beginnt, sobald ein Standort vorliegt. In Gebäuden kann das dauern.',
     setStart: 'Startpunkt setzen',

@@ -9,7 +9,16 @@ export default {
     north: 'Turn north up',
     fold: 'Fold the panel',
     unfold: 'Unfold the panel',
-    locationDenied: 'Location is off for Cordon. Allow it in the device’s settings.',
+    noPosition: {
+      title: 'No position',
+      denied: 'Location is off for Cordon. Allow it in the device’s settings.',
+      approximate:
+        'Cordon gets only an approximate location, which can be far off. Allow precise location in the device’s settings.',
+      off: 'Location is switched off on this device. Switch it on in the device’s settings.',
+      noPlayServices:
+        'Cordon needs Google Play services for a position. Ask your admin to enable or update them. Routes still work from a start point that you set.',
+      settings: 'Open device settings',
+    },
     waitingForPosition: 'Waiting for a position…',
     bar: { navigate: 'Navigate', draw: 'Draw', symbols: 'Symbols', info: 'Info', more: 'More' },
     noBaseMap: {

@@ -9,8 +9,6 @@ export default {
     chooseDestination: 'Choose a destination',
     destination: 'Destination',
     needsStart: 'Choose a start point',
-    locationDenied:
-      'Location is off for Cordon. Allow it in the phone’s settings to be guided turn by turn.',
     locating: 'Finding your position…',
     noFixYet: 'Guidance starts as soon as there is a position. Indoors that can take a while.',
     setStart: 'Set start point',

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { isPlaced } from '../../../domain/situation/incident.js';
-import { Button, Card, Notice, Row, Sheet } from '../../components/index.js';
+import { Button, Card, Notice, Row, Sheet, useDialogs } from '../../components/index.js';
 import {
+  useDevice,
   useGuidance,
   useGuidanceActions,
   usePosition,
@@ -9,6 +10,7 @@ import {
   useToolActions,
 } from '../../context/stores.js';
 import { incidentPlace } from '../../services/map/place.js';
+import { hindranceOf, isSetting } from '../../stores/map/position.js';
 import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 
 const MOST_INCIDENTS = 3;
@@ -19,7 +21,9 @@ export function StartSheet({ onClose }) {
   const toolActions = useToolActions();
   const to = useGuidance((state) => state.to);
   const located = usePosition(({ fix }) => Boolean(fix));
-  const denied = usePosition(({ permission }) => permission === 'denied');
+  const hindrance = usePosition(hindranceOf);
+  const { location } = useDevice();
+  const { attempt } = useDialogs();
   const open = useOpenIncidents().filter(isPlaced);
   const [origin, setOrigin] = useState(null);
   const { start, startFrom } = useGuidanceActions();
@@ -38,19 +42,27 @@ export function StartSheet({ onClose }) {
     if (origin && !located) startFrom(origin);
   }
 
-  if (!located && !origin && (denied || to)) {
+  if (!located && !origin && (hindrance || to)) {
     return (
       <Sheet
-        title={t(denied ? 'route.needsStart' : 'route.locating')}
+        title={t(hindrance ? 'route.needsStart' : 'route.locating')}
         subtitle={to && t('route.to', { title: to.title })}
         onClose={onClose}
         footer={<Button icon="location" label={t('route.setStart')} onPress={chooseStart} />}
       >
         <Notice
-          tone={denied ? 'warning' : 'muted'}
+          tone={hindrance ? 'warning' : 'muted'}
           icon="locate"
-          message={t(denied ? 'route.locationDenied' : 'route.noFixYet')}
-        />
+          message={t(hindrance ? `map.noPosition.${hindrance}` : 'route.noFixYet')}
+        >
+          {hindrance && isSetting(hindrance) && (
+            <Button
+              variant="secondary"
+              label={t('map.noPosition.settings')}
+              onPress={() => attempt(() => location.openSettings(hindrance))}
+            />
+          )}
+        </Notice>
       </Sheet>
     );
   }

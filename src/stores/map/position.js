@@ -5,6 +5,13 @@ const FIX_HOLDS_MS = 30_000;
 const LOST_AFTER_MS = 15_000;
 const CHECK_EVERY_MS = 1000;
 
+/** Why no position can come: 'denied', 'approximate', 'off' or 'noPlayServices'. Else null. */
+export const hindranceOf = ({ permission, trouble }) =>
+  ['denied', 'approximate'].includes(permission) ? permission : trouble;
+
+/** Whether the device's settings have a switch for a hindrance. */
+export const isSetting = (hindrance) => hindrance !== 'noPlayServices';
+
 /**
  * Where the device is, and whether the signal is `lost`. It watches while the app has the
  * permission, and is in front or held in the background.
@@ -18,7 +25,11 @@ export function createPositionStore({ device, log, signal }) {
 
   function onFix(fix) {
     fixAt = device.clock.now();
-    store.setState({ fix, lost: false });
+    store.setState({ fix, lost: false, trouble: null });
+  }
+
+  function onTrouble(trouble) {
+    if (trouble !== store.getState().trouble) store.setState({ trouble });
   }
 
   function checkSignal() {
@@ -49,7 +60,7 @@ export function createPositionStore({ device, log, signal }) {
       store.setState({ permission });
       watchInBackground();
       if (permission === 'granted') {
-        stopWatching ??= device.location.watch(onFix);
+        stopWatching ??= device.location.watch(onFix, onTrouble);
       } else {
         pause();
         store.setState({ fix: null });
@@ -60,7 +71,8 @@ export function createPositionStore({ device, log, signal }) {
     return store.getState().permission;
   }
 
-  const store = createStore({ permission: 'undetermined', fix: null, lost: false }, () => ({
+  const unknown = { permission: 'undetermined', trouble: null, fix: null, lost: false };
+  const store = createStore(unknown, () => ({
     request: () => applyPermission(device.location.request()),
     /** Keeps positions coming behind another app, under the system's `notice`. Returns the release. */
     holdInBackground(notice) {

@@ -5,10 +5,12 @@ import {
   useCamera,
   useCameraActions,
   useCameraStore,
+  useDevice,
   usePositionActions,
   usePositionStore,
   useText,
 } from '../../../context/stores.js';
+import { hindranceOf, isSetting } from '../../../stores/map/position.js';
 import { useMapMargins } from '../../shared/map/useMapMargins.js';
 import { NorthButton } from './NorthButton.js';
 
@@ -21,11 +23,22 @@ function LocateButton() {
   const { setFollowing } = useCameraActions();
   const positionActions = usePositionActions();
   const position = usePositionStore();
-  const { toast } = useDialogs();
+  const { choose, inform, toast, attempt } = useDialogs();
+  const { location } = useDevice();
   const following = useCamera((state) => state.following);
 
+  async function explain(hindrance) {
+    const words = { title: t('map.noPosition.title'), message: t(`map.noPosition.${hindrance}`) };
+    const options = [{ value: true, icon: 'open-outline', label: t('map.noPosition.settings') }];
+    if (!isSetting(hindrance)) await inform(words);
+    else if (await choose({ ...words, options }))
+      await attempt(() => location.openSettings(hindrance));
+  }
+
   async function locate() {
-    if ((await positionActions.request()) !== 'granted') return toast(t('map.locationDenied'));
+    await positionActions.request();
+    const hindrance = hindranceOf(position.getState());
+    if (hindrance) return explain(hindrance);
     if (!position.getState().fix) toast(t('map.waitingForPosition'));
     const { camera } = cameraStore.getState();
     return setFollowing(true, { zoom: Math.max(camera.zoom, STREET_ZOOM) });
