@@ -34,6 +34,10 @@ export async function keepOutOfBackups() {
   );
 }
 
+/** A failed write has no code for a full disk, and iOS translates its text. */
+export const writeFailure = (error, length) =>
+  freeBytes() <= length ? new Problem('storage_full', error.message) : error;
+
 async function store(path, length, work) {
   const file = fileAt(path);
   try {
@@ -41,8 +45,7 @@ async function store(path, length, work) {
     await keepOutOfBackups();
     await work(file);
   } catch (error) {
-    // The error has no code for this, and iOS translates its text.
-    throw freeBytes() <= length ? new Problem('storage_full', error.message) : error;
+    throw writeFailure(error, length);
   }
 }
 

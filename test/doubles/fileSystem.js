@@ -5,11 +5,14 @@ import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
 
+/** Where Android's picker says that the user's own files are. */
+export const PROVIDER = 'content://documents/document/';
+
 export const disk = {
   install() {
     Object.assign(disk, { freeBytes: 1e10, uploads: [], openHandles: 0 });
     disk.root = fs.mkdtempSync(join(tmpdir(), 'cordon-phone-'));
-    for (const folder of ['Documents', 'Caches']) fs.mkdirSync(join(disk.root, folder));
+    for (const folder of ['Documents', 'Caches', 'Provider']) fs.mkdirSync(join(disk.root, folder));
   },
   uninstall: () => fs.rmSync(disk.root, { recursive: true }),
   /** iOS gives the app's folders another path with each update. */
@@ -29,7 +32,8 @@ class Entry {
     this.uri = uri;
   }
   get path() {
-    return fileURLToPath(this.uri).replace(/\/$/, '');
+    const uri = this.uri.replace(PROVIDER, pathToFileURL(join(disk.root, 'Provider/')).href);
+    return fileURLToPath(uri).replace(/\/$/, '');
   }
   get stats() {
     return fs.statSync(this.path, { throwIfNoEntry: false });
@@ -82,7 +86,7 @@ class FileSystemFile extends Entry {
   }
   async copy(target) {
     if (target.exists) throw new Error('Destination already exists');
-    fs.copyFileSync(this.path, target.path);
+    if (!put(target.path, fs.readFileSync(this.path), 'w')) throw noSpace();
   }
   async move(target) {
     if (target.exists) throw new Error('Destination already exists');

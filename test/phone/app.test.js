@@ -2,11 +2,11 @@
 import './support/natives.js';
 import { format } from 'node:util';
 import { screen } from '@testing-library/react-native/pure';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { authenticateAsync } from 'expo-local-authentication';
 import { speak } from 'expo-speech';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard, Linking, Platform, StyleSheet } from 'react-native';
+import { systemPicker } from '../doubles/documentPicker.js';
 import { disk } from '../doubles/fileSystem.js';
 import { tileStore } from '../doubles/mapboxOffline.js';
 import { nativePdf } from '../doubles/nativePdf.js';
@@ -26,11 +26,7 @@ async function back(name = 'Back') {
   else await tap(name);
 }
 
-async function offer(name, content) {
-  const copy = new File(Paths.cache, name);
-  await copy.write(content);
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ name, uri: copy.uri }] });
-}
+const offer = (name, content) => systemPicker.chosen.push({ name, content });
 
 const driveTo = ({ lat, lon }) =>
   gps.positions.emit({
@@ -63,6 +59,17 @@ afterEach(() => {
 afterAll(() => {
   screen.unmount();
   disk.uninstall();
+});
+
+test('a certificate that the phone refuses is named at the sign-in', async () => {
+  const { fetch } = globalThis;
+  globalThis.fetch = () =>
+    Promise.reject(new Error('Trust anchor for certification path not found.'));
+  await type('Username or e-mail', ADMIN.username);
+  await type('Password', ADMIN.password);
+  await tap('Sign in');
+  await see(/does not trust the server’s certificate/);
+  globalThis.fetch = fetch;
 });
 
 test('signing in opens the map, with its bars clear of the notch and the home bar', async () => {
@@ -113,6 +120,27 @@ test('offline, the way there is drawn and spoken', async () => {
   await until(() => expect(speak).toHaveBeenCalled());
   await tap('End');
   await count(/^route$/, 0);
+});
+
+test('an approximate location gives no position, but words and a way to the settings', async () => {
+  gps.precise = false;
+  await tap('Show my position');
+  await see(/only an approximate location/);
+  await count(/^position$/, 0);
+  await tap('Open device settings');
+  await until(() => expect(Linking.openSettings).toHaveBeenCalled());
+  await miss(/only an approximate location/);
+  await tap('Navigate');
+  await see(/only an approximate location/);
+  await control('Set start point');
+
+  phone.setAppState('background');
+  gps.precise = true;
+  phone.setAppState('active');
+  await until(() => expect(gps.positions.all()).toHaveLength(1));
+  driveTo(at.A);
+  await count(/^position$/, 1);
+  await tap('Close');
 });
 
 test('the settings open, and a long time in the background locks them', async () => {
@@ -215,7 +243,7 @@ test('a plume is drawn from the weather’s wind', async () => {
 });
 
 test('a picked list is imported', async () => {
-  await offer('hydrants.csv', 'lat,lon,kind\n47.999,9.002,Überflur\n,9.003,pillar');
+  offer('hydrants.csv', 'lat,lon,kind\n47.999,9.002,Überflur\n,9.003,pillar');
   await tap('Info', 'Import', 'Import 1 hydrant');
   await see('1 imported, 1 skipped');
   await back('OK');
@@ -223,7 +251,7 @@ test('a picked list is imported', async () => {
 });
 
 test('a picked picture opens and zooms', async () => {
-  await offer('gate.png', Buffer.from('89504e470d0a1a0a', 'hex'));
+  offer('gate.png', Buffer.from('89504e470d0a1a0a', 'hex'));
   await tap('Import', /^gate/);
   const picture = await until(() => screen.getByTestId('picture'));
   picture.findAll(({ props }) => props.onLoad)[0].props.onLoad();

@@ -1,15 +1,18 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { files } from '../../src/device/files.js';
 import { picker } from '../../src/device/picker.js';
 import { secrets } from '../../src/device/secrets.js';
 import { DEVICE_CONTRACT } from '../contract/device.mjs';
+import { systemPicker } from '../doubles/documentPicker.js';
 import { disk } from '../doubles/fileSystem.js';
 import { keychain } from '../doubles/secureStore.js';
 
 jest.mock('expo-file-system', () => require('../doubles/fileSystem.js').loadFileSystem());
 jest.mock('expo-secure-store', () => require('../doubles/secureStore.js'));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => require('../doubles/documentPicker.js'));
+jest.mock('expo-crypto', () => require('node:crypto'));
 
 beforeEach(disk.install);
 afterEach(disk.uninstall);
@@ -46,6 +49,11 @@ test('a secret can be read on a locked phone, but not after a reinstall', async 
   expect([await secrets.get('token'), keychain.entries.has('token')]).toEqual([null, false]);
 });
 
+test('a read during the first write of a secret does not take it for stale', async () => {
+  await Promise.all([secrets.set('token', 'abc'), secrets.get('token')]);
+  expect(await secrets.get('token')).toBe('abc');
+});
+
 test('an upload runs in the foreground, reports progress, and hands a refusal on', async () => {
   await files.write('plan.pdf', 'abcd');
   const sent = [];
@@ -77,12 +85,11 @@ test('an upload can be aborted, and one of a missing file never starts', async (
 });
 
 test('picked files are measured, and leave the cache when kept or discarded', async () => {
-  const assets = ['a.csv', 'b.geojson'].map((name) => {
-    const copy = new File(Paths.cache, name);
-    copy.write('lat,lon');
-    return { name, uri: copy.uri };
-  });
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets });
+  systemPicker.chosen = ['a.csv', 'b.geojson'].map((name) => ({
+    name,
+    content: 'lat,lon',
+    size: null,
+  }));
   const [[kept, dropped], doubleTap] = await Promise.all([
     picker.pick({ multiple: true }),
     picker.pick(),
@@ -95,6 +102,34 @@ test('picked files are measured, and leave the cache when kept or discarded', as
   await Promise.all([kept.discard(), dropped.discard()]);
   expect([await files.readText('imports/a'), Paths.cache.list()]).toEqual(['lat,lon', []]);
 
-  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await picker.pick()).toEqual([]);
 });
+
+if (Platform.OS === 'android') {
+  const pickPlan = async () => {
+    systemPicker.chosen = [{ name: 'Plan 100%.pdf', content: '%PDF-1.7' }];
+    return (await picker.pick())[0];
+  };
+
+  test('a picked file is copied once, when it is needed, and its original stays', async () => {
+    const picked = await pickPlan();
+    expect([picked.sizeBytes, systemPicker.mainThreadCopies, Paths.cache.list()]).toEqual([
+      8,
+      0,
+      [],
+    ]);
+    await Promise.all([picked.read({ length: 4 }), picked.read()]);
+    expect(Paths.cache.list()).toHaveLength(1);
+    await picked.moveTo('plan');
+    await picked.discard();
+    expect(await new File(Paths.cache, '../Provider', picked.name).text()).toBe('%PDF-1.7');
+  });
+
+  test('a copy that fills the disk says so, and leaves nothing behind', async () => {
+    const picked = await pickPlan();
+    disk.freeBytes = 4;
+    await expect(picked.read()).rejects.toMatchObject({ code: 'storage_full' });
+    await picked.discard();
+    expect(Paths.cache.list()).toEqual([]);
+  });
+}

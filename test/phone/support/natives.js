@@ -25,7 +25,7 @@ jest.mock('expo-constants', () => ({
   },
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => require('../../doubles/documentPicker.js'));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => {} }));
 jest.mock('expo-audio', () => require('../../doubles/sound.js').expoAudio);
 jest.mock('expo-brightness', () => require('../../doubles/sound.js').expoBrightness);
