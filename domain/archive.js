@@ -1,5 +1,6 @@
-import { crc32 } from '@exodus/bytes/crc.js';
+import crc32 from 'crc-32';
 import { Inflate } from 'fflate';
+import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
 import { Problem } from './Problem.js';
 
@@ -76,24 +77,44 @@ function entriesIn(directory) {
   return entries;
 }
 
-async function unpack(read, { locked, method, crc, sizeBytes, packedBytes, offset }) {
+async function* unpack(read, { locked, method, crc, sizeBytes, packedBytes, offset }) {
   if (locked || (method !== STORED && method !== DEFLATED))
     throw new Problem('archive_locked', 'The archive has a password or an unusual compression');
   const header = viewOf(await read({ offset, length: 30 }));
   const start = offset + 30 + header.getUint16(26, true) + header.getUint16(28, true);
-  const bytes = new Uint8Array(sizeBytes);
+  const unpacked = [];
+  const append = (piece) => unpacked.push(piece);
+  const stream = method === STORED ? { push: append } : new Inflate(append);
+  // A blank scan packs a thousand to one, so it is fed in smaller slices.
+  const slice = clamp(Math.ceil((MIB * packedBytes) / (sizeBytes + 1)), 1024, SLICE_BYTES);
+  let [filled, sum] = [0, 0];
+  for (let at = 0; at < packedBytes; at += slice) {
+    const length = Math.min(slice, packedBytes - at);
+    stream.push(await read({ offset: start + at, length }), at + length === packedBytes);
+    for (const piece of unpacked.splice(0)) {
+      if ((filled += piece.length) > sizeBytes) throw damaged();
+      sum = crc32.buf(piece, sum);
+      yield piece;
+    }
+  }
+  if (filled !== sizeBytes || sum >>> 0 !== crc) throw damaged();
+}
+
+async function* piecesOf(file, entry) {
+  try {
+    yield* unpack(file.read, entry);
+  } catch (error) {
+    asProblem(error);
+  }
+}
+
+async function wholeOf(file, entry) {
+  const bytes = new Uint8Array(entry.sizeBytes);
   let filled = 0;
-  // `set` throws at the first piece that goes past the size that the directory claims.
-  function append(piece) {
+  for await (const piece of piecesOf(file, entry)) {
     bytes.set(piece, filled);
     filled += piece.length;
   }
-  const stream = method === STORED ? { push: append } : new Inflate(append);
-  for (let at = 0; at < packedBytes; at += SLICE_BYTES) {
-    const length = Math.min(SLICE_BYTES, packedBytes - at);
-    stream.push(await read({ offset: start + at, length }), at + length === packedBytes);
-  }
-  if (filled !== sizeBytes || crc32(bytes) >>> 0 !== crc) throw damaged();
   return bytes;
 }
 
@@ -116,9 +137,10 @@ export const fileOfBytes = (bytes) => ({
 });
 
 /**
- * The files of a ZIP archive, as `[{ path, sizeBytes, read() }]`, without folders and what
- * systems leave in them. `file` is `{ sizeBytes, read({ offset, length }) }`, and is never read
- * whole. An archive that unpacks to more than `limitMb` is refused before any of it is unpacked.
+ * The files of a ZIP archive, as `[{ path, sizeBytes, read(), pieces() }]`, without folders and
+ * what systems leave in them. `pieces()` fails at its end if the checksum is wrong. `file` is
+ * `{ sizeBytes, read({ offset, length }) }`, and is never read whole. An archive that unpacks to
+ * more than `limitMb` is refused before any of it is unpacked.
  */
 export async function openArchive(file, { limitMb = MAX_UNPACKED_MB } = {}) {
   const entries = await readDirectory(file).catch(asProblem);
@@ -131,6 +153,7 @@ export async function openArchive(file, { limitMb = MAX_UNPACKED_MB } = {}) {
     .map((entry) => ({
       path: entry.path,
       sizeBytes: entry.sizeBytes,
-      read: () => unpack(file.read, entry).catch(asProblem),
+      read: () => wholeOf(file, entry),
+      pieces: () => piecesOf(file, entry),
     }));
 }

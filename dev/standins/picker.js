@@ -9,22 +9,35 @@ const toPicked = (file) => ({
   discard: async () => {},
 });
 
+const choose = (options) =>
+  new Promise((resolve) => {
+    const input = document.createElement('input');
+    const finish = () => {
+      input.remove();
+      resolve([...input.files]);
+    };
+    Object.assign(
+      input,
+      { type: 'file', hidden: true, onchange: finish, oncancel: finish },
+      options,
+    );
+    document.body.append(input);
+    input.click();
+  });
+
 export const picker = {
-  pick: ({ multiple = false } = {}) =>
-    new Promise((resolve) => {
-      const input = document.createElement('input');
-      const finish = () => {
-        input.remove();
-        resolve([...input.files].map(toPicked));
-      };
-      Object.assign(input, {
-        type: 'file',
-        multiple,
-        hidden: true,
-        onchange: finish,
-        oncancel: finish,
-      });
-      document.body.append(input);
-      input.click();
-    }),
+  pick: async ({ multiple = false } = {}) => (await choose({ multiple })).map(toPicked),
+  async pickFolder() {
+    const chosen = await choose({ webkitdirectory: true });
+    if (chosen.length === 0) return null;
+    const [name] = chosen[0].webkitRelativePath.split('/');
+    const inFolder = (file) => ({
+      path: file.webkitRelativePath.slice(name.length + 1),
+      sizeBytes: file.size,
+      read: (range) => bytesOf(file, range),
+    });
+    return { name, files: chosen.map(inFolder) };
+  },
+  // As on iOS, leave to read a folder ends with the app.
+  reopenFolder: async () => null,
 };

@@ -52,12 +52,13 @@ export const documents = {
   follows: { ...DELETION, ...mapValues(omit(awaiting({}), 'fileId'), () => 'fileId') },
   files: ['file', ...DERIVED],
   upload(document) {
-    const { id, fileId, title, sizeBytes, mime } = document;
+    const { id, fileId, title, sizeBytes, mime, importedAs } = document;
+    const source = importedAs && { importedAs };
     const filename = `${title}.${typeOf(mime)}`;
     return {
       filePath: localPathOf(document),
       route: '/admin/documents',
-      query: { id, fileId, title, folder: document.folder, sizeBytes, filename },
+      query: { id, fileId, title, folder: document.folder, sizeBytes, filename, ...source },
       expects: 'version',
     };
   },

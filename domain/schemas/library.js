@@ -3,9 +3,13 @@ import { cleanPath } from '../library/paths.js';
 import { id, instant, name, text } from './fields.js';
 
 export const MAX_TITLE_LENGTH = 200;
+export const MAX_PATH_LENGTH = 1000;
 
 /** Folder names joined by "/"; the empty path is the top level. */
-const path = text(1000).overwrite(cleanPath);
+const path = text(MAX_PATH_LENGTH).overwrite(cleanPath);
+
+/** A file's path in the tree that brought it. The tree finds it by that after a rename or move. */
+const importedAs = text(MAX_PATH_LENGTH).nullish();
 
 export const folderName = name(80).refine((typed) => !typed.includes('/'), {
   params: { key: 'info.folderSlash' },
@@ -19,6 +23,7 @@ export const libraryDocument = z.object({
   title: name(MAX_TITLE_LENGTH),
   folder: path.default(''),
   fileId: id.nullish(),
+  importedAs,
 });
 
 /** `fileId` names one version of a document's file, so that the sender's own copy counts as it. */
@@ -28,6 +33,7 @@ export const documentUpload = z.object({
   folder: path.default(''),
   id: id.optional(),
   fileId: id.optional(),
+  importedAs,
   sizeBytes: z.coerce.number().optional(),
   baseVersion: z.coerce.number().int().min(0).optional(),
   updatedAt: instant.optional(),

@@ -38,7 +38,8 @@ export function mergeFile(commit, upload, { mime, file }) {
   const before = commit.find('documents', id)?.record;
   if (!before) {
     const folder = presentPath(commit, upload.folder);
-    return merge({ fields: { id, title, folder, ...inUse(version) } });
+    const source = upload.importedAs && { importedAs: upload.importedAs };
+    return merge({ fields: { id, title, folder, ...source, ...inUse(version) } });
   }
   refuseIfRemoved(before);
   if (isRepeat(before, version)) return before;

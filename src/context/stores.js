@@ -48,10 +48,14 @@ export const [useMapUpload, useMapUploadActions] = hooksFor(Account, 'mapUpload'
 export const [useObstacles] = hooksFor(Account, 'obstacles');
 export const [useGuidance, useGuidanceActions, useGuidanceStore] = hooksFor(Account, 'guidance');
 export const [useSearchIndex, useSearchActions] = hooksFor(Account, 'search');
-export const [useDocumentFiles, useDocumentFileActions] = hooksFor(Account, 'documentFiles');
+export const [useDocumentFiles, useDocumentFileActions, useDocumentFileStore] = hooksFor(
+  Account,
+  'documentFiles',
+);
 export const [useDocumentLayers, useDocumentLayerActions] = hooksFor(Account, 'documentLayers');
 export const [useDocumentSearch, useDocumentSearchActions] = hooksFor(Account, 'documentSearch');
 export const [, useLibraryActions] = hooksFor(Account, 'libraryEdits');
+export const [useTreeImport, useTreeImportActions] = hooksFor(Account, 'treeImport');
 export const [useShelf, useShelfActions, useShelfStore] = hooksFor(Account, 'shelf');
 export const [useIncident, useIncidentActions, useIncidentStore] = hooksFor(Account, 'incident');
 export const [useAlarms, useAlarmActions] = hooksFor(Account, 'alarms');

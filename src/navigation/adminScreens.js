@@ -12,6 +12,8 @@ import { VehicleEditor } from '../screens/admin/vehicles/VehicleEditor.js';
 import { VehiclesScreen } from '../screens/admin/vehicles/VehiclesScreen.js';
 import { FeedsScreen } from '../screens/hazards/FeedsScreen.js';
 import { DeletedScreen } from '../screens/info/DeletedScreen.js';
+import { PlanLinksScreen } from '../screens/info/tree/PlanLinksScreen.js';
+import { TreeImportScreen } from '../screens/info/tree/TreeImportScreen.js';
 import { VersionsScreen } from '../screens/info/VersionsScreen.js';
 import { RegionEditorScreen } from '../screens/regions/editor/RegionEditorScreen.js';
 import { MapDataScreen } from '../screens/route/MapDataScreen.js';
@@ -52,8 +54,10 @@ export const adminScreens = mapValues(
     Feeds: FeedsScreen,
     IntakeKeys: IntakeKeysScreen,
     MapData: MapDataScreen,
+    PlanLinks: PlanLinksScreen,
     RegionEditor: RegionEditorScreen,
     Roster: RosterScreen,
+    TreeImport: TreeImportScreen,
     Users: UsersScreen,
     VehicleEditor,
     Vehicles: VehiclesScreen,

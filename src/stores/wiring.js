@@ -23,6 +23,7 @@ import { createDocumentLayers } from './library/documentLayers.js';
 import { createDocumentSearch } from './library/documentSearch.js';
 import { createLibraryEdits } from './library/libraryEdits.js';
 import { createShelf } from './library/shelf.js';
+import { createTreeImport } from './library/treeImport.js';
 import { createCameraStore } from './map/camera.js';
 import { createDrawnStore } from './map/drawn.js';
 import { chooseFirstView } from './map/firstView.js';
@@ -127,6 +128,7 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
   const mapLook = createMapLook({ device, signal, settings, camera });
   const mapService = createMapServiceStore({ device, log, signal, connection, camera, mapLook });
   const documentFiles = createDocumentFiles({ device, log, signal, keeper, records });
+  const libraryEdits = createLibraryEdits({ device, api, records, sync, documentFiles });
   const incident = createIncidentStore({ device, signal, prefs, session, records });
   const ring = createRinger({ device, signal });
   const alarms = createAlarmStore({ signal, prefs, records, incident, ring });
@@ -146,7 +148,8 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     readiness,
     documentLayers: createDocumentLayers({ device, log, signal, prefs, documentFiles }),
     documentSearch: createDocumentSearch({ device, log, signal, records, documentFiles }),
-    libraryEdits: createLibraryEdits({ device, api, records, sync, documentFiles }),
+    libraryEdits,
+    treeImport: createTreeImport({ device, log, signal, prefs, records, libraryEdits }),
     shelf: createShelf({ device, signal, prefs }),
     alarms,
     drafting: createDraftingStore({ signal, situation }),

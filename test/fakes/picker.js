@@ -14,8 +14,16 @@ export function createFakePicker(files) {
       discard: async () => void discarded.push(name),
     };
   };
+  let folder = null;
   return {
     discarded,
+    /** Sets the folder that the user picks, as `{ path: content }`. With an `address` it can be reopened. */
+    offerFolder(name, contents, address) {
+      const inFolder = ([path, content]) => ({ ...toPicked({ content }), path });
+      folder = { name, address, files: Object.entries(contents).map(inFolder) };
+    },
+    pickFolder: async () => folder,
+    reopenFolder: async (address) => (folder?.address === address ? folder : null),
     /** Sets what the user picks next: `{ name, content, sizeBytes? }` for each file. */
     offer(...picks) {
       offered = picks;

@@ -15,3 +15,4 @@ export { default as people } from './people.js';
 export { default as regions } from './regions.js';
 export { default as route } from './route.js';
 export { default as search } from './search.js';
+export { default as tree } from './tree.js';

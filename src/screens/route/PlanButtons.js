@@ -1,9 +1,15 @@
 import { StyleSheet } from 'react-native';
+import { nameOf } from '../../../domain/library/paths.js';
 import { Button, Scroller, space, target } from '../../components/index.js';
 import { useText } from '../../context/stores.js';
 import { useDetectors } from '../shared/documents/useDetectors.js';
 import { useDocuments } from '../shared/documents/useDocuments.js';
 import { useOpenDocument } from '../shared/documents/useOpenDocument.js';
+
+function labelOf(plan, plans) {
+  const hasNamesake = plans.some((other) => other !== plan && other.title === plan.title);
+  return hasNamesake && plan.folder ? `${nameOf(plan.folder)} › ${plan.title}` : plan.title;
+}
 
 /** The plans of the destination in one low row, after the detectors that its alarm names. */
 export function PlanButtons({ incident, documentIds }) {
@@ -29,7 +35,7 @@ export function PlanButtons({ incident, documentIds }) {
           key={plan.id}
           {...look}
           icon="document-text"
-          label={plan.title}
+          label={labelOf(plan, plans)}
           onPress={() => open(plan)}
         />
       ))}

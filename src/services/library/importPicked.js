@@ -1,3 +1,4 @@
+import { isArchiveOfPlans } from '../../../domain/library/fileTree.js';
 import { isLayer, isTable, judgePicked } from '../../../domain/library/fileTypes.js';
 import { titleOf } from '../../../domain/library/newDocument.js';
 import { Problem } from '../../../domain/Problem.js';
@@ -7,7 +8,7 @@ import { Problem } from '../../../domain/Problem.js';
  * `ask.purposeOf(picked)` resolves to "layer", "hydrants" or "objects" for a map file, and
  * `ask.aboutNamesakes(documents)` to "replace" or "keepBoth"; null leaves those files out.
  * Resolves to `{ imported, refused: [{ name, error }], list: { picked, collection } }`. A
- * spreadsheet has no `collection` yet: its columns will tell.
+ * spreadsheet has no `collection` yet: its columns will tell. A ZIP of plans is given as `archive`.
  */
 export async function importPicked(picks, folder, edits, ask) {
   const outcome = { imported: 0, refused: [], list: null };
@@ -24,6 +25,10 @@ export async function importPicked(picks, folder, edits, ask) {
   const accepted = [];
   for (const picked of picks) {
     await takeOrDiscard(picked, async () => {
+      if (await isArchiveOfPlans(picked)) {
+        if (outcome.archive) throw new Problem('tree_running');
+        return (outcome.archive = picked);
+      }
       const mime = await judgePicked(picked);
       const purpose = isLayer(mime) ? await ask.purposeOf(picked) : undefined;
       if (purpose === null) return false;

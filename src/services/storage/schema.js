@@ -73,6 +73,17 @@ export const defaultSettings = ({ language, usUnits }) => ({
   onDuty: false,
 });
 
+const treeImport = object({
+  name: string(),
+  into: string(),
+  outcome: object({
+    root: string(),
+    counts: object({}),
+    refused: array(object({ path: string() })),
+    goneIds: strings,
+  }).optional(),
+});
+
 const camera = object({ center: object({ lat: number(), lon: number() }), zoom: number() });
 
 /**
@@ -106,6 +117,7 @@ export const STORED = {
     revocations: { shape: object({ users: ended, keys: ended }), initial: { users: [], keys: [] } },
     rosterChangeId: { shape: string() },
     seenIncidentIds: { shape: strings, initial: [] },
+    treeImport: { shape: treeImport },
   },
   queue: {
     entry: { shape: array(edit), migrations: [(edits) => edits.map(withSteps)] },

@@ -61,8 +61,8 @@ export function createLibraryEdits({ device, api, records, sync, documentFiles }
   }
 
   return createStore({}, () => ({
-    importFile: (picked, folder) =>
-      takeFile(picked, { id: device.ids.next(), title: titleOf(picked.name), folder }),
+    importFile: (picked, folder, more) =>
+      takeFile(picked, { id: device.ids.next(), title: titleOf(picked.name), folder, ...more }),
     replaceFile(id, picked) {
       const { title, folder, file, fileId, provenFileId } = find('documents', id);
       return takeFile(picked, { id, title, folder, provenFileId: file ? fileId : provenFileId });

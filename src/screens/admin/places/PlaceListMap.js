@@ -8,16 +8,14 @@ import { KIND_OF, recordPlace } from '../../../services/map/place.js';
 import { hydrantsLayer, objectsLayer } from '../../../services/map/placesLayer.js';
 import { pinLayer } from '../../../services/map/selectionLayer.js';
 import { MapPreview } from '../../shared/map/MapPreview.js';
-import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 
 const LAYERS = { objects: objectsLayer, hydrants: hydrantsLayer };
 const PADDING = 48;
 
 /** The map beside a list on a tablet. It frames the listed `places`, or the `chosen` one. */
-export function PlaceListMap({ collection, places, chosen }) {
+export function PlaceListMap({ collection, places, chosen, showOnMap }) {
   const { t } = useText();
   const night = useNight();
-  const showOnMap = useShowOnMap();
   const [view, setView] = useState(null);
   const bbox = useMemo(() => bboxOf(chosen ? [chosen] : places), [chosen, places]);
   const drawn = useMemo(

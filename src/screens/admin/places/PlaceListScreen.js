@@ -6,6 +6,7 @@ import { filterByWords, sortByName } from '../../../../domain/text.js';
 import {
   Button,
   ButtonRow,
+  Choice,
   EmptyState,
   IconButton,
   layouts,
@@ -21,12 +22,12 @@ import { useAppearance } from '../../../context/appearance.js';
 import { useDevice, useRecords, useText } from '../../../context/stores.js';
 import { KIND_OF, recordLook, recordPlace } from '../../../services/map/place.js';
 import { shareAsFile } from '../../../services/storage/scratch.js';
-import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 import { PlaceIcon } from '../../shared/places/PlaceIcon.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 import { useListImport } from '../../shared/useListImport.js';
 import { UndoImport } from './UndoImport.js';
 import { PlaceListMap } from './PlaceListMap.js';
+import { useVisitMap } from './useVisitMap.js';
 
 // Nobody scrolls through more, and sorting them would stall a phone. A search narrows them down.
 const MOST_SORTED = 20_000;
@@ -42,9 +43,19 @@ function listed(collection, places, query) {
   return collection === 'hydrants' ? partition(sorted, { status: 'defect' }).flat() : sorted;
 }
 
-function PlaceRow({ kind, record, selected, onChoose }) {
+/** A link to a deleted document is no plan. */
+function useWithoutPlan(objects) {
+  const documents = useRecords((records) => objects && records.documents);
+  return useMemo(() => {
+    if (!objects) return null;
+    const live = new Set(documents.map(({ id }) => id));
+    return objects.filter(({ documentIds }) => !documentIds?.some((id) => live.has(id)));
+  }, [objects, documents]);
+}
+
+function PlaceRow({ collection, record, selected, onChoose, showOnMap }) {
   const text = useText();
-  const showOnMap = useShowOnMap();
+  const kind = KIND_OF[collection];
   const place = recordPlace(kind, record, text.t);
   const { picture, facts } = recordLook(kind, record, text);
   return (
@@ -54,6 +65,16 @@ function PlaceRow({ kind, record, selected, onChoose }) {
       subtitle={facts.filter(Boolean).join(' · ')}
       selected={selected}
       onPress={() => (onChoose ? onChoose(record.id) : showOnMap('place', { place }))}
+      action={
+        !onChoose && (
+          <IconButton
+            icon="create-outline"
+            tone="muted"
+            label={text.t('planLinks.editPlace', { name: place.title })}
+            onPress={() => showOnMap('editPlace', { collection, id: record.id })}
+          />
+        )
+      }
     >
       {record.syncState === 'local' && <SyncTag record={record} />}
     </Row>
@@ -65,15 +86,18 @@ export function PlaceListScreen({ route }) {
   const { t, format } = useText();
   const device = useDevice();
   const dialogs = useDialogs();
-  const showOnMap = useShowOnMap();
   const importList = useListImport();
   const places = useRecords((records) => records[collection]);
   const loaded = useRecords((records) => records.loaded[collection]);
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(route.params.typed ?? '');
+  const [filter, setFilter] = useState(route.params.filter ?? 'all');
+  const showOnMap = useVisitMap({ collection, typed, filter });
+  const withoutPlan = useWithoutPlan(collection === 'objects' && places);
+  const filtered = (filter === 'withoutPlan' && withoutPlan) || places;
   const [chosenId, setChosenId] = useState(null);
   const { wide, low } = useAppearance();
   const query = useDeferredValue(typed);
-  const rows = useMemo(() => listed(collection, places, query), [collection, places, query]);
+  const rows = useMemo(() => listed(collection, filtered, query), [collection, filtered, query]);
   const words = (key, values) => t(`placeList.${collection}.${key}`, values);
 
   const pickList = () =>
@@ -102,6 +126,18 @@ export function PlaceListScreen({ route }) {
   const list = (
     <View style={layouts.pane}>
       {count > 0 && <SearchField label={words('search')} value={typed} onChangeText={setTyped} />}
+      {count > 0 && withoutPlan && (
+        <Choice
+          hideLabel
+          label={t('planLinks.filter')}
+          value={filter}
+          onChange={setFilter}
+          options={['all', 'withoutPlan'].map((value) => ({
+            value,
+            label: t(`planLinks.${value}`, { number: format.number(withoutPlan.length) }),
+          }))}
+        />
+      )}
       <View style={layouts.fill}>
         {!loaded && <Loading />}
         {loaded && !count && (
@@ -117,7 +153,8 @@ export function PlaceListScreen({ route }) {
             data={rows}
             renderRow={(item) => (
               <PlaceRow
-                kind={KIND_OF[collection]}
+                collection={collection}
+                showOnMap={showOnMap}
                 record={item}
                 selected={withMap && item.id === chosenId}
                 onChoose={withMap && setChosenId}
@@ -142,6 +179,7 @@ export function PlaceListScreen({ route }) {
       collection={collection}
       places={query && rows.length ? rows : places}
       chosen={rows.find(({ id }) => id === chosenId)}
+      showOnMap={showOnMap}
     />
   );
   return (

@@ -1,6 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, Row, useDialogs } from '../../../components/index.js';
-import { useDevice, useLibraryActions, useText } from '../../../context/stores.js';
+import {
+  useDevice,
+  useLibraryActions,
+  useText,
+  useTreeImportActions,
+} from '../../../context/stores.js';
 import { importPicked } from '../../../services/library/importPicked.js';
 import { useListImport } from '../../shared/useListImport.js';
 
@@ -35,6 +41,8 @@ export function useImport(folder) {
   const libraryActions = useLibraryActions();
   const dialogs = useDialogs();
   const importList = useListImport();
+  const trees = useTreeImportActions();
+  const { navigate } = useNavigation();
   const [importing, setImporting] = useState(false);
 
   const choose = (title, values) =>
@@ -77,11 +85,17 @@ export function useImport(folder) {
     importFiles: () =>
       whileBusy(async () => {
         const picks = await device.picker.pick({ multiple: true });
-        const { imported, refused, list } = await importPicked(picks, folder, libraryActions, ask);
+        const outcome = await importPicked(picks, folder, libraryActions, ask);
+        const { imported, refused, list, archive } = outcome;
         const message = imported > 0 && t('info.import.done', { count: imported });
         if (message || refused.length > 0) await report(message, refused);
+        if (archive && (await dialogs.attempt(() => trees.takeArchive(archive, folder.path))))
+          navigate('TreeImport');
         if (list) await importList(list.picked, list.collection);
       }),
+
+    importFolder: () =>
+      whileBusy(async () => (await trees.pickFolder(folder.path)) && navigate('TreeImport')),
 
     replace: ({ id, title }) =>
       whileBusy(async () => {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import {
+  Button,
   EmptyState,
   layouts,
   Loading,
@@ -19,6 +20,7 @@ import { ConflictNotice } from '../../shared/ConflictNotice.js';
 import { useTree } from '../../shared/documents/useDocuments.js';
 import { useLibrarySearch } from '../../shared/documents/useLibrarySearch.js';
 import { EditButtons } from '../edit/EditButtons.js';
+import { TreeNotice } from '../tree/TreeNotice.js';
 import { Breadcrumbs } from './Breadcrumbs.js';
 import { CardList } from './CardList.js';
 import { LibraryRow } from './LibraryRow.js';
@@ -51,7 +53,7 @@ function DownloadNotice() {
   );
 }
 
-function NothingHere({ folder, found, admin }) {
+function NothingHere({ folder, found, editing }) {
   const { t } = useText();
   const online = useOnline();
   const loaded = useRecords((records) => records.loaded.documents);
@@ -71,8 +73,17 @@ function NothingHere({ folder, found, admin }) {
     <EmptyState
       icon="folder-open"
       title={t(folder.path ? 'info.none.folder' : 'info.none.library')}
-      message={t(admin ? 'info.none.admin' : 'info.none.member')}
-    />
+      message={t(editing ? 'info.none.admin' : 'info.none.member')}
+    >
+      {editing && (
+        <Button
+          variant="secondary"
+          icon="folder-open-outline"
+          label={t('info.action.importFolder')}
+          onPress={editing.importFolder}
+        />
+      )}
+    </EmptyState>
   );
 }
 
@@ -88,6 +99,7 @@ export function LibraryPane({ folder, query, onQuery, ...rowProps }) {
       <View style={styles.top}>
         <SearchField label={t('info.search.label')} value={query} onChangeText={onQuery} />
         {folder.path !== '' && !found && <Breadcrumbs path={folder.path} onFolder={onFolder} />}
+        {editing && !found && <TreeNotice />}
         {editing && !found && <RefusedNotice />}
         {!found && <ConflictNotice among={['documents', 'folders']} />}
         {indexing ? (
@@ -106,7 +118,7 @@ export function LibraryPane({ folder, query, onQuery, ...rowProps }) {
           )}
         />
       ) : (
-        <NothingHere folder={folder} found={found} admin={Boolean(editing)} />
+        <NothingHere folder={folder} found={found} editing={editing} />
       )}
       {editing && (editing.selection || !found) && <EditButtons editing={editing} />}
     </View>

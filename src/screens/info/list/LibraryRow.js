@@ -73,5 +73,5 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
   if (isFolder) return <FolderRow folder={entry} {...props} />;
   if (section.kind === 'result') return <FoundRow result={item} found={found} {...props} />;
   if (section.kind === 'recent') return <RecentRow {...item} {...props} />;
-  return <DocumentRow document={entry} {...props} />;
+  return <DocumentRow document={entry} inItsFolder={section.key === 'documents'} {...props} />;
 }

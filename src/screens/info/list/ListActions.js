@@ -38,6 +38,8 @@ export function ListActions({ admin, editing, searching }) {
   if (!admin)
     return <IconButton icon="swap-vertical" label={t('info.action.sort')} onPress={sort} />;
   const actions = {
+    importFolder: editing.importFolder,
+    linkPlans: () => navigation.navigate('PlanLinks'),
     sort,
     select: () => editing.select([]),
     deleted: () => navigation.navigate('DeletedDocuments'),

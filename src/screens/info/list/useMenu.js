@@ -12,6 +12,8 @@ const ICONS = {
   versions: 'time-outline',
   select: 'checkbox-outline',
   remove: 'trash-outline',
+  importFolder: 'folder-open-outline',
+  linkPlans: 'link-outline',
   sort: 'swap-vertical',
   deleted: 'arrow-undo-outline',
 };

@@ -2,7 +2,6 @@ import orderBy from 'lodash/orderBy.js';
 import xor from 'lodash/xor.js';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { nameOf } from '../../../../domain/library/paths.js';
 import { Card, SearchField, space, Text } from '../../../components/index.js';
 import { useCollection, useText } from '../../../context/stores.js';
 import { checkable } from './checkable.js';
@@ -26,7 +25,6 @@ export function DocumentPicker({ selectedIds, onChange }) {
     <DocumentRow
       key={document.id}
       document={document}
-      detail={nameOf(document.folder)}
       onPress={() => onChange(xor(selectedIds, [document.id]))}
       {...checkable(selectedIds.includes(document.id))}
     />

@@ -3,6 +3,7 @@ import { isLayer, typeOf } from '../../../../domain/library/fileTypes.js';
 import { centered, colors, Icon, radius, Row } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 import { DocumentState } from './DocumentState.js';
+import { FolderLine } from './FolderLine.js';
 import { PagePreview } from './PagePreview.js';
 import { SpotPreview } from './SpotPreview.js';
 import { useCopy } from './useDocuments.js';
@@ -10,7 +11,7 @@ import { useCopy } from './useDocuments.js';
 const ICONS = { pdf: 'document-text', png: 'image', jpg: 'image', layer: 'map' };
 
 /** A document as a row of a card. `detail` replaces its size, and a hit's `spot` its preview. */
-export function DocumentRow({ document, detail, spot, children, ...props }) {
+export function DocumentRow({ document, detail, spot, inItsFolder, children, ...props }) {
   const { t, format } = useText();
   const copy = useCopy(document.id);
   const type = isLayer(document.mime) ? 'layer' : typeOf(document.mime);
@@ -45,6 +46,7 @@ export function DocumentRow({ document, detail, spot, children, ...props }) {
       subtitle={facts.filter(Boolean).join(' · ')}
       {...props}
     >
+      {!inItsFolder && <FolderLine folder={document.folder} />}
       {children}
       <DocumentState document={document} copy={copy} />
       {onDevice && <View role="img" aria-label={t('info.state.onDevice')} />}

@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { nameOf } from '../../../../domain/library/paths.js';
 import { Text, useLoaded } from '../../../components/index.js';
 import { useDocumentSearchActions, useText } from '../../../context/stores.js';
 import { DocumentRow } from './DocumentRow.js';
@@ -20,7 +19,6 @@ export function FoundRow({ result, found: { query, finders }, onPress, ...props 
   return (
     <DocumentRow
       document={document}
-      detail={nameOf(document.folder)}
       spot={page && { page, box: onPage?.hits[0]?.box }}
       onPress={() => onPress(page)}
       {...props}
