@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import noop from 'lodash/noop.js';
 import once from 'lodash/once.js';
 import { Platform } from 'react-native';
@@ -50,6 +50,32 @@ async function borrowed({ name, uri, size }) {
   return cached({ name, size, uri: copy.uri }, makeCopy);
 }
 
+// The codes of Android and of iOS.
+const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+/** The user's own files, which are only ever read. */
+async function filesUnder(folder, before = '') {
+  // Listing is synchronous, and slow through Android's providers.
+  await new Promise((resolve) => setTimeout(resolve));
+  const found = [];
+  for (const entry of folder.list()) {
+    // What iCloud has not brought to the phone must be reported, not passed over as a hidden file.
+    const absent = /^\.(.+)\.icloud$/.exec(entry.name)?.[1];
+    const path = before + (absent ?? entry.name);
+    const read = (range) => readBytes(absent ? new File(folder, absent) : entry, range);
+    if (entry instanceof Directory) found.push(await filesUnder(entry, `${path}/`));
+    else found.push({ path, sizeBytes: entry.size, read });
+  }
+  return found.flat();
+}
+
+const toPickedFolder = async (folder) => ({
+  // Android puts the volume before the name of a top folder: "primary:Plans".
+  name: folder.name.split(':').pop(),
+  address: folder.uri,
+  files: await filesUnder(folder),
+});
+
 let open = false;
 
 export const picker = {
@@ -67,6 +93,28 @@ export const picker = {
       return await Promise.all((assets ?? []).map((asset) => toPicked(asset)));
     } finally {
       open = false;
+    }
+  },
+
+  async pickFolder() {
+    if (open) return null;
+    open = true;
+    try {
+      return await toPickedFolder(await Directory.pickDirectoryAsync());
+    } catch (error) {
+      if (CANCELLED.includes(error.code)) return null;
+      throw error;
+    } finally {
+      open = false;
+    }
+  },
+
+  /** Android keeps its leave to read a picked folder. That of iOS ends with the app. */
+  async reopenFolder(address) {
+    try {
+      return await toPickedFolder(new Directory(address));
+    } catch {
+      return null;
     }
   },
 };

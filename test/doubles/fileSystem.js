@@ -10,7 +10,7 @@ export const PROVIDER = 'content://documents/document/';
 
 export const disk = {
   install() {
-    Object.assign(disk, { freeBytes: 1e10, uploads: [], openHandles: 0 });
+    Object.assign(disk, { freeBytes: 1e10, uploads: [], openHandles: 0, chosenFolder: null });
     disk.root = fs.mkdtempSync(join(tmpdir(), 'cordon-phone-'));
     for (const folder of ['Documents', 'Caches', 'Provider']) fs.mkdirSync(join(disk.root, folder));
   },
@@ -136,6 +136,11 @@ const nativeFileSystem = {
   FileSystemFile,
   FileSystemDirectory,
   FileSystemUploadTask,
+  async pickDirectoryAsync() {
+    if (disk.chosenFolder) return { uri: disk.chosenFolder };
+    const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    throw Object.assign(new Error('cancelled by the user'), { code });
+  },
   get documentDirectory() {
     return pathToFileURL(join(disk.root, 'Documents/')).href;
   },

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { files } from '../../src/device/files.js';
 import { picker } from '../../src/device/picker.js';
@@ -133,3 +133,22 @@ if (Platform.OS === 'android') {
     expect(Paths.cache.list()).toEqual([]);
   });
 }
+
+test('a picked folder is read in place, with its tree, and can be opened again while it exists', async () => {
+  expect(await picker.pickFolder()).toBeNull();
+  const folder = new Directory(Paths.cache, 'Pläne');
+  new Directory(folder, 'O-12 Mühle').create({ intermediates: true });
+  new File(folder, 'O-12 Mühle', 'EG.pdf').write('plan');
+  new File(folder, '.OG.pdf.icloud').write('stub');
+  disk.chosenFolder = folder.uri;
+
+  const [picked, doubleTap] = await Promise.all([picker.pickFolder(), picker.pickFolder()]);
+  const [absent, plan] = (await picker.reopenFolder(picked.address)).files;
+  expect([picked.name, doubleTap, absent.path]).toEqual(['Pläne', null, 'OG.pdf']);
+  expect(plan).toMatchObject({ path: 'O-12 Mühle/EG.pdf', sizeBytes: 4 });
+  expect(await plan.read({ offset: 1, length: 2 })).toHaveLength(2);
+  await expect(absent.read({ offset: 0, length: 2 })).rejects.toThrow();
+
+  folder.delete();
+  expect(await picker.reopenFolder(picked.address)).toBeNull();
+});
