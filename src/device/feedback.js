@@ -73,6 +73,8 @@ export const brightness = {
   dim() {
     const before = Brightness.getBrightnessAsync();
     const dimmed = before
+      // Under adaptive brightness, Android reads a setting that a device may lack.
+      .catch(() => DIMMED)
       .then((level) => Brightness.setBrightnessAsync(Math.min(level, DIMMED)))
       .catch(noop);
     return optional(async () => {

@@ -3,7 +3,7 @@
  * session turns other apps down until a player pauses or ends. Speech never releases it.
  */
 export const loudspeaker = { mode: {}, players: [], othersQuiet: false };
-export const screen = { system: 0.8, own: null };
+export const screen = { system: 0.8, own: null, unreadable: false };
 
 export const expoAudio = {
   setAudioModeAsync: async (mode) => void (loudspeaker.mode = mode),
@@ -34,7 +34,10 @@ export const expoSpeech = {
 };
 
 export const expoBrightness = {
-  getBrightnessAsync: async () => screen.own ?? screen.system,
+  async getBrightnessAsync() {
+    if (screen.unreadable) throw new Error('SettingNotFoundException: screen_auto_brightness_adj');
+    return screen.own ?? screen.system;
+  },
   setBrightnessAsync: async (level) => void (screen.own = level),
   restoreSystemBrightnessAsync: async () => void (screen.own = null),
 };

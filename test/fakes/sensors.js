@@ -2,6 +2,7 @@ import { createListeners } from './listeners.js';
 
 export function createFakeLocation() {
   const listeners = createListeners();
+  let on = true;
   const location = {
     status: 'granted',
     /** What the user says when asked while `status` is undetermined. */
@@ -11,14 +12,16 @@ export function createFakeLocation() {
       if (location.status === 'undetermined') location.status = location.answer;
       return location.status;
     },
-    /** What a watch hears as it starts. */
-    trouble: null,
     watch(onFix, onTrouble) {
-      onTrouble(location.trouble);
+      location.switchOn = (isOn) => {
+        on = isOn;
+        onTrouble(on ? null : 'off');
+      };
       return listeners.add(onFix);
     },
-    openSettings: async () => void Object.assign(location, { status: 'granted', trouble: null }),
-    watchInBackground: (onFix) => listeners.add(onFix),
+    openSettings: async () => void (location.status = 'granted'),
+    // As on Android, this never starts if location is off at the call.
+    watchInBackground: (onFix) => (on ? listeners.add(onFix) : () => {}),
     watchers: () => listeners.all().length,
     moveTo(fix) {
       if (location.status !== 'granted') return;

@@ -56,3 +56,15 @@ test('the brightness comes back, also if the screen is woken while it dims', asy
   await settle();
   expect(screen.own).toBe(restored);
 });
+
+if (Platform.OS === 'android') {
+  test('the screen dims, though its adaptive brightness cannot be read', async () => {
+    screen.unreadable = true;
+    const undim = brightness.dim();
+    await settle();
+    expect(screen.own).toBe(0.05);
+    undim();
+    await settle();
+    expect(screen.own).toBeNull();
+  });
+}

@@ -29,7 +29,10 @@ export function createPositionStore({ device, log, signal }) {
   }
 
   function onTrouble(trouble) {
-    if (trouble !== store.getState().trouble) store.setState({ trouble });
+    if (trouble === store.getState().trouble) return;
+    store.setState({ trouble });
+    // One that was begun while location was off has never started.
+    if (!trouble) watchInBackground();
   }
 
   function checkSignal() {

@@ -10,6 +10,7 @@ import { writePbf } from '../../../dev/town/writePbf.mjs';
 import { bboxContains, destination, distanceM } from '../../../domain/geo.js';
 import { searchPlaces } from '../../../domain/search/searchPlaces.js';
 import { recentResults, withOnlineResults } from '../../../src/services/search/results.js';
+import { hindranceOf } from '../../../src/stores/map/position.js';
 import { drawRoads } from '../../support/roads.mjs';
 import { openApp, when } from '../support/index.mjs';
 
@@ -116,6 +117,19 @@ test('the position rests in the background, and goes with its permission', async
   app.device.location.status = 'denied';
   app.device.appState.setActive(true);
   await when(app.position, ({ permission, fix }) => permission === 'denied' && fix === null);
+});
+
+test('a drive that began with location off goes on in the background once it is on', async (t) => {
+  const { device, position } = await open(t);
+  await until(device.location.watchers);
+  device.location.switchOn(false);
+  assert.equal(hindranceOf(position.getState()), 'off');
+  t.after(position.actions.holdInBackground({}));
+  device.location.switchOn(true);
+  assert.equal(hindranceOf(position.getState()), null);
+  device.appState.setActive(false);
+  device.location.moveTo(B);
+  assert.equal(position.getState().fix?.lon, B.lon);
 });
 
 test('a position from before a long absence is not taken for the present one', async (t) => {
