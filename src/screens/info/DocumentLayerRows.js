@@ -1,4 +1,5 @@
 import { isLayer } from '../../../domain/library/fileTypes.js';
+import { nameOf } from '../../../domain/library/paths.js';
 import { sortByName } from '../../../domain/text.js';
 import { ToggleRow } from '../../components/index.js';
 import {
@@ -9,7 +10,7 @@ import {
 } from '../../context/stores.js';
 import { useCopy } from '../shared/documents/useDocuments.js';
 
-function LayerRow({ document: { id, title, uploadedAt } }) {
+function LayerRow({ document: { id, title, folder, uploadedAt } }) {
   const { t, format } = useText();
   const shown = useDocumentLayers((state) => state.shownIds.includes(id));
   const problem = useDocumentLayers((state) => state.layers[id]?.problem);
@@ -21,7 +22,9 @@ function LayerRow({ document: { id, title, uploadedAt } }) {
     <ToggleRow
       icon="map"
       title={title}
-      subtitle={problem ? format.error(problem) : state}
+      subtitle={
+        problem ? format.error(problem) : [nameOf(folder), state].filter(Boolean).join(' · ')
+      }
       value={shown}
       onChange={(on) => setShown(id, on)}
     />

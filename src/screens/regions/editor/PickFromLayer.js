@@ -15,6 +15,7 @@ import {
 } from '../../../components/index.js';
 import { useDevice, useDocumentFiles, useText } from '../../../context/stores.js';
 import { areasIn } from '../../../services/regions/layerAreas.js';
+import { FolderLine } from '../../shared/documents/FolderLine.js';
 import { AreaList } from './AreaList.js';
 import { extentText } from './extentText.js';
 
@@ -94,7 +95,9 @@ export function PickFromLayer({ onPick, onBack }) {
               title={one.document.title}
               subtitle={format.bytes(one.document.sizeBytes)}
               onPress={() => setLayer(one)}
-            />
+            >
+              <FolderLine folder={one.document.folder} />
+            </Row>
           )}
         />
       )}

@@ -1,5 +1,6 @@
 import { Card, Row } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
+import { FolderLine } from './FolderLine.js';
 import { SpotPreview } from './SpotPreview.js';
 import { useDetectors } from './useDetectors.js';
 import { useCopy, useDocuments } from './useDocuments.js';
@@ -15,7 +16,9 @@ function DetectorRow({ query, document, spot }) {
       title={t('viewer.detector', { name: query })}
       subtitle={document.title}
       onPress={() => open(document, { page: spot.page, query })}
-    />
+    >
+      <FolderLine folder={document.folder} />
+    </Row>
   );
 }
 
