@@ -116,6 +116,34 @@ test('the report holds the facts, the roads, the legend and the log', async () =
   ]);
 });
 
+test('a report names every engine, cuts no text and prints what users type', async () => {
+  const typed = ['Zufahrt → Nord ✓', 'Γιώργος', '王小明', 'דוד', '🔥'];
+  const long = `${'Keep off the roof. '.repeat(9)}Last word`;
+  const fields = { title: 'Barn', message: typed.join('\n'), priority: 'high', drill: true };
+  const { id } = await push('incidents', 0, { ...fields, ...A });
+  const labels = Array.from({ length: 10 }, (_, nth) => `Florian 1/44-${nth + 1}`);
+  for (const label of labels)
+    await push('symbols', 1, { incidentId: id, symbolCode: 'engine', label, ...A });
+  const drawing = { incidentId: id, color: 'red' };
+  await push('drawings', 2, {
+    ...drawing,
+    kind: 'text',
+    text: long,
+    geometry: geometryFor('text', [A]),
+  });
+  await push('drawings', 3, { ...drawing, kind: 'polygon', ...circleAround(A, 1000) });
+  await push('notes', 4, { incidentId: id, text: 'No font has ሀ' });
+  await push('hydrants', 0, { kind: 'pillar', ...A }, {}, admin);
+  await push('hydrants', 0, { kind: 'cistern', lat: 1, lon: 1 }, {}, admin);
+
+  const bare = (words) => words.replace(/\s/g, '');
+  const [closeUp, legend, rest] = bare(await reportText(id)).split(/Legend|Situation:overview/);
+  assertHolds(closeUp, [...typed, ...labels, 'no.', 'Urgent', 'Drill', '20 m'].map(bare));
+  assertHolds(legend, [labels.join(';'), long, 'Pillar hydrant'].map(bare));
+  assert.ok(!legend.includes('Cistern'));
+  assertHolds(rest, ['500 m', 'No font has [U+1200]', 'Signature', 'DRILL'].map(bare));
+});
+
 test('a report without a position and with a long log loses no entry', async () => {
   const { id } = await push('incidents', 0, { title: 'Flood', lat: null, lon: null });
   const texts = Array.from(

@@ -22,6 +22,19 @@ export async function listRecords(db, orgId, collection, where = {}) {
   return rows.map((row) => row.data);
 }
 
+/** The same for the records whose position lies in a box. */
+export async function listRecordsIn(db, orgId, collection, [west, south, east, north]) {
+  const { rows } = await db.query(
+    `SELECT data FROM records
+     WHERE org_id = $1 AND collection = $2 AND ${LIVE}
+       AND data -> 'lon' BETWEEN $3::jsonb AND $4::jsonb
+       AND data -> 'lat' BETWEEN $5::jsonb AND $6::jsonb
+     ORDER BY version`,
+    [orgId, collection, west, east, south, north],
+  );
+  return rows.map((row) => row.data);
+}
+
 /**
  * A commit's rows for those of `named`, a list of `{ collection, id }`, that exist. With `lock`,
  * nobody else can write them until the transaction ends.

@@ -19,7 +19,7 @@ import { geojsonSource } from '../../../src/services/map/layerParts.js';
 import { nearestHydrants } from '../../../src/services/map/nearby.js';
 import { hydrantsLayer, objectsLayer } from '../../../src/services/map/placesLayer.js';
 import { positionLayer } from '../../../src/services/map/positionLayer.js';
-import { scaleFor } from '../../../src/services/map/scale.js';
+import { scaleFor } from '../../../domain/scale.js';
 import { nearestLayer, pinLayer } from '../../../src/services/map/selectionLayer.js';
 import { cityPlaces } from '../../support/cityPlaces.mjs';
 import { assertValidLayer } from '../../support/styleSpec.mjs';

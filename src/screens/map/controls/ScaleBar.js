@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, tones } from '../../../components/index.js';
 import { useCamera, useNight, useText } from '../../../context/stores.js';
 import { groundColor } from '../../../services/map/layerParts.js';
-import { scaleFor } from '../../../services/map/scale.js';
+import { scaleFor } from '../../../../domain/scale.js';
 
 // The map's logo and credit stand in the corner, under the scale.
 const CREDITS_HEIGHT = 30;

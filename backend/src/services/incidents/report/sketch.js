@@ -1,96 +1,124 @@
-import partition from 'lodash/partition.js';
-import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import { fromPosition } from '../../../../../domain/geojson.js';
+import { bboxContains } from '../../../../../domain/geo.js';
+import { bboxRing, fromPosition } from '../../../../../domain/geojson.js';
+import { scaleFor } from '../../../../../domain/scale.js';
 import { isPlaced } from '../../../../../domain/situation/incident.js';
-import { metresPerPoint, pointOf } from '../../../../../domain/viewport.js';
-import { COLORS, heading, PAGE, pen, SKETCH } from './page.js';
-import { drawRoads } from './roads.js';
-import { caption, drawShape, stamp } from './strokes.js';
+import { bboxInView, pointOf } from '../../../../../domain/viewport.js';
+import { drawGround, drawHouseNumbers } from './ground.js';
+import { heading, paragraph } from './lettering.js';
+import { anchorOf, drawShapes, pictureOfHydrant, placeMarks, SCENE_PICTURE } from './marks.js';
+import { COLORS, PAGE, SKETCH } from './page.js';
+import { drawRoadNames, drawRoads } from './roads.js';
+import { createSpace } from './space.js';
+import { plateOf, stamp, trace } from './strokes.js';
 
-const SIGN = 34;
-const SCALE_BAR = 80;
+const { width, height } = SKETCH;
+const NOTES_HEIGHT = 32;
 
-const spotsOf = ({ type, coordinates }, view) =>
-  (type === 'Polygon' ? coordinates : [coordinates]).map((line) =>
-    line.map((position) => pointOf(view, fromPosition(position))),
-  );
-
-const wordsOf = (far, key) => uniq(far.map(({ farReaching }) => farReaching[key])).join(' · ');
-
-function drawMarks(doc, { incident, near, far }, view) {
-  const [signs, shapes] = partition(near, 'image');
-  const ground = sortBy(far, ({ shape }) => shape !== 'circle');
-  for (const { shape, geometry, color } of [...ground, ...shapes]) {
-    if (shape !== 'text') drawShape(doc, shape, spotsOf(geometry, view), color);
-  }
-  if (isPlaced(incident)) stamp(doc, 'incident', pointOf(view, incident), 20);
-  for (const { shape, color, label, labelAt } of shapes.filter((mark) => mark.label)) {
-    const look = shape === 'text' && { size: 10, color };
-    const { x, y } = pointOf(view, labelAt);
-    const down = { text: 0, polygon: 19 }[shape] ?? -9;
-    caption(doc, label, { x, y: y + down }, { ...look, ground: COLORS.paper });
-  }
-  for (const { image, geometry, turnDeg, label } of signs) {
-    const { x, y } = pointOf(view, fromPosition(geometry.coordinates));
-    stamp(doc, image, { x, y }, SIGN, turnDeg);
-    if (label) caption(doc, label, { x, y: y + 20 }, { color: COLORS.cream, ground: COLORS.ink });
-  }
+function scaleOf(doc, view, { format }, units) {
+  const bar = scaleFor(view, units);
+  return {
+    spot: { x: 16 + bar.width / 2, y: height - 21 },
+    width: bar.width + 16,
+    height: 26,
+    draw({ x, y }) {
+      doc.roundedRect(8, y - 13, bar.width + 16, 26, 5).fill(COLORS.paper);
+      doc
+        .lineWidth(1)
+        .path(`M16 ${y + 2}v5h${bar.width}v-5`)
+        .stroke(COLORS.ink);
+      plateOf(doc, format.distance(bar.metres), { size: 8 }).draw({ x, y: y - 2 });
+    },
+  };
 }
 
-function drawMargins(doc, { view, roads }, { t, format }) {
-  const { width, height } = SKETCH;
-  doc.roundedRect(8, height - 34, SCALE_BAR + 16, 26, 5).fill(COLORS.paper);
-  doc
-    .lineWidth(1)
-    .path(`M16 ${height - 19}v5h${SCALE_BAR}v-5`)
-    .stroke(COLORS.ink);
-  caption(
-    doc,
-    format.distance(SCALE_BAR * metresPerPoint(view)),
-    { x: 16 + SCALE_BAR / 2, y: height - 23 },
-    { size: 8 },
-  );
+const northOf = (doc, { t }) => ({
+  spot: { x: width - 22, y: 22 },
+  width: 28,
+  height: 28,
+  draw({ x, y }) {
+    doc.circle(x, y, 14).fill(COLORS.paper);
+    doc.polygon([x, y - 11], [x + 5, y], [x, y - 2.5], [x - 5, y]).fill(COLORS.ink);
+    plateOf(doc, t('report.north'), { size: 8 }).draw({ x, y: y + 6 });
+  },
+});
 
-  const x = width - 22;
-  doc.circle(x, 22, 14).fill(COLORS.paper);
-  doc.polygon([x, 11], [x + 5, 22], [x, 19.5], [x - 5, 22]).fill(COLORS.ink);
-  caption(doc, t('report.north'), { x, y: 28 }, { size: 8 });
-  if (roads.length > 0)
-    pen(doc, 'regular', 7, COLORS.muted).text(t('report.roads'), 0, height - 16, {
-      width: width - 8,
-      align: 'right',
-    });
+function creditOf(doc, { t }) {
+  const look = { size: 6.5, bold: false, color: COLORS.muted, ground: COLORS.paper, width };
+  const plate = plateOf(doc, t('report.credit'), look);
+  return { ...plate, spot: { x: width - 8 - plate.width / 2, y: height - 12 } };
 }
 
-function drawFrame(doc, frame, report, text) {
+const pinOf = (doc, { image, size }, spot) => ({
+  spot,
+  width: size,
+  height: size,
+  draw: () => stamp(doc, image, spot, size),
+});
+
+function outline(doc, bbox, view) {
+  const corners = bboxRing(bbox).map((position) => pointOf(view, fromPosition(position)));
+  trace(doc.lineWidth(1), corners).stroke(COLORS.ink);
+}
+
+/** An overview frames the `closeUp` box, and leaves the signs and labels in it to the close-up. */
+function drawMap(doc, frame, { incident, marks, frames, reader }, text, closeUp) {
+  const { view, roads, hydrants } = frame;
+  const fixed = [
+    ...hydrants.map((hydrant) => pinOf(doc, pictureOfHydrant(hydrant), pointOf(view, hydrant))),
+    isPlaced(incident) && pinOf(doc, SCENE_PICTURE, pointOf(view, incident)),
+    scaleOf(doc, view, text, reader.units),
+    northOf(doc, text),
+    roads.length > 0 && creditOf(doc, text),
+  ].filter(Boolean);
+  const space = createSpace(SKETCH);
+  for (const one of fixed) space.reserve(one.spot, one);
+  const inView = marks
+    .map((mark) => ({ ...mark, anchor: anchorOf(mark, frames[0].view.center) }))
+    .filter(({ anchor }) => bboxContains(bboxInView(view), anchor))
+    .filter(({ anchor }) => !closeUp || !bboxContains(closeUp, anchor));
+  const drawMarks = placeMarks(doc, inView, view, space);
+
+  drawGround(doc, frame);
+  drawRoads(doc, frame);
+  drawShapes(doc, marks, view, { faintZones: frame !== frames.at(-1) });
+  if (closeUp) outline(doc, closeUp, view);
+  drawRoadNames(doc, frame, space);
+  drawHouseNumbers(doc, frame, space);
+  drawMarks();
+  for (const { spot, draw } of fixed) draw(spot);
+}
+
+function drawSketch(doc, title, frame, report, text, closeUp) {
+  const zones = report.marks.flatMap(({ farReaching }) => farReaching ?? []);
+  heading(doc, title, height + (zones.length > 0 ? NOTES_HEIGHT : 0));
   const top = doc.y;
   doc.save().translate(PAGE.margin, top);
-  doc.roundedRect(0, 0, SKETCH.width, SKETCH.height, 8).clip();
-  doc.rect(0, 0, SKETCH.width, SKETCH.height).fill(COLORS.ground);
-  drawRoads(doc, frame.roads, frame.view);
-  drawMarks(doc, report, frame.view);
-  drawMargins(doc, frame, text);
-  if (report.far.length > 0)
-    caption(
-      doc,
-      wordsOf(report.far, 'notice'),
-      { x: SKETCH.width / 2, y: 16 },
-      { size: 9, ground: COLORS.paper },
-    );
+  doc.roundedRect(0, 0, width, height, 8).clip();
+  doc.rect(0, 0, width, height).fill(COLORS.ground);
+  drawMap(doc, frame, report, text, closeUp);
   doc.restore();
-  doc.y = top + SKETCH.height;
+  doc.y = top + height + (zones.length > 0 ? 5 : 0);
+  const notices = uniq(zones.map((zone) => zone.notice));
+  const names = uniq(zones.map((zone) => zone.heading));
+  for (const name of names.filter((one) => !notices.some((notice) => notice.startsWith(one))))
+    paragraph(doc, name, { size: 9.5, bold: true });
+  for (const notice of notices) paragraph(doc, notice, { size: 8.5, color: COLORS.muted });
 }
 
-/** The situation over the roads, north up. */
+/** The situation over the map, north up. */
 export function drawScene(doc, report, text) {
-  heading(doc, text.t('report.sketch'), report.scene ? SKETCH.height : 20);
-  if (report.scene) drawFrame(doc, report.scene, report, text);
-  else pen(doc, 'regular', 10).text(text.t('report.noPlace'), PAGE.margin, doc.y);
+  const [scene, wider] = report.frames;
+  const title = text.t(wider ? 'report.closeUp' : 'report.sketch');
+  if (scene) return drawSketch(doc, title, scene, report, text);
+  heading(doc, title, 20);
+  paragraph(doc, text.t('report.noPlace'));
 }
 
-export function drawSurroundings(doc, report, text) {
-  if (!report.surroundings) return;
-  heading(doc, wordsOf(report.far, 'heading'), SKETCH.height);
-  drawFrame(doc, report.surroundings, { ...report, near: [] }, text);
+export function drawOverviews(doc, report, text) {
+  const { frames } = report;
+  for (const [closer, frame] of frames.slice(1).entries()) {
+    const title = text.t(frame === frames.at(-1) ? 'report.overview' : 'report.surroundings');
+    drawSketch(doc, title, frame, report, text, bboxInView(frames[closer].view));
+  }
 }

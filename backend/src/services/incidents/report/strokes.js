@@ -1,5 +1,18 @@
 import { RADIANS } from '../../../../../domain/geo.js';
-import { pen, picture } from './page.js';
+import { fromPosition } from '../../../../../domain/geojson.js';
+import { pointOf } from '../../../../../domain/viewport.js';
+import { lineHeightOf, linesOf, setLine, widthOf } from './lettering.js';
+import { picture } from './page.js';
+
+const PLATE = { size: 7.5, bold: true, width: 130 };
+const MOST_LINES = 3;
+const DEPTHS = { LineString: 0, MultiLineString: 1, Polygon: 1, MultiPolygon: 2 };
+
+/** A geometry's lines or rings, each as a list of spots. */
+export const spotsOf = ({ type, coordinates }, view) =>
+  [coordinates]
+    .flat(DEPTHS[type])
+    .map((line) => line.map((position) => pointOf(view, fromPosition(position))));
 
 export function trace(doc, [first, ...rest]) {
   doc.moveTo(first.x, first.y);
@@ -17,33 +30,37 @@ function around(doc, { x, y }, turnDeg, draw) {
 
 /** One of the map's pictures, centered on `spot`. */
 export const stamp = (doc, name, spot, size, turnDeg = 0) =>
-  around(doc, spot, turnDeg, () =>
-    doc.image(picture(`signs/${name}`), -size / 2, -size / 2, { width: size }),
-  );
+  around(doc, spot, turnDeg, () => doc.image(picture(name), -size / 2, -size / 2, { width: size }));
 
-/** One line of text centered on `spot`, on a plate of `ground` if one is given. */
-export function caption(
-  doc,
-  words,
-  spot,
-  { size = 7.5, color, ground, font = 'bold', turnDeg = 0 },
-) {
-  const line = words.replace(/\s+/g, ' ');
-  const [width, height] = [pen(doc, font, size).widthOfString(line), doc.currentLineHeight()];
-  around(doc, spot, turnDeg, () => {
-    if (ground) doc.roundedRect(-width / 2 - 3, -height / 2, width + 6, height, 3).fill(ground);
-    pen(doc, font, size, color).text(line, -width / 2, -height / 2, { lineBreak: false });
-  });
+/**
+ * A label's `{ width, height, draw(spot, turnDeg) }`, on a plate of `ground` if one is given. Of a
+ * long text it shows the start, since the legend has all of it.
+ */
+export function plateOf(doc, words, { ground, ...look }) {
+  const style = { ...PLATE, ...look };
+  const all = linesOf(doc, words.replace(/\n+/g, ' '), style);
+  const lines = all.slice(0, MOST_LINES);
+  if (all.length > MOST_LINES) lines[MOST_LINES - 1] += ' …';
+  const width = Math.max(...lines.map((line) => widthOf(doc, line, style))) + (ground ? 6 : 0);
+  const height = lines.length * lineHeightOf(style);
+  const centered = { ...style, width, align: 'center' };
+  const draw = (spot, turnDeg = 0) =>
+    around(doc, spot, turnDeg, () => {
+      if (ground) doc.roundedRect(-width / 2, -height / 2, width, height, 3).fill(ground);
+      doc.y = -height / 2;
+      for (const line of lines) setLine(doc, line, -width / 2, doc.y, centered);
+    });
+  return { width, height, draw };
 }
 
 const FILLS = { polygon: 0.3, circle: 0.1, plume: 0.3 };
 
 /** A line, or an area with its holes, as the map shows it. `lines` are lists of spots. */
-export function drawShape(doc, shape, lines, color) {
+export function drawShape(doc, shape, lines, color, faint) {
   doc.save().lineCap('round').lineJoin('round');
   if (shape in FILLS) {
     if (shape === 'circle') doc.dash(4, { space: 3 });
-    doc.lineWidth(shape === 'polygon' ? 1.6 : 1).fillOpacity(FILLS[shape]);
+    doc.lineWidth(shape === 'polygon' ? 1.6 : 1).fillOpacity(faint ? 0.035 : FILLS[shape]);
     for (const line of lines) trace(doc, line).closePath();
     doc.fillAndStroke(color, color, 'even-odd');
   } else trace(doc.lineWidth(2.2), lines[0]).stroke(color);

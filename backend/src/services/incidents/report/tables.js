@@ -1,5 +1,6 @@
 import { STATUSES } from '../../../../../domain/schemas/board.js';
-import { COLORS, COLUMN, heading, PAGE, pen, room } from './page.js';
+import { heading, heightOf, write } from './lettering.js';
+import { COLORS, COLUMN, PAGE, room, rule } from './page.js';
 
 const [GAP, PAD] = [6, 3];
 const DAY_MS = 24 * 3600_000;
@@ -9,23 +10,24 @@ const UNIT_WIDTHS = [92, ...STATUSES.map(() => TIME), 39, 82];
 /** A row stays on one page, and each page repeats the head. The last column takes what is left. */
 function drawTable(doc, { widths: given, head, rows }) {
   const widths = [...given, given.reduce((left, width) => left - width, COLUMN)];
-  const penFor = (cells, nth) =>
-    cells === head ? pen(doc, 'regular', 8, COLORS.muted) : pen(doc, nth ? 'regular' : 'bold', 9.5);
+  const styleOf = (cells, nth) => ({
+    ...(cells === head ? { size: 8, color: COLORS.muted } : { size: 9.5, bold: nth === 0 }),
+    width: widths[nth] - GAP,
+  });
 
   function drawRow(cells) {
-    const box = (nth) => ({ width: widths[nth] - GAP });
-    const heights = cells.map((cell, nth) => penFor(cells, nth).heightOfString(cell, box(nth)));
+    const heights = cells.map((cell, nth) => heightOf(doc, cell, styleOf(cells, nth)));
     const [height, page] = [Math.max(...heights) + 2 * PAD, doc.page];
     room(doc, height);
     if (doc.page !== page && cells !== head) drawRow(head);
     const top = doc.y;
     let left = PAGE.margin;
     for (const [nth, cell] of cells.entries()) {
-      penFor(cells, nth).text(cell, left, top + PAD, box(nth));
+      write(doc, cell, left, top + PAD, styleOf(cells, nth));
       left += widths[nth];
     }
     doc.y = top + height;
-    doc.moveTo(PAGE.margin, doc.y).lineTo(left, doc.y).lineWidth(0.5).stroke(COLORS.rule);
+    rule(doc, doc.y);
   }
 
   for (const cells of [head, ...rows]) drawRow(cells);

@@ -5,28 +5,45 @@ import { formatPoint } from '../../../../../domain/coordinates.js';
 import { describeEvent } from '../../../../../domain/situation/describe.js';
 import { isPlaced, runningS } from '../../../../../domain/situation/incident.js';
 import { isMajor } from '../../../../../domain/situation/log.js';
+import { priorityOf } from '../../../../../domain/situation/triage.js';
+import { HOUSE_FONT } from './fonts.js';
 import { drawLegend } from './legend.js';
-import { COLORS, COLUMN, FONTS, heading, PAGE, pen, picture, room } from './page.js';
+import { heading, heightOf, paragraph, setLine, write } from './lettering.js';
+import { COLORS, COLUMN, PAGE, picture, room, rule } from './page.js';
 import { createReportText } from './reportText.js';
-import { drawScene, drawSurroundings } from './sketch.js';
+import { drawOverviews, drawScene } from './sketch.js';
+import { plateOf } from './strokes.js';
 import { drawCommand, drawUnits } from './tables.js';
 
 const BAND = 64;
 const LOG_COLUMNS = { time: 44, who: 120 };
+const SMALL = { size: 8, color: COLORS.muted };
+const SIGNING_HEIGHT = 56;
+const KEPT_TOGETHER = 40;
 
-function drawHead(doc, { incident, organization }, { t }) {
+const titleOf = ({ number, drill }, { t }) =>
+  [t(number ? 'report.numbered' : 'report.title', { number }), drill && t('drill')]
+    .filter(Boolean)
+    .join(' · ');
+
+function drawHead(doc, { incident, organization }, text) {
   doc.rect(0, 0, PAGE.width, BAND).fill(COLORS.band);
   doc.image(picture('logo'), PAGE.margin, 15, { width: 34 });
-  pen(doc, 'bold', 16, COLORS.cream).text(t('report.title'), PAGE.margin + 44, 21);
-  const half = { width: COLUMN * 0.6, height: 18, align: 'right', ellipsis: true };
-  pen(doc, 'regular', 11, COLORS.cream).text(organization, PAGE.margin + COLUMN * 0.4, 25, half);
-  pen(doc, 'bold', 22).text(incident.title, PAGE.margin, BAND + 18, { width: COLUMN });
+  const title = { size: 15, bold: true, color: COLORS.cream };
+  setLine(doc, titleOf(incident, text), PAGE.margin + 44, 22, title);
+  const name = { size: 10, color: COLORS.cream, width: COLUMN * 0.42, align: 'right' };
+  const top = (BAND - heightOf(doc, organization, name)) / 2;
+  write(doc, organization, PAGE.margin + COLUMN - name.width, top, name);
+  doc.y = BAND + 16;
+  paragraph(doc, incident.title, { size: 22, bold: true });
 }
 
 function drawFacts(doc, { incident, now }, { t, format }) {
   const { keyword, address, status, createdAt, closedAt, updatedAt } = incident;
   const facts = {
-    keyword,
+    keywordAndPriority: [keyword, t(`priority.${priorityOf(incident)}`)]
+      .filter(Boolean)
+      .join(' · '),
     address,
     position: isPlaced(incident) && formatPoint(incident),
     started: format.dateTime(createdAt),
@@ -37,53 +54,73 @@ function drawFacts(doc, { incident, now }, { t, format }) {
     const top = doc.y + 8;
     const ends = row.map(([name, value], nth) => {
       const [x, width] = [PAGE.margin + (nth * COLUMN) / 3, COLUMN / 3 - 12];
-      pen(doc, 'regular', 9, COLORS.muted).text(t(`report.${name}`), x, top, { width });
-      return pen(doc, 'bold', 11).text(value || '–', { width }).y;
+      write(doc, t(`report.${name}`), x, top, { ...SMALL, width });
+      return write(doc, value || '–', x, doc.y, { size: 11, bold: true, width });
     });
     doc.y = Math.max(...ends);
   }
+  if (!incident.message) return;
+  doc.y += 8;
+  paragraph(doc, t('report.message'), SMALL);
+  paragraph(doc, incident.message);
 }
 
 function drawLog(doc, { log }, text) {
   const { t, format } = text;
-  const width = COLUMN - LOG_COLUMNS.time - LOG_COLUMNS.who - 10;
-  const who = { width: LOG_COLUMNS.who, align: 'right' };
+  const quiet = { size: 9.5, color: COLORS.muted };
+  const who = { ...quiet, width: LOG_COLUMNS.who, align: 'right' };
+  const width = COLUMN - LOG_COLUMNS.time - who.width - 10;
   heading(doc, t('report.log'), 50);
   let day = null;
   for (const entry of log) {
+    const [line, style] = [describeEvent(entry, text), { size: 9.5, bold: isMajor(entry), width }];
+    const start = Math.min(KEPT_TOGETHER, heightOf(doc, line, style));
+    // Nobody signs a page that has nothing else on it.
+    const after = entry === log.at(-1) ? SIGNING_HEIGHT : 0;
+    const needed = Math.max(start, heightOf(doc, entry.actorName, who)) + 6 + after;
     if (format.date(entry.at) !== day) {
+      if (day) doc.y += 8;
       day = format.date(entry.at);
-      pen(doc, 'bold', 10, COLORS.muted).text(day, PAGE.margin, room(doc, 40)).moveDown(0.2);
+      room(doc, needed + 16);
+      doc.y = paragraph(doc, day, { ...quiet, bold: true }) + 3;
     }
-    const line = describeEvent(entry, text).replace(/[^\S\n]/g, ' ');
-    const font = isMajor(entry) ? 'bold' : 'regular';
-    const top = room(doc, 34) + 3;
-    doc
-      .moveTo(PAGE.margin, top - 3)
-      .lineTo(PAGE.margin + COLUMN, top - 3)
-      .lineWidth(0.5)
-      .stroke(COLORS.rule);
-    pen(doc, 'regular', 10, COLORS.muted).text(format.time(entry.at), PAGE.margin, top);
-    const { y: whoEnds, page } = doc.text(
-      entry.actorName,
-      PAGE.margin + COLUMN - who.width,
-      top,
-      who,
-    );
-    pen(doc, font, 10).text(line, PAGE.margin + LOG_COLUMNS.time, top, { width });
-    doc.y = Math.max(doc.y, doc.page === page ? whoEnds : 0) + 3;
+    const top = room(doc, needed) + 2.5;
+    rule(doc, top - 2.5);
+    setLine(doc, format.time(entry.at), PAGE.margin, top, quiet);
+    const whoEnds = write(doc, entry.actorName, PAGE.margin + COLUMN - who.width, top, who);
+    const { page } = doc;
+    write(doc, line, PAGE.margin + LOG_COLUMNS.time, top, style);
+    doc.y = Math.max(doc.y, doc.page === page ? whoEnds : 0) + 2.5;
   }
 }
 
-function drawFeet(doc, { now, reader }, { t, format }) {
+function drawSigning(doc, report, { t }) {
+  const y = room(doc, SIGNING_HEIGHT) + SIGNING_HEIGHT - 14;
+  for (const [nth, words] of ['report.placeAndDate', 'report.signature'].entries()) {
+    const left = PAGE.margin + nth * (COLUMN / 2 + 12);
+    rule(doc, y, left, COLUMN / 2 - 12, COLORS.ink);
+    setLine(doc, t(words), left, y + 2, SMALL);
+  }
+}
+
+function drawWatermark(doc, word) {
+  doc.save().fillOpacity(0.11);
+  const plate = plateOf(doc, word, { size: 140, color: COLORS.drill, width: PAGE.height });
+  plate.draw({ x: PAGE.width / 2, y: PAGE.height / 2 }, -50);
+  doc.restore();
+}
+
+function finishPages(doc, { incident, now, reader }, text) {
+  const { t, format } = text;
   const pages = doc.bufferedPageRange().count;
   const made = t('report.made', { time: format.dateTime(now), timeZone: reader.timeZone });
   const y = PAGE.height - 40;
   for (let page = 1; page <= pages; page += 1) {
-    // Text below the margin would otherwise start a page of its own.
-    doc.switchToPage(page - 1).margins.bottom = 0;
-    pen(doc, 'regular', 8, COLORS.muted).text(made, PAGE.margin, y);
-    doc.text(t('report.page', { page, pages }), PAGE.margin, y, { width: COLUMN, align: 'right' });
+    doc.switchToPage(page - 1);
+    if (incident.drill) drawWatermark(doc, t('drill').toUpperCase());
+    const place = `${titleOf(incident, text)} · ${t('report.page', { page, pages })}`;
+    setLine(doc, made, PAGE.margin, y, SMALL);
+    setLine(doc, place, PAGE.margin, y, { ...SMALL, width: COLUMN, align: 'right' });
   }
 }
 
@@ -93,11 +130,11 @@ export function writeReport(report) {
   const doc = new PDFDocument({
     size: [PAGE.width, PAGE.height],
     margins: { top: PAGE.margin, left: PAGE.margin, right: PAGE.margin, bottom: PAGE.foot },
-    font: FONTS.regular,
+    font: HOUSE_FONT.regular,
     bufferPages: true,
     lang: report.reader.language,
     info: {
-      Title: `${text.t('report.title')}: ${report.incident.title}`,
+      Title: `${titleOf(report.incident, text)}: ${report.incident.title}`,
       Author: report.organization,
       Creator: 'Cordon',
     },
@@ -107,11 +144,12 @@ export function writeReport(report) {
     drawFacts,
     drawScene,
     drawLegend,
-    drawSurroundings,
+    drawOverviews,
     drawCommand,
     drawUnits,
     drawLog,
-    drawFeet,
+    drawSigning,
+    finishPages,
   ])
     draw(doc, report, text);
   doc.end();

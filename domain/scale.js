@@ -1,5 +1,5 @@
-import { FOOT_M, MILE_M } from '../../../domain/units.js';
-import { metresPerPoint } from '../../../domain/viewport.js';
+import { FOOT_M, MILE_M } from './units.js';
+import { metresPerPoint } from './viewport.js';
 
 const MAX_WIDTH = 120;
 
