@@ -1,5 +1,5 @@
 import { COLLECTIONS } from '../collections.js';
-import { differs } from './log.js';
+import { differs, STATEMENTS } from './log.js';
 
 function actionOf(before, after) {
   if (!before) return !after.deleted && 'added';
@@ -34,4 +34,27 @@ export function eventsOf(collection, before, after) {
       actorName: after.updatedByName ?? '',
       at: entry.at && entry.at < after.updatedAt ? entry.at : after.updatedAt,
     }));
+}
+
+const keyOf = ({ subjectId, action, at }) => `${subjectId} ${action} ${at}`;
+
+const makesEvents = ({ collection, recovered }) =>
+  COLLECTIONS[collection]?.logSubject && !STATEMENTS[collection] && !recovered;
+
+function foreseenOf({ collection, editId, record, changed, was, receipt, rejected }) {
+  return eventsOf(collection, changed ? { ...record, ...was } : null, record).map((event, nth) => ({
+    ...event,
+    id: `${editId} ${nth}`,
+    unlogged: { syncState: receipt ? 'synced' : 'local', rejected },
+  }));
+}
+
+/** The server's `events`, and those that it will make of this device's queued `edits`. */
+export function withUnlogged(events, edits) {
+  const foreseen = edits.filter(makesEvents).flatMap(foreseenOf);
+  if (foreseen.length === 0) return events;
+  const subjects = new Set(foreseen.map(({ subjectId }) => subjectId));
+  // After a lost reply, an edit is logged and still queued.
+  const logged = new Set(events.filter(({ subjectId }) => subjects.has(subjectId)).map(keyOf));
+  return [...events, ...foreseen.filter((event) => !logged.has(keyOf(event)))];
 }

@@ -72,6 +72,12 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
     },
     () => ({
       find,
+      /** This device's edits of an incident and its parts, until a pull brings their results. */
+      editsAbout: (incidentId) =>
+        queue
+          .all()
+          .filter(isShown)
+          .filter(({ record }) => [record.id, record.incidentId].includes(incidentId)),
       /**
        * Saves what `fields` change, and gives the record. If the user decided on an older state of
        * it than today's, as in a form or behind a question, `fields.seen` is that record.

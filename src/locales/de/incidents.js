@@ -68,9 +68,6 @@ export default {
     note: 'Notiz fürs Tagebuch',
     addNote: 'Notiz eintragen',
     logEmpty: 'Noch keine Einträge.',
-    logPending_one: '{{count}} Änderung auf diesem Gerät erscheint nach dem Abgleich im Tagebuch.',
-    logPending_other:
-      '{{count}} Änderungen auf diesem Gerät erscheinen nach dem Abgleich im Tagebuch.',
   },
   alarm: {
     fromDispatch: 'Alarm',

@@ -65,8 +65,6 @@ export default {
     note: 'Note for the log',
     addNote: 'Add note',
     logEmpty: 'Nothing is logged yet.',
-    logPending_one: '{{count}} change on this device joins the log once it is synced.',
-    logPending_other: '{{count}} changes on this device join the log once they are synced.',
   },
   alarm: {
     fromDispatch: 'Alarm',

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import at from 'lodash/at.js';
 import { raiseAlarm } from '../../../backend/src/services/incidents/raiseAlarm.js';
+import { pageTextsOf } from '../../../backend/test/support/pageTexts.js';
 import { plumeContours, releaseOf } from '../../../domain/plume.js';
+import { withUnlogged } from '../../../domain/situation/events.js';
 import { logOf } from '../../../domain/situation/log.js';
 import { follow } from '../../../src/services/sync/recordForms.js';
 import { intercept, openApp } from '../support/index.mjs';
@@ -50,7 +52,7 @@ test('an incident that was closed elsewhere stays closed and silent, and its use
 });
 
 test('each offline step is logged at its own time', async (t) => {
-  const { one, id } = await openTwo(t);
+  const { one, org, id } = await openTwo(t);
   const { add, change, remove } = one.situation.actions;
   cut(one);
   one.device.clock.advance(-10 * MINUTE);
@@ -62,15 +64,29 @@ test('each offline step is logged at its own time', async (t) => {
   one.device.clock.advance(7 * MINUTE);
   await one.restart();
   assert.equal(one.sync.getState().pending, 2);
-  await meet(one);
 
-  const logged = logOf(state(one), id).slice(1);
-  const minuteOf = (entry) =>
-    Math.round((Date.parse(entry.at) - Date.parse(logged[0].at)) / MINUTE);
-  assert.deepEqual(
-    logged.map((entry) => `${minuteOf(entry)} ${entry.action} ${entry.text}`).sort(),
-    ['0 added Ambulance', '0 added Engine', '3 moved Engine', '3 removed Ambulance'],
-  );
+  const log = () => {
+    const events = withUnlogged(state(one).events, one.records.actions.editsAbout(id));
+    return logOf({ events }, id).slice(1);
+  };
+  const minuteOf = (entry) => Math.round((Date.parse(entry.at) - Date.parse(log()[0].at)) / MINUTE);
+  for (const offline of [true, false]) {
+    assert.deepEqual(
+      log()
+        .map((entry) => `${minuteOf(entry)} ${entry.action} ${entry.text}`)
+        .sort(),
+      ['0 added Ambulance', '0 added Engine', '3 moved Engine', '3 removed Ambulance'],
+    );
+    assert.ok(log().every(({ unlogged }) => Boolean(unlogged) === offline));
+    await meet(one);
+  }
+
+  const pages = await pageTextsOf((await org.admin.get(`/incidents/${id}/report`)).body);
+  const report = pages.join(' ').replace(/\s+/g, ' ');
+  for (const { at: time, text, action } of log()) {
+    const line = `${time.slice(11, 16)} ${org.admin.user.displayName} Engine “${text}” ${action.replace('removed', 'deleted')}`;
+    assert.ok(report.includes(line), line);
+  }
 });
 
 test('a waiting edit sends its own fields only, and shows the others as the server has them', async (t) => {

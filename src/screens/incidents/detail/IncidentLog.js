@@ -3,12 +3,14 @@ import pick from 'lodash/pick.js';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { withUnlogged } from '../../../../domain/situation/events.js';
 import { isAboutDrawing, logOf, STATEMENTS } from '../../../../domain/situation/log.js';
-import { Card, EmptyState, Notice, RowList, space, ToggleRow } from '../../../components/index.js';
+import { Card, EmptyState, RowList, space, ToggleRow } from '../../../components/index.js';
 import {
   useHasRole,
   useNotepad,
   useNotepadActions,
+  useRecordActions,
   useRecords,
   useSync,
   useText,
@@ -26,14 +28,13 @@ export function LogList({ incidentId }) {
   const loaded = useRecords((records) => records.loaded.events);
   const showsDrawing = useNotepad((notepad) => notepad.showsDrawing);
   const { markRead, showDrawing } = useNotepadActions();
-  const count = useSync(
-    ({ waiting }) =>
-      waiting.filter(
-        ({ collection, id, record }) =>
-          !STATEMENTS[collection] && [id, record.incidentId].includes(incidentId),
-      ).length,
+  const { editsAbout } = useRecordActions();
+  // The sync store changes whenever the queue does.
+  const edits = useSync(useShallow(() => editsAbout(incidentId)));
+  const all = useMemo(
+    () => logOf({ ...sources, events: withUnlogged(sources.events, edits) }, incidentId).reverse(),
+    [sources, edits, incidentId],
   );
-  const all = useMemo(() => logOf(sources, incidentId).reverse(), [sources, incidentId]);
   const rest = useMemo(() => all.filter((entry) => !isAboutDrawing(entry)), [all]);
   const entries = showsDrawing ? all : rest;
 
@@ -42,14 +43,11 @@ export function LogList({ incidentId }) {
     if (focused && shown) markRead(incidentId);
   }, [focused, shown, markRead, incidentId, sources.notes]);
 
-  const header = (count > 0 || rest.length < all.length) && (
+  const header = rest.length < all.length && (
     <View style={styles.header}>
-      {rest.length < all.length && (
-        <Card>
-          <ToggleRow title={t('notes.showDrawing')} value={showsDrawing} onChange={showDrawing} />
-        </Card>
-      )}
-      {count > 0 && <Notice icon="cloud-upload" message={t('incident.logPending', { count })} />}
+      <Card>
+        <ToggleRow title={t('notes.showDrawing')} value={showsDrawing} onChange={showDrawing} />
+      </Card>
     </View>
   );
   if (entries.length === 0) {
@@ -84,5 +82,5 @@ export function IncidentLog({ incidentId }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.sm, paddingBottom: space.sm },
+  header: { paddingBottom: space.sm },
 });
