@@ -50,13 +50,13 @@ function drawLayer({ id, type, filter, minzoom = 0, maxzoom = 24, layout, paint 
 }
 
 // Each render of a source serialises its data again.
-const Group = memo(function Group({ id, type, data, url, coordinates, layers }) {
+const Group = memo(function Group({ id, type, data, buffer, url, coordinates, layers }) {
   return type === 'image' ? (
     <Mapbox.ImageSource id={id} url={url} coordinates={coordinates}>
       {layers.map(drawLayer)}
     </Mapbox.ImageSource>
   ) : (
-    <Mapbox.ShapeSource id={id} shape={data}>
+    <Mapbox.ShapeSource id={id} shape={data} buffer={buffer}>
       {layers.map(drawLayer)}
     </Mapbox.ShapeSource>
   );

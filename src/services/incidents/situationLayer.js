@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import partition from 'lodash/partition.js';
 import { isSymbol } from '../../../domain/situation/shapes.js';
 import {
@@ -81,6 +82,15 @@ const NAME = {
   paint: { 'text-color': MAP_COLORS.cream },
 };
 
+// By default each tile also holds and draws 128 points of its neighbours, which more than doubles
+// the lines and areas of a frame. No line here is wider than this.
+const TILE_BUFFER = 8;
+
+function describeTight(parts) {
+  const { sources, layers } = describeParts(parts);
+  return { sources: mapValues(sources, (source) => ({ ...source, buffer: TILE_BUFFER })), layers };
+}
+
 /** Three map descriptions of `items`. Areas stand alone, so that a tap inside one is the map's. */
 export function situationLayers(id, items, { featuresOf, night }) {
   const [symbols, drawings] = partition(items, isSymbol).map((some) => some.map(featuresOf));
@@ -88,15 +98,15 @@ export function situationLayers(id, items, { featuresOf, night }) {
     parts.flatMap((part) => features.map((of) => of[part]).filter(Boolean));
   const shapes = all(drawings, 'shape');
   return {
-    areas: describeParts({
+    areas: describeTight({
       [`${id}-areas`]: [shapes.filter(({ geometry }) => geometry.type === 'Polygon'), AREA],
     }),
-    drawings: describeParts({
+    drawings: describeTight({
       [`${id}-lines`]: [shapes, ...LINES],
       [`${id}-marks`]: [all(drawings, 'mark', 'badge'), TURNED, badges([0, -20])],
       [`${id}-captions`]: [all(drawings, 'caption'), ...captions(night)],
     }),
-    symbols: describeParts({
+    symbols: describeTight({
       [`${id}-signs`]: [all(symbols, 'mark', 'badge'), icon('upright'), TURNED, badges([25, -20])],
       [`${id}-names`]: [all(symbols, 'caption'), NAME],
     }),
