@@ -164,4 +164,37 @@ test('each tool draws, and what is drawn can be moved, reshaped, turned and take
     await expect.poll(async () => (await stored('symbol'))?.properties.rotationDeg).toBe(90);
     expect(await spotOf((await stored('symbol')).geometry.coordinates)).toEqual({ x: 180, y: 340 });
   });
+
+  await test.step('with no tool open, a symbol is dragged, put back and opened', async () => {
+    const symbolSpot = async () => spotOf((await stored('symbol')).geometry.coordinates);
+    await tap(page, 'Done');
+    await expect(control(page, 'Navigate')).toBeVisible();
+    await swipe(page, await grip('body'), { x: 110, y: 440 });
+    await expect.poll(symbolSpot).toEqual({ x: 110, y: 440 });
+    await tap(page, 'Undo');
+    await expect.poll(symbolSpot).toEqual({ x: 180, y: 340 });
+    await page.getByTestId('grip-body').click();
+    await expect(control(page, 'Boat', 'heading')).toBeVisible();
+    await tap(page, 'Done');
+  });
+
+  await test.step('a line counts its hoses, and the nearest water tells its flow', async () => {
+    await setAirplane(page, true);
+    await tap(page, 'Draw');
+    await tap(page, 'Line', 'radio');
+    for (const x of [60, 300]) await tapMap(page, { x, y: 460 });
+    await expect(page.getByText(/m · \d+ hoses$/)).toBeVisible();
+    await audit(page, 'hoses');
+    await tap(page, 'Finish');
+    await tap(page, 'Done');
+    await tap(page, /^Incident /);
+    await expect(control(page, /^Nearest water.*(l\/min|unknown)$/i)).toBeVisible();
+    await audit(page, 'nearest-water');
+  });
+
+  await test.step('the log has the line while it is still on the device', async () => {
+    await tap(page, /^Log/);
+    await expect(shown(page, 'Line added')).toBeVisible();
+    await audit(page, 'offline-log');
+  });
 });

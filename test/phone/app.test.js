@@ -232,6 +232,20 @@ test('a stroke, an area and a sign reach the map and the server', async () => {
     expect([drawings.length, symbols.length]).toEqual([2, 1]);
   });
   await tap('Done');
+
+  await control('Navigate');
+  const [placed] = (await station.pull()).symbols;
+  drag(
+    ({ testID }) => testID === 'grip-body',
+    [
+      [200, 400],
+      [220, 400],
+      [260, 400],
+    ],
+  );
+  await until(async () =>
+    expect((await station.pull()).symbols[0].lon).toBeGreaterThan(placed.lon),
+  );
 });
 
 test('a plume is drawn from the weather’s wind', async () => {

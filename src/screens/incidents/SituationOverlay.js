@@ -83,7 +83,7 @@ function GestureLayer() {
   if (tool === 'draw' && drafting) return <Draft />;
   if (tool === 'draw' && mode === 'freehand') return <PenSurface />;
   const gripping = { draw: mode === 'select', symbols: !placing, situationItem: true };
-  return gripping[tool] ? <Grips /> : null;
+  return !tool || gripping[tool] ? <Grips toolless={!tool} /> : null;
 }
 
 /** The active incident's situation, with the gestures that edit it. */

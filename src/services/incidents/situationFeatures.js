@@ -13,7 +13,7 @@ function badgeOf(item, point) {
   return pointFeature(point, {
     id: item.id,
     part: 'badge',
-    image: state === 'local' ? 'state-local' : 'state-conflict',
+    image: state === 'local' && !item.rejected ? 'state-local' : 'state-conflict',
   });
 }
 

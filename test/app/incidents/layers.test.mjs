@@ -146,3 +146,11 @@ test('a second finger turns a stroke into a move of the map', async () => {
   const { x, y } = pointOf(camera, at(150, 100));
   assert.deepEqual([strokes, camera.zoom, Math.round(x), Math.round(y)], [0, 17, 200, 300]);
 });
+
+test('a refused symbol is not marked as waiting', () => {
+  const badgeOf = (item) => lookOf(false).featuresOf(item).badge.properties.image;
+  assert.deepEqual([symbol, { ...symbol, rejected: { code: 'forbidden' } }].map(badgeOf), [
+    'state-local',
+    'state-conflict',
+  ]);
+});

@@ -12,6 +12,7 @@ import {
 import { canFinish } from '../../../stores/incidents/drafting.js';
 import { useMapGestures } from '../../shared/map/toolHooks.js';
 import { NeedsIncident } from '../NeedsIncident.js';
+import { describeHoses } from './describeHoses.js';
 import { InkRow } from './InkRow.js';
 import { ModeBar } from './ModeBar.js';
 import { RadiusRow } from './RadiusRow.js';
@@ -99,12 +100,15 @@ function DrawSheet() {
 }
 
 export function DrawTool() {
-  const { t, format } = useText();
+  const text = useText();
+  const { t, format } = text;
   const mode = useDrafting((state) => state.mode);
   const draft = useDrafting((state) => state.draft);
   const { kind, points } = draft;
+  const shape = canFinish(draft) && { kind, geometry: geometryFor(kind, points) };
   const measure =
-    canFinish(draft) && describeMeasure({ kind, geometry: geometryFor(kind, points) }, format);
+    shape &&
+    [describeMeasure(shape, format), describeHoses(shape, text)].filter(Boolean).join(' · ');
   return (
     <NeedsIncident tool="draw">
       <Workbench hint={measure || t(`draw.hint.${mode}`)}>

@@ -2,15 +2,18 @@ import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { bboxContains } from '../../../../domain/geo.js';
+import { describeItem } from '../../../../domain/situation/describe.js';
 import { dragHandle, handlesOf, withoutVertex } from '../../../../domain/situation/handles.js';
 import { isSymbol } from '../../../../domain/situation/shapes.js';
-import { target, useSave } from '../../../components/index.js';
+import { target, useDialogs, useSave } from '../../../components/index.js';
 import {
   useCamera,
   useDevice,
   useDraftingActions,
   useSituation,
   useSituationActions,
+  useText,
+  useToolActions,
 } from '../../../context/stores.js';
 import { handlesLayer } from '../../../services/incidents/handlesLayer.js';
 import { useMapLayer } from '../../shared/map/useMapLayer.js';
@@ -22,7 +25,10 @@ import { useSelected } from './useSelection.js';
 const MOST_LOOSE_SYMBOLS = 30;
 
 /** An invisible spot that takes a finger. The map draws what is under it. */
-const Grip = memo(function Grip({ item, handle, view, onPreview }) {
+const Grip = memo(function Grip({ item, handle, view, toolless, onPreview }) {
+  const text = useText();
+  const dialogs = useDialogs();
+  const { peek } = useToolActions();
   const device = useDevice();
   const situationActions = useSituationActions();
   const draftingActions = useDraftingActions();
@@ -30,11 +36,25 @@ const Grip = memo(function Grip({ item, handle, view, onPreview }) {
   const changeFor = ({ dx, dy }) =>
     dragHandle(item, handle, { x: handle.x + dx, y: handle.y + dy }, view);
   const apply = (change) => change && save(() => situationActions.change(item, change));
-  const select = () => draftingActions.choose({ selectedId: item.id });
+  const select = () =>
+    toolless
+      ? peek('situationItem', { id: item.id })
+      : draftingActions.choose({ selectedId: item.id });
+
+  async function drop(spot) {
+    const change = changeFor(spot);
+    const saved = await apply(change);
+    onPreview(null);
+    if (!saved || !toolless) return;
+    // The finger may have meant to move the map, and without a tool there is no undo button.
+    dialogs.toast(text.t('event.moved', { item: describeItem(item, text) }), () =>
+      save(() => situationActions.change({ ...item, ...change }, { lat: item.lat, lon: item.lon })),
+    );
+  }
 
   const { gesture } = useDrag({
     onMove: (spot) => onPreview({ ...item, ...changeFor(spot) }),
-    onDrop: (spot) => apply(changeFor(spot)).then(() => onPreview(null)),
+    onDrop: drop,
     onCancel: () => onPreview(null),
     onTap: select,
     onHold() {
@@ -55,7 +75,7 @@ const Grip = memo(function Grip({ item, handle, view, onPreview }) {
 });
 
 /** Lets a finger drag any symbol in view, and the handles of the selected item. */
-export function Grips() {
+export function Grips({ toolless }) {
   const selected = useSelected();
   const items = useSituation((situation) => situation.items);
   const camera = useCamera((map) => map.camera);
@@ -77,7 +97,7 @@ export function Grips() {
   useMapLayer(
     'selected-handles',
     'editing',
-    useMemo(() => handlesLayer(handles, view), [handles, view]),
+    useMemo(() => (handles.length > 0 ? handlesLayer(handles, view) : null), [handles, view]),
   );
 
   return (
@@ -88,6 +108,7 @@ export function Grips() {
           item={item}
           handle={handle}
           view={view}
+          toolless={toolless}
           onPreview={setPreview}
         />
       ))}

@@ -6,6 +6,7 @@ import { Notice, Sheet, space } from '../../../components/index.js';
 import { useRecords, useText } from '../../../context/stores.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 import { ConflictNotice } from '../../shared/ConflictNotice.js';
+import { describeHoses } from './describeHoses.js';
 
 /** The sheet of a drawing or symbol: what it is, its measure and its sync state. */
 export function ItemFacts({ item, children, ...sheet }) {
@@ -17,6 +18,7 @@ export function ItemFacts({ item, children, ...sheet }) {
     item.label || item.text,
     describeKind(item, text),
     shapeOf(item) !== 'circle' && describeMeasure(item, text.format),
+    describeHoses(item, text),
     text.format.time(item.updatedAt),
   ].filter(Boolean);
   return (

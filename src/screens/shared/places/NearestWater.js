@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Icon,
   inLine,
@@ -12,7 +12,7 @@ import {
 } from '../../../components/index.js';
 import { useRecords, useText } from '../../../context/stores.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
-import { wayTo } from './HydrantRow.js';
+import { supplyOf, wayTo } from './HydrantRow.js';
 import { useOpenHydrant } from './useOpenHydrant.js';
 
 /** The nearest hydrant that is not defect, in one line. */
@@ -28,17 +28,23 @@ export function NearestWater({ point }) {
   );
   if (!water) return null;
   const kind = text.t(`hydrant.title.${water.hydrant.kind}`);
+  const flow = supplyOf(water.hydrant, text) || text.t('place.flowUnknown');
   const way = wayTo(water, text);
   return (
     <Touchable
-      label={text.t('place.nearestWater', { kind, way })}
+      label={`${text.t('place.nearestWater', { kind, way })}, ${flow}`}
       onPress={() => open(water.hydrant)}
       style={styles.line}
     >
       <Icon name="water" size={20} tone="water" />
-      <Text variant="strong" tight style={layouts.fill}>
-        {kind}
-      </Text>
+      <View style={layouts.fill}>
+        <Text variant="strong" tight>
+          {kind}
+        </Text>
+        <Text variant="caption" tight>
+          {flow}
+        </Text>
+      </View>
       <Text variant="strong" tone="water" tight>
         {way}
       </Text>
