@@ -17,13 +17,18 @@ export const natives = (type) => screen.UNSAFE_root.findAll((node) => node.type 
 
 const laidOut = new WeakSet();
 
+const isInRow = ({ parent }) =>
+  typeof parent?.type === 'string'
+    ? StyleSheet.flatten(parent.props.style)?.flexDirection === 'row'
+    : Boolean(parent) && isInRow(parent);
+
 function layOut() {
   const fresh = (node) =>
     typeof node.type === 'string' && node.props.onLayout && !laidOut.has(node);
   for (const node of screen.UNSAFE_root.findAll(fresh)) {
     laidOut.add(node);
     const { flex, bottom } = StyleSheet.flatten(node.props.style) ?? {};
-    const height = flex || bottom === 0 ? WINDOW.height : 200;
+    const height = (flex && !isInRow(node)) || bottom === 0 ? WINDOW.height : 200;
     const layout = { x: 0, y: 0, width: WINDOW.width, height };
     node.props.onLayout({ persist() {}, nativeEvent: { layout } });
   }
