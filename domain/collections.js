@@ -3,6 +3,7 @@ import { handovers, unitEntries, vehicles } from './kinds/board.js';
 import { closures } from './kinds/closures.js';
 import { cordons } from './kinds/cordons.js';
 import { drawings, symbols } from './kinds/drawings.js';
+import { fieldReports } from './kinds/fieldReports.js';
 import { events, incidents, notes } from './kinds/incidents.js';
 import { documents, folderMoves, folders } from './kinds/library.js';
 import { lists } from './kinds/lists.js';
@@ -37,6 +38,7 @@ export const COLLECTIONS = mapValues(
     documents,
     objects,
     hydrants,
+    fieldReports,
     vehicles,
     incidents,
     drawings,
@@ -65,9 +67,16 @@ export const collectionsWhere = (test) =>
 /** The collections whose records belong to an incident. */
 export const INCIDENT_PARTS = collectionsWhere(({ links }) => links.incidentId);
 
-export function mayWrite(user, collection) {
-  const { writer } = COLLECTIONS[collection];
-  return Boolean(writer) && hasRole(user, writer);
+/**
+ * Whether a user may write to a collection and, if one is given, leave a `record` in that state.
+ * `before` is what it replaces. A record of an `owned` kind is for its author and for admins.
+ */
+export function mayWrite(user, collection, record, before) {
+  const { writer, owned } = COLLECTIONS[collection];
+  if (!writer || !hasRole(user, writer)) return false;
+  if (!owned || !record || hasRole(user, 'admin')) return true;
+  const raises = (flag) => record[flag] && !before?.[flag];
+  return (before ?? record).createdBy === user.id && !owned.adminFlags.some(raises);
 }
 
 /** Whether a conflict copy can stay beside its original. Two records cannot share one file. */

@@ -1,8 +1,12 @@
 import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
 import { foldText } from './text.js';
 
 /** Day, month and year, or month, day and year. */
 export const DATE_ORDERS = ['dmy', 'mdy'];
+
+/** The calendar day of a moment, where this device is. */
+export const dayOf = (when) => lightFormat(when, 'yyyy-MM-dd');
 
 const MONTHS = [
   'jan',

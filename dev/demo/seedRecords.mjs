@@ -1,5 +1,6 @@
 import { requestsAs } from '../machine/backend.mjs';
 import { INSPECTION_TITLE, planTitleOf } from './library/planTitles.mjs';
+import { withPreplan } from './preplans.mjs';
 import { push } from './push.mjs';
 
 const FLEET = [
@@ -24,5 +25,6 @@ export async function seedRecords({ url, town, logins: [admin, ...crew] }) {
     await request('POST', '/admin/users', { ...account, username: login });
   await push(request, 'vehicles', FLEET);
   await push(request, 'hydrants', town.hydrants);
-  await push(request, 'objects', withPlans(town.objects, documents));
+  const objects = town.objects.map((object) => withPreplan(object, town.hydrants));
+  await push(request, 'objects', withPlans(objects, documents));
 }

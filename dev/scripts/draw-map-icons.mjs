@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { MAP_COLORS } from '../../src/services/map/layerParts.js';
 
-const { water, defect, object, cream, rim, pin, position } = MAP_COLORS;
+const { water, defect, reported, entrance, object, cream, rim, pin, position } = MAP_COLORS;
 const FOLDER = new URL('../../assets/map/', import.meta.url);
 
 const stroke = (d, color = rim, width = 2) =>
@@ -45,6 +45,19 @@ const OBJECTS = {
 // A defect hydrant is crossed as well as grey, since colour never speaks alone.
 const CROSSED = `<circle cx="8.5" cy="8.5" r="5.2" fill="${object}" stroke="${rim}" stroke-width="1.2"/>${stroke('M6.6 6.6l3.8 3.8m0-3.8l-3.8 3.8', rim, 1.4)}`;
 
+const FLAGGED = `<circle cx="8.5" cy="8.5" r="5.2" fill="${object}" stroke="${rim}" stroke-width="1.2"/>${stroke('M8.5 5.8V8.8M8.5 11.2h.01', rim, 1.6)}`;
+
+const ACCESS = {
+  entrance: [entrance, stroke('M-6 0H2M-1-3L2 0L-1 3M2-6H5.5V6H2', rim, 1.8)],
+  keySafe: [pin, stroke('M-1 0a2.7 2.7 0 1 0 0 .01M-1 0H6.3V3M3.2 0V2.4', rim, 1.8)],
+  alarmPanel: [
+    pin,
+    solid(
+      'M0-6.5C3-6.5 4.2-4 4.2-1.5S5 2.4 6 3.6H-6C-5 2.4-4.2 1-4.2-1.5S-3-6.5 0-6.5ZM-1.9 4.6H1.9A1.9 1.9 0 0 1-1.9 4.6Z',
+    ),
+  ],
+};
+
 const icons = {
   pin: [
     [-18, -45, 36, 48],
@@ -55,6 +68,12 @@ const icons = {
 for (const [kind, [shape, mark]] of Object.entries(HYDRANTS)) {
   icons[`hydrant-${kind}`] = [[-15, -15, 30, 30], badge(shape, water) + mark];
   icons[`hydrant-${kind}-defect`] = [[-15, -15, 30, 30], badge(shape, defect) + mark + CROSSED];
+  const amber = badge(shape, reported, object) + mark.replaceAll(rim, object) + FLAGGED;
+  icons[`hydrant-${kind}-reported`] = [[-15, -15, 30, 30], amber];
+}
+for (const [name, [color, mark]] of Object.entries(ACCESS)) {
+  const tile = badge('rect x="-10" y="-10" width="20" height="20" rx="5"', color);
+  icons[`access-${name}`] = [[-14, -14, 28, 28], tile + mark];
 }
 for (const [type, mark] of Object.entries(OBJECTS)) {
   const tile = badge('rect x="-13.5" y="-13.5" width="27" height="27" rx="8"', object, cream);

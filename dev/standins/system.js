@@ -79,6 +79,14 @@ export const sharing = {
 
 export const clipboard = { copy: (text) => navigator.clipboard.writeText(text) };
 
+/** The preview is a tablet without a phone app. */
+export const dialer = {
+  async dial(digits) {
+    probe.dialled = digits;
+    throw new Error('The preview makes no calls');
+  },
+};
+
 export const appState = {
   subscribe(onChange) {
     const report = () => onChange(!document.hidden);

@@ -48,6 +48,7 @@ export const documents = {
     name: document.title,
     folder: document.folder,
     file: describeFile(document, text),
+    review: document.reviewOn && text.format.day(document.reviewOn),
   }),
   follows: { ...DELETION, ...mapValues(omit(awaiting({}), 'fileId'), () => 'fileId') },
   files: ['file', ...DERIVED],

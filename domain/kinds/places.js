@@ -1,5 +1,6 @@
 import { formatPoint } from '../coordinates.js';
 import { pointFeature } from '../geojson.js';
+import { preplanFacts } from '../preplans/preplan.js';
 import { hydrant, mapObject } from '../schemas/places.js';
 
 const features = (place) => [pointFeature(place)];
@@ -10,13 +11,14 @@ export const objects = {
   links: { documentIds: 'documents' },
   icon: 'business-outline',
   name: ({ name }) => name,
-  facts: (object, { t }, find) => ({
+  facts: (object, { t, format }, find) => ({
     name: object.name,
     kind: t(`object.type.${object.type}`),
     address: object.address,
     position: formatPoint(object),
     notes: object.notes,
     number: object.ref,
+    ...preplanFacts(object, { t, format }),
     plans: object.documentIds
       .map((id) => find('documents', id)?.title)
       .filter(Boolean)

@@ -13,6 +13,9 @@ const axis = (letter) =>
 const inWords = (names) =>
   `((nom|libelle|name) )?(${names})( ?(name?|naam|nom|bez|bezeichnung|te?xt|klartext|label|libelle))?`;
 
+const headcount = (time) =>
+  `(people|persons|occupan(ts|cy)|personen(zahl)?|belegung) ?(by|at|am|bei)? ?(${time})|(${time}) occupan(ts|cy)`;
+
 // Each field's usual column names, the surest first, spelled as `plainWords` leaves them.
 const NAMES = mapValues(
   {
@@ -70,7 +73,7 @@ const NAMES = mapValues(
     name: [
       'name',
       'nom|naam|bezeichnung|title|titel|obje[ck]t ?(name)?',
-      '(?!addr|street|file|str(asse)? |town|city|ort|stadt|gemeinde).* name',
+      '(?!addr|street|file|contact|str(asse)? |town|city|ort|stadt|gemeinde).* name',
     ],
     type: [
       'type?',
@@ -84,6 +87,15 @@ const NAMES = mapValues(
     houseNumber: ['(addr )?house ?(number|no)|(haus|hs|h) ?(nummer|nr)|huisnummer'],
     postcode: ['(addr )?post ?code|zip( code)?|plz|code postal'],
     town: [inWords('(addr )?city|town|orts?|stadt|gemeinde|ville|commune|(woon)?plaats')],
+    hazards: ['(special )?hazards?|(besondere )?gefahr(en)?|dangers?|risks?'],
+    hazardNote: ['hazard ?(notes?|details)|gefahrenhinweise?'],
+    contacts: ['contacts?( (name|person))?|key ?holder|ansprech(partner(in)?|person)|kontakte?'],
+    phone: ['(contact )?(tele)?phone( (number|no))?|tel(efon)? ?(nr|nummer)?|rufnummer'],
+    peopleByDay: [headcount('day(time)?|tag|tags|tagsuber')],
+    peopleByNight: [headcount('night(time)?|nachts?')],
+    entrance: ['(main )?entrance|(haupt|fe?urwehr)?(zugang|eingang|zufahrt)'],
+    keySafe: ['key ?(safe|box)|knox ?box|(fe?urwehr)?schlussel(depot|kasten|tresor)|fsd'],
+    alarmPanel: ['(fire )?alarm ?panel|facp|brandmelder?zentrale|bmz'],
     notes: [
       'notes?',
       '(bemerkung|notiz|opmerking)(en)?|hinweise?|(remark|remarqu|comment)s?|description|beschreibung|desc|cmt',

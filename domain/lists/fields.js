@@ -1,3 +1,5 @@
+import { preplan } from '../schemas/preplans.js';
+
 /** The fields that a list can fill besides the position, in the order that an export has them. */
 export const LIST_FIELDS = {
   hydrants: [
@@ -10,7 +12,7 @@ export const LIST_FIELDS = {
     'inspectedOn',
     'notes',
   ],
-  objects: ['name', 'type', 'address', 'notes', 'ref'],
+  objects: ['name', 'type', 'address', 'notes', 'ref', ...Object.keys(preplan.shape)],
 };
 
 /** Columns that together make an address, where a list has no single one. */

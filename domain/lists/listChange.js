@@ -3,6 +3,7 @@ import { distanceM } from '../geo.js';
 import { PARTS } from '../sync/content.js';
 
 const BLANK = {};
+const WARNING_FIELDS = ['notes', 'hazards', 'hazardNote'];
 // One position comes out slightly different in each file format.
 const ROUNDING_M = 0.2;
 
@@ -17,7 +18,8 @@ export const isBlank = (part, record) => part.isSame(record, BLANK);
  */
 function isUnclaimed(part, place) {
   if (isBlank(part, place)) return true;
-  const warns = part.name === 'notes' || (part.name === 'status' && place.status === 'defect');
+  const warns =
+    WARNING_FIELDS.includes(part.name) || (part.name === 'status' && place.status === 'defect');
   return !warns && place.updatedAt === place.createdAt;
 }
 

@@ -91,7 +91,7 @@ export function planList(table, { collection, choices, isHome }) {
   const fields = [
     'id',
     ...LIST_FIELDS[collection],
-    ...(collection === 'objects' ? ADDRESS_PARTS : []),
+    ...(collection === 'objects' ? [...ADDRESS_PARTS, 'phone'] : []),
   ];
   const { missing, ...position } = planPosition(table, choices, isHome);
   const columns = {

@@ -57,6 +57,9 @@ export const WARNINGS = {
   date_ambiguous: 'Inspection date left out: day or month may come first',
   notes_too_long: 'Remark is too long and is left out',
   status_unknown: 'Status is not a known word',
+  phone_unreadable: 'A contact has no number that can be dialled',
+  people_unreadable: 'Number of people cannot be read',
+  point_far: 'Entrance, key safe or alarm panel is far from its object: position left out',
   name_missing: 'No name: address or position stands in',
 };
 

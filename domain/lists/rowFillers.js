@@ -5,6 +5,7 @@ import { isAscii } from '../text.js';
 import { ADDRESS_PARTS } from './fields.js';
 import { readDiameter, readPressure } from './hydrantCells.js';
 import { NOT_KNOWN, readFlow } from './numbers.js';
+import { fillPreplan } from './preplanCells.js';
 import { meaningOf } from './words.js';
 
 const readText = (cell = '') => (isAscii(cell) ? cell : storable(cell)).trim();
@@ -108,7 +109,8 @@ function objectFiller({ columns }, choices, warn) {
       fillIdentity(item, cells, columns) &&
       fillText(item, 'name', textOf('name')) &&
       fillText(item, 'address', addressOf(textOf)) &&
-      fillText(item, 'notes', textOf('notes'));
+      fillText(item, 'notes', textOf('notes')) &&
+      fillPreplan(item, textOf, warn);
     if (!fits) return 'text_too_long';
     const type = words.type(cells[columns.type]);
     if (type) item.type = type;

@@ -23,6 +23,7 @@ export const libraryDocument = z.object({
   title: name(MAX_TITLE_LENGTH),
   folder: path.default(''),
   fileId: id.nullish(),
+  reviewOn: z.iso.date().nullish(),
   importedAs,
 });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, lat, lon, name, text } from './fields.js';
+import { preplan } from './preplans.js';
 
 export const OBJECT_TYPES = ['building', 'site', 'school', 'hospital', 'industry', 'other'];
 export const HYDRANT_KINDS = ['underground', 'pillar', 'cistern', 'open_water'];
@@ -29,6 +30,7 @@ export const mapObject = z.object({
   notes: text(PLACE_LIMITS.notes).default(''),
   documentIds: z.array(id).max(200).default([]),
   ref,
+  ...preplan.shape,
 });
 
 export const hydrant = z.object({

@@ -16,8 +16,10 @@ export const recordsNamedBy = ({ edits }) =>
     .filter(({ collection }) => isCollection(collection))
     .flatMap(({ collection, sent }) => [
       { collection, id: sent?.id },
+      { collection, id: sent?.conflictOf },
       ...linksOf(collection, sent ?? {}),
     ])
+    .filter(({ id }) => id)
     .map(({ collection, id }) => ({ collection, id: recordId.safeParse(id).data }))
     .filter(({ id }) => id);
 

@@ -29,6 +29,19 @@ function withKnownLinks(commit, collection, fields, envelope, current) {
   return checked;
 }
 
+/** A returned record names its own author, and may claim to be a copy of another record. */
+function refuseOthersRecord(commit, collection, sent, { recovered, conflictOf }, current) {
+  const { actor } = commit;
+  const record = { ...sent, createdBy: recovered ? sent.createdBy : actor.id };
+  const original = recovered && conflictOf && commit.find(collection, conflictOf)?.record;
+  if (
+    !mayWrite(actor, collection, record, current) ||
+    !mayWrite(actor, collection, original, original)
+  ) {
+    throw new Problem('forbidden', 'Only an admin may make this change');
+  }
+}
+
 /** Checks one pushed edit, and returns its envelope with its `fields`, or throws why it is refused. */
 export function readEdit(commit, collection, sent) {
   if (!isCollection(collection)) throw new Problem('unknown_collection', 'No such collection');
@@ -39,6 +52,7 @@ export function readEdit(commit, collection, sent) {
   if (error) refuseInvalid(error);
 
   const current = commit.find(collection, envelope.id)?.record;
+  refuseOthersRecord(commit, collection, sent, envelope, current);
   if (COLLECTIONS[collection].upload && !current) {
     throw new Problem('not_found', 'Upload the file first');
   }

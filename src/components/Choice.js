@@ -6,18 +6,23 @@ import { Caption, Text } from './Text.js';
 import { colors, inLine, radius, space } from './theme.js';
 import { Touchable } from './Touchable.js';
 
-/** One of a few `options` ({ value, label, icon? }), as pills that wrap or, with `scroll`, slide. */
-export function Choice({ label, hideLabel, options, value, onChange, scroll }) {
+/**
+ * One of a few `options` ({ value, label, icon? }), as pills that wrap or, with `scroll`, slide.
+ * With `multiple`, the value lists any number of them, in the options' order.
+ */
+export function Choice({ label, hideLabel, options, value, onChange, scroll, multiple }) {
+  const toggled = (tapped) =>
+    options.map((one) => one.value).filter((one) => value.includes(one) !== (one === tapped));
   const pills = options.map((option) => {
-    const chosen = option.value === value;
+    const chosen = multiple ? value.includes(option.value) : option.value === value;
     const tone = chosen ? 'dark' : 'plain';
     return (
       <Touchable
         key={option.value}
-        role="radio"
+        role={multiple ? 'checkbox' : 'radio'}
         label={option.label}
         aria-checked={chosen}
-        onPress={() => onChange(option.value)}
+        onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
         style={[styles.pill, chosen && styles.chosen]}
       >
         {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
@@ -28,7 +33,7 @@ export function Choice({ label, hideLabel, options, value, onChange, scroll }) {
     );
   });
   return (
-    <View role="radiogroup" aria-label={label} style={layouts.tight}>
+    <View role={multiple ? 'group' : 'radiogroup'} aria-label={label} style={layouts.tight}>
       {!hideLabel && <Caption>{label}</Caption>}
       {scroll ? (
         <Scroller horizontal contentContainerStyle={layouts.row}>

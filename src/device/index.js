@@ -11,7 +11,7 @@ import { createNetwork } from './network.js';
 import { PdfView } from './PdfView.js';
 import { picker } from './picker.js';
 import { secrets } from './secrets.js';
-import { appState, backButton, clipboard, clock, digest, ids, sharing } from './system.js';
+import { appState, backButton, clipboard, clock, dialer, digest, ids, sharing } from './system.js';
 
 /** All that the app needs of a phone. */
 export function createPhoneDevice() {
@@ -24,6 +24,7 @@ export function createPhoneDevice() {
     picker,
     sharing,
     clipboard,
+    dialer,
     network: createNetwork(),
     clock,
     ids,

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import * as Crypto from 'expo-crypto';
 import { shareAsync } from 'expo-sharing';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, Linking } from 'react-native';
 import { files } from './files.js';
 
 const remover = (subscription) => () => subscription.remove();
@@ -21,6 +21,9 @@ export const sharing = {
 };
 
 export const clipboard = { copy: (text) => setStringAsync(text) };
+
+/** Hands a number to the phone app. It rejects on a tablet that has none. */
+export const dialer = { dial: (digits) => Linking.openURL(`tel:${digits}`) };
 
 export const appState = {
   // iOS is "inactive" under the Face ID prompt, which must not count as leaving the app.

@@ -7,6 +7,8 @@ import { IntakeKeysScreen } from '../screens/admin/keys/IntakeKeysScreen.js';
 import { PlaceListScreen } from '../screens/admin/places/PlaceListScreen.js';
 import { AdminRecordScreen } from '../screens/admin/record/AdminRecordScreen.js';
 import { RosterScreen } from '../screens/admin/roster/RosterScreen.js';
+import { FieldReportsScreen } from '../screens/admin/upkeep/FieldReportsScreen.js';
+import { ReviewsScreen } from '../screens/admin/upkeep/ReviewsScreen.js';
 import { UsersScreen } from '../screens/admin/users/UsersScreen.js';
 import { VehicleEditor } from '../screens/admin/vehicles/VehicleEditor.js';
 import { VehiclesScreen } from '../screens/admin/vehicles/VehiclesScreen.js';
@@ -52,10 +54,12 @@ export const adminScreens = mapValues(
     DocumentVersions: VersionsScreen,
     Devices: DevicesScreen,
     Feeds: FeedsScreen,
+    FieldReports: FieldReportsScreen,
     IntakeKeys: IntakeKeysScreen,
     MapData: MapDataScreen,
     PlanLinks: PlanLinksScreen,
     RegionEditor: RegionEditorScreen,
+    Reviews: ReviewsScreen,
     Roster: RosterScreen,
     TreeImport: TreeImportScreen,
     Users: UsersScreen,

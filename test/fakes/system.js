@@ -13,7 +13,7 @@ export function createFakeClock() {
 /** The members that only tell or ask the system something. Each records its calls. */
 export function createFakeSystem() {
   const [activity, back] = [createListeners(), createListeners()];
-  const [felt, spoken, shared, copied] = [[], [], [], []];
+  const [felt, spoken, shared, copied, dialled] = [[], [], [], [], []];
   const holds = new Set();
   const sound = {
     alarms: 0,
@@ -40,6 +40,7 @@ export function createFakeSystem() {
     speech: { spoken, say: (text, language) => void spoken.push({ text, language }), stop() {} },
     sharing: { shared, share: async (path, options) => void shared.push({ path, ...options }) },
     clipboard: { copied, copy: async (text) => void copied.push(text) },
+    dialer: { dialled, dial: async (digits) => void dialled.push(digits) },
     keepAwake: {
       held: () => holds.size > 0,
       hold() {

@@ -12,6 +12,7 @@ export { default as incidents } from './incidents.js';
 export { default as info } from './info.js';
 export { default as map } from './map.js';
 export { default as people } from './people.js';
+export { default as preplans } from './preplans.js';
 export { default as regions } from './regions.js';
 export { default as route } from './route.js';
 export { default as search } from './search.js';

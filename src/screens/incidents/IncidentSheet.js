@@ -10,6 +10,7 @@ import {
 } from '../../context/stores.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { Scene } from '../shared/places/Scene.js';
+import { SceneHazards } from '../shared/preplan/Hazards.js';
 import { ConflictNotice } from '../shared/ConflictNotice.js';
 import { DispatchText } from '../shared/DispatchText.js';
 import { Candidates } from './Candidates.js';
@@ -55,6 +56,7 @@ export function IncidentSheet({ incident, onSwitch }) {
       onClose={closeTool}
       footer={<IncidentBar incidentId={id} main={main} />}
     >
+      {placed && <SceneHazards place={incident} />}
       <DispatchText incident={incident} />
       <IncidentTags incident={incident} />
       <ConflictNotice about={id} />

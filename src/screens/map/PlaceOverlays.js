@@ -23,6 +23,7 @@ import {
 import { positionLayer } from '../../services/map/positionLayer.js';
 import { runWhenRested } from '../../services/pacing.js';
 import { useMapLayer } from '../shared/map/useMapLayer.js';
+import { useReportMarker } from '../shared/reports/useReporting.js';
 
 const CLUSTER_ZOOM_STEP = 2;
 const RESTED_MS = 2000;
@@ -35,6 +36,7 @@ function Places({ collection, describe, warmUp, placeOf }) {
   const { t } = useText();
   const list = useRecords((state) => state[collection]);
   const night = useNight();
+  const mark = useReportMarker();
   const window = useCamera(useShallow((state) => windowAround(state.camera)));
   // From afar, places and their clusters would bury the plume that is being worked out.
   const plumeOpen = useHazardView(({ plumeDraft }) => Boolean(plumeDraft));
@@ -46,8 +48,8 @@ function Places({ collection, describe, warmUp, placeOf }) {
       if (id) return peek('place', { place: placeOf(find(collection, id), t) });
       moveTo({ center: fromPosition(geometry.coordinates), zoom: view().zoom + CLUSTER_ZOOM_STEP });
     }
-    return { ...describe(list, window, night), onPress };
-  }, [list, window, night, collection, describe, placeOf, peek, moveTo, view, find, t]);
+    return { ...describe(list, window, night, mark), onPress };
+  }, [list, window, night, mark, collection, describe, placeOf, peek, moveTo, view, find, t]);
   useMapLayer(collection, collection, yields ? null : description);
   return null;
 }

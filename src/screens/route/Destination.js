@@ -4,6 +4,7 @@ import { useGuidance, useRecord, useText } from '../../context/stores.js';
 import { DispatchText } from '../shared/DispatchText.js';
 import { Scene } from '../shared/places/Scene.js';
 import { useScene } from '../shared/places/useScene.js';
+import { SceneHazards } from '../shared/preplan/Hazards.js';
 import { PlanButtons } from './PlanButtons.js';
 
 const useDrivenIncident = () =>
@@ -23,6 +24,12 @@ export function DestinationText() {
       {needsPlace(incident) && <Notice icon="help-circle" message={t('candidates.unconfirmed')} />}
     </>
   );
+}
+
+export function DestinationHazards() {
+  const to = useGuidance((guidance) => guidance.to);
+  const incident = useDrivenIncident();
+  return <SceneHazards place={incident && !needsPlace(incident) ? incident : to} />;
 }
 
 /** The plans where the drive ends, to be studied on the way. */

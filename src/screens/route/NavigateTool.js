@@ -13,7 +13,7 @@ import {
   useToolActions,
 } from '../../context/stores.js';
 import { incidentPlace } from '../../services/map/place.js';
-import { DestinationScene, DestinationText } from './Destination.js';
+import { DestinationHazards, DestinationScene, DestinationText } from './Destination.js';
 import { HazardWarnings } from './HazardWarnings.js';
 import { StartSheet } from './StartSheet.js';
 import { UnderWay } from './UnderWay.js';
@@ -37,6 +37,7 @@ function ArrivedSheet({ onClose }) {
       footer={<Button icon="checkmark" label={t('common.done')} onPress={onClose} />}
     >
       <HazardWarnings inSheet />
+      <DestinationHazards />
       <DestinationText />
       <DestinationScene />
     </Sheet>

@@ -23,7 +23,12 @@ import {
 } from '../../context/stores.js';
 import { actionOf, placeOf, shownDistance } from '../../services/route/wording.js';
 import { MapTop } from '../shared/map/MapTop.js';
-import { DestinationPlans, DestinationScene, DestinationText } from './Destination.js';
+import {
+  DestinationHazards,
+  DestinationPlans,
+  DestinationScene,
+  DestinationText,
+} from './Destination.js';
 import { GuidanceBanner } from './GuidanceBanner.js';
 import { HazardWarnings } from './HazardWarnings.js';
 import { ManeuverIcon } from './ManeuverIcon.js';
@@ -148,6 +153,7 @@ export function UnderWay({ onEnd }) {
           />
         )}
         <RouteEnding />
+        {atScene && <DestinationHazards />}
         {!(listing && atScene) && <DestinationPlans />}
         <DestinationText />
         {listing && progress && <StepList />}

@@ -4,6 +4,8 @@ import { featureCollection } from '../../../domain/geojson.js';
 export const MAP_COLORS = {
   water: '#1f6fd0',
   defect: '#77736e',
+  reported: '#ffb340',
+  entrance: '#1b7f3b',
   object: '#1c1c1c',
   cream: '#fff3e5',
   rim: '#ffffff',

@@ -1,5 +1,6 @@
 import { bearingDeg } from '../../../domain/geo.js';
 import { nearest } from '../../../domain/nearest.js';
+import { givesWater } from '../../../domain/preplans/fieldReports.js';
 import { NO_OBJECT } from '../../../domain/schemas/incidents.js';
 import { indexObjects } from '../../../domain/search/findObjects.js';
 import { placeText } from '../../../domain/search/placeText.js';
@@ -19,6 +20,15 @@ export const nearestHydrants = (hydrants, from, count = 5) =>
     distanceM,
     bearingDeg: bearingDeg(from, point),
   }));
+
+/** The nearest hydrant that is neither defect nor, by the `reportMarker` `mark`, reported. */
+export function nearestWater(hydrants, from, mark) {
+  for (let count = 5; ; count *= 4) {
+    const found = nearestHydrants(hydrants, from, count);
+    const water = found.find(({ hydrant }) => givesWater(mark(hydrant)));
+    if (water || found.length < count) return water;
+  }
+}
 
 function objectNamed(around, place) {
   const indexes = { books: [], objects: [indexObjects(around)] };

@@ -1,5 +1,8 @@
+import identity from 'lodash/identity.js';
 import truncate from 'lodash/truncate.js';
 import { feature, pointFeature } from '../../../domain/geojson.js';
+import { givesWater } from '../../../domain/preplans/fieldReports.js';
+import { accessPointsOf } from '../../../domain/preplans/preplan.js';
 import { clusterIn, warmUp } from './clusters.js';
 import {
   describeParts,
@@ -17,6 +20,8 @@ const OBJECTS = { singleFrom: 15, most: 300, radius: 40 };
 const SPARSE = { ...HYDRANTS, below: 15, most: 400 };
 
 const NAME_LENGTH = 40;
+// From further away, an entrance would lie under its object's own icon.
+const ACCESS_FROM = 16;
 
 const shorten = (name) =>
   name.length > NAME_LENGTH ? truncate(name, { length: NAME_LENGTH, omission: '…' }) : name;
@@ -48,17 +53,20 @@ function clusterParts(name, clusters, look, ink) {
 }
 
 export const hydrantIcon = ({ kind, status }) =>
-  `hydrant-${kind}${status === 'defect' ? '-defect' : ''}`;
+  `hydrant-${kind}${givesWater({ status }) ? '' : `-${status}`}`;
 
 const hydrantRules = (window) => (window[4] < SPARSE.below ? SPARSE : HYDRANTS);
 
 export const warmUpHydrants = (hydrants, window) => warmUp(hydrants, window, hydrantRules(window));
 export const warmUpObjects = (objects, window) => warmUp(objects, window, OBJECTS);
 
-export function hydrantsLayer(hydrants, window, night) {
+/** `mark` is a `reportMarker`. */
+export function hydrantsLayer(hydrants, window, night, mark = identity) {
   const { singles, clusters } = clusterIn(hydrants, window, hydrantRules(window));
   const pool = night ? POOL.night : POOL.day;
-  const points = singles.map((one) => pointFeature(one, { id: one.id, icon: hydrantIcon(one) }));
+  const points = singles.map((one) =>
+    pointFeature(one, { id: one.id, icon: hydrantIcon(mark(one)) }),
+  );
   const look = iconLook(['get', 'icon'], {
     'icon-size': ['interpolate', ['linear'], ['zoom'], 14, 0.65, 16, 1],
     // Street names matter more than the gap around a hydrant.
@@ -69,6 +77,16 @@ export function hydrantsLayer(hydrants, window, night) {
     ...clusterParts('hydrant', clusters, hydrantCluster(pool), pool.ink),
   });
 }
+
+const accessFeatures = (object) =>
+  accessPointsOf(object).flatMap(({ name, at }) =>
+    at ? pointFeature(at, { id: object.id, icon: `access-${name}` }) : [],
+  );
+
+const ACCESS_LOOK = iconLook(['get', 'icon'], {
+  'icon-size': ['interpolate', ['linear'], ['zoom'], ACCESS_FROM, 0.75, 18, 1.25],
+  'icon-ignore-placement': true,
+});
 
 export function objectsLayer(objects, window, night) {
   const { singles, clusters } = clusterIn(objects, window, OBJECTS);
@@ -87,6 +105,7 @@ export function objectsLayer(objects, window, night) {
     'icon-padding': 0,
   });
   return describeParts({
+    'object-access': [window[4] >= ACCESS_FROM ? singles.flatMap(accessFeatures) : [], ACCESS_LOOK],
     'object-names': [names, { ...label, minzoom: 14 }],
     objects: [points, icon],
     ...clusterParts('object', clusters, OBJECT_CLUSTER),

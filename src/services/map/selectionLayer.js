@@ -1,4 +1,5 @@
 import { lineFeature, pointFeature, toPosition } from '../../../domain/geojson.js';
+import { givesWater } from '../../../domain/preplans/fieldReports.js';
 import {
   describeParts,
   discLook,
@@ -16,17 +17,30 @@ export function pinLayer(id, place) {
   return describeParts({ [id]: [[pointFeature(place)], iconLook('pin', standing)] });
 }
 
-/** Numbers the `nearest` hydrants, and leads a line from `from` to the first that is not defect. */
+/** Numbers the `nearest` hydrants, and leads a line from `from` to the first that gives water. */
 export function nearestLayer(from, nearest) {
-  const usable = nearest.find(({ hydrant }) => hydrant.status !== 'defect');
+  const usable = nearest.find(({ hydrant }) => givesWater(hydrant));
   const line = usable ? [lineFeature([from, usable.hydrant].map(toPosition))] : [];
   const discs = nearest.map(({ hydrant }, index) =>
-    pointFeature(hydrant, { id: hydrant.id, figures: String(index + 1), status: hydrant.status }),
+    pointFeature(hydrant, {
+      id: hydrant.id,
+      figures: `${index + 1}${hydrant.status === 'reported' ? '!' : ''}`,
+      status: hydrant.status,
+    }),
   );
-  const color = ['match', ['get', 'status'], 'defect', MAP_COLORS.defect, MAP_COLORS.water];
+  const color = [
+    'match',
+    ['get', 'status'],
+    'defect',
+    MAP_COLORS.defect,
+    'reported',
+    MAP_COLORS.reported,
+    MAP_COLORS.water,
+  ];
+  const ink = ['match', ['get', 'status'], 'reported', MAP_COLORS.object, MAP_COLORS.rim];
   return describeParts({
     'nearest-line': [line, lineLook(MAP_COLORS.position, 2.5, { 'line-dasharray': [1.5, 1.5] })],
     'nearest-discs': [discs, discLook(color, { radius: 13, rimWidth: 2.5 })],
-    'nearest-numbers': [discs, figuresLook(16)],
+    'nearest-numbers': [discs, figuresLook(16, ink)],
   });
 }

@@ -88,8 +88,10 @@ function inPlaceOf(refused, edit) {
  * `seen` is the record that the user had before them, if that is an older one.
  */
 export function makeEdit({ collection, upload, known, earlier, user, now, ...given }) {
-  if (!mayWrite(user, collection)) throw new Problem('forbidden');
   const fields = omit(given.fields, SET_BY_SYNC);
+  if (!mayWrite(user, collection, { ...fields, createdBy: user?.id }, given.shown)) {
+    throw new Problem('forbidden');
+  }
   const signature = { updatedAt: now, updatedBy: user.id, updatedByName: user.displayName };
   const sending = { collection, ...(upload ? { steps: ['upload'], upload } : { steps: ['push'] }) };
   if (!given.shown) {

@@ -29,6 +29,7 @@ export function createRecovery({ files, replica, queue, getUser }) {
     for (const collection of COLLECTION_NAMES.filter((name) => mayWrite(getUser(), name))) {
       const rows = replica.tables[collection].rows();
       for (const record of rows.filter(({ version }) => version > keptVersion)) {
+        if (!mayWrite(getUser(), collection, record)) continue;
         lost.push({ collection, record, upload: await lostUploadOf(collection, record) });
       }
     }

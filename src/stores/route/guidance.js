@@ -7,6 +7,7 @@ import { untilAborted } from '../../services/lifetime.js';
 import { incidentPlace } from '../../services/map/place.js';
 import { courseOf } from '../../services/map/positionLayer.js';
 import { createAnnouncer } from '../../services/route/announcer.js';
+import { asAsked, atEntrance } from '../../services/route/entrance.js';
 import { createJourney } from '../../services/route/journey.js';
 import { planRoute } from '../../services/route/planRoute.js';
 import { createStore, onChange, onReconnect } from '../store.js';
@@ -101,6 +102,11 @@ export function createGuidanceStore({
     if (!signal.aborted && prefs.get('drive')) prefs.set('drive', undefined);
   }
 
+  function placedIncident(id) {
+    const incident = id && records.actions.find('incidents', id);
+    return incident && !needsPlace(incident) ? incident : null;
+  }
+
   function begin(drive) {
     const { to, incidentId = null } = drive;
     underWay?.ending.abort();
@@ -132,15 +138,19 @@ export function createGuidanceStore({
       else begin(drive);
     }
 
-    function followIncident() {
-      const now = incidentId && records.actions.find('incidents', incidentId);
-      if (now && !needsPlace(now) && !samePoint(now, to))
-        begin({ to: incidentPlace(now), incidentId });
+    function followDestination() {
+      const { objects, loaded } = records.getState();
+      // A resumed drive keeps its entrance while the records that name it are still being read.
+      if (!loaded.objects || !loaded.incidents) return;
+      const [incident, asked] = [placedIncident(incidentId), asAsked(to)];
+      const place = incident && !samePoint(incident, asked) ? incidentPlace(incident) : asked;
+      const now = atEntrance(place, objects, incident);
+      if (place !== asked || !samePoint(now, to)) begin({ to: now, incidentId });
     }
 
     untilAborted(
       ending.signal,
-      onChange(records, ['incidents'], followIncident),
+      onChange(records, ['incidents', 'objects', 'loaded'], followDestination),
       onChange(position, ['fix', 'lost', 'permission'], followDevice),
       onChange(settings, ['vehicle'], journey.replan),
       onChange(obstacles, ['all'], journey.obstaclesChanged),
@@ -162,7 +172,9 @@ export function createGuidanceStore({
     start(to) {
       const isThere = (one) => !one.drill && samePoint(one, to);
       const incident = openAmong(records.getState().incidents).find(isThere);
-      begin({ to, incidentId: to.incidentId ?? incident?.id });
+      const incidentId = to.incidentId ?? incident?.id;
+      const { objects } = records.getState();
+      begin({ to: atEntrance(to, objects, placedIncident(incidentId)), incidentId });
     },
     end,
     /** Plans from a chosen point, until the device knows its own. */

@@ -13,6 +13,7 @@ import {
 } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useOnline, useSession, useText } from '../../../context/stores.js';
+import { UpkeepRows } from '../upkeep/UpkeepRows.js';
 import { AREAS } from './areas.js';
 import { CountTiles } from './CountTiles.js';
 import { SetupCard } from './SetupCard.js';
@@ -51,6 +52,7 @@ export function AdminHomeScreen({ navigation, screens }) {
           <SetupCard counts={counts} />
           <CountTiles counts={counts} />
           <Card>
+            <UpkeepRows />
             <LinkRow
               icon="bus"
               title={t('admin.areas.vehicles')}

@@ -23,6 +23,7 @@ import { useDevice, useRecords, useText } from '../../../context/stores.js';
 import { KIND_OF, recordLook, recordPlace } from '../../../services/map/place.js';
 import { shareAsFile } from '../../../services/storage/scratch.js';
 import { PlaceIcon } from '../../shared/places/PlaceIcon.js';
+import { useReportMarker } from '../../shared/reports/useReporting.js';
 import { SyncTag } from '../../shared/SyncTag.js';
 import { useListImport } from '../../shared/useListImport.js';
 import { UndoImport } from './UndoImport.js';
@@ -57,7 +58,8 @@ function PlaceRow({ collection, record, selected, onChoose, showOnMap }) {
   const text = useText();
   const kind = KIND_OF[collection];
   const place = recordPlace(kind, record, text.t);
-  const { picture, facts } = recordLook(kind, record, text);
+  const mark = useReportMarker();
+  const { picture, facts } = recordLook(kind, mark(record), text);
   return (
     <Row
       leading={<PlaceIcon name={picture} />}

@@ -15,6 +15,7 @@ import { GALLON_L, INCH_CM, PSI_BAR } from '../../../../domain/units.js';
 import { FormChoice, FormField } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 import { DocumentPicker } from '../../shared/documents/DocumentPicker.js';
+import { PreplanFields, preplanInputs, TYPED_HEADCOUNTS } from './PreplanFields.js';
 
 /** A hydrant's amounts: the unit that each is typed in, and its `size` in the stored unit. */
 const AMOUNTS = {
@@ -95,6 +96,7 @@ function ObjectFields({ control }) {
       <FormField {...field('notes')} multiline />
       <FormField {...field('ref')} autoCorrect={false} />
       <DocumentPicker selectedIds={value} onChange={onChange} />
+      <PreplanFields control={control} />
     </>
   );
 }
@@ -103,8 +105,17 @@ function ObjectFields({ control }) {
 export const PLACE_FORMS = {
   objects: (record, _text, { address = '' }) => ({
     Fields: ObjectFields,
-    schema: mapObject,
-    values: { name: '', type: 'building', address, notes: '', ref: '', documentIds: [], ...record },
+    schema: mapObject.extend(TYPED_HEADCOUNTS),
+    values: {
+      name: '',
+      type: 'building',
+      address,
+      notes: '',
+      ref: '',
+      documentIds: [],
+      ...record,
+      ...preplanInputs(record),
+    },
   }),
   hydrants(record, { units, format }) {
     const amounts = mapValues(AMOUNTS, (amount, field) =>

@@ -32,7 +32,7 @@ function Decision({ copy, sides }) {
   const recordActions = useRecordActions();
   const dialogs = useDialogs();
   const save = useSave();
-  const allowed = useSession(({ user }) => mayWrite(user, copy.collection));
+  const allowed = useSession(({ user }) => mayWrite(user, copy.collection, copy));
   const resolveWith = (which) => () =>
     save(async () => {
       const steps = await resolveConflict(recordActions, copy, which);

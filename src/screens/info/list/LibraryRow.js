@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
+import { mayWithdraw } from '../../../../domain/preplans/fieldReports.js';
 import { IconButton, useNow } from '../../../components/index.js';
-import { useShelfActions, useShelfStore, useText } from '../../../context/stores.js';
+import { useSession, useShelfActions, useShelfStore, useText } from '../../../context/stores.js';
 import { checkable } from '../../shared/documents/checkable.js';
 import { DocumentRow } from '../../shared/documents/DocumentRow.js';
 import { FoundRow } from '../../shared/documents/FoundRow.js';
 import { useCopy } from '../../shared/documents/useDocuments.js';
+import { useReviewDate } from '../../shared/documents/useReviewDate.js';
+import { useReporting, useReportsAbout } from '../../shared/reports/useReporting.js';
 import { useShareDocument } from '../useShareDocument.js';
 import { FolderRow } from './FolderRow.js';
 import { useMenu } from './useMenu.js';
@@ -27,6 +30,10 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
   const name = entry.name ?? entry.title;
   const copy = useCopy(entry.id);
   const share = useShareDocument();
+  const askReviewDate = useReviewDate();
+  const { reportProblem, withdraw } = useReporting();
+  const userId = useSession(({ user }) => user?.id);
+  const ownReport = useReportsAbout(entry.id).find((report) => mayWithdraw(report, userId));
 
   function offerActions() {
     const { favouriteIds } = shelf.getState();
@@ -37,12 +44,15 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
         [favourite]: () => toggleFavourite(entry.id),
         showFolder: elsewhere && (() => onFolder(entry.folder)),
         share: share && copy?.path && !copy.outdated && (() => share(name, copy)),
+        report: () => reportProblem('documents', entry),
+        withdraw: ownReport && (() => withdraw(ownReport)),
       }),
       ...(editing && {
         rename: () => editing.rename(entry),
         move: () => editing.startMove([entry]),
         replace: !isFolder && (() => editing.replace(entry)),
         versions: !isFolder && (() => navigate('DocumentVersions', { documentId: entry.id })),
+        review: !isFolder && (() => askReviewDate(entry)),
         remove: () => editing.remove([entry]),
       }),
     };

@@ -1,15 +1,18 @@
 import { View } from 'react-native';
 import { layouts, Tag, Text } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
+import { useReportMarker } from '../../shared/reports/useReporting.js';
 
 const STATUS_LOOKS = {
   ok: { tone: 'ready', icon: 'checkmark-circle' },
   defect: { tone: 'danger', icon: 'close-circle' },
+  reported: { tone: 'warning', icon: 'flag' },
   unknown: { tone: 'muted', icon: 'help-circle' },
 };
 
 export function HydrantFacts({ hydrant }) {
-  const { status, flowLpm, diameterMm, pressureBar, inspectedOn, notes } = hydrant;
+  const mark = useReportMarker();
+  const { status, flowLpm, diameterMm, pressureBar, inspectedOn, notes } = mark(hydrant);
   const { t, format } = useText();
   return (
     <>

@@ -10,6 +10,9 @@ import { PlanRows } from '../../shared/documents/PlanRows.js';
 import { useToolShown } from '../../shared/map/toolHooks.js';
 import { useMapLayer } from '../../shared/map/useMapLayer.js';
 import { NearestHydrants } from '../../shared/places/NearestHydrants.js';
+import { Hazards } from '../../shared/preplan/Hazards.js';
+import { PreplanCards } from '../../shared/preplan/PreplanCards.js';
+import { ProblemNotices, ReportRows } from '../../shared/reports/Reports.js';
 import { HydrantFacts } from './HydrantFacts.js';
 import { PositionCard } from './PositionCard.js';
 import { useFramePlace } from './useFramePlace.js';
@@ -55,6 +58,7 @@ export function PlaceSheet({ place: opened }) {
       onClose={closeTool}
       footer={actions}
     >
+      <Hazards object={object} />
       {kind !== 'pin' && <ConflictNotice about={id} />}
       {gone && <Notice message={t('place.gone')} />}
       {place.unknownNumber ? (
@@ -63,9 +67,12 @@ export function PlaceSheet({ place: opened }) {
       {kind === 'hydrant' && !gone && (
         <>
           <HydrantFacts hydrant={record} />
+          <ProblemNotices id={id} />
+          <ReportRows about="hydrants" subject={record} />
           <PlaceAdminRows place={place} />
         </>
       )}
+      {object && <ProblemNotices id={id} />}
       {object?.notes ? <Text selectable>{object.notes}</Text> : null}
       {object?.documentIds.length > 0 && (
         <Card>
@@ -73,6 +80,7 @@ export function PlaceSheet({ place: opened }) {
         </Card>
       )}
       <NearestHydrants point={place} brief={kind === 'object'} />
+      {object && <PreplanCards object={object} />}
       <PositionCard point={place} />
       {commands && (
         <Button
@@ -82,6 +90,7 @@ export function PlaceSheet({ place: opened }) {
           onPress={() => openTool('plume', { place })}
         />
       )}
+      {object && <ReportRows about="objects" subject={object} />}
       {kind !== 'hydrant' && !gone && <PlaceAdminRows place={place} />}
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { isLayer, typeOf } from '../../../../domain/library/fileTypes.js';
 import { centered, colors, Icon, radius, Row } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
+import { ProblemTags } from '../reports/Reports.js';
 import { DocumentState } from './DocumentState.js';
 import { FolderLine } from './FolderLine.js';
 import { PagePreview } from './PagePreview.js';
@@ -48,6 +49,7 @@ export function DocumentRow({ document, detail, spot, inItsFolder, children, ...
     >
       {!inItsFolder && <FolderLine folder={document.folder} />}
       {children}
+      <ProblemTags id={document.id} />
       <DocumentState document={document} copy={copy} />
       {onDevice && <View role="img" aria-label={t('info.state.onDevice')} />}
     </Row>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { leastHoses } from '../../../../domain/hoses.js';
+import { givesWater } from '../../../../domain/preplans/fieldReports.js';
 import {
   centered,
   colors,
@@ -14,7 +15,10 @@ import { useText } from '../../../context/stores.js';
 import { MAP_COLORS } from '../../../services/map/layerParts.js';
 
 export const supplyOf = ({ status, flowLpm }, { t, format }) =>
-  status === 'defect' ? t('hydrant.status.defect') : flowLpm && format.flow(flowLpm);
+  givesWater({ status }) ? flowLpm && format.flow(flowLpm) : t(`hydrant.status.${status}`);
+
+/** The tone of a hydrant's words, if it cannot be relied on. */
+export const STATUS_TONES = { defect: 'faint', reported: 'warning' };
 
 export const wayTo = ({ distanceM, bearingDeg }, { format }) =>
   `${format.distance(distanceM)} ${format.compass(bearingDeg)}`;
@@ -26,10 +30,14 @@ export function HydrantNumber({ number, hydrant, size = 28 }) {
       style={[
         styles.disc,
         { width: size, height: size },
-        hydrant.status === 'defect' && styles.defect,
+        !givesWater(hydrant) && { backgroundColor: MAP_COLORS[hydrant.status] },
       ]}
     >
-      <Text variant="label" maxFontSizeMultiplier={1.2} style={styles.number}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={1.2}
+        style={hydrant.status === 'reported' ? styles.onAmber : styles.number}
+      >
         {number}
       </Text>
     </View>
@@ -39,7 +47,7 @@ export function HydrantNumber({ number, hydrant, size = 28 }) {
 export function HydrantRow({ number, hydrant, distanceM, bearingDeg, onPress }) {
   const text = useText();
   const { t, units } = text;
-  const [tone, quiet] = hydrant.status === 'defect' ? ['faint', 'faint'] : ['plain', 'muted'];
+  const [tone, quiet] = ['plain', 'muted'].map((usual) => STATUS_TONES[hydrant.status] ?? usual);
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <HydrantNumber number={number} hydrant={hydrant} />
@@ -75,7 +83,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
   },
   disc: { ...centered, borderRadius: radius.pill, backgroundColor: MAP_COLORS.water },
-  defect: { backgroundColor: MAP_COLORS.defect },
+  onAmber: { color: MAP_COLORS.object },
   number: { color: MAP_COLORS.rim },
   where: { alignItems: 'flex-end' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, layouts, space, Text, Touchable } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
-import { HydrantNumber, supplyOf, wayTo } from './HydrantRow.js';
+import { HydrantNumber, STATUS_TONES, supplyOf, wayTo } from './HydrantRow.js';
 
 /** A line for each hydrant. The lines are too low for a glove, so the card is one control. */
 export function HydrantSummary({ nearest, onPress }) {
@@ -12,7 +12,7 @@ export function HydrantSummary({ nearest, onPress }) {
         <View style={styles.list}>
           {nearest.map((found, index) => {
             const { hydrant } = found;
-            const tone = hydrant.status === 'defect' ? 'faint' : 'plain';
+            const tone = STATUS_TONES[hydrant.status] ?? 'plain';
             const facts = [text.t(`hydrant.kind.${hydrant.kind}`), supplyOf(hydrant, text)];
             return (
               <View key={hydrant.id} style={layouts.line}>

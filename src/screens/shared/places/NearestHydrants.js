@@ -7,6 +7,7 @@ import { nearestHydrants } from '../../../services/map/nearby.js';
 import { nearestLayer } from '../../../services/map/selectionLayer.js';
 import { useToolShown } from '../map/toolHooks.js';
 import { useMapLayer } from '../map/useMapLayer.js';
+import { useReportMarker } from '../reports/useReporting.js';
 import { HydrantRow } from './HydrantRow.js';
 import { HydrantSummary } from './HydrantSummary.js';
 import { useOpenHydrant } from './useOpenHydrant.js';
@@ -23,6 +24,7 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
   const [opened, setOpened] = useState(false);
   const openHydrant = useOpenHydrant();
   const hydrants = useCollection('hydrants');
+  const mark = useReportMarker();
   const loaded = useRecords((records) => records.loaded.hydrants);
 
   // Waits until all hydrants are loaded, since a part of them may lack the nearest.
@@ -30,8 +32,9 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
     () =>
       nearestHydrants(loaded ? hydrants : [], { lat, lon }, COUNT + 1)
         .filter(({ hydrant }) => hydrant.id !== id)
-        .slice(0, COUNT),
-    [loaded, hydrants, id, lat, lon],
+        .slice(0, COUNT)
+        .map((found) => ({ ...found, hydrant: mark(found.hydrant) })),
+    [loaded, hydrants, mark, id, lat, lon],
   );
   const description = useMemo(() => nearestLayer({ lat, lon }, nearest), [lat, lon, nearest]);
   useMapLayer('nearest', 'selection', shown ? description : null);

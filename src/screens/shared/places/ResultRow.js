@@ -3,6 +3,8 @@ import { Row, Text } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 import { lookOfResult, warningsOf } from '../../../services/search/looks.js';
 import { placeOfResult } from '../../../services/search/results.js';
+import { useReportMarker } from '../reports/useReporting.js';
+import { STATUS_TONES } from './HydrantRow.js';
 import { PlaceIcon } from './PlaceIcon.js';
 
 const ICON_SIZE = 46;
@@ -11,13 +13,15 @@ const ICON_SIZE = 46;
 export function ResultRow({ result, origin, ...props }) {
   const text = useText();
   const { t, format } = text;
-  const { icon, picture, facts } = lookOfResult(result, text);
+  const mark = useReportMarker();
+  const record = mark(result.record);
+  const { icon, picture, facts } = lookOfResult({ ...result, record }, text);
   return (
     <Row
       icon={icon}
       leading={picture && <PlaceIcon name={picture} size={ICON_SIZE} />}
       title={placeOfResult(result, t).title}
-      tone={result.record?.status === 'defect' ? 'faint' : undefined}
+      tone={STATUS_TONES[record?.status]}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={
         <Text variant="label" tone="muted">

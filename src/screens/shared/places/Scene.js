@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { Card, space, Text } from '../../../components/index.js';
 import { DetectorCard } from '../documents/DetectorCard.js';
 import { PlanRows } from '../documents/PlanRows.js';
+import { PreplanCards } from '../preplan/PreplanCards.js';
+import { ProblemNotices } from '../reports/Reports.js';
 import { NearbyObjects } from './NearbyObjects.js';
 import { NearestHydrants } from './NearestHydrants.js';
 import { NearestWater } from './NearestWater.js';
@@ -15,13 +17,15 @@ export function Scene({ incident, place = incident }) {
     <>
       <DetectorCard incident={incident} documentIds={object?.documentIds} />
       {/* The nearest hydrant comes first, since plans and neighbours push the list out of sight. */}
-      {(described || nearby.length > 0) && <NearestWater point={point} />}
+      {(object || nearby.length > 0) && <NearestWater point={point} />}
       {described && (
         <Card title={object.name} icon="business">
           <PlanRows documentIds={object.documentIds} />
           {object.notes ? <Text style={styles.notes}>{object.notes}</Text> : null}
         </Card>
       )}
+      {object && <ProblemNotices id={object.id} />}
+      {object && <PreplanCards object={object} />}
       <NearbyObjects incident={incident} scene={object} nearby={nearby} />
       <NearestHydrants point={point} />
     </>

@@ -18,6 +18,14 @@ const ICONS = {
   type: 'shapes',
   address: 'mail',
   notes: 'document-text',
+  hazards: 'warning',
+  hazardNote: 'alert-circle',
+  contacts: 'call',
+  peopleByDay: 'sunny',
+  peopleByNight: 'moon',
+  entrance: 'enter',
+  keySafe: 'key',
+  alarmPanel: 'notifications',
 };
 
 function describe(field, { table, choices, result: { plan } }, t) {
@@ -47,6 +55,7 @@ function describe(field, { table, choices, result: { plan } }, t) {
           unit: FLOW_UNITS[flowUnit].label,
         }),
     ],
+    contacts: [named('contacts', 'phone')],
     address: [named('address') ? named('address', 'postcode', 'town') : named(...ADDRESS_PARTS)],
   };
   return (details[field] ?? [named(field)]).filter(Boolean).join(' · ');

@@ -1,0 +1,62 @@
+import { dayOf } from '../../../../domain/days.js';
+import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
+import { dueForReview, REVIEW_NOTICE_DAYS } from '../../../../domain/library/reviews.js';
+import {
+  EmptyState,
+  IconButton,
+  layouts,
+  Loading,
+  RowList,
+  Screen,
+  Tag,
+  useNow,
+} from '../../../components/index.js';
+import { useCollection, useRecords, useText } from '../../../context/stores.js';
+import { DocumentRow } from '../../shared/documents/DocumentRow.js';
+import { useOpenDocument } from '../../shared/documents/useOpenDocument.js';
+import { useReviewDate } from '../../shared/documents/useReviewDate.js';
+
+export function ReviewsScreen() {
+  const { t, format } = useText();
+  const now = useNow(MINUTE_MS);
+  const loaded = useRecords((records) => records.loaded.documents);
+  const due = dueForReview(useCollection('documents'), now);
+  const open = useOpenDocument();
+  const askDate = useReviewDate();
+
+  function renderRow(document) {
+    const overdue = document.reviewOn < dayOf(now);
+    const day = format.day(document.reviewOn);
+    const action = (
+      <IconButton
+        icon="calendar-outline"
+        label={t('review.setFor', { name: document.title })}
+        onPress={() => askDate(document)}
+      />
+    );
+    return (
+      <DocumentRow document={document} action={action} onPress={() => open(document)}>
+        <Tag
+          icon={overdue ? 'alert-circle' : 'time'}
+          tone={overdue ? 'danger' : 'warning'}
+          label={t(overdue ? 'review.overdue' : 'review.dueOn', { day })}
+          style={layouts.below}
+        />
+      </DocumentRow>
+    );
+  }
+
+  return (
+    <Screen scroll={false} title={t('admin.areas.reviews')}>
+      {!loaded && <Loading />}
+      {loaded && due.length === 0 && (
+        <EmptyState
+          icon="calendar-outline"
+          title={t('review.empty')}
+          message={t('review.emptyHint', { days: REVIEW_NOTICE_DAYS })}
+        />
+      )}
+      {due.length > 0 && <RowList data={due} renderRow={renderRow} />}
+    </Screen>
+  );
+}
