@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import mapValues from 'lodash/mapValues.js';
 import { drawRoads, graphFileOf, graphOf } from '../../test/support/roads.mjs';
 import { destination, distanceM } from '../geo.js';
 import { fromPosition } from '../geojson.js';
@@ -132,4 +133,11 @@ test('has no route far from any road, and refuses a damaged or newer graph', () 
     assert.throws(() => loadGraph(file.subarray(0, length)), { code: 'roads_damaged' });
   }
   assert.throws(() => loadGraph(file.with(4, 2)), { code: 'roads_version' });
+});
+
+test('routes west of Greenwich and south of the equator', () => {
+  const town = block({});
+  const mirrored = (point) => ({ ...point, lat: -point.lat, lon: -point.lon });
+  const at = mapValues(town.at, mirrored);
+  assert.equal(drive({ ...town, at, nodes: town.nodes.map(mirrored) }, 'AD'), THROUGH);
 });

@@ -55,7 +55,7 @@ export function packGraph(edges, facts) {
   edges.forEach((edge, i) => bends.set(edge.bends, bendStarts[i]));
 
   const sections = {
-    places: coordinatesOf(nodes),
+    places: Int32Array.from(coordinatesOf(nodes)),
     marks: nodes.map(
       (node) =>
         (node.turning ? TURNING : 0) |
