@@ -23,8 +23,10 @@ const planOf = (entries, options) =>
     Object.assign(pdf.page.dictionary.data, entries);
   }, options);
 
+const isPink = (red, green) => red - green >= 100;
+
 /** Rings `BOX` on page 2, and draws that with PDFium, as Android does. */
-async function ringed(bytes) {
+async function ringed(bytes, isOfRing = isPink) {
   const file = join(folder, 'plan.pdf');
   await writeFile(file, bytes);
   const update = ringUpdate(await anchorsOf(file, 2), [{ page: 2, box: BOX, number: 1 }]);
@@ -34,7 +36,7 @@ async function ringed(bytes) {
     const { data, width, height } = draw(page, 1, { width: page.width, height: page.height }, 4);
     const [xs, ys] = [[], []];
     for (let at = 0; at < width * height; at++) {
-      if (data[4 * at] - data[4 * at + 1] < 100) continue;
+      if (!isOfRing(data[4 * at], data[4 * at + 1])) continue;
       xs.push((at % width) / width);
       ys.push(Math.floor(at / width) / height);
     }
@@ -63,11 +65,19 @@ const FILES = {
 for (const [trait, make] of Object.entries(FILES)) {
   test(`a ring stands at its hit, beside the page's own link, in a plan ${trait}`, async () => {
     const seen = await ringed(await make());
-    assert.deepEqual(seen, { middle: [20, 70], annotations: 2, repaired: false });
+    assert.deepEqual(seen, { middle: [20, 70], annotations: 3, repaired: false });
   });
 }
 
 test('a plan that viewers must repair is ringed too', async () => {
   const text = (await planOf()).toString('latin1').replace(/startxref\n\d+/, 'startxref\n3');
   assert.deepEqual((await ringed(Buffer.from(text, 'latin1'))).middle, [20, 70]);
+});
+
+test('a ring stands out on a red hazard area', async () => {
+  const plan = await makePdf((pdf) => {
+    pdf.addPage().addPage({ size: [600, 400] });
+    pdf.rect(0, 0, 600, 400).fill('red');
+  });
+  assert.deepEqual((await ringed(plan, (_red, green) => green > 150)).middle, [20, 70]);
 });

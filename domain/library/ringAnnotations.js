@@ -3,7 +3,7 @@
  * encrypted, so a ring's number is drawn in strokes.
  */
 import clamp from 'lodash/clamp.js';
-import { RING, ringAround } from './rings.js';
+import { rimOf, RING, ringAround } from './rings.js';
 
 /** Each digit as one line through points "xy" of a grid 4 wide and 8 high. */
 const DIGITS = [
@@ -22,7 +22,7 @@ const DIGITS = [
 const MOST_NUMBERED = { onPage: 20, number: 99 };
 
 const list = (numbers) => `[${numbers.map((n) => n.toFixed(2)).join(' ')}]`;
-const COLOR = list(RING.rgb.map((part) => part / 255));
+const [COLOR, RIM] = [RING.rgb, RING.rimRgb].map((rgb) => list(rgb.map((part) => part / 255)));
 
 /** The size of a page as it is shown, from its visible `box` and its quarter `turns`. */
 export function shownSizeOf({ box: [x0, y0, x1, y1], turns }) {
@@ -70,6 +70,7 @@ export const ringAnnotations = (page, hits) =>
     const numbered =
       hits.length > 1 && hits.length <= MOST_NUMBERED.onPage && number <= MOST_NUMBERED.number;
     return [
+      annotation(page, rimOf(ring), `/Subtype/Circle/C${RIM}/CA ${RING.opacity}`),
       annotation(page, ring, `/Subtype/Circle/C${COLOR}/CA ${RING.opacity}`),
       ...(numbered ? numberBeside(page, ring, number) : []),
     ];

@@ -1,23 +1,31 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RING, ringAround } from '../../../../domain/library/rings.js';
+import { rimOf, RING, ringAround } from '../../../../domain/library/rings.js';
 
 const MOST_RINGS = 100;
+
+const placed = ({ x, y, rx, ry, stroke }) => [
+  styles.line,
+  { left: x - rx, top: y - ry, width: 2 * rx, height: 2 * ry, borderWidth: stroke },
+];
 
 /** Rings over a picture of `size`. The current one is the boldest. */
 export function PictureRings({ stops, current, size }) {
   const ringed = stops.filter((stop, at) => stop.box && (at < MOST_RINGS || stop === current));
   return ringed.map((stop) => {
-    const { x, y, rx, ry, stroke } = ringAround(stop.box, size);
-    const place = { left: x - rx, top: y - ry, width: 2 * rx, height: 2 * ry };
-    const borderWidth = stop === current ? 1.3 * stroke : stroke / 2;
-    return <View key={stop.number} testID="ring" style={[styles.ring, place, { borderWidth }]} />;
+    const ring = ringAround(stop.box, size);
+    const stroke = ring.stroke * (stop === current ? 1.3 : 0.5);
+    return (
+      <Fragment key={stop.number}>
+        <View style={[placed(rimOf(ring)), styles.rim]} />
+        <View testID="ring" style={[placed({ ...ring, stroke }), styles.ring]} />
+      </Fragment>
+    );
   });
 }
 
 const styles = StyleSheet.create({
-  ring: {
-    position: 'absolute',
-    borderRadius: '50%',
-    borderColor: `rgba(${RING.rgb}, ${RING.opacity})`,
-  },
+  line: { position: 'absolute', borderRadius: '50%' },
+  ring: { borderColor: `rgba(${RING.rgb}, ${RING.opacity})` },
+  rim: { borderColor: `rgba(${RING.rimRgb}, ${RING.opacity})` },
 });
