@@ -72,7 +72,7 @@ test('from an empty server to a crew that opens a plan offline', async ({ open, 
   await field(admin, 'Name').fill('Engine 7 crew');
   await field(admin, 'Username').fill('engine7');
   const password = await field(admin, 'First password').inputValue();
-  for (const name of ['Create user', 'OK', 'Back']) await tap(admin, name);
+  for (const name of ['Create user', 'Done', 'Back']) await tap(admin, name);
   await expect(control(admin, 'Users: 2')).toBeVisible();
   await expect(shown(admin, 'Still to do')).toBeHidden();
 

@@ -27,7 +27,11 @@ const JOURNEYS = [
   [MORE, 'more.Incidents.title', /^Closed/, type('incident.search', 'tree 11', 'Tree 11')],
   [MORE, 'more.Admin.title', 'admin.areas.hydrants', type('placeList.hydrants.search', 'H-102', /H-102/),
     BACK, 'admin.areas.objects', type('placeList.objects.search', 'depot', 'Mill Street depot'),
-    BACK, 'admin.areas.users', type('admin.users.search', 'comm', /commander/i)],
+    BACK, 'admin.areas.users', type('admin.users.search', 'comm', /commander/i),
+    BACK, 'admin.areas.devices', type('devices.search', 'adm', /^admin ·/)],
+  ['layers.title', 'cordon.title', type('cordon.field', '1017', /chlorine/i)],
+  ['map.bar.info', 'info.options', 'info.action.linkPlans', /^Hydrant map, center/, type('placeList.objects.search', 'depot', 'Mill Street depot')],
+  [MORE, 'more.Regions.title', 'regions.editor.new', /^By name$/, type('regions.pick.boundary', 'kings', 'Kingsmead')],
 ];
 
 test('every search field takes real keystrokes on a slow device', async ({ open, station }) => {
