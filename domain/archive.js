@@ -83,7 +83,7 @@ async function* unpack(read, { locked, method, crc, sizeBytes, packedBytes, offs
   const header = viewOf(await read({ offset, length: 30 }));
   const start = offset + 30 + header.getUint16(26, true) + header.getUint16(28, true);
   const unpacked = [];
-  const append = (piece) => unpacked.push(piece);
+  const append = (piece) => piece.length > 0 && unpacked.push(piece);
   const stream = method === STORED ? { push: append } : new Inflate(append);
   // A blank scan packs a thousand to one, so it is fed in smaller slices.
   const slice = clamp(Math.ceil((MIB * packedBytes) / (sizeBytes + 1)), 1024, SLICE_BYTES);

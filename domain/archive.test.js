@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { zipOf } from '../test/fakes/listFiles.js';
 import { fileOfBytes, openArchive } from './archive.js';
@@ -36,5 +37,15 @@ test('a wrong checksum and a password are each named', async () => {
     const bytes = Buffer.from(zipOf({ a: 'plan' }));
     bytes[entryAt(bytes) + field] ^= 1;
     await assert.rejects((await open(bytes))[0].read(), { code });
+  }
+});
+
+test('a file comes in pieces that are neither empty nor large, however it packs', async () => {
+  const contents = { blank: Buffer.alloc(6e6), noise: randomBytes(200_000) };
+  for (const file of await open(zipOf(contents))) {
+    const pieces = [];
+    for await (const piece of file.pieces()) pieces.push(piece);
+    assert.ok(pieces.every(({ length }) => length > 0 && length < 2e6));
+    assert.ok(Buffer.concat(pieces).equals(contents[file.path]));
   }
 });

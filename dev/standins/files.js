@@ -1,4 +1,4 @@
-import { createStore, delMany, get, getMany, keys, set, update } from 'idb-keyval';
+import { createStore, delMany, get, getMany, promisifyRequest, set, update } from 'idb-keyval';
 import sumBy from 'lodash/sumBy.js';
 import { Problem } from '../../domain/Problem.js';
 import { SCRATCH } from '../../src/services/storage/scratch.js';
@@ -11,8 +11,15 @@ const urls = new Map();
 const passing = new Map();
 const find = async (path) => passing.get(path) ?? get(path, blobs);
 
+const storedUnder = (dir) =>
+  blobs('readonly', (store) =>
+    promisifyRequest(store.getAllKeys(dir ? IDBKeyRange.bound(`${dir}/`, `${dir}/\uffff`) : null)),
+  );
+
 const under = async (dir) =>
-  [...(await keys(blobs)), ...passing.keys()].filter((path) => !dir || path.startsWith(`${dir}/`));
+  [...(await storedUnder(dir)), ...passing.keys()].filter(
+    (path) => !dir || path.startsWith(`${dir}/`),
+  );
 
 function fitting(content) {
   const blob = new Blob([content]);

@@ -1,4 +1,6 @@
+import { zipSync } from 'fflate';
 import { fromPosition } from '../../../domain/geojson.js';
+import { pdfOf } from '../../support/documents.mjs';
 import { pageIsDrawn } from '../library/steps.mjs';
 import { pickFiles } from '../support/files.mjs';
 import { field, setAirplane, setSwitches, shown, signIn, tap } from '../support/index.mjs';
@@ -33,6 +35,14 @@ const standAt =
     const { lat, lon } = station.town.objects.find((object) => object.name === name);
     return setSwitches(page, { position: { lat, lon, headingDeg: null, speedMs: 0 } });
   };
+
+async function importArchive({ page, t }) {
+  const files = {
+    'Dairy/Fire plan.pdf': await pdfOf(['Dairy']),
+    'Dairy/Notes.docx': Buffer.from('notes'),
+  };
+  await pickFiles(page, t('info.import.action'), { 'Plans.zip': zipSync(files) });
+}
 
 async function holdSign({ page }) {
   const signs = await Promise.all(
@@ -110,6 +120,8 @@ export const TOURS = {
     ['library-menu', 'info.actionsFor'],
     ['library-move', 'info.action.move'],
     ['library-deleted', BACK, 'info.options', 'info.action.deleted'],
+    ['library-links', BACK, 'info.options', 'info.action.linkPlans'],
+    ['tree-import', BACK, importArchive, see('tree.section.counts')],
     ['library-search', BACK, type('info.search.label', 'solvent')],
     ['viewer-find', /^Mill Street depot, fire plan$/, firstPage],
     ['viewer-contents', 'viewer.contents'],
