@@ -52,7 +52,7 @@ export function PlaceSheet({ place: opened }) {
 
   return (
     <Sheet
-      roomy={object?.documentIds.length > 1}
+      roomy={object?.documentIds.length > 1 || object?.hazards?.length > 0}
       title={place.title}
       subtitle={subtitle}
       onClose={closeTool}

@@ -11,20 +11,22 @@ import {
   Touchable,
 } from '../../../components/index.js';
 import { useRecords, useText } from '../../../context/stores.js';
-import { nearestHydrants } from '../../../services/map/nearby.js';
+import { nearestWater } from '../../../services/map/nearby.js';
+import { useReportMarker } from '../reports/useReporting.js';
 import { supplyOf, wayTo } from './HydrantRow.js';
 import { useOpenHydrant } from './useOpenHydrant.js';
 
-/** The nearest hydrant that is not defect, in one line. */
+/** The nearest hydrant that is neither defect nor reported, in one line. */
 export function NearestWater({ point }) {
   const text = useText();
   const open = useOpenHydrant();
-  const hydrants = useRecords((records) => records.loaded.hydrants && records.hydrants);
+  const hydrants = useRecords(
+    (records) => records.loaded.hydrants && records.loaded.fieldReports && records.hydrants,
+  );
+  const mark = useReportMarker();
   const water = useMemo(
-    () =>
-      hydrants &&
-      nearestHydrants(hydrants, point).find(({ hydrant }) => hydrant.status !== 'defect'),
-    [hydrants, point],
+    () => hydrants && nearestWater(hydrants, point, mark),
+    [hydrants, point, mark],
   );
   if (!water) return null;
   const kind = text.t(`hydrant.title.${water.hydrant.kind}`);
