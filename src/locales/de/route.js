@@ -43,7 +43,12 @@ export default {
     scene: 'Pläne und Wasser',
     titled: '{{words}} ({{title}})',
     ending: { stop: 'Anhalten', edge: 'Nach Luftlinie weiterfahren', road: 'Zu Fuß weitergehen' },
-    obstacle: { danger: 'Gefahrenbereich', plume: 'Gaswolke', closure: 'Straße gesperrt' },
+    obstacle: {
+      danger: 'Gefahrenbereich',
+      plume: 'Gaswolke',
+      downwind: 'Schutzbereich',
+      closure: 'Straße gesperrt',
+    },
     stop: {
       upwind: 'Dort haben Sie den Wind im Rücken.',
       crosswind: 'Dort kommt der Wind von der Seite.',
@@ -92,6 +97,11 @@ export default {
         ahead: 'Die Route führt in {{distance}} in den Vorsichtsbereich einer Gaswolke',
         inside: 'Sie sind im Vorsichtsbereich einer Gaswolke',
         stop: 'Die Route endet am Vorsichtsbereich der Gaswolke',
+      },
+      downwind: {
+        ahead: 'Die Route führt in {{distance}} in einen Gefahrstoff-Schutzbereich',
+        inside: 'Sie sind in einem Gefahrstoff-Schutzbereich',
+        stop: 'Die Route endet am Rand des Gefahrstoff-Schutzbereichs',
       },
       closure: {
         ahead: 'Die Straße ist in {{distance}} gesperrt',

@@ -43,7 +43,12 @@ export default {
     scene: 'Plans and water',
     titled: '{{words}} ({{title}})',
     ending: { stop: 'Stop', edge: 'The downloaded roads end', road: 'Continue on foot' },
-    obstacle: { danger: 'Danger area', plume: 'Gas plume', closure: 'Road closed' },
+    obstacle: {
+      danger: 'Danger area',
+      plume: 'Gas plume',
+      downwind: 'Downwind area',
+      closure: 'Road closed',
+    },
     stop: {
       upwind: 'That is upwind.',
       crosswind: 'That is across the wind.',
@@ -92,6 +97,11 @@ export default {
         ahead: 'The route enters a gas plume’s caution area in {{distance}}',
         inside: 'You are inside a gas plume’s caution area',
         stop: 'The route ends at the edge of the gas plume’s caution area',
+      },
+      downwind: {
+        ahead: 'The route enters a spill’s downwind area in {{distance}}',
+        inside: 'You are inside a spill’s downwind area',
+        stop: 'The route ends at the edge of the spill’s downwind area',
       },
       closure: {
         ahead: 'The road is closed in {{distance}}',

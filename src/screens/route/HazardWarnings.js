@@ -4,7 +4,7 @@ import { useAppearance } from '../../context/appearance.js';
 import { useGuidance, useText } from '../../context/stores.js';
 import { shownDistance, shownWarning } from '../../services/route/wording.js';
 
-const ICONS = { danger: 'warning', plume: 'cloud', closure: 'remove-circle' };
+const ICONS = { danger: 'warning', plume: 'cloud', downwind: 'flask', closure: 'remove-circle' };
 
 function Warning({ warning, style, children }) {
   const text = useText();

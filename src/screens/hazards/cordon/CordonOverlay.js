@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useHazardView, useNight, useToolActions } from '../../../context/stores.js';
 import { cordonAreasLayer, spillsLayer } from '../../../services/hazards/cordonLayer.js';
 import { useMapLayer } from '../../shared/map/useMapLayer.js';
-import { useCordons } from './useCordons.js';
+import { useCordons } from '../../shared/useCordons.js';
 
 /** The cordon that is being edited stands in for its saved self. */
 export function CordonOverlay() {

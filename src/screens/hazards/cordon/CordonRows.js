@@ -1,7 +1,5 @@
 import { Row } from '../../../components/index.js';
 import { useText, useToolActions } from '../../../context/stores.js';
-import { MaterialRow } from '../../shared/MaterialRow.js';
-import { useCordons } from './useCordons.js';
 
 export function LookUpRow() {
   const { t } = useText();
@@ -14,15 +12,4 @@ export function LookUpRow() {
       onPress={() => openTool('cordon')}
     />
   );
-}
-
-export function SavedCordonRows() {
-  const { openTool } = useToolActions();
-  return useCordons().map((cordon) => (
-    <MaterialRow
-      key={cordon.id}
-      found={cordon}
-      onPress={() => openTool('cordon', { id: cordon.id })}
-    />
-  ));
 }

@@ -21,7 +21,7 @@ import { InsidePage } from './InsidePage.js';
 import { MaterialSheet } from './MaterialSheet.js';
 import { SpillPage } from './SpillPage.js';
 import { useCordonForm } from './useCordonForm.js';
-import { useCordons } from './useCordons.js';
+import { useCordons } from '../../shared/useCordons.js';
 
 const PAGES = { wind: CordonWindPage, inside: InsidePage };
 

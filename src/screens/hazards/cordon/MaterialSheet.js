@@ -3,8 +3,8 @@ import { findMaterials } from '../../../../domain/hazmat/findMaterials.js';
 import { Card, Notice, SearchField, Sheet, Text } from '../../../components/index.js';
 import { useText, useToolActions } from '../../../context/stores.js';
 import { MaterialRow } from '../../shared/MaterialRow.js';
-import { SavedCordonRows } from './CordonRows.js';
-import { useCordons } from './useCordons.js';
+import { SavedCordonRows } from '../../shared/SavedCordonRows.js';
+import { useCordons } from '../../shared/useCordons.js';
 
 export function MaterialSheet({ onChoose }) {
   const { t } = useText();

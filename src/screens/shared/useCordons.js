@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useCollection, useIncident } from '../../../context/stores.js';
+import { useCollection, useIncident } from '../../context/stores.js';
 
 /** The cordons of the active incident. */
 export function useCordons() {
