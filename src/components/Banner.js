@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from './theme.js';
 
 /** Every banner, from the top of the window down. */
-const ORDER = ['guidance', 'briefAlarm', 'urgent', 'alarm', 'closed'];
+const ORDER = ['guidance', 'briefAlarm', 'urgent', 'alarm', 'closed', 'relieved'];
 
 const Edges = createContext({});
 const SetEdges = createContext(null);

@@ -7,6 +7,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
 import { AlarmBanner } from '../screens/incidents/AlarmBanner.js';
 import { ClosedBanner } from '../screens/incidents/ClosedBanner.js';
+import { RelievedBanner } from '../screens/incidents/RelievedBanner.js';
 import { UrgentBanner } from '../screens/incidents/UrgentBanner.js';
 import { DutyWatch } from '../screens/settings/DutyWatch.js';
 import { LostWorkAlert } from '../screens/settings/LostWorkAlert.js';
@@ -62,6 +63,7 @@ export function RootStack() {
                   <AlarmBanner />
                 </Boundary>
                 <ClosedBanner />
+                <RelievedBanner />
                 <Boundary name="an urgent note" Fallback={BrokenBanner}>
                   <UrgentBanner />
                 </Boundary>

@@ -154,7 +154,7 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     alarms,
     drafting: createDraftingStore({ signal, situation }),
     notepad: createNotepadStore({ device, signal, prefs, records, incident, ring }),
-    board: createBoardStore({ signal, session, records }),
+    board: createBoardStore({ signal, prefs, session, records }),
     ...feeds,
     obstacles,
     guidance,

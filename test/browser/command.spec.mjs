@@ -79,6 +79,9 @@ test('a structure fire from alarm to handover and report', async ({ open, statio
 
   await test.step('the chief takes command, and releases the engine', async () => {
     for (const name of ['Units', 'Take command', 'Engine 11: Released']) await tap(chief, name);
+    await expect(shown(first, 'Station office is now in command')).toBeVisible();
+    await audit(first, 'command-relieved');
+    await tap(first, 'OK');
     await expect(shown(first, 'Station office took command')).toBeVisible();
     await tap(first, 'Units');
     await expect(control(first, 'Take command')).toBeVisible();

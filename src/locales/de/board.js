@@ -26,6 +26,8 @@ export default {
     nobodyCommands: 'Noch keine Einsatzleitung',
     commandSince: 'Einsatzleitung seit {{time}}',
     takeCommand: 'Leitung übernehmen',
+    relieved: '{{name}} hat jetzt die Einsatzleitung',
+    relievedHint: 'Sie leiten „{{title}}“ nicht mehr. Die Übernahme war um {{time}}.',
     youCommand: 'Einsatzleitung übernommen',
   },
   notes: {

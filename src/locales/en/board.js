@@ -26,6 +26,8 @@ export default {
     nobodyCommands: 'Nobody has taken command',
     commandSince: 'In command since {{time}}',
     takeCommand: 'Take command',
+    relieved: '{{name}} is now in command',
+    relievedHint: 'You no longer command “{{title}}”. The handover was at {{time}}.',
     youCommand: 'You are in command',
   },
   notes: {

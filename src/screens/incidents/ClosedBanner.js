@@ -1,17 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import { INCIDENT_PARTS } from '../../../domain/collections.js';
-import {
-  Banner,
-  Button,
-  Card,
-  floating,
-  Icon,
-  layouts,
-  Notice,
-  radius,
-  Text,
-  widths,
-} from '../../components/index.js';
+import { Notice } from '../../components/index.js';
 import {
   useIncident,
   useIncidentActions,
@@ -19,7 +7,7 @@ import {
   useSession,
   useText,
 } from '../../context/stores.js';
-import { DrillTag } from '../shared/DrillTag.js';
+import { NewsBanner } from './NewsBanner.js';
 
 function Closing({ incident }) {
   const { id, title, closedAt, updatedAt } = incident;
@@ -33,22 +21,16 @@ function Closing({ incident }) {
     (records) => INCIDENT_PARTS.flatMap((name) => records[name].filter(isLate)).length,
   );
   return (
-    <Banner name="closed" style={styles.place}>
-      <View role="alert" style={styles.banner}>
-        <Card padded>
-          <View style={layouts.line}>
-            <Icon name="checkmark-done" tone="warning" />
-            <Text variant="heading" numberOfLines={3} style={layouts.fill}>
-              {t('elsewhere.closedTitle', { title })}
-            </Text>
-          </View>
-          <DrillTag incident={incident} />
-          <Text tone="muted">{t('elsewhere.closedMessage', { time: format.dateTime(at) })}</Text>
-          {count > 0 && <Notice message={t('elsewhere.lateWork', { count })} />}
-          <Button label={t('common.ok')} onPress={acknowledgeClosing} />
-        </Card>
-      </View>
-    </Banner>
+    <NewsBanner
+      name="closed"
+      icon="checkmark-done"
+      title={t('elsewhere.closedTitle', { title })}
+      message={t('elsewhere.closedMessage', { time: format.dateTime(at) })}
+      incident={incident}
+      onDismiss={acknowledgeClosing}
+    >
+      {count > 0 && <Notice message={t('elsewhere.lateWork', { count })} />}
+    </NewsBanner>
   );
 }
 
@@ -57,8 +39,3 @@ export function ClosedBanner() {
   const incident = useIncident(({ closedElsewhere }) => closedElsewhere);
   return incident && <Closing incident={incident} />;
 }
-
-const styles = StyleSheet.create({
-  place: { alignItems: 'center' },
-  banner: { ...floating, width: '100%', maxWidth: widths.panel, borderRadius: radius.card },
-});

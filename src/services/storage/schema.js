@@ -116,6 +116,7 @@ export const STORED = {
     regionDownloads: { shape: record(string(), object({})), initial: {} },
     revocations: { shape: object({ users: ended, keys: ended }), initial: { users: [], keys: [] } },
     rosterChangeId: { shape: string() },
+    seenHandoverIds: { shape: strings, initial: [] },
     seenIncidentIds: { shape: strings, initial: [] },
     treeImport: { shape: treeImport },
   },

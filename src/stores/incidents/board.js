@@ -33,13 +33,17 @@ const hasEngaged = (units) => units.some(isEngaged);
 
 /**
  * By incident id: its units in `boards`, whether any of them is not released in `engaged`, and the
- * handover in force in `commands`. Each action gives the steps that undo takes back.
+ * handover in force in `commands`. `relievedBy` is one that ended this user's command of an open
+ * incident, until they acknowledge it. Each edit gives the steps that undo takes back.
  */
-export function createBoardStore({ records, session, signal }) {
+export function createBoardStore({ records, session, prefs, signal }) {
   const { change } = records.actions;
   const enter = (fields) => change([{ ...fields, collection: 'unitEntries' }]);
 
-  const store = createStore({ boards: {}, engaged: {}, commands: {} }, (set, get) => {
+  let successions = {};
+
+  const initial = { boards: {}, engaged: {}, commands: {}, relievedBy: null };
+  const store = createStore(initial, (set, get) => {
     const find = (incidentId, key) => unitsAt(get(), incidentId).find((unit) => unit.key === key);
 
     /** Sets any of a unit's `status`, `strength`, `sector` and `task`. */
@@ -72,6 +76,15 @@ export function createBoardStore({ records, session, signal }) {
         const after = get().commands[incidentId]?.id;
         return change([{ collection: 'handovers', incidentId, name, after }]);
       },
+      acknowledgeRelief() {
+        const own = lastOwn(successions[get().relievedBy?.incidentId] ?? []);
+        if (!own) return;
+        const held = prefs
+          .get('seenHandoverIds')
+          .filter((id) => records.actions.find('handovers', id));
+        prefs.set('seenHandoverIds', [...held, own.id]);
+        findRelief();
+      },
     };
   });
 
@@ -101,10 +114,26 @@ export function createBoardStore({ records, session, signal }) {
     );
   }
 
-  const readHandovers = ({ handovers }) =>
-    store.setState({
-      commands: mapValues(groupBy(handovers, 'incidentId'), (own) => inOrder(own).at(-1)),
-    });
+  const lastOwn = (succession) =>
+    succession.findLast(({ createdBy }) => createdBy === session.getState().user?.id);
+
+  function endsOwnCommand(succession) {
+    const own = lastOwn(succession);
+    if (!own || own === succession.at(-1)) return false;
+    const isOpen = records.actions.find('incidents', own.incidentId)?.status === 'active';
+    return isOpen && !prefs.get('seenHandoverIds').includes(own.id);
+  }
+
+  function findRelief() {
+    const relievedBy = Object.values(successions).find(endsOwnCommand)?.at(-1) ?? null;
+    if (relievedBy !== store.getState().relievedBy) store.setState({ relievedBy });
+  }
+
+  function readHandovers({ handovers }) {
+    successions = mapValues(groupBy(handovers, 'incidentId'), inOrder);
+    store.setState({ commands: mapValues(successions, (succession) => succession.at(-1)) });
+    findRelief();
+  }
 
   readEntries(records.getState());
   readHandovers(records.getState());
@@ -112,6 +141,7 @@ export function createBoardStore({ records, session, signal }) {
     signal,
     records.subscribe(followEntries),
     onChange(records, ['handovers'], readHandovers),
+    onChange(records, ['incidents'], findRelief),
   );
   return store;
 }

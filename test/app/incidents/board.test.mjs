@@ -80,6 +80,27 @@ test('a device whose clock is an hour slow still has the last word, at the true 
   assert.ok(units(one)[0].since >= units(one)[0].addedAt);
 });
 
+test('a commander who is replaced is told once, and not after the incident’s end', async (t) => {
+  const { one, two, id, settle } = await scene(t);
+  const told = () => [one, two].map(({ board }) => board.getState().relievedBy?.id);
+  async function takeCommand(app) {
+    const [{ after }] = await app.board.actions.takeCommand(id);
+    await settle();
+    return after.id;
+  }
+  await takeCommand(one);
+  assert.deepEqual(told(), [undefined, undefined]);
+  const second = await takeCommand(two);
+  assert.deepEqual(told(), [second, undefined]);
+  one.board.actions.acknowledgeRelief();
+  assert.deepEqual(told(), [undefined, undefined]);
+  const third = await takeCommand(one);
+  assert.deepEqual(told(), [undefined, third]);
+  await one.incident.actions.close(id);
+  await settle();
+  assert.deepEqual(told(), [undefined, undefined]);
+});
+
 test('undo takes a status back with its time, and a recalled unit keeps its first run', async (t) => {
   const { one, id, engine, settle, units, lines } = await scene(t);
   const { alert, report, remove } = one.board.actions;
