@@ -68,7 +68,7 @@ export const cordons = {
   obstacles(cordon) {
     const { lat, lon, windDirDeg } = cordon;
     return zonesOf(cordon).map(({ geometry, properties: { zone } }) => ({
-      kind: zone === 'isolate' ? 'danger' : 'plume',
+      kind: zone === 'isolate' ? 'danger' : 'downwind',
       geometry,
       source: { lat, lon },
       ...(windDirDeg !== null && { windDirDeg }),

@@ -79,6 +79,7 @@ test('a tanker crash from UN number to an upwind route', async ({ open, station 
     await walk(crew, standAt(end), look('halted'));
   });
 
-  await walk(commander, 'incident.chip', 'incident.details', 'incident.log');
+  await walk(commander, 'incident.chip', see('UN 1017 · Chlor'), look('sheet'));
+  await walk(commander, 'incident.details', 'incident.log');
   await walk(commander, see(/Sperrbereich 600 m.*UN 1017/));
 });

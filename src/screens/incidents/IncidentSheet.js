@@ -13,6 +13,8 @@ import { Scene } from '../shared/places/Scene.js';
 import { SceneHazards } from '../shared/preplan/Hazards.js';
 import { ConflictNotice } from '../shared/ConflictNotice.js';
 import { DispatchText } from '../shared/DispatchText.js';
+import { SavedCordonRows } from '../shared/SavedCordonRows.js';
+import { useCordons } from '../shared/useCordons.js';
 import { Candidates } from './Candidates.js';
 import { IncidentTags } from './IncidentTags.js';
 import { Triage } from './Triage.js';
@@ -29,6 +31,7 @@ export function IncidentSheet({ incident, onSwitch }) {
   const canCommand = useHasRole('commander');
   const change = useChangeIncident(incident);
   const mark = useMark(incident);
+  const hasSpill = useCordons().length > 0;
   const { id, title, keyword, address, lat, lon } = incident;
   const placed = isPlaced(incident);
   const showIncident = useShowIncident();
@@ -42,7 +45,12 @@ export function IncidentSheet({ incident, onSwitch }) {
     if (place) await change(locationOf(place, incident));
   }
 
-  const navigate = () => openTool('navigate', { to: incidentPlace(incident) });
+  // Only the active incident's urgent notes sound, so a crew that drives there joins it.
+  function navigate() {
+    if (!chosen) activate(id);
+    openTool('navigate', { to: incidentPlace(incident) });
+  }
+
   const main = placed
     ? { icon: 'navigate', caption: t('incident.navigate'), onPress: navigate }
     : canCommand && { icon: 'locate', caption: t('incident.setLocation'), onPress: setLocation };
@@ -60,6 +68,11 @@ export function IncidentSheet({ incident, onSwitch }) {
       <DispatchText incident={incident} />
       <IncidentTags incident={incident} />
       <ConflictNotice about={id} />
+      {chosen && hasSpill && (
+        <Card>
+          <SavedCordonRows />
+        </Card>
+      )}
       {needsPlace(incident) && <Candidates incident={incident} />}
       {placed && incident.inDoubt && canCommand && (
         <Button
