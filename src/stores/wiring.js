@@ -152,7 +152,7 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     treeImport: createTreeImport({ device, log, signal, prefs, records, libraryEdits }),
     shelf: createShelf({ device, signal, prefs }),
     alarms,
-    drafting: createDraftingStore({ signal, situation }),
+    drafting: createDraftingStore({ signal, prefs, records, situation }),
     notepad: createNotepadStore({ device, signal, prefs, records, incident, ring }),
     board: createBoardStore({ signal, prefs, session, records }),
     ...feeds,

@@ -6,6 +6,9 @@ import { DEFAULT_VEHICLE } from '../../../domain/routing/vehicle.js';
 const { array, boolean, looseObject: object, number, record, string } = z;
 const strings = array(string());
 
+const points = array(object({ lat: number(), lon: number() }));
+const draft = object({ kind: string(), points, undone: points });
+
 const edit = object({
   collection: z.enum(Object.keys(KINDS)),
   editId: number(),
@@ -119,6 +122,7 @@ export const STORED = {
     seenHandoverIds: { shape: strings, initial: [] },
     seenIncidentIds: { shape: strings, initial: [] },
     treeImport: { shape: treeImport },
+    unfinishedShapes: { shape: record(string(), draft), initial: {} },
   },
   queue: {
     entry: { shape: array(edit), migrations: [(edits) => edits.map(withSteps)] },

@@ -1,19 +1,28 @@
+import pickBy from 'lodash/pickBy.js';
 import { DANGER_INK } from '../../../domain/situation/inks.js';
 import { circleAround, geometryFor, leastVertices } from '../../../domain/situation/shapes.js';
 import { nextLabel } from '../../../domain/situation/signs.js';
 import { untilAborted } from '../../services/lifetime.js';
-import { createStore } from '../store.js';
+import { createStore, onChange } from '../store.js';
 
 const NO_DRAFT = { kind: 'line', points: [], undone: [] };
 
 export const canFinish = ({ kind, points }) => points.length >= leastVertices(kind);
 
+/** A typed label is for any sign, and one that has counted on only for the kind that it counts. */
+export const labelFor = ({ label, counting }, symbolCode) =>
+  counting && symbolCode && counting !== symbolCode ? '' : label;
+
+/** The discarded draft that Undo would bring back: one with no saved step after it. */
+export const lastDiscard = ({ discards }, { incidentId, history }) =>
+  discards.findLast((one) => one.incidentId === incidentId && one.after === history.undo.at(-1));
+
 /**
  * What the commander has in hand: pen, colour, sign and label, the selected item, and the shape
- * being tapped out. That draft waits, also behind another tool or incident, until it is finished.
+ * being tapped out. That draft waits until it is finished: behind another tool or incident, and
+ * over a restart.
  */
-export function createDraftingStore({ situation, signal }) {
-  const drafts = new Map();
+export function createDraftingStore({ situation, records, prefs, signal }) {
   const canRedoSaved = () => situation.getState().history.redo.length > 0;
 
   const store = createStore(
@@ -23,11 +32,13 @@ export function createDraftingStore({ situation, signal }) {
       radiusM: 100,
       sign: null,
       label: '',
+      counting: null,
       selectedId: null,
       draft: NO_DRAFT,
+      discards: [],
     },
     (set, get) => ({
-      choose: (choices) => set(choices),
+      choose: (choices) => set({ ...choices, ...('label' in choices && { counting: null }) }),
       setMode: (mode) =>
         set(({ draft }) => ({
           mode,
@@ -48,9 +59,9 @@ export function createDraftingStore({ situation, signal }) {
           ...circleAround(center, get().radiusM),
         }),
       async place(symbolCode, { lat, lon }, rotationDeg = 0) {
-        const label = get().label.trim();
+        const label = labelFor(get(), symbolCode).trim();
         await situation.actions.add({ symbolCode, label, lat, lon, rotationDeg });
-        set({ sign: null, label: nextLabel(label) });
+        set({ sign: null, ...(label && { label: nextLabel(label), counting: symbolCode }) });
       },
 
       addVertex({ lat, lon }) {
@@ -58,10 +69,11 @@ export function createDraftingStore({ situation, signal }) {
         set({ draft: { kind: mode, points: [...draft.points, { lat, lon }], undone: [] } });
         if (canRedoSaved()) situation.actions.forgetRedo();
       },
-      /** Gives the draft up. Redo brings its points back. */
       dropDraft() {
-        const { kind, points, undone } = get().draft;
-        set({ draft: { kind, points: [], undone: [...points, ...undone] } });
+        const { draft, discards } = get();
+        const { incidentId, history } = situation.getState();
+        const discard = { draft, incidentId, after: history.undo.at(-1) };
+        if (draft.points.length > 0) set({ draft: NO_DRAFT, discards: [...discards, discard] });
       },
       async finish() {
         const { draft } = get();
@@ -77,7 +89,7 @@ export function createDraftingStore({ situation, signal }) {
 
       async undo() {
         const { kind, points, undone } = get().draft;
-        if (points.length === 0) return situation.actions.undo();
+        if (points.length === 0) return undoWhole();
         set({ draft: { kind, points: points.slice(0, -1), undone: [points.at(-1), ...undone] } });
       },
       async redo() {
@@ -91,17 +103,39 @@ export function createDraftingStore({ situation, signal }) {
     }),
   );
 
+  const takeUp = (draft) =>
+    store.setState(({ mode }) => ({ draft, mode: draft.points.length > 0 ? draft.kind : mode }));
+
+  function undoWhole() {
+    const discard = lastDiscard(store.getState(), situation.getState());
+    if (!discard) return situation.actions.undo();
+    store.setState(({ discards }) => ({ discards: discards.filter((one) => one !== discard) }));
+    takeUp(discard.draft);
+  }
+
+  const resume = (incidentId) => takeUp(prefs.get('unfinishedShapes')[incidentId] ?? NO_DRAFT);
+
+  /** A draft leaves the device with its incident. */
+  function keep({ draft }) {
+    const [{ incidentId }, kept] = [situation.getState(), prefs.get('unfinishedShapes')];
+    if (draft === (kept[incidentId] ?? NO_DRAFT)) return;
+    const isWanted = (one, id) =>
+      one !== NO_DRAFT && (!records.getState().complete || records.actions.find('incidents', id));
+    prefs.set('unfinishedShapes', pickBy({ ...kept, [incidentId]: draft }, isWanted));
+  }
+
+  resume(situation.getState().incidentId);
   untilAborted(
     signal,
+    onChange(store, ['draft'], keep),
     situation.subscribe(({ incidentId, items }, before) => {
+      if (incidentId !== before.incidentId) {
+        resume(incidentId);
+        store.setState({ sign: null });
+      }
       const { selectedId } = store.getState();
       if (selectedId && !items.some(({ id }) => id === selectedId))
         store.setState({ selectedId: null });
-      if (incidentId === before.incidentId) return;
-      const { draft: left, mode } = store.getState();
-      drafts.set(before.incidentId, left);
-      const draft = drafts.get(incidentId) ?? NO_DRAFT;
-      store.setState({ draft, sign: null, mode: draft.points.length > 0 ? draft.kind : mode });
     }),
   );
   return store;

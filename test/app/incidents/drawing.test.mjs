@@ -130,6 +130,56 @@ test('a numbered label counts on, and any other is used once', async (t) => {
   );
 });
 
+test('a label counts on only among signs of its kind', async (t) => {
+  const { drafting, situation } = await atIncident(t);
+  drafting.choose({ label: 'TLF 1' });
+  for (const code of ['engine', 'fire-large', 'engine']) await drafting.place(code, HERE);
+  drafting.choose({ label: 'TLF 3' });
+  await drafting.place('tanker', HERE);
+  assert.deepEqual(
+    situation()
+      .items.map(({ symbolCode, label }) => `${symbolCode}: ${label}`)
+      .sort(),
+    ['engine: TLF 1', 'engine: TLF 2', 'fire-large: ', 'tanker: TLF 3'],
+  );
+});
+
+test('undo brings a discarded shape back, in its turn', async (t) => {
+  const { app, drafting, situation } = await atIncident(t);
+  const counts = () => [situation().items.length, app.drafting.getState().draft.points.length];
+  await drafting.drawCircle(HERE);
+  drafting.setMode('polygon');
+  CORNERS.forEach(drafting.addVertex);
+  drafting.dropDraft();
+  await drafting.undo();
+  assert.deepEqual(counts(), [1, 4]);
+
+  drafting.dropDraft();
+  drafting.setMode('circle');
+  await drafting.drawCircle(THERE);
+  await drafting.undo();
+  assert.deepEqual(counts(), [1, 0]);
+  await drafting.undo();
+  assert.deepEqual([...counts(), app.drafting.getState().mode], [1, 4, 'polygon']);
+});
+
+test('an unfinished shape outlasts a restart, and a finished one does not return', async (t) => {
+  const { app, drafting } = await atIncident(t);
+  drafting.setMode('polygon');
+  CORNERS.slice(0, 3).forEach(drafting.addVertex);
+  await app.syncNow();
+  await app.restart();
+  app.drafting.actions.addVertex(CORNERS[3]);
+  await app.drafting.actions.finish();
+  await app.syncNow();
+  await app.restart();
+  assert.deepEqual(
+    app.situation.getState().items.map((item) => [item.kind, verticesOf(item)]),
+    [['polygon', CORNERS]],
+  );
+  assert.deepEqual(app.drafting.getState().draft.points, []);
+});
+
 test('on a full disk the draft, the note and the active incident are all kept', async (t) => {
   const { app, drafting, situation } = await atIncident(t);
   const { incidentId } = situation();

@@ -14,6 +14,7 @@ import {
   useText,
   useToolActions,
 } from '../../../context/stores.js';
+import { labelFor } from '../../../stores/incidents/drafting.js';
 import { useMapGestures } from '../../shared/map/toolHooks.js';
 import { TILE_HEIGHT } from '../../shared/Sign.js';
 import { useFleet } from '../../shared/useFleet.js';
@@ -47,7 +48,8 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
   const save = useSave();
   const palette = useRef(null);
   const selectAt = useSelectAt();
-  const { sign, label } = useDrafting();
+  const sign = useDrafting((state) => state.sign);
+  const label = useDrafting((state) => labelFor(state, state.sign));
   const { choose, place } = useDraftingActions();
   const { add } = useSituationActions();
   const fleet = useFleet();

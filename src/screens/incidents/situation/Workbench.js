@@ -20,6 +20,7 @@ import {
   useText,
   useToolActions,
 } from '../../../context/stores.js';
+import { lastDiscard } from '../../../stores/incidents/drafting.js';
 import { MapTop } from '../../shared/map/MapTop.js';
 import { OfflineBadge } from '../../shared/map/OfflineBadge.js';
 import { useToolShown } from '../../shared/map/toolHooks.js';
@@ -33,6 +34,8 @@ function UndoBar({ hint }) {
   const save = useSave();
   const draft = useDrafting((state) => state.draft);
   const history = useSituation((situation) => situation.history);
+  const incidentId = useSituation((situation) => situation.incidentId);
+  const discard = useDrafting((state) => lastDiscard(state, { incidentId, history }));
   return (
     <View style={styles.bar}>
       <IconButton
@@ -40,7 +43,7 @@ function UndoBar({ hint }) {
         repeats
         icon="arrow-undo"
         label={t('common.undo')}
-        disabled={draft.points.length + history.undo.length === 0}
+        disabled={!discard && draft.points.length + history.undo.length === 0}
         onPress={() => save(undo)}
       />
       <IconButton
