@@ -13,6 +13,8 @@ const nodeTests = (...folders) => [
   '--disable-warning=ExperimentalWarning',
   '--test',
   '--test-reporter=spec',
+  // Whatever waits for ever fails, and the run goes on.
+  '--test-timeout=600000',
   // More files at once would use up a default PostgreSQL's connections.
   '--test-concurrency=3',
   ...folders.flatMap((folder) =>

@@ -5,6 +5,8 @@ import { createWeakLink } from '../../dev/standins/weakLink.js';
 const FAKED = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date', 'performance'];
 const PACKED_FROM_BYTES = 1024;
 const PATIENCE_MS = 3600_000;
+// Time must pass with no timer set too, or a wait for nothing would never run out of patience.
+const IDLE_STEP_MS = 10;
 
 /** The backend compresses JSON in the same way. */
 const packedSize = (bytes, { headers }) =>
@@ -44,12 +46,8 @@ export function weakenLink(network, { dropAfterMs, ...speed }) {
  * Stops the clocks and timers until the test `t` ends. Time then passes only inside `until`, `run`
  * and `pass`, and costs nothing. It does not wait for real I/O, so use the in-memory backend.
  */
-export function virtualTime(t) {
-  const clock = FakeTimers.install({
-    now: Date.now(),
-    toFake: FAKED,
-    shouldClearNativeTimers: true,
-  });
+export function virtualTime(t, now = Date.now()) {
+  const clock = FakeTimers.install({ now, toFake: FAKED, shouldClearNativeTimers: true });
   t.after(() => clock.uninstall());
 
   /** Resolves to the milliseconds that passed before `check()` held. */
@@ -59,7 +57,8 @@ export function virtualTime(t) {
       await new Promise(setImmediate);
       if (check()) return clock.now - from;
       if (clock.now - from > patienceMs) throw new Error(`Never came true: ${check}`);
-      clock.next();
+      if (clock.countTimers() > 0) clock.next();
+      else clock.tick(IDLE_STEP_MS);
     }
   }
 

@@ -9,18 +9,26 @@ import chunk from 'lodash/chunk.js';
 import { seedsFrom } from './simulation/dice.mjs';
 
 const LEAST_FOR_A_THREAD = 50;
+const REPLAYED = 4;
 
-async function failuresOf(workerData) {
+async function outcomesOf(workerData) {
   const worker = new Worker(new URL('./simulation/inMemory.mjs', import.meta.url), { workerData });
-  const [failures] = await once(worker, 'message');
+  const [outcomes] = await once(worker, 'message');
   await worker.terminate();
-  return failures;
+  return outcomes;
 }
 
 const seeds = seedsFrom(process.env.SYNC_SCHEDULES ?? 48);
 const share = Math.max(LEAST_FOR_A_THREAD, Math.ceil(seeds.length / availableParallelism()));
 
-test(`${seeds.length} schedules end with all devices equal and no field lost`, async () => {
-  const failures = (await Promise.all(chunk(seeds, share).map(failuresOf))).flat();
+const outcomes = (await Promise.all(chunk(seeds, share).map(outcomesOf))).flat();
+
+test(`${seeds.length} schedules end with all devices equal and no field lost`, () => {
+  const failures = outcomes.flatMap(({ failure }) => failure ?? []);
   assert.equal(failures.length, 0, failures.join('\n\n'));
+});
+
+test('a seed ends with the same records, ids and times, whatever ran before it', async () => {
+  const again = await outcomesOf(seeds.slice(0, REPLAYED).reverse());
+  assert.deepEqual(again.reverse(), outcomes.slice(0, REPLAYED));
 });

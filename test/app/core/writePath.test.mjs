@@ -7,7 +7,7 @@ import { plumeContours, releaseOf } from '../../../domain/plume.js';
 import { withUnlogged } from '../../../domain/situation/events.js';
 import { logOf } from '../../../domain/situation/log.js';
 import { follow } from '../../../src/services/sync/recordForms.js';
-import { intercept, openApp } from '../support/index.mjs';
+import { intercept, openApp, when } from '../support/index.mjs';
 import { SAMPLES } from './samples.mjs';
 import { FIRE, importPlan, startStation, valuesOf } from './support.mjs';
 
@@ -102,6 +102,7 @@ test('a waiting edit sends its own fields only, and shows the others as the serv
   await save(other, 'plumes', { id, rateGs: 500 });
   await save(one, 'plumes', { id, windDirDeg: 90 });
   await one.syncNow();
+  await when(other.records, ({ plumes }) => plumes[0].windDirDeg === 90);
   await other.sync.actions.syncNow();
 
   const merged = { ...SAMPLES.plumes, rateGs: 500, windDirDeg: 90 };

@@ -5,7 +5,7 @@ import { Problem } from '../../../domain/Problem.js';
 import { SCRATCH } from '../../../src/services/storage/scratch.js';
 import { createListImport } from '../../../src/stores/lists/listImport.js';
 import { makeLibrary } from '../library/support.mjs';
-import { filesUnder, when } from '../support/index.mjs';
+import { filesUnder, intercept, when } from '../support/index.mjs';
 
 async function pick({ device: { picker } }, name, content) {
   picker.offer({ name, content });
@@ -91,10 +91,11 @@ for (const [collection, importOne] of Object.entries(IMPORTS)) {
   test(`an upload of ${collection} that stalls until the app ends is sent at the next start`, async (t) => {
     const library = await makeLibrary(t);
     const app = await library.open('admin');
-    const upload = t.mock.method(app.device.files, 'upload', () => new Promise(() => {}));
+    const stall = t.mock.fn(() => new Promise(() => {}));
+    const mend = intercept(app, ({ body }, send) => (body instanceof Uint8Array ? stall : send)());
     await importOne(app, 'Item');
-    await until(() => upload.mock.callCount());
-    upload.mock.restore();
+    await until(() => stall.mock.callCount());
+    mend();
     await app.restart();
     await when(app.sync, ({ pending }) => pending === 0);
     assert.equal(await arrived(library, collection, 'Item'), 1);

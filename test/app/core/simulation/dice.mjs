@@ -3,8 +3,13 @@ import range from 'lodash/range.js';
 
 export function createDice(seed) {
   let thrown = 0;
-  const below = (limit) => hash('md5', `${seed} ${thrown++}`, 'buffer').readUInt32LE() % limit;
-  return { below, pick: (options) => options[below(options.length)] };
+  const roll = (encoding) => hash('md5', `${seed} ${thrown++}`, encoding);
+  const below = (limit) => roll('buffer').readUInt32LE() % limit;
+  return {
+    below,
+    pick: (options) => options[below(options.length)],
+    uuid: () => roll('hex').replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-'),
+  };
 }
 
 export function seedsFrom(count) {

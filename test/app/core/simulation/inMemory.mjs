@@ -1,4 +1,6 @@
-// A worker thread that plays the schedules of its seeds, and answers with their failures.
+// A worker thread that plays the schedules of its seeds, and answers with their outcomes.
+import { seedChance } from './chance.mjs';
+import { hash } from 'node:crypto';
 import { parentPort, workerData as seeds } from 'node:worker_threads';
 import noop from 'lodash/noop.js';
 import { signIn } from '../../../../backend/test/support/index.js';
@@ -7,6 +9,8 @@ import { virtualTime } from '../../../support/weakLink.mjs';
 import { playSchedule } from './schedule.mjs';
 
 const ADMIN = { username: 'admin', password: 'simulated' };
+
+const START = Date.UTC(2027, 0, 7, 3);
 
 const worldOf = (backend) => ({
   far: backend,
@@ -23,12 +27,16 @@ const worldOf = (backend) => ({
   dump: backend.dump,
 });
 
-const failures = [];
+const outcomes = [];
 for (const seed of seeds) {
   let restoreClock;
-  await virtualTime({ after: (restore) => (restoreClock = restore) })
+  seedChance(seed);
+  await virtualTime({ after: (restore) => (restoreClock = restore) }, START)
     .run(playSchedule(worldOf(createMemoryBackend()), seed))
-    .catch((error) => failures.push(`Schedule ${seed}: ${error.stack}`));
+    .then(
+      (records) => outcomes.push({ ending: hash('md5', JSON.stringify(records)) }),
+      (error) => outcomes.push({ failure: `Schedule ${seed}: ${error.stack}` }),
+    );
   restoreClock();
 }
-parentPort.postMessage(failures);
+parentPort.postMessage(outcomes);

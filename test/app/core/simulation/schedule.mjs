@@ -37,7 +37,7 @@ async function syncAll(apps) {
 
 /**
  * Plays one schedule of three devices. It edits one or two kinds, so that edits meet often, and the
- * seeds go through all kinds in turn. `world` is the backend, in memory or real.
+ * seeds go through all kinds in turn. `world` is the backend, in memory or real. Gives its records.
  */
 export async function playSchedule(world, seed) {
   const dice = createDice(seed);
@@ -105,6 +105,7 @@ export async function playSchedule(world, seed) {
     restarted.device.network.setConnected(false);
     await restarted.restart();
     assertAllEqual([restarted], pulled);
+    return pulled;
   } finally {
     await Promise.all(apps.map((app) => app.stop()));
   }

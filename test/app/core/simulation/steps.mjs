@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import pick from 'lodash/pick.js';
 import times from 'lodash/times.js';
 import { COLLECTIONS } from '../../../../domain/collections.js';
 import { binOf } from '../../../../domain/library/bin.js';
@@ -78,8 +79,12 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     const isTyped = ({ name }) => schema.shape[name] && !links[name] && name !== 'fileId';
     const parts = PARTS[collection].filter(isTyped);
     const some = times(1 + dice.below(2), () => vary(collection, record, dice.pick(parts), mark()));
-    const fields = Object.assign({}, ...some);
-    return schema.safeParse({ ...record, ...fields }).success ? fields : some[0];
+    // A form offers only what the schema keeps, such as no margin for a region without an outline.
+    const asKept = (fields) => {
+      const { data } = schema.safeParse({ ...record, ...fields });
+      return data && pick(data, Object.keys(fields));
+    };
+    return asKept(Object.assign({}, ...some)) ?? asKept(some[0]) ?? some[0];
   }
 
   const edit = onARecord((app, collection, record) =>
