@@ -51,7 +51,12 @@ export const deviceReport = z.object({
 });
 
 const ended = z.array(z.object({ id, at: instant }));
-export const revocations = z.object({ users: ended, keys: ended });
+const endedSession = z.object({ id: z.string().regex(/^[\w-]{1,64}$/), userId: id, at: instant });
+export const revocations = z.object({
+  users: ended,
+  keys: ended,
+  sessions: z.array(endedSession).default([]),
+});
 
 /** A username or e-mail address signs in however it is capitalized. */
 export const foldLogin = (login) => login.toLowerCase();

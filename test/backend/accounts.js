@@ -30,6 +30,11 @@ export function createAccounts(switches, onChange) {
       accounts.flatMap(({ user, switchedAt: at }) =>
         user.orgId === orgId && !user.active ? { id: user.id, at } : [],
       ),
+    /** One that has ended has that time in `at`. */
+    signInsOf: (orgId) =>
+      accounts
+        .filter(({ user }) => user.orgId === orgId)
+        .flatMap(({ tokens }) => [...new Set([...tokens.values()].map(({ signIn }) => signIn))]),
     isActiveSinceBefore: (orgId, { id, at }) =>
       accounts.some(
         ({ user, switchedAt = '' }) =>
@@ -66,13 +71,17 @@ export function createAccounts(switches, onChange) {
     /** A token that `renews` another belongs to the same sign-in. */
     issueToken(account, renews) {
       const token = randomUUID();
-      account.tokens.set(token, { signIn: account.tokens.get(renews)?.signIn ?? {} });
+      const signIn = account.tokens.get(renews)?.signIn ?? {
+        id: randomUUID(),
+        userId: account.user.id,
+      };
+      account.tokens.set(token, { signIn });
       return token;
     },
 
     signOut(token) {
       const account = byToken(token);
-      if (account) account.tokens.get(token).signIn.ended = true;
+      if (account) account.tokens.get(token).signIn.at ??= new Date().toISOString();
       onChange();
       admit(account, new Problem('unauthorized'));
     },
@@ -81,7 +90,7 @@ export function createAccounts(switches, onChange) {
       const refusal = new Problem('unauthorized');
       const account = admit(byToken(token), refusal);
       const { signIn, outdated } = account.tokens.get(token);
-      if (signIn.ended || (outdated && !(changeId && changeId === account.changeId))) throw refusal;
+      if (signIn.at || (outdated && !(changeId && changeId === account.changeId))) throw refusal;
       return account;
     },
   };

@@ -17,6 +17,7 @@ function sessionOf({ accounts, organizations, token: renews }, account) {
 const revocationsOf = ({ accounts, user }) => ({
   users: accounts.disabledIn(user.orgId),
   keys: [],
+  sessions: accounts.signInsOf(user.orgId).filter(({ at }) => at),
 });
 
 /** Gives each record that the push changes a newer edit first, so that the pushed one loses. */
@@ -87,7 +88,10 @@ export const coreRoutes = [
     'admin',
     (call) => {
       const { accounts, user } = call;
-      for (const ended of schemas.revocations.parse(call.json()).users) {
+      const { users, sessions } = schemas.revocations.parse(call.json());
+      for (const signIn of accounts.signInsOf(user.orgId))
+        signIn.at ??= sessions.find(({ id }) => id === signIn.id)?.at;
+      for (const ended of users) {
         if (accounts.isActiveSinceBefore(user.orgId, ended))
           accounts.change(user.orgId, ended.id, { active: false });
       }

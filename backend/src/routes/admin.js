@@ -21,7 +21,7 @@ export const adminRoutes = () =>
     .post('/admin/import/users', allow('admin'), rawBody(ROSTER_BYTES), users.addRoster)
     .get('/admin/devices', allow('admin'), devices.list)
     .get('/admin/revocations', allow('admin'), revocations.list)
-    .post('/admin/revocations', allow('admin'), jsonBody(), revocations.repeat)
+    .post('/admin/revocations', allow('admin'), jsonBody(1024 * 1024), revocations.repeat)
     .get('/admin/regions', allow('admin'), regions.list)
     .post('/admin/regions', allow('admin'), jsonBody(OUTLINE_BYTES), regions.add)
     .patch('/admin/regions/:id', allow('admin'), jsonBody(OUTLINE_BYTES), regions.change)

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { clientOf, makeAccount } from '../../../backend/test/support/index.js';
+import { clientOf, makeAccount, signIn } from '../../../backend/test/support/index.js';
 import { createText } from '../../../src/locales/index.js';
 import { intercept, openApp, when } from '../support/index.mjs';
 import { FIRE, importPlan, startStation } from './support.mjs';
@@ -169,16 +169,19 @@ test('a setting that cannot be stored says so', async (t) => {
   assert.equal(app.settings.getState().unstored, false);
 });
 
-test('an admin’s device ends again the accounts and keys that a restore revived', async (t) => {
+test('an admin’s device ends again the accounts, keys and sign-ins that a restore revived', async (t) => {
   const { app, org } = await open(t, 'admin');
   const { db } = backend.context;
   const key = (await org.admin.post('/admin/keys', { name: 'Dispatch', kind: 'alarm' })).body;
   await org.admin.delete(`/admin/keys/${key.id}`);
   for (const role of ['member', 'commander']) await change(org, role, { active: false });
+  const signedOut = await signIn(backend, org.admin.login, org.admin.password);
+  await signedOut.post('/auth/logout');
   await app.revocations.actions.compare();
 
   app.device.network.setConnected(false);
   await change(org, 'commander', { active: true });
+  await db.query('DELETE FROM ended_sessions WHERE user_id = $1', [org.admin.user.id]);
   await db.query('UPDATE intake_keys SET revoked_at = NULL WHERE id = $1', [key.id]);
   await db.query('UPDATE users SET active = true, active_changed_at = NULL WHERE id = $1', [
     org.member.user.id,
@@ -189,6 +192,7 @@ test('an admin’s device ends again the accounts and keys that a restore revive
 
   assert.equal((await org.member.get('/auth/check')).status, 403);
   assert.equal((await clientOf(backend.url, key.secret).post('/alarms', {})).status, 401);
+  assert.equal((await signedOut.get('/auth/check')).status, 401);
   assert.equal((await org.commander.get('/auth/check')).status, 200);
 });
 
