@@ -128,6 +128,29 @@ test('others write while a list is written, see none of it before its end, and t
   );
 });
 
+test('an edit of a place that an import holds is put off, and the rest of its push is not', async () => {
+  const { admin, all, hydrants, importing, goOn } = await stallImport();
+  const push = async () => {
+    const { body } = await admin.post('/sync', {
+      mayDefer: true,
+      hydrants: [
+        { id: hydrants[0].id, baseVersion: hydrants[0].version, status: 'defect' },
+        { id: randomUUID(), lat: 48, lon: 8, kind: 'pillar' },
+      ],
+      incidents: [{ id: randomUUID(), title: 'Fire', lat: 48, lon: 8 }],
+    });
+    return body.results.map(({ status }) => status);
+  };
+  let statuses;
+  push().then((answer) => (statuses = answer));
+  await until(() => statuses, { timeoutMs: 20_000 }).finally(goOn);
+  assert.deepEqual(statuses, ['deferred', 'applied', 'applied']);
+
+  await importing;
+  assert.deepEqual(await push(), ['applied', 'applied', 'applied']);
+  assert.ok(factsOf(await all()).includes('defect 900'));
+});
+
 test('an import that breaks off leaves nothing, and versions keep up with the clock again', async () => {
   const { all, edit, hydrants, importing, goOn, pid } = await stallImport();
   await backend.context.db.query('SELECT pg_terminate_backend($1, 60000)', [pid]);

@@ -52,7 +52,12 @@ function changing(collection, place, { baseVersion, set, was, listed }, { key, a
         former: mapValues(listed, (_, field) => values[field] ?? null),
       };
   const exists = !isEmpty(set) && { deleted: false };
-  return { baseVersion, fields: { ...exists, ...set, fromList }, was: { ...exists, ...was } };
+  return {
+    baseVersion,
+    madeOn: [baseVersion],
+    fields: { ...exists, ...set, fromList },
+    was: { ...exists, ...was },
+  };
 }
 
 /** What anybody has set since the import stays, and so does a new place that anybody has edited. */
@@ -77,6 +82,7 @@ export const isPlainRow = (row) => !row.set && !row.undo;
 export function listEdit(collection, place, row, source) {
   if (row.undo) return place?.fromList?.key === row.undo && undoing(collection, place, source);
   if (row.set) return place && changing(collection, place, row, source);
+  if (place?.deleted && place.updatedAt > source.at) return null;
   if (!place || place.deleted) return adding(collection, row, source);
   const { change } = listChange(collection, place, row, source);
   return change && changing(collection, place, change, source);

@@ -44,9 +44,11 @@ function judge(compared, { collection, signature }, current) {
 }
 
 /** Two edits can each be valid, and not fit together. */
-function checkMerged(collection, state) {
-  const { error } = COLLECTIONS[collection].schema.safeParse(state);
-  if (error && !state.deleted) refuseInvalid(error);
+function checkMerged(collection, current, state) {
+  const { schema } = COLLECTIONS[collection];
+  if (!schema || state.deleted || differingParts(collection, current, state).length === 0) return;
+  const { error } = schema.safeParse(state);
+  if (error) refuseInvalid(error);
 }
 
 /** Writes `state` over `current`. An edit that `isStale` was made without knowing all of that. */
@@ -60,7 +62,6 @@ function writeMerged(commit, edit, { current, state, isStale }) {
     return commit.write(collection, { ...current, ...pick(state, own) });
   }
   if (!schema && isEqual(pick(current, Object.keys(fields)), fields)) return current;
-  if (isStale) checkMerged(collection, state);
 
   const merged = {
     ...state,
@@ -95,12 +96,18 @@ function settle(commit, edit, receipt) {
   const ownCopy = continuedCopy(commit, edit, receipt, partsOf(changes));
   const givesUp = changes.some(({ values }) => values.deleted);
   const disputed = ownCopy ? disputedParts(collection, ownCopy) : [];
-  const earlier = givesUp ? [] : difference(disputed, partsOf(changes));
-  const revived = revives ? difference(earlier, unseen) : [];
+  const existence = partOf(collection, 'deleted');
+  const wasRestored = !current.deleted && disputed.includes(existence) && !ownCopy.wasDelete;
+  const settled = [...partsOf(changes), ...(wasRestored ? [existence] : [])];
+  const earlier = givesUp ? [] : difference(disputed, settled);
+  const revived = revives || wasRestored ? difference(earlier, unseen) : [];
   const stillLost = difference(earlier, revived);
 
   const untouched = partsOf(compared.filter((each) => each.differs && !taken.includes(each)));
   const state = { ...mine, ...carriedBy(current, untouched), ...carriedBy(ownCopy, revived) };
+  const isStale = unseen.length > 0;
+  // Before any copy is written or dismissed, since a refused edit must change nothing.
+  if (isStale) checkMerged(collection, current, state);
   const keep = (loser) => writeCopy(commit, collection, { state, ...loser });
 
   let copy = stillLost.length > 0 ? ownCopy : null;
@@ -112,8 +119,8 @@ function settle(commit, edit, receipt) {
   }
   const theirs = Object.values(groupBy(beaten, 'rival.updatedBy')).map((ofOne) => {
     const rival = pick(newestOf(map(ofOne, 'rival')), SIGNATURE);
-    const existence = state.deleted ? [partOf(collection, 'deleted')] : [];
-    return keep({ loser: current, parts: union(partsOf(ofOne), existence), signature: rival });
+    const parts = union(partsOf(ofOne), state.deleted ? [existence] : []);
+    return keep({ loser: current, parts, signature: rival });
   });
   if (revives) dismissBuried(commit, edit, receipt, state);
 
@@ -121,7 +128,7 @@ function settle(commit, edit, receipt) {
     const writes = confirmed(row.lineage, partsOf(same), edit);
     commit.annotate(collection, fields.id, { writes });
   }
-  const { version } = writeMerged(commit, edit, { current, state, isStale: unseen.length > 0 });
+  const { version } = writeMerged(commit, edit, { current, state, isStale });
   return {
     ...(lost.length + beaten.length > 0
       ? { status: 'conflict', won: lost.length === 0 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import map from 'lodash/map.js';
 import { createOrganization } from '../../test/backend/organization.js';
 import { COLLECTION_NAMES } from '../collections.js';
 import { pushBody } from './wire.js';
@@ -132,6 +133,55 @@ test("a write of the server's own fields neither conflicts with an edit nor beat
   assert.equal(server.push(ADMIN, pushBody.parse({ documents: [rename] }))[0].status, 'applied');
   const [{ title, pageCount }] = server.pull().documents;
   assert.deepEqual([title, pageCount], ['Site', 3]);
+});
+
+/** A server with one record. Each `edit` is made on its first version, a minute after the last. */
+function openRecord(collection, fields) {
+  const server = createOrganization('Brigade');
+  const [{ version: baseVersion }] = server.save({}, collection, [{ ...fields, id: ID }]);
+  let editId = 0;
+  return {
+    edit(deviceId, set, was) {
+      const updatedAt = new Date(++editId * 60_000).toISOString();
+      const sent = {
+        id: ID,
+        baseVersion,
+        editId,
+        updatedAt,
+        ...set,
+        was: { deleted: false, ...was },
+      };
+      return server.push(ADMIN, pushBody.parse({ deviceId, [collection]: [sent] }))[0];
+    },
+    live: () => server.pull()[collection].filter(({ deleted }) => !deleted),
+  };
+}
+
+test('an edit that does not fit the merged record is refused, and leaves no copy', () => {
+  const town = { name: 'Town', bbox: [9, 48, 9.1, 48.1], minZoom: 0, maxZoom: 14 };
+  const { edit, live } = openRecord('regions', town);
+  edit('a', { maxZoom: 8 }, { maxZoom: 14 });
+  const before = live();
+  const older = { minZoom: 10, maxZoom: 12, updatedAt: new Date(0).toISOString() };
+  const { reason } = edit('b', older, { minZoom: 0, maxZoom: 14 });
+  assert.deepEqual([reason, live()], ['invalid', before]);
+});
+
+test('what lost only to a delete comes back, whoever restores the record first', () => {
+  for (const order of ['ab', 'ba']) {
+    const { edit, live } = openRecord('hydrants', { lat: 1, lon: 1, kind: 'pillar', flowLpm: 800 });
+    edit('b', { deleted: true });
+    edit('a', { flowLpm: 900, updatedAt: new Date(0).toISOString() }, { flowLpm: 800 });
+    for (const device of order) edit(device, { deleted: false }, { deleted: true });
+    assert.deepEqual(map(live(), 'flowLpm'), [900], order);
+  }
+});
+
+test('a value that is not valid does not get in by way of `was`', () => {
+  const { edit, live } = openRecord('hydrants', { lat: 1, lon: 1, kind: 'pillar' });
+  edit('a', { lat: 2, lon: 2 }, { lat: 1, lon: 1 });
+  const { reason } = edit('a', { lat: 3 }, { lat: 2, lon: '2,0' });
+  assert.deepEqual([reason, map(live(), 'lon')], ['invalid', [2]]);
 });
 
 test('whatever is sent as an edit gets a result of its own', () => {

@@ -10,7 +10,9 @@ export function refuseInvalid({ issues: [{ path, message }] }) {
 
 /** A new record gets its defaults. Of an existing one, only the fields that were sent count. */
 function readFields(collection, sent, envelope, current) {
-  const { data, error } = COLLECTIONS[collection].schema.safeParse({ ...current, ...sent });
+  // What the sender saw completes a part that was sent in half, so it is checked too.
+  const seen = current && { ...current, ...envelope.was };
+  const { data, error } = COLLECTIONS[collection].schema.safeParse({ ...seen, ...sent });
   if (!error) return current ? pickBy(data, (_, field) => field in sent) : data;
   return envelope.deleted && current ? {} : refuseInvalid(error);
 }

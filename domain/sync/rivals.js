@@ -25,9 +25,10 @@ function compare(row, edit, part, { origin, digest }) {
     const seen = { ...current, ...was };
     const values = part.valuesIn({ ...seen, ...fields });
     const changed = !part.isSame(values, seen) || (isOwn(last) && !part.isSame(values, current));
-    const isOther = !isOwn(last) && !part.isSame(seen, current);
+    const isShared = Boolean(last.againBy) && last.againBy !== sender;
+    const isOther = (!isOwn(last) || isShared) && !part.isSame(seen, current);
     // The values that the sender saw may have been set anew since. The newer choice counts then too.
-    const isSetAgain = unseen?.was || (last.againBy && last.againBy !== sender);
+    const isSetAgain = unseen?.was || isShared;
     const isRival = isOther || (isSetAgain && last.updatedAt > signature.updatedAt);
     return { part, unseen, values, changed, rival: isRival ? last : null };
   }

@@ -41,11 +41,13 @@ export const pushBody = z
   .looseObject({
     deviceId: name(64).optional(),
     sentAt: instant.optional(),
+    mayDefer: z.boolean().optional(),
     ...Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, edits])),
   })
-  .transform(({ deviceId, sentAt, ...lists }) => ({
+  .transform(({ deviceId, sentAt, mayDefer, ...lists }) => ({
     deviceId,
     sentAt,
+    mayDefer,
     edits: union(COLLECTION_NAMES, Object.keys(lists))
       .filter((collection) => Array.isArray(lists[collection]))
       .flatMap((collection) => lists[collection].map((sent) => ({ collection, sent }))),

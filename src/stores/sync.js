@@ -100,6 +100,24 @@ export function createSyncStores({
       uploads: fraction === undefined ? omit(uploads, id) : { ...uploads, [id]: fraction },
     }));
   const onRestore = createRecovery({ files, replica, queue, getUser });
+  const puller = createPuller({
+    api,
+    clock,
+    log,
+    replica,
+    queue,
+    loans,
+    onChange: publishRecords,
+    onRestore,
+  });
+  const pusher = createPusher({
+    api,
+    clock,
+    queue,
+    find: records.actions.find,
+    maySend: (edit) => puller.maySend(edit) && !lists.mustWait(edit),
+    onDeferred: () => engine.syncLater(),
+  });
 
   const loading = load(publishQueue);
   loading.catch((error) => log.error('could not read the stored records', error));
@@ -109,18 +127,9 @@ export function createSyncStores({
     signal,
     loading,
     queue,
-    puller: createPuller({
-      api,
-      clock,
-      log,
-      replica,
-      queue,
-      loans,
-      onChange: publishRecords,
-      onRestore,
-    }),
-    pusher: createPusher({ api, clock, queue, find: records.actions.find }),
-    uploadFiles: createUploader({ api, clock, files, queue, onProgress }),
+    puller,
+    pusher,
+    uploadFiles: createUploader({ api, clock, files, queue, mustWait: lists.mustWait, onProgress }),
     getToken,
     checkAccount: () => session.actions.check(),
     onProblem: (problem) => sync.setState({ problem }),

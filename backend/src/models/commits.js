@@ -31,6 +31,18 @@ export const refuseToWait = (db) => db.query(`SET LOCAL lock_timeout = '25ms'`);
 
 export const isBlocked = (error) => error.code === '55P03';
 
+const NAMED_ROW = `SELECT FROM records
+  WHERE org_id = $1 AND collection = named.collection AND id = named.id`;
+
+/** Locks the records `named` that are free, and gives those that a long change holds. */
+export const lockUnlessBusy = (db, orgId, named) =>
+  db.rows(
+    // OFFSET keeps this one index look-up for each id.
+    `SELECT named.* FROM unnest($2::text[], $3::uuid[]) AS named (collection, id)
+     WHERE EXISTS (${NAMED_ROW} OFFSET 0) AND NOT EXISTS (${NAMED_ROW} FOR UPDATE SKIP LOCKED)`,
+    [orgId, named.map((one) => one.collection), named.map((one) => one.id)],
+  );
+
 /** Enters a range of versions into the organization's history, and announces `notice` on commit. */
 export const insertCommit = (db, orgId, { first, last, notice }) =>
   db.query({

@@ -93,7 +93,7 @@ export const openCommitFor = (actor, firstVersion, lastNumbers) =>
   openCommit({ actor, firstVersion, lastNumbers, nowMs: Date.now(), newId: randomUUID, digest });
 
 /**
- * Runs `work(db, { head, firstVersion, lastNumbers })` under the organization's write lock.
+ * Runs `work(db, { head, firstVersion, lastNumbers, isHeldBack })` under the organization's write lock.
  * Work that needs a record which a long change has written lets go of the lock and begins again, so
  * that nobody waits behind it.
  */
@@ -102,7 +102,7 @@ export async function asOnlyWriter(context, orgId, work) {
     const { head, isHeldBack, lastNumbers } = await lockHistory(db, orgId);
     if (isHeldBack) await refuseToWait(db);
     const firstVersion = isHeldBack ? head + 1 : firstVersionAfter(head, Date.now());
-    return work(db, { head, firstVersion, lastNumbers });
+    return work(db, { head, firstVersion, lastNumbers, isHeldBack });
   }
   for (;;) {
     try {
@@ -119,10 +119,11 @@ export async function asOnlyWriter(context, orgId, work) {
  * devices of what it saved. Inside, use `batch.db` and no other connection.
  */
 export const changeRecords = (context, actor, work) =>
-  asOnlyWriter(context, actor.orgId, async (db, { head, firstVersion, lastNumbers }) => {
+  asOnlyWriter(context, actor.orgId, async (db, history) => {
+    const { head, firstVersion, lastNumbers, isHeldBack } = history;
     const numbers = { ...lastNumbers };
     const commit = openCommitFor(actor, firstVersion, numbers);
-    const batch = openBatch(context, actor, db, commit);
+    const batch = { ...openBatch(context, actor, db, commit), isHeldBack };
     const result = await work(batch);
 
     const { changes } = commit;

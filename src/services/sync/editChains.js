@@ -27,10 +27,8 @@ export function createEditChains(isStored) {
     editsOf,
     of: (collection) => chains[collection],
     /** Only what is safely stored, with linked collections before those that link to them. */
-    all: () =>
-      Object.values(chains)
-        .flatMap((byId) => [...byId.values()].flat())
-        .filter(isStored),
+    all: (collections = Object.keys(chains)) =>
+      collections.flatMap((name) => [...chains[name].values()].flat()).filter(isStored),
     unsentItems: () => ({ waiting: [...waiting.values()], rejected: [...rejected.values()] }),
     acknowledged: () => [...withReceipts.values()].flat(),
     hasUnsent: () => waiting.size > 0,

@@ -6,6 +6,7 @@ import { createRetryTimer } from './retryTimer.js';
 
 const ACCOUNT_CHANGED = [4401, 4403];
 const PROBE_AFTER_MS = 3000;
+const DEFERRED_MS = 5000;
 
 /**
  * The state that each event leads to. After any break the device is `unsure`: the server may have
@@ -79,7 +80,6 @@ export function createEngine({
         if (!(await look())) return false;
         pull();
       }
-      if (puller.isRestoring() && !(await pull())) return false;
       await send(link.signal);
     });
   const pushAlarms = createPushLane(pusher.pushAlarms);
@@ -110,9 +110,7 @@ export function createEngine({
     const hadFiles = queue.hasFiles();
     if (!(await exchangeRecords())) return false;
     if (!hadFiles && !queue.hasFiles()) return true;
-    if (!(await sendFiles()) || !(await exchangeRecords())) return false;
-    // Edits of the rows that a file patches can go only after that file's result has been pulled.
-    return !queue.hasUnsent() || exchangeRecords();
+    return (await sendFiles()) && exchangeRecords();
   }
 
   /** There may be news, which must not wait for the end of a long push. */
@@ -151,15 +149,18 @@ export function createEngine({
   }
 
   const probe = debounce(catchUp, PROBE_AFTER_MS);
+  const syncLater = debounce(syncNow, DEFERRED_MS);
   untilAborted(
     signal,
     () => dispatch('stop'),
     probe.cancel,
+    syncLater.cancel,
     device.network.subscribe(onNetwork),
     device.appState.subscribe((active) => active && reconnect()),
   );
   return {
     syncNow,
+    syncLater,
     exchangeRecords,
     catchUp,
     reconnect,

@@ -4,8 +4,9 @@ import { lists, LISTS_FOLDER } from '../../../domain/kinds/lists.js';
 import { isPlainRow, keyOfImport, listEdit } from '../../../domain/lists/listEdit.js';
 import { isoNow } from '../isoNow.js';
 import { createPacer } from '../pacing.js';
-import { isShown } from './edits.js';
+import { isShown, isUnsent } from './edits.js';
 import { queuedFiles } from './queueEntries.js';
+import { turnOf } from './returning.js';
 import { uploadOf } from './uploads.js';
 
 const PART_ROWS = 1000;
@@ -69,7 +70,23 @@ export function createLists({ device, vault, replica, queue }) {
     await Promise.allSettled(difference(paths, named).map((path) => device.files.remove(path)));
   }
 
+  const touches = (list, { collection, record, listed }) =>
+    list.record.target === collection && (listed || linesOf.get(list.record.id)?.has(record.id));
+  const isStuck = ({ collection, record }) =>
+    queue.editsOf(collection, record.id).some(({ rejected }) => rejected);
+
   return {
+    /** A list and the edits of its places reach the server in the order in which they were made. */
+    mustWait(edit) {
+      const isAhead = (other) => isUnsent(other) && turnOf(other) < turnOf(edit);
+      if (edit.collection !== 'lists') {
+        return queued().some((list) => isAhead(list) && touches(list, edit));
+      }
+      return queue
+        .all([edit.record.target])
+        .some((other) => isAhead(other) && touches(edit, other) && !isStuck(other));
+    },
+
     /** A lost part costs only its preview: the uploaded file is what counts. */
     async load() {
       await removeStrays();
@@ -86,8 +103,11 @@ export function createLists({ device, vault, replica, queue }) {
       const record = { id, target, title, parts: parts.length, updatedAt };
       const source = { key: keyOfImport(id), at: updatedAt };
       function patchOf(row) {
-        const edit = listEdit(target, find(target, row.id), row, source);
-        return edit ? { ...edit.fields, id: row.id, isPartial: !isPlainRow(row) } : [];
+        const place = find(target, row.id);
+        const edit = listEdit(target, place, row, source);
+        // A patch may hide what a later version holds, so that one does not count as seen.
+        const version = place?.version ?? 0;
+        return edit ? { ...edit.fields, id: row.id, version, isPartial: !isPlainRow(row) } : [];
       }
       const { filePath } = lists.upload(record);
       const patches = [];

@@ -4,7 +4,7 @@ import pick from 'lodash/pick.js';
 import { COLLECTIONS } from '../../../domain/collections.js';
 import { carriedBy, linksOf, PARTS } from '../../../domain/sync/content.js';
 import { authors } from '../../../domain/sync/wire.js';
-import { awaits, patchedBy } from './edits.js';
+import { awaits } from './edits.js';
 import { returning } from './returning.js';
 
 const ENVELOPE = ['createdAt', 'deleted', 'conflictOf', 'conflictFields', 'wasDelete'];
@@ -34,17 +34,17 @@ export function onTheWire(edit) {
   };
 }
 
-/** An edit waits while the row it was made on, or a record it links to, is in a waiting file. */
-export function readyEdits(queue) {
-  const edits = queue.all();
-  const patched = new Set(edits.filter((edit) => !edit.rejected).map(patchedBy));
-  const waitsForFile = ({ collection, record, listed }) =>
-    (listed && patched.has(collection)) ||
+/** An edit waits while a record that it links to is in a waiting file. */
+export function readyEdits(queue, edits) {
+  const waitsForFile = ({ collection, record }) =>
     linksOf(collection, record).some((link) =>
       queue.editsOf(link.collection, link.id).some((edit) => awaits(edit, 'upload')),
     );
   return queue.inTurn(edits.filter((edit) => awaits(edit, 'push') && !waitsForFile(edit)));
 }
+
+/** The server is importing a list into that record, and wants the edit again later. */
+export const isDeferred = ({ status }) => status === 'deferred';
 
 /** Enters the server's `results` for the pushed `edits`. Those of one record come in its order. */
 export async function takeResults(queue, edits, results) {
@@ -56,7 +56,8 @@ export async function takeResults(queue, edits, results) {
     ]),
   );
   const resultOf = ({ editId }) => answers.get(editId);
-  const [refused, taken] = partition(edits, (edit) => resultOf(edit).status === 'rejected');
+  const settled = edits.filter((edit) => !isDeferred(resultOf(edit)));
+  const [refused, taken] = partition(settled, (edit) => resultOf(edit).status === 'rejected');
   queue.acknowledge(taken, resultOf);
   // A recovered record cannot be returned if the restore lost its file and this device lacks it.
   await queue.drop(

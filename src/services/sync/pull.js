@@ -10,8 +10,8 @@ import {
   toStreamList,
 } from '../../../domain/sync/streams.js';
 import { toCursor } from '../../../domain/sync/wire.js';
-import { createCopy } from './copy.js';
 import { createPortions } from './portions.js';
+import { beginRestore } from './restore.js';
 
 // Each announcement makes the map and the search rebuild their index of a collection.
 const ANNOUNCE_EVERY_MS = 2000;
@@ -22,11 +22,10 @@ const BYTES_PER_STREAM = 6000;
 
 /**
  * Brings the server's records into the replica. `onChange` hears the collections that changed, and
- * `onRestore(tables, keptVersion)` is awaited before a restored server's records replace ours.
+ * `onRestore(tables, keptVersion, isLost)` is awaited before a restored server's records take over.
  */
 export function createPuller({ api, clock, log, replica, queue, loans, onChange, onRestore }) {
   const portions = createPortions(PAGE_BYTES);
-  // After a restore, a new `copy` is filled beside the one in use, which serves until it is whole.
   let restore = null;
   let restores = 0;
   // Edits that the server had taken before the last overview, whose streams are still to come.
@@ -62,7 +61,7 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
     });
     if (answer.reset && copy === target()) {
       const keptVersion = Math.min(restore?.keptVersion ?? Infinity, answer.keptVersion);
-      restore = { keptVersion, copy: createCopy(keptVersion) };
+      restore = beginRestore({ replica, queue, keptVersion });
       taken = [];
     }
     return copy === target() ? answer : null;
@@ -74,13 +73,6 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
     queue.acknowledge(pulled, ({ receipt }) => receipt && { ...receipt, pulled: true });
   }
 
-  /** Even while everything is fetched again, a new incident must ring. */
-  function showNewIncidents({ incidents = [] }) {
-    const table = replica.tables.incidents;
-    incidents.filter(({ id }) => !table.get(id)).forEach(table.put);
-    onChange(['incidents']);
-  }
-
   /** One small request, which brings new alarms and tells what else there is to pull. */
   async function look(signal) {
     const acknowledged = queue.acknowledged().filter(({ receipt }) => !receipt.pulled);
@@ -88,16 +80,19 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
     const overview = await ask({ overview: true, roster: asked.roster }, { signal });
     if (!overview) return look(signal);
     const changed = target().takeOverview(overview, asked);
-    if (restore) return showNewIncidents(overview);
+    if (restore) {
+      restore.showNewIncidents(overview.incidents ?? []);
+      return onChange(['incidents']);
+    }
     onChange(changed);
     taken = acknowledged;
     markPulled();
   }
 
   async function finishRestore() {
-    const { copy, keptVersion } = restore;
+    const { copy, keptVersion, isLost } = restore;
     log.info('the server was restored from a backup');
-    await onRestore(copy.tables, keptVersion);
+    await onRestore(copy.tables, keptVersion, isLost);
     replica.copy = copy;
     restores++;
     if (restore.copy === copy) restore = null;
@@ -145,7 +140,7 @@ export function createPuller({ api, clock, log, replica, queue, loans, onChange,
   return {
     look,
     pull,
-    isRestoring: () => Boolean(restore),
+    maySend: ({ collection, record }) => !restore || restore.spares({ collection, id: record.id }),
     restores: () => restores,
 
     /** Takes in a live message, and says whether that left nothing to ask the server for. */

@@ -1,9 +1,9 @@
 import { PUSH_LIMITS } from '../../../domain/sync/wire.js';
 import { isoNow } from '../isoNow.js';
 import { batches } from './batches.js';
-import { onTheWire, readyEdits, takeResults } from './outbox.js';
+import { isDeferred, onTheWire, readyEdits, takeResults } from './outbox.js';
 import { createPortions } from './portions.js';
-import { isAlarm, mostUrgentFirst } from './urgency.js';
+import { ALARMING, isAlarm, mostUrgentFirst } from './urgency.js';
 
 const BATCH_BYTES = { least: 2000, first: 12_000, most: 250_000 };
 const MOST_SERVER_FAULTS = 3;
@@ -12,13 +12,16 @@ const MOST_SERVER_FAULTS = 3;
 export const isRefusal = ({ status, code }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status) && code !== 'account_inactive';
 
-/** Sends the waiting edits. `find(collection, id)` gives a record as the user sees it. */
-export function createPusher({ api, clock, queue, find }) {
+/**
+ * Sends those of the waiting edits that it `maySend`. `find(collection, id)` gives a record as the
+ * user sees it. `onDeferred` hears that the server has put some edits off.
+ */
+export function createPusher({ api, clock, queue, find, maySend, onDeferred }) {
   const portions = createPortions(BATCH_BYTES);
   const underWay = new Set();
 
   async function send(edits, signal) {
-    const body = { deviceId: queue.deviceId(), sentAt: isoNow(clock) };
+    const body = { deviceId: queue.deviceId(), sentAt: isoNow(clock), mayDefer: true };
     for (const edit of edits) (body[edit.collection] ??= []).push(onTheWire(edit));
     const bytes = JSON.stringify(edits).length;
     const reply = await portions.measure((onMoved) => {
@@ -27,10 +30,11 @@ export function createPusher({ api, clock, queue, find }) {
       return api.post('/sync', body, { expects: 'results', signal, sendMs });
     });
     await takeResults(queue, edits, reply.results);
+    if (reply.results.some(isDeferred)) onDeferred();
   }
 
   /** Each batch is chosen afresh, so an urgent edit overtakes those that were waiting before it. */
-  async function push(signal, isDue) {
+  async function push(signal, candidates) {
     const faults = [];
 
     // A batch that fails as a whole is halved until the edit at fault stands alone.
@@ -53,7 +57,8 @@ export function createPusher({ api, clock, queue, find }) {
 
     const tried = new Set();
     for (;;) {
-      const due = readyEdits(queue).filter((edit) => !tried.has(edit.editId) && isDue(edit));
+      const ready = readyEdits(queue, candidates());
+      const due = ready.filter((edit) => !tried.has(edit.editId) && maySend(edit));
       const size = { count: PUSH_LIMITS.edits, characters: portions.next() };
       const [batch] = batches(mostUrgentFirst(due, find), size);
       if (!batch) break;
@@ -68,9 +73,12 @@ export function createPusher({ api, clock, queue, find }) {
     if (faults.length) throw faults[0];
   }
 
+  // Each save during a long push asks for these, so the backlog is not read for them.
+  const alarms = () =>
+    queue.all(ALARMING).filter((edit) => isAlarm(edit, find) && !underWay.has(edit.record.id));
+
   return {
-    pushAll: (signal) => push(signal, () => true),
-    pushAlarms: (signal) =>
-      push(signal, (edit) => isAlarm(edit, find) && !underWay.has(edit.record.id)),
+    pushAll: (signal) => push(signal, queue.all),
+    pushAlarms: (signal) => push(signal, alarms),
   };
 }

@@ -8,7 +8,7 @@ import { uploadOf } from './uploads.js';
  * lost too. `restored` holds the tables that the server has now.
  */
 export function createRecovery({ files, replica, queue, getUser }) {
-  return async function requeueLostWork(restored, keptVersion) {
+  return async function requeueLostWork(restored, keptVersion, isLost) {
     async function lostUploadOf(collection, record) {
       if (!COLLECTIONS[collection].upload || record.deleted || record.conflictOf) return null;
       const theirs = restored[collection].get(record.id);
@@ -28,7 +28,7 @@ export function createRecovery({ files, replica, queue, getUser }) {
     const lost = [];
     for (const collection of COLLECTION_NAMES.filter((name) => mayWrite(getUser(), name))) {
       const rows = replica.tables[collection].rows();
-      for (const record of rows.filter(({ version }) => version > keptVersion)) {
+      for (const record of rows.filter(isLost)) {
         if (!mayWrite(getUser(), collection, record)) continue;
         lost.push({ collection, record, upload: await lostUploadOf(collection, record) });
       }

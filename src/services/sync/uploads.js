@@ -19,7 +19,7 @@ export async function uploadOf(files, collection, record) {
  * Gives the function that sends the waiting files, and calls its `afterEach` so that their records
  * can follow. `onProgress(id, fraction)` gets no fraction once an upload has ended or paused.
  */
-export function createUploader({ api, clock, files, queue, onProgress }) {
+export function createUploader({ api, clock, files, queue, mustWait, onProgress }) {
   const sendFile = createFileSender({ api, files });
   const sentBytes = new Map();
   const faulty = new Map();
@@ -33,7 +33,7 @@ export function createUploader({ api, clock, files, queue, onProgress }) {
       awaits(edit, 'upload') && !faulty.has(edit.editId) && queue.inTurn([edit]).length > 0;
     const waiting = queue.all().filter(isDue);
     return sortBy(
-      uniqBy(waiting, (edit) => patchedBy(edit) ?? edit.editId),
+      uniqBy(waiting, (edit) => patchedBy(edit) ?? edit.editId).filter((edit) => !mustWait(edit)),
       bytesLeftOf,
     );
   }

@@ -1,7 +1,11 @@
 import memoize from 'lodash/memoize.js';
 import orderBy from 'lodash/orderBy.js';
+import { collectionsWhere } from '../../../domain/collections.js';
 import { linksOf } from '../../../domain/sync/content.js';
 import { isOpen, streamOf } from '../../../domain/sync/streams.js';
+
+/** The collections in which an edit can be an alarm. */
+export const ALARMING = ['incidents', ...collectionsWhere(({ schema }) => schema?.shape.urgent)];
 
 /**
  * An edit that other devices must hear of at once: it opens an incident, changes an open one, or is

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { removalOf } from '../../../domain/lists/listChange.js';
 import { lastImportOf } from '../../../domain/lists/listEdit.js';
 import { SCRATCH } from '../../../src/services/storage/scratch.js';
 import { createListImport } from '../../../src/stores/lists/listImport.js';
@@ -89,4 +90,17 @@ test('an import that still waits is undone offline, across a restart', async (t)
   await undo();
   assert.deepEqual(factsOf(app.records.getState().hydrants), ['1 ok 800']);
   assert.deepEqual(await synced(), ['1 ok 800']);
+});
+
+test('lists and edits that wait together arrive in the order in which they were made', async (t) => {
+  const { app, importInApp, synced } = await openWith(t, { 1: 800 });
+  const { save, saveList } = app.records.actions;
+  const placeOf = (ref) => app.records.getState().hydrants.find((each) => each.ref === ref);
+  app.device.network.setConnected(false);
+  const own = { ref: '2', lat: 47.92111, lon: 7.91111, kind: 'pillar', status: 'ok' };
+  await save('hydrants', own);
+  await importInApp({ 1: 800, 2: 500, 3: 500 });
+  for (const ref of ['2', '3']) await save('hydrants', { id: placeOf(ref).id, flowLpm: 600 });
+  await saveList('hydrants', [removalOf(placeOf('3'))], 'list.csv');
+  assert.deepEqual(await synced(), ['1 ok 800', '2 ok 600']);
 });

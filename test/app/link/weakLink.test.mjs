@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import map from 'lodash/map.js';
+import { signIn } from '../../../backend/test/support/index.js';
 import { intercept } from '../support/index.mjs';
-import { FIRE, openScene } from './scene.mjs';
+import { ACCOUNT, FIRE, openScene } from './scene.mjs';
 import { alarmTimes, BACKLOGS, bytesMoved, FAST, ROUND_TRIP_MS, TRANSFERS } from './trials.mjs';
 
 for (const [name, backlog, speed] of TRANSFERS) {
@@ -97,4 +99,53 @@ test('after a restore on a dropping link, alarms ring at once and lost work retu
     return records().drawings.every(({ version }) => version > lost);
   }, 120_000);
   assert.deepEqual([records().incidents.length, records().conflicts], [2, []]);
+});
+
+test('after a restore, a new incident and its sketch leave before all is fetched again', async (t) => {
+  const { app, time, backend, connect, addHydrants, dump, strokes, records } = await openScene(t);
+  const save = (...edit) => time.run(app.records.actions.save(...edit));
+  const server = await time.run(signIn(backend, ACCOUNT.login, ACCOUNT.password));
+  const openTitles = async () =>
+    map((await time.run(server.get('/sync?overview=true'))).body.incidents, 'title').sort();
+  addHydrants(10_000);
+  const restore = dump();
+  const { id: lostId } = await save('incidents', { ...FIRE, title: 'Lost' });
+  app.device.network.setConnected(true);
+  await time.run(app.syncNow());
+  app.device.network.setConnected(false);
+
+  restore();
+  await save('incidents', { id: lostId, title: 'Returned' });
+  await save('drawings', { ...strokes(1)[0], incidentId: lostId });
+  const { id: incidentId } = await save('incidents', { ...FIRE, title: 'New' });
+  connect({ kbit: 100 });
+  await time.until(() => app.sync.getState().pending === 2, 3200);
+  await time.pass(2000);
+  await save('drawings', { ...strokes(1)[0], incidentId });
+  await time.until(() => app.sync.getState().pending === 2, 3200);
+  assert.deepEqual(await openTitles(), ['Barn fire', 'New']);
+
+  await time.run(app.syncNow());
+  assert.deepEqual(await openTitles(), ['Barn fire', 'New', 'Returned']);
+  const { waiting, rejected } = app.sync.getState();
+  assert.deepEqual([waiting, rejected, records().conflicts], [[], [], []]);
+});
+
+test('an edit that the server puts off keeps waiting, and is sent again by itself', async (t) => {
+  const { app, time, addHydrants, records } = await openScene(t);
+  const [{ id, version }] = addHydrants(1);
+  app.device.network.setConnected(true);
+  await time.run(app.syncNow());
+  const results = [{ collection: 'hydrants', id, status: 'deferred' }];
+  const mend = intercept(app, ({ route, body }, send) =>
+    route === 'POST /sync' && JSON.parse(body).mayDefer ? Response.json({ results }) : send(),
+  );
+  await time.run(app.records.actions.save('hydrants', { id, status: 'defect' }));
+  await time.run(app.syncNow());
+  await time.pass(20_000);
+  assert.deepEqual([app.sync.getState().pending, app.sync.getState().problem], [1, null]);
+
+  mend();
+  await time.until(() => records().hydrants[0].version > version, 6000);
+  assert.equal(records().hydrants[0].status, 'defect');
 });
