@@ -34,7 +34,7 @@ export const firstAlarmEdit = (
     title:
       title ||
       keyword ||
-      clip(message.replace(/^[\s[{]+/, '').split('\n')[0], HEADLINE_CHARACTERS).trim() ||
+      clip(message.replace(/^[\s[\]{}]+/, '').split('\n')[0], HEADLINE_CHARACTERS).trim() ||
       'Alarm',
     keyword,
     address,

@@ -93,7 +93,10 @@ test('on a tablet, an admin issues and revokes a key, and finds it in the record
   await audit(page, 'admin-keys');
 
   const sendEmptyAlarm = () => requestsWith(station.url, secret)('POST', '/alarms', {});
-  await expect(sendEmptyAlarm()).rejects.toThrow('answered 400');
+  const { incidentId } = await sendEmptyAlarm();
+  const { incidents } = await (await station.as('member'))('GET', '/sync');
+  expect(incidents).toMatchObject([{ id: incidentId, title: 'Alarm' }]);
+  await tap(page, 'Dismiss');
   await expect(shown(page, /used just now/)).toBeVisible({ timeout: 60_000 });
   await tap(page, 'Revoke County dispatch');
   await tap(page, 'Revoke');
