@@ -59,7 +59,7 @@ export default {
       role: 'Role',
       noSpaces: 'Write it without spaces',
       rights: {
-        member: 'Sees the map, plans and incidents, and changes nothing.',
+        member: 'Sees the map, plans and incidents, and reports problems.',
         commander: 'Also creates incidents, draws the situation and places symbols.',
         admin: 'Also manages users, regions, hydrants, objects and documents.',
       },
