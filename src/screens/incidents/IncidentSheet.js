@@ -45,12 +45,7 @@ export function IncidentSheet({ incident, onSwitch }) {
     if (place) await change(locationOf(place, incident));
   }
 
-  // Only the active incident's urgent notes sound, so a crew that drives there joins it.
-  function navigate() {
-    if (!chosen) activate(id);
-    openTool('navigate', { to: incidentPlace(incident) });
-  }
-
+  const navigate = () => openTool('navigate', { to: incidentPlace(incident) });
   const main = placed
     ? { icon: 'navigate', caption: t('incident.navigate'), onPress: navigate }
     : canCommand && { icon: 'locate', caption: t('incident.setLocation'), onPress: setLocation };

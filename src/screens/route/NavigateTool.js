@@ -6,6 +6,7 @@ import {
   useCameraActions,
   useGuidance,
   useGuidanceActions,
+  useIncidentActions,
   useIncidentStore,
   usePositionActions,
   usePositionStore,
@@ -32,6 +33,7 @@ function ArrivedSheet({ onClose }) {
 
   return (
     <Sheet
+      roomy
       title={t('route.arrived')}
       subtitle={to.title}
       footer={<Button icon="checkmark" label={t('common.done')} onPress={onClose} />}
@@ -47,6 +49,7 @@ function ArrivedSheet({ onClose }) {
 /** Guides to `to`. Without one it shows the drive under way, or leads to the active incident. */
 export function NavigateTool({ to }) {
   const incident = useIncidentStore();
+  const { activate } = useIncidentActions();
   const { closeTool } = useToolActions();
   const { setFollowing, moveTo } = useCameraActions();
   const position = usePositionStore();
@@ -64,6 +67,8 @@ export function NavigateTool({ to }) {
   const begin = useEffectEvent(() => {
     const { active } = incident.getState();
     if (position.getState().permission !== 'granted') positionActions.request();
+    // Only the active incident's urgent notes sound, so a crew that drives to one joins it.
+    if (to?.incidentId) activate(to.incidentId);
     if (to) start(to);
     else if (!['idle', 'arrived'].includes(status)) return;
     else if (active && isPlaced(active)) start(incidentPlace(active));
