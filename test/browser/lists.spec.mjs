@@ -133,6 +133,7 @@ test('an admin adds an object on the map, links a plan, and undoes a delete', as
   await field(page, 'Search for a plan to link').fill('Mill Street');
   await tap(page, /^Mill Street depot/, 'checkbox');
   await tap(page, 'Save');
+  await tap(page, /^Boat house/);
   await expect(control(page, 'Navigate here')).toBeVisible();
   const saved = [{ name: 'Boat house', documentIds: [expect.any(String)] }];
   await expect.poll(() => onServer(station, 'objects', 'N-')).toMatchObject(saved);

@@ -8,6 +8,7 @@ import {
   Notice,
   ProgressBar,
   Screen,
+  space,
   useDialogs,
   useSave,
 } from '../../../../components/index.js';
@@ -37,7 +38,7 @@ function Dots({ items }) {
     () => ({ descriptions: [previewLayer(items)], bbox: bboxOf(items) }),
     [items],
   );
-  return <MapPreview {...shown} style={wide ? styles.largeMap : styles.map} />;
+  return <MapPreview {...shown} padding={space.xl} style={wide ? styles.largeMap : styles.map} />;
 }
 
 function Preview({ collection, list }) {
