@@ -122,27 +122,6 @@ test('offline, the way there is drawn and spoken', async () => {
   await count(/^route$/, 0);
 });
 
-test('an approximate location gives no position, but words and a way to the settings', async () => {
-  gps.precise = false;
-  await tap('Show my position');
-  await see(/only an approximate location/);
-  await count(/^position$/, 0);
-  await tap('Open device settings');
-  await until(() => expect(Linking.openSettings).toHaveBeenCalled());
-  await miss(/only an approximate location/);
-  await tap('Navigate');
-  await see(/only an approximate location/);
-  await control('Set start point');
-
-  phone.setAppState('background');
-  gps.precise = true;
-  phone.setAppState('active');
-  await until(() => expect(gps.positions.all()).toHaveLength(1));
-  driveTo(at.A);
-  await count(/^position$/, 1);
-  await tap('Close');
-});
-
 test('the settings open, and a long time in the background locks them', async () => {
   await tap('More', /^Settings/, /^About/);
   await see(/cordon\.test/);
@@ -273,4 +252,25 @@ test('a picked picture opens and zooms', async () => {
   await see(/^150/);
   await back();
   await miss(/^150/);
+});
+
+test('an approximate location gives no position, but words and a way to the settings', async () => {
+  await back();
+  gps.precise = false;
+  await tap('Show my position');
+  await see(/only an approximate location/);
+  await count(/^position$/, 0);
+  await tap('Open device settings');
+  await until(() => expect(Linking.openSettings).toHaveBeenCalled());
+  await miss(/only an approximate location/);
+  await tap('Navigate');
+  await see(/only an approximate location/);
+  await control('Set start point');
+
+  phone.setAppState('background');
+  gps.precise = true;
+  phone.setAppState('active');
+  await until(() => expect(gps.positions.all()).toHaveLength(1));
+  driveTo(at.A);
+  await count(/^position$/, 1);
 });

@@ -2,7 +2,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { AppRegistry, AppState, DeviceEventEmitter, Dimensions, StyleSheet } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
-import { DOUBLE_TAP_MS } from '../../../src/components/doubleTap.js';
+import { acceptTap, DOUBLE_TAP_MS } from '../../../src/components/doubleTap.js';
 import { skippablePause } from '../../support/tapPause.mjs';
 import { faultsIn } from './faults.js';
 
@@ -51,7 +51,13 @@ export const miss = (text) => until(() => expect(screen.queryAllByText(text).len
 export const control = (name, role = 'button') =>
   until(() => screen.getAllByRole(role, { name, disabled: false }).at(-1));
 
-const skipPause = skippablePause(DOUBLE_TAP_MS);
+const endNewestPause = skippablePause(DOUBLE_TAP_MS);
+
+// On iOS the camera has a timer of the same length, so a tap on nothing starts the pause afresh.
+function skipPause() {
+  acceptTap({});
+  endNewestPause();
+}
 
 export async function tap(...names) {
   for (const name of names) {
