@@ -6,6 +6,7 @@ module.exports = {
         '*.config.js',
         'plugins/*.js',
         'src/screens/admin/places/import/ListImportScreen.js',
+        'src/screens/admin/settings/OrgSettingsScreen.js',
         'bench/**/*.mjs',
         'test/**/*.{test,spec}.{js,mjs}',
         'test/fixtures/*.mjs',
