@@ -101,7 +101,6 @@ export default {
     deleted_other: '{{count}} Einträge gelöscht',
     bin: {
       hint: 'Ordner und Verknüpfungen kehren mit zurück',
-      latestFirst: 'Zuletzt gelöschte zuerst',
       none: 'Es wurde nichts gelöscht',
       restore: '{{name}} wiederherstellen',
       restored: '„{{name}}“ wiederhergestellt',

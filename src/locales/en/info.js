@@ -98,7 +98,6 @@ export default {
     deleted_other: '{{count}} items deleted',
     bin: {
       hint: 'They return with their folder and links',
-      latestFirst: 'Last deleted first',
       none: 'Nothing has been deleted',
       restore: 'Restore {{name}}',
       restored: '“{{name}}” restored',
