@@ -1,5 +1,7 @@
+export const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
 /** Lets the screen draw and take touches in the middle of long work. */
-export const breathe = () => new Promise((resolve) => setTimeout(resolve));
+export const breathe = () => pause(0);
 
 /** Runs `work` once at a time. Calls made during a run share the one run that follows it. */
 export function coalesce(work) {

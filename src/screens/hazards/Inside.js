@@ -12,6 +12,7 @@ import {
   useToolActions,
 } from '../../context/stores.js';
 import { objectPlace } from '../../services/map/place.js';
+import { pause } from '../../services/pacing.js';
 import { placeOfResult } from '../../services/search/results.js';
 
 const AT_A_TIME = 20;
@@ -65,7 +66,7 @@ export function AddressesInside({ areas, source }) {
   // An area can hold a whole city, so its houses are not gone through for every key typed.
   const list = useCallback(
     async (signal) => {
-      await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+      await pause(SETTLE_MS);
       return signal.aborted ? null : streetsInside(books, areas, source);
     },
     [books, areas, source],

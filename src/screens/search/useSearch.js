@@ -8,6 +8,7 @@ import {
   useSearchActions,
   useSearchIndex,
 } from '../../context/stores.js';
+import { pause } from '../../services/pacing.js';
 import { recentResults, withOnlineResults } from '../../services/search/results.js';
 
 const PAUSE_MS = 250;
@@ -18,7 +19,7 @@ function useOnlineResults(text, origin) {
   const asks = useOnline() && text.length >= LEAST_ONLINE_LENGTH;
   const ask = useCallback(
     async (signal) => {
-      await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+      await pause(PAUSE_MS);
       return signal.aborted ? null : { text, results: await geocode(text, origin, signal) };
     },
     [geocode, text, origin],

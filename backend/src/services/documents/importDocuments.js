@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { MIME } from '../../../../domain/library/fileTypes.js';
 import { importedFrom, importTree } from '../../../../domain/library/importTree.js';
 import {
@@ -11,6 +10,7 @@ import { mapObject } from '../../../../domain/schemas/places.js';
 import { listPages } from '../../models/documents.js';
 import { listRecords } from '../../models/records.js';
 import { withBlobFile } from '../blobs.js';
+import { sha256 } from '../digest.js';
 import { changeRecords } from '../records.js';
 import { createReader } from './readerProcess.js';
 import { uploadDocument } from './upload.js';
@@ -25,7 +25,7 @@ export async function importDocuments(context, actor, { files, root, onProgress 
   const library = {
     documents: await all('documents'),
     folderMoves: await all('folderMoves'),
-    digest: (bytes) => createHash('sha256').update(bytes).digest('hex'),
+    digest: sha256,
     add: upload,
     replace: ({ id, folder }, file) => upload(file, { id, folder }),
     edit: ({ id }, fields) =>

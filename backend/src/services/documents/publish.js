@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { DERIVED, isBeingRead } from '../../../../domain/library/newDocument.js';
 import { packParts, readerOf } from '../../../../domain/library/parts.js';
 import { packAnchors, packTextFile, readTexts } from '../../../../domain/library/textFile.js';
 import { clearPictures, listDocumentsOfFile, listPages } from '../../models/documents.js';
 import { readBlob, storeBlob } from '../blobs.js';
+import { sha256 } from '../digest.js';
 import { changeRecords } from '../records.js';
 import { PASSES, queuePass } from './passes.js';
 import { releaseBlobs } from './releaseBlobs.js';
@@ -62,7 +62,7 @@ async function textFileOf(context, document, pages, anchors) {
   return Buffer.concat([...(await packTextFile(fullest, breathe)), packAnchors(anchors)]);
 }
 
-const isSame = (bytes, blob) => createHash('sha256').update(bytes).digest('hex') === blob?.sha256;
+const isSame = (bytes, blob) => sha256(bytes) === blob?.sha256;
 
 /** Hands devices what a pass has read of a file of `total` pages, and queues OCR if they need it. */
 export async function publishPages(context, document, { total, anchors }) {

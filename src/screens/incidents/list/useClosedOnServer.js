@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useLoaded } from '../../../components/index.js';
 import { useApi, useOnline } from '../../../context/stores.js';
+import { pause } from '../../../services/pacing.js';
 
 const TYPING_MS = 300;
 const NOTHING = { incidents: [], next: null };
@@ -17,7 +18,7 @@ export function useClosedOnServer(q) {
   const load = useCallback(
     async (signal) => {
       if (q === null) return NOTHING;
-      if (q && earlier === NOTHING) await new Promise((resolve) => setTimeout(resolve, TYPING_MS));
+      if (q && earlier === NOTHING) await pause(TYPING_MS);
       const { incidents, next } = await api.get('/incidents/closed', {
         query: { q, before: earlier.next },
         expects: 'incidents',
