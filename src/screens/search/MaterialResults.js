@@ -1,19 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { Card, space } from '../../components/index.js';
 import { useText } from '../../context/stores.js';
-import { MaterialRow } from '../shared/MaterialRow.js';
+import { MaterialRows } from '../shared/MaterialRow.js';
 
 export function MaterialResults({ materials, onChoose }) {
   const { t } = useText();
   return (
     <Card title={t('cordon.title')} style={styles.card}>
-      {materials.map((found) => (
-        <MaterialRow
-          key={found.un || found.material}
-          found={found}
-          onPress={() => onChoose(found)}
-        />
-      ))}
+      <MaterialRows materials={materials} onChoose={onChoose} />
     </Card>
   );
 }

@@ -14,3 +14,9 @@ export function MaterialRow({ found, ...props }) {
     />
   );
 }
+
+export function MaterialRows({ materials, onChoose }) {
+  return materials.map((found) => (
+    <MaterialRow key={found.un || found.material} found={found} onPress={() => onChoose(found)} />
+  ));
+}

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { findMaterials } from '../../../../domain/hazmat/findMaterials.js';
 import { Card, Notice, SearchField, Sheet, Text } from '../../../components/index.js';
 import { useText, useToolActions } from '../../../context/stores.js';
-import { MaterialRow } from '../../shared/MaterialRow.js';
+import { MaterialRows } from '../../shared/MaterialRow.js';
 import { SavedCordonRows } from '../../shared/SavedCordonRows.js';
 import { useCordons } from '../../shared/useCordons.js';
 
@@ -29,13 +29,7 @@ export function MaterialSheet({ onChoose }) {
       )}
       {materials.length > 0 && (
         <Card>
-          {materials.map((found) => (
-            <MaterialRow
-              key={found.un || found.material}
-              found={found}
-              onPress={() => onChoose(found)}
-            />
-          ))}
+          <MaterialRows materials={materials} onChoose={onChoose} />
         </Card>
       )}
       {missed && <Notice tone="muted" message={t('cordon.notListed')} />}
