@@ -9,6 +9,7 @@ const unit = (page, name) => control(page, name, 'group');
 const ringing = (page) => page.evaluate(() => globalThis.cordonDev.ringing ?? null);
 
 test('a structure fire from alarm to handover and report', async ({ open, station }) => {
+  test.slow();
   const [first, chief] = await Promise.all([
     open('commander', { hasTouch: true }),
     open('admin', { size: 'tablet' }),

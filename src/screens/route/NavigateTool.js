@@ -57,6 +57,12 @@ export function NavigateTool({ to }) {
   const status = useGuidance((state) => state.status);
   const { start, end } = useGuidanceActions();
 
+  // Only the active incident's urgent notes sound, so a crew that drives to one joins it.
+  function setOut(place) {
+    if (place.incidentId) activate(place.incidentId);
+    start(place);
+  }
+
   function leave() {
     end();
     setFollowing(false);
@@ -67,9 +73,7 @@ export function NavigateTool({ to }) {
   const begin = useEffectEvent(() => {
     const { active } = incident.getState();
     if (position.getState().permission !== 'granted') positionActions.request();
-    // Only the active incident's urgent notes sound, so a crew that drives to one joins it.
-    if (to?.incidentId) activate(to.incidentId);
-    if (to) start(to);
+    if (to) setOut(to);
     else if (!['idle', 'arrived'].includes(status)) return;
     else if (active && isPlaced(active)) start(incidentPlace(active));
     else end();
@@ -78,7 +82,7 @@ export function NavigateTool({ to }) {
 
   if (status === 'arrived') return <ArrivedSheet onClose={leave} />;
   if (status === 'idle' || status === 'locating') {
-    return <StartSheet onClose={leave} />;
+    return <StartSheet onStart={setOut} onClose={leave} />;
   }
   return <UnderWay onEnd={leave} />;
 }

@@ -16,7 +16,7 @@ import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 const MOST_INCIDENTS = 3;
 
 /** Asks for what a route still lacks: a start when the device has no position, and a destination. */
-export function StartSheet({ onClose }) {
+export function StartSheet({ onStart, onClose }) {
   const { t } = useText();
   const toolActions = useToolActions();
   const to = useGuidance((state) => state.to);
@@ -26,7 +26,7 @@ export function StartSheet({ onClose }) {
   const { attempt } = useDialogs();
   const open = useOpenIncidents().filter(isPlaced);
   const [origin, setOrigin] = useState(null);
-  const { start, startFrom } = useGuidanceActions();
+  const { startFrom } = useGuidanceActions();
   const pick = (title) => toolActions.pickPoint({ title });
 
   async function chooseStart() {
@@ -38,7 +38,7 @@ export function StartSheet({ onClose }) {
 
   function goTo(place) {
     if (!place) return;
-    start(place);
+    onStart(place);
     if (origin && !located) startFrom(origin);
   }
 

@@ -113,5 +113,5 @@ export function BoardPage({ incidentId }) {
 }
 
 const styles = StyleSheet.create({
-  take: { width: 92, marginRight: space.xs, marginVertical: space.sm },
+  take: { width: 92, marginRight: space.xs, marginVertical: space.sm, paddingVertical: 6 },
 });
