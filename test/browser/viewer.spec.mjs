@@ -134,6 +134,9 @@ test('on a tablet, a crew sees the alarm’s detector beside the map', async ({ 
     await audit(page, 'plans-under-way');
     await tap(page, 'Detectors');
     await expect(shown(page, 'Page 2 of 3')).toBeVisible();
+    const { x, width } = await pdfView(page).boundingBox();
+    const nextTurn = control(page, 'Back to navigation');
+    await expect.poll(async () => (await nextTurn.boundingBox()).x).toBeGreaterThan(x + width);
     await audit(page, 'plan-under-way');
     await tap(page, 'Close');
     await tap(page, 'End');

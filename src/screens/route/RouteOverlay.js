@@ -39,7 +39,11 @@ function GuidanceStrip() {
   const { openTool } = useToolActions();
   // Opening the guidance would close that tool, and with it whatever was typed or drawn there.
   const inOtherTool = useTools(({ tool }) => Boolean(tool) && tool.name !== 'navigate');
-  const besideButtons = { right: right + target.main + space.sm };
+  const besidePanel = {
+    left: Math.max(cover.left + space.gap, widths.panel + 2 * space.lg),
+    right: right + target.main + space.sm,
+    bottom: cover.bottom,
+  };
   const banner = <GuidanceBanner compact />;
   const content = (
     <>
@@ -54,9 +58,7 @@ function GuidanceStrip() {
     </>
   );
   return wide ? (
-    <View style={[styles.strip, styles.wide, besideButtons, { bottom: cover.bottom }]}>
-      {content}
-    </View>
+    <View style={[styles.strip, styles.wide, besidePanel]}>{content}</View>
   ) : (
     <Banner name="guidance" below={controlsBottom} style={[styles.strip, { left, right }]}>
       {content}
@@ -101,5 +103,5 @@ export function RouteOverlay() {
 
 const styles = StyleSheet.create({
   strip: { position: 'absolute', gap: space.sm, pointerEvents: 'box-none' },
-  wide: { left: widths.panel + 2 * space.lg, flexDirection: 'column-reverse' },
+  wide: { flexDirection: 'column-reverse' },
 });
