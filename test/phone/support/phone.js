@@ -105,9 +105,10 @@ export const drawn = (pattern) =>
 
 /** Drags a finger through `spots`, on the gesture that holds the view which passes `isView`. */
 export function drag(isView, spots) {
-  const { handlerTag } = screen
+  const { gesture } = screen
     .UNSAFE_getAllByType(GestureDetector)
-    .find((detector) => detector.findAll(({ props }) => isView(props)).length > 0).props.gesture;
+    .find((detector) => detector.findAll(({ props }) => isView(props)).length > 0).props;
+  const [{ handlerTag }] = gesture.toGestureArray();
   const points = spots.map(([x, y]) => ({ handlerTag, x, y, absoluteX: x, absoluteY: y }));
   const change = (oldState, state, point) =>
     DeviceEventEmitter.emit('onGestureHandlerStateChange', { ...point, oldState, state });
