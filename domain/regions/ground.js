@@ -23,6 +23,8 @@ export const STEP_ZOOM = 26;
 const STEPS = 2 ** STEP_ZOOM;
 const MARGIN_TOLERANCE = 0.015;
 const MITER_LIMIT = 2;
+// Bridging a notch this wide, as a share of the margin, moves the margin's edge by under 1%.
+const WIDEST_NOTCH = 0.28;
 
 const toPath = (ring) =>
   ring.map((position) => {
@@ -32,6 +34,19 @@ const toPath = (ring) =>
 
 const toRing = (path) =>
   [...path, path[0]].map(({ x, y }) => toPosition(fromMercator({ x: x / STEPS, y: y / STEPS })));
+
+/** A margin fills narrow notches anyway, and takes most of its time over their crossing sides. */
+function bridgeNotches(path, widest) {
+  const isNotch = (from, tip, to) =>
+    (tip.x - from.x) * (to.y - from.y) < (tip.y - from.y) * (to.x - from.x) &&
+    Math.hypot(to.x - from.x, to.y - from.y) <= widest;
+  const kept = [];
+  for (const point of path) {
+    while (kept.length > 1 && isNotch(kept.at(-2), kept.at(-1), point)) kept.pop();
+    kept.push(point);
+  }
+  return kept.length > 2 ? [kept] : [];
+}
 
 /**
  * What a region covers, margin included, as closed paths that never cross. Its outline may cross
@@ -53,7 +68,8 @@ export function groundOf(region) {
   );
   const own = parts.length === 1 ? parts[0] : union(parts.flat(), FillRule.NonZero);
   if (!margin) return own;
-  return inflatePaths(own, margin, JoinType.Round, EndType.Polygon, MITER_LIMIT, tolerance);
+  const smooth = own.flatMap((path) => bridgeNotches(path, margin * WIDEST_NOTCH));
+  return inflatePaths(smooth, margin, JoinType.Round, EndType.Polygon, MITER_LIMIT, tolerance);
 }
 
 /** Paths as GeoJSON polygons. A hole belongs to the smallest shell around it. */
