@@ -7,6 +7,7 @@ import { spellingsOf } from './words.js';
 
 const PAST_ALL = '\uffff';
 const MAX_WORDS = 12;
+const FEW_TERMS = 4;
 
 /**
  * Indexes names as plain JSON. The postings of `terms[i]` run from `starts[i]` to `starts[i + 1]`;
@@ -49,35 +50,64 @@ export function entriesPrefixed({ terms, starts, postings }, text) {
   return [...new Set(postings.slice(starts[from], starts[to]).map((posting) => posting >> 1))];
 }
 
-/** Calls `visit(termNumber, whole)` for each term that begins with `text`. */
-export function eachPrefixed(terms, text, visit, from = 0, to = terms.length) {
-  for (let at = bisect(terms, text, from, to); at < to && terms[at].startsWith(text); at++) {
-    visit(at, terms[at].length === text.length);
+// A branch of that trie is the terms `from` one `to` another, which share `depth` letters. It is
+// split by its next letter when a search first passes through.
+const branchOf = (from, to, depth) => ({ from, to, depth, twigs: null });
+const roots = new WeakMap();
+const rootOf = (terms) =>
+  roots.get(terms) ?? roots.set(terms, branchOf(0, terms.length, 0)).get(terms);
+
+function split(terms, branch) {
+  const { to, depth } = branch;
+  branch.twigs = new Map();
+  for (let from = branch.from + (terms[branch.from]?.length === depth ? 1 : 0); from < to;) {
+    const end = bisect(terms, terms[from].slice(0, depth + 1) + PAST_ALL, from + 1, to);
+    branch.twigs.set(terms[from][depth], branchOf(from, end, depth + 1));
+    from = end;
+  }
+  return branch.twigs;
+}
+
+/** Visits the terms of a branch that go on with `rest`. */
+function eachContinued(terms, branch, rest, visit) {
+  const { depth } = branch;
+  for (let at = 0; at < rest.length && branch.to - branch.from > FEW_TERMS; at++) {
+    branch = (branch.twigs ?? split(terms, branch)).get(rest[at]);
+    if (branch === undefined) return;
+  }
+  for (let at = branch.from, to = branch.to; at < to; at++) {
+    const term = terms[at];
+    if (term.startsWith(rest, depth)) visit(at, term.length === depth + rest.length);
   }
 }
 
+/** Calls `visit(termNumber, whole)` for each term that begins with `text`. */
+export const eachPrefixed = (terms, text, visit) =>
+  eachContinued(terms, rootOf(terms), text, visit);
+
 /** The same for a `text` with one letter too many, too few, wrong, or swapped with the next. */
 export function eachPrefixedWithTypo(terms, text, visit) {
-  let from = 0;
-  let to = terms.length;
-  for (let at = 0; at < text.length && from < to; at++) {
-    const head = text.slice(0, at);
+  let branch = terms.length > 0 && rootOf(terms);
+  for (let at = 0; at < text.length && branch; at++) {
+    const { from, to } = branch;
     const typed = text[at];
-    const tail = text.slice(at + 1);
-    eachPrefixed(terms, head + tail, visit, from, to);
-    if (!tail) return;
-    eachPrefixed(terms, head + tail[0] + typed + tail.slice(1), visit, from, to);
-
-    // Only the letters that really follow `head` in some term are tried.
-    let branch = terms[from].length === at ? from + 1 : from;
-    while (branch < to) {
-      const stem = terms[branch].slice(0, at + 1);
-      const end = bisect(terms, stem + PAST_ALL, branch, to);
-      eachPrefixed(terms, stem + tail, visit, branch, end);
-      eachPrefixed(terms, stem + typed + tail, visit, branch, end);
-      branch = end;
+    // A slip where every term has the typed letter is also found as a slip further on.
+    if (at < text.length - 2 && terms[from][at] === typed && terms[to - 1][at] === typed) {
+      branch = branchOf(from, to, at + 1);
+      continue;
     }
-    from = bisect(terms, head + typed, from, to);
-    to = bisect(terms, head + typed + PAST_ALL, from, to);
+    const rest = text.slice(at);
+    const tail = text.slice(at + 1);
+    eachContinued(terms, branch, tail, visit);
+    if (!tail) return;
+    eachContinued(terms, branch, tail[0] + typed + tail.slice(1), visit);
+
+    // Only the letters that really come next in some term are tried.
+    const twigs = branch.twigs ?? split(terms, branch);
+    twigs.forEach((twig) => {
+      eachContinued(terms, twig, tail, visit);
+      eachContinued(terms, twig, rest, visit);
+    });
+    branch = twigs.get(typed);
   }
 }
