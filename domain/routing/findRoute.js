@@ -24,8 +24,10 @@ function createEnd(graphs, point, vehicle, isStart) {
   const spots = beyond ? borders : nearest;
   const limitM = spots[0]?.offM + FARTHER_M;
   const pockets = [];
-  const among = (accepts) =>
-    snap(graphs, point, vehicle, accepts, limitM).filter(({ offM }) => offM <= limitM);
+  const among = (accepts, withinM = limitM) =>
+    snap(graphs, point, vehicle, accepts, Math.min(withinM, limitM)).filter(
+      ({ offM }) => offM <= limitM,
+    );
   function outside(pocket) {
     pockets.push(pocket);
     return among((graph, edge) => !pockets.some((holds) => holds(graph, edge)));
@@ -43,8 +45,10 @@ function findPath(graphs, start, goal, vehicle, avoidance) {
       continue;
     }
     // A crew can walk the last stretch, but an engine cannot skip the first, so that counts double.
-    const [starts, goals] = [start.outside(holds), goal.among(holds)];
-    if (goals[0]?.offM <= 2 * (starts[0]?.offM ?? Infinity)) goal.spots = goals;
+    const starts = start.outside(holds);
+    const walkM = 2 * (starts[0]?.offM ?? Infinity);
+    const goals = goal.among(holds, walkM);
+    if (goals[0]?.offM <= walkM) goal.spots = goals;
     else start.spots = starts;
   }
   return null;

@@ -62,7 +62,7 @@ export function snap(graphs, point, vehicle, accepts, withinM = FARTHEST_ROAD_M)
     );
     const least = near.reduce((score, spot) => Math.min(score, spot.score), Infinity);
     if (least <= radiusM) return near.filter(({ score }) => score <= least + TIE_M).map(spotOf);
-    if (radiusM >= withinM) break;
+    if (radiusM >= withinM && !near.some(({ offM }) => offM <= withinM)) break;
   }
   return [];
 }
