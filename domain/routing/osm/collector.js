@@ -11,6 +11,8 @@ import { roadOf } from './roads.js';
 import { createWayTable } from './wayTable.js';
 
 const RIVERS = new Set(['river', 'canal']);
+// Only every so many nodes of a coastline are kept, to tell which regions lie by the sea.
+const COAST_STEP = 20;
 
 /**
  * What is gathered beside the roads, by its name in the result. Each makes an object with any of
@@ -41,6 +43,7 @@ export function createCollector() {
   const barriers = new Map();
   const restrictions = [];
   const rivers = [];
+  const coast = [];
 
   function addNode({ id, lat, lon, tags }) {
     if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) return;
@@ -55,6 +58,8 @@ export function createCollector() {
     ways.add(way);
     for (const listener of listeners) listener.addWay?.(way);
     if (RIVERS.has(way.tags?.waterway)) rivers.push(way.refs);
+    if (way.tags?.natural === 'coastline')
+      coast.push(...way.refs.filter((_, at) => at % COAST_STEP === 0));
     const road = way.tags && roadOf(way.tags);
     if (!road) return;
     const refs = road.reversed ? [...way.refs].reverse() : way.refs;
@@ -79,6 +84,7 @@ export function createCollector() {
       restrictions,
       locate,
       rivers: rivers.map((refs) => refs.map(locate).filter(Boolean)),
+      coast: coast.map(locate).filter(Boolean),
       ...Object.entries(collectors).reduce(
         (before, [name, { finish }]) => ({
           ...before,

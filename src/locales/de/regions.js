@@ -30,6 +30,8 @@ export default {
     changed:
       'Diese Region wurde geändert. Die bisherige Karte bleibt, bis die neue vollständig ist.',
     outside: 'Sie liegt außerhalb der Kartendaten Ihrer Wehr und hat keine Straßen und Adressen.',
+    partlyOutside:
+      'Ein Teil liegt außerhalb der Kartendaten Ihrer Wehr. Dort fehlen Straßen und Adressen.',
     removeTitle: '„{{name}}“ von diesem Gerät löschen?',
     removeMessage:
       'Karte, Straßen und Adressen brauchen dann wieder eine Verbindung. Andere Regionen bleiben vollständig.',
@@ -83,6 +85,7 @@ export default {
         noExtract: 'Vom Administrator noch nicht geladen',
         uncut: 'Der Server bereitet noch vor: {{names}}',
         outside: 'Außerhalb der Kartendaten: {{names}}',
+        partlyOutside: 'Zum Teil außerhalb der Kartendaten: {{names}}',
       },
       withRegions: 'Kommen mit jeder Region',
       noDocuments: 'Noch keine',
@@ -154,6 +157,9 @@ export default {
       name: 'Name',
       extent: 'Ausdehnung',
       size: 'Geschätzte Größe',
+      data: 'Straßen und Ersatzkarte',
+      dataIncluded: 'davon {{size}}',
+      dataLater: 'Kommen beim Speichern hinzu',
       share: 'Anteil am Mapbox-Limit',
       shareTogether: 'Mit den anderen Pflichtregionen',
       percent: '{{value}} %',

@@ -28,6 +28,8 @@ export default {
     nightMap: 'Night map',
     changed: 'This region was changed. The earlier map serves until the new one is complete.',
     outside: 'It lies outside your department’s map data, so it has no roads or addresses.',
+    partlyOutside:
+      'Part of it lies outside your department’s map data, and has no roads or addresses.',
     removeTitle: 'Delete “{{name}}” from this device?',
     removeMessage:
       'Its map, roads and addresses will need a connection again. Other regions stay complete.',
@@ -81,6 +83,7 @@ export default {
         noExtract: 'Not yet loaded by your administrator',
         uncut: 'The server is still preparing: {{names}}',
         outside: 'Outside the map data: {{names}}',
+        partlyOutside: 'Partly outside the map data: {{names}}',
       },
       withRegions: 'They come with each region',
       noDocuments: 'None yet',
@@ -150,6 +153,9 @@ export default {
       name: 'Name',
       extent: 'Extent',
       size: 'Estimated size',
+      data: 'Roads and backup map',
+      dataIncluded: '{{size}} of that',
+      dataLater: 'Added on saving',
       share: 'Share of Mapbox’s limit',
       shareTogether: 'With the other required regions',
       percent: '{{value}}%',

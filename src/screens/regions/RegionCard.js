@@ -63,7 +63,7 @@ export function RegionCard({ region, download }) {
   const { t, format } = text;
   const { mapPacks } = useDevice();
   const online = useOnline();
-  const outside = useMapData(({ unavailable }) => unavailable[region.id] === 'outside');
+  const gap = useMapData(({ unavailable }) => unavailable[region.id]);
   const actions = useRegionActions(region, download);
 
   const { status, held, progress, problem } = download;
@@ -106,7 +106,9 @@ export function RegionCard({ region, download }) {
         )}
       </Row>
       {problem && <Notice tone="danger" message={format.error(problem)} style={styles.notice} />}
-      {outside && <Notice message={t('regions.outside')} style={styles.notice} />}
+      {['outside', 'partlyOutside'].includes(gap) && (
+        <Notice message={t(`regions.${gap}`)} style={styles.notice} />
+      )}
       {held && !problem && status !== 'ready' && (
         <Notice tone="muted" message={t('regions.changed')} style={styles.notice} />
       )}

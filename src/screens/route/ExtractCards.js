@@ -35,14 +35,18 @@ export function ExtractCards({ extract }) {
         )}
         {regions.map(({ id, name }) => {
           const cut = cuts.find((one) => one.id === id);
-          const state = cut ? (cut.roadKm > 0 ? 'ready' : 'outside') : 'cutting';
+          const state = stateOf(cut);
           return (
             <Row
               key={id}
               title={name}
               subtitle={state === 'outside' ? t('mapData.outsideHint') : cut && contentsOf(cut)}
               trailing={<Tag {...STATES[state]} label={t(`mapData.state.${state}`)} />}
-            />
+            >
+              {state === 'ready' && cut.partlyOutside && (
+                <Notice message={t('regions.partlyOutside')} />
+              )}
+            </Row>
           );
         })}
       </Card>

@@ -37,7 +37,8 @@ const readDetail = async ({ files }, path) => ({
 function whyUnavailable(region, cut, cuts) {
   if (cuts.length === 0) return 'noExtract';
   if (!cut || !isSameExtent(cut, region)) return 'uncut';
-  return cut.roadKm > 0 ? undefined : 'outside';
+  if (!(cut.roadKm > 0)) return 'outside';
+  return cut.partlyOutside ? 'partlyOutside' : undefined;
 }
 
 /** The roads, addresses and map detail of this device's regions. */
@@ -83,7 +84,7 @@ export function createMapDataStore({ device, log, signal, keeper, records, regio
       addressFiles: usable.filter((path) => path.endsWith('.addresses')),
       detailFiles: usable.filter((path) => path.endsWith('.detail')),
       readiness,
-      /** By region id, why the server has no roads for it. */
+      /** By region id, why the server has no roads for it, or for a part of it. */
       unavailable: Object.fromEntries(
         items.flatMap(({ id, stock: { item } }) =>
           item.unavailable ? [[id, item.unavailable]] : [],

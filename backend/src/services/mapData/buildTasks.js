@@ -13,6 +13,7 @@ import { loadGraph } from '../../../../domain/routing/graphFile.js';
 import { lengthOf } from '../../../../domain/routing/lines.js';
 import { locatorOfWays } from '../../../../domain/routing/osm/nodeTable.js';
 import { buildAddressIndex } from '../../../../domain/search/buildAddressIndex.js';
+import { reachesPastExtract } from './blankGround.js';
 import { packBoundaries } from './boundaryFile.js';
 import { packFeatures, unpackFeatures } from './featureFile.js';
 import { readExtract } from './readExtract.js';
@@ -41,13 +42,15 @@ const filesOf = (roads, graph, { addresses, landmarks }, { bbox, boxes = [bbox] 
   addressCount: addresses.filter(({ number }) => number).length,
 });
 
-async function cutRegion({ graph, detail, read: { addresses, landmarks, rivers } }, region) {
+async function cutRegion({ graph, detail, read: { addresses, landmarks, rivers, coast } }, region) {
   const { id, bbox } = region;
   const { boxes } = reachOf(region, ADDRESS_MARGIN_M);
   const isInside = (point) => boxes.some((box) => bboxContains(box, point));
   const inside = { addresses: addresses.filter(isInside), landmarks: landmarks.filter(isInside) };
   const reach = reachOf(region, ROAD_MARGIN_M);
-  const cut = filesOf(cutGraph(graph, reach.bbox, reach.boxes), graph, inside, reachOf(region, 0));
+  const own = reachOf(region, 0);
+  const cut = filesOf(cutGraph(graph, reach.bbox, reach.boxes), graph, inside, own);
+  cut.partlyOutside = await reachesPastExtract({ graph, detail, coast }, own);
   // An extract that 1.0 loaded has no detail.
   if (detail) cut.files.detail = await cutDetail(detail, ...reach.boxes);
   return { id, ...cut, ...extentOf(region), sketch: thumbnailOf(graph, rivers, bbox) };

@@ -17,8 +17,11 @@ const rowOf = ({ street, number, postcode, town, lat, lon }) => [
 ];
 
 /** What search and the sketches need of an extract, so that a later region is cut without the file. */
-export function packFeatures({ addresses, landmarks, rivers }) {
-  const head = JSON.stringify({ version: VERSION, landmarks, rivers, rows: [] }).slice(0, -2);
+export function packFeatures({ addresses, landmarks, rivers, coast }) {
+  const head = JSON.stringify({ version: VERSION, landmarks, rivers, coast, rows: [] }).slice(
+    0,
+    -2,
+  );
   // Gzip members read as one text, so a county's rows need never be in memory together.
   const rows = chunk(addresses, ROWS_AT_ONCE).map((some, nth) =>
     zip((nth > 0 ? ',' : '') + JSON.stringify(some.map(rowOf)).slice(1, -1)),
@@ -27,12 +30,12 @@ export function packFeatures({ addresses, landmarks, rivers }) {
 }
 
 export function unpackFeatures(bytes) {
-  // 1.0 kept no landmarks.
-  const { version, rows, landmarks = [], rivers } = JSON.parse(gunzipSync(bytes));
+  // 1.0 kept no landmarks and no coast.
+  const { version, rows, landmarks = [], rivers, coast = [] } = JSON.parse(gunzipSync(bytes));
   if (version !== VERSION) throw new Problem('roads_version', 'Load the map data again.');
   const addresses = rows.map(([street, number, postcode, town, x, y]) => {
     const { lat, lon } = pointAt(x, y);
     return { street, number, postcode, town, lat, lon };
   });
-  return { addresses, landmarks, rivers };
+  return { addresses, landmarks, rivers, coast };
 }
