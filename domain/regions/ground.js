@@ -72,6 +72,16 @@ export function groundOf(region) {
   return inflatePaths(smooth, margin, JoinType.Round, EndType.Polygon, MITER_LIMIT, tolerance);
 }
 
+/** Returns the test of whether a point lies in a region or its margin. */
+export function holderOf(region) {
+  const ground = groundOf(region);
+  return (point) => {
+    const [step] = toPath([toPosition(point)]);
+    const surrounds = (path) => pointInPolygon(step, path) !== PointInPolygonResult.IsOutside;
+    return ground.filter(surrounds).length % 2 === 1;
+  };
+}
+
 /** Paths as GeoJSON polygons. A hole belongs to the smallest shell around it. */
 function toPolygons(paths) {
   const [shells, holes] = partition(paths, (path) => isPositive(path));

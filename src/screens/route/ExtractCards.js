@@ -35,7 +35,7 @@ export function ExtractCards({ extract }) {
         )}
         {regions.map(({ id, name }) => {
           const cut = cuts.find((one) => one.id === id);
-          const state = stateOf(cut);
+          const state = cut ? (cut.roadKm > 0 ? 'ready' : 'outside') : 'cutting';
           return (
             <Row
               key={id}

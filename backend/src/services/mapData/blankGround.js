@@ -2,6 +2,7 @@ import { openDetail } from '../../../../domain/detail/detailFile.js';
 import { boxOfTile, LEVELS, overlapOf, tilesIn } from '../../../../domain/detail/grid.js';
 import { bboxCenter, bboxContains, bboxOf, growBbox } from '../../../../domain/geo.js';
 import { readerOf } from '../../../../domain/library/parts.js';
+import { holderOf } from '../../../../domain/regions/ground.js';
 import { edgesIn } from '../../../../domain/routing/graph.js';
 import { toUnits } from '../../../../domain/routing/graphUnits.js';
 
@@ -20,19 +21,20 @@ function liesAmongRoads({ places }, { lat, lon }) {
 }
 
 /**
- * Whether a region's `boxes` reach past the extract. An extract does not say where it ends, so this
+ * Whether a region reaches past the extract. An extract does not say where it ends, so this
  * looks for ground beyond its roads on which nothing is mapped. On a coast, that may be the sea.
  */
-export async function reachesPastExtract({ graph, detail, coast }, { bbox, boxes }) {
+export async function reachesPastExtract({ graph, detail, coast }, region) {
+  const { bbox } = region;
   if (!detail || coast.some((point) => bboxContains(bbox, point))) return false;
   const { sizeOf } = await openDetail(readerOf(detail));
-  function isBlank(key, box) {
+  const holds = holderOf(region);
+  function isBlank(key) {
     if (sizeOf(key) > 0) return false;
-    const middle = bboxCenter(overlapOf(boxOfTile(key), box));
+    const middle = bboxCenter(overlapOf(boxOfTile(key), bbox));
+    if (!holds(middle)) return false;
     const roadsNear = edgesIn(graph, growBbox(bboxOf([middle]), NEAR_ROAD_M));
     return roadsNear.length === 0 && !liesAmongRoads(graph, middle);
   }
-  return TRIED_LEVELS.some((level) =>
-    boxes.some((box) => tilesIn(box, level).some((key) => isBlank(key, box))),
-  );
+  return TRIED_LEVELS.some((level) => tilesIn(bbox, level).some(isBlank));
 }

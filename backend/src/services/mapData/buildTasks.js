@@ -48,9 +48,8 @@ async function cutRegion({ graph, detail, read: { addresses, landmarks, rivers, 
   const isInside = (point) => boxes.some((box) => bboxContains(box, point));
   const inside = { addresses: addresses.filter(isInside), landmarks: landmarks.filter(isInside) };
   const reach = reachOf(region, ROAD_MARGIN_M);
-  const own = reachOf(region, 0);
-  const cut = filesOf(cutGraph(graph, reach.bbox, reach.boxes), graph, inside, own);
-  cut.partlyOutside = await reachesPastExtract({ graph, detail, coast }, own);
+  const cut = filesOf(cutGraph(graph, reach.bbox, reach.boxes), graph, inside, reachOf(region, 0));
+  cut.partlyOutside = await reachesPastExtract({ graph, detail, coast }, region);
   // An extract that 1.0 loaded has no detail.
   if (detail) cut.files.detail = await cutDetail(detail, ...reach.boxes);
   return { id, ...cut, ...extentOf(region), sketch: thumbnailOf(graph, rivers, bbox) };
