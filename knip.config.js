@@ -28,7 +28,7 @@ module.exports = {
     backend: {
       entry: ['scripts/*.js', 'test/**/*.test.js'],
       // Read as files.
-      ignoreDependencies: ['@expo-google-fonts/nunito', '@tesseract.js-data/.+'],
+      ignoreDependencies: ['@expo-google-fonts/.+', '@tesseract.js-data/.+'],
     },
     domain: { entry: ['**/*.test.js'] },
     dev: { entry: ['scripts/*.mjs'], ignoreDependencies: ['maplibre-gl', 'react-native-web'] },
