@@ -73,7 +73,8 @@ export const ObjectsOverlay = () => (
 );
 
 export function PositionOverlay() {
-  const fix = usePosition((position) => position.fix);
+  // A device that stands still repeats its fix, which must not redraw the map each second.
+  const fix = usePosition(useShallow((position) => position.fix));
   const description = useMemo(() => fix && positionLayer(fix), [fix]);
   useMapLayer('position', 'position', description);
   return null;
