@@ -129,7 +129,7 @@ for (const { name, folderOf, skip } of RELEASES) {
 
     await t.test('once connected, all of it arrives with no conflict', async () => {
       network.setConnected(true);
-      await when(app.sync, ({ pending }) => pending === 0);
+      await until(() => app.sync.getState().pending === 0);
       await app.syncNow();
       const server = clientOf(backend.url, token);
       const pulled = await server.pull();
