@@ -65,7 +65,7 @@ test('no map is built until the token is set and telemetry is off', async () => 
   RNMBXModule.setAccessToken.mockReturnValue(new Promise((resolve) => (accept = resolve)));
   render(view([]));
   await act(async () => {});
-  expect(screen.toJSON().children).toBeNull();
+  expect(screen.UNSAFE_queryByType(Mapbox.MapView)).toBeNull();
   expect(RNMBXModule.setTelemetryEnabled).not.toHaveBeenCalled();
 
   accept();
