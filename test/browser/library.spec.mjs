@@ -45,6 +45,9 @@ test('an admin orders the library offline, and the server gets all of it', async
   await expect(shown(page, 'File type not supported')).toBeVisible();
   await expect(shown(page, '3 documents imported')).toBeVisible();
   await tap(page, 'OK');
+  await field(page, 'Search titles and text').fill('portal');
+  await expect(shown(page, /^3 documents are not read yet/)).toBeVisible();
+  await tap(page, 'Clear');
 
   await tap(page, /^Key list/);
   await field(page, 'Document password').fill('axe');

@@ -57,6 +57,8 @@ export default {
       similar: 'Kein genauer Treffer · {{count}} ähnlich',
       onPage_zero: 'Seite {{page}}:',
       onPage: 'Seite {{page}} (+{{count}}):',
+      notReadYet_one: '1 Dokument ist noch nicht gelesen. Treffer darin können fehlen.',
+      notReadYet_other: '{{count}} Dokumente sind noch nicht gelesen. Treffer darin können fehlen.',
       unread_zero: '{{title}}: {{pages}}.',
       unread_one: '{{title}}: {{pages}}. 1 weiteres Dokument hat solche Seiten.',
       unread_other: '{{title}}: {{pages}}. {{count}} weitere Dokumente haben solche Seiten.',

@@ -55,6 +55,8 @@ export default {
       similar: 'No exact match · {{count}} similar',
       onPage_zero: 'Page {{page}}:',
       onPage: 'Page {{page}} (+{{count}}):',
+      notReadYet_one: '1 document is not read yet. Its text may not be found.',
+      notReadYet_other: '{{count}} documents are not read yet. Their text may not be found.',
       unread_zero: '{{title}}: {{pages}}.',
       unread_one: '{{title}}: {{pages}}. 1 more document has unread pages.',
       unread_other: '{{title}}: {{pages}}. {{count}} more documents have unread pages.',
