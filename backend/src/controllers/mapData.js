@@ -40,6 +40,7 @@ const tripQuery = z.object({
   windDirDeg: course,
   avoid: listOf(circle, ';'),
   through: listOf(z.string(), ','),
+  drill: id.optional(),
   heightM: size,
   widthM: size,
   weightT: size,
@@ -56,10 +57,10 @@ async function sendRegionFile(req, res, file, mime) {
 
 export async function route(req, res) {
   if (req.query.region && !req.query.from) return sendRegionFile(req, res, 'roads');
-  const { from, to, headingDeg, windDirDeg, avoid, through, ...vehicle } = tripQuery.parse(
+  const { from, to, headingDeg, windDirDeg, avoid, through, drill, ...vehicle } = tripQuery.parse(
     req.query,
   );
-  const trip = { from: { ...from, headingDeg }, to, vehicle, windDirDeg, avoid, through };
+  const trip = { from: { ...from, headingDeg }, to, vehicle, windDirDeg, avoid, through, drill };
   res.json(await routeOnExtract(req.app.locals.context, req.user.orgId, trip));
 }
 

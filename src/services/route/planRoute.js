@@ -1,7 +1,8 @@
 import { isHeld } from '../../../domain/routing/borders.js';
 import { findRoute } from '../../../domain/routing/findRoute.js';
 
-function askServer({ api, log }, { from, to, vehicle, through, windDirDeg }, signal) {
+function askServer({ api, log }, { from, to, vehicle, through, windDirDeg, obstacles }, signal) {
+  const drill = obstacles.find((one) => one.drill)?.incidentId;
   const query = {
     from: `${from.lat},${from.lon}`,
     to: `${to.lat},${to.lon}`,
@@ -9,6 +10,7 @@ function askServer({ api, log }, { from, to, vehicle, through, windDirDeg }, sig
     ...vehicle,
     ...(through.length > 0 && { through: through.join(',') }),
     ...(windDirDeg !== undefined && { windDirDeg }),
+    ...(drill && { drill }),
   };
   return api.get('/route', { query, signal }).catch((error) => {
     if (!['route_not_found', 'cancelled'].includes(error.code))

@@ -28,6 +28,10 @@ test('a drill’s obstacle diverts the drive to that drill, and no other', async
     `/route?from=${at.A.lat},${at.A.lon}&to=${at.G.lat},${at.G.lon}`,
   );
   assert.equal(turnOf(body), usual);
+
+  const roadless = await openDevice(t, commander, []);
+  await setOut(roadless, incidentPlace(drill));
+  assert.notEqual(turnOf(stateOf(roadless).route), usual);
 });
 
 test('a drive to a candidate turns to the place that the commander confirms', async (t) => {

@@ -8,10 +8,10 @@ const AROUND_CIRCLE = 1.001;
 const lastOn = new WeakMap();
 
 /** The organization's obstacles. While they are unchanged, so is the list, and `graph` is measured once. */
-export async function obstaclesOf(db, orgId, graph) {
+export async function obstaclesOf(db, orgId, graph, drillId) {
   const now = new Date();
   const records = await listRecordsInForce(db, orgId, OBSTACLE_COLLECTIONS, now);
-  const obstacles = bindingOn(obstaclesAmong(records, now), null);
+  const obstacles = bindingOn(obstaclesAmong(records, now), drillId);
   if (!isEqual(obstacles, lastOn.get(graph))) lastOn.set(graph, obstacles);
   return lastOn.get(graph);
 }

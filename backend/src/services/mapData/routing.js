@@ -14,10 +14,10 @@ export async function graphOfExtract(context, orgId) {
   return extract && readGraph(context, orgId, extract.roads);
 }
 
-export async function routeOnExtract(context, orgId, { avoid, ...trip }) {
+export async function routeOnExtract(context, orgId, { avoid, drill, ...trip }) {
   const graph = await graphOfExtract(context, orgId);
   if (!graph) throw new Problem('route_not_found', 'No map data has been loaded');
-  const known = await obstaclesOf(context.db, orgId, graph);
+  const known = await obstaclesOf(context.db, orgId, graph, drill);
   const obstacles = avoid.length > 0 ? [...known, ...avoid.map(circleObstacle)] : known;
   const route = findRoute([graph], { ...trip, obstacles });
   if (!route) throw new Problem('route_not_found', 'No road leads there for this vehicle');
