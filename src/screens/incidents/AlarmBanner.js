@@ -102,7 +102,9 @@ function Brief({
   onUnfold,
 }) {
   const { t } = useText();
-  const lines = [words.changes, message, address].filter(Boolean).slice(0, 2);
+  const lines = [words.changes, message?.replaceAll('\n', ' · '), address]
+    .filter(Boolean)
+    .slice(0, 2);
   return (
     <View style={styles.brief}>
       <Touchable

@@ -29,7 +29,8 @@ export function useRouteCamera() {
   function showAll() {
     const { from, to } = guidance.getState();
     const line = route?.geometry.coordinates.map(fromPosition) ?? [];
-    if (from) cameraActions.fit(bboxOf([from, to, ...line]), { maxZoom: DRIVING_ZOOM });
+    if (from)
+      cameraActions.fit(bboxOf([from, to, ...line]), { maxZoom: DRIVING_ZOOM, keeping: from });
   }
 
   const frame = useEffectEvent(() => {

@@ -90,11 +90,13 @@ export function createCameraStore({ signal, prefs, position }) {
     return x < cover.left + down || y < cover.top + down || y > size.height - cover.bottom - down;
   }
 
+  const isHidden = ({ center, keeping = center }) => [center, keeping].some(isCovered);
+
   function reframe() {
     set({ cover, size, camera: snapshot() });
     if (aim) go(aim());
     else if (get().following) followPosition();
-    else if (subject && freeArea().height > 0 && isCovered(subject().center)) go(subject());
+    else if (subject && freeArea().height > 0 && isHidden(subject())) go(subject());
   }
 
   const freeArea = () => ({
@@ -137,10 +139,11 @@ export function createCameraStore({ signal, prefs, position }) {
       cameraMoved({ ...live, ...camera, zoom: viewport.clampZoom(camera.zoom ?? live.zoom) }, true);
       mapView?.moveTo(live, 0);
     },
-    fit(bbox, { minZoom = 0, maxZoom = 17, ...options } = {}) {
+    /** The box is framed again when its middle, or the point `keeping`, comes to be covered. */
+    fit(bbox, { minZoom = 0, maxZoom = 17, keeping, ...options } = {}) {
       aimAt(() => {
         const camera = viewport.cameraFitting(bbox, freeArea(), maxZoom);
-        return { ...camera, zoom: Math.max(minZoom, camera.zoom) };
+        return { ...camera, keeping, zoom: Math.max(minZoom, camera.zoom) };
       }, options);
     },
     zoomBy(steps) {
