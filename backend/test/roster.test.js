@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { xlsxOf } from '../../test/fakes/listFiles.js';
 import { makeOrganization, signIn, startBackend } from './support/index.js';
+import { pageTextsOf } from './support/pageTexts.js';
 
 const backend = await startBackend();
 after(() => backend.close());
@@ -73,6 +74,15 @@ test('after a lost reply, only the same changeId gives the same passwords again'
   const crew = await signIn(backend, username, password);
   await crew.post('/auth/password', { currentPassword: password, newPassword: 'my very own' });
   assert.deepEqual((await send(file, query)).users, first.users.slice(1));
+});
+
+test('a slip shows its name in any script, with the username and password', async () => {
+  const { send } = await openOffice();
+  const { users, slips } = await send('Name,Username\nΝίκος Παππάς,fiffi', 'slips=de');
+  const [text] = await pageTextsOf(Buffer.from(slips, 'base64'));
+  for (const words of ['Νίκος Παππάς', 'Benutzername', 'fiffi', users[0].password]) {
+    assert.ok(text.replace(/\s/g, '').includes(words.replace(/\s/g, '')), `${words} in ${text}`);
+  }
 });
 
 test('a preview makes nobody, and columns can be named', async () => {

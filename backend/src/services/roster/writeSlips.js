@@ -1,7 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import chunk from 'lodash/chunk.js';
 import PDFDocument from 'pdfkit';
-import { COLORS, FONTS, PAGE, pen, picture } from '../incidents/report/page.js';
+import { HOUSE_FONT, printable } from '../incidents/report/fonts.js';
+import { lineHeightOf, setLine, widthOf, write } from '../incidents/report/lettering.js';
+import { COLORS, PAGE, picture } from '../incidents/report/page.js';
 
 // Five rows also fit on US Letter paper.
 const [COLUMNS, ROWS] = [2, 5];
@@ -9,6 +11,8 @@ const SLIP = { width: 270, height: 146, padding: 14 };
 const INNER = SLIP.width - 2 * SLIP.padding;
 const CORNER = { x: (PAGE.width - COLUMNS * SLIP.width) / 2, y: 36 };
 const LABEL_WIDTH = 72;
+const LABEL = { size: 8.5, color: COLORS.muted };
+const TO_TYPE = { size: 14, bold: true, ligatures: false };
 
 const WORDS = {
   en: {
@@ -27,14 +31,11 @@ const WORDS = {
   },
 };
 
-/** Writes on one line, in smaller type if need be: a username that is cut off is of no use. */
-function fitted(doc, text, { x, y, width, size }) {
-  const scale = Math.min(1, width / pen(doc, 'bold', size).widthOfString(text));
-  pen(doc, 'bold', size * scale).text(text, x, y, {
-    lineBreak: false,
-    baseline: 'middle',
-    features: { liga: false },
-  });
+/** One line centred on `y`, in smaller type if need be: a username that is cut off is of no use. */
+function fitted(doc, text, { x, y, width, ...style }) {
+  const line = printable(text.replace(/\s+/g, ' '));
+  const size = style.size * Math.min(1, width / widthOf(doc, line, style));
+  setLine(doc, line, x, y - lineHeightOf({ size }) / 2, { ...style, size });
 }
 
 function drawSlip(doc, user, { orgName, words, logo }) {
@@ -42,18 +43,14 @@ function drawSlip(doc, user, { orgName, words, logo }) {
   doc.rect(0, 0, width, height).lineWidth(0.5).dash(3).stroke(COLORS.kerb).undash();
   doc.image(logo, x, 12, { width: 30 });
   const beside = { x: x + 38, width: INNER - 38 };
-  const oneLine = { width: beside.width, height: 12, ellipsis: true };
-  pen(doc, 'regular', 8.5, COLORS.muted).text(`Cordon · ${orgName}`, beside.x, 12, oneLine);
-  fitted(doc, user.displayName, { ...beside, y: 33, size: 13 });
+  fitted(doc, `Cordon · ${orgName}`, { ...LABEL, ...beside, y: 18 });
+  fitted(doc, user.displayName, { ...beside, y: 33, size: 13, bold: true });
   doc.roundedRect(x, 51, INNER, 52, 6).fill(COLORS.cream);
   for (const [field, y] of Object.entries({ username: 66, password: 88 })) {
-    pen(doc, 'regular', 8.5, COLORS.muted).text(words[field], x + 8, y, {
-      lineBreak: false,
-      baseline: 'middle',
-    });
-    fitted(doc, user[field], { x: x + LABEL_WIDTH, y, width: INNER - LABEL_WIDTH - 8, size: 14 });
+    fitted(doc, words[field], { ...LABEL, x: x + 8, y, width: LABEL_WIDTH - 12 });
+    fitted(doc, user[field], { ...TO_TYPE, x: x + LABEL_WIDTH, y, width: INNER - LABEL_WIDTH - 8 });
   }
-  pen(doc, 'regular', 8, COLORS.muted).text(words.advice, x, 110, { width: INNER });
+  write(doc, words.advice, x, 110, { ...LABEL, size: 8, width: INNER });
 }
 
 /** A PDF with a slip for each of `users`, to cut apart and hand out. It runs in a worker thread. */
@@ -61,7 +58,7 @@ export function writeSlips({ users, orgName, language }) {
   const words = WORDS[language];
   const doc = new PDFDocument({
     autoFirstPage: false,
-    font: FONTS.regular,
+    font: HOUSE_FONT.regular,
     lang: language,
     info: { Title: words.title, Author: orgName, Creator: 'Cordon' },
   });

@@ -1,5 +1,5 @@
 // PDFKit sets a paragraph in one font, and users mix scripts, so lines are broken and set here.
-// A style is `{ size, bold, color, width, align }`.
+// A style is `{ size, bold, color, width, align, ligatures }`.
 import { LineBreaker } from 'linebreak';
 import sumBy from 'lodash/sumBy.js';
 import { printable, runsOf } from './fonts.js';
@@ -46,13 +46,17 @@ export const heightOf = (doc, words, style) =>
 
 /** Sets one printable line, whose top is at `y`, and leaves `doc.y` under it. */
 export function setLine(doc, line, x, y, style) {
-  const { size, color = COLORS.ink, width, align } = style;
+  const { size, color = COLORS.ink, width, align, ligatures = true } = style;
   const share = { center: 0.5, right: 1 }[align];
   let left = share ? x + share * (width - widthOf(doc, line, style)) : x;
   doc.fillColor(color);
   for (const run of runsIn(line, style)) {
     const advance = widthOfRun(doc, run, size);
-    doc.text(run.words, left, y + size * ASCENT, { lineBreak: false, baseline: 'alphabetic' });
+    doc.text(run.words, left, y + size * ASCENT, {
+      lineBreak: false,
+      baseline: 'alphabetic',
+      ...(!ligatures && { features: { liga: false } }),
+    });
     left += advance;
   }
   doc.y = y + lineHeightOf(style);
