@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { after, test } from 'node:test';
 import { uploadPath } from '../../test/support/documents.mjs';
 import { removeAbandonedUploads } from '../src/models/uploads.js';
-import { makeOrganization, startBackend, until } from './support/index.js';
+import { clientOf, issueKey, makeOrganization, startBackend, until } from './support/index.js';
 import { aLayerFile } from './support/samples.js';
 
 const backend = await startBackend();
@@ -56,6 +56,16 @@ test('an upload serves as a list, in its own organization only', async () => {
   const stranger = (await makeOrganization(backend)).admin;
   assert.equal((await stranger.post(route)).status, 404);
   assert.equal((await admin.post(route)).body.imported, 1);
+});
+
+test('an alarm key cannot read an upload, and its alarm is taken as sent', async () => {
+  const { url, id } = await create(6);
+  await tus('PATCH', url, partAt(0), 'secret');
+  const dispatch = clientOf(backend.url, await issueKey(admin, 'alarm'));
+  await dispatch.post(`/alarms?upload=${id}`, { keyword: 'F1' });
+  const { incidents, notes } = await admin.pull();
+  assert.doesNotMatch(JSON.stringify([incidents, notes]), /secret/);
+  assert.equal(incidents[0].keyword, 'F1');
 });
 
 test('wrong parts are refused and change nothing, and an abandoned upload goes', async () => {

@@ -31,9 +31,12 @@ const bodyReader = (parser, limit, finish) => [
 
 export const jsonBody = (limitBytes = 64 * 1024) => bodyReader(json, limitBytes, checkDepth);
 
-/** A resumable upload, named by `?upload=`, counts as the body. */
-export const rawBody = (limitBytes) => [
-  ...bodyReader(raw, limitBytes, (body) => body ?? Buffer.alloc(0)),
+export const rawBody = (limitBytes) =>
+  bodyReader(raw, limitBytes, (body) => body ?? Buffer.alloc(0));
+
+/** A resumable upload, named by `?upload=`, counts as the body. Uploads are for admins only. */
+export const bodyOrUpload = (limitBytes) => [
+  ...rawBody(limitBytes),
   async (req, _res, next) => {
     if (req.query.upload) req.body = await buffer(piecesOfFile(req));
     next(req.body.length > limitBytes ? tooLarge(limitBytes) : null);
