@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../roles.js';
-import { id, instant, name, text } from './fields.js';
+import { id, name, storableInstant, text } from './fields.js';
 
 export const PASSWORD_MIN = 8;
 const PASSWORD_MAX = 200;
@@ -50,8 +50,12 @@ export const deviceReport = z.object({
   unsent: z.int32().min(0),
 });
 
-const ended = z.array(z.object({ id, at: instant }));
-const endedSession = z.object({ id: z.string().regex(/^[\w-]{1,64}$/), userId: id, at: instant });
+const ended = z.array(z.object({ id, at: storableInstant }));
+const endedSession = z.object({
+  id: z.string().regex(/^[\w-]{1,64}$/),
+  userId: id,
+  at: storableInstant,
+});
 export const revocations = z.object({
   users: ended,
   keys: ended,

@@ -12,6 +12,12 @@ export const instant = z.iso
   .datetime({ offset: true })
   .transform((at) => new Date(at).toISOString());
 
+/** For a column of PostgreSQL, which reads neither the year 0 nor one with a sign. */
+export const storableInstant = instant.refine(
+  (at) => /^(?!0000)\d/.test(at),
+  'Expected a year from 1 to 9999',
+);
+
 // PostgreSQL stores neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 export const storable = (value) => value.replace(UNSTORABLE, '').normalize();

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { CLOCK_SLACK_MS } from '../hazards/freshness.js';
-import { instant, lat, lon, name } from './fields.js';
+import { lat, lon, name, storableInstant } from './fields.js';
 
 const measure = (least, most) => z.number().min(least).max(most).nullable().default(null);
 
-const measuredAt = instant.refine(
+const measuredAt = storableInstant.refine(
   (at) => Date.parse(at) <= Date.now() + CLOCK_SLACK_MS,
   'A reading cannot be from the future',
 );

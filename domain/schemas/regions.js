@@ -31,6 +31,18 @@ export function laidOut(area) {
   return { ...boxed, boxes: packBoxesOf(boxed) };
 }
 
+/** Lays `area` out in place, or gives the fault that prevents it. */
+function layOut(area) {
+  try {
+    Object.assign(area, laidOut(area));
+    return null;
+  } catch (error) {
+    // Thinning recurses once for each tooth of a saw, and so can run out of stack.
+    if (!(error instanceof RangeError)) throw error;
+    return ['outline', 'It is too jagged. Simplify it first'];
+  }
+}
+
 function faultOf(area) {
   if (!area.bbox) return ['bbox', 'Give a bbox or an outline'];
   const [west, south, east, north] = area.bbox;
@@ -66,8 +78,7 @@ export const region = z
   })
   .check(({ value, issues }) => {
     if (issues.length > 0) return;
-    Object.assign(value, laidOut(value));
-    const [field, message] = faultOf(value) ?? [];
+    const [field, message] = layOut(value) ?? faultOf(value) ?? [];
     if (field) issues.push({ code: 'custom', input: value[field], path: [field], message });
     else value.sizeMb = estimateBytes(value).likely / MB;
   });

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import times from 'lodash/times.js';
 import { PUSH_LIMITS } from '../../../domain/sync/wire.js';
 import { audit } from '../../src/models/audit.js';
-import { clientOf, makeOrganization, startBackend } from '../support/index.js';
+import { clientOf, issueKey, makeOrganization, startBackend } from '../support/index.js';
 import { aHydrant, anIncident, anObject, REGION } from '../support/samples.js';
 
 const ORIGIN = 'https://app.example.org';
@@ -35,6 +35,21 @@ test('text is stored as typed, less what PostgreSQL cannot hold', async () => {
   assert.deepEqual([kept.title, kept.keyword], [title, 'F3']);
 });
 
+test('a time that PostgreSQL cannot hold is refused', async () => {
+  const { admin, member } = await makeOrganization(backend);
+  const logger = clientOf(backend.url, await issueKey(admin, 'readings'));
+  for (const at of [
+    '0000-01-01T00:00:00Z',
+    '0001-01-01T00:00:00+01:00',
+    '9999-12-31T23:59:59-05:00',
+  ]) {
+    const ended = { users: [{ id: member.user.id, at }], keys: [] };
+    assert.equal((await admin.post('/admin/revocations', ended)).status, 400);
+    const level = { id: 'G1', name: 'Pier', lat: 48, lon: 8, levelCm: 1, measuredAt: at };
+    assert.equal((await logger.post('/readings/gauges', level)).status, 400);
+  }
+});
+
 test('browsers are let in only from the configured origins, and nothing is cached', async (t) => {
   const open = await startBackend({
     env: { ...backend.context.config.env, CORS_ORIGINS: `${ORIGIN}/` },
@@ -61,6 +76,15 @@ test('a region is checked as a whole when a part of it changes', async () => {
   await admin.delete(path);
   assert.equal((await admin.pull()).regions[0].deleted, true);
   assert.equal((await admin.delete(path)).status, 404);
+});
+
+test('an outline that is too jagged to thin is refused', async () => {
+  const { admin } = await makeOrganization(backend);
+  const teeth = times(40_000, (nth) => [8 + nth / 40_000, 50 + (nth % 2) / 100]);
+  const outline = { type: 'Polygon', coordinates: [[...teeth, [9, 49], [8, 49]]] };
+  const { status, body } = await admin.post('/admin/regions', { ...REGION, outline });
+  assert.equal(status, 400);
+  assert.match(body.error.message, /^outline: It is too jagged/);
 });
 
 test('a key is shown once, and opens nothing after it is revoked', async () => {
