@@ -143,7 +143,8 @@ test('an edit of a place that an import holds is put off, and the rest of its pu
   };
   let statuses;
   push().then((answer) => (statuses = answer));
-  await until(() => statuses, { timeoutMs: 20_000 }).finally(goOn);
+  // PostgreSQL ends the stalled import after a minute, which would free a push that waited.
+  await until(() => statuses, { timeoutMs: 45_000 }).finally(goOn);
   assert.deepEqual(statuses, ['deferred', 'applied', 'applied']);
 
   await importing;

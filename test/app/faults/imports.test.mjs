@@ -84,7 +84,7 @@ for (const [collection, importOne] of Object.entries(IMPORTS)) {
         [SCRATCH, 'lists/', 'vault/lists/', 'library/']
           .flatMap((folder) => filesUnder(app, folder))
           .filter((path) => !ids.some((id) => path.includes(id)));
-      await until(() => strays().length === 0, { timeoutMs: 20_000 });
+      await until(() => strays().length === 0);
     });
   }
 

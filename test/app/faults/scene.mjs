@@ -66,9 +66,7 @@ export const whatFails = async (app) =>
   Object.entries(await whatWorks(app)).flatMap(([part, works]) => (works ? [] : part));
 
 export async function untilOnlyFailing(app, parts, message) {
-  await until(async () => isDeepStrictEqual(await whatFails(app), parts), {
-    timeoutMs: 20_000,
-  }).catch(() => {});
+  await until(async () => isDeepStrictEqual(await whatFails(app), parts)).catch(() => {});
   assert.deepEqual(await whatFails(app), parts, message);
 }
 
