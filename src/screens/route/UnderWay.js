@@ -154,8 +154,8 @@ export function UnderWay({ onEnd }) {
         )}
         <RouteEnding />
         {atScene && <DestinationHazards />}
-        {!(listing && atScene) && <DestinationPlans />}
         <DestinationText />
+        {!(listing && atScene) && <DestinationPlans />}
         {listing && progress && <StepList />}
         {listing && atScene && <DestinationScene />}
       </Sheet>
