@@ -51,6 +51,7 @@ function describe(field, { table, choices, result: { plan } }, t) {
     flowLpm: [
       named('flowLpm'),
       named('flowLpm') &&
+        plan.question?.code !== 'list_needs_flow_unit' &&
         t(flowUnit === 'lpm' ? 'lists.readAs' : 'lists.convertedFrom', {
           unit: FLOW_UNITS[flowUnit].label,
         }),
