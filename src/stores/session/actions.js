@@ -30,9 +30,10 @@ export function createActions({ device, log, settings, onReach, session, transit
   /** Renews the session, and learns what became of a change of password that got no answer. */
   async function renew() {
     const query = { changeId: await credentials.unconfirmedChange() };
+    const askedAt = device.clock.now();
     const reply = await asOwner.get('/auth/check', { ...A_SESSION, query, signal: getSignal() });
     if (stored.get().ended) return;
-    await transitions.renew(reply);
+    await transitions.renew(reply, askedAt);
     if (reply.passwordChanged) await credentials.confirmChange();
   }
 

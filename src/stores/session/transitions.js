@@ -58,11 +58,12 @@ export function createTransitions({ device, log, settings, session, openAccount 
     },
 
     /** Takes in the server's answer to a sign-in, a check or a change of password. */
-    async renew({ token, user, organization }) {
+    async renew({ token, user, organization }, askedAt = device.clock.now()) {
       await credentials.storeToken(token);
       const typed = stored.get()?.login ?? '';
       const login = loginsOf(user).includes(foldLogin(typed)) ? typed : user.username;
-      const allowance = freshAllowance(device.clock.now());
+      // A phone may sleep for days before it takes in an answer.
+      const allowance = freshAllowance(askedAt);
       await stored.change({ user, organization, login, allowance });
       publishAccount();
     },

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { freshAllowance, OFFLINE_MS, spend } from '../../../src/services/session/allowance.js';
-import { openApp, when } from '../support/index.mjs';
+import { intercept, openApp, when } from '../support/index.mjs';
 import { FIRE, startStation } from './support.mjs';
 
 const MINUTE = 60_000;
@@ -87,6 +87,20 @@ test('a device with no screen lock is not locked', async (t) => {
   app.device.biometrics.outcome = 'unavailable';
   await app.signIn(org.member);
   assert.equal(await statusAfterClosed(app, 0), 'open');
+});
+
+test('an answer that waited while the phone slept gains no offline days', async (t) => {
+  const { app } = await open(t, 'member');
+  intercept(app, async ({ route }, pass) => {
+    const reply = await pass();
+    if (route !== 'GET /auth/check') return reply;
+    const body = await reply.json();
+    app.device.network.setConnected(false);
+    app.device.clock.advance(29 * DAY);
+    return Response.json(body);
+  });
+  await app.session.actions.check();
+  assert.equal(await statusAfterAway(app, 2 * DAY), 'signedOut');
 });
 
 test('after 30 days offline only a sign-in opens the app, whatever the clock is set to', async (t) => {
