@@ -11,6 +11,7 @@ import {
 } from '../../components/index.js';
 import { useDevice, useLog, useText } from '../../context/stores.js';
 import { shareLog } from '../../services/log.js';
+import { eventOf } from '../../services/logEvents.js';
 
 export function LogScreen() {
   const { t, format } = useText();
@@ -51,7 +52,7 @@ export function LogScreen() {
               icon={item.level === 'error' ? 'warning-outline' : 'information-circle-outline'}
               iconTone={item.level === 'error' ? 'warning' : 'muted'}
               title={format.dateTime(item.at)}
-              subtitle={item.message}
+              subtitle={t(`settings.log.event.${eventOf(item)}`)}
               trailing={item.times > 1 && <Tag label={`${format.number(item.times)} ×`} />}
             />
           )}
