@@ -35,6 +35,7 @@ function useHeight() {
 export function Sheet({
   title,
   subtitle,
+  brief,
   actions,
   onBack,
   onClose,
@@ -85,6 +86,7 @@ export function Sheet({
     <TitleBar
       title={title}
       subtitle={subtitle}
+      brief={brief}
       onBack={onBack}
       actions={
         <>

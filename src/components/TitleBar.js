@@ -22,8 +22,8 @@ function CompactTitle({ title }) {
   );
 }
 
-/** `compact`, for a document, keeps the bar's height steady under a subtitle that changes. */
-export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
+/** `brief` keeps the bar's height steady under a subtitle that changes. `compact` is for a document. */
+export function TitleBar({ title, subtitle, onBack, actions, compact, brief = compact, style }) {
   const { t } = useText();
   return (
     <View style={[styles.bar, !onBack && styles.flush, style]}>
@@ -38,7 +38,7 @@ export function TitleBar({ title, subtitle, onBack, actions, compact, style }) {
             {title}
           </Text>
         )}
-        {subtitle ? <Caption numberOfLines={compact ? 1 : 2}>{subtitle}</Caption> : null}
+        {subtitle ? <Caption numberOfLines={brief ? 1 : 2}>{subtitle}</Caption> : null}
       </View>
       {actions}
     </View>

@@ -75,7 +75,7 @@ function useHeading() {
 
 export function UnderWay({ onEnd }) {
   const { t } = useText();
-  const { wide } = useAppearance();
+  const { wide, small } = useAppearance();
   const toolActions = useToolActions();
   const { status, route, progress, from } = useGuidance();
   const { startFrom } = useGuidanceActions();
@@ -145,7 +145,7 @@ export function UnderWay({ onEnd }) {
         <GuidanceBanner />
         <HazardWarnings />
       </MapTop>
-      <Sheet {...heading} actions={actions} footer={footer}>
+      <Sheet {...heading} brief={small} actions={actions} footer={footer}>
         {status === 'direct' && (
           <Notice
             tone="muted"
