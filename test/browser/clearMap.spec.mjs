@@ -131,7 +131,7 @@ test('on a small phone, every tool leaves a third of the screen to its subject',
       await mapIdle(page);
       await expect
         .configure({ soft: true })
-        .poll(() => faultsOf(scene, subject), { message: name, timeout: 15_000 })
+        .poll(() => faultsOf(scene, subject), { message: name })
         .toEqual([]);
       if (process.env.SCREENSHOTS)
         await page.screenshot({ path: `${process.env.SCREENSHOTS}/clear-${at}-${name}.png` });

@@ -63,7 +63,6 @@ export async function audit(page, name) {
     .configure({ soft: true })
     .poll(() => page.evaluate(inspect, { rules: RULES, least: LEAST_TARGET }), {
       message: name,
-      timeout: 15_000,
     })
     .toEqual([]);
 }
