@@ -110,7 +110,8 @@ test('a pre-filled west wind sends the plume east', async ({ open }) => {
   await page.getByRole('img', { name: /^from W/ }).click({ position: { x: 40, y: 4 } });
   await expect(shown(page, 'from S 180°, toward N 0°')).toBeVisible();
   await expect(shown(page, /^Weather · /)).toBeVisible();
-  await field(page, 'Speed, m/s').fill('4');
+  const speed = field(page, 'Speed, m/s');
+  await speed.fill(String(Math.ceil(await speed.inputValue()) + 1));
   await expect(shown(page, 'Entered by hand')).toBeVisible();
   await tap(page, /^Objects/, 'tab');
   await expect(shown(page, /^Caution area · \d+$/)).toBeVisible();
