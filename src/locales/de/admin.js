@@ -59,7 +59,7 @@ export default {
       role: 'Rolle',
       noSpaces: 'Bitte ohne Leerzeichen',
       rights: {
-        member: 'Sieht Karte, Pläne und Einsätze und meldet Probleme.',
+        member: 'Sieht Karte, Pläne und Einsätze und meldet Mängel.',
         commander: 'Legt zusätzlich Einsätze an, zeichnet die Lage und setzt Zeichen.',
         admin: 'Verwaltet zusätzlich Benutzer, Regionen, Hydranten, Objekte und Dokumente.',
       },
