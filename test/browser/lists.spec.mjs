@@ -51,6 +51,8 @@ test('an admin answers what a list leaves open, marks a hydrant defect and expor
   const page = await open('admin');
   await openList(page, /Hydrants/);
   await audit(page, 'hydrant-list');
+  // Searching first empties the list, whose rows would slow every look at the screen above it.
+  await field(page, 'Search by number').fill('=u1');
   const content = 'Nr;Rechtswert;Hochwert\n=U1;669.700,5;5.671.000,5\n=U2;669.900,5;5.671.100,5';
   await pickFiles(page, 'Import list', { 'Liste.CSV': content });
   await expect(shown(page, 'No column found for: Kind.')).toBeVisible();
@@ -66,7 +68,6 @@ test('an admin answers what a list leaves open, marks a hydrant defect and expor
   await tap(page, 'Import 2 hydrants');
   await tap(page, 'OK');
 
-  await field(page, 'Search by number').fill('=u1');
   await tap(page, /^Pillar hydrant =U1/);
   await tap(page, 'Mark as defect');
   await audit(page, 'hydrant-manage');
