@@ -16,7 +16,7 @@ export function HydrantSummary({ nearest, onPress }) {
             const facts = [text.t(`hydrant.kind.${hydrant.kind}`), supplyOf(hydrant, text)];
             return (
               <View key={hydrant.id} style={layouts.line}>
-                <HydrantNumber number={index + 1} hydrant={hydrant} size={24} />
+                <HydrantNumber number={index + 1} hydrant={hydrant} size={22} />
                 <Text tone={tone} style={layouts.fill}>
                   {facts.filter(Boolean).join(' · ')}
                 </Text>
@@ -33,5 +33,5 @@ export function HydrantSummary({ nearest, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.gap, paddingVertical: space.sm, gap: 6 },
+  list: { paddingHorizontal: space.gap, paddingVertical: 6, gap: space.xs },
 });
