@@ -52,7 +52,11 @@ test('a plan is ringed offline without being read, and still opens on a full dis
   );
   const copy = Buffer.from(await files.read(marked.path));
   assert.deepEqual(copy.subarray(0, bytes.length), bytes);
-  assert.equal(copy.toString('latin1', bytes.length).match(/\/Circle/g).length, 2);
+  const circles = copy.toString('latin1', bytes.length).match(/\/Circle[^\]]*/g);
+  assert.deepEqual(
+    circles.map((circle) => (circle.endsWith('[1.00 1.00 1.00') ? 'rim' : 'ring')),
+    ['rim', 'ring', 'rim', 'ring'],
+  );
 
   await unmark(marked);
   await mark(id, '14/7', AbortSignal.abort());
