@@ -42,6 +42,17 @@ test('a hydrant stays defect and moved through the same list, a newer one and it
   assert.deepEqual(factsOf(await all()), ['ok 800']);
 });
 
+test('a deleted hydrant stays deleted until its row changes or the admin says so', async () => {
+  for (const again of [[ONE.replace('800', '900')], [ONE, '?overwrite=true']]) {
+    const { send, all, edit } = await open();
+    await send(ONE, '?updatedAt=2020-01-01T00:00:00Z');
+    await edit((await all())[0], { deleted: true });
+    const { added, kept } = await send(ONE);
+    assert.deepEqual([added, kept, (await all()).map(({ deleted }) => deleted)], [0, 1, [true]]);
+    assert.equal((await send(...again)).added, 1);
+  }
+});
+
 test('where a list and a person change one field, the newer stands and the other is kept', async () => {
   for (const [query, expected] of [
     ['', ['ok 900', 'ok 1000']],

@@ -1,11 +1,12 @@
 import isEmpty from 'lodash/isEmpty.js';
 import { bboxContains, bboxOf, distanceM } from '../geo.js';
+import { findDeletedByHand } from './deletedByHand.js';
 import { listChange, removalOf } from './listChange.js';
 import { matchList, SAME_SPOT_M } from './matchList.js';
 
 /**
- * What importing `items` does to the `stored` places. The admin's `decisions` are:
- * - `overwrite`: the list also replaces what people have set
+ * What importing `items` does to the `stored` and `deleted` places. The admin's `decisions` are:
+ * - `overwrite`: the list also replaces what people have set, and adds what they have deleted
  * - `moves`: for a place's id, or for `all`, whether it moves to a distant row of its name or number
  * - `remove`: which of the absent places go, 'absent' or 'absentInArea'
  *
@@ -13,7 +14,8 @@ import { matchList, SAME_SPOT_M } from './matchList.js';
  * count of `unchanged` rows, the places that are `absent`, `absentInArea` and `removed`, and as
  * `{ place, values }` those `changed`, `moved`, `kept` as people set them, and `distant`.
  */
-export function* compareList(collection, items, stored, { overwrite, moves, remove } = {}) {
+export function* compareList(collection, items, stored, decisions = {}, deleted = []) {
+  const { overwrite, moves, remove } = decisions;
   const matched = yield* matchList(items, stored);
   const unlisted = new Map(stored.map((place) => [place.id, place]));
   const found = { added: [], changed: [], moved: [], kept: [], distant: [], unchanged: 0 };
@@ -45,6 +47,10 @@ export function* compareList(collection, items, stored, { overwrite, moves, remo
     else found.added.push(row);
     if (at % 1000 === 0) yield at / items.length;
   }
+
+  const gone = yield* findDeletedByHand(collection, found.added, deleted);
+  for (const place of gone.values()) found.kept.push({ place, values: {} });
+  if (!overwrite) found.added = found.added.filter((row) => !gone.has(row));
 
   const absent = items.length > 0 ? [...unlisted.values()] : [];
   const area = absent.length > 0 && bboxOf(items);

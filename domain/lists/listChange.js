@@ -10,6 +10,9 @@ const ROUNDING_M = 0.2;
 const isAlike = (part, one, other) =>
   part.name === 'lat' ? distanceM(one, other) < ROUNDING_M : part.isSame(one, other);
 
+// A kind that the admin gave for the whole file must not undo a correction on the map.
+const isSaid = (part, row) => part.name in row && !(part.name === 'kind' && row.kindIsGiven);
+
 export const isBlank = (part, record) => part.isSame(record, BLANK);
 
 /**
@@ -38,8 +41,7 @@ export function listChange(collection, place, row, { overwrite, at } = {}) {
   const [set, was, listed, kept] = [{}, {}, {}, {}];
 
   for (const part of PARTS[collection]) {
-    // A kind that the admin gave for the whole file must not undo a correction on the map.
-    if (!(part.name in row) || (part.name === 'kind' && row.kindIsGiven)) continue;
+    if (!isSaid(part, row)) continue;
     const isRemembered = part.name in remembered;
     if ((isOvertaken && isRemembered) || (isPadded && isBlank(part, row))) continue;
 
@@ -62,6 +64,10 @@ export function listChange(collection, place, row, { overwrite, at } = {}) {
     kept: isEmpty(kept) ? null : kept,
   };
 }
+
+/** Whether a row says nothing but what lists last said of the place. */
+export const isRepeated = (collection, { fromList }, row) =>
+  PARTS[collection].every((part) => !isSaid(part, row) || isAlike(part, row, fromList.values));
 
 /** The change that removes a place which a list no longer has. */
 export const removalOf = ({ id, version }) => ({

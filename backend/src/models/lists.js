@@ -30,3 +30,13 @@ export async function* readIdentities(db, orgId, collection) {
     yield `[${rows.map(({ json }) => json)}]`;
   }
 }
+
+/** The places that were deleted after a list last touched them. */
+export const listDeletedSinceList = (db, orgId, collection) =>
+  db.rows(
+    `SELECT id, data -> 'lat' AS lat, data -> 'lon' AS lon, data -> 'ref' AS ref,
+       data -> 'name' AS name, data -> 'updatedAt' AS "updatedAt", data -> 'fromList' AS "fromList"
+     FROM records WHERE org_id = $1 AND collection = $2 AND deleted AND conflict_of IS NULL
+       AND data ->> 'updatedAt' <> data #>> '{fromList,at}'`,
+    [orgId, collection],
+  );

@@ -114,6 +114,7 @@ export default {
       absent: '{{number}} nicht in dieser Datei',
     },
     andMore: 'und {{number}} weitere',
+    wasDeleted: 'gelöscht',
     keepEdits: 'Bearbeitungen behalten',
     overwrite: 'Werte der Datei übernehmen',
     remove: {

@@ -78,6 +78,7 @@ export default {
       absent: '{{number}} not in this file',
     },
     andMore: 'and {{number}} more',
+    wasDeleted: 'deleted',
     keepEdits: 'Keep the edits',
     overwrite: "Use the file's values",
     remove: {

@@ -16,5 +16,6 @@ export function describeEffect(collection, { place, values }, text) {
           })
         : `${from[fact] || '–'} → ${to[fact] || '–'}`,
     );
+  if (place.deleted) differences.push(text.t('lists.wasDeleted'));
   return [nameOf(collection, place, text), differences.join(', ')].filter(Boolean).join(': ');
 }

@@ -64,7 +64,9 @@ export function createListImport({ device, records }, { collection, path, filena
         try {
           const list = await reading(run);
           const known = records.getState()[list.collection];
-          const comparing = compareList(list.collection, list.result.items, known, get().decisions);
+          const deleted = records.getState().deleted[list.collection];
+          const { items } = list.result;
+          const comparing = compareList(list.collection, items, known, get().decisions, deleted);
           set({ ...list, effect: await run(comparing), error: null, progress: null });
         } catch (error) {
           if (!pace.signal.aborted) set({ error, progress: null });

@@ -64,6 +64,23 @@ test('a hydrant stays defect when an older queued import arrives', async (t) => 
   assert.deepEqual(await synced(), ['1 defect 900']);
 });
 
+test('a list adds again what a list or an undo removed, but not what a person deleted', async (t) => {
+  const { app, importInApp, editElsewhere, undo, synced } = await openWith(t, { 1: 800, 2: 800 });
+  await editElsewhere('1', { deleted: true });
+  await app.syncNow();
+  await importInApp({ 3: 800 }, { remove: 'absent' });
+  await synced();
+  await importInApp({ 4: 800 });
+  await synced();
+  await undo();
+  assert.deepEqual(await synced(), ['3 ok 800']);
+
+  await importInApp({ 1: 800, 2: 800, 4: 800 });
+  assert.deepEqual(await synced(), ['2 ok 800', '3 ok 800', '4 ok 800']);
+  await importInApp({ 1: 800 }, { overwrite: true });
+  assert.equal((await synced())[0], '1 ok 800');
+});
+
 test('an undo leaves the later edits of others, also those that the device has not heard of', async (t) => {
   const scene = await openWith(t, { 1: 800, 2: 800, 3: 800 });
   const { app, importInApp, editElsewhere, synced } = scene;

@@ -3,7 +3,12 @@ import { isPlainRow } from '../../../../domain/lists/listEdit.js';
 import { mergeRows } from '../../../../domain/lists/mergeRows.js';
 import { REASONS, WARNINGS } from '../../../../domain/lists/messages.js';
 import { audit } from '../../models/audit.js';
-import { lockImports, readIdentities, whileIdle } from '../../models/lists.js';
+import {
+  listDeletedSinceList,
+  lockImports,
+  readIdentities,
+  whileIdle,
+} from '../../models/lists.js';
 import { listRecords, loadRows } from '../../models/records.js';
 import { openLongChange } from '../longChange.js';
 import { createWorkers } from '../workers.js';
@@ -36,8 +41,9 @@ async function writeParts(context, actor, db, { collection, source, parts, count
     return rows.filter(([id, row]) => {
       if (!places.has(id) || !isPlainRow(row)) return true;
       const { change, kept } = listChange(collection, places.get(id), row, source);
-      if (kept && !source.overwrite) counts.kept++;
-      return change && !places.get(id).deleted;
+      const { deleted } = places.get(id);
+      if ((kept || deleted) && !source.overwrite) counts.kept++;
+      return change && !deleted;
     });
   }
 
@@ -63,7 +69,9 @@ async function readAndWrite(context, actor, { source, ...list }, run) {
     const identities = [];
     for await (const page of readIdentities(db, actor.orgId, collection))
       identities.push(pack(page));
-    const parts = await whileIdle(db, () => run('matchParts', { parts: read, identities }));
+    const deleted = source.overwrite ? [] : await listDeletedSinceList(db, actor.orgId, collection);
+    const matching = { collection, parts: read, identities, deleted };
+    const parts = await whileIdle(db, () => run('matchParts', matching));
     return writeParts(context, actor, db, { collection, source, parts, count });
   });
   return {

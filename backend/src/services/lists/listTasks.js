@@ -6,6 +6,7 @@ import range from 'lodash/range.js';
 import { z } from 'zod';
 import { COLLECTIONS } from '../../../../domain/collections.js';
 import { checkList } from '../../../../domain/lists/checkList.js';
+import { findDeletedByHand } from '../../../../domain/lists/deletedByHand.js';
 import { LIST_FIELDS } from '../../../../domain/lists/fields.js';
 import { MAX_ROWS } from '../../../../domain/lists/limits.js';
 import { isPlainRow } from '../../../../domain/lists/listEdit.js';
@@ -71,16 +72,19 @@ export function readRows({ bytes, collection }) {
 }
 
 /** Gives the rows as `[id of its place, row, whether it was matched]`, in packed parts. */
-export function placeRows(items, stored) {
+export function placeRows(items, stored, { collection, deleted = [] } = {}) {
   const spokenFor = new Set(items.flatMap((item) => (isPlainRow(item) ? [] : item.id)));
   const free = stored.filter((place) => !spokenFor.has(place.id));
-  const matched = runToEnd(matchList(items.filter(isPlainRow), free)).ids;
+  const plain = items.filter(isPlainRow);
+  const matched = runToEnd(matchList(plain, free)).ids;
+  const unmatched = plain.filter((_, at) => !matched[at]);
+  const gone = runToEnd(findDeletedByHand(collection, unmatched, deleted));
   if (items.some((item) => item.id)) matched.forEach((each) => spokenFor.add(each));
 
   const matches = matched.values();
   function placed(item) {
     if (!isPlainRow(item)) return [item.id, item];
-    const match = matches.next().value;
+    const match = matches.next().value ?? gone.get(item)?.id;
     if (match) return [match, item, true];
     if (!item.id || spokenFor.has(item.id)) return [randomUUID(), item];
     // A row of an earlier export can carry the id of a place that was deleted since.
@@ -99,8 +103,9 @@ export async function readList(list) {
   return { ...findings, count: items.length, parts: packParts(items, identity) };
 }
 
-export const matchParts = ({ parts, identities }) =>
+export const matchParts = ({ collection, parts, identities, deleted }) =>
   placeRows(
     parts.flatMap(unpack),
     identities.flatMap((page) => unpack(page).map(placeOf)),
+    { collection, deleted },
   );
