@@ -9,6 +9,7 @@ import { treeOnDisk } from '../src/services/documents/treeOnDisk.js';
 import { runScript } from './runScript.js';
 
 const USAGE = 'Usage: node backend/scripts/import-documents.js --org NAME [--into PATH] FOLDER';
+const SOME_REFUSED = 2;
 
 function onProgress({ done, total }) {
   if (process.stderr.isTTY) process.stderr.write(`${done} of ${total}\r`);
@@ -59,4 +60,5 @@ await runScript(USAGE, async (context) => {
     'No object found',
     unmatched.map(({ document }) => document.importedAs),
   );
+  if (refused.length > 0) process.exitCode = SOME_REFUSED;
 });

@@ -35,14 +35,15 @@ test('the script keeps the tree, links what is sure and prints the rest', async 
   const folder = join(top, 'Pläne');
   await truncate(join(folder, 'huge.pdf'), MAX_FILE_BYTES + 1);
 
-  const { stdout } = await run('--org', name, folder);
+  const { stdout, code } = await run('--org', name, folder).catch((ended) => ended);
+  assert.equal(code, 2);
   assert.match(stdout, /^Pläne: 4 added, 0 replaced, 0 moved, 0 unchanged, 2 linked/);
   assert.match(stdout, /Refused \(2\):\n.*cut.pdf: .*damaged.*\n.*huge.pdf: .*100 MB/);
   assert.match(stdout, /Kita.pdf: O-20, Kita \| O-21, Kita\n\nNo object.*\n.*O-120\/Plan.pdf/);
 
   await writeFile(join(folder, 'O-12/Plan.pdf'), await pdfOf(['Rebuilt']));
   await rm(join(folder, 'Kita.pdf'));
-  const again = await run('--org', name, folder);
+  const again = await run('--org', name, folder).catch((ended) => ended);
   assert.match(again.stdout, /0 added, 1 replaced, 0 moved, 2 unchanged, 0 linked/);
   assert.match(again.stdout, /No longer.*\(1\):\n {2}Pläne\/Kita.pdf/);
   const { documents, objects } = await admin.pull();
@@ -52,4 +53,24 @@ test('the script keeps the tree, links what is sure and prints the rest', async 
     { 'O-12': ['Pläne/O-12/Plan.pdf'], 'O-20': [], 'O-21': ['Pläne/scan.pdf'] },
   );
   await assert.rejects(run('--org', name, join(top, 'none')), { stderr: /no folder or ZIP/ });
+});
+
+test('plans that an admin has unlinked stay so, and a new one is linked', async (t) => {
+  const { admin, name } = await makeOrganization(backend);
+  const list = 'ref,name,lat,lon\nO-12,Mill,50.1,11.1\nO-20,School,50.2,11.2';
+  await admin.post('/admin/import/objects?filename=objects.csv', Buffer.from(list));
+  const files = {};
+  for (const path of ['O-12/A', 'O-20/A', 'O-20/B', 'O-20/C', 'O-20/D'])
+    files[`Plans/${path}.pdf`] = await pdfOf(['Ground floor']);
+  const top = await writeTree(files);
+  t.after(() => rm(top, { recursive: true }));
+  const folder = join(top, 'Plans');
+  assert.match((await run('--org', name, folder)).stdout, /5 linked/);
+
+  const unlinked = ({ id, version }) => ({ id, baseVersion: version, documentIds: [] });
+  await admin.push({ objects: (await admin.pull()).objects.map(unlinked) });
+  await writeFile(join(folder, 'O-20/E.pdf'), await pdfOf(['Attic']));
+  const { stdout } = await run('--org', name, folder);
+  assert.match(stdout, /5 unchanged, 1 linked\.\n\nTo choose.*\(5\)/);
+  assert.doesNotMatch(stdout, /E\.pdf/);
 });

@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy.js';
 import { MIME } from '../../../../domain/library/fileTypes.js';
 import { importedFrom, importTree } from '../../../../domain/library/importTree.js';
 import {
@@ -7,8 +8,9 @@ import {
 } from '../../../../domain/library/linking/matchPlans.js';
 import { nameOf } from '../../../../domain/library/paths.js';
 import { mapObject } from '../../../../domain/schemas/places.js';
+import { valuesBefore } from '../../../../domain/sync/lineage.js';
 import { listPages } from '../../models/documents.js';
-import { listRecords } from '../../models/records.js';
+import { listRecords, loadRows } from '../../models/records.js';
 import { withBlobFile } from '../blobs.js';
 import { sha256 } from '../digest.js';
 import { changeRecords } from '../records.js';
@@ -50,6 +52,18 @@ function firstPageReader(context) {
   };
 }
 
+/**
+ * Whether somebody has taken the plan off the object of this row. A long list of former plans is
+ * not kept, so there any person's change since the plan came counts.
+ */
+function wasUnlinked({ id, earlier, version }, { lineage }) {
+  const cameAt = earlier?.[0] ?? version;
+  return (lineage.writes?.documentIds ?? []).some(
+    (write) =>
+      valuesBefore(write).documentIds?.includes(id) ?? (write.sender && write.version > cameAt),
+  );
+}
+
 /** Links the sure matches among the unlinked plans of the tree at `root`, and gives the `rest`. */
 export async function linkSurePlans(context, actor, root) {
   const objects = await listRecords(context.db, actor.orgId, 'objects');
@@ -57,8 +71,11 @@ export async function linkSurePlans(context, actor, root) {
   const matches = await matchPlans(unlinkedPlans(documents, objects), objects, {
     firstPageOf: firstPageReader(context),
   });
-  const links = matches
-    .filter(({ sure }) => sure)
+  const sure = matches.filter((match) => match.sure);
+  const named = sure.map(({ objectIds: [id] }) => ({ collection: 'objects', id }));
+  const rows = keyBy(await loadRows(context.db, actor.orgId, named), 'record.id');
+  const links = sure
+    .filter(({ document, objectIds }) => !wasUnlinked(document, rows[objectIds[0]]))
     .map(({ document, objectIds }) => ({ documentId: document.id, objectId: objectIds[0] }));
   const saved = await changeRecords(context, actor, async (batch) => {
     const current = await listRecords(batch.db, actor.orgId, 'objects');
