@@ -11,19 +11,6 @@ const fields = {
 
 export default {
   preplan: {
-    hazard: {
-      explosive: 'Explosiv',
-      radioactive: 'Radioaktiv',
-      biological: 'Biogefahr',
-      toxic: 'Giftig',
-      corrosive: 'Ätzend',
-      flammable: 'Brennbar',
-      gas: 'Gas',
-      highVoltage: 'Hochspannung',
-      batteries: 'Akkus',
-      solar: 'PV-Anlage',
-      collapse: 'Einsturzgefahr',
-    },
     onSite: 'Vor Ort',
     people: 'Personen im Objekt',
     peopleByDay: '{{number}} tagsüber',

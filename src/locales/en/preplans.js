@@ -11,19 +11,6 @@ const fields = {
 
 export default {
   preplan: {
-    hazard: {
-      explosive: 'Explosive',
-      radioactive: 'Radioactive',
-      biological: 'Biohazard',
-      toxic: 'Toxic',
-      corrosive: 'Corrosive',
-      flammable: 'Flammable',
-      gas: 'Gas',
-      highVoltage: 'High voltage',
-      batteries: 'Batteries',
-      solar: 'Solar panels',
-      collapse: 'Collapse risk',
-    },
     onSite: 'On site',
     people: 'People usually inside',
     peopleByDay: '{{number}} by day',

@@ -1,4 +1,5 @@
 import { COLLECTIONS } from '../../../../../domain/collections.js';
+import { findScene } from '../../../../../domain/preplans/scene.js';
 import { tablesOf } from '../../../../../domain/situation/exportSituation.js';
 import { logOf } from '../../../../../domain/situation/log.js';
 import { findOrganization } from '../../../models/organizations.js';
@@ -19,14 +20,16 @@ export async function makeReport(context, { incident, parts }, reader) {
       image: mark.image && `signs/${mark.image}`,
     })),
   );
-  const [organization, events, frames] = await Promise.all([
+  const [organization, events, objects, frames] = await Promise.all([
     findOrganization(context.db, orgId),
     listRecords(context.db, orgId, 'events', { incidentId }),
+    listRecords(context.db, orgId, 'objects'),
     framesOf(context, incident, marks),
   ]);
   const pdf = await context.workers.run(WRITER, 'writeReport', {
     incident,
     marks,
+    object: findScene(objects, incident).object,
     organization: organization.name,
     tables: tablesOf(parts),
     log: logOf({ events }, incidentId),

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import chunk from 'lodash/chunk.js';
 import PDFDocument from 'pdfkit';
 import { formatPoint } from '../../../../../domain/coordinates.js';
+import { preplanFacts } from '../../../../../domain/preplans/preplan.js';
 import { describeEvent } from '../../../../../domain/situation/describe.js';
 import { isPlaced, runningS } from '../../../../../domain/situation/incident.js';
 import { isMajor } from '../../../../../domain/situation/log.js';
@@ -63,6 +64,15 @@ function drawFacts(doc, { incident, now }, { t, format }) {
   doc.y += 8;
   paragraph(doc, t('report.message'), SMALL);
   paragraph(doc, incident.message);
+}
+
+function drawHazards(doc, { object }, text) {
+  const { hazards, hazardNote } = preplanFacts(object ?? {}, text);
+  if (!hazards && !hazardNote) return;
+  doc.y += 8;
+  paragraph(doc, text.t('report.hazards', { name: object.name }), SMALL);
+  if (hazards) paragraph(doc, hazards, { bold: true });
+  if (hazardNote) paragraph(doc, hazardNote);
 }
 
 function drawLog(doc, { log }, text) {
@@ -142,6 +152,7 @@ export function writeReport(report) {
   for (const draw of [
     drawHead,
     drawFacts,
+    drawHazards,
     drawScene,
     drawLegend,
     drawOverviews,
