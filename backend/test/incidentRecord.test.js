@@ -5,6 +5,7 @@ import { writePbf } from '../../dev/town/writePbf.mjs';
 import { logOf } from '../../domain/situation/log.js';
 import { circleAround, geometryFor } from '../../domain/situation/shapes.js';
 import { drawRoads } from '../../test/support/roads.mjs';
+import { putLastNumbers } from '../src/models/commits.js';
 import { jobsDone, makeOrganization, startBackend } from './support/index.js';
 import { pageTextsOf } from './support/pageTexts.js';
 
@@ -144,6 +145,20 @@ test('a report names every engine, cuts no text and prints what users type', asy
   assertHolds(rest, ['500 m', 'No font has [U+1200]', 'Signature', 'DRILL'].map(bare));
 });
 
+test('a report holds the hazards of its scene, and none of a neighbour', async () => {
+  const works = { name: 'Paint works', hazards: ['toxic', 'solar'], hazardNote: 'Solvent store' };
+  const { id: objectId } = await push('objects', 0, { ...works, ...C }, {}, admin);
+  const reportOf = async (fields, query) =>
+    reportText((await push('incidents', 0, { ...fields, ...C })).id, query);
+  assertHolds(await reportOf({ title: 'Fire', objectId }), [
+    'Hazards at Paint works',
+    'Toxic, Solar panels',
+    'Solvent store',
+  ]);
+  assertHolds(await reportOf({ title: 'Paint works' }, '?language=de'), ['Gefahren', 'Solvent']);
+  assert.doesNotMatch(await reportOf({ title: 'Bin fire' }), /Hazards|Solvent/);
+});
+
 test('a report without a position and with a long log loses no entry', async () => {
   const { id } = await push('incidents', 0, { title: 'Flood', lat: null, lon: null });
   const texts = Array.from(
@@ -230,4 +245,27 @@ test('after a restore, the log names the authors and the admin record who return
   );
   const [{ action, actorId }] = (await closer.get('/admin/record')).body.entries;
   assert.deepEqual([action, actorId], ['record.returned', opener.user.id]);
+});
+
+test('after a restore, a returned incident keeps its number unless another has it', async () => {
+  const { orgId, commander: own } = await makeOrganization(backend);
+  const open = (title) => push('incidents', 0, { title, ...A }, {}, own);
+  const restore = await backend.dump(orgId);
+  for (const title of ['first', 'second', 'third']) await open(title);
+  const [first, second, third] = (await own.pull()).incidents.map((lost) => ({
+    ...lost,
+    baseVersion: lost.version,
+    recovered: true,
+  }));
+  await restore();
+  await putLastNumbers(backend.context.db, orgId, {});
+
+  await open('meanwhile');
+  await own.push({ incidents: [first, third] });
+  await own.push({ incidents: [second, third] });
+  await open('next');
+  assert.deepEqual(
+    Object.fromEntries((await own.pull()).incidents.map(({ title, number }) => [title, number])),
+    { meanwhile: 1, second: 2, third: 3, first: 4, next: 5 },
+  );
 });

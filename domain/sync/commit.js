@@ -27,6 +27,7 @@ export function openCommit({
   const rows = new Map();
   const unstored = new Map();
   const changes = [];
+  const reserved = {};
 
   const find = (collection, id) => rows.get(keyOf(collection, id));
 
@@ -34,6 +35,13 @@ export function openCommit({
     const key = keyOf(row.collection, row.record.id);
     rows.set(key, row);
     unstored.set(key, row);
+  }
+
+  function takeNumber(collection, id) {
+    const [last, held] = [lastNumbers[collection] ?? 0, reserved[collection] ?? {}];
+    const number = held[id] ?? Math.max(last, ...Object.values(held)) + 1;
+    lastNumbers[collection] = Math.max(last, number);
+    return number;
   }
 
   /** Stores `state` as a new version. Only the merge rule calls this, with the edit that led to it. */
@@ -45,8 +53,7 @@ export function openCommit({
     const row = find(collection, state.id);
     const record = { ...state, version: firstVersion + changes.length };
     if (COLLECTIONS[collection].numbered && !record.number && !record.conflictOf) {
-      record.number = (lastNumbers[collection] ?? 0) + 1;
-      lastNumbers[collection] = record.number;
+      record.number = takeNumber(collection, record.id);
     }
     // `earlier` lets a device prove after a restore what its version of a record descends from. An
     // edit of a few fields does not bring back the rest of the version that it was made on.
@@ -100,6 +107,11 @@ export function openCommit({
     annotate(collection, id, notes) {
       const row = find(collection, id);
       stage({ ...row, lineage: { ...row.lineage, ...notes } });
+    },
+
+    /** Holds a free number for a record, should this commit write it. */
+    reserveNumber(collection, id, number) {
+      reserved[collection] = { ...reserved[collection], [id]: number };
     },
 
     load(stored) {

@@ -35,6 +35,17 @@ export async function listRecordsIn(db, orgId, collection, [west, south, east, n
   return rows.map((row) => row.data);
 }
 
+/** Those of `numbers` that a record has, even a deleted one. */
+export async function findTakenNumbers(db, orgId, collection, numbers) {
+  const { rows } = await db.query(
+    `SELECT data -> 'number' AS number FROM records
+     WHERE org_id = $1 AND collection = $2 AND conflict_of IS NULL
+       AND data ->> 'number' = ANY ($3::text[])`,
+    [orgId, collection, numbers],
+  );
+  return rows.map((row) => row.number);
+}
+
 /**
  * A commit's rows for those of `named`, a list of `{ collection, id }`, that exist. With `lock`,
  * nobody else can write them until the transaction ends.

@@ -20,7 +20,7 @@ function changesOf({ collection, record, changed, was }) {
 const wholeOf = ({ collection, record, recovered }) => ({
   ...COLLECTIONS[collection].schema.safeParse(record).data,
   ...pick(record, ENVELOPE),
-  ...(recovered && authors.safeParse(record).data),
+  ...(recovered && { ...authors.safeParse(record).data, ...pick(record, 'number') }),
 });
 
 export function onTheWire(edit) {

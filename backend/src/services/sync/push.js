@@ -2,6 +2,7 @@ import { applyPush, collectionsNeededBy, recordsNamedBy } from '../../../../doma
 import { lockUnlessBusy } from '../../models/commits.js';
 import { changeRecords } from '../records.js';
 import { auditChanges } from './auditChanges.js';
+import { keepNumbers } from './keepNumbers.js';
 
 /** The edits of records that an import holds are left for their sender to push again. */
 function applyUnlessBusy(commit, { edits, ...push }, busy) {
@@ -20,6 +21,7 @@ export const pushEdits = (context, user, push) =>
     const busy = defers ? await lockUnlessBusy(batch.db, user.orgId, named) : [];
     await batch.load(named);
     await batch.loadAll(collectionsNeededBy(push));
+    await keepNumbers(batch, push);
     const results = applyUnlessBusy(batch.commit, push, busy);
     await batch.store();
     await auditChanges(batch);
