@@ -5,6 +5,10 @@ import union from 'lodash/union.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { createStore, onChange } from '../store.js';
 
+/** Dispatch's first message is also logged as a note, but the incident's sheet shows it already. */
+const cameWithAlarm = ({ createdAt, text }, incident) =>
+  createdAt === incident?.createdAt && incident?.message?.includes(text);
+
 /**
  * The log's notes as this device has them. `drafts` holds what is being typed for each incident. Of
  * the active incident, `unread` counts the notes not yet seen, and those that wait to be dismissed
@@ -63,7 +67,8 @@ export function createNotepadStore({ records, incident, prefs, device, ring, sig
   );
 
   function refresh() {
-    const incidentId = incident.getState().active?.id;
+    const { active } = incident.getState();
+    const incidentId = active?.id;
     const [own, read, dismissed] = ['own', 'read', 'dismissed'].map(
       (name) => new Set(marked(incidentId, name)),
     );
@@ -75,7 +80,7 @@ export function createNotepadStore({ records, incident, prefs, device, ring, sig
     const [sent, received] = partition(notes, ({ id }) => own.has(id));
     const urgent = received.filter((note) => note.urgent);
     store.setState({
-      unread: received.filter(({ id }) => !read.has(id)).length,
+      unread: received.filter((note) => !read.has(note.id) && !cameWithAlarm(note, active)).length,
       urgent,
       ownUrgent: sent.filter((note) => note.urgent),
     });

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { raiseAlarm } from '../../../backend/src/services/incidents/raiseAlarm.js';
+import { until } from '../../../backend/test/support/index.js';
 import { pageTextsOf } from '../../../backend/test/support/pageTexts.js';
 import { describeEvent } from '../../../domain/situation/describe.js';
 import { logOf } from '../../../domain/situation/log.js';
@@ -139,6 +141,35 @@ test('an urgent note sounds at its incident until dismissed, and its sender know
   await two.restart();
   assert.deepEqual(two.notepad.getState().urgent, []);
   assert.equal(two.notepad.getState().unread, 1);
+});
+
+test("dispatch's first message is no unread note, and a later one is", async (t) => {
+  const { org, app } = await open(t, 'commander');
+  async function unreadAfter(message) {
+    const sender = { orgId: org.orgId, displayName: 'Dispatch' };
+    const alarm = { externalId: '7', keyword: 'F3', lat: 48, lon: 8, message };
+    const { incidentId } = await raiseAlarm(backend.context, sender, alarm);
+    await app.syncNow();
+    await when(app.records, ({ notes }) => notes.some((note) => note.text === message));
+    app.incident.actions.activate(incidentId);
+    return app.notepad.getState().unread;
+  }
+  assert.equal(await unreadAfter('Smoke from the roof'), 0);
+  assert.equal(await unreadAfter('2 persons missing'), 1);
+});
+
+test('a device returns an incident with its number after a restore', async (t) => {
+  const { org, app } = await open(t, 'commander');
+  const restore = await backend.dump(org.orgId);
+  await app.incident.actions.create(FIRE);
+  await app.syncNow();
+  await when(app.records, ({ incidents }) => incidents[0].number === 1);
+  await restore();
+  const returned = await until(async () => {
+    await app.syncNow();
+    return (await org.admin.pull()).incidents[0];
+  });
+  assert.equal(returned.number, 1);
 });
 
 test('an urgent note overtakes a push that hangs', async (t) => {
