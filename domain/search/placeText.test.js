@@ -171,6 +171,13 @@ test('a result says which words it leaves unused, and ranks below one that leave
   );
 });
 
+test('an unused ordinal is quoted whole, though its digit is the house number', () => {
+  const objects = [indexObjects([object('General hospital', 'College Lane 2', at(0, 0))])];
+  assert.deepEqual(search('General hospital, 2nd blue ward', { objects })[0].unused, [
+    '2nd blue ward',
+  ]);
+});
+
 test('an address is written as its country writes it', () => {
   const books = [bookOf(landmarkTown({ lat: 40.2, lon: -76.8 }))];
   assert.equal(search('Fleet St 2001', { books })[0].title, '2001 Fleet Street');

@@ -3,6 +3,7 @@ import { foldText, isAscii } from '../text.js';
 const UMLAUTS = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
   thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`;
+const ORDINAL_ENDINGS = ['st', 'nd', 'rd', 'th'];
 const USUAL_FORMS = new Map([
   ...Object.entries({
     afrit: 'exit',
@@ -63,9 +64,12 @@ export const gapsOf = (text) => foldText(text).replace(APOSTROPHES, '').split(WO
 export function quoteWords(text, isWanted) {
   const typed = text.normalize().replace(APOSTROPHES, '').match(WORD) ?? [];
   const [words, gaps, quotes] = [wordsOf(text), gapsOf(text), []];
+  // The 2 of "2nd floor" may have matched a house number.
+  const beginsOrdinal = (at) => !gaps[at + 1] && ORDINAL_ENDINGS.includes(words[at + 1]);
+  const isQuoted = (at) => isWanted(at) || (beginsOrdinal(at) && isWanted(at + 1));
   (typed.length === words.length ? typed : words).forEach((word, at) => {
-    if (!isWanted(at)) return;
-    quotes.push(at && isWanted(at - 1) ? quotes.pop() + gaps[at] + word : word);
+    if (!isQuoted(at)) return;
+    quotes.push(at && isQuoted(at - 1) ? quotes.pop() + gaps[at] + word : word);
   });
   return quotes;
 }
