@@ -11,6 +11,7 @@ import {
 import { audit, control, expect, field, setAirplane, shown, tap, test } from './support/index.mjs';
 import {
   cameraOf,
+  jumpTo,
   longPress,
   mapIdle,
   sourceFeatures,
@@ -74,7 +75,10 @@ test('acceptance 5 and 6: what a commander draws offline reaches a member, who h
     await expect(control(member, 'Navigate')).toBeVisible();
     await expect(control(member, /^(Draw|Symbols)$/)).toHaveCount(0);
     const [sign] = await sourceFeatures(member, 'situation-fresh-signs');
-    await longPress(member, fromPosition(sign.geometry.coordinates));
+    const spot = fromPosition(sign.geometry.coordinates);
+    // Where the incident's sheet left the map, the sign lies under the offer to download.
+    await jumpTo(member, spot);
+    await longPress(member, spot);
     await expect(control(member, 'Engine 1', 'heading')).toBeVisible();
     await expect(control(member, /^(Delete|Label|Undo)$/)).toHaveCount(0);
     await expect(member.getByTestId(/^grip/)).toHaveCount(0);
