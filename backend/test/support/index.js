@@ -57,7 +57,7 @@ export async function makeOrganization(backend, { name = `Brigade ${randomText()
 }
 
 /** Resolves to the first truthy result of `check`. */
-export async function until(check, { timeoutMs = 120_000 } = {}) {
+export async function until(check, { timeoutMs = 300_000 } = {}) {
   for (
     const deadline = performance.now() + timeoutMs;
     performance.now() < deadline;

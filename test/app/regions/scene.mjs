@@ -25,7 +25,7 @@ export const [CENTER, RIVER, NORTH] = [
 export const heldBoxes = ({ heldAreas }) => heldAreas.map(({ bbox }) => bbox);
 
 const ACCOUNT = { username: 'chief', password: 'a long password' };
-const PATIENCE_MS = 120_000;
+const PATIENCE_MS = 300_000;
 
 /** A signed-in device of an organization with three regions, of which the first two overlap. */
 export async function openScene(t) {

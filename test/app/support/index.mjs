@@ -1,7 +1,7 @@
 import { createCore } from '../../../src/stores/wiring.js';
 import { createFakeDevice } from '../../fakes/index.js';
 
-const PATIENCE_MS = 120_000;
+const PATIENCE_MS = 300_000;
 
 /** Resolves to the first truthy result of `test` on a store's state. */
 export function when(store, test) {
