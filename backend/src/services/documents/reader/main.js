@@ -26,15 +26,19 @@ function report(error) {
   process.send({ failure: { locked: error?.locked, message: String(error) } });
 }
 
+function yieldToRequests() {
+  try {
+    setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+  } catch {
+    // The server already runs at a lower priority than that.
+  }
+}
+
+// An upload waits for its check, so only reading is background work.
+process.once('message', ({ task }) => task === 'check' || yieldToRequests());
 process.on('message', (request) =>
   answer(request).then((result) => process.send({ result }), report),
 );
 process.on('disconnect', () => process.exit());
 // A signal to the whole process group would make the page in hand look unreadable.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
-
-try {
-  setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
-} catch {
-  // The server already runs at a lower priority than that.
-}
