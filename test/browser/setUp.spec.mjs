@@ -18,13 +18,24 @@ import { getReady } from './support/regions.mjs';
 
 test.use({ emptyServer: true });
 
-const oneStreetAt = ({ lat, lon }) =>
+const CORNERS = [-1, 1].flatMap((north) => [-1, 1].map((east) => ({ north, east })));
+
+/** One street, and roads from it past the region's corners, or the region would be only partly ready. */
+const villageAt = ({ lat, lon }) =>
   writePbf({
     nodes: [
       { id: 1, lat, lon, tags: { 'addr:street': 'Dairy Lane', 'addr:housenumber': '1' } },
       { id: 2, lat, lon: lon + 0.002, tags: {} },
+      ...CORNERS.map(({ north, east }, at) => ({
+        id: 3 + at,
+        lat: lat + 0.05 * north,
+        lon: lon + 0.08 * east,
+      })),
     ],
-    ways: [{ id: 1, refs: [1, 2], tags: { highway: 'residential', name: 'Dairy Lane' } }],
+    ways: [
+      { id: 1, refs: [1, 2], tags: { highway: 'residential', name: 'Dairy Lane' } },
+      ...CORNERS.map((_, at) => ({ id: 2 + at, refs: [2, 3 + at], tags: { highway: 'tertiary' } })),
+    ],
     relations: [],
   });
 
@@ -47,7 +58,7 @@ test('from an empty server to a crew that opens a plan offline', async ({ open, 
   await tap(admin, 'Save');
 
   await tap(admin, /^Load map data/);
-  const extract = { 'hill.osm.pbf': oneStreetAt({ lat, lon }) };
+  const extract = { 'hill.osm.pbf': villageAt({ lat, lon }) };
   await pickFiles(admin, 'Upload an extract', extract);
   await expect(shown(admin, 'Ready')).toBeVisible();
   await tap(admin, 'Back');
