@@ -156,6 +156,7 @@ test('on a tablet, a crew sees the alarm’s detector beside the map', async ({ 
       await pageIsDrawn(page, number);
     }
     await audit(page, 'plan-hits');
+    await tap(page, 'Close');
   });
 
   await test.step('the pane follows the full screen, and a result leads back to its page', async () => {
