@@ -221,3 +221,25 @@ test('any jumble of words is placed or offered, never both', () => {
     { seed: 3, numRuns: 400 },
   );
 });
+
+test('a floor does not lengthen the number in a name', () => {
+  const stations = ['Station 1', 'Station 11'].map((name, nth) => ({
+    type: 'node',
+    id: 900 + nth,
+    ...at(600 * nth, 800),
+    tags: { leisure: 'fitness_station', name },
+  }));
+  const indexes = { books: [bookOf({ ...town, nodes: [...town.nodes, ...stations] })] };
+  for (const text of ['Station 1, 1. OG', 'Station 1 1st floor'])
+    assert.equal(place(text, indexes).place?.title, 'Station 1', text);
+});
+
+test('a street that is named twice is no junction', () => {
+  const renamed = (way) =>
+    way.tags.name === 'North 5th Street'
+      ? { ...way, tags: { ...way.tags, name: 'North Fleet Street' } }
+      : way;
+  const indexes = { books: [bookOf({ ...town, ways: town.ways.map(renamed) })] };
+  assert.equal(place('Fleet St / Fleet Street', indexes).place, null);
+  assert.ok(isAt(place('N Fleet St / Fleet Street', indexes).place, at(1000, 500)));
+});

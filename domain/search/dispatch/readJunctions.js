@@ -56,7 +56,7 @@ export function readJunctions({ words, runs }, books) {
       const shared = met.length === 1 ? ones.filter((town) => others.includes(town)) : [];
       return met.map(({ result, one: street }) => ({
         result,
-        complete: true,
+        complete: !one.inFull.some((named) => other.inFull.includes(named)),
         first,
         last: other.last,
         towns: [townOfStreet(book, street), ...(book.streets.houses[street] ? [] : shared)],

@@ -65,6 +65,9 @@ function tidyRoadMarks(typed) {
     : { text };
 }
 
+const areTwoNumbers = (one, next) =>
+  isDigits(one.text) && isDigits(next.text) && (next.detail || next.part !== one.part);
+
 /**
  * Takes dispatch's text apart. Each of its `words` has the `gap` before it and the number of its
  * `part` between commas. A word may be an `aside` in brackets, plainly a `remark`, a `detail` such
@@ -80,11 +83,15 @@ export function readWording(typed) {
     depth = Math.max(0, depth + '(['.includes(piece) - ')]'.includes(piece));
     return [];
   });
+  // "Gate 1, 1st floor" does not name Gate 11.
+  const seams = [...words.keys()].filter((at) => at > 0 && areTwoNumbers(words[at - 1], words[at]));
+  const mayBeName = ({ first, last }) =>
+    last < words.length && !seams.some((at) => first < at && at <= last);
   return {
     text,
     boundDeg,
     words,
-    runs: runsOf(spellingsOf(text)).filter(({ last }) => last < words.length),
+    runs: runsOf(spellingsOf(text)).filter(mayBeName),
   };
 }
 
