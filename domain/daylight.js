@@ -6,7 +6,8 @@ const DARK_BELOW_DEG = -3;
 // The sun sets when its upper edge, a quarter of a degree above its middle, seems to touch the horizon.
 const SET_BELOW_DEG = -0.27;
 
-const sunHeightDeg = (nowMs, { lat, lon }) => getPosition(new Date(nowMs), lat, lon).altitude;
+export const sunHeightDeg = (nowMs, { lat, lon }) =>
+  getPosition(new Date(nowMs), lat, lon).altitude;
 
 export const isDark = (nowMs, point) => sunHeightDeg(nowMs, point) < DARK_BELOW_DEG;
 

@@ -4,6 +4,12 @@ export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 export const normalizeDeg = (degrees) => ((degrees % 360) + 360) % 360;
 
+/** From -180 to 180, as turns and longitudes are given. */
+export const signedDeg = (degrees) => normalizeDeg(degrees + 180) - 180;
+
+/** Turns the direction a wind comes from into the one it blows toward, and back. */
+export const oppositeDeg = (degrees) => normalizeDeg(degrees + 180);
+
 /** Great-circle distance between two `{ lat, lon }`, by the haversine formula. */
 export function distanceM(a, b) {
   const h =
@@ -29,11 +35,19 @@ export function flatRulerAt(lat) {
   };
 }
 
+/** How many metres `b` lies `east` and `north` of `a`, on the plane that touches the earth at `a`. */
+export function offsetM(a, b) {
+  const from = a.lat * RADIANS;
+  const to = b.lat * RADIANS;
+  const across = (b.lon - a.lon) * RADIANS;
+  const cosTo = Math.cos(to);
+  const north = Math.cos(from) * Math.sin(to) - Math.sin(from) * cosTo * Math.cos(across);
+  return { east: EARTH_RADIUS_M * Math.sin(across) * cosTo, north: EARTH_RADIUS_M * north };
+}
+
 /** The compass course from `a` toward `b`. */
 export function bearingDeg(a, b) {
-  const [from, to, across] = [a.lat * RADIANS, b.lat * RADIANS, (b.lon - a.lon) * RADIANS];
-  const east = Math.sin(across) * Math.cos(to);
-  const north = Math.cos(from) * Math.sin(to) - Math.sin(from) * Math.cos(to) * Math.cos(across);
+  const { east, north } = offsetM(a, b);
   return normalizeDeg(Math.atan2(east, north) / RADIANS);
 }
 
@@ -47,13 +61,13 @@ export function destination(start, metres, courseDeg) {
   );
   return {
     lat: Math.asin(sinLat) / RADIANS,
-    lon: normalizeDeg(start.lon + across / RADIANS + 180) - 180,
+    lon: signedDeg(start.lon + across / RADIANS),
   };
 }
 
 /** Boxes are `[west, south, east, north]`. */
-export const bboxContains = ([west, south, east, north], { lat, lon }) =>
-  lon >= west && lon <= east && lat >= south && lat <= north;
+export const bboxContains = (box, { lat, lon }) =>
+  lon >= box[0] && lat >= box[1] && lon <= box[2] && lat <= box[3];
 
 export const bboxCenter = ([west, south, east, north]) => ({
   lat: (south + north) / 2,
@@ -78,3 +92,6 @@ export function growBbox(box, metres) {
   const lon = metres / metresPerDegreeLon(bboxCenter(box).lat);
   return [box[0] - lon, box[1] - lat, box[2] + lon, box[3] + lat];
 }
+
+/** The box that reaches `metres` from a point. */
+export const bboxWithin = ({ lat, lon }, metres) => growBbox([lon, lat, lon, lat], metres);

@@ -3,9 +3,11 @@ import KDBush from 'kdbush';
 import { distanceM, METRES_PER_DEGREE } from './geo.js';
 
 const FIRST_REACH_M = 250;
+// Each point in a leaf costs a search some trigonometry.
+const LEAF_POINTS = 16;
 
 export function indexPoints(points) {
-  const index = new KDBush(points.length);
+  const index = new KDBush(points.length, LEAF_POINTS);
   for (const { lat, lon } of points) index.add(lon, lat);
   return index.finish();
 }

@@ -119,6 +119,15 @@ test('the caution area reaches as far as half the lowest threshold, 30° to each
   assert.equal(inside(area, reachM + 5, 90), false);
 });
 
+test('the caution area, which routes keep out of, holds every contour', () => {
+  const property = fc.property(anyRun, between(0, 3), between(-80, 80), (run, power, offDeg) => {
+    const at = toPosition(destination(run, 10 ** power, run.windDirDeg + 180 + offDeg));
+    const holds = (area) => booleanPointInPolygon(at, area);
+    return holds(cautionAreaOf(run)) || !contoursOf(run).some(holds);
+  });
+  fc.assert(property, { ...SEEDED, numRuns: 500 });
+});
+
 test('under 1.5 m/s the caution area is a full circle', () => {
   assert.equal(inside(cautionAreaOf({ ...RUN, windSpeedMs: 1.4 }), 2000, 270), true);
   assert.equal(inside(cautionAreaOf({ ...RUN, windSpeedMs: 1.5 }), 2000, 270), false);

@@ -1,6 +1,6 @@
 import difference from 'lodash/difference.js';
-import sortBy from 'lodash/sortBy.js';
-import { bearingDeg, distanceM, RADIANS } from './geo.js';
+import partition from 'lodash/partition.js';
+import { bboxContains, bboxWithin, distanceM, offsetM, RADIANS } from './geo.js';
 import { CAUTION_SWEEP_DEG, cautionAreaOf, releaseOf } from './plume.js';
 import { concentrationMgM3 } from './hazards/dispersion.js';
 import { pointsInside } from './hazards/doors.js';
@@ -11,7 +11,10 @@ const SWEEP_COSINE = Math.cos(CAUTION_SWEEP_DEG * RADIANS);
 
 export const isSensitive = ({ type }) => type === 'school' || type === 'hospital';
 
-const sensitiveFirst = (zone) => sortBy(zone, [({ object }) => !isSensitive(object), 'distanceM']);
+const sensitiveFirst = (zone) =>
+  partition(zone, ({ object }) => isSensitive(object)).flatMap((entries) =>
+    entries.sort((a, b) => a.distanceM - b.distanceM),
+  );
 
 /**
  * The objects that a run reaches, each listed once: `zones[3]` are those inside the highest
@@ -21,22 +24,30 @@ const sensitiveFirst = (zone) => sortBy(zone, [({ object }) => !isSensitive(obje
 export function objectsByZone(run, objects) {
   const { thresholds, windTowardDeg } = releaseOf(run);
   const { reachM, calm } = cautionAreaOf(run).properties;
+  const lowestMgM3 = Math.min(...thresholds);
+  const [windEast, windNorth] = [Math.sin, Math.cos].map((part) => part(windTowardDeg * RADIANS));
+  const box = bboxWithin(run, reachM + AT_SOURCE_M);
 
-  function zoneOf(object, metres) {
+  function zoneOf(metres, downwindM, acrossM) {
     if (metres <= AT_SOURCE_M) return thresholds.length;
     if (metres > reachM) return null;
-    const offWind = (bearingDeg(run, object) - windTowardDeg) * RADIANS;
-    const mgM3 = concentrationMgM3(run, metres * Math.cos(offWind), metres * Math.sin(offWind));
-    const exceeded = thresholds.filter((threshold) => mgM3 >= threshold).length;
-    return exceeded > 0 || calm || Math.cos(offWind) >= SWEEP_COSINE ? exceeded : null;
+    const mgM3 = concentrationMgM3(run, downwindM, acrossM);
+    if (mgM3 >= lowestMgM3) return thresholds.filter((threshold) => mgM3 >= threshold).length;
+    return calm || downwindM >= metres * SWEEP_COSINE ? 0 : null;
   }
 
   const zones = [[], ...thresholds.map(() => [])];
-  for (const object of objects) {
-    const metres = distanceM(run, object);
-    const zone = zoneOf(object, metres);
+  objects.forEach((object) => {
+    if (!bboxContains(box, object)) return;
+    const { east, north } = offsetM(run, object);
+    const metres = Math.sqrt(east * east + north * north);
+    const zone = zoneOf(
+      metres,
+      east * windEast + north * windNorth,
+      east * windNorth - north * windEast,
+    );
     if (zone !== null) zones[zone].push({ object, distanceM: metres });
-  }
+  });
   return zones.map(sensitiveFirst);
 }
 

@@ -42,3 +42,11 @@ export const toWordList = (words) => ({
 
 /** Like `Number`, but also takes a decimal comma. */
 export const parseDecimal = (text) => Number(text.replace(',', '.'));
+
+/** Shortens a sentence around a long name, and keeps its end, where the verb may stand. */
+export function cutMiddle(text, most) {
+  const letters = [...(text ?? '')];
+  if (letters.length <= most) return text;
+  const kept = Math.floor((most - 1) / 2);
+  return `${letters.slice(0, kept).join('')}…${letters.slice(-kept).join('')}`;
+}

@@ -1,4 +1,4 @@
-import { bboxOf, metresPerDegreeLon, normalizeDeg, RADIANS } from './geo.js';
+import { bboxOf, metresPerDegreeLon, RADIANS, signedDeg } from './geo.js';
 import { fromMercator, toMercator } from './regions/tiles.js';
 
 // The map is a flat Web Mercator plane that never tilts, so its geometry needs no native call.
@@ -12,7 +12,7 @@ export const clampZoom = (zoom, most = ZOOMS.most) => Math.max(ZOOMS.least, Math
 
 function unproject(point) {
   const { lat, lon } = fromMercator(point);
-  return { lat, lon: normalizeDeg(lon + 180) - 180 };
+  return { lat, lon: signedDeg(lon) };
 }
 
 function turn(x, y, degrees) {
@@ -74,4 +74,11 @@ export function cameraFitting([west, south, east, north], { width, height }, max
     zoom: clampZoom(Math.log2(scale / worldPoints(0)), maxZoom),
     bearing: 0,
   };
+}
+
+/** Whether two cameras differ by less than anyone can see. */
+export function isSameCamera(a, b) {
+  const { x, y } = pointOf({ ...a, width: 0, height: 0 }, b.center);
+  const turnedDeg = Math.abs((a.bearing ?? 0) - (b.bearing ?? 0));
+  return Math.hypot(x, y) < 1 && Math.abs(a.zoom - b.zoom) < 0.01 && turnedDeg < 0.5;
 }

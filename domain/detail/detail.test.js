@@ -47,7 +47,7 @@ test('across tiles, a building comes once and whole, a wood keeps its clearing a
         { ...center, number: '' },
       ]);
       const bbox = around(center, 1000);
-      const bytes = await cutDetail(whole, bbox);
+      const bytes = await cutDetail(readerOf(whole), bbox);
       const features = await featuresIn(bytes, bbox);
       const [buildings, woods, streets] = ['building', 'wood', 'street'].map((kind) =>
         features.filter(({ properties }) => properties.kind === kind),
@@ -68,7 +68,10 @@ test('across tiles, a building comes once and whole, a wood keeps its clearing a
       );
       assert.ok(distanceM(fromPosition(numbers[0].geometry.coordinates), center) < 0.2);
       assert.deepEqual(
-        await featuresIn(await cutDetail(whole, around(destination(center, 5000, 0), 500)), bbox),
+        await featuresIn(
+          await cutDetail(readerOf(whole), around(destination(center, 5000, 0), 500)),
+          bbox,
+        ),
         [],
       );
     }),
@@ -118,4 +121,13 @@ test('a town is named on every level', async () => {
     const [town] = await featuresIn(bytes, around(center, 500), level);
     assert.equal(town?.properties.name, 'Oberau', `level ${level}`);
   }
+});
+
+test('a house number is drawn though it names no street', async () => {
+  const door = { lat: 47.1, lon: 9.5 };
+  const collector = createCollector();
+  collector.add({ type: 'node', id: 1, ...door, tags: { 'addr:housenumber': '7' } });
+  const { shapes, addresses } = collector.finish();
+  const [number] = await featuresIn(buildDetail(shapes)(addresses), around(door, 50), NUMBER_LEVEL);
+  assert.equal(number?.properties.name, '7');
 });

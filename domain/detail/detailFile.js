@@ -6,7 +6,7 @@
 import chunk from 'lodash/chunk.js';
 import { bisect } from '../bisect.js';
 import { bboxesOverlap } from '../geo.js';
-import { packParts, readerOf, readOffsets } from '../library/parts.js';
+import { packParts, readOffsets } from '../library/parts.js';
 import { Problem } from '../Problem.js';
 import { boxOfTile, overlapOf, tilesIn } from './grid.js';
 import { damagedDetail } from './tile.js';
@@ -52,9 +52,11 @@ export async function openDetail(read) {
 }
 
 /** The file for some boxes of a larger one. Tiles are copied whole, so neighbours agree on them. */
-export async function cutDetail(bytes, ...boxes) {
-  const whole = await openDetail(readerOf(bytes));
+export async function cutDetail(read, ...boxes) {
+  const whole = await openDetail(read);
   const isWanted = (tile) => boxes.some((box) => bboxesOverlap(box, tile));
   const keys = [...whole.keys].filter((key) => isWanted(boxOfTile(key)));
-  return packDetail(boxes, keys, await Promise.all(keys.map(whole.read)));
+  const tiles = [];
+  for (const key of keys) tiles.push(await whole.read(key));
+  return packDetail(boxes, keys, tiles);
 }

@@ -13,10 +13,15 @@ export const EXTENT = 4096;
 const SIDE = 2 ** NUMBER_LEVEL;
 
 /** A tile's width and height in degrees. */
-export const spanOf = (level) => [360 / 2 ** level, 240 / 2 ** level];
+export const spanOf = (level) => [360 / (1 << level), 240 / (1 << level)];
 
 /** Keys sort by level, then by row. */
 export const keyOf = (level, column, row) => (level * SIDE + row) * SIDE + column;
+
+export function tileAt({ lat, lon }, level) {
+  const [width, height] = spanOf(level);
+  return keyOf(level, Math.floor((lon + 180) / width), Math.floor((lat + 90) / height));
+}
 
 export function boxOfTile(key) {
   const [width, height] = spanOf(Math.floor(key / SIDE ** 2));

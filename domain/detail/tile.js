@@ -17,7 +17,7 @@ export const damagedDetail = () => new Problem('detail_damaged', 'The map detail
 
 /** The words of a shape whose `paths` of `[x, y]` count steps from the grid's origin. */
 export function encodeShape(kind, name, paths, column, row) {
-  const words = [kind, 0, Infinity, Infinity, 0, 0, name.length];
+  const words = [kind, 0, 0xffff, 0xffff, 0, 0, name.length];
   for (let at = 0; at < name.length; at++) words.push(name.charCodeAt(at));
   const isPoint = KINDS[kind].form === 'point';
   for (const path of paths) {

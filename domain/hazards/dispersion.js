@@ -43,8 +43,8 @@ export function sigmaY(stability, xM) {
 /** The plume's spread upward, in metres, `xM` downwind. */
 export function sigmaZ(stability, xM) {
   const km = xM / 1000;
-  const [, a, b] = FITS[stability].z.find((row) => km <= row[0]);
-  return Math.min(a * km ** b, MAX_SIGMA_Z_M);
+  const fit = FITS[stability].z.find((row) => km <= row[0]);
+  return Math.min(fit[1] * km ** fit[2], MAX_SIGMA_Z_M);
 }
 
 /** C(x, 0) = Q / (π·u·σy·σz), at ground level. */

@@ -1,4 +1,4 @@
-import { getPosition } from 'suncalc';
+import { sunHeightDeg } from '../daylight.js';
 import { HOUR_MS } from './freshness.js';
 
 const OVERCAST_PERCENT = 95;
@@ -19,7 +19,7 @@ const SUNS = [
 
 /** Gives `{ stability, sky }`. With unknown cloud cover it takes the case with the longer plume. */
 export function suggestStability({ lat, lon, now, windSpeedMs, cloudPercent }) {
-  const sunDeg = (hours) => getPosition(new Date(now + hours * HOUR_MS), lat, lon).altitude;
+  const sunDeg = (hours) => sunHeightDeg(now + hours * HOUR_MS, { lat, lon });
   const darkWithin = (hours) => Math.min(sunDeg(-hours), sunDeg(0), sunDeg(hours)) < 0;
   const row = BY_WIND.find(({ belowMs }) => windSpeedMs < belowMs);
 

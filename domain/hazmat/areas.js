@@ -1,6 +1,5 @@
-import { destination, RADIANS } from '../geo.js';
+import { destination, oppositeDeg, RADIANS } from '../geo.js';
 import { circleRing, polygonFeature, toPosition } from '../geojson.js';
-import { oppositeDeg } from '../plume.js';
 
 // Orange would be taken for the edge of the downloaded map.
 export const ZONE_COLORS = { isolate: '#f0283c', downwind: '#cf30c4' };

@@ -43,7 +43,7 @@ export const unitEntries = {
 export const handovers = {
   ...PART_OF_INCIDENT,
   schema: handover,
-  icon: 'star-outline',
+  icon: 'ribbon-outline',
   name,
   facts: (record) => ({ name: record.name }),
   logSubject: STATEMENTS.handovers,

@@ -9,7 +9,7 @@ export const fieldReports = {
   owned: { adminFlags: ['confirmed'] },
   together: [['about', 'subjectId', 'subjectName']],
   single: true,
-  icon: 'flag-outline',
+  icon: 'construct-outline',
   name: ({ subjectName }) => subjectName,
   facts: (report, text) => ({
     name: report.subjectName,

@@ -13,10 +13,17 @@ function describeExtent({ bbox, outline, marginM }, format) {
   return `${format.area(surfaceOf(outline))} + ${format.distance(marginM ?? 0)} (${edges})`;
 }
 
+/** Another `bbox` with no outline beside it makes a region a rectangle again. */
+export const impliedByBbox = (given, current) =>
+  given?.bbox && !('outline' in given) && !isEqual(given.bbox, current.bbox)
+    ? { outline: null, marginM: 0 }
+    : {};
+
 export const regions = {
   schema: region,
   writer: 'admin',
   together: [['bbox', 'outline', 'marginM']],
+  implied: impliedByBbox,
   derived: { sizeMb: (area) => workedOut(area).sizeMb, boxes: (area) => workedOut(area).boxes },
   // A script may push an outline or a margin alone.
   serverFields(state) {

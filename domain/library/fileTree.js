@@ -19,7 +19,9 @@ export const fileByRanges = ({ path, sizeBytes, read }) => ({
   async *pieces() {
     for (let offset = 0; offset < sizeBytes;) {
       const length = Math.min(PIECE_BYTES, sizeBytes - offset);
-      const piece = await read({ offset, length }).catch(() => null);
+      const piece = await read({ offset, length }).catch((error) => {
+        if (error.code === 'storage_full') throw error;
+      });
       if (!piece?.length) throw unreadable();
       offset += piece.length;
       yield piece;

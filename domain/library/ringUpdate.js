@@ -37,11 +37,18 @@ function asStream(objects, trailer, itself) {
   return objectOf({ ...itself, body });
 }
 
-/** The bytes that ring `hits` of `{ page, box, number }` when they follow the PDF's own. */
-export function ringUpdate({ pages, length, nextNumber, trailer, xrefStream }, hits) {
+/**
+ * The bytes that ring `hits` of `{ page, box, number }` when they follow the PDF's own. They can
+ * also follow an `earlier` copy of `{ length, ringedPages }`, whose rings they take away.
+ */
+export function ringUpdate(anchors, hits, earlier) {
+  const { pages, nextNumber, trailer, xrefStream } = anchors;
+  const { length, ringedPages = [] } = earlier ?? anchors;
   const objects = [];
   let free = nextNumber;
-  for (const [page, onPage] of Object.entries(groupBy(hits, 'page'))) {
+  // A viewer that repairs the file finds the earlier updates too, so their pages are written again.
+  const cleared = Object.fromEntries(ringedPages.map((page) => [page, []]));
+  for (const [page, onPage] of Object.entries({ ...cleared, ...groupBy(hits, 'page') })) {
     const { number, generation, entries, annots } = pages[page - 1];
     const refs = ringAnnotations(pages[page - 1], onPage).map((body) => {
       objects.push({ number: free, generation: 0, body });

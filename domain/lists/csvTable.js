@@ -50,23 +50,21 @@ function withoutEmptyEnd(text) {
 
 /** Yields its progress, and returns `{ headers, rows, lines }` with each row's line in the file. */
 export function* csvTable(original, countNamed) {
-  const text = withoutEmptyEnd(original.replaceAll('\r\n', '\n').replaceAll('\r', '\n'));
+  const text = withoutEmptyEnd(original.replace(/\r\n?/g, '\n'));
   const header = findHeader(text, countNamed);
-  let rows = [];
-  let lines = [];
+  const rows = [];
+  const lines = [];
   let { line, offset } = header;
   while (offset < text.length) {
     const { slice, data, errors } = parseSlice(text, offset, header.delimiter);
     const spansLines = slice.includes('"') && slice.split('\n').length > data.length;
     const first = rows.length;
-    // A row that grew cell by cell holds spare room, which a copy of it does not.
-    rows = rows.concat(data.map((cells) => cells.slice()));
-    const starts = new Array(data.length);
-    for (let at = 0, count = data.length; at < count; at++) {
-      starts[at] = line;
-      line += spansLines ? data[at].join('').split('\n').length : 1;
+    for (const cells of data) {
+      // A row that grew cell by cell holds spare room, which a copy of it does not.
+      rows.push(cells.slice());
+      lines.push(line);
+      line += spansLines ? cells.join('').split('\n').length : 1;
     }
-    lines = lines.concat(starts);
     // A stray quote joins the following lines into one cell, which would silently drop their rows.
     const open = errors.find(
       ({ code, row }) => code === 'MissingQuotes' || data[row].join('').includes('\n'),

@@ -1,7 +1,8 @@
+import { readNumber } from '../readNumber.js';
 import { PLACE_LIMITS } from '../schemas/places.js';
 import { foldText } from '../text.js';
 import { INCH_CM, PSI_BAR } from '../units.js';
-import { NOT_KNOWN, readNumber } from './numbers.js';
+import { NOT_KNOWN } from './numbers.js';
 
 const MM_PER = { mm: 1, cm: 10, in: 10 * INCH_CM };
 const BAR_PER = { bar: 1, psi: PSI_BAR, kpa: 0.01, mpa: 10 };

@@ -36,7 +36,7 @@ function adding(collection, row, { key, at }) {
     if (part.name in row && !isBlank(part, row)) Object.assign(values, part.valuesIn(row));
   }
   const fromList = { key, at, values, before: { deleted: true } };
-  return { fields: { ...newPlace(collection, values), fromList } };
+  return { fields: { fromList, ...newPlace(collection, values) } };
 }
 
 function changing(collection, place, { baseVersion, set, was, listed }, { key, at }) {
@@ -55,7 +55,7 @@ function changing(collection, place, { baseVersion, set, was, listed }, { key, a
   return {
     baseVersion,
     madeOn: [baseVersion],
-    fields: { ...exists, ...set, fromList },
+    fields: { fromList, ...exists, ...set },
     was: { ...exists, ...was },
   };
 }

@@ -1,10 +1,11 @@
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { orderShownBy } from '../days.js';
+import { readNumber } from '../readNumber.js';
 import { columnsNamed } from './columnNames.js';
 import { ADDRESS_PARTS, LIST_FIELDS } from './fields.js';
 import { refusal } from './messages.js';
-import { flowUnitIn, namesVolume, readNumber } from './numbers.js';
+import { flowUnitIn, namesVolume } from './numbers.js';
 import { planPosition } from './positionPlan.js';
 import { meaningOf } from './words.js';
 

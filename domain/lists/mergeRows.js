@@ -19,8 +19,8 @@ export function mergeRows(commit, collection, rows, source) {
 
     // A device keeps its edits in order with its list only in the places that it knew to be meant.
     const sender = row.id === id ? device : undefined;
-    const fields = { ...edit.fields, id };
-    const { record } = commit.merge(collection, { ...edit, fields, updatedAt, sender });
+    const fields = { id, ...edit.fields };
+    const { record } = commit.merge(collection, { updatedAt, sender, ...edit, fields });
     if (device) commit.annotate(collection, id, { lists: [...lists, key].slice(-MOST_KEYS) });
 
     if (!place || (place.deleted && !record.deleted)) counts.added++;

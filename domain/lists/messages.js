@@ -3,8 +3,9 @@ import { Problem } from '../Problem.js';
 /** Why a whole file is not imported. */
 export const REFUSALS = {
   list_not_utf8: 'This file is not UTF-8 text. Save it as "CSV UTF-8" and try again.',
-  list_empty: 'This file has no rows to import.',
-  list_open_quote: 'A quotation mark in line {{line}} is never closed.',
+  list_empty: 'This file has no rows to import. Choose another file.',
+  list_open_quote:
+    'A quotation mark in line {{line}} is never closed. Close or remove it in the file.',
   list_not_geojson: 'This file is not valid GeoJSON. Export it again.',
   list_damaged: 'This file is damaged or cut off. Export it again.',
   archive_damaged: 'The archive is damaged or cut off. Make it again.',
@@ -23,7 +24,8 @@ export const REFUSALS = {
   list_missing_column: 'No column found for: {{columns}}.',
   list_needs_projection:
     'The positions are not in degrees (line {{line}}: {{example}}). Name their coordinate system by its EPSG code, or check that no spreadsheet dropped the decimal marks.',
-  list_unknown_projection: 'The coordinate system {{epsg}} is not known.',
+  list_unknown_projection:
+    'The coordinate system {{epsg}} is not known. Check the code, or export the file as WGS 84.',
   list_swapped:
     'Latitude and longitude look swapped (line {{line}}: {{example}}). Say whether to swap them.',
 };

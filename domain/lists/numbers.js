@@ -19,8 +19,6 @@ export const flowUnitIn = (text) => unitThat((pattern) => pattern.test(foldUnit(
 export const namesVolume = (header) =>
   /\b(m3|cbm|l|lit(er|re)s?|gal(lons)?)\b/.test(foldUnit(header)) && !flowUnitIn(header);
 
-export { readNumber };
-
 export const NOT_KNOWN = /^(|[-–?]|n\/?a|null|unknown|unbekannt|inconnu|onbekend)$/i;
 
 /** Litres a minute; null for a flow that is not known, and NaN for one that cannot be read. */

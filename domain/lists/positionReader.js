@@ -1,5 +1,5 @@
 import { parseAngle } from '../coordinates.js';
-import { readNumber } from './numbers.js';
+import { readNumber } from '../readNumber.js';
 import { readPositionCell } from './positionCell.js';
 import { projectorFor } from './projections.js';
 

@@ -26,7 +26,9 @@ export const USUAL_PROJECTIONS = {
 
 const WGS_84_RADIUS_M = 6378137;
 
-const definitionOf = (epsg) => definitions.find(([code]) => code === `EPSG:${epsg}`)?.[1];
+// proj4 knows a few systems by name.
+const definitionOf = (epsg) =>
+  definitions.find(([code]) => code === `EPSG:${epsg}`)?.[1] ?? `EPSG:${epsg}`;
 const isWkt = (system) => String(system).includes('[');
 
 function isSameGrid(one, other) {
@@ -44,8 +46,7 @@ function isSameGrid(one, other) {
 export function systemOfPrj(wkt) {
   try {
     const grid = new proj4.Proj(wkt);
-    const isUsual = (code) =>
-      isSameGrid(grid, new proj4.Proj(definitionOf(code) ?? `EPSG:${code}`));
+    const isUsual = (code) => isSameGrid(grid, new proj4.Proj(definitionOf(code)));
     const usual = (grid.to_meter ?? 1) === 1 && Object.keys(USUAL_PROJECTIONS).find(isUsual);
     return usual || (grid.a === WGS_84_RADIUS_M || grid.datum.datum_params ? wkt : undefined);
   } catch {
@@ -61,7 +62,7 @@ export const nameOfSystem = (system) =>
 /** A function from `[x, y]` to `[lon, lat]`, for an EPSG code or the text of a .prj file. */
 export function projectorFor(epsg) {
   try {
-    const definition = isWkt(epsg) ? epsg : (definitionOf(epsg) ?? `EPSG:${epsg}`);
+    const definition = isWkt(epsg) ? epsg : definitionOf(epsg);
     const { forward } = proj4(definition, 'EPSG:4326');
     return (position) => forward(position) ?? [NaN, NaN];
   } catch {

@@ -15,6 +15,7 @@ import sortBy from 'lodash/sortBy.js';
 import simplify from 'simplify-js';
 import { bboxCenter, metresPerDegreeLon } from '../geo.js';
 import { fromPosition, toPosition } from '../geojson.js';
+import { oncePerRecord } from '../situation/oncePerRecord.js';
 import { shapeOf } from './outline.js';
 import { fromMercator, toMercator, WORLD } from './tiles.js';
 
@@ -72,16 +73,6 @@ export function groundOf(region) {
   return inflatePaths(smooth, margin, JoinType.Round, EndType.Polygon, MITER_LIMIT, tolerance);
 }
 
-/** Returns the test of whether a point lies in a region or its margin. */
-export function holderOf(region) {
-  const ground = groundOf(region);
-  return (point) => {
-    const [step] = toPath([toPosition(point)]);
-    const surrounds = (path) => pointInPolygon(step, path) !== PointInPolygonResult.IsOutside;
-    return ground.filter(surrounds).length % 2 === 1;
-  };
-}
-
 /** Paths as GeoJSON polygons. A hole belongs to the smallest shell around it. */
 function toPolygons(paths) {
   const [shells, holes] = partition(paths, (path) => isPositive(path));
@@ -102,11 +93,14 @@ const joined = (regions) => union(regions.flatMap(groundOf), FillRule.NonZero);
 /** What `regions` cover together, as GeoJSON polygons. */
 export const insideOf = (regions) => toPolygons(joined(regions));
 
-/** The polygons that `regions` leave of the world, and the rings between inside and outside. */
-export function outsideOf(regions) {
+/**
+ * The polygons that `regions` leave of the world, and the rings between inside and outside. They are
+ * remembered, since the map asks again each time that the signal is lost.
+ */
+export const outsideOf = oncePerRecord((regions) => {
   const inside = joined(regions);
   return {
     outside: toPolygons(difference(groundOf({ bbox: WORLD }), inside, FillRule.NonZero)),
     edges: inside.map(toRing),
   };
-}
+});

@@ -104,6 +104,14 @@ test('a surveyed border with heights and an open ring is thinned, and keeps its 
   assert.ok(bbox[3] > 50.2);
 });
 
+test('a border of many fine teeth is thinned, not refused', () => {
+  const teeth = Array.from({ length: 20_000 }, (_, at) => [8 + at / 1e5, 50 + (at % 2) / 1e4]);
+  const { outline } = region.parse(
+    district({ type: 'Polygon', coordinates: [[...teeth, [8.2, 49.9], [8, 49.9]]] }),
+  );
+  assert.ok(outline.coordinates[0].length <= 1000);
+});
+
 test('an outline that is no area is refused with its cause', () => {
   const faults = [
     [

@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 import { bboxContains, bboxOf } from '../geo.js';
 import { fromPosition, toPosition } from '../geojson.js';
 import { oncePerRecord } from '../situation/oncePerRecord.js';
-import { metresAlong, pointAlong } from './lines.js';
+import { metresAlong, pointAlong, sideOf } from './lines.js';
 
 // An area is anything whose `geometry` is a Polygon.
 
@@ -18,10 +18,6 @@ export const outlineOf = oncePerRecord(({ geometry }) => {
 export const areaHolds = (area, point) =>
   bboxContains(outlineOf(area).bbox, point) &&
   booleanPointInPolygon(toPosition(point), area.geometry);
-
-/** Positive for a point on the left of the way from `a` to `b`. */
-const sideOf = (a, b, { lat, lon }) =>
-  (b.lon - a.lon) * (lat - a.lat) - (b.lat - a.lat) * (lon - a.lon);
 
 /** The stretches `{ fromM, toM }` of a line that lie inside an area. */
 export function crossingsOf(line, area, metres = metresAlong(line)) {

@@ -7,6 +7,7 @@ const NOW = { metres: 45, seconds: 5 };
  * distance), 'now', or null. Nothing is said twice, and after the start nothing far in advance.
  */
 export function createCues({ maneuvers }) {
+  // Each maneuver has three stages: far off, ready and now. This counts them through the route.
   let said = -1;
   return ({ next, toNextM }, speedMs) => {
     const [readyM, nowM] = [READY, NOW].map(({ metres, seconds }) =>

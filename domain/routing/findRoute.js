@@ -56,9 +56,8 @@ function findPath(graphs, start, goal, vehicle, avoidance) {
 
 function routeOn(graphs, trip) {
   const { from, to, vehicle } = trip;
-  const [start, goal] = [from, to].map((point) =>
-    createEnd(graphs, point, vehicle, point === from),
-  );
+  const start = createEnd(graphs, from, vehicle, true);
+  const goal = createEnd(graphs, to, vehicle, false);
   const avoidance = createAvoidance(graphs, trip);
   const whole = findPath(graphs, start, goal, vehicle, avoidance);
   if (!whole) return null;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import findKey from 'lodash/findKey.js';
 import mapValues from 'lodash/mapValues.js';
 import { drawRoads, graphFileOf, graphOf } from '../../test/support/roads.mjs';
 import { destination, distanceM } from '../geo.js';
@@ -34,6 +35,9 @@ test('takes the roads that are open to an engine, and no others', () => {
     [{ oneway: 'yes' }, THROUGH],
     [{ oneway: '-1' }, AROUND],
     [{ oneway: '-1', 'oneway:emergency': 'no' }, THROUGH],
+    [{ 'motor_vehicle:forward': 'no' }, AROUND],
+    [{ 'motor_vehicle:backward': 'no' }, THROUGH],
+    [{ 'motor_vehicle:forward': 'no', emergency: 'yes' }, THROUGH],
     [{ access: 'no' }, AROUND],
     [{ access: 'no', emergency: 'yes' }, THROUGH],
     [{ motor_vehicle: 'no', psv: 'yes' }, THROUGH],
@@ -58,6 +62,49 @@ test('takes the roads that are open to an engine, and no others', () => {
   assert.equal(drive(block({ maxheight: '3' }), 'AD', { vehicle: { heightM: 2.8 } }), THROUGH);
 });
 
+test('is safe at any hour where a rule holds only at times', () => {
+  const DETOURS = { slight: 1, long: 12 };
+  const picture = (rows) => `A-B---x---C-D${'\n'.repeat(rows)}  E-------F`;
+  /** The shortest detour that a road is preferred to. */
+  function beats(tags) {
+    const uses = (rows, detour) =>
+      drive(drawRoads(picture(rows), { AB: {}, BxC: tags, CD: {}, ...detour }), 'AD') === THROUGH;
+    const beaten = findKey(DETOURS, (rows) => uses(rows, { BEFC: { highway: 'unclassified' } }));
+    return beaten ?? (uses(1) ? 'no way' : 'nothing');
+  }
+  for (const [tags, expected] of [
+    [{}, 'slight'],
+    [{ 'access:conditional': 'destination @ (06:30-08:30);destination @ (16:30-18:30)' }, 'long'],
+    [{ 'motor_vehicle:conditional': 'no @ (Mo-Fr 07:00-09:30; Sa 15:30-18:30)' }, 'long'],
+    [{ 'hgv:conditional': 'no @ 22:00-06:00' }, 'long'],
+    [{ 'access:conditional': 'no @ (19:00-02:00)', emergency: 'yes' }, 'slight'],
+    [{ 'access:conditional': 'no @ (19:00-02:00)', motor_vehicle: 'yes' }, 'slight'],
+    [{ vehicle: 'no', 'vehicle:conditional': 'delivery @ (06:00-11:00)' }, 'long'],
+    [{ vehicle: 'no', 'vehicle:conditional': 'no @ (06:00-11:00)' }, 'nothing'],
+    [{ vehicle: 'no', 'vehicle:conditional': 'yes @ (weight<3.5)' }, 'nothing'],
+    [{ 'access:conditional': 'no @ (Nov 1-Apr 30)' }, 'no way'],
+    [{ access: 'no', 'access:conditional': 'yes @ summer' }, 'no way'],
+    [{ 'access:conditional': 'no @ (2019 Mar 04-2999 Oct 31)' }, 'no way'],
+    [{ 'access:conditional': 'no @ (2019 Mar 04+)' }, 'no way'],
+    [{ 'access:conditional': 'no @ (2019 Mar 04-Oct 31)' }, 'slight'],
+    [{ 'access:conditional': 'no @ (weight>7.5)' }, 'nothing'],
+    [{ 'access:conditional': 'no @ (weight>30)' }, 'slight'],
+    [{ 'oneway:conditional': '-1 @ (07:00-09:00)' }, 'nothing'],
+    [{ 'oneway:conditional': '-1 @ (07:00-09:00)', 'oneway:emergency': 'no' }, 'slight'],
+    [{ oneway: 'yes', 'oneway:conditional': '-1 @ (07:00-09:00)' }, 'nothing'],
+    [{ oneway: '-1', 'oneway:conditional': 'no @ Su' }, 'nothing'],
+    [{ 'maxheight:conditional': '2.1 @ (22:00-06:00)' }, 'nothing'],
+    [{ 'maxweight:conditional': '7.5 @ (22:00-06:00)' }, 'long'],
+    [{ maxweight: '7.5', 'maxweight:conditional': 'none @ destination' }, 'long'],
+    [{ maxweight: '7.5', 'maxweight:conditional': '12 @ delivery' }, 'nothing'],
+    [{ maxweight: '7.5', 'maxweight:conditional': 'none @ winter' }, 'nothing'],
+    [{ maxweight: '7.5', 'maxweight:conditional': 'none @ destination', bridge: 'yes' }, 'nothing'],
+    [{ maxweight: '7.5', 'maxweight:conditional': 'none @ emergency', bridge: 'yes' }, 'slight'],
+  ]) {
+    assert.equal(beats(tags), expected, JSON.stringify(tags));
+  }
+});
+
 test('passes only the barriers that an engine can', () => {
   const longWayRound = BLOCK.replace('|   |', '\n'.repeat(12));
   for (const [x, expected] of [
@@ -67,6 +114,11 @@ test('passes only the barriers that an engine can', () => {
     [{ barrier: 'block', access: 'yes' }, AROUND],
     [{ barrier: 'lift_gate' }, THROUGH],
     [{ barrier: 'gate', locked: 'yes' }, AROUND],
+    [{ barrier: 'gate', opening_hours: 'Apr-Oct: 08:00-20:00' }, AROUND],
+    [{ barrier: 'gate', opening_hours: '24/7' }, THROUGH],
+    [{ barrier: 'gate', 'locked:conditional': 'yes @ (sunset-sunrise)' }, AROUND],
+    [{ barrier: 'gate', 'access:conditional': 'no @ (22:00-06:00)' }, AROUND],
+    [{ barrier: 'bollard', motorcar: 'yes', 'motorcar:conditional': 'no @ 19:00-02:00' }, AROUND],
     [{ barrier: 'gate', maxwidth: '2' }, AROUND],
     [{ barrier: 'cattle_grid' }, THROUGH],
     [{ barrier: 'height_restrictor' }, AROUND],
@@ -83,6 +135,8 @@ test('obeys the turn restrictions that bind an engine', () => {
     [['only_right_turn', 'AB', 'B', 'BEFC'], AROUND],
     [['no_straight_on', 'AB', 'BxC', 'CD'], AROUND],
     [[{ 'restriction:hgv': 'no_straight_on' }, 'AB', 'B', 'BxC'], AROUND],
+    [[{ 'restriction:hgv:conditional': 'no_straight_on @ Su' }, 'AB', 'B', 'BxC'], AROUND],
+    [[{ 'restriction:conditional': 'no_straight_on @ (2019 May)' }, 'AB', 'B', 'BxC'], THROUGH],
     [[{ 'restriction:bicycle': 'no_straight_on' }, 'AB', 'B', 'BxC'], THROUGH],
     [[{ restriction: 'no_straight_on', except: 'psv;emergency' }, 'AB', 'B', 'BxC'], THROUGH],
     [['only_right_turn', 'AB', 'B', 'clipped'], THROUGH],

@@ -17,7 +17,8 @@ const MOST_COST = 2 ** 29;
  * belong to trails and not to nodes. A label is `{ part, arc, trail, cost, before }`, where `arc`
  * points away from where this half began and `cost` reaches to that arc's end.
  *
- * `meet(own, other)` hears of every label on a trail that the other half has reached.
+ * `meet(own, other)` hears of every label on a trail that the other half has reached. `advance()`
+ * expands those of the `waiting` labels that have the `leastKey`.
  */
 export function createFrontier(
   graphs,
@@ -26,16 +27,18 @@ export function createFrontier(
   const queue = new FlatQueue();
   // The newest label of each batch, which links to the `earlier` ones.
   const batches = new Map();
-  let waiting = 0;
+  const frontier = { waiting: 0, leastKey: Infinity, offer: offerFirst, advance };
   const flip = backward ? 1 : 0;
   const trailsOnward = backward ? trailsBefore : trailsAfter;
 
   function partOf(graph) {
     const { tails, headings, costs, kindOf, marks, firstArc, arcs, edgeIds, landmarks } = graph;
     // For each kind of road, bit 0 says that its even arcs are open and bit 1 its odd ones.
-    const open = graph.kinds.map((kind) =>
-      fits(vehicle, kind) ? (kind.oneway ? 1 << flip : 3) : 0,
-    );
+    const open = new Array(graph.kinds.length);
+    function openArcsOf(number) {
+      const kind = graph.kinds[number];
+      return fits(vehicle, kind) ? (kind.oneway ? 1 << flip : 3) : 0;
+    }
     const suspects = avoidance.suspectsOf(graph);
 
     function offer(arc, trail, cost, before, known) {
@@ -48,11 +51,14 @@ export function createFrontier(
       const row = tails[arc ^ 1] * LANDMARKS;
       const key = (2 * cost + landmarks[row + toward] - landmarks[row + awayFrom]) & -BATCH_KEYS;
       const earlier = batches.get(key);
-      if (earlier === undefined) queue.push(key, key);
+      if (earlier === undefined) {
+        queue.push(key, key);
+        if (key < frontier.leastKey) frontier.leastKey = key;
+      }
       const label = { part, arc, trail, cost, before, earlier, beaten: false };
       labels.set(trail, label);
       batches.set(key, label);
-      waiting++;
+      frontier.waiting++;
     }
 
     function expand(label, arc) {
@@ -74,7 +80,8 @@ export function createFrontier(
         const next = arcs[i];
         if (next === back && !mayTurn) continue;
         const edge = next >> 1;
-        if ((open[kindOf[edge]] & (1 << (next & 1))) === 0) continue;
+        const kind = kindOf[edge];
+        if (((open[kind] ??= openArcsOf(kind)) & (1 << (next & 1))) === 0) continue;
         const turn = next === back ? U_TURN_COST : TURN_COSTS[(headings[next] - backHeading) & 255];
         let cost = through + turn + costs[edge];
         if (suspects !== null && suspects[edge] !== 0) {
@@ -112,16 +119,15 @@ export function createFrontier(
     let label = batches.get(key);
     batches.delete(key);
     for (; label !== undefined; label = label.earlier) {
-      waiting--;
+      frontier.waiting--;
       if (!label.beaten) label.part.expand(label, label.arc);
     }
+    frontier.leastKey = queue.peek() ?? Infinity;
   }
 
-  return {
-    offer: (graph, arc, trail, cost, before) =>
-      parts[graphs.indexOf(graph)].offer(arc, trail, cost, before, labels.get(trail)),
-    advance,
-    size: () => waiting,
-    leastKey: () => queue.peek() ?? Infinity,
-  };
+  function offerFirst(graph, arc, trail, cost, before) {
+    parts[graphs.indexOf(graph)].offer(arc, trail, cost, before, labels.get(trail));
+  }
+
+  return frontier;
 }

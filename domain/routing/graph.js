@@ -1,4 +1,5 @@
 import sortedIndexOf from 'lodash/sortedIndexOf.js';
+import { bboxWithin, flatRulerAt } from '../geo.js';
 import { pointAt, toUnits, UNITS_PER_DEGREE } from './graphUnits.js';
 import { GATE_SHIFT } from './graphFile.js';
 
@@ -31,6 +32,18 @@ export const lineOf = (graph, edge) =>
 
 /** The edges whose boxes touch `bbox`. */
 export const edgesIn = (graph, bbox) => graph.index?.search(...bbox.map(toUnits)) ?? [];
+
+/** Calls `visit(edge, boxM)` for the edges around a point. None is nearer than its `boxM`. */
+export function eachEdgeNear({ index }, { lat, lon }, radiusM, visit) {
+  const measure = flatRulerAt(lat);
+  const x = lon * UNITS_PER_DEGREE;
+  const y = lat * UNITS_PER_DEGREE;
+  const box = bboxWithin({ lat, lon }, radiusM).map(toUnits);
+  index?.search(box[0], box[1], box[2], box[3], (edge, west, south, east, north) => {
+    const units = measure(Math.max(south - y, 0, y - north), Math.max(west - x, 0, x - east));
+    visit(edge, units / UNITS_PER_DEGREE);
+  });
+}
 
 /** An arc's id in the whole extract, which is the same in every region's graph. */
 export const arcIdOf = (graph, arc) => 2 * graph.edgeIds[arc >> 1] + (arc & 1);

@@ -9,6 +9,10 @@ export const between = (a, b, share) => ({
   lon: a.lon + (b.lon - a.lon) * share,
 });
 
+/** Positive for a point on the left of the way from `a` to `b`. */
+export const sideOf = (a, b, { lat, lon }) =>
+  (b.lon - a.lon) * (lat - a.lat) - (b.lat - a.lat) * (lon - a.lon);
+
 /** The metres from a line's start to each of its points. */
 export function metresAlong(line) {
   const metres = [0];

@@ -1,7 +1,6 @@
-import { bearingDeg, distanceM } from '../geo.js';
+import { bearingDeg, distanceM, signedDeg } from '../geo.js';
 import { fromPosition } from '../geojson.js';
 import { approachTo, metresAlong } from './lines.js';
-import { signedDeg } from './turns.js';
 
 const OFF_COURSE_M = 35;
 const WRONG_WAY_DEG = 120;

@@ -42,8 +42,10 @@ function pathThrough({ outward, inward, cost }) {
 function holding(labels) {
   const reached = ({ watched }, arcId) =>
     labels.has(arcId) || Boolean(watched[arcId]?.some((trail) => labels.has(trail)));
-  return (graph, edge) =>
-    reached(graph, arcIdOf(graph, 2 * edge)) || reached(graph, arcIdOf(graph, 2 * edge + 1));
+  return (graph, edge) => {
+    const arcId = arcIdOf(graph, 2 * edge);
+    return reached(graph, arcId) || reached(graph, arcId + 1);
+  };
 }
 
 /**
@@ -99,11 +101,11 @@ export function search(graphs, starts, goals, vehicle, avoidance) {
   }
 
   // The halves' landmark terms cancel on any one path, so their keys add up to twice its cost.
-  while (forth.leastKey() + back.leastKey() < 2 * best.cost) {
-    (forth.size() <= back.size() ? forth : back).advance();
+  while (forth.leastKey + back.leastKey < 2 * best.cost) {
+    (forth.waiting <= back.waiting ? forth : back).advance();
   }
   if (best.outward) return { path: pathThrough(best) };
-  return forth.size() === 0
+  return forth.waiting === 0
     ? { cutOff: 'start', holds: holding(fromStart) }
     : { cutOff: 'goal', holds: holding(fromGoal) };
 }

@@ -1,7 +1,6 @@
-import { bearingDeg, growBbox } from '../geo.js';
-import { edgesIn, isDriven, kindOf, lineOf } from './graph.js';
+import { bearingDeg, signedDeg } from '../geo.js';
+import { eachEdgeNear, isDriven, kindOf, lineOf } from './graph.js';
 import { approachTo, metresAlong } from './lines.js';
-import { signedDeg } from './turns.js';
 import { fits } from './vehicle.js';
 
 /** A point with no usable road within this distance has no route. */
@@ -54,13 +53,17 @@ function spotOf({ graph, edge, line, i, share, offM, facing }) {
 export function snap(graphs, point, vehicle, accepts, withinM = FARTHEST_ROAD_M) {
   const nearness = approachTo(point);
   for (const radiusM of RADII_M) {
-    const box = growBbox([point.lon, point.lat, point.lon, point.lat], radiusM);
-    const near = graphs.flatMap((graph) =>
-      edgesIn(graph, box)
-        .filter((edge) => fits(vehicle, kindOf(graph, edge)) && (!accepts || accepts(graph, edge)))
-        .map((edge) => approach(graph, edge, nearness, point.headingDeg)),
-    );
-    const least = near.reduce((score, spot) => Math.min(score, spot.score), Infinity);
+    const near = [];
+    let least = Infinity;
+    for (const graph of graphs) {
+      eachEdgeNear(graph, point, radiusM, (edge, boxM) => {
+        if (boxM > least + TIE_M || (accepts && !accepts(graph, edge))) return;
+        if (!fits(vehicle, kindOf(graph, edge))) return;
+        const spot = approach(graph, edge, nearness, point.headingDeg);
+        least = Math.min(least, spot.score);
+        near.push(spot);
+      });
+    }
     if (least <= radiusM) return near.filter(({ score }) => score <= least + TIE_M).map(spotOf);
     if (radiusM >= withinM && !near.some(({ offM }) => offM <= withinM)) break;
   }
@@ -70,10 +73,9 @@ export function snap(graphs, point, vehicle, accepts, withinM = FARTHEST_ROAD_M)
 /** The spots on the road that a closure at `point` closes, whatever may drive there. */
 export function roadsAt(graphs, point, reachM = SIGN_REACH_M) {
   const nearness = approachTo(point);
-  const box = growBbox([point.lon, point.lat, point.lon, point.lat], reachM);
-  const near = graphs.flatMap((graph) =>
-    edgesIn(graph, box).map((edge) => approach(graph, edge, nearness)),
-  );
+  const near = [];
+  for (const graph of graphs)
+    eachEdgeNear(graph, point, reachM, (edge) => near.push(approach(graph, edge, nearness)));
   const leastM = near.reduce((metres, { offM }) => Math.min(metres, offM), reachM);
   return near.filter(({ offM }) => offM <= leastM + SAME_JUNCTION_M).map(spotOf);
 }

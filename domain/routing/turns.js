@@ -1,12 +1,11 @@
+import { signedDeg } from '../geo.js';
+
 // A heading is a compass course in 256ths of a circle, so that it fits a byte.
 const STEPS = 256;
 
 export const toHeading = (degrees) => Math.round((degrees * STEPS) / 360) % STEPS;
 
-/** From -180 (left) to 180 (right). */
-export const signedDeg = (degrees) => ((((degrees + 180) % 360) + 360) % 360) - 180;
-
-/** The turn at a junction, from the heading back along the road one came on and the one onward. */
+/** The turn at a junction, negative to the left, from the headings `back` and `onward` out of it. */
 export const turnDeg = (back, onward) => signedDeg(((onward - back) * 360) / STEPS + 180);
 
 /** The same, indexed by `(onward - back) & 255`. */

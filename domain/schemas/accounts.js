@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../roles.js';
-import { id, name, storableInstant, text } from './fields.js';
+import { id, name, text } from './fields.js';
 
 export const PASSWORD_MIN = 8;
 const PASSWORD_MAX = 200;
@@ -40,7 +40,9 @@ export const userProfile = z.object({
 
 export const newUser = userProfile.extend({ password });
 
-export const userChange = newUser.extend({ active: z.boolean() }).partial();
+export const userChange = newUser
+  .extend({ active: z.boolean(), endSignIns: z.boolean() })
+  .partial();
 
 export const newKey = z.object({ name: name(100), kind: z.enum(KEY_KINDS) });
 
@@ -50,17 +52,11 @@ export const deviceReport = z.object({
   unsent: z.int32().min(0),
 });
 
-const ended = z.array(z.object({ id, at: storableInstant }));
-const endedSession = z.object({
-  id: z.string().regex(/^[\w-]{1,64}$/),
-  userId: id,
-  at: storableInstant,
-});
-export const revocations = z.object({
-  users: ended,
-  keys: ended,
-  sessions: z.array(endedSession).default([]),
-});
+export const someUsers = z.object({ userIds: z.array(id) });
+
+export const backupQuery = z.object({ backup: z.string().optional() });
+
+export const backupPages = z.object({ pages: z.array(z.string()).max(500) });
 
 /** A username or e-mail address signs in however it is capitalized. */
 export const foldLogin = (login) => login.toLowerCase();

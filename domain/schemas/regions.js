@@ -37,7 +37,6 @@ function layOut(area) {
     Object.assign(area, laidOut(area));
     return null;
   } catch (error) {
-    // Thinning recurses once for each tooth of a saw, and so can run out of stack.
     if (!(error instanceof RangeError)) throw error;
     return ['outline', 'It is too jagged. Simplify it first'];
   }

@@ -7,6 +7,7 @@ import { bboxCenter } from '../geo.js';
 import { indexPoints } from '../nearest.js';
 import { ADDRESS_INDEX_VERSION } from './addressBook.js';
 import { writesNumberFirst } from './addressOrder.js';
+import { inRow } from './addressTable.js';
 import { groupStreets } from './groupStreets.js';
 import { packHouses, toSteps } from './houses.js';
 import { indexTerms } from './terms.js';
@@ -21,6 +22,15 @@ function pointOn({ box, addresses }) {
     (one) => (one.lat - middle.lat) ** 2 + (one.lon - middle.lon) ** 2,
   );
   return { lat, lon };
+}
+
+/** A street without its addresses, so that those of a county need never be objects together. */
+function packStreet({ name, town, box, addresses }) {
+  const point = pointOn({ box, addresses });
+  const postcodes = uniq(compact(addresses.map(({ postcode }) => postcode)));
+  const houses = packHouses(addresses, point, postcodes);
+  const met = addresses.filter(({ junction }) => junction >= 0).map(({ junction }) => junction);
+  return { name, town, box, ...point, postcodes, houses, junctions: uniq(met).join() };
 }
 
 /** Each street's place in `towns`; negative where the town is only that of a neighbour. */
@@ -64,11 +74,8 @@ const positionsOf = (points) => ({
 export function buildAddressIndex(addresses, landmarks = []) {
   const [junctions, named] = partition(landmarks, { type: 'junction' });
   const [roads, places] = partition(named, { type: 'road' });
-  const streets = groupStreets(addresses.concat(streetPoints(junctions, roads))).map((street) => ({
-    ...street,
-    ...pointOn(street),
-    postcodes: uniq(compact(street.addresses.map((address) => address.postcode))),
-  }));
+  const points = inRow(addresses, streetPoints(junctions, roads));
+  const streets = Array.from(groupStreets(points), packStreet);
   const towns = uniq(['', ...[...streets, ...places].map(({ town }) => town)]);
   const townNumber = new Map(towns.map((town, number) => [town, number]));
   const names = streets.map((street) => street.name);
@@ -88,11 +95,9 @@ export function buildAddressIndex(addresses, landmarks = []) {
       postcodes: streets.map(({ postcodes }) =>
         postcodes.map((code) => `;${code.replaceAll(';', ',')}`).join(''),
       ),
-      houses: streets.map((street) => packHouses(street.addresses, street, street.postcodes)),
+      houses: streets.map((street) => street.houses),
       numberFirst: streets.map((street) => Number(writesNumberFirst(street))),
-      junctions: streets.map((street) =>
-        uniq(street.addresses.flatMap((one) => one.junction ?? [])).join(),
-      ),
+      junctions: streets.map((street) => street.junctions),
     },
     junctions: positionsOf(junctions),
     placeTerms: indexTerms(places.map(({ name, aliases = [] }) => [name, ...aliases])),

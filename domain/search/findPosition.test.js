@@ -11,6 +11,7 @@ test('a map link gives its marker, or else the middle of its view', () => {
   for (const link of [
     'https://www.google.com/maps/place/Inn/@40.1,-3.2,17z/data=!3m1!4b1!8m2!3d47.5!4d-9.25',
     'https://www.google.com/maps/search/?api=1&query=47.5%2C-9.25',
+    'https://www.google.com/maps/dir/47.1,-9.05/47.5,-9.25/@47.3,-9.15,11z',
     'https://www.google.com/maps/@47.5,-9.25,15z',
     'Caller sent https://maps.apple.com/?ll=47.5,-9.25&q=Pin just now',
     'https://www.openstreetmap.org/?mlat=47.5&mlon=-9.25#map=17/40.1/-3.2',
@@ -19,7 +20,12 @@ test('a map link gives its marker, or else the middle of its view', () => {
     'geo:0.0,0.0?q=47.5,-9.25(Fire)',
   ])
     assert.deepEqual(findPosition(link), { kind: 'coordinates', lat: 47.5, lon: -9.25 }, link);
-  for (const link of ['https://maps.app.goo.gl/a1b2', 'https://maps.example/?q=99.5,9.25'])
+  for (const link of [
+    'https://maps.app.goo.gl/a1b2',
+    'https://www.google.com/maps/dir/47.1,-9.05/Inn/@47.3,-9.15,11z',
+    'https://www.openstreetmap.org/directions?from=Inn&to=Mill#map=11/47.3/-9.15',
+    'https://maps.example/?q=99.5,9.25',
+  ])
     assert.equal(findPosition(link), null);
 });
 

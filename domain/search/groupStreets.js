@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import { bboxOf, flatRulerAt } from '../geo.js';
+import { rowsBy } from './addressTable.js';
 import { nameKey } from './words.js';
 
 // The widest gap within one street: where both sides name the same town, and where one names none.
@@ -31,12 +32,10 @@ function addToNearestStreet(streets, address) {
     return;
   }
   const { box } = home;
-  home.box = [
-    Math.min(box[0], lon),
-    Math.min(box[1], lat),
-    Math.max(box[2], lon),
-    Math.max(box[3], lat),
-  ];
+  box[0] = Math.min(box[0], lon);
+  box[1] = Math.min(box[1], lat);
+  box[2] = Math.max(box[2], lon);
+  box[3] = Math.max(box[3], lat);
   home.addresses.push(address);
 }
 
@@ -50,15 +49,14 @@ function splitByPlace(addresses, name) {
   return streets.map((street) => ({ ...street, name }));
 }
 
-/** Gathers addresses into `{ name, town, addresses }`. Every village has its own Church Street. */
-export function groupStreets(addresses) {
-  const byName = new Map();
-  for (const address of addresses) {
-    if (byName.has(address.street)) byName.get(address.street).push(address);
-    else if (address.street) byName.set(address.street, [address]);
+/** Yields `{ name, town, addresses }` for each street. Every village has its own Church Street. */
+export function* groupStreets(addresses) {
+  const byName = rowsBy(addresses, ({ street }) => street);
+  for (const names of Object.values(groupBy([...byName.keys()].filter(Boolean), nameKey))) {
+    const rows = [].concat(...names.map((name) => byName.get(name)));
+    yield* splitByPlace(
+      rows.map((row) => addresses.at(row)),
+      maxBy(names, 'length'),
+    );
   }
-  const alike = groupBy([...byName.keys()], nameKey);
-  return Object.values(alike).flatMap((names) =>
-    splitByPlace([].concat(...names.map((name) => byName.get(name))), maxBy(names, 'length')),
-  );
 }

@@ -52,7 +52,7 @@ export function entriesPrefixed({ terms, starts, postings }, text) {
 
 // A branch of that trie is the terms `from` one `to` another, which share `depth` letters. It is
 // split by its next letter when a search first passes through.
-const branchOf = (from, to, depth) => ({ from, to, depth, twigs: null });
+const branchOf = (from, to, depth) => ({ from, to, depth, twigs: null, afterAny: null });
 const roots = new WeakMap();
 const rootOf = (terms) =>
   roots.get(terms) ?? roots.set(terms, branchOf(0, terms.length, 0)).get(terms);
@@ -66,6 +66,21 @@ function split(terms, branch) {
     from = end;
   }
   return branch.twigs;
+}
+
+/** The twigs of a branch, listed under each letter that follows their own. */
+function lookAhead(terms, branch) {
+  branch.afterAny = new Map();
+  (branch.twigs ?? split(terms, branch)).forEach((twig) => {
+    for (let at = twig.from, last; at < twig.to; at++) {
+      const letter = terms[at][twig.depth];
+      if (letter === last) continue;
+      last = letter;
+      if (branch.afterAny.has(letter)) branch.afterAny.get(letter).push(twig);
+      else branch.afterAny.set(letter, [twig]);
+    }
+  });
+  return branch.afterAny;
 }
 
 /** Visits the terms of a branch that go on with `rest`. */
@@ -89,25 +104,20 @@ export const eachPrefixed = (terms, text, visit) =>
 export function eachPrefixedWithTypo(terms, text, visit) {
   let branch = terms.length > 0 && rootOf(terms);
   for (let at = 0; at < text.length && branch; at++) {
-    const { from, to } = branch;
     const typed = text[at];
-    // A slip where every term has the typed letter is also found as a slip further on.
-    if (at < text.length - 2 && terms[from][at] === typed && terms[to - 1][at] === typed) {
-      branch = branchOf(from, to, at + 1);
-      continue;
-    }
-    const rest = text.slice(at);
-    const tail = text.slice(at + 1);
-    eachContinued(terms, branch, tail, visit);
-    if (!tail) return;
-    eachContinued(terms, branch, tail[0] + typed + tail.slice(1), visit);
-
-    // Only the letters that really come next in some term are tried.
     const twigs = branch.twigs ?? split(terms, branch);
-    twigs.forEach((twig) => {
-      eachContinued(terms, twig, tail, visit);
-      eachContinued(terms, twig, rest, visit);
-    });
-    branch = twigs.get(typed);
+    const next = twigs.get(typed);
+    // A slip where every term has the typed letter is also found as a slip further on.
+    if (at >= text.length - 2 || next?.from !== branch.from || next.to !== branch.to) {
+      const rest = text.slice(at);
+      const tail = text.slice(at + 1);
+      eachContinued(terms, branch, tail, visit);
+      if (!tail) return;
+      eachContinued(terms, branch, tail[0] + typed + tail.slice(1), visit);
+      const afterAny = branch.afterAny ?? lookAhead(terms, branch);
+      afterAny.get(tail[0])?.forEach((twig) => eachContinued(terms, twig, tail, visit));
+      afterAny.get(typed)?.forEach((twig) => eachContinued(terms, twig, rest, visit));
+    }
+    branch = next;
   }
 }

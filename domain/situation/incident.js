@@ -1,4 +1,3 @@
-import kebabCase from 'lodash/kebabCase.js';
 import orderBy from 'lodash/orderBy.js';
 import uniq from 'lodash/uniq.js';
 import { bboxOf, growBbox } from '../geo.js';
@@ -43,9 +42,8 @@ export function itemsOf({ drawings, symbols }, incidentId) {
   return drawings.filter(belongs).concat(symbols.filter(belongs));
 }
 
-/** A name such as `2027-01-07-warehouse-fire.pdf`, safe in any file system and header. */
-export const fileNameOf = ({ createdAt, title }, extension) =>
-  `${kebabCase(`${createdAt.slice(0, 10)} ${[...title].slice(0, 40).join('')}`)}.${extension}`;
+/** What an incident's report and export are named by, such as `2027-01-07 Warehouse fire`. */
+export const datedTitleOf = ({ createdAt, title }) => `${createdAt.slice(0, 10)} ${title}`;
 
 /** The line under an incident's title: its keyword, unless that is the title, and its address. */
 export const summaryOf = ({ title, keyword, address }) =>

@@ -1,15 +1,13 @@
 import { area } from '@turf/area';
 import { bboxCenter, bboxOf } from '../geo.js';
-import { lengthOf } from '../routing/lines.js';
+import { lengthOf, sideOf } from '../routing/lines.js';
 import { shapeOf, verticesOf } from './shapes.js';
 
 // The check is quadratic, and only outlines tapped out by hand cross themselves.
 const MOST_CHECKED = 300;
 
-const side = (a, b, c) =>
-  Math.sign((b.lon - a.lon) * (c.lat - a.lat) - (b.lat - a.lat) * (c.lon - a.lon));
 const cross = ([a, b], [c, d]) =>
-  side(a, b, c) * side(a, b, d) < 0 && side(c, d, a) * side(c, d, b) < 0;
+  sideOf(a, b, c) * sideOf(a, b, d) < 0 && sideOf(c, d, a) * sideOf(c, d, b) < 0;
 
 function crossesItself(outline) {
   if (outline.length > MOST_CHECKED) return false;

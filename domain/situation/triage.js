@@ -5,20 +5,22 @@ import { oncePerRecord } from './oncePerRecord.js';
 
 const LIFE_AT_RISK =
   /trapped|entrap|drowning|unconscious|persons? reported|(person|people|child|children|man|woman)s? (missing|inside|in danger)|missing (person|people|child)|eingeklemmt|eingeschlossen|verschue?ttet|vermisst|bewusstlos|menschenleben|menschenrettung|person(en)? i[nm] (gefahr|wasser|gebae?ude)/;
-const DENIAL = /\b(no|not|nobody|none|kein\w*|nicht|niemand)\b/;
-const CLAUSE = /[^.,;:!\n]+/g;
+// A denial reaches only across these words: "no fire but one person trapped" denies the fire.
+const BETWEEN =
+  'one|other|further|longer|reports?|of|any\\w*|persons?|people|occupants?|is|are|was|were|reported|believed|' +
+  'weiteren?|person|personen|insassen|mehr|ist|sind|wird|werden|im|fahrzeug|pkw|gefahr|fue?r';
+const DENIED_RISK = `( (${BETWEEN})){0,6} (${LIFE_AT_RISK.source})\\w*`;
+const DENIAL = new RegExp(
+  `\\b(no|not|no-one|nobody|none|kein\\w*|nicht|niemand)${DENIED_RISK}( (n?or|oder|noch)${DENIED_RISK})*`,
+  'g',
+);
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
-
-function putsLifeAtRisk(clause) {
-  const at = clause.search(LIFE_AT_RISK);
-  return at >= 0 && !DENIAL.test(clause.slice(0, at));
-}
 
 /** The priority that somebody gave. Without one, it is high if the words put a life at risk. */
 export const priorityOf = oncePerRecord(({ priority, title, keyword, message }) => {
   if (priority) return priority;
-  const clauses = foldText([title, keyword, message].join('.')).match(CLAUSE) ?? [];
-  return clauses.some(putsLifeAtRisk) ? 'high' : 'normal';
+  const words = foldText([title, keyword, message].join('.')).replace(/[ \t]+/g, ' ');
+  return LIFE_AT_RISK.test(words.replace(DENIAL, '.')) ? 'high' : 'normal';
 });
 
 /** Real incidents before drills, then by priority, the waiting before the assigned, and the oldest first. */

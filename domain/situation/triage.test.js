@@ -10,6 +10,13 @@ test('without a given priority, words that put a life at risk make it high', () 
     [{ title: 'TH 2', message: 'Person verschüttet' }, 'high'],
     [{ title: 'VU', message: 'keine Person eingeklemmt' }, 'normal'],
     [{ title: 'Crash, nobody trapped' }, 'normal'],
+    [{ title: 'RTC no persons reported trapped or unconscious' }, 'normal'],
+    [{ title: 'Fahrer nicht mehr im Fahrzeug eingeklemmt' }, 'normal'],
+    [{ title: 'No fire but one person trapped' }, 'high'],
+    [{ title: 'No 12 High Street persons reported' }, 'high'],
+    [{ title: 'Driver not trapped but unconscious' }, 'high'],
+    [{ title: 'KEIN FEUER PERSON EINGEKLEMMT' }, 'high'],
+    [{ title: 'Person nicht ansprechbar bewusstlos' }, 'high'],
     [{ title: 'Manhole cover missing' }, 'normal'],
     [{ title: 'Cat trapped', priority: 'low' }, 'low'],
   ])

@@ -1,3 +1,5 @@
+// A list passes 200,000 rows through here. Objects on that way name their own members before they
+// spread others, since V8 is several times slower at adding a member to a copy.
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 import { COLLECTIONS } from '../collections.js';
@@ -64,7 +66,7 @@ export function openCommit({
     if (record.conflictOf === null) delete record.conflictOf;
 
     const signed = row ? pick(signature, SIGNATURE) : null;
-    const written = { ...signed, version: record.version, sender, returned };
+    const written = { version: record.version, sender, returned, ...signed };
     changes.push({ collection, before: row?.record ?? null, after: record, signed });
     stage({ collection, record, lineage: lineageAfter(row, record, written, digest) });
     return record;
@@ -95,8 +97,8 @@ export function openCommit({
     /** Merges an edit, and gives its outcome with the `record` as it stands now. */
     merge(collection, { fields, ...edit }) {
       const id = fields.id ?? newId();
-      const outcome = mergeEdit(commit, { ...edit, collection, fields: { ...fields, id } });
-      return { ...outcome, record: find(collection, id).record };
+      const outcome = mergeEdit(commit, { collection, fields: { ...fields, id }, ...edit });
+      return { record: find(collection, id).record, ...outcome };
     },
 
     /** A write by the server itself, which is made on the current version. */

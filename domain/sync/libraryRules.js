@@ -7,30 +7,42 @@ import { inUse, refuseIfRemoved, versionsOf } from '../library/versions.js';
 import { Problem } from '../Problem.js';
 import { partOf, SIGNATURE } from './content.js';
 import { writeCopy } from './copies.js';
+import { movesNewerThan, noteMove } from './moveOrDelete.js';
 
 const MOVES = 'folderMoves';
 
 const depth = z.int().positive();
-const pathsOf = new WeakMap();
+const knownMoves = new WeakMap();
 
 const isLive = (record) => record && !record.deleted && !record.conflictOf;
-const movesIn = (commit) => commit.list(MOVES).filter(isLive);
+
+function movesOf(commit) {
+  if (!knownMoves.has(commit)) {
+    const live = commit.list(MOVES).filter(isLive);
+    knownMoves.set(commit, { live, follow: presentPathIn(live) });
+  }
+  return knownMoves.get(commit);
+}
 
 /** What a path is called now. The commit must hold all moves. */
-export function presentPath(commit, path) {
-  if (!pathsOf.has(commit)) pathsOf.set(commit, presentPathIn(movesIn(commit)));
-  return pathsOf.get(commit)(path);
-}
+export const presentPath = (commit, path) => movesOf(commit).follow(path);
 
 /** Under their present names, the two paths of an edit that only follows a move are the same. */
 function placed(commit, edit, sent) {
-  const field = PATH_FIELDS[edit.collection];
+  const { collection, fields, was, updatedAt } = edit;
+  const field = PATH_FIELDS[collection];
   const renamed = (values) =>
     typeof values?.[field] === 'string'
       ? { ...values, [field]: presentPath(commit, values[field]) }
       : values;
-  const deletion = edit.fields.deleted && { deletedDepth: depth.safeParse(sent.deletedDepth).data };
-  return { ...edit, fields: { ...renamed(edit.fields), ...deletion }, was: renamed(edit.was) };
+  if (fields.deleted) {
+    const deletedDepth = depth.safeParse(sent.deletedDepth).data;
+    const rivals = movesNewerThan(commit.find(collection, fields.id), { deletedDepth, updatedAt });
+    return { ...edit, fields: { ...renamed(fields), deletedDepth }, was: renamed(was), rivals };
+  }
+  const revives =
+    typeof was?.[field] === 'string' && noteMove(commit, edit, field, movesOf(commit).live);
+  return { ...edit, fields: renamed(fields), was: revives ? was : renamed(was) };
 }
 
 /** A pushed `fileId` chooses among the document's versions. */
@@ -50,7 +62,7 @@ function withChosenFile(commit, edit) {
 
 function keepOverruledMoves(commit, move) {
   const parts = [partOf(MOVES, 'to')];
-  for (const [loser, state] of rivalMoves(movesIn(commit), move.from)) {
+  for (const [loser, state] of rivalMoves(commit.list(MOVES).filter(isLive), move.from)) {
     if (loser !== move && state !== move) continue;
     writeCopy(commit, MOVES, { state, loser, parts, signature: pick(loser, SIGNATURE) });
   }
@@ -62,7 +74,7 @@ function followMove(commit, before, after) {
   if (isLive(after) && isLive(before) && before.to !== after.to) {
     commit.patch(MOVES, { from: before.to, to: after.to });
   }
-  pathsOf.delete(commit);
+  knownMoves.delete(commit);
   for (const [collection, field] of Object.entries(PATH_FIELDS)) {
     for (const record of commit.list(collection)) {
       const path = presentPath(commit, record[field]);

@@ -4,7 +4,9 @@
  * - `origin`: the write that all parts go back to before those
  * - `receipts`: what became of each sender's latest edit
  * - `returned`: versions that a restore from a dump had lost, and that devices have returned
- * - `lastReturned`: the last of those with its signature, since it may have changed no part
+ * - `lastReturned`: the last of those with its signature, since it may have changed no part. It also
+ *   has the fields that its sender `named`, and the version that it `became`.
+ * - `movedAt`: when the folders around it were moved, for `moveOrDelete.js`
  *
  * A write is `{ version, sender, returned }` and its signature, where `returned` is the lost
  * version that it brought back. `againBy` is a sender who later set the same values.
@@ -30,11 +32,11 @@ export function originOf({ record, lineage }) {
   const version = lineage.sameSince ?? record.version;
   const receipt = lineage.receipts?.find((kept) => !kept.copy && kept.version >= version);
   return {
-    ...pick(record, SIGNATURE),
     version,
     sender: lineage.creator ?? receipt?.sender,
     returned: lineage.recoveredFrom,
     edited: record.earlier?.some((former) => former < version),
+    ...pick(record, SIGNATURE),
   };
 }
 
@@ -58,14 +60,14 @@ export const valuesBefore = (write) => omitBy(write.was, (memo) => memo?.digest)
 /** A row's lineage once `write` has turned its record into `after`. There is no row for a new one. */
 export function lineageAfter(row, after, write, digest) {
   if (!row) return { creator: write.sender, recoveredFrom: write.returned };
-  const { creator, sameSince, recoveredFrom, ...lineage } = row.lineage;
-  const writes = { ...lineage.writes };
+  const { creator, sameSince, recoveredFrom, writes: before, ...lineage } = row.lineage;
+  const writes = { ...before };
   for (const { name, valuesIn } of differingParts(row.collection, row.record, after)) {
     const was = mapValues(valuesIn(row.record), (value) => memoOf(value, digest));
     const former = (writes[name] ?? []).map((each) => omit(each, SIGNATURE));
-    writes[name] = [...former, { ...write, was }].slice(-MOST_WRITES);
+    writes[name] = [...former, { was, ...write }].slice(-MOST_WRITES);
   }
-  return { ...lineage, origin: originOf(row), writes };
+  return { origin: originOf(row), writes, ...lineage };
 }
 
 /** The `writes` of a lineage once an edit has set `parts` to the values that they had already. */

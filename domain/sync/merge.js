@@ -130,21 +130,24 @@ function settle(commit, edit, receipt) {
   }
   const { version } = writeMerged(commit, edit, { current, state, isStale });
   return {
+    version,
     ...(lost.length + beaten.length > 0
       ? { status: 'conflict', won: lost.length === 0 }
       : { status: 'applied' }),
-    version,
     ...(copy && { copy: { id: copy.id, version: copy.version, baseVersion } }),
     ...(state.deleted && { buried: map(theirs, 'id') }),
   };
 }
 
 /** An edit that names no version and no time was made just now, on the current record. */
-const completed = (commit, { updatedAt = commit.now, signature, ...edit }) => ({
+const completed = (
+  commit,
+  { baseVersion, madeOn, updatedAt = commit.now, signature, ...edit },
+) => ({
+  baseVersion: baseVersion ?? Number.MAX_SAFE_INTEGER,
+  madeOn: madeOn ?? [],
+  signature: { updatedAt, ...commit.author, ...signature },
   ...edit,
-  baseVersion: edit.baseVersion ?? Number.MAX_SAFE_INTEGER,
-  madeOn: edit.madeOn ?? [],
-  signature: { ...commit.author, updatedAt, ...signature },
 });
 
 /**
@@ -159,6 +162,7 @@ const completed = (commit, { updatedAt = commit.now, signature, ...edit }) => ({
  * - `editId`: a number that rises with each edit of that sender. A repeat then changes nothing, and
  *   neither does a straggler that a later edit has overtaken.
  * - `isNoRepeat`: in place of an `editId`, if the caller has ruled both out
+ * - `rivals`: for a delete, changes outside the record that it must be newer than too
  *
  * An edit without `deleted: false` leaves a deleted record deleted. Gives `{ status, won, version }`.
  */
@@ -178,21 +182,43 @@ export function mergeEdit(commit, given) {
   return outcome;
 }
 
+/** An older app returns only the fields that it knows. Another return of that version adds the rest. */
+function fillIn(commit, { collection, fields, baseVersion }, named) {
+  const { record, lineage } = commit.find(collection, fields.id);
+  const { lastReturned: first, writes } = lineage;
+  if (first?.version !== baseVersion) return;
+  const added = difference(named, first.named ?? named);
+  const whole = { ...record, ...fields };
+  const lacked = differingParts(collection, record, whole).filter(
+    (part) =>
+      part.fields.some((field) => added.includes(field)) &&
+      !(writes?.[part.name]?.at(-1).version > first.became),
+  );
+  const state = { ...record, ...carriedBy(whole, lacked) };
+  if (lacked.length > 0) commit.restate(collection, { ...state, ...derivedOf(collection, state) });
+}
+
 /**
  * Takes back version `baseVersion` of a record, which a restore from a dump has lost. Devices may
  * each return a different one, in any order: a version that the record has already passed through
- * changes nothing, and any other is merged like an edit.
+ * changes nothing, and any other is merged like an edit. `named` are the fields that were sent.
  */
-export function recoverEdit(commit, edit) {
+export function recoverEdit(commit, edit, named) {
   const { collection, fields, baseVersion, madeOn } = edit;
   const { record, lineage } = commit.find(collection, fields.id) ?? {};
   if (record && union([record.version], record.earlier, lineage.returned).includes(baseVersion)) {
-    return { status: 'applied', version: record.version };
+    fillIn(commit, edit, named);
+    return { status: 'applied', version: commit.find(collection, fields.id).record.version };
   }
   const returning = completed(commit, { ...edit, returned: baseVersion });
   const outcome = settle(commit, returning);
   commit.annotate(collection, fields.id, {
-    lastReturned: { ...pick(returning.signature, SIGNATURE), version: baseVersion },
+    lastReturned: {
+      ...pick(returning.signature, SIGNATURE),
+      version: baseVersion,
+      named,
+      became: outcome.version,
+    },
     returned: union(lineage?.returned, madeOn).slice(-MOST_RECEIPTS),
   });
   return outcome;

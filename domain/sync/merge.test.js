@@ -177,6 +177,50 @@ test('what lost only to a delete comes back, whoever restores the record first',
   }
 });
 
+test('a whole record that is pushed on a result’s version undoes nothing merged into that', () => {
+  const server = createOrganization('Brigade');
+  const [pulled] = server.save({}, 'hydrants', [{ lat: 1, lon: 1, kind: 'pillar', status: 'ok' }]);
+  const whole = { ...pulled, earlier: [pulled.version], baseVersion: pulled.version };
+  const push = (deviceId, edit) =>
+    server.push(ADMIN, pushBody.parse({ deviceId, hydrants: [{ ...whole, ...edit }] }))[0];
+  push('other', { editId: 1, status: 'defect' });
+  const { version } = push('of 1.0', { editId: 1, ref: 'H-1' });
+  push('of 1.0', { editId: 2, ref: 'H-2', baseVersion: version });
+  const left = server.pull().hydrants.map(({ status, ref }) => `${ref} ${status}`);
+  assert.deepEqual(left, ['H-2 defect']);
+});
+
+test('a sender who knows no outlines changes an outlined region only by another bbox', () => {
+  const server = createOrganization('Brigade');
+  const town = { name: 'Town', bbox: [9, 48, 9.1, 48.1], minZoom: 0, maxZoom: 10 };
+  const [{ id, version }] = server.save({}, 'regions', [town]);
+  const push = (fields) =>
+    server.push(ADMIN, pushBody.parse({ regions: [{ id, baseVersion: version, ...fields }] }))[0];
+  const left = () => server.pull().regions.map((one) => [one.name, one.outline?.type, one.bbox[2]]);
+  const ring = [
+    [9, 48],
+    [9.2, 48],
+    [9.2, 48.2],
+    [9, 48],
+  ];
+  push({ outline: { type: 'Polygon', coordinates: [ring] } });
+  const renamed = push({ ...town, name: 'City' });
+  assert.deepEqual(left(), [['City', 'Polygon', 9.2]]);
+  push({ baseVersion: renamed.version, bbox: [9, 48, 9.3, 48.3] });
+  assert.deepEqual(left(), [['City', undefined, 9.3]]);
+});
+
+test('a record that an app of 1.0 has returned gets the fields that it did not know', () => {
+  const server = createOrganization('Brigade');
+  const push = (edit) => server.push(ADMIN, pushBody.parse({ objects: [{ id: ID, ...edit }] }))[0];
+  const lost = { name: 'Depot', lat: 1, lon: 1, baseVersion: 7, recovered: true };
+  push({ baseVersion: push(lost).version, peopleByDay: 30 });
+  const whole = { ...lost, hazardNote: 'Gas', peopleByDay: 20 };
+  assert.equal(push(whole).version, push(whole).version);
+  const left = server.pull().objects.map((one) => [one.hazardNote, one.peopleByDay]);
+  assert.deepEqual(left, [['Gas', 30]]);
+});
+
 test('a value that is not valid does not get in by way of `was`', () => {
   const { edit, live } = openRecord('hydrants', { lat: 1, lon: 1, kind: 'pillar' });
   edit('a', { lat: 2, lon: 2 }, { lat: 1, lon: 1 });

@@ -70,6 +70,19 @@ function editOf(commit, collection, sent, read, sentAt) {
   };
 }
 
+/**
+ * The version in a result may hold others' edits too. A sender who builds a whole record on it, with
+ * no pull in between, has seen only the last of `earlier`, and does not mean to undo the rest.
+ */
+function onPulledVersion(row, read, sender) {
+  const { was, recovered, baseVersion, earlier } = read;
+  const pulled = Math.max(0, ...earlier);
+  if (was || recovered || pulled === 0 || pulled >= baseVersion) return read;
+  const writes = Object.values(row?.lineage.writes ?? {}).flat();
+  const isOwn = writes.some((write) => write.version === baseVersion && write.sender === sender);
+  return isOwn ? { ...read, baseVersion: pulled } : read;
+}
+
 /** Merges a parsed push into a commit that holds the records it names. Gives each edit's result. */
 export function applyPush(commit, { deviceId, sentAt, edits }) {
   const refusals = new Map();
@@ -86,16 +99,18 @@ export function applyPush(commit, { deviceId, sentAt, edits }) {
     if (sent?.was && refusals.has(key)) throw refusals.get(key);
     const read = readEdit(commit, collection, sent);
     const { amend, after } = LIBRARY_RULES[collection] ?? {};
-    const given = editOf(commit, collection, sent, read, sentAt);
+    const sender = senderOf(commit, marksOf(read, sent));
+    const row = commit.find(collection, read.id);
+    const given = editOf(commit, collection, sent, onPulledVersion(row, read, sender), sentAt);
     const edit = amend?.(commit, given, sent) ?? given;
-    const before = commit.find(collection, read.id)?.record;
+    const before = row?.record;
     const outcome = read.recovered
-      ? recoverEdit(commit, edit)
-      : mergeEdit(commit, {
-          ...edit,
-          sender: senderOf(commit, marksOf(read, sent)),
-          editId: read.editId ?? 0,
-        });
+      ? recoverEdit(
+          commit,
+          edit,
+          Object.keys(read.fields).filter((field) => field in sent),
+        )
+      : mergeEdit(commit, { ...edit, sender, editId: read.editId ?? 0 });
     const { record } = commit.find(collection, read.id);
     if (record !== before) after?.(commit, before, record);
     return outcome;

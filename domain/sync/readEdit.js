@@ -62,6 +62,12 @@ export function readEdit(commit, collection, sent) {
     throw new Problem('invalid', `conflictOf: A copy of ${collection} cannot be kept beside it`);
   }
 
-  const fields = readFields(collection, sent, envelope, current);
+  const implied = current && !envelope.was && COLLECTIONS[collection].implied?.(sent, current);
+  const fields = readFields(
+    collection,
+    implied ? { ...implied, ...sent } : sent,
+    envelope,
+    current,
+  );
   return { ...envelope, fields: withKnownLinks(commit, collection, fields, envelope, current) };
 }

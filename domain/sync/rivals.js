@@ -66,7 +66,9 @@ export function compareParts(row, edit, digest) {
     existence.changed ||= all.some(({ changed }) => changed);
   } else if (differs(existence)) {
     const missed = [row.lineage.lastReturned].filter((last) => last?.version > edit.baseVersion);
-    existence.rival = newestOf([...missed, ...all.flatMap(({ unseen }) => unseen ?? [])]);
+    const unseen = all.flatMap((each) => each.unseen ?? []);
+    existence.rival = newestOf([...missed, ...unseen, ...(edit.rivals ?? [])]);
   }
-  return all.map((each) => ({ ...each, differs: differs(each) }));
+  for (const each of all) each.differs = differs(each);
+  return all;
 }

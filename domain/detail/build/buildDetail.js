@@ -19,15 +19,15 @@ const FROM_LEVEL = {
 // In steps, of which a point on the screen takes 4 to 16 until the next level takes over.
 const TOLERANCE = 4;
 const FINEST_TOLERANCE = 1.5;
-const SMALLEST_OF_FORM = { area: 64, line: 1, point: 0 };
+const SMALLEST_OF_FORM = { area: 64, line: 1 };
 const SMALLEST = { building: 96, grass: 128, lane: 256, path: 512, stream: 512 };
 
 function createTileWriter() {
   const tiles = new Map();
   return {
     add(key, words) {
-      if (!tiles.has(key)) tiles.set(key, { words: new Uint16Array(), used: 0 });
-      const tile = tiles.get(key);
+      let tile = tiles.get(key);
+      if (!tile) tiles.set(key, (tile = { words: new Uint16Array(), used: 0 }));
       if (tile.used + words.length > tile.words.length) {
         const grown = new Uint16Array(Math.ceil(1.3 * (tile.used + words.length)));
         grown.set(tile.words);
@@ -69,11 +69,31 @@ function spread(paths, range, clip, write) {
   }
 }
 
-function addShape(writer, { kind, name = '', paths }, bbox, level) {
-  const { form, name: kindName } = KINDS[kind];
+/** Counts degrees in a level's steps. */
+function gridOf(level) {
   const [width, height] = spanOf(level);
-  const xOf = (lon) => Math.round(((lon + 180) / width) * EXTENT);
-  const yOf = (lat) => Math.round(((lat + 90) / height) * EXTENT);
+  return {
+    level,
+    xOf: (lon) => Math.round(((lon + 180) / width) * EXTENT),
+    yOf: (lat) => Math.round(((lat + 90) / height) * EXTENT),
+  };
+}
+
+const GRIDS = LEVELS.map(gridOf);
+const NUMBER_GRID = gridOf(NUMBER_LEVEL);
+
+function addPoint(writer, kind, name, { lat, lon }, { level, xOf, yOf }) {
+  const steps = [xOf(lon), yOf(lat)];
+  const column = Math.floor(steps[0] / EXTENT);
+  const row = Math.floor(steps[1] / EXTENT);
+  const words = encodeShape(kind, name.slice(0, LONGEST_NAME), [[steps]], column, row);
+  writer.add(keyOf(level, column, row), words);
+}
+
+function addShape(writer, { kind, name = '', paths }, bbox, grid) {
+  const { form, name: kindName } = KINDS[kind];
+  if (form === 'point') return addPoint(writer, kind, name, paths[0][0], grid);
+  const { level, xOf, yOf } = grid;
   const box = [xOf(bbox[0]), yOf(bbox[1]), xOf(bbox[2]), yOf(bbox[3])];
   const across = Math.max(box[2] - box[0], box[3] - box[1]);
   const coarse = level < FINEST_LEVEL;
@@ -106,14 +126,12 @@ export function buildDetail(shapes) {
   const writer = createTileWriter();
   for (const shape of shapes) {
     const [bbox, from = 0] = [bboxOf(shape.paths[0]), FROM_LEVEL[KINDS[shape.kind].name]];
-    for (const level of LEVELS) if (level >= from) addShape(writer, shape, bbox, level);
+    for (const grid of GRIDS) if (grid.level >= from) addShape(writer, shape, bbox, grid);
   }
   return (addresses) => {
-    for (const { number, lat, lon } of addresses) {
-      if (!number) continue;
-      const shape = { kind: KIND.number, name: number, paths: [[{ lat, lon }]] };
-      addShape(writer, shape, [lon, lat, lon, lat], NUMBER_LEVEL);
-    }
+    addresses.forEach(
+      (one) => one.number && addPoint(writer, KIND.number, one.number, one, NUMBER_GRID),
+    );
     return writer.pack();
   };
 }

@@ -4,6 +4,7 @@ import {
   assembleArea,
   isClosed,
   joinWays,
+  linesThrough,
   outlineOf,
   ringThrough,
 } from '../../routing/osm/areas.js';
@@ -80,13 +81,7 @@ export function createDetailCollector() {
       }
       for (const { kind, name, ids } of lines.values()) {
         for (const refs of joinWays(ids.map(refsOf))) {
-          // A line that leaves the extract and returns must not take a short cut.
-          const paths = [[]];
-          for (const point of refs.map(locate)) {
-            if (point) paths.at(-1).push(point);
-            else paths.push([]);
-          }
-          for (const path of paths) if (path.length > 1) yield { kind, name, paths: [path] };
+          for (const path of linesThrough(refs, locate)) yield { kind, name, paths: [path] };
         }
       }
     },

@@ -17,8 +17,14 @@ export function checkXmlSize(sizeBytes) {
   if (sizeBytes > MAX_XML_MB * 1024 * 1024) throw refusal('xml_too_large', { limitMb: MAX_XML_MB });
 }
 
-// A fatal error throws by itself. Lesser ones, such as an HTML entity in KML, lose nothing.
-const parse = (text, mime) => new DOMParser({ onError() {} }).parseFromString(text, mime);
+// Lesser errors, such as an HTML entity in KML, lose nothing. Unhandled, each would be logged.
+function parse(text, mime) {
+  let fault;
+  const errorHandler = { fatalError: (message) => (fault ??= message) };
+  const document = new DOMParser({ errorHandler }).parseFromString(text, mime);
+  if (fault) throw new Error(fault);
+  return document;
+}
 
 const wordsOf = (html) =>
   parse(`<p>${html.replace(/<[^<>]*>/g, ' ').replaceAll('<', '&lt;')}</p>`, 'text/html')

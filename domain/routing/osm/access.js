@@ -1,22 +1,53 @@
-import { metresOf, tonnesOf } from './amounts.js';
+import { firstTag, rulesOf } from './conditions.js';
+
+// The keys that speak to an engine. Each overrides those after it.
+const MODES = ['motorcar', 'motor_vehicle', 'vehicle', 'access'];
+const keysFor = (side) => ['emergency', 'bus', 'psv', ...MODES].map((mode) => `${mode}:${side}`);
+const SIDES = { forward: keysFor('forward'), backward: keysFor('backward') };
 
 const ALLOWED = new Set(['yes', 'designated', 'official', 'permissive']);
 const FORBIDDEN = new Set(['no', 'military']);
 const FOR_EMERGENCY = new Set([...ALLOWED, 'destination', 'private']);
 
-// `maxheight=below_default` marks a low passage that has no sign.
-const UNSIGNED_CLEARANCE_M = 3;
-// Any road-legal axle passes this limit. Under it, the vehicle is taken to have two axles.
-const FULL_AXLE_LOAD_T = 10;
+const takesBuses = (tags) => ALLOWED.has(tags.bus ?? tags.psv);
+
+/** Whether a way is closed 'forward' or 'backward'. */
+export const isClosedToward = (tags, side) =>
+  firstTag(tags, SIDES[side]) === 'no' && !takesBuses(tags);
+
+function accessBy(values) {
+  if (values.some((value) => ALLOWED.has(value))) return 'open';
+  return values.every((value) => FORBIDDEN.has(value)) ? 'closed' : 'limited';
+}
+
+/** The conditional access rules that no more particular key overrides. */
+export function accessRulesOf(tags) {
+  const rules = [];
+  for (const mode of MODES) {
+    rules.push(...rulesOf(tags, mode));
+    if (tags[mode]) break;
+  }
+  return rules;
+}
+
+/** A road graph knows no time, so this is what a driver must reckon with at any hour. */
+function atAnyHour(usual, tags) {
+  // A rule such as "weight>7.5" is a limit.
+  const rules = accessRulesOf(tags).filter(({ condition }) => !/[<>]/.test(condition));
+  const changes = rules.filter(({ value }) => FORBIDDEN.has(value) !== (usual === 'closed'));
+  if (changes.length > 0) return changes.some(({ seasonal }) => seasonal) ? 'seasonal' : 'timed';
+  return usual !== 'closed' && rules.some(({ value }) => !ALLOWED.has(value)) ? 'limited' : usual;
+}
 
 /**
  * What the tags of a way or barrier say to a fire engine: 'emergency' (open to it by name),
- * 'open', 'bus' (closed but to buses), 'limited' (private, residents, forestry…), 'closed', or
- * undefined where they say nothing.
+ * 'open', 'bus' (closed but to buses), 'limited' (private, residents, forestry…), 'timed' (closed
+ * at some hours), 'seasonal' (closed for days or months), 'closed', or undefined where they say
+ * nothing.
  */
 export function accessOf(tags) {
   if (tags.emergency === 'no') return 'closed';
-  const values = (tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access)?.split(/; ?/);
+  const values = firstTag(tags, MODES)?.split(/; ?/);
   if (
     FOR_EMERGENCY.has(tags.emergency) ||
     tags.service === 'emergency_access' ||
@@ -25,44 +56,6 @@ export function accessOf(tags) {
     return 'emergency';
   }
   if (ALLOWED.has(tags.hgv)) return 'open';
-  if (!values) return undefined;
-  if (values.some((value) => ALLOWED.has(value))) return 'open';
-  if (!values.every((value) => FORBIDDEN.has(value))) return 'limited';
-  return ALLOWED.has(tags.bus ?? tags.psv) ? 'bus' : 'closed';
-}
-
-const VARIANTS = ['', ':hgv', ':forward', ':backward'];
-const spellings = (...keys) => keys.flatMap((key) => VARIANTS.map((variant) => key + variant));
-const SIGNS = {
-  maxheight: spellings('maxheight'),
-  maxwidth: spellings('maxwidth'),
-  maxweight: spellings('maxweight', 'maxweightrating'),
-};
-
-function signed(tags, key, read) {
-  const exception = tags[`${key}:emergency`];
-  return exception ? read(exception) : Math.min(...SIGNS[key].map((sign) => read(tags[sign])));
-}
-
-/** The largest vehicle that may pass, as `{ heightM, widthM, weightT }` without the unlimited. */
-export function limitsOf(tags) {
-  const axleLoadT = tonnesOf(tags.maxaxleload);
-  const limits = {
-    heightM: Math.min(
-      signed(tags, 'maxheight', metresOf),
-      tags.maxheight === 'below_default' && !tags['maxheight:physical']
-        ? UNSIGNED_CLEARANCE_M
-        : metresOf(tags['maxheight:physical']),
-    ),
-    widthM: Math.min(
-      signed(tags, 'maxwidth', metresOf),
-      metresOf(tags['maxwidth:physical']),
-      metresOf(tags.width),
-    ),
-    weightT: Math.min(
-      signed(tags, 'maxweight', tonnesOf),
-      axleLoadT < FULL_AXLE_LOAD_T ? 2 * axleLoadT : Infinity,
-    ),
-  };
-  return Object.fromEntries(Object.entries(limits).filter(([, limit]) => limit < Infinity));
+  const access = atAnyHour(values && accessBy(values), tags);
+  return (access === 'closed' || access === 'timed') && takesBuses(tags) ? 'bus' : access;
 }

@@ -1,7 +1,8 @@
-import memoize from 'lodash/memoize.js';
+import mapValues from 'lodash/mapValues.js';
 import { bboxCenter, bboxOf } from '../../geo.js';
+import { createAddressTable } from '../../search/addressTable.js';
 import { interpolate } from './interpolation.js';
-import { fillTowns } from './towns.js';
+import { townFinder } from './towns.js';
 
 const TOWNS = new Set(['city', 'town', 'village']);
 const LOCALITIES = new Set([
@@ -37,7 +38,7 @@ function entryOf(tags) {
 
 /** "12;14" and "12, 14" are two addresses at one place. */
 function eachNumber(entry) {
-  if (!/[;,]/.test(entry.number)) return entry;
+  if (!/[;,]/.test(entry.number)) return [entry];
   return entry.number.split(/\s*[;,]\s*(?=\d)/).map((number) => ({ ...entry, number }));
 }
 
@@ -47,38 +48,35 @@ function oncePerTown(streets) {
   return [...new Map(byDetail.map((entry) => [`${entry.street}\n${entry.town}`, entry])).values()];
 }
 
-const isPlaced = (entry) => entry.street !== '' && !Number.isNaN(entry.lat);
+const isPlaced = (entry) => !Number.isNaN(entry.lat);
 
-/** Gathers `{ street, number, postcode, town, lat, lon }`. Streets and localities have no number. */
+/**
+ * Gathers `{ street, number, postcode, town, lat, lon }`. Streets and localities have no number. A
+ * house that names no street cannot be searched for, but the map shows its number.
+ */
 export function createAddressCollector() {
-  // Lists, since a Map by id would take as much memory again as the entries themselves.
-  const entries = { node: [], way: [], relation: [] };
+  // Lists, since a Map by id would take more memory than the entries themselves.
   const ids = { node: [], way: [], relation: [] };
+  const entries = mapValues(ids, () => createAddressTable());
   const relationWays = [];
   const streets = [];
   const ranges = [];
   const streetOfMember = { node: new Map(), way: new Map(), relation: new Map() };
-  // Each block of the file has its own copy of a text.
-  const shared = memoize((text) => text);
-  shared.cache = new Map();
 
   function keep(type, id, entry) {
-    entry.street = shared(entry.street);
-    entry.number = shared(entry.number);
-    entry.postcode = shared(entry.postcode);
     entries[type].push(entry);
     ids[type].push(id);
   }
 
-  function nameHousesByRelation() {
-    for (const [type, names] of Object.entries(streetOfMember)) {
-      entries[type].forEach((entry, nth) => (entry.street ||= names.get(ids[type][nth]) ?? ''));
-    }
+  function entryAt(type, nth) {
+    const entry = entries[type].at(nth);
+    entry.street ||= streetOfMember[type].get(ids[type][nth]) ?? '';
+    return entry;
   }
 
   function interpolated(pointsOf) {
     const houses = new Map(ranges.flatMap(({ refs }) => refs.map((ref) => [ref])));
-    ids.node.forEach((id, nth) => houses.has(id) && houses.set(id, entries.node[nth]));
+    ids.node.forEach((id, nth) => houses.has(id) && houses.set(id, entryAt('node', nth)));
     return ranges.flatMap((range) => interpolate(range, houses, pointsOf));
   }
 
@@ -112,20 +110,27 @@ export function createAddressCollector() {
 
     finish(locate, refsOf) {
       const pointsOf = (refs) => refs.map(locate).filter(Boolean);
-      const center = (entry, refs) => Object.assign(entry, bboxCenter(bboxOf(pointsOf(refs))));
-      entries.way.forEach((entry, nth) => center(entry, refsOf(ids.way[nth])));
-      entries.relation.forEach((entry, nth) => center(entry, relationWays[nth].flatMap(refsOf)));
+      const places = createAddressTable();
+      function place(entry, refs) {
+        if (refs) Object.assign(entry, bboxCenter(bboxOf(pointsOf(refs))));
+        if (isPlaced(entry)) eachNumber(entry).forEach(places.push);
+      }
+      ids.node.forEach((_, nth) => place(entryAt('node', nth)));
+      ids.way.forEach((id, nth) => place(entryAt('way', nth), refsOf(id)));
+      relationWays.forEach((ways, nth) => place(entryAt('relation', nth), ways.flatMap(refsOf)));
+      for (const entry of interpolated(pointsOf)) place(entry);
+
+      const townOf = townFinder(places);
+      places.forEach(
+        (entry, row) => entry.town || places.put(row, { ...entry, town: townOf(entry) }),
+      );
       for (const { entry, refs } of streets) {
         const points = pointsOf(refs);
         Object.assign(entry, points[points.length >> 1]);
+        if (isPlaced(entry)) entry.town = townOf(entry);
       }
-      nameHousesByRelation();
-      const places = entries.node
-        .concat(entries.way, entries.relation, interpolated(pointsOf))
-        .filter(isPlaced);
-      const placedStreets = streets.filter(({ entry }) => isPlaced(entry));
-      fillTowns(places.concat(placedStreets.map(({ entry }) => entry)));
-      return places.flatMap(eachNumber).concat(oncePerTown(placedStreets));
+      oncePerTown(streets.filter(({ entry }) => isPlaced(entry))).forEach(places.push);
+      return places;
     },
   };
 }

@@ -1,7 +1,4 @@
-import { FOOT_M, MILE_M } from '../../units.js';
-
-export const POUND_T = 0.00045359237;
-export const INCH_M = FOOT_M / 12;
+import { FOOT_M, INCH_M, MILE_M, POUND_T } from '../../units.js';
 
 const LENGTHS = [
   [/^(m|met(er|re)s?)?$/, 1],

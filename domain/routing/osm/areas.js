@@ -34,6 +34,16 @@ export function joinWays(ways) {
   return chains;
 }
 
+/** A way's stretches in the extract. One that leaves it and returns must not take a short cut. */
+export function linesThrough(refs, locate) {
+  const lines = [[]];
+  for (const point of refs.map(locate)) {
+    if (point) lines.at(-1).push(point);
+    else lines.push([]);
+  }
+  return lines.filter((line) => line.length > 1);
+}
+
 /** Makes rings of lines that the extract's edge has cut open, by bridging the shortest gaps. */
 function bridge(lines) {
   const loose = new Set(lines);

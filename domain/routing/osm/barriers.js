@@ -1,5 +1,7 @@
 import isEmpty from 'lodash/isEmpty.js';
-import { accessOf, limitsOf } from './access.js';
+import { accessOf } from './access.js';
+import { rulesOf } from './conditions.js';
+import { limitsOf } from './limits.js';
 
 const DRIVEN_THROUGH = new Set([
   'no',
@@ -28,8 +30,15 @@ const LOW_KERBS = new Set(['lowered', 'flush', 'no']);
 
 const GATE_S = 20;
 const UNLOCKING_S = 60;
+const FORCING_S = 300;
 
 export const BLOCKED = { blocked: true };
+
+const isLockedAtTimes = (tags, access) =>
+  access === 'timed' ||
+  access === 'seasonal' ||
+  (tags.opening_hours ?? '24/7') !== '24/7' ||
+  rulesOf(tags, 'locked').some(({ value }) => value === 'yes');
 
 /** Seconds to get through, or null where an engine cannot. */
 function delayOf(tags) {
@@ -41,6 +50,7 @@ function delayOf(tags) {
   if (access === 'emergency') return GATE_S;
   if (MOVABLE_BOLLARDS.has(tags.bollard)) return UNLOCKING_S;
   if (access === 'closed' || tags.locked === 'yes') return null;
+  if (isGate && isLockedAtTimes(tags, access)) return FORCING_S;
   if (isGate) return access === 'limited' ? UNLOCKING_S : GATE_S;
   // A bare `access=yes` on a stile or a block is meant for walkers and cyclists.
   return access === 'open' && (tags.motorcar ?? tags.motor_vehicle) ? GATE_S : null;

@@ -3,6 +3,7 @@ import memoize from 'lodash/memoize.js';
 import { createDetailCollector } from '../../detail/build/collector.js';
 import { createLandmarkCollector } from '../../search/osm/landmarks.js';
 import { createAddressCollector } from './addresses.js';
+import { linesThrough } from './areas.js';
 import { barrierOf } from './barriers.js';
 import { createBoundaryCollector } from './boundaries.js';
 import { createNodeTable } from './nodeTable.js';
@@ -11,8 +12,6 @@ import { roadOf } from './roads.js';
 import { createWayTable } from './wayTable.js';
 
 const RIVERS = new Set(['river', 'canal']);
-// Only every so many nodes of a coastline are kept, to tell which regions lie by the sea.
-const COAST_STEP = 20;
 
 /**
  * What is gathered beside the roads, by its name in the result. Each makes an object with any of
@@ -58,8 +57,7 @@ export function createCollector() {
     ways.add(way);
     for (const listener of listeners) listener.addWay?.(way);
     if (RIVERS.has(way.tags?.waterway)) rivers.push(way.refs);
-    if (way.tags?.natural === 'coastline')
-      coast.push(...way.refs.filter((_, at) => at % COAST_STEP === 0));
+    if (way.tags?.natural === 'coastline') coast.push(way.refs);
     const road = way.tags && roadOf(way.tags);
     if (!road) return;
     const refs = road.reversed ? [...way.refs].reverse() : way.refs;
@@ -84,7 +82,7 @@ export function createCollector() {
       restrictions,
       locate,
       rivers: rivers.map((refs) => refs.map(locate).filter(Boolean)),
-      coast: coast.map(locate).filter(Boolean),
+      coast: coast.flatMap((refs) => linesThrough(refs, locate)),
       ...Object.entries(collectors).reduce(
         (before, [name, { finish }]) => ({
           ...before,

@@ -1,6 +1,9 @@
 import { RANK } from '../ranks.js';
-import { accessOf, limitsOf } from './access.js';
+import { accessOf } from './access.js';
 import { kmhOf } from './amounts.js';
+import { rulesOf } from './conditions.js';
+import { directionOf, isRoundabout } from './direction.js';
+import { keepsLorriesAway, limitsOf } from './limits.js';
 
 // Rank, an engine's usual speed and its top speed in km/h, and how much it shuns such a road.
 const CLASSES = new Map(
@@ -31,16 +34,20 @@ const PATH_CLASS = [RANK.lane, 15, 20];
 
 const IMPASSABLE = new Set(['impassable', 'very_horrible', 'horrible']);
 const SOFT_TRACKS = new Set(['grade4', 'grade5']);
-const DIRECTIONS = new Map(
-  Object.entries({ yes: 1, true: 1, 1: 1, '-1': -1, reverse: -1, no: 0, false: 0, 0: 0 }),
-);
+// A road that is closed at times stays in the graph, because its houses must be reached.
+const ACCESS_RELUCTANCE = { limited: 1.5, timed: 2, seasonal: 10 };
 const SLOWEST_KMH = 5;
 
 function reluctanceOf(tags, access, ofClass = 1) {
   if (access === 'emergency') return 1;
-  const unwelcome = access === 'limited' || tags.hgv === 'no' || tags.service === 'parking_aisle';
+  const unwelcome =
+    tags.service === 'parking_aisle' ||
+    tags.hgv === 'no' ||
+    rulesOf(tags, 'hgv').some(({ value }) => value === 'no') ||
+    keepsLorriesAway(tags);
+  const ofAccess = ACCESS_RELUCTANCE[access] ?? (unwelcome ? ACCESS_RELUCTANCE.limited : 1);
   const soft = SOFT_TRACKS.has(tags.tracktype) || tags.ford === 'yes';
-  return ofClass * (unwelcome ? 1.5 : 1) * (soft ? 3 : 1);
+  return ofClass * ofAccess * (soft ? 3 : 1);
 }
 
 const firstOf = (list) => list?.split(';')[0].trim();
@@ -53,20 +60,14 @@ export function roadOf(tags) {
   const { highway } = tags;
   if (!CLASSES.has(highway) && !PATHS.has(highway)) return null;
   const access = accessOf(tags);
-  const oneway =
-    tags['oneway:emergency'] ??
-    tags['oneway:motor_vehicle'] ??
-    tags['oneway:vehicle'] ??
-    tags.oneway;
   if (access === 'closed' || (PATHS.has(highway) && access !== 'emergency')) return null;
-  if (tags.area === 'yes' || oneway === 'reversible' || IMPASSABLE.has(tags.smoothness))
-    return null;
+  const direction = directionOf(tags, access);
+  if (tags.area === 'yes' || direction === null || IMPASSABLE.has(tags.smoothness)) return null;
 
   const [rank, usualKmh, topKmh, reluctance] = CLASSES.get(highway) ?? PATH_CLASS;
   const signedKmh = kmhOf(tags.maxspeed);
   const kmh = signedKmh < Infinity ? Math.min(signedKmh, topKmh) : usualKmh;
-  const roundabout = tags.junction === 'roundabout' || tags.junction === 'circular';
-  const direction = DIRECTIONS.get(oneway) ?? Number(roundabout || highway === 'motorway');
+  const roundabout = isRoundabout(tags);
   const name = tags.name ?? firstOf(tags.ref);
   const signpost = firstOf(tags.destination ?? tags['destination:ref']);
   const fenced =

@@ -50,6 +50,7 @@ export function readDispatch(indexes, text) {
         reading.name || !all.some((other) => other.complete && isInside(reading, other)),
     )
     .map((reading) => ({ ...reading, ...judge(reading, wording, names) }));
+  if (readings.length === 0) return { sure: [], doubtful: [] };
 
   const isRepeat = createRepeatCheck();
   const resultsOf = (chosen) =>

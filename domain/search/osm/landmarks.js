@@ -1,6 +1,8 @@
 import compact from 'lodash/compact.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { fillTowns } from '../../routing/osm/towns.js';
+import { isRoundabout } from '../../routing/osm/direction.js';
+import { townFinder } from '../../routing/osm/towns.js';
+import { inRow } from '../addressTable.js';
 import { wordSet } from '../words.js';
 import { junctionsOf, waysByNode } from './junctions.js';
 import { describePlace, mergePlaces, placeAmong } from './namedPlaces.js';
@@ -13,7 +15,7 @@ function roadOf({ refs, tags }) {
   if (!tags.highway || NOT_ROADS.has(tags.highway)) return null;
   const numbers = NUMBERED.test(tags.highway) ? roadNumbers(tags.ref) : [];
   const names = compact([tags.name, ...numbers]);
-  const circular = tags.junction === 'roundabout' || tags.junction === 'circular';
+  const circular = isRoundabout(tags);
   return names.length || circular ? { refs, names, numbers, circular } : null;
 }
 
@@ -67,7 +69,9 @@ export function createLandmarkCollector() {
         const point = numbers.length > 0 && locate(refs[refs.length >> 1]);
         return point ? numbers.map((name) => ({ type: 'road', name, town: '', ...point })) : [];
       });
-      fillTowns(addresses.filter(({ town }) => town).concat(landmarks, numbered));
+      const all = landmarks.concat(numbered);
+      const townOf = townFinder(inRow(addresses, all));
+      for (const one of all) one.town ||= townOf(one);
       return landmarks.concat(uniqBy(numbered, ({ name, town }) => `${name}\n${town}`));
     },
   };

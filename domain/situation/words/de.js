@@ -141,6 +141,7 @@ export default {
     title: 'Einsatzbericht',
     numbered: 'Einsatzbericht Nr. {{number}}',
     hazards: 'Gefahren am Objekt {{name}}',
+    hazardsChanged: 'Dieses Objekt wurde zuletzt am {{date}} geändert, nach dem Einsatz.',
     keywordAndPriority: 'Stichwort und Priorität',
     message: 'Text der Leitstelle',
     address: 'Adresse',

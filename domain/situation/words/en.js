@@ -141,6 +141,7 @@ export default {
     title: 'Incident report',
     numbered: 'Incident report no. {{number}}',
     hazards: 'Hazards at {{name}}',
+    hazardsChanged: 'This object was last changed on {{date}}, after the incident.',
     keywordAndPriority: 'Keyword and priority',
     message: 'Text from dispatch',
     address: 'Address',
