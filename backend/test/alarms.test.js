@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { writePbf } from '../../dev/town/writePbf.mjs';
 import { distanceM } from '../../domain/geo.js';
 import { drawRoads } from '../../test/support/roads.mjs';
-import { clientOf, issueKey, jobsDone, makeOrganization, startBackend } from './support/index.js';
+import { clientOf, issueKey, jobsDone, makeOrganization, sharedBackend } from './support/index.js';
 
 const house = (street, number, town) => ({
   'addr:street': street,
@@ -23,8 +23,7 @@ const osm = drawRoads(
   },
 );
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 const { admin, commander, member } = await makeOrganization(backend);
 await admin.post('/admin/map-data', writePbf(osm));
 await jobsDone(backend);

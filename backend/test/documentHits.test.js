@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import sharp from 'sharp';
 import { makePdf, write } from '../../dev/demo/library/paper.mjs';
 import { photograph } from '../../dev/demo/library/scan.mjs';
@@ -10,10 +10,9 @@ import { drawLabelledPlan, missedLabels } from '../../test/support/labelledPlans
 import { storeBlob } from '../src/services/blobs.js';
 import { checkFile } from '../src/services/documents/checkFile.js';
 import { readOutdatedAgain } from '../src/services/documents/readAgain.js';
-import { jobsDone, makeOrganization, startBackend } from './support/index.js';
+import { jobsDone, makeOrganization, sharedBackend } from './support/index.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 const { admin, member, orgId } = await makeOrganization(backend);
 
 const CARD = { size: [400, 200], margin: 0 };

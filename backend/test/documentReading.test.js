@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { createHash } from 'node:crypto';
+import { test } from 'node:test';
 import sharp from 'sharp';
 import { makePdf, write } from '../../dev/demo/library/paper.mjs';
 import { photograph } from '../../dev/demo/library/scan.mjs';
@@ -7,10 +8,9 @@ import { MAX_PICTURE_PIXELS } from '../../domain/library/newDocument.js';
 import { pdfOf, uploadPath } from '../../test/support/documents.mjs';
 import { open } from '../src/services/documents/reader/picture.js';
 import { createReader } from '../src/services/documents/readerProcess.js';
-import { jobsDone, makeOrganization, startBackend } from './support/index.js';
+import { jobsDone, makeOrganization, sharedBackend } from './support/index.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 async function pictureOf(words) {
   const typed = await makePdf((pdf) =>
@@ -46,6 +46,25 @@ test('scans are read in both languages and any way up, and a locked file stalls 
   assert.deepEqual(locked, { reading: 'locked', pages: [] });
   assert.match(stamped.pages[0], /^Received.*Löschwasserrückhaltung für Halle 3\/05/);
   assert.match(sideways.pages[0], /Close the penstock/);
+});
+
+test('grain is not taken for words, and a sign in it is read', async () => {
+  const [width, height] = [500, 300];
+  const bytes = createHash('shake128', { outputLength: 3 * width * height }).digest();
+  const grain = () => sharp(bytes, { raw: { width, height, channels: 3 } });
+  const { admin } = await makeOrganization(backend);
+  async function textOf(image) {
+    const png = await image.png().toBuffer();
+    const { body } = await admin.post(uploadPath({ filename: 'Yard.png' }), png);
+    await jobsDone(backend);
+    return (await admin.get(`/documents/${body.remoteKey}/text`)).body.pages[0];
+  }
+  assert.equal(await textOf(grain()), '');
+
+  const plate = { left: 40, top: 110, width: 200, height: 70 };
+  const sign = sharp(await pictureOf('Sprinkler')).extract(plate);
+  const input = await sign.negate({ alpha: false }).toBuffer();
+  assert.match(await textOf(grain().composite([{ input }])), /Sprinkler/);
 });
 
 test('a picture too large for a phone gets a reduced, upright copy', async () => {

@@ -3,14 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { readerOf, readParts, textOfPart } from '../../domain/library/parts.js';
 import { brokenPdf, pdfOf, uploadPath } from '../../test/support/documents.mjs';
 import { removeAbandonedBlobs } from '../src/models/blobs.js';
-import { jobsDone, makeOrganization, startBackend, until } from './support/index.js';
+import { jobsDone, makeOrganization, sharedBackend, until } from './support/index.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 const blobsOf = async (orgId) =>
   (await backend.context.db.query('SELECT FROM blobs WHERE org_id = $1', [orgId])).rowCount;

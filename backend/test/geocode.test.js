@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { writePbf } from '../../dev/town/writePbf.mjs';
 import { distanceM } from '../../domain/geo.js';
 import { drawRoads } from '../../test/support/roads.mjs';
-import { jobsDone, makeOrganization, startBackend } from './support/index.js';
+import { jobsDone, makeOrganization, sharedBackend } from './support/index.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 const house = (city, number) => ({
   'addr:street': 'Goethestraße',

@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { rm, truncate, writeFile } from 'node:fs/promises';
+import { rm, symlink, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { MAX_FILE_BYTES } from '../../domain/library/fileTypes.js';
 import { brokenPdf, pdfOf } from '../../test/support/documents.mjs';
 import { writeTree } from '../../test/support/planTree.mjs';
-import { makeOrganization, startBackend } from './support/index.js';
+import { makeOrganization, sharedBackend } from './support/index.js';
 
 const SCRIPT = join(import.meta.dirname, '../scripts/import-documents.js');
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 const run = (...args) =>
   promisify(execFile)(process.execPath, [SCRIPT, ...args], {
@@ -34,11 +33,13 @@ test('the script keeps the tree, links what is sure and prints the rest', async 
   t.after(() => rm(top, { recursive: true }));
   const folder = join(top, 'Pläne');
   await truncate(join(folder, 'huge.pdf'), MAX_FILE_BYTES + 1);
+  await symlink('O-12', join(folder, 'link'));
 
   const { stdout, code } = await run('--org', name, folder).catch((ended) => ended);
   assert.equal(code, 2);
   assert.match(stdout, /^Pläne: 4 added, 0 replaced, 0 moved, 0 unchanged, 2 linked/);
-  assert.match(stdout, /Refused \(2\):\n.*cut.pdf: .*damaged.*\n.*huge.pdf: .*100 MB/);
+  assert.match(stdout, /Refused \(3\):\n.*cut.pdf: .*damaged.*\n.*huge.pdf: .*100 MB/);
+  assert.match(stdout, /link: A symbolic link is not followed/);
   assert.match(stdout, /Kita.pdf: O-20, Kita \| O-21, Kita\n\nNo object.*\n.*O-120\/Plan.pdf/);
 
   await writeFile(join(folder, 'O-12/Plan.pdf'), await pdfOf(['Rebuilt']));

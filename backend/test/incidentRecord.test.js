@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { writePbf } from '../../dev/town/writePbf.mjs';
 import { logOf } from '../../domain/situation/log.js';
 import { circleAround, geometryFor } from '../../domain/situation/shapes.js';
 import { drawRoads } from '../../test/support/roads.mjs';
 import { putLastNumbers } from '../src/models/commits.js';
-import { jobsDone, makeOrganization, startBackend } from './support/index.js';
+import { jobsDone, makeOrganization, sharedBackend } from './support/index.js';
 import { pageTextsOf } from './support/pageTexts.js';
 
 const osm = drawRoads('A   B\n\n\nD   C', {
@@ -16,8 +16,7 @@ const osm = drawRoads('A   B\n\n\nD   C', {
 const { A, B, C } = osm.at;
 const at = (minute) => new Date(Date.UTC(2026, 5, 1, 21, minute)).toISOString();
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 const { admin, commander, member } = await makeOrganization(backend);
 await admin.post('/admin/map-data', writePbf(osm));
 await jobsDone(backend);
@@ -118,7 +117,7 @@ test('the report holds the facts, the roads, the legend and the log', async () =
 });
 
 test('a report names every engine, cuts no text and prints what users type', async () => {
-  const typed = ['Zufahrt → Nord ✓', 'Γιώργος', '王小明', 'דוד', '🔥'];
+  const typed = ['Zufahrt → Nord ✓', 'Γιώργος', '王小明', '김민준', 'ሀሁ', 'ცეცხლი', 'דוד', '🔥'];
   const long = `${'Keep off the roof. '.repeat(9)}Last word`;
   const fields = { title: 'Barn', message: typed.join('\n'), priority: 'high', drill: true };
   const { id } = await push('incidents', 0, { ...fields, ...A });
@@ -133,7 +132,7 @@ test('a report names every engine, cuts no text and prints what users type', asy
     geometry: geometryFor('text', [A]),
   });
   await push('drawings', 3, { ...drawing, kind: 'polygon', ...circleAround(A, 1000) });
-  await push('notes', 4, { incidentId: id, text: 'No font has ሀ' });
+  await push('notes', 4, { incidentId: id, text: 'No font has 𠀋' });
   await push('hydrants', 0, { kind: 'pillar', ...A }, {}, admin);
   await push('hydrants', 0, { kind: 'cistern', lat: 1, lon: 1 }, {}, admin);
 
@@ -142,7 +141,7 @@ test('a report names every engine, cuts no text and prints what users type', asy
   assertHolds(closeUp, [...typed, ...labels, 'no.', 'Urgent', 'Drill', '20 m'].map(bare));
   assertHolds(legend, [labels.join(';'), long, 'Pillar hydrant'].map(bare));
   assert.ok(!legend.includes('Cistern'));
-  assertHolds(rest, ['500 m', 'No font has [U+1200]', 'Signature', 'DRILL'].map(bare));
+  assertHolds(rest, ['500 m', 'No font has [U+2000B]', 'Signature', 'DRILL'].map(bare));
 });
 
 test('a report holds the hazards of its scene, and none of a neighbour', async () => {
@@ -157,6 +156,8 @@ test('a report holds the hazards of its scene, and none of a neighbour', async (
   ]);
   assertHolds(await reportOf({ title: 'Paint works' }, '?language=de'), ['Gefahren', 'Solvent']);
   assert.doesNotMatch(await reportOf({ title: 'Bin fire' }), /Hazards|Solvent/);
+  const past = { title: 'Fire', objectId, status: 'closed', closedAt: at(-60) };
+  assertHolds(await reportOf(past), ['last changed on 1 Jun 2026, after the incident']);
 });
 
 test('a report without a position and with a long log loses no entry', async () => {

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { oneHydrantAs } from '../../test/fakes/listFiles.js';
-import { makeOrganization, startBackend } from './support/index.js';
+import { makeOrganization, sharedBackend } from './support/index.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 const send = (admin, query, text) =>
   admin.post(`/admin/import/hydrants${query}`, Buffer.from(text));
@@ -25,6 +24,8 @@ test('imports a list, names skipped lines, and doubles nothing when it comes twi
     ['cistern', 'unknown', null],
     ['pillar', 'unknown', null],
   ]);
+  const { entries } = (await admin.get('/admin/record')).body;
+  assert.equal(entries.filter(({ action }) => action === 'hydrants.imported').length, 1);
 });
 
 test('one hydrant in five formats is stored once', async () => {

@@ -13,11 +13,11 @@ import { findRoute } from '../../domain/routing/findRoute.js';
 import { loadGraph } from '../../domain/routing/graphFile.js';
 import { MAX_MAP_FILE_BYTES } from '../../domain/routing/osm/mapFile.js';
 import { drawRoads } from '../../test/support/roads.mjs';
-import { jobsDone, makeOrganization, startBackend } from './support/index.js';
+import { jobsDone, makeOrganization, sharedBackend } from './support/index.js';
 
-const backend = await startBackend();
+const backend = await sharedBackend();
 const folder = await mkdtemp(join(tmpdir(), 'cordon-test-'));
-after(() => Promise.all([backend.close(), rm(folder, { recursive: true })]));
+after(() => rm(folder, { recursive: true }));
 
 const house = (number) => ({ 'addr:street': 'Mill Street', 'addr:housenumber': number });
 const town = drawRoads(

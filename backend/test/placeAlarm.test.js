@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { writePbf } from '../../dev/town/writePbf.mjs';
 import { distanceM } from '../../domain/geo.js';
 import { gridWithCode } from '../../domain/gridChoices.js';
 import { formatNationalGrid } from '../../domain/nationalGrid.js';
 import { landmarkTown } from '../../test/support/landmarkTown.mjs';
-import { clientOf, issueKey, jobsDone, makeOrganization, startBackend } from './support/index.js';
+import { clientOf, issueKey, jobsDone, makeOrganization, sharedBackend } from './support/index.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 const { at, ...osm } = landmarkTown();
 const { admin, orgId } = await makeOrganization(backend);

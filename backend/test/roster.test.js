@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { xlsxOf } from '../../test/fakes/listFiles.js';
-import { makeOrganization, signIn, startBackend } from './support/index.js';
+import { makeOrganization, signIn, sharedBackend } from './support/index.js';
 import { pageTextsOf } from './support/pageTexts.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 async function openOffice() {
   const { admin } = await makeOrganization(backend);

@@ -12,7 +12,8 @@ import { sendBlob } from '../services/blobs.js';
 import { openPublishedText, publishedTexts } from '../services/documents/publish.js';
 import { removeForGood } from '../services/documents/removeForGood.js';
 import { uploadDocument } from '../services/documents/upload.js';
-import { piecesOfFile } from '../services/uploads.js';
+import { piecesOfFile, sizeOfFile } from '../services/uploads.js';
+import { workOnFile } from '../services/uploadWork.js';
 import { pathId } from './pathId.js';
 
 const hitsQuery = z.object({ q: z.string().max(200) });
@@ -28,10 +29,11 @@ async function requested({ app, user, params }) {
 }
 
 export async function upload(req, res) {
-  if (!req.query.upload) judgeSize(Number(req.get('Content-Length')));
+  judgeSize(await sizeOfFile(req));
   const described = documentUpload.parse(req.query);
   const { context } = req.app.locals;
-  res.status(201).json(await uploadDocument(context, req.user, described, piecesOfFile(req)));
+  const work = () => uploadDocument(context, req.user, described, piecesOfFile(req));
+  res.status(201).json(await workOnFile(req, work));
 }
 
 export async function remove(req, res) {

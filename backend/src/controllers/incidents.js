@@ -1,14 +1,14 @@
 import attempt from 'lodash/attempt.js';
 import isError from 'lodash/isError.js';
 import { z } from 'zod';
+import { fileNameOf } from '../../../domain/library/fileName.js';
 import { exportSituation } from '../../../domain/situation/exportSituation.js';
-import { fileNameOf } from '../../../domain/situation/incident.js';
+import { datedTitleOf } from '../../../domain/situation/incident.js';
 import { listClosedIncidents } from '../models/streams.js';
 import { listClosed } from '../services/incidents/listClosed.js';
 import { raiseAlarm } from '../services/incidents/raiseAlarm.js';
 import { readAlarm } from '../services/incidents/readAlarm.js';
 import { readSituation } from '../services/incidents/readSituation.js';
-import { makeReport } from '../services/incidents/report/makeReport.js';
 import { pathId } from './pathId.js';
 
 const isTimeZone = (timeZone) =>
@@ -51,12 +51,15 @@ export async function sendReport(req, res) {
   await context.oneAtATime(`reports ${orgId}`, async () => {
     if (res.closed) return;
     const situation = await readSituation(context, orgId, pathId(req));
+    const { makeReport } = await import('../services/incidents/report/makeReport.js');
     const pdf = await makeReport(context, situation, reader);
-    res.attachment(fileNameOf(situation.incident, 'pdf')).send(pdf);
+    res.attachment(fileNameOf(datedTitleOf(situation.incident), 'pdf')).send(pdf);
   });
 }
 
 export async function sendSituation(req, res) {
   const situation = await readSituation(req.app.locals.context, req.user.orgId, pathId(req));
-  res.attachment(fileNameOf(situation.incident, 'geojson')).json(exportSituation(situation));
+  res
+    .attachment(fileNameOf(datedTitleOf(situation.incident), 'geojson'))
+    .json(exportSituation(situation));
 }

@@ -1,4 +1,4 @@
-import { newKey } from '../../../domain/schemas/accounts.js';
+import { newKey, repeatable } from '../../../domain/schemas/accounts.js';
 import { sortByName } from '../../../domain/text.js';
 import { listKeys } from '../models/keys.js';
 import { issueKey, revokeKey } from '../services/keys.js';
@@ -9,7 +9,8 @@ export async function list(req, res) {
 }
 
 export async function issue(req, res) {
-  res.status(201).json(await issueKey(req.app.locals.context, req.user, newKey.parse(req.body)));
+  const fields = { ...newKey.parse(req.body), ...repeatable.parse(req.query) };
+  res.status(201).json(await issueKey(req.app.locals.context, req.user, fields));
 }
 
 export async function revoke(req, res) {

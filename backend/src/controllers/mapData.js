@@ -1,6 +1,7 @@
 import omit from 'lodash/omit.js';
 import { z } from 'zod';
 import { Problem } from '../../../domain/Problem.js';
+import { MAX_MAP_FILE_BYTES } from '../../../domain/routing/osm/mapFile.js';
 import { id, lat, lon, name } from '../../../domain/schemas/fields.js';
 import { findExtract, findUpload } from '../models/mapData.js';
 import { sendBlob } from '../services/blobs.js';
@@ -8,6 +9,9 @@ import { BUILT_FILES } from '../services/mapData/builtFiles.js';
 import { cutOf } from '../services/mapData/regionCuts.js';
 import { routeOnExtract } from '../services/mapData/routing.js';
 import { acceptUpload } from '../services/mapData/uploads.js';
+import { tooLarge } from '../services/problems.js';
+import { piecesOfFile, sizeOfFile } from '../services/uploads.js';
+import { workOnFile } from '../services/uploadWork.js';
 import { queryNumber } from './queryNumber.js';
 
 const point = z
@@ -81,6 +85,8 @@ export async function status(req, res) {
 
 export async function upload(req, res) {
   const { filename = 'extract.osm.pbf' } = uploadQuery.parse(req.query);
-  await acceptUpload(req.app.locals.context, req.user, req, filename);
+  if ((await sizeOfFile(req)) > MAX_MAP_FILE_BYTES) throw tooLarge(MAX_MAP_FILE_BYTES);
+  const { context } = req.app.locals;
+  await workOnFile(req, () => acceptUpload(context, req.user, piecesOfFile(req), filename));
   await status(req, res.status(202));
 }

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { listRecords } from '../models/records.js';
-import { boundaryNames, findBoundary } from '../services/mapData/boundaries.js';
 import { addRegion, changeRegion, removeRegion } from '../services/regions.js';
 import { pathId } from './pathId.js';
 
@@ -25,5 +24,6 @@ export async function remove(req, res) {
 export async function boundaries(req, res) {
   const { id } = boundaryQuery.parse(req.query);
   const [{ context }, { orgId }] = [req.app.locals, req.user];
+  const { boundaryNames, findBoundary } = await import('../services/mapData/boundaries.js');
   res.json(await (id ? findBoundary(context, orgId, id) : boundaryNames(context, orgId)));
 }

@@ -1,7 +1,8 @@
-import { passwordChange, signInRequest } from '../../../domain/schemas/accounts.js';
+import { passwordChange, signInRequest, someUsers } from '../../../domain/schemas/accounts.js';
 import { wasSetBy } from '../services/accounts/passwords.js';
 import {
   closeSession,
+  listDisabled,
   openSession,
   replacePassword,
   sessionOf,
@@ -16,8 +17,13 @@ export async function signOut(req, res) {
   res.json({ ended: true });
 }
 
-export async function renewSession({ app, account, changeId }, res) {
-  const session = await sessionOf(app.locals.context, account);
+export async function showDisabled(req, res) {
+  const { userIds } = someUsers.parse(req.body);
+  res.json({ disabled: await listDisabled(req.app.locals.context, userIds) });
+}
+
+export async function renewSession({ app, account, changeId, backupOutdated }, res) {
+  const session = { ...(await sessionOf(app.locals.context, account)), backupOutdated };
   res.json({ ...session, ...(changeId && { passwordChanged: wasSetBy(account, changeId) }) });
 }
 

@@ -1,8 +1,12 @@
-import { judgeSize, MAX_FILE_BYTES } from '../../../domain/library/fileTypes.js';
 import { Problem } from '../../../domain/Problem.js';
+import { MAX_MAP_FILE_BYTES } from '../../../domain/routing/osm/mapFile.js';
 import { TUS } from '../../../domain/tus.js';
 import { insertUpload, removeUpload } from '../models/uploads.js';
+import { tooLarge } from '../services/problems.js';
 import { continueUpload, piecesOfBody, requireUpload } from '../services/uploads.js';
+
+// No route takes a larger file. Each applies its own limit when the upload is used.
+const MOST_BYTES = MAX_MAP_FILE_BYTES;
 
 const requested = ({ app, user, params }) =>
   requireUpload(app.locals.context, user.orgId, params.id);
@@ -23,14 +27,14 @@ export function describe(_req, res) {
   res.set({
     'Tus-Version': TUS.version,
     'Tus-Extension': 'creation,termination',
-    'Tus-Max-Size': MAX_FILE_BYTES,
+    'Tus-Max-Size': MOST_BYTES,
   });
   res.status(204).end();
 }
 
 export async function create(req, res) {
   const sizeBytes = countIn(req, 'Upload-Length');
-  judgeSize(sizeBytes);
+  if (sizeBytes > MOST_BYTES) throw tooLarge(MOST_BYTES);
   const upload = await insertUpload(req.app.locals.context.db, req.user.orgId, sizeBytes);
   // Relative, so that it also holds behind a proxy that serves the API under a path.
   const location = req.path.endsWith('/') ? upload.id : `uploads/${upload.id}`;

@@ -1,8 +1,6 @@
-import { buffer } from 'node:stream/consumers';
 import { json, raw } from 'express';
 import { Problem } from '../../../domain/Problem.js';
 import { tooLarge } from '../services/problems.js';
-import { piecesOfFile } from '../services/uploads.js';
 
 const MOST_DEPTH = 16;
 
@@ -33,15 +31,6 @@ export const jsonBody = (limitBytes = 64 * 1024) => bodyReader(json, limitBytes,
 
 export const rawBody = (limitBytes) =>
   bodyReader(raw, limitBytes, (body) => body ?? Buffer.alloc(0));
-
-/** A resumable upload, named by `?upload=`, counts as the body. Uploads are for admins only. */
-export const bodyOrUpload = (limitBytes) => [
-  ...rawBody(limitBytes),
-  async (req, _res, next) => {
-    if (req.query.upload) req.body = await buffer(piecesOfFile(req));
-    next(req.body.length > limitBytes ? tooLarge(limitBytes) : null);
-  },
-];
 
 /** Refuses multipart forms, whose boundaries and headers would be stored as part of the file. */
 export function refuseForms(req, _res, next) {

@@ -16,25 +16,16 @@ export async function markSessionEnded(db, userId, sessionId) {
   ]);
 }
 
-export const listEndedSessions = (db, orgId) =>
-  db.rows(
-    `SELECT session_id AS id, user_id AS "userId", ended_at AS at
-     FROM ended_sessions JOIN users ON users.id = user_id
-     WHERE org_id = $1 AND ended_at > now() - ${KEPT} ORDER BY ended_at, session_id`,
-    [orgId],
-  );
-
-/** Enters those of `sessions` that are the organization's, and gives the `userId` of each new one. */
-export const insertEndedSessions = (db, orgId, sessions) =>
-  db.rows(
+/** `signOuts` has the time of each by its session's id. Resolves to whether any was new. */
+export async function insertEndedSessions(db, userId, signOuts) {
+  const { rowCount } = await db.query(
     `INSERT INTO ended_sessions (user_id, session_id, ended_at)
-     SELECT users.id, ended.id, least(ended.at, now())
-     FROM jsonb_to_recordset($2) AS ended (id text, "userId" uuid, at timestamptz)
-       JOIN users ON users.id = ended."userId" AND org_id = $1
-     WHERE ended.at > now() - ${KEPT}
-     ON CONFLICT DO NOTHING RETURNING user_id AS "userId"`,
-    [orgId, JSON.stringify(sessions)],
+     SELECT $1, key, value::timestamptz FROM json_each_text($2)
+     WHERE value::timestamptz > now() - ${KEPT} ON CONFLICT DO NOTHING`,
+    [userId, signOuts],
   );
+  return rowCount > 0;
+}
 
 export const writeDevice = (db, { user, sessionId }, { appVersion, ready, unsent }) =>
   db.query(

@@ -1,8 +1,18 @@
 const USER = `u.id, u.org_id AS "orgId", u.username, u.email, u.display_name AS "displayName",
   u.role, u.active, u.last_sync_at AS "lastSyncAt"`;
 
-const ACCOUNTS = `SELECT ${USER}, u.password_hash AS "passwordHash", u.token_stamp AS "tokenStamp",
-  u.change_hash AS "changeHash", o.name AS "orgName", o.head,
+/** The parts of an account that change on their own, with their fields. */
+export const PARTS = {
+  profile: ['username', 'email', 'displayName'],
+  role: ['role'],
+  active: ['active'],
+  password: ['passwordHash', 'changeHash', 'tokenStamp'],
+};
+
+const SECRETS = `u.password_hash AS "passwordHash", u.token_stamp AS "tokenStamp",
+  u.change_hash AS "changeHash"`;
+
+const ACCOUNTS = `SELECT ${USER}, ${SECRETS}, o.name AS "orgName", o.head,
   ARRAY(SELECT session_id FROM ended_sessions WHERE user_id = u.id) AS "endedSessions"
   FROM users u JOIN organizations o ON o.id = u.org_id`;
 
@@ -39,19 +49,27 @@ export async function listUsersOfChange(db, orgId, changeHash) {
   return db.rows(text, [orgId, changeHash]);
 }
 
-export const listDisabledUsers = (db, orgId) =>
+/** All that makes these accounts, with the `times` of their parts, and their `signOuts` or null. */
+export const readWholeUsers = (db, orgId, ids) =>
   db.rows(
-    `SELECT id, coalesce(active_changed_at, created_at) AS at FROM users
-     WHERE org_id = $1 AND NOT active ORDER BY id`,
-    [orgId],
+    `SELECT ${USER}, ${SECRETS}, u.created_at AS "createdAt",
+       (SELECT jsonb_object_agg(part, at ORDER BY at) FROM access_changes WHERE subject_id = u.id)
+         AS times,
+       (SELECT json_object_agg(session_id, ended_at) FROM ended_sessions WHERE user_id = u.id)
+         AS "signOuts"
+     FROM users u WHERE org_id = $1 AND id = ANY($2)`,
+    [orgId, ids],
   );
 
-/** Whether the user is active, and was not enabled after `at`. */
-export async function isActiveSinceBefore(db, orgId, { id, at }) {
-  const text = `SELECT FROM users WHERE org_id = $1 AND id = $2 AND active
-    AND coalesce(active_changed_at < $3, true)`;
-  return (await db.query(text, [orgId, id, at])).rowCount > 0;
-}
+export const putWholeUser = (db, user) =>
+  db.query(
+    `INSERT INTO users (id, org_id, created_at, username, email, display_name, role, active,
+       password_hash, change_hash, token_stamp)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+     ON CONFLICT (id) DO UPDATE SET username = $4, email = $5, display_name = $6, role = $7,
+       active = $8, password_hash = $9, change_hash = $10, token_stamp = $11`,
+    ['id', 'orgId', 'createdAt', ...Object.values(PARTS).flat()].map((field) => user[field]),
+  );
 
 export async function hasActiveAdmin(db, orgId) {
   const text = `SELECT FROM users WHERE org_id = $1 AND role = 'admin' AND active LIMIT 1`;
@@ -74,8 +92,7 @@ export const insertUser = (
 
 export const writeUser = (db, { orgId, id, username, email, displayName, role, active }) =>
   db.query(
-    `UPDATE users SET username = $3, email = $4, display_name = $5, role = $6, active = $7,
-       active_changed_at = CASE WHEN active = $7 THEN active_changed_at ELSE clock_timestamp() END
+    `UPDATE users SET username = $3, email = $4, display_name = $5, role = $6, active = $7
      WHERE org_id = $1 AND id = $2`,
     [orgId, id, username, email, displayName, role, active],
   );
@@ -87,11 +104,19 @@ export const writePassword = (db, { orgId, id }, { passwordHash, changeHash }) =
     [orgId, id, passwordHash, changeHash],
   );
 
+export const endTokens = (db, { id }) =>
+  db.query('UPDATE users SET change_hash = NULL, token_stamp = DEFAULT WHERE id = $1', [id]);
+
 /** The logins in use that are one of `stems`, with or without a number after it. */
 export async function listLoginsLike(db, stems) {
   const text = `SELECT login FROM logins WHERE rtrim(login, '.0123456789') IN
     (SELECT rtrim(stem, '.0123456789') FROM unnest($1::text[]) stem)`;
   return (await db.rows(text, [stems])).map(({ login }) => login);
+}
+
+export async function isLoginTaken(db, userId, logins) {
+  const text = 'SELECT FROM logins WHERE user_id <> $1 AND login = ANY($2)';
+  return (await db.query(text, [userId, logins])).rowCount > 0;
 }
 
 /** Makes `logins` the user's only ones, and returns those that somebody else holds. */

@@ -5,7 +5,6 @@ import * as audit from '../controllers/audit.js';
 import * as devices from '../controllers/devices.js';
 import * as keys from '../controllers/keys.js';
 import * as regions from '../controllers/regions.js';
-import * as revocations from '../controllers/revocations.js';
 import * as users from '../controllers/users.js';
 import { jsonBody, rawBody } from '../middleware/bodies.js';
 import { allow } from '../middleware/guards.js';
@@ -20,8 +19,6 @@ export const adminRoutes = () =>
     .patch('/admin/users/:id', allow('admin'), jsonBody(), users.change)
     .post('/admin/import/users', allow('admin'), rawBody(ROSTER_BYTES), users.addRoster)
     .get('/admin/devices', allow('admin'), devices.list)
-    .get('/admin/revocations', allow('admin'), revocations.list)
-    .post('/admin/revocations', allow('admin'), jsonBody(1024 * 1024), revocations.repeat)
     .get('/admin/regions', allow('admin'), regions.list)
     .post('/admin/regions', allow('admin'), jsonBody(OUTLINE_BYTES), regions.add)
     .patch('/admin/regions/:id', allow('admin'), jsonBody(OUTLINE_BYTES), regions.change)

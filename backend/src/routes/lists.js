@@ -1,10 +1,10 @@
 import { Router } from 'express';
 import { MAX_FILE_BYTES } from '../../../domain/library/fileTypes.js';
 import { importFile, importRows, noteSource } from '../controllers/lists.js';
-import { bodyOrUpload } from '../middleware/bodies.js';
+import { rawBody } from '../middleware/bodies.js';
 import { allow } from '../middleware/guards.js';
 
-const file = [noteSource, bodyOrUpload(MAX_FILE_BYTES)];
+const file = [noteSource, rawBody(MAX_FILE_BYTES)];
 
 export const listsRoutes = () =>
   Router()

@@ -14,12 +14,10 @@ const ROW_BYTES = 256 * 1024;
 
 /** Cuts `source` into rows. The yielded buffer is reused, so use it before asking for the next. */
 async function* inRows(source, maxBytes) {
-  // Destroying a refused request would close its socket before the error reply is sent.
-  const pieces = source.iterator?.({ destroyOnReturn: false }) ?? source;
   const row = Buffer.allocUnsafe(ROW_BYTES);
   let filled = 0;
   let totalBytes = 0;
-  for await (const piece of source instanceof Uint8Array ? [source] : pieces) {
+  for await (const piece of source instanceof Uint8Array ? [source] : source) {
     totalBytes += piece.length;
     if (totalBytes > maxBytes) throw tooLarge(maxBytes);
     for (let at = 0; at < piece.length;) {
@@ -34,12 +32,10 @@ async function* inRows(source, maxBytes) {
 }
 
 /**
- * Stores a request, a stream or a buffer. Each row is a statement of its own, so a slow sender
+ * Stores a stream or a buffer. Each row is a statement of its own, so a slow sender
  * holds no database connection.
  */
 export async function storeBlob({ db }, orgId, source, { maxBytes = Infinity } = {}) {
-  if (Number(source.headers?.['content-length']) > maxBytes) throw tooLarge(maxBytes);
-
   const key = await beginBlob(db, orgId);
   const whole = createHash('sha256');
   const chunks = [];

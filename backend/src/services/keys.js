@@ -1,21 +1,33 @@
-import { randomBytes } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { Problem } from '../../../domain/Problem.js';
+import { noteChange } from '../models/accessChanges.js';
 import { audit } from '../models/audit.js';
-import { insertKey, markKeyRevoked, markKeyUsed } from '../models/keys.js';
+import { markKeyRevoked, markKeyUsed, saveKey } from '../models/keys.js';
 import { sha256 } from './digest.js';
 
-/** Only a hash is stored, so this is the one time that the secret can be seen. */
-export const issueKey = (context, actor, { name, kind }) =>
+/**
+ * Only a hash is stored. The secret follows from the `changeId`, so a caller who missed the answer
+ * gets the same key again, or a new one if that has been revoked.
+ */
+export const issueKey = (context, actor, { name, kind, changeId = randomUUID() }) =>
   context.db.transaction(async (db) => {
-    const secret = `cordon_${randomBytes(20).toString('hex')}`;
-    const stored = { name, kind, secretHash: sha256(secret), ending: secret.slice(-4) };
-    const key = await insertKey(db, actor.orgId, stored);
-    await audit(db, actor, 'keys.issued', { name });
-    return { ...key, secret };
+    for (let round = 0; ; round++) {
+      const bytes = context.tokens.derive(`key ${actor.orgId} ${kind} ${changeId} ${round}`);
+      const secret = `cordon_${bytes.toString('hex', 0, 20)}`;
+      const stored = { name, kind, secretHash: sha256(secret), ending: secret.slice(-4) };
+      const { isNew, ...key } = (await saveKey(db, actor.orgId, stored)) ?? {};
+      if (!key.id) continue;
+      if (isNew) {
+        await noteChange(db, { orgId: actor.orgId, id: key.id }, ['key']);
+        await audit(db, actor, 'keys.issued', { name });
+      }
+      return { ...key, secret };
+    }
   });
 
 export const revokeKey = (context, actor, id) =>
   context.db.transaction(async (db) => {
+    await noteChange(db, { orgId: actor.orgId, id }, ['key']);
     const key = await markKeyRevoked(db, actor.orgId, id);
     if (!key) throw new Problem('not_found', 'No such key');
     await audit(db, actor, 'keys.revoked', { name: key.name });

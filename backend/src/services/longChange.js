@@ -1,3 +1,4 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import { firstVersionAfter } from '../../../domain/sync/wire.js';
 import { holdVersionsBack, insertCommit, lockHistory } from '../models/commits.js';
 import { loadRows, storeRows } from '../models/records.js';
@@ -21,6 +22,7 @@ export function openLongChange(context, actor, db, size) {
   const { orgId } = actor;
   let first;
   let next;
+  let unstored = [];
 
   async function reserveVersions() {
     await catchUpWithClock(context, orgId);
@@ -33,15 +35,20 @@ export function openLongChange(context, actor, db, size) {
     async write(named, work) {
       if (!first) await reserveVersions();
       const commit = openCommitFor(actor, next);
-      commit.load(await loadRows(db, orgId, named, { lock: true }));
-      const result = work(commit);
-      await storeRows(db, orgId, commit.takeUnstored());
+      commit.load([...unstored, ...(await loadRows(db, orgId, named, { lock: true }))]);
+      // PostgreSQL stores the part before while this one is merged.
+      const [, result] = await Promise.all([
+        storeRows(db, orgId, unstored),
+        breathe(commit).then(work),
+      ]);
+      unstored = commit.takeUnstored();
       next += commit.changes.length;
       return result;
     },
 
     /** The transaction's last step, and the only one that other writers wait for. */
     async finish() {
+      await storeRows(db, orgId, unstored);
       if (next === first) return;
       const { head } = await lockHistory(db, orgId);
       if (head >= first) throw new Error('Other writes have used up the versions below an import');

@@ -1,4 +1,4 @@
-import isEqual from 'lodash/isEqual.js';
+import { impliedByBbox } from '../../../domain/kinds/regions.js';
 import { Problem } from '../../../domain/Problem.js';
 import { isNameTaken } from '../../../domain/regions/names.js';
 import { region } from '../../../domain/schemas/regions.js';
@@ -29,14 +29,10 @@ const revise = (context, actor, id, fieldsFor) =>
 export const addRegion = (context, actor, given) =>
   changeRecords(context, actor, (batch) => save(batch, region.parse(given)));
 
-/** Another `bbox` with no outline beside it makes a region a rectangle again. */
-function changed(current, given) {
-  const reframed = given?.bbox && !isEqual(given.bbox, current.bbox);
-  return region.parse({ ...current, ...(reframed && { outline: null }), ...given });
-}
-
 export const changeRegion = (context, actor, id, given) =>
-  revise(context, actor, id, (current) => changed(current, given));
+  revise(context, actor, id, (current) =>
+    region.parse({ ...current, ...impliedByBbox(given, current), ...given }),
+  );
 
 export const removeRegion = (context, actor, id) =>
   revise(context, actor, id, () => ({ deleted: true }));

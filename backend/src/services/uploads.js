@@ -43,6 +43,12 @@ async function* bytesOfUpload(context, orgId, id) {
 /** Destroying a refused request would close its socket before the error reply is sent. */
 export const piecesOfBody = (req) => req.iterator({ destroyOnReturn: false });
 
+/** The size of the file that a request brings, before any of it is read. NaN if it is not told. */
+export async function sizeOfFile(req) {
+  if (!req.query.upload) return Number(req.get('Content-Length'));
+  return (await requireUpload(req.app.locals.context, req.user.orgId, req.query.upload)).sizeBytes;
+}
+
 /** The file that a request brings, in pieces: the finished upload that it names, or its body. */
 export const piecesOfFile = (req) =>
   req.query.upload

@@ -1,8 +1,8 @@
 import { Problem } from '../../../domain/Problem.js';
 import { foldLogin, loginsOf } from '../../../domain/schemas/accounts.js';
+import { lockAccess, noteChange } from '../models/accessChanges.js';
 import { audit } from '../models/audit.js';
 import { announce } from '../models/notices.js';
-import { lockOrganization } from '../models/organizations.js';
 import * as users from '../models/users.js';
 import { hashOfChange, hashPassword, isPasswordOf, wasSetBy } from './accounts/passwords.js';
 
@@ -16,6 +16,7 @@ async function claimLoginsOf(db, { id, username, email }) {
 /** Adds a user inside the transaction `db`. `hashes` is `{ passwordHash, changeHash }`. */
 export async function storeNewUser(db, actor, profile, hashes) {
   const user = await users.insertUser(db, actor.orgId, profile, hashes);
+  await noteChange(db, user, Object.keys(users.PARTS));
   await claimLoginsOf(db, user);
   await audit(db, actor, 'users.added', { name: user.displayName, role: user.role });
   return user;
@@ -30,7 +31,7 @@ export async function addUser(context, actor, fields) {
   };
   return context.db.transaction(async (db) => {
     // The repeat can arrive while the first request is still at work.
-    await lockOrganization(db, actor.orgId);
+    await lockAccess(db, actor.orgId);
     const [earlier] = await users.listUsersOfChange(db, actor.orgId, hashes.changeHash);
     if (earlier) return changeUser({ ...context, db }, actor, earlier.id, fields);
     return storeNewUser(db, actor, profile, hashes);
@@ -43,22 +44,21 @@ async function isRepeatedReset(context, id, { password, changeId }) {
   return wasSetBy(account, changeId) && isPasswordOf(context, account, password);
 }
 
-function actionsBetween(before, after, passwordHash) {
-  const differs = (field) => before[field] !== after[field];
-  return [
-    ['displayName', 'username', 'email'].some(differs) && 'users.changed',
-    differs('role') && 'users.roleChanged',
-    differs('active') && (after.active ? 'users.enabled' : 'users.disabled'),
-    passwordHash && 'users.passwordReset',
-  ].filter(Boolean);
-}
+const actionOf = (part, { active }) =>
+  ({
+    profile: 'users.changed',
+    role: 'users.roleChanged',
+    active: active ? 'users.enabled' : 'users.disabled',
+    password: 'users.passwordReset',
+  })[part];
 
-export async function changeUser(context, actor, id, { password, changeId, ...fields }) {
+export async function changeUser(context, actor, id, change) {
+  const { password, changeId, endSignIns, ...fields } = change;
   const resets = password && !(await isRepeatedReset(context, id, { password, changeId }));
   const passwordHash = resets && (await hashPassword(context, password));
   return context.db.transaction(async (db) => {
     // Two admins who disable each other at the same moment must not both succeed.
-    await lockOrganization(db, actor.orgId);
+    await lockAccess(db, actor.orgId);
     const before = await users.findUser(db, actor.orgId, id);
     if (!before) throw new Problem('not_found', 'No such user');
 
@@ -68,12 +68,16 @@ export async function changeUser(context, actor, id, { password, changeId, ...fi
       throw new Problem('last_admin', 'The last active admin cannot be disabled or demoted');
     }
     await claimLoginsOf(db, after);
+    if (endSignIns) await users.endTokens(db, after);
     if (resets) {
       await users.writePassword(db, after, { passwordHash, changeHash: hashOfChange(changeId) });
     }
 
-    for (const action of actionsBetween(before, after, passwordHash)) {
-      await audit(db, actor, action, { name: after.displayName, role: after.role });
+    const differs = (field) => (field === 'passwordHash' ? resets : before[field] !== after[field]);
+    const parts = Object.keys(users.PARTS).filter((part) => users.PARTS[part].some(differs));
+    await noteChange(db, after, endSignIns ? [...parts, 'password'] : parts);
+    for (const part of parts) {
+      await audit(db, actor, actionOf(part, after), { name: after.displayName, role: after.role });
     }
     await announce(db, { topic: 'account', orgId: actor.orgId, userId: id });
     return after;

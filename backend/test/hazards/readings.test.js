@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { refreshFeedsInUse } from '../../src/services/hazards/upkeep.js';
-import { clientOf, issueKey, makeOrganization, startBackend } from '../support/index.js';
+import { clientOf, issueKey, makeOrganization, sharedBackend } from '../support/index.js';
 
 const HERE = 'lat=50&lon=8';
 const START = Date.now();
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 const ago = (minutes) => new Date(START - minutes * 60_000).toISOString();
 const level = (minutes, levelCm, id = 'G1') => ({

@@ -28,6 +28,8 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
     anyone: {
       'GET /health': {},
       'OPTIONS /admin/uploads': {},
+      'POST /auth/backup': { body: { pages: ['nonsense'] } },
+      'POST /auth/disabled': { body: { userIds: [spare.user.id] } },
       'POST /auth/login': { body: {}, status: 400 },
     },
     'alarm key': {
@@ -39,6 +41,7 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
     },
     member: {
       'GET /auth/check': {},
+      'GET /auth/backup': {},
       'POST /auth/password': { body: {}, status: 400 },
       'POST /auth/device': { body: { appVersion: '1.1.0', ready: true, unsent: 0 } },
       'GET /sync': {},
@@ -69,8 +72,6 @@ export function knownRoutes({ ends, extract, region, incident, document, spare }
       'GET /admin/boundaries': {},
       'POST /admin/import/users': { body: Buffer.from('Name\nAda Stone') },
       'GET /admin/devices': {},
-      'GET /admin/revocations': {},
-      'POST /admin/revocations': { body: { users: [], keys: [] } },
       'GET /admin/regions': {},
       'POST /admin/regions': { body: REGION },
       'PATCH /admin/regions/:id': { ...owned(spare.region), body: { required: true } },

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import jwt from 'jsonwebtoken';
 import { readConfig } from '../../src/config/index.js';
 import {
@@ -9,11 +9,10 @@ import {
   makeOrganization,
   randomText,
   signIn,
-  startBackend,
+  sharedBackend,
 } from '../support/index.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 test('a token of release 1.0 works, and signing out with it ends what it was renewed to', async () => {
   const { member } = await makeOrganization(backend);

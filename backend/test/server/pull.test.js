@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import once from 'lodash/once.js';
 import { saveRecord } from '../../src/services/records.js';
-import { makeOrganization, startBackend } from '../support/index.js';
+import { makeOrganization, sharedBackend } from '../support/index.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 test('a record that is changed while a pull is under way is in that pull', async (t) => {
   const { admin, member } = await makeOrganization(backend);

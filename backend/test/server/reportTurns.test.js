@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import times from 'lodash/times.js';
-import { makeOrganization, startBackend, until } from '../support/index.js';
+import { makeOrganization, sharedBackend, until } from '../support/index.js';
 import { anIncident } from '../support/samples.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 async function withIncident() {
   const { commander, name } = await makeOrganization(backend);

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { ROUTES } from '../../src/routes/index.js';
-import { clientOf, makeAccount, makeOrganization, startBackend } from '../support/index.js';
+import { clientOf, makeAccount, makeOrganization, sharedBackend } from '../support/index.js';
 import { furnish, MARK } from './furnish.js';
 import { knownRoutes } from './knownRoutes.js';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 const ours = await furnish(backend);
 const disabled = await makeAccount(backend, ours.admin, 'admin');

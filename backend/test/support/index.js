@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import once from 'lodash/once.js';
+import { afterAllFiles } from '../../../test/support/afterAllFiles.mjs';
 import { readConfig } from '../../src/config/index.js';
 import { addOrganization } from '../../src/services/organizations.js';
 import { startServer } from '../../src/startServer.js';
@@ -39,6 +41,19 @@ export async function startBackend({ env } = {}) {
   };
 }
 
+const startShared = once(async () => {
+  const backend = await startBackend();
+  afterAllFiles(backend.close);
+  return backend;
+});
+
+/**
+ * The one backend of all test files in this process, on which each makes organizations of its own.
+ * A test that changes settings, or touches others' rows, takes `startBackend`.
+ */
+// A promise of its own for each caller, since node:test follows promises to tell whose test is whose.
+export const sharedBackend = async () => startShared();
+
 /** Has `admin` create an account, and signs it in. */
 export async function makeAccount(backend, admin, role, fields) {
   const account = { username: `${role}-${randomText()}`, password: randomText(), ...fields };
@@ -58,13 +73,11 @@ export async function makeOrganization(backend, { name = `Brigade ${randomText()
 
 /** Resolves to the first truthy result of `check`. */
 export async function until(check, { timeoutMs = 300_000 } = {}) {
-  for (
-    const deadline = performance.now() + timeoutMs;
-    performance.now() < deadline;
-    await sleep(20)
-  ) {
+  const deadline = performance.now() + timeoutMs;
+  for (let pauseMs = 5; performance.now() < deadline; pauseMs = Math.min(1.3 * pauseMs, 200)) {
     const result = await check();
     if (result) return result;
+    await sleep(pauseMs);
   }
   throw new Error(`Never came true: ${check}`);
 }

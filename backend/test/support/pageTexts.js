@@ -1,4 +1,4 @@
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument } from '../../../dev/demo/library/pdfjs.mjs';
 
 export async function pageTextsOf(bytes) {
   const pdf = await getDocument({ data: new Uint8Array(bytes) }).promise;

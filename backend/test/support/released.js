@@ -4,7 +4,7 @@ import pg from 'pg';
 import { createDatabase, randomText, startBackend } from './index.js';
 
 /** Today's backend on a copy of the database that a release left in the SQL file `dump`. */
-export async function startBackendOn(dump) {
+export async function startBackendOn(dump, env) {
   const database = await createDatabase();
   const loader = new pg.Client(database.url);
   await loader.connect();
@@ -12,7 +12,9 @@ export async function startBackendOn(dump) {
   await loader.end();
 
   const secret = randomText(32);
-  const backend = await startBackend({ env: { DATABASE_URL: database.url, JWT_SECRET: secret } });
+  const backend = await startBackend({
+    env: { ...env, DATABASE_URL: database.url, JWT_SECRET: secret },
+  });
   return {
     ...backend,
     /** A token with the release's claims, as if it had been issued just now with this secret. */

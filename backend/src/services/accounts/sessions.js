@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Problem } from '../../../../domain/Problem.js';
 import { foldLogin } from '../../../../domain/schemas/accounts.js';
+import { noteChange } from '../../models/accessChanges.js';
 import { announce } from '../../models/notices.js';
 import { listRecords } from '../../models/records.js';
 import { markSessionEnded } from '../../models/sessions.js';
@@ -46,11 +47,17 @@ export async function closeSession(context, token) {
   const { user, endedSessions } = account;
   if (!endedSessions.includes(claims.sid)) {
     await context.db.transaction(async (db) => {
+      await noteChange(db, user, ['signOuts']);
       await markSessionEnded(db, user.id, claims.sid);
       await announce(db, { topic: 'account', orgId: user.orgId, userId: user.id });
     });
   }
   if (!user.active) throw inactive();
+}
+
+/** An account's id is random, and is known only inside its organization. */
+export async function listDisabled({ db }, userIds) {
+  return (await findAccounts(db, userIds)).flatMap(({ user }) => (user.active ? [] : user.id));
 }
 
 export async function sessionOf({ db, tokens }, account) {
@@ -89,6 +96,7 @@ export async function replacePassword(context, account, change, address) {
   }
   const passwordHash = await hashPassword(context, newPassword);
   return context.db.transaction(async (db) => {
+    await noteChange(db, user, ['password']);
     await writePassword(db, user, { passwordHash, changeHash: hashOfChange(changeId) });
     await announce(db, { topic: 'account', orgId: user.orgId, userId: user.id });
     const [renewed] = await findAccounts(db, [user.id]);

@@ -2,6 +2,7 @@ import { createHmac, createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { Problem } from '../../../../domain/Problem.js';
 import { sha256 } from '../digest.js';
+import { createSeals } from './seals.js';
 
 const SECRET_MIN = 16;
 
@@ -13,6 +14,8 @@ export function createTokens({ jwtSecret = '' }) {
   const key = createSecretKey(jwtSecret, 'utf8');
 
   return {
+    ...createSeals(key),
+
     issue: ({ user, tokenStamp, sessionId }) =>
       jwt.sign({ stamp: tokenStamp, sid: sessionId }, key, { subject: user.id, expiresIn: '30d' }),
 

@@ -3,7 +3,8 @@ import pick from 'lodash/pick.js';
 
 const MAIN = new URL('./reader/main.js', import.meta.url);
 const INHERITED = ['HOME', 'PATH', 'SystemRoot', 'TEMP', 'TMPDIR'];
-const IDLE_MS = 5000;
+// A reader takes a second to start, and an admin takes longer than that to pick the next file.
+const IDLE_MS = 60_000;
 
 /**
  * Returns `ask(request)`, which a process of its own answers. Unlike a thread, that may crash on a

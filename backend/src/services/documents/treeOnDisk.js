@@ -15,13 +15,22 @@ const readerOf = (path) =>
     }
   };
 
-/** Links are not followed: they could publish a file from outside the tree to every device. */
+/** A link could publish a file from outside the tree to every device, so it is refused. */
+const linkAt = (path) => ({
+  path,
+  sizeBytes: 1,
+  pieces() {
+    throw new Problem('file_unreadable', 'A symbolic link is not followed');
+  },
+});
+
 async function filesUnder(top, folder = '') {
   const entries = await readdir(join(top, folder), { withFileTypes: true });
   const files = [];
   for (const { entry } of usersFiles(entries.map((each) => ({ entry: each, path: each.name })))) {
     const path = joinPath(folder, entry.name);
     if (entry.isDirectory()) files.push(await filesUnder(top, path));
+    if (entry.isSymbolicLink()) files.push(linkAt(path));
     if (!entry.isFile()) continue;
     const { size } = await stat(join(top, path));
     files.push(fileByRanges({ path, sizeBytes: size, read: readerOf(join(top, path)) }));

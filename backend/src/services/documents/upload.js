@@ -7,7 +7,6 @@ import {
   MIME,
   unsupported,
 } from '../../../../domain/library/fileTypes.js';
-import { checkLayerSize } from '../../../../domain/library/layer.js';
 import { versionsOf } from '../../../../domain/library/versions.js';
 import { Problem } from '../../../../domain/Problem.js';
 import { mergeFile } from '../../../../domain/sync/mergeFile.js';
@@ -53,7 +52,10 @@ async function refuseUnlessItOpens(context, { sizeBytes }, received) {
   if (sizeBytes && sizeBytes !== received.file.sizeBytes) {
     throw new Problem('upload_incomplete', 'The file does not have the announced size');
   }
-  if (isLayer(received.mime)) checkLayerSize(received.file.sizeBytes);
+  if (isLayer(received.mime)) {
+    const { checkLayerSize } = await import('../../../../domain/library/layer.js');
+    checkLayerSize(received.file.sizeBytes);
+  }
   const verdict = await checkFile(context, received).catch((error) => {
     if (context.signal.aborted || !error.readerEnded) throw error;
     throw new Problem('file_unchecked', 'The file could not be opened in time');

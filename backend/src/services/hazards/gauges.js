@@ -4,7 +4,6 @@ import { HOUR_MS, LEVELS_SPAN_MS } from '../../../../domain/hazards/freshness.js
 import { trendOf } from '../../../../domain/hazards/levels.js';
 import { findLevels, listGaugesBetween, saveGaugeReadings } from '../../models/gauges.js';
 import { readFeed } from './feedCache.js';
-import { fetchGaugeFeatures } from './sources/featurePages.js';
 import { tidesOf } from './tides.js';
 
 const WITHIN_M = 100_000;
@@ -14,6 +13,7 @@ const OVERLAP_MS = 6 * HOUR_MS;
 const READER = new URL('./sources/gaugeFeatures.js', import.meta.url);
 
 export async function loadGauges(context, { fetchedAt, value }, source) {
+  const { fetchGaugeFeatures } = await import('./sources/featurePages.js');
   const since = Math.max(Date.now() - LEVELS_SPAN_MS, new Date(fetchedAt) - OVERLAP_MS);
   const { readings, otherUnits } = await context.workers.run(READER, 'readGauges', {
     ...(await fetchGaugeFeatures(source, new Date(since))),

@@ -4,13 +4,15 @@ import { Problem } from '../../../../domain/Problem.js';
 import { insertPicture, removePicturesExcept } from '../../models/radarPictures.js';
 import { sha256 } from '../digest.js';
 import { areaFor, readFeed } from './feedCache.js';
-import { fetchCapabilities, fetchFrame, fetchLegend } from './sources/wms.js';
 import { observedTimes } from './sources/wmsTimes.js';
 
 const AREA = { withinM: 50_000, gridDeg: 0.1 };
 const HALF_SIDE_M = 150_000;
 const AT_ONCE = 4;
 const CAPABILITIES_READER = new URL('./sources/wmsCapabilities.js', import.meta.url);
+
+// Its libraries for pictures, XML and HTTP would add a fifth to every start of the server.
+const loadWms = () => import('./sources/wms.js');
 
 /** A picture's key follows from all that decides its content, so it is never fetched twice. */
 const keyOf = ({ url, layer }, ...parts) =>
@@ -33,12 +35,14 @@ async function fetchMissing(frames, held, fetchOne) {
 async function legendFor(db, state, source, capabilities) {
   const key = keyOf(source, state.key, 'legend');
   if (state.value?.legend?.key === key) return state.value.legend;
+  const { fetchLegend } = await loadWms();
   const legend = await fetchLegend(source, capabilities).catch(() => null);
   if (legend) await insertPicture(db, state.key, key, legend.png);
   return legend && { key, width: legend.width, height: legend.height };
 }
 
 export async function loadRadar(context, state, source) {
+  const { fetchCapabilities, fetchFrame } = await loadWms();
   const capabilities = await context.workers.run(CAPABILITIES_READER, 'readCapabilities', {
     xml: await fetchCapabilities(source),
     layer: source.layer,

@@ -2,12 +2,14 @@ import maxBy from 'lodash/maxBy.js';
 import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
 import { listWeatherReadings } from '../../models/weatherStations.js';
 import { areaFor, nearestWithin, readFeed } from './feedCache.js';
-import { fetchWeather } from './sources/openMeteo.js';
 
 const AREA = { withinM: 12_000, gridDeg: 0.02 };
 const STATION_FRESH_MS = 30 * MINUTE_MS;
 
-export const loadWeather = (_context, { params }, source) => fetchWeather(source, params);
+export async function loadWeather(_context, { params }, source) {
+  const { fetchWeather } = await import('./sources/openMeteo.js');
+  return fetchWeather(source, params);
+}
 
 export const readWeatherFeed = async (context, point, options) =>
   readFeed(context, 'weather', await areaFor(context, 'weather', point, AREA), options);

@@ -86,6 +86,7 @@ export async function raiseAlarm(context, sender, alarm) {
         firstVersion: edit.baseVersion ?? incident.version,
       },
     });
-    return { incidentId, placed: isPlaced(incident), repeated: Boolean(earlier) };
+    const placed = isPlaced(incident) && !{ ...incident, ...announcement }.inDoubt;
+    return { incidentId, placed, repeated: Boolean(earlier) };
   });
 }

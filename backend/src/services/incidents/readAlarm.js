@@ -20,8 +20,11 @@ const LONGEST_ID = 100;
 // A value counts only if the next name or the closing brace follows it, so none is taken cut short.
 const JSON_PAIR = /"(\w+)"\s*:\s*(?:"([^]*?)"|([^\s"}]+?))(?=\s*(?:,\s*"\w+"\s*:|(?:,\s*)?}))/g;
 const MOST_SALVAGED_CHARACTERS = 8000;
+// Every member reads what is passed over, and some systems repeat their credentials in the body.
+const CREDENTIAL = /passw|secret|token|(api|access|auth).?key|authori[sz]ation/i;
+const INTAKE_KEY = /cordon_[\da-f]{40}/g;
 
-const tidy = (text) => storable(text).replace(/\r\n?/g, '\n').trim();
+const tidy = (text) => storable(text).replace(/\r\n?/g, '\n').replace(INTAKE_KEY, '…').trim();
 const fieldOf = (name) =>
   FIELDS.find((field) => field.toLowerCase() === name.toLowerCase().replace(/[\s_-]/g, ''));
 
@@ -96,7 +99,7 @@ export async function readAlarm(bytes, contentType = '') {
     Object.fromEntries(given.map(({ field, value }) => [field, value])),
   );
   const rest = given
-    .filter(({ field }) => !field || passedOver.includes(field))
+    .filter(({ name, field }) => (field ? passedOver.includes(field) : !CREDENTIAL.test(name)))
     .map(({ name, value }) => `${name}: ${value}`)
     .join('\n');
   if (!rest) return alarm;

@@ -16,7 +16,8 @@ import { pack, unpack } from './packing.js';
 
 const TASKS = new URL('./listTasks.js', import.meta.url);
 const LARGE_BYTES = 1_000_000;
-const HEAP_LIMITS = { maxYoungGenerationSizeMb: 8 };
+// A thread with a small heap collects its garbage sooner.
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 1500 };
 
 /** Each step of a large list gets a thread of its own, whose end gives all its memory back. */
 function runAlone(context, task, argument) {
@@ -55,7 +56,9 @@ async function writeParts(context, actor, db, { collection, source, parts, count
     counts.added += added;
     counts.changed += changed;
   }
-  await audit(db, actor, `${collection}.imported`, { name: source.filename, count });
+  // A device that missed the answer sends its list again, which changes nothing.
+  if (counts.added + counts.changed > 0)
+    await audit(db, actor, `${collection}.imported`, { name: source.filename, count });
   await writing.finish();
   return counts;
 }

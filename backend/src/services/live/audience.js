@@ -8,6 +8,7 @@ const TRY_AGAIN_LATER = 1013;
 const INLINE = { mostRecords: 1000, mostBytes: 256_000 };
 const MOST_UNSENT_BYTES = 4_000_000;
 const AS_TEXT = { binary: false };
+const ACCESS_CHANGED = JSON.stringify({ type: 'access' });
 
 const changed = ({ since, head, records }) => ({
   type: 'changed',
@@ -53,7 +54,7 @@ export function createAudience(context) {
     const { user, head } = account;
     const send = (text) => socket.send(text, AS_TEXT);
     const tell = lean ? createLeanLine(send) : (_change, text) => send(text);
-    const listener = { socket, token, user, head, tell };
+    const listener = { socket, token, user, head, tell, lean };
     if (!rooms.has(user.orgId)) rooms.set(user.orgId, new Set());
     rooms.get(user.orgId).add(listener);
     socket.once('close', () => rooms.get(user.orgId).delete(listener));
@@ -85,6 +86,9 @@ export function createAudience(context) {
   return {
     admit,
     tell: (commit) => inOrder(commit.orgId, () => broadcast(commit)),
+    tellOfAccess({ orgId }) {
+      for (const { socket, lean } of rooms.get(orgId) ?? []) if (lean) socket.send(ACCESS_CHANGED);
+    },
     reviewUser: ({ orgId, userId }) => reviewRoom(orgId, ({ user }) => user.id === userId),
     reviewAll: () => [...rooms.keys()].map((orgId) => reviewRoom(orgId, () => true)),
     userIds: () => [...new Set(everyone().map(({ user }) => user.id))],

@@ -53,6 +53,7 @@ export function serveLive(context, server, notices) {
 
   notices.on('commit', audience.tell);
   notices.on('account', audience.reviewUser);
+  notices.on('access', audience.tellOfAccess);
   notices.on('resumed', audience.reviewAll);
 
   return {

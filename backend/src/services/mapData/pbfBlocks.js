@@ -30,14 +30,24 @@ function readBlob(field, blob, pbf) {
   if (field >= 4 && field <= 7) throw unsupported();
 }
 
-function checkFeature(field, _header, pbf) {
+const NANODEGREES = 1e9;
+// The header gives left, right, top and bottom as its fields 1 to 4.
+const SIDE_OF_FIELD = { 1: 0, 2: 2, 3: 3, 4: 1 };
+
+function readSide(field, box, pbf) {
+  if (field in SIDE_OF_FIELD) box[SIDE_OF_FIELD[field]] = pbf.readSVarint() / NANODEGREES;
+}
+
+function readFileHeader(field, facts, pbf) {
+  if (field === 1) facts.box = pbf.readMessage(readSide, []);
   if (field === 4 && !KNOWN_FEATURES.has(pbf.readString())) throw unsupported();
 }
 
-/** Yields `{ items, fraction }` for each block of an .osm.pbf file. */
+/** Yields `{ items, fraction }` for each block of an .osm.pbf file, and its `box` if it names one. */
 export async function* pbfBlocks(path) {
   const file = await open(path);
   const options = new OSMTransform();
+  const facts = {};
   let position = 0;
 
   async function take(length, most) {
@@ -58,9 +68,9 @@ export async function* pbfBlocks(path) {
       const blobBytes = await take(header.size, MAX_BLOCK_BYTES);
       const { data } = new PbfReader(blobBytes).readFields(readBlob, {});
       if (!data) throw damaged();
-      if (header.type === 'OSMHeader') new PbfReader(data).readFields(checkFeature);
+      if (header.type === 'OSMHeader') new PbfReader(data).readFields(readFileHeader, facts);
       else if (header.type !== 'OSMData') throw damaged();
-      else yield { items: parse(data, options), fraction: position / size };
+      else yield { ...facts, items: parse(data, options), fraction: position / size };
     }
   } catch (error) {
     throw error instanceof Problem ? error : damaged();

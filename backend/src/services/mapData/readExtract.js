@@ -4,9 +4,11 @@ import { pbfBlocks } from './pbfBlocks.js';
 /** Reads the roads and addresses of an .osm.pbf file in one pass. */
 export async function readExtract(path, onProgress) {
   const collector = createCollector();
-  for await (const { items, fraction } of pbfBlocks(path)) {
-    for (const item of items) collector.add(item);
-    onProgress?.(fraction);
+  let box;
+  for await (const block of pbfBlocks(path)) {
+    for (const item of block.items) collector.add(item);
+    onProgress?.(block.fraction);
+    ({ box } = block);
   }
-  return collector.finish();
+  return { ...collector.finish(), box };
 }

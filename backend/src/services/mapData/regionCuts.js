@@ -1,11 +1,17 @@
+import memoize from 'lodash/memoize.js';
+import range from 'lodash/range.js';
+import { cutDetail } from '../../../../domain/detail/detailFile.js';
 import { isSameExtent } from '../../../../domain/regions/outline.js';
 import { findExtract } from '../../models/mapData.js';
 import { findRecord, listRecords } from '../../models/records.js';
 import { readBlob } from '../blobs.js';
 import { changeRecords } from '../records.js';
 import { removeFiles, storeEach } from './builtFiles.js';
+import { boxesAround, ROAD_MARGIN_M } from './regionReach.js';
 
 export const BUILD_TASKS = new URL('./buildTasks.js', import.meta.url);
+
+const PAGE_BYTES = 256 * 1024;
 
 const isCutOf = (cut, region, edition) =>
   cut.id === region.id && cut.edition === edition && isSameExtent(cut, region);
@@ -38,14 +44,35 @@ export async function publishCuts(batch, cuts) {
   await queueMissingCuts(batch);
 }
 
+/** Reads a blob by pages, so that a row of small tiles costs one query. */
+function pagedReader(context, orgId, blob) {
+  const pageAt = memoize((start) =>
+    readBlob(context, orgId, blob, { start, end: start + PAGE_BYTES }),
+  );
+  return async ({ offset, length }) => {
+    const pieces = [];
+    for (const start of range(offset - (offset % PAGE_BYTES), offset + length, PAGE_BYTES))
+      pieces.push(
+        (await pageAt(start)).subarray(Math.max(0, offset - start), offset + length - start),
+      );
+    return Buffer.concat(pieces);
+  };
+}
+
 async function cutMissing(context, orgId) {
   const extract = await findExtract(context.db, orgId);
   const regions = extract ? await uncutRegions(context.db, orgId, extract.edition) : [];
   if (regions.length === 0) return;
-  const roads = await readBlob(context, orgId, extract.roads);
-  const features = await readBlob(context, orgId, extract.features);
-  const detail = extract.detail && (await readBlob(context, orgId, extract.detail));
-  const task = { roads, features, detail, regions };
+  const whole = (name) => extract[name] && readBlob(context, orgId, extract[name]);
+  const [roads, features, boundaries, detail] = await Promise.all([
+    ...['roads', 'features', 'boundaries'].map(whole),
+    extract.detail &&
+      cutDetail(
+        pagedReader(context, orgId, extract.detail),
+        ...boxesAround(regions, ROAD_MARGIN_M),
+      ),
+  ]);
+  const task = { roads, features, boundaries, detail, regions };
   const built = await context.workers.run(BUILD_TASKS, 'cutExtract', task);
   const cuts = await storeEach(context, orgId, built);
   await changeRecords(context, { orgId }, (batch) => publishCuts(batch, cuts));

@@ -1,5 +1,5 @@
 /** The reader's process. It answers one request at a time and keeps the last file open. */
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { LAYER_TYPES, MIME } from '../../../../../domain/library/fileTypes.js';
 
 const FORMATS = {
@@ -26,13 +26,9 @@ function report(error) {
   process.send({ failure: { locked: error?.locked, message: String(error) } });
 }
 
-function yieldToRequests() {
-  try {
-    setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
-  } catch {
-    // The server already runs at a lower priority than that.
-  }
-}
+// Half the share of a busy core that the server gets. With much less, a page would overrun its time.
+const yieldToRequests = () =>
+  setPriority(Math.min(getPriority() + 3, constants.priority.PRIORITY_LOW));
 
 // An upload waits for its check, so only reading is background work.
 process.once('message', ({ task }) => task === 'check' || yieldToRequests());

@@ -1,67 +1,13 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
-import sharp from 'sharp';
-import { OCR_PIXELS, recognize } from './ocr/recognize.js';
-import { MAX_PAGE_CHARACTERS, pageOf } from './page.js';
-import { anchorsOf } from './pdf/anchors.js';
-import { draw, hideText, mayHideWords, surveyPictures } from './pdf/drawing.js';
-import { glyphsOf, notesOf } from './pdf/glyphs.js';
-import { linesOf } from './pdf/lines.js';
 import { openDocument } from './pdf/pdfium.js';
-import { PREVIEW_PIXELS, previewOf } from './preview.js';
-
-const LARGEST_PAGE_PT = 14_400;
-const OCR_SCALE = 250 / 72;
-
-/** A coarse scan is enlarged this much, or to an A4 page's pixels. More would show nothing new. */
-const ENLARGED = { times: 1.3, pixels: 9_000_000 };
 
 const END_BYTES = 2048;
-const GARBLED_SHARE = 0.2;
 
-const sizeAt = ({ width, height }, scale) => ({
-  width: Math.ceil(width * scale),
-  height: Math.ceil(height * scale),
-});
-
-/** A page is `garbled` if its fonts do not say which letters they draw. OCR then reads those. */
-function printedOn(page) {
-  const { glyphs, cut } = glyphsOf(page, MAX_PAGE_CHARACTERS);
-  const mapped = glyphs.filter(({ unmapped }) => !unmapped);
-  const garbled = mapped.length < (1 - GARBLED_SHARE) * glyphs.length;
-  const lines = [...linesOf(garbled ? mapped : glyphs), ...notesOf(page).map((note) => [note])];
-  return { lines, garbled, cut };
-}
-
-async function readPage(page) {
-  const { lines, garbled, cut } = printedOn(page);
-  // Drawn larger and then shrunk, so that hairlines and small print turn grey, not black.
-  const scale = (2 * PREVIEW_PIXELS) / Math.max(page.width, page.height);
-  const { data, ...raw } = draw(page, scale, sizeAt(page, scale), 4);
-  return {
-    ...pageOf(lines, page),
-    incomplete: cut,
-    preview: await previewOf(sharp(data, { raw }).removeAlpha()),
-    scanned: garbled || mayHideWords(page),
-    widthPt: Math.ceil(Math.min(LARGEST_PAGE_PT, page.width)),
-    heightPt: Math.ceil(Math.min(LARGEST_PAGE_PT, page.height)),
-  };
-}
-
-async function recognizePage(page) {
-  const { lines, garbled } = printedOn(page);
-  const pictures = surveyPictures(page);
-  if (!garbled) hideText(page);
-  const scaleFor = (pixels) => Math.sqrt(pixels / (page.width * page.height));
-  const useful = Math.max((ENLARGED.times * pictures.dpi) / 72, scaleFor(ENLARGED.pixels));
-  const scale = Math.min(OCR_SCALE, scaleFor(OCR_PIXELS), garbled ? Infinity : useful);
-  const found = await recognize(sizeAt(page, scale), (part) => draw(page, scale, part, 1), {
-    drawn: !pictures.any,
-    known: lines.flat().map(({ text, box }) => ({ text, box: box.map((n) => n * scale) })),
-  });
-  return { ...found, incomplete: pictures.damaged };
-}
+// An upload waits for its check, which needs neither of these.
+const reading = () => import('./pdf/readPage.js');
+const anchoring = () => import('./pdf/anchors.js');
 
 async function hasItsEnd(file) {
   const start = Math.max(0, (await stat(file)).size - END_BYTES);
@@ -79,9 +25,9 @@ export async function open(file) {
       }
       for (const number of [1, countPages()]) await withPage(number, () => {});
     },
-    read: (number) => withPage(number, readPage),
-    recognize: (number) => withPage(number, recognizePage),
-    anchors: () => anchorsOf(file, countPages()),
+    read: async (number) => withPage(number, (await reading()).readPage),
+    recognize: async (number) => withPage(number, (await reading()).recognizePage),
+    anchors: async () => (await anchoring()).anchorsOf(file, countPages()),
     close,
   };
 }

@@ -4,35 +4,53 @@ import { openSync } from 'fontkit';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 
-const { resolve } = createRequire(import.meta.url);
+const require = createRequire(import.meta.url);
 const bidi = createBidi();
 
-// A character is set in the first family that has it.
-const FAMILIES = [
-  {
-    regular: resolve('@expo-google-fonts/nunito/400Regular/Nunito_400Regular.ttf'),
-    bold: resolve('@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf'),
-  },
-  {
-    regular: resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-    bold: resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
-  },
-  ...[
-    resolve('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf'),
-    resolve('@expo-google-fonts/noto-sans-hebrew/400Regular/NotoSansHebrew_400Regular.ttf'),
-    resolve('@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf'),
-    resolve('@expo-google-fonts/noto-sans-math/400Regular/NotoSansMath_400Regular.ttf'),
-    resolve('@expo-google-fonts/noto-sans-symbols-2/400Regular/NotoSansSymbols2_400Regular.ttf'),
-    resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf'),
-    resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
-  ].map((file) => ({ regular: file, bold: file })),
-];
-export const [HOUSE_FONT] = FAMILIES;
+// The blocks from Hebrew to Arabic Extended, and their presentation forms.
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-const opened = memoize((file) => openSync(file));
-const familyOf = memoize((character) =>
-  FAMILIES.find(({ regular }) => opened(regular).hasGlyphForCodePoint(character.codePointAt(0))),
-);
+const fontIn = memoize((file) => openSync(require.resolve(file)));
+const regularIn = memoize((file) => fontIn(file).getVariation({ wght: 400 }));
+
+export const HOUSE_FONT = {
+  regular: fontIn('@expo-google-fonts/nunito/400Regular/Nunito_400Regular.ttf'),
+  bold: fontIn('@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf'),
+};
+
+/** Whether a CSS unicode range, such as "U+20-22,U+3f", has `code`. */
+const covers = (ranges, code) =>
+  ranges.split(',').some((range) => {
+    const [first, last = first] = range.match(/[\da-f]+/gi).map((hex) => parseInt(hex, 16));
+    return first <= code && code <= last;
+  });
+
+// A family gives those of its fonts that may have a code point.
+const inOneFile = (file) => () => [fontIn(file)];
+const inSubsets = (name) => (code) =>
+  Object.entries(require(`@fontsource-variable/${name}/unicode.json`))
+    .filter(([, ranges]) => covers(ranges, code))
+    .map(([subset]) => `${name}-${subset.replace(/[[\]]/g, '')}-wght-normal.woff2`)
+    .map((file) => regularIn(`@fontsource-variable/${name}/files/${file}`));
+
+// A character is set in the first family that has it. Unifont is coarse, but has nearly every script.
+const FAMILIES = [
+  () => [HOUSE_FONT.regular],
+  ...['noto-sans', 'noto-sans-arabic', 'noto-sans-hebrew', 'noto-sans-thai'].map(inSubsets),
+  inOneFile('@expo-google-fonts/noto-sans-math/400Regular/NotoSansMath_400Regular.ttf'),
+  inOneFile('@expo-google-fonts/noto-sans-symbols-2/400Regular/NotoSansSymbols2_400Regular.ttf'),
+  ...['noto-emoji', 'noto-sans-sc', 'noto-sans-kr'].map(inSubsets),
+  inOneFile('@fontsource/unifont/files/unifont-latin-400-normal.woff'),
+];
+
+const fontOf = memoize((character) => {
+  const code = character.codePointAt(0);
+  for (const family of FAMILIES) {
+    const font = family(code).find((each) => each.hasGlyphForCodePoint(code));
+    if (font) return font;
+  }
+  return null;
+});
 
 const codeOf = (character) =>
   `[U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}]`;
@@ -42,13 +60,14 @@ export const printable = (words) =>
   words
     .normalize('NFC')
     .replace(/\p{Default_Ignorable_Code_Point}|\p{Emoji_Modifier}|\r/gu, '')
-    .replace(/[^\S\n\u00a0]/g, ' ')
-    .replace(/[^\n -~]/gu, (character) => (familyOf(character) ? character : codeOf(character)));
+    .replace(/(?![\n\u00a0])[\s\p{Cc}]/gu, ' ')
+    .replace(/[^\n -~]/gu, (character) => (fontOf(character) ? character : codeOf(character)));
 
 function splitByFont(words, weight) {
+  if (/^[ -~]+$/.test(words)) return [{ font: HOUSE_FONT[weight], words }];
   const runs = [];
   for (const character of words) {
-    const font = familyOf(character)[weight];
+    const font = fontOf(character) === HOUSE_FONT.regular ? HOUSE_FONT[weight] : fontOf(character);
     if (runs.at(-1)?.font === font) runs.at(-1).words += character;
     else runs.push({ font, words: character });
   }
@@ -57,7 +76,7 @@ function splitByFont(words, weight) {
 
 // The font turns the letters of an Arabic or Hebrew word around, but not the words of a line.
 function fromLeftToRight(line) {
-  if (!/[\p{Script=Arabic}\p{Script=Hebrew}]/u.test(line)) return [line];
+  if (!RIGHT_TO_LEFT.test(line)) return [line];
   const embedding = bidi.getEmbeddingLevels(line);
   const order = bidi.getReorderedIndices(line, embedding);
   const pieces = [...line.matchAll(/\p{L}[\p{L}\p{M}]*|./gu)];

@@ -20,26 +20,32 @@ export const widthOf = (doc, line, style) =>
 
 const wordsOf = (text) => Array.from(new LineBreaker(text), ({ substring }) => substring);
 
-export function linesOf(doc, words, style) {
-  const fits = (piece, taken) => taken + widthOf(doc, piece.trimEnd(), style) <= style.width;
+function breakParagraph(doc, paragraph, style) {
+  if (widthOf(doc, paragraph, style) <= style.width) return [paragraph];
+  // The space after a word may hang over the edge.
+  const fits = (piece, taken) =>
+    taken + widthOf(doc, piece, style) <=
+    style.width + widthOf(doc, piece.slice(piece.trimEnd().length), style);
   const cutIfLong = (word) =>
     fits(word, 0) ? [word] : Array.from(graphemes.segment(word), ({ segment }) => segment);
-  return printable(words)
-    .split('\n')
-    .flatMap((paragraph) => {
-      const lines = [''];
-      let taken = 0;
-      for (const piece of wordsOf(paragraph).flatMap(cutIfLong)) {
-        if (!fits(piece, taken)) {
-          lines.push('');
-          taken = 0;
-        }
-        lines[lines.length - 1] += piece;
-        taken += widthOf(doc, piece, style);
-      }
-      return lines.map((line) => line.trimEnd());
-    });
+  const lines = [''];
+  let taken = 0;
+  for (const piece of wordsOf(paragraph).flatMap(cutIfLong)) {
+    if (!fits(piece, taken)) {
+      lines.push('');
+      taken = 0;
+    }
+    lines[lines.length - 1] += piece;
+    taken += widthOf(doc, piece, style);
+  }
+  return lines;
 }
+
+export const linesOf = (doc, words, style) =>
+  printable(words)
+    .split('\n')
+    .flatMap((paragraph) => breakParagraph(doc, paragraph, style))
+    .map((line) => line.trimEnd());
 
 export const heightOf = (doc, words, style) =>
   linesOf(doc, words, style).length * lineHeightOf(style);

@@ -20,7 +20,7 @@ const REGIONS = { en: 'en-GB', de: 'de-DE' };
 
 /** The app's `{ t, format }`, with times in the reader's zone and not the server's. */
 export function createReportText({ language, units, timeZone }) {
-  const t = i18n.getFixedT(language);
+  const { t } = i18n.cloneInstance({ lng: language });
   const clock = (style) => {
     const { format } = new Intl.DateTimeFormat(REGIONS[language], { ...style, timeZone });
     return (when) => format(new Date(when));

@@ -73,9 +73,10 @@ function drawMap(doc, frame, { incident, marks, frames, reader }, text, closeUp)
   ].filter(Boolean);
   const space = createSpace(SKETCH);
   for (const one of fixed) space.reserve(one.spot, one);
+  const shown = bboxInView(view);
   const inView = marks
     .map((mark) => ({ ...mark, anchor: anchorOf(mark, frames[0].view.center) }))
-    .filter(({ anchor }) => bboxContains(bboxInView(view), anchor))
+    .filter(({ anchor }) => bboxContains(shown, anchor))
     .filter(({ anchor }) => !closeUp || !bboxContains(closeUp, anchor));
   const drawMarks = placeMarks(doc, inView, view, space);
 

@@ -66,13 +66,16 @@ function drawFacts(doc, { incident, now }, { t, format }) {
   paragraph(doc, incident.message);
 }
 
-function drawHazards(doc, { object }, text) {
+function drawHazards(doc, { incident, object }, text) {
   const { hazards, hazardNote } = preplanFacts(object ?? {}, text);
   if (!hazards && !hazardNote) return;
   doc.y += 8;
   paragraph(doc, text.t('report.hazards', { name: object.name }), SMALL);
   if (hazards) paragraph(doc, hazards, { bold: true });
   if (hazardNote) paragraph(doc, hazardNote);
+  if (incident.status !== 'closed' || !(object.updatedAt > incident.closedAt)) return;
+  const date = text.format.date(object.updatedAt);
+  paragraph(doc, text.t('report.hazardsChanged', { date }), SMALL);
 }
 
 function drawLog(doc, { log }, text) {

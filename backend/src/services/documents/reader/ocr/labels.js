@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { findLetters } from './letters.js';
+import { standsOut } from './grain.js';
 
 const NEIGHBOURS = 6;
 const REACH = 1.6;
@@ -42,13 +42,13 @@ function looksLikeText(chain) {
   const inks = chain.map(({ ink }) => ink);
   return (
     chain.some(({ runs, box }) => runs.length / 3 > 1.15 * (box[3] - box[1])) &&
-    Math.max(...inks) > SAME_INK * Math.min(...inks)
+    Math.max(...inks) > SAME_INK * Math.min(...inks) &&
+    standsOut(chain)
   );
 }
 
 /** Rows of letters at any angle and along curves. Each starts at either of its ends. */
-export function findLabels(picture) {
-  const letters = findLetters(picture);
+export function findLabels(letters) {
   if (letters.length === 0) return [];
   const chains = new Map(letters.map((letter) => [letter, [letter]]));
   for (const { a, b } of pairsOf(letters)) {

@@ -1,11 +1,11 @@
 import Flatbush from 'flatbush';
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
-import { holds, middleOf, moveBox } from '../../../../../../domain/library/boxes.js';
+import { holds, middleOf } from '../../../../../../domain/library/boxes.js';
 import { foldForIndex, wordsIn } from '../../../../../../domain/library/words.js';
 import { pageOf } from '../page.js';
 import { readTile } from './readTile.js';
-import { weightOf } from './tesseract.js';
+import { moveWords, weightOf } from './tesseract.js';
 
 /** The largest picture that is read: an A0 plan at 250 dpi has 97 million. */
 export const OCR_PIXELS = 100_000_000;
@@ -23,6 +23,14 @@ function spansOf(length) {
     return { from, length: to - from, owns };
   });
 }
+
+const tilesOf = ({ width, height }) =>
+  spansOf(height).flatMap((row) =>
+    spansOf(width).map((column) => ({
+      part: { left: column.from, top: row.from, width: column.length, height: row.length },
+      owned: [column.owns[0], row.owns[0], column.owns[1], row.owns[1]],
+    })),
+  );
 
 const spellingOf = ({ text }) => wordsIn(foldForIndex(text)).join('');
 
@@ -57,18 +65,15 @@ function withoutDoubles(lines, known) {
  */
 export async function recognize(size, cut, { drawn = false, known = [] } = {}) {
   const lines = [];
-  for (const row of spansOf(size.height)) {
-    for (const column of spansOf(size.width)) {
-      const [left, top] = [column.from, row.from];
-      const owned = [column.owns[0], row.owns[0], column.owns[1], row.owns[1]];
-      const tile = await cut({ left, top, width: column.length, height: row.length });
-      for (const line of await readTile(tile, drawn)) {
-        lines.push(
-          line
-            .map((word) => ({ ...word, box: moveBox(word.box, (x, y) => [x + left, y + top]) }))
-            .filter(({ box }) => holds(owned, middleOf(box))),
-        );
-      }
+  const tiles = tilesOf(size);
+  let next;
+  for (const [i, { owned, part }] of tiles.entries()) {
+    const picture = await (next ?? cut(part));
+    next = undefined;
+    const meanwhile = () => (next = tiles[i + 1] && cut(tiles[i + 1].part));
+    const toSheet = (x, y) => [x + part.left, y + part.top];
+    for (const line of await readTile(picture, { drawn, meanwhile })) {
+      lines.push(moveWords(line, toSheet).filter(({ box }) => holds(owned, middleOf(box))));
     }
   }
   return pageOf(withoutDoubles(lines, known), size);

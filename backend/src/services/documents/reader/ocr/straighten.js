@@ -1,8 +1,11 @@
+import sumBy from 'lodash/sumBy.js';
+import { boxAround } from '../../../../../../domain/library/boxes.js';
 import { medianOf } from '../median.js';
 
 const TEXT_PIXELS = 34;
 const MARGIN = { along: 0.45, across: 0.3 };
 const MOST_PIXELS = 4000;
+const CLEARLY_ROUGHER = 1.5;
 
 /** Returns the point and the direction of a smooth line through `letters`, `s` pixels along it. */
 function courseThrough(letters, stations, smoothing) {
@@ -27,21 +30,28 @@ function courseThrough(letters, stations, smoothing) {
   };
 }
 
-/** The box that the ink fills, along the course and across it. */
-function extentOf(letters, stations, courseAt) {
+/** The box that a letter's ink fills, along the course and across it. */
+function extentOf({ runs }, station, { x, y, dx, dy }) {
   let [start, top, end, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  letters.forEach(({ runs }, letter) => {
-    const { x, y, dx, dy } = courseAt(stations[letter]);
-    for (let i = 0; i < runs.length; i += 3) {
-      for (const column of [runs[i + 1], runs[i + 2]]) {
-        const along = stations[letter] + (column - x) * dx + (runs[i] - y) * dy;
-        const across = (runs[i] - y) * dx - (column - x) * dy;
-        [start, end] = [Math.min(start, along), Math.max(end, along)];
-        [top, bottom] = [Math.min(top, across), Math.max(bottom, across)];
-      }
+  for (let i = 0; i < runs.length; i += 3) {
+    for (const column of [runs[i + 1], runs[i + 2]]) {
+      const along = station + (column - x) * dx + (runs[i] - y) * dy;
+      const across = (runs[i] - y) * dx - (column - x) * dy;
+      [start, end] = [Math.min(start, along), Math.max(end, along)];
+      [top, bottom] = [Math.min(top, across), Math.max(bottom, across)];
     }
-  });
+  }
   return [start, top, end, bottom];
+}
+
+/** Letters stand on one line, and reach to different heights. */
+function lookUpsideDown(extents) {
+  const roughnessOf = (side) =>
+    sumBy(
+      [...extents.keys()].slice(1),
+      (i) => 1 + Math.abs(extents[i][side] - extents[i - 1][side]),
+    );
+  return roughnessOf(3) > CLEARLY_ROUGHER * roughnessOf(1);
 }
 
 function greyAt({ data, width, height }, x, y) {
@@ -53,16 +63,18 @@ function greyAt({ data, width, height }, x, y) {
 }
 
 /**
- * Cuts a label out of a picture as a level strip that starts with its first letter. Its course is
+ * Cuts a label out of its picture as a level strip that starts with its first letter. Its course is
  * averaged over `smoothing` letter sizes. `toPicture(x, y)` takes a point of the strip back.
  */
-export function straighten(picture, letters, smoothing) {
+export function straighten(letters, smoothing) {
+  const [{ picture }] = letters;
   const stations = [0];
   letters.slice(1).forEach(({ x, y }, i) => {
     stations.push(stations[i] + Math.max(1, Math.hypot(x - letters[i].x, y - letters[i].y)));
   });
   const courseAt = courseThrough(letters, stations, smoothing);
-  const [start, top, end, bottom] = extentOf(letters, stations, courseAt);
+  const extents = letters.map((letter, i) => extentOf(letter, stations[i], courseAt(stations[i])));
+  const [start, top, end, bottom] = boxAround(extents);
   const step = Math.max(bottom - top, TEXT_PIXELS / 4) / TEXT_PIXELS;
   const [padX, padY] = [MARGIN.along * TEXT_PIXELS, MARGIN.across * TEXT_PIXELS];
   const width = Math.min(MOST_PIXELS, Math.ceil((end - start) / step + 2 * padX) || 1);
@@ -77,5 +89,6 @@ export function straighten(picture, letters, smoothing) {
     const column = columnAt(x);
     for (let y = 0; y < height; y++) data[y * width + x] = greyAt(picture, ...pointAt(column, y));
   }
-  return { data, width, height, toPicture: (x, y) => pointAt(columnAt(x), y) };
+  const toPicture = (x, y) => pointAt(columnAt(x), y);
+  return { data, width, height, toPicture, looksUpsideDown: lookUpsideDown(extents) };
 }

@@ -4,12 +4,17 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import once from 'lodash/once.js';
 import { createWorker, OEM, PSM } from 'tesseract.js';
+import { moveBox } from '../../../../../../domain/library/boxes.js';
 
 // German goes first: the English model is sure of a word even where it has dropped the umlauts.
 const LANGUAGES = ['deu', 'eng'];
 const LEAST_CONFIDENCE = 40;
+const SURE = 85;
 
-export const SURE = 85;
+export const isSure = ({ confidence }) => confidence >= SURE;
+
+export const moveWords = (words, move) =>
+  words.map((word) => ({ ...word, box: moveBox(word.box, move) }));
 
 const signsIn = (text) => text.match(/[\p{L}\d/]/gu)?.length ?? 0;
 

@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { withoutContents, withText } from './structure.js';
 
 // Its ES modules are for bundlers: they import each other without extensions.
-const { ParseSpeeds, PDFDict, PDFDocument, PDFName, PDFObjectParser, PDFRawStream } = createRequire(
+const { ParseSpeeds, PDFDict, PDFDocument, PDFName, PDFObjectParser } = createRequire(
   import.meta.url,
 )('@cantoo/pdf-lib');
 
@@ -32,39 +32,41 @@ const anchorOf = ({ ref, node }) => ({
 });
 
 /** The file's last cross-reference section, or null if it is not where the file says. */
-function lastSection(bytes, context) {
-  const mark = bytes.lastIndexOf('startxref');
-  const offset = Number(bytes.toString('latin1', mark, mark + 40).match(/\d+/)?.[0]);
-  const start = bytes.toString('latin1', offset, offset + 40).match(/^\s*(xref|\d+\s+\d+\s+obj)/);
+function lastSection({ size, textOf, search }, header, objects, context) {
+  const mark = objects.lastIndexOf('startxref');
+  const offset = Number(objects.toString('latin1', mark, mark + 40).match(/\d+/)?.[0]);
+  const at = header + offset;
+  const start = at < size && textOf(at, at + 40).match(/^\s*(xref|\d+\s+\d+\s+obj)/);
   if (!start) return null;
-  const word = start[1] === 'xref' ? 'trailer' : 'obj';
-  const rest = bytes.subarray(bytes.indexOf(word, offset) + word.length);
-  const found = PDFObjectParser.forBytes(rest, context).parseObject();
-  const dict = found instanceof PDFRawStream ? found.dict : found;
+  const stream = start[1] !== 'xref';
+  const [opening, closing] = stream ? ['obj', 'stream'] : ['trailer', 'startxref'];
+  const from = search(opening, at) + opening.length;
+  const bytes = Buffer.from(textOf(from, search(closing, from)), 'latin1');
+  const dict = bytes.length > 0 && PDFObjectParser.forBytes(bytes, context).parseObject();
   const usable = dict instanceof PDFDict && dict.has(PDFName.of('Root'));
-  return usable
-    ? { offset, stream: dict !== found, get: (key) => dict.get(PDFName.of(key)) }
-    : null;
+  return usable ? { offset, stream, get: (key) => dict.get(PDFName.of(key)) } : null;
 }
 
-/** What `ringUpdate` needs of a PDF, or null if its pages are not the `pageCount` that were read. */
-export async function anchorsOf(file, pageCount) {
-  const whole = await readFile(file);
-  // Offsets count from the header, whatever stands before it.
-  const bytes = whole.subarray(whole.indexOf('%PDF-'));
+async function anchorsIn(text, pageCount) {
+  const objects = withoutContents(text);
   const options = { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Fastest };
-  const pdf = await PDFDocument.load(bytes, options);
+  const pdf = await PDFDocument.load(objects, options);
   if (pdf.getPageCount() !== pageCount) return null;
 
   const { largestObjectNumber, trailerInfo } = pdf.context;
+  // Offsets count from the header, whatever stands before it.
+  const header = text.search('%PDF-', 0);
   // Without a section to go back to, a viewer repairs the copy as it does the file itself.
-  const last = lastSection(bytes, pdf.context);
+  const last = lastSection(text, header, objects, pdf.context);
   const kept = KEPT_OF_TRAILER.map((key) => [`/${key}`, last ? last.get(key) : trailerInfo[key]]);
   return {
-    length: bytes.length,
+    length: text.size - header,
     nextNumber: Math.max(largestObjectNumber + 1, last?.get('Size')?.asNumber() ?? 0),
     trailer: written([...kept, ['/Prev', last?.offset]].filter(([, value]) => value)),
     xrefStream: Boolean(last?.stream),
     pages: pdf.getPages().map(anchorOf),
   };
 }
+
+/** What `ringUpdate` needs of a PDF, or null if its pages are not the `pageCount` that were read. */
+export const anchorsOf = (file, pageCount) => withText(file, (text) => anchorsIn(text, pageCount));
