@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { BannerStack } from './src/components/Banner.js';
 import { Boundary } from './src/components/Boundary.js';
 import { DialogHost } from './src/components/dialogs/DialogHost.js';
 import { colors } from './src/components/theme.js';
@@ -31,12 +32,14 @@ export function App({ device }) {
       <StatusBar style="light" />
       <SafeAreaProvider>
         <Core value={core}>
-          <DialogHost>
-            <Boundary name="the app" Fallback={Broken}>
-              {fontsLoaded || fontError ? <RootStack /> : null}
-            </Boundary>
-            <UnstoredSettingAlert />
-          </DialogHost>
+          <BannerStack>
+            <DialogHost>
+              <Boundary name="the app" Fallback={Broken}>
+                {fontsLoaded || fontError ? <RootStack /> : null}
+              </Boundary>
+              <UnstoredSettingAlert />
+            </DialogHost>
+          </BannerStack>
         </Core>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -9,6 +9,7 @@ module.exports = {
         'src/screens/admin/settings/OrgSettingsScreen.js',
         'bench/**/*.mjs',
         'test/**/*.{test,spec}.{js,mjs}',
+        'test/together.mjs',
         'test/fixtures/*.mjs',
         'test/app/core/simulation/inMemory.mjs',
       ],
@@ -28,7 +29,7 @@ module.exports = {
     backend: {
       entry: ['scripts/*.js', 'test/**/*.test.js'],
       // Read as files.
-      ignoreDependencies: ['@expo-google-fonts/.+', '@tesseract.js-data/.+'],
+      ignoreDependencies: ['@expo-google-fonts/.+', '@fontsource.+', '@tesseract.js-data/.+'],
     },
     domain: { entry: ['**/*.test.js'] },
     dev: { entry: ['scripts/*.mjs'], ignoreDependencies: ['maplibre-gl', 'react-native-web'] },

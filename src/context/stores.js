@@ -32,7 +32,6 @@ export const [useSettings, useSettingsActions] = hooksFor(Core, 'settings');
 
 export const [useRecords, useRecordActions, useRecordStore] = hooksFor(Account, 'records');
 export const [useSync, useSyncActions, useSyncStore] = hooksFor(Account, 'sync');
-export const [, useRevocationActions] = hooksFor(Account, 'revocations');
 export const [usePosition, usePositionActions, usePositionStore] = hooksFor(Account, 'position');
 export const [useCamera, useCameraActions, useCameraStore] = hooksFor(Account, 'camera');
 export const [useTools, useToolActions, useToolStore] = hooksFor(Account, 'tools');

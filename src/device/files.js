@@ -116,14 +116,7 @@ export const files = {
   },
   freeBytes: async () => freeBytes(),
   uri: async (path) => existing(path).uri,
-  async upload(path, url, { headers = {}, onProgress, signal } = {}) {
-    const { status, body } = await existing(path).upload(url, {
-      headers,
-      signal,
-      // iOS's background sessions can crash, and wait for a connection where we want a failure.
-      sessionType: 'foreground',
-      onProgress: ({ bytesSent }) => onProgress?.(bytesSent),
-    });
-    return { status, body };
-  },
+  /** The file's SHA-256, worked out off the JavaScript thread. The library takes a plain path. */
+  hash: async (path) =>
+    blobUtil.fs.hash(decodeURIComponent(existing(path).uri.replace('file://', '')), 'sha256'),
 };

@@ -6,6 +6,8 @@ import { Linking, Platform } from 'react-native';
 
 const TASK = 'cordon-guidance';
 const AGAIN_AFTER_MS = 3000;
+// The library lets timers run for ten minutes at a time. One is spared, to tell of a lost signal.
+const RENEW_TIMERS_MS = 9 * 60_000;
 
 const WATCH = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -34,11 +36,29 @@ let onBackgroundFix = null;
 const inOrder = pLimit(1);
 const stopTask = () => inOrder(() => Location.stopLocationUpdatesAsync(TASK)).catch(noop);
 
+let held = null;
+
+function releaseTimers() {
+  held?.finish();
+  held = null;
+}
+
+/**
+ * Behind other apps, Android runs timers, and with them sync and the check for a lost signal, only
+ * while an event of the task is unfinished. Their time begins anew once all events have finished.
+ */
+function holdTimers() {
+  if (!held) return new Promise((finish) => (held = { finish, at: performance.now() }));
+  if (performance.now() - held.at > RENEW_TIMERS_MS) releaseTimers();
+}
+
 // The system keeps a task over a crash or a reboot, so one that nobody listens to ends itself.
 TaskManager.defineTask(TASK, async ({ data }) => {
   const newest = data?.locations?.at(-1);
+  if (newest) onBackgroundFix?.(toFix(newest.coords));
+  // The fix may have been the arrival, which ends the watch.
   if (!onBackgroundFix) await stopTask();
-  else if (newest) onBackgroundFix(toFix(newest.coords));
+  else if (Platform.OS === 'android') await holdTimers();
 });
 
 /** Begun while the app is in front, this goes on behind others on the while-in-use permission. */
@@ -58,6 +78,7 @@ function watchInBackground(onFix, { title, body }) {
   inOrder(() => Location.startLocationUpdatesAsync(TASK, options)).catch(noop);
   return () => {
     onBackgroundFix = null;
+    releaseTimers();
     stopTask();
   };
 }

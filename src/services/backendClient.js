@@ -7,7 +7,6 @@ import { Problem } from '../../domain/Problem.js';
 import { createDeadline, refuseIfAborted } from './lifetime.js';
 
 const TIMEOUT_MS = 8000;
-const UPLOAD_STALL_MS = 60_000;
 // `fetch` does not report how much of a body has gone, so it gets the time of a 16 kbit/s link.
 const SLOW_BYTES_PER_MS = 2;
 
@@ -131,21 +130,6 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
       });
     });
 
-  const upload = (path, filePath, options = {}) =>
-    exchange(path, options, async (url, authorization, deadline) => {
-      deadline.allow(UPLOAD_STALL_MS);
-      const { status, body } = await device.files.upload(filePath, url, {
-        headers: { ...authorization, 'Content-Type': 'application/octet-stream' },
-        signal: deadline.signal,
-        onProgress(sentBytes) {
-          deadline.allow(UPLOAD_STALL_MS);
-          options.onProgress?.(sentBytes);
-        },
-      });
-      if (status >= 300) throw refusal(status, body);
-      return JSON.parse(body);
-    });
-
   return {
     get: (path, options) => call('GET', path, undefined, options),
     post: (path, body, options) => call('POST', path, body, options),
@@ -157,6 +141,5 @@ export function createBackendClient({ device, signal, getToken, onReach, onRefus
       call('GET', path, undefined, options, (response, onBytes) =>
         readPieces(response, onBytes, (bytes) => onPiece(bytes, response.status)),
       ),
-    upload,
   };
 }

@@ -18,6 +18,16 @@ export function every(ms, work) {
   return () => clearInterval(timer);
 }
 
+/** Gives the function that takes or gives up a hold. `take` returns its release. */
+export function createHoldSwitch(take) {
+  let release = null;
+  return (wanted) => {
+    if (wanted === Boolean(release)) return;
+    release?.();
+    release = wanted ? take() : null;
+  };
+}
+
 export function refuseIfAborted(signal) {
   if (signal?.aborted) throw new Problem('cancelled');
 }

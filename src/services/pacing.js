@@ -36,3 +36,16 @@ export function runWhenRested(steps, restMs) {
   let timer = setTimeout(step, restMs);
   return () => clearTimeout(timer);
 }
+
+const STEP_ITEMS = 8000;
+
+/** Returns a Map of `items` by their keys, and yields now and then on the way. */
+export function* groupInSteps(items, keyOf) {
+  const groups = new Map();
+  for (let at = 0; at < items.length; at++) {
+    const key = keyOf(items[at]);
+    if (!groups.get(key)?.push(items[at])) groups.set(key, [items[at]]);
+    if ((at + 1) % STEP_ITEMS === 0) yield;
+  }
+  return groups;
+}

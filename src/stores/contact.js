@@ -12,11 +12,7 @@ const DELAY_MS = 5000;
  * few minutes. Gives `now()` and `soon()`, for further occasions.
  */
 export function keepInContact({ log, signal, connection, session }, name, exchange) {
-  const now = coalesce(() =>
-    exchange().catch((error) => {
-      if (!['offline', 'cancelled'].includes(error.code)) log.error(`could not ${name}`, error);
-    }),
-  );
+  const now = coalesce(() => exchange().catch((error) => log.error(`could not ${name}`, error)));
   const delayed = throttle(() => connection.getState().online && now(), DELAY_MS, {
     leading: false,
   });

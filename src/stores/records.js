@@ -14,6 +14,9 @@ const EDITS_A_SLICE = 200;
 
 const keepIfSame = (before, after) => (sameItems(before, after) ? before : after);
 
+/** Whether every collection has been read from the disk. */
+export const isAllRead = ({ loaded }) => Object.values(loaded).every(Boolean);
+
 /** The organization's records as the user sees them: the server's, under this device's edits. */
 export function createRecords({ device, log, replica, queue, lists, getUser, onSaved }) {
   const copies = mapValues(COLLECTIONS, () => []);
@@ -115,7 +118,7 @@ export function createRecords({ device, log, replica, queue, lists, getUser, onS
       copies[name] = view.copies.map((record) => asConflict(record, name));
     }
     next.conflicts = keepIfSame(state.conflicts, Object.values(copies).flat());
-    next.complete = Object.values(loaded).every(Boolean) && replica.whole;
+    next.complete = isAllRead(next) && replica.whole;
     if (Object.keys(next).some((key) => next[key] !== state[key])) publish(next);
   }
 

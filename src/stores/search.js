@@ -11,6 +11,7 @@ import { breathe, coalesce } from '../services/pacing.js';
 import { sameItems } from '../services/sameItems.js';
 import { toRecent } from '../services/search/results.js';
 import { readOnce } from '../services/storage/readOnce.js';
+import { refuseAltered } from '../services/storage/sealedFiles.js';
 import { createStore, onChange } from './store.js';
 
 const MOST_RECENT = 10;
@@ -46,7 +47,10 @@ export function createSearchStore({
 }) {
   const readBooks = readOnce(
     { log, signal },
-    async (path) => openAddressBook(await device.files.readText(path)),
+    async (path) => {
+      await refuseAltered(device.files, path);
+      return openAddressBook(await device.files.readText(path));
+    },
     mapData.actions.reportDamaged,
   );
   let searchers = 0;

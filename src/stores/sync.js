@@ -84,7 +84,9 @@ export function createSyncStores({
         return engine.syncNow();
       },
       async discard(items) {
-        await queue.drop(queue.editsIn(items));
+        const edits = queue.editsIn(items);
+        if (edits.length === 0) throw new Problem('sent_since');
+        await queue.drop(edits);
         engine.syncNow();
       },
     }),

@@ -35,7 +35,6 @@ import { createPositionStore } from './map/position.js';
 import { createToolStore } from './map/tools.js';
 import { createReadinessStore } from './regions/readiness.js';
 import { createRegionsStore } from './regions/regions.js';
-import { createRevocations } from './revocations.js';
 import { createGuidanceStore } from './route/guidance.js';
 import { createMapDataStore } from './route/mapData.js';
 import { createMapUploadStore } from './route/mapUpload.js';
@@ -85,6 +84,8 @@ async function openAccount(
     files: device.files,
     network: device.network,
     appState: device.appState,
+    clock: device.clock,
+    vault,
     transfers: createTransfers({ device, api }),
     isOnline: () => connection.getState().online,
     onOnlineChange: (listener) => onChange(connection, ['online'], listener),
@@ -159,9 +160,8 @@ function wireStores({ device, log, api, signal, prefs, vault, keeper, connection
     obstacles,
     guidance,
     duty: createDutyStore({ device, signal, settings, alarms, incident, guidance }),
-    revocations: createRevocations({ log, api, signal, prefs, connection, session }),
     ownVehicle: createOwnVehicleStore({ signal, prefs, settings, records }),
-    mapUpload: createMapUploadStore({ device, log, api }),
+    mapUpload: createMapUploadStore({ device, log, api, signal, prefs, connection }),
     search: createSearchStore({ device, log, api, signal, prefs, records, position, camera, mapData }),
   };
 }

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
-import { distanceM } from '../../../domain/geo.js';
+import { distanceM, oppositeDeg } from '../../../domain/geo.js';
 import { aeglMgM3 } from '../../../domain/hazards/gases.js';
-import { oppositeDeg, plumeContours, releaseOf } from '../../../domain/plume.js';
+import { plumeContours, releaseOf } from '../../../domain/plume.js';
 import { typedNumber } from '../../../domain/schemas/fields.js';
 import { plumeRun, threshold } from '../../../domain/schemas/plumes.js';
 import { MILE_M } from '../../../domain/units.js';

@@ -1,24 +1,15 @@
 import { INCIDENT_PARTS } from '../../../domain/collections.js';
+import { fileNameOf } from '../../../domain/library/fileName.js';
 import { MIME } from '../../../domain/library/fileTypes.js';
 import { Problem } from '../../../domain/Problem.js';
 import { exportSituation } from '../../../domain/situation/exportSituation.js';
-import { fileNameOf } from '../../../domain/situation/incident.js';
-import { SCRATCH } from '../storage/scratch.js';
+import { datedTitleOf } from '../../../domain/situation/incident.js';
+import { shareAsFile, stage } from '../storage/scratch.js';
 
-const FOLDER = `${SCRATCH}/incident`;
 const REPORT_TIMEOUT_MS = 60_000;
 
-// Only the latest file is kept. Each gets a folder of its own, since viewers cache by path.
-async function writeLatest({ files, ids }, incident, extension, content) {
-  const path = `${FOLDER}/${ids.next()}/${fileNameOf(incident, extension)}`;
-  await files.remove(FOLDER);
-  await files.write(path, content);
-  return { path, title: incident.title, mime: MIME[extension] };
-}
-
-/** Sends this device's edits, then fetches the server's report. Gives `{ path, title, mime }`. */
-export async function fetchReport({ api, device, syncNow }, incident, { language, units }) {
-  await syncNow();
+/** Fetches the server's report. Gives `{ path, title, mime }`. */
+export async function fetchReport({ api, device }, incident, { language, units }) {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const pdf = await api
     .bytes(`/incidents/${incident.id}/report`, {
@@ -28,7 +19,8 @@ export async function fetchReport({ api, device, syncNow }, incident, { language
     .catch((error) => {
       throw error.code === 'offline' ? new Problem('report_offline') : error;
     });
-  return writeLatest(device, incident, 'pdf', pdf);
+  const path = await stage(device, fileNameOf(datedTitleOf(incident), 'pdf'), pdf, 'report');
+  return { path, title: incident.title, mime: MIME.pdf };
 }
 
 /** Hands the situation to the share sheet as GeoJSON. It is made on the device, so it works offline. */
@@ -38,12 +30,7 @@ export async function shareSituation(device, records, incident) {
       .filter(({ incidentId }) => incidentId === incident.id)
       .map((record) => ({ collection, record })),
   );
-  const geojson = exportSituation({ incident, parts });
-  const { path, ...about } = await writeLatest(
-    device,
-    incident,
-    'geojson',
-    JSON.stringify(geojson),
-  );
-  await device.sharing.share(path, about);
+  const geojson = JSON.stringify(exportSituation({ incident, parts }));
+  const about = { mime: MIME.geojson, title: incident.title, kind: 'situation' };
+  await shareAsFile(device, fileNameOf(datedTitleOf(incident), 'geojson'), geojson, about);
 }

@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { readerOf } from '../../../domain/library/parts.js';
 import { readVocabulary } from '../../../domain/library/textFile.js';
@@ -75,12 +77,16 @@ export function createTextIndex({ device, signal, log }, { sizeOf, onDamaged, on
 
   function outworn(wanted) {
     const liveKeys = ({ keys }) => keys.filter((key) => wanted.has(key));
-    const small = segments.filter((each) => sumBy(liveKeys(each), sizeOf) < SEGMENT_TEXT_BYTES / 3);
+    const bytesOf = memoize((segment) => sumBy(liveKeys(segment), sizeOf));
+    const small = sortBy(segments, bytesOf).filter(
+      (each) => bytesOf(each) < SEGMENT_TEXT_BYTES / 3,
+    );
+    const merged = small.length > MOST_SMALL_SEGMENTS ? small : [];
+    // One that outweighs all smaller ones stays, or every few arrivals would read all texts again.
+    while (merged.length > 2 && 2 * bytesOf(merged.at(-1)) > sumBy(merged, bytesOf)) merged.pop();
     return segments.filter(
       (each) =>
-        each.outdated ||
-        liveKeys(each).length <= each.keys.length / 2 ||
-        (small.length > MOST_SMALL_SEGMENTS && small.includes(each)),
+        each.outdated || liveKeys(each).length <= each.keys.length / 2 || merged.includes(each),
     );
   }
 

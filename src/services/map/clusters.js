@@ -1,11 +1,11 @@
-import groupBy from 'lodash/groupBy.js';
 import once from 'lodash/once.js';
 import Supercluster from 'supercluster';
 import { bboxCenter, bboxesOverlap, bboxOf, RADIANS } from '../../../domain/geo.js';
 import { pointFeature } from '../../../domain/geojson.js';
-import { indexPoints } from '../../../domain/nearest.js';
 import { mercatorBox } from '../../../domain/regions/tiles.js';
 import { worldPoints } from '../../../domain/viewport.js';
+import { groupInSteps } from '../pacing.js';
+import { indexInBands } from './bands.js';
 import { keptIndexesOf } from './keptIndexes.js';
 
 // Clustering a whole city at every zoom takes a phone seconds. So at first only what is around the
@@ -36,7 +36,7 @@ export function windowAround({ bbox, zoom }) {
 
 function crop(records, [west, south, east, north]) {
   const { points } = keptIndexesOf(records);
-  if (points) return points.range(west, south, east, north).map((at) => records[at]);
+  if (points) return points.inBox([west, south, east, north]);
   const inside = [];
   for (let at = 0; at < records.length; at++) {
     const record = records[at];
@@ -121,21 +121,22 @@ export function clusterIn(records, window, rules) {
 /** Builds the indexes that make further windows of this level quick. It yields between steps. */
 export function* warmUp(records, window, rules) {
   const [kept, level] = [keptIndexesOf(records), window[4]];
-  if (!kept.points) yield (kept.points = indexPoints(records));
+  if (!kept.points) yield (kept.points = yield* indexInBands(records));
   const inside = crop(records, window);
   if (inside.length <= mostSingles(level, rules) || keptClustersIn(records, window)) return;
 
   const { lat } = bboxCenter(window);
+  yield;
   const radius = radiusFor(cellsOf(inside, level, lat), window, rules.radius);
+  yield;
   const side = BLOCK_POINTS * degreesPerPoint(level);
-  const blockOf = (one) => Math.floor(one.lat / side) * 2 ** level + Math.floor(one.lon / side);
+  const blockOf = (one) => Math.floor(one.lat / side) * (1 << level) + Math.floor(one.lon / side);
   const blocks = [];
-  for (const some of Object.values(groupBy(records, blockOf))) {
+  for (const some of (yield* groupInSteps(records, blockOf)).values()) {
     yield;
-    blocks.push({
-      bbox: bboxOf(some),
-      index: indexCells(cellsOf(some, level, lat), level, radius),
-    });
+    const [bbox, cells] = [bboxOf(some), cellsOf(some, level, lat)];
+    yield;
+    blocks.push({ bbox, index: indexCells(cells, level, radius) });
   }
   kept.clusters[level] = blocks;
 }

@@ -5,7 +5,8 @@ import { findScene } from '../../../domain/preplans/scene.js';
 import { keptIndexesOf } from './keptIndexes.js';
 
 const nearestOf = (records, from, count, withinM) =>
-  nearest(records, from, count, withinM, keptIndexesOf(records).points);
+  keptIndexesOf(records).points?.nearest(from, count, withinM) ??
+  nearest(records, from, count, withinM);
 
 export const nearestHydrants = (hydrants, from, count = 5) =>
   nearestOf(hydrants, from, count).map(({ point, distanceM }) => ({

@@ -2,8 +2,9 @@ import throttle from 'lodash/throttle.js';
 import { refuseIfAborted, untilAborted } from '../lifetime.js';
 import { coalesce } from '../pacing.js';
 import { createRetryTimer } from '../sync/retryTimer.js';
-import { createFileIndex } from './fileIndex.js';
+import { createFileIndex, itemIdOf } from './fileIndex.js';
 import { folderSource } from './folderSource.js';
+import { createPatrol } from './patrol.js';
 import { describeItem, readinessOf } from './readiness.js';
 import { LONGEST_RETRY_WAIT_MS, refuseWithoutRoom } from './rules.js';
 
@@ -24,9 +25,12 @@ const NO_FAILURE = { error: undefined, tries: 0 };
  * - `name` for the log
  * - `onChange()`: called when `describe()` may say something new
  */
-export const createKeeper = (needs) => ({ add: (kind) => keepKind(needs, kind) });
+export function createKeeper(needs) {
+  const watch = createPatrol(needs);
+  return { add: (kind) => keepKind(needs, kind, watch) };
+}
 
-function keepKind(needs, kind) {
+function keepKind(needs, kind, watch) {
   const { files, transfers, network, appState, isOnline, onOnlineChange, log, signal } = needs;
   const { source = folderSource(needs, kind.folder), spares, onChange } = kind;
   const index = createFileIndex();
@@ -81,7 +85,12 @@ function keepKind(needs, kind) {
         carryOn();
       },
     });
-    index.note(path, { sizeBytes, progress: undefined, ...NO_FAILURE });
+    index.note(path, {
+      sizeBytes,
+      fetchedAt: needs.clock.now(),
+      progress: undefined,
+      ...NO_FAILURE,
+    });
     switchIfWhole(id);
   }
 
@@ -148,6 +157,29 @@ function keepKind(needs, kind) {
     return source.remove(path).catch(logged('not removed'));
   }
 
+  async function mend(path) {
+    index.note(path, { sizeBytes: null });
+    await transfers.setAside(path).catch(() => discard(path));
+    await update();
+  }
+
+  const checkable = (item) =>
+    item?.files.filter(({ path, blob }) => blob && index.isFinished(path)) ?? [];
+
+  /** A file that cannot be read counts as damaged only while it can be fetched again. */
+  async function check(path) {
+    const file = checkable(items.get(itemIdOf(path))).find((each) => each.path === path);
+    if (!file) return false;
+    const sound = await transfers.verify(path, file.blob).catch((error) => {
+      logged('not checked')(error);
+      return !isOnline();
+    });
+    if (sound || signal.aborted) return sound;
+    logged('damaged')(new Error(path));
+    await mend(path);
+    return false;
+  }
+
   function sweep(id) {
     const unused = index.unusedOf(id, items.get(id));
     if (unused.length === 0 || signal.aborted || spares?.(id)) return undefined;
@@ -212,6 +244,14 @@ function keepKind(needs, kind) {
   const measure = async (path) => index.note(path, { sizeBytes: await files.size(path) });
   const interrupt = () => running.forEach(({ control }) => control.abort());
 
+  watch({
+    kept: () =>
+      [...items.values()]
+        .flatMap(checkable)
+        .map(({ path }) => ({ path, fetchedAt: index.get(path).fetchedAt })),
+    check,
+  });
+
   untilAborted(
     signal,
     interrupt,
@@ -243,6 +283,9 @@ function keepKind(needs, kind) {
     /** Removes a file, which is fetched again if it is wanted. */
     discard: (path) => discard(path).then(update),
 
+    /** Takes a damaged file out of use, and fetches what is wrong with it if it is wanted. */
+    mend,
+
     /** Looks at an item's files now, and fetches what it lacks ahead of all others. */
     async fetchFirst(id) {
       await Promise.all(items.get(id)?.files.map(({ path }) => measure(path)) ?? []);
@@ -252,12 +295,7 @@ function keepKind(needs, kind) {
 
     /** Fetches again those of an item's files that are not what the server sent. */
     async verify(id) {
-      for (const { path, blob } of items.get(id)?.files ?? []) {
-        if (!blob || !index.isFinished(path)) continue;
-        const intact = await transfers.verify(path, blob).catch(logged('not checked'));
-        if (intact === false) await discard(path);
-      }
-      await update();
+      for (const { path } of checkable(items.get(id))) await check(path);
     },
 
     describe() {

@@ -20,7 +20,7 @@ export function refuseWithoutRoom({ missingBytes, totalBytes }, freeBytes) {
   if (freeBytes >= neededBytes) return;
   throw new Problem('storage_full', 'Not enough free storage', {
     context: 'download',
-    sizeBytes: missingBytes,
+    sizeBytes: missingBytes || totalBytes,
     neededMb: ceil(neededBytes / MB, 1),
     freeMb: floor(freeBytes / MB, 1),
   });

@@ -2,7 +2,7 @@ import ceil from 'lodash/ceil.js';
 import clamp from 'lodash/clamp.js';
 import floor from 'lodash/floor.js';
 import { MAX_LATITUDE, mercatorBox } from '../../../domain/regions/tiles.js';
-import { bboxInView, cameraFitting, pointOf, worldPoints } from '../../../domain/viewport.js';
+import { bboxInView, cameraFitting, isSameCamera, worldPoints } from '../../../domain/viewport.js';
 
 export const FRAME_PADDING = 32;
 
@@ -21,11 +21,6 @@ export function boxUnder(frame) {
   const [west, south, east, north] = bboxInView(frame);
   const onMap = (lat) => clamp(lat, -MAX_LATITUDE, MAX_LATITUDE);
   return [floor(west, 5), onMap(floor(south, 5)), ceil(east, 5), onMap(ceil(north, 5))];
-}
-
-function isSameCamera(a, b) {
-  const { x, y } = pointOf({ ...a, width: 0, height: 0 }, b.center);
-  return Math.hypot(x, y) < 1 && Math.abs(a.zoom - b.zoom) < 0.01;
 }
 
 /**

@@ -54,7 +54,7 @@ export function createJourney({ findRoute, obstacles, clock }, drive, signal, re
     return warningsAt(hazardsOn([from, ...ahead]), 0);
   }
 
-  function show() {
+  function reportProgress() {
     const progress = track && progressOn(track, from, lastM);
     if (progress?.onCourse) [lastM, track] = [progress.atM, { ...track, approachM: 0 }];
     if (progress && !ended && isAtEnd(from, track, progress)) [ended, plannedFrom] = [true, from];
@@ -90,13 +90,13 @@ export function createJourney({ findRoute, obstacles, clock }, drive, signal, re
     const [origin, request] = [from, new AbortController()];
     pending?.request.abort();
     [plannedFrom, pending] = [origin, { request, urgent, at: clock.now() }];
-    show();
+    reportProgress();
     const route = await findRoute({ from: origin, to, through }, request.signal);
     if (pending?.request !== request || signal.aborted) return;
     pending = null;
     if (!isRestOfTrack(route, origin)) follow(route && createTrack(withEnding(route, to), origin));
     rejoin();
-    show();
+    reportProgress();
   }
 
   function rejoin() {
@@ -128,7 +128,7 @@ export function createJourney({ findRoute, obstacles, clock }, drive, signal, re
     retry: () => isWhole(track) || plan(false),
     obstaclesChanged() {
       lookAhead();
-      if (ended && isWhole(track) && !track.route.stop) show();
+      if (ended && isWhole(track) && !track.route.stop) reportProgress();
       else plan(false);
     },
     /** Accepts what the route stops before, with every area that holds the destination. */
@@ -153,7 +153,7 @@ export function createJourney({ findRoute, obstacles, clock }, drive, signal, re
       if (first) [track, planned, ended] = [null, false, false];
       if (clock.now() - pending?.at > SERVER_PATIENCE_MS) pending.request.abort();
       rejoin();
-      if (first || needsPlan(show())) plan(true);
+      if (first || needsPlan(reportProgress())) plan(true);
     },
   };
 }

@@ -1,9 +1,8 @@
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { VEHICLE_RANGES } from '../../../domain/routing/vehicle.js';
-import { INCH_M, POUND_T } from '../../../domain/routing/osm/amounts.js';
 import { typedNumber } from '../../../domain/schemas/fields.js';
-import { FOOT_M } from '../../../domain/units.js';
+import { FOOT_M, INCH_M, POUND_T } from '../../../domain/units.js';
 
 const within = (least, most) => typedNumber(z.number().min(least).max(most));
 const inUnits = (size, unit) =>

@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate.js';
 import { distanceM } from '../../../domain/geo.js';
 import { closeBehind } from '../../../domain/routing/progress.js';
 import { FOOT_M, MILE_M } from '../../../domain/units.js';
@@ -72,9 +73,11 @@ export function spokenCue(text, cue, { maneuvers }, { next, toNextM }) {
   });
 }
 
+const BRIEF_TITLE = { length: 40, separator: ' ', omission: '…' };
+
 /** Words about an obstacle, with the name of its incident or its road. */
 export const titled = ({ t }, words, title) =>
-  title ? t('route.titled', { words, title }) : words;
+  title ? t('route.titled', { words, title: truncate(title, BRIEF_TITLE) }) : words;
 
 const warningOf =
   (say) =>

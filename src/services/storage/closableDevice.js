@@ -1,10 +1,10 @@
 import mapValues from 'lodash/mapValues.js';
 import { refuseIfAborted } from '../lifetime.js';
 
-const WRITES = {
-  files: ['write', 'append', 'move', 'remove'],
-  storage: ['setItem', 'removeItem', 'multiSet', 'multiRemove'],
-  secrets: ['set', 'remove'],
+const READS = {
+  files: ['size', 'list', 'read', 'readText', 'usedBytes', 'freeBytes', 'uri', 'hash'],
+  storage: ['getItem', 'getAllKeys', 'multiGet'],
+  secrets: ['get'],
 };
 
 /**
@@ -23,12 +23,21 @@ export function closableDevice(device, signal) {
       underWay.delete(writing);
     }
   }
-  const parts = mapValues(WRITES, (writes, part) =>
+  const parts = mapValues(READS, (reads, part) =>
     mapValues(device[part], (member, name) => {
       if (typeof member !== 'function') return member;
       const call = (...args) => device[part][name](...args);
-      return writes.includes(name) ? (...args) => guard(() => call(...args)) : call;
+      return reads.includes(name) ? call : (...args) => guard(() => call(...args));
     }),
   );
-  return { device: { ...device, ...parts }, writesEnded: () => Promise.allSettled([...underWay]) };
+  // It stays the same object, since its size is corrected once it has been read.
+  function guarded(picked) {
+    const { moveTo } = picked;
+    return Object.assign(picked, { moveTo: (path) => guard(() => moveTo(path)) });
+  }
+  const pick = async (options) => (await device.picker.pick(options)).map(guarded);
+  return {
+    device: { ...device, ...parts, picker: { ...device.picker, pick } },
+    writesEnded: () => Promise.allSettled([...underWay]),
+  };
 }

@@ -53,7 +53,6 @@ const withHeldAt = ({ holding, ...rest }) => ({
 });
 
 const verifier = object({ salt: string(), rounds: number(), hash: string() });
-const ended = array(object({ id: string(), at: string() }));
 
 const settings = object({
   language: z.enum(['en', 'de']),
@@ -112,12 +111,12 @@ export const STORED = {
     libraryOrder: { shape: string(), initial: 'title', key: 'shelf.order' },
     logShowsDrawing: { shape: boolean(), initial: true },
     mapLayers: { shape: record(string(), boolean()), initial: {}, key: 'map.layers.v1' },
+    mapUpload: { shape: object({ name: string(), sizeBytes: number() }) },
     noteMarks: { shape: record(string(), record(string(), strings)), initial: {} },
     openedDocuments: { shape: array(object({ id: string() })), initial: [], key: 'shelf.opened' },
     ownVehicleId: { shape: string().nullable() },
     recentSearches: { shape: array(object({})), initial: [], key: 'search.recent.v1' },
     regionDownloads: { shape: record(string(), object({})), initial: {} },
-    revocations: { shape: object({ users: ended, keys: ended }), initial: { users: [], keys: [] } },
     rosterChangeId: { shape: string() },
     seenHandoverIds: { shape: strings, initial: [] },
     seenIncidentIds: { shape: strings, initial: [] },
@@ -128,6 +127,7 @@ export const STORED = {
     entry: { shape: array(edit), migrations: [(edits) => edits.map(withSteps)] },
     sender: { shape: object({ deviceId: string(), reservedUpTo: number() }) },
     unfinished: { shape: strings },
+    userId: { shape: string() },
   },
   keychain: {
     verifier: { shape: verifier },
@@ -135,6 +135,8 @@ export const STORED = {
     signedOut: { shape: strings, initial: [] },
   },
   vault: {
+    checkedFiles: { shape: record(string(), number()), initial: {} },
+    accessBackup: { shape: object({ cursor: string(), pages: strings }) },
     hazards: { shape: object({}) },
     lists: { shape: array(object({ id: string() })), initial: [] },
     records: { shape: manifest, migrations: [withStreams] },

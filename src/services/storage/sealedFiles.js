@@ -14,6 +14,11 @@ export async function readSealed(device, path) {
   return text !== null && path.endsWith(`${(await sealed(device, text)).seal}.json`) ? text : null;
 }
 
+/** For a file with its SHA-256 in its name, whose damage would give wrong answers and no error. */
+export async function refuseAltered(files, path) {
+  if (!path.includes(await files.hash(path))) throw new Problem('file_damaged');
+}
+
 /** Checks the size, because a disk that fills up can store part of a file and report no error. */
 export async function writeWhole({ files }, path, bytes) {
   await files.write(path, bytes);

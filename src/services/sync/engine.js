@@ -120,6 +120,7 @@ export function createEngine({
   }
 
   function onMessage({ type, ...change }) {
+    if (type === 'access') return void checkAccount();
     if (type === 'ready') checkAccount();
     const current =
       state === 'inTouch' && (type === 'beat' || (type === 'changed' && puller.applyLive(change)));

@@ -5,10 +5,20 @@ import { createPortions } from './portions.js';
 const PART_BYTES = { least: 4000, first: 64_000, most: 2_000_000 };
 // The server opens a document, or imports a list, before it answers.
 const VERDICT_MS = 90_000;
+// After this long it says that it is still at work, so that no proxy or timer cuts the request.
+const WAIT_S = 25;
 const VERSION = { 'Tus-Resumable': TUS.version };
 
 /** A reply was lost or the server has forgotten the upload. Asking where it stands mends both. */
 export const isOutOfStep = ({ code }) => ['wrong_offset', 'upload_not_found'].includes(code);
+
+function unlessInProgress(error) {
+  if (error.code !== 'in_progress') throw error;
+}
+
+/** Frees an upload's room on the server, which would otherwise do so after a week. */
+export const dropUpload = (api, id, signal) =>
+  api.delete(`${TUS.route}/${id}`, { signal, headers: VERSION }).catch(noop);
 
 /**
  * Gives `send(upload, hooks)`, which posts a file to its route and resolves to the reply. A file
@@ -49,7 +59,7 @@ export function createFileSender({ api, files }) {
     const { signal, queryNow, onProgress, mustPause } = hooks;
     const post = (bytes, id) =>
       api.post(route, bytes, {
-        query: { ...upload.query, ...queryNow(), upload: id },
+        query: { ...upload.query, ...queryNow(), upload: id, wait: id && WAIT_S },
         signal,
         expects,
         timeoutMs: VERDICT_MS,
@@ -67,8 +77,11 @@ export function createFileSender({ api, files }) {
     }
     onProgress(sizeBytes);
     // It stays on the server until the verdict is here, since that reply may be lost too.
-    const reply = await post(undefined, id);
-    api.delete(`${TUS.route}/${id}`, { signal, headers: VERSION }).catch(noop);
+    let reply;
+    while ((reply = await post(undefined, id).catch(unlessInProgress)) === undefined) {
+      if (mustPause()) return null;
+    }
+    dropUpload(api, id, signal);
     return reply;
   };
 }

@@ -4,7 +4,7 @@ import { lists, LISTS_FOLDER } from '../../../domain/kinds/lists.js';
 import { isPlainRow, keyOfImport, listEdit } from '../../../domain/lists/listEdit.js';
 import { isoNow } from '../isoNow.js';
 import { createPacer } from '../pacing.js';
-import { isShown, isUnsent } from './edits.js';
+import { isShown, isUnsent, patchedBy } from './edits.js';
 import { queuedFiles } from './queueEntries.js';
 import { turnOf } from './returning.js';
 import { uploadOf } from './uploads.js';
@@ -71,7 +71,7 @@ export function createLists({ device, vault, replica, queue }) {
   }
 
   const touches = (list, { collection, record, listed }) =>
-    list.record.target === collection && (listed || linesOf.get(list.record.id)?.has(record.id));
+    patchedBy(list) === collection && (listed || linesOf.get(list.record.id)?.has(record.id));
   const isStuck = ({ collection, record }) =>
     queue.editsOf(collection, record.id).some(({ rejected }) => rejected);
 
@@ -79,11 +79,10 @@ export function createLists({ device, vault, replica, queue }) {
     /** A list and the edits of its places reach the server in the order in which they were made. */
     mustWait(edit) {
       const isAhead = (other) => isUnsent(other) && turnOf(other) < turnOf(edit);
-      if (edit.collection !== 'lists') {
-        return queued().some((list) => isAhead(list) && touches(list, edit));
-      }
+      const target = patchedBy(edit);
+      if (!target) return queued().some((list) => isAhead(list) && touches(list, edit));
       return queue
-        .all([edit.record.target])
+        .all([target])
         .some((other) => isAhead(other) && touches(edit, other) && !isStuck(other));
     },
 
@@ -131,14 +130,13 @@ export function createLists({ device, vault, replica, queue }) {
     /** The collection's table as it will be once its lists have been imported. */
     tableOf: (collection) =>
       queued()
-        .filter((list) => list.record.target === collection && isShown(list))
+        .filter((list) => patchedBy(list) === collection && isShown(list))
         .flatMap((list) => linesOf.get(list.record.id) ?? [])
         .reduce(withList, replica.tables[collection]),
 
     async removeFilesOf(edits) {
-      for (const { collection, record, upload } of edits) {
-        if (collection === 'lists') await removeFiles(record.id, upload.filePath);
-      }
+      for (const { record, upload } of edits.filter(patchedBy))
+        await removeFiles(record.id, upload.filePath);
     },
   };
 }

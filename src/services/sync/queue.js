@@ -42,7 +42,7 @@ export function createQueue({ device, log, ownerId, onChange, onDrop }) {
     announce(edits);
   }
 
-  const show = (edits) => edits.forEach((edit) => update(edit, (chain) => [...chain, edit]));
+  const addToChains = (edits) => edits.forEach((edit) => update(edit, (chain) => [...chain, edit]));
 
   function adopt([entry, edits]) {
     entries.set(entry, edits);
@@ -99,7 +99,7 @@ export function createQueue({ device, log, ownerId, onChange, onDrop }) {
           damaged.push(entry);
           continue;
         }
-        show(edits);
+        addToChains(edits);
         adopt([entry, edits]);
       }
     },
@@ -114,7 +114,7 @@ export function createQueue({ device, log, ownerId, onChange, onDrop }) {
 
     /** Shows the edits at once, and takes them back if they cannot be stored. */
     async add(edits) {
-      show(edits);
+      addToChains(edits);
       const written = inOrder(async () => (await disk.append(edits)).forEach(adopt));
       announce(edits, edits);
       try {

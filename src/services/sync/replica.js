@@ -34,9 +34,10 @@ export function createReplica({ device, vault, signal }) {
     /** Each collection is shown as soon as it is read, so the map never waits for the incidents. */
     async load(onLoaded) {
       const { position, seals = {}, undivided } = (await vault.read('records')) ?? first;
+      const readInto = shardFiles.readerOf(COLLECTION_NAMES.flatMap((name) => seals[name] ?? []));
       let intact = true;
       for (const name of COLLECTION_NAMES) {
-        if (!(await shardFiles.readInto(first.tables[name], seals[name] ?? []))) intact = false;
+        if (!(await readInto(first.tables[name], seals[name] ?? []))) intact = false;
         if (name !== COLLECTION_NAMES.at(-1)) onLoaded(name);
       }
 

@@ -1,11 +1,11 @@
-import chunk from 'lodash/chunk.js';
 import difference from 'lodash/difference.js';
 import { refuseIfAborted } from '../lifetime.js';
 import { createPacer } from '../pacing.js';
 import { readSealed, sealed, writeWhole } from '../storage/sealedFiles.js';
 
 const FOLDER = 'records';
-const READ_TOGETHER = 24;
+// While the map starts, each answer from the disk waits for the thread, so many are asked for at once.
+const READ_AHEAD = 128;
 
 const nameOf = (seal) => `${seal}.json`;
 const pathOf = (seal) => `${FOLDER}/${nameOf(seal)}`;
@@ -15,19 +15,26 @@ export function createShardFiles(device, signal) {
   const pace = createPacer();
   let inUse = new Set();
   return {
-    /** Resolves to false if a file was missing or damaged. */
-    async readInto(table, seals) {
-      for (const some of chunk(seals, READ_TOGETHER)) {
-        const texts = await Promise.all(some.map((seal) => readSealed(device, pathOf(seal))));
-        for (const [index, text] of texts.entries()) {
+    /**
+     * Returns `readInto(table, seals)`, to be called in the order of `allSeals`. That resolves to
+     * false if a file was missing or damaged.
+     */
+    readerOf(allSeals) {
+      const read = (seal) => readSealed(device, pathOf(seal));
+      const ahead = allSeals.slice(0, READ_AHEAD).map(read);
+      let asked = ahead.length;
+      return async (table, seals) => {
+        for (const seal of seals) {
+          const text = await ahead.shift();
+          refuseIfAborted(signal);
+          if (asked < allSeals.length) ahead.push(read(allSeals[asked++]));
           if (text === null) continue;
-          table.addStored(JSON.parse(text), { seal: some[index], size: text.length });
-          inUse.add(some[index]);
+          table.addStored(JSON.parse(text), { seal, size: text.length });
+          inUse.add(seal);
           await pace();
         }
-        refuseIfAborted(signal);
-      }
-      return table.shards.length === seals.length;
+        return table.shards.length === seals.length;
+      };
     },
 
     async write(shards) {

@@ -11,6 +11,7 @@ import {
   nameKey,
   unitOf,
 } from '../../../domain/board/board.js';
+import { Problem } from '../../../domain/Problem.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { sameItems } from '../../services/sameItems.js';
 import { createStore, onChange } from '../store.js';
@@ -49,7 +50,8 @@ export function createBoardStore({ records, session, prefs, signal }) {
     /** Sets any of a unit's `status`, `strength`, `sector` and `task`. */
     async function report({ incidentId, key }, fields) {
       const unit = find(incidentId, key);
-      const news = pickBy(fields, (value, field) => unit && value !== unit[field]);
+      if (!unit) throw new Problem('not_found');
+      const news = pickBy(fields, (value, field) => value !== unit[field]);
       if (Object.keys(news).length === 0) return [];
       const about = pick(unit, 'incidentId', 'vehicleId', 'name', 'symbolCode');
       return enter({ ...about, ...news, from: unit.status, after: unit.lastId });

@@ -45,12 +45,12 @@ export function createDraftingStore({ situation, records, prefs, signal }) {
           draft: draft.points.length > 0 ? { ...draft, kind: mode } : NO_DRAFT,
         })),
 
-      draw: (kind, points, text) =>
+      draw: (kind, points, fields) =>
         situation.actions.add({
           kind,
           geometry: geometryFor(kind, points),
           color: get().color,
-          text,
+          ...fields,
         }),
       drawCircle: (center) =>
         situation.actions.add({
@@ -116,7 +116,7 @@ export function createDraftingStore({ situation, records, prefs, signal }) {
   const resume = (incidentId) => takeUp(prefs.get('unfinishedShapes')[incidentId] ?? NO_DRAFT);
 
   /** A draft leaves the device with its incident. */
-  function keep({ draft }) {
+  function storeDraft({ draft }) {
     const [{ incidentId }, kept] = [situation.getState(), prefs.get('unfinishedShapes')];
     if (draft === (kept[incidentId] ?? NO_DRAFT)) return;
     const isWanted = (one, id) =>
@@ -127,7 +127,7 @@ export function createDraftingStore({ situation, records, prefs, signal }) {
   resume(situation.getState().incidentId);
   untilAborted(
     signal,
-    onChange(store, ['draft'], keep),
+    onChange(store, ['draft'], storeDraft),
     situation.subscribe(({ incidentId, items }, before) => {
       if (incidentId !== before.incidentId) {
         resume(incidentId);

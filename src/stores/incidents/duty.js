@@ -1,25 +1,15 @@
-import { untilAborted } from '../../services/lifetime.js';
+import { createHoldSwitch, untilAborted } from '../../services/lifetime.js';
 import { createStore, onChange } from '../store.js';
 
 export const REST_AFTER_MS = 2 * 60_000;
-
-/** Gives the function that takes or gives up a hold. `take` returns its release. */
-function holder(take) {
-  let release = null;
-  return (wanted) => {
-    if (wanted === Boolean(release)) return;
-    release?.();
-    release = wanted ? take() : null;
-  };
-}
 
 /**
  * "On duty" keeps the screen on, because only an app in front stays connected. It is `resting`, and
  * dimmed, once nobody has touched it for a while and there is no alarm, incident or drive.
  */
 export function createDutyStore({ device, signal, settings, alarms, incident, guidance }) {
-  const stayAwake = holder(() => device.keepAwake.hold());
-  const stayDim = holder(() => device.brightness.dim());
+  const stayAwake = createHoldSwitch(() => device.keepAwake.hold());
+  const stayDim = createHoldSwitch(() => device.brightness.dim());
   let inFront = true;
   let timer;
 

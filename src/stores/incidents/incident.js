@@ -1,11 +1,11 @@
 import { isoNow } from '../../services/isoNow.js';
-import { untilAborted } from '../../services/lifetime.js';
+import { createHoldSwitch, untilAborted } from '../../services/lifetime.js';
 import { createStore, onChange } from '../store.js';
 
 /** The incident that this device works on. Only its user chooses one, and closing it ends the choice. */
 export function createIncidentStore({ records, prefs, session, device, signal }) {
   let chosenId = prefs.get('activeIncidentId');
-  let releaseLock = null;
+  const holdLock = createHoldSwitch(session.actions.holdLock);
   const save = (fields) => records.actions.save('incidents', fields);
 
   const store = createStore({ active: null, closedElsewhere: null }, (set) => ({
@@ -38,12 +38,6 @@ export function createIncidentStore({ records, prefs, session, device, signal })
   function choose(id) {
     chosenId = id;
     prefs.set('activeIncidentId', id);
-  }
-
-  function holdLock(hold) {
-    if (hold === Boolean(releaseLock)) return;
-    releaseLock?.();
-    releaseLock = hold ? session.actions.holdLock() : null;
   }
 
   function refresh() {

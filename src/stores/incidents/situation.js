@@ -49,7 +49,7 @@ export function createSituationStore({ records, incident, signal }) {
   const store = createStore(
     { incidentId: null, items: [], batches: NO_BATCHES, history: NO_HISTORY },
     () => ({
-      add: (fields) => save(collectionOf(fields), (incidentId) => ({ ...fields, incidentId })),
+      add: (fields) => save(collectionOf(fields), (incidentId) => ({ incidentId, ...fields })),
       /** `item` is as the user saw it when they began to change it. */
       change: (item, change) =>
         save(collectionOf(item), () => ({ ...change, id: item.id, seen: item })),

@@ -3,11 +3,12 @@ import maxBy from 'lodash/maxBy.js';
 import uniq from 'lodash/uniq.js';
 import { memoizeOne } from 'memoize-one';
 import { findHits } from '../../../domain/library/hits.js';
+import { shownSizeOf } from '../../../domain/library/ringAnnotations.js';
 import { createLibrarySearch, indexNames } from '../../../domain/library/searchLibrary.js';
 import { snippetOf } from '../../../domain/library/snippet.js';
 import { readAnchors } from '../../../domain/library/textFile.js';
 import { readerOfFile, readPagePart } from '../../services/library/pageParts.js';
-import { ringedCopy, stopsOf } from '../../services/library/ringedCopy.js';
+import { createRingedCopies, stopsOf } from '../../services/library/ringedCopies.js';
 import { createTextIndex } from '../../services/library/textIndex.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { itemIdOf } from '../../services/offline/fileIndex.js';
@@ -19,6 +20,7 @@ const PAGES_COMPARED = 8;
 /** Search in titles, folders and page texts. It indexes each text as it arrives. */
 export function createDocumentSearch({ device, log, signal, records, documentFiles }) {
   const textPathOf = ({ id }) => documentFiles.getState().copies.get(id)?.textPath;
+  const ringedCopies = createRingedCopies(device);
   const namesOf = memoizeOne(indexNames);
   const searchOf = memoizeOne((documents, segments) =>
     createLibrarySearch(documents, namesOf(documents), segments, textPathOf),
@@ -54,16 +56,16 @@ export function createDocumentSearch({ device, log, signal, records, documentFil
     const copy = documentFiles.getState().copies.get(document.id);
     const { read, hitsOf } = openText(copy.textPath);
     const [found, anchors] = await Promise.all([hitsOf(document, query), readAnchors(read)]);
-    const stops = stopsOf(found, anchors);
+    const stops = stopsOf(found);
     // On a full disk the plan still opens, at the right page.
-    const path = await ringedCopy(device, copy.path, anchors, stops).catch((error) => {
+    const path = await ringedCopies.borrow(copy.path, anchors, stops).catch((error) => {
       if (error.code !== 'storage_full') log.error('not ringed', error);
       return null;
     });
     return { stops, similar: found.similar, path };
   }
 
-  const unmark = async (marked) => marked?.path && device.files.remove(marked.path);
+  const unmark = async (marked) => marked?.path && ringedCopies.giveBack(marked.path);
 
   const store = createStore({ segments: [], indexing: true }, () => ({
     /** `{ everywhere(query), within(document, query) }`, the same until its arguments change. */
@@ -86,6 +88,10 @@ export function createDocumentSearch({ device, log, signal, records, documentFil
       return marked;
     },
     unmark,
+
+    /** Resolves to the `{ width, height }` of each page, if the text at `path` tells them. */
+    pageSizesIn: async (path) =>
+      (await readAnchors(readerOfFile(device.files, path)))?.pages.map(shownSizeOf),
 
     /** The index knows no positions, so the page where several terms stand closest is read here. */
     async bestSnippet({ document, page, pages }, finders) {
@@ -121,6 +127,11 @@ export function createDocumentSearch({ device, log, signal, records, documentFil
     update();
   }
 
-  untilAborted(signal, documentFiles.subscribe(follow));
+  const dropRingedCopies = ({ copies }) =>
+    ringedCopies
+      .keepOnly((source) => copies.get(itemIdOf(source))?.path === source)
+      .catch((error) => log.error('could not remove a ringed copy', error));
+
+  untilAborted(signal, documentFiles.subscribe(follow), documentFiles.subscribe(dropRingedCopies));
   return store;
 }

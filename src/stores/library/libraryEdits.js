@@ -15,17 +15,18 @@ import {
 } from '../../../domain/library/fileTypes.js';
 import { checkLayerSize, readLayer } from '../../../domain/library/layer.js';
 import { titleOf } from '../../../domain/library/newDocument.js';
-import { parentOf } from '../../../domain/library/paths.js';
+import { isWithin, parentOf } from '../../../domain/library/paths.js';
 import { awaiting } from '../../../domain/library/versions.js';
+import { Problem } from '../../../domain/Problem.js';
 import { isoNow } from '../../services/isoNow.js';
 import { SCRATCH } from '../../services/storage/scratch.js';
 import { createTransfers } from '../../services/storage/transfers.js';
 import { createStore } from '../store.js';
 
-/** An admin's changes to the library. Those of several records resolve to their undo. */
+/** An admin's changes to the library. Those of several records resolve to their steps, for undo. */
 export function createLibraryEdits({ device, api, records, sync, documentFiles }) {
   const transfers = createTransfers({ device, api });
-  const { save, change, undo, saveWithFile, find } = records.actions;
+  const { save, change, saveWithFile, find } = records.actions;
 
   /** A folder that only its contents imply would vanish with the last of them. */
   function keepParentsOf({ ids, paths }) {
@@ -35,9 +36,20 @@ export function createLibraryEdits({ device, api, records, sync, documentFiles }
       .map((path) => ({ collection: 'folders', path }));
   }
 
+  /** The library, unless somebody has taken a part of that selection out of it. */
+  function libraryWith({ ids = [], paths }) {
+    const library = records.getState();
+    const exists = (wanted) =>
+      library.folders.some(({ path }) => isWithin(path, wanted)) ||
+      library.documents.some(({ folder }) => isWithin(folder, wanted));
+    if (ids.some((id) => find('documents', id).deleted) || !paths.every(exists))
+      throw new Problem('not_found');
+    return library;
+  }
+
   async function apply(changes, more = []) {
     const steps = await change([...more, ...changes]);
-    return () => undo(steps.slice(more.length));
+    return steps.slice(more.length);
   }
 
   async function takeFile(picked, fields) {
@@ -71,11 +83,12 @@ export function createLibraryEdits({ device, api, records, sync, documentFiles }
     renameDocument: (id, title, seen) => save('documents', { id, title, seen }),
     restore: (deleted) => apply(planRestore(records.getState(), deleted)),
     restoreVersion: (id, version) => save('documents', { id, ...awaiting(version) }),
-    renameFolder: (from, to) => apply(planFolderRename(records.getState(), from, to)),
+    renameFolder: async (from, to) =>
+      apply(planFolderRename(libraryWith({ paths: [from] }), from, to)),
     move: async (selection, target) =>
-      apply(planMove(records.getState(), selection, target), keepParentsOf(selection)),
-    remove: (selection) =>
-      apply(planDelete(records.getState(), selection), keepParentsOf(selection)),
+      apply(planMove(libraryWith(selection), selection, target), keepParentsOf(selection)),
+    remove: async (selection) =>
+      apply(planDelete(libraryWith(selection), selection), keepParentsOf(selection)),
 
     /** Resolves to the path of a copy that lasts until the next start. */
     async fetchVersion(id, version, { signal, onProgress } = {}) {

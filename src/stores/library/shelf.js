@@ -2,6 +2,7 @@ import throttle from 'lodash/throttle.js';
 import xor from 'lodash/xor.js';
 import { memoizeOne } from 'memoize-one';
 import { buildTree } from '../../../domain/library/tree.js';
+import { Problem } from '../../../domain/Problem.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { createStore } from '../store.js';
 
@@ -23,6 +24,12 @@ export function createShelf({ prefs, device, signal }) {
         STORE_EVERY_MS,
       );
       untilAborted(signal, storeOpened.cancel);
+
+      function setFavourites(favouriteIds) {
+        set({ favouriteIds });
+        return prefs.set('favouriteIds', favouriteIds);
+      }
+
       return {
         treeOf: memoizeOne(buildTree),
 
@@ -30,9 +37,11 @@ export function createShelf({ prefs, device, signal }) {
           set({ order });
           prefs.set('libraryOrder', order);
         },
-        toggleFavourite(id) {
-          set({ favouriteIds: xor(get().favouriteIds, [id]) });
-          prefs.set('favouriteIds', get().favouriteIds);
+        async toggleFavourite(id) {
+          const before = get().favouriteIds;
+          if (await setFavourites(xor(before, [id]))) return;
+          setFavourites(before);
+          throw new Problem('storage_full');
         },
         lastPageOf: (fileId) => get().opened.find((entry) => entry.fileId === fileId)?.page ?? 1,
         noteOpened(place) {

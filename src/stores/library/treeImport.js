@@ -22,7 +22,7 @@ export function createTreeImport({ device, log, signal, prefs, records, libraryE
   const { setState: set, getState: get } = store;
   let running;
 
-  function keep(job) {
+  function storeJob(job) {
     set({ job });
     return prefs.set('treeImport', job ?? undefined);
   }
@@ -60,7 +60,7 @@ export function createTreeImport({ device, log, signal, prefs, records, libraryE
     running = new AbortController();
     let end;
     try {
-      await keep(job);
+      await storeJob(job);
       end = { outcome: await outcomeOf(job, tree ?? (await reopen(job))) };
     } catch (error) {
       if (!(error instanceof Problem)) log.error('could not import a tree', error);
@@ -118,7 +118,7 @@ export function createTreeImport({ device, log, signal, prefs, records, libraryE
       else run(job);
     },
     stop: () => running?.abort(),
-    dismiss: () => keep(null).then(dropArchive),
+    dismiss: () => storeJob(null).then(dropArchive),
   };
 
   untilAborted(signal, onChange(records, ['complete'], goOn), actions.stop);

@@ -71,6 +71,9 @@ export function createCameraStore({ signal, prefs, position }) {
       bearing,
     };
     dropAim();
+    // A standing vehicle gets a fix every second, and each move would keep the map drawing.
+    if (get().following && [from, view()].every((camera) => viewport.isSameCamera(camera, goal)))
+      return;
     const { x, y } = viewport.pointOf(view(), center);
     const far = Math.hypot(x, y) > 5 * size.height || Math.abs(zoom - live.zoom) > 5;
     if (!mapView || far || !durationMs) cameraMoved(goal);
@@ -99,8 +102,8 @@ export function createCameraStore({ signal, prefs, position }) {
     else if (subject && freeArea().height > 0 && isHidden(subject())) go(subject());
   }
 
-  const freeArea = () => ({
-    width: size.width - cover.left - 2 * FIT_MARGIN.across,
+  const freeArea = (spare = 0) => ({
+    width: size.width - cover.left - 2 * (FIT_MARGIN.across + spare),
     height: size.height - cover.top - cover.bottom - 2 * FIT_MARGIN.down,
   });
 
@@ -139,10 +142,13 @@ export function createCameraStore({ signal, prefs, position }) {
       cameraMoved({ ...live, ...camera, zoom: viewport.clampZoom(camera.zoom ?? live.zoom) }, true);
       mapView?.moveTo(live, 0);
     },
-    /** The box is framed again when its middle, or the point `keeping`, comes to be covered. */
-    fit(bbox, { minZoom = 0, maxZoom = 17, keeping, ...options } = {}) {
+    /**
+     * The box is framed again when its middle, or the point `keeping`, comes to be covered. `spare`
+     * is room at its sides, which keeps a pin on its edge clear of the map's buttons.
+     */
+    fit(bbox, { minZoom = 0, maxZoom = 17, keeping, spare, ...options } = {}) {
       aimAt(() => {
-        const camera = viewport.cameraFitting(bbox, freeArea(), maxZoom);
+        const camera = viewport.cameraFitting(bbox, freeArea(spare), maxZoom);
         return { ...camera, keeping, zoom: Math.max(minZoom, camera.zoom) };
       }, options);
     },

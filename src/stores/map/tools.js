@@ -19,7 +19,7 @@ export function createToolStore({ definitions, camera }) {
   }
 
   const sheets = () => compact([get().tool, ...get().peeks]);
-  const show = ([tool, ...peeks]) => setPeeks(peeks, { tool });
+  const setSheets = ([tool, ...peeks]) => setPeeks(peeks, { tool });
   const unsavedBeside = (kept) =>
     sheets().filter((sheet) => guards.has(sheet.key) && !kept.includes(sheet));
 
@@ -31,7 +31,7 @@ export function createToolStore({ definitions, camera }) {
         continue;
       }
       const at = sheets().indexOf(form);
-      if (at >= 0) show(sheets().slice(0, at + 1));
+      if (at >= 0) setSheets(sheets().slice(0, at + 1));
       return false;
     }
     return true;
@@ -39,8 +39,8 @@ export function createToolStore({ definitions, camera }) {
 
   function replaceWith(next) {
     const forms = unsavedBeside(next);
-    if (forms.length) mayDrop(forms).then((agreed) => agreed && show(next));
-    else show(next);
+    if (forms.length) mayDrop(forms).then((agreed) => agreed && setSheets(next));
+    else setSheets(next);
   }
 
   const actions = {

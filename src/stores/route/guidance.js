@@ -1,4 +1,5 @@
 import memoizeOne from 'memoize-one';
+import { LEAST_WIND_MS } from '../../../domain/hazards/dispersion.js';
 import { HOUR_MS, isStale } from '../../../domain/hazards/freshness.js';
 import { bindingOn } from '../../../domain/obstacles.js';
 import { needsPlace, openAmong } from '../../../domain/situation/incident.js';
@@ -25,8 +26,6 @@ const IDLE = {
   warnings: [],
 };
 const RESUMES_WITHIN_MS = 3 * HOUR_MS;
-// Below this, in m/s, a wind has no direction to rely on.
-const LEAST_WIND_MS = 0.5;
 
 const samePoint = (a, b) => a.lat === b.lat && a.lon === b.lon;
 

@@ -1,9 +1,9 @@
 import { openDetail } from '../../../domain/detail/detailFile.js';
-import { Problem } from '../../../domain/Problem.js';
 import { isSameExtent } from '../../../domain/regions/outline.js';
 import { loadGraph } from '../../../domain/routing/graphFile.js';
 import { untilAborted } from '../../services/lifetime.js';
 import { readOnce } from '../../services/storage/readOnce.js';
+import { refuseAltered } from '../../services/storage/sealedFiles.js';
 import { createStore, onChange, setChanged } from '../store.js';
 
 const FOLDER = 'mapData';
@@ -23,10 +23,9 @@ const filesOf = (cut) =>
       query: { region: cut.id },
     }));
 
-async function readGraph({ files, digest }, path) {
-  const bytes = await files.read(path);
-  if (!path.includes(await digest(bytes))) throw new Problem('roads_damaged');
-  return loadGraph(bytes);
+async function readGraph({ files }, path) {
+  await refuseAltered(files, path);
+  return loadGraph(await files.read(path));
 }
 
 const readDetail = async ({ files }, path) => ({
@@ -94,7 +93,7 @@ export function createMapDataStore({ device, log, signal, keeper, records, regio
   }
 
   function onUnusable(path, error) {
-    if (!OTHER_VERSION.includes(error?.code)) return roads.discard(path);
+    if (!OTHER_VERSION.includes(error?.code)) return roads.mend(path);
     ofOtherVersion.set(path, error);
     return roads.update();
   }

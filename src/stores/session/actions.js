@@ -2,6 +2,7 @@ import isMatch from 'lodash/isMatch.js';
 import { Problem } from '../../../domain/Problem.js';
 import { createBackendClient } from '../../services/backendClient.js';
 import { coalesce } from '../../services/pacing.js';
+import { createAccessBackup } from '../../services/session/accessBackup.js';
 import { freshAllowance } from '../../services/session/allowance.js';
 import { createFormerSessions } from '../../services/session/formerSessions.js';
 import { handOver } from '../../services/session/wipe.js';
@@ -25,13 +26,18 @@ export function createActions({ device, log, settings, onReach, session, transit
   const asOwner = createBackendClient({ device, getToken: credentials.token, onReach });
   const erase = (notice) => transitions.erase({ queueOf: stored.get().ownerId, notice });
 
-  const former = createFormerSessions({ device, log, onReach, inTurn, getSignal });
+  const former = createFormerSessions({ device, log, stored, onReach, inTurn, getSignal });
+  const getOwnerId = () => stored.get()?.ownerId;
+  const backup = createAccessBackup({ device, log, api: asOwner, inTurn, getOwnerId, getSignal });
 
   /** Renews the session, and learns what became of a change of password that got no answer. */
   async function renew() {
-    const query = { changeId: await credentials.unconfirmedChange() };
+    const changeId = await credentials.unconfirmedChange();
     const askedAt = device.clock.now();
-    const reply = await asOwner.get('/auth/check', { ...A_SESSION, query, signal: getSignal() });
+    const reply = await backup.comparedIn((cursor) => {
+      const query = { changeId, backup: cursor };
+      return asOwner.get('/auth/check', { ...A_SESSION, query, signal: getSignal() });
+    });
     if (stored.get().ended) return;
     await transitions.renew(reply, askedAt);
     if (reply.passwordChanged) await credentials.confirmChange();
@@ -49,7 +55,7 @@ export function createActions({ device, log, settings, onReach, session, transit
       }
     }).catch((error) => error.code === 'offline' || log.error('the account check failed', error)),
   );
-  const check = () => checkOwner().then(former.settle);
+  const check = () => checkOwner().then(former.settle).then(backup.update);
 
   /** Each account starts with the lock on, if the device has a screen lock. */
   async function resetLock() {
@@ -60,12 +66,13 @@ export function createActions({ device, log, settings, onReach, session, transit
   }
 
   async function switchOwner(owner) {
+    if (stored.get()) await former.park(stored.get());
     try {
       await Promise.all([transitions.leave(), stored.forget()]);
-      await handOver({ device, log }, owner.user.id);
-      await former.unpark(owner.user.id);
+      const ownerId = await former.ownerIdOf(owner.user);
+      await handOver({ device, log }, ownerId);
       await resetLock();
-      await stored.begin({ ...owner, ownerId: owner.user.id });
+      await stored.begin({ ...owner, ownerId });
     } catch (error) {
       session.setState({ status: 'signedOut' });
       throw error;
@@ -77,7 +84,7 @@ export function createActions({ device, log, settings, onReach, session, transit
     const allowance = freshAllowance(device.clock.now());
     const owner = { user, organization, login, allowance, ended: null };
     const returns = isOwner(stored.get(), reply);
-    await former.retire(credentials.token, returns ? null : stored.get()?.ownerId);
+    await former.retire(credentials.token);
     await (returns ? stored.change(owner) : switchOwner(owner));
     await credentials.storeToken(token);
     log.info('signed in');
