@@ -21,6 +21,9 @@ export function BannerStack({ children }) {
 /** Where in the window the named banner ends, or 0 while it does not show. */
 export const useBannerEdge = (name) => use(Edges)[name] ?? 0;
 
+/** Where in the window the lowest banner ends, or 0 while none shows. */
+export const useLowestBannerEdge = () => Math.max(0, ...Object.values(use(Edges)));
+
 /** Keeps the banners that follow `name` below `edge`. */
 export function useBannersBelow(name, edge) {
   const setEdges = use(SetEdges);

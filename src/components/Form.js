@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { inLanguage } from '../../domain/schemas/fields.js';
 import { useText } from '../context/stores.js';
@@ -27,7 +28,17 @@ export function useSchemaForm(schema, defaultValues, options) {
   const text = useText();
   const check = zodResolver(schema, { error: (issue) => describeIssue(issue, text) });
   const resolver = (values, ...rest) => check(inLanguage(schema, values, text), ...rest);
-  return useForm({ resolver, defaultValues, ...options });
+  const form = useForm({ resolver, defaultValues, ...options });
+  const sending = useRef(false);
+
+  // A busy button takes no tap, but the keyboard's Enter would send the form again.
+  const handleSubmit = (onValid, onInvalid) => async () => {
+    if (sending.current) return;
+    sending.current = true;
+    const submit = form.handleSubmit(onValid, onInvalid);
+    await submit().finally(() => (sending.current = false));
+  };
+  return { ...form, handleSubmit };
 }
 
 export function FormField({ control, name, ...props }) {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
 import { Caption, Text } from './Text.js';
 import { centered, colors, inLine, radius, space } from './theme.js';
@@ -7,7 +7,8 @@ import { Touchable } from './Touchable.js';
 /**
  * One line of a card. `leading` replaces the icon tile, `trailing` replaces the chevron,
  * `children` go under the subtitle, and `action` is a control of its own beside the row.
- * A `wholeTitle` is never cut short.
+ * A `wholeTitle` is never cut short: call signs, plans and folders often differ only at the end.
+ * A `busy` row shows a spinner, and takes no tap.
  */
 export function Row({
   icon,
@@ -20,6 +21,7 @@ export function Row({
   trailing,
   action,
   selected,
+  busy,
   onPress,
   children,
   ...props
@@ -30,7 +32,7 @@ export function Row({
     <View style={[styles.row, selected && styles.selected]}>
       <Body
         style={[styles.body, action && styles.beforeAction]}
-        {...(onPress && { onPress })}
+        {...(onPress && { onPress, disabled: busy, 'aria-busy': busy })}
         {...props}
       >
         {leading}
@@ -46,7 +48,8 @@ export function Row({
           {subtitle ? <Caption>{subtitle}</Caption> : null}
           {children}
         </View>
-        {trailing === undefined ? chevron : <View>{trailing}</View>}
+        {busy && <ActivityIndicator aria-hidden color={colors.cream} />}
+        {!busy && (trailing === undefined ? chevron : <View>{trailing}</View>)}
       </Body>
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>

@@ -1,8 +1,6 @@
 import { CardSlice } from './Card.js';
 import { LongList } from './LongList.js';
 
-// The list would otherwise put a new first row above its visible top.
-const FROM_THE_TOP = { disabled: true };
 const idOf = ({ id }, index) => id ?? String(index);
 
 /** One card of any number of rows. `renderRow(item, index)` draws those in view. */
@@ -11,8 +9,7 @@ export function RowList({ data, renderRow, ...props }) {
     <LongList
       data={data}
       keyExtractor={idOf}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FROM_THE_TOP}
+
       renderItem={({ item, index }) => (
         <CardSlice first={index === 0} last={index === data.length - 1}>
           {renderRow(item, index)}

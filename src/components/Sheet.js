@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/appearance.js';
 import { useText } from '../context/stores.js';
 import { IconButton } from './IconButton.js';
+import { Hideable } from './Hideable.js';
 import { layouts } from './layouts.js';
 import { Scroller } from './Scroller.js';
 import { SheetHandle } from './SheetHandle.js';
@@ -113,11 +114,13 @@ export function Sheet({
           </SheetHandle>
         )}
         {scroll ? (
-          <Scroller style={folded && layouts.hidden} contentContainerStyle={styles.body}>
+          <Hideable as={Scroller} hidden={folded} contentContainerStyle={styles.body}>
             {children}
-          </Scroller>
+          </Hideable>
         ) : (
-          <View style={[styles.body, layouts.shrink, folded && layouts.hidden]}>{children}</View>
+          <Hideable hidden={folded} style={[styles.body, layouts.shrink]}>
+            {children}
+          </Hideable>
         )}
         {footer ? (
           <View style={styles.body} onLayout={measureFoot}>

@@ -1,4 +1,4 @@
-export { Banner, BannerStack, useBannerEdge, useBannersBelow } from './Banner.js';
+export { Banner, useBannerEdge, useBannersBelow } from './Banner.js';
 export { Boundary } from './Boundary.js';
 export { Button, ButtonRow } from './Button.js';
 export { Card, CardSlice, CardStrip } from './Card.js';
@@ -14,9 +14,10 @@ export { IconButton } from './IconButton.js';
 export { layouts } from './layouts.js';
 export { LinkRow } from './LinkRow.js';
 export { Logo } from './Logo.js';
+export { Hideable, UnseenWhile } from './Hideable.js';
 export { LongList } from './LongList.js';
 export { Notice } from './Notice.js';
-export { Pane } from './Pane.js';
+export { Panes, usePanes } from './Pane.js';
 export { ProgressBar } from './ProgressBar.js';
 export { Row } from './Row.js';
 export { RowList } from './RowList.js';

@@ -7,7 +7,6 @@ export const layouts = StyleSheet.create({
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   middle: { alignSelf: 'center' },
-  hidden: { display: 'none' },
   screen: { flex: 1, backgroundColor: colors.background },
   pane: { flex: 1, gap: space.gap, paddingBottom: space.md },
   panel: { width: widths.panel },

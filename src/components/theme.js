@@ -73,11 +73,11 @@ export const TIGHT_FONT_SCALE = 1.15;
 export const inLine = { flexDirection: 'row', alignItems: 'center' };
 export const centered = { alignItems: 'center', justifyContent: 'center' };
 
-/** Lifts a control off the map. */
+/** Lifts a control off the map: by day with its shadow, at night with its rim. */
 export const floating = {
   boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)',
   borderWidth: 1,
-  borderColor: colors.hairline,
+  borderColor: 'rgba(255, 243, 229, 0.28)',
 };
 
 export const pill = {

@@ -20,6 +20,6 @@ export function useLeaveGuard(dirty, question) {
   });
   return (leave = navigation.goBack) => {
     saved.current = true;
-    leave();
+    if (navigation.isFocused()) leave();
   };
 }

@@ -1,7 +1,7 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
-import { BannerStack, Boundary, colors, layouts } from '../components/index.js';
+import { Boundary, colors, layouts, UnseenWhile } from '../components/index.js';
 import { Account, useSession } from '../context/stores.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { UnlockScreen } from '../screens/auth/UnlockScreen.js';
@@ -20,16 +20,20 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 // From iOS 26, any drag to the right would leave the screen, also one on a plan or a chart.
 const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-const guarded = ({ route, children }) => (
-  <Boundary name={`the ${route.name} screen`} Fallback={BrokenScreen}>
-    {children}
-  </Boundary>
+const ScreenFrame = ({ name, children }) => (
+  <UnseenWhile hidden={!useIsFocused()}>
+    <Boundary name={`the ${name} screen`} Fallback={BrokenScreen}>
+      {children}
+    </Boundary>
+  </UnseenWhile>
 );
+
+const framed = ({ route, children }) => <ScreenFrame name={route.name}>{children}</ScreenFrame>;
 
 function ScreenStack({ screens, children }) {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={OPTIONS} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={framed}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
@@ -57,19 +61,17 @@ export function RootStack() {
           style={[layouts.fill, locked && styles.hidden]}
         >
           <Account value={account}>
-            <BannerStack>
-              <ScreenStack screens={accountScreens}>
-                <Boundary name="an alarm" Fallback={BrokenBanner}>
-                  <AlarmBanner />
-                </Boundary>
-                <ClosedBanner />
-                <RelievedBanner />
-                <Boundary name="an urgent note" Fallback={BrokenBanner}>
-                  <UrgentBanner />
-                </Boundary>
-                <LostWorkAlert />
-              </ScreenStack>
-            </BannerStack>
+            <ScreenStack screens={accountScreens}>
+              <Boundary name="an alarm" Fallback={BrokenBanner}>
+                <AlarmBanner />
+              </Boundary>
+              <ClosedBanner />
+              <RelievedBanner />
+              <Boundary name="an urgent note" Fallback={BrokenBanner}>
+                <UrgentBanner />
+              </Boundary>
+              <LostWorkAlert />
+            </ScreenStack>
           </Account>
         </View>
       )}

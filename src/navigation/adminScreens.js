@@ -8,12 +8,12 @@ import { PlaceListScreen } from '../screens/admin/places/PlaceListScreen.js';
 import { AdminRecordScreen } from '../screens/admin/record/AdminRecordScreen.js';
 import { RosterScreen } from '../screens/admin/roster/RosterScreen.js';
 import { FieldReportsScreen } from '../screens/admin/upkeep/FieldReportsScreen.js';
-import { ReviewsScreen } from '../screens/admin/upkeep/ReviewsScreen.js';
 import { UsersScreen } from '../screens/admin/users/UsersScreen.js';
-import { VehicleEditor } from '../screens/admin/vehicles/VehicleEditor.js';
+import { VehicleEditorScreen } from '../screens/admin/vehicles/VehicleEditor.js';
 import { VehiclesScreen } from '../screens/admin/vehicles/VehiclesScreen.js';
 import { FeedsScreen } from '../screens/hazards/FeedsScreen.js';
 import { DeletedScreen } from '../screens/info/DeletedScreen.js';
+import { ReviewsScreen } from '../screens/info/ReviewsScreen.js';
 import { PlanLinksScreen } from '../screens/info/tree/PlanLinksScreen.js';
 import { TreeImportScreen } from '../screens/info/tree/TreeImportScreen.js';
 import { VersionsScreen } from '../screens/info/VersionsScreen.js';
@@ -63,7 +63,7 @@ export const adminScreens = mapValues(
     Roster: RosterScreen,
     TreeImport: TreeImportScreen,
     Users: UsersScreen,
-    VehicleEditor,
+    VehicleEditor: VehicleEditorScreen,
     Vehicles: VehiclesScreen,
     ListImport,
     OrgSettings,

@@ -1,10 +1,13 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { cutMiddle } from '../../../domain/text.js';
 import { layouts } from '../layouts.js';
 import { Scroller } from '../Scroller.js';
 import { Text } from '../Text.js';
 import { centered, colors, floating, radius, space } from '../theme.js';
 import { useBackButton } from '../useBackButton.js';
+
+const LONG_TITLE = 56;
 
 /** A tap beside the dialog does nothing: gloves brush the screen too often. */
 export function Dialog({ title, message, footer, onDismiss, children }) {
@@ -13,8 +16,8 @@ export function Dialog({ title, message, footer, onDismiss, children }) {
     <SafeAreaView style={styles.scrim} accessibilityViewIsModal>
       <KeyboardAvoidingView behavior="padding" style={styles.center}>
         <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-          <Text variant="title" role="heading" numberOfLines={3}>
-            {title}
+          <Text variant={title?.length > LONG_TITLE ? 'heading' : 'title'} role="heading">
+            {cutMiddle(title, 2 * LONG_TITLE)}
           </Text>
           {message || children ? (
             <Scroller contentContainerStyle={layouts.stack}>

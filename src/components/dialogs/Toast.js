@@ -2,6 +2,7 @@ import { createContext, use, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../context/stores.js';
+import { useLowestBannerEdge } from '../Banner.js';
 import { Button } from '../Button.js';
 import { Text } from '../Text.js';
 import { colors, floating, inLine, radius, space, target } from '../theme.js';
@@ -35,9 +36,10 @@ export function Toast({ message, cover, onUndo, onGone }) {
     onUndo();
   };
   const left = (cover?.left ?? 0) + space.md;
-  const bottom = cover?.bottom
-    ? Math.min(cover.bottom + space.sm, height - insets.top - LEAST_ROOM)
-    : insets.bottom + ABOVE_BOTTOM_BAR;
+  // Over a banner, Undo would take the tap that was meant to answer it.
+  const ceiling = Math.max(insets.top, useLowestBannerEdge());
+  const wanted = cover?.bottom ? cover.bottom + space.sm : insets.bottom + ABOVE_BOTTOM_BAR;
+  const bottom = Math.max(insets.bottom, Math.min(wanted, height - ceiling - LEAST_ROOM));
   return (
     <View style={[styles.place, { bottom, left }]}>
       <View style={[styles.toast, !onUndo && styles.untouchable]}>

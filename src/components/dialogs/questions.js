@@ -74,11 +74,14 @@ export function Prompt({
   ...field
 }) {
   const { t } = useText();
-  const { control, handleSubmit, subscribe } = useSchemaForm(z.object({ value: schema }), {
-    value: typed,
-  });
+  const { control, getValues, handleSubmit, subscribe } = useSchemaForm(
+    z.object({ value: schema }),
+    {
+      value: typed,
+    },
+  );
   const [leaving, setLeaving] = useState(false);
-  const submit = handleSubmit(({ value }) => answer(value));
+  const submit = handleSubmit(({ value }) => answer({ value, typed: getValues('value') }));
   const accept = { label: confirmLabel ?? t('common.save'), onPress: submit };
   useEffect(
     () =>

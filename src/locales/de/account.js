@@ -61,7 +61,7 @@ export default {
       roads: 'Straßen und Adressen',
       records: 'Hydranten, Objekte, Einsätze',
       other: 'Wetter und andere Dateien',
-      hint: 'Den Platz einer gelöschten Region gibt die Kartenbibliothek erst nach und nach frei.',
+      hint: 'Der Platz einer gelöschten Region wird erst nach und nach frei.',
     },
     log: {
       event: {
@@ -104,9 +104,9 @@ export default {
       mapbox: 'An Mapbox',
       mapboxHint:
         'Abrufe der Kartenausschnitte, die Sie ansehen oder laden, und ein Abrechnungsereignis, das diese Installation zählt. Die Telemetrie von Mapbox ist abgeschaltet.',
-      backup: 'Nichts in das Backup des Geräts',
+      backup: 'Nichts in die Gerätesicherung',
       backupHint:
-        'Backups unter iOS und Android enthalten weder die Dokumente und Daten von Cordon noch Ihre Anmeldung.',
+        'Sicherungen unter iOS und Android enthalten weder die Dokumente und Daten von Cordon noch Ihre Anmeldung.',
       nobody: 'Keine Werbung, keine Analyse, kein Tracking',
       nobodyHint:
         'Routen und Gaswolken berechnet das Gerät selbst. Das Protokoll verlässt es nur, wenn Sie es teilen.',
@@ -191,19 +191,22 @@ export default {
     unconfirmed:
       'Der Server hat nicht geantwortet. Ob es ausgeführt wurde, ist offen. Sie können es gefahrlos wiederholen.',
     wrong_password: 'Das ist nicht Ihr Passwort',
-    forbidden: 'Ihre Rolle erlaubt das nicht.',
-    invalid: 'Eine Angabe in diesem Eintrag ist ungültig.',
-    not_found: 'Diesen Eintrag gibt es nicht mehr.',
-    unknown_link: 'Der zugehörige Einsatz oder Plan fehlt auf dem Server.',
-    too_large: 'Das ist zu groß für den Server.',
+    forbidden: 'Ihre Rolle erlaubt das nicht. Wenden Sie sich an Ihre Administration.',
+    invalid:
+      'Eine Angabe in diesem Eintrag ist ungültig. Prüfen Sie ihn und geben Sie ihn neu ein.',
+    not_found: 'Diesen Eintrag gibt es nicht mehr. Gehen Sie zurück und wählen Sie einen anderen.',
+    unknown_link:
+      'Der zugehörige Einsatz oder Plan fehlt auf dem Server. Verwerfen Sie die Änderung und tragen Sie sie an der richtigen Stelle neu ein.',
+    too_large: 'Das ist zu groß für den Server. Teilen Sie es auf.',
     offline: 'Der Server ist nicht erreichbar. Prüfen Sie die Verbindung.',
     unavailable: 'Der Server ist ausgelastet. Versuchen Sie es gleich noch einmal.',
     server_error:
-      'Auf dem Server ist ein Fehler aufgetreten. Bleibt er, wenden Sie sich an Ihre Administration.',
+      'Auf dem Server ist ein Fehler aufgetreten. Versuchen Sie es erneut oder wenden Sie sich an Ihre Administration.',
     cancelled: 'Abgebrochen',
     storage_full:
       'Der Speicher dieses Geräts ist voll. Schaffen Sie Platz und versuchen Sie es erneut.',
-    file_missing: 'Die Datei ist nicht mehr auf diesem Gerät.',
-    file_damaged: 'Die Datei ist beschädigt.',
+    file_missing:
+      'Die Datei ist nicht mehr auf diesem Gerät. Laden oder importieren Sie sie erneut.',
+    file_damaged: 'Die Datei ist beschädigt. Besorgen Sie eine neue Kopie.',
   },
 };

@@ -54,7 +54,7 @@ export default {
     hint: 'Für ein eingebautes Gerät am Strom. Es bleibt wach und verbunden und dunkelt in Ruhe ab.',
     testAlarm: 'Alarmton testen',
     testDrill: 'Übungston testen',
-    volume: 'Alarme folgen der Medienlautstärke. Stellen Sie sie während des Tests ein.',
+    volume: 'Ein Alarm ertönt laut, auch wenn das Gerät leise gestellt ist.',
     connected: 'Im Dienst · Verbunden',
     wake: 'Zum Wecken tippen',
   },

@@ -51,6 +51,7 @@ export default {
   },
   fleet: {
     add: 'Fahrzeug anlegen',
+    choose: 'Wählen Sie ein Fahrzeug, oder legen Sie eines an',
     empty: 'Noch keine Fahrzeuge',
     emptyHint: 'Einmal angelegt, stehen sie für Kräfte, Zeichen und Routen bereit.',
     name: 'Name oder Funkrufname',

@@ -18,7 +18,9 @@ export default {
     retry: 'Erneut versuchen',
     save: 'Speichern',
     showTyping: 'Eingabe anzeigen',
+    stopWaiting: 'Nicht länger warten',
     undo: 'Rückgängig',
+    waiting: 'Warten auf den Server…',
   },
   broken: {
     title: 'Anzeige nicht möglich',
@@ -27,6 +29,7 @@ export default {
     banner: 'Einige Angaben lassen sich nicht anzeigen. Tippen Sie für einen neuen Versuch.',
   },
   form: {
+    notSaved: 'Nicht gespeichert. Prüfen Sie die markierten Eingaben.',
     required: 'Bitte ausfüllen',
     number: 'Geben Sie eine Zahl ein',
     wholeNumber: 'Geben Sie eine ganze Zahl ein',

@@ -17,7 +17,11 @@ export default {
     },
   },
   errors: {
-    changed_since: 'Das lässt sich nicht zurücknehmen, weil es inzwischen jemand geändert hat.',
-    unknown_collection: 'Der Server kennt diese Art von Eintrag noch nicht. Er braucht ein Update.',
+    changed_since:
+      'Das lässt sich nicht zurücknehmen, weil es inzwischen jemand geändert hat. Ändern Sie es von Hand zurück.',
+    sent_since:
+      'Das wurde inzwischen gesendet und liegt auf dem Server. Ändern Sie es von Hand zurück.',
+    unknown_collection:
+      'Der Server kennt diese Art von Eintrag noch nicht. Bitten Sie Ihre Administration, ihn aktualisieren zu lassen.',
   },
 };

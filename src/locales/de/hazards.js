@@ -12,7 +12,7 @@ export default {
     credit: 'Quelle: {{credit}}',
     lastGood: 'Die Quelle liefert nicht. Dies sind ihre letzten gültigen Daten.',
     absence: {
-      loading: 'Wird geladen…',
+      loading: 'Wird geladen …',
       noSource: 'Keine Quelle eingerichtet',
       offline: 'Noch nicht auf dem Gerät',
       failing: 'Keine Daten erhalten',
@@ -20,7 +20,7 @@ export default {
     },
     advice: {
       noSource:
-        'Der Server Ihrer Organisation hat für diese Ebene keine Quelle. Wer ihn betreibt, kann eine einrichten.',
+        'Der Server Ihrer Organisation hat dafür keine Quelle. Wer ihn betreibt, kann eine einrichten.',
       offline:
         'Die Daten werden geladen, sobald eine Verbindung besteht, und bleiben dann auf dem Gerät.',
       failing: 'Die Quelle liefert nicht. Cordon versucht es weiter.',
@@ -77,13 +77,13 @@ export default {
     gas: 'Gas',
     rate: 'Austrittsrate',
     sourcePoint: 'Austrittsstelle',
-    moveSource: 'Austrittsstelle verschieben',
+    moveSource: 'Ort ändern',
     speed: 'Stärke, {{unit}}',
     from: 'Aus',
     toward: 'Nach',
     windEntered: 'Von Hand eingegeben',
     noWind: 'Keine Wetterdaten für diesen Ort. Geben Sie den Wind selbst ein.',
-    takeWind: 'Vom Wetter nehmen',
+    takeWind: 'Aus Wetterdaten',
     calm: 'Bei so wenig Wind kann das Gas in jede Richtung ziehen. Der Vorsichtsbereich ist daher ein Kreis.',
     clamped: 'Gerechnet wird mit {{speed}}, dem Mindestwert des Modells.',
     stability: 'Stabilitätsklasse',
@@ -151,7 +151,7 @@ export default {
     sources: 'Quellen',
     status: {
       ok: 'Liefert',
-      pending: 'Wird abgefragt…',
+      pending: 'Wird abgefragt …',
       failing: 'Gestört',
       no_source: 'Nicht eingerichtet',
     },

@@ -2,8 +2,9 @@ export default {
   errors: {
     list_not_utf8:
       'Diese Datei ist kein UTF-8-Text. Speichern Sie sie als „CSV UTF-8“ und versuchen Sie es erneut.',
-    list_empty: 'Diese Datei enthält keine Zeilen zum Importieren.',
-    list_open_quote: 'Ein Anführungszeichen in Zeile {{line}} wird nicht geschlossen.',
+    list_empty: 'Diese Datei enthält keine Zeilen zum Importieren. Wählen Sie eine andere Datei.',
+    list_open_quote:
+      'Ein Anführungszeichen in Zeile {{line}} wird nicht geschlossen. Schließen oder entfernen Sie es in der Datei.',
     list_not_geojson: 'Diese Datei ist kein gültiges GeoJSON. Exportieren Sie sie erneut.',
     list_damaged: 'Diese Datei ist beschädigt oder unvollständig. Exportieren Sie sie erneut.',
     archive_damaged: 'Das Archiv ist beschädigt oder unvollständig. Erstellen Sie es erneut.',
@@ -25,7 +26,8 @@ export default {
     list_missing_column: 'Keine Spalte gefunden für: {{columns}}.',
     list_needs_projection:
       'Die Positionen sind nicht in Grad angegeben (Zeile {{line}}: {{example}}). Nennen Sie ihr Koordinatensystem oder prüfen Sie, ob eine Tabellenkalkulation die Dezimalzeichen entfernt hat.',
-    list_unknown_projection: 'Das Koordinatensystem {{epsg}} ist nicht bekannt.',
+    list_unknown_projection:
+      'Das Koordinatensystem {{epsg}} ist nicht bekannt. Prüfen Sie den Code oder exportieren Sie die Datei als WGS 84.',
     list_swapped:
       'Breite und Länge scheinen vertauscht (Zeile {{line}}: {{example}}). Sollen sie getauscht werden?',
   },
@@ -36,7 +38,7 @@ export default {
       any: 'Liste importieren',
     },
     import: {
-      hydrants_one: '1 Hydrant importieren',
+      hydrants_one: '1 Hydranten importieren',
       hydrants_other: '{{number}} Hydranten importieren',
       objects_one: '1 Objekt importieren',
       objects_other: '{{number}} Objekte importieren',
@@ -168,7 +170,7 @@ export default {
       pressure_unreadable: 'Druck ist nicht lesbar',
       date_unreadable: 'Prüfdatum ist nicht lesbar',
       date_ambiguous: 'Prüfdatum ausgelassen: Tag oder Monat kann vorn stehen',
-      notes_too_long: 'Bemerkung ist zu lang und wird ausgelassen',
+      notes_too_long: 'Hinweis ist zu lang und wird ausgelassen',
       status_unknown: 'Status ist kein bekanntes Wort',
       name_missing: 'Ohne Namen: Adresse oder Position gilt',
     },
@@ -206,16 +208,18 @@ export default {
     },
     export: 'Exportieren',
     noMatch: 'Keine Treffer – versuchen Sie einen kürzeren Begriff',
+    incomplete:
+      'Dieses Gerät hat noch nicht die ganze Liste geladen. Gehen Sie online und versuchen Sie es erneut.',
     formatHint: { csv: 'Für Tabellenkalkulationen', geojson: 'Für Kartenprogramme' },
   },
   placeEditor: {
     hydrants: { add: 'Neuer Hydrant', edit: 'Hydrant bearbeiten' },
     objects: { add: 'Neues Objekt', edit: 'Objekt und Pläne bearbeiten' },
     manage: 'Verwalten',
-    addHydrant: 'Hier Hydrant anlegen',
+    addHydrant: 'Hier Hydranten anlegen',
     addObject: 'Hier Objekt anlegen',
     markDefect: 'Als defekt markieren',
-    markWorking: 'Als betriebsbereit markieren',
+    markWorking: 'Als einsatzbereit markieren',
     move: 'Verschieben',
     moved: 'Verschoben',
     saved: 'Gespeichert',

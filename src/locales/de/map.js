@@ -11,7 +11,8 @@ export default {
     unfold: 'Bereich ausklappen',
     noPosition: {
       title: 'Kein Standort',
-      denied: 'Der Standort ist für Cordon aus. Erlauben Sie ihn in den Geräteeinstellungen.',
+      denied:
+        'Cordon darf den Standort nicht verwenden. Erlauben Sie es in den Geräteeinstellungen.',
       approximate:
         'Cordon erhält nur den ungefähren Standort, der weit abweichen kann. Erlauben Sie den genauen Standort in den Geräteeinstellungen.',
       off: 'Der Standort ist auf diesem Gerät ausgeschaltet. Schalten Sie ihn in den Geräteeinstellungen ein.',
@@ -19,7 +20,7 @@ export default {
         'Für den Standort braucht Cordon die Google Play-Dienste. Bitten Sie Ihre Administration, sie zu aktivieren oder zu aktualisieren. Routen ab einem gesetzten Startpunkt sind weiter möglich.',
       settings: 'Einstellungen öffnen',
     },
-    waitingForPosition: 'Standort wird gesucht…',
+    waitingForPosition: 'Standort wird gesucht …',
     bar: { navigate: 'Route', draw: 'Zeichnen', symbols: 'Symbole', info: 'Info', more: 'Mehr' },
     noBaseMap: {
       notDownloaded: 'Keine Grundkarte: Laden Sie eine Region, sobald Sie Empfang haben.',
@@ -72,7 +73,8 @@ export default {
     navigate: 'Route hierher',
     nearestHydrants: 'Nächste Hydranten',
     nearestWater: 'Nächstes Wasser: {{kind}}, {{way}}',
-    noHydrants: 'Keine Hydranten auf diesem Gerät. Die Verwaltung kann sie importieren.',
+    hydrantsLacking: 'Noch nicht alle Hydranten sind geladen. Ein näherer kann fehlen.',
+    noHydrants: 'Keine Hydranten auf diesem Gerät. Ihre Administration kann sie importieren.',
     hoses_one: '{{count}} Schlauch',
     hoses_other: '{{count}} Schläuche',
     hoseNote: 'Luftlinie; Mindestzahl an Schläuchen zu {{length}}.',

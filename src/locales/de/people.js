@@ -1,6 +1,6 @@
 export default {
   roster: {
-    import: 'Liste einlesen',
+    import: 'Importieren',
     sheet: 'Tabellenblatt',
     field: {
       name: 'Name oder Nachname',
@@ -43,7 +43,7 @@ export default {
     onlyOnce: 'Nach „Fertig“ lassen sich diese Passwörter nicht mehr anzeigen.',
     leaveTitle: 'Ohne Abschluss verlassen?',
     leaveMessage:
-      'Die Konten sind angelegt. Für die Zettel lesen Sie diese Liste auf diesem Gerät erneut ein, vor jeder anderen.',
+      'Die Konten sind angelegt. Für die Zettel importieren Sie diese Liste auf diesem Gerät erneut, vor jeder anderen.',
   },
   devices: {
     tally: '{{ready}} von {{total}} offline bereit',
@@ -56,6 +56,6 @@ export default {
     asOf: 'Jedes Gerät erscheint mit dem Stand seines letzten Kontakts.',
     none: 'Noch hat sich kein Gerät gemeldet',
     noneHint: 'Ein Gerät erscheint hier kurz nach seiner Anmeldung.',
-    noneFound: 'Kein Gerät passt – kürzeren Begriff versuchen',
+    noneFound: 'Kein Gerät passt – versuchen Sie einen kürzeren Begriff',
   },
 };

@@ -18,7 +18,7 @@ export default {
     showOnMap: 'Auf der Karte zeigen',
     call: '{{contact}} anrufen',
     noCall: 'Kein Anruf gestartet. Die Nummer ist {{phone}}.',
-    whereInWords: 'Lage in Worten',
+    whereInWords: 'Ortsbeschreibung',
     setPoint: '{{name}} setzen',
     movePoint: '{{name}} verschieben',
     removePoint: '{{name}} von der Karte nehmen',
@@ -43,7 +43,7 @@ export default {
     due: '{{number}} fällig',
     empty: 'Kein Plan ist fällig',
     emptyHint:
-      'Den Prüftermin eines Plans legen Sie unter Info in seinem Menü fest. Ab {{days}} Tage vorher steht er hier.',
+      'Den Prüftermin eines Plans legen Sie in der Infozentrale in seinem Menü fest. Der Plan erscheint hier {{days}} Tage vorher.',
   },
   fieldReport: {
     finding: {
@@ -70,7 +70,7 @@ export default {
     lastCheck: 'Zuletzt: {{byline}}',
     reportedAs: 'Gemeldet: {{finding}}',
     confirmedAs: 'Bestätigt: {{finding}}',
-    waiting: 'Wartet auf einen Administrator',
+    waiting: 'Wartet auf die Administration',
     confirmed: 'Bestätigt',
     open: '{{number}} offen',
     empty: 'Keine offenen Meldungen',
@@ -92,7 +92,7 @@ export default {
   recordKind: { fieldReports: 'Mangel oder Prüfung' },
   conflict: {
     field: { ...fields, review: 'Prüftermin', reported: 'Gemeldet' },
-    notYours: { member: 'Ein Administrator entscheidet, was bleibt.' },
+    notYours: { member: 'Die Administration entscheidet, was bleibt.' },
   },
   lists: {
     field: fields,

@@ -15,12 +15,12 @@ export default {
     title: 'Offline-Regionen',
     used: '{{size}} belegt',
     free: '{{size}} frei',
-    checking: 'Geladene Karten werden geprüft…',
+    checking: 'Geladene Karten werden geprüft …',
     offline:
       'Downloads brauchen eine Verbindung. Sobald sie besteht, laufen sie von selbst weiter.',
     emptyTitle: 'Noch keine Regionen',
     emptyAdmin: 'Legen Sie Ihr Einsatzgebiet fest, damit Ihre Kräfte die Karte dafür laden können.',
-    emptyMember: 'Ihr Administrator legt fest, welche Regionen Sie laden können.',
+    emptyMember: 'Ihre Administration legt fest, welche Regionen Sie laden können.',
     edge: 'Ende der geladenen Karte',
     aboutRequired: 'Etwa {{size}} · Pflicht',
     about: 'Etwa {{size}}',
@@ -60,7 +60,7 @@ export default {
     prompt: {
       offer: 'Für offline vorbereiten',
       size: 'Etwa {{size}} laden',
-      loading: 'Wird vorbereitet…',
+      loading: 'Wird vorbereitet …',
       ready: 'Offline einsatzbereit',
       partial: 'Nur teilweise bereit',
       partialHint: 'Straßen und Adressen fehlen',
@@ -82,7 +82,7 @@ export default {
       documentsSome: '{{present}} von {{total}} auf diesem Gerät',
       noRegions: 'Noch keine Region angelegt',
       without: {
-        noExtract: 'Vom Administrator noch nicht geladen',
+        noExtract: 'Von der Administration noch nicht geladen',
         uncut: 'Der Server bereitet noch vor: {{names}}',
         outside: 'Außerhalb der Kartendaten: {{names}}',
         partlyOutside: 'Zum Teil außerhalb der Kartendaten: {{names}}',
@@ -144,7 +144,7 @@ export default {
       unnamed: 'Fläche {{number}}',
     },
     editor: {
-      margin: 'Rand für die Nachbarschaft',
+      margin: 'Rand für Nachbargebiete',
       noMargin: 'Ohne',
       budget: '{{size}} · {{value}} % vom Limit',
       moreBelow: 'Mehr unten',
@@ -164,8 +164,8 @@ export default {
       shareTogether: 'Mit den anderen Pflichtregionen',
       percent: '{{value}} %',
       detail: 'Detailstufe',
-      required: 'Pflicht für alle Mitglieder',
-      requiredHint: 'Ein neues Gerät lädt sie mit einem Tipp',
+      required: 'Pflicht für alle Geräte',
+      requiredHint: 'Ein neues Gerät lädt sie mit einem Fingertipp',
       tooLarge:
         'In dieser Detailstufe zu groß für das Mapbox-Limit. Wählen Sie weniger Fläche oder Zoom.',
       tooLargeTogether:
@@ -178,7 +178,7 @@ export default {
   },
   errors: {
     storage_full_download:
-      'Zu wenig Speicher. Mit 10 % Reserve braucht dieser Download ({{size}}) {{neededMb, number}} MB. Frei: {{freeMb, number}} MB.',
+      'Zu wenig Speicher. Mit 10 % Reserve braucht dieser Download ({{size}}) {{neededMb, number}} MB. Frei: {{freeMb, number}} MB. Schaffen Sie Platz und versuchen Sie es erneut.',
     region_name_taken: 'Eine andere Region heißt schon so',
     outline_unusable:
       'Ein Umriss muss eine Fläche umschließen, darf höchstens {{most}} Teile haben und den 180. Längengrad nicht kreuzen.',
@@ -190,9 +190,9 @@ export default {
       'Der Kartendienst sendet nicht mehr. Bereits Geladenes bleibt für den nächsten Versuch erhalten.',
     pack_incomplete: 'Teile der Karte sind nicht angekommen. Versuchen Sie es erneut.',
     pack_empty:
-      'Der Kartendienst hat für diese Region nichts gesendet. Wenden Sie sich an Ihren Administrator, wenn es wieder passiert.',
+      'Der Kartendienst hat für diese Region nichts gesendet. Wenden Sie sich an Ihre Administration, wenn es wieder passiert.',
     pack_invalid:
-      'Dieser Kartenstil lässt sich nicht laden. Wenden Sie sich an Ihren Administrator.',
+      'Dieser Kartenstil lässt sich nicht laden. Wenden Sie sich an Ihre Administration.',
     packs_unreadable: 'Die geladenen Karten konnten nicht geprüft werden. Versuchen Sie es erneut.',
   },
 };

@@ -9,13 +9,13 @@ export default {
     chooseDestination: 'Ziel wählen',
     destination: 'Ziel',
     needsStart: 'Startpunkt wählen',
-    locating: 'Standort wird gesucht…',
+    locating: 'Standort wird gesucht …',
     noFixYet: 'Die Zielführung beginnt, sobald ein Standort vorliegt. In Gebäuden kann das dauern.',
     setStart: 'Startpunkt setzen',
     startPoint: 'Startpunkt',
     moveStart: 'Start ändern',
-    planning: 'Route wird berechnet…',
-    rerouting: 'Neue Route wird berechnet…',
+    planning: 'Route wird berechnet …',
+    rerouting: 'Neue Route wird berechnet …',
     nextManeuver: 'Nächstes Manöver',
     now: 'Jetzt',
     then: 'Dann',
@@ -24,7 +24,7 @@ export default {
     recenter: 'Zentrieren',
     end: 'Beenden',
     overview: 'Ganze Route zeigen',
-    steps: 'Alle Abbiegungen',
+    steps: 'Wegbeschreibung',
     spoken: 'Sprachansagen',
     mute: 'Ansagen ausschalten',
     unmute: 'Ansagen einschalten',
@@ -212,8 +212,10 @@ export default {
     map_file_damaged: 'Die Datei ist beschädigt oder unvollständig. Laden Sie sie erneut herunter.',
     map_file_unsupported:
       'Die Datei enthält den Bearbeitungsverlauf oder ist ungewöhnlich komprimiert. Nehmen Sie einen normalen Auszug.',
-    map_file_no_roads: 'Die Datei enthält keine befahrbaren Straßen.',
-    map_file_elsewhere: 'Die Datei deckt keine Ihrer Regionen ab.',
+    map_file_no_roads:
+      'Die Datei enthält keine befahrbaren Straßen. Nehmen Sie einen anderen Auszug.',
+    map_file_elsewhere:
+      'Die Datei deckt keine Ihrer Regionen ab. Nehmen Sie einen Auszug Ihres Gebiets.',
     map_load_failed:
       'Der Server konnte sie nicht verarbeiten. Versuchen Sie einen kleineren Auszug oder fragen Sie den Betreiber.',
     roads_version:

@@ -6,10 +6,10 @@ export default {
     recent: 'Zuletzt gesucht',
     clearRecent: 'Verlauf löschen',
     noResults: 'Keine Treffer – versuchen Sie einen kürzeren Begriff',
-    searching: 'Suche läuft…',
+    searching: 'Suche läuft …',
     introTitle: 'Einen Ort finden',
     intro:
-      'Geben Sie eine Adresse, eine Kreuzung (A / B), einen Orts- oder Objektnamen, eine Hydrantennummer oder Koordinaten ein, oder fügen Sie einen Kartenlink ein.',
+      'Geben Sie eine Adresse, eine Kreuzung (A\u00a0/\u00a0B), einen Orts- oder Objektnamen, eine Hydrantennummer oder Koordinaten ein, oder fügen Sie einen Kartenlink ein.',
     noAddresses: 'Keine Adressen auf diesem Gerät. Sie kommen mit einer Offline-Region.',
     unknownNumber: 'Nr. {{number}} nicht gefunden – gezeigt wird die Straße',
     unused: 'Nicht zugeordnet: {{words}}',
@@ -53,7 +53,7 @@ export default {
     otherGrid: 'Anderes System',
     code: 'EPSG-Code',
     codeHint: 'Ihr Vermessungsamt nennt ihn, etwa 25832',
-    unknownCode: 'Kein Gitter hat diesen Code. Prüfen Sie die Zahl.',
+    unknownCode: 'Kein Koordinatensystem hat diesen Code. Prüfen Sie die Zahl.',
     useCode: 'System verwenden',
   },
 };

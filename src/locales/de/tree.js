@@ -17,7 +17,7 @@ export default {
     empty: 'Dieser Ordner enthält keine Dateien.',
     count: {
       added: 'Neu',
-      replaced: 'Neue Version',
+      replaced: 'Neue Fassung',
       moved: 'Verschoben oder umbenannt',
       unchanged: 'Schon vorhanden',
     },
@@ -53,12 +53,12 @@ export default {
     candidates_other: '{{count}} mögliche Objekte',
     change: 'Anderes Objekt für {{name}} wählen',
     choose: 'Objekt wählen',
+    choosePlan: 'Wählen Sie einen Plan, um ihn zuzuordnen',
     likely: 'Mögliche Objekte',
     others: 'Objekte',
-    unread_one:
-      'Der Server muss noch {{count}} Plan lesen. Dessen erste Seite kann ein Objekt nennen.',
+    unread_one: '{{count}} Plan ist noch nicht gelesen. Dessen erste Seite kann ein Objekt nennen.',
     unread_other:
-      'Der Server muss noch {{count}} Pläne lesen. Deren erste Seiten können Objekte nennen.',
+      '{{count}} Pläne sind noch nicht gelesen. Deren erste Seiten können Objekte nennen.',
     link_one: '{{count}} Plan zuordnen',
     link_other: '{{count}} Pläne zuordnen',
     linked_one: '{{count}} Plan zugeordnet',
@@ -66,7 +66,7 @@ export default {
     no: {
       objects: 'Noch keine Objekte',
       objectsHint:
-        'Zuerst die Objekte in der Verwaltung importieren, dann hier ihre Pläne zuordnen.',
+        'Importieren Sie zuerst die Objekte in der Verwaltung und ordnen Sie dann hier die Pläne zu.',
       plans: 'Nichts mehr zuzuordnen',
       plansHint: 'Hier erscheinen Pläne, die zu keinem Objekt gehören.',
     },
@@ -79,15 +79,15 @@ export default {
     action: { importFolder: 'Ordner importieren', linkPlans: 'Pläne den Objekten zuordnen' },
   },
   errors: {
-    file_unreadable: 'Die Datei konnte nicht gelesen werden',
-    file_outdated: 'Cordon hat eine neuere Version dieser Datei und behält sie',
-    path_too_long: 'Der Pfad ist zu lang',
+    file_unreadable:
+      'Die Datei konnte nicht gelesen werden. Kopieren Sie sie auf dieses Gerät und importieren Sie sie erneut.',
+    file_outdated: 'Cordon hat eine neuere Fassung dieser Datei und behält sie',
+    path_too_long: 'Der Pfad ist zu lang. Kürzen Sie die Ordnernamen.',
     tree_stopped: 'Der Import wurde angehalten.',
-    tree_running:
-      'Immer nur ein Ordner oder ZIP. Bitte warten, bis der laufende Import fertig ist.',
+    tree_running: 'Immer nur ein Ordner oder ZIP. Warten Sie, bis der laufende Import fertig ist.',
     tree_too_early:
-      'Dieses Gerät kennt noch nicht alle Dokumente. Bitte online gehen und erneut versuchen.',
+      'Dieses Gerät kennt noch nicht alle Dokumente. Stellen Sie eine Verbindung her und versuchen Sie es erneut.',
     tree_out_of_reach:
-      'Der Import wurde unterbrochen. „Fortsetzen“ tippen und denselben Ordner noch einmal wählen.',
+      'Der Import wurde unterbrochen. Tippen Sie auf „Fortsetzen“ und wählen Sie denselben Ordner noch einmal.',
   },
 };

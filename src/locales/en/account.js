@@ -60,7 +60,7 @@ export default {
       roads: 'Roads and addresses',
       records: 'Hydrants, objects, incidents',
       other: 'Weather and other files',
-      hint: 'The map library frees the space of a deleted region in its own time.',
+      hint: 'The space of a deleted region is freed little by little.',
     },
     log: {
       event: {
@@ -174,7 +174,7 @@ export default {
     account_inactive: 'Account inactive – contact your administrator',
     sign_in_offline: 'The server cannot be reached. Signing in needs a connection.',
     untrusted_server:
-      'This device does not trust the server’s certificate. Check its date and whether the Wi-Fi has a sign-in page, or ask your admin to install your organization’s certificate.',
+      'This device does not trust the server’s certificate. Check its date and whether the Wi-Fi has a sign-in page, or ask your administrator to install your organization’s certificate.',
     offline_too_long:
       'This device has been offline for 30 days. Connect and sign in again. Your maps and unsent work are kept.',
     session_ended: 'Your session has ended. Sign in again. Your maps and unsent work are kept.',
@@ -183,18 +183,19 @@ export default {
     unconfirmed:
       'The server did not answer, so this may or may not have been done. It is safe to try again.',
     wrong_password: 'That is not your password',
-    forbidden: 'Your role does not allow this.',
-    invalid: 'Something in this entry is not valid.',
-    not_found: 'This item no longer exists.',
-    unknown_link: 'It belongs to an incident or a plan that the server does not have.',
-    too_large: 'This is too large for the server.',
+    forbidden: 'Your role does not allow this. Ask your administrator.',
+    invalid: 'Something in this entry is not valid. Check it and enter it again.',
+    not_found: 'This item no longer exists. Go back and choose another.',
+    unknown_link:
+      'It belongs to an incident or a plan that the server does not have. Discard it, and enter it again where it belongs.',
+    too_large: 'This is too large for the server. Split it into smaller parts.',
     offline: 'The server cannot be reached. Check the connection and try again.',
     unavailable: 'The server is busy. Try again in a moment.',
     server_error:
       'The server ran into a problem. Try again, and tell your administrator if it stays.',
     cancelled: 'Cancelled',
     storage_full: 'This device’s storage is full. Free some space and try again.',
-    file_missing: 'The file is no longer on this device.',
-    file_damaged: 'The file is damaged.',
+    file_missing: 'The file is no longer on this device. Download or import it again.',
+    file_damaged: 'The file is damaged. Get a new copy of it.',
   },
 };

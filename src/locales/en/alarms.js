@@ -52,7 +52,7 @@ export default {
     hint: 'For a mounted device on power. It stays awake and connected, and dims when idle.',
     testAlarm: 'Test the alarm sound',
     testDrill: 'Test the drill sound',
-    volume: 'Alarms are as loud as the media volume. Set it while the test plays.',
+    volume: 'An alarm turns the volume up while it sounds, even from zero.',
     connected: 'On duty · Connected',
     wake: 'Tap to wake',
   },

@@ -7,9 +7,9 @@ export default {
     emptyForMember: 'A commander adds them.',
     add: 'Add units',
     addOne: 'Add',
-    noFleet: 'An administrator can list the brigade’s vehicles. Each is then one tap away.',
+    noFleet: 'An administrator can list the department’s vehicles. Each is then one tap away.',
     otherUnit: 'Other unit',
-    otherUnitHint: 'Another brigade, ambulance or police',
+    otherUnitHint: 'Another department, ambulance or police',
     busyAt: 'Busy: {{title}}',
     alsoAt: 'Also at: {{title}}',
     other: 'Other',
@@ -28,7 +28,7 @@ export default {
     takeCommand: 'Take command',
     relieved: '{{name}} is now in command',
     relievedHint: 'You no longer command “{{title}}”. The handover was at {{time}}.',
-    youCommand: 'You are in command',
+    youCommand: 'You took command',
   },
   notes: {
     unread_one: '{{count}} unread note',
@@ -50,12 +50,13 @@ export default {
   },
   fleet: {
     add: 'Add vehicle',
+    choose: 'Choose a vehicle, or add one',
     empty: 'No vehicles yet',
     emptyHint: 'List them once. They are then one tap away for units, symbols and routes.',
     name: 'Name or call sign',
     nameTaken: 'Another vehicle has this name',
     crew: 'Usual crew',
-    sign: 'Sign',
+    sign: 'Symbol',
     deleted: '{{name}} deleted',
     ridesIn: 'This device rides in',
     ownSizes: 'Or enter the sizes',
@@ -64,7 +65,7 @@ export default {
   conflict: { field: { crew: 'Usual crew' } },
   admin: {
     areas: { vehicles: 'Vehicles' },
-    hints: { vehicles: 'Names, signs, crews and sizes' },
+    hints: { vehicles: 'Names, symbols, crews and sizes' },
     record: {
       vehicles: {
         added_one: 'Vehicle added',

@@ -18,7 +18,9 @@ export default {
     retry: 'Try again',
     save: 'Save',
     showTyping: 'Show what is typed',
+    stopWaiting: 'Stop waiting',
     undo: 'Undo',
+    waiting: 'Waiting for the server…',
   },
   broken: {
     title: 'This could not be shown',
@@ -26,6 +28,7 @@ export default {
     banner: 'Some information could not be shown. Tap to try again.',
   },
   form: {
+    notSaved: 'Not saved. Check the marked entries.',
     required: 'Fill this in',
     number: 'Enter a number',
     wholeNumber: 'Enter a whole number',

@@ -10,7 +10,10 @@ export default {
   },
   conflict: { settled: { current: 'Kept A', copy: 'Kept B', both: 'Kept both' } },
   errors: {
-    changed_since: 'This cannot be taken back, because somebody has changed it since.',
-    unknown_collection: 'The server does not know this kind of item yet. It needs an update.',
+    changed_since:
+      'This cannot be taken back, because somebody has changed it since. Change it back by hand.',
+    sent_since: 'This has been sent meanwhile, and is on the server. Change it back by hand.',
+    unknown_collection:
+      'The server does not know this kind of item yet. Ask your administrator to have it updated.',
   },
 };

@@ -19,8 +19,7 @@ export default {
       nothing: 'No data for this area',
     },
     advice: {
-      noSource:
-        'Your organization’s server has no source for this layer. Whoever runs it can add one.',
+      noSource: 'Your organization’s server has no source for this. Whoever runs it can add one.',
       offline: 'It loads as soon as there is a connection, and then stays on the device.',
       failing: 'The source is not delivering. Cordon keeps trying.',
       nothing: 'Data is loaded for the active incident, or else for your position.',

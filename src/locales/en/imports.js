@@ -142,6 +142,7 @@ export default {
     },
     export: 'Export',
     noMatch: 'No results – try a shorter term',
+    incomplete: 'This device has not loaded the whole list yet. Go online, then try again.',
     formatHint: { csv: 'For spreadsheets', geojson: 'For map programs' },
   },
   placeEditor: {

@@ -58,6 +58,10 @@ export default {
     closeMessage: 'It leaves every map. Its log and drawings are kept, and you can reopen it.',
     reopen: 'Reopen',
     report: 'Report',
+    reportLacks_one: 'This report lacks {{count}} of your changes',
+    reportLacks_other: 'This report lacks {{count}} of your changes',
+    reportLacksHint:
+      'It holds only what the server has. See what is not synced under Settings, then open the report again.',
     reportHint: 'PDF with sketch and log',
     export: 'Export situation',
     exportHint: 'Drawings and symbols as GeoJSON',

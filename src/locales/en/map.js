@@ -16,7 +16,7 @@ export default {
         'Cordon gets only an approximate location, which can be far off. Allow precise location in the device’s settings.',
       off: 'Location is switched off on this device. Switch it on in the device’s settings.',
       noPlayServices:
-        'Cordon needs Google Play services for a position. Ask your admin to enable or update them. Routes still work from a start point that you set.',
+        'Cordon needs Google Play services for a position. Ask your administrator to enable or update them. Routes still work from a start point that you set.',
       settings: 'Open device settings',
     },
     waitingForPosition: 'Waiting for a position…',
@@ -72,6 +72,7 @@ export default {
     navigate: 'Navigate here',
     nearestHydrants: 'Nearest hydrants',
     nearestWater: 'Nearest water: {{kind}}, {{way}}',
+    hydrantsLacking: 'Not all hydrants have arrived yet. A nearer one may be missing.',
     noHydrants: 'No hydrants on this device. An administrator can import them.',
     hoses_one: '{{count}} hose',
     hoses_other: '{{count}} hoses',

@@ -140,7 +140,7 @@ export default {
       unnamed: 'Area {{number}}',
     },
     editor: {
-      margin: 'Margin for the neighbours',
+      margin: 'Margin for the neighbors',
       noMargin: 'None',
       budget: '{{size}} · {{value}}% of the limit',
       moreBelow: 'More below',
@@ -174,7 +174,7 @@ export default {
   },
   errors: {
     storage_full_download:
-      'Not enough storage. With 10% to spare, this download of {{size}} needs {{neededMb, number}} MB, and {{freeMb, number}} MB is free.',
+      'Not enough storage. With 10% to spare, this download of {{size}} needs {{neededMb, number}} MB, and {{freeMb, number}} MB is free. Free some space and try again.',
     region_name_taken: 'Another region has this name',
     outline_unusable:
       'An outline must enclose an area, have at most {{most}} parts and not cross the 180th meridian.',

@@ -209,8 +209,8 @@ export default {
     map_file_damaged: 'The file is damaged or cut short. Download it again.',
     map_file_unsupported:
       'The file holds edit history or has an unusual compression. Use an ordinary extract.',
-    map_file_no_roads: 'The file holds no roads that an engine can use.',
-    map_file_elsewhere: 'The file covers none of your regions.',
+    map_file_no_roads: 'The file holds no roads that an engine can use. Choose another extract.',
+    map_file_elsewhere: 'The file covers none of your regions. Choose an extract of your area.',
     map_load_failed: 'The server could not process it. Try a smaller extract, or ask its operator.',
     roads_version: 'These roads were made for another version of Cordon. Update the app.',
   },

@@ -9,7 +9,7 @@ export default {
     searching: 'Searching…',
     introTitle: 'Find a place',
     intro:
-      'Type an address, a junction (A / B), the name of a place or object, a hydrant’s number or coordinates, or paste a map link.',
+      'Type an address, a junction (A\u00a0/\u00a0B), the name of a place or object, a hydrant’s number or coordinates, or paste a map link.',
     noAddresses: 'No addresses on this device. They come with an offline region.',
     unknownNumber: 'No. {{number}} not found – showing the street',
     unused: 'Not matched: {{words}}',
@@ -34,7 +34,7 @@ export default {
       leisure: 'Sport and leisure',
       rescue: 'Rescue point',
       exit: 'Exit',
-      km: 'Kilometre mark',
+      km: 'Kilometer marker',
       mile: 'Mile marker',
       other: 'Place',
     },

@@ -31,7 +31,7 @@ export function Gate({ subtitle, children }) {
               Cordon
             </Text>
           </View>
-          <Text tone="muted" style={styles.subtitle}>
+          <Text tone="muted" numberOfLines={3} style={styles.subtitle}>
             {subtitle}
           </Text>
         </View>

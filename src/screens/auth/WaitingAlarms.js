@@ -9,7 +9,7 @@ function Count() {
   const real = waiting.filter(({ drill }) => !drill).length;
   return (
     <View role="alert" aria-live="assertive" style={[styles.card, real === 0 && styles.drill]}>
-      <Icon name={real > 0 ? 'notifications' : 'school'} size={32} tone="dark" />
+      <Icon name={real > 0 ? 'notifications' : 'barbell'} size={32} tone="dark" />
       <View style={layouts.fill}>
         <Text variant="title" tone="dark">
           {t(real > 0 ? 'alarm.waiting' : 'alarm.drillWaiting', { count: real || waiting.length })}

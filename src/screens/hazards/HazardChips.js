@@ -1,7 +1,6 @@
 import compact from 'lodash/compact.js';
 import { StyleSheet, View } from 'react-native';
-import { distanceM } from '../../../domain/geo.js';
-import { oppositeDeg } from '../../../domain/plume.js';
+import { distanceM, oppositeDeg } from '../../../domain/geo.js';
 import {
   centered,
   colors,

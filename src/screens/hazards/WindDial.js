@@ -1,8 +1,7 @@
 import range from 'lodash/range.js';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
-import { normalizeDeg, RADIANS } from '../../../domain/geo.js';
-import { oppositeDeg } from '../../../domain/plume.js';
+import { normalizeDeg, oppositeDeg, RADIANS } from '../../../domain/geo.js';
 import { colors, fonts } from '../../components/index.js';
 import { useText } from '../../context/stores.js';
 import { followFinger } from './followFinger.js';

@@ -1,12 +1,13 @@
 import { useDialogs } from '../../components/index.js';
-import { useRecordActions, useText, useToolActions } from '../../context/stores.js';
+import { useText, useToolActions } from '../../context/stores.js';
+import { useUndoableChange } from '../shared/useEdit.js';
 import { useIncidentFor } from './useIncidentFor.js';
 
 /** Saves a plume's or a cordon's form into an incident, or deletes the record, with its `words`. */
 export function useHazardRecord(collection, id, words) {
   const { t } = useText();
   const dialogs = useDialogs();
-  const { change, undo } = useRecordActions();
+  const change = useUndoableChange();
   const { closeTool } = useToolActions();
   const incidentFor = useIncidentFor(words);
 
@@ -17,12 +18,9 @@ export function useHazardRecord(collection, id, words) {
     closeTool();
   }
 
-  const remove = () =>
-    dialogs.attempt(async () => {
-      const steps = await change([{ collection, id, deleted: true }]);
-      dialogs.toast(t(`${words}.deleted`), () => dialogs.attempt(() => undo(steps)));
-      closeTool();
-    });
+  async function remove() {
+    if (await change([{ collection, id, deleted: true }], t(`${words}.deleted`))) closeTool();
+  }
 
   return { save, remove };
 }

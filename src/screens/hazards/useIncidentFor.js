@@ -1,5 +1,5 @@
 import { incident as incidentSchema } from '../../../domain/schemas/incidents.js';
-import { useDialogs } from '../../components/index.js';
+import { useDialogs, useSave } from '../../components/index.js';
 import { useIncidentActions, useIncidentStore, useText } from '../../context/stores.js';
 import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 
@@ -10,6 +10,7 @@ import { useOpenIncidents } from '../shared/useOpenIncidents.js';
 export function useIncidentFor(words) {
   const { t } = useText();
   const dialogs = useDialogs();
+  const save = useSave();
   const { activate, create } = useIncidentActions();
   const incident = useIncidentStore();
   const open = useOpenIncidents();
@@ -21,8 +22,9 @@ export function useIncidentFor(words) {
       label: t('incident.title'),
       initial: t(`${words}.incidentTitle`),
       schema: incidentSchema.shape.title,
+      save: (typed) => save(() => create({ title: typed, lat, lon })),
     });
-    return title && (await create({ title, lat, lon })).id;
+    return title && incident.getState().active.id;
   }
 
   return async function incidentFor(run) {

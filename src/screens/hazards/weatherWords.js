@@ -1,4 +1,4 @@
-import { oppositeDeg } from '../../../domain/plume.js';
+import { oppositeDeg } from '../../../domain/geo.js';
 
 const courseOf = (degrees, format) => `${format.compass(degrees)} ${Math.round(degrees) % 360}°`;
 

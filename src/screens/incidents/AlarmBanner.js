@@ -45,7 +45,7 @@ function Whole({ incident, words, color, others, disabled, onDismiss, onOpen, on
   return (
     <>
       <View style={[styles.strip, { backgroundColor: color }]}>
-        <Icon name={drill ? 'school' : 'notifications'} size={20} tone="dark" />
+        <Icon name={drill ? 'barbell' : 'notifications'} size={20} tone="dark" />
         <Text variant="strong" tone="dark" style={layouts.fill}>
           {words.heading}
         </Text>

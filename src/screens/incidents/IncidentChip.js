@@ -54,7 +54,7 @@ function ActiveChip({ incident, onPress }) {
   const time = format.duration(runningS(incident, useNow()));
   return (
     <Chip
-      icon={drill ? 'school' : 'flame'}
+      icon={drill ? 'barbell' : 'flame'}
       color={drill ? colors.violet : colors.red}
       title={title}
       time={time}

@@ -67,7 +67,7 @@ function DrillField({ control }) {
   return (
     <Card>
       <ToggleRow
-        icon="school"
+        icon="barbell"
         iconTone="drill"
         title={t('drill')}
         subtitle={t('incident.drillHint')}
@@ -131,12 +131,10 @@ export function IncidentEditor({ id, place, next = { name: 'incident' } }) {
   const { control, setFocus } = form;
   const { isSubmitting } = form.formState;
 
-  const submit = form.handleSubmit(async (values) => {
-    const saved = await form.save(values);
-    if (!saved) return;
+  const submit = form.submit((saved) => {
     if (!id) activate(saved.id);
     closeTool();
-    showIncident(values.location);
+    showIncident(saved);
     if (!id) openTool(next.name, next.params);
   });
 

@@ -48,7 +48,7 @@ export function IncidentSheet({ incident, onSwitch }) {
   const navigate = () => openTool('navigate', { to: incidentPlace(incident) });
   const main = placed
     ? { icon: 'navigate', caption: t('incident.navigate'), onPress: navigate }
-    : canCommand && { icon: 'locate', caption: t('incident.setLocation'), onPress: setLocation };
+    : canCommand && { icon: 'location', caption: t('incident.setLocation'), onPress: setLocation };
   const subtitle = [mark && t('incident.number', { mark }), keyword !== title && keyword];
   const triage = canCommand && <Triage incident={incident} />;
   return (
@@ -72,7 +72,7 @@ export function IncidentSheet({ incident, onSwitch }) {
       {placed && incident.inDoubt && canCommand && (
         <Button
           variant="dark"
-          icon="locate"
+          icon="location"
           label={t('incident.setLocation')}
           onPress={setLocation}
         />

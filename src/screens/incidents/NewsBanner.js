@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { cutMiddle } from '../../../domain/text.js';
 import {
   Banner,
   Button,
@@ -13,6 +14,8 @@ import {
 import { useText } from '../../context/stores.js';
 import { DrillTag } from '../shared/DrillTag.js';
 
+const LONGEST_TITLE = 80;
+
 /** Tells what another device did to an `incident`, over any screen, until it is dismissed. */
 export function NewsBanner({ name, icon, title, message, incident, onDismiss, children }) {
   const { t } = useText();
@@ -22,8 +25,8 @@ export function NewsBanner({ name, icon, title, message, incident, onDismiss, ch
         <Card padded>
           <View style={layouts.line}>
             <Icon name={icon} tone="warning" />
-            <Text variant="heading" numberOfLines={3} style={layouts.fill}>
-              {title}
+            <Text variant="heading" style={layouts.fill}>
+              {cutMiddle(title, LONGEST_TITLE)}
             </Text>
           </View>
           <DrillTag incident={incident} />

@@ -12,7 +12,7 @@ export function RelievedBanner() {
   return (
     <NewsBanner
       name="relieved"
-      icon="star"
+      icon="ribbon"
       title={t('board.relieved', { name: handover.name })}
       message={t('board.relievedHint', facts)}
       incident={incident}

@@ -1,22 +1,18 @@
 import { useMemo } from 'react';
 import { binOf } from '../../../domain/library/bin.js';
 import { nameOf, parentOf } from '../../../domain/library/paths.js';
-import {
-  EmptyState,
-  IconButton,
-  Row,
-  Screen,
-  useDialogs,
-  useSave,
-} from '../../components/index.js';
+import { EmptyState, IconButton, Row, Screen, useDialogs } from '../../components/index.js';
 import { useCollection, useLibraryActions, useRecords, useText } from '../../context/stores.js';
+import { useEdit } from '../shared/useEdit.js';
+import { useServerChange } from '../shared/useServerChange.js';
 import { CardList } from './list/CardList.js';
 
 /** A deleted document, or a folder that was deleted as a whole. */
 function DeletedRow({ item }) {
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const save = useSave();
+  const edit = useEdit();
+  const answerTo = useServerChange();
   const edits = useLibraryActions();
   const deleted = item.path ? item : { documents: [item] };
   const { documents } = deleted;
@@ -28,10 +24,7 @@ function DeletedRow({ item }) {
   ];
 
   const restore = () =>
-    save(async () => {
-      const undo = await edits.restore(deleted);
-      dialogs.toast(t('info.bin.restored', words), () => dialogs.attempt(undo));
-    });
+    edit(() => edits.restore(deleted), { message: t('info.bin.restored', words) });
 
   async function removeForGood() {
     const confirmed = await dialogs.confirm({
@@ -39,9 +32,8 @@ function DeletedRow({ item }) {
       message: t('info.bin.removeMessage', words),
       confirmLabel: t('info.bin.removeConfirm'),
     });
-    if (confirmed && (await save(() => edits.removeForGood(documents.map(({ id }) => id))))) {
-      dialogs.toast(t('info.bin.removed', words));
-    }
+    const remove = () => answerTo(edits.removeForGood(documents.map(({ id }) => id)));
+    if (confirmed && (await edit(remove))) dialogs.toast(t('info.bin.removed', words));
   }
 
   return (

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { parentOf, trailTo } from '../../../domain/library/paths.js';
 import { Screen, SplitView, useBackButton } from '../../components/index.js';
-import { useAppearance } from '../../context/appearance.js';
 import { useDocumentFiles, useHasRole, useText } from '../../context/stores.js';
 import { useTree } from '../shared/documents/useDocuments.js';
-import { useOpenDocument } from '../shared/documents/useOpenDocument.js';
 import { MoveScreen } from './edit/MoveScreen.js';
 import { useEditing } from './edit/useEditing.js';
 import { LibraryPane } from './list/LibraryPane.js';
 import { ListActions } from './list/ListActions.js';
-import { ViewerPane } from './ViewerPane.js';
+import { useViewerPane } from './ViewerPane.js';
 
 /** "48 documents · all on this device" */
 function useSummary(folder) {
@@ -23,15 +21,11 @@ function useSummary(folder) {
 
 export function InfoScreen({ navigation, route }) {
   const { t } = useText();
-  const { wide, low } = useAppearance();
-  const split = wide && !low;
   const tree = useTree();
   const admin = useHasRole('admin');
   const [path, setPath] = useState(route.params?.folder ?? '');
   const [query, setQuery] = useState(route.params?.query ?? '');
-  const [{ beside, openings }, setPane] = useState({ beside: null, openings: 0 });
-  const showBeside = (shown) => setPane((last) => ({ beside: shown, openings: last.openings + 1 }));
-  const open = useOpenDocument(split ? showBeside : null);
+  const { split, open, shownId, pane } = useViewerPane();
 
   // Somebody else may rename or delete the folder while it is open.
   const folder = tree.get(trailTo(path).findLast((each) => tree.has(each)));
@@ -50,7 +44,7 @@ export function InfoScreen({ navigation, route }) {
       folder={folder}
       query={query}
       editing={admin ? editing : null}
-      shownId={split && beside?.documentId}
+      shownId={shownId}
       onQuery={setQuery}
       onFolder={(next) => {
         setQuery('');
@@ -72,11 +66,7 @@ export function InfoScreen({ navigation, route }) {
       onBack={stepBack || navigation.goBack}
       actions={<ListActions admin={admin} editing={editing} searching={Boolean(query)} />}
     >
-      {split ? (
-        <SplitView detail={<ViewerPane key={openings} shown={beside} />}>{list}</SplitView>
-      ) : (
-        list
-      )}
+      {split ? <SplitView detail={pane}>{list}</SplitView> : list}
     </Screen>
   );
 }

@@ -1,16 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { StyleSheet, View } from 'react-native';
 import { HYDRANT_KINDS } from '../../../domain/schemas/places.js';
-import {
-  Card,
-  Choice,
-  inLine,
-  layouts,
-  Sheet,
-  space,
-  Text,
-  useDialogs,
-} from '../../components/index.js';
+import { Card, Choice, inLine, layouts, Sheet, space, Text } from '../../components/index.js';
 import {
   useMapParts,
   useSettings,
@@ -56,7 +47,6 @@ function RecordsRow({ layer }) {
 
 export function LayersSheet() {
   const { t } = useText();
-  const { attempt } = useDialogs();
   const settingsActions = useSettingsActions();
   const { closeTool } = useToolActions();
   const mode = useSettings((state) => state.mapMode);
@@ -73,7 +63,7 @@ export function LayersSheet() {
           label: t(`layers.${value}`),
         }))}
         value={mode}
-        onChange={(mapMode) => attempt(() => settingsActions.change({ mapMode }))}
+        onChange={(mapMode) => settingsActions.change({ mapMode })}
       />
       <Card>
         {sortBy(listed, ([, { row }]) => row).map(([name, { Row = RecordsRow }]) => (

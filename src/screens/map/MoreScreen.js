@@ -43,7 +43,7 @@ function Menu() {
       <ConflictNotice />
       <Card title={t('more.operations')}>
         <Link route="Incidents" icon="flame" iconTone="danger" />
-        <Link route="Gauges" icon="water" iconTone="water" />
+        <Link route="Gauges" icon="analytics" iconTone="water" />
         <Link route="Info" icon="folder" />
       </Card>
       <Card title={t('more.device')}>
@@ -61,16 +61,15 @@ function Menu() {
 
 export function MoreScreen() {
   const { t } = useText();
-  const { wide, low } = useAppearance();
+  const { tablet } = useAppearance();
   const menu = (
     <Scroller contentContainerStyle={[layouts.cards, layouts.listEnd]}>
       <Menu />
     </Scroller>
   );
-  const withMap = wide && !low;
   return (
-    <Screen scroll={false} full={withMap} title={t('more.title')}>
-      {withMap ? <SplitView detail={<MapBesideMore />}>{menu}</SplitView> : menu}
+    <Screen scroll={false} full={tablet} title={t('more.title')}>
+      {tablet ? <SplitView detail={<MapBesideMore />}>{menu}</SplitView> : menu}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Boundary, layouts, SheetCover, useBackButton } from '../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { Boundary, Hideable, SheetCover, useBackButton } from '../../components/index.js';
 import { useToolActions, useTools } from '../../context/stores.js';
 import { BrokenTool } from '../shared/fallbacks.js';
 import { ToolKey, ToolShown } from '../shared/map/toolHooks.js';
@@ -18,7 +18,7 @@ const Tool = memo(function Tool({ name, params }) {
 function ToolLayer({ tool, shown, top, onCover }) {
   const area = useMemo(() => ({ top, report: shown ? onCover : null }), [top, shown, onCover]);
   return (
-    <View style={[StyleSheet.absoluteFill, shown ? styles.shown : layouts.hidden]}>
+    <Hideable hidden={!shown} style={[StyleSheet.absoluteFill, styles.layer]}>
       <ToolShown value={shown}>
         <SheetCover value={area}>
           <ToolKey value={tool.key}>
@@ -26,7 +26,7 @@ function ToolLayer({ tool, shown, top, onCover }) {
           </ToolKey>
         </SheetCover>
       </ToolShown>
-    </View>
+    </Hideable>
   );
 }
 
@@ -57,4 +57,4 @@ export function ToolHost({ top, onCover }) {
   );
 }
 
-const styles = StyleSheet.create({ shown: { pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({ layer: { pointerEvents: 'box-none' } });

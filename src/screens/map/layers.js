@@ -8,7 +8,7 @@ import { IncidentsOverlay, SituationOverlay } from '../incidents/SituationOverla
 import { DocumentLayerRows } from '../info/DocumentLayerRows.js';
 import { DocumentOverlay } from '../info/DocumentOverlay.js';
 import { CoverageOverlay } from '../regions/CoverageOverlay.js';
-import { OwnMapChip, OwnMapOverlay } from '../regions/OwnMap.js';
+import { OwnMapBadge, OwnMapOverlay } from '../regions/OwnMap.js';
 import { AvoidedAreasOverlay } from '../route/AvoidedAreasOverlay.js';
 import { ClosuresOverlay } from '../route/closures/ClosuresOverlay.js';
 import { ClosuresRow } from '../route/closures/ClosuresRow.js';
@@ -18,12 +18,13 @@ import { HydrantsOverlay, ObjectsOverlay, PositionOverlay } from './PlaceOverlay
 /**
  * Every layer of the map, from the ground up, by the name that `useMapLayer` takes. It may have:
  * - `Overlay`, which draws it, and `Chip`, which stands under the search bar. Both show while it is on.
+ * - `Badge`, which says something of the map itself, and shares the incident's line.
  * - `on`, how its switch stands on a new device. A layer without one is always on.
  * - `row`, its place in the Layers sheet. The row is a switch with `icon` and the words
  *   `layers.NAME`, unless `<Row layer>` draws another.
  */
 export const LAYERS = {
-  ownMap: { Overlay: OwnMapOverlay, Chip: OwnMapChip },
+  ownMap: { Overlay: OwnMapOverlay, Badge: OwnMapBadge },
   coverage: { Overlay: CoverageOverlay },
   weather: { Chip: WeatherChip, on: false, row: 4, icon: 'partly-sunny', Row: FeedRow },
   radar: { Overlay: RadarOverlay, Chip: RadarChip, on: false, row: 5, icon: 'rainy', Row: FeedRow },
@@ -43,7 +44,7 @@ export const LAYERS = {
   editing: {},
 };
 
-/** `[name, component]` for each layer that is on and has that `part`: 'Overlay' or 'Chip'. */
+/** `[name, component]` for each layer that is on and has that `part`: 'Overlay', 'Chip' or 'Badge'. */
 export function useLayerParts(part) {
   const switches = useLayerSwitches((state) => state.layers);
   return Object.entries(LAYERS)

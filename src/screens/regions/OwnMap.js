@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, layouts, pill, space, Text, Touchable, useDialogs } from '../../components/index.js';
+import { useAppearance } from '../../context/appearance.js';
 import {
   useMapService,
   useMapServiceActions,
   useNight,
+  useOnline,
   useOwnMap,
   useText,
 } from '../../context/stores.js';
@@ -22,16 +24,20 @@ export function OwnMapOverlay() {
 }
 
 /** Says that the map is not the usual one. A tap says why, and asks the map service again. */
-export function OwnMapChip() {
+export function OwnMapBadge() {
   const { t } = useText();
   const dialogs = useDialogs();
   const { brief } = useChipRoom();
+  const { wide } = useAppearance();
+  const online = useOnline();
   const inView = useOwnMap((map) => map.inView);
   const failing = useMapService((service) => service.failing);
   const { check } = useMapServiceActions();
   if (!inView && !failing) return null;
   const reason = failing ? 'failing' : 'standsIn';
   const text = t(`ownMap.${reason}.chip`);
+  // Offline, a phone's line is taken by the incident and the word "Offline".
+  const hasRoom = !brief && (wide || online);
 
   function explain() {
     dialogs.toast(t(`ownMap.${reason}.hint`));
@@ -40,7 +46,7 @@ export function OwnMapChip() {
   return (
     <Touchable label={text} style={styles.chip} onPress={explain}>
       <Icon name={failing ? 'warning' : 'map'} size={20} />
-      {!brief && (
+      {hasRoom && (
         <Text variant="label" tight style={layouts.shrink}>
           {text}
         </Text>

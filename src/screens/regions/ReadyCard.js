@@ -15,7 +15,7 @@ const DAY_MS = 86_400_000;
 const FEW_DAYS = 7;
 
 const TAGS = {
-  loading: { icon: 'time', tone: 'warning' },
+  loading: { icon: 'hourglass', tone: 'warning' },
   missing: { icon: 'alert-circle', tone: 'warning' },
   unavailable: { icon: 'warning', tone: 'warning' },
   failed: { icon: 'alert-circle', tone: 'danger' },
@@ -91,7 +91,7 @@ export function ReadyCard() {
       <Part name="maps" icon="map" {...describe(maps, 'regions', 'noRegions')} />
       <Part
         name="roads"
-        icon="navigate"
+        icon="trail-sign"
         {...describe(roads, 'regions', 'withRegions')}
         {...(withoutRoads && roads.state !== 'ready' && { subtitle: withoutRoads })}
       />

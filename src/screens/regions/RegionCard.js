@@ -19,7 +19,7 @@ import { useRegionActions } from './useRegionActions.js';
 
 const TAGS = {
   none: {},
-  queued: { icon: 'time' },
+  queued: { icon: 'hourglass' },
   waiting: { icon: 'cloud-offline', tone: 'warning' },
   paused: { icon: 'pause', tone: 'warning' },
   ready: { icon: 'checkmark-circle', tone: 'ready' },
@@ -76,6 +76,7 @@ export function RegionCard({ region, download }) {
       <Row
         leading={<RegionThumbnail region={region} />}
         title={name}
+        wholeTitle
         subtitle={describeDownload(
           { ...download, required: region.required },
           mapPacks.estimate(region).likely,

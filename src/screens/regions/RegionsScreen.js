@@ -110,7 +110,6 @@ export function RegionsScreen({ navigation }) {
           keyExtractor={({ region }) => region.id}
           renderItem={renderRegion}
           ListHeaderComponent={Heading}
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       </SplitView>
     </Screen>

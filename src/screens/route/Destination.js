@@ -7,16 +7,20 @@ import { useScene } from '../shared/places/useScene.js';
 import { SceneHazards } from '../shared/preplan/Hazards.js';
 import { PlanButtons } from './PlanButtons.js';
 
-const useDrivenIncident = () =>
-  useRecord(
+/** The `place` where the drive ends. That is its `incident` once the incident's place is sure. */
+function useDestination() {
+  const to = useGuidance((guidance) => guidance.to);
+  const incident = useRecord(
     'incidents',
     useGuidance(({ incidentId }) => incidentId),
   );
+  return { incident, place: incident && !needsPlace(incident) ? incident : to };
+}
 
 /** What dispatch has said of the incident that the drive is for. */
 export function DestinationText() {
   const { t } = useText();
-  const incident = useDrivenIncident();
+  const { incident } = useDestination();
   if (!incident) return null;
   return (
     <>
@@ -27,22 +31,18 @@ export function DestinationText() {
 }
 
 export function DestinationHazards() {
-  const to = useGuidance((guidance) => guidance.to);
-  const incident = useDrivenIncident();
-  return <SceneHazards place={incident && !needsPlace(incident) ? incident : to} />;
+  return <SceneHazards place={useDestination().place} />;
 }
 
 /** The plans where the drive ends, to be studied on the way. */
 export function DestinationPlans() {
-  const to = useGuidance((guidance) => guidance.to);
-  const incident = useDrivenIncident();
-  const { object } = useScene(incident && !needsPlace(incident) ? incident : to);
+  const { incident, place } = useDestination();
+  const { object } = useScene(place);
   return <PlanButtons incident={incident} documentIds={object?.documentIds} />;
 }
 
 /** The plans and the water where the drive ends. */
 export function DestinationScene() {
-  const to = useGuidance((guidance) => guidance.to);
-  const incident = useDrivenIncident();
-  return incident && !needsPlace(incident) ? <Scene incident={incident} /> : <Scene place={to} />;
+  const { incident, place } = useDestination();
+  return place === incident ? <Scene incident={incident} /> : <Scene place={place} />;
 }

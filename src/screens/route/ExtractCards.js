@@ -3,7 +3,7 @@ import { useCollection, useRegions, useText } from '../../context/stores.js';
 
 const STATES = {
   ready: { tone: 'ready', icon: 'checkmark-circle' },
-  cutting: { tone: 'muted', icon: 'time' },
+  cutting: { tone: 'muted', icon: 'hourglass' },
   outside: { tone: 'warning', icon: 'warning' },
 };
 
@@ -40,6 +40,7 @@ export function ExtractCards({ extract }) {
             <Row
               key={id}
               title={name}
+              wholeTitle
               subtitle={state === 'outside' ? t('mapData.outsideHint') : cut && contentsOf(cut)}
               trailing={<Tag {...STATES[state]} label={t(`mapData.state.${state}`)} />}
             >

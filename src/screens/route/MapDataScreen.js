@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { MAX_MAP_FILE_BYTES } from '../../../domain/routing/osm/mapFile.js';
 import {
   Button,
@@ -52,16 +53,21 @@ export function MapDataScreen() {
   const { t, format } = useText();
   const { picker } = useDevice();
   const { attempt } = useDialogs();
-  const { sending } = useMapUpload();
+  const { sending, refused } = useMapUpload();
   const { send, cancel } = useMapUploadActions();
   const online = useOnline();
   const server = useServerData('/admin/map-data', (state) => isBuilding(state) && ASK_AGAIN_MS);
   const { data, reload } = server;
+  const isSending = Boolean(sending);
+  const load = refused ? { ...refused, status: 'failed' } : data?.load;
+
+  useEffect(() => {
+    if (!isSending) reload();
+  }, [isSending, reload]);
 
   async function upload() {
     const [picked] = await picker.pick({ multiple: false });
     if (picked) await send(picked);
-    reload();
   }
 
   const footer = sending ? (
@@ -89,11 +95,11 @@ export function MapDataScreen() {
           })}
         />
       )}
-      {data?.load && !sending && <Load {...data} />}
+      {load && !sending && <Load load={load} extract={data?.extract} />}
       {data?.extract && <ExtractCards extract={data.extract} />}
       {data && !data.extract && !isBuilding(data) && !sending && (
         <EmptyState
-          icon="navigate"
+          icon="trail-sign"
           title={t('mapData.emptyTitle')}
           message={t('mapData.emptyMessage')}
         />

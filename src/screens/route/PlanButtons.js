@@ -25,7 +25,7 @@ export function PlanButtons({ incident, documentIds }) {
         <Button
           key={[query, document.id]}
           {...look}
-          icon="radio-button-on"
+          icon="disc"
           label={t('viewer.detector', { name: query })}
           onPress={() => open(document, { page: spot.page, query })}
         />

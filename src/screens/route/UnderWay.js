@@ -122,7 +122,7 @@ export function UnderWay({ onEnd }) {
     <ButtonRow>
       {from.live ? (
         <Button
-          icon="navigate"
+          icon="locate"
           variant={following ? 'secondary' : 'primary'}
           label={t('route.recenter')}
           onPress={recenter}

@@ -47,7 +47,10 @@ export function VehicleScreen() {
   }
 
   return (
-    <Screen title={t('vehicle.title')} footer={<Button label={t('common.save')} onPress={save} />}>
+    <Screen
+      title={t('vehicle.title')}
+      footer={<Button icon="checkmark" label={t('common.save')} onPress={save} />}
+    >
       <Text tone="muted">{t('vehicle.hint')}</Text>
       {fleet.length > 0 && (
         <>
@@ -59,7 +62,13 @@ export function VehicleScreen() {
                 subtitle={describeSizes(one, text)}
                 role="radio"
                 aria-checked={one.id === ownId}
-                trailing={one.id === ownId ? <Icon name="checkmark-circle" tone="ready" /> : null}
+                trailing={
+                  one.id === ownId ? (
+                    <Icon name="checkmark-circle" tone="ready" />
+                  ) : (
+                    <Icon name="radio-button-off" tone="muted" />
+                  )
+                }
                 onPress={() => rideIn(one.id)}
               />
             ))}
@@ -70,7 +79,7 @@ export function VehicleScreen() {
       <SizeFields control={control} />
       <Button
         variant="secondary"
-        icon="refresh"
+        icon="bus"
         label={t('vehicle.typical')}
         onPress={() => reset(typed(DEFAULT_VEHICLE), { keepDefaultValues: true })}
       />

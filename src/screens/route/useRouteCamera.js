@@ -9,6 +9,7 @@ import {
 } from '../../context/stores.js';
 
 const DRIVING_ZOOM = 15.5;
+const HALF_A_PIN = 20;
 // In m/s, above walking speed, so that the walk to the vehicle does not count as driving off.
 const DRIVING_FROM_MS = 3;
 
@@ -30,7 +31,11 @@ export function useRouteCamera() {
     const { from, to } = guidance.getState();
     const line = route?.geometry.coordinates.map(fromPosition) ?? [];
     if (from)
-      cameraActions.fit(bboxOf([from, to, ...line]), { maxZoom: DRIVING_ZOOM, keeping: from });
+      cameraActions.fit(bboxOf([from, to, ...line]), {
+        maxZoom: DRIVING_ZOOM,
+        keeping: from,
+        spare: HALF_A_PIN,
+      });
   }
 
   const frame = useEffectEvent(() => {

@@ -65,8 +65,7 @@ export function SearchResults({ text, results, busy, origin, bottom, withDocumen
       <LongList
         ref={list}
         data={results}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+
         contentContainerStyle={{ paddingBottom: bottom }}
         renderItem={({ item, index }) => (
           <CardSlice last={index === results.length - 1}>

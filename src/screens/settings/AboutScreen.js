@@ -6,7 +6,7 @@ const DESTINATIONS = {
   server: 'server-outline',
   admins: 'phone-portrait-outline',
   mapbox: 'map-outline',
-  backup: 'cloud-offline-outline',
+  backup: 'archive-outline',
   nobody: 'eye-off-outline',
 };
 const CREDITS = { maps: 'earth-outline', feeds: 'rainy-outline', signs: 'shapes-outline' };

@@ -7,7 +7,7 @@ export function AlarmCard() {
   const { change } = useSettingsActions();
   const { testSound } = useAlarmActions();
 
-  // The app cannot raise the volume, so whoever goes on duty hears how loud an alarm will be.
+  // Headphones or Do Not Disturb can swallow an alarm, so whoever goes on duty hears one.
   function setOnDuty(value) {
     change({ onDuty: value });
     if (value) testSound('alarm');
@@ -16,7 +16,7 @@ export function AlarmCard() {
   return (
     <Card title={t('duty.card')}>
       <ToggleRow
-        icon="shield-checkmark-outline"
+        icon="radio-outline"
         title={t('duty.title')}
         subtitle={t('duty.hint')}
         value={onDuty}
@@ -30,7 +30,7 @@ export function AlarmCard() {
         onPress={() => testSound('alarm')}
       />
       <Row
-        icon="school-outline"
+        icon="barbell-outline"
         title={t('duty.testDrill')}
         trailing={null}
         onPress={() => testSound('drill')}

@@ -59,7 +59,7 @@ export function LogScreen() {
         />
       ) : (
         <EmptyState
-          icon="reader-outline"
+          icon="receipt-outline"
           title={t('settings.log.empty')}
           message={t('settings.log.emptyHint')}
         />

@@ -11,6 +11,7 @@ import {
   useSchemaForm,
 } from '../../components/index.js';
 import { useDevice, useOnline, useSessionActions, useText } from '../../context/stores.js';
+import { useServerChange } from '../shared/useServerChange.js';
 
 const schema = passwordChange
   .extend({ repeated: passwordChange.shape.currentPassword })
@@ -23,6 +24,7 @@ export function PasswordScreen() {
   const { t, format } = useText();
   const dialogs = useDialogs();
   const sessionActions = useSessionActions();
+  const answerTo = useServerChange();
   const device = useDevice();
   const online = useOnline();
   const [failure, setFailure] = useState(null);
@@ -36,7 +38,7 @@ export function PasswordScreen() {
   const submit = handleSubmit(async ({ repeated, ...passwords }) => {
     setFailure(null);
     try {
-      await sessionActions.changePassword(passwords);
+      await answerTo(sessionActions.changePassword(passwords));
       device.haptics.success();
       dialogs.toast(t('settings.password.changed'));
       leave();
@@ -60,7 +62,14 @@ export function PasswordScreen() {
   return (
     <Screen
       title={t('settings.password.title')}
-      footer={<Button label={t('common.save')} busy={formState.isSubmitting} onPress={submit} />}
+      footer={
+        <Button
+          icon="checkmark"
+          label={t('common.save')}
+          busy={formState.isSubmitting}
+          onPress={submit}
+        />
+      }
     >
       {failure && <Notice tone="danger" message={format.error(failure)} />}
       {!failure && !online && (

@@ -49,8 +49,8 @@ export function SettingsScreen() {
           <AlarmCard />
           <AccountCard />
           <Card title={t('settings.device')}>
-            <LinkRow icon="server-outline" title={t('settings.storage.title')} to="Storage" />
-            <LinkRow icon="reader-outline" title={t('settings.log.title')} to="Log" />
+            <LinkRow icon="pie-chart-outline" title={t('settings.storage.title')} to="Storage" />
+            <LinkRow icon="receipt-outline" title={t('settings.log.title')} to="Log" />
             <LinkRow
               icon="information-circle-outline"
               title={t('settings.about.title')}

@@ -1,17 +1,9 @@
-import { ActivityIndicator } from 'react-native';
-import { colors, Row, useBusy, useDialogs } from '../../components/index.js';
-import {
-  useSessionActions,
-  useSessionStore,
-  useSyncActions,
-  useSyncStore,
-  useText,
-} from '../../context/stores.js';
+import { Row, useBusy, useDialogs } from '../../components/index.js';
+import { useSessionActions, useSyncActions, useSyncStore, useText } from '../../context/stores.js';
 
 export function SignOutRow() {
   const { t } = useText();
   const dialogs = useDialogs();
-  const session = useSessionStore();
   const sessionActions = useSessionActions();
   const sync = useSyncStore();
   const syncActions = useSyncActions();
@@ -37,11 +29,9 @@ export function SignOutRow() {
       options: sync.getState().pending ? [send, lose] : [lose],
     });
     if (choice !== 'send') return choice === 'lose';
-    await whileBusy(syncActions.syncNow);
-    return (
-      unsynced() === 0 ||
-      (session.getState().status === 'open' && askAboutUnsynced('signOut.notSent'))
-    );
+    // Whoever stops waiting has other things to do, and must not be signed out in the middle of them.
+    if (!(await dialogs.attempt(() => dialogs.waitFor(syncActions.syncNow())))) return false;
+    return unsynced() === 0 || askAboutUnsynced('signOut.notSent');
   }
 
   async function signOut() {
@@ -60,8 +50,8 @@ export function SignOutRow() {
       icon="log-out-outline"
       tone="danger"
       title={t('signOut.label')}
-      trailing={busy && <ActivityIndicator aria-hidden color={colors.cream} />}
-      disabled={busy}
+      trailing={null}
+      busy={busy}
       onPress={signOut}
     />
   );

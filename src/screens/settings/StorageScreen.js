@@ -3,6 +3,7 @@ import sum from 'lodash/sum.js';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  Button,
   Caption,
   Card,
   EmptyState,
@@ -17,7 +18,7 @@ import { useDevice, useRegions, useText } from '../../context/stores.js';
 const PARTS = {
   maps: { icon: 'map-outline', screen: 'Regions' },
   documents: { icon: 'documents-outline', screen: 'Info' },
-  roads: { icon: 'navigate-outline', screen: 'Regions' },
+  roads: { icon: 'trail-sign-outline', screen: 'Regions' },
   records: { icon: 'water-outline' },
   other: { icon: 'rainy-outline' },
 };
@@ -42,7 +43,7 @@ export function StorageScreen({ navigation }) {
   const maps = useRegions((regions) => regions.usedBytes);
   const focused = useIsFocused();
   const measure = useCallback(() => measureStorage(device.files), [device]);
-  const { value: usage, error } = useLoaded(focused && measure, { keepLast: true });
+  const { value: usage, error, reload } = useLoaded(focused && measure, { keepLast: true });
 
   const title = t('settings.storage.title');
   if (error || !usage) {
@@ -52,7 +53,9 @@ export function StorageScreen({ navigation }) {
           busy={!error}
           icon="alert-circle-outline"
           title={error ? format.error(error) : t('common.loading')}
-        />
+        >
+          {error && <Button variant="secondary" label={t('common.retry')} onPress={reload} />}
+        </EmptyState>
       </Screen>
     );
   }

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { Button, useDialogs } from '../../components/index.js';
+import { Button, useBusy, useDialogs } from '../../components/index.js';
 import {
   useAccountSignal,
   useSessionActions,
@@ -15,15 +14,20 @@ export function SyncNowButton() {
   const sessionActions = useSessionActions();
   const signal = useAccountSignal();
   const dialogs = useDialogs();
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
 
   async function syncNow() {
-    setBusy(true);
     const [synced] = await Promise.all([syncActions.syncNow(), sessionActions.check()]);
     if (signal.aborted) return;
-    setBusy(false);
     dialogs.toast(synced ? t('settings.synced') : format.error({ code: sync.getState().problem }));
   }
 
-  return <Button icon="sync" label={t('settings.syncNow')} busy={busy} onPress={syncNow} />;
+  return (
+    <Button
+      icon="sync"
+      label={t('settings.syncNow')}
+      busy={busy}
+      onPress={() => whileBusy(syncNow)}
+    />
+  );
 }

@@ -4,5 +4,5 @@ import { useText } from '../../context/stores.js';
 /** Says that an incident is a drill, if it is one. */
 export function DrillTag({ incident }) {
   const { t } = useText();
-  return incident?.drill ? <Tag tone="drill" icon="school" label={t('drill')} /> : null;
+  return incident?.drill ? <Tag tone="drill" icon="barbell" label={t('drill')} /> : null;
 }

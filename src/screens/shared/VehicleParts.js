@@ -14,7 +14,12 @@ export function UnitSign({ code }) {
 }
 
 export const VehicleRow = ({ vehicle, ...props }) => (
-  <Row leading={<UnitSign code={vehicle.symbolCode} />} title={vehicle.name} {...props} />
+  <Row
+    leading={<UnitSign code={vehicle.symbolCode} />}
+    title={vehicle.name}
+    wholeTitle
+    {...props}
+  />
 );
 
 /** The inputs for height, width and weight, in the user's units. */

@@ -2,10 +2,10 @@ import identity from 'lodash/identity.js';
 import isEmpty from 'lodash/isEmpty.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useSave, useSchemaForm } from '../../components/index.js';
-import { useDevice, useRecordStore } from '../../context/stores.js';
+import { useDialogs, useSchemaForm } from '../../components/index.js';
+import { useDevice, useRecordStore, useText } from '../../context/stores.js';
 import { changedIn, follow } from '../../services/sync/recordForms.js';
-import { useMayJoin } from './useMayJoin.js';
+import { useEdit } from './useEdit.js';
 
 /**
  * The form of the record `id`, or of a new one. It saves only what was changed in it, on the record
@@ -14,14 +14,16 @@ import { useMayJoin } from './useMayJoin.js';
  * - `valuesOf(record)` gives the inputs. It gets undefined for a new record.
  * - `fieldsOf(parsed)` turns what `schema` makes of them into the record's fields.
  *
- * It gives all that `useSchemaForm` does, and `seen`, `dirty`, `news` for `<RecordNews>`, and
- * `save(parsed, moreFields)`, which resolves to the record, or to null if nothing was saved.
+ * It gives all that `useSchemaForm` does, and `seen`, `dirty`, `news` for `<RecordNews>`, and:
+ * - `save(parsed, moreFields)`, which resolves to the record, or to null if nothing was saved.
+ * - `submit(onSaved)`, which gives the handler of the Save button.
  */
 export function useRecordForm(collection, id, { schema, valuesOf, fieldsOf = identity, ...rest }) {
   const records = useRecordStore();
   const { ids } = useDevice();
-  const attempt = useSave();
-  const mayJoin = useMayJoin();
+  const { t } = useText();
+  const { toast } = useDialogs();
+  const edit = useEdit();
   const find = () => (id ? records.actions.find(collection, id) : undefined);
   const [{ seen, news }, setStanding] = useState(() => ({ seen: find(), news: null }));
   const [opened] = useState(() => valuesOf(seen));
@@ -48,18 +50,27 @@ export function useRecordForm(collection, id, { schema, valuesOf, fieldsOf = ide
     const all = fieldsOf(parsed);
     const before = seen && schema.safeParse(valuesOf(seen)).data;
     const fields = { ...(before ? changedIn(all, fieldsOf(before)) : all), ...more };
-    if (!(await mayJoin(collection === 'incidents' ? id : (seen ?? fields).incidentId)))
-      return null;
-
+    const incidentId = collection === 'incidents' ? id : { ...seen, ...fields }.incidentId;
     let saved = null;
-    saving.current = true;
-    await attempt(async () => {
+    async function store() {
+      saving.current = true;
       saved = await records.actions.save(collection, { ...fields, id: id ?? newId, seen });
-    });
+    }
+    await edit(store, { incidentId });
     saving.current = false;
     return saved;
   }
 
+  const submit = (onSaved) =>
+    form.handleSubmit(
+      async (parsed) => {
+        const saved = await save(parsed);
+        if (saved) onSaved(saved);
+      },
+      // The wrong input may be scrolled or folded out of sight.
+      () => toast(t('form.notSaved')),
+    );
+
   const dirty = seen ? !isEmpty(changedIn(values, valuesOf(seen))) : isDirty;
-  return { ...form, seen, news, dirty, save };
+  return { ...form, seen, news, dirty, save, submit };
 }

@@ -23,7 +23,7 @@ export function SetupCard({ counts }) {
   const done = STEPS.length - open.length;
   const progress = t('admin.setup.progress', { done, total: STEPS.length });
   return (
-    <Card title={t('admin.setup.title')} icon="flag">
+    <Card title={t('admin.setup.title')} icon="clipboard">
       <View style={styles.progress}>
         <ProgressBar value={done / STEPS.length} label={progress} style={layouts.fill} />
         <Text variant="label" tone="muted">

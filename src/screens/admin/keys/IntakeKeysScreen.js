@@ -1,33 +1,44 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { KEY_KINDS, newKey } from '../../../../domain/schemas/accounts.js';
 import { Screen, useDialogs } from '../../../components/index.js';
-import { useApi, useRevocationActions, useText } from '../../../context/stores.js';
-import { asUnconfirmed } from '../../../services/unconfirmed.js';
+import { useApi, useDevice, useText } from '../../../context/stores.js';
 import { AwaitingServer, OutdatedNotice } from '../../shared/ServerState.js';
+import { useServerChange } from '../../shared/useServerChange.js';
 import { useServerList } from '../../shared/useServerData.js';
 import { IssuedKeyCard } from './IssuedKeyCard.js';
 import { KeyCard } from './KeyCard.js';
 
+function unlessRevoked(error) {
+  if (error.code !== 'not_found') throw error;
+}
+
 export function IntakeKeysScreen() {
   const { t } = useText();
   const api = useApi();
+  const answerTo = useServerChange();
+  const { ids } = useDevice();
   const dialogs = useDialogs();
-  const revocations = useRevocationActions();
   const server = useServerList('/admin/keys');
   const [issued, setIssued] = useState(null);
+  // A request that got no answer may have made a key, so the next try asks for that one.
+  const changeId = useRef(null);
+
+  async function requestKey(fields) {
+    changeId.current ??= ids.next();
+    const options = { query: { changeId: changeId.current }, expects: 'secret' };
+    setIssued(await answerTo(api.post('/admin/keys', fields, options)));
+    changeId.current = null;
+  }
 
   async function issue(kind) {
-    const name = await dialogs.prompt({
+    await dialogs.prompt({
       title: t(`admin.keys.${kind}.issue`),
       label: t('admin.keys.name'),
       initial: t(`admin.keys.${kind}.example`),
       confirmLabel: t('admin.keys.issue'),
       schema: newKey.shape.name,
+      save: (name) => dialogs.attempt(() => requestKey({ name, kind })),
     });
-    if (!name) return;
-    await dialogs.attempt(async () =>
-      setIssued(await api.post('/admin/keys', { name, kind }).catch(asUnconfirmed)),
-    );
     server.reload();
   }
 
@@ -38,8 +49,7 @@ export function IntakeKeysScreen() {
       confirmLabel: t('admin.keys.revoke'),
     });
     if (!confirmed) return;
-    await dialogs.attempt(() => api.delete(`/admin/keys/${id}`).catch(asUnconfirmed));
-    revocations.compare();
+    await dialogs.attempt(() => answerTo(api.delete(`/admin/keys/${id}`)).catch(unlessRevoked));
     server.reload();
   }
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Card, IconButton, Row, space, Text, useNow } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 
-const ICONS = { alarm: 'notifications', readings: 'speedometer' };
+const ICONS = { alarm: 'notifications', readings: 'pulse' };
 
 /** The keys of one kind. */
 export function KeyCard({ kind, keys, onIssue, onRevoke }) {

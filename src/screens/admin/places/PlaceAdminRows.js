@@ -1,14 +1,8 @@
 import pick from 'lodash/pick.js';
-import { Card, Row, useDialogs } from '../../../components/index.js';
-import {
-  useDevice,
-  useHasRole,
-  useRecord,
-  useRecordActions,
-  useText,
-  useToolActions,
-} from '../../../context/stores.js';
+import { Card, Row } from '../../../components/index.js';
+import { useHasRole, useRecord, useText, useToolActions } from '../../../context/stores.js';
 import { COLLECTION_OF } from '../../../services/map/place.js';
+import { useUndoableChange } from '../../shared/useEdit.js';
 
 function PinRows({ place }) {
   const { t } = useText();
@@ -24,23 +18,15 @@ function PinRows({ place }) {
 
 function RecordRows({ collection, id }) {
   const { t } = useText();
-  const device = useDevice();
   const toolActions = useToolActions();
-  const recordActions = useRecordActions();
-  const dialogs = useDialogs();
-  const defect = useRecord(collection, id)?.status === 'defect';
-
-  const change = (fields, message) =>
-    dialogs.attempt(async () => {
-      const steps = await recordActions.change([{ ...fields, collection, id }]);
-      device.haptics.success();
-      dialogs.toast(t(message), () => dialogs.attempt(() => recordActions.undo(steps)));
-    });
+  const changeAll = useUndoableChange();
+  const record = useRecord(collection, id);
+  const defect = record?.status === 'defect';
+  const change = (fields, message) => changeAll([{ ...fields, collection, id }], t(message));
 
   async function move() {
-    const initial = recordActions.find(collection, id);
-    const spot = await toolActions.pickPoint({ title: t('placeEditor.move'), initial });
-    if (spot) await change({ ...pick(spot, 'lat', 'lon'), seen: initial }, 'placeEditor.moved');
+    const spot = await toolActions.pickPoint({ title: t('placeEditor.move'), initial: record });
+    if (spot) await change({ ...pick(spot, 'lat', 'lon'), seen: record }, 'placeEditor.moved');
   }
 
   function remove() {

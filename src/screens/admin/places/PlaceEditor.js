@@ -23,9 +23,7 @@ function PlaceForm({ collection, record, spot }) {
   const { isSubmitting } = form.formState;
   const { close } = useCloseGuard(form.dirty);
 
-  const submit = form.handleSubmit(async (fields) => {
-    const saved = await form.save(fields);
-    if (!saved) return;
+  const submit = form.submit((saved) => {
     toolActions.closeTool();
     toolActions.openTool('place', { place: recordPlace(KIND_OF[collection], saved, t) });
   });

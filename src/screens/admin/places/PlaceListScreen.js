@@ -91,13 +91,14 @@ export function PlaceListScreen({ route }) {
   const importList = useListImport();
   const places = useRecords((records) => records[collection]);
   const loaded = useRecords((records) => records.loaded[collection]);
+  const complete = useRecords((records) => records.complete);
   const [typed, setTyped] = useState(route.params.typed ?? '');
   const [filter, setFilter] = useState(route.params.filter ?? 'all');
   const showOnMap = useVisitMap({ collection, typed, filter });
   const withoutPlan = useWithoutPlan(collection === 'objects' && places);
   const filtered = (filter === 'withoutPlan' && withoutPlan) || places;
   const [chosenId, setChosenId] = useState(null);
-  const { wide, low } = useAppearance();
+  const { tablet } = useAppearance();
   const query = useDeferredValue(typed);
   const rows = useMemo(() => listed(collection, filtered, query), [collection, filtered, query]);
   const words = (key, values) => t(`placeList.${collection}.${key}`, values);
@@ -109,12 +110,14 @@ export function PlaceListScreen({ route }) {
     });
 
   async function exportList() {
+    const title = t('placeList.export');
+    if (!complete) return dialogs.inform({ title, message: t('placeList.incomplete') });
     const options = Object.entries(LIST_FORMATS).map(([value, { label }]) => ({
       value,
       label,
       hint: t(`placeList.formatHint.${value}`),
     }));
-    const chosen = await dialogs.choose({ title: t('placeList.export'), options });
+    const chosen = await dialogs.choose({ title, options });
     if (!chosen) return;
     const { write, mime } = LIST_FORMATS[chosen];
     const about = { mime, title: words('title') };
@@ -124,7 +127,7 @@ export function PlaceListScreen({ route }) {
   }
 
   const count = places.length;
-  const withMap = wide && !low && count > 0;
+  const withMap = tablet && count > 0;
   const list = (
     <View style={layouts.pane}>
       {count > 0 && <SearchField label={words('search')} value={typed} onChangeText={setTyped} />}
@@ -172,7 +175,7 @@ export function PlaceListScreen({ route }) {
           label={t('placeList.add')}
           onPress={() => showOnMap('editPlace', { collection })}
         />
-        <Button icon="download-outline" label={t('placeList.import')} onPress={pickList} />
+        <Button icon="document-attach-outline" label={t('placeList.import')} onPress={pickList} />
       </ButtonRow>
     </View>
   );

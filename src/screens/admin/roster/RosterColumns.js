@@ -7,7 +7,7 @@ const ICONS = {
   firstName: 'person-outline',
   username: 'at',
   email: 'mail',
-  role: 'shield-checkmark',
+  role: 'id-card',
 };
 
 /** Which sheet and columns are read. A tap changes that. */
@@ -41,7 +41,7 @@ export function RosterColumns({ table: { headers, columns, sheet, sheets }, rost
   return (
     <Card title={t('lists.columns')}>
       {sheets?.length > 1 && (
-        <Row icon="layers" title={t('roster.sheet')} subtitle={sheet} onPress={chooseSheet} />
+        <Row icon="browsers" title={t('roster.sheet')} subtitle={sheet} onPress={chooseSheet} />
       )}
       {ROSTER_FIELDS.map((field) => (
         <Row

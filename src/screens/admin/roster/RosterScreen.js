@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { NO_COLUMN } from '../../../../domain/roster/fields.js';
-import { Button, Caption, layouts, Notice, Screen, useBusy } from '../../../components/index.js';
+import { Button, Caption, layouts, Notice, Screen, useDialogs } from '../../../components/index.js';
 import { useAppearance } from '../../../context/appearance.js';
 import { useText } from '../../../context/stores.js';
 import { AwaitingServer, OutdatedNotice } from '../../shared/ServerState.js';
@@ -18,7 +18,7 @@ function obstacleIn({ needsSheet, columns, users }) {
 export function RosterScreen({ route: { params } }) {
   const { t } = useText();
   const { wide } = useAppearance();
-  const [busy, whileBusy] = useBusy();
+  const { attempt } = useDialogs();
   const roster = useRoster(params);
   const { value: table, error, reload } = roster.preview;
 
@@ -28,8 +28,7 @@ export function RosterScreen({ route: { params } }) {
     <Button
       icon="person-add"
       label={t('roster.create', { count: table.users.length })}
-      busy={busy}
-      onPress={() => whileBusy(roster.create)}
+      onPress={() => attempt(roster.create)}
     />
   );
   return (

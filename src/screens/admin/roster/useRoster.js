@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
+import { Problem } from '../../../../domain/Problem.js';
 import { useLoaded } from '../../../components/index.js';
 import { useApi, useDevice, useOnline, usePrefs, useText } from '../../../context/stores.js';
-import { asUnconfirmed } from '../../../services/unconfirmed.js';
+import { useServerChange } from '../../shared/useServerChange.js';
 
 const TIMEOUT_MS = 60_000;
 
@@ -11,6 +12,7 @@ const TIMEOUT_MS = 60_000;
  */
 export function useRoster({ path, filename }) {
   const api = useApi();
+  const answerTo = useServerChange();
   const prefs = usePrefs();
   const online = useOnline();
   const { files, ids } = useDevice();
@@ -39,8 +41,8 @@ export function useRoster({ path, filename }) {
     chooseSheet: (sheet) => setChoices({ sheet }),
     chooseColumn: (field, column) => setChoices({ ...choices, [field]: column }),
     async create() {
-      await prefs.set('rosterChangeId', changeId);
-      const reply = await send({ slips: language }).catch(asUnconfirmed);
+      if (!(await prefs.set('rosterChangeId', changeId))) throw new Problem('storage_full');
+      const reply = await answerTo(send({ slips: language }));
       // Another admin may have made the same accounts since the preview.
       if (reply.slips) setMade(reply);
       else preview.reload();

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { bboxCenter } from '../../../../domain/geo.js';
 import { gridsAt, gridWithCode } from '../../../../domain/gridChoices.js';
 import { formatNationalGrid } from '../../../../domain/nationalGrid.js';
-import { Button, Caption, Card, Field, Row } from '../../../components/index.js';
+import { Button, Caption, Card, Field, Row, useLeaveGuard } from '../../../components/index.js';
 import { useCollection, useSearchActions, useText } from '../../../context/stores.js';
 
 const Option = ({ chosen, ...props }) => (
@@ -21,6 +21,7 @@ function OtherGridCard({ onChange }) {
   const { t } = useText();
   const [code, setCode] = useState('');
   const [refused, setRefused] = useState(null);
+  useLeaveGuard(code !== '');
   async function choose() {
     const grid = gridWithCode(code);
     if (!grid) setRefused(code);

@@ -29,13 +29,14 @@ import {
   useText,
 } from '../../../context/stores.js';
 import { KIND_OF, recordLook, recordPlace } from '../../../services/map/place.js';
+import { isAllRead } from '../../../stores/records.js';
 import { ConflictNotice } from '../../shared/ConflictNotice.js';
 import { useOpenDocument } from '../../shared/documents/useOpenDocument.js';
 import { useShowOnMap } from '../../shared/map/useShowOnMap.js';
 import { PlaceIcon } from '../../shared/places/PlaceIcon.js';
 import { bylineOf } from '../../shared/reports/Reports.js';
 import { useReportMarker } from '../../shared/reports/useReporting.js';
-import { useUndoableChange } from '../../shared/useUndoableChange.js';
+import { useUndoableChange } from '../../shared/useEdit.js';
 
 function useAccept() {
   const text = useText();
@@ -82,7 +83,9 @@ function ReportEntry({ report }) {
           {describeFinding(report, text)}
         </Text>
         <Caption>{bylineOf(report, text)}</Caption>
-        {confirmed && <Tag icon="flag" label={t('fieldReport.confirmed')} style={layouts.below} />}
+        {confirmed && (
+          <Tag icon="construct" label={t('fieldReport.confirmed')} style={layouts.below} />
+        )}
         {!exists && <Tag label={t('conflict.deleted')} style={layouts.below} />}
       </Row>
       <View style={styles.decision}>
@@ -115,7 +118,7 @@ export function FieldReportsScreen() {
   const accept = useAccept();
   const all = useCollection('fieldReports');
   // A subject that is not loaded yet would look deleted.
-  const loaded = useRecords((records) => Object.values(records.loaded).every(Boolean));
+  const loaded = useRecords(isAllRead);
   const reports = useMemo(() => (loaded ? byUrgency(all) : []), [all, loaded]);
   const checks = reports.filter((report) => !isProblem(report));
   const footer = checks.length > 1 && (
@@ -131,7 +134,7 @@ export function FieldReportsScreen() {
       {!loaded && <Loading />}
       {loaded && reports.length === 0 && (
         <EmptyState
-          icon="flag-outline"
+          icon="construct-outline"
           title={t('fieldReport.empty')}
           message={t('fieldReport.emptyHint')}
         />

@@ -11,7 +11,7 @@ export function UpkeepRows() {
   return (
     <>
       <LinkRow
-        icon="flag"
+        icon="construct"
         iconTone={reports ? 'warning' : 'plain'}
         title={t('admin.areas.fieldReports')}
         subtitle={reports ? t('fieldReport.open', { number: reports }) : t('fieldReport.empty')}

@@ -1,14 +1,8 @@
 import { useRef } from 'react';
 import { password as passwordSchema } from '../../../../domain/schemas/accounts.js';
 import { Card, Row, useDialogs } from '../../../components/index.js';
-import {
-  useApi,
-  useDevice,
-  useRevocationActions,
-  useSession,
-  useText,
-} from '../../../context/stores.js';
-import { asUnconfirmed } from '../../../services/unconfirmed.js';
+import { useApi, useDevice, useSession, useText } from '../../../context/stores.js';
+import { useServerChange } from '../../shared/useServerChange.js';
 import { suggestPassword } from './suggestPassword.js';
 import { AS_TYPED } from './UserFields.js';
 
@@ -16,17 +10,22 @@ import { AS_TYPED } from './UserFields.js';
 export function AccessCard({ user, onChanged, onIssued }) {
   const { t, format } = useText();
   const api = useApi();
+  const answerTo = useServerChange();
   const device = useDevice();
   const me = useSession(({ user }) => user);
   const dialogs = useDialogs();
   const { id, displayName: name, active, lastSyncAt } = user;
-  const revocations = useRevocationActions();
   // A reset that got no answer may have worked, so the next try repeats it.
   const tried = useRef(null);
   const send = (fields, changeId) =>
     dialogs.attempt(() =>
-      api.patch(`/admin/users/${id}`, fields, { query: { changeId } }).catch(asUnconfirmed),
+      answerTo(api.patch(`/admin/users/${id}`, fields, { query: { changeId } })),
     );
+
+  function setPassword(password) {
+    tried.current = { password, changeId: tried.current?.changeId ?? device.ids.next() };
+    return send({ password }, tried.current.changeId);
+  }
 
   async function resetPassword() {
     const password = await dialogs.prompt({
@@ -36,19 +35,18 @@ export function AccessCard({ user, onChanged, onIssued }) {
       confirmLabel: t('admin.users.resetConfirm'),
       initial: tried.current?.password ?? suggestPassword(device.ids.next()),
       schema: passwordSchema,
+      save: setPassword,
       ...AS_TYPED,
     });
     if (!password) return;
-    tried.current = { password, changeId: tried.current?.changeId ?? device.ids.next() };
-    if (!(await send({ password }, tried.current.changeId))) return;
     tried.current = null;
     onIssued({ ...user, password, title: t('admin.users.resetDone') });
   }
 
   async function switchTo(wanted) {
-    if (!(await send({ active: wanted }))) return;
+    // A lost device that has stayed offline must not get back in with its account.
+    if (!(await send({ active: wanted, endSignIns: wanted }))) return;
     dialogs.toast(t(wanted ? 'admin.users.nowEnabled' : 'admin.users.nowDisabled', { name }));
-    revocations.compare();
     onChanged();
   }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { newUser, userProfile } from '../../../../domain/schemas/accounts.js';
 import { Button, layouts, Scroller, useDialogs, useSchemaForm } from '../../../components/index.js';
 import { useApi, useDevice, useText } from '../../../context/stores.js';
-import { asUnconfirmed } from '../../../services/unconfirmed.js';
+import { useServerChange } from '../../shared/useServerChange.js';
 import { AccessCard } from './AccessCard.js';
 import { suggestPassword } from './suggestPassword.js';
 import { UserFields } from './UserFields.js';
@@ -15,15 +15,17 @@ const BLANK = { displayName: '', username: '', email: '', role: 'member' };
 export function UserEditor({ user, onDirty, onSaved, onAccessChanged, onIssued }) {
   const { t, format } = useText();
   const api = useApi();
+  const answerTo = useServerChange();
   const device = useDevice();
   const dialogs = useDialogs();
-  const [initial] = useState(() =>
-    user
-      ? { ...pick(user, Object.keys(BLANK)), email: user.email ?? '' }
-      : { ...BLANK, password: suggestPassword(device.ids.next()) },
-  );
+  const [blank] = useState(() => ({ ...BLANK, password: suggestPassword(device.ids.next()) }));
   const [changeId] = useState(() => device.ids.next());
-  const form = useSchemaForm(user ? userProfile : newUser, initial);
+  const values = user ? { ...pick(user, Object.keys(BLANK)), email: user.email ?? '' } : blank;
+  // Untouched inputs follow the server: another admin's change, or one that got no answer.
+  const form = useSchemaForm(user ? userProfile : newUser, values, {
+    values,
+    resetOptions: { keepDirtyValues: true },
+  });
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
 
   useEffect(() => {
@@ -32,19 +34,19 @@ export function UserEditor({ user, onDirty, onSaved, onAccessChanged, onIssued }
   }, [onDirty, isDirty]);
 
   async function create(fields) {
-    await api.post('/admin/users', fields, { query: { changeId } });
+    await answerTo(api.post('/admin/users', fields, { query: { changeId } }));
     onIssued({ ...fields, title: t('admin.users.created') });
   }
 
   async function change(fields) {
-    await api.patch(`/admin/users/${user.id}`, pick(fields, Object.keys(dirtyFields)));
+    await answerTo(api.patch(`/admin/users/${user.id}`, pick(fields, Object.keys(dirtyFields))));
     dialogs.toast(t('admin.users.saved'));
   }
 
   const submit = form.handleSubmit((fields) =>
     dialogs.attempt(async () => {
       try {
-        await (user ? change(fields) : create(fields)).catch(asUnconfirmed);
+        await (user ? change(fields) : create(fields));
       } catch (error) {
         if (error.code !== 'login_taken') throw error;
         form.setError(error.details.field, { message: format.error(error) }, { shouldFocus: true });

@@ -45,7 +45,7 @@ export function UserList({ users, selectedId, onOpen, onAdd }) {
       <ButtonRow>
         <Button
           variant="secondary"
-          icon="download-outline"
+          icon="document-attach-outline"
           label={t('roster.import')}
           onPress={pickRoster}
         />

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { layouts, Row, Tag } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 
-export const ROLE_ICONS = { member: 'person', commander: 'megaphone', admin: 'shield-checkmark' };
+export const ROLE_ICONS = { member: 'person', commander: 'ribbon', admin: 'shield-checkmark' };
 export const OVERDUE_MS = 14 * 24 * 3600_000;
 
 function StateTag({ user: { active, lastSyncAt }, now }) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
+  Hideable,
   layouts,
   Screen,
   space,
@@ -59,11 +60,11 @@ export function UsersScreen() {
       <OutdatedNotice {...server} />
       {users ? (
         <View style={styles.panes}>
-          <View style={[wide ? styles.list : layouts.fill, editorAlone && layouts.hidden]}>
+          <Hideable hidden={editorAlone} style={wide ? styles.list : layouts.fill}>
             <UserList users={users} selectedId={openId} onOpen={open} onAdd={() => open(NEW)} />
-          </View>
+          </Hideable>
           {openId && (
-            <View style={issued ? layouts.hidden : layouts.fill}>
+            <Hideable hidden={issued} style={layouts.fill}>
               <UserEditor
                 key={openId}
                 user={user}
@@ -72,7 +73,7 @@ export function UsersScreen() {
                 onIssued={setIssued}
                 onAccessChanged={dirty ? server.reload : finish}
               />
-            </View>
+            </Hideable>
           )}
           {issued && <IssuedPasswordCard issued={issued} onDone={() => setIssued(null)} />}
           {!openId && !issued && wide && (

@@ -14,13 +14,13 @@ import {
   IconButton,
   layouts,
   Screen,
-  useDialogs,
   useLeaveGuard,
 } from '../../../components/index.js';
-import { useRecordActions, useText } from '../../../context/stores.js';
+import { useText } from '../../../context/stores.js';
 import { typedSizes, VEHICLE_FORMS } from '../../../services/route/vehicleForm.js';
 import { RecordNews } from '../../shared/RecordNews.js';
 import { SignChoice } from '../../shared/Sign.js';
+import { useUndoableChange } from '../../shared/useEdit.js';
 import { useFleet } from '../../shared/useFleet.js';
 import { useRecordForm } from '../../shared/useRecordForm.js';
 import { SizeFields } from '../../shared/VehicleParts.js';
@@ -47,12 +47,11 @@ function SignField({ control }) {
   );
 }
 
-export function VehicleEditor({ route }) {
-  const { id } = route.params;
+/** Without `onDone`, it leaves by going back. */
+export function VehicleEditor({ id, onDone }) {
   const text = useText();
   const { t } = text;
-  const dialogs = useDialogs();
-  const { change, undo } = useRecordActions();
+  const change = useUndoableChange();
   const others = useFleet().filter((vehicle) => vehicle.id !== id);
   const isFree = (name) => !others.some((other) => nameKey(other.name) === nameKey(name));
   const form = useRecordForm('vehicles', id, {
@@ -72,14 +71,12 @@ export function VehicleEditor({ route }) {
   });
   const { control, seen } = form;
   const leave = useLeaveGuard(form.dirty);
-  const submit = form.handleSubmit(async (values) => (await form.save(values)) && leave());
+  const submit = form.submit(() => leave(onDone));
 
-  const remove = () =>
-    dialogs.attempt(async () => {
-      const steps = await change([{ collection: 'vehicles', id, seen, deleted: true }]);
-      leave();
-      dialogs.toast(t('fleet.deleted', { name: seen.name }), () => undo(steps));
-    });
+  async function remove() {
+    const removal = { collection: 'vehicles', id, seen, deleted: true };
+    if (await change([removal], t('fleet.deleted', { name: seen.name }))) leave(onDone);
+  }
 
   return (
     <Screen
@@ -88,7 +85,12 @@ export function VehicleEditor({ route }) {
         seen && <IconButton icon="trash-outline" label={t('common.delete')} onPress={remove} />
       }
       footer={
-        <Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />
+        <Button
+          icon="checkmark"
+          label={t('common.save')}
+          busy={form.formState.isSubmitting}
+          onPress={submit}
+        />
       }
     >
       <RecordNews news={form.news} />
@@ -99,3 +101,5 @@ export function VehicleEditor({ route }) {
     </Screen>
   );
 }
+
+export const VehicleEditorScreen = ({ route }) => <VehicleEditor id={route.params.id} />;

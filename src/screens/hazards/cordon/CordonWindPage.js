@@ -45,7 +45,7 @@ export function CordonWindPage({ form: { cordon, weatherWind, setWind } }) {
       {weatherWind && (
         <Button
           variant="secondary"
-          icon="refresh"
+          icon="partly-sunny"
           label={t('plume.takeWind')}
           onPress={() => setWind(cordonWind(weatherWind))}
         />

@@ -79,7 +79,7 @@ export function SpillPage({ form, onOpen }) {
       </View>
       <Card>
         <ToggleRow
-          icon="flame"
+          icon="bonfire"
           title={t('cordon.fire')}
           value={cordon.fire}
           onChange={(fire) => fill({ fire })}
@@ -110,14 +110,14 @@ export function SpillPage({ form, onOpen }) {
         />
         {dependsOn(cordon, 'solid', [false, true]) && (
           <ToggleRow
-            icon="grid"
+            icon="prism"
             title={t('cordon.solid')}
             value={cordon.solid}
             onChange={(solid) => fill({ solid })}
           />
         )}
         <Row
-          icon="flag"
+          icon="partly-sunny"
           title={t('cordon.page.wind')}
           subtitle={compact([
             windDirDeg === null ? t('cordon.noDirection') : windCourse(windDirDeg, text),
@@ -136,7 +136,7 @@ export function SpillPage({ form, onOpen }) {
           onPress={() => onOpen('inside')}
         />
         <Row
-          icon="locate"
+          icon="location"
           title={t('cordon.place')}
           subtitle={formatPoint(cordon)}
           onPress={move}

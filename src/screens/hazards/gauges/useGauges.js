@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy.js';
 import { useMemo, useState } from 'react';
-import { bearingDeg, distanceM } from '../../../../domain/geo.js';
+import { distanceM } from '../../../../domain/geo.js';
 import { useGaugeFeed, useHazardViewActions, useText } from '../../../context/stores.js';
+import { wayBetween } from '../../shared/places/wayTo.js';
 
 /** The gauges, nearest to the `site` first, each with how far `away` it is in words. */
 export function useGauges() {
@@ -13,7 +14,7 @@ export function useGauges() {
     () =>
       sortBy(data, (gauge) => distanceM(site, gauge)).map((gauge) => ({
         ...gauge,
-        away: `${format.distance(distanceM(site, gauge))} ${format.compass(bearingDeg(site, gauge))}`,
+        away: wayBetween(site, gauge, { format }),
       })),
     [data, site, format],
   );

@@ -52,7 +52,7 @@ export function SourcePage({ form }) {
         />
         <Button
           variant="secondary"
-          icon="locate"
+          icon="location"
           label={t('plume.moveSource')}
           aria-label={`${t('plume.moveSource')}, ${formatPoint({ lat, lon })}`}
           style={[styles.tight, styles.low]}

@@ -78,7 +78,7 @@ export function WindPage({ form }) {
         {wind && (wind.windAt !== values.windAt || values.windTyped) && (
           <Button
             variant="secondary"
-            icon="refresh"
+            icon="partly-sunny"
             label={t('hazards.layer.weather')}
             aria-label={t('plume.takeWind')}
             style={styles.low}

@@ -25,8 +25,9 @@ export function AlertUnits({ incidentId, onDone }) {
       confirmLabel: t('board.addOne'),
       autoCorrect: false,
       schema: unitName,
+      save: (typed) => edit(({ alertByName }) => alertByName(incidentId, typed)),
     });
-    if (name && (await edit(({ alertByName }) => alertByName(incidentId, name)))) onDone();
+    if (name) onDone();
   }
 
   return (

@@ -28,7 +28,7 @@ function CommandRow({ incidentId }) {
   const take = () => edit(({ takeCommand }) => takeCommand(incidentId), t('board.youCommand'));
   return (
     <Row
-      icon={command ? 'star' : 'star-outline'}
+      icon={command ? 'ribbon' : 'ribbon-outline'}
       iconTone="warning"
       title={command?.name ?? t('board.nobodyCommands')}
       subtitle={command && t('board.commandSince', { time: format.time(command.createdAt) })}
@@ -36,7 +36,7 @@ function CommandRow({ incidentId }) {
         canCommand &&
         command?.createdBy !== userId && (
           <TileButton
-            icon="hand-right"
+            icon="ribbon"
             caption={t('board.takeCommand')}
             onPress={take}
             style={styles.take}

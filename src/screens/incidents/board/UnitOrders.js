@@ -62,15 +62,18 @@ export function UnitOrders({ unit }) {
     strength: range(1, 10),
   };
 
-  async function set(field, chosen) {
-    const label = t(`unit.${field}`);
-    const initial = String(unit[field] ?? '');
-    const inputMode = field === 'strength' ? 'numeric' : 'text';
-    const ask = () =>
-      dialogs.prompt({ title: unit.name, label, initial, inputMode, schema: SCHEMAS[field] });
-    const tapped = chosen === unit[field] && field !== 'strength' ? '' : chosen;
-    const value = chosen === OTHER ? await ask() : tapped;
-    if (value !== null) await edit(({ report }) => report(unit, { [field]: value }));
+  function set(field, chosen) {
+    const save = (value) => edit(({ report }) => report(unit, { [field]: value }));
+    const clears = chosen === unit[field] && field !== 'strength';
+    if (chosen !== OTHER) return save(clears ? '' : chosen);
+    return dialogs.prompt({
+      title: unit.name,
+      label: t(`unit.${field}`),
+      initial: String(unit[field] ?? ''),
+      inputMode: field === 'strength' ? 'numeric' : 'text',
+      schema: SCHEMAS[field],
+      save,
+    });
   }
 
   function optionsOf(field) {

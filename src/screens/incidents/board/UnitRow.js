@@ -32,6 +32,7 @@ export const UnitRow = memo(function UnitRow({ unit, busyAt, unfolded, onUnfold 
       <Row
         leading={<UnitSign code={unit.symbolCode} />}
         title={name}
+        wholeTitle
         aria-expanded={unfolded}
         trailing={null}
         onPress={() => onUnfold(unfolded ? null : unit.key)}

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { EmptyState, IconButton, Loading, Screen } from '../../../components/index.js';
 import { useCollection, useRecords, useText } from '../../../context/stores.js';
+import { isAllRead } from '../../../stores/records.js';
 import { ConflictReview } from './ConflictReview.js';
 
 /** Shows one conflict at a time. Deciding it brings up the next. */
 export function ConflictsScreen({ route }) {
   const { t } = useText();
   const conflicts = useCollection('conflicts');
-  const loaded = useRecords((records) => Object.values(records.loaded).every(Boolean));
-  const [place, setPlace] = useState(() =>
-    Math.max(
-      0,
-      conflicts.findIndex(({ id }) => id === route.params?.id),
-    ),
-  );
+  const loaded = useRecords(isAllRead);
+  const [last, setLast] = useState({ id: route.params?.id, place: 0 });
   const count = conflicts.length;
-  const copy = conflicts[place % count];
+  // Conflicts come and go on other devices too, which must not put another one under the finger.
+  const found = conflicts.findIndex(({ id }) => id === last.id);
+  const place = found < 0 ? last.place % count : found;
+  const copy = conflicts[place];
+  if (copy && (copy.id !== last.id || place !== last.place)) setLast({ id: copy.id, place });
 
   if (!copy) {
     return (
@@ -36,13 +36,13 @@ export function ConflictsScreen({ route }) {
   return (
     <Screen
       title={t('conflict.title')}
-      subtitle={t('conflict.place', { place: (place % count) + 1, total: count })}
+      subtitle={t('conflict.place', { place: place + 1, total: count })}
       actions={
         count > 1 && (
           <IconButton
             icon="play-skip-forward"
             label={t('conflict.next')}
-            onPress={() => setPlace((place + 1) % count)}
+            onPress={() => setLast({ place: place + 1 })}
           />
         )
       }

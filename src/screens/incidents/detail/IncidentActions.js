@@ -29,7 +29,7 @@ export function IncidentActions({ incident: { id, title, status } }) {
       canCommand && (
         <Button
           variant="secondary"
-          icon="refresh"
+          icon="flame"
           label={t('incident.reopen')}
           onPress={() => save(() => reopen(id))}
         />

@@ -27,7 +27,7 @@ export function LogEntry({ entry, above }) {
           >
             {describeEvent(entry, text)}
           </Text>
-          <Caption>{entry.actorName}</Caption>
+          <Caption numberOfLines={1}>{entry.actorName}</Caption>
         </View>
         {entry.unlogged && <SyncTag record={entry.unlogged} />}
       </View>

@@ -1,15 +1,8 @@
 import { View } from 'react-native';
 import { note } from '../../../../domain/schemas/incidents.js';
-import {
-  Field,
-  IconButton,
-  layouts,
-  target,
-  useDialogs,
-  useSave,
-} from '../../../components/index.js';
+import { Field, IconButton, layouts, target, useDialogs } from '../../../components/index.js';
 import { useNotepad, useNotepadActions, useRecord, useText } from '../../../context/stores.js';
-import { useMayJoin } from '../../shared/useMayJoin.js';
+import { useEdit } from '../../shared/useEdit.js';
 
 const MOST = note.shape.text.maxLength;
 const ORDERS = ['out', 'rollCall', 'mayday'];
@@ -17,15 +10,14 @@ const ORDERS = ['out', 'rollCall', 'mayday'];
 export function NoteField({ incidentId, autoFocus }) {
   const { t, format } = useText();
   const dialogs = useDialogs();
-  const save = useSave();
+  const edit = useEdit();
   const open = useRecord('incidents', incidentId)?.status === 'active';
-  const mayJoin = useMayJoin();
   const { drafts } = useNotepad();
   const { type, add } = useNotepadActions();
   const draft = drafts[incidentId] ?? '';
   const tooLong = draft.trim().length > MOST;
   const ready = draft.trim() !== '' && !tooLong;
-  const send = async () => ready && (await mayJoin(incidentId)) && save(() => add(incidentId));
+  const send = () => ready && edit(() => add(incidentId), { incidentId });
 
   async function sendUrgent() {
     const usual = ORDERS.map((order) => t(`notes.orders.${order}`));
@@ -35,8 +27,7 @@ export function NoteField({ incidentId, autoFocus }) {
       message: t('notes.urgentHint'),
       options: options.map((value) => ({ value, label: value, icon: 'megaphone', danger: true })),
     });
-    if (text && (await mayJoin(incidentId)))
-      await save(() => add(incidentId, { text, urgent: true }));
+    if (text) await edit(() => add(incidentId, { text, urgent: true }), { incidentId });
   }
 
   return (

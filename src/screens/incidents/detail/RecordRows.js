@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator } from 'react-native';
-import { Card, colors, Row, useBusy, useDialogs } from '../../../components/index.js';
+import { Card, Row, useBusy, useDialogs } from '../../../components/index.js';
 import {
   useApi,
   useDevice,
@@ -17,7 +16,7 @@ export function RecordRows({ incident }) {
   const api = useApi();
   const device = useDevice();
   const records = useRecordStore();
-  const { syncNow } = useSyncActions();
+  const { syncRecords } = useSyncActions();
   const dialogs = useDialogs();
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
@@ -25,8 +24,16 @@ export function RecordRows({ incident }) {
   const [busy, whileBusy] = useBusy();
 
   async function openReport() {
-    const file = await fetchReport({ api, device, syncNow }, incident, { language, units });
-    if (navigation.isFocused()) navigation.navigate('Viewer', { file });
+    await syncRecords();
+    const count = records.actions.editsAbout(incident.id).filter(({ receipt }) => !receipt).length;
+    const file = await fetchReport({ api, device }, incident, { language, units });
+    if (!navigation.isFocused()) return;
+    navigation.navigate('Viewer', { file });
+    if (count > 0)
+      dialogs.inform({
+        title: t('incident.reportLacks', { count }),
+        message: t('incident.reportLacksHint'),
+      });
   }
 
   return (
@@ -35,16 +42,11 @@ export function RecordRows({ incident }) {
         icon="document-text"
         title={t('incident.report')}
         subtitle={t('incident.reportHint')}
-        trailing={
-          busy ? (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.cream} />
-          ) : undefined
-        }
-        disabled={busy}
+        busy={busy}
         onPress={() => whileBusy(openReport)}
       />
       <Row
-        icon="share-social"
+        icon="share"
         title={t('incident.export')}
         subtitle={t('incident.exportHint')}
         disabled={busy}

@@ -95,7 +95,7 @@ export function IncidentList({ children }) {
   const detail = shownId ? (
     <IncidentPane id={shownId} />
   ) : (
-    <EmptyState icon="reader-outline" title={t('incident.pickOne')} />
+    shown.length > 0 && <EmptyState icon="reader-outline" title={t('incident.pickOne')} />
   );
   return (
     <SplitView detail={detail}>

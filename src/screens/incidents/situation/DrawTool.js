@@ -1,16 +1,18 @@
 import { drawingText } from '../../../../domain/schemas/incidents.js';
 import { describeMeasure } from '../../../../domain/situation/measures.js';
 import { geometryFor } from '../../../../domain/situation/shapes.js';
-import { Button, ButtonRow, Sheet, useDialogs, useSave } from '../../../components/index.js';
+import { Button, ButtonRow, Sheet, useDialogs } from '../../../components/index.js';
 import {
   useDevice,
   useDrafting,
   useDraftingActions,
+  useSituation,
   useText,
   useToolActions,
 } from '../../../context/stores.js';
 import { canFinish } from '../../../stores/incidents/drafting.js';
 import { useMapGestures } from '../../shared/map/toolHooks.js';
+import { useEdit } from '../../shared/useEdit.js';
 import { NeedsIncident } from '../NeedsIncident.js';
 import { describeHoses } from './describeHoses.js';
 import { InkRow } from './InkRow.js';
@@ -24,7 +26,8 @@ function DrawSheet() {
   const device = useDevice();
   const toolActions = useToolActions();
   const dialogs = useDialogs();
-  const save = useSave();
+  const edit = useEdit();
+  const incidentId = useSituation((situation) => situation.incidentId);
   const selectAt = useSelectAt();
   const { mode, draft, radiusM, color: ink } = useDrafting();
   const {
@@ -38,15 +41,16 @@ function DrawSheet() {
   } = useDraftingActions();
   const drafting = draft.points.length > 0;
 
-  async function write(at) {
+  function write(at) {
     const label = t('shape.text');
-    const text = await dialogs.prompt({
+    return dialogs.prompt({
       title: label,
       label,
       hideLabel: true,
       schema: drawingText.min(1),
+      // The incident may be closed, and so no longer active, by the time the text is typed.
+      save: (text) => edit(() => draw('text', [at], { text, incidentId }), { incidentId }),
     });
-    if (text) await save(() => draw('text', [at], text));
   }
 
   function addVertex(at) {
@@ -58,7 +62,7 @@ function DrawSheet() {
     select: selectAt,
     freehand: selectAt,
     text: write,
-    circle: (at) => save(() => drawCircle(at)),
+    circle: (at) => edit(() => drawCircle(at)),
   };
   const onPress = taps[mode] ?? addVertex;
   // While a shape is being drawn, a long press selects nothing: it is usually the start of a pan.
@@ -71,13 +75,13 @@ function DrawSheet() {
         icon="checkmark"
         label={t('draw.finish')}
         disabled={!canFinish(draft)}
-        onPress={() => save(finish)}
+        onPress={() => edit(finish)}
       />
     </ButtonRow>
   ) : (
     <ButtonRow>
       <Button
-        icon="hand-left"
+        icon="move"
         variant={mode === 'select' ? 'primary' : 'dark'}
         role="radio"
         aria-checked={mode === 'select'}

@@ -48,7 +48,7 @@ const Grip = memo(function Grip({ item, handle, view, toolless, onPreview }) {
     if (!saved || !toolless) return;
     // The finger may have meant to move the map, and without a tool there is no undo button.
     dialogs.toast(text.t('event.moved', { item: describeItem(item, text) }), () =>
-      save(() => situationActions.change({ ...item, ...change }, { lat: item.lat, lon: item.lon })),
+      situationActions.change({ ...item, ...change }, { lat: item.lat, lon: item.lon }),
     );
   }
 

@@ -10,10 +10,10 @@ import {
   Text,
   useBackButton,
   useDialogs,
-  useSave,
 } from '../../../components/index.js';
 import { useDraftingActions, useSituationActions, useText } from '../../../context/stores.js';
 import { useMapGestures, useToolShown } from '../../shared/map/toolHooks.js';
+import { useEdit } from '../../shared/useEdit.js';
 import { InkRow } from './InkRow.js';
 import { ItemFacts } from './ItemFacts.js';
 import { RadiusRow } from './RadiusRow.js';
@@ -22,35 +22,40 @@ import { useSelectAt } from './useSelection.js';
 const TURN_DEG = 15;
 
 /** Edits the selected item. Its place and shape are changed on the map, by its handles. */
-export function ItemSheet({ item }) {
+export function ItemSheet({ item, onRemoved }) {
   const { t } = useText();
   const situationActions = useSituationActions();
   const draftingActions = useDraftingActions();
   const dialogs = useDialogs();
-  const save = useSave();
+  const edit = useEdit();
   const selectAt = useSelectAt();
   const shape = shapeOf(item);
-  const change = (fields) => save(() => situationActions.change(item, fields));
+  const change = (fields) =>
+    edit(() => situationActions.change(item, fields), { incidentId: item.incidentId });
   const turn = (degrees) => change({ rotationDeg: normalizeDeg(item.rotationDeg + degrees) });
   const deselect = () => draftingActions.choose({ selectedId: null });
 
   useMapGestures({ onPress: selectAt, onLongPress: selectAt });
   useBackButton(useToolShown(), deselect);
 
+  async function remove() {
+    if (await edit(() => situationActions.remove(item))) onRemoved?.(item);
+  }
+
   const wording = t(shape === 'text' ? 'shape.text' : 'draw.label');
-  async function relabel() {
+  function relabel() {
     const [field, schema] =
       shape === 'symbol'
         ? ['label', tacticalSymbol.shape.label]
         : ['text', drawingText.min(shape === 'text' ? 1 : 0)];
-    const typed = await dialogs.prompt({
+    return dialogs.prompt({
       title: wording,
       label: wording,
       hideLabel: true,
       initial: item[field] ?? '',
       schema,
+      save: (typed) => change({ [field]: typed }),
     });
-    if (typed !== null) await change({ [field]: typed });
   }
 
   const square = { variant: 'secondary', size: target.main };
@@ -61,7 +66,7 @@ export function ItemSheet({ item }) {
         icon="trash"
         tone="danger"
         label={t('common.delete')}
-        onPress={() => save(() => situationActions.remove(item))}
+        onPress={remove}
       />
       <Button grow variant="secondary" icon="pricetag-outline" label={wording} onPress={relabel} />
       <Button grow label={t('common.done')} onPress={deselect} />
@@ -79,7 +84,7 @@ export function ItemSheet({ item }) {
         <View style={layouts.line}>
           <IconButton
             {...square}
-            icon="refresh"
+            icon="reload"
             repeats
             label={t('draw.turnLeft')}
             style={[layouts.grow, styles.mirrored]}
@@ -90,7 +95,7 @@ export function ItemSheet({ item }) {
           </Text>
           <IconButton
             {...square}
-            icon="refresh"
+            icon="reload"
             repeats
             label={t('draw.turnRight')}
             style={layouts.grow}

@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { describeItem } from '../../../../domain/situation/describe.js';
-import { useDialogs, useSave } from '../../../components/index.js';
+import { collectionOf } from '../../../../domain/situation/shapes.js';
+import { useDialogs } from '../../../components/index.js';
 import {
   useDraftingActions,
   useDraftingStore,
@@ -10,7 +11,6 @@ import {
   useText,
   useToolActions,
 } from '../../../context/stores.js';
-import { syncStateOf } from '../../../services/sync/syncState.js';
 import { useMapGestures, useToolShown } from '../../shared/map/toolHooks.js';
 import { ItemFacts } from './ItemFacts.js';
 import { useSelectAt, useSelected, useSignKeptInView } from './useSelection.js';
@@ -31,30 +31,29 @@ export function ItemTool({ id }) {
   const draftingStore = useDraftingStore();
   const { closeTool } = useToolActions();
   const dialogs = useDialogs();
-  const save = useSave();
   const shown = useToolShown();
   useSignKeptInView(shown);
 
   // The undo button leaves with this tool, so a deletion offers its own.
-  const leave = useEffectEvent((lastId) => {
-    closeTool();
-    const item = lastId && (find('symbols', lastId) ?? find('drawings', lastId));
-    if (!item?.deleted || syncStateOf(item) !== 'local') return;
+  const offerUndo = (item) =>
     dialogs.toast(text.t('event.removed', { item: describeItem(item, text) }), () =>
-      save(() => situationActions.change(item, { deleted: false })),
+      situationActions.change(find(collectionOf(item), item.id), { deleted: false }),
     );
-  });
 
   useEffect(() => {
     draftingActions.choose({ selectedId: id });
   }, [draftingActions, id]);
   useEffect(() => {
     if (!shown) return undefined;
-    if (!draftingStore.getState().selectedId) return leave();
+    if (!draftingStore.getState().selectedId) return closeTool();
     return draftingStore.subscribe(({ selectedId }, before) => {
-      if (before.selectedId && !selectedId) leave(before.selectedId);
+      if (before.selectedId && !selectedId) closeTool();
     });
-  }, [draftingStore, shown]);
+  }, [draftingStore, shown, closeTool]);
 
-  return useHasRole('commander') ? <Workbench /> : <ReadOnly onClose={closeTool} />;
+  return useHasRole('commander') ? (
+    <Workbench onRemoved={offerUndo} />
+  ) : (
+    <ReadOnly onClose={closeTool} />
+  );
 }

@@ -63,9 +63,11 @@ export const SignPalette = memo(function SignPalette({ onCarry }) {
     Keyboard.dismiss();
     const vehicle = fleet.find((one) => one.id === id);
     if (!vehicle) return save(() => place(id, at));
-    choose({ sign: null });
     const { symbolCode, name } = vehicle;
-    return save(() => add({ symbolCode, label: name, lat: at.lat, lon: at.lon }));
+    return save(async () => {
+      await add({ symbolCode, label: name, lat: at.lat, lon: at.lon });
+      choose({ sign: null });
+    });
   }
 
   // A drag that ends on the palette itself is a swipe to another page.

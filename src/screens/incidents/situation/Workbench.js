@@ -66,7 +66,7 @@ function UndoBar({ hint }) {
 }
 
 /** What the editing tools share: undo and redo, a hint, and the selected item's sheet in place of theirs. */
-export function Workbench({ hint, children }) {
+export function Workbench({ hint, onRemoved, children }) {
   const { closeTool } = useToolActions();
   const { setFollowing } = useCameraActions();
   const { setLayer } = useLayerSwitchActions();
@@ -98,7 +98,7 @@ export function Workbench({ hint, children }) {
         )}
         <UndoBar hint={!selected && hint} />
       </MapTop>
-      {selected ? <ItemSheet item={selected} /> : children}
+      {selected ? <ItemSheet item={selected} onRemoved={onRemoved} /> : children}
     </>
   );
 }

@@ -9,7 +9,7 @@ export function EditButtons({ editing }) {
   const [second, first] = chosen
     ? [
         {
-          icon: 'arrow-redo-outline',
+          icon: 'return-down-forward-outline',
           label: t('info.action.move'),
           onPress: () => editing.startMove(chosen),
         },

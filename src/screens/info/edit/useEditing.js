@@ -1,8 +1,9 @@
 import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
 import { nameOf } from '../../../../domain/library/paths.js';
-import { useDialogs, useSave } from '../../../components/index.js';
-import { useLibraryActions, useText } from '../../../context/stores.js';
+import { useDialogs } from '../../../components/index.js';
+import { useLibraryActions, useRecordActions, useText } from '../../../context/stores.js';
+import { useEdit } from '../../shared/useEdit.js';
 import { useImport } from './useImport.js';
 import { useNaming } from './useNaming.js';
 
@@ -19,8 +20,11 @@ const wordsFor = (entries) => ({
 const keyOf = (entry) => entry.id ?? `/${entry.path}`;
 
 /** The folders and documents that are ticked. `selection` is null while nobody is selecting. */
-function useSelection(folder) {
-  const [selection, setSelection] = useState(null);
+function useSelection(tree, folder) {
+  const { find } = useRecordActions();
+  const [ticked, setSelection] = useState(null);
+  const exists = ([, { id, path }]) => (id ? !find('documents', id)?.deleted : tree.has(path));
+  const selection = ticked && new Map([...ticked].filter(exists));
   const [madeIn, setMadeIn] = useState(folder.path);
   if (madeIn !== folder.path) {
     setMadeIn(folder.path);
@@ -48,19 +52,17 @@ function useSelection(folder) {
 /** All that an admin can do in `folder`. An entry is a document or a folder of the tree. */
 export function useEditing(tree, folder) {
   const { t } = useText();
-  const save = useSave();
+  const edit = useEdit();
   const libraryActions = useLibraryActions();
   const dialogs = useDialogs();
-  const selecting = useSelection(folder);
+  const selecting = useSelection(tree, folder);
   const [moving, setMoving] = useState(null);
 
-  const undoable = (message, change) =>
-    save(async () => {
-      const undo = await change(libraryActions);
-      selecting.endSelection();
-      setMoving(null);
-      dialogs.toast(message, () => dialogs.attempt(undo));
-    });
+  async function undoable(message, change) {
+    if (!(await edit(() => change(libraryActions), { message }))) return;
+    selecting.endSelection();
+    setMoving(null);
+  }
 
   return {
     ...selecting,

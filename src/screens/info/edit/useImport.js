@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Card, Row, useDialogs } from '../../../components/index.js';
+import { Card, useDialogs } from '../../../components/index.js';
 import {
   useDevice,
   useLibraryActions,
   useText,
   useTreeImportActions,
 } from '../../../context/stores.js';
+import { RefusedRow } from '../RefusedRow.js';
 import { importPicked } from '../../../services/library/importPicked.js';
 import { useListImport } from '../../shared/useListImport.js';
 
@@ -14,26 +15,17 @@ const ICONS = {
   layer: 'map',
   hydrants: 'water',
   objects: 'business',
-  replace: 'sync',
+  replace: 'repeat',
   keepBoth: 'copy',
 };
 
-function RefusedFiles({ refused }) {
-  const { format } = useText();
-  return (
-    <Card>
-      {refused.map(({ name, error }, index) => (
-        <Row
-          key={index}
-          icon="alert-circle"
-          iconTone="danger"
-          title={name}
-          subtitle={format.error(error)}
-        />
-      ))}
-    </Card>
-  );
-}
+const RefusedFiles = ({ refused }) => (
+  <Card>
+    {refused.map(({ name, error }, index) => (
+      <RefusedRow key={index} name={name} error={error} />
+    ))}
+  </Card>
+);
 
 export function useImport(folder) {
   const { t } = useText();

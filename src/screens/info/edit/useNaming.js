@@ -1,15 +1,16 @@
 import { joinPath, parentOf } from '../../../../domain/library/paths.js';
 import { folderName, libraryDocument } from '../../../../domain/schemas/library.js';
-import { useDialogs } from '../../../components/index.js';
+import { useDialogs, useSave } from '../../../components/index.js';
 import { useLibraryActions, useText } from '../../../context/stores.js';
 
 /** Asks for the name of a new folder, or for the new name of a folder or a document. */
 export function useNaming(tree, folder) {
   const { t } = useText();
   const dialogs = useDialogs();
+  const save = useSave();
   const edits = useLibraryActions();
 
-  async function askFolderPath(parent, question, own) {
+  async function askFolderPath(parent, question, savePath, own) {
     const isFree = (typed) =>
       !tree
         .get(parent)
@@ -18,32 +19,31 @@ export function useNaming(tree, folder) {
       label: t('info.folderName'),
       initial: own?.name,
       schema: folderName.refine(isFree, { params: { key: 'info.folderTaken' } }),
+      save: (typed) => save(() => savePath(joinPath(parent, typed))),
       ...question,
     });
     return name && joinPath(parent, name);
   }
 
   return {
-    async addFolder(parent = folder.path) {
+    addFolder(parent = folder.path) {
       const question = { title: t('info.newFolder'), confirmLabel: t('info.create') };
-      const path = await askFolderPath(parent, question);
-      return path && (await dialogs.attempt(() => edits.addFolder(path))) && path;
+      return askFolderPath(parent, question, edits.addFolder);
     },
 
-    async rename(entry) {
+    rename(entry) {
       const title = t('info.action.rename');
       if (entry.path) {
-        const path = await askFolderPath(parentOf(entry.path), { title }, entry);
-        return path && dialogs.attempt(() => edits.renameFolder(entry.path, path));
+        const moveTo = (path) => edits.renameFolder(entry.path, path);
+        return askFolderPath(parentOf(entry.path), { title }, moveTo, entry);
       }
-      const schema = libraryDocument.shape.title;
-      const typed = await dialogs.prompt({
+      return dialogs.prompt({
         title,
         label: t('info.documentTitle'),
         initial: entry.title,
-        schema,
+        schema: libraryDocument.shape.title,
+        save: (typed) => save(() => edits.renameDocument(entry.id, typed, entry)),
       });
-      return typed && dialogs.attempt(() => edits.renameDocument(entry.id, typed, entry));
     },
   };
 }

@@ -2,8 +2,6 @@ import { useLayoutEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { CardSlice, CardStrip, layouts, LongList } from '../../../components/index.js';
 
-const STAY_AT_TOP = { disabled: true };
-
 function linesOf(sections) {
   const lines = [];
   for (const section of sections.filter(({ items }) => items.length > 0)) {
@@ -24,7 +22,7 @@ const typeOf = ({ section, item }) => (item ? section.kind : 'strip');
  */
 export function CardList({ topic, sections, renderRow }) {
   const list = useRef(null);
-  useLayoutEffect(() => list.current.scrollToTop(), [topic]);
+  useLayoutEffect(() => list.current?.scrollToTop(), [topic]);
   const lines = useMemo(() => linesOf(sections), [sections]);
   const renderLine = ({ item: { section, item } }) => {
     if (!item) return <CardStrip title={section.title} icon={section.icon} />;
@@ -42,8 +40,7 @@ export function CardList({ topic, sections, renderRow }) {
       renderItem={renderLine}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      maintainVisibleContentPosition={STAY_AT_TOP}
-      keyboardShouldPersistTaps="handled"
+
       showsVerticalScrollIndicator={false}
     />
   );

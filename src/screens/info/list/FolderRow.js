@@ -8,5 +8,5 @@ export function FolderRow({ folder: { name, total, folders }, ...props }) {
     folders.length > 0 && t('info.folderCount', { count: folders.length }),
   ];
   const subtitle = counts.filter(Boolean).join(' · ') || t('info.empty');
-  return <Row icon="folder" title={name} subtitle={subtitle} {...props} />;
+  return <Row icon="folder" title={name} wholeTitle subtitle={subtitle} {...props} />;
 }

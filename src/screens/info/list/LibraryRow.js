@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
 import { mayWithdraw } from '../../../../domain/preplans/fieldReports.js';
-import { IconButton, useNow } from '../../../components/index.js';
+import { IconButton, useNow, useSave } from '../../../components/index.js';
 import { useSession, useShelfActions, useShelfStore, useText } from '../../../context/stores.js';
 import { checkable } from '../../shared/documents/checkable.js';
 import { DocumentRow } from '../../shared/documents/DocumentRow.js';
@@ -23,6 +23,7 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
   const { t, format } = useText();
   const shelf = useShelfStore();
   const { toggleFavourite } = useShelfActions();
+  const save = useSave();
   const showMenu = useMenu();
   const { navigate } = useNavigation();
   const isFolder = section.kind === 'folder';
@@ -41,7 +42,7 @@ export function LibraryRow({ item, section, found, editing, shownId, onFolder, o
     const elsewhere = found || section.key !== 'documents';
     const actions = {
       ...(!isFolder && {
-        [favourite]: () => toggleFavourite(entry.id),
+        [favourite]: () => save(() => toggleFavourite(entry.id)),
         showFolder: elsewhere && (() => onFolder(entry.folder)),
         share: share && copy?.path && !copy.outdated && (() => share(name, copy)),
         report: () => reportProblem('documents', entry),

@@ -4,7 +4,7 @@ import { IconButton, useDialogs } from '../../../components/index.js';
 import { useShelfActions, useShelfStore, useText } from '../../../context/stores.js';
 import { useMenu } from './useMenu.js';
 
-const SORT_ICONS = { title: 'text', newest: 'calendar', largest: 'server' };
+const SORT_ICONS = { title: 'text', newest: 'calendar', largest: 'pie-chart' };
 
 /** The control at the right of the title. */
 export function ListActions({ admin, editing, searching }) {
@@ -31,7 +31,7 @@ export function ListActions({ admin, editing, searching }) {
   if (editing.selection) {
     return (
       !searching && (
-        <IconButton icon="checkmark-done" label={t('info.selectAll')} onPress={editing.selectAll} />
+        <IconButton icon="checkbox" label={t('info.selectAll')} onPress={editing.selectAll} />
       )
     );
   }

@@ -14,7 +14,7 @@ export function UnreadNotice() {
   );
   const count = useMemo(() => documents.filter(isBeingRead).length, [documents]);
   const waiting = count > 0 ? t('info.search.notReadYet', { count }) : '';
-  if (!first) return waiting ? <Notice tone="water" icon="scan" message={waiting} /> : null;
+  if (!first) return waiting ? <Notice tone="water" icon="glasses" message={waiting} /> : null;
   const facts = { title: first.title, pages: describeUnreadPages(first, t), count: others.length };
   return <Notice icon="eye-off" message={`${t('info.search.unread', facts)} ${waiting}`.trim()} />;
 }

@@ -9,12 +9,13 @@ import {
   layouts,
   Loading,
   Notice,
+  Panes,
   Screen,
-  useDialogs,
   useLeaveGuard,
-  useSave,
+  usePanes,
 } from '../../../components/index.js';
-import { useRecordActions, useText } from '../../../context/stores.js';
+import { useText } from '../../../context/stores.js';
+import { useUndoableChange } from '../../shared/useEdit.js';
 import { CardList } from '../list/CardList.js';
 import { MatchRow } from './MatchRow.js';
 import { ObjectChoice } from './ObjectChoice.js';
@@ -40,13 +41,12 @@ function useSections(matches) {
 
 export function PlanLinksScreen({ route }) {
   const { t, format } = useText();
-  const dialogs = useDialogs();
-  const save = useSave();
-  const { change, undo } = useRecordActions();
+  const change = useUndoableChange();
   const { matches, unread, error, objects, objectsById } = useMatches(route.params?.root);
   const sections = useSections(matches);
   const [decided, setDecided] = useState({});
   const [asking, setAsking] = useState(null);
+  const panes = usePanes();
   useLeaveGuard(Object.values(decided).some(({ isNew }) => isNew));
 
   const decisionOn = ({ document, sure, objectIds }) =>
@@ -65,13 +65,11 @@ export function PlanLinksScreen({ route }) {
     .filter(({ ticked, objectId }) => ticked && objectsById.has(objectId));
   const count = links.length;
 
-  const link = () =>
-    save(async () => {
-      const changes = withLinks(objects, links).map((each) => ({ ...each, collection: 'objects' }));
-      const steps = await change(changes);
+  async function link() {
+    const changes = withLinks(objects, links).map((each) => ({ ...each, collection: 'objects' }));
+    if (await change(changes, t('planLinks.linked', { count })))
       setDecided(mapValues(decided, (decision) => ({ ...decision, isNew: false })));
-      dialogs.toast(t('planLinks.linked', { count }), () => dialogs.attempt(() => undo(steps)));
-    });
+  }
 
   function renderRow(match) {
     const { objectId, ticked } = decisionOn(match);
@@ -80,6 +78,7 @@ export function PlanLinksScreen({ route }) {
         match={match}
         object={objectsById.get(objectId)}
         ticked={ticked}
+        selected={match.document.id === asking?.document.id}
         onToggle={() => decide(match, { ticked: !ticked })}
         onChoose={() => setAsking(match)}
       />
@@ -93,10 +92,21 @@ export function PlanLinksScreen({ route }) {
 
   const lack = (objects.length === 0 && 'objects') || (matches?.length === 0 && 'plans');
   const listed = matches && !lack;
+  const choice = asking && (
+    <ObjectChoice
+      key={asking.document.id}
+      match={asking}
+      objects={objects}
+      onChoose={choose}
+      onBack={() => setAsking(null)}
+    />
+  );
+  const covered = Boolean(asking) && !panes.split;
+  const hint = listed && <EmptyState icon="link" title={t('planLinks.choosePlan')} />;
   return (
-    <View style={layouts.fill}>
-      {/* The list stays under the choice, and so keeps its place. */}
-      <View style={layouts.fill} aria-hidden={Boolean(asking)}>
+    <Panes panes={panes} beside={choice || hint}>
+      {/* On a phone the list stays under the choice, and so keeps its place. */}
+      <View style={layouts.fill} aria-hidden={covered}>
         <Screen
           scroll={false}
           title={t('planLinks.title')}
@@ -127,16 +137,7 @@ export function PlanLinksScreen({ route }) {
           {listed && <CardList sections={sections} renderRow={renderRow} />}
         </Screen>
       </View>
-      {asking && (
-        <View style={StyleSheet.absoluteFill}>
-          <ObjectChoice
-            match={asking}
-            objects={objects}
-            onChoose={choose}
-            onBack={() => setAsking(null)}
-          />
-        </View>
-      )}
-    </View>
+      {covered && <View style={StyleSheet.absoluteFill}>{choice}</View>}
+    </Panes>
   );
 }

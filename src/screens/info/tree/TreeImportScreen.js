@@ -12,7 +12,6 @@ import {
   Screen,
   Text,
   useDialogs,
-  useSave,
 } from '../../../components/index.js';
 import {
   useLibraryActions,
@@ -22,11 +21,18 @@ import {
 } from '../../../context/stores.js';
 import { DocumentRow } from '../../shared/documents/DocumentRow.js';
 import { useDocuments } from '../../shared/documents/useDocuments.js';
+import { useEdit } from '../../shared/useEdit.js';
 import { CardList } from '../list/CardList.js';
+import { RefusedRow } from '../RefusedRow.js';
 import { RefusedNotice } from '../list/RefusedNotice.js';
 import { useTreeProgress } from './useTreeProgress.js';
 
-const ICONS = { added: 'add', replaced: 'sync', moved: 'arrow-redo', unchanged: 'checkmark' };
+const ICONS = {
+  added: 'add',
+  replaced: 'repeat',
+  moved: 'return-down-forward',
+  unchanged: 'checkmark',
+};
 
 function CountRow({ item: { id, count } }) {
   const { t, format } = useText();
@@ -34,28 +40,17 @@ function CountRow({ item: { id, count } }) {
   return <Row icon={ICONS[id]} title={t(`tree.count.${id}`)} trailing={figure} />;
 }
 
-function RefusedRow({ item: { path, error } }) {
-  const { format } = useText();
-  return (
-    <Row icon="alert-circle" iconTone="danger" title={nameOf(path)} subtitle={parentOf(path)}>
-      <Text variant="label" tone="danger">
-        {format.error(error)}
-      </Text>
-    </Row>
-  );
-}
+const RefusedPath = ({ item: { path, error } }) => (
+  <RefusedRow name={nameOf(path)} folder={parentOf(path)} error={error} />
+);
 
 function GoneRow({ item }) {
   const { t } = useText();
-  const dialogs = useDialogs();
-  const save = useSave();
+  const edit = useEdit();
   const edits = useLibraryActions();
   const words = { count: 1, name: item.title };
   const remove = () =>
-    save(async () => {
-      const undo = await edits.remove({ ids: [item.id], paths: [] });
-      dialogs.toast(t('info.deleted', words), () => dialogs.attempt(undo));
-    });
+    edit(() => edits.remove({ ids: [item.id], paths: [] }), { message: t('info.deleted', words) });
   const label = t('tree.deleteGone', words);
   return (
     <DocumentRow
@@ -65,7 +60,7 @@ function GoneRow({ item }) {
   );
 }
 
-const ROWS = { counts: CountRow, refused: RefusedRow, gone: GoneRow };
+const ROWS = { counts: CountRow, refused: RefusedPath, gone: GoneRow };
 
 function renderRow(item, { kind }) {
   const OutcomeRow = ROWS[kind];

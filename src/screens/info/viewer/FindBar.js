@@ -1,14 +1,7 @@
 import { useCallback } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MIME } from '../../../../domain/library/fileTypes.js';
-import {
-  IconButton,
-  layouts,
-  SearchField,
-  space,
-  Text,
-  useLoaded,
-} from '../../../components/index.js';
+import { IconButton, layouts, SearchField, space, useLoaded } from '../../../components/index.js';
 import { useDocumentSearchActions, useText } from '../../../context/stores.js';
 import { Snippet } from '../../shared/documents/Snippet.js';
 import { SpotPreview } from '../../shared/documents/SpotPreview.js';
@@ -34,7 +27,7 @@ function useSnippet(document, query, page) {
     () => (found?.pages.includes(page) ? snippetOn(document, page, found.finders) : null),
     [snippetOn, document, page, found],
   );
-  return useLoaded(load).value;
+  return useLoaded(load, { keepLast: `${page} ${found?.query}` }).value;
 }
 
 /** Searches the open document, and steps from hit to hit. */
@@ -43,6 +36,7 @@ export function FindBar({ document, mime, previewPath, finding }) {
   const { t } = text;
   const { typed, current } = finding;
   const snippet = useSnippet(document, finding.query, current?.page);
+  const runs = current && !finding.busy ? snippet?.runs : undefined;
   const ringed = mime !== MIME.pdf || Boolean(finding.ringedPath);
 
   const stepper = (icon, label, to) => (
@@ -74,11 +68,13 @@ export function FindBar({ document, mime, previewPath, finding }) {
       </View>
       <View style={[layouts.line, styles.hit]}>
         {current?.box && <SpotPreview path={previewPath} spot={current} size={PREVIEW} />}
-        <Snippet runs={snippet?.runs} aria-live="polite" style={layouts.fill}>
-          <Text variant="label" tone={typed ? 'plain' : 'muted'}>
-            {describe(finding, ringed, text)}
-          </Text>
-        </Snippet>
+        <Snippet
+          lead={describe(finding, ringed, text)}
+          leadTone={typed ? 'plain' : 'muted'}
+          runs={runs}
+          aria-live="polite"
+          style={layouts.fill}
+        />
       </View>
     </View>
   );

@@ -26,7 +26,7 @@ export function PageArea({ path, reducedPath = path, mime, viewing, finding, onD
 
   if (problem) return <Unopened problem={problem} viewing={viewing} />;
   return (
-    <View style={styles.area} onLayout={finding.measure}>
+    <View style={styles.area} onLayout={viewing.measure}>
       {uri && <FileView key={[uri, viewing.attempt]} uri={uri} {...viewing.viewProps} {...marks} />}
       {!viewing.loaded && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.cream} />

@@ -19,7 +19,7 @@ export function PageStrip({ previewPath, viewing: { page, pageCount, goToPage } 
 
   useEffect(() => {
     const offset = Math.min((page - 0.5) * STEP - width / 2, pageCount * STEP - width);
-    strip.current.scrollToOffset({ offset: Math.max(0, offset), animated: false });
+    strip.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
   }, [page, pageCount, width]);
 
   const renderPage = ({ item }) => (

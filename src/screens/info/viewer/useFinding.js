@@ -1,11 +1,9 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useLoaded } from '../../../components/index.js';
 import { useDocumentSearchActions } from '../../../context/stores.js';
-import { wholePageZoom } from './zoom.js';
 
 // New rings mean a new file for the view, so they wait for a pause in the typing.
 const TYPING_PAUSE_MS = 600;
-const CLOSE_ENOUGH = 0.1;
 
 function useMarked(id, query, textPath) {
   const { mark, unmark } = useDocumentSearchActions();
@@ -27,10 +25,9 @@ export function useFinding({ document, textPath, initialQuery = '' }, viewing) {
   const [typed, setTyped] = useState(initialQuery);
   const [query, setQuery] = useState(initialQuery);
   const [chosen, setChosen] = useState(null);
-  const [frame, setFrame] = useState(null);
   const [refusedPath, setRefusedPath] = useState(null);
   const { value: marked, error, done } = useMarked(document?.id, query, textPath);
-  const { page, loaded } = viewing;
+  const { page } = viewing;
 
   useEffect(() => {
     const timer = setTimeout(() => setQuery(typed.trim()), TYPING_PAUSE_MS);
@@ -45,13 +42,6 @@ export function useFinding({ document, textPath, initialQuery = '' }, viewing) {
   const ringedPath = (marked?.path !== refusedPath && marked?.path) || null;
   const preparing = Boolean(initialQuery) && marked === undefined && !error;
 
-  // No view can be sent to a spot, so the whole page is shown.
-  function show(stop) {
-    if (stop.page !== page) viewing.goToPage(stop.page);
-    const whole = Math.max(wholePageZoom(stop.sizes, frame), viewing.minZoom);
-    if (loaded && Math.abs(viewing.zoom / whole - 1) > CLOSE_ENOUGH) viewing.zoomTo(whole);
-  }
-
   const last = useRef({ preparing, ringedPath });
   const follow = useEffectEvent(() => {
     const was = last.current;
@@ -59,16 +49,11 @@ export function useFinding({ document, textPath, initialQuery = '' }, viewing) {
     const stop = current ?? after ?? stops[0];
     if (was.preparing) return;
     if (was.ringedPath !== ringedPath) viewing.reopen(stop && { page: stop.page, fit: 'page' });
-    else if (stop) show(stop);
+    else if (stop) viewing.showWhole(stop.page);
   });
   useEffect(() => {
     follow();
   }, [marked, ringedPath, preparing]);
-
-  const showWhole = useEffectEvent(() => current && viewing.fit === 'page' && show(current));
-  useEffect(() => {
-    if (loaded) showWhole();
-  }, [loaded]);
 
   return {
     typed,
@@ -84,10 +69,10 @@ export function useFinding({ document, textPath, initialQuery = '' }, viewing) {
     previous: before ?? stops.at(-1),
     stepTo(stop) {
       setChosen(stop);
-      show(stop);
+      // No view can be sent to a spot.
+      viewing.showWhole(stop.page);
     },
     preparing,
-    measure: ({ nativeEvent }) => setFrame(nativeEvent.layout),
     ringedPath,
     dropRings: () => setRefusedPath(ringedPath),
   };

@@ -17,10 +17,10 @@ export function zoomLimitsFor(paper) {
   };
 }
 
-/** The zoom at which a page fills `frame`, from the `sizes` of the first page and of that one. */
-export function wholePageZoom(sizes, frame) {
-  if (!sizes || !frame?.width || !frame.height) return 1;
-  const [first, own] = sizes.map(({ width, height }) =>
+/** The zoom at which `page` fills `frame`, from the `sizes` of all pages. */
+export function wholePageZoom(sizes, page, frame) {
+  if (!sizes?.[page - 1] || !frame?.width || !frame.height) return 1;
+  const [first, own] = [sizes[0], sizes[page - 1]].map(({ width, height }) =>
     Math.min(frame.width / width, frame.height / height),
   );
   return Math.min(1, own / first);

@@ -24,24 +24,38 @@ function Chips() {
   const { wide } = useAppearance();
   const { folded, brief } = useChipRoom();
   const layerChips = useLayerParts('Chip').map(([name, Chip]) => <Chip key={name} />);
+  const badges = useLayerParts('Badge').map(([name, Badge]) => <Badge key={name} />);
   if (folded) {
     return (
       <View style={[styles.line, brief && layouts.fill]}>
         <Scroller horizontal contentContainerStyle={[layouts.line, layouts.grow]}>
           <IncidentChip />
+          {badges}
           {layerChips}
         </Scroller>
         <OfflineBadge />
       </View>
     );
   }
-  return (
-    <View style={[styles.chips, wide && styles.beside]}>
+  const firstLine = (
+    <>
       <IncidentChip />
+      {badges}
       <OfflineBadge />
-      {/* On a phone they leave the first line to the incident's title. */}
-      {wide ? layerChips : <View style={[styles.chips, styles.ownLine]}>{layerChips}</View>}
-    </View>
+    </>
+  );
+  if (wide)
+    return (
+      <View style={[styles.chips, styles.beside]}>
+        {firstLine}
+        {layerChips}
+      </View>
+    );
+  return (
+    <>
+      <View style={styles.line}>{firstLine}</View>
+      <View style={styles.chips}>{layerChips}</View>
+    </>
   );
 }
 
@@ -92,6 +106,5 @@ const styles = StyleSheet.create({
   row: { ...loose, flexDirection: 'row' },
   line: { ...loose, ...inLine },
   chips: { ...loose, ...inLine, flexWrap: 'wrap' },
-  ownLine: { width: '100%' },
   beside: { flex: 1, paddingTop: space.xs },
 });

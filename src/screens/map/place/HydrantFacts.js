@@ -6,7 +6,7 @@ import { useReportMarker } from '../../shared/reports/useReporting.js';
 const STATUS_LOOKS = {
   ok: { tone: 'ready', icon: 'checkmark-circle' },
   defect: { tone: 'danger', icon: 'close-circle' },
-  reported: { tone: 'warning', icon: 'flag' },
+  reported: { tone: 'warning', icon: 'construct' },
   unknown: { tone: 'muted', icon: 'help-circle' },
 };
 

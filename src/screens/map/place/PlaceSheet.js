@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { Button, ButtonRow, Card, Notice, Sheet, Text } from '../../../components/index.js';
+import { View } from 'react-native';
+import { Button, Card, layouts, Notice, Sheet, Text } from '../../../components/index.js';
 import { useHasRole, useRecord, useText, useToolActions } from '../../../context/stores.js';
 import { COLLECTION_OF, recordPlace } from '../../../services/map/place.js';
 import { pinLayer } from '../../../services/map/selectionLayer.js';
@@ -43,11 +44,16 @@ export function PlaceSheet({ place: opened }) {
       ? place.locality
       : place.address || near || (kind === 'pin' && t('place.pin'));
   const subtitle = [object && t(`object.type.${object.type}`), where].filter(Boolean).join(' · ');
+  // Stacked, these two would leave a small phone no room for the place itself.
   const actions = (
-    <ButtonRow>
-      <Button label={t('place.navigate')} onPress={() => openTool('navigate', { to: place })} />
+    <View style={layouts.row}>
+      <Button
+        style={layouts.grow}
+        label={t('place.navigate')}
+        onPress={() => openTool('navigate', { to: place })}
+      />
       <SetIncidentLocationButton place={place} />
-    </ButtonRow>
+    </View>
   );
 
   return (

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { formatPoint } from '../../../../domain/coordinates.js';
-import { bearingDeg, distanceM } from '../../../../domain/geo.js';
 import { formatMgrs } from '../../../../domain/gridReference.js';
 import { Card, space, Text } from '../../../components/index.js';
 import { usePosition, useText } from '../../../context/stores.js';
+import { wayBetween } from '../../shared/places/wayTo.js';
 
 function Fact({ label, value }) {
   if (!value) return null;
@@ -20,10 +20,9 @@ function Fact({ label, value }) {
 export function PositionCard({ point }) {
   const { t, format } = useText();
   const fix = usePosition((position) => position.fix);
-  const away =
-    fix && `${format.distance(distanceM(fix, point))} ${format.compass(bearingDeg(fix, point))}`;
+  const away = fix && wayBetween(fix, point, { format });
   return (
-    <Card title={t('place.position')} icon="compass" padded>
+    <Card title={t('place.position')} icon="globe" padded>
       <Fact label={t('place.coordinates')} value={formatPoint(point)} />
       <Fact label={t('place.mgrs')} value={formatMgrs(point)} />
       <Fact label={t('place.fromYou')} value={away} />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact.js';
 import sortBy from 'lodash/sortBy.js';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { foldText } from '../../../../domain/text.js';
-import { Button, EmptyState, Loading, Screen, useDialogs } from '../../../components/index.js';
+import { Button, EmptyState, Screen, useDialogs } from '../../../components/index.js';
 import { useApi, useText } from '../../../context/stores.js';
 import { AwaitingServer } from '../../shared/ServerState.js';
 import { useServerData } from '../../shared/useServerData.js';
@@ -15,7 +15,6 @@ const ROUTE = '/admin/boundaries';
 function Boundaries({ extract, boundaries, onPick }) {
   const { t, format } = useText();
   const [api, dialogs, navigation] = [useApi(), useDialogs(), useNavigation()];
-  const [fetching, setFetching] = useState(false);
   const areas = useMemo(
     () =>
       sortBy(
@@ -33,13 +32,9 @@ function Boundaries({ extract, boundaries, onPick }) {
     [boundaries, t, format],
   );
 
-  async function choose({ id }) {
-    setFetching(true);
-    await dialogs.attempt(async () => onPick(await api.get(ROUTE, { query: { id } })));
-    setFetching(false);
-  }
+  const choose = ({ id }) =>
+    dialogs.attempt(async () => onPick(await dialogs.waitFor(api.get(ROUTE, { query: { id } }))));
 
-  if (fetching) return <Loading />;
   if (areas.length > 0) {
     return <AreaList areas={areas} label={t('regions.pick.boundary')} onChoose={choose} />;
   }

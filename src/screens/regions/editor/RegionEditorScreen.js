@@ -86,10 +86,10 @@ export function RegionEditorScreen({ route }) {
   const { t } = useText();
   const { wide } = useAppearance();
   const id = route.params?.id;
-  const form = useRegionForm(id);
+  const [picking, setPicking] = useState(null);
+  const form = useRegionForm(id, { drawing: picking === 'draw' });
   const { area, others, fits } = form;
   const budget = useBudgetLine(area);
-  const [picking, setPicking] = useState(null);
   const toForm = () => setPicking(null);
   useBackButton(Boolean(picking), toForm);
 

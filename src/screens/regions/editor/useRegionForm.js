@@ -45,7 +45,8 @@ function checkedOutline(outline) {
   return data.outline;
 }
 
-export function useRegionForm(id) {
+/** While the admin is `drawing` an outline, leaving asks first, also if the form is untouched. */
+export function useRegionForm(id, { drawing }) {
   const { t } = useText();
   const recordActions = useRecordActions();
   const save = useSave();
@@ -63,7 +64,7 @@ export function useRegionForm(id) {
         : newRegion(firstBox(camera, position.getState().fix), all.length === 0),
   });
   const { control, setValue, formState, seen } = form;
-  const leave = useLeaveGuard(form.dirty);
+  const leave = useLeaveGuard(form.dirty || drawing);
   const [picked, setPicked] = useState({});
   // Watched apart from the name, so that typing does not lay the outline out again.
   const shape = useWatch({ control, name: SHAPING });
@@ -92,7 +93,9 @@ export function useRegionForm(id) {
         if (name && isUntyped) setValue('name', name, { shouldDirty: true, shouldValidate: true });
         setPicked({ way, name: name ?? picked.name });
       }),
-    dropOutline() {
+    async dropOutline() {
+      const isDrawn = area.outline && picked.way === 'draw';
+      if (isDrawn && !(await dialogs.confirmDiscard())) return;
       change('bbox', area.bbox);
       change('outline', null);
     },

@@ -83,8 +83,7 @@ export function ClosureEditor({ id }) {
   );
   useMapLayer('closure-draft', 'editing', draft);
 
-  const submit = form.handleSubmit(async (values) => {
-    if (!(await form.save(values))) return;
+  const submit = form.submit(() => {
     setLayer('closures', true);
     closeTool();
   });

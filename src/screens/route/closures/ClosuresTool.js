@@ -1,24 +1,15 @@
 import { bboxOf, growBbox } from '../../../../domain/geo.js';
-import {
-  Button,
-  ButtonRow,
-  Card,
-  Notice,
-  Row,
-  Sheet,
-  useDialogs,
-  useSave,
-} from '../../../components/index.js';
+import { Button, ButtonRow, Card, Notice, Row, Sheet } from '../../../components/index.js';
 import {
   useCameraActions,
   useHasRole,
   useLayerSwitchActions,
   useRecord,
-  useRecordActions,
   useText,
   useToolActions,
 } from '../../../context/stores.js';
 import { SyncTag } from '../../shared/SyncTag.js';
+import { useUndoableChange } from '../../shared/useEdit.js';
 import { useClosures } from './useClosures.js';
 
 const SURROUNDINGS_M = 150;
@@ -46,25 +37,19 @@ function ClosureRow({ closure, onPress }) {
 
 function ClosureSheet({ closure }) {
   const { t } = useText();
-  const { toast } = useDialogs();
   const { closeTool, peek } = useToolActions();
-  const records = useRecordActions();
   const commands = useHasRole('commander');
-  const save = useSave();
+  const change = useUndoableChange();
   const { collection, recordId: id, signed } = closure;
 
-  const lift = () =>
-    save(async () => {
-      const steps = await records.change([{ collection, id, deleted: true }]);
-      toast(t('closure.lifted'), () => save(() => records.undo(steps)));
-    });
+  const lift = () => change([{ collection, id, deleted: true }], t('closure.lifted'));
 
   const footer = commands && (
     <ButtonRow>
       {!signed && (
         <Button
           variant="secondary"
-          icon="pencil"
+          icon="create"
           label={t('closure.edit')}
           onPress={() => peek('closureEditor', { id })}
         />

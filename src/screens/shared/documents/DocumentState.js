@@ -8,7 +8,7 @@ import { describeUnreadPages } from './unreadPages.js';
 const LOOKS = {
   missing: { icon: 'cloud-offline-outline', tone: 'warning' },
   outdated: { icon: 'time-outline', tone: 'warning' },
-  reading: { icon: 'scan-outline' },
+  reading: { icon: 'glasses-outline' },
   unreadPages: { icon: 'eye-off-outline', tone: 'warning' },
   unsearchable: { icon: 'eye-off-outline' },
 };

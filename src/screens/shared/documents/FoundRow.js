@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { Text, useLoaded } from '../../../components/index.js';
+import { useLoaded } from '../../../components/index.js';
 import { useDocumentSearchActions, useText } from '../../../context/stores.js';
 import { DocumentRow } from './DocumentRow.js';
 import { Snippet } from './Snippet.js';
@@ -11,6 +11,7 @@ export function FoundRow({ result, found: { query, finders }, onPress, ...props 
   const { document, pages } = result;
   const { value: snippet } = useLoaded(
     useCallback(() => result.page && bestSnippet(result, finders), [bestSnippet, result, finders]),
+    { keepLast: result.page && `${document.id} ${query}` },
   );
   const page = snippet?.page ?? result.page;
   const { value: onPage } = useLoaded(
@@ -24,9 +25,10 @@ export function FoundRow({ result, found: { query, finders }, onPress, ...props 
       {...props}
     >
       {page && (
-        <Snippet runs={snippet?.runs}>
-          <Text variant="label">{t('info.search.onPage', { page, count: pages.length - 1 })}</Text>
-        </Snippet>
+        <Snippet
+          lead={t('info.search.onPage', { page, count: pages.length - 1 })}
+          runs={snippet?.runs}
+        />
       )}
     </DocumentRow>
   );

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { RING, ringAround } from '../../../../domain/library/rings.js';
-import { centered, useLoaded } from '../../../components/index.js';
+import { centered, colors, radius, useLoaded } from '../../../components/index.js';
 import { useDevice } from '../../../context/stores.js';
 import { readPagePart } from '../../../services/library/pageParts.js';
 
@@ -33,13 +33,14 @@ export function SpotPreview({ path, spot: { page, box }, size }) {
     useCallback(() => path && readPreview(files, path, page), [files, path, page]),
   );
   return (
-    <View style={[centered, { width: size, height: size }]}>
+    <View style={[centered, !preview && styles.blank, { width: size, height: size }]}>
       {preview && <Page preview={preview} box={box} size={size} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  blank: { borderRadius: radius.tile, backgroundColor: colors.hairline },
   page: { borderRadius: 3 },
   ring: {
     position: 'absolute',

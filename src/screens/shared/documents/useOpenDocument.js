@@ -15,8 +15,8 @@ export function useOpenDocument(showBeside) {
   const showOnMap = useShowOnMap();
   const toolActions = useToolActions();
   const shelfActions = useShelfActions();
-  const { wide, low } = useAppearance();
-  const besideMap = useRoute().name === 'Map' && wide && !low;
+  const { tablet } = useAppearance();
+  const besideMap = useRoute().name === 'Map' && tablet;
   return useCallback(
     ({ id, mime }, where) => {
       Keyboard.dismiss();

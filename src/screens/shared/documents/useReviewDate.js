@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { dayOf, readDay } from '../../../../domain/days.js';
 import { useDialogs } from '../../../components/index.js';
 import { useDevice, useText } from '../../../context/stores.js';
-import { useUndoableChange } from '../useUndoableChange.js';
+import { useUndoableChange } from '../useEdit.js';
 
 const USUAL_YEARS = [1, 2];
 const [OTHER, NONE] = ['other', 'none'];
@@ -37,21 +37,21 @@ export function useReviewDate() {
       { value: OTHER, icon: 'create-outline', label: t('review.other') },
       ...(current ? [{ value: NONE, icon: 'close', label: t('review.none') }] : []),
     ];
-    let answer = await dialogs.choose({ ...question, options });
+    const save = (reviewOn) =>
+      change(
+        [{ collection: 'documents', id: document.id, seen: document, reviewOn }],
+        reviewOn ? t('review.dueOn', { day: format.day(reviewOn) }) : t('review.none'),
+      );
+    const answer = await dialogs.choose({ ...question, options });
     if (answer === OTHER) {
-      answer = await dialogs.prompt({
+      await dialogs.prompt({
         ...question,
         label: t('review.day'),
         hint: t('review.dayHint'),
         initial: current ?? '',
         schema: typedDay,
+        save,
       });
-    }
-    if (!answer) return;
-    const reviewOn = answer === NONE ? null : answer;
-    await change(
-      [{ collection: 'documents', id: document.id, seen: document, reviewOn }],
-      reviewOn ? t('review.dueOn', { day: format.day(reviewOn) }) : t('review.none'),
-    );
+    } else if (answer) await save(answer === NONE ? null : answer);
   };
 }

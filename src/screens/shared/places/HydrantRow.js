@@ -13,15 +13,13 @@ import {
 } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
 import { MAP_COLORS } from '../../../services/map/layerParts.js';
+import { wayTo } from './wayTo.js';
 
 export const supplyOf = ({ status, flowLpm }, { t, format }) =>
   givesWater({ status }) ? flowLpm && format.flow(flowLpm) : t(`hydrant.status.${status}`);
 
 /** The tone of a hydrant's words, if it cannot be relied on. */
 export const STATUS_TONES = { defect: 'faint', reported: 'warning' };
-
-export const wayTo = ({ distanceM, bearingDeg }, { format }) =>
-  `${format.distance(distanceM)} ${format.compass(bearingDeg)}`;
 
 /** The disc that the hydrant also has on the map. */
 export function HydrantNumber({ number, hydrant, size = 28 }) {

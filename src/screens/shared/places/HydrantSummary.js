@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, layouts, space, Text, Touchable } from '../../../components/index.js';
 import { useText } from '../../../context/stores.js';
-import { HydrantNumber, STATUS_TONES, supplyOf, wayTo } from './HydrantRow.js';
+import { HydrantNumber, STATUS_TONES, supplyOf } from './HydrantRow.js';
+import { wayTo } from './wayTo.js';
 
 /** A line for each hydrant. The lines are too low for a glove, so the card is one control. */
 export function HydrantSummary({ nearest, onPress }) {

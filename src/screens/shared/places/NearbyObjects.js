@@ -1,18 +1,16 @@
 import { NO_OBJECT } from '../../../../domain/schemas/incidents.js';
-import { Card, Row, Text, useDialogs, useSave } from '../../../components/index.js';
-import { useHasRole, useRecordActions, useText, useToolActions } from '../../../context/stores.js';
+import { Card, Row, Text, useDialogs } from '../../../components/index.js';
+import { useHasRole, useText, useToolActions } from '../../../context/stores.js';
 import { objectPlace } from '../../../services/map/place.js';
-import { useMayJoin } from '../useMayJoin.js';
+import { useUndoableChange } from '../useEdit.js';
 import { PlaceIcon } from './PlaceIcon.js';
 
 /** The objects near a place, which are not its `scene`. At an `incident`, a commander can choose one. */
 export function NearbyObjects({ incident, scene, nearby }) {
   const { t, format } = useText();
   const { peek } = useToolActions();
-  const { change, undo } = useRecordActions();
+  const change = useUndoableChange();
   const dialogs = useDialogs();
-  const save = useSave();
-  const mayJoin = useMayJoin();
   const mayChoose = useHasRole('commander') && Boolean(incident);
   if (nearby.length === 0 && !(scene && mayChoose)) return null;
 
@@ -26,13 +24,9 @@ export function NearbyObjects({ incident, scene, nearby }) {
       ...(scene ? [{ value: NO_OBJECT, icon: 'close', label: t('scene.none') }] : []),
     ];
     const objectId = await dialogs.choose({ title: t('scene.which'), options });
-    if (!objectId || !(await mayJoin(incident.id))) return;
-    await save(async () => {
-      const steps = await change([
-        { collection: 'incidents', id: incident.id, seen: incident, objectId },
-      ]);
-      dialogs.toast(t('scene.changed'), () => save(() => undo(steps)));
-    });
+    const { id } = incident;
+    const chosen = { collection: 'incidents', id, seen: incident, objectId };
+    if (objectId) await change([chosen], t('scene.changed'), id);
   }
 
   return (
@@ -53,7 +47,7 @@ export function NearbyObjects({ incident, scene, nearby }) {
       ))}
       {mayChoose && (
         <Row
-          icon="swap-horizontal"
+          icon="repeat"
           title={t(scene ? 'scene.change' : 'scene.choose')}
           subtitle={scene?.name}
           onPress={choose}

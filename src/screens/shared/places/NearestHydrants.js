@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hoseLengthM } from '../../../../domain/hoses.js';
-import { Caption, Card, space } from '../../../components/index.js';
+import { Caption, Card, layouts, Notice, space } from '../../../components/index.js';
 import { useCollection, useRecords, useText } from '../../../context/stores.js';
 import { nearestHydrants } from '../../../services/map/nearby.js';
 import { nearestLayer } from '../../../services/map/selectionLayer.js';
+import { isAllRead } from '../../../stores/records.js';
 import { useToolShown } from '../map/toolHooks.js';
 import { useMapLayer } from '../map/useMapLayer.js';
 import { useReportMarker } from '../reports/useReporting.js';
@@ -26,6 +27,7 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
   const hydrants = useCollection('hydrants');
   const mark = useReportMarker();
   const loaded = useRecords((records) => records.loaded.hydrants);
+  const lacking = useRecords((records) => isAllRead(records) && !records.complete);
 
   // Waits until all hydrants are loaded, since a part of them may lack the nearest.
   const nearest = useMemo(
@@ -41,9 +43,11 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
 
   const title = t('place.nearestHydrants');
   const group = { role: 'group', 'aria-label': title };
+  const warning = lacking && <Notice message={t('place.hydrantsLacking')} />;
   if (brief && !opened && nearest.length > 0) {
     return (
-      <View {...group}>
+      <View {...group} style={layouts.tight}>
+        {warning}
         <HydrantSummary nearest={nearest} onPress={() => setOpened(true)} />
       </View>
     );
@@ -53,6 +57,7 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
   const note = nearest.length ? t('place.hoseNote', { length }) : t('place.noHydrants');
   return (
     <Card {...group} title={title} icon="water">
+      {warning}
       {nearest.map((found, index) => (
         <HydrantRow
           key={found.hydrant.id}

@@ -13,8 +13,9 @@ import {
 import { useRecords, useText } from '../../../context/stores.js';
 import { nearestWater } from '../../../services/map/nearby.js';
 import { useReportMarker } from '../reports/useReporting.js';
-import { supplyOf, wayTo } from './HydrantRow.js';
+import { supplyOf } from './HydrantRow.js';
 import { useOpenHydrant } from './useOpenHydrant.js';
+import { wayTo } from './wayTo.js';
 
 /** The nearest hydrant that is neither defect nor reported, in one line. */
 export function NearestWater({ point }) {

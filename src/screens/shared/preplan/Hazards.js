@@ -17,12 +17,12 @@ export const HAZARD_ICONS = {
   radioactive: 'nuclear',
   biological: 'bug',
   toxic: 'skull',
-  corrosive: 'flask',
-  flammable: 'flame',
+  corrosive: 'beaker',
+  flammable: 'bonfire',
   gas: 'cloud',
   highVoltage: 'flash',
   batteries: 'battery-charging',
-  solar: 'sunny',
+  solar: 'grid',
   collapse: 'trending-down',
 };
 

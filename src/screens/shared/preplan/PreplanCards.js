@@ -18,7 +18,7 @@ function AccessRow({ name, note, at }) {
       leading={<PlaceIcon name={`access-${name}`} size={46} />}
       title={t(`lists.field.${name}`)}
       subtitle={note || t('preplan.showOnMap')}
-      trailing={at && <Icon name="locate" size={20} />}
+      trailing={at && <Icon name="location" size={20} />}
       onPress={at ? show : undefined}
     />
   );

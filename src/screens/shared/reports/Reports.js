@@ -30,7 +30,12 @@ export function ProblemNotices({ id }) {
   return useReportsAbout(id)
     .filter(isProblem)
     .map((report) => (
-      <Notice key={report.id} icon="flag" message={warningOf(report, text)} style={layouts.tight}>
+      <Notice
+        key={report.id}
+        icon="construct"
+        message={warningOf(report, text)}
+        style={layouts.tight}
+      >
         <Caption>{bylineOf(report, text)}</Caption>
         <Unsent report={report} />
       </Notice>
@@ -45,7 +50,7 @@ export function ProblemTags({ id }) {
     .map((report) => (
       <Tag
         key={report.id}
-        icon="flag"
+        icon="construct"
         tone="warning"
         label={warningOf(report, text)}
         style={layouts.below}
@@ -96,7 +101,7 @@ export function ReportRows({ about, subject }) {
     <Card>
       {about === 'hydrants' && <CheckRow hydrant={subject} />}
       <Row
-        icon="flag"
+        icon="construct"
         iconTone="warning"
         title={text.t('fieldReport.report')}
         onPress={() => reportProblem(about, subject)}

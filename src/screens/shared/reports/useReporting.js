@@ -12,12 +12,12 @@ import {
   useText,
 } from '../../../context/stores.js';
 import { KIND_OF, recordPlace } from '../../../services/map/place.js';
-import { useUndoableChange } from '../useUndoableChange.js';
+import { useUndoableChange } from '../useEdit.js';
 
 const ICONS = {
   noWater: 'water-outline',
   blocked: 'car-outline',
-  damaged: 'construct-outline',
+  damaged: 'hammer-outline',
   notFound: 'help-circle-outline',
   access: 'key-outline',
   contact: 'call-outline',
@@ -83,16 +83,15 @@ export function useReporting() {
     const plan = plans.find(({ id }) => id === finding);
     if (plan) return reportProblem('documents', plan);
 
-    const text =
-      finding === 'other'
-        ? await dialogs.prompt({
-            ...question,
-            label: t('fieldReport.whatIsWrong'),
-            confirmLabel: t('fieldReport.send'),
-            schema: name(REPORT_TEXT_MOST),
-          })
-        : '';
-    if (text !== null) await file(about, subject, { finding, text }, t('fieldReport.saved'));
+    const save = (text) => file(about, subject, { finding, text }, t('fieldReport.saved'));
+    if (finding !== 'other') return save('');
+    return dialogs.prompt({
+      ...question,
+      label: t('fieldReport.whatIsWrong'),
+      confirmLabel: t('fieldReport.send'),
+      schema: name(REPORT_TEXT_MOST),
+      save,
+    });
   }
 
   return {

@@ -50,14 +50,14 @@ export function EffectCard({ list: { collection, effect, decisions, decide } }) 
     moved: { icon: 'move', ...listing('moved') },
     unchanged: { icon: 'checkmark-circle' },
     kept: {
-      icon: 'hand-left',
+      icon: 'bookmark',
       iconTone: 'warning',
       ...asking('kept', 'overwrite', [
         { value: false, label: t('lists.keepEdits') },
         { value: true, label: t('lists.overwrite'), danger: true },
       ]),
     },
-    absent: { icon: 'remove-circle', ...asking('absent', 'remove', removals) },
+    absent: { icon: 'help-circle', ...asking('absent', 'remove', removals) },
   };
 
   return (

@@ -14,7 +14,7 @@ export function FileCard({ list: { collection, table }, corrections }) {
       />
       {table.sheets?.length > 1 && (
         <Row
-          icon="layers"
+          icon="browsers"
           title={t('lists.sheet')}
           subtitle={table.sheet}
           onPress={corrections.sheet}

@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty.js';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,8 +10,9 @@ import {
   ProgressBar,
   Screen,
   space,
+  useBusy,
   useDialogs,
-  useSave,
+  useLeaveGuard,
 } from '../../../../components/index.js';
 import { useAppearance } from '../../../../context/appearance.js';
 import {
@@ -60,22 +62,25 @@ function Preview({ collection, list }) {
   );
 }
 
-export function ListImportScreen({ navigation, route: { params } }) {
+export function ListImportScreen({ route: { params } }) {
   const { t, format } = useText();
   const device = useDevice();
   const records = useRecordStore();
   const connection = useConnectionStore();
   const dialogs = useDialogs();
-  const save = useSave();
+  const [busy, whileBusy] = useBusy();
   const [store] = useState(() => createListImport({ device, records }, params));
   const list = { ...useStore(store), ...store.actions };
   const { collection, result, effect, error, progress, start } = list;
   const loaded = useRecords((state) => state.loaded.hydrants && state.loaded.objects);
   useEffect(() => (loaded ? start() : undefined), [loaded, start]);
 
+  const leave = useLeaveGuard(!isEmpty({ ...list.choices, ...list.decisions }));
+
   async function commit() {
-    if (!(await save(list.commit))) return;
-    navigation.goBack();
+    if (!(await whileBusy(list.commit))) return;
+    device.haptics.success();
+    leave();
     dialogs.inform({
       title: t('lists.result', {
         imported: format.number(result.items.length),
@@ -107,6 +112,7 @@ export function ListImportScreen({ navigation, route: { params } }) {
             : t('lists.nothing')
         }
         disabled={!count || effect.distant.some(isUndecided) || progress !== null || Boolean(error)}
+        busy={busy}
         onPress={commit}
       />
     </>

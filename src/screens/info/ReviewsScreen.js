@@ -1,6 +1,6 @@
-import { dayOf } from '../../../../domain/days.js';
-import { MINUTE_MS } from '../../../../domain/hazards/freshness.js';
-import { dueForReview, REVIEW_NOTICE_DAYS } from '../../../../domain/library/reviews.js';
+import { dayOf } from '../../../domain/days.js';
+import { MINUTE_MS } from '../../../domain/hazards/freshness.js';
+import { dueForReview, REVIEW_NOTICE_DAYS } from '../../../domain/library/reviews.js';
 import {
   EmptyState,
   IconButton,
@@ -8,20 +8,21 @@ import {
   Loading,
   RowList,
   Screen,
+  SplitView,
   Tag,
   useNow,
-} from '../../../components/index.js';
-import { useCollection, useRecords, useText } from '../../../context/stores.js';
-import { DocumentRow } from '../../shared/documents/DocumentRow.js';
-import { useOpenDocument } from '../../shared/documents/useOpenDocument.js';
-import { useReviewDate } from '../../shared/documents/useReviewDate.js';
+} from '../../components/index.js';
+import { useCollection, useRecords, useText } from '../../context/stores.js';
+import { DocumentRow } from '../shared/documents/DocumentRow.js';
+import { useReviewDate } from '../shared/documents/useReviewDate.js';
+import { useViewerPane } from './ViewerPane.js';
 
 export function ReviewsScreen() {
   const { t, format } = useText();
   const now = useNow(MINUTE_MS);
   const loaded = useRecords((records) => records.loaded.documents);
   const due = dueForReview(useCollection('documents'), now);
-  const open = useOpenDocument();
+  const { split, open, shownId, pane } = useViewerPane();
   const askDate = useReviewDate();
 
   function renderRow(document) {
@@ -35,7 +36,12 @@ export function ReviewsScreen() {
       />
     );
     return (
-      <DocumentRow document={document} action={action} onPress={() => open(document)}>
+      <DocumentRow
+        document={document}
+        action={action}
+        selected={document.id === shownId}
+        onPress={() => open(document)}
+      >
         <Tag
           icon={overdue ? 'alert-circle' : 'time'}
           tone={overdue ? 'danger' : 'warning'}
@@ -46,8 +52,10 @@ export function ReviewsScreen() {
     );
   }
 
+  const list = due.length > 0 && <RowList data={due} renderRow={renderRow} />;
+  const besideViewer = split && due.length > 0;
   return (
-    <Screen scroll={false} title={t('admin.areas.reviews')}>
+    <Screen full={besideViewer} scroll={false} title={t('admin.areas.reviews')}>
       {!loaded && <Loading />}
       {loaded && due.length === 0 && (
         <EmptyState
@@ -56,7 +64,7 @@ export function ReviewsScreen() {
           message={t('review.emptyHint', { days: REVIEW_NOTICE_DAYS })}
         />
       )}
-      {due.length > 0 && <RowList data={due} renderRow={renderRow} />}
+      {besideViewer ? <SplitView detail={pane}>{list}</SplitView> : list}
     </Screen>
   );
 }
