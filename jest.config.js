@@ -1,4 +1,4 @@
-// Libraries that ship ES modules or untranspiled source, which Babel must read too.
+// Libraries that ship ES modules or untranspiled source, which must be transformed too.
 const TRANSFORMED = [
   '(jest-)?react-native',
   '@react-native',
@@ -32,11 +32,13 @@ function transformerFor(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each further worker would load Babel, and transform the same files at the same time.
+  maxWorkers: 1,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
-    // Names the cache's folder, which checkouts then share.
-    id: `cordon-${platform}`,
     preset: `jest-expo/${platform}`,
+    // Jest adds the platform's variants by itself. The preset lists them again, which triples them.
+    moduleFileExtensions: ['ts', 'tsx', 'js', 'jsx', 'json'],
     roots: ['<rootDir>/test/phone'],
     testMatch: ['**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/setup.js'],

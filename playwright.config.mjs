@@ -5,6 +5,12 @@ import { launchOptions } from './test/browser/support/devices.mjs';
 
 // Without a GPU, Chromium would draw every page on an emulated one, at twice the cost.
 const NO_GPU = ['--disable-gpu-rasterization', '--disable-gpu-compositing'];
+// Tests ask the map what it has laid out, and only a screenshot needs its pixels.
+const NO_MAP_PIXELS = process.env.SCREENSHOTS ? [] : ['--disable-gl-drawing-for-tests'];
+// No page lives long enough to earn back the costliest of V8's compilers.
+const NO_TURBOFAN = '--js-flags=--no-turbofan';
+// These start first, so that no worker is left alone with one at the end.
+const LONGEST = /(rollout|screens|typing)\.spec/;
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -13,10 +19,14 @@ export default defineConfig({
   workers: Math.min(4, availableParallelism()),
   // These are ES modules that Node runs as they are.
   build: { external: ['backend', 'dev', 'domain'].map((folder) => inRepo(folder, '**')) },
+  projects: [{ testMatch: LONGEST }, { testIgnore: LONGEST }],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 600_000,
   expect: { timeout: 60_000 },
   reporter: 'list',
-  use: { launchOptions: launchOptions(NO_GPU), actionTimeout: 60_000 },
+  use: {
+    launchOptions: launchOptions([...NO_GPU, ...NO_MAP_PIXELS, NO_TURBOFAN]),
+    actionTimeout: 60_000,
+  },
 });

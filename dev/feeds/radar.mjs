@@ -3,6 +3,8 @@ import { HOUR_MS, MINUTE_MS } from '../../domain/hazards/freshness.js';
 
 const STEP_MS = 10 * MINUTE_MS;
 const DRIFT_M_PER_S = 9;
+// The showers start over after this long, since the sine of a huge number is slow.
+const CYCLE_MS = 2400 * HOUR_MS;
 // Rain is worked out on a coarser grid than the picture's, as a real radar's is.
 const GRID = 300;
 
@@ -46,14 +48,14 @@ function mmPerHour(x, y) {
 
 export function frame(query) {
   const [west, south, east, north] = query.get('BBOX').split(',').map(Number);
-  const drift = (Date.parse(query.get('TIME')) / 1000) * DRIFT_M_PER_S;
+  const drift = ((Date.parse(query.get('TIME')) % CYCLE_MS) / 1000) * DRIFT_M_PER_S;
   const pixels = Buffer.alloc(GRID * GRID * 4);
   for (let at = 0; at < GRID * GRID; at++) {
     const x = west + ((at % GRID) / GRID) * (east - west) - drift;
     const y = north - (Math.floor(at / GRID) / GRID) * (north - south);
     const rain = mmPerHour(x / 1000, y / 1000);
+    if (!(rain >= SCALE[0].mmPerHour)) continue;
     const step = SCALE.findLast((each) => rain >= each.mmPerHour);
-    if (!step) continue;
     pixels.set(step.rgb, at * 4);
     pixels[at * 4 + 3] = 255;
   }

@@ -1,10 +1,11 @@
 import { existsSync, renameSync, statSync } from 'node:fs';
-import { cp, readdir, rm, utimes } from 'node:fs/promises';
+import { readdir, rm, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import sortBy from 'lodash/sortBy.js';
 import { fingerprint, withImports } from './fingerprint.mjs';
 import { inRepo } from './paths.mjs';
 import { startNode } from './processes.mjs';
+import { writeVendorFiles } from './vendorFiles.mjs';
 
 const QUIET = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
@@ -14,32 +15,12 @@ const SOURCES = [
   'dev/index.js',
   'dev/app.json',
   'dev/metro.config.js',
+  'dev/machine/vendorFiles.mjs',
   'src',
   'assets',
   'babel.config.js',
   'package-lock.json',
 ];
-
-// The stand-ins load these workers and their data by address.
-const VENDOR = {
-  maplibre: 'maplibre-gl/dist',
-  'pdfjs/pdf.min.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
-  'pdfjs/pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
-  'pdfjs/pdf_viewer.mjs': 'pdfjs-dist/legacy/web/pdf_viewer.mjs',
-  'pdfjs/cmaps': 'pdfjs-dist/cmaps',
-  'pdfjs/standard_fonts': 'pdfjs-dist/standard_fonts',
-  'pdfjs/wasm': 'pdfjs-dist/wasm',
-};
-
-const copyVendorFiles = () =>
-  Promise.all(
-    Object.entries(VENDOR).map(([to, from]) =>
-      cp(inRepo('node_modules', from), inRepo('dev/public/vendor', to), {
-        recursive: true,
-        filter: (file) => !/\.(map|ts)$|-dev\.mjs$/.test(file),
-      }),
-    ),
-  );
 
 export const startExpo = (args, options) =>
   startNode([inRepo('node_modules/expo/bin/cli'), ...args], {
@@ -49,7 +30,7 @@ export const startExpo = (args, options) =>
 
 /** Serves the browser preview, following edits, and resolves once its first bundle is built. */
 export async function servePreview(port) {
-  await copyVendorFiles();
+  await writeVendorFiles();
   const metro = startExpo(['start', 'dev', '--localhost', '--port', String(port)]);
   const url = `http://localhost:${port}`;
   await metro.answers(url);
@@ -74,7 +55,7 @@ export async function exportPreview() {
   const folder = path.join(EXPORTS, markOfSources());
   if (!existsSync(folder)) {
     const draft = `${folder}-${process.pid}`;
-    await copyVendorFiles();
+    await writeVendorFiles();
     await startExpo(['export', '-p', 'web', '--output-dir', draft], {
       cwd: inRepo('dev'),
       // Otherwise Expo runs npm to look for a global sharp, just to shrink the favicon.

@@ -4,8 +4,6 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DEMO_LOGINS } from '../demo/logins.mjs';
-import { createDemoDatabase } from '../demo/seed.mjs';
-import { startFeeds } from '../feeds/index.mjs';
 import { Advice, runScript } from '../machine/advice.mjs';
 import { requestsAs, startBackend } from '../machine/backend.mjs';
 import { findChromium } from '../machine/chromium.mjs';
@@ -13,8 +11,6 @@ import { servePreview } from '../machine/expo.mjs';
 import { inRepo } from '../machine/paths.mjs';
 import { freePort, portFromSetting } from '../machine/ports.mjs';
 import { checkPostgres, hasDatabase } from '../machine/postgres.mjs';
-import { startTileServer } from '../tiles/index.mjs';
-import { prepareTown } from '../town/index.mjs';
 
 const KEY_NAME = 'Preview panel';
 
@@ -60,6 +56,11 @@ await runScript(async () => {
   }
 
   async function startDemo() {
+    // These take seconds to load, which neither the advice above nor Metro should wait for.
+    const { createDemoDatabase } = await import('../demo/seed.mjs');
+    const { startFeeds } = await import('../feeds/index.mjs');
+    const { startTileServer } = await import('../tiles/index.mjs');
+    const { prepareTown } = await import('../town/index.mjs');
     const town = await prepareTown({ extract });
     if (!(await hasDatabase(database))) {
       console.log(`Filling the database ${database} with ${town.name}…`);

@@ -1,25 +1,21 @@
-import { createStore, delMany, get, getMany, promisifyRequest, set, update } from 'idb-keyval';
+import { createStore, delMany, entries, set } from 'idb-keyval';
 import sumBy from 'lodash/sumBy.js';
 import { Problem } from '../../domain/Problem.js';
 import { SCRATCH } from '../../src/services/storage/scratch.js';
 import { switches } from '../panel/switches.js';
-import { awaitUplink, untilCut } from './network.js';
 
-const blobs = createStore('cordon-files', 'blobs');
+const disk = createStore('cordon-files', 'blobs');
+// Every file by its path. A blob is only a handle to bytes that the browser keeps.
+const blobs = new Map();
+const loaded = entries(disk).then((stored) => stored.forEach((entry) => blobs.set(...entry)));
 const urls = new Map();
-// A copy in the scratch folder need not outlast the page, so it shares its original's bytes.
-const passing = new Map();
-const find = async (path) => passing.get(path) ?? get(path, blobs);
+// Reading a blob is a call to another process, which costs more than a small file's bytes.
+const SMALL_BYTES = 64_000;
+const smallContents = new WeakMap();
 
-const storedUnder = (dir) =>
-  blobs('readonly', (store) =>
-    promisifyRequest(store.getAllKeys(dir ? IDBKeyRange.bound(`${dir}/`, `${dir}/\uffff`) : null)),
-  );
-
-const under = async (dir) =>
-  [...(await storedUnder(dir)), ...passing.keys()].filter(
-    (path) => !dir || path.startsWith(`${dir}/`),
-  );
+const find = (path) => loaded.then(() => blobs.get(path));
+const under = (dir) =>
+  loaded.then(() => [...blobs.keys()].filter((path) => !dir || path.startsWith(`${dir}/`)));
 
 function fitting(content) {
   const blob = new Blob([content]);
@@ -30,6 +26,15 @@ function fitting(content) {
 function forgetUrl(path) {
   URL.revokeObjectURL(urls.get(path));
   urls.delete(path);
+}
+
+/** A file in the scratch folder need not outlast the page. */
+async function put(path, change) {
+  await loaded;
+  const blob = change(blobs.get(path));
+  blobs.set(path, blob);
+  forgetUrl(path);
+  if (!path.startsWith(`${SCRATCH}/`)) await set(path, blob, disk);
 }
 
 export async function blobAt(path) {
@@ -44,23 +49,17 @@ async function blobFor(from, to) {
   return blob;
 }
 
-export const bytesOf = async (blob, { offset = 0, length = blob.size } = {}) =>
-  new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+export async function bytesOf(blob, { offset = 0, length = blob.size } = {}) {
+  if (blob.size > SMALL_BYTES)
+    return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+  if (!smallContents.has(blob)) smallContents.set(blob, await blob.arrayBuffer());
+  return new Uint8Array(smallContents.get(blob).slice(offset, offset + length));
+}
 
-// Only XMLHttpRequest reports an upload's progress.
-const post = (url, blob, { headers = {}, onProgress, signal }) =>
-  new Promise((resolve, reject) => {
-    signal.throwIfAborted();
-    const request = new XMLHttpRequest();
-    request.open('POST', url);
-    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
-    request.upload.onprogress = ({ loaded }) => onProgress?.(loaded);
-    request.onload = () => resolve({ status: request.status, body: request.responseText });
-    request.onerror = () => reject(new TypeError('Network request failed'));
-    request.onabort = () => reject(signal.reason);
-    signal.addEventListener('abort', () => request.abort());
-    request.send(blob);
-  });
+export async function digest(bytes) {
+  const hash = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
+  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
 
 export const files = {
   size: async (path) => (await find(path))?.size ?? null,
@@ -71,44 +70,26 @@ export const files = {
   ],
   read: async (path, range) => bytesOf(await blobAt(path), range),
   readText: async (path) => (await blobAt(path)).text(),
-  async write(path, content) {
-    await set(path, fitting(content), blobs);
-    passing.delete(path);
-    forgetUrl(path);
-  },
-  async append(path, bytes) {
-    const added = fitting(bytes);
-    const grown = (before = '') => new Blob([before, added]);
-    if (passing.has(path)) passing.set(path, grown(passing.get(path)));
-    else await update(path, grown, blobs);
-    forgetUrl(path);
-  },
-  async copy(from, to) {
-    const blob = fitting(await blobFor(from, to));
-    if (to.startsWith(`${SCRATCH}/`)) passing.set(to, blob);
-    else await set(to, blob, blobs);
-  },
+  write: (path, content) => put(path, () => fitting(content)),
+  append: (path, bytes) => put(path, (before = '') => new Blob([before, fitting(bytes)])),
+  /** As on Android, a copy costs all its bytes. */
+  copy: async (from, to) => files.write(to, await bytesOf(await blobFor(from, to))),
   async move(from, to) {
-    await set(to, await blobFor(from, to), blobs);
+    const blob = await blobFor(from, to);
+    await put(to, () => blob);
     await files.remove(from);
   },
   async remove(path) {
-    const paths = [path, ...(await under(path))];
-    await delMany(paths, blobs);
-    paths.forEach((each) => passing.delete(each));
+    const paths = [path, ...(await under(path))].filter((each) => blobs.delete(each));
     paths.forEach(forgetUrl);
+    if (paths.length > 0) await delMany(paths, disk);
   },
-  usedBytes: async (dir) => sumBy(await getMany(await under(dir), blobs), 'size'),
+  usedBytes: async (dir) => sumBy(await Promise.all((await under(dir)).map(find)), 'size'),
   freeBytes: async () => switches.getState().freeBytes,
   async uri(path) {
     const blob = await blobAt(path);
     if (!urls.has(path)) urls.set(path, URL.createObjectURL(blob));
     return urls.get(path);
   },
-  async upload(path, url, options) {
-    const blob = await blobAt(path);
-    const request = { ...options, signal: untilCut(options?.signal) };
-    await awaitUplink(blob.size, request);
-    return post(url, blob, request);
-  },
+  hash: async (path) => digest(await files.read(path)),
 };

@@ -1,5 +1,5 @@
 import manifest from '../../package.json';
-import { files } from './files.js';
+import { digest, files } from './files.js';
 import { createMapPacks } from './mapPacks.js';
 import { MapView } from './MapView.js';
 import { network } from './network.js';
@@ -24,6 +24,7 @@ export function createBrowserDevice({ backendUrl, tilesUrl }) {
     storage,
     secrets,
     files,
+    digest,
     picker,
     network,
     ...sensors,

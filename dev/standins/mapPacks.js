@@ -1,3 +1,4 @@
+import { PbfReader } from 'pbf';
 import { switches } from '../panel/switches.js';
 import { network } from './network.js';
 import { createPackDownloader } from './packDownloader.js';
@@ -7,6 +8,13 @@ async function fetchBytes(url, signal) {
   const response = await network.fetch(url, { signal });
   if (!response.ok) throw new Error(`${url} answered ${response.status}`);
   return response.arrayBuffer();
+}
+
+async function fetchTiles(urls, signal) {
+  const tiles = urls.map((url) => url.match(/(\d+\/\d+\/\d+)\.pbf$/)[1]);
+  const pack = await fetchBytes(new URL(`/tiles/pack?tiles=${tiles}`, urls[0]).href, signal);
+  const readTile = (_field, bodies, reader) => bodies.push(reader.readBytes().slice().buffer);
+  return new PbfReader(pack).readFields(readTile, []);
 }
 
 /** A style or a tile: from a downloaded pack, else from the network if there is one. */
@@ -21,4 +29,5 @@ async function write(pairs) {
   await packStorage.write(pairs);
 }
 
-export const createMapPacks = () => createPackDownloader({ ...packStorage, write }, fetchBytes);
+export const createMapPacks = () =>
+  createPackDownloader({ ...packStorage, write }, { fetchBytes, fetchTiles });

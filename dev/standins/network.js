@@ -20,7 +20,7 @@ window.addEventListener('online', follow);
 window.addEventListener('offline', follow);
 
 /** Aborts with `signal`, and when the connection is cut. */
-export const untilCut = (signal) => (signal ? AbortSignal.any([link.signal, signal]) : link.signal);
+const untilCut = (signal) => (signal ? AbortSignal.any([link.signal, signal]) : link.signal);
 
 function unreachableSocket() {
   const socket = Object.assign(new EventTarget(), { readyState: WebSocket.CLOSED, close() {} });
@@ -55,10 +55,6 @@ function cutAll() {
   link = new AbortController();
   weak.drop();
 }
-
-/** Takes as long as the signal needs for an upload of `size` bytes. */
-export const awaitUplink = (size, { signal, onProgress }) =>
-  current().send?.(size, signal, onProgress);
 
 export const network = {
   fetch: (url, options) => current().fetch(url, { ...options, signal: untilCut(options?.signal) }),

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
+import zip from 'lodash/zip.js';
 import { boxesOf } from '../../domain/regions/tilePacks.js';
 import { tileRange } from '../../domain/regions/tiles.js';
 
@@ -31,8 +32,8 @@ function estimate(area) {
   };
 }
 
-/** Map packs for any tile server: `fetchBytes(url, signal)` loads them into `storage`. */
-export function createPackDownloader(storage, fetchBytes) {
+/** Map packs in `storage`. `fetchBytes(url, signal)` loads a style, `fetchTiles(urls, signal)` tiles. */
+export function createPackDownloader(storage, { fetchBytes, fetchTiles }) {
   const running = new Map();
 
   async function load(pack, onProgress, signal) {
@@ -44,11 +45,12 @@ export function createPackDownloader(storage, fetchBytes) {
     const counts = { required: urls.length, completed: 0, errored: 0, bytes: 0 };
     for (const some of chunk(urls, TILES_AT_ONCE)) {
       const stored = await storage.read(some);
-      const bodies = await Promise.all(some.map((url, i) => stored[i] ?? fetchBytes(url, signal)));
-      await storage.write(some.flatMap((url, i) => (stored[i] ? [] : [[url, bodies[i]]])));
+      const missing = some.filter((_url, at) => !stored[at]);
+      const fetched = missing.length > 0 ? await fetchTiles(missing, signal) : [];
+      await storage.write(zip(missing, fetched));
       signal.throwIfAborted();
       counts.completed += some.length;
-      counts.bytes += sumBy(bodies, 'byteLength');
+      counts.bytes += sumBy([...stored, ...fetched], 'byteLength');
       onProgress({ ...counts });
     }
   }

@@ -14,11 +14,6 @@ export const clock = { now: () => Date.now() + switches.getState().clockOffsetMs
 
 export const ids = { next: () => crypto.randomUUID() };
 
-export async function digest(bytes) {
-  const hash = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
-  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
-}
-
 export const haptics = {
   tap: () => void probe.haptics.push('tap'),
   success: () => void probe.haptics.push('success'),

@@ -113,8 +113,6 @@ export function createWeakLink(network, { kbit, roundTripMs = 600, packedSize = 
     openSocket,
     /** The bytes that have crossed the link, whether or not they were of use. */
     moved,
-    /** Takes the time that sending `size` bytes takes, and reports how many have gone. */
-    send: (size, signal, onProgress) => transmit('up', size, signal, onProgress),
     /** Breaks every request and socket. The phone reports no change of network. */
     drop: () => underWay.forEach((flow) => flow.abort(new TypeError('Network request failed'))),
   };

@@ -85,10 +85,14 @@ function dataBlock(items, writeGroup) {
 
 /**
  * The bytes of an .osm.pbf file. Nodes are `{ id, lat, lon, tags }`, ways `{ id, refs, tags }` and
- * relations `{ id, members: [{ type, ref, role }], tags }`.
+ * relations `{ id, members: [{ type, ref, role }], tags }`. `box` is the one that its header names.
  */
-export function writePbf({ nodes = [], ways = [], relations = [] }) {
+export function writePbf({ nodes = [], ways = [], relations = [], box }) {
   const header = message((pbf) => {
+    if (box) {
+      const sides = [box[0], box[2], box[3], box[1]].map((degrees) => Math.round(degrees * 1e9));
+      pbf.writeMessage(1, () => sides.forEach((side, at) => pbf.writeSVarintField(at + 1, side)));
+    }
     pbf.writeStringField(4, 'OsmSchema-V0.6');
     pbf.writeStringField(4, 'DenseNodes');
   });

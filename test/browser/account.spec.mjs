@@ -65,30 +65,34 @@ test('acceptance 1: a fresh install offers no way to register', async ({ open, s
   await expect(control(page, 'Anmelden')).toBeVisible();
 });
 
-test('acceptance 11: a disabled user is signed out and the device’s data is removed', async ({
-  open,
-  station,
-}) => {
-  const page = await open('member');
-  await tap(page, /^Get ready/);
-  await expect.poll(async () => (await storedOn(page)).packs).toBeGreaterThan(0);
-  await expect
-    .poll(async () => (await storedOn(page)).files)
-    .toEqual(expect.arrayContaining(['records', 'library']));
-  await setAirplane(page, true);
+test.describe(() => {
+  test.use({ documents: true });
 
-  const request = await station.as('admin');
-  const { users } = await request('GET', '/admin/users');
-  const { id } = users.find(({ username }) => username === station.loginOf('member').login);
-  await request('PATCH', `/admin/users/${id}`, { active: false });
-  await expect(shown(page, 'Offline')).toBeVisible();
-  await setAirplane(page, false);
+  test('acceptance 11: a disabled user is signed out and the device’s data is removed', async ({
+    open,
+    station,
+  }) => {
+    const page = await open('member');
+    await tap(page, /^Get ready/);
+    await expect.poll(async () => (await storedOn(page)).packs).toBeGreaterThan(0);
+    await expect
+      .poll(async () => (await storedOn(page)).files)
+      .toEqual(expect.arrayContaining(['records', 'library']));
+    await setAirplane(page, true);
 
-  await expect(shown(page, 'Account inactive – contact your administrator')).toBeVisible();
-  expect(await storedOn(page)).toEqual({ files: [], keys: [], token: null, packs: 0 });
-  await page.reload();
-  await trySignIn(page, station.loginOf('member'));
-  await expect(shown(page, 'Account inactive – contact your administrator')).toBeVisible();
+    const request = await station.as('admin');
+    const { users } = await request('GET', '/admin/users');
+    const { id } = users.find(({ username }) => username === station.loginOf('member').login);
+    await request('PATCH', `/admin/users/${id}`, { active: false });
+    await expect(shown(page, 'Offline')).toBeVisible();
+    await setAirplane(page, false);
+
+    await expect(shown(page, 'Account inactive – contact your administrator')).toBeVisible();
+    expect(await storedOn(page)).toEqual({ files: [], keys: [], token: null, packs: 0 });
+    await page.reload();
+    await trySignIn(page, station.loginOf('member'));
+    await expect(shown(page, 'Account inactive – contact your administrator')).toBeVisible();
+  });
 });
 
 test('offline, the app unlocks by biometrics or password for 30 days and no longer', async ({

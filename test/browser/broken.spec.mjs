@@ -1,5 +1,7 @@
 import { audit, control, expect, shown, tap, test } from './support/index.mjs';
 
+test.use({ documents: true, feeds: true });
+
 const BROKEN = 'This could not be shown';
 
 /** Makes a member of the device throw until the returned function is called. */

@@ -9,6 +9,8 @@ import { walkerOf } from './screens/walk.mjs';
 import { audit, control, expect, field, setSwitches, test } from './support/index.mjs';
 import { jumpTo, longPress, mapIdle, sourceFeatures, tapMap, windowPoint } from './support/map.mjs';
 
+test.use({ documents: true, feeds: true });
+
 const [CLOSE, DONE, LAYERS] = ['common.close', 'common.done', 'layers.title'];
 
 const pointsOf =

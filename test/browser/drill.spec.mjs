@@ -17,6 +17,8 @@ import {
 import { mapIdle, sourceFeatures, tapMap } from './support/map.mjs';
 import { getReady } from './support/regions.mjs';
 
+test.use({ documents: true, feeds: true });
+
 const CHIP = /^Incident Warehouse fire/;
 
 /** Starts on the bare map and takes one or two taps. A control that needs scrolling fails. */

@@ -14,7 +14,7 @@ import {
 } from './support/index.mjs';
 import { jumpTo, renderedFeatures, sourceFeatures, tapMap } from './support/map.mjs';
 
-test.use({ tides: true });
+test.use({ feeds: true, tides: true });
 
 const ESTIMATE = 'Estimate – not a substitute for measurement';
 

@@ -3,6 +3,8 @@ import range from 'lodash/range.js';
 import { pickFiles } from './support/files.mjs';
 import { audit, control, expect, field, setAirplane, shown, tap, test } from './support/index.mjs';
 
+test.use({ documents: true });
+
 async function openList(page, name) {
   await tap(page, 'More');
   await tap(page, /^Administration/);
@@ -51,12 +53,12 @@ test('an admin answers what a list leaves open, marks a hydrant defect and expor
   const page = await open('admin');
   await openList(page, /Hydrants/);
   await audit(page, 'hydrant-list');
-  // Searching first empties the list, whose rows would slow every look at the screen above it.
-  await field(page, 'Search by number').fill('=u1');
   const content = 'Nr;Rechtswert;Hochwert\n=U1;669.700,5;5.671.000,5\n=U2;669.900,5;5.671.100,5';
   await pickFiles(page, 'Import list', { 'Liste.CSV': content });
   await expect(shown(page, 'No column found for: Kind.')).toBeVisible();
   await audit(page, 'list-question');
+  // The list under this screen must not draw its thousand rows.
+  expect(await page.getByText(/ H-\d+$/).count()).toBeLessThan(100);
   await tap(page, 'Give one kind');
   await tap(page, 'Pillar');
   await tap(page, 'Choose the coordinate system');
@@ -68,6 +70,7 @@ test('an admin answers what a list leaves open, marks a hydrant defect and expor
   await tap(page, 'Import 2 hydrants');
   await tap(page, 'OK');
 
+  await field(page, 'Search by number').fill('=u1');
   await tap(page, /^Pillar hydrant =U1/);
   await tap(page, 'Mark as defect');
   await audit(page, 'hydrant-manage');

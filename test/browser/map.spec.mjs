@@ -82,51 +82,57 @@ test('acceptance 3: offline, search finds an imported object and the map centers
   await expect(page.getByText(/^(Near|\d+ m from) .*Alderford$/)).toBeVisible();
 });
 
-test('acceptance 4: the object sheet lists the five nearest hydrants by distance', async ({
-  open,
-  station,
-}) => {
-  const {
-    objects: [depot],
-    hydrants,
-  } = station.town;
-  const nearest = sortBy(hydrants, (one) => distanceM(depot, one)).slice(0, 5);
-  const page = await open('commander');
-  await jumpTo(page, depot);
-  await drawn(page, 'objects').toBeGreaterThan(0);
-  await tapMap(page, depot);
+test.describe(() => {
+  test.use({ documents: true });
 
-  const rows = rowsOf(page, 'Nearest hydrants');
-  const lines = nearest.map(
-    (one, at) => `${at + 1}.+${Math.round(distanceM(depot, one))} m [NESW]+`,
-  );
-  await expect(rows).toHaveText(new RegExp(`${lines.join('')}$`));
-  for (const part of [rows, control(page, /^Mill Street depot, fire plan/)])
-    await expect(part).toBeInViewport({ ratio: 0.99 });
+  test('acceptance 4: the object sheet lists the five nearest hydrants by distance', async ({
+    open,
+    station,
+  }) => {
+    const {
+      objects: [depot],
+      hydrants,
+    } = station.town;
+    const nearest = sortBy(hydrants, (one) => distanceM(depot, one)).slice(0, 5);
+    const page = await open('commander');
+    await jumpTo(page, depot);
+    await drawn(page, 'objects').toBeGreaterThan(0);
+    await tapMap(page, depot);
 
-  await rows.click();
-  await expect(rows).toHaveText(
-    nearest.map(
-      (one, at) =>
-        new RegExp(`^${at + 1}.*${one.ref}${Math.round(distanceM(depot, one))} m [NESW]+\\d+ hose`),
-    ),
-  );
-  await expect(shown(page, depot.notes)).toBeVisible();
-  await drawn(page, 'nearest-numbers').toBe(5);
-  await audit(page, 'object-sheet');
+    const rows = rowsOf(page, 'Nearest hydrants');
+    const lines = nearest.map(
+      (one, at) => `${at + 1}.+${Math.round(distanceM(depot, one))} m [NESW]+`,
+    );
+    await expect(rows).toHaveText(new RegExp(`${lines.join('')}$`));
+    for (const part of [rows, control(page, /^Mill Street depot, fire plan/)])
+      await expect(part).toBeInViewport({ ratio: 0.99 });
 
-  await rows.filter({ hasText: 'Defect' }).click();
-  await expect(heading(page, /H-1003$/)).toBeVisible();
-  await page.keyboard.press('Escape');
-  await expect(heading(page, depot.name)).toBeVisible();
-  await tap(page, 'Fold the panel');
-  await expect(rows).toHaveCount(0);
-  await control(page, 'Unfold the panel').hover();
-  await page.mouse.down();
-  await page.mouse.move(195, 400, { steps: 4 });
-  await page.mouse.up();
-  await expect(rows).toHaveCount(5);
-  await expect(shown(page, formatPoint(depot))).toBeVisible();
+    await rows.click();
+    await expect(rows).toHaveText(
+      nearest.map(
+        (one, at) =>
+          new RegExp(
+            `^${at + 1}.*${one.ref}${Math.round(distanceM(depot, one))} m [NESW]+\\d+ hose`,
+          ),
+      ),
+    );
+    await expect(shown(page, depot.notes)).toBeVisible();
+    await drawn(page, 'nearest-numbers').toBe(5);
+    await audit(page, 'object-sheet');
+
+    await rows.filter({ hasText: 'Defect' }).click();
+    await expect(heading(page, /H-1003$/)).toBeVisible();
+    await page.keyboard.press('Escape');
+    await expect(heading(page, depot.name)).toBeVisible();
+    await tap(page, 'Fold the panel');
+    await expect(rows).toHaveCount(0);
+    await control(page, 'Unfold the panel').hover();
+    await page.mouse.down();
+    await page.mouse.move(195, 400, { steps: 4 });
+    await page.mouse.up();
+    await expect(rows).toHaveCount(5);
+    await expect(shown(page, formatPoint(depot))).toBeVisible();
+  });
 });
 
 test('the map clusters, keeps its layers and place, and draws without a base map', async ({

@@ -86,7 +86,7 @@ test('a region is blocked by low storage, paused, resumed after a cut, and delet
 
   let stalled = true;
   let asked = 0;
-  await page.route('**/tiles/16/**', (route) => (stalled && ++asked > 24) || route.continue());
+  await page.route(/tiles=16/, (route) => (stalled && ++asked > 1) || route.continue());
   await tap(page, 'Download North industrial');
   await expect(north).toContainText(/[\d.]+ of [\d.]+ MB/, DOWNLOAD);
   await audit(page, 'regions');

@@ -18,23 +18,24 @@ import { getReady } from './support/regions.mjs';
 
 test.use({ emptyServer: true });
 
-const CORNERS = [-1, 1].flatMap((north) => [-1, 1].map((east) => ({ north, east })));
+const RING = Array.from({ length: 16 }, (_, at) => ({ id: 3 + at, angle: (at * Math.PI) / 8 }));
 
-/** One street, and roads from it past the region's corners, or the region would be only partly ready. */
+/** One street, and junctions all around the region, or that would be only partly ready. */
 const villageAt = ({ lat, lon }) =>
   writePbf({
     nodes: [
       { id: 1, lat, lon, tags: { 'addr:street': 'Dairy Lane', 'addr:housenumber': '1' } },
       { id: 2, lat, lon: lon + 0.002, tags: {} },
-      ...CORNERS.map(({ north, east }, at) => ({
-        id: 3 + at,
-        lat: lat + 0.05 * north,
-        lon: lon + 0.08 * east,
+      ...RING.map(({ id, angle }) => ({
+        id,
+        lat: lat + 0.08 * Math.sin(angle),
+        lon: lon + 0.13 * Math.cos(angle),
       })),
     ],
     ways: [
       { id: 1, refs: [1, 2], tags: { highway: 'residential', name: 'Dairy Lane' } },
-      ...CORNERS.map((_, at) => ({ id: 2 + at, refs: [2, 3 + at], tags: { highway: 'tertiary' } })),
+      { id: 2, refs: [...RING, RING[0]].map(({ id }) => id), tags: { highway: 'tertiary' } },
+      ...RING.map(({ id }) => ({ id, refs: [2, id], tags: { highway: 'tertiary' } })),
     ],
     relations: [],
   });

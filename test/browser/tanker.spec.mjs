@@ -6,6 +6,8 @@ import { audit, expect, field, setAirplane, setSwitches, shown, test } from './s
 import { mapIdle, sourceFeatures } from './support/map.mjs';
 import { getReady } from './support/regions.mjs';
 
+test.use({ feeds: true });
+
 async function walk(page, ...steps) {
   const { take } = walkerOf(page, 'de');
   for (const step of steps) await take(step);

@@ -2,6 +2,8 @@ import { pushRecords } from './incidents/steps.mjs';
 import { walkerOf } from './screens/walk.mjs';
 import { expect, field, shown, test } from './support/index.mjs';
 
+test.use({ documents: true });
+
 const [BACK, MORE] = ['common.back', 'map.bar.more'];
 const PLAN = /^Mill Street depot, fire plan$/;
 

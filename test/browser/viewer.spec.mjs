@@ -13,6 +13,8 @@ import {
 import { audit, control, expect, field, setAirplane, shown, tap, test } from './support/index.mjs';
 import { jumpTo, mapIdle, renderedFeatures, tapMap } from './support/map.mjs';
 
+test.use({ documents: true });
+
 const search = (page, words) => field(page, 'Search titles and text').fill(words);
 
 test('a crew finds and reads documents offline that its device has never opened', async ({
@@ -134,6 +136,7 @@ test('on a tablet, a crew sees the alarm’s detector beside the map', async ({ 
     await audit(page, 'plans-under-way');
     await tap(page, 'Detectors');
     await expect(shown(page, 'Page 2 of 3')).toBeVisible();
+    await expect(pdfView(page).locator('[data-page-number="2"]')).toBeInViewport({ ratio: 0.95 });
     const { x, width } = await pdfView(page).boundingBox();
     const nextTurn = control(page, 'Back to navigation');
     await expect.poll(async () => (await nextTurn.boundingBox()).x).toBeGreaterThan(x + width);

@@ -1,5 +1,5 @@
-import { after, describe } from 'node:test';
-import { startBackend } from '../../backend/test/support/index.js';
+import { describe } from 'node:test';
+import { sharedBackend } from '../../backend/test/support/index.js';
 import { createMemoryBackend } from '../backend/index.js';
 import { accountsContract } from './backend/accounts.mjs';
 import { conflictsContract } from './backend/conflicts.mjs';
@@ -22,8 +22,7 @@ const CONTRACTS = [
   dataContract,
 ];
 
-const real = await startBackend();
-after(() => real.close());
+const real = await sharedBackend();
 
 for (const [name, backend] of Object.entries({ real, 'in-memory': createMemoryBackend() })) {
   describe(`the ${name} backend`, () => {

@@ -14,6 +14,7 @@ export const DEVICE_CONTRACT = {
     same(await files.read(path), [1, 2]);
     same(await files.list('a/deep'), ['Plan 100% Süd #1?.txt']);
     assert.match(await files.uri(path), /^(file|blob):/);
+    assert.match(await files.hash(path), /^a12871fee210fb86[0-9a-f]{48}$/);
   },
 
   async 'appending creates and extends, and a range reads a part'({ files }) {
@@ -29,7 +30,7 @@ export const DEVICE_CONTRACT = {
     assert.deepEqual([await files.size('c/none'), await files.usedBytes('c')], [null, 0]);
     same(await files.list('c'), []);
     await files.remove('c/none');
-    for (const action of ['read', 'readText', 'uri']) {
+    for (const action of ['read', 'readText', 'uri', 'hash']) {
       await assert.rejects(files[action]('c/none'), { code: 'file_missing' });
     }
     await assert.rejects(files.move('c/none', 'c/other'), { code: 'file_missing' });

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
-import { disk, PROVIDER } from './fileSystem.js';
+import { addressAtProvider, disk } from './fileSystem.js';
 
 /** The user picks the `{ name, content, size }` in `chosen`. A provider may know no size. */
 export const systemPicker = { chosen: [], mainThreadCopies: 0 };
@@ -12,7 +12,7 @@ function assetOf({ name, content, size = content.length }, copies) {
   const path = join(disk.root, copies ? 'Caches' : 'Provider', name);
   fs.writeFileSync(path, content);
   if (copies && Platform.OS === 'android') systemPicker.mainThreadCopies += 1;
-  const uri = copies ? pathToFileURL(path).href : PROVIDER + encodeURIComponent(name);
+  const uri = copies ? pathToFileURL(path).href : addressAtProvider(path);
   return { name, size, uri };
 }
 

@@ -5,12 +5,19 @@ import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
 
-/** Where Android's picker says that the user's own files are. */
-export const PROVIDER = 'content://documents/document/';
+const PROVIDER = 'content://documents/document/';
+
+/** Android's address of a user's own file. As in a cloud drive, it does not tell the name. */
+export const addressAtProvider = (path) => PROVIDER + Buffer.from(path).toString('hex');
+
+export const pathOf = (uri) =>
+  uri.startsWith(PROVIDER)
+    ? Buffer.from(uri.slice(PROVIDER.length), 'hex').toString()
+    : fileURLToPath(uri).replace(/\/$/, '');
 
 export const disk = {
   install() {
-    Object.assign(disk, { freeBytes: 1e10, uploads: [], openHandles: 0, chosenFolder: null });
+    Object.assign(disk, { freeBytes: 1e10, openHandles: 0, chosenFolder: null });
     disk.root = fs.mkdtempSync(join(tmpdir(), 'cordon-phone-'));
     for (const folder of ['Documents', 'Caches', 'Provider']) fs.mkdirSync(join(disk.root, folder));
   },
@@ -19,21 +26,27 @@ export const disk = {
   update: () => fs.renameSync(disk.root, (disk.root += '-updated')),
 };
 
-function put(path, content, flag) {
+export function put(path, content, flag) {
   const bytes = Buffer.from(content);
   fs.writeFileSync(path, bytes.subarray(0, disk.freeBytes), { flag });
   return bytes.length <= disk.freeBytes;
 }
 
-const noSpace = () => new Error('Die Datei konnte nicht gesichert werden.');
+export const noSpace = () => new Error('Die Datei konnte nicht gesichert werden.');
 
 class Entry {
   constructor(uri) {
     this.uri = uri;
   }
   get path() {
-    const uri = this.uri.replace(PROVIDER, pathToFileURL(join(disk.root, 'Provider/')).href);
-    return fileURLToPath(uri).replace(/\/$/, '');
+    return pathOf(this.uri);
+  }
+  get isProvided() {
+    return this.uri.startsWith(PROVIDER);
+  }
+  /** A provider may send a file through a pipe, whose channel has the size 0. */
+  get channel() {
+    return fs.readFileSync(this.path).subarray(0, this.isProvided ? 0 : undefined);
   }
   get stats() {
     return fs.statSync(this.path, { throwIfNoEntry: false });
@@ -70,7 +83,7 @@ class FileSystemFile extends Entry {
   }
   open(mode) {
     const { path } = this;
-    const content = fs.readFileSync(path);
+    const content = this.channel;
     if (mode === 'wt') fs.truncateSync(path);
     disk.openHandles += 1;
     return {
@@ -86,7 +99,7 @@ class FileSystemFile extends Entry {
   }
   async copy(target) {
     if (target.exists) throw new Error('Destination already exists');
-    if (!put(target.path, fs.readFileSync(this.path), 'w')) throw noSpace();
+    if (!put(target.path, this.channel, 'w')) throw noSpace();
   }
   async move(target) {
     if (target.exists) throw new Error('Destination already exists');
@@ -110,34 +123,20 @@ class FileSystemDirectory extends Entry {
     if (!this.exists) fs.mkdirSync(this.path, { recursive: Boolean(intermediates) });
   }
   listAsRecords() {
+    const addressOf = this.isProvided ? addressAtProvider : (path) => pathToFileURL(path).href;
     return fs.readdirSync(this.path, { withFileTypes: true }).map((entry) => ({
       isDirectory: entry.isDirectory(),
-      uri: pathToFileURL(join(this.path, entry.name)).href,
+      uri: addressOf(join(this.path, entry.name)),
     }));
-  }
-}
-
-/** Waits in `disk.uploads` until a test has the server `answer`. */
-class FileSystemUploadTask {
-  addListener(_event, progress) {
-    this.progress = progress;
-    return { remove() {} };
-  }
-  start(url, file, options) {
-    disk.uploads.push(Object.assign(this, { url, file, options }));
-    return new Promise((answer, fail) => Object.assign(this, { answer, fail }));
-  }
-  cancel() {
-    this.fail(new Error('cancelled'));
   }
 }
 
 const nativeFileSystem = {
   FileSystemFile,
   FileSystemDirectory,
-  FileSystemUploadTask,
   async pickDirectoryAsync() {
-    if (disk.chosenFolder) return { uri: disk.chosenFolder };
+    const uri = disk.chosenFolder;
+    if (uri) return { uri: Platform.OS === 'ios' ? uri : addressAtProvider(pathOf(uri)) };
     const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
     throw Object.assign(new Error('cancelled by the user'), { code });
   },

@@ -43,13 +43,26 @@ async function watch(sensor, listener) {
   return sensor.addListener(listener);
 }
 
+const HEADLESS_TASK_MS = 10 * 60_000;
+const events = { unfinished: 0, firstAt: 0 };
+
+async function runTask(name, body) {
+  if (events.unfinished++ === 0) events.firstAt = performance.now();
+  await tasks.defined.get(name)(body);
+  events.unfinished--;
+}
+
 /** The system's side of background tasks. A registration outlasts the app. */
 export const tasks = {
   inFront: true,
   defined: new Map(),
   registered: new Map(),
-  deliver: (body) =>
-    Promise.all([...tasks.registered.keys()].map((name) => tasks.defined.get(name)(body))),
+  deliver: (body) => [...tasks.registered.keys()].forEach((name) => runTask(name, body)),
+  unfinished: () => events.unfinished,
+  /** Behind other apps, Android's run only in the headless task that a first event begins. */
+  timersRun: () =>
+    Platform.OS === 'ios' ||
+    (events.unfinished > 0 && performance.now() - events.firstAt < HEADLESS_TASK_MS),
 };
 
 export const expoTaskManager = { defineTask: (name, run) => void tasks.defined.set(name, run) };

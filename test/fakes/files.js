@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { createHash } from 'node:crypto';
 import sumBy from 'lodash/sumBy.js';
 import { Problem } from '../../domain/Problem.js';
 
@@ -6,7 +7,7 @@ export const sliceOf = (bytes, { offset = 0, length = Infinity } = {}) =>
   new Uint8Array(bytes.subarray(offset, offset + length));
 
 /** Files in memory. `entries` maps each path to its Buffer, for tests that damage one. */
-export function createFakeFiles(disk, network) {
+export function createFakeFiles(disk) {
   const entries = new Map();
   const under = (dir) => [...entries.keys()].filter((path) => !dir || path.startsWith(`${dir}/`));
   const stored = (path) => {
@@ -46,11 +47,6 @@ export function createFakeFiles(disk, network) {
     usedBytes: async (dir) => sumBy(under(dir), (path) => entries.get(path).length),
     freeBytes: async () => disk.freeBytes,
     uri: async (path) => stored(path) && `file:///documents/${path}`,
-    async upload(path, url, { headers, onProgress, signal } = {}) {
-      const body = stored(path);
-      const response = await network.fetch(url, { method: 'POST', headers, body, signal });
-      onProgress?.(body.length);
-      return { status: response.status, body: await response.text() };
-    },
+    hash: async (path) => createHash('sha256').update(stored(path)).digest('hex'),
   };
 }

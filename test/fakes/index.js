@@ -26,7 +26,7 @@ export function createFakeDevice(overrides = {}) {
   const {
     disk = { freeBytes: 64e9 },
     network = createFakeNetwork(),
-    files = createFakeFiles(disk, network),
+    files = createFakeFiles(disk),
   } = overrides;
   return {
     disk,

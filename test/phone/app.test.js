@@ -114,6 +114,8 @@ test('offline, a search leads to an object and its plan', async () => {
 });
 
 test('offline, the way there is drawn and spoken', async () => {
+  // On a busy machine, the last position has grown old by now.
+  driveTo(at.A);
   await tap('Navigate here');
   await see('Mill Lane');
   await count(/^route$/, 1);

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef, startTransition, Suspense, use, useImperativeHandle, useState } from 'react';
 import { Text } from 'react-native';
+import { Hideable } from '../../src/components/Hideable.js';
 import { LongList } from '../../src/components/LongList.js';
 
 /** Shrinks a list, and gives the function that reports the size of its former last row. */
@@ -27,6 +28,25 @@ const rowProps = () => ({
   keyExtractor: ({ id }) => id,
   getItemType: ({ id }) => id.length,
   renderItem: ({ item }) => <Text>{item.id}</Text>,
+});
+
+test('a hidden list, whose rows would all fit as they measure nothing, waits until it shows', () => {
+  const renderItem = jest.fn(rowProps().renderItem);
+  const listOf = (count, hidden) => (
+    <Hideable hidden={hidden}>
+      <Hideable>
+        <LongList data={rows(count)} renderItem={renderItem} />
+      </Hideable>
+    </Hideable>
+  );
+  render(listOf(3, true));
+  screen.rerender(listOf(5000, true));
+  expect(renderItem).not.toHaveBeenCalled();
+  screen.rerender(listOf(2, false));
+  expect(rowsShown()).toBe(2);
+  renderItem.mockClear();
+  screen.rerender(listOf(5000, true));
+  expect(renderItem).not.toHaveBeenCalled();
 });
 
 describe('rows that the data no longer has', () => {

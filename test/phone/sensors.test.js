@@ -1,3 +1,4 @@
+import { renderHook } from '@testing-library/react-native';
 import NetInfo from '@react-native-community/netinfo';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { AppState, Platform } from 'react-native';
@@ -8,6 +9,7 @@ import { keepAwake } from '../../src/device/feedback.js';
 import { location } from '../../src/device/location.js';
 import { createNetwork } from '../../src/device/network.js';
 import { appState } from '../../src/device/system.js';
+import { useFreshModules } from '../../src/device/useFreshModules.js';
 import { expoSensors, gps, WORKING_GPS } from '../doubles/sensors.js';
 
 const mockAwake = new Set();
@@ -32,7 +34,6 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async (tag) => mockAwake.add(tag),
   deactivateKeepAwake: async (tag) => mockAwake.delete(tag),
 }));
-jest.mock('expo-audio', () => require('../doubles/sound.js').expoAudio);
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -183,4 +184,14 @@ test('the screen stays on until its last hold is released', async () => {
 test('the config has hosted map styles, and the phone’s language and units', () => {
   expect(readConfig()).toMatchObject({ language: 'en', usUnits: true });
   expect(readConfig().mapStyles.night).toMatch(/^mapbox:/);
+});
+
+test('an app that Android shows anew in a running process reloads, to get its voice back', () => {
+  const reload = jest.spyOn(globalThis.expo, 'reloadAppAsync').mockResolvedValue();
+  const first = renderHook(useFreshModules);
+  first.rerender();
+  first.unmount();
+  expect(reload).not.toHaveBeenCalled();
+  renderHook(useFreshModules);
+  expect(reload).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

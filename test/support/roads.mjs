@@ -57,7 +57,8 @@ export function collect({ nodes = [], ways = [], relations = [] }) {
   for (const [type, items] of Object.entries({ node: nodes, way: ways, relation: relations })) {
     for (const item of items) collector.add({ type, ...item });
   }
-  return collector.finish();
+  const read = collector.finish();
+  return { ...read, addresses: [...read.addresses] };
 }
 
 export const graphFileOf = (osm, edition = 'drawn') => buildGraph(collect(osm), edition);

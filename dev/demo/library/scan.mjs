@@ -1,5 +1,5 @@
-import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp from 'sharp';
+import { getDocument, VerbosityLevel } from './pdfjs.mjs';
 import { makePdf, write } from './paper.mjs';
 
 const SCAN_DPI = 150;

@@ -13,6 +13,9 @@ function updateSource(target, source, before) {
   } else if (!isEqual(source, before)) target.updateImage(source);
 }
 
+// MapLibre would cut tiles of an empty source too, at every move.
+const visibilityOf = ({ data }) => (data?.features?.length === 0 ? 'none' : 'visible');
+
 /** Takes a MapLibre map from the groups `before` to `groups`, touching only what differs. */
 export function drawGroups(map, groups, before) {
   const kept = new Map();
@@ -30,6 +33,10 @@ export function drawGroups(map, groups, before) {
     else {
       map.addSource(id, source);
       for (const layer of layers) map.addLayer(withFont(layer), above);
+    }
+    for (const layer of layers.filter(({ layout }) => !layout?.visibility)) {
+      if (map.getLayoutProperty(layer.id, 'visibility') !== visibilityOf(source))
+        map.setLayoutProperty(layer.id, 'visibility', visibilityOf(source), { validate: false });
     }
     above = layers[0].id;
   }

@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { allMapImages, PIXELS_PER_POINT } from '../../../assets/mapImages.js';
 import { fetchMapResource } from '../mapPacks.js';
 
@@ -20,13 +19,20 @@ async function loadLibrary() {
   return maplibre;
 }
 
-async function loadImage([name, image]) {
-  const response = await fetch(Asset.fromModule(image).uri);
-  return [name, await createImageBitmap(await response.blob()), { pixelRatio: PIXELS_PER_POINT }];
+async function loadImages() {
+  const [boxes, sheet] = await Promise.all([
+    fetch('/vendor/sprite.json').then((response) => response.json()),
+    fetch('/vendor/sprite.png').then(async (response) => createImageBitmap(await response.blob())),
+  ]);
+  const canvas = new OffscreenCanvas(sheet.width, sheet.height);
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  context.drawImage(sheet, 0, 0);
+  return Object.keys(allMapImages).map((name) => [
+    name,
+    context.getImageData(...boxes[name]),
+    { pixelRatio: PIXELS_PER_POINT },
+  ]);
 }
 
 /** `[maplibre, images]`, fetched as the page starts, since a later map may open offline. */
-export const mapLibrary = Promise.all([
-  loadLibrary(),
-  Promise.all(Object.entries(allMapImages).map(loadImage)),
-]);
+export const mapLibrary = Promise.all([loadLibrary(), loadImages()]);

@@ -1,10 +1,14 @@
 import memoize from 'lodash/memoize.js';
+import once from 'lodash/once.js';
 
 const HOME = '/vendor/pdfjs';
 const FOLDERS = { cMapUrl: 'cmaps', standardFontDataUrl: 'standard_fonts', wasmUrl: 'wasm' };
 
-/** What pdf.js would ask for only when a file needs it, by which time the preview may be offline. */
+/** Fetched as the page starts, since the preview may be offline when a file needs them. */
 const NEEDED_OFFLINE = [
+  'pdf.min.mjs',
+  'pdf.worker.min.mjs',
+  'pdf_viewer.mjs',
   'wasm/jbig2.wasm',
   'wasm/openjpeg.wasm',
   'standard_fonts/FoxitDingbats.pfb',
@@ -19,18 +23,23 @@ class KeptData {
   }
 }
 
+const scriptUrl = async (file) =>
+  URL.createObjectURL(new Blob([await fetchBytes(file)], { type: 'text/javascript' }));
+
 // Metro cannot bundle pdf.js, so its modules load as they are and leave their exports on `window`.
-const runModule = (file) =>
-  new Promise((onload, onerror) => {
-    const script = { type: 'module', src: `${HOME}/${file}`, onload, onerror };
+async function runModule(file) {
+  const src = await scriptUrl(file);
+  await new Promise((onload, onerror) => {
+    const script = { type: 'module', src, onload, onerror };
     document.head.append(Object.assign(document.createElement('script'), script));
   });
+}
 
-async function start() {
-  await Promise.all([runModule('pdf.min.mjs'), ...NEEDED_OFFLINE.map((path) => fetchBytes(path))]);
+export const startPdfjs = once(async () => {
+  await runModule('pdf.min.mjs');
   const { pdfjsLib } = window;
   const verbosity = pdfjsLib.VerbosityLevel.ERRORS;
-  pdfjsLib.GlobalWorkerOptions.workerSrc = `${HOME}/pdf.worker.min.mjs`;
+  pdfjsLib.GlobalWorkerOptions.workerSrc = await scriptUrl('pdf.worker.min.mjs');
   const worker = new pdfjsLib.PDFWorker({ verbosity });
   await Promise.all([runModule('pdf_viewer.mjs'), worker.promise]);
   const options = {
@@ -45,8 +54,7 @@ async function start() {
     ...window.pdfjsViewer,
     load: (source) => pdfjsLib.getDocument({ ...options, ...source }),
   };
-}
+});
 
-export const pdfjsStarted = start();
 // A failure shows when a PDF is opened.
-pdfjsStarted.catch(() => {});
+for (const path of NEEDED_OFFLINE) fetchBytes(path).catch(() => {});

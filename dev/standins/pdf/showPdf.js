@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp.js';
 import times from 'lodash/times.js';
 import { listenForGestures } from './gestures.js';
 import { outlineOf } from './outline.js';
-import { pdfjsStarted } from './pdfjs.js';
+import { startPdfjs } from './pdfjs.js';
 
 // Above this, pdf.js draws a page coarsely as a whole and sharply where it is visible.
 const PAGE_CANVAS_PIXELS = 2 ** 22;
@@ -56,7 +56,7 @@ const sizePages = (viewer, pdf) =>
 /** Shows a PDF in `container` until `signal` aborts. Resolves to its facts and its commands. */
 export async function showPdf(container, options, signal) {
   const { uri, password, initialPage, fit, minZoom, maxZoom, onPage, onZoom } = options;
-  const [pdfjs, file] = await Promise.all([pdfjsStarted, fetch(uri)]);
+  const [pdfjs, file] = await Promise.all([startPdfjs(), fetch(uri)]);
   const data = await file.arrayBuffer();
   signal.throwIfAborted();
   const viewer = createViewer(pdfjs, { container, abortSignal: signal });
@@ -97,6 +97,7 @@ export async function showPdf(container, options, signal) {
     viewer.setDocument(pdf);
   });
   if (minZoom < 1) await sizePages(viewer, pdf);
+  signal.throwIfAborted();
   if (scale()) viewer.currentScale = scale();
   viewer.currentPageNumber = page;
   viewer.eventBus.on('pagechanging', ({ pageNumber }) => onPage(pageNumber));

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 import { setImmediate as turn } from 'node:timers/promises';
 import { Problem } from '../../../domain/Problem.js';
 import { createKeeper } from '../../../src/services/offline/keeper.js';
 import { createTransfers } from '../../../src/services/storage/transfers.js';
+import { createVault } from '../../../src/services/storage/vault.js';
 import { createFakeDevice } from '../../fakes/index.js';
 
 const sheet = (id, version) => ({
@@ -16,22 +18,25 @@ const sheet = (id, version) => ({
 });
 
 /** A keeper of a kind that the app does not have, on a server that fails the routes in `broken`. */
-function keepSheets(t, wanted) {
+function keepSheets(t, wanted, device = createFakeDevice()) {
+  t.mock.timers.reset();
   t.mock.timers.enable({ apis: ['setTimeout'] });
-  const device = createFakeDevice();
   const { files, network, appState } = device;
-  const scene = { device, wanted, broken: [], asked: [] };
+  const scene = { device, wanted, broken: [], asked: [], online: true, now: 0 };
   async function bytes(route) {
     scene.asked.push(route);
     if (scene.broken.includes(route)) throw new Problem('internal');
     return new Uint8Array(50);
   }
+  const stream = async (route, onPiece) => onPiece(await bytes(route), 206);
   const keeper = createKeeper({
     files,
     network,
     appState,
-    transfers: createTransfers({ device, api: { bytes } }),
-    isOnline: () => true,
+    clock: { now: () => scene.now },
+    vault: createVault(device),
+    transfers: createTransfers({ device, api: { bytes, stream } }),
+    isOnline: () => scene.online,
     onOnlineChange: () => () => {},
     log: { error() {} },
     signal: t.signal,
@@ -42,6 +47,7 @@ function keepSheets(t, wanted) {
     stored: () => [...files.entries.keys()].sort(),
     statuses: () => sheets.describe().items.map(({ status }) => status),
     async pass(ms) {
+      scene.now += ms;
       t.mock.timers.tick(ms);
       await turn();
     },
@@ -93,4 +99,42 @@ test('nothing is removed while a kind does not know its items', async (t) => {
   await device.files.write('sheets/a.1.front', 'kept');
   await sheets.fetchMissing();
   assert.deepEqual(stored(), ['sheets/a.1.front']);
+});
+
+const DAY_MS = 24 * 60 * 60_000;
+const sha256 = createHash('sha256').update(new Uint8Array(50)).digest('hex');
+const [FRONT] = sheet('a', 1).files;
+const HASHED = [
+  { id: 'a', files: [{ ...FRONT, blob: { sizeBytes: 50, sha256, chunks: [sha256] } }] },
+];
+
+test('damage that keeps the size is found within a day, and is not ready until mended', async (t) => {
+  const scene = keepSheets(t, HASHED);
+  const { entries } = scene.device.files;
+  await scene.sheets.fetchMissing();
+  entries.get(FRONT.path)[7] = 1;
+  scene.broken = [FRONT.route];
+  await scene.pass(DAY_MS);
+  assert.deepEqual([scene.statuses(), scene.sheets.servingPaths()], [['queued'], []]);
+
+  scene.broken = [];
+  await scene.pass(1000);
+  assert.deepEqual([scene.statuses(), entries.get(FRONT.path)[7]], [['ready'], 0]);
+});
+
+test('the run after a download checks it once, when it has settled and has a signal', async (t) => {
+  const { device, sheets } = keepSheets(t, HASHED);
+  await sheets.fetchMissing();
+  const { mock } = t.mock.method(device.files, 'hash');
+  async function checksInRun(ms, online = true) {
+    const scene = Object.assign(keepSheets(t, HASHED, device), { online });
+    mock.resetCalls();
+    await scene.sheets.fetchMissing();
+    await scene.pass(ms);
+    return mock.callCount();
+  }
+  assert.equal(await checksInRun(10_000), 0);
+  assert.equal(await checksInRun(60_000, false), 0);
+  assert.equal(await checksInRun(60_000), 1);
+  assert.equal(await checksInRun(60_000), 0);
 });

@@ -79,6 +79,16 @@ test('discarding a refused edit brings the server’s record back', async (t) =>
   await assert.rejects(save(app, 'incidents', FIRE), { code: 'forbidden' });
 });
 
+test('an edit that was sent while the question was open is not said to be discarded', async (t) => {
+  const { app } = await open(t, 'commander');
+  app.device.network.setConnected(false);
+  await save(app, 'incidents', FIRE);
+  const { waiting } = app.sync.getState();
+  app.device.network.setConnected(true);
+  await app.syncNow();
+  await assert.rejects(app.sync.actions.discard(waiting), { code: 'sent_since' });
+});
+
 for (const [status, code, left] of [
   [413, 'too_large', 'rejected'],
   [500, 'server_error', 'waiting'],

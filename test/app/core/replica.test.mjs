@@ -12,7 +12,7 @@ import { FIRE, HYDRANT, importPlan, startStation, valuesOf } from './support.mjs
 const { backend, open } = await startStation();
 const records = (app) => app.records.getState();
 const paths = (app) =>
-  [...app.device.files.entries.keys()].filter((path) => !path.includes('hazards/'));
+  [...app.device.files.entries.keys()].filter((path) => !/hazards|accessBackup/.test(path));
 const addHydrants = ({ orgId }, count) =>
   saveRecords(
     backend.context,

@@ -22,12 +22,17 @@ test('a disabled account is wiped at the next connection, map packs included', a
   const { app, org } = await withUnsentIncident(t);
   const removePacks = t.mock.method(app.device.mapPacks, 'removeAll');
   const { vault, api } = app;
+  const { files, picker } = session(app).account.device;
+  app.device.picker.offer({ name: 'Plan.pdf', content: 'plan' });
+  const [picked] = await picker.pick();
   await change(org, 'commander', { active: false });
   app.device.network.setConnected(true);
   await signedOut(app);
 
   assert.equal(session(app).notice, 'account_inactive');
   await assert.rejects(vault.write('hazards/late', {}), { code: 'cancelled' });
+  await assert.rejects(files.copy('library/plan', 'scratch/late'), { code: 'cancelled' });
+  await assert.rejects(picked.moveTo('library/late'), { code: 'cancelled' });
   await assert.rejects(api.get('/sync'), { code: 'cancelled' });
   assert.deepEqual(leftovers(app), []);
   assert.equal(removePacks.mock.callCount(), 1);

@@ -47,6 +47,23 @@ test('a download stops at a wrong range, shows no file, and resumes there', asyn
   assert.deepEqual([...device.files.entries.keys()], [REQUEST.path]);
 });
 
+test('of a damaged file only the wrong range comes again, if there is room to mend it', async () => {
+  for (const [freeBytes, starts] of [
+    [1e9, [CHUNK_BYTES]],
+    [FILE.length, [0, CHUNK_BYTES, 2 * CHUNK_BYTES]],
+  ]) {
+    const { device, server, transfers } = withFileServer();
+    await device.files.write(REQUEST.path, FILE);
+    device.files.entries.get(REQUEST.path)[CHUNK_BYTES + 5] ^= 1;
+    device.disk.freeBytes = freeBytes;
+    assert.equal(await transfers.verify(REQUEST.path, REQUEST.blob), false);
+    await transfers.setAside(REQUEST.path);
+    await transfers.download(REQUEST);
+    assert.deepEqual([server.starts, [...device.files.entries.keys()]], [starts, [REQUEST.path]]);
+    assert.equal(await transfers.verify(REQUEST.path, REQUEST.blob), true);
+  }
+});
+
 for (const [harm, start] of [
   ['cut short', FILE.subarray(0, 5000)],
   ['garbled', randomBytes(5000)],

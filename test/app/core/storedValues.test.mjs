@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { z } from 'zod';
 import { queueList } from '../../../src/services/lists/queueList.js';
 import { decode, encode } from '../../../src/services/storage/formats.js';
+import { loadPrefs } from '../../../src/services/storage/prefs.js';
 import { STORED } from '../../../src/services/storage/schema.js';
 import { createValues } from '../../../src/services/storage/values.js';
 import { createFakeDevice } from '../../fakes/index.js';
@@ -144,4 +145,15 @@ test('a wipe whose order cannot be read is finished, and spares the queue', asyn
   app.device.network.setConnected(true);
   await app.signIn(org.commander);
   assert.deepEqual(valuesOf((await org.member.pull()).incidents), ['Unsent']);
+});
+
+test('a preference that a full disk refused is stored once there is room again', async () => {
+  const device = createFakeDevice();
+  const load = () => loadPrefs({ device, log: { error() {} }, ownerId: 'crew' });
+  const prefs = await load();
+  device.disk.freeBytes = 0;
+  assert.equal(await prefs.set('mapLayers', { radar: true }), false);
+  device.disk.freeBytes = 1e9;
+  await prefs.set('logShowsDrawing', false);
+  assert.deepEqual((await load()).get('mapLayers'), { radar: true });
 });

@@ -1,5 +1,4 @@
-import { after } from 'node:test';
-import { makeOrganization, startBackend } from '../../../backend/test/support/index.js';
+import { makeOrganization, sharedBackend } from '../../../backend/test/support/index.js';
 import { localPathOf } from '../../../domain/kinds/library.js';
 import { MIME } from '../../../domain/library/fileTypes.js';
 import { openApp } from '../support/index.mjs';
@@ -7,10 +6,9 @@ import { openApp } from '../support/index.mjs';
 export const FIRE = { title: 'Warehouse fire', lat: 48.1, lon: 7.8 };
 export const HYDRANT = { lat: 48.1, lon: 7.8, kind: 'pillar' };
 
-/** Starts a backend for one test file. `open(t, role)` gives an app in a new organization. */
+/** The shared backend. `open(t, role)` gives an app in a new organization. */
 export async function startStation() {
-  const backend = await startBackend();
-  after(() => backend.close());
+  const backend = await sharedBackend();
   async function open(t, role) {
     const org = await makeOrganization(backend);
     return { org, app: await openApp(t, { backend, as: org[role] }) };

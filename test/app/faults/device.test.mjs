@@ -13,7 +13,7 @@ const COSTS = [
   [/^library\/.*\.text$/, ['documents', 'words']],
   [/^library\/.*\.pdf$/, ['documents', 'words']],
   [/^library\/.*\.preview$/, ['documents']],
-  [/^(library-index|regions)\//, []],
+  [/^(library-index|regions|vault\/accessBackup)\//, []],
   [/^radar\/|hazards\/radar/, ['radar']],
   [/hazards\/weather/, ['weather']],
   [/hazards\/gauges/, ['gauges']],

@@ -16,7 +16,16 @@ import { pdfOf, uploadPath } from '../../support/documents.mjs';
 import { drawRoads } from '../../support/roads.mjs';
 import { openApp, when } from '../support/index.mjs';
 
-const town = drawRoads('A---B---C', { ABC: { name: 'High Street' } }, { cellM: 100 });
+const town = drawRoads(
+  `
+  D-------E
+  |       |
+  A---B---C
+  |       |
+  F-------G`,
+  { ABC: { name: 'High Street' }, ADEC: { name: 'North Road' }, AFGC: { name: 'South Road' } },
+  { cellM: 100 },
+);
 const { lat, lon } = town.at.B;
 
 const feeds = await startFeeds({ town: { center: { lat, lon } } });

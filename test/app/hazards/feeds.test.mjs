@@ -61,6 +61,7 @@ test('all that was last seen survives a restart offline', async (t) => {
   assert.ok(seen.every(Boolean) && frames.length >= 11);
   app.device.network.setConnected(false);
   await app.restart();
+  await Promise.all(LAYERS.map((layer) => when(app[layer], ({ loaded }) => loaded)));
   await each(app, 'refresh');
   assert.deepEqual([dataOf(app), app.radar.getState().frames], [seen, frames]);
 });

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import {
   clientOf,
   issueKey,
   makeOrganization,
-  startBackend,
+  sharedBackend,
 } from '../../../backend/test/support/index.js';
 import { destination } from '../../../domain/geo.js';
 import { locationOf } from '../../../domain/situation/incident.js';
@@ -14,8 +14,7 @@ import { createStore } from '../../../src/stores/store.js';
 import { createFakeSystem } from '../../fakes/system.js';
 import { openApp, when } from '../support/index.mjs';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 const HERE = { lat: 48, lon: 9 };
 

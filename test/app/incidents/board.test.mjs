@@ -34,6 +34,15 @@ async function scene(t) {
   return { org, one, two, id, engine, connect, settle, units, lines };
 }
 
+test('an order for a unit that has just been removed is refused', async (t) => {
+  const { one, id, engine, units } = await scene(t);
+  const { alert, remove, report } = one.board.actions;
+  await alert(id, engine);
+  const [unit] = units(one);
+  await remove(unit);
+  await assert.rejects(report(unit, { task: 'Roof' }), { code: 'not_found' });
+});
+
 test('two commanders who work on the same units offline get each once, with every time', async (t) => {
   const { org, one, two, id, engine, connect, settle, units, lines } = await scene(t);
   connect(false);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { makeOrganization, startBackend } from '../../../backend/test/support/index.js';
+import { test } from 'node:test';
+import { makeOrganization, sharedBackend } from '../../../backend/test/support/index.js';
 import { geometryFor } from '../../../domain/situation/shapes.js';
 import {
   mayKeepBoth,
@@ -9,8 +9,7 @@ import {
 } from '../../../src/services/incidents/conflicts.js';
 import { openApp } from '../support/index.mjs';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 const { commander } = await makeOrganization(backend);
 
 const LINE = {

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import fc from 'fast-check';
 import sortBy from 'lodash/sortBy.js';
-import { makeOrganization, startBackend } from '../../../backend/test/support/index.js';
+import { makeOrganization, sharedBackend } from '../../../backend/test/support/index.js';
 import { movedBy, verticesOf } from '../../../domain/situation/shapes.js';
 import { openApp } from '../support/index.mjs';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 const org = await makeOrganization(backend);
 
 const CORNERS = [

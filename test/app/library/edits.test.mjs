@@ -71,6 +71,10 @@ test('bad files are named and dropped, and stop no others', async (t) => {
   const full = await importFiles(app, [{ name: 'small.pdf', content: brokenPdf(50) }]);
   assert.equal(full.refused[0].error.code, 'storage_full');
   assert.deepEqual([treeOf(app).get('').total, filesUnder(app, 'library/').length], [1, 1]);
+  await assert.rejects(async () => app.shelf.actions.toggleFavourite('any'), {
+    code: 'storage_full',
+  });
+  assert.deepEqual(app.shelf.getState().favouriteIds, []);
 });
 
 test('an emptied folder stays, and a deleted one comes back with undo', async (t) => {
@@ -90,9 +94,9 @@ test('an emptied folder stays, and a deleted one comes back with undo', async (t
   await edits.move({ ids: [id], paths: [] }, 'Plans');
   await edits.renameFolder('Plans', 'Sites');
   assert.deepEqual(await seenByOther(), [':1', 'Sites/North:0', 'Sites:1']);
-  const undo = await edits.remove({ ids: [], paths: ['Sites'] });
+  const steps = await edits.remove({ ids: [], paths: ['Sites'] });
   assert.deepEqual(await seenByOther(), [':0']);
-  await undo();
+  await app.records.actions.undo(steps);
   assert.deepEqual(await seenByOther(), [':1', 'Sites/North:0', 'Sites:1']);
   assert.deepEqual(app.records.getState().conflicts, []);
   await assert.rejects(other.libraryEdits.actions.renameDocument(id, 'Mine'), {

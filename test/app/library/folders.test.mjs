@@ -37,6 +37,7 @@ async function openScene(t, folders) {
     apps,
     a: apps.a.libraryEdits.actions,
     b: apps.b.libraryEdits.actions,
+    undo: apps.a.records.actions.undo,
     records: () => apps.a.records.getState(),
 
     /** Syncs the devices in this order, and gives the folders that both end with. */
@@ -106,11 +107,23 @@ test('a large folder renamed twice makes no conflict, and its old name can be us
 });
 
 test('a move of a folder is undone after it has been synced', async (t) => {
-  const { a, sync } = await openScene(t, ['Plans', 'Old']);
-  const undo = await a.move(folder('Plans'), 'Old');
+  const { a, undo, sync } = await openScene(t, ['Plans', 'Old']);
+  const steps = await a.move(folder('Plans'), 'Old');
   await sync();
-  await undo();
+  await undo(steps);
   assert.deepEqual(await sync(), ['Old:1', 'Plans:1']);
+});
+
+test('what has gone while a question was open is not renamed, moved or deleted', async (t) => {
+  const { a, b, ids, sync } = await openScene(t, ['Plans', 'Old']);
+  await b.remove(folder('Plans'));
+  await sync();
+  for (const change of [
+    () => a.renameFolder('Plans', 'Sites'),
+    () => a.move(folder('Plans'), 'Old'),
+    () => a.remove({ ids: [ids[0]], paths: [] }),
+  ])
+    await assert.rejects(change, { code: 'not_found' });
 });
 
 test('a deleted folder returns as a whole, under its parent’s present name', async (t) => {

@@ -30,7 +30,7 @@ test("a device that never opened a plan finds the server's hits offline", async 
   assert.deepEqual(await app.documentSearch.actions.hitsOf(document, '14/7'), body);
 });
 
-test('a plan is ringed offline without being read, and still opens on a full disk', async (t) => {
+test('a plan is ringed offline without being read or copied for each hit, and still opens on a full disk', async (t) => {
   const library = await makeLibrary(t);
   const app = await library.open('member');
   const bytes = await pdfOf(['Melder 4/07', 'Melder 14/07', 'Siehe 14/7']);
@@ -58,11 +58,35 @@ test('a plan is ringed offline without being read, and still opens on a full dis
     ['rim', 'ring', 'rim', 'ring'],
   );
 
-  await unmark(marked);
-  await mark(id, '14/7', AbortSignal.abort());
-  assert.deepEqual(await files.list('scratch'), []);
+  const copies = t.mock.method(files, 'copy').mock;
+  const other = await mark(id, '4/7');
+  assert.deepEqual(Buffer.from(await files.read(marked.path)), copy);
+  await Promise.all([marked, other].map(unmark));
+  for (const query of ['14/7', 'Melder', 'Siehe']) await mark(id, query, AbortSignal.abort());
+  assert.deepEqual([copies.callCount(), (await files.list('scratch/rings')).length], [1, 2]);
 
   t.mock.method(files, 'append', () => Promise.reject(new Problem('storage_full')));
   assert.deepEqual(await mark(id, '14/7'), { ...marked, path: null });
   assert.deepEqual(await files.list('scratch'), []);
+});
+
+test('no ringed copy of a damaged plan outlasts its repair', async (t) => {
+  const library = await makeLibrary(t);
+  const app = await library.open('member');
+  const bytes = await pdfOf(['Melder 14/07']);
+  const { id } = await library.upload({ filename: 'Depot.pdf' }, bytes);
+  const copyNow = () => app.documentFiles.getState().copies.get(id);
+  await when(app.documentFiles, () => copyNow()?.textPath);
+  const { files } = app.device;
+  const { mark, unmark } = app.documentSearch.actions;
+
+  files.entries.get(copyNow().path).fill(0, 0, 100);
+  const [shown, spare] = [await mark(id, '14/7'), await mark(id, '14/7')];
+  await unmark(spare);
+  await app.documentFiles.actions.repair({ id });
+  await when(app.documentFiles, () => copyNow()?.textPath);
+  await unmark(shown);
+  const { path } = await mark(id, '14/7');
+  assert.deepEqual(Buffer.from(await files.read(path, { length: bytes.length })), bytes);
+  assert.equal((await files.list('scratch/rings')).length, 1);
 });

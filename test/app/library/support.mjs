@@ -1,11 +1,9 @@
-import { after } from 'node:test';
-import { makeOrganization, startBackend, until } from '../../../backend/test/support/index.js';
+import { makeOrganization, sharedBackend, until } from '../../../backend/test/support/index.js';
 import { isBeingRead } from '../../../domain/library/newDocument.js';
 import { uploadPath } from '../../support/documents.mjs';
 import { openApp, when } from '../support/index.mjs';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 
 /** A new organization, with `upload` as its admin and `open(role)` for a device. */
 export async function makeLibrary(t) {

@@ -28,3 +28,21 @@ test('an index of 1.0 serves until it has been built again from the texts', asyn
   assert.deepEqual(found.at(-1), ['Büroeingang', '14/07', 'eingang', '14/7']);
   assert.ok(!(await device.files.list('library-index')).includes(oldName));
 });
+
+test('texts that arrive one by one are each read a few times, and lie in few segments', async (t) => {
+  const device = createFakeDevice();
+  const reads = t.mock.method(device.files, 'read');
+  const { signal } = new AbortController();
+  let segments;
+  const onChange = (now) => (segments = now);
+  const update = createTextIndex({ device, signal }, { sizeOf: () => 1000, onChange });
+  const paths = [];
+  while (paths.length < 200) {
+    paths.push(`library/${paths.length}.text`);
+    await device.files.write(paths.at(-1), packParts(['Sprinkler']));
+    await update(paths);
+    assert.ok(segments.length < 9);
+  }
+  assert.deepEqual(segments.flatMap(({ keys }) => keys).sort(), paths.sort());
+  assert.ok(reads.mock.callCount() < 5 * paths.length, `${reads.mock.callCount()} reads`);
+});

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import times from 'lodash/times.js';
-import { signIn } from '../../../backend/test/support/index.js';
+import { signIn } from '../../../backend/test/support/client.js';
 import { brokenPdf, uploadPath } from '../../support/documents.mjs';
 import { weakenLink } from '../../support/weakLink.mjs';
 import { ACCOUNT, openScene } from './scene.mjs';

@@ -32,12 +32,14 @@ const ownStrokes = (count) => async (scene) => {
   return () => scene.records().drawings.filter(({ version }) => version > 0).length === count;
 };
 
+const [manyHydrants, manyStrokes] = [hydrants(12_000), ownStrokes(400)];
+
 export const TRANSFERS = [
   ['Pull 450 kB of strokes at 32 kbit/s', strokesOfOthers(450), { kbit: 32 }],
-  ['Pull 12,000 hydrants at 32 kbit/s', hydrants(12_000), { kbit: 32 }],
-  ['Pull 12,000 hydrants at 100 kbit/s with drops', hydrants(12_000), DROPPING],
-  ['Push 400 strokes at 50 kbit/s', ownStrokes(400), { kbit: 50 }],
-  ['Push 400 strokes at 100 kbit/s with drops', ownStrokes(400), DROPPING],
+  ['Pull 12,000 hydrants at 32 kbit/s', manyHydrants, { kbit: 32 }],
+  ['Pull 12,000 hydrants at 100 kbit/s with drops', manyHydrants, DROPPING],
+  ['Push 400 strokes at 50 kbit/s', manyStrokes, { kbit: 50 }],
+  ['Push 400 strokes at 100 kbit/s with drops', manyStrokes, DROPPING],
 ];
 
 export const BACKLOGS = [

@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import map from 'lodash/map.js';
-import { signIn } from '../../../backend/test/support/index.js';
+import memoize from 'lodash/memoize.js';
+import { signIn } from '../../../backend/test/support/client.js';
 import { intercept } from '../support/index.mjs';
 import { ACCOUNT, FIRE, openScene } from './scene.mjs';
 import { alarmTimes, BACKLOGS, bytesMoved, FAST, ROUND_TRIP_MS, TRANSFERS } from './trials.mjs';
 
+const onFastLink = memoize((backlog) => bytesMoved(backlog, FAST));
+
 for (const [name, backlog, speed] of TRANSFERS) {
   test(`${name} finishes within 1.5 times the bytes of a fast link`, async () => {
-    const ratio = (await bytesMoved(backlog, speed)) / (await bytesMoved(backlog, FAST));
+    const ratio = (await bytesMoved(backlog, speed)) / (await onFastLink(backlog));
     assert.ok(ratio <= 1.5, `${ratio} times`);
   });
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import { destination } from '../../../domain/geo.js';
 import { bboxInView } from '../../../domain/viewport.js';
@@ -26,7 +27,8 @@ test('kept indexes give the same hydrants and the same nearest five', () => {
     drawn(hydrants, windowAt(16, spot))
       .map(({ properties }) => properties.id)
       .sort(),
-    nearestHydrants(hydrants, spot),
+    // From south to north, across every band of the index.
+    range(-15_000, 15_000, 300).map((m) => nearestHydrants(hydrants, destination(spot, m, 0))),
   ];
   const cold = answers();
   warm(hydrants, 16);

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import {
   jobsDone,
   makeOrganization,
-  startBackend,
+  sharedBackend,
   until,
 } from '../../../backend/test/support/index.js';
 import { writePbf } from '../../../dev/town/writePbf.mjs';
@@ -14,8 +14,7 @@ import { hindranceOf } from '../../../src/stores/map/position.js';
 import { drawRoads } from '../../support/roads.mjs';
 import { openApp, when } from '../support/index.mjs';
 
-const backend = await startBackend();
-after(() => backend.close());
+const backend = await sharedBackend();
 const { admin } = await makeOrganization(backend);
 const BBOX = [8.98, 47.99, 9.02, 48.01];
 const town = drawRoads(
@@ -107,6 +106,20 @@ test('the map follows the position until a hand moves it', async (t) => {
   map.cameraMoved(map.view(), true);
   app.device.location.moveTo(destination(B, 500, 0));
   assert.ok(distanceM(map.focus(), B) < 0.1);
+});
+
+test('the map rests while the vehicle that it follows stands, and creeps on with it', async (t) => {
+  const { camera, device } = await open(t);
+  const moves = [];
+  camera.actions.attach({ moveTo: (to) => moves.push(camera.actions.cameraMoved(to)) });
+  device.location.moveTo(B);
+  camera.actions.setFollowing(true, { zoom: 16 });
+  moves.length = 0;
+  for (const course of [0, 90, 180]) device.location.moveTo(destination(B, 0.1, course));
+  assert.equal(moves.length, 0);
+  for (let metres = 0; metres <= 10; metres += 0.25)
+    device.location.moveTo(destination(B, metres, 0));
+  assert.ok(distanceM(camera.actions.focus(), destination(B, 10, 0)) < 1);
 });
 
 test('the position rests in the background, and goes with its permission', async (t) => {

@@ -6,6 +6,7 @@ import { isHeld } from '../../../domain/routing/borders.js';
 import { region } from '../../../domain/schemas/regions.js';
 import { areasIn } from '../../../src/services/regions/layerAreas.js';
 import { at, backend, equipOrganization, loadTown, openDevice, town } from '../route/scene.mjs';
+import { when } from '../support/index.mjs';
 import { CENTER, openScene } from './scene.mjs';
 
 const islands = (...rings) => ({ type: 'MultiPolygon', coordinates: rings.map((ring) => [ring]) });
@@ -60,7 +61,10 @@ test('roads and detail are cut to an outline, and not to its box', async (t) => 
   assert.deepEqual([body.outline, body.bbox.length], [outline, 4]);
   await jobsDone(backend);
 
-  const app = await openDevice(t, member, [body.id]);
+  // The farm is where the extract ends, so the region gets its files but is never called ready.
+  const app = await openDevice(t, member);
+  await app.regions.actions.download(body.id);
+  await when(app.mapData, ({ roadFiles, detailFiles }) => roadFiles[0] && detailFiles[0]);
   const graphs = await app.mapData.actions.graphs();
   const [detail] = await app.mapData.actions.details();
   const hasDetail = ({ lat, lon }) => detail.tilesIn([lon, lat, lon, lat], 16).length > 0;

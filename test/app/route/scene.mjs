@@ -1,9 +1,8 @@
-import { after } from 'node:test';
 import { setImmediate as turn } from 'node:timers/promises';
 import {
   jobsDone,
   makeOrganization,
-  startBackend,
+  sharedBackend,
   until,
 } from '../../../backend/test/support/index.js';
 import { writePbf } from '../../../dev/town/writePbf.mjs';
@@ -36,8 +35,7 @@ export const town = drawRoads(
 );
 export const { at } = town;
 
-export const backend = await startBackend();
-after(() => backend.close());
+export const backend = await sharedBackend();
 
 export async function loadTown(admin, osm = town) {
   await admin.post('/admin/map-data', writePbf(osm));

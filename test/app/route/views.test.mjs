@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { circleRing, polygonFeature } from '../../../domain/geojson.js';
 import { crossingsOf } from '../../../domain/routing/areas.js';
 import { approachTo } from '../../../domain/routing/lines.js';
-import { limitsOf } from '../../../domain/routing/osm/access.js';
+import { limitsOf } from '../../../domain/routing/osm/limits.js';
 import { DEFAULT_VEHICLE, fits } from '../../../domain/routing/vehicle.js';
 import { VEHICLE_FORMS } from '../../../src/services/route/vehicleForm.js';
 import { somewhere } from '../../support/randomTown.mjs';

@@ -10,6 +10,7 @@ import { stageFire } from './scene.mjs';
 
 const [BACK, CLOSE, DONE] = ['common.back', 'common.close', 'common.done'];
 const MORE = 'map.bar.more';
+const LONG_WORD = 'Molkereigenossenschaftsverwaltungsgebäudeerweiterung';
 
 const type =
   (key, text) =>
@@ -39,6 +40,7 @@ const standAt =
 async function importArchive({ page, t }) {
   const files = {
     'Dairy/Fire plan.pdf': await pdfOf(['Dairy']),
+    [`${LONG_WORD}/Solvent store.pdf`]: await pdfOf(['Store']),
     'Dairy/Notes.docx': Buffer.from('notes'),
   };
   await pickFiles(page, t('info.import.action'), { 'Plans.zip': zipSync(files) });
@@ -64,10 +66,13 @@ const importRoster = ({ page, t }) =>
     'roster.csv': 'Name,Role\nAda Stone,Commander\nBo Lind,\nCy Holt,Chief',
   });
 
-/** On a tablet, Administration stays beside the page that it opened. */
-async function toAdmin({ page, t }) {
-  if (!(await shown(page, t('admin.server')).isVisible())) await tap(page, t(BACK));
-}
+/** On a tablet, a list stays beside the page that it opened. `key` has words of that list. */
+const backTo =
+  (key) =>
+  async ({ page, t }) => {
+    if (!(await shown(page, t(key)).isVisible())) await tap(page, t(BACK));
+  };
+const toAdmin = backTo('admin.server');
 
 /** A row names a screen, then the steps to it from the row above. Later tours start on the map. */
 // prettier-ignore
@@ -120,7 +125,7 @@ export const TOURS = {
     ['library-menu', 'info.actionsFor'],
     ['library-move', 'info.action.move'],
     ['library-deleted', BACK, 'info.options', 'info.action.deleted'],
-    ['library-links', BACK, 'info.options', 'info.action.linkPlans'],
+    ['library-links', BACK, 'info.options', 'info.action.linkPlans', ({ page }) => shown(page, /\(\d+\)$/).waitFor()],
     ['tree-import', BACK, importArchive, see('tree.section.counts')],
     ['library-search', BACK, type('info.search.label', 'solvent')],
     ['viewer-find', /^Mill Street depot, fire plan$/, firstPage],
@@ -141,7 +146,7 @@ export const TOURS = {
     ['admin', MORE, 'more.Admin.title'],
     ['vehicles', 'admin.areas.vehicles'],
     ['vehicle-editor', /^Ladder 12/],
-    ['devices', BACK, BACK, 'admin.areas.devices'],
+    ['devices', backTo('fleet.add'), BACK, 'admin.areas.devices'],
     ['field-reports', toAdmin, 'admin.areas.fieldReports'],
     ['reviews', BACK, 'admin.areas.reviews'],
     ['map-data', BACK, 'admin.areas.mapData'],
@@ -160,7 +165,7 @@ export const TOURS = {
     ['unsynced', 'unsynced.title'],
     ['vehicle', BACK, 'vehicle.title'],
     ['password', BACK, 'settings.password.title'],
-    ['storage', BACK, 'settings.storage.title'],
+    ['storage', BACK, 'settings.storage.title', see('settings.storage.hint')],
     ['log', BACK, 'settings.log.title'],
     ['about', BACK, 'settings.about.title'],
     ['licences', 'settings.about.licences'],

@@ -5,12 +5,13 @@ import { control } from '../support/actions.mjs';
 // Playwright compiles the app's files to CommonJS.
 const { createText } = createRequire(import.meta.url)('../../../src/locales/index.js');
 
-const ROLES = ['button', 'radio', 'tab', 'switch', 'checkbox'];
+const ROLES = ['button', 'radio', 'tab', 'switch', 'checkbox'].map((role) => `[role=${role}]`);
+const CONTROLS = `:is(${ROLES}):not([aria-hidden=true] *)`;
 
 /** Works a page in `language`. */
 export function walkerOf(page, language, scene) {
   const { t } = createText({ language, units: 'metric' });
-  const controls = ROLES.map((role) => page.getByRole(role)).reduce((all, one) => all.or(one));
+  const controls = page.locator(CONTROLS).filter({ visible: true });
   const patternOf = (key) =>
     new RegExp(
       `^${t(key)

@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { expect } from '@playwright/test';
-import axe from 'axe-core';
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const LEAST_TARGET = 48;
 const RULES = [
   'color-contrast',
@@ -40,11 +42,18 @@ async function inspect({ rules, least }) {
       findings.push(`"${nameOf(element)}" runs off the screen`);
   }
   const { violations } = await globalThis.axe.run(
-    { exclude: ['.maplibregl-map', '.pdfViewer', '[aria-hidden=true]'] },
-    { runOnly: rules, preload: false, resultTypes: ['violations'] },
+    // Each excluded element slows the look at every other, so icons are sorted out afterwards.
+    { exclude: ['.maplibregl-map', '.pdfViewer', '[aria-hidden=true]:has([dir])'] },
+    {
+      runOnly: rules,
+      preload: false,
+      resultTypes: ['violations'],
+      selectors: false,
+      elementRef: true,
+    },
   );
   for (const { id, nodes } of violations) {
-    for (const node of nodes)
+    for (const node of nodes.filter(({ element }) => !element.closest('[aria-hidden=true]')))
       findings.push(`${id}: ${node.html.slice(-80)} ${node.any[0]?.message}`);
   }
   return findings;
@@ -55,7 +64,7 @@ async function inspect({ rules, least }) {
  * edge. With SCREENSHOTS set to a folder, it also saves a picture there under `name`.
  */
 export async function audit(page, name) {
-  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(AXE);
   if (process.env.SCREENSHOTS)
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
   // A control that was just pressed is dimmed for a moment.

@@ -15,6 +15,9 @@ const THRIFT = {
 
 export const test = base.extend({
   emptyServer: [false, { option: true }],
+  /** Whether the demo has its documents, and its weather, radar and gauges. */
+  documents: [false, { option: true }],
+  feeds: [false, { option: true }],
   /** Whether the harbour's gauge has predicted tides, whose tables take a server a second to load. */
   tides: [false, { option: true }],
 
@@ -24,10 +27,9 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  async station({ stage, emptyServer, tides }, provide, testInfo) {
-    const station = await openStation(stage, { empty: emptyServer, tides });
+  async station({ stage, emptyServer, documents, feeds, tides }, provide) {
+    const station = await openStation(stage, { empty: emptyServer, documents, feeds, tides });
     await provide(station);
-    if (testInfo.errors.length) await testInfo.attach('server log', { body: station.output() });
     await station.close();
   },
 

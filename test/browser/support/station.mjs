@@ -1,41 +1,45 @@
-import { randomBytes } from 'node:crypto';
-import { requestsAs, startBackend } from '../../../dev/machine/backend.mjs';
-import { freePort } from '../../../dev/machine/ports.mjs';
-import { dropDatabase } from '../../../dev/machine/postgres.mjs';
+import pg from 'pg';
+import { startBackend } from '../../../backend/test/support/index.js';
+import { requestsAs } from '../../../dev/machine/backend.mjs';
+import { LOOPBACK } from '../../../dev/machine/ports.mjs';
+import { databaseUrl, dropDatabase } from '../../../dev/machine/postgres.mjs';
 import { createThrowaway } from '../../../dev/machine/testDatabases.mjs';
 
-/** A real server on its own copy of the demo or, with `empty`, on a database that holds nothing. */
-export async function openStation(stage, { empty, tides } = {}) {
+async function removeDocuments(database) {
+  const client = new pg.Client(databaseUrl(database));
+  await client.connect();
+  await client.query(`
+    DELETE FROM records WHERE collection = 'documents';
+    UPDATE records SET data = data || '{"documentIds": []}' WHERE collection = 'objects'`);
+  await client.end();
+}
+
+/**
+ * A real server on its own copy of the demo or, with `empty`, on a database that holds nothing.
+ * Every device downloads all that it has, so the `documents` and `feeds` are there only if asked for.
+ */
+export async function openStation(stage, { empty, documents, feeds, tides }) {
   const database = await createThrowaway(empty ? undefined : stage.template);
-  const settings = {
-    database,
-    port: await freePort(),
+  if (!empty && !documents) await removeDocuments(database);
+  const backend = await startBackend({
     env: {
-      ...(!empty && stage.feedSettings),
+      ...(feeds && stage.feedSettings),
       ...(!tides && { GAUGES_TIDAL: undefined }),
-      // Several stations and the Node suites share a default PostgreSQL's 100 connections.
-      DATABASE_POOL: '4',
-      NODE_ENV: 'production',
-      JWT_SECRET: randomBytes(32).toString('hex'),
+      DATABASE_URL: databaseUrl(database),
+      HOST: LOOPBACK,
       CORS_ORIGINS: stage.previewUrl,
     },
-  };
-  let backend = await startBackend(settings);
+  });
   const loginOf = (role) => stage.logins.find((login) => login.role === role);
-  const stop = () => backend.stop('SIGKILL');
   return {
     database,
     url: backend.url,
     town: stage.town,
     loginOf,
     as: (role) => requestsAs(backend.url, loginOf(role)),
-    output: () => backend.output(),
-    stop,
-    async start() {
-      backend = await startBackend(settings);
-    },
+    stop: backend.close,
     async close() {
-      await stop();
+      await backend.close();
       await dropDatabase(database);
     },
   };

@@ -9,7 +9,7 @@ import {
   randomText,
   signIn,
 } from '../../../backend/test/support/index.js';
-import { minutesAgo, REGION } from '../../../backend/test/support/samples.js';
+import { REGION } from '../../../backend/test/support/samples.js';
 
 export const refusalOf = ({ status, body }) => [status, body.error?.code];
 
@@ -122,6 +122,14 @@ export function accountsContract(backend) {
     assert.equal((await member.get('/auth/check')).status, 401);
   });
 
+  test('an account can be enabled without the sign-ins that it had', async () => {
+    const { admin, member } = await makeOrganization(backend);
+    await admin.patch(`/admin/users/${member.user.id}`, { active: false });
+    await admin.patch(`/admin/users/${member.user.id}`, { active: true, endSignIns: true });
+    assert.equal((await member.get('/sync')).status, 401);
+    assert.equal((await tryLogin(member.login, member.password)).status, 200);
+  });
+
   test('only its changeId lets an old token repeat or confirm a change of password', async () => {
     const { member } = await makeOrganization(backend);
     const query = `?changeId=${randomUUID()}`;
@@ -144,20 +152,15 @@ export function accountsContract(backend) {
     assert.deepEqual([await isLost(admin.user.id), await isLost(randomUUID())], [false, true]);
   });
 
-  test('takes a device’s report, and disabled accounts unless they were enabled later', async () => {
+  test('takes a device’s report, and tells which accounts are disabled', async () => {
     const { admin, member, commander } = await makeOrganization(backend);
     const report = { appVersion: '1.1.0', ready: true, unsent: 2 };
     assert.deepEqual((await member.post('/auth/device', report)).body, report);
 
-    for (const active of [false, true])
-      await admin.patch(`/admin/users/${commander.user.id}`, { active });
-    const users = [member, commander].map(({ user }) => ({ id: user.id, at: minutesAgo(5) }));
-    const { body } = await admin.post('/admin/revocations', { users, keys: [] });
-    assert.deepEqual(
-      body.users.map(({ id }) => id),
-      [member.user.id],
-    );
-    assert.deepEqual((await admin.get('/admin/revocations')).body, body);
+    await admin.patch(`/admin/users/${commander.user.id}`, { active: false });
+    const userIds = [member.user.id, commander.user.id, randomUUID()];
+    const { body } = await nobody.post('/auth/disabled', { userIds });
+    assert.deepEqual(body, { disabled: [commander.user.id] });
   });
 
   test('the last active admin stays', async () => {

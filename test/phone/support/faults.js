@@ -1,6 +1,9 @@
 // What a browser forgives in a view, and a phone does not.
 import { StyleSheet } from 'react-native';
 
+// Each mention of `StyleSheet` has Jest resolve its module again.
+const { flatten } = StyleSheet;
+
 const HOLDS_TEXT = ['Text', 'TextInput'];
 const STATES = /^(disabled|aria-(busy|checked|disabled|expanded|hidden|selected))$/;
 const LABELS = /^(accessibilityLabel|aria-label|placeholder)$/;
@@ -19,7 +22,7 @@ function* faultsOf(view, parentType) {
   for (const [name, value] of Object.entries(props.accessibilityState ?? {})) {
     if (value != null && typeof value !== 'boolean') yield `${name} is ${value}`;
   }
-  for (const [name, value] of Object.entries(StyleSheet.flatten(props.style) ?? {})) {
+  for (const [name, value] of Object.entries(flatten(props.style) ?? {})) {
     if (typeof value === 'number' && !Number.isFinite(value)) yield `${name} is ${value}`;
   }
   for (const child of children ?? []) yield* faultsOf(child, type);

@@ -4,6 +4,7 @@ import { Image, NativeModules, View } from 'react-native';
 import '../../doubles/mapboxOffline.js';
 
 jest.mock('expo-file-system', () => require('../../doubles/fileSystem.js').loadFileSystem());
+jest.mock('react-native-file-access', () => require('../../doubles/fileAccess.js'));
 jest.mock('expo-secure-store', () => require('../../doubles/secureStore.js'));
 jest.mock('expo-location', () => require('../../doubles/sensors.js').expoLocation);
 jest.mock('expo-task-manager', () => require('../../doubles/sensors.js').expoTaskManager);
@@ -28,6 +29,9 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' 
 jest.mock('expo-document-picker', () => require('../../doubles/documentPicker.js'));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => {} }));
 jest.mock('expo-audio', () => require('../../doubles/sound.js').expoAudio);
+jest.mock('react-native-volume-manager', () =>
+  require('../../doubles/sound.js').loadVolumeManager(),
+);
 jest.mock('expo-brightness', () => require('../../doubles/sound.js').expoBrightness);
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },

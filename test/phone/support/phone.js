@@ -42,7 +42,8 @@ export const until = (check) =>
       for (const fault of faultsIn(screen.toJSON())) faults.add(fault);
       return check();
     },
-    { timeout: 20_000, interval: 10 },
+    // A look at the whole tree takes long, and the app must get its turn in between.
+    { timeout: 40_000, interval: 100 },
   );
 
 export const see = (text) => until(() => screen.getAllByText(text).at(-1));

@@ -3,7 +3,7 @@ import { seedChance } from './chance.mjs';
 import { hash } from 'node:crypto';
 import { parentPort, workerData as seeds } from 'node:worker_threads';
 import noop from 'lodash/noop.js';
-import { signIn } from '../../../../backend/test/support/index.js';
+import { signIn } from '../../../../backend/test/support/client.js';
 import { createMemoryBackend } from '../../../backend/index.js';
 import { virtualTime } from '../../../support/weakLink.mjs';
 import { playSchedule } from './schedule.mjs';
