@@ -8,16 +8,13 @@ import once from 'lodash/once.js';
 import pLimit from 'p-limit';
 import { Problem } from '../../domain/Problem.js';
 import { SCRATCH } from '../services/storage/scratch.js';
-import { files, writeFailure } from './files.js';
-
-// The library is linked on Android alone.
-const provider = () => require('react-native-file-access').FileSystem;
+import { androidFileSystem, files, writeFailure } from './files.js';
 
 /** Resolves to the size of the copy. A provider's own can be unknown, or that of another version. */
 async function copyTo(path, { uri, size }) {
   try {
     await files.write(path, '');
-    await provider().cp(uri, await files.uri(path));
+    await androidFileSystem().cp(uri, await files.uri(path));
     return await files.size(path);
   } catch (error) {
     const failure = writeFailure(error, size ?? 0);
@@ -70,7 +67,7 @@ const nameOf = ({ filename }) => filename.replaceAll('/', '-');
 
 async function filesUnder(address, before = '') {
   const found = [];
-  for (const entry of await provider().statDir(address)) {
+  for (const entry of await androidFileSystem().statDir(address)) {
     const { type, path: uri, size } = entry;
     const path = before + nameOf(entry);
     if (type === 'directory') found.push(await filesUnder(uri, `${path}/`));
@@ -80,7 +77,7 @@ async function filesUnder(address, before = '') {
 }
 
 export const openFolder = async (address) => ({
-  name: nameOf(await provider().stat(address)),
+  name: nameOf(await androidFileSystem().stat(address)),
   address,
   files: await filesUnder(address),
 });

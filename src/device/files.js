@@ -20,6 +20,15 @@ function existing(path) {
   return file;
 }
 
+/** The library is linked on Android alone. */
+export const androidFileSystem = () => require('react-native-file-access').FileSystem;
+
+// blob-util takes a plain path, and on Android would leave each file open.
+const hashOf = (uri) =>
+  Platform.OS === 'android'
+    ? androidFileSystem().hash(uri, 'SHA-256')
+    : blobUtil.fs.hash(decodeURIComponent(uri.replace('file://', '')), 'sha256');
+
 let outOfBackups = false;
 
 /** A wipe cannot reach an iOS backup. Android's backup is switched off in the app's configuration. */
@@ -116,7 +125,6 @@ export const files = {
   },
   freeBytes: async () => freeBytes(),
   uri: async (path) => existing(path).uri,
-  /** The file's SHA-256, worked out off the JavaScript thread. The library takes a plain path. */
-  hash: async (path) =>
-    blobUtil.fs.hash(decodeURIComponent(existing(path).uri.replace('file://', '')), 'sha256'),
+  /** The file's SHA-256, worked out off the JavaScript thread. */
+  hash: async (path) => hashOf(existing(path).uri),
 };

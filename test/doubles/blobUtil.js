@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { Platform } from 'react-native';
+import { disk } from './fileSystem.js';
 
 /** The addresses that an iOS backup leaves out. */
 export const outOfBackups = [];
@@ -9,7 +11,11 @@ export default {
     dirs: {},
     unlink: async () => {},
     // Neither platform decodes the path, and iOS takes no scheme.
-    hash: async (path, algorithm) => createHash(algorithm).update(readFileSync(path)).digest('hex'),
+    async hash(path, algorithm) {
+      // Android never closes the stream that it reads.
+      if (Platform.OS === 'android') disk.openHandles += 1;
+      return createHash(algorithm).update(readFileSync(path)).digest('hex');
+    },
   },
   ios: {
     async excludeFromBackupKey(path) {

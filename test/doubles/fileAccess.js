@@ -1,4 +1,5 @@
 // react-native-file-access 4, over the file system's double. Only Android links it.
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { basename, join } from 'node:path';
 import { Platform } from 'react-native';
@@ -22,6 +23,8 @@ export const FileSystem = {
     const names = fs.existsSync(pathOf(uri)) ? fs.readdirSync(pathOf(uri)) : [];
     return names.map((name) => statOf(join(pathOf(uri), name)));
   },
+  hash: async (uri, algorithm) =>
+    createHash(algorithm).update(fs.readFileSync(pathOf(uri))).digest('hex'),
   async cp(from, to) {
     if (!put(pathOf(to), fs.readFileSync(pathOf(from)), 'w')) throw noSpace();
   },
