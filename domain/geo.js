@@ -45,6 +45,10 @@ export function offsetM(a, b) {
   return { east: EARTH_RADIUS_M * Math.sin(across) * cosTo, north: EARTH_RADIUS_M * north };
 }
 
+/** On a plane, how far along a segment it is nearest to the origin. It runs from `x, y` by `dx, dy`. */
+export const nearestShare = (x, y, dx, dy) =>
+  Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
+
 /** The compass course from `a` toward `b`. */
 export function bearingDeg(a, b) {
   const { east, north } = offsetM(a, b);

@@ -1,4 +1,4 @@
-import { distanceM, METRES_PER_DEGREE, metresPerDegreeLon, RADIANS } from '../geo.js';
+import { distanceM, METRES_PER_DEGREE, metresPerDegreeLon, nearestShare, RADIANS } from '../geo.js';
 
 // A line is a list of `{ lat, lon }`.
 
@@ -58,7 +58,7 @@ export function approachTo(point) {
     const y = (a.lat - point.lat) * METRES_PER_DEGREE;
     const dx = (b.lon - a.lon) * perDegreeLon;
     const dy = (b.lat - a.lat) * METRES_PER_DEGREE;
-    const share = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
+    const share = nearestShare(x, y, dx, dy);
     return { share, offM: Math.hypot(x + dx * share, y + dy * share) };
   };
 }

@@ -1,4 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { nearestShare } from '../../../domain/geo.js';
 import { fromPosition, toPosition } from '../../../domain/geojson.js';
 import { groupsOf } from './descriptions.js';
 import { pointOf } from '../../../domain/viewport.js';
@@ -16,7 +17,7 @@ const least = (items, measure) =>
 
 function gapToSegment(a, b) {
   const [dx, dy] = [b.x - a.x, b.y - a.y];
-  const along = Math.max(0, Math.min(1, -(a.x * dx + a.y * dy) / (dx * dx + dy * dy) || 0));
+  const along = nearestShare(a.x, a.y, dx, dy);
   return Math.hypot(a.x + along * dx, a.y + along * dy);
 }
 

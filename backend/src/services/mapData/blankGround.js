@@ -7,7 +7,7 @@ import sumBy from 'lodash/sumBy.js';
 import { openDetail } from '../../../../domain/detail/detailFile.js';
 import { tileAt } from '../../../../domain/detail/grid.js';
 import { openTile } from '../../../../domain/detail/tile.js';
-import { bboxContains, bboxOf, distanceM, growBbox } from '../../../../domain/geo.js';
+import { bboxContains, bboxOf, bboxWithin, distanceM, growBbox } from '../../../../domain/geo.js';
 import { fromPosition, toPosition } from '../../../../domain/geojson.js';
 import { readerOf } from '../../../../domain/library/parts.js';
 import { insideOf } from '../../../../domain/regions/ground.js';
@@ -105,7 +105,7 @@ export async function openFootprint({ footprint, boundaries, detail }) {
     ({ level }) => -level,
   );
   const liesInWholeArea = (point) =>
-    [point, ...cornersOf(growBbox(bboxOf([point]), BOUNDARY_SLACK_M))].some((near) =>
+    [point, ...cornersOf(bboxWithin(point, BOUNDARY_SLACK_M))].some((near) =>
       wholeAreas.some(
         (area) => bboxContains(area.bbox, near) && isSettled(area) && liesIn(area.polygons, near),
       ),

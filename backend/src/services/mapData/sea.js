@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
-import clamp from 'lodash/clamp.js';
 import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { nearestShare } from '../../../../domain/geo.js';
 
 const SAME_M = 1e-6;
 // A coast that is cut at the edge of a box ends with its last node inside.
@@ -20,7 +20,7 @@ function stretchesOf(line) {
 function viewOf([fromX, fromY, toX, toY], x, y) {
   const [east, north] = [toX - fromX, toY - fromY];
   const lengthM = Math.hypot(east, north);
-  const share = clamp(((x - fromX) * east + (y - fromY) * north) / lengthM ** 2, 0, 1);
+  const share = nearestShare(fromX - x, fromY - y, east, north);
   const foot = [fromX + share * east, fromY + share * north];
   return {
     foot,
