@@ -14,7 +14,7 @@ const EVENTS = Object.entries({
   storage: /stor(e|age)|remove/i,
   location: /^location/i,
   route: /rout(e|ing)/i,
-  map: /map|region|pack/i,
+  map: /map|region|pack|roads/i,
   documents: /document|layer|tree|ringed|index/i,
 });
 

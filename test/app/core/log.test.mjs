@@ -10,6 +10,7 @@ test('the device log reads in German, whatever an error itself says', () => {
   const log = createLog(createFakeDevice());
   log.error('action failed', new TypeError('map is not a function'));
   log.error('sync failed', { code: 'internal', message: 'The account is locked' });
+  log.error('roads and addresses not fetched', new Error('Unexpected end'));
   log.info('a new sign-in is needed: offline_too_long');
   log.info('connected to the server');
 
@@ -18,6 +19,7 @@ test('the device log reads in German, whatever an error itself says', () => {
     [
       'Mit dem Server verbunden',
       'Eine neue Anmeldung ist nötig',
+      'Problem mit einer Offline-Karte',
       'Problem beim Abgleich',
       'Eine Aktion ist fehlgeschlagen',
     ],
