@@ -15,7 +15,8 @@ test('offline, search takes junctions, dispatch’s wording and the grid that th
 
   const { center } = station.town;
   const grid = gridWithCode(32631 + Math.floor(center.lon / 6));
-  for (const step of ['map.bar.more', 'more.Admin.title', 'admin.areas.settings']) await take(step);
+  for (const step of ['map.bar.more', 'more.Admin.title', 'admin.areas.orgSettings'])
+    await take(step);
   await field(page, 'EPSG code').fill('4326');
   await take('orgSettings.useCode');
   await expect(page.getByText(/^No grid has this code/)).toBeVisible();

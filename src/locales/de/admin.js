@@ -10,7 +10,7 @@ export default {
     outdated: 'Offline. Die Angaben können veraltet sein, und Änderungen brauchen eine Verbindung.',
     areas: {
       devices: 'Geräte',
-      settings: 'Organisation',
+      orgSettings: 'Organisation',
       users: 'Benutzer',
       regions: 'Regionen',
       hydrants: 'Hydranten',
@@ -24,7 +24,7 @@ export default {
     },
     hints: {
       devices: 'Welche bereit sind und welche nicht',
-      settings: 'Vorgaben für alle Geräte',
+      orgSettings: 'Vorgaben für alle Geräte',
       mapData: 'Straßen und Adressen',
       keys: 'Daten anderer Systeme annehmen',
       feeds: 'Wetter, Radar und Pegel',

@@ -10,7 +10,7 @@ export default {
     outdated: 'Offline. This may be out of date, and changes need a connection.',
     areas: {
       devices: 'Devices',
-      settings: 'Organization',
+      orgSettings: 'Organization',
       users: 'Users',
       regions: 'Regions',
       hydrants: 'Hydrants',
@@ -24,7 +24,7 @@ export default {
     },
     hints: {
       devices: 'Which are ready, and which need help',
-      settings: 'Settings for every device',
+      orgSettings: 'Settings for every device',
       mapData: 'Roads and addresses',
       keys: 'Let other systems send data',
       feeds: 'Weather, radar and water gauges',

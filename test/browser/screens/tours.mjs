@@ -152,7 +152,7 @@ export const TOURS = {
     ['map-data', BACK, 'admin.areas.mapData'],
     ['keys', toAdmin, 'admin.areas.keys'],
     ['feeds', toAdmin, 'admin.areas.feeds'],
-    ['org-settings', toAdmin, 'admin.areas.settings'],
+    ['org-settings', toAdmin, 'admin.areas.orgSettings'],
     ['record', toAdmin, 'admin.areas.record'],
     ['hydrants', toAdmin, 'admin.areas.hydrants'],
     ['list-import', importList, see('lists.columns')],

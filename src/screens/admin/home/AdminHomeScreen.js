@@ -7,7 +7,7 @@ import { CountTiles } from './CountTiles.js';
 import { SetupCard } from './SetupCard.js';
 import { useCounts } from './useCounts.js';
 
-const ON_THE_SERVER = ['devices', 'mapData', 'keys', 'feeds', 'settings', 'record'];
+const ON_THE_SERVER = ['devices', 'mapData', 'keys', 'feeds', 'orgSettings', 'record'];
 
 /** On a tablet, what is on the server opens beside the list. `screens` has those by their route. */
 export function AdminHomeScreen({ navigation, screens }) {

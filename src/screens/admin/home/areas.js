@@ -11,6 +11,6 @@ export const AREAS = {
   devices: { icon: 'phone-portrait', route: ['Devices'] },
   keys: { icon: 'key', route: ['IntakeKeys'] },
   feeds: { icon: 'rainy', route: ['Feeds'] },
-  settings: { icon: 'options', route: ['OrgSettings'] },
+  orgSettings: { icon: 'options', route: ['OrgSettings'] },
   record: { icon: 'receipt', route: ['AdminRecord'] },
 };

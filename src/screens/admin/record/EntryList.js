@@ -27,7 +27,7 @@ function EntryRow({ entry: { action, details, actorName, at } }) {
   });
   return (
     <Row
-      icon={AREAS[area === 'orgSettings' ? 'settings' : area]?.icon ?? 'folder'}
+      icon={AREAS[area]?.icon ?? 'folder'}
       iconTone={TAKES_AWAY.includes(verb) ? 'danger' : 'plain'}
       title={title}
     >

@@ -22,7 +22,7 @@ export function OrgSettingsScreen() {
   const change = (fields) =>
     save(() => records.save('orgSettings', { id: organization.id, ...fields }));
   return (
-    <Screen title={t('admin.areas.settings')} subtitle={organization?.name}>
+    <Screen title={t('admin.areas.orgSettings')} subtitle={organization?.name}>
       {!online && <Notice icon="cloud-offline" message={t('orgSettings.offline')} />}
       {loaded && (
         <Card title={t('info.section.documents')}>
