@@ -34,7 +34,7 @@ export function drawGroups(map, groups, before) {
       map.addSource(id, source);
       for (const layer of layers) map.addLayer(withFont(layer), above);
     }
-    for (const layer of layers.filter(({ layout }) => !layout?.visibility)) {
+    for (const layer of layers) {
       if (map.getLayoutProperty(layer.id, 'visibility') !== visibilityOf(source))
         map.setLayoutProperty(layer.id, 'visibility', visibilityOf(source), { validate: false });
     }

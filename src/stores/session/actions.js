@@ -53,7 +53,7 @@ export function createActions({ device, log, settings, onReach, session, transit
         else if (error.status === 401) await transitions.end(stored.get().ended ?? 'session_ended');
         else throw error;
       }
-    }).catch((error) => error.code === 'offline' || log.error('the account check failed', error)),
+    }).catch((error) => log.error('the account check failed', error)),
   );
   const check = () => checkOwner().then(former.settle).then(backup.update);
 
