@@ -45,7 +45,9 @@ function verdictWithPage(inPath, onPage) {
   const verdict = verdictOf([...inPath, ...onPage]);
   const hinted = union(...inPath.map((mention) => commonTo([mention])));
   const isOverruled = ({ by, ids }) => by !== 'number' && !ids.has(verdict.objectIds[0]);
-  if (verdict.sure && !inPath.some(isOverruled)) return { ...verdict, by: 'page' };
+  const isSubject = ({ ids, inPassing }) => !inPassing && ids.has(verdict.objectIds[0]);
+  if (verdict.sure && !inPath.some(isOverruled) && [...inPath, ...onPage].some(isSubject))
+    return { ...verdict, by: 'page' };
   return { sure: false, objectIds: union(verdict.objectIds, verdict.sure ? hinted : []) };
 }
 

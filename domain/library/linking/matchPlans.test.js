@@ -67,6 +67,14 @@ const CASES = [
   ['O-120.pdf', ['hall'], 'Hauptstraße 12'],
   ['Kindergarten.pdf', 'kita1', 'Kindergarten, Am Anger 1'],
   ['Altes Rathaus.pdf', ['hall', 'mill'], 'Müller Chemie'],
+  ['River flooding.pdf', ['barn'], 'Level 2 Staff the station. Fill sandbags at the hill barn.'],
+  ['Storm.pdf', ['depot'], 'Saws are kept in the Mill Street depot, 12 Mill Street'],
+  ['Hochwasser.pdf', ['mill'], 'Stufe 2 Müller Chemie stellt die Sandsäcke.'],
+  ['Hochwasser.pdf', ['hall'], 'Der Stab tagt in O-12.'],
+  ['scan.pdf', 'barn', 'Fire plan for the Hill barn'],
+  ['scan.pdf', 'barn', 'Hill barn The key is at the gate.'],
+  ['scan.pdf', 'kita1', 'Stand 2024 Objekt Kindergarten Am Anger 1'],
+  ['Kindergarten.pdf', 'kita2', 'Die Zufahrt liegt am Bachweg 7.'],
 ];
 
 for (const [path, expected, page] of CASES) {

@@ -1,3 +1,4 @@
+import range from 'lodash/range.js';
 import { gapsOf, isDigits } from '../../search/words.js';
 import { extendKey, plainWordsOf, START_LETTERS } from './objectIndex.js';
 
@@ -15,6 +16,12 @@ const SHEET_ENDING = /(plan|plane|plans|karte|karten|geschoss|information|inform
 /** Beside a name, these make it another's: "Old Mill", "Mill North". */
 const QUALIFIERS = setOf(`old new north south east west upper lower annex ii iii iv
   alte alter altes neue neuer neues nord süd ost`);
+
+/** Sentences have these, and headings and title blocks seldom do. */
+const SENTENCE_WORDS = setOf(`the an at in on to from by with near via is are was has have
+  der die das den dem des ein eine einem einer am im ins zum zur beim vom von bei mit auf aus nach
+  über ist sind wird werden hat`);
+const SENTENCE_REACH = 3;
 
 const OBJECT_WORDS = setOf('object objekt obj objektnummer objektnr');
 const NUMBER_WORDS = setOf('no nr number nummer');
@@ -93,9 +100,22 @@ function weigh(run, text, index) {
   return isPaperSize || mayBeMeasure ? 'weak' : 'firm';
 }
 
+/** "Fill sandbags at the yard" names the yard in passing. A heading, or "Plan of the yard", does not. */
+function isInPassing({ first, last }, words, runs) {
+  const isFree = (at) => at in words && !runs.some((run) => run.first <= at && at <= run.last);
+  const nearest = (from, step) =>
+    range(from, from + step * LONGEST_RUN, step)
+      .filter(isFree)
+      .slice(0, SENTENCE_REACH)
+      .map((at) => words[at]);
+  const before = nearest(first - 1, -1);
+  if (before.length === 0 || before.some((word) => SHEET_ENDING.test(word))) return false;
+  return [...before, ...nearest(last + 1, 1)].some((word) => SENTENCE_WORDS.has(word));
+}
+
 /**
- * Where one name of a path, or a page, speaks of objects: `[{ by, ids, firm }]`. `ids` are all that
- * share the number, name or address. A mention that is not `firm` may mean something else.
+ * Where one name of a path, or a page, speaks of objects: `[{ by, ids, firm, inPassing }]`. `ids`
+ * are all that share the number, name or address. One that is not `firm` may mean something else.
  */
 export function mentionsIn(content, index, { onPage = false } = {}) {
   const words = plainWordsOf(content);
@@ -106,6 +126,8 @@ export function mentionsIn(content, index, { onPage = false } = {}) {
   const text = { words, gaps: gapsOf(content), named, onPage };
   return runs.flatMap((run) => {
     const weight = weigh(run, text, index);
-    return weight ? { by: run.by, ids: run.ids, firm: weight === 'firm' } : [];
+    if (!weight) return [];
+    const inPassing = onPage && isInPassing(run, words, runs);
+    return { by: run.by, ids: run.ids, firm: weight === 'firm', inPassing };
   });
 }
