@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { expect } from '@playwright/test';
+import { mapIdle } from './map.mjs';
 
 const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const LEAST_TARGET = 48;
@@ -65,8 +66,10 @@ async function inspect({ rules, least }) {
  */
 export async function audit(page, name) {
   if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(AXE);
-  if (process.env.SCREENSHOTS)
+  if (process.env.SCREENSHOTS) {
+    await mapIdle(page, { every: true });
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
+  }
   // A control that was just pressed is dimmed for a moment.
   await expect
     .configure({ soft: true })

@@ -2,16 +2,20 @@
 
 const REST_MS = 300;
 
-/** Waits until the map has loaded and has stood still long enough for the app to follow it. */
-export async function mapIdle(page) {
+/**
+ * Waits until the map has loaded and has stood still long enough for the app to follow it. With
+ * `every`, that holds for the maps of other screens too, and the page may have none.
+ */
+export async function mapIdle(page, { every = false } = {}) {
   const since = await page.evaluateHandle(() => ({ time: performance.now() }));
   await page.waitForFunction(
-    ([busy, restMs]) => {
-      const map = window.cordonDev?.maps?.[0];
-      if (!map?.style || !map.loaded() || map.isMoving()) busy.time = performance.now();
+    ([busy, restMs, all]) => {
+      const maps = window.cordonDev?.maps ?? [];
+      const isAtWork = (map) => !map?.style || !map.loaded() || map.isMoving();
+      if ((all ? maps : [maps[0]]).some(isAtWork)) busy.time = performance.now();
       return performance.now() - busy.time > restMs;
     },
-    [since, REST_MS],
+    [since, REST_MS, every],
     { polling: 30 },
   );
 }
