@@ -1,5 +1,14 @@
 import { destination } from '../../domain/geo.js';
-import { control, expect, restartOffline, setSwitches, test } from './support/index.mjs';
+import { stageFire } from './screens/scene.mjs';
+import {
+  control,
+  expect,
+  restartOffline,
+  setSwitches,
+  shown,
+  tap,
+  test,
+} from './support/index.mjs';
 import { jumpTo, renderedFeatures } from './support/map.mjs';
 import { getReady } from './support/regions.mjs';
 
@@ -31,4 +40,10 @@ test('at Streets detail, houses show with their numbers offline and while tiles 
   await expect(control(page, 'Map service down')).toBeVisible();
   await jumpTo(page, destination(station.town.center, 1400, 75), 16.5);
   await expectOwnMap(page);
+
+  await stageFire(station);
+  for (const name of ['Open incident', 'Close']) await tap(page, name);
+  await expect(control(page, 'Map service down')).toBeVisible();
+  const cutOff = (title) => title.scrollWidth - title.clientWidth;
+  await expect.poll(() => shown(page, 'Warehouse fire').evaluate(cutOff)).toBe(0);
 });

@@ -6,7 +6,6 @@ import {
   useMapService,
   useMapServiceActions,
   useNight,
-  useOnline,
   useOwnMap,
   useText,
 } from '../../context/stores.js';
@@ -29,15 +28,14 @@ export function OwnMapBadge() {
   const dialogs = useDialogs();
   const { brief } = useChipRoom();
   const { wide } = useAppearance();
-  const online = useOnline();
   const inView = useOwnMap((map) => map.inView);
   const failing = useMapService((service) => service.failing);
   const { check } = useMapServiceActions();
   if (!inView && !failing) return null;
   const reason = failing ? 'failing' : 'standsIn';
   const text = t(`ownMap.${reason}.chip`);
-  // Offline, a phone's line is taken by the incident and the word "Offline".
-  const hasRoom = !brief && (wide || online);
+  // A phone's line is needed for the incident's title.
+  const hasRoom = wide && !brief;
 
   function explain() {
     dialogs.toast(t(`ownMap.${reason}.hint`));
