@@ -24,7 +24,9 @@ export const FileSystem = {
     return names.map((name) => statOf(join(pathOf(uri), name)));
   },
   hash: async (uri, algorithm) =>
-    createHash(algorithm).update(fs.readFileSync(pathOf(uri))).digest('hex'),
+    createHash(algorithm)
+      .update(fs.readFileSync(pathOf(uri)))
+      .digest('hex'),
   async cp(from, to) {
     if (!put(pathOf(to), fs.readFileSync(pathOf(from)), 'w')) throw noSpace();
   },
