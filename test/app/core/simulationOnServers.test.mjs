@@ -4,7 +4,12 @@ import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { raiseAlarm } from '../../../backend/src/services/incidents/raiseAlarm.js';
 import { changeRecords } from '../../../backend/src/services/records.js';
-import { makeOrganization, randomText, startBackend } from '../../../backend/test/support/index.js';
+import {
+  jobsDone,
+  makeOrganization,
+  randomText,
+  startBackend,
+} from '../../../backend/test/support/index.js';
 import { createFakeNetwork } from '../../fakes/network.js';
 import { seedsFrom } from './simulation/dice.mjs';
 import { playSchedule } from './simulation/schedule.mjs';
@@ -31,6 +36,7 @@ const world = {
     commits.push(changeRecords(second.context, admin.user, slowly));
   },
   written: () => Promise.all(commits),
+  jobsDone: () => jobsDone(first),
   dump: first.dump,
 };
 

@@ -24,6 +24,7 @@ const worldOf = (backend) => ({
   dispatch: async ({ admin }, alarm) => (await admin.post('/alarms', alarm)).body,
   write: ({ orgId }, collection, record) => backend.save(orgId, collection, [record]),
   written: noop,
+  jobsDone: noop,
   dump: backend.dump,
 });
 

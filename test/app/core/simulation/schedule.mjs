@@ -84,6 +84,8 @@ export async function playSchedule(world, seed) {
     connect(true);
     await syncAll(apps);
     await Promise.all(stragglers.map((deliver) => deliver()));
+    // The server's reading of an uploaded file changes its record.
+    await world.jobsDone();
     await syncAll(apps);
 
     const pulled = await org.admin.pull();
