@@ -30,6 +30,8 @@ const world = {
   wait,
   makeOrganization: () => makeOrganization(first),
   dispatch: ({ orgId }, alarm) => raiseAlarm(first.context, { orgId, displayName: 'CAD' }, alarm),
+  // The real server reopens the incident, and takes dispatch's position as sure.
+  endedByRepeat: { status: 'closed', inDoubt: true },
   // Begins before the next steps' transactions and, if the server let it, would commit after them.
   write({ admin }, collection, record, holdMs) {
     const slowly = (batch) => batch.save(collection, [record]).then(() => wait(holdMs));

@@ -19,9 +19,11 @@ export function createLedger() {
   /** `author` has seen these `parts` of `record`, which stands for the record `id`, and given them up. */
   function giveUp(author, id, record, parts) {
     for (const part of parts) {
-      overwritten.push({ id, part, record, author, order: claims.length });
-      for (const claim of claims.filter(about(id, part)))
-        claim.replaced ||= claim.author === author;
+      // Its own values too, which a form that was opened before them does not show.
+      const own = claims.filter(about(id, part)).filter((claim) => claim.author === author);
+      for (const given of [{ record }, ...own.filter(({ replaced }) => !replaced)])
+        overwritten.push({ id, part, record: given.record, author, order: claims.length });
+      for (const claim of own) claim.replaced = true;
     }
   }
 
@@ -36,8 +38,11 @@ export function createLedger() {
   function isKept({ collection, id, part, record, seen }, pulled) {
     // To go along with a renamed folder is no edit. The move is, and has a claim of its own.
     if (seen && !part.isSame(seen, record) && isSame(part, seen, record)) return true;
+    // A copy that is kept beside its record takes along what lost while the review was under way.
+    const ids = [id, ...pulled[collection].flatMap((one) => (one.keptFrom === id ? one.id : []))];
     const isIn = (stored) => {
-      if (stored.conflictOf !== id) return stored.id === id && isSame(part, stored, record);
+      if (!stored.conflictOf) return ids.includes(stored.id) && isSame(part, stored, record);
+      if (!ids.includes(stored.conflictOf)) return stored.id === id && isSame(part, stored, record);
       const side = { ...stored, deleted: stored.wasDelete };
       return disputedParts(collection, stored).includes(part) && isSame(part, side, record);
     };

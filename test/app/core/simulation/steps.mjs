@@ -166,6 +166,8 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     await world.dispatch(org, { ...ALARM, title: 'Fire', keyword });
     const parts = [partOf('incidents', 'keyword')];
     ledger.note(DISPATCH, 'incidents', ALARM, { id: incidentId, keyword }, parts);
+    for (const [field, value] of Object.entries(world.endedByRepeat ?? {}))
+      ledger.giveUp(DISPATCH, incidentId, { [field]: value }, [partOf('incidents', field)]);
   }
 
   async function writeOnServer() {
