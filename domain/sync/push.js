@@ -83,6 +83,14 @@ function onPulledVersion(row, read, sender) {
   return isOwn ? { ...read, baseVersion: pulled } : read;
 }
 
+/**
+ * Whether a restore has lost an edit that the sender thinks was taken. Were this later one taken
+ * now, the lost one would count as a repeat when it comes again.
+ */
+const skipsAnEdit = (row, { afterEditId }, sender) =>
+  afterEditId !== undefined &&
+  !row?.lineage.receipts?.some((kept) => kept.sender === sender && kept.editId >= afterEditId);
+
 /** Merges a parsed push into a commit that holds the records it names. Gives each edit's result. */
 export function applyPush(commit, { deviceId, sentAt, edits }) {
   const refusals = new Map();
@@ -101,6 +109,7 @@ export function applyPush(commit, { deviceId, sentAt, edits }) {
     const { amend, after } = LIBRARY_RULES[collection] ?? {};
     const sender = senderOf(commit, marksOf(read, sent));
     const row = commit.find(collection, read.id);
+    if (skipsAnEdit(row, read, sender)) return { status: 'deferred' };
     const given = editOf(commit, collection, sent, onPulledVersion(row, read, sender), sentAt);
     const edit = amend?.(commit, given, sent) ?? given;
     const before = row?.record;

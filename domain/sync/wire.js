@@ -14,6 +14,7 @@ export const editEnvelope = z.object({
   earlier: z.array(count).max(100).default([]),
   was: z.record(z.string(), z.unknown()).optional(),
   editId: count.optional(),
+  afterEditId: count.optional(),
   updatedAt: instant.nullish(),
   createdAt: instant.nullish(),
   deleted: z.boolean().default(false),

@@ -23,12 +23,17 @@ const wholeOf = ({ collection, record, recovered }) => ({
   ...(recovered && { ...authors.safeParse(record).data, ...pick(record, 'number') }),
 });
 
-export function onTheWire(edit) {
+// The server keeps receipts of these alone.
+const wasPushed = ({ receipt, steps, recovered }) =>
+  receipt && steps.includes('push') && !recovered;
+
+export function onTheWire(queue, edit) {
   const { id, updatedAt, earlier = [], version } = edit.record;
   return {
     ...(edit.changed ? changesOf(edit) : wholeOf(edit)),
     ...pick(edit, 'editId', 'baseVersion', 'recovered'),
     ...(version > 0 && { earlier: [...earlier, version] }),
+    afterEditId: queue.editsOf(edit.collection, id).findLast(wasPushed)?.editId,
     id,
     updatedAt,
   };
@@ -43,7 +48,7 @@ export function readyEdits(queue, edits) {
   return queue.inTurn(edits.filter((edit) => awaits(edit, 'push') && !waitsForFile(edit)));
 }
 
-/** The server is importing a list into that record, and wants the edit again later. */
+/** The server wants the edit again later: it is importing into that record, or lacks an earlier edit. */
 export const isDeferred = ({ status }) => status === 'deferred';
 
 /** Enters the server's `results` for the pushed `edits`. Those of one record come in its order. */

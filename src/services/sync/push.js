@@ -22,7 +22,7 @@ export function createPusher({ api, clock, queue, find, maySend, onDeferred }) {
 
   async function send(edits, signal) {
     const body = { deviceId: queue.deviceId(), sentAt: isoNow(clock), mayDefer: true };
-    for (const edit of edits) (body[edit.collection] ??= []).push(onTheWire(edit));
+    for (const edit of edits) (body[edit.collection] ??= []).push(onTheWire(queue, edit));
     const bytes = JSON.stringify(edits).length;
     const reply = await portions.measure((onMoved) => {
       onMoved(bytes);

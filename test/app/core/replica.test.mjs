@@ -166,3 +166,32 @@ test('after a restore a device returns its acknowledged and its waiting work, fi
     assert.equal((await org.member.get(`/documents/${documents[0].remoteKey}`)).status, 200);
   }
 });
+
+test('an edit that a restore lost is not taken for a repeat of a later one', async (t) => {
+  const { app, org } = await open(t, 'commander');
+  const sockets = t.mock.method(app.device.network, 'openSocket');
+  await app.restart();
+  const { id } = await app.records.actions.save('incidents', FIRE);
+  await app.syncNow();
+  const restore = await backend.dump(org.orgId);
+
+  // The device hears nothing but the answers to its pushes, and so misses the restore.
+  sockets.mock.calls.at(-1).result.onmessage = null;
+  let [pushes, letPull] = [0];
+  const pulling = new Promise((resolve) => (letPull = resolve));
+  intercept(app, ({ route }, send) =>
+    route === 'GET /sync'
+      ? pulling.then(send)
+      : send().finally(() => (pushes += route === 'POST /sync')),
+  );
+  await app.records.actions.save('incidents', { id, title: 'Barn fire' });
+  await when(app.sync, ({ pending }) => pending === 0);
+  await restore();
+  await app.records.actions.save('incidents', { id, keyword: 'F2' });
+  await until(() => pushes > 1);
+
+  letPull();
+  await app.syncNow();
+  const [{ title, keyword }] = (await org.member.pull()).incidents;
+  assert.deepEqual([title, keyword, records(app).conflicts], ['Barn fire', 'F2', []]);
+});
