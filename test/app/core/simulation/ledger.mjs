@@ -11,7 +11,7 @@ const describe = ({ collection, id, part, record }) => [collection, id, part.val
 
 /** Notes what everybody sets and what they see before they do, and judges the outcome by that alone. */
 export function createLedger() {
-  const [claims, overwritten, contested] = [[], [], []];
+  const [claims, overwritten, contested, keptBeside] = [[], [], [], []];
   const library = createLibraryLedger();
   const isSame = (part, ...both) => part.isSame(...both.map(library.underOneName));
   const about = (id, part) => (each) => each.id === id && each.part === part;
@@ -39,7 +39,10 @@ export function createLedger() {
     // To go along with a renamed folder is no edit. The move is, and has a claim of its own.
     if (seen && !part.isSame(seen, record) && isSame(part, seen, record)) return true;
     // A copy that is kept beside its record takes along what lost while the review was under way.
-    const ids = [id, ...pulled[collection].flatMap((one) => (one.keptFrom === id ? one.id : []))];
+    const ids = [
+      id,
+      ...keptBeside.filter(({ conflictOf }) => conflictOf === id).map((copy) => copy.id),
+    ];
     const isIn = (stored) => {
       if (!stored.conflictOf) return ids.includes(stored.id) && isSame(part, stored, record);
       if (!ids.includes(stored.conflictOf)) return stored.id === id && isSame(part, stored, record);
@@ -53,6 +56,7 @@ export function createLedger() {
   return {
     giveUp,
     library,
+    keepBeside: (copy) => keptBeside.push(copy),
 
     /** `author` has turned the record that they saw, if any, into `after`. */
     note(author, collection, seen, after, parts = differingParts(collection, seen ?? {}, after)) {

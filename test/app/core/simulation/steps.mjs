@@ -141,6 +141,7 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     const choice = dice.pick(['current', 'copy', mayKeepBoth(copy, sides) ? 'both' : 'copy']);
     const [{ before, after }] = await resolveConflict(app.records.actions, copy, choice);
     ledger.giveUp(null, conflictOf, sides[1], disputedParts(collection, copy));
+    if (choice === 'both') ledger.keepBeside(copy);
     if (choice === 'copy') ledger.note(app, collection, before, after);
   }
 
