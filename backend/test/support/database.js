@@ -1,5 +1,6 @@
 import { databaseUrl, dropDatabase } from '../../../dev/machine/postgres.mjs';
 import { createThrowaway } from '../../../dev/machine/testDatabases.mjs';
+import { holdVersionsBack } from '../../src/models/commits.js';
 
 export async function createDatabase() {
   const name = await createThrowaway();
@@ -16,6 +17,8 @@ export async function dumpRecords(database, orgId) {
   );
   return () =>
     database.transaction(async (db) => {
+      // A real restore has no import under way.
+      await holdVersionsBack(db, orgId);
       await db.query('UPDATE organizations SET head = $2 WHERE id = $1', [orgId, rows[0].head]);
       for (const table of ['records', 'commits']) {
         await db.query(`DELETE FROM ${table} WHERE org_id = $1`, [orgId]);

@@ -50,6 +50,8 @@ export async function playSchedule(world, seed) {
   const open = (at) =>
     openClient({ far: world.far, url: world.urls[at % world.urls.length], as: org.admin });
   const apps = await Promise.all(range(3).map(open));
+  const mends = [];
+  const mendLinks = () => mends.splice(0).forEach((mend) => mend());
 
   try {
     const [stragglers, ledger] = [[], createLedger()];
@@ -57,9 +59,8 @@ export async function playSchedule(world, seed) {
     const { create, steps } = createSteps(scene);
     for (const collection of kinds) await create(apps[0], collection);
     await syncAll(apps);
-    const mends = apps.map(({ device }) =>
-      spoilLink(device.network, { ...scene, dice: createDice(dice.below(1e6)) }),
-    );
+    for (const { device } of apps)
+      mends.push(spoilLink(device.network, { ...scene, dice: createDice(dice.below(1e6)) }));
     const play = async () => {
       for (let step = 0; step < STEPS; step++) {
         await dice.pick(steps)(dice.pick(apps));
@@ -80,7 +81,7 @@ export async function playSchedule(world, seed) {
     }
     await play();
 
-    mends.forEach((mend) => mend());
+    mendLinks();
     connect(true);
     await syncAll(apps);
     await Promise.all(stragglers.map((deliver) => deliver()));
@@ -109,6 +110,7 @@ export async function playSchedule(world, seed) {
     assertAllEqual([restarted], pulled);
     return pulled;
   } finally {
+    mendLinks();
     await Promise.all(apps.map((app) => app.stop()));
   }
 }
