@@ -48,13 +48,17 @@ export function createCameraStore({ signal, prefs, position }) {
   const dropAim = debounce(() => ([goal, aim] = [null, null]), AIM_STANDS_MS);
   untilAborted(signal, publish.cancel, save.cancel, dropAim.cancel);
 
+  /** The camera changes in the same step, or the middle of the world would pass for the place. */
+  const markPlaced = () => get().placed || set({ placed: true, camera: snapshot() });
+
   function cameraMoved(camera, byUser) {
     if (signal.aborted) return;
     live = camera;
     if (byUser) {
       moves += 1;
       [goal, aim, target, subject] = [null, null, null, null];
-      if (get().following || !get().placed) set({ following: false, placed: true });
+      if (get().following) set({ following: false });
+      markPlaced();
     }
     publish();
     save();
@@ -81,10 +85,11 @@ export function createCameraStore({ signal, prefs, position }) {
   }
 
   function aimAt(wanted, { durationMs, following = false } = {}) {
-    if (following !== get().following || !get().placed) set({ following, placed: true });
+    if (following !== get().following) set({ following });
     moves += 1;
     [aim, subject, target] = [wanted, wanted, wanted().center];
-    go(wanted(), durationMs);
+    go(wanted(), get().placed ? durationMs : 0);
+    markPlaced();
   }
 
   function isCovered(coordinate) {

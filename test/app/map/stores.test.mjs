@@ -55,6 +55,22 @@ test('a first start shows the regions, and the next opens where the map was left
   assert.deepEqual({ center, zoom, bearing }, left);
 });
 
+test('the world that a new device shows never counts as the place of its work', async (t) => {
+  const { member } = await makeOrganization(backend);
+  for (const send of [
+    (map) => map.fit(BBOX, { durationMs: 0 }),
+    (map) => map.moveTo({ center: B, zoom: 3 }),
+    (map) => map.jumpTo({ center: B, zoom: 16 }),
+  ]) {
+    const app = await openApp(t, { backend, as: member, mapParts });
+    app.camera.actions.attach({ moveTo() {} });
+    const first = when(app.camera, app.hazardView.actions.feedPoint);
+    send(app.camera.actions);
+    const place = await first;
+    assert.ok(distanceM(place, B) < 5000, `The weather is asked for at ${JSON.stringify(place)}`);
+  }
+});
+
 test('a move aims at the part of the map that a sheet leaves free', async (t) => {
   const map = (await open(t)).camera.actions;
   map.moveTo({ center: B, zoom: 16 });
