@@ -40,8 +40,6 @@ export async function servePreview(port) {
   return { ...metro, url };
 }
 
-const markOfSources = () => fingerprint([import.meta.filename, ...withImports(...SOURCES)]);
-
 /** A run that began before the last edit may still be serving the export before this one. */
 async function removeOldExports() {
   const folders = (await readdir(EXPORTS)).map((name) => path.join(EXPORTS, name));
@@ -50,13 +48,20 @@ async function removeOldExports() {
     await rm(folder, { recursive: true, force: true });
 }
 
-/** Resolves to the folder of the preview's production build, which is kept until a source changes. */
-export async function exportPreview() {
+/**
+ * Resolves to the folder of the preview's production build, which is kept until a source changes.
+ * To `minify` takes as long again as all the rest, and makes a failure's stack unreadable.
+ */
+export async function exportPreview({ minify }) {
+  // Each further worker would load and warm up Babel again, on cores that other suites need.
+  const flags = ['--max-workers', '1', ...(minify ? [] : ['--no-minify'])];
+  const markOfSources = () =>
+    fingerprint([import.meta.filename, ...withImports(...SOURCES)], flags);
   const folder = path.join(EXPORTS, markOfSources());
   if (!existsSync(folder)) {
     const draft = `${folder}-${process.pid}`;
     await writeVendorFiles();
-    await startExpo(['export', '-p', 'web', '--output-dir', draft], {
+    await startExpo(['export', '-p', 'web', '--output-dir', draft, ...flags], {
       cwd: inRepo('dev'),
       // Otherwise Expo runs npm to look for a global sharp, just to shrink the favicon.
       env: { EXPO_IMAGE_UTILS_NO_SHARP: '1' },

@@ -5,22 +5,22 @@ import { SCRATCH } from '../../src/services/storage/scratch.js';
 import { switches } from '../panel/switches.js';
 
 const disk = createStore('cordon-files', 'blobs');
-// Every file by its path. A blob is only a handle to bytes that the browser keeps.
-const blobs = new Map();
-const loaded = entries(disk).then((stored) => stored.forEach((entry) => blobs.set(...entry)));
-const urls = new Map();
-// Reading a blob is a call to another process, which costs more than a small file's bytes.
+// Every file by its path: a small one as its bytes, and a large one as a blob, which is only a handle
+// to bytes that the browser keeps. Each use of a blob is a call to another process.
+const contents = new Map();
 const SMALL_BYTES = 64_000;
-const smallContents = new WeakMap();
+const loaded = entries(disk).then((stored) => stored.forEach((entry) => contents.set(...entry)));
+const urls = new Map();
 
-const find = (path) => loaded.then(() => blobs.get(path));
+const find = (path) => loaded.then(() => contents.get(path));
 const under = (dir) =>
-  loaded.then(() => [...blobs.keys()].filter((path) => !dir || path.startsWith(`${dir}/`)));
+  loaded.then(() => [...contents.keys()].filter((path) => !dir || path.startsWith(`${dir}/`)));
+const sizeOf = (content) => content?.size ?? content?.length ?? null;
 
 function fitting(content) {
-  const blob = new Blob([content]);
-  if (blob.size > switches.getState().freeBytes) throw new Problem('storage_full');
-  return blob;
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  if (bytes.length > switches.getState().freeBytes) throw new Problem('storage_full');
+  return bytes.length > SMALL_BYTES ? new Blob([bytes]) : new Uint8Array(bytes);
 }
 
 function forgetUrl(path) {
@@ -31,29 +31,27 @@ function forgetUrl(path) {
 /** A file in the scratch folder need not outlast the page. */
 async function put(path, change) {
   await loaded;
-  const blob = change(blobs.get(path));
-  blobs.set(path, blob);
+  const content = change(contents.get(path));
+  contents.set(path, content);
   forgetUrl(path);
-  if (!path.startsWith(`${SCRATCH}/`)) await set(path, blob, disk);
+  if (!path.startsWith(`${SCRATCH}/`)) await set(path, content, disk);
 }
 
-export async function blobAt(path) {
-  const blob = await find(path);
-  if (!blob) throw new Problem('file_missing', `${path} is missing`);
-  return blob;
+async function contentAt(path) {
+  const content = await find(path);
+  if (!content) throw new Problem('file_missing', `${path} is missing`);
+  return content;
 }
 
-async function blobFor(from, to) {
-  const blob = await blobAt(from);
+async function contentFor(from, to) {
+  const content = await contentAt(from);
   if (await find(to)) throw new Problem('file_exists', `${to} exists`);
-  return blob;
+  return content;
 }
 
-export async function bytesOf(blob, { offset = 0, length = blob.size } = {}) {
-  if (blob.size > SMALL_BYTES)
-    return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
-  if (!smallContents.has(blob)) smallContents.set(blob, await blob.arrayBuffer());
-  return new Uint8Array(smallContents.get(blob).slice(offset, offset + length));
+export async function bytesOf(content, { offset = 0, length = sizeOf(content) } = {}) {
+  const part = content.slice(offset, offset + length);
+  return part instanceof Blob ? new Uint8Array(await part.arrayBuffer()) : part;
 }
 
 export async function digest(bytes) {
@@ -62,33 +60,34 @@ export async function digest(bytes) {
 }
 
 export const files = {
-  size: async (path) => (await find(path))?.size ?? null,
+  size: async (path) => sizeOf(await find(path)),
   list: async (dir) => [
     ...new Set(
       (await under(dir)).map((path) => path.slice(dir ? dir.length + 1 : 0).split('/')[0]),
     ),
   ],
-  read: async (path, range) => bytesOf(await blobAt(path), range),
-  readText: async (path) => (await blobAt(path)).text(),
+  read: async (path, range) => bytesOf(await contentAt(path), range),
+  readText: async (path) => new TextDecoder().decode(await files.read(path)),
   write: (path, content) => put(path, () => fitting(content)),
-  append: (path, bytes) => put(path, (before = '') => new Blob([before, fitting(bytes)])),
+  append: (path, bytes) =>
+    put(path, (before) => (sizeOf(before) ? new Blob([before, fitting(bytes)]) : fitting(bytes))),
   /** As on Android, a copy costs all its bytes. */
-  copy: async (from, to) => files.write(to, await bytesOf(await blobFor(from, to))),
+  copy: async (from, to) => files.write(to, await bytesOf(await contentFor(from, to))),
   async move(from, to) {
-    const blob = await blobFor(from, to);
-    await put(to, () => blob);
+    const content = await contentFor(from, to);
+    await put(to, () => content);
     await files.remove(from);
   },
   async remove(path) {
-    const paths = [path, ...(await under(path))].filter((each) => blobs.delete(each));
+    const paths = [path, ...(await under(path))].filter((each) => contents.delete(each));
     paths.forEach(forgetUrl);
     if (paths.length > 0) await delMany(paths, disk);
   },
-  usedBytes: async (dir) => sumBy(await Promise.all((await under(dir)).map(find)), 'size'),
+  usedBytes: async (dir) => sumBy(await Promise.all((await under(dir)).map(find)), sizeOf),
   freeBytes: async () => switches.getState().freeBytes,
   async uri(path) {
-    const blob = await blobAt(path);
-    if (!urls.has(path)) urls.set(path, URL.createObjectURL(blob));
+    const content = await contentAt(path);
+    if (!urls.has(path)) urls.set(path, URL.createObjectURL(new Blob([content])));
     return urls.get(path);
   },
   hash: async (path) => digest(await files.read(path)),

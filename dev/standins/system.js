@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import once from 'lodash/once.js';
 import { switches } from '../panel/switches.js';
 import { probe } from '../probe.js';
-import { blobAt, files } from './files.js';
+import { files } from './files.js';
 
 const SOUNDS = {
   alarm: Asset.fromModule(require('../../assets/alarm.wav')),
@@ -66,7 +66,7 @@ export const keepAwake = {
 
 export const sharing = {
   async share(path, { mime, title }) {
-    probe.shared.push({ path, mime, title, sizeBytes: (await blobAt(path)).size });
+    probe.shared.push({ path, mime, title, sizeBytes: await files.size(path) });
     const link = { href: await files.uri(path), download: path.split('/').at(-1) };
     Object.assign(document.createElement('a'), link).click();
   },

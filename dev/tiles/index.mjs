@@ -18,7 +18,7 @@ const HOST = '127.0.0.1';
  * Serves a town's `/styles/{day,night}.json` and `/tiles/{z}/{x}/{y}.pbf` on loopback, and many
  * tiles at once as `/tiles/pack?tiles=z/x/y,…`. A tile is cut when first asked for, and kept on disk.
  */
-export async function startTileServer({ town: { pbfPath }, port = 0 }) {
+export async function startTileServer({ town: { pbfPath }, port = 0, bare }) {
   const folder = cacheFolder(import.meta.url, fingerprint([pbfPath]));
   const loadCutter = once(async () => createTileCutter(await readShapes(pbfPath)));
   const tileAt = (z, x, y) =>
@@ -33,7 +33,9 @@ export async function startTileServer({ town: { pbfPath }, port = 0 }) {
     res.set('Cache-Control', 'no-store');
     next();
   });
-  app.get(/^\/styles\/(day|night)\.json$/, (req, res) => res.json(mapStyle(req.params[0], url)));
+  app.get(/^\/styles\/(day|night)\.json$/, (req, res) =>
+    res.json(mapStyle(req.params[0], url, { bare })),
+  );
   app.get(/^\/tiles\/(\d+)\/(\d+)\/(\d+)\.pbf$/, async (req, res) => {
     const [z, x, y] = Object.values(req.params).map(Number);
     if (z > MAX_ZOOM || Math.max(x, y) >= 2 ** z) return res.sendStatus(404);

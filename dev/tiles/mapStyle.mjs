@@ -3,8 +3,8 @@ import { MAX_ZOOM } from '../../domain/regions/tiles.js';
 import { groundLayers } from './groundLayers.mjs';
 import { labelLayers } from './labelLayers.mjs';
 
-/** The `day` or `night` style for the tile server at `url`. */
-export const mapStyle = (name, url) => ({
+/** The `day` or `night` style for the tile server at `url`. A `bare` one draws only the ground. */
+export const mapStyle = (name, url, { bare } = {}) => ({
   version: 8,
   name,
   sources: {
@@ -15,5 +15,7 @@ export const mapStyle = (name, url) => ({
       attribution: '© OpenStreetMap contributors',
     },
   },
-  layers: [...groundLayers(PALETTES[name]), ...labelLayers(PALETTES[name])],
+  layers: [...groundLayers(PALETTES[name]), ...labelLayers(PALETTES[name])].filter(
+    ({ source }) => !(bare && source),
+  ),
 });

@@ -17,7 +17,7 @@ import {
 import { mapIdle, sourceFeatures, tapMap } from './support/map.mjs';
 import { getReady } from './support/regions.mjs';
 
-test.use({ documents: true, feeds: true });
+test.use({ baseMap: true, documents: true, feeds: true });
 
 const CHIP = /^Incident Warehouse fire/;
 

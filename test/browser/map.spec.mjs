@@ -26,6 +26,8 @@ import {
 } from './support/map.mjs';
 import { getReady } from './support/regions.mjs';
 
+test.use({ baseMap: true });
+
 const drawn = (page, source) =>
   expect.poll(async () => (await renderedFeatures(page, { source })).length);
 const rowsOf = (page, name) => page.getByRole('group', { name }).getByRole('button');

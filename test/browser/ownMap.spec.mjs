@@ -12,6 +12,8 @@ import {
 import { jumpTo, renderedFeatures } from './support/map.mjs';
 import { getReady } from './support/regions.mjs';
 
+test.use({ baseMap: true });
+
 async function expectOwnMap(page) {
   for (const source of ['buildings', 'house-numbers', 'map-names']) {
     await expect

@@ -15,6 +15,8 @@ import {
 import { jumpTo, renderedFeatures } from './support/map.mjs';
 import { getReady } from './support/regions.mjs';
 
+test.use({ baseMap: true });
+
 const DOWNLOAD = { timeout: 60_000 };
 
 const card = (page, name) => control(page, name, 'group');

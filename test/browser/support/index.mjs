@@ -18,6 +18,8 @@ export const test = base.extend({
   /** Whether the demo has its documents, and its weather, radar and gauges. */
   documents: [false, { option: true }],
   feeds: [false, { option: true }],
+  /** Whether the base map draws its tiles, or only the ground. Screenshots always have them. */
+  baseMap: [Boolean(process.env.SCREENSHOTS), { option: true }],
   /** Whether the harbour's gauge has predicted tides, whose tables take a server a second to load. */
   tides: [false, { option: true }],
 
@@ -34,8 +36,9 @@ export const test = base.extend({
   },
 
   /** `open(role, options)` gives a new device, signed in unless the role is null. */
-  async open({ browser, stage, station }, provide, testInfo) {
-    const scene = { browser, station, stage, faults: [] };
+  async open({ browser, stage, station, baseMap }, provide, testInfo) {
+    const tilesUrl = baseMap ? stage.tilesUrl : stage.bareTilesUrl;
+    const scene = { browser, station, stage: { ...stage, tilesUrl }, faults: [] };
     const pages = [];
     await provide(async (role, options) => {
       const page = await openDevice(scene, { ...THRIFT, ...options });

@@ -8,24 +8,25 @@ import { startTileServer } from '../../../dev/tiles/index.mjs';
 import { prepareTown } from '../../../dev/town/index.mjs';
 import { demoTemplate } from './demoTemplate.mjs';
 
-async function serveExport() {
+async function serveExport({ minify }) {
   const server = express()
     .get('/preview.json', ({ headers }, response) =>
       response.type('json').send(new URLSearchParams(headers.cookie).get('preview')),
     )
-    .use(express.static(await exportPreview()))
+    .use(express.static(await exportPreview({ minify })))
     .listen(0, LOOPBACK);
   await once(server, 'listening');
   return { url: `http://${LOOPBACK}:${server.address().port}`, close: () => server.close() };
 }
 
 /** What all browser tests share: the preview, tiles, feeds and a demo database to copy. */
-export async function buildStage() {
+export async function buildStage({ minify = false } = {}) {
   const logins = DEMO_LOGINS;
   const town = await prepareTown({ extract: process.env.DEMO_EXTRACT });
-  const [preview, tiles, feeds, template] = await Promise.all([
-    serveExport(),
+  const [preview, tiles, bareTiles, feeds, template] = await Promise.all([
+    serveExport({ minify }),
     startTileServer({ town }),
+    startTileServer({ town, bare: true }),
     startFeeds({ town }),
     demoTemplate({ town, logins }),
   ]);
@@ -33,11 +34,12 @@ export async function buildStage() {
     facts: {
       previewUrl: preview.url,
       tilesUrl: tiles.url,
+      bareTilesUrl: bareTiles.url,
       feedSettings: feeds.env,
       template,
       logins,
       town,
     },
-    close: () => Promise.all([preview.close(), tiles.close(), feeds.close()]),
+    close: () => Promise.all([preview, tiles, bareTiles, feeds].map((part) => part.close())),
   };
 }

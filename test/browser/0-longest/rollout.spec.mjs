@@ -1,11 +1,11 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import range from 'lodash/range.js';
-import { requestsAs, runOperatorScript } from '../../dev/machine/backend.mjs';
-import { pdfOf } from '../support/documents.mjs';
-import { objectsOf, plansOf, writeTree } from '../support/planTree.mjs';
-import { pickFiles } from './support/files.mjs';
-import { audit, control, expect, field, shown, signIn, tap, test } from './support/index.mjs';
+import { requestsAs, runOperatorScript } from '../../../dev/machine/backend.mjs';
+import { pdfOf } from '../../support/documents.mjs';
+import { objectsOf, plansOf, writeTree } from '../../support/planTree.mjs';
+import { pickFiles } from '../support/files.mjs';
+import { audit, control, expect, field, shown, signIn, tap, test } from '../support/index.mjs';
 
 test.use({ emptyServer: true });
 

@@ -1,6 +1,6 @@
-import { pushRecords } from './incidents/steps.mjs';
-import { walkerOf } from './screens/walk.mjs';
-import { expect, field, shown, test } from './support/index.mjs';
+import { pushRecords } from '../incidents/steps.mjs';
+import { walkerOf } from '../screens/walk.mjs';
+import { expect, field, shown, test } from '../support/index.mjs';
 
 test.use({ documents: true });
 

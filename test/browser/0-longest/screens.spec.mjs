@@ -1,6 +1,6 @@
-import { TOURS } from './screens/tours.mjs';
-import { walkerOf } from './screens/walk.mjs';
-import { audit, test } from './support/index.mjs';
+import { TOURS } from '../screens/tours.mjs';
+import { walkerOf } from '../screens/walk.mjs';
+import { audit, test } from '../support/index.mjs';
 
 test.use({ documents: true, feeds: true, tides: true });
 
