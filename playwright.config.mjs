@@ -7,8 +7,15 @@ import { launchOptions } from './test/browser/support/devices.mjs';
 const NO_GPU = ['--disable-gpu-rasterization', '--disable-gpu-compositing'];
 // Tests ask the map what it has laid out, and only a screenshot needs its pixels.
 const NO_MAP_PIXELS = process.env.SCREENSHOTS ? [] : ['--disable-gl-drawing-for-tests'];
-// No page lives long enough to earn back the costliest of V8's compilers.
-const NO_TURBOFAN = '--js-flags=--no-turbofan';
+// No page lives long enough to earn back what V8 spends on optimizing, and on keeping its heap small.
+const SHORT_LIVED = `--js-flags=${[
+  '--no-turbofan',
+  '--invocation-count-for-maglev=20000',
+  '--initial-heap-size=400',
+  '--min-semi-space-size=16',
+  '--no-memory-reducer',
+  '--no-parallel-scavenge',
+].join(' ')}`;
 
 export default defineConfig({
   // Files start by name, `0-longest/` first, so that no worker is left alone with one at the end.
@@ -24,7 +31,7 @@ export default defineConfig({
   expect: { timeout: 60_000 },
   reporter: 'list',
   use: {
-    launchOptions: launchOptions([...NO_GPU, ...NO_MAP_PIXELS, NO_TURBOFAN]),
+    launchOptions: launchOptions([...NO_GPU, ...NO_MAP_PIXELS, SHORT_LIVED]),
     actionTimeout: 60_000,
   },
 });
