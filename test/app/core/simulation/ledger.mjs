@@ -28,11 +28,12 @@ export function createLedger() {
   }
 
   // A value that is not unique may be set again by somebody who has not heard that it was given up.
+  // What the server has ended is another matter: it ends only what was set before.
   const wasGivenUp = (claim, order) =>
     claim.replaced ||
     overwritten
       .filter(about(claim.id, claim.part))
-      .filter((each) => each.order > order || each.author !== claim.author)
+      .filter((each) => each.order > order || (!each.byServer && each.author !== claim.author))
       .some(({ record }) => isSame(claim.part, record, claim.record));
 
   function isKept({ collection, id, part, record, seen }, pulled) {
@@ -55,6 +56,9 @@ export function createLedger() {
 
   return {
     giveUp,
+    /** The server has put an end to this value of a part. */
+    end: (id, part, record) =>
+      overwritten.push({ id, part, record, byServer: true, order: claims.length }),
     library,
     keepBeside: (copy) => keptBeside.push(copy),
 

@@ -168,7 +168,7 @@ export function createSteps({ dice, world, org, kinds, incidentId, stragglers, l
     const parts = [partOf('incidents', 'keyword')];
     ledger.note(DISPATCH, 'incidents', ALARM, { id: incidentId, keyword }, parts);
     for (const [field, value] of Object.entries(world.endedByRepeat ?? {}))
-      ledger.giveUp(DISPATCH, incidentId, { [field]: value }, [partOf('incidents', field)]);
+      ledger.end(incidentId, partOf('incidents', field), { [field]: value });
   }
 
   async function writeOnServer() {
