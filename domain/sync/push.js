@@ -10,6 +10,10 @@ import { mergeEdit, recoverEdit } from './merge.js';
 import { readEdit } from './readEdit.js';
 import { authors } from './wire.js';
 
+const DEFERRED = { status: 'deferred' };
+
+const keyOf = ({ collection, id }) => `${collection}/${id}`;
+
 /** The records that the edits of a push change or link to, as `{ collection, id }`. */
 export const recordsNamedBy = ({ edits }) =>
   edits
@@ -91,8 +95,12 @@ const skipsAnEdit = (row, { afterEditId }, sender) =>
   afterEditId !== undefined &&
   !row?.lineage.receipts?.some((kept) => kept.sender === sender && kept.editId >= afterEditId);
 
-/** Merges a parsed push into a commit that holds the records it names. Gives each edit's result. */
-export function applyPush(commit, { deviceId, sentAt, edits }) {
+/**
+ * Merges a parsed push into a commit that holds the records it names. Gives each edit's result.
+ * The edits of `busy` records, which an import holds, are left for their sender to push again.
+ */
+export function applyPush(commit, { deviceId, sentAt, edits }, busy = []) {
+  const busyKeys = new Set(busy.map(keyOf));
   const refusals = new Map();
 
   // A script may not number its edits. A repeat is then recognized by its content.
@@ -103,13 +111,14 @@ export function applyPush(commit, { deviceId, sentAt, edits }) {
   }
 
   function merge(collection, sent, key) {
+    if (busyKeys.has(key)) return DEFERRED;
     // It builds on the refused edit, and once it was taken, that one would count as a repeat.
     if (sent?.was && refusals.has(key)) throw refusals.get(key);
     const read = readEdit(commit, collection, sent);
     const { amend, after } = LIBRARY_RULES[collection] ?? {};
     const sender = senderOf(commit, marksOf(read, sent));
     const row = commit.find(collection, read.id);
-    if (skipsAnEdit(row, read, sender)) return { status: 'deferred' };
+    if (skipsAnEdit(row, read, sender)) return DEFERRED;
     const given = editOf(commit, collection, sent, onPulledVersion(row, read, sender), sentAt);
     const edit = amend?.(commit, given, sent) ?? given;
     const before = row?.record;
@@ -127,7 +136,7 @@ export function applyPush(commit, { deviceId, sentAt, edits }) {
 
   return edits.map(({ collection, sent }) => {
     const id = typeof sent?.id === 'string' ? sent.id : null;
-    const key = `${collection}/${id}`;
+    const key = keyOf({ collection, id });
     try {
       const { status, version, won } = merge(collection, sent, key);
       return { collection, id, status, version, won };

@@ -102,7 +102,7 @@ function weigh(run, text, index) {
 
 /** "Fill sandbags at the yard" names the yard in passing. A heading, or "Plan of the yard", does not. */
 function isInPassing({ first, last }, words, runs) {
-  const isFree = (at) => at in words && !runs.some((run) => run.first <= at && at <= run.last);
+  const isFree = (at) => at in words && !runs.some((run) => covers(run, { first: at, last: at }));
   const nearest = (from, step) =>
     range(from, from + step * LONGEST_RUN, step)
       .filter(isFree)
