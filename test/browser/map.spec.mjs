@@ -11,6 +11,7 @@ import {
   setAirplane,
   setSwitches,
   shown,
+  signIn,
   tap,
   test,
 } from './support/index.mjs';
@@ -135,6 +136,24 @@ test.describe(() => {
     await expect(rows).toHaveCount(5);
     await expect(shown(page, formatPoint(depot))).toBeVisible();
   });
+});
+
+test('while the first sync is cut short, the nearest hydrants say that some may be missing', async ({
+  open,
+  station,
+}) => {
+  const page = await open(null, { size: 'small' });
+  await page.route(/streams=standing\.[1-9]/, (route) => route.abort());
+  await signIn(page, station.loginOf('member'));
+  await jumpTo(page, station.town.center);
+  await longPress(page, { x: 150, y: 250 });
+  const warning = shown(page, 'Not all hydrants have arrived yet. A nearer one may be missing.');
+  await expect(warning).toBeInViewport({ ratio: 0.99 });
+  await audit(page, 'hydrants-lacking');
+
+  await page.unrouteAll();
+  await expect(warning).toBeHidden();
+  await expect(rowsOf(page, 'Nearest hydrants').first()).toBeVisible();
 });
 
 test('the map clusters, keeps its layers and place, and draws without a base map', async ({

@@ -1,6 +1,7 @@
 import { destination } from '../../domain/geo.js';
 import { stageFire } from './screens/scene.mjs';
 import {
+  audit,
   control,
   expect,
   restartOffline,
@@ -48,4 +49,5 @@ test('at Streets detail, houses show with their numbers offline and while tiles 
   await expect(control(page, 'Map service down')).toBeVisible();
   const cutOff = (title) => title.scrollWidth - title.clientWidth;
   await expect.poll(() => shown(page, 'Warehouse fire').evaluate(cutOff)).toBe(0);
+  await audit(page, 'map-service-down');
 });
