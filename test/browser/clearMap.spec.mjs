@@ -7,7 +7,15 @@ import { pushRecords } from './incidents/steps.mjs';
 import { stageFire } from './screens/scene.mjs';
 import { walkerOf } from './screens/walk.mjs';
 import { audit, control, expect, field, setSwitches, test } from './support/index.mjs';
-import { jumpTo, longPress, mapIdle, sourceFeatures, tapMap, windowPoint } from './support/map.mjs';
+import {
+  jumpTo,
+  longPress,
+  mapIdle,
+  renderedFeatures,
+  sourceFeatures,
+  tapMap,
+  windowPoint,
+} from './support/map.mjs';
 
 test.use({ documents: true, feeds: true });
 
@@ -126,6 +134,18 @@ test('on a small phone, every tool leaves a third of the screen to its subject',
     CLOSE,
   ])
     await take(step);
+
+  await test.step('an area’s measure keeps off the name of the object in it', async () => {
+    await jumpTo(page, fire, 17);
+    const { x, y } = await windowPoint(page, fire);
+    const wordsAt = async (down) =>
+      (await renderedFeatures(page, { at: { x, y: y + down } })).flatMap(
+        ({ source }) => source.match(/object-names|captions/) ?? [],
+      );
+    await expect
+      .poll(() => Promise.all([28, -28].map(wordsAt)))
+      .toEqual([['object-names'], ['captions']]);
+  });
 
   for (const [at, [name, subject, ...steps]] of ROWS.entries()) {
     await test.step(name, async () => {

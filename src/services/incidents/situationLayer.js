@@ -54,10 +54,10 @@ const measures = (night, filter, offset) => ({
   paint: { ...labelPaint(night), 'text-halo-width': 2 },
 });
 
-// A measure stands above its line, or below an area's middle, where a sign is likely to be.
+// A measure stands above its line or an area's middle, where a sign or an object has its name below.
 const captions = (night) => [
   measures(night, ['all', isNot('text'), isNot('polygon')], [0, -1.1]),
-  measures(night, is('polygon'), [0, 2.2]),
+  measures(night, is('polygon'), [0, -2.4]),
   {
     type: 'symbol',
     filter: is('text'),

@@ -37,11 +37,11 @@ export const cameraOf = (page) =>
     return { center: { lat, lon: lng }, zoom: map.getZoom(), bearing: map.getBearing() };
   });
 
-/** What is really drawn, narrowed by any of `{ source, layer, sourceLayer }`. */
+/** What is really drawn, narrowed by any of `{ source, layer, sourceLayer }`, or to a point `at`. */
 export const renderedFeatures = (page, wanted = {}) =>
   page.evaluate(
-    (fields) =>
-      (window.cordonDev.maps?.[0]?.queryRenderedFeatures() ?? [])
+    ({ at, ...fields }) =>
+      (window.cordonDev.maps?.[0]?.queryRenderedFeatures(at && [at.x, at.y]) ?? [])
         .map((found) => ({
           found,
           layer: found.layer.id,
