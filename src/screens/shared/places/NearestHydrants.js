@@ -57,7 +57,7 @@ export function NearestHydrants({ point: { id, lat, lon }, brief }) {
   const note = nearest.length ? t('place.hoseNote', { length }) : t('place.noHydrants');
   return (
     <Card {...group} title={title} icon="water">
-      {warning}
+      {warning && <View style={styles.note}>{warning}</View>}
       {nearest.map((found, index) => (
         <HydrantRow
           key={found.hydrant.id}
