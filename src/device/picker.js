@@ -11,11 +11,20 @@ const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 let open = false;
 
+/** A second tap while a picker is open picks `nothing`. */
+async function unlessOpen(nothing, choose) {
+  if (open) return nothing;
+  open = true;
+  try {
+    return await choose();
+  } finally {
+    open = false;
+  }
+}
+
 export const picker = {
-  async pick({ multiple = false } = {}) {
-    if (open) return [];
-    open = true;
-    try {
+  pick: ({ multiple = false } = {}) =>
+    unlessOpen([], async () => {
       // Android's types for CSV and GeoJSON vary, so any file may be picked and is judged later.
       const { assets } = await getDocumentAsync({
         type: '*/*',
@@ -23,24 +32,18 @@ export const picker = {
         // Android's picker would copy on the main thread, and freeze the app meanwhile.
         copyToCacheDirectory: Platform.OS === 'ios',
       });
-      return await Promise.all((assets ?? []).map(pickedDocument));
-    } finally {
-      open = false;
-    }
-  },
+      return Promise.all((assets ?? []).map(pickedDocument));
+    }),
 
-  async pickFolder() {
-    if (open) return null;
-    open = true;
-    try {
-      return await openFolder((await Directory.pickDirectoryAsync()).uri);
-    } catch (error) {
-      if (CANCELLED.includes(error.code)) return null;
-      throw error;
-    } finally {
-      open = false;
-    }
-  },
+  pickFolder: () =>
+    unlessOpen(null, async () => {
+      try {
+        return await openFolder((await Directory.pickDirectoryAsync()).uri);
+      } catch (error) {
+        if (CANCELLED.includes(error.code)) return null;
+        throw error;
+      }
+    }),
 
   /** Android keeps its leave to read a picked folder. That of iOS ends with the app. */
   async reopenFolder(address) {
